@@ -1,0 +1,11 @@
+import type { DocumentFormat, DocumentModel } from './model';
+
+/** Runs in a worker. Each renderer is loaded when first asked for, since both are large. */
+export async function renderDocument(job: {
+  model: DocumentModel;
+  format: DocumentFormat;
+}): Promise<Uint8Array> {
+  return job.format === 'pdf'
+    ? (await import('./pdf')).renderPdf(job.model)
+    : (await import('./word')).renderWord(job.model);
+}
