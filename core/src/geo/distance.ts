@@ -1,0 +1,29 @@
+export type Position = { lat: number; lng: number };
+
+const EARTH_RADIUS_M = 6_371_000;
+/** Wide enough for a large yard or plant whose site is pinned at its gate. */
+const ON_SITE_M = 1000;
+
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+
+export function metresBetween(a: Position, b: Position): number {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The nearest site that has a position, if it is close enough to be the place itself. */
+export function siteAt<Site extends Partial<Position>>(
+  position: Position,
+  sites: Iterable<Site>,
+): Site | undefined {
+  let nearest: Site | undefined;
+  let shortest = ON_SITE_M;
+  for (const site of sites) {
+    if (site.lat === undefined || site.lng === undefined) continue;
+    const metres = metresBetween(position, { lat: site.lat, lng: site.lng });
+    if (metres <= shortest) [nearest, shortest] = [site, metres];
+  }
+  return nearest;
+}
