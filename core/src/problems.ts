@@ -1,0 +1,154 @@
+import { defineText, type Language, type Phrase } from './text/define';
+import { translator, type TextKey } from './text/translate';
+
+/** Every refusal that the product can give, with its HTTP status (400 unless stated) and its wording. */
+const catalogue = {
+  // Values
+  required: { en: 'Fill this in.', nl: 'Vul dit in.' },
+  invalid: { en: 'This value is not valid.', nl: 'Deze waarde is niet geldig.' },
+  invalid_email: { en: 'Enter a valid e-mail address.', nl: 'Vul een geldig e-mailadres in.' },
+  invalid_date: { en: 'Enter a valid date.', nl: 'Vul een geldige datum in.' },
+  too_short: { en: 'Use at least {{min}} characters.', nl: 'Gebruik minstens {{min}} tekens.' },
+  too_long: {
+    en: 'Use at most {{max}} characters. This has {{length}}.',
+    nl: 'Gebruik hoogstens {{max}} tekens. Dit zijn er {{length}}.',
+  },
+  too_small: { en: 'Enter {{min}} or more.', nl: 'Vul {{min}} of meer in.' },
+  too_big: { en: 'Enter {{max}} or less.', nl: 'Vul {{max}} of minder in.' },
+  too_many: { en: 'No more than {{max}} fit here.', nl: 'Hier passen er hoogstens {{max}}.' },
+  too_many_photos: {
+    en: 'You can add up to {{max}} photos.',
+    nl: "Je kunt hoogstens {{max}} foto's toevoegen.",
+  },
+  unknown_field: { en: 'There is no field called {{name}}.', nl: 'Er is geen veld dat {{name}} heet.' },
+  fixed_field: { en: 'This cannot be changed afterwards.', nl: 'Dit kun je achteraf niet wijzigen.' },
+  in_future: {
+    en: 'This time is in the future. Choose now or earlier.',
+    nl: 'Dit tijdstip ligt in de toekomst. Kies nu of eerder.',
+  },
+  unknown_site: { en: 'This site does not exist.', nl: 'Deze locatie bestaat niet.' },
+  unknown_member: {
+    en: 'This person is not in your organisation.',
+    nl: 'Deze persoon hoort niet bij je organisatie.',
+  },
+
+  // Access
+  unauthorized: { status: 401, en: 'Sign in to continue.', nl: 'Log in om verder te gaan.' },
+  forbidden: { status: 403, en: 'Your role does not allow this.', nl: 'Met jouw rol kan dit niet.' },
+  not_found: {
+    status: 404,
+    en: 'This does not exist, or you no longer have access to it.',
+    nl: 'Dit bestaat niet, of je hebt er geen toegang meer toe.',
+  },
+  deleted: { status: 404, en: 'This has been deleted.', nl: 'Dit is verwijderd.' },
+  last_admin: {
+    status: 409,
+    en: 'Make someone else an admin first: the organisation needs one.',
+    nl: 'Maak eerst iemand anders beheerder: de organisatie heeft er een nodig.',
+  },
+
+  // Status flow
+  incident_locked: {
+    status: 409,
+    en: 'The investigation has started, so the report can no longer be edited. Add a message instead.',
+    nl: 'Het onderzoek is gestart, dus de melding kan niet meer worden gewijzigd. Stuur een bericht.',
+  },
+  incident_closed: {
+    status: 409,
+    en: 'This incident is closed. A coordinator can reopen it.',
+    nl: 'Dit incident is afgesloten. Een coördinator kan het heropenen.',
+  },
+  incident_is_draft: {
+    status: 409,
+    en: 'This is still a draft. Report it first.',
+    nl: 'Dit is nog een concept. Meld het eerst.',
+  },
+  invalid_status: {
+    status: 409,
+    en: 'The incident cannot go to this status from where it is now.',
+    nl: 'Het incident kan vanuit de huidige status niet naar deze status.',
+  },
+  actions_still_open_one: {
+    status: 409,
+    en: '{{count}} action still open',
+    nl: 'Er staat nog {{count}} actie open',
+  },
+  actions_still_open_other: {
+    status: 409,
+    en: '{{count}} actions still open',
+    nl: 'Er staan nog {{count}} acties open',
+  },
+  severity_missing: { status: 409, en: 'Severity is not set', nl: 'De ernst is nog niet ingevuld' },
+
+  // Requests
+  too_large: { status: 413, en: 'This is too large to send.', nl: 'Dit is te groot om te versturen.' },
+  too_many_requests: {
+    status: 429,
+    en: 'Too many attempts. Wait a little and try again.',
+    nl: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
+  },
+  server_error: {
+    status: 500,
+    en: 'Something went wrong on the server. Try again.',
+    nl: 'Er ging iets mis op de server. Probeer het opnieuw.',
+  },
+
+  // On the device
+  unreachable: {
+    en: 'The server cannot be reached. Check your connection and try again.',
+    nl: 'De server is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
+  },
+  storage_full: {
+    en: 'Not saved: the storage on this device is full. Free some space and try again.',
+    nl: 'Niet opgeslagen: de opslag van dit apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',
+  },
+} satisfies Record<string, Phrase & { status?: number }>;
+
+export const problemText = defineText('problems', catalogue);
+export type ProblemCode = TextKey<keyof typeof catalogue>;
+
+export interface Problem {
+  code: ProblemCode;
+  /** In English. The app shows `describeProblem` instead. */
+  message: string;
+  field?: string;
+  params?: Record<string, string | number>;
+  /** Further reasons for the same refusal. */
+  also?: Problem[];
+}
+
+type Details = Omit<Problem, 'code' | 'message'>;
+
+function entryOf(code: string): (Phrase & { status?: number }) | undefined {
+  const entries: Record<string, Phrase> = catalogue;
+  return entries[code] ?? entries[`${code}_other`];
+}
+
+export function describeProblem(
+  found: Omit<Problem, 'message'> & { message?: string },
+  language: Language,
+): string {
+  // A newer server may know a code that this app does not.
+  if (!entryOf(found.code)) return found.message ?? found.code;
+  const further = (found.also ?? []).map((reason) => describeProblem(reason, language));
+  return [translator(problemText, language)(found.code, found.params), ...further].join('. ');
+}
+
+export function problem(code: ProblemCode, details: Details = {}): Problem {
+  return { code, message: describeProblem({ code, ...details }, 'en'), ...details };
+}
+
+export function httpStatusOf(code: ProblemCode): number {
+  return entryOf(code)?.status ?? 400;
+}
+
+export class Refusal extends Error {
+  readonly problem: Problem;
+
+  constructor(reason: Problem | ProblemCode, details?: Details) {
+    const found = typeof reason === 'string' ? problem(reason, details) : reason;
+    super(found.message);
+    this.name = 'Refusal';
+    this.problem = found;
+  }
+}

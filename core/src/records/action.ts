@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { Refusal } from '../problems';
+import { incidentAudience } from '../rules/audiences';
+import { requireMembers } from '../rules/references';
+import { allowIf, isStaff } from '../rules/roles';
+import { isOpenAction, requireNotClosed } from '../rules/status';
+import { derivedId } from '../sync/ids';
+import type { BaseRecord, Kind, Step } from './kind';
+import { day, description, id, photoList, title } from './values';
+
+export const actionStatuses = ['open', 'in_progress', 'done', 'verified'] as const;
+export const priorities = ['low', 'medium', 'high'] as const;
+/** The hierarchy of controls, strongest first. */
+export const controlLevels = ['eliminate', 'substitute', 'engineering', 'administrative', 'ppe'] as const;
+
+export type ActionStatus = (typeof actionStatuses)[number];
+export type Priority = (typeof priorities)[number];
+export type ControlLevel = (typeof controlLevels)[number];
+
+export interface Action extends BaseRecord {
+  incidentId: string;
+  /** Copied from the incident, for an owner who may not see it. */
+  incidentNumber?: number;
+  incidentTitle: string;
+  title: string;
+  description: string;
+  ownerUid: string;
+  dueDate: string;
+  priority: Priority;
+  controlLevel?: ControlLevel;
+  status: ActionStatus;
+  evidencePaths: string[];
+  authorUid: string;
+  createdAt: string;
+  updatedAt: string;
+  completedAt?: string;
+}
+
+const progressFields = ['status', 'evidencePaths'];
+
+/** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
+function moveIncident({ actor, at, change, before, after, incident, alsoWrite }: Step<Action>): void {
+  if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
+  if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
+  const { closedAt, ...open } = incident;
+  alsoWrite('incident', { ...open, status: 'actions_open' });
+  if (incident.status !== 'closed') return;
+  alsoWrite('message', {
+    id: derivedId(change.id, 'reopened'),
+    orgId: incident.orgId,
+    version: 0,
+    incidentId: incident.id,
+    authorUid: actor.uid,
+    createdAt: at,
+    text: '',
+    note: { kind: 'reopened', actionTitle: after.title },
+  });
+}
+
+export const actionKind: Kind<Action> = {
+  collection: 'actions',
+  parent: 'required',
+  fields: {
+    incidentId: id,
+    title,
+    description,
+    ownerUid: id,
+    dueDate: day,
+    priority: z.enum(priorities),
+    controlLevel: z.enum(controlLevels),
+    status: z.enum(actionStatuses),
+  },
+  lists: { evidencePaths: photoList },
+  defaults: { description: '', priority: 'medium', status: 'open' },
+  required: ['title', 'ownerUid', 'dueDate'],
+  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
+
+  permit({ actor, before, after, touched, incident }) {
+    const onlyProgress = touched.every((field) => progressFields.includes(field));
+    if (!isStaff(actor)) {
+      allowIf(before?.ownerUid === actor.uid && onlyProgress);
+      allowIf(!touched.includes('status') || (after.status !== 'verified' && before?.status !== 'verified'));
+    }
+    if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
+    if (before && !onlyProgress) requireNotClosed(incident);
+  },
+
+  decide(step) {
+    const { at, before, after, touched, incident } = step;
+    if (touched.includes('ownerUid')) requireMembers(step, 'ownerUid', [after.ownerUid]);
+    if (!before && incident) {
+      after.incidentTitle = incident.title;
+      if (incident.number) after.incidentNumber = incident.number;
+    }
+    if (isOpenAction(after)) delete after.completedAt;
+    else after.completedAt ??= at;
+    moveIncident(step);
+  },
+
+  permitDelete(_action, { actor }, incident) {
+    allowIf(isStaff(actor));
+    requireNotClosed(incident);
+  },
+
+  audience: (action, incident) => incidentAudience(incident, action.ownerUid),
+  files: (action) => action.evidencePaths,
+};

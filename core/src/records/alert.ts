@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { allowIf } from '../rules/roles';
+import type { BaseRecord, Kind } from './kind';
+import { id } from './values';
+
+export const alertKinds = ['reported', 'assigned', 'overdue', 'reply', 'closed', 'shared', 'rule'] as const;
+export type AlertKind = (typeof alertKinds)[number];
+
+/** A notification under the bell. It holds no text: the app words it from the records that it points to. */
+export interface Alert extends BaseRecord {
+  recipientUid: string;
+  kind: AlertKind;
+  incidentId?: string;
+  actionId?: string;
+  read: boolean;
+  createdAt: string;
+}
+
+export const alertKind: Kind<Alert> = {
+  collection: 'alerts',
+  parent: 'optional',
+  fields: { read: z.boolean() },
+  trustedFields: { recipientUid: id, kind: z.enum(alertKinds), incidentId: id, actionId: id },
+  defaults: { read: false },
+  required: ['recipientUid', 'kind'],
+  create: (_context, at) => ({ createdAt: at }),
+  permit: ({ actor, before }) => allowIf(before !== undefined || actor.via === 'system'),
+  permitDelete: (alert, { actor }) => allowIf(alert.recipientUid === actor.uid || actor.via === 'system'),
+  audience: ({ recipientUid }) => ({ roles: 'none', uids: [recipientUid] }),
+};

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { incidentAudience } from '../rules/audiences';
+import { allowIf, isStaff, type Actor } from '../rules/roles';
+import { requireNotClosed } from '../rules/status';
+import { fold } from '../text/fold';
+import type { Incident } from './incident';
+import type { BaseRecord, Kind } from './kind';
+import { id, mediaPath, text, textLimits } from './values';
+
+export const analysisMethods = ['what_if', 'tripod', 'storybuilder', 'five_why', 'other'] as const;
+export type AnalysisMethod = (typeof analysisMethods)[number];
+
+export interface Analysis extends BaseRecord {
+  incidentId: string;
+  method: AnalysisMethod;
+  findings: string;
+  rootCauses: string[];
+  attachmentPath?: string;
+  attachmentName?: string;
+  authorUid: string;
+  createdAt: string;
+}
+
+/** Integrations also write the methods as people do: `what-if`, `5-why`. */
+const method = z
+  .string()
+  .overwrite((name) => fold(name).replace(/[- ]/, '_').replace(/^5_?/, 'five_'))
+  .pipe(z.enum(analysisMethods));
+
+function permitAnalysis(actor: Actor, incident: Incident | undefined): void {
+  allowIf(isStaff(actor));
+  requireNotClosed(incident);
+}
+
+export const analysisKind: Kind<Analysis> = {
+  collection: 'analyses',
+  parent: 'required',
+  fields: {
+    incidentId: id,
+    method,
+    findings: text(20_000, 1),
+    attachmentPath: mediaPath,
+    attachmentName: text(255),
+  },
+  lists: { rootCauses: { item: text(textLimits.address, 1), max: 50 } },
+  required: ['method', 'findings'],
+  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
+  permit: ({ actor, incident }) => permitAnalysis(actor, incident),
+  permitDelete: (_analysis, { actor }, incident) => permitAnalysis(actor, incident),
+  audience: (_analysis, incident) => incidentAudience(incident),
+  files: ({ attachmentPath }) => (attachmentPath ? [attachmentPath] : []),
+};

@@ -1,0 +1,111 @@
+import type { z } from 'zod';
+import type { ProblemCode } from '../problems';
+import type { Actor } from '../rules/roles';
+import type { Stamps } from '../sync/conflicts';
+import type { Change } from '../sync/protocol';
+import type { Incident } from './incident';
+import type { Entity, RecordOf } from './kinds';
+
+export interface BaseRecord {
+  id: string;
+  orgId: string;
+  /** The organisation's sequence number at the last write; 0 until the server has the record. */
+  version: number;
+}
+
+export type Answer = string | number | boolean | string[];
+export type Answers = Record<string, Answer>;
+
+/** One organisation's records, as far as the holder knows them. */
+export interface Records {
+  get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined;
+  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][];
+  /** The write path asks this only of the small collections: members, sites and forms. */
+  list<E extends Entity>(entity: E): readonly RecordOf[E][];
+}
+
+/** What only the server knows. Without it, the write path gives the device's preview. */
+export interface Authority {
+  now: number;
+  /** The device's clock when it sent the change. Absent for changes made on the server. */
+  sentAt?: number;
+  deviceId: string;
+  /** The number for the next new incident. It is used up only if the change is applied. */
+  nextNumber: number;
+  isDeleted(entity: Entity, id: string): boolean;
+  stampsOf(entity: Entity, id: string): Stamps | undefined;
+}
+
+export interface WriteContext {
+  actor: Actor;
+  records: Records;
+  authority?: Authority;
+}
+
+/** A change in progress, as a kind's rules see it. */
+export interface Step<R> extends WriteContext {
+  change: Change;
+  /** When the change was made, on the corrected clock. */
+  at: string;
+  before: R | undefined;
+  /** The record as it will be stored. `decide` may set derived fields on it. */
+  after: R;
+  /** The fields whose value differs; an answer in a map is `map.key`. */
+  touched: readonly string[];
+  /** The parent. A device may lack it, when its user only owns an action on the incident. */
+  incident: Incident | undefined;
+  /** Stores another record as a consequence, in the same transaction. */
+  alsoWrite<E extends Entity>(entity: E, record: RecordOf[E]): void;
+}
+
+/** Who may see a record: everyone with one of these roles, and these members. */
+export interface Audience {
+  roles: 'everyone' | 'staff' | 'none';
+  uids: readonly string[];
+}
+
+export interface ListRule {
+  item: z.ZodType<string>;
+  max: number;
+  whenFull?: ProblemCode;
+}
+
+type Field<R> = keyof R & string;
+type Schemas<R> = { [F in Field<R>]?: z.ZodType<NonNullable<R[F]>> };
+
+/** All that sync needs to know about one kind of record. Rules refuse by throwing a `Refusal`. */
+export interface Kind<R extends BaseRecord> {
+  /** Its name in a pull. */
+  collection: string;
+  /** Belongs to the incident in `incidentId`, and is deleted with it. */
+  parent?: 'required' | 'optional';
+  fields: Schemas<R>;
+  /** Fields that only the server's own writers may set: accounts, imports, the API. */
+  trustedFields?: Schemas<R>;
+  /** Lists merge through `add` and `remove`. */
+  lists?: { [F in Field<R>]?: ListRule };
+  /** Maps of answers, in which each key is a field of its own. */
+  maps?: readonly Field<R>[];
+  /** What a new record starts with, and what clearing the field gives. */
+  defaults?: Partial<R>;
+  required?: readonly Field<R>[];
+  /** Fields that only coordinators and admins see and write. */
+  staffFields?: readonly Field<R>[];
+  /** The fields that the server fills in on a new record. */
+  create?(context: WriteContext, at: string, id: string): Partial<R>;
+  /** Adjusts the incoming values (`null` clears) before they are compared with the record. */
+  prepare?(values: Map<string, unknown>, before: R | undefined, change: Change, context: WriteContext): void;
+  /** Whether the stored value was filled in by a machine, and so gives way without a conflict. */
+  isAutomatic?(record: R, field: string): boolean;
+  /** May this actor make this change? Sees the whole change, also the fields that go on to lose a conflict. */
+  permit(step: Step<R>): void;
+  /** Checks the outcome, derives fields and writes consequences. */
+  decide?(step: Step<R>): void;
+  /** Absent: records of this kind cannot be deleted. */
+  permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
+  audience(record: R, incident: Incident | undefined): Audience;
+  /** Narrows the record for one viewer, beyond `staffFields`. */
+  redact?(record: R, viewer: Pick<Actor, 'uid' | 'role'>): R;
+  /** The media paths that the record lists. */
+  files?(record: R): readonly string[];
+}

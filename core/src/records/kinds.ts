@@ -1,0 +1,61 @@
+import { actionKind, type Action } from './action';
+import { alertKind, type Alert } from './alert';
+import { analysisKind, type Analysis } from './analysis';
+import { incidentKind, type Incident } from './incident';
+import type { BaseRecord, Kind } from './kind';
+import { memberKind, type Member } from './member';
+import { messageKind, type Message } from './message';
+import { observationKind, type Observation } from './observation';
+import { organisationKind, type Organisation } from './organisation';
+import { siteKind, type Site } from './site';
+
+export interface RecordOf {
+  organisation: Organisation;
+  member: Member;
+  site: Site;
+  incident: Incident;
+  action: Action;
+  analysis: Analysis;
+  message: Message;
+  observation: Observation;
+  alert: Alert;
+}
+
+export type Entity = keyof RecordOf;
+
+/** Every kind of record. One that is listed here is validated, synced, merged and guarded. */
+export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
+  organisation: organisationKind,
+  member: memberKind,
+  site: siteKind,
+  incident: incidentKind,
+  action: actionKind,
+  analysis: analysisKind,
+  message: messageKind,
+  observation: observationKind,
+  alert: alertKind,
+};
+
+export const entities = Object.keys(kinds) as Entity[];
+export const childEntities = entities.filter((entity) => kinds[entity].parent);
+
+export function isEntity(name: string): name is Entity {
+  return (entities as string[]).includes(name);
+}
+
+/** A record of any kind, for code that treats them all alike. */
+export type AnyRecord = BaseRecord & Record<string, unknown>;
+
+export function kindOf(entity: Entity): Kind<AnyRecord> {
+  return kinds[entity] as unknown as Kind<AnyRecord>;
+}
+
+/** The incident that a record belongs to; an incident belongs to itself. */
+export function incidentIdOf(entity: Entity, record: BaseRecord): string | undefined {
+  if (entity === 'incident') return record.id;
+  return kinds[entity].parent ? (record as { incidentId?: string }).incidentId : undefined;
+}
+
+export function filesOf(entity: Entity, record: BaseRecord): readonly string[] {
+  return kindOf(entity).files?.(record as AnyRecord) ?? [];
+}

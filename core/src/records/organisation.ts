@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { everyone } from '../rules/audiences';
+import { allowIf, isAdmin } from '../rules/roles';
+import type { BaseRecord, Kind } from './kind';
+import { name, timeZone } from './values';
+
+export const industries = ['construction', 'chemical', 'logistics', 'general'] as const;
+export const standardProfiles = ['iso45001', 'vca', 'custom'] as const;
+export type Industry = (typeof industries)[number];
+export type StandardProfile = (typeof standardProfiles)[number];
+
+export const defaultTimeZone = 'Europe/Amsterdam';
+
+/** Its `id` is the `orgId` of every record in it. */
+export interface Organisation extends BaseRecord {
+  name: string;
+  industry: Industry;
+  timeZone: string;
+  /** ISO 3166-1 alpha-2. It picks the legal rules. */
+  country: string;
+  /** Reporters do not receive it. */
+  standardProfile?: StandardProfile;
+  departments: string[];
+  /** Whether injury type and body part are recorded. Reporters do not receive it. */
+  injuryDetails?: boolean;
+  /** Holds made-up data, and says so on screen. */
+  demo?: boolean;
+  createdAt: string;
+}
+
+export const organisationKind: Kind<Organisation> = {
+  collection: 'organisations',
+  fields: {
+    name,
+    industry: z.enum(industries),
+    timeZone,
+    country: z.string().regex(/^[A-Z]{2}$/),
+    standardProfile: z.enum(standardProfiles),
+    injuryDetails: z.boolean(),
+  },
+  trustedFields: { demo: z.boolean() },
+  lists: { departments: { item: name, max: 500 } },
+  staffFields: ['standardProfile', 'departments', 'injuryDetails'],
+  defaults: { timeZone: defaultTimeZone, country: 'NL', standardProfile: 'iso45001', injuryDetails: true },
+  required: ['name', 'industry'],
+  create: (_context, at) => ({ createdAt: at }),
+  permit: ({ actor, before, after }) =>
+    allowIf(after.id === actor.orgId && (before ? isAdmin(actor) : actor.via === 'system')),
+  audience: () => everyone,
+};

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { everyone } from '../rules/audiences';
+import { allowIf, isAdmin } from '../rules/roles';
+import type { BaseRecord, Kind } from './kind';
+import { latitude, longitude, name, text, textLimits } from './values';
+
+export const sevesoStatuses = ['no', 'lower', 'upper'] as const;
+
+export interface Site extends BaseRecord {
+  name: string;
+  address?: string;
+  lat?: number;
+  lng?: number;
+  seveso?: (typeof sevesoStatuses)[number];
+  /** No longer offered for new reports; old ones keep its name. */
+  archived?: boolean;
+}
+
+export const siteKind: Kind<Site> = {
+  collection: 'sites',
+  fields: {
+    name,
+    address: text(textLimits.address),
+    lat: latitude,
+    lng: longitude,
+    seveso: z.enum(sevesoStatuses),
+    archived: z.boolean(),
+  },
+  required: ['name'],
+  permit: ({ actor }) => allowIf(isAdmin(actor)),
+  permitDelete: (_site, { actor }) => allowIf(isAdmin(actor)),
+  audience: () => everyone,
+};

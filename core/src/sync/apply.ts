@@ -1,0 +1,191 @@
+import { Refusal, type Problem } from '../problems';
+import type { Incident } from '../records/incident';
+import type { BaseRecord, Step, WriteContext } from '../records/kind';
+import {
+  childEntities,
+  isEntity,
+  kindOf,
+  type AnyRecord,
+  type Entity,
+  type RecordOf,
+} from '../records/kinds';
+import { canSee, isStaffField } from '../rules/policy';
+import { allowIf, isStaff } from '../rules/roles';
+import { correctClock } from './clock';
+import { settleConflicts } from './conflicts';
+import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
+import { isNoteOnOwnAction, withoutHiddenValue } from './notes';
+import type { Change, Overwritten } from './protocol';
+
+/** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */
+export type Write = {
+  [E in Entity]: {
+    entity: E;
+    id: string;
+    before?: RecordOf[E];
+    after?: RecordOf[E];
+    fields: readonly string[];
+  };
+}[Entity];
+
+export type Outcome =
+  | { applied: true; at: string; writes: Write[]; overwritten: Overwritten[] }
+  | { applied: false; error: Problem };
+
+/**
+ * The one way to change a record. The device runs it to show the result at once, the server to decide.
+ * It stores nothing itself: the caller stores all of `writes`, or none.
+ */
+export function applyChange(change: Change, context: WriteContext): Outcome {
+  try {
+    if (!isEntity(change.entity)) throw new Refusal('invalid', { field: 'entity' });
+    const at = correctClock(change.at, context.authority);
+    if (change.op === 'delete')
+      return { applied: true, at, writes: remove(change, context), overwritten: [] };
+    return { applied: true, at, ...put(change, context, at) };
+  } catch (error) {
+    if (error instanceof Refusal) return { applied: false, error: error.problem };
+    throw error;
+  }
+}
+
+function writeOf(
+  entity: Entity,
+  id: string,
+  before?: BaseRecord,
+  after?: BaseRecord,
+  fields: readonly string[] = [],
+) {
+  return { entity, id, before, after, fields } as Write;
+}
+
+function parentOf(entity: Entity, record: AnyRecord, { records }: WriteContext): Incident | undefined {
+  const { incidentId } = record;
+  return kindOf(entity).parent && typeof incidentId === 'string'
+    ? records.get('incident', incidentId)
+    : undefined;
+}
+
+/** A record that the actor may not see is refused as if it did not exist. */
+function findVisible({ entity, recordId }: Change, context: WriteContext): AnyRecord | undefined {
+  const record = context.records.get(entity, recordId) as AnyRecord | undefined;
+  if (!record || context.actor.via === 'system') return record;
+  if (!canSee(context.actor, entity, record, parentOf(entity, record, context)))
+    throw new Refusal('not_found');
+  return record;
+}
+
+function remove(change: Change, context: WriteContext): Write[] {
+  const { entity, recordId } = change;
+  const record = findVisible(change, context);
+  if (!record) {
+    if (context.authority?.isDeleted(entity, recordId)) return [];
+    throw new Refusal('not_found');
+  }
+  const kind = kindOf(entity);
+  if (!kind.permitDelete) throw new Refusal('forbidden');
+  kind.permitDelete(record, context, parentOf(entity, record, context));
+  const children = (entity === 'incident' ? childEntities : []).flatMap((child) =>
+    context.records.children(child, recordId).map((found) => writeOf(child, found.id, found)),
+  );
+  return [writeOf(entity, recordId, record), ...children];
+}
+
+function requireAccessToFields(
+  entity: Entity,
+  { values, add, remove }: FieldEdits,
+  { actor }: WriteContext,
+): void {
+  if (isStaff(actor) || actor.via === 'system') return;
+  allowIf(![...values, ...add, ...remove].some(([field]) => isStaffField(entity, field)));
+}
+
+function requireParent(entity: Entity, step: Step<AnyRecord>): void {
+  const { actor, authority, before, after, incident, touched } = step;
+  const { parent } = kindOf(entity);
+  const field = 'incidentId';
+  if (parent && before && touched.includes(field)) throw new Refusal('fixed_field', { field });
+  if (!parent || before) return;
+  if (typeof after.incidentId !== 'string') {
+    if (parent === 'required') throw new Refusal('required', { field });
+    return;
+  }
+  if (authority?.isDeleted('incident', after.incidentId)) throw new Refusal('deleted', { field });
+  if (incident && (actor.via === 'system' || canSee(actor, 'incident', incident, undefined))) return;
+  if (!isNoteOnOwnAction(entity, after, step)) throw new Refusal('not_found', { field });
+}
+
+function put(
+  change: Change,
+  context: WriteContext,
+  at: string,
+): { writes: Write[]; overwritten: Overwritten[] } {
+  const { entity, recordId } = change;
+  const { actor, records, authority } = context;
+  const kind = kindOf(entity);
+  const before = findVisible(change, context);
+  if (!before && authority?.isDeleted(entity, recordId)) throw new Refusal('deleted');
+  if (!before && (change.base || change.mustExist)) throw new Refusal('not_found');
+
+  const edits = readEdit(kind, change, actor);
+  requireAccessToFields(entity, edits, context);
+  kind.prepare?.(edits.values, before, change, context);
+
+  const writes: Write[] = [];
+  const store = (
+    target: Entity,
+    old: AnyRecord | undefined,
+    record: AnyRecord,
+    created: readonly string[] = [],
+  ) => {
+    const fields = old ? changedFields(kindOf(target), old, record) : created;
+    if (old && !fields.length) return [];
+    // On the server's clock, so that a client that asks "what changed since?" misses nothing.
+    if ('updatedAt' in record) record.updatedAt = authority ? new Date(authority.now).toISOString() : at;
+    return [writeOf(target, record.id, old, record, fields)];
+  };
+  const start =
+    before ?? Object.assign(blankRecord(kind, recordId, actor.orgId), kind.create?.(context, at, recordId));
+  const propose = (): Step<AnyRecord> => {
+    const after = withEdits(kind, start, edits);
+    return {
+      actor,
+      records,
+      authority,
+      change,
+      at,
+      before,
+      after,
+      touched: changedFields(kind, start, after),
+      incident: parentOf(entity, before ?? after, context),
+      alsoWrite(other, record) {
+        const old = records.get(other, record.id) as AnyRecord | undefined;
+        writes.push(...store(other, old, record as BaseRecord as AnyRecord));
+      },
+    };
+  };
+
+  let step = propose();
+  requireParent(entity, step);
+  kind.permit(step);
+
+  let overwritten: Overwritten[] = [];
+  if (before && authority) {
+    const editor = { deviceId: authority.deviceId, at, base: change.base };
+    overwritten = settleConflicts(
+      kind,
+      before,
+      authority.stampsOf(entity, recordId),
+      edits.values,
+      step.touched,
+      editor,
+    );
+    if (overwritten.length) step = propose();
+  }
+
+  const missing = kind.required?.find((field) => step.after[field] === undefined);
+  if (missing) throw new Refusal('required', { field: missing });
+  kind.decide?.(step);
+  writes.unshift(...store(entity, before, withoutHiddenValue(entity, step.after), step.touched));
+  return { writes, overwritten };
+}

@@ -1,0 +1,33 @@
+import { Refusal } from '../problems';
+import type { Authority } from '../records/kind';
+import { MINUTE } from '../time/calendar';
+import type { Change } from './protocol';
+
+type Clocks = Pick<Authority, 'now' | 'sentAt'>;
+
+/** A difference this small is the request's travel time, not a wrong clock. */
+const TRAVEL_TIME = 2000;
+/** Times are picked in whole minutes, and read a moment before the change is made. */
+const SLACK = MINUTE;
+
+function offsetOf({ now, sentAt = now }: Clocks): number {
+  return Math.abs(now - sentAt) <= TRAVEL_TIME ? 0 : now - sentAt;
+}
+
+/** A reading of the device's clock, moved to the server's clock and capped at now. */
+export function correctClock(reading: string, clocks: Clocks | undefined): string {
+  if (!clocks) return reading;
+  return new Date(Math.min(Date.parse(reading) + offsetOf(clocks), clocks.now)).toISOString();
+}
+
+/**
+ * "Now" is corrected like any clock reading. A picked time is taken as true, and corrected only if it would
+ * otherwise lie in the future. A time that is in the future on both clocks is refused.
+ */
+export function correctOccurredAt(occurredAt: string, change: Change, clocks: Clocks | undefined): string {
+  const [time, madeAt] = [Date.parse(occurredAt), Date.parse(change.at)];
+  const now = clocks?.now ?? madeAt;
+  if (time > Math.max(madeAt, now) + SLACK) throw new Refusal('in_future', { field: 'occurredAt' });
+  const fromClock = change.fromClock ?? Math.abs(time - madeAt) <= SLACK;
+  return fromClock || time > now ? correctClock(occurredAt, clocks) : occurredAt;
+}

@@ -1,0 +1,62 @@
+import type { WriteContext } from '../records/kind';
+import { isEntity, type AnyRecord, type Entity } from '../records/kinds';
+import type { Note } from '../records/message';
+import { isStaffField } from '../rules/policy';
+import { derivedId } from './ids';
+import type { Change, Overwritten } from './protocol';
+
+/** The kinds that everyone who reads a thread can see. */
+const sharedWithThread: readonly Entity[] = ['incident', 'action', 'analysis'];
+
+function overwrittenNoteOf(entity: Entity, record: AnyRecord) {
+  const note = entity === 'message' ? (record.note as Note | undefined) : undefined;
+  return note?.kind === 'overwritten' ? note : undefined;
+}
+
+function readersMaySee(entity: string, field: string): boolean {
+  return isEntity(entity) && sharedWithThread.includes(entity) && !isStaffField(entity, field);
+}
+
+/** The change that notes a lost value in the thread. Its ids follow from the change, so it is posted once. */
+export function conflictNote(
+  change: Change,
+  { field, value }: Overwritten,
+  incidentId: string,
+  at: string,
+): Change {
+  const { entity, recordId } = change;
+  const note = {
+    kind: 'overwritten',
+    entity,
+    recordId,
+    field,
+    ...(readersMaySee(entity, field) && { value }),
+  };
+  return {
+    id: derivedId(change.id, field, 'change'),
+    entity: 'message',
+    recordId: derivedId(change.id, field),
+    op: 'put',
+    at,
+    fields: { incidentId, note },
+  };
+}
+
+/** Whatever a client sends, a note never shows the thread a value that only staff may see. */
+export function withoutHiddenValue(entity: Entity, record: AnyRecord): AnyRecord {
+  const note = overwrittenNoteOf(entity, record);
+  if (!note || readersMaySee(note.entity, note.field)) return record;
+  const { value, ...rest } = note;
+  return { ...record, note: rest };
+}
+
+/** An action's owner may be unable to read the incident's thread, and still has a conflict to note in it. */
+export function isNoteOnOwnAction(
+  entity: Entity,
+  record: AnyRecord,
+  { actor, records }: WriteContext,
+): boolean {
+  const note = overwrittenNoteOf(entity, record);
+  const action = note?.entity === 'action' ? records.get('action', note.recordId) : undefined;
+  return action?.ownerUid === actor.uid && action.incidentId === record.incidentId && !record.text;
+}

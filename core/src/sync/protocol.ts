@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import type { Problem } from '../problems';
+import type { BaseRecord } from '../records/kind';
+import type { Entity } from '../records/kinds';
+import { id, instant, text } from '../records/values';
+
+export const syncLimits = {
+  changes: 500,
+  fieldsPerChange: 500,
+  bodyBytes: 8 * 1024 * 1024,
+  nesting: 16,
+} as const;
+
+/** What a screen, the API or an import wants changed. */
+export interface Edit {
+  entity: Entity;
+  recordId: string;
+  /** `put` unless stated. The first put of an id creates the record. */
+  op?: 'put' | 'delete';
+  /** Only what changed. An answer in a map is `map.key`, and `null` clears. */
+  fields?: Record<string, unknown>;
+  add?: Record<string, string[]>;
+  remove?: Record<string, string[]>;
+  /** `occurredAt` was read from the device's clock (true), or picked by the user (false). */
+  fromClock?: boolean;
+}
+
+export interface Change extends Edit {
+  id: string;
+  op: 'put' | 'delete';
+  /** When it was made, on the device's clock. */
+  at: string;
+  /** The version that the editor saw. */
+  base?: number;
+  /** An edit that must never create the record, though it has no `base`. */
+  mustExist?: boolean;
+}
+
+const listEdits = z.record(z.string(), z.array(z.string()));
+
+/** The shape of one change. Its entity and values are judged by `applyChange`. */
+export const changeSchema = z.object({
+  id,
+  entity: z.string(),
+  recordId: id,
+  op: z.enum(['put', 'delete']),
+  at: instant,
+  base: z.int().nonnegative().optional(),
+  mustExist: z.boolean().optional(),
+  fromClock: z.boolean().optional(),
+  fields: z.record(z.string(), z.unknown()).optional(),
+  add: listEdits.optional(),
+  remove: listEdits.optional(),
+});
+
+/** Changes are parsed one by one, so that a malformed one does not stop the others. */
+export const pushSchema = z.object({
+  deviceId: text(100, 1),
+  sentAt: instant,
+  changes: z.array(z.looseObject({ id })).max(syncLimits.changes),
+});
+
+export interface PushRequest {
+  deviceId: string;
+  sentAt: string;
+  changes: Change[];
+}
+
+export interface Overwritten {
+  field: string;
+  /** The value that lost, whichever side it came from. `null` is an empty field. */
+  value: unknown;
+}
+
+export interface ChangeResult {
+  id: string;
+  status: 'applied' | 'rejected';
+  number?: number;
+  overwritten?: Overwritten[];
+  error?: Problem;
+}
+
+/** How far the organisation's store has come. A restore from backup starts a new epoch. */
+export interface Watermark {
+  epoch: string;
+  version: number;
+}
+
+export interface PushReply {
+  results: ChangeResult[];
+  /** A copy that has been pulled up to here contains every applied change of this push. */
+  pushed: Watermark;
+}
+
+export interface PullReply {
+  cursor: string;
+  more: boolean;
+  /** The cursor was from another epoch, and this page starts from the beginning. */
+  reset: boolean;
+  /** By collection name. */
+  records: Record<string, BaseRecord[]>;
+  removed: { entity: Entity; id: string }[];
+  /** Once `more` is false, the copy contains everything up to here. */
+  pulled: Watermark;
+  /** About how many records later pages hold. */
+  remaining: number;
+}

@@ -1,0 +1,56 @@
+import { tz } from '@date-fns/tz/tz';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import { parseISO } from 'date-fns/parseISO';
+import type { Language } from './define';
+
+const dateLocales = { en: enGB, nl };
+
+const patterns = {
+  date: 'd MMM yyyy',
+  dateTime: 'd MMM yyyy, HH:mm',
+  dayMonth: 'd MMM',
+  weekday: 'EEEE d MMMM',
+  time: 'HH:mm',
+  monthYear: 'MMMM yyyy',
+  month: 'MMMM',
+  shortMonth: 'MMM',
+  monthLetter: 'MMMMM',
+} as const;
+export type DateStyle = keyof typeof patterns;
+
+/**
+ * Formats an instant in `timeZone` (the device's by default). A plain date (`2027-01-07`) or month
+ * (`2027-01`) reads the same in every zone.
+ */
+export function formatDate(
+  value: string | number | Date,
+  style: DateStyle,
+  language: Language,
+  timeZone?: string,
+): string {
+  const plain = typeof value === 'string' && !value.includes('T');
+  const text = format(plain ? parseISO(value) : value, patterns[style], {
+    locale: dateLocales[language],
+    in: timeZone && !plain ? tz(timeZone) : undefined,
+  });
+  // date-fns ends Dutch short months with a point; Dutch forms leave it out.
+  return text.replace('.', '');
+}
+
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+export function formatNumber(value: number, language: Language, maximumFractionDigits = 1): string {
+  const key = `${language}${maximumFractionDigits}`;
+  let numberFormat = numberFormats.get(key);
+  if (!numberFormat) {
+    numberFormat = new Intl.NumberFormat(dateLocales[language].code, { maximumFractionDigits });
+    numberFormats.set(key, numberFormat);
+  }
+  return numberFormat.format(value);
+}
+
+export function formatPercent(ratio: number, language: Language): string {
+  return `${formatNumber(ratio * 100, language, 0)}%`;
+}
