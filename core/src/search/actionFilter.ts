@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { actionStatuses, priorities, type Action } from '../records/action';
+import type { Member } from '../records/member';
+import { id } from '../records/values';
+import { isOpenAction, isOverdue } from '../rules/status';
+import type { Day } from '../time/calendar';
+import { compareText } from './keepSorted';
+import { allOf, flagParam, isOneOf, listParam, type Test } from './params';
+
+export const actionFilterSchema = z.object({
+  owner: id.optional(),
+  status: listParam(actionStatuses).optional(),
+  overdue: flagParam.optional(),
+});
+export type ActionFilter = z.infer<typeof actionFilterSchema>;
+
+/** Open actions by due date, which puts the overdue ones first; then the finished ones, latest first. */
+export function mostUrgentFirst(a: Action, b: Action): number {
+  const open = isOpenAction(a);
+  if (open !== isOpenAction(b)) return open ? -1 : 1;
+  return (
+    compareText(a.dueDate, b.dueDate) * (open ? 1 : -1) ||
+    priorities.indexOf(b.priority) - priorities.indexOf(a.priority) ||
+    compareText(a.id, b.id)
+  );
+}
+
+/** Nobody is going to do it: its owner left or was deactivated. */
+export function needsOwner(action: Pick<Action, 'status'>, owner: Member | undefined): boolean {
+  return isOpenAction(action) && owner !== undefined && (!owner.active || owner.former === true);
+}
+
+/** `today` is the date in the organisation's zone. */
+export function actionMatcher({ owner, status, overdue }: ActionFilter, today: Day): Test<Action> {
+  return allOf<Action>([
+    owner && ((action) => action.ownerUid === owner),
+    isOneOf(status, (action) => action.status),
+    overdue && ((action) => isOverdue(action, today) === (overdue === 'true')),
+  ]);
+}
+
+/** The matches, most urgent first. */
+export function filterActions(actions: readonly Action[], filter: ActionFilter, today: Day): Action[] {
+  return actions.filter(actionMatcher(filter, today)).sort(mostUrgentFirst);
+}
