@@ -2,14 +2,6 @@ import sharp from 'sharp';
 import type { Column, DocumentModel } from './model';
 
 /** The look that both formats share. Lengths are in points. */
-export const colours = {
-  title: '#07519C',
-  heading: '#0B2B45',
-  body: '#1F2F44',
-  muted: '#52627A',
-  rule: '#C9D4E3',
-  shade: '#EAF2FB',
-};
 export const fontSizes = { title: 19, 1: 13, 2: 11, body: 9.5, footer: 8 };
 export const A4 = { width: 595, height: 842 };
 export const MARGIN = 50;

@@ -1,11 +1,11 @@
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
+import { colours } from './colours';
 import { drawable, fontFiles } from './font';
 import {
   CELL_PADDING,
   MARGIN,
   PHOTO_GAP,
-  colours,
   columnWidths,
   contentWidth,
   fieldColumns,

@@ -18,12 +18,12 @@ import {
   type IRunOptions,
 } from 'docx';
 import sharp from 'sharp';
+import { colours } from './colours';
 import {
   A4,
   CELL_PADDING,
   MARGIN,
   PHOTO_GAP,
-  colours,
   columnWidths,
   contentWidth,
   fieldColumns,
