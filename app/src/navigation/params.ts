@@ -1,0 +1,59 @@
+import type { RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+/** Every screen and its parameters. They end up in the URL, so they are strings. */
+export type Params = {
+  Home: undefined;
+
+  Incidents:
+    | Partial<
+        Record<
+          | 'q'
+          | 'status'
+          | 'category'
+          | 'severity'
+          | 'site'
+          | 'from'
+          | 'to'
+          | 'nearMiss'
+          | 'reporter'
+          | 'drill',
+          string
+        >
+      >
+    | undefined;
+
+  Actions: { owner?: string; status?: string; overdue?: string; drill?: string } | undefined;
+
+  Charts: undefined;
+
+  QuickReport: { incidentId?: string } | undefined;
+
+  IncidentDetail: { id: string; tab?: string };
+
+  Observations: { type?: string } | undefined;
+
+  SyncStatus: undefined;
+
+  Notifications: undefined;
+
+  Admin: undefined;
+
+  Invite: undefined;
+  Settings: undefined;
+  SignIn: undefined;
+  Register: { code?: string; server?: string } | undefined;
+};
+
+export type ScreenName = keyof Params;
+
+export type ScreenProps<Name extends ScreenName> = {
+  route: RouteProp<Params, Name>;
+  navigation: NativeStackNavigationProp<Params, Name>;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Params {}
+  }
+}

@@ -1,0 +1,53 @@
+// Builds the web app into dist/web. `--quick` skips minifying and compressing.
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { expo } from './expo.mjs';
+import { filesUnder, fromRoot } from './paths.mjs';
+import { writeFonts } from './web/fonts.mjs';
+import { writeServiceWorker } from './web/offline.mjs';
+
+const quick = process.argv.includes('--quick');
+// Built aside and then moved, so that a failed build leaves the last one in place.
+const staging = fromRoot('dist/web-next');
+const output = fromRoot('dist/web');
+
+async function compress(file) {
+  const content = await readFile(file);
+  await Promise.all([
+    promisify(zlib.gzip)(content, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
+    promisify(zlib.brotliCompress)(content).then((packed) => writeFile(`${file}.br`, packed)),
+  ]);
+}
+
+console.log('Building the web app');
+await rm(staging, { recursive: true, force: true });
+await expo(
+  [
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    staging,
+    '--max-workers',
+    '3',
+    ...(quick ? ['--no-minify'] : []),
+  ],
+  { quiet: true },
+);
+
+const page = path.join(staging, 'index.html');
+const fontTags = await writeFonts(staging);
+await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fontTags}</head>`));
+await rm(path.join(staging, 'metadata.json'), { force: true });
+await writeServiceWorker(staging, { minify: !quick });
+if (!quick)
+  await Promise.all(
+    filesUnder(staging)
+      .filter((file) => /\.(js|css|html)$/.test(file))
+      .map(compress),
+  );
+
+await rm(output, { recursive: true, force: true });
+await rename(staging, output);
