@@ -26,6 +26,11 @@ const catalogue = {
     en: 'This time is in the future. Choose now or earlier.',
     nl: 'Dit tijdstip ligt in de toekomst. Kies nu of eerder.',
   },
+  period_reversed: { en: 'The end lies before the start.', nl: 'Het einde ligt voor het begin.' },
+  period_too_long: {
+    en: 'Choose a period of at most {{max}} years.',
+    nl: 'Kies een periode van hoogstens {{max}} jaar.',
+  },
   unknown_site: { en: 'This site does not exist.', nl: 'Deze locatie bestaat niet.' },
   unknown_member: {
     en: 'This person is not in your organisation.',

@@ -1,6 +1,7 @@
 import { actionKind, type Action } from './action';
 import { alertKind, type Alert } from './alert';
 import { analysisKind, type Analysis } from './analysis';
+import { hoursKind, type Hours } from './hours';
 import { incidentKind, type Incident } from './incident';
 import type { BaseRecord, Kind } from './kind';
 import { memberKind, type Member } from './member';
@@ -19,6 +20,7 @@ export interface RecordOf {
   message: Message;
   observation: Observation;
   alert: Alert;
+  hours: Hours;
 }
 
 export type Entity = keyof RecordOf;
@@ -34,6 +36,7 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
   message: messageKind,
   observation: observationKind,
   alert: alertKind,
+  hours: hoursKind,
 };
 
 export const entities = Object.keys(kinds) as Entity[];
