@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkAnswers } from '../forms/checkAnswers';
 import { Refusal } from '../problems';
 import { incidentAudience } from '../rules/audiences';
 import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../rules/incidentEdits';
@@ -52,6 +53,10 @@ export interface Incident extends BaseRecord {
   weather?: Weather;
   standardFields: Answers;
   industryFields: Answers;
+  /** The form that was last filled in, which a closed incident keeps. */
+  formId?: string;
+  /** Per answer to a custom question, the id of the version that it was given on. */
+  answerForms?: Answers;
   photoPaths: string[];
   sharedWith: string[];
   /** Its number in another register or system. */
@@ -95,11 +100,12 @@ export const incidentKind: Kind<Incident> = {
     addressSource: z.enum(addressSources),
     weather: weatherSchema,
     reference: text(textLimits.name),
+    formId: text(textLimits.name),
   },
   trustedFields: { importId: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
-  maps: ['standardFields', 'industryFields'],
-  staffFields: ['standardFields', 'industryFields'],
+  maps: ['standardFields', 'industryFields', 'answerForms'],
+  staffFields: ['standardFields', 'industryFields', 'formId', 'answerForms'],
   defaults: { description: '', nearMiss: false, status: 'reported' },
   required: ['title', 'occurredAt'],
 
@@ -128,6 +134,7 @@ export const incidentKind: Kind<Incident> = {
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
     decideStatus(step);
     requireSite(step);
+    checkAnswers(step);
     if (touched.includes('sharedWith')) requireMembers(step, 'sharedWith', after.sharedWith);
     if (!before) return;
 

@@ -2,10 +2,13 @@ import { actionKind, type Action } from './action';
 import { alertKind, type Alert } from './alert';
 import { analysisKind, type Analysis } from './analysis';
 import { hoursKind, type Hours } from './hours';
+import { formKind, type CustomForm } from './form';
 import { incidentKind, type Incident } from './incident';
+import { injuryKind, type Injury } from './injury';
 import type { BaseRecord, Kind } from './kind';
 import { memberKind, type Member } from './member';
 import { messageKind, type Message } from './message';
+import { noticeKind, type Notice } from './notice';
 import { observationKind, type Observation } from './observation';
 import { organisationKind, type Organisation } from './organisation';
 import { siteKind, type Site } from './site';
@@ -14,7 +17,10 @@ export interface RecordOf {
   organisation: Organisation;
   member: Member;
   site: Site;
+  form: CustomForm;
   incident: Incident;
+  injury: Injury;
+  notice: Notice;
   action: Action;
   analysis: Analysis;
   message: Message;
@@ -30,7 +36,10 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
   organisation: organisationKind,
   member: memberKind,
   site: siteKind,
+  form: formKind,
   incident: incidentKind,
+  injury: injuryKind,
+  notice: noticeKind,
   action: actionKind,
   analysis: analysisKind,
   message: messageKind,

@@ -1,3 +1,4 @@
+import { isFormStamp } from '../forms/checkAnswers';
 import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
 import type { Step } from '../records/kind';
@@ -7,6 +8,7 @@ import { canEditIncident } from './status';
 const placeFields = ['address', 'addressSource', 'weather'];
 
 export function isAutomatic(incident: Incident, field: string): boolean {
+  if (isFormStamp(field)) return true;
   if (field === 'weather') return incident.weather?.source === 'auto';
   return (
     placeFields.includes(field) && incident.addressSource !== undefined && incident.addressSource !== 'manual'

@@ -1,0 +1,147 @@
+import { problem, type Problem } from '../problems';
+import type { Language } from '../text/define';
+import { BUILT_IN_PLACES, BUILT_IN_PROFILES, composeSections, INDUSTRY_SETS, placesOf } from './catalogue';
+import { needed } from './content/build';
+import { CLASSIFY, EVENT, RISK } from './content/core';
+import { categoryLabels } from '../text/vocabulary';
+import {
+  isPickList,
+  labelIn,
+  optionsFrom,
+  optionsOf,
+  testsOf,
+  type Condition,
+  type Label,
+  type Question,
+  type Section,
+} from './definition';
+
+export const formLimits = {
+  sections: 50,
+  questions: 300,
+  options: 100,
+  label: 200,
+  help: 500,
+  tests: 10,
+} as const;
+
+const fact = (key: string, en: string, nl: string): Question => ({
+  ...needed(key, 'one', en, nl),
+  options: optionsOf(needed(key, 'ynu', en, nl)).slice(0, 2),
+});
+
+/** What a custom condition can test beside the form's own questions. None of it depends on the profile. */
+export const CONDITION_SUBJECTS: Question[] = [
+  { ...needed('category', 'one', 'Category', 'Categorie'), options: optionsFrom(categoryLabels) },
+  fact('nearMiss', 'Near miss', 'Bijna-ongeval'),
+  fact('full', 'Full investigation', 'Volledig onderzoek'),
+  fact('hurt', 'Someone was hurt', 'Er is iemand gewond'),
+  fact('cannotDoOwnWork', 'Absent or on modified work', 'Verzuim of aangepast werk'),
+  fact('personInvolved', 'A person was involved', 'Er was een persoon betrokken'),
+  fact('equipmentInvolved', 'Equipment was involved', 'Er was een arbeidsmiddel betrokken'),
+  fact('environmentAffected', 'The environment was affected', 'Er zijn gevolgen voor het milieu'),
+  fact('damaged', 'There is damage', 'Er is schade'),
+  fact('hasActions', 'There are actions', 'Er zijn acties'),
+  fact('actionsDone', 'All actions are done', 'Alle acties zijn gereed'),
+  fact(
+    'onlyWeakControls',
+    'Only administrative or PPE measures',
+    'Alleen organisatorische maatregelen of PBM',
+  ),
+  fact('sevesoSite', 'Seveso site', 'Seveso-inrichting'),
+  ...[CLASSIFY, EVENT, RISK]
+    .flatMap(({ questions }) => questions)
+    .filter(({ key }) => ['severity', 'workRelation', 'potentialSeverity', 'likelihood'].includes(key)),
+];
+
+const FIXED_SECTIONS = composeSections(Object.values(INDUSTRY_SETS), []);
+const PROFILE_PLACES = placesOf(Object.values(BUILT_IN_PROFILES).flat());
+
+const isBlank = ({ en, nl }: Label) => !en.trim() && !nl.trim();
+
+/** A profile's own keys may be reused, with their type, so that a copy keeps feeding the same charts. */
+function clashes({ key, type }: Question): boolean {
+  const copied = PROFILE_PLACES.get(key)?.[0]?.question;
+  if (copied) return copied.type !== type;
+  return (
+    type === 'controls' ||
+    BUILT_IN_PLACES.has(key) ||
+    CONDITION_SUBJECTS.some((subject) => subject.key === key)
+  );
+}
+
+function dependsOnItself(start: string, needs: ReadonlyMap<string, string[]>): boolean {
+  const reached = new Set(needs.get(start));
+  for (const key of reached) for (const next of needs.get(key) ?? []) reached.add(next);
+  return reached.has(start);
+}
+
+/** What keeps a custom form from being published. `field` is the key of the section or question at fault. */
+export function publishProblems(sections: readonly Section[], language: Language = 'en'): Problem[] {
+  const all = sections.flatMap((section) => section.questions.map((question) => ({ question, section })));
+  const live = all.filter(({ question, section }) => !question.retired && !section.retired);
+  if (all.length > formLimits.questions)
+    return [problem('too_many', { field: 'sections', params: { max: formLimits.questions } })];
+
+  const problems: Problem[] = [];
+  const report = (code: Problem['code'], field: string, name: Label, other?: Label) =>
+    problems.push(
+      problem(code, {
+        field,
+        params: { name: labelIn(name, language), ...(other && { other: labelIn(other, language) }) },
+      }),
+    );
+
+  function checkCondition(when: Condition | undefined, field: string, name: Label): void {
+    for (const { key, is } of testsOf(when)) {
+      const own = all.find(({ question }) => question.key === key);
+      const subject = own?.question ?? CONDITION_SUBJECTS.find((found) => found.key === key);
+      const offered = subject ? optionsOf(subject).filter(({ retired }) => !retired) : [];
+      if (own && !live.includes(own)) report('form_retired_condition', field, name, own.question.label);
+      else if (
+        !subject ||
+        is?.length === 0 ||
+        is?.some((code) => !offered.some((option) => option.code === code))
+      ) {
+        report('form_broken_condition', field, name);
+      }
+    }
+  }
+
+  const sectionKeys = new Set(FIXED_SECTIONS.map(({ key }) => key));
+  for (const { key, title, when, retired } of sections) {
+    if (sectionKeys.has(key)) report('form_key_taken', key, title);
+    sectionKeys.add(key);
+    if (retired) continue;
+    if (isBlank(title)) problems.push(problem('form_unnamed_section', { field: key }));
+    checkCondition(when, key, title);
+  }
+
+  const needs = new Map(
+    live.map(({ question, section }) => [
+      question.key,
+      [...testsOf(section.when), ...testsOf(question.when)].map(({ key }) => key),
+    ]),
+  );
+  const seen = new Set<string>();
+  for (const place of all) {
+    const { question, section } = place;
+    const { key, label, options = [] } = question;
+    if (seen.has(key) || clashes(question)) report('form_key_taken', key, label);
+    seen.add(key);
+    if (!live.includes(place)) continue;
+    if (isBlank(label)) report('form_unnamed_question', key, section.title);
+    const offered = optionsOf(question).filter(({ retired }) => !retired);
+    const distinct = new Set(options.map(({ code }) => code)).size === options.length;
+    if (
+      isPickList(question) &&
+      (!offered.length || !distinct || offered.some((option) => isBlank(option.label)))
+    ) {
+      report('form_needs_options', key, label);
+    }
+    checkCondition(question.when, key, label);
+    if (dependsOnItself(key, needs)) report('form_circular', key, label);
+  }
+  if (!live.length) problems.push(problem('form_empty', { field: 'sections' }));
+  return problems;
+}

@@ -1,0 +1,93 @@
+import type { Answer } from '../records/kind';
+import type { Language, Phrase } from '../text/define';
+import { yesNoUnknownLabels } from '../text/vocabulary';
+
+export type Label = Phrase;
+
+export const QUESTION_TYPES = [
+  'ynu',
+  'one',
+  'many',
+  'text',
+  'long',
+  'number',
+  'int',
+  'money',
+  'date',
+  'datetime',
+  'member',
+  /** A member's uid, or a name typed in. */
+  'person',
+  /** Ids of other incidents. */
+  'incidents',
+  /** Answered on each of the incident's actions. */
+  'controls',
+] as const;
+export type QuestionType = (typeof QUESTION_TYPES)[number];
+
+/** `key` names a question or a fact (see facts.ts). Without `is`, any answer will do. */
+export type Test = { key: string; is?: string[] };
+export type Condition = Test | { all: Condition[] } | { any: Condition[] };
+
+export type Option = { code: string; label: Label; help?: Label; retired?: boolean };
+
+export type Question = {
+  key: string;
+  type: QuestionType;
+  label: Label;
+  help?: Label;
+  options?: Option[];
+  /** Counts for completeness while it is shown. */
+  need?: boolean;
+  when?: Condition;
+  unit?: string;
+  min?: number;
+  max?: number;
+  format?: 'cas' | 'un';
+  retired?: boolean;
+};
+
+export type Section = {
+  key: string;
+  title: Label;
+  questions: Question[];
+  when?: Condition;
+  retired?: boolean;
+};
+
+export const optionsFrom = (labels: Record<string, Label>): Option[] =>
+  Object.entries(labels).map(([code, label]) => ({ code, label }));
+
+const YES_NO_UNKNOWN = optionsFrom(yesNoUnknownLabels);
+
+export const isPickList = ({ type }: Question) => type === 'ynu' || type === 'one' || type === 'many';
+export const isNumeric = ({ type }: Question) => type === 'number' || type === 'int' || type === 'money';
+
+export const optionsOf = (question: Question): Option[] =>
+  question.type === 'ynu' ? YES_NO_UNKNOWN : (question.options ?? []);
+
+/** A custom form need not be translated: the other language stands in. */
+export const labelIn = (label: Label, language: Language) => label[language] || label.en || label.nl;
+
+export const isAnswered = (value: Answer | undefined): value is Answer =>
+  value !== undefined && value !== '' && !(Array.isArray(value) && value.length === 0);
+
+export function testsOf(condition: Condition | undefined): Test[] {
+  if (!condition) return [];
+  if ('key' in condition) return [condition];
+  return ('all' in condition ? condition.all : condition.any).flatMap(testsOf);
+}
+
+export function holds(
+  condition: Condition | undefined,
+  valueOf: (key: string) => Answer | undefined,
+): boolean {
+  if (!condition) return true;
+  if ('all' in condition) return condition.all.every((part) => holds(part, valueOf));
+  if ('any' in condition) return condition.any.some((part) => holds(part, valueOf));
+  const value = valueOf(condition.key);
+  if (!isAnswered(value)) return false;
+  const { is } = condition;
+  if (!is) return true;
+  return Array.isArray(value) ? value.some((code) => is.includes(code)) : is.includes(String(value));
+}

@@ -1,0 +1,180 @@
+import type { Answer } from '../records/kind';
+import type { Notice } from '../records/notice';
+import { defineText, type Language } from '../text/define';
+import { formatDate, formatNumber } from '../text/format';
+import { translator } from '../text/translate';
+import { formerMemberLabel } from '../text/vocabulary';
+import { isInjuryDerived } from './answers';
+import type { CaseSheet } from './caseSheet';
+import { answerMaps, type Place } from './catalogue';
+import { CLASSIFY } from './content/core';
+import { INJURY } from './content/injury';
+import { partyLabels } from './content/parties';
+import { labelIn, optionsOf, type Question } from './definition';
+import type { InjurySheet } from './injurySheet';
+import type { FormLibrary } from './library';
+
+export const formText = defineText('forms', {
+  earlier: { en: 'Answers from an earlier form', nl: 'Antwoorden uit een eerder formulier' },
+  notices: { en: 'Parties informed', nl: 'Gemeld aan' },
+  notified: { en: '{{when}}, by {{by}}', nl: '{{when}}, door {{by}}' },
+  reference: { en: 'reference {{reference}}', nl: 'kenmerk {{reference}}' },
+  notNotified: { en: 'Not notified: {{reason}}', nl: 'Niet gemeld: {{reason}}' },
+  person: { en: 'Injured person {{number}}', nl: 'Getroffene {{number}}' },
+  unavailable: { en: 'Deleted incident', nl: 'Verwijderd incident' },
+});
+
+export interface Wording {
+  language: Language;
+  timeZone?: string;
+  memberName?(uid: string): string | undefined;
+  incidentName?(id: string): string | undefined;
+}
+
+export interface DescribedAnswer {
+  key: string;
+  label: string;
+  value: string;
+}
+
+export interface DescribedSection {
+  title: string;
+  answers: DescribedAnswer[];
+}
+
+const UID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+function formatMoney(cents: number, language: Language): string {
+  const euros = formatNumber(Math.floor(cents / 100), language, 0);
+  const rest = String(cents % 100).padStart(2, '0');
+  return language === 'nl' ? `€ ${euros},${rest}` : `€${euros}.${rest}`;
+}
+
+function describeItem(
+  question: Question | undefined,
+  value: string | number | boolean,
+  wording: Wording,
+): string {
+  const { language } = wording;
+  if (typeof value === 'number') {
+    if (question?.type === 'money') return formatMoney(value, language);
+    return [formatNumber(value, language, 10), question?.unit].filter(Boolean).join(' ');
+  }
+  const code = String(value);
+  switch (question?.type) {
+    case 'date':
+    case 'datetime':
+      if (Number.isNaN(Date.parse(code))) return code;
+      return formatDate(code, question.type === 'date' ? 'date' : 'dateTime', language, wording.timeZone);
+    case 'member':
+    case 'person':
+      return UID.test(code) ? (wording.memberName?.(code) ?? formerMemberLabel[language]) : code;
+    case 'incidents':
+      return wording.incidentName?.(code) ?? translator(formText, language)('unavailable');
+    default: {
+      const option = question && optionsOf(question).find((found) => found.code === code);
+      return option ? labelIn(option.label, language) : code;
+    }
+  }
+}
+
+export function describeValue(question: Question | undefined, value: Answer, wording: Wording): string {
+  const items = [value].flat().map((item) => describeItem(question, item, wording));
+  return items.join(items.some((item) => item.includes(',')) ? '; ' : ', ');
+}
+
+/** The question behind a changed field of an incident (`standardFields.x`) or of an injured person. */
+export function questionOfField(library: FormLibrary, entity: string, field: string): Question | undefined {
+  if (entity === 'injury') return INJURY.questions.find(({ key }) => key === field);
+  const [root, key = ''] = field.split('.');
+  return answerMaps.some((map) => map === root) ? library.question(key) : undefined;
+}
+
+/** The question as it read when the stored answer was given. */
+export function questionAsAnswered(sheet: CaseSheet, { question }: Place): Question {
+  if (
+    sheet.stored(question.key) === undefined ||
+    (!sheet.form.custom && !sheet.file.incident.answerForms?.[question.key])
+  ) {
+    return question;
+  }
+  return sheet.isFixed(question.key) ? question : (sheet.origin(question.key)[0]?.question ?? question);
+}
+
+function describeAnswer(
+  key: string,
+  question: Question | undefined,
+  value: Answer | undefined,
+  wording: Wording,
+) {
+  if (value === undefined) return [];
+  const label = question ? labelIn(question.label, wording.language) : key;
+  return [{ key, label, value: describeValue(question, value, wording) }];
+}
+
+/** Answers that count but that today's form does not ask for, under the labels they were given to. */
+export function earlierAnswers(sheet: CaseSheet, wording: Wording): DescribedAnswer[] {
+  const keys = new Set(answerMaps.flatMap((map) => Object.keys(sheet.file.incident[map] ?? {})));
+  return [...keys].flatMap((key) =>
+    sheet.placeOf(key) ? [] : describeAnswer(key, sheet.origin(key)[0]?.question, sheet.value(key), wording),
+  );
+}
+
+export function describeNotice(notice: Notice, { language, timeZone }: Wording): string {
+  const t = translator(formText, language);
+  const { notifiedAt, notifiedBy, reference, reason } = notice;
+  if (!notifiedAt) return t('notNotified', { reason });
+  const made = t('notified', {
+    when: formatDate(notifiedAt, 'dateTime', language, timeZone),
+    by: notifiedBy,
+  });
+  return reference ? `${made}, ${t('reference', { reference })}` : made;
+}
+
+export function describePerson(person: InjurySheet, wording: Wording): DescribedAnswer[] {
+  return person
+    .asked(INJURY)
+    .flatMap(({ question }) => describeAnswer(question.key, question, person.value(question.key), wording));
+}
+
+/** Everything that counts, as labelled text. Severity and "anyone hurt" are the incident's own, and left out. */
+export function describeSections(
+  sheet: CaseSheet,
+  { injuryData = false, ...given }: Wording & { injuryData?: boolean },
+): DescribedSection[] {
+  const wording = { timeZone: sheet.library.settings.timeZone, ...given };
+  const t = translator(formText, wording.language);
+  const mayShow = ({ key }: DescribedAnswer) => injuryData || !isInjuryDerived(sheet, key);
+
+  const asked = sheet.form.sections
+    .filter((section) => section !== CLASSIFY)
+    .map((section) => ({
+      title: labelIn(section.title, wording.language),
+      answers: sheet.asked(section).flatMap((place) => {
+        const { key } = place.question;
+        if (key === 'fullInvestigation') return [];
+        return describeAnswer(key, questionAsAnswered(sheet, place), sheet.value(key), wording).filter(
+          mayShow,
+        );
+      }),
+    }));
+  const people = (injuryData ? sheet.people : []).map((person, index) => ({
+    title: t('person', { number: index + 1 }),
+    answers: describePerson(person, wording),
+  }));
+  // A written reason for not notifying is often about someone's injury.
+  const notices = (sheet.file.notices ?? [])
+    .filter(({ notifiedAt }) => injuryData || notifiedAt)
+    .map((notice) => ({
+      key: notice.id,
+      label: partyLabels[notice.party][wording.language],
+      value: describeNotice(notice, wording),
+    }));
+
+  return [
+    ...asked,
+    { title: t('earlier'), answers: earlierAnswers(sheet, wording).filter(mayShow) },
+    ...people,
+    { title: t('notices'), answers: notices },
+  ].filter(({ answers }) => answers.length > 0);
+}

@@ -1,0 +1,30 @@
+import type { Party } from '../../records/notice';
+import type { CaseSheet } from '../caseSheet';
+import type { Label } from '../definition';
+import type { InjurySheet } from '../injurySheet';
+
+/** `probable`: the answers point to a duty. `check`: an answer is missing or uncertain. There is no "not reportable". */
+export type FlagLevel = 'probable' | 'check';
+
+export interface Ground<S> {
+  code: string;
+  level: FlagLevel;
+  label: Label;
+  applies(sheet: S): boolean;
+}
+
+/** Someone who has to be told, and the grounds for it. */
+export interface Duty {
+  party: Party;
+  /** A duty towards an authority, which also calls for the full investigation. */
+  reportable: boolean;
+  instruction: Label;
+  source?: string;
+  grounds: Ground<CaseSheet>[];
+}
+
+export interface LegalRules {
+  duties: Duty[];
+  /** Why an injured person goes on the accident register. */
+  register: Ground<InjurySheet>[];
+}

@@ -1,0 +1,77 @@
+import type { Notice } from '../../records/notice';
+import { defineText, type Language } from '../../text/define';
+import { translator } from '../../text/translate';
+import type { CaseSheet } from '../caseSheet';
+import type { InjurySheet } from '../injurySheet';
+import type { Duty, FlagLevel, Ground, LegalRules } from './duty';
+import { NETHERLANDS } from './netherlands';
+
+const RULES_BY_COUNTRY: Partial<Record<string, LegalRules>> = { NL: NETHERLANDS };
+
+export const hasLegalRules = (country: string) => RULES_BY_COUNTRY[country] !== undefined;
+
+export interface Flag {
+  duty: Duty;
+  level: FlagLevel;
+  grounds: Ground<CaseSheet>[];
+}
+
+/** The duties that the answers point to, whether or not anyone has acted on them. */
+export function dutiesOf(sheet: CaseSheet): Flag[] {
+  const flags: Flag[] = [];
+  for (const duty of RULES_BY_COUNTRY[sheet.library.settings.country]?.duties ?? []) {
+    const found = duty.grounds.filter((ground) => ground.applies(sheet));
+    if (!found.length) continue;
+    const level = found.some((ground) => ground.level === 'probable') ? 'probable' : 'check';
+    flags.push({ duty, level, grounds: found.filter((ground) => ground.level === level) });
+  }
+  return flags;
+}
+
+/** A written reason covers only the grounds that it was written for: a later hospital admission flags again. */
+function isSettled({ duty, grounds }: Flag, notices: readonly Notice[]): boolean {
+  const given = notices.filter(({ party }) => party === duty.party);
+  return (
+    given.some(({ notifiedAt }) => notifiedAt) ||
+    grounds.every(({ code }) => given.some((notice) => notice.grounds.includes(code)))
+  );
+}
+
+/** Drafts and imported history raise no flags. */
+export function flaggedDuties(sheet: CaseSheet): Flag[] {
+  const { status, importId } = sheet.file.incident;
+  return status === 'draft' || importId ? [] : dutiesOf(sheet);
+}
+
+/** The flags that still need a notification or a written reason. */
+export function openFlags(sheet: CaseSheet): Flag[] {
+  return flaggedDuties(sheet).filter((flag) => !isSettled(flag, sheet.file.notices ?? []));
+}
+
+/** Why this person goes on the accident register; empty if nothing says so. */
+export function registerGrounds(person: InjurySheet): Ground<InjurySheet>[] {
+  const { library, file } = person.incident;
+  if (file.incident.status === 'draft' || !person.countsForRates) return [];
+  return (RULES_BY_COUNTRY[library.settings.country]?.register ?? []).filter((ground) =>
+    ground.applies(person),
+  );
+}
+
+const flagText = defineText('flags', {
+  probable: {
+    en: 'Probably reportable: {{grounds}}. {{instruction}}',
+    nl: 'Waarschijnlijk meldingsplichtig: {{grounds}}. {{instruction}}',
+  },
+  check: {
+    en: 'Check now whether this is reportable: {{grounds}}.',
+    nl: 'Controleer nu of dit meldingsplichtig is: {{grounds}}.',
+  },
+  inform: { en: 'Note: {{grounds}}. {{instruction}}', nl: 'Let op: {{grounds}}. {{instruction}}' },
+});
+
+export function describeFlag({ duty, level, grounds }: Flag, language: Language): string {
+  return translator(flagText, language)(duty.reportable ? level : 'inform', {
+    grounds: grounds.map(({ label }) => label[language]).join(', '),
+    instruction: duty.instruction[language],
+  });
+}

@@ -1,0 +1,132 @@
+import type { CustomForm } from '../records/form';
+import type { Industry, Organisation } from '../records/organisation';
+import { industryLabels, standardProfileLabels } from '../text/vocabulary';
+import {
+  BUILT_IN_PLACES,
+  BUILT_IN_PROFILES,
+  composeSections,
+  INDUSTRY_SETS,
+  isIncidentField,
+  placesOf,
+  type Place,
+  type Places,
+} from './catalogue';
+import { isPickList, labelIn, type Label, type Question, type Section } from './definition';
+
+/** One profile with one industry set. */
+export interface Form {
+  /** `vca/construction`, or `<id of a custom form>/construction`. */
+  id: string;
+  title: Label;
+  sections: readonly Section[];
+  places: Places;
+  custom?: CustomForm;
+}
+
+export type FormSettings = Pick<
+  Organisation,
+  'industry' | 'standardProfile' | 'departments' | 'injuryDetails' | 'country' | 'timeZone'
+>;
+
+/** Newest first. Two admins who publish the same revision offline are ordered by time. */
+export function newestFirst(forms: readonly CustomForm[]): CustomForm[] {
+  return [...forms].sort(
+    (a, b) => b.revision - a.revision || b.createdAt.localeCompare(a.createdAt) || a.id.localeCompare(b.id),
+  );
+}
+
+function withDepartments(section: Section, departments: readonly string[]): Section {
+  if (section.key !== 'general' || !departments.length) return section;
+  const options = departments.map((name) => ({ code: name, label: { en: name, nl: name } }));
+  const questions = section.questions.map((question): Question =>
+    question.key === 'department' ? { ...question, type: 'one', options } : question,
+  );
+  return { ...section, questions };
+}
+
+const customPlaces = new WeakMap<CustomForm, Places>();
+
+export function placesOfCustom(form: CustomForm): Places {
+  let places = customPlaces.get(form);
+  if (!places) customPlaces.set(form, (places = placesOf(form.sections)));
+  return places;
+}
+
+/** Every form that an organisation uses or has used. Make one and share it between incidents. */
+export class FormLibrary {
+  readonly settings: FormSettings;
+  /** The published custom forms, newest first. */
+  readonly versions: readonly CustomForm[];
+  readonly current: Form;
+  private readonly forms = new Map<string, Form>();
+
+  constructor(settings: FormSettings, customForms: readonly CustomForm[]) {
+    this.settings = settings;
+    this.versions = newestFirst(customForms);
+    const { standardProfile = 'iso45001', industry } = settings;
+    this.current = this.compose(
+      standardProfile === 'custom' ? (this.versions[0]?.id ?? 'custom') : standardProfile,
+      industry,
+    );
+  }
+
+  private compose(profile: string, industry: Industry): Form {
+    const builtIn = profile === 'iso45001' || profile === 'vca' ? profile : undefined;
+    const custom = this.version(profile);
+    const sections = composeSections(
+      [withDepartments(INDUSTRY_SETS[industry], this.settings.departments ?? [])],
+      builtIn ? BUILT_IN_PROFILES[builtIn] : (custom?.sections ?? []),
+    );
+    const name = custom?.name ?? standardProfileLabels[builtIn ?? 'custom'];
+    const { en, nl } = industryLabels[industry];
+    const title = { en: `${labelIn(name, 'en')} · ${en}`, nl: `${labelIn(name, 'nl')} · ${nl}` };
+    return { id: `${profile}/${industry}`, title, sections, places: placesOf(sections), custom };
+  }
+
+  version(id: unknown): CustomForm | undefined {
+    return id === undefined ? undefined : this.versions.find((form) => form.id === id);
+  }
+
+  form(id: string | undefined): Form {
+    if (id === undefined || id === this.current.id) return this.current;
+    let form = this.forms.get(id);
+    if (!form) {
+      const [profile = '', industry = ''] = id.split('/');
+      form = Object.hasOwn(INDUSTRY_SETS, industry)
+        ? this.compose(profile, industry as Industry)
+        : this.current;
+      this.forms.set(id, form);
+    }
+    return form;
+  }
+
+  /** Where a key stood when it was answered: in the custom form `versionId`, else in the built-in content. */
+  origin(key: string, versionId?: unknown): readonly Place[] {
+    const version = this.version(versionId);
+    const places = (version && placesOfCustom(version).get(key)) ?? BUILT_IN_PLACES.get(key);
+    if (places) return places;
+    for (const form of this.versions) {
+      const found = placesOfCustom(form).get(key);
+      if (found) return found;
+    }
+    return [];
+  }
+
+  /** A key's question as it reads today, or as it last read. */
+  question(key: string): Question | undefined {
+    return (this.current.places.get(key) ?? this.origin(key))[0]?.question;
+  }
+
+  /** The questions of today's form, each once, without the incident's own fields. */
+  questions(): Question[] {
+    return [...this.current.places].flatMap(([key, [place]]) =>
+      place && !isIncidentField(key) && place.question.type !== 'controls' ? [place.question] : [],
+    );
+  }
+
+  pickLists(): Question[] {
+    return this.questions().filter(
+      (question) => isPickList(question) && question.key !== 'fullInvestigation',
+    );
+  }
+}

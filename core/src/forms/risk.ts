@@ -1,0 +1,25 @@
+import type { Severity } from '../records/incident';
+import { label } from './content/build';
+
+export type RiskLevel = 'low' | 'medium' | 'high';
+
+export const riskLevelLabels = {
+  low: label('Low risk', 'Laag risico'),
+  medium: label('Medium risk', 'Gemiddeld risico'),
+  high: label('High risk', 'Hoog risico'),
+};
+
+/** Per worst credible outcome, the level for likelihood 1 to 5. */
+const MATRIX: Record<Severity, readonly RiskLevel[]> = {
+  fatal: ['medium', 'medium', 'high', 'high', 'high'],
+  serious: ['low', 'medium', 'medium', 'high', 'high'],
+  moderate: ['low', 'low', 'medium', 'medium', 'medium'],
+  minor: ['low', 'low', 'low', 'low', 'medium'],
+};
+
+/** Worst first, as the matrix is drawn. */
+export const RISK_ROWS = Object.keys(MATRIX) as Severity[];
+
+export function riskLevel(potentialSeverity: Severity, likelihood: string): RiskLevel | undefined {
+  return MATRIX[potentialSeverity][Number(likelihood) - 1];
+}
