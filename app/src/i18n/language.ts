@@ -15,3 +15,5 @@ const useLanguageStore = create<Language>(deviceLanguage);
 export const useLanguage = (): Language => useLanguageStore();
 export const currentLanguage = (): Language => useLanguageStore.getState();
 export const showLanguage = (language: Language) => useLanguageStore.setState(language, true);
+
+export const languageNames: Record<Language, string> = { en: 'English', nl: 'Nederlands' };

@@ -1,0 +1,18 @@
+import { navigationText } from '../i18n/navigation';
+import { useText } from '../i18n/useText';
+import { colors } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+export function Logo({ color = 'primary' }: { color?: 'primary' | 'onPrimary' }) {
+  const t = useText(navigationText);
+  return (
+    <Row>
+      <Icon name="shield-checkmark" size="xl" color={colors[color]} />
+      <AppText variant="title" color={color} numberOfLines={1}>
+        {t('product')}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,14 @@
+import { AppText } from '../AppText';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+
+type Props = { question: string; label: string; onPress: () => void };
+
+export function OtherWay({ question, label, onPress }: Props) {
+  return (
+    <Row wrap gap="none" justify="center">
+      <AppText>{question}</AppText>
+      <PillButton variant="text" label={label} onPress={onPress} />
+    </Row>
+  );
+}

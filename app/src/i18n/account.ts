@@ -1,0 +1,42 @@
+import { defineText } from '@incident/core/text/define';
+
+export const accountText = defineText('account', {
+  tagline: {
+    en: 'Report it in a minute, with or without signal.',
+    nl: 'Meld het in een minuut, met of zonder bereik.',
+  },
+  signIn: { en: 'Sign in', nl: 'Inloggen' },
+  register: { en: 'Create account', nl: 'Account maken' },
+  noAccount: { en: 'New here?', nl: 'Nieuw hier?' },
+  hasAccount: { en: 'Have an account?', nl: 'Al een account?' },
+  name: { en: 'Your name', nl: 'Je naam' },
+  email: { en: 'E-mail', nl: 'E-mail' },
+  password: { en: 'Password', nl: 'Wachtwoord' },
+  passwordHint: { en: 'At least {{min}} characters.', nl: 'Minstens {{min}} tekens.' },
+  way: { en: 'How do you start?', nl: 'Hoe begin je?' },
+  join: { en: 'I have a code', nl: 'Ik heb een code' },
+  found: { en: 'New organisation', nl: 'Nieuwe organisatie' },
+  inviteCode: { en: 'Invite code', nl: 'Uitnodigingscode' },
+  inviteCodeHint: {
+    en: 'Your admin has one. You can paste the link too.',
+    nl: 'Die krijg je van je beheerder. Je kunt ook de link plakken.',
+  },
+  organisation: { en: 'Organisation name', nl: 'Naam van de organisatie' },
+  organisationHint: { en: 'You will be its admin.', nl: 'Jij wordt de beheerder.' },
+  industry: { en: 'Industry', nl: 'Branche' },
+  server: { en: 'Server address', nl: 'Serveradres' },
+  serverHint: { en: 'An invite link fills this in.', nl: 'Een uitnodigingslink vult dit in.' },
+  openInApp: { en: 'Open in the installed app', nl: 'Openen in de geïnstalleerde app' },
+  expired: {
+    en: 'You were signed out. Sign in to continue.',
+    nl: 'Je bent uitgelogd. Log in om verder te gaan.',
+  },
+  waiting_one: {
+    en: '1 item is waiting on this device. It is sent once you sign in.',
+    nl: 'Er wacht 1 item op dit apparaat. Het wordt verzonden zodra je inlogt.',
+  },
+  waiting_other: {
+    en: '{{count}} items are waiting on this device. They are sent once you sign in.',
+    nl: 'Er wachten {{count}} items op dit apparaat. Ze worden verzonden zodra je inlogt.',
+  },
+});

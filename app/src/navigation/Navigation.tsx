@@ -1,0 +1,59 @@
+import type { Role } from '@incident/core/records/member';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { useWide } from '../hooks/useWide';
+import { colors } from '../theme';
+import { isTab } from './destinations';
+import { linking } from './linking';
+import { isOpenTo } from './screenEntry';
+import { screenLayout } from './ScreenLayout';
+import { screens } from './screens';
+import { Sidebar } from './Sidebar';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page, text: colors.heading },
+};
+
+/** `role` is absent while nobody is signed in. */
+export function Navigation({ role }: { role: Role | undefined }) {
+  const wide = useWide();
+  const open = screens.filter((entry) => isOpenTo(entry, role));
+  return (
+    // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.
+    <NavigationContainer linking={linking} theme={theme} navigationInChildEnabled>
+      <Stack.Navigator
+        // A link opened while signed out is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenLayout}
+        layout={({ state, navigation, children }) => (
+          <View style={styles.frame}>
+            {wide && role && (
+              <Sidebar state={state} navigation={navigation} available={open.map(({ name }) => name)} />
+            )}
+            <View role="main" style={styles.main}>
+              {children}
+            </View>
+          </View>
+        )}
+      >
+        {role && <Stack.Screen name="Tabs" component={Tabs} />}
+        {open
+          .filter(({ name }) => !isTab(name))
+          .map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

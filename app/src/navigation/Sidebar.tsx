@@ -1,0 +1,99 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Logo } from '../components/Logo';
+import { PillButton } from '../components/PillButton';
+import { Touchable } from '../components/Touchable';
+import { navigationText } from '../i18n/navigation';
+import { useText } from '../i18n/useText';
+import { colors, radius, size, space } from '../theme';
+import { isSidebarDestination, isTab, sidebarDestinations } from './destinations';
+import type { ScreenName } from './params';
+
+type Props = {
+  state: NavigationState;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
+  available: ScreenName[];
+};
+
+export function Sidebar({ state, navigation, available }: Props) {
+  const t = useText(navigationText);
+  const insets = useSafeAreaInsets();
+  const current = state.routes
+    .map((route) => (route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name))
+    .filter(isSidebarDestination)
+    .pop();
+
+  function open(name: ScreenName) {
+    if (isTab(name)) navigation.navigate('Tabs', { screen: name }, { pop: true });
+    else navigation.navigate(name, undefined, { pop: true });
+  }
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('menu')}
+      style={[
+        styles.sidebar,
+        { width: size.sidebar + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
+      ]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+        <PillButton
+          icon="add"
+          label={t('reportIncident')}
+          onPress={() => open('QuickReport')}
+          style={styles.report}
+        />
+        {sidebarDestinations
+          .filter(({ name }) => available.includes(name))
+          .map(({ name, icon, activeIcon }) => {
+            const active = name === current;
+            return (
+              <Touchable
+                key={name}
+                aria-current={active ? 'page' : undefined}
+                onPress={() => open(name)}
+                style={[styles.item, active && styles.active]}
+              >
+                <Icon
+                  name={active ? activeIcon : icon}
+                  size="lg"
+                  color={active ? colors.primary : colors.body}
+                />
+                <AppText variant="strong" color={active ? 'primary' : 'body'} grow>
+                  {t(name)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { backgroundColor: colors.card, borderRightWidth: size.hairline, borderColor: colors.border },
+  content: { gap: space.xs, padding: space.lg },
+  logo: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.sm },
+  report: { marginVertical: space.sm },
+  item: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+  },
+  active: { backgroundColor: colors.primarySoft },
+});

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWide } from '../hooks/useWide';
+import { BottomBar } from './BottomBar';
+import { isTab } from './destinations';
+import { screenLayout } from './ScreenLayout';
+import { screens } from './screens';
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs() {
+  const wide = useWide();
+  return (
+    <Tab.Navigator
+      initialRouteName="Home"
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => !wide && <BottomBar {...props} />}
+    >
+      {screens
+        .filter(({ name }) => isTab(name))
+        .map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { isTab } from './destinations';
+import { screens } from './screens';
+
+const pathsOf = (entries: typeof screens) =>
+  Object.fromEntries(entries.map(({ name, path }) => [name, path]));
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['incidents://'],
+  config: {
+    // Puts Home under a screen opened by its URL, so that the back chevron leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: pathsOf(screens.filter(({ name }) => isTab(name))) },
+      ...pathsOf(screens.filter(({ name }) => !isTab(name))),
+    },
+  },
+};
