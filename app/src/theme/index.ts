@@ -36,30 +36,7 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
-export const categoryColors = {
-  safety: '#07519C',
-  health: '#B4509A',
-  environment: '#1E8A5A',
-  equipment_damage: '#D98400',
-  property_damage: '#6B7A90',
-} as const;
-
-export const severityColors = {
-  minor: '#1E8A5A',
-  moderate: '#D98400',
-  serious: '#C62828',
-  fatal: '#4A0D12',
-} as const;
-
-export const riskColors = { low: '#C8EBD8', medium: '#FCE2AE', high: '#F6B8B8' } as const;
-
-export const chartColors = {
-  series: colors.primary,
-  secondary: '#A9BAD1',
-  band: colors.primarySoft,
-  grid: colors.border,
-  signal: '#C62828',
-} as const;
+export { categoryColors, riskColors, severityColors } from '@incident/core/charts/palette';
 
 export const space = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
@@ -78,6 +55,7 @@ export const size = {
   raisedButton: 62,
   thumbnail: 72,
   textArea: 96,
+  pie: 144,
   qr: 208,
   sidebar: 232,
   sidePanel: 330,

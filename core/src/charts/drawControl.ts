@@ -1,5 +1,5 @@
 import type { Limits } from '../kpis/signals';
-import { boxPath, dotPath, labelWidth, point, type Label, type Shape } from './drawing';
+import { boxPath, diamondPath, dotPath, labelWidth, point, type Label, type Shape } from './drawing';
 import {
   axisLabel,
   timeAxes,
@@ -15,9 +15,6 @@ export interface ControlMark {
   running: boolean;
   limits: Limits | null;
 }
-
-const diamondPath = (x: number, y: number, r: number) =>
-  `M${point(x, y - r)}L${point(x + r, y)}L${point(x, y + r)}L${point(x - r, y)}Z`;
 
 /** A line of monthly counts over their usual range. A month outside it is a labelled diamond, not just red. */
 export function drawControl(marks: readonly ControlMark[], width: number, format: FormatCount): TimeDrawing {

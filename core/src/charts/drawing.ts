@@ -1,22 +1,4 @@
-/** A colour by its role. The screen and the PDF each map these to their own palette. */
-export type Ink =
-  | 'safety'
-  | 'health'
-  | 'environment'
-  | 'equipment_damage'
-  | 'property_damage'
-  | 'minor'
-  | 'moderate'
-  | 'serious'
-  | 'fatal'
-  | 'faint'
-  | 'primary'
-  | 'alarm'
-  | 'band'
-  | 'grid'
-  | 'heading'
-  | 'muted'
-  | 'paper';
+import type { Ink } from './palette';
 
 export const TEXTURE_TILE = 6;
 
@@ -28,6 +10,8 @@ export const TEXTURES = {
   upright: 'M3 0V6',
 };
 export type Texture = keyof typeof TEXTURES;
+export const TEXTURE_STROKE = { width: 1.2, opacity: 0.6 };
+export const DASHES = '4 4';
 
 export interface Paint {
   fill: Ink;
@@ -87,6 +71,13 @@ export function boxPath({ x, y, width, height }: Box, radius = 0): string {
 
 export const dotPath = (x: number, y: number, radius: number) =>
   boxPath({ x: x - radius, y: y - radius, width: radius * 2, height: radius * 2 }, radius);
+
+export const diamondPath = (x: number, y: number, r: number) =>
+  `M${point(x, y - r)}L${point(x + r, y)}L${point(x, y + r)}L${point(x - r, y)}Z`;
+
+export const texturesIn = ({ shapes }: Drawing) => [
+  ...new Set(shapes.flatMap((shape) => shape.texture ?? [])),
+];
 
 export function drawSwatch(paint: Paint, size: number): Drawing {
   const path = boxPath({ x: 0, y: 0, width: size, height: size }, 3);

@@ -1,0 +1,96 @@
+import type { Drill } from '../kpis/drill';
+import type { Facts } from '../kpis/facts';
+import type { Figures } from '../kpis/figures';
+import type { Filter } from '../kpis/filter';
+import type { ControlMark } from './drawControl';
+import type { Stack } from './drawColumns';
+import type { Paint } from './drawing';
+import type { Wording } from './wording';
+
+/** A number, its name and the records behind it. */
+export interface Datum {
+  label: string;
+  count: number;
+  drill: Drill;
+}
+
+export interface Series extends Datum {
+  paint: Paint;
+}
+
+/** A column of a chart over time, with the line that reads out its values. */
+export interface Reading {
+  readout: string;
+  drill: Drill;
+}
+
+export interface Bar extends Datum {
+  faint?: boolean;
+  detail?: string;
+}
+
+export type TimeChart =
+  | { kind: 'columns'; series: Series[]; stacks: (Stack & Reading)[] }
+  | { kind: 'control'; marks: (ControlMark & Reading)[] };
+
+export type Chart =
+  | TimeChart
+  | { kind: 'pie'; slices: Series[]; total: Datum }
+  | { kind: 'bars'; bars: Bar[] }
+  | { kind: 'risk' | 'body'; cells: Record<string, Datum> };
+
+export interface Cell {
+  text: string;
+  drill?: Drill;
+}
+
+export interface Table {
+  columns: string[];
+  rows: { label: string; cells: Cell[] }[];
+}
+
+/** One chart with its words and its table, for the screen and the PDF alike. */
+export interface Card {
+  id: string;
+  title: string;
+  note?: string;
+  chart?: Chart;
+  table?: Table;
+  /** What the chart leaves out. */
+  aside?: Datum;
+}
+
+export interface CardInput {
+  facts: Facts;
+  filter: Filter;
+  figures: Figures;
+  words: Wording;
+}
+
+export const datumOf = (words: Wording, count: number, drill: Drill): Datum => ({
+  label: words.group(drill),
+  count,
+  drill,
+});
+
+/** A zero opens nothing. */
+export const countCell = (words: Wording, count: number, drill: Drill): Cell => ({
+  text: words.number(count),
+  ...(count > 0 && { drill }),
+});
+
+/** A table of names and counts, with each count's share of `total`. */
+export function shareTable(
+  words: Wording,
+  columns: [string, string],
+  data: readonly Datum[],
+  total: number,
+): Table {
+  return {
+    columns: [...columns, words.t('share')],
+    rows: data.map(({ label, count, drill }) => ({
+      label,
+      cells: [countCell(words, count, drill), { text: words.percent(count / total) }],
+    })),
+  };
+}

@@ -1,0 +1,99 @@
+import { LIKELIHOOD_OPTIONS, ROOT_CAUSE_OPTIONS } from '../forms/content/core';
+import { BODY_PARTS } from '../forms/content/injury';
+import { labelIn, optionsOf, type Option } from '../forms/definition';
+import { UNSET } from '../kpis/dimensions';
+import type { Drill } from '../kpis/drill';
+import type { Facts } from '../kpis/facts';
+import { monthOf, wholeMonths, type Period } from '../kpis/period';
+import { questionOf } from '../kpis/questions';
+import type { Language, Phrase } from '../text/define';
+import { formatDate, formatNumber, formatPercent } from '../text/format';
+import { translator } from '../text/translate';
+import { categoryLabels, observationTypeLabels, severityLabels } from '../text/vocabulary';
+import { rateText } from './rateText';
+import { chartText } from './text';
+
+export const DASH = '–';
+
+/** Names the things that the figures count, in one language. */
+export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: Language) {
+  const t = translator(chartText, language);
+  const rate = translator(rateText, language);
+  const number = (value: number | null, digits = 1) =>
+    value === null ? DASH : formatNumber(value, language, digits);
+  const percent = (ratio: number | null) => (ratio === null ? DASH : formatPercent(ratio, language));
+  const phrase = (labels: Partial<Record<string, Phrase>>, code: string) =>
+    labels[code]?.[language] ?? t('notSet');
+  const option = (options: readonly Option[], code: string) => {
+    const found = options.find((candidate) => candidate.code === code);
+    return found ? labelIn(found.label, language) : code;
+  };
+  const siteNames = new Map(facts.sites.map(({ id, name }) => [id, name]));
+  const site = (id: string) => (id === UNSET ? t('noSite') : (siteNames.get(id) ?? t('removedSite')));
+
+  function period({ from, to }: Period): string {
+    const whole = wholeMonths(monthOf(from), monthOf(to));
+    const style = whole.from === from && whole.to === to ? 'monthYear' : 'date';
+    return [...new Set([from, to].map((day) => formatDate(day, style, language)))].join(` ${DASH} `);
+  }
+
+  /** The name of the group that a drill-down selects within its population. */
+  function group({ by, is, question }: Pick<Drill, 'by' | 'is' | 'question'>): string {
+    if (is === undefined) return t('other');
+    switch (by) {
+      case 'category':
+        return phrase(categoryLabels, is);
+      case 'severity':
+        return phrase(severityLabels, is);
+      case 'type':
+        return phrase(observationTypeLabels, is);
+      case 'site':
+        return site(is);
+      case 'overdue':
+        return t('overdueActions');
+      case 'onTime':
+        return t(is === 'true' ? 'onTimeActions' : 'lateActions');
+      case 'rootCause':
+        return is === UNSET ? t('noCause') : option(ROOT_CAUSE_OPTIONS, is);
+      case 'bodyPart':
+        return option(BODY_PARTS, is);
+      case 'risk': {
+        const [severity = '', likelihood = ''] = is.split(':');
+        return `${phrase(severityLabels, severity)}, ${option(LIKELIHOOD_OPTIONS, likelihood).toLowerCase()}`;
+      }
+      case 'answer': {
+        const asked = questionOf(facts.library, question ?? '');
+        return is === UNSET ? t('unanswered') : option(asked ? optionsOf(asked) : [], is);
+      }
+      case 'age':
+        return phrase({ ...chartText.phrases, month: chartText.phrases.monthOld }, is);
+      case 'caseSet':
+        return is === UNSET
+          ? rate('noClass')
+          : phrase({ ...rateText.phrases, dart: rateText.phrases.dartCases }, is);
+      default:
+        return t('total');
+    }
+  }
+
+  /** Says in full which records a drill-down shows. */
+  function drill(selected: Drill): string {
+    const { of, by, question, siteId } = selected;
+    const asked = questionOf(facts.library, question ?? '');
+    const obvious = by && (of === 'incidents' || by === 'overdue' || by === 'onTime' || by === 'caseSet');
+    return [
+      !obvious && t(of),
+      asked && labelIn(asked.label, language),
+      by && group(selected),
+      siteId && site(siteId),
+      of !== 'openActions' && period(selected),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  const incidents = (count: number) => t('incidentCount', { count, number: number(count) });
+  return { language, t, rate, number, percent, incidents, site, period, group, drill };
+}
+
+export type Wording = ReturnType<typeof wordingFor>;

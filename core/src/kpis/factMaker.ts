@@ -1,0 +1,106 @@
+import { CaseSheet, type CaseFile } from '../forms/caseSheet';
+import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
+import { bodyPartOf } from '../forms/content/injury';
+import type { InjurySheet } from '../forms/injurySheet';
+import type { FormLibrary } from '../forms/library';
+import type { Action } from '../records/action';
+import type { Analysis } from '../records/analysis';
+import type { Incident } from '../records/incident';
+import type { Observation } from '../records/observation';
+import type { Viewer } from '../rules/policy';
+import { isStaff } from '../rules/roles';
+import { fold } from '../text/fold';
+import { DAY, dayIn, type Day } from '../time/calendar';
+import type { ActionFact, IncidentFact, InjuryFact, ObservationFact } from './facts';
+import { monthOf } from './period';
+
+const NONE: readonly never[] = [];
+const distinct = (values: string[]) => (values.length > 0 ? [...new Set(values)] : NONE);
+
+/** Drafts are in no figure, and a reporter's figures leave out what was only shared with them. */
+export function countsFor(viewer: Viewer, incident: Incident): boolean {
+  return incident.status !== 'draft' && (isStaff(viewer) || incident.reporterUid === viewer.uid);
+}
+
+function injuryFact(person: InjurySheet): InjuryFact {
+  const { caseClass } = person;
+  const unharmed = !caseClass && person.is('treatment', 'none');
+  return {
+    id: person.injury.id,
+    incidentId: person.injury.incidentId,
+    caseClass,
+    workDaysLost: person.workDaysLost ?? person.daysLost,
+    countsForRates: person.countsForRates && !unharmed,
+  };
+}
+
+/** Turns records into facts. They hold for one form library and one day: an absence grows overnight. */
+export class FactMaker {
+  readonly library: FormLibrary;
+  readonly today: Day;
+  /** An analysis may name a factor in either language. Other wording keeps the spelling first met. */
+  private readonly causes = new Map(
+    ROOT_CAUSE_OPTIONS.flatMap(({ code, label }) =>
+      [code, label.en, label.nl].map((name) => [fold(name), code] as const),
+    ),
+  );
+
+  constructor(library: FormLibrary, today: Day) {
+    this.library = library;
+    this.today = today;
+  }
+
+  private dayOf(instant: string): Day {
+    return dayIn(this.library.settings.timeZone, instant);
+  }
+
+  private causeOf(words: string): string {
+    const key = fold(words);
+    if (!this.causes.has(key)) this.causes.set(key, words);
+    return this.causes.get(key) ?? words;
+  }
+
+  incident(file: CaseFile, analyses: readonly Analysis[]): IncidentFact {
+    const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
+    const sheet = new CaseSheet(this.library, file, this.today);
+    const day = this.dayOf(occurredAt);
+    const causes = [...sheet.codes('rootCauses'), ...analyses.flatMap((analysis) => analysis.rootCauses)];
+    return {
+      id,
+      day,
+      month: monthOf(day),
+      siteId,
+      category,
+      severity,
+      nearMiss,
+      closed:
+        file.incident.status === 'closed' && closedAt
+          ? {
+              on: this.dayOf(closedAt),
+              afterDays: Math.max(0, Date.parse(closedAt) - Date.parse(createdAt)) / DAY,
+            }
+          : undefined,
+      rootCauses: distinct(causes.map((cause) => this.causeOf(cause))),
+      potentialSeverity: sheet.text('potentialSeverity'),
+      likelihood: sheet.codes('likelihood')[0],
+      bodyParts: distinct(sheet.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
+      injuries: sheet.people.map(injuryFact),
+      actions: sheet.actions.map((action) => this.action(action, siteId)),
+      sheet,
+    };
+  }
+
+  action({ id, createdAt, dueDate, completedAt }: Action, siteId?: string): ActionFact {
+    return {
+      id,
+      siteId,
+      dueDate,
+      createdOn: this.dayOf(createdAt),
+      completedOn: completedAt && this.dayOf(completedAt),
+    };
+  }
+
+  observation({ id, createdAt, siteId, type }: Observation): ObservationFact {
+    return { id, siteId, type, day: this.dayOf(createdAt) };
+  }
+}

@@ -1,0 +1,67 @@
+import { caseFileOf, type CaseFile } from '../forms/caseSheet';
+import type { FormLibrary } from '../forms/library';
+import type { Analysis } from '../records/analysis';
+import type { Incident } from '../records/incident';
+import type { Records } from '../records/kind';
+import type { Observation } from '../records/observation';
+import type { Viewer } from '../rules/policy';
+import { isStaff } from '../rules/roles';
+import type { Day } from '../time/calendar';
+import { countsFor, FactMaker } from './factMaker';
+import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
+
+const sameRecords = (a: readonly object[] = [], b: readonly object[] = []) =>
+  a === b || (a.length === b.length && a.every((record, index) => record === b[index]));
+
+/** Reads facts from all the records that a viewer holds. A second read redoes only the incidents that changed. */
+export function factReader(library: FormLibrary, today: Day) {
+  const maker = new FactMaker(library, today);
+  const known = new WeakMap<
+    Incident,
+    { file: CaseFile; analyses: readonly Analysis[]; fact: IncidentFact }
+  >();
+  const observationFact = remembered((observation: Observation) => maker.observation(observation));
+
+  function incidentFact(records: Records, incident: Incident): IncidentFact {
+    const file = caseFileOf(records, incident);
+    const analyses = records.children('analysis', incident.id);
+    const before = known.get(incident);
+    const unchanged =
+      before &&
+      before.file.site === file.site &&
+      sameRecords(before.analyses, analyses) &&
+      sameRecords(before.file.actions, file.actions) &&
+      sameRecords(before.file.injuries, file.injuries) &&
+      sameRecords(before.file.notices, file.notices);
+    if (unchanged) return before.fact;
+    const fact = maker.incident(file, analyses);
+    known.set(incident, { file, analyses, fact });
+    return fact;
+  }
+
+  /** A reporter's figures also hold the actions that they own on other people's incidents. */
+  function ownedElsewhere(records: Records, viewer: Viewer): ActionFact[] {
+    return records.list('action').flatMap((action) => {
+      const incident = records.get('incident', action.incidentId);
+      const counted = incident && countsFor(viewer, incident);
+      return action.ownerUid === viewer.uid && !counted ? [maker.action(action, incident?.siteId)] : [];
+    });
+  }
+
+  return (records: Records, viewer: Viewer): Facts => {
+    const incidents = records
+      .list('incident')
+      .filter((incident) => countsFor(viewer, incident))
+      .map((incident) => incidentFact(records, incident));
+    const actions = incidents.flatMap((incident) => incident.actions);
+    return {
+      today,
+      library,
+      incidents,
+      actions: isStaff(viewer) ? actions : [...actions, ...ownedElsewhere(records, viewer)],
+      observations: records.list('observation').map(observationFact),
+      hours: records.list('hours'),
+      sites: records.list('site'),
+    };
+  };
+}

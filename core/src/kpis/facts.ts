@@ -1,0 +1,77 @@
+import type { CaseSheet } from '../forms/caseSheet';
+import type { FormLibrary } from '../forms/library';
+import type { Hours } from '../records/hours';
+import type { Category, Severity } from '../records/incident';
+import type { ObservationType } from '../records/observation';
+import type { Site } from '../records/site';
+import type { Day } from '../time/calendar';
+import type { Month } from './period';
+
+// Facts are what the figures need of each record, with every date already in the organisation's zone.
+// Working them out is the costly part, so they are kept until their record changes.
+
+export interface InjuryFact {
+  id: string;
+  incidentId: string;
+  caseClass?: string;
+  workDaysLost: number;
+  /** Someone working under our direction, hurt at work: the hours worked cover them. */
+  countsForRates: boolean;
+}
+
+export interface ActionFact {
+  id: string;
+  siteId?: string;
+  createdOn: Day;
+  dueDate: Day;
+  /** Absent while the action is open. */
+  completedOn?: Day;
+}
+
+export interface IncidentFact {
+  id: string;
+  day: Day;
+  month: Month;
+  siteId?: string;
+  category?: Category;
+  severity?: Severity;
+  nearMiss: boolean;
+  closed?: { on: Day; afterDays: number };
+  /** Each once: the code of a basic risk factor, or an analysis's own words. */
+  rootCauses: readonly string[];
+  potentialSeverity?: string;
+  likelihood?: string;
+  bodyParts: readonly string[];
+  injuries: readonly InjuryFact[];
+  actions: readonly ActionFact[];
+  /** Works out any other answer when a breakdown asks for it. The server lets go of it, to save memory. */
+  sheet?: CaseSheet;
+}
+
+export interface ObservationFact {
+  id: string;
+  day: Day;
+  siteId?: string;
+  type: ObservationType;
+}
+
+/** Everything that one viewer's figures are made of. Treat it as immutable: results are cached on it. */
+export interface Facts {
+  today: Day;
+  /** Without drafts. */
+  incidents: readonly IncidentFact[];
+  actions: readonly ActionFact[];
+  observations: readonly ObservationFact[];
+  hours: readonly Hours[];
+  sites: readonly Site[];
+  library: FormLibrary;
+}
+
+/** Works a value out once for each object. */
+export function remembered<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, compute(key));
+    return values.get(key) as Value;
+  };
+}

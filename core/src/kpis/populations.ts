@@ -1,0 +1,101 @@
+import { daysBetween, type Day } from '../time/calendar';
+import { remembered, type Facts, type IncidentFact } from './facts';
+import type { Filter } from './filter';
+import { isIn } from './period';
+
+// The sets of records that the figures are about.
+
+const atSite = (fact: { siteId?: string }, { siteId }: Filter) => !siteId || fact.siteId === siteId;
+
+export const incidentsIn = (facts: Facts, filter: Filter) =>
+  facts.incidents.filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
+
+export const closedIn = (facts: Facts, filter: Filter) =>
+  facts.incidents.filter(
+    (incident) => incident.closed && isIn(incident.closed.on, filter) && atSite(incident, filter),
+  );
+
+/** Those open now, whatever the period. */
+export const openActionsIn = (facts: Facts, filter: Filter) =>
+  facts.actions.filter((action) => !action.completedOn && atSite(action, filter));
+
+export const doneActionsIn = (facts: Facts, filter: Filter) =>
+  facts.actions.filter(
+    (action) => action.completedOn && isIn(action.completedOn, filter) && atSite(action, filter),
+  );
+
+/** The actions that were open at the end of an earlier day. */
+export const openActionsOn = (facts: Facts, filter: Filter, day: Day) =>
+  facts.actions.filter(
+    (action) =>
+      action.createdOn <= day && !(action.completedOn && action.completedOn <= day) && atSite(action, filter),
+  );
+
+export const observationsIn = (facts: Facts, filter: Filter) =>
+  facts.observations.filter((observation) => isIn(observation.day, filter) && atSite(observation, filter));
+
+const withInjuries = remembered((facts: Facts) =>
+  facts.incidents.filter(({ injuries }) => injuries.length > 0),
+);
+
+/** The injured people who count for the rates. */
+export const casesIn = (facts: Facts, filter: Filter) =>
+  withInjuries(facts)
+    .filter((incident) => isIn(incident.day, filter) && atSite(incident, filter))
+    .flatMap((incident) => incident.injuries.filter((injury) => injury.countsForRates));
+
+/** Near misses that could have killed and have no action. */
+export const unaddressedIn = (facts: Facts, filter: Filter) =>
+  facts.incidents.filter(
+    (incident) =>
+      incident.nearMiss &&
+      incident.actions.length === 0 &&
+      incident.potentialSeverity === 'fatal' &&
+      isIn(incident.day, filter) &&
+      atSite(incident, filter),
+  );
+
+const REPEAT_WITHIN_DAYS = 365;
+
+/** The day on which the last action was completed, if there were any and all are. */
+function remediedOn({ actions }: IncidentFact): Day | undefined {
+  if (actions.some((action) => !action.completedOn)) return undefined;
+  return actions.reduce<Day | undefined>(
+    (last, { completedOn = '' }) => (last && last > completedOn ? last : completedOn),
+    undefined,
+  );
+}
+
+const repeats = remembered((facts: Facts): IncidentFact[] => {
+  const events = facts.incidents
+    .filter((incident) => incident.rootCauses.length > 0)
+    .flatMap((incident) => {
+      const remedied = remediedOn(incident);
+      const occurrence = { day: incident.day, remedy: false, incident };
+      if (!remedied) return [occurrence];
+      return [occurrence, { day: remedied > incident.day ? remedied : incident.day, remedy: true, incident }];
+    })
+    // Within a day the incidents come first: a repeat follows its remedy by at least a day.
+    .sort((a, b) => (a.day === b.day ? Number(a.remedy) - Number(b.remedy) : a.day < b.day ? -1 : 1));
+
+  const lastRemedy = new Map<string, Day>();
+  return events.flatMap(({ day, remedy, incident }) => {
+    const keyOf = (cause: string) => `${incident.siteId} ${cause}`;
+    if (remedy) {
+      for (const cause of incident.rootCauses) lastRemedy.set(keyOf(cause), day);
+      return [];
+    }
+    const rootCauses = incident.rootCauses.filter((cause) => {
+      const remedied = lastRemedy.get(keyOf(cause));
+      return remedied && daysBetween(remedied, day) <= REPEAT_WITHIN_DAYS;
+    });
+    return rootCauses.length > 0 ? [{ ...incident, rootCauses }] : [];
+  });
+});
+
+/**
+ * Incidents whose root cause came back at the same site within a year after the actions against it
+ * were completed. Each keeps only the causes that came back.
+ */
+export const repeatsIn = (facts: Facts, filter: Filter) =>
+  repeats(facts).filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));

@@ -1,0 +1,58 @@
+import { INJURY } from '../forms/content/injury';
+import { isPickList, type Question } from '../forms/definition';
+import type { FormLibrary } from '../forms/library';
+import type { Dimension } from './dimensions';
+import { remembered, type Facts, type IncidentFact } from './facts';
+
+// A question is named by its key; one about injured people by `injury.` and its key.
+const OF_INJURY = 'injury.';
+const injuryKey = (id: string) => (id.startsWith(OF_INJURY) ? id.slice(OF_INJURY.length) : undefined);
+
+export function questionOf(library: FormLibrary, id: string): Question | undefined {
+  return INJURY.questions.find(({ key }) => key === injuryKey(id)) ?? library.question(id);
+}
+
+/** Groups incidents by the answer that counts. The answer to a hidden question counts as none. */
+export function answerDimension(id: string): Dimension<IncidentFact> {
+  const key = injuryKey(id);
+  if (!key) return ({ sheet }) => sheet?.codes(id);
+  return ({ sheet }) => sheet && [...new Set(sheet.people.flatMap((person) => person.codes(key)))];
+}
+
+export interface OfferedQuestion {
+  id: string;
+  question: Question;
+  ofInjury: boolean;
+  /** Someone has answered it. */
+  used: boolean;
+}
+
+/** The pick lists of today's form, those of earlier forms that hold answers, and those about injured people. */
+export const offeredQuestions = remembered(({ incidents, library }: Facts): OfferedQuestion[] => {
+  const used = new Set<string>();
+  for (const { sheet } of incidents) {
+    for (const key in sheet?.file.incident.standardFields) used.add(key);
+    for (const key in sheet?.file.incident.industryFields) used.add(key);
+  }
+  const current = library.pickLists().map(({ key }) => key);
+  const anyInjured = incidents.some(({ injuries }) => injuries.length > 0);
+  const ofInjuries = anyInjured ? INJURY.questions.map(({ key }) => OF_INJURY + key) : [];
+  return [...new Set([...current, ...used, ...ofInjuries])].flatMap((id) => {
+    const question = questionOf(library, id);
+    const ofInjury = ofInjuries.includes(id);
+    return question && isPickList(question)
+      ? [{ id, question, ofInjury, used: ofInjury || used.has(id) }]
+      : [];
+  });
+});
+
+/** What a breakdown starts on: the kind of danger or work, where the form asks for it. */
+const TELLING = ['hazard', 'workType', 'zone', 'mode', 'placeType'];
+
+/** None when no pick list has an answer. */
+export function firstQuestion(facts: Facts): string | undefined {
+  const used = offeredQuestions(facts)
+    .filter((offered) => offered.used)
+    .map(({ id }) => id);
+  return TELLING.find((id) => used.includes(id)) ?? used[0];
+}
