@@ -14,6 +14,9 @@ export const actionFilterSchema = z.object({
 });
 export type ActionFilter = z.infer<typeof actionFilterSchema>;
 
+/** The `status` filter for what is still to do. */
+export const OPEN_STATUSES = actionStatuses.filter((status) => isOpenAction({ status })).join(',');
+
 /** Open actions by due date, which puts the overdue ones first; then the finished ones, latest first. */
 export function mostUrgentFirst(a: Action, b: Action): number {
   const open = isOpenAction(a);

@@ -4,7 +4,7 @@ import { day, id } from '../records/values';
 import { isOpenIncident } from '../rules/status';
 import { fold } from '../text/fold';
 import { addDays, instantIn, type Day } from '../time/calendar';
-import { compareText } from './keepSorted';
+import { compareText, latestMadeFirst } from './keepSorted';
 import { allOf, flagParam, isOneOf, joinList, listParam, splitList, type Test } from './params';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -34,11 +34,7 @@ export function statusesOf(status: string | undefined): string[] {
 }
 
 export function newestFirst(a: Incident, b: Incident): number {
-  return (
-    compareText(b.occurredAt, a.occurredAt) ||
-    compareText(b.createdAt, a.createdAt) ||
-    compareText(b.id, a.id)
-  );
+  return compareText(b.occurredAt, a.occurredAt) || latestMadeFirst(a, b);
 }
 
 /** A record never changes in place, so its text is folded once, and forgotten with it. */

@@ -7,6 +7,12 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
+type Made = { id: string; createdAt: string };
+
+export function latestMadeFirst(a: Made, b: Made): number {
+  return compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);
+}
+
 function placeOf<R>(sorted: readonly R[], record: R, order: Order<R>): number {
   let low = 0;
   let high = sorted.length;
