@@ -1,11 +1,11 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 import { isTab } from './destinations';
 import { screens } from './screens';
 
 const pathsOf = (entries: typeof screens) =>
   Object.fromEntries(entries.map(({ name, path }) => [name, path]));
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
   prefixes: ['incidents://'],
   config: {
     // Puts Home under a screen opened by its URL, so that the back chevron leads somewhere.
