@@ -176,6 +176,18 @@ const catalogue = {
     en: 'The server cannot be reached. Check your connection and try again.',
     nl: 'De server is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
   },
+  storage_failed: {
+    en: 'The storage on this device cannot be used right now. Nothing has been removed. Try again.',
+    nl: 'De opslag van dit apparaat is nu niet te gebruiken. Er is niets verwijderd. Probeer het opnieuw.',
+  },
+  app_outdated: {
+    en: 'A newer version of the app has been used on this device. Update the app to continue.',
+    nl: 'Op dit apparaat is een nieuwere versie van de app gebruikt. Werk de app bij om verder te gaan.',
+  },
+  file_lost: {
+    en: 'The file is no longer on this device.',
+    nl: 'Het bestand staat niet meer op dit apparaat.',
+  },
   storage_full: {
     en: 'Not saved: the storage on this device is full. Free some space and try again.',
     nl: 'Niet opgeslagen: de opslag van dit apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',

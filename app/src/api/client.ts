@@ -1,0 +1,12 @@
+import { noteLapsed, useSession } from '../store/sessionState';
+import { createHttp, type Credentials } from './http';
+
+export function currentCredentials(): Credentials {
+  const { workspace, serverUrl, status } = useSession.getState();
+  return workspace && status === 'signedIn' ? workspace.credentials : { serverUrl };
+}
+
+/** Calls the server as the signed-in member. It throws a `Refusal`; a 401 also leads to Sign in. */
+export const api = createHttp(currentCredentials, ({ problem }) => {
+  if (problem.code === 'unauthorized') noteLapsed();
+});

@@ -1,0 +1,60 @@
+import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
+import { uploadFile } from '../device/upload';
+import { authorization, errorBodyOf, isWebPage, type Credentials } from './http';
+
+/** One request that reports its progress and leaves the timeout, and the judging of the answer, to the caller. */
+export function transfer(
+  credentials: Credentials,
+  request: AxiosRequestConfig,
+  { signal, onProgress }: Transfer,
+) {
+  const report = ({ loaded, total }: AxiosProgressEvent) => onProgress(loaded, total);
+  return axios.request<unknown>({
+    ...request,
+    baseURL: credentials.serverUrl,
+    headers: { ...authorization(credentials), ...request.headers },
+    validateStatus: null,
+    signal,
+    onUploadProgress: request.data ? report : undefined,
+    onDownloadProgress: report,
+  });
+}
+
+/** Bound to one sign-in, so that one member's work can never go out under another's token. */
+export function createTransport(credentials: Credentials, scope: string): Transport {
+  async function send(request: AxiosRequestConfig, progress: Transfer): Promise<HttpReply> {
+    const { status, data } = await transfer(credentials, request, progress);
+    return { status, body: data };
+  }
+  const asJson = {
+    headers: { 'Content-Type': 'application/json' },
+    transformRequest: (json: string) => json,
+  };
+  return {
+    get: (url, progress) => send({ url }, progress),
+    post: (url, data, progress) => send({ method: 'POST', url, data, ...asJson }, progress),
+    upload: (file, progress) => uploadFile({ credentials, scope, file, progress, send }),
+  };
+}
+
+export interface Download {
+  content: ArrayBuffer;
+  type: string;
+}
+
+/** The reply's body is a `Download` when its status is 200. */
+export async function download(
+  credentials: Credentials,
+  url: string,
+  progress: Transfer,
+): Promise<HttpReply> {
+  const response = await transfer(credentials, { url, responseType: 'arraybuffer' }, progress);
+  if (isWebPage(response)) throw new Error('The network answered in place of the server');
+  const { status, data, headers } = response;
+  if (status !== 200) return { status, body: await errorBodyOf(response) };
+  return {
+    status,
+    body: { content: data as ArrayBuffer, type: String(headers['content-type']) } satisfies Download,
+  };
+}

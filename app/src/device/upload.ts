@@ -1,0 +1,21 @@
+import type { HttpReply } from '@incident/core/sync/device/ports';
+import { UploadType } from 'expo-file-system';
+import { authorization, parseBody } from '../api/http';
+import { mediaFile } from './files';
+import type { UploadRequest } from './uploadRequest';
+
+/** Streams the file from disk, so that it never passes through JavaScript. */
+export async function uploadFile({ credentials, scope, file, progress }: UploadRequest): Promise<HttpReply> {
+  const { status, body } = await mediaFile(scope, 'own', file.id).upload(`${credentials.serverUrl}/media`, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType: 'application/octet-stream',
+    parameters: { ...file },
+    headers: authorization(credentials),
+    // A background session waits for a network without end, and reports no progress meanwhile.
+    sessionType: 'foreground',
+    signal: progress.signal,
+    onProgress: ({ bytesSent, totalBytes }) => progress.onProgress(bytesSent, totalBytes),
+  });
+  return { status, body: parseBody(body) };
+}

@@ -1,0 +1,11 @@
+import type { FileUpload, HttpReply, Transfer } from '@incident/core/sync/device/ports';
+import type { AxiosRequestConfig } from 'axios';
+import type { Credentials } from '../api/http';
+
+export interface UploadRequest {
+  credentials: Credentials;
+  scope: string;
+  file: FileUpload;
+  progress: Transfer;
+  send(request: AxiosRequestConfig, progress: Transfer): Promise<HttpReply>;
+}

@@ -1,0 +1,48 @@
+import { Refusal, type Problem } from '@incident/core/problems';
+import { create } from 'zustand';
+import { defaultServerUrl } from '../device/defaultServer';
+import type { Workspace } from './workspace';
+
+export interface Session {
+  /** `unreadable`: the device's storage could not be opened; `problem` says why. */
+  status: 'loading' | 'signedOut' | 'signedIn' | 'unreadable';
+  problem?: Problem;
+  /** The server no longer accepts this sign-in. The account's records and unsent work are still open. */
+  lapsed: boolean;
+  serverUrl: string;
+  /** After signing out it stays, closed, for the screens that are on their way out. */
+  workspace?: Workspace;
+}
+
+export const useSession = create<Session>(() => ({
+  status: 'loading',
+  lapsed: false,
+  serverUrl: defaultServerUrl,
+}));
+
+export function currentWorkspace(): Workspace {
+  const { workspace } = useSession.getState();
+  if (!workspace) throw new Refusal('unauthorized');
+  return workspace;
+}
+
+/** Leads to Sign in, once: a member who chose to carry on without it is not sent there again. */
+export function noteLapsed(): void {
+  const { lapsed, status } = useSession.getState();
+  if (!lapsed && status === 'signedIn') useSession.setState({ lapsed: true, status: 'signedOut' });
+}
+
+/** Keeps `subscribe` attached to whichever workspace is open, now or later. */
+export function followWorkspace(subscribe: (workspace: Workspace) => () => void): () => void {
+  const attach = ({ workspace }: Session) => workspace && subscribe(workspace);
+  let detach = attach(useSession.getState());
+  const stop = useSession.subscribe((session, previous) => {
+    if (session.workspace === previous.workspace) return;
+    detach?.();
+    detach = attach(session);
+  });
+  return () => {
+    stop();
+    detach?.();
+  };
+}

@@ -1,0 +1,47 @@
+import { SyncEngine, type Account } from '@incident/core/sync/device/engine';
+import { Scheduler } from '@incident/core/sync/device/scheduler';
+import { derivedId } from '@incident/core/sync/ids';
+import type { Credentials } from '../api/http';
+import { createTransport } from '../api/transport';
+import { openFolder } from '../device/files';
+import { newId } from '../device/ids';
+import type { MediaFolder } from '../device/mediaFolder';
+import { openStorage } from '../device/storage';
+
+/** Everything on this device that belongs to one account on one server. */
+export interface Workspace {
+  account: Account;
+  credentials: Credentials;
+  engine: SyncEngine;
+  scheduler: Scheduler;
+  ownFiles: MediaFolder;
+  downloads: MediaFolder;
+}
+
+export const scopeOf = (serverUrl: string, { member }: Account) => derivedId(serverUrl, member.uid);
+
+export async function openWorkspace(
+  account: Account,
+  credentials: Credentials,
+  onSynced: () => void,
+): Promise<Workspace> {
+  const scope = scopeOf(credentials.serverUrl, account);
+  const ownFiles = openFolder(scope, 'own');
+  const transport = createTransport(credentials, scope);
+  const ports = { storage: openStorage(scope), files: ownFiles, transport, now: () => Date.now(), newId };
+  const engine = await SyncEngine.open(ports, account);
+  const scheduler = new Scheduler(engine, onSynced);
+  return { account, credentials, engine, scheduler, ownFiles, downloads: openFolder(scope, 'cache') };
+}
+
+export async function closeWorkspace({ scheduler, engine }: Workspace): Promise<void> {
+  scheduler.stop();
+  await engine.close();
+}
+
+/** Closes, and leaves only unsent work on the device. */
+export async function clearWorkspace({ scheduler, engine, downloads }: Workspace): Promise<void> {
+  scheduler.stop();
+  await engine.closeAndClear();
+  for (const { id } of await downloads.list()) await downloads.remove(id);
+}

@@ -1,0 +1,105 @@
+import { problem, Refusal, type Problem } from '../../problems';
+import type { PullReply, PushReply } from '../protocol';
+import type { FileUpload, HttpReply, Transfer, Transport } from './ports';
+
+/** A call is given up after this long without progress. */
+export const CALL_TIMEOUT = 15_000;
+/** How long the server may hold a pull open when it has no news. Below the idle limit of common proxies. */
+const WAIT_SECONDS = 25;
+/** The system takes up to this much of an upload at once, and reports nothing while it trickles out. */
+const SEND_BUFFER_BYTES = 1_000_000;
+const SLOWEST_BYTES_PER_MS = 8;
+
+/** The product's own error in a reply. A guest network's login page has none, whatever its status. */
+export function problemIn({ body }: HttpReply): Problem | undefined {
+  const error = (body as { error?: Partial<Problem> } | null | undefined)?.error;
+  return typeof error?.code === 'string' && typeof error.message === 'string'
+    ? (error as Problem)
+    : undefined;
+}
+
+export function refusalFor(reply: HttpReply): Refusal {
+  return new Refusal(problemIn(reply) ?? problem(reply.status === 413 ? 'too_large' : 'unreachable'));
+}
+
+/** Runs a transfer, and aborts it when it makes no progress for `patience` ms or when a signal aborts. */
+export async function withStallTimeout(
+  start: (transfer: Transfer) => Promise<HttpReply>,
+  signals: readonly AbortSignal[] = [],
+  patience: (done: number, total: number | undefined) => number = () => CALL_TIMEOUT,
+): Promise<HttpReply> {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let timer = setTimeout(abort, patience(0, undefined));
+  const onProgress: Transfer['onProgress'] = (done, total) => {
+    if (controller.signal.aborted) return;
+    clearTimeout(timer);
+    timer = setTimeout(abort, patience(done, total));
+  };
+  signals.forEach((signal) => signal.addEventListener('abort', abort));
+  try {
+    if (signals.some((signal) => signal.aborted)) throw new Error('Stopped');
+    const reply = await start({ signal: controller.signal, onProgress });
+    if (controller.signal.aborted) throw new Error('Stopped');
+    return reply;
+  } catch {
+    throw new Refusal('unreachable');
+  } finally {
+    clearTimeout(timer);
+    signals.forEach((signal) => signal.removeEventListener('abort', abort));
+  }
+}
+
+const sendingPatience = (done: number, total: number | undefined) =>
+  CALL_TIMEOUT + (done === total ? Math.min(done, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS : 0);
+
+/** The sync protocol over a transport. An answer counts only if it has the shape that our server gives. */
+export class Connection {
+  constructor(
+    private readonly transport: Transport,
+    private readonly closed: AbortSignal,
+  ) {}
+
+  async push(json: string, changeIds: readonly string[]): Promise<PushReply> {
+    const send = (transfer: Transfer) => this.transport.post('/sync', json, transfer);
+    const reply = await withStallTimeout(send, [this.closed], sendingPatience);
+    const body = reply.body as Partial<PushReply> | undefined;
+    const answersAll = changeIds.every((id, index) => body?.results?.[index]?.id === id);
+    if (reply.status !== 200 || !body?.pushed || !answersAll) throw refusalFor(reply);
+    return body as PushReply;
+  }
+
+  /** With `wait`, the server answers when there is news; the signal ends the wait. */
+  async pull(since: string | undefined, wait?: AbortSignal): Promise<PullReply> {
+    const query = since === undefined ? '' : `?since=${encodeURIComponent(since)}`;
+    const path = `/sync${query}${wait && query ? `&wait=${WAIT_SECONDS}` : ''}`;
+    const reply = await withStallTimeout(
+      (transfer) => this.transport.get(path, transfer),
+      wait ? [this.closed, wait] : [this.closed],
+      (done) => CALL_TIMEOUT + (wait && !done ? WAIT_SECONDS * 1000 : 0),
+    );
+    const body = reply.body as Partial<PullReply> | undefined;
+    if (reply.status !== 200 || typeof body?.cursor !== 'string' || !body.pulled) throw refusalFor(reply);
+    return body as PullReply;
+  }
+
+  async upload(file: FileUpload, onProgress: (fraction: number) => void): Promise<void> {
+    const send = ({ signal, onProgress: keepAlive }: Transfer) =>
+      this.transport.upload(file, {
+        signal,
+        onProgress(done, total) {
+          keepAlive(done, total);
+          if (total) onProgress(done / total);
+        },
+      });
+    const reply = await withStallTimeout(send, [this.closed], sendingPatience);
+    const body = reply.body as { path?: string } | undefined;
+    if (reply.status >= 300 || !body?.path?.endsWith(file.id)) throw refusalFor(reply);
+  }
+}
+
+/** Whether the error is a verdict on what was sent, so that sending the same again is of no use. */
+export function isVerdict(error: unknown): error is Refusal {
+  const passing = ['unreachable', 'unauthorized', 'deactivated', 'too_many_requests', 'server_error'];
+  return error instanceof Refusal && !passing.includes(error.problem.code);
+}

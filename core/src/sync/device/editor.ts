@@ -1,0 +1,178 @@
+import { Refusal, type Problem } from '../../problems';
+import type { BaseRecord } from '../../records/kind';
+import { filesOf, incidentIdOf, isEntity, kindOf, type AnyRecord } from '../../records/kinds';
+import { parseOrRefuse } from '../../records/values';
+import type { Write } from '../apply';
+import { changeSchema, type Change, type Edit } from '../protocol';
+import { belongsTo, isRefusedChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
+import { instantNow, type Parts } from './parts';
+import { takeTurns } from './turns';
+
+/** At three bytes a character, this stays under the 2 MB that Android can read back. */
+const ENTRY_CHARACTERS = 600_000;
+
+function filesAddedBy({ entity, before, after }: Write): string[] {
+  const had = before ? filesOf(entity, before) : [];
+  return (after ? filesOf(entity, after) : []).filter((path) => !had.includes(path)).map(mediaIdOf);
+}
+
+/** Turns the user's edits into queue entries, and carries out their decisions on refused ones. */
+export class Editor {
+  private readonly inTurn = takeTurns();
+
+  constructor(private readonly parts: Parts) {}
+
+  private changeFor(edit: Edit): Change {
+    const { view, ports } = this.parts;
+    const seen = isEntity(edit.entity) ? view.get(edit.entity, edit.recordId) : undefined;
+    return {
+      ...edit,
+      id: ports.newId(),
+      op: edit.op ?? 'put',
+      at: instantNow(ports),
+      ...(seen && { mustExist: true }),
+      ...(seen?.version && { base: seen.version }),
+    };
+  }
+
+  check(edit: Edit): Problem | undefined {
+    const outcome = this.parts.view.preview(this.changeFor(edit));
+    return outcome.applied ? undefined : outcome.error;
+  }
+
+  save(edit: Edit): Promise<void> {
+    return this.inTurn(() => this.enqueue(edit));
+  }
+
+  private async enqueue(edit: Edit): Promise<void> {
+    const { queue, view, copy, board } = this.parts;
+    const change = this.changeFor(edit);
+    parseOrRefuse(changeSchema, change);
+    const outcome = view.preview(change);
+    if (!outcome.applied) throw new Refusal(outcome.error);
+    const [write] = outcome.writes;
+    if (!write) return;
+
+    const refusedCreation = write.before?.version === 0 ? this.refusedCreationOf(edit.recordId) : undefined;
+    if (refusedCreation && change.op === 'delete') return this.drop(refusedCreation);
+
+    const record = (write.after ?? write.before) as BaseRecord as AnyRecord;
+    const incidentId = incidentIdOf(write.entity, record);
+    const isFromBeforeRestore =
+      copy.isUnconfirmed(write.entity, write.id) || copy.isUnconfirmed('incident', incidentId ?? '');
+    const files = filesAddedBy(write);
+    const json = JSON.stringify({
+      key: queue.nextKey(change.id),
+      change,
+      creates: !write.before,
+      incidentId,
+      title: (record.title ?? record.name) as string | undefined,
+      epoch: isFromBeforeRestore ? undefined : copy.epoch,
+      ...(files.length && { files, unsentFiles: files }),
+    } satisfies QueueEntry);
+    if (json.length > ENTRY_CHARACTERS) throw new Refusal('too_large');
+
+    // Parsed back, so that the entry is what a restart would read, and shares nothing with the caller.
+    const entry = JSON.parse(json) as QueueEntry;
+    await this.makingRoom(() => queue.append(entry, json));
+    view.add(entry);
+    board.post();
+
+    const field = refusedCreation?.refusal?.field;
+    if (field && edit.fields && field in edit.fields)
+      await this.renew(refusedCreation, { [field]: edit.fields[field] });
+  }
+
+  private refusedCreationOf(recordId: string): QueueEntry | undefined {
+    return this.parts.queue.entries.find(
+      (entry) => entry.creates && entry.change.recordId === recordId && isRefusedChange(entry),
+    );
+  }
+
+  keep(key: string, json: string | null): Promise<void> {
+    return this.inTurn(() => this.makingRoom(() => this.parts.ports.storage.write([[key, json]])));
+  }
+
+  /** The copy can be pulled again, so it gives way when storage has no room for the user's work. */
+  private async makingRoom(write: () => Promise<unknown>): Promise<void> {
+    try {
+      await write().catch(() => this.parts.copy.giveUpStorage().then(write));
+    } catch {
+      throw new Refusal('storage_full');
+    }
+  }
+
+  retry(key: string, corrections?: Edit['fields']): Promise<void> {
+    return this.withRefused(key, (entry) => this.renew(entry, corrections));
+  }
+
+  discard(key: string): Promise<void> {
+    return this.withRefused(key, (entry) => (entry.pushed ? this.dropFile(entry) : this.drop(entry)));
+  }
+
+  private withRefused(key: string, task: (entry: QueueEntry) => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      const entry = this.parts.queue.get(key);
+      if (entry?.refusal) await task(entry);
+    });
+  }
+
+  private async renew(
+    { refusal, awaits, ...entry }: QueueEntry,
+    corrections?: Edit['fields'],
+  ): Promise<void> {
+    if (entry.pushed) return this.commit([entry]);
+    const { view, copy, ports } = this.parts;
+    const { change } = entry;
+    const renewed = {
+      ...change,
+      id: ports.newId(),
+      fields: change.fields && { ...change.fields, ...corrections },
+    };
+    if (corrections) {
+      const outcome = view.preview(renewed);
+      if (!outcome.applied && outcome.error.field && outcome.error.field in corrections) {
+        throw new Refusal(outcome.error);
+      }
+    }
+    if (entry.creates) return this.commit([{ ...entry, change: renewed }]);
+    // The user asks for this again having seen the record as it is now, so it is a new edit.
+    const base = view.get(change.entity, change.recordId)?.version || undefined;
+    const again = { ...renewed, base, at: instantNow(ports) };
+    const key = this.parts.queue.nextKey(again.id);
+    return this.commit([{ ...entry, key, epoch: awaits ? entry.epoch : copy.epoch, change: again }], [entry]);
+  }
+
+  /** Without the record that they wait for, its edits and children have nowhere to go. */
+  private drop(entry: QueueEntry): Promise<void> {
+    const { recordId } = entry.change;
+    const isDependant = (other: QueueEntry) => other !== entry && !other.pushed && belongsTo(other, recordId);
+    const dependants = entry.creates ? this.parts.queue.entries.filter(isDependant) : [];
+    return this.commit([], [...dependants, entry]);
+  }
+
+  private async dropFile({ refusal, ...entry }: QueueEntry): Promise<void> {
+    const [id, ...unsentFiles] = entry.unsentFiles!;
+    await this.commit([{ ...entry, unsentFiles, files: entry.files!.filter((other) => other !== id) }]);
+
+    const { entity, recordId } = entry.change;
+    const path = mediaPathOf(id!);
+    const record = this.parts.view.get(entity, recordId) as AnyRecord | undefined;
+    const field = Object.keys(record ?? {}).find((name) => [record![name]].flat().includes(path));
+    if (!field) return;
+    const isList = kindOf(entity).lists?.[field] !== undefined;
+    const edit = {
+      entity,
+      recordId,
+      ...(isList ? { remove: { [field]: [path] } } : { fields: { [field]: null } }),
+    };
+    if (!this.check(edit)) await this.enqueue(edit);
+  }
+
+  private async commit(entries: QueueEntry[], removed?: QueueEntry[]): Promise<void> {
+    const { queue, view, board } = this.parts;
+    await this.makingRoom(() => queue.update(entries, removed));
+    view.rebase([], queue.entries);
+    board.post();
+  }
+}

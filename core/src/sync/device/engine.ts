@@ -1,0 +1,226 @@
+import { problem, Refusal, type Problem } from '../../problems';
+import type { AnyRecord } from '../../records/kinds';
+import type { Member } from '../../records/member';
+import type { Organisation } from '../../records/organisation';
+import { DAY } from '../../time/calendar';
+import type { Edit } from '../protocol';
+import { Connection } from './connection';
+import { ServerCopy } from './copy';
+import { Editor } from './editor';
+import { clearAllButUnsent, forgetOldWork, KEPT } from './housekeeping';
+import type { Parts } from './parts';
+import type { DevicePorts } from './ports';
+import { Puller } from './puller';
+import { Pusher } from './pusher';
+import { Queue } from './queue';
+import { StatusBoard } from './status';
+import { coalesce } from './turns';
+import { Uploader } from './uploader';
+import { View } from './view';
+
+/** The layout of storage. An app that finds a higher one leaves the store alone. */
+const FORMAT = 1;
+const DEVICE = 'device';
+const LAST_SUCCESS = 'lastSuccess';
+
+/** What signing in returned. It stands in for the two records until they are pulled. */
+export interface Account {
+  member: Member;
+  organisation: Organisation;
+}
+
+async function readDeviceId({ storage, newId }: DevicePorts): Promise<string> {
+  if ((await storage.get(DEVICE)) === undefined) {
+    await storage.write([[DEVICE, JSON.stringify({ format: FORMAT, id: newId() })]], {
+      key: DEVICE,
+      value: undefined,
+    });
+  }
+  const { format, id } = JSON.parse((await storage.get(DEVICE))!) as { format: number; id: string };
+  if (format > FORMAT) throw new Refusal('app_outdated');
+  return id;
+}
+
+/** One account's records and unsent work on one device. It sets no timers of its own: see `Scheduler`. */
+export class SyncEngine {
+  readonly records: View;
+  readonly status: StatusBoard;
+
+  private readonly editor: Editor;
+  private readonly puller: Puller;
+  private readonly pusher: Pusher;
+  private readonly uploader: Uploader;
+  private readonly push = coalesce(() => this.pusher.run());
+  private readonly pull = coalesce(() => this.puller.run());
+  private readonly upload = coalesce(() => this.uploader.run());
+  private readonly running = new Set<Promise<unknown>>();
+  private syncs = 0;
+  private tidiedAt = -Infinity;
+
+  private constructor(
+    private readonly parts: Parts,
+    private readonly closing: AbortController,
+  ) {
+    this.records = parts.view;
+    this.status = parts.board;
+    this.editor = new Editor(parts);
+    this.puller = new Puller(parts);
+    this.pusher = new Pusher(parts);
+    this.uploader = new Uploader(parts);
+  }
+
+  /** Rejects when the unsent work cannot be read. */
+  static async open(ports: DevicePorts, { member, organisation }: Account): Promise<SyncEngine> {
+    const deviceId = await readDeviceId(ports);
+    const queue = new Queue(ports);
+    const copy = new ServerCopy(ports.storage, ports.newId);
+    await queue.load();
+    await copy.load();
+    if (!copy.records.member.has(member.uid)) copy.put('member', member as Member & AnyRecord);
+    if (!copy.records.organisation.size) copy.put('organisation', organisation as Organisation & AnyRecord);
+
+    const view = new View(copy, { uid: member.uid, orgId: member.orgId, role: member.role ?? 'reporter' });
+    view.rebuild(queue.entries);
+    const board = new StatusBoard(queue);
+    const lastSuccessAt = Number(await ports.storage.get(LAST_SUCCESS)) || undefined;
+    board.post({ complete: copy.pulled !== undefined, lastSuccessAt });
+    const closing = new AbortController();
+    const connection = new Connection(ports.transport, closing.signal);
+    return new SyncEngine({ ports, deviceId, connection, copy, queue, view, board }, closing);
+  }
+
+  /** Why `save` would refuse the edit, if it would. */
+  check(edit: Edit): Problem | undefined {
+    return this.editor.check(edit);
+  }
+
+  /** Resolves when the edit is durable and shown. Throws a `Refusal` otherwise. */
+  save(edit: Edit): Promise<void> {
+    return this.track(() => this.editor.save(edit));
+  }
+
+  /** Offers a refused change or file again, with corrected values if any are given. */
+  retry(key: string, corrections?: Edit['fields']): Promise<void> {
+    return this.track(() => this.editor.retry(key, corrections));
+  }
+
+  /** Gives up a refused change or file. A refused new record takes its edits and children with it. */
+  discard(key: string): Promise<void> {
+    return this.track(() => this.editor.discard(key));
+  }
+
+  /** Small values that screens keep for this account. Files whose ids they mention are kept too. */
+  async readKept<Value>(name: string): Promise<Value | undefined> {
+    const json = await this.parts.ports.storage.get(KEPT + name);
+    return json === undefined ? undefined : (JSON.parse(json) as Value);
+  }
+
+  async listKept<Value>(prefix: string): Promise<Map<string, Value>> {
+    const stored = await this.parts.ports.storage.read(KEPT + prefix);
+    return new Map([...stored].map(([key, json]) => [key.slice(KEPT.length), JSON.parse(json) as Value]));
+  }
+
+  /** `undefined` removes the value. */
+  keep(name: string, value: unknown): Promise<void> {
+    const json = value === undefined ? null : JSON.stringify(value);
+    return this.track(() => this.editor.keep(KEPT + name, json));
+  }
+
+  /**
+   * Sends the text, then pulls and sends files. `onTextSynced` runs as soon as the records are level with the
+   * server's, which may be long before the last file. Resolves to whether all went well; the status says why not.
+   */
+  sync(onTextSynced?: () => void): Promise<boolean> {
+    return this.attempt(async () => {
+      this.syncs++;
+      this.status.post({ syncing: true });
+      try {
+        await this.exchange(onTextSynced);
+      } finally {
+        this.status.post({ syncing: --this.syncs > 0, download: undefined });
+      }
+      await this.noteSuccess();
+    });
+  }
+
+  private async exchange(onTextSynced?: () => void): Promise<void> {
+    // After a restore, what the server lost must go before anything that was built on it.
+    const mayBeRestored = !this.puller.knowsEpoch && this.parts.copy.epoch !== undefined;
+    if (mayBeRestored || !this.pusher.hasWork) await this.pull();
+    while (this.pusher.hasWork) {
+      await this.push();
+      await this.pull();
+    }
+    onTextSynced?.();
+    if (!this.uploader.hasWork) return;
+    await this.upload();
+    await this.puller.retire();
+  }
+
+  /** Waits up to half a minute for others' changes. */
+  async listen(signal: AbortSignal): Promise<'news' | 'quiet' | 'failed'> {
+    let hasNews = false;
+    const succeeded = await this.attempt(async () => {
+      hasNews = await this.puller.listen(signal);
+      this.status.post({ lastSuccessAt: this.parts.ports.now() });
+    }, signal);
+    if (!succeeded) return 'failed';
+    return hasNews ? 'news' : 'quiet';
+  }
+
+  /** Whether anything could be sent now. */
+  get hasWork(): boolean {
+    return this.pusher.hasWork || this.uploader.hasWork;
+  }
+
+  /** Shows what another tab has saved or pulled. */
+  adoptStored(): Promise<void> {
+    return this.track(() => this.puller.adoptStored());
+  }
+
+  private async attempt(task: () => Promise<void>, cancelled?: AbortSignal): Promise<boolean> {
+    try {
+      await this.track(task);
+      return true;
+    } catch (error) {
+      if (cancelled?.aborted || this.closing.signal.aborted) return false;
+      // All that can fail besides the network is storage.
+      const failure = error instanceof Refusal ? error.problem : problem('storage_failed');
+      if (failure.code === 'unauthorized') this.puller.knowsEpoch = false;
+      this.status.post({ failure });
+      return false;
+    }
+  }
+
+  private async noteSuccess(): Promise<void> {
+    const now = this.parts.ports.now();
+    this.status.post({ lastSuccessAt: now, failure: undefined });
+    await this.parts.ports.storage.write([[LAST_SUCCESS, String(now)]]);
+    if (Math.abs(now - this.tidiedAt) < DAY) return;
+    this.tidiedAt = now;
+    await forgetOldWork(this.parts);
+  }
+
+  private async track<T>(task: () => Promise<T>): Promise<T> {
+    if (this.closing.signal.aborted) throw new Refusal('unauthorized');
+    const result = task();
+    this.running.add(result);
+    try {
+      return await result;
+    } finally {
+      this.running.delete(result);
+    }
+  }
+
+  /** Cuts off all calls, and resolves when the engine will write no more. */
+  async close(): Promise<void> {
+    this.closing.abort();
+    await Promise.allSettled(this.running);
+  }
+
+  /** For signing out: closes, and removes from the device all but the work that has not been sent. */
+  async closeAndClear(): Promise<void> {
+    await this.close();
+    await clearAllButUnsent(this.parts);
+  }
+}

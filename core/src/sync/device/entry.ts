@@ -1,0 +1,71 @@
+import type { Problem } from '../../problems';
+import type { Change, Watermark } from '../protocol';
+import type { RecordKey } from './copy';
+
+/** One saved change and all that the device knows of its progress. It is stored under a key of its own. */
+export interface QueueEntry {
+  /** Entries go out in the order of their keys. */
+  key: string;
+  change: Change;
+  creates: boolean;
+  /** The incident whose thread takes its notes. */
+  incidentId?: string;
+  /** The record's title when it was saved, to name it after the record is gone. */
+  title?: string;
+  /** The epoch of what the editor saw. `base` means nothing in another. */
+  epoch?: string;
+  /** The media ids that the change adds, and those of them that the server does not have yet. */
+  files?: string[];
+  unsentFiles?: string[];
+  /** Set once the server has applied the change. */
+  pushed?: Watermark;
+  number?: number;
+  /** The server had this once, and lost it or may have lost it in a restore. */
+  resent?: boolean;
+  /** Why the change was refused or, once `pushed` is set, the first of `unsentFiles`. */
+  refusal?: Problem;
+  /** The record that a restore took away. The change goes again when its author has brought it back. */
+  awaits?: RecordKey;
+}
+
+export const mediaIdOf = (path: string) => path.slice('media/'.length);
+export const mediaPathOf = (id: string) => `media/${id}`;
+
+export const isRefusedChange = (entry: QueueEntry) => entry.refusal !== undefined && !entry.pushed;
+export const hasUnsentFiles = (entry: QueueEntry) => Boolean(entry.unsentFiles?.length);
+export const isUnsent = (entry: QueueEntry) => !entry.pushed || hasUnsentFiles(entry);
+
+/** Bookkeeping that the user did not write: it is not counted as their work, and a refusal needs no answer. */
+export function isBookkeeping({ change }: QueueEntry): boolean {
+  return change.entity === 'alert' || (change.entity === 'message' && change.fields?.note !== undefined);
+}
+
+/** Whether the entry is about this record or one of its children. */
+export function belongsTo(entry: QueueEntry, recordId: string): boolean {
+  return entry.change.recordId === recordId || entry.incidentId === recordId;
+}
+
+function mentionsAny({ change }: QueueEntry, ids: ReadonlySet<unknown>): boolean {
+  if (ids.has(change.recordId)) return true;
+  for (const field in change.fields) if (field.endsWith('Id') && ids.has(change.fields[field])) return true;
+  return false;
+}
+
+/**
+ * The entries that can go now, in order. One that mentions a record which the server may not have waits until
+ * the server has accepted that record, and all that follows it on the same incident waits with it.
+ */
+export function* sendable(entries: Iterable<QueueEntry>): Generator<QueueEntry> {
+  const unborn = new Set<string>();
+  const heldThreads = new Set<string>();
+  for (const entry of entries) {
+    if (entry.pushed) continue;
+    const { recordId } = entry.change;
+    const thread = entry.incidentId ?? recordId;
+    if (!entry.refusal) {
+      if (heldThreads.has(thread) || mentionsAny(entry, unborn)) heldThreads.add(thread);
+      else yield entry;
+    }
+    if (entry.creates || entry.awaits) unborn.add(recordId);
+  }
+}

@@ -1,0 +1,71 @@
+/** What the engine needs from the platform. The app, the tests and the benchmark each bring their own. */
+
+/** A key and its new value; `null` removes the key. */
+export type StorageWrite = readonly [key: string, value: string | null];
+
+/** The write goes ahead only if `key` still holds `value`. */
+export interface StorageGuard {
+  key: string;
+  value: string | undefined;
+}
+
+/** Key-value storage that belongs to one account on one server. */
+export interface DeviceStorage {
+  /** Every entry whose key starts with `prefix`. Rejects if any of them cannot be read. */
+  read(prefix: string): Promise<Map<string, string>>;
+  get(key: string): Promise<string | undefined>;
+  keys(prefix: string): Promise<string[]>;
+  /**
+   * Writes in order and resolves when all is durable. A kill may cut it short between any two entries.
+   * Resolves to false, having written nothing, when the guard does not hold.
+   */
+  write(writes: readonly StorageWrite[], guard?: StorageGuard): Promise<boolean>;
+}
+
+export interface StoredFile {
+  id: string;
+  bytes: number;
+  storedAt: number;
+}
+
+/** A folder of files, named by their media id. */
+export interface FileFolder {
+  has(id: string): Promise<boolean>;
+  list(): Promise<StoredFile[]>;
+  remove(id: string): Promise<void>;
+}
+
+/** Any HTTP answer, whoever gave it. `body` is parsed JSON, or else the text. */
+export interface HttpReply {
+  status: number;
+  body: unknown;
+}
+
+export interface FileUpload {
+  id: string;
+  entity: string;
+  recordId: string;
+}
+
+export interface Transfer {
+  signal: AbortSignal;
+  /** Bytes so far, of `total` where that is known. */
+  onProgress(done: number, total: number | undefined): void;
+}
+
+/** Signed-in HTTP. Each call rejects when no answer came, and stops when its signal aborts. */
+export interface Transport {
+  get(path: string, transfer: Transfer): Promise<HttpReply>;
+  post(path: string, json: string, transfer: Transfer): Promise<HttpReply>;
+  upload(file: FileUpload, transfer: Transfer): Promise<HttpReply>;
+}
+
+export interface DevicePorts {
+  storage: DeviceStorage;
+  /** The files that were added on this device. */
+  files: FileFolder;
+  transport: Transport;
+  /** The device's wall clock in milliseconds. It may be wrong, and may jump. */
+  now(): number;
+  newId(): string;
+}
