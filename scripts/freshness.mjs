@@ -11,7 +11,8 @@ const sourceFiles = ['App.tsx', 'index.ts', 'app.config.js', 'metro.config.js', 
 
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
-function run(command, args, options) {
+/** Runs a command in the project and exits with its status if it fails. */
+export function run(command, args, options) {
   const { status } = spawnSync(command, args, { cwd: fromRoot(), stdio: 'inherit', ...options });
   if (status !== 0) process.exit(status ?? 1);
 }
@@ -35,4 +36,8 @@ export function buildIfStale() {
     ...sourceFolders.flatMap((folder) => filesUnder(fromRoot(folder))),
   ];
   if (sources.some((file) => changedAt(file) > builtAt)) run(process.execPath, ['scripts/build.mjs']);
+}
+
+export function runScript(name, ...args) {
+  run('npm', ['run', '--silent', name, '--', ...args], { shell: process.platform === 'win32' });
 }
