@@ -1,0 +1,11 @@
+import type { Fetched } from '../api/useFetched';
+import { commonText } from '../i18n/common';
+import { useText } from '../i18n/useText';
+import { Notice } from './Notice';
+
+export function FetchError({ of: { error, reload } }: { of: Fetched<unknown> }) {
+  const t = useText(commonText);
+  return error ? (
+    <Notice tone="warning" text={error} action={{ label: t('retry'), onPress: reload }} />
+  ) : null;
+}
