@@ -100,6 +100,62 @@ const catalogue = {
     nl: 'Maak eerst iemand anders beheerder: de organisatie heeft er een nodig.',
   },
 
+  // Accounts
+  wrong_credentials: {
+    status: 401,
+    en: 'This e-mail address and password do not match.',
+    nl: 'Dit e-mailadres en wachtwoord horen niet bij elkaar.',
+  },
+  deactivated: {
+    status: 401,
+    en: 'Your account has been deactivated. Ask your admin.',
+    nl: 'Je account is gedeactiveerd. Vraag het je beheerder.',
+  },
+  email_taken: {
+    status: 409,
+    en: 'There is already an account with this e-mail address. Sign in instead.',
+    nl: 'Er is al een account met dit e-mailadres. Log daarmee in.',
+  },
+  invite_unknown: {
+    en: 'This invite code is not known. Check its 8 characters.',
+    nl: 'Deze uitnodigingscode is niet bekend. Controleer de 8 tekens.',
+  },
+  invite_used: {
+    en: 'This invite code has already been used. Ask your admin for a new one.',
+    nl: 'Deze uitnodigingscode is al gebruikt. Vraag je beheerder om een nieuwe.',
+  },
+  invite_expired: {
+    en: 'This invite code has expired. Ask your admin for a new one.',
+    nl: 'Deze uitnodigingscode is verlopen. Vraag je beheerder om een nieuwe.',
+  },
+
+  // Files
+  not_an_image: {
+    status: 415,
+    en: 'This file is not a photo that can be read. Choose a JPEG or PNG.',
+    nl: 'Dit bestand is geen leesbare foto. Kies een JPEG of PNG.',
+  },
+  heic_unsupported: {
+    status: 415,
+    en: 'This HEIC photo cannot be read here. Save it as a JPEG and add it again.',
+    nl: 'Deze HEIC-foto kan hier niet worden gelezen. Sla hem op als JPEG en voeg hem opnieuw toe.',
+  },
+  attachment_type: {
+    status: 415,
+    en: 'Attach a PDF, an Office file or an image.',
+    nl: 'Voeg een pdf, een Office-bestand of een afbeelding toe.',
+  },
+  file_too_large: {
+    status: 413,
+    en: 'This file is larger than {{max}} MB.',
+    nl: 'Dit bestand is groter dan {{max}} MB.',
+  },
+  file_id_taken: {
+    status: 409,
+    en: 'Another file was already stored under this id.',
+    nl: 'Onder dit id is al een ander bestand opgeslagen.',
+  },
+
   // Status flow
   incident_locked: {
     status: 409,
@@ -160,6 +216,8 @@ const catalogue = {
 
   // Requests
   too_large: { status: 413, en: 'This is too large to send.', nl: 'Dit is te groot om te versturen.' },
+  malformed: { en: 'The request could not be read.', nl: 'Het verzoek kon niet worden gelezen.' },
+  too_deep: { en: 'Nest values at most {{max}} deep.', nl: 'Nest waarden hoogstens {{max}} diep.' },
   too_many_requests: {
     status: 429,
     en: 'Too many attempts. Wait a little and try again.',

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { roles, type Member, type Role } from '../records/member';
+import { industries, type Organisation } from '../records/organisation';
+import { codePointCount, email, failWith, name, timeZone } from '../records/values';
+import { languages } from '../text/define';
+
+export const passwordLimits = { min: 8, max: 200 } as const;
+
+/** Kept exactly as typed: spaces count. */
+export const newPassword = z.string().check((payload) => {
+  const { min, max } = passwordLimits;
+  const length = codePointCount(payload.value);
+  if (length > max) failWith(payload, 'too_long', { max, length });
+  else if (length < min) failWith(payload, length ? 'too_short' : 'required', { min });
+});
+
+export const givenPassword = z
+  .string()
+  .min(1)
+  .max(2 * passwordLimits.max);
+
+export const inviteCodeLength = 8;
+
+/** People copy codes with spaces, dashes and small letters. */
+export const inviteCode = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+  .check((payload) => {
+    if (!payload.value) failWith(payload, 'required');
+    else if (payload.value.length !== inviteCodeLength || /\W/.test(payload.value)) {
+      failWith(payload, 'invite_unknown');
+    }
+  });
+
+export const loginSchema = z.object({ email, password: givenPassword });
+
+export const newOrganisationSchema = z.object({
+  name,
+  industry: z.enum(industries),
+  timeZone: timeZone.optional(),
+});
+
+/** Give `organisation` to start one, or `inviteCode` to join one. */
+export const registerSchema = z.object({
+  email,
+  password: newPassword,
+  name,
+  language: z.enum(languages).optional(),
+  organisation: newOrganisationSchema.optional(),
+  inviteCode: inviteCode.optional(),
+});
+export type Registration = z.output<typeof registerSchema>;
+
+export interface SignedIn {
+  token: string;
+  member: Member;
+  organisation: Organisation;
+}
+
+export const newInviteSchema = z.object({ role: z.enum(roles) });
+
+export interface Invite {
+  code: string;
+  role: Role;
+  expiresAt: string;
+  /** Opens the app's registration with the code and the server's address filled in. */
+  link: string;
+  /** The link's address is reachable only from the machine that runs the server. */
+  localOnly: boolean;
+  usedBy?: string;
+}
