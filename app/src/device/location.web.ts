@@ -3,7 +3,7 @@ import { positionOf, RECENT_FIX_MS, type LocationListener } from './locationFix'
 export function watchLocation(listener: LocationListener, _options: { ask: boolean }): () => void {
   // Browsers give no position to a page on plain HTTP, and call that a denial.
   if (!window.isSecureContext) {
-    listener({ status: 'off', insecure: true });
+    listener({ status: 'off' });
     return () => {};
   }
   const watch = navigator.geolocation.watchPosition(

@@ -1,9 +1,7 @@
 import type { Position } from '@incident/core/geo/distance';
 
 export type LocationUpdate =
-  | { status: 'found'; position: Position; accuracyM: number }
-  | { status: 'off'; insecure?: boolean }
-  | { status: 'unavailable' };
+  { status: 'found'; position: Position; accuracyM: number } | { status: 'off' } | { status: 'unavailable' };
 
 export type LocationListener = (update: LocationUpdate) => void;
 

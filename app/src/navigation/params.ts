@@ -27,7 +27,7 @@ export type Params = {
 
   Charts: undefined;
 
-  QuickReport: { incidentId?: string } | undefined;
+  QuickReport: { incidentId?: string; unfinished?: string } | undefined;
 
   IncidentDetail: { id: string; tab?: string };
 

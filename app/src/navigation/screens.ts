@@ -1,3 +1,4 @@
+import { QuickReport } from '../screens/QuickReport';
 import { screen, type ScreenEntry } from './screenEntry';
 
 /**
@@ -8,6 +9,7 @@ export const screens: ScreenEntry[] = [
   // Accounts
 
   // Reporting
+  screen('QuickReport', { path: 'report', component: QuickReport }),
 
   // Incidents and follow-up
 

@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { photoText } from '../i18n/photos';
+import { useText } from '../i18n/useText';
+import { colors, radius, size, space } from '../theme';
+import { Icon } from './Icon';
+import { PhotoViewer } from './PhotoGallery/PhotoViewer';
+import { Thumbnail } from './PhotoGallery/Thumbnail';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+type Props = {
+  paths: readonly string[];
+  onRemove?: (path: string) => void;
+  /** Tiles in the same row, before and after the photos. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+/** Thumbnails that open full screen. */
+export function PhotoGallery({ paths, onRemove, leading, trailing }: Props) {
+  const t = useText(photoText);
+  const [opened, setOpened] = useState<string>();
+  return (
+    <Row wrap role="group" aria-label={t('photos')} align="stretch">
+      {leading}
+      {paths.map((path, index) => (
+        <View key={path}>
+          <Thumbnail
+            path={path}
+            label={t('photo', { number: index + 1, total: paths.length })}
+            onPress={() => setOpened(path)}
+          />
+          {onRemove && (
+            <Touchable
+              aria-label={t('remove', { number: index + 1 })}
+              onPress={() => onRemove(path)}
+              style={styles.remove}
+            >
+              <View style={styles.cross}>
+                <Icon name="close" size="sm" color={colors.onPrimary} />
+              </View>
+            </Touchable>
+          )}
+        </View>
+      ))}
+      {trailing}
+      {opened && (
+        <PhotoViewer paths={paths} first={opened} onClose={() => setOpened(undefined)} onRemove={onRemove} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Hangs over the corner, so that a tap in the middle of the photo still opens it.
+  remove: {
+    position: 'absolute',
+    top: -space.lg,
+    right: -space.lg,
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cross: {
+    padding: space.xxs,
+    borderRadius: radius.pill,
+    borderWidth: size.outline,
+    borderColor: colors.card,
+    backgroundColor: colors.heading,
+  },
+});

@@ -1,0 +1,89 @@
+import { lazy, Suspense, useState } from 'react';
+import { ActivityIndicator, Image, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '../../i18n/common';
+import { photoText } from '../../i18n/photos';
+import { useText } from '../../i18n/useText';
+import { useMedia } from '../../store/media';
+import { colors, space } from '../../theme';
+import { AppText } from '../AppText';
+import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
+
+const ZoomableImage = lazy(() => import('./ZoomableImage'));
+
+type Props = {
+  paths: readonly string[];
+  first: string;
+  onClose: () => void;
+  onRemove?: (path: string) => void;
+};
+
+export function PhotoViewer({ paths, first, onClose, onRemove }: Props) {
+  const t = useText(photoText);
+  const common = useText(commonText);
+  const insets = useSafeAreaInsets();
+  const [path, setPath] = useState(first);
+  const media = useMedia(path);
+  const index = Math.max(0, paths.indexOf(path));
+  const label = t('photo', { number: index + 1, total: paths.length });
+  const step = (by: number) => setPath(paths[(index + by + paths.length) % paths.length] ?? path);
+
+  function remove() {
+    onClose();
+    onRemove?.(path);
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Row style={styles.bar}>
+          <AppText variant="strong" color="onPrimary" grow>
+            {label}
+          </AppText>
+          {onRemove && (
+            <RoundButton icon="trash-outline" label={t('remove', { number: index + 1 })} onPress={remove} />
+          )}
+          <RoundButton icon="close" label={common('close')} onPress={onClose} />
+        </Row>
+        <View style={styles.stage}>
+          {media.state === 'ready' && (
+            <Suspense
+              fallback={
+                <Image aria-hidden source={{ uri: media.uri }} resizeMode="contain" style={styles.stage} />
+              }
+            >
+              <ZoomableImage key={path} uri={media.uri} label={label} onSwipe={step} />
+            </Suspense>
+          )}
+          {media.state === 'loading' && (
+            <ActivityIndicator aria-label={common('loading')} color={colors.onPrimary} />
+          )}
+          {(media.state === 'onItsWay' || media.state === 'offline') && (
+            <AppText color="onPrimary" align="center">
+              {t(media.state)}
+            </AppText>
+          )}
+        </View>
+        {paths.length > 1 && (
+          <Row justify="center" gap="xl" style={styles.bar}>
+            <RoundButton icon="chevron-back" label={t('previous')} onPress={() => step(-1)} />
+            <RoundButton icon="chevron-forward" label={t('next')} onPress={() => step(1)} />
+          </Row>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.viewer },
+  bar: { padding: space.lg },
+  stage: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,77 @@
+import { categories, type Category } from '@incident/core/records/incident';
+import { categoryLabels } from '@incident/core/text/vocabulary';
+import { StyleSheet } from 'react-native';
+import { reportText } from '../../i18n/report';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { colors, radius, size, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Field } from '../Field';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Row';
+import { Touchable } from '../Touchable';
+
+type Props = { value: Category | undefined; onChange: (category: Category) => void; error?: string };
+
+const icons: Record<Category, IconName> = {
+  safety: 'warning-outline',
+  health: 'medkit-outline',
+  environment: 'leaf-outline',
+  equipment_damage: 'construct-outline',
+  property_damage: 'business-outline',
+};
+
+export function CategoryTiles({ value, onChange, error }: Props) {
+  const label = useText(reportText)('category');
+  const format = useFormat();
+  return (
+    <Field label={label} hideLabel error={error}>
+      <Row wrap role="radiogroup" aria-label={label} align="stretch">
+        {categories.map((category) => {
+          const chosen = category === value;
+          const isDamage = category.endsWith('_damage');
+          return (
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(category)}
+              style={[styles.tile, isDamage && styles.damage, chosen && styles.chosen]}
+            >
+              <Icon name={icons[category]} color={chosen ? colors.onPrimary : colors.heading} />
+              <AppText variant="label" color={chosen ? 'onPrimary' : 'heading'} style={styles.label}>
+                {format.phrase(categoryLabels[category])}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tiles take the width of their words, so large text wraps to more rows and is never cut.
+  tile: {
+    flexGrow: 1,
+    minWidth: '22%',
+    minHeight: size.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    padding: space.sm,
+    borderRadius: radius.field,
+    borderWidth: size.hairline,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  damage: {
+    flexBasis: '45%',
+    minWidth: '45%',
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+});

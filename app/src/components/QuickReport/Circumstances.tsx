@@ -1,0 +1,183 @@
+import type { Site } from '@incident/core/records/site';
+import {
+  isDatedBack,
+  withHappenedHere,
+  withTime,
+  withTypedAddress,
+  withValues,
+  type ReportForm,
+} from '@incident/core/report/form';
+import { MINUTE } from '@incident/core/time/calendar';
+import { describeWeather } from '@incident/core/weather/describe';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { circumstanceText } from '../../i18n/report';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { changeForm } from '../../store/reportForms';
+import { colors, radius, size, space } from '../../theme';
+import { ChoiceChips } from '../ChoiceChips';
+import { OptionSheet } from '../OptionSheet';
+import { FactRow } from './FactRow';
+import { LocationOff } from './LocationOff';
+import { PlaceSheet } from './PlaceSheet';
+import { TimeSheet } from './TimeSheet';
+import { useAutomaticPlace } from './useAutomaticPlace';
+import { WeatherSheet } from './WeatherSheet';
+
+type Props = {
+  form: ReportForm;
+  sites: readonly Site[];
+  siteId: string | undefined;
+  errorFor: (field: string) => string | undefined;
+};
+
+/** After this, a form's "now" is shown as the time that it was. */
+const STILL_NOW_MS = 10 * MINUTE;
+
+/** Time, place, site and weather: filled in by themselves, each one tap from being corrected. */
+export function Circumstances({ form, sites, siteId, errorFor }: Props) {
+  const t = useText(circumstanceText);
+  const format = useFormat();
+  const [openedAt] = useState(Date.now);
+  const [sheet, setSheet] = useState<'time' | 'place' | 'site' | 'weather'>();
+  // While a sheet is open, a lookup would refill the field that the user has just emptied.
+  const { position, lookup, locate } = useAutomaticPlace(form, sheet === 'place' || sheet === 'weather');
+  const { occurredAt, address, addressSource, lat, weather, locationOff } = form.values;
+
+  const change = (step: (form: ReportForm) => ReportForm) => changeForm(form.incidentId, step);
+  const chooseSite = (id?: string) =>
+    change((held) => ({ ...withValues(held, { siteId: id }), siteChosen: true }));
+  const close = () => setSheet(undefined);
+  const open = (name: typeof sheet) => () => {
+    Keyboard.dismiss();
+    setSheet(name);
+  };
+
+  function answerHere(happenedHere: boolean) {
+    change((held) => withHappenedHere(held, happenedHere));
+    if (happenedHere) locate();
+  }
+
+  function describeTime() {
+    const time = format.date(occurredAt, 'time');
+    if (form.time === 'now' && openedAt - Date.parse(occurredAt) < STILL_NOW_MS) return t('nowAt', { time });
+    if (isToday(occurredAt)) return t('todayAt', { time });
+    return isYesterday(occurredAt) ? t('yesterdayAt', { time }) : format.date(occurredAt, 'dateTime');
+  }
+
+  function placeNote() {
+    if (address) return addressSource === 'approximate' ? t('approximate') : undefined;
+    if (lookup.address === 'asking') return t('fetching');
+    if (lookup.address === 'later') return t('addressFollows');
+    if (position === 'searching') return t('searching');
+    return position === 'unavailable' ? t('noPosition') : undefined;
+  }
+
+  const weatherNotes = { asking: t('fetching'), later: t('weatherFollows'), done: undefined };
+  const offered = sites.filter((site) => !site.archived || site.id === siteId);
+
+  return (
+    <>
+      <View style={styles.box}>
+        <FactRow
+          icon="time-outline"
+          label={t('time')}
+          value={describeTime()}
+          error={errorFor('occurredAt')}
+          onPress={open('time')}
+        />
+        {isDatedBack(form) && !form.original && (
+          <View style={styles.question}>
+            <ChoiceChips
+              label={t('happenedHere')}
+              options={(['here', 'elsewhere'] as const).map((value) => ({ value, label: t(value) }))}
+              value={form.happenedHere === undefined ? undefined : form.happenedHere ? 'here' : 'elsewhere'}
+              onChange={(answer) => answerHere(answer === 'here')}
+            />
+          </View>
+        )}
+        <FactRow
+          icon="location-outline"
+          label={t('place')}
+          value={address || (lat === undefined ? undefined : t('positionSaved'))}
+          prompt={t('addAddress')}
+          note={placeNote()}
+          error={errorFor('address')}
+          onPress={open('place')}
+        />
+        {offered.length > 0 && (
+          <FactRow
+            icon="flag-outline"
+            label={t('site')}
+            value={offered.find((site) => site.id === siteId)?.name}
+            prompt={t('chooseSite')}
+            error={errorFor('siteId')}
+            onPress={open('site')}
+          />
+        )}
+        <FactRow
+          icon="partly-sunny-outline"
+          label={t('weather')}
+          value={weather && describeWeather(weather, format.language)}
+          prompt={t('addWeather')}
+          note={weatherNotes[lookup.weather]}
+          error={errorFor('weather')}
+          onPress={open('weather')}
+        />
+      </View>
+      {position === 'off' && locationOff && <LocationOff />}
+
+      {sheet === 'time' && (
+        <TimeSheet
+          occurredAt={occurredAt}
+          error={errorFor('occurredAt')}
+          onChange={(instant, time) => change((held) => withTime(held, instant, time))}
+          onClose={close}
+        />
+      )}
+      {sheet === 'place' && (
+        <PlaceSheet
+          values={form.values}
+          error={errorFor('address')}
+          onAddress={(typed) => change((held) => withTypedAddress(held, typed))}
+          onHere={form.fix || position === 'unasked' ? answerHere : undefined}
+          onClose={close}
+        />
+      )}
+      {sheet === 'site' && (
+        <OptionSheet
+          title={t('site')}
+          options={offered
+            .map((site) => ({ value: site.id, label: site.name }))
+            .sort((a, b) => a.label.localeCompare(b.label))}
+          value={siteId}
+          onChange={chooseSite}
+          onClear={chooseSite}
+          onClose={close}
+        />
+      )}
+      {sheet === 'weather' && (
+        <WeatherSheet
+          weather={weather}
+          onChange={(typed) => change((held) => withValues(held, { weather: typed }))}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: size.hairline,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  question: { paddingVertical: space.sm },
+});

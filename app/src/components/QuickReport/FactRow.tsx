@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { colors, size, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Field } from '../Field';
+import { Icon, type IconName } from '../Icon';
+import { Stack } from '../Stack';
+import { Touchable } from '../Touchable';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  value: string | undefined;
+  /** Invites the user to fill it in while there is no value. */
+  prompt?: string;
+  note?: string;
+  error?: string;
+  onPress: () => void;
+};
+
+/** One fact that fills itself in, and opens for correction on a tap. */
+export function FactRow({ icon, label, value, prompt, note, error, onPress }: Props) {
+  const shown = value || prompt;
+  return (
+    <Field label={label} hideLabel error={error}>
+      <Touchable
+        aria-label={`${label}: ${[shown, note].filter(Boolean).join('. ')}`}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <Icon name={icon} color={error ? colors.danger : colors.primary} />
+        <Stack gap="none" grow>
+          <AppText variant="label" color={value ? 'heading' : 'primary'}>
+            {shown}
+          </AppText>
+          {!!note && <AppText variant="caption">{note}</AppText>}
+        </Stack>
+        <Icon name={value ? 'create-outline' : 'add'} color={colors.muted} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+});

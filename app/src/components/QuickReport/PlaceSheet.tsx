@@ -1,0 +1,60 @@
+import type { ReportValues } from '@incident/core/report/form';
+import { commonText } from '../../i18n/common';
+import { circumstanceText } from '../../i18n/report';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+
+type Props = {
+  values: ReportValues;
+  error?: string;
+  onAddress: (address: string) => void;
+  /** Absent while there is no position to offer. */
+  onHere?: (happenedHere: boolean) => void;
+  onClose: () => void;
+};
+
+export function PlaceSheet({ values, error, onAddress, onHere, onClose }: Props) {
+  const t = useText(circumstanceText);
+  const common = useText(commonText);
+  const { address = '', addressSource, lat, lng } = values;
+  const placed = lat !== undefined && lng !== undefined;
+  return (
+    <Sheet
+      title={t('where')}
+      onClose={onClose}
+      footer={<PillButton label={common('done')} onPress={onClose} />}
+    >
+      <TextField
+        label={t('address')}
+        placeholder={t('addressExample')}
+        value={address}
+        onChangeText={onAddress}
+        onSubmitEditing={onClose}
+        autoFocus={!address}
+        returnKeyType="done"
+        hint={addressSource && addressSource !== 'manual' ? t('credit') : undefined}
+        error={error}
+      />
+      {placed ? (
+        <ListRow
+          icon="locate-outline"
+          title={t('position')}
+          subtitle={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+        />
+      ) : (
+        values.locationOff && <AppText variant="caption">{t('locationOff')}</AppText>
+      )}
+      {onHere && (
+        <PillButton
+          variant="secondary"
+          label={t(placed ? 'removePosition' : 'usePosition')}
+          onPress={() => onHere(!placed)}
+        />
+      )}
+    </Sheet>
+  );
+}

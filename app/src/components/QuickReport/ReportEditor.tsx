@@ -1,0 +1,182 @@
+import {
+  hasWork,
+  siteIdOf,
+  withValues,
+  type ReportForm,
+  type ReportValues,
+} from '@incident/core/report/form';
+import { nearMissLabel } from '@incident/core/text/vocabulary';
+import { useRef } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
+import { useWide } from '../../hooks/useWide';
+import { commonText } from '../../i18n/common';
+import { reportText } from '../../i18n/report';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
+import { addPhoto, changeForm, markPicking, removePhotos, useReportForms } from '../../store/reportForms';
+import { size, space } from '../../theme';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { PhotoPicker } from '../PhotoPicker';
+import { PillButton } from '../PillButton';
+import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { Segments } from '../Segments';
+import { TextField } from '../TextField';
+import { AnyoneHurt } from './AnyoneHurt';
+import { CategoryTiles } from './CategoryTiles';
+import { Circumstances } from './Circumstances';
+import { confirmDiscard } from './confirmDiscard';
+import { reveal, useRevealOverKeyboard } from './reveal';
+import { useSubmit } from './useSubmit';
+
+type Props = {
+  form: ReportForm;
+  /** An incident that is past its draft can only be saved, not reported again. */
+  isReported: boolean;
+  onSaved: () => void;
+  onDiscarded: () => void;
+};
+
+export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) {
+  const t = useText(reportText);
+  const common = useText(commonText);
+  const format = useFormat();
+  const wide = useWide();
+  const sites = useRecords('site');
+  const lastSiteId = useReportForms((state) => state.lastSiteId);
+  const notKept = useReportForms((state) => state.notKept);
+  const { incidentId, values } = form;
+  const set = (changed: Partial<ReportValues>) => changeForm(incidentId, (held) => withValues(held, changed));
+
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const title = useRef<TextInput>(null);
+  const description = useRef<TextInput>(null);
+  useRevealOverKeyboard(title, description, { scroller, content });
+
+  const { submit, submitWithoutPhotos, isSaving, errorFor, failure } = useSubmit(form, onSaved, (field) => {
+    const input = { title, description }[field]?.current;
+    if (input) {
+      input.focus();
+      reveal(input, { scroller, content });
+    } else {
+      Keyboard.dismiss();
+      if (!wide) scroller.current?.scrollToEnd();
+    }
+  });
+
+  const circumstances = (
+    <Circumstances form={form} sites={sites} siteId={siteIdOf(form, sites, lastSiteId)} errorFor={errorFor} />
+  );
+  const mainStatus = isReported ? undefined : 'reported';
+  const draftStatus = form.original ? undefined : 'draft';
+
+  const footer = (
+    <>
+      {failure && (
+        <Notice
+          tone="danger"
+          text={failure}
+          action={
+            submitWithoutPhotos && { label: t('withoutPhotos'), onPress: () => void submitWithoutPhotos() }
+          }
+        />
+      )}
+      <Row wrap justify="flex-end">
+        {!isReported && (
+          <PillButton
+            variant="text"
+            label={t('saveDraft')}
+            busy={isSaving(draftStatus)}
+            onPress={() => void submit(draftStatus)}
+          />
+        )}
+        <PillButton
+          label={isReported ? common('save') : t('report')}
+          busy={isSaving(mainStatus)}
+          onPress={() => void submit(mainStatus)}
+          style={wide ? styles.wideButton : styles.button}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(form.original ? 'editTitle' : 'title')}
+      scrollRef={scroller}
+      footer={footer}
+      side={wide && <Card>{circumstances}</Card>}
+      actions={
+        hasWork(form) && (
+          <RoundButton
+            variant="plain"
+            icon="trash-outline"
+            label={t('discard')}
+            onPress={() => void confirmDiscard(form).then((discarded) => discarded && onDiscarded())}
+          />
+        )
+      }
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        {notKept && !failure && <Notice tone="warning" text={t('notKept')} />}
+        <Segments
+          label={t('kind')}
+          options={[
+            { value: 'incident', label: t('incident') },
+            { value: 'nearMiss', label: format.phrase(nearMissLabel) },
+          ]}
+          value={values.nearMiss ? 'nearMiss' : 'incident'}
+          onChange={(kind) => set({ nearMiss: kind === 'nearMiss' })}
+        />
+        <Card>
+          <CategoryTiles
+            value={values.category}
+            onChange={(category) => set({ category })}
+            error={errorFor('category')}
+          />
+          <TextField
+            ref={title}
+            label={t('whatHappened')}
+            placeholder={t('titleExample')}
+            value={values.title}
+            onChangeText={(typed) => set({ title: typed })}
+            error={errorFor('title')}
+            autoFocus={!form.original && !values.title}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <TextField
+            ref={description}
+            multiline
+            hideLabel
+            label={t('description')}
+            placeholder={t('description')}
+            value={values.description}
+            onChangeText={(typed) => set({ description: typed })}
+            error={errorFor('description')}
+          />
+          <PhotoPicker
+            paths={values.photoPaths}
+            onAdd={(path) => addPhoto(incidentId, path)}
+            onRemove={(path) => void removePhotos(incidentId, [path])}
+            beforePick={() => markPicking(incidentId, true)}
+            afterPick={() => void markPicking(incidentId, false)}
+            error={errorFor('photoPaths')}
+          />
+          <AnyoneHurt value={values.anyoneHurt} onChange={(anyoneHurt) => set({ anyoneHurt })} />
+          {!wide && circumstances}
+        </Card>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  button: { flexGrow: 1 },
+  wideButton: { width: size.sidePanel },
+});

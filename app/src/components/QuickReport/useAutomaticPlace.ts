@@ -1,0 +1,70 @@
+import type { GeoContext } from '@incident/core/geo/context';
+import { withFix, withLocationOff, withValues, type ReportForm } from '@incident/core/report/form';
+import { lookedUpFields, needsLookup } from '@incident/core/report/place';
+import { MINUTE } from '@incident/core/time/calendar';
+import { useEffect, useState } from 'react';
+import { fetchGeoContext } from '../../api/geo';
+import { usePosition } from '../../device/usePosition';
+import { changeForm } from '../../store/reportForms';
+import { useOnline } from '../../store/sync';
+
+/** `later`: it will be fetched on sync. `done`: there is nothing more to expect. */
+type Progress = 'asking' | 'later' | 'done';
+
+/** Lookups are for the time in steps of this, so that a ticking "now" does not repeat them. */
+const TIME_STEP = 5 * MINUTE;
+
+/**
+ * Fills the form's position, then its address and weather. All of it stops with the screen and goes to
+ * this form's id only, so nothing late can land on another report.
+ */
+export function useAutomaticPlace(form: ReportForm, paused: boolean) {
+  const { incidentId, values } = form;
+  // A continued report keeps the place where it was begun; an edit asks only when told to.
+  const [locating, setLocating] = useState(!form.fix && !form.original);
+  const position = usePosition(locating);
+
+  useEffect(() => {
+    if (position.status === 'found')
+      changeForm(incidentId, (held) => withFix(held, position.position, Date.now()));
+    if (position.status === 'off') changeForm(incidentId, withLocationOff);
+  }, [incidentId, position]);
+
+  const online = useOnline();
+  const { lat, lng } = values;
+  const at = Math.floor(Date.parse(values.occurredAt) / TIME_STEP) * TIME_STEP;
+  const fromClock = form.time !== 'picked';
+  const wanted = needsLookup(values) && !paused && online;
+  const question = [lat, lng, at].join();
+  const [answer, setAnswer] = useState<{ question: string; context?: GeoContext }>();
+
+  useEffect(() => {
+    if (!wanted || lat === undefined || lng === undefined) return;
+    const abort = new AbortController();
+    const settle = (context?: GeoContext) => {
+      if (abort.signal.aborted) return;
+      setAnswer({ question, context });
+      if (context) changeForm(incidentId, (held) => withValues(held, lookedUpFields(held.values, context)));
+    };
+    fetchGeoContext({ lat, lng }, new Date(at).toISOString(), { fromClock, signal: abort.signal }).then(
+      settle,
+      () => settle(),
+    );
+    return () => abort.abort();
+  }, [incidentId, wanted, lat, lng, at, fromClock, question]);
+
+  function progressOf(value: unknown, status: 'addressStatus' | 'weatherStatus'): Progress {
+    if (value || lat === undefined) return 'done';
+    if (answer?.question !== question) return online ? 'asking' : 'later';
+    return !answer.context || answer.context[status] === 'failed' ? 'later' : 'done';
+  }
+
+  return {
+    position: locating ? position.status : ('unasked' as const),
+    lookup: {
+      address: progressOf(values.address, 'addressStatus'),
+      weather: progressOf(values.weather, 'weatherStatus'),
+    },
+    locate: () => setLocating((already) => already || !form.fix),
+  };
+}

@@ -1,0 +1,56 @@
+import type { IncidentStatus } from '@incident/core/records/incident';
+import type { ReportForm } from '@incident/core/report/form';
+import { problemsIn, type ReportProblems } from '@incident/core/report/submit';
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useProblemText } from '../../i18n/useProblemText';
+import { removePhotos, submitForm } from '../../store/reportForms';
+
+const FIELDS_ON_SCREEN = [
+  'title',
+  'description',
+  'category',
+  'occurredAt',
+  'address',
+  'siteId',
+  'weather',
+  'photoPaths',
+];
+
+/** Saves the form, and says beside which field a refusal belongs. */
+export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
+  const describe = useProblemText();
+  const attempt = useAttempt();
+  const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportForm['values'] }>();
+  // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment
+  const problems = problemsIn(form, Date.now());
+
+  async function submit(status?: IncidentStatus) {
+    setTried({ status, values: form.values });
+    const [invalid] = Object.keys(problemsIn(form, Date.now()));
+    if (invalid) onInvalid(invalid);
+    else if (await attempt.run(() => submitForm(form.incidentId, status))) onSaved();
+  }
+
+  function errorFor(field: string): string | undefined {
+    const problem = problems[field as keyof ReportProblems];
+    // A title is not too short while it is still being typed.
+    const isPremature = !tried && (problem?.code === 'required' || problem?.code === 'too_short');
+    if (problem) return isPremature ? undefined : describe(problem);
+    return tried?.values === form.values ? attempt.errorFor(field) : undefined;
+  }
+
+  const addedPhotos = form.values.photoPaths.filter((path) => !form.original?.photoPaths.includes(path));
+  return {
+    submit,
+    errorFor,
+    /** Which of the buttons is at work. */
+    isSaving: (status?: IncidentStatus) => attempt.busy && tried?.status === status,
+    failure: attempt.errorBesides(...FIELDS_ON_SCREEN),
+    /** Offered when the storage is full and the photos take up some of it. */
+    submitWithoutPhotos:
+      attempt.problem?.code === 'storage_full' && addedPhotos.length > 0
+        ? () => removePhotos(form.incidentId, addedPhotos).then(() => submit(tried?.status))
+        : undefined,
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  fitWithin,
+  JPEG_QUALITY,
+  UnreadablePhoto,
+  type PhotoSource,
+  type PickedPhoto,
+  type ShrunkPhoto,
+} from './pickedPhoto';
+
+/** Not expo-image-picker: there, one file that is no image rejects the whole selection. */
+export function choosePhotos(source: PhotoSource, _room: number): Promise<PickedPhoto[] | 'denied'> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = 'image/*';
+  input.hidden = true;
+  if (source === 'camera') input.setAttribute('capture', 'environment');
+  else input.multiple = true;
+  // Safari sends no events from an input that is not in the document.
+  document.body.append(input);
+
+  return new Promise((resolve) => {
+    const finish = () => {
+      resolve(Array.from(input.files ?? [], (file) => ({ shrink: (maxPixels) => shrink(file, maxPixels) })));
+      input.remove();
+    };
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    input.click();
+  });
+}
+
+export const takePendingPhotos = async (): Promise<PickedPhoto[]> => [];
+
+/** Decoding turns the photo upright, and a canvas holds no metadata. */
+async function shrink(file: File, maxPixels: number): Promise<ShrunkPhoto> {
+  const bitmap = await createImageBitmap(file).catch(async () => {
+    throw new UnreadablePhoto((await isHeic(file)) ? 'heic' : 'notAnImage');
+  });
+  const canvas = Object.assign(document.createElement('canvas'), fitWithin(bitmap, maxPixels));
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser gave no canvas');
+  // JPEG has no transparency, and would turn it black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  bitmap.close();
+
+  const jpeg = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
+  );
+  if (!jpeg) throw new Error('The browser could not encode the photo');
+  const uri = URL.createObjectURL(jpeg);
+  return { uri, bytes: jpeg.size, release: () => URL.revokeObjectURL(uri) };
+}
+
+/** By content: Windows gives such a file no type, and chat apps rename it. */
+async function isHeic(file: File): Promise<boolean> {
+  return /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)$/.test(await file.slice(4, 12).text());
+}
