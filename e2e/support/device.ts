@@ -63,8 +63,6 @@ export async function openDevice(
   });
 
   const page = await context.newPage();
-  if (account && language)
-    await account.push({ entity: 'member', recordId: account.uid, fields: { language } });
   await page.goto(options.path ?? '/');
   if (account) await signIn(page, account);
 

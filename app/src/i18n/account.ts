@@ -27,16 +27,4 @@ export const accountText = defineText('account', {
   server: { en: 'Server address', nl: 'Serveradres' },
   serverHint: { en: 'An invite link fills this in.', nl: 'Een uitnodigingslink vult dit in.' },
   openInApp: { en: 'Open in the installed app', nl: 'Openen in de geïnstalleerde app' },
-  expired: {
-    en: 'You were signed out. Sign in to continue.',
-    nl: 'Je bent uitgelogd. Log in om verder te gaan.',
-  },
-  waiting_one: {
-    en: '1 item is waiting on this device. It is sent once you sign in.',
-    nl: 'Er wacht 1 item op dit apparaat. Het wordt verzonden zodra je inlogt.',
-  },
-  waiting_other: {
-    en: '{{count}} items are waiting on this device. They are sent once you sign in.',
-    nl: 'Er wachten {{count}} items op dit apparaat. Ze worden verzonden zodra je inlogt.',
-  },
 });

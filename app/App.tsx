@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from './src/components/confirm';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ToastHost } from './src/components/toast';
+import { useFontsReady } from './src/device/fonts';
+import { host } from './src/device/host';
+import { restoreLanguage } from './src/i18n/chosenLanguage';
+import { useLanguage } from './src/i18n/language';
+import { SessionGate } from './src/navigation/SessionGate';
+import { restoreSession } from './src/store/session';
+
+export function App() {
+  const fontsReady = useFontsReady();
+  const language = useLanguage();
+
+  useEffect(() => {
+    host.keepOffline();
+    void restoreLanguage().then(restoreSession);
+  }, []);
+  useEffect(() => host.setLanguage(language), [language]);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="dark" />
+      <ErrorBoundary>{fontsReady && <SessionGate />}</ErrorBoundary>
+      <ConfirmHost />
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
+import { SyncBanner } from '../SyncBanner';
+import { Greeting } from './Greeting';
+import { InviteColleagues } from './InviteColleagues';
+
+/** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
+export const homeSections = {
+  /** Round buttons in the header, such as the bell. */
+  buttons: [] as ComponentType[],
+
+  /** What waits for the user: unsent work, an unfinished report. */
+  banners: [SyncBanner, UnfinishedReports] as ComponentType[],
+
+  summary: [Greeting] as ComponentType[],
+
+  /** What needs attention: flags, the user's own actions. */
+  attention: [] as ComponentType[],
+
+  recent: [] as ComponentType[],
+
+  /** In the side panel on wide windows, and last on phones. */
+  side: [InviteColleagues] as ComponentType[],
+};

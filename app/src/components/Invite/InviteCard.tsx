@@ -1,0 +1,62 @@
+import type { Role } from '@incident/core/records/member';
+import { isOnlyThisMachine } from '@incident/core/text/inviteLink';
+import { roleLabels } from '@incident/core/text/vocabulary';
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet } from 'react-native';
+import { commonText } from '../../i18n/common';
+import { inviteText } from '../../i18n/invite';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { space } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { toast } from '../toast';
+import { QrCode } from './QrCode';
+
+export type CreatedInvite = { code: string; url: string; role: Role; expiresAt: string };
+
+export function InviteCard({ code, url, role, expiresAt }: CreatedInvite) {
+  const t = useText(inviteText);
+  const common = useText(commonText);
+  const format = useFormat();
+
+  async function copy(text: string) {
+    if (await setStringAsync(text)) toast(common('copied'));
+    else toast(t('copyFailed'), 'error');
+  }
+
+  return (
+    <Card>
+      <Stack align="center" gap="xs">
+        <AppText variant="heading" align="center">
+          {t('scan')}
+        </AppText>
+        <QrCode text={url} label={t('qr')} />
+        <AppText variant="figure" selectable style={styles.code}>
+          {code}
+        </AppText>
+        <AppText variant="caption" align="center" selectable style={styles.link}>
+          {url}
+        </AppText>
+        <AppText variant="caption" align="center">
+          {t('validity', { role: format.phrase(roleLabels[role]), date: format.date(expiresAt) })}
+        </AppText>
+      </Stack>
+      <Row wrap justify="center">
+        <PillButton variant="secondary" label={t('copyLink')} onPress={() => copy(url)} />
+        <PillButton variant="secondary" label={t('copyCode')} onPress={() => copy(code)} />
+      </Row>
+      {isOnlyThisMachine(url) ? (
+        <Notice tone="warning" title={t('localOnly')} text={t('localOnlyHint')} />
+      ) : (
+        url.startsWith('http:') && <Notice text={t('plainHttp')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: space.xs }, link: { maxWidth: '100%' } });

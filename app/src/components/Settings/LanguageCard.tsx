@@ -1,0 +1,32 @@
+import { languages, type Language } from '@incident/core/text/define';
+import { chooseLanguage } from '../../i18n/chosenLanguage';
+import { languageNames, useLanguage } from '../../i18n/language';
+import { settingsText } from '../../i18n/settings';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { save, useMe } from '../../store/records';
+import { Card } from '../Card';
+import { Segments } from '../Segments';
+import { toast } from '../toast';
+
+const options = languages.map((value) => ({ value, label: languageNames[value] }));
+
+export function LanguageCard() {
+  const t = useText(settingsText);
+  const describe = useProblemText();
+  const me = useMe();
+
+  function choose(language: Language) {
+    chooseLanguage(language);
+    // The server writes its e-mails in the member's language.
+    save({ entity: 'member', recordId: me.id, fields: { language } }).catch((failure) =>
+      toast(describe(failure), 'error'),
+    );
+  }
+
+  return (
+    <Card title={t('language')}>
+      <Segments label={t('language')} options={options} value={useLanguage()} onChange={choose} />
+    </Card>
+  );
+}

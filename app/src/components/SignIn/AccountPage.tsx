@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../hooks/useWide';
+import { accountText } from '../../i18n/account';
+import { chooseLanguage } from '../../i18n/chosenLanguage';
+import { languageNames, useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { colors, opacity, radius, size, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Gradient } from '../Gradient';
+import { Icon } from '../Icon';
+import { Logo } from '../Logo';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Touchable } from '../Touchable';
+
+type Props = { title: string; children: ReactNode };
+
+/** The gradient backdrop and white sheet of the screens that come before signing in. */
+export function AccountPage({ title, children }: Props) {
+  const t = useText(accountText);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const otherLanguage = useLanguage() === 'en' ? 'nl' : 'en';
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Gradient style={styles.fill}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginTop: insets.top }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, wide && styles.widePage]}
+        >
+          <Stack gap="sm" style={[styles.brand, !wide && styles.grow]}>
+            <Row justify="space-between" wrap>
+              <Logo color="onPrimary" />
+              <Touchable onPress={() => chooseLanguage(otherLanguage)} style={styles.language}>
+                <Icon name="globe-outline" color={colors.onPrimary} />
+                <AppText variant="label" color="onPrimary">
+                  {languageNames[otherLanguage]}
+                </AppText>
+              </Touchable>
+            </Row>
+            <AppText color="onPrimaryMuted">{t('tagline')}</AppText>
+          </Stack>
+          <View style={styles.peek} />
+          <Stack
+            gap="lg"
+            style={[styles.sheet, wide && styles.wideSheet, { paddingBottom: insets.bottom + space.lg }]}
+          >
+            <AppText variant="title" role="heading" aria-level={1}>
+              {title}
+            </AppText>
+            {children}
+          </Stack>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Gradient>
+  );
+}
+
+const roundTop = { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  page: { flexGrow: 1, width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
+  widePage: { justifyContent: 'center', paddingBottom: space.xxl },
+  brand: { justifyContent: 'center', padding: space.xl },
+  language: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  peek: {
+    ...roundTop,
+    height: size.touch,
+    marginBottom: space.md - size.touch,
+    marginHorizontal: space.lg,
+    backgroundColor: colors.onPrimaryMuted,
+    opacity: opacity.disabled,
+  },
+  sheet: { ...roundTop, padding: space.xl, backgroundColor: colors.card },
+  wideSheet: { borderRadius: radius.sheet },
+});

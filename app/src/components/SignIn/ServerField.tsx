@@ -1,0 +1,25 @@
+import { Platform } from 'react-native';
+import { accountText } from '../../i18n/account';
+import { useText } from '../../i18n/useText';
+import { TextField } from '../TextField';
+
+/** The web app talks to the server that it came from. */
+export const asksForServer = Platform.OS !== 'web';
+
+type Props = { value: string; onChange: (address: string) => void; error?: string };
+
+export function ServerField({ value, onChange, error }: Props) {
+  const t = useText(accountText);
+  if (!asksForServer) return null;
+  return (
+    <TextField
+      label={t('server')}
+      hint={t('serverHint')}
+      {...{ value, error }}
+      onChangeText={onChange}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}

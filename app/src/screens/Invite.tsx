@@ -1,0 +1,54 @@
+import type { Role } from '@incident/core/records/member';
+import { inviteUrl } from '@incident/core/text/inviteLink';
+import { roleLabels } from '@incident/core/text/vocabulary';
+import { useState } from 'react';
+import { api } from '../api/client';
+import { Card } from '../components/Card';
+import { ChoiceChips } from '../components/ChoiceChips';
+import { InviteCard, type CreatedInvite } from '../components/Invite/InviteCard';
+import { Notice } from '../components/Notice';
+import { PillButton } from '../components/PillButton';
+import { Screen } from '../components/Screen';
+import { useAttempt } from '../hooks/useAttempt';
+import { inviteText } from '../i18n/invite';
+import { useFormat } from '../i18n/useFormat';
+import { useText } from '../i18n/useText';
+import { useSession } from '../store/session';
+
+export function Invite() {
+  const t = useText(inviteText);
+  const format = useFormat();
+  const server = useSession((session) => session.serverUrl);
+  const [role, setRole] = useState<Role>('reporter');
+  const [invite, setInvite] = useState<CreatedInvite>();
+  const attempt = useAttempt();
+
+  const create = () =>
+    attempt.run(async () => {
+      const { data } = await api.post<Omit<CreatedInvite, 'role' | 'url'>>('/invites', { role });
+      setInvite({ url: inviteUrl({ code: data.code, server }), ...data, role });
+    });
+
+  return (
+    <Screen title={t('title')} width="form">
+      {invite ? (
+        <>
+          <InviteCard {...invite} />
+          <PillButton variant="text" icon="add" label={t('another')} onPress={() => setInvite(undefined)} />
+        </>
+      ) : (
+        <Card gap="lg">
+          <ChoiceChips
+            label={t('role')}
+            hint={t(role)}
+            options={format.options(roleLabels)}
+            value={role}
+            onChange={setRole}
+          />
+          {attempt.error && <Notice tone="danger" text={attempt.error} />}
+          <PillButton icon="qr-code-outline" label={t('create')} busy={attempt.busy} onPress={create} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { roleLabels } from '@incident/core/text/vocabulary';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { PillButton } from '../components/PillButton';
+import { Screen } from '../components/Screen';
+import { LanguageCard } from '../components/Settings/LanguageCard';
+import { host } from '../device/host';
+import { useSignOut } from '../hooks/useSignOut';
+import { navigationText } from '../i18n/navigation';
+import { settingsText } from '../i18n/settings';
+import { useFormat } from '../i18n/useFormat';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useMe, useOrganisation } from '../store/records';
+import { useSession } from '../store/session';
+
+export function Settings({ navigation }: ScreenProps<'Settings'>) {
+  const t = useText(settingsText);
+  const menu = useText(navigationText);
+  const format = useFormat();
+  const me = useMe();
+  const organisation = useOrganisation();
+  const serverUrl = useSession((session) => session.serverUrl);
+  const signOut = useSignOut();
+
+  return (
+    <Screen title={menu('Settings')} width="form">
+      <Card gap="xs">
+        <ListRow icon="person-circle-outline" title={me.name} subtitle={me.email} />
+        <ListRow
+          icon="business-outline"
+          title={organisation.name}
+          subtitle={format.phrase(roleLabels[me.role])}
+        />
+        {navigation.getState().routeNames.includes('Admin') && (
+          <ListRow
+            icon="people-outline"
+            title={menu('Admin')}
+            subtitle={t('adminHint')}
+            onPress={() => navigation.navigate('Admin')}
+          />
+        )}
+      </Card>
+      <LanguageCard />
+      <Card gap="xs">
+        <ListRow icon="server-outline" title={t('server')} subtitle={serverUrl} />
+        {host.needsHttps && <Notice tone="warning" text={t('needsHttps')} />}
+      </Card>
+      <PillButton variant="secondary" icon="log-out-outline" label={t('signOut')} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { LapsedNotice } from '../components/LapsedNotice';
+import { Notice } from '../components/Notice';
+import { PillButton } from '../components/PillButton';
+import { AccountPage } from '../components/SignIn/AccountPage';
+import { emailInput } from '../components/SignIn/inputs';
+import { OtherWay } from '../components/SignIn/OtherWay';
+import { asksForServer, ServerField } from '../components/SignIn/ServerField';
+import { TextField } from '../components/TextField';
+import { useAttempt } from '../hooks/useAttempt';
+import { accountText } from '../i18n/account';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { setServerUrl, signIn, useSession } from '../store/session';
+
+export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
+  const t = useText(accountText);
+  const { serverUrl, lapsed, workspace } = useSession();
+  const [server, setServer] = useState(serverUrl);
+  const [email, setEmail] = useState((lapsed && workspace?.account.member.email) || '');
+  const [password, setPassword] = useState('');
+  const passwordInput = useRef<TextInput>(null);
+  const attempt = useAttempt();
+  const otherError = attempt.errorBesides('serverUrl', 'email', 'password');
+
+  const submit = () =>
+    attempt.run(async () => {
+      if (asksForServer) await setServerUrl(server);
+      await signIn(email, password);
+    });
+
+  return (
+    <AccountPage title={t('signIn')}>
+      <LapsedNotice />
+      <ServerField value={server} onChange={setServer} error={attempt.errorFor('serverUrl')} />
+      <TextField
+        {...emailInput}
+        label={t('email')}
+        value={email}
+        onChangeText={setEmail}
+        error={attempt.errorFor('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <TextField
+        ref={passwordInput}
+        secret
+        label={t('password')}
+        value={password}
+        onChangeText={setPassword}
+        error={attempt.errorFor('password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {otherError && <Notice tone="danger" text={otherError} />}
+      <PillButton label={t('signIn')} busy={attempt.busy} onPress={submit} />
+      <OtherWay
+        question={t('noAccount')}
+        label={t('register')}
+        onPress={() => navigation.navigate('Register')}
+      />
+    </AccountPage>
+  );
+}
