@@ -31,7 +31,13 @@ export type Params = {
 
   IncidentDetail: { id: string; tab?: string };
 
-  Observations: { type?: string } | undefined;
+  IncidentHistory: { id: string };
+  ActionEditor: { id?: string; incidentId?: string } | undefined;
+  AnalysisEditor: { incidentId: string; id?: string };
+
+  Observations: { type?: string; drill?: string } | undefined;
+  ObservationDetail: { id: string };
+  ObservationEditor: { id?: string; type?: string } | undefined;
 
   SyncStatus: undefined;
 

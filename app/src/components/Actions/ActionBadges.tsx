@@ -1,0 +1,30 @@
+import type { Action } from '@incident/core/records/action';
+import { isOpenAction, isOverdue } from '@incident/core/rules/status';
+import { needsOwner } from '@incident/core/search/actionFilter';
+import { actionStatusLabels } from '@incident/core/text/vocabulary';
+import { useToday } from '../../hooks/useDates';
+import { actionText } from '../../i18n/followUp';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { Badge } from '../Badge';
+import { SyncBadge } from '../SyncBadge';
+
+export function ActionBadges({ action }: { action: Action }) {
+  const t = useText(actionText);
+  const language = useLanguage();
+  const today = useToday();
+  const owner = useRecord('member', action.ownerUid);
+  const open = isOpenAction(action);
+  return (
+    <>
+      {isOverdue(action, today) && <Badge tone="danger" icon="alarm-outline" label={t('overdue')} />}
+      {needsOwner(action, owner) && <Badge tone="danger" icon="person-add-outline" label={t('needsOwner')} />}
+      <Badge tone={open ? 'info' : 'success'} label={actionStatusLabels[action.status][language]} />
+      {open && action.priority === 'high' && (
+        <Badge tone="neutral" icon="arrow-up" label={t('highPriority')} />
+      )}
+      <SyncBadge entity="action" id={action.id} />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Action } from '@incident/core/records/action';
+import type { Incident } from '@incident/core/records/incident';
+import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useMemberOptions } from '../../hooks/useMembers';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { actionText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { Card } from '../Card';
+import { ChoiceChips } from '../ChoiceChips';
+import { DateField } from '../DateField';
+import { DeleteButton } from '../DeleteButton';
+import { Field } from '../Field';
+import { SaveBar } from '../SaveBar';
+import { Screen } from '../Screen';
+import { Segments } from '../Segments';
+import { SelectField } from '../SelectField';
+import { TextField } from '../TextField';
+import { IncidentLink } from './IncidentLink';
+import { ProgressCard } from './ProgressCard';
+
+type Props = { incident: Incident; action: Action | undefined };
+
+export function ActionForm({ incident, action }: Props) {
+  const t = useText(actionText);
+  const field = useText(fieldText);
+  const format = useFormat();
+  const goBack = useGoBack();
+  const form = useRecordForm('action', action, { incidentId: incident.id, priority: 'medium' });
+  const { values, set, errorFor } = form;
+  const owners = useMemberOptions(values.ownerUid);
+  return (
+    <Screen
+      title={t(action ? 'action' : 'new')}
+      width="form"
+      footer={
+        <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
+      }
+    >
+      <Card gap="lg">
+        <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
+        <TextField
+          label={field('title')}
+          value={values.title ?? ''}
+          error={errorFor('title')}
+          onChangeText={(title) => set({ title })}
+        />
+        <TextField
+          multiline
+          label={field('description')}
+          value={values.description ?? ''}
+          error={errorFor('description')}
+          onChangeText={(description) => set({ description })}
+        />
+        <SelectField
+          label={field('ownerUid')}
+          options={owners}
+          value={values.ownerUid}
+          error={errorFor('ownerUid')}
+          onChange={(ownerUid) => set({ ownerUid })}
+        />
+        <DateField
+          label={field('dueDate')}
+          value={values.dueDate}
+          error={errorFor('dueDate')}
+          onChange={(dueDate) => set({ dueDate })}
+        />
+        <Field label={field('priority')}>
+          <Segments
+            label={field('priority')}
+            options={format.options(priorityLabels)}
+            value={values.priority}
+            onChange={(priority) => set({ priority })}
+          />
+        </Field>
+        <ChoiceChips
+          label={field('controlLevel')}
+          hint={t('controlHint')}
+          options={format.options(controlLevelLabels)}
+          value={values.controlLevel}
+          onChange={(controlLevel) => set({ controlLevel })}
+          onClear={() => set({ controlLevel: undefined })}
+        />
+      </Card>
+      {action && (
+        <>
+          <ProgressCard action={action} />
+          <DeleteButton
+            entity="action"
+            id={action.id}
+            question={t('deleteTitle')}
+            consequence={t('deleteHint')}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

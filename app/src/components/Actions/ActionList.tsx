@@ -1,0 +1,151 @@
+import type { Action } from '@incident/core/records/action';
+import { isStaff } from '@incident/core/rules/roles';
+import {
+  actionFilterSchema,
+  actionMatcher,
+  needsOwner,
+  OPEN_STATUSES,
+} from '@incident/core/search/actionFilter';
+import { readParams } from '@incident/core/search/params';
+import { actionStatusLabels } from '@incident/core/text/vocabulary';
+import { useMemo } from 'react';
+import { useToday } from '../../hooks/useDates';
+import { useMemberOptions } from '../../hooks/useMembers';
+import { actionText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import type { ScreenProps } from '../../navigation/params';
+import { useActionsByUrgency } from '../../store/ordered';
+import { useMe, useRecords } from '../../store/records';
+import { CardList } from '../CardList';
+import { Chip } from '../Chip';
+import { EmptyState } from '../EmptyState';
+import { FilterChip } from '../FilterChip';
+import { NoMatch } from '../NoMatch';
+import { ResultCount } from '../ResultCount';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { Segments } from '../Segments';
+import { SelectField } from '../SelectField';
+import type { Selection } from '../selection';
+import { ActionCard } from './ActionCard';
+
+const renderCard = (action: Action) => <ActionCard action={action} />;
+
+type Props = ScreenProps<'Actions'> & { selection?: Selection };
+
+/**
+ * Without parameters: my open actions. `owner` also takes `all`, and `none` for those that need an owner;
+ * `status` also takes `all`. A selection from Charts starts from everyone's, in any status.
+ */
+export function ActionList({ route, navigation, selection }: Props) {
+  const t = useText(actionText);
+  const field = useText(fieldText);
+  const format = useFormat();
+  const me = useMe();
+  const today = useToday();
+  const actions = useActionsByUrgency();
+  const members = useRecords('member');
+  const {
+    owner = selection ? 'all' : me.uid,
+    status = selection ? 'all' : OPEN_STATUSES,
+    overdue,
+  } = route.params ?? {};
+  const mine = owner === me.uid;
+  const owners = useMemberOptions(owner, { inactive: true });
+  const ids = selection?.ids;
+
+  const matches = useMemo(() => {
+    const passes = actionMatcher(readParams(actionFilterSchema, { owner, status, overdue }), today);
+    const byUid = new Map(members.map((member) => [member.uid, member]));
+    return actions.filter(
+      (action) =>
+        (!ids || ids.has(action.id)) &&
+        passes(action) &&
+        (owner !== 'none' || needsOwner(action, byUid.get(action.ownerUid))),
+    );
+  }, [actions, members, owner, status, overdue, ids, today]);
+
+  const whose = isStaff(me) && (
+    <Segments
+      label={t('whose')}
+      options={[
+        { value: 'mine', label: t('mine') },
+        { value: 'all', label: t('everyones') },
+      ]}
+      value={mine ? 'mine' : 'all'}
+      onChange={(value) => navigation.setParams({ owner: value === 'mine' ? me.uid : value })}
+    />
+  );
+  const filters = (
+    <Row wrap>
+      {selection && (
+        <FilterChip label={selection.label} onRemove={() => navigation.setParams({ drill: undefined })} />
+      )}
+      <SelectField
+        chip
+        label={field('status')}
+        options={[
+          { value: OPEN_STATUSES, label: t('toDo') },
+          ...format.options(actionStatusLabels),
+          { value: 'all', label: t('anyStatus') },
+        ]}
+        value={status}
+        onChange={(value) => navigation.setParams({ status: value })}
+      />
+      <Chip
+        role="checkbox"
+        label={t('overdue')}
+        selected={overdue === 'true'}
+        onPress={() => navigation.setParams({ overdue: overdue ? undefined : 'true' })}
+      />
+      {isStaff(me) && !mine && (
+        <SelectField
+          chip
+          label={field('ownerUid')}
+          placeholder={t('anyOwner')}
+          options={[{ value: 'none', label: t('needsOwner') }, ...owners]}
+          value={owner}
+          onChange={(value) => navigation.setParams({ owner: value })}
+          onClear={() => navigation.setParams({ owner: 'all' })}
+        />
+      )}
+    </Row>
+  );
+  const narrowed = selection || overdue || status !== OPEN_STATUSES || !(mine || owner === 'all');
+  const clear = () =>
+    navigation.setParams({
+      owner: mine ? undefined : 'all',
+      status: undefined,
+      overdue: undefined,
+      drill: undefined,
+    });
+
+  return (
+    <Screen
+      title={t(mine && !isStaff(me) ? 'mine' : 'title')}
+      actions={<ResultCount count={matches.length} />}
+      pinned={whose}
+      scroll={false}
+    >
+      <CardList
+        records={matches}
+        renderCard={renderCard}
+        query={JSON.stringify(route.params ?? {})}
+        header={filters}
+        empty={
+          narrowed ? (
+            <NoMatch onClear={clear} />
+          ) : (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('nothingToDo')}
+              text={t(mine ? 'nothingToDoHint' : 'addHint')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Action } from '@incident/core/records/action';
+import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
+import { useDates } from '../../hooks/useDates';
+import { useMemberName } from '../../hooks/useMembers';
+import { actionText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Facts } from '../Facts';
+import { Screen } from '../Screen';
+import { IncidentLink } from './IncidentLink';
+import { ProgressCard } from './ProgressCard';
+
+/** The action for those who may not change what it asks. */
+export function ActionSummary({ action }: { action: Action }) {
+  const t = useText(actionText);
+  const field = useText(fieldText);
+  const language = useLanguage();
+  const dates = useDates();
+  const owner = useMemberName(action.ownerUid);
+  const { controlLevel, completedAt } = action;
+  return (
+    <Screen title={t('action')} width="form">
+      <Card title={action.title}>
+        {!!action.description && <AppText selectable>{action.description}</AppText>}
+        <Facts
+          facts={[
+            [field('ownerUid'), owner],
+            [field('dueDate'), dates.date(action.dueDate)],
+            [field('priority'), priorityLabels[action.priority][language]],
+            [field('controlLevel'), controlLevel && controlLevelLabels[controlLevel][language]],
+            [field('completedAt'), completedAt && dates.full(completedAt)],
+          ]}
+        />
+        <IncidentLink action={action} />
+      </Card>
+      <ProgressCard action={action} />
+    </Screen>
+  );
+}

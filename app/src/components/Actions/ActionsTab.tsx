@@ -1,0 +1,45 @@
+import { isOpenAction } from '@incident/core/rules/status';
+import { mostUrgentFirst } from '@incident/core/search/actionFilter';
+import { useNavigation } from '@react-navigation/native';
+import { actionText } from '../../i18n/followUp';
+import { useText } from '../../i18n/useText';
+import { useChildren } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { AddButton } from '../IncidentDetail/AddButton';
+import { TabPage } from '../IncidentDetail/TabPage';
+import type { TabProps } from '../IncidentDetail/tabs';
+import { ProgressBar } from '../ProgressBar';
+import { ActionCard } from './ActionCard';
+
+export default function ActionsTab({ incident }: TabProps) {
+  const t = useText(actionText);
+  const navigation = useNavigation();
+  const actions = [...useChildren('action', incident.id)].sort(mostUrgentFirst);
+  const done = actions.filter((action) => !isOpenAction(action)).length;
+  const progress = t('progress', { done, total: actions.length });
+  return (
+    <TabPage
+      footer={
+        <AddButton
+          incident={incident}
+          label={t('add')}
+          onPress={() => navigation.navigate('ActionEditor', { incidentId: incident.id })}
+        />
+      }
+    >
+      {actions.length ? (
+        <Card gap="sm">
+          <AppText variant="strong">{progress}</AppText>
+          <ProgressBar value={done / actions.length} label={progress} />
+        </Card>
+      ) : (
+        <EmptyState icon="checkbox-outline" title={t('none')} text={t('noneHint')} />
+      )}
+      {actions.map((action) => (
+        <ActionCard key={action.id} action={action} withinIncident />
+      ))}
+    </TabPage>
+  );
+}

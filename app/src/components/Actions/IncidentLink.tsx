@@ -1,0 +1,26 @@
+import type { Action } from '@incident/core/records/action';
+import { useNavigation } from '@react-navigation/native';
+import { detailText } from '../../i18n/incidentDetail';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { incidentName } from '../incidentName';
+import { ListRow } from '../ListRow';
+
+/** Names the action's incident, and opens it for those who may see it. */
+export function IncidentLink({
+  action,
+}: {
+  action: Pick<Action, 'incidentId' | 'incidentNumber' | 'incidentTitle'>;
+}) {
+  const t = useText(detailText);
+  const navigation = useNavigation();
+  const incident = useRecord('incident', action.incidentId);
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={incidentName(incident?.number ?? action.incidentNumber, action.incidentTitle)}
+      subtitle={t('incident')}
+      onPress={incident && (() => navigation.navigate('IncidentDetail', { id: incident.id }))}
+    />
+  );
+}

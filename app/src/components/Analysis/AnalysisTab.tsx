@@ -1,0 +1,31 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
+import { useNavigation } from '@react-navigation/native';
+import { analysisText } from '../../i18n/followUp';
+import { useText } from '../../i18n/useText';
+import { useChildren, useMe } from '../../store/records';
+import { EmptyState } from '../EmptyState';
+import { AddButton } from '../IncidentDetail/AddButton';
+import { TabPage } from '../IncidentDetail/TabPage';
+import type { TabProps } from '../IncidentDetail/tabs';
+import { AnalysisCard } from './AnalysisCard';
+
+export default function AnalysisTab({ incident }: TabProps) {
+  const t = useText(analysisText);
+  const navigation = useNavigation();
+  const analyses = [...useChildren('analysis', incident.id)].sort(latestMadeFirst);
+  const mayEdit = isStaff(useMe()) && incident.status !== 'closed';
+  const edit = (id?: string) => navigation.navigate('AnalysisEditor', { incidentId: incident.id, id });
+  return (
+    <TabPage footer={<AddButton incident={incident} label={t('add')} onPress={() => edit()} />}>
+      {!analyses.length && <EmptyState icon="git-network-outline" title={t('none')} text={t('noneHint')} />}
+      {analyses.map((analysis) => (
+        <AnalysisCard
+          key={analysis.id}
+          analysis={analysis}
+          onEdit={mayEdit ? () => edit(analysis.id) : undefined}
+        />
+      ))}
+    </TabPage>
+  );
+}

@@ -1,0 +1,67 @@
+import { attachmentLimits, attachmentTypes, requireAttachable } from '@incident/core/records/attachments';
+import { getDocumentAsync } from 'expo-document-picker';
+import { useAttempt } from '../../hooks/useAttempt';
+import { analysisText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useText } from '../../i18n/useText';
+import { keepFile } from '../../store/media';
+import { Field } from '../Field';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
+import { RoundButton } from '../RoundButton';
+
+type Attachment = { attachmentPath: string | undefined; attachmentName: string | undefined };
+
+type Props = {
+  name: string | undefined;
+  error: string | undefined;
+  onChange: (attachment: Attachment) => void;
+};
+
+export function AttachmentField({ name, error, onChange }: Props) {
+  const t = useText(analysisText);
+  const field = useText(fieldText);
+  const attempt = useAttempt();
+
+  // Outside `attempt`: some browsers never say that the picker was dismissed.
+  async function choose() {
+    const picking = getDocumentAsync({ type: [...new Set(Object.values(attachmentTypes))], base64: false });
+    await picking.catch(() => undefined);
+    await attempt.run(async () => {
+      const [file] = (await picking).assets ?? [];
+      if (!file) return;
+      requireAttachable(file);
+      onChange({ attachmentPath: await keepFile(file.uri), attachmentName: file.name });
+    });
+  }
+
+  return (
+    <Field
+      label={field('attachmentName')}
+      hint={t('attachHint', { max: attachmentLimits.megabytes })}
+      error={attempt.error ?? error}
+    >
+      {name ? (
+        <ListRow
+          icon="attach"
+          title={name}
+          trailing={
+            <RoundButton
+              icon="close"
+              label={t('removeAttachment')}
+              onPress={() => onChange({ attachmentPath: undefined, attachmentName: undefined })}
+            />
+          }
+        />
+      ) : (
+        <PillButton
+          variant="secondary"
+          icon="attach"
+          label={t('attach')}
+          busy={attempt.busy}
+          onPress={choose}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,28 @@
+import { attachmentTypeOf } from '@incident/core/records/attachments';
+import { offerLocalFile } from '../../device/download';
+import { useAttempt } from '../../hooks/useAttempt';
+import { analysisText } from '../../i18n/followUp';
+import { useText } from '../../i18n/useText';
+import { fetchMedia } from '../../store/media';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+
+/** Fetches the file on a tap, not before, and hands it to the share sheet or the browser's downloads. */
+export function AttachmentLink({ path, name }: { path: string; name: string }) {
+  const t = useText(analysisText);
+  const { run, busy, error, problem } = useAttempt();
+  const open = () => run(async () => offerLocalFile(await fetchMedia(path), name, attachmentTypeOf(name)));
+  return (
+    <>
+      <PillButton
+        variant="secondary"
+        icon="download-outline"
+        label={name}
+        accessibilityLabel={t('open', { name })}
+        busy={busy}
+        onPress={open}
+      />
+      {error && <Notice tone="warning" text={problem?.code === 'not_found' ? t('onItsWay') : error} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Entity } from '@incident/core/records/kinds';
+import { useAttempt } from '../hooks/useAttempt';
+import { useGoBack } from '../hooks/useGoBack';
+import { detailText } from '../i18n/incidentDetail';
+import { useText } from '../i18n/useText';
+import { save } from '../store/records';
+import { confirm } from './confirm';
+import { Notice } from './Notice';
+import { PillButton } from './PillButton';
+import { toast } from './toast';
+
+type Props = {
+  entity: Entity;
+  id: string;
+  question: string;
+  consequence: string;
+  /** For a record that is one of several on the screen. Otherwise the screen closes. */
+  stay?: boolean;
+};
+
+export function DeleteButton({ entity, id, question, consequence, stay }: Props) {
+  const t = useText(detailText);
+  const goBack = useGoBack();
+  const { run, error } = useAttempt();
+
+  async function remove() {
+    if (!(await confirm({ title: question, text: consequence, confirmLabel: t('delete'), danger: true })))
+      return;
+    if (!(await run(() => save({ entity, recordId: id, op: 'delete' })))) return;
+    toast(t('deleted'));
+    if (!stay) goBack();
+  }
+
+  return (
+    <>
+      {error && <Notice tone="danger" text={error} />}
+      <PillButton variant="dangerText" icon="trash-outline" label={t('delete')} onPress={remove} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { isFormStamp } from '@incident/core/forms/checkAnswers';
+import type { HistoryEntry } from '@incident/core/sync/history';
+
+/** Messages have the thread; the rest of what hangs on an incident is bookkeeping. */
+const toldEntities = ['incident', 'action', 'analysis', 'injury', 'notice'] as const;
+const bookkeeping = [
+  'incidentId',
+  'incidentNumber',
+  'incidentTitle',
+  'addressSource',
+  'importId',
+  'receivedAt',
+  'attachmentPath',
+  'grounds',
+];
+
+export type HistoryLine = HistoryEntry & { id: string; entity: (typeof toldEntities)[number] };
+
+const isTold = (entry: HistoryEntry): entry is Omit<HistoryLine, 'id'> =>
+  toldEntities.some((entity) => entity === entry.entity);
+
+/** The entries worth reading, oldest first, so that the reporter's own words lead. */
+export function historyLines(entries: readonly HistoryEntry[]): HistoryLine[] {
+  return entries
+    .filter(isTold)
+    .map((entry) => ({
+      ...entry,
+      id: String(entry.version),
+      changes: entry.changes.filter(({ field }) => !bookkeeping.includes(field) && !isFormStamp(field)),
+    }))
+    .filter(({ op, changes, overwritten }) => op !== 'update' || changes.length > 0 || overwritten);
+}

@@ -1,0 +1,111 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status';
+import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { lazy, Suspense } from 'react';
+import { useDates } from '../../hooks/useDates';
+import { useMemberName } from '../../hooks/useMembers';
+import { useWide } from '../../hooks/useWide';
+import { detailText } from '../../i18n/incidentDetail';
+import { fieldText, listText } from '../../i18n/incidents';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useMe, useRecord } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { DeleteButton } from '../DeleteButton';
+import { Facts } from '../Facts';
+import { IncidentBadges } from '../IncidentBadges';
+import { Notice } from '../Notice';
+import { PhotoGallery } from '../PhotoGallery';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+import { Delivery } from './Delivery';
+import { PlaceCard } from './PlaceCard';
+import { TabPage } from './TabPage';
+import type { TabProps } from './tabs';
+
+// It brings the standard form with it, which reporters never need.
+const StatusCard = lazy(() => import('./StatusCard'));
+
+export default function OverviewTab({ incident }: TabProps) {
+  const { id, number, category, anyoneHurt, closedAt } = incident;
+  const t = useText(detailText);
+  const field = useText(fieldText);
+  const list = useText(listText);
+  const language = useLanguage();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const me = useMe();
+  const wide = useWide();
+  const site = useRecord('site', incident.siteId);
+  const reporter = useMemberName(incident.reporterUid);
+  const isDraft = incident.status === 'draft';
+  const mayEdit = canEditIncident(me, incident);
+  const edit = () => navigation.navigate('QuickReport', { incidentId: id });
+
+  const followUp = isStaff(me) && !isDraft && (
+    <Suspense>
+      <StatusCard incident={incident} />
+    </Suspense>
+  );
+  const side = (
+    <>
+      {followUp}
+      <PlaceCard incident={incident} />
+      {isStaff(me) && number !== undefined && (
+        <PillButton
+          variant="secondary"
+          icon="time-outline"
+          label={t('history')}
+          onPress={() => navigation.navigate('IncidentHistory', { id })}
+        />
+      )}
+      {canDeleteIncident(me, incident) && (
+        <DeleteButton
+          entity="incident"
+          id={id}
+          question={t(isDraft ? 'deleteDraft' : 'deleteIncident')}
+          consequence={t('deleteHint')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TabPage side={side}>
+      {isDraft && (
+        <Notice
+          tone="neutral"
+          icon="create-outline"
+          title={t('draft')}
+          text={t('draftHint')}
+          action={mayEdit ? { label: t('finishDraft'), onPress: edit } : undefined}
+        />
+      )}
+      <Delivery incident={incident} />
+      <Card title={incident.title}>
+        {!wide && (
+          <Row wrap gap="xs">
+            <IncidentBadges incident={incident} />
+          </Row>
+        )}
+        {!!incident.description && <AppText selectable>{incident.description}</AppText>}
+        {incident.photoPaths.length > 0 && <PhotoGallery paths={incident.photoPaths} />}
+        <Facts
+          facts={[
+            [field('number'), number ? `#${number}` : list('pending')],
+            [field('category'), category && categoryLabels[category][language]],
+            [field('occurredAt'), dates.full(incident.occurredAt)],
+            [field('reporterUid'), reporter],
+            [field('siteId'), site?.name],
+            [field('anyoneHurt'), anyoneHurt && yesNoUnknownLabels[anyoneHurt][language]],
+            [field('reference'), incident.reference],
+            [field('closedAt'), closedAt && dates.full(closedAt)],
+          ]}
+        />
+        {mayEdit && <PillButton variant="secondary" icon="create-outline" label={t('edit')} onPress={edit} />}
+      </Card>
+    </TabPage>
+  );
+}

@@ -1,0 +1,39 @@
+import { describeWeather } from '@incident/core/weather/describe';
+import { detailText } from '../../i18n/incidentDetail';
+import { fieldText } from '../../i18n/incidents';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { MapPin } from '../MapPin';
+import { Notice } from '../Notice';
+import type { TabProps } from './tabs';
+
+const sources = { auto: 'automatic', approximate: 'approximate', manual: 'typed' } as const;
+
+export function PlaceCard({
+  incident: { lat, lng, locationOff, address, addressSource, weather },
+}: TabProps) {
+  const t = useText(detailText);
+  const field = useText(fieldText);
+  const language = useLanguage();
+  const captured = (name: 'address' | 'weather', value: string | undefined, source?: keyof typeof sources) =>
+    value
+      ? { title: value, subtitle: source && t(sources[source]) }
+      : { title: field(name), subtitle: t('notRecorded') };
+  return (
+    <Card title={t('place')} gap="sm">
+      {lat !== undefined && lng !== undefined ? (
+        <MapPin lat={lat} lng={lng} />
+      ) : (
+        locationOff && <Notice tone="neutral" icon="navigate-outline" text={field('locationOff')} />
+      )}
+      <ListRow testID="address" icon="location-outline" {...captured('address', address, addressSource)} />
+      <ListRow
+        testID="weather"
+        icon="partly-sunny-outline"
+        {...captured('weather', weather && describeWeather(weather, language), weather?.source)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { describeProblem } from '@incident/core/problems';
+import { closingBlockers, statusSteps } from '@incident/core/rules/status';
+import { severityLabels } from '@incident/core/text/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { detailText } from '../../i18n/incidentDetail';
+import { fieldText } from '../../i18n/incidents';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { save, useChildren } from '../../store/records';
+import { Card } from '../Card';
+import { ChoiceChips } from '../ChoiceChips';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import type { TabProps } from './tabs';
+
+/** A coordinator's controls: the severity and the next step in the status flow. */
+export default function StatusCard({ incident }: TabProps) {
+  const { id, status } = incident;
+  const t = useText(detailText);
+  const field = useText(fieldText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { run, error } = useAttempt();
+  const [triedClosing, setTriedClosing] = useState(false);
+  const blockers = closingBlockers(incident, useChildren('action', id));
+  const change = (fields: Record<string, unknown>) =>
+    run(() => save({ entity: 'incident', recordId: id, fields }));
+
+  async function close() {
+    setTriedClosing(blockers.length > 0);
+    if (blockers.length) return;
+    await change({ status: 'closed' });
+  }
+
+  return (
+    <Card title={t('followUp')}>
+      {status !== 'closed' && (
+        <ChoiceChips
+          label={field('severity')}
+          options={format.options(severityLabels)}
+          value={incident.severity}
+          onChange={(severity) => change({ severity })}
+        />
+      )}
+      {triedClosing && blockers.length > 0 && (
+        <Notice
+          tone="danger"
+          title={t('blocked')}
+          text={blockers.map((blocker) => describeProblem(blocker, format.language)).join('\n')}
+          action={
+            blockers.some(({ code }) => code === 'actions_still_open')
+              ? {
+                  label: t('seeActions'),
+                  onPress: () => navigation.navigate('IncidentDetail', { id, tab: 'actions' }),
+                }
+              : undefined
+          }
+        />
+      )}
+      {error && <Notice tone="danger" text={error} />}
+      {statusSteps[status].includes('closed') ? (
+        <PillButton icon="checkmark-done-outline" label={t('close')} onPress={close} />
+      ) : (
+        <PillButton
+          variant={status === 'closed' ? 'secondary' : 'primary'}
+          icon={status === 'closed' ? 'refresh-outline' : 'search-outline'}
+          label={t(status === 'closed' ? 'reopen' : 'investigate')}
+          onPress={() => change({ status: 'investigating' })}
+        />
+      )}
+    </Card>
+  );
+}

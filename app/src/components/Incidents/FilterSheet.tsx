@@ -1,0 +1,98 @@
+import { statusesOf } from '@incident/core/search/incidentFilter';
+import { joinList, splitList } from '@incident/core/search/params';
+import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
+import { useMemberOptions } from '../../hooks/useMembers';
+import { fieldText, incidentListText, listText } from '../../i18n/incidents';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
+import { ChoiceChips } from '../ChoiceChips';
+import { DateField } from '../DateField';
+import { PillButton } from '../PillButton';
+import { SelectField } from '../SelectField';
+import { Sheet } from '../Sheet';
+import { noFilter, type ListFilter } from './listFilter';
+
+type Props = {
+  filter: ListFilter;
+  count: number;
+  onChange: (changed: ListFilter) => void;
+  onClose: () => void;
+};
+
+export default function FilterSheet({ filter, count, onChange, onClose }: Props) {
+  const t = useText(incidentListText);
+  const list = useText(listText);
+  const field = useText(fieldText);
+  const format = useFormat();
+  const reporters = useMemberOptions(filter.reporter, { inactive: true });
+  const sites = useRecords('site')
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  const several = (name: keyof ListFilter, value = splitList(filter[name])) => ({
+    many: true as const,
+    value,
+    onChange: (values: string[]) => onChange({ [name]: joinList(values) }),
+  });
+  const one = (name: keyof ListFilter) => ({
+    value: filter[name],
+    onChange: (value: string) => onChange({ [name]: value }),
+    onClear: () => onChange({ [name]: undefined }),
+  });
+
+  return (
+    <Sheet
+      title={list('filters')}
+      onClose={onClose}
+      footer={
+        <>
+          <PillButton label={list('show', { count, total: format.number(count) })} onPress={onClose} />
+          <PillButton
+            variant="text"
+            label={list('clear')}
+            onPress={() => onChange({ ...noFilter, q: filter.q })}
+          />
+        </>
+      }
+    >
+      <ChoiceChips
+        label={field('category')}
+        options={format.options<string>(categoryLabels)}
+        {...several('category')}
+      />
+      <ChoiceChips
+        label={field('status')}
+        options={format.options<string>(incidentStatusLabels)}
+        {...several('status', statusesOf(filter.status))}
+      />
+      <ChoiceChips
+        label={field('severity')}
+        options={[...format.options<string>(severityLabels), { value: 'none', label: t('noSeverity') }]}
+        {...several('severity')}
+      />
+      <ChoiceChips<string>
+        label={field('nearMiss')}
+        options={[
+          { value: 'true', label: t('onlyNearMisses') },
+          { value: 'false', label: t('noNearMisses') },
+        ]}
+        {...one('nearMiss')}
+      />
+      <SelectField label={field('siteId')} placeholder={t('allSites')} options={sites} {...one('site')} />
+      <SelectField
+        label={field('reporterUid')}
+        placeholder={t('everyone')}
+        options={reporters}
+        {...one('reporter')}
+      />
+      <DateField label={t('from')} value={filter.from} onChange={(from) => onChange({ from })} />
+      <DateField
+        label={t('to')}
+        error={filter.from && filter.to && filter.to < filter.from ? t('backwards') : undefined}
+        value={filter.to}
+        onChange={(to) => onChange({ to })}
+      />
+    </Sheet>
+  );
+}

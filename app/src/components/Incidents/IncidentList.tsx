@@ -1,0 +1,126 @@
+import type { Incident } from '@incident/core/records/incident';
+import { readParams } from '@incident/core/search/params';
+import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
+import { useDates } from '../../hooks/useDates';
+import { fieldText, incidentListText, listText } from '../../i18n/incidents';
+import { useText } from '../../i18n/useText';
+import type { ScreenProps } from '../../navigation/params';
+import { AppText } from '../AppText';
+import { CardList } from '../CardList';
+import { EmptyState } from '../EmptyState';
+import { FilterChip } from '../FilterChip';
+import { IncidentCard } from '../IncidentCard';
+import { NoMatch } from '../NoMatch';
+import { ResultCount } from '../ResultCount';
+import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { Segments } from '../Segments';
+import type { Selection } from '../selection';
+import { Stack } from '../Stack';
+import { listFilterSchema, noFilter, useMatches } from './listFilter';
+import { SearchBox } from './SearchBox';
+import { statusSegments, useFilterChips } from './useFilterChips';
+
+const FilterSheet = lazy(() => import('./FilterSheet'));
+
+type Props = ScreenProps<'Incidents'> & { selection?: Selection };
+
+export function IncidentList({ route, navigation, selection }: Props) {
+  const t = useText(incidentListText);
+  const list = useText(listText);
+  const field = useText(fieldText);
+  const dates = useDates();
+  const [filtering, setFiltering] = useState(false);
+  const filter = useMemo(() => readParams(listFilterSchema, route.params), [route.params]);
+  const matches = useMatches(filter, selection?.ids);
+  const chips = [
+    ...(selection ? [{ name: 'drill', label: selection.label }] : []),
+    ...useFilterChips(filter),
+  ];
+  const search = useCallback((q: string) => navigation.setParams({ q: q || undefined }), [navigation]);
+
+  const renderCard = useCallback(
+    (incident: Incident, previous: Incident | undefined) => {
+      const day = dates.dayOf(incident.occurredAt);
+      return (
+        <Stack gap="sm">
+          {day !== (previous && dates.dayOf(previous.occurredAt)) && (
+            <AppText variant="label" color="muted" role="heading" aria-level={2}>
+              {dates.heading(day)}
+            </AppText>
+          )}
+          <IncidentCard incident={incident} grouped />
+        </Stack>
+      );
+    },
+    [dates],
+  );
+
+  const controls = (
+    <>
+      <Row>
+        <Stack grow>
+          <SearchBox query={filter.q ?? ''} onSearch={search} />
+        </Stack>
+        <RoundButton
+          icon="options-outline"
+          label={list('filters')}
+          variant={chips.length ? 'primary' : 'outline'}
+          onPress={() => setFiltering(true)}
+        />
+      </Row>
+      <Segments
+        label={field('status')}
+        options={Object.entries(statusSegments).map(([value, name]) => ({ value, label: t(name) }))}
+        value={filter.status ?? 'all'}
+        onChange={(status) => navigation.setParams({ status: status === 'all' ? undefined : status })}
+      />
+    </>
+  );
+  const chipRow = (
+    <Row wrap>
+      {chips.map(({ name, label }) => (
+        <FilterChip key={name} label={label} onRemove={() => navigation.setParams({ [name]: undefined })} />
+      ))}
+    </Row>
+  );
+  const empty =
+    selection || Object.keys(filter).length ? (
+      <NoMatch onClear={() => navigation.setParams({ ...noFilter, drill: undefined })} />
+    ) : (
+      <EmptyState
+        icon="documents-outline"
+        title={t('empty')}
+        text={t('emptyHint')}
+        action={{ label: t('report'), icon: 'add', onPress: () => navigation.navigate('QuickReport') }}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={<ResultCount count={matches.length} />}
+      pinned={controls}
+      scroll={false}
+    >
+      <CardList
+        records={matches}
+        renderCard={renderCard}
+        query={JSON.stringify(route.params ?? {})}
+        header={chips.length ? chipRow : undefined}
+        empty={empty}
+      />
+      {filtering && (
+        <Suspense>
+          <FilterSheet
+            filter={filter}
+            count={matches.length}
+            onChange={(changed) => navigation.setParams(changed)}
+            onClose={() => setFiltering(false)}
+          />
+        </Suspense>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { MAX_QUERY_LENGTH } from '@incident/core/search/incidentFilter';
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { incidentListText } from '../../i18n/incidents';
+import { useText } from '../../i18n/useText';
+import { RoundButton } from '../RoundButton';
+import { TextField } from '../TextField';
+
+const PAUSE_MS = 200;
+
+type Props = { query: string; onSearch: (query: string) => void };
+
+export function SearchBox({ query, onSearch }: Props) {
+  const t = useText(incidentListText);
+  // Typed text stands in for the query until it has been searched for.
+  const [typed, setTyped] = useState<string>();
+  const search = useMemo(
+    () =>
+      debounce((text: string) => {
+        onSearch(text);
+        setTyped(undefined);
+      }, PAUSE_MS),
+    [onSearch],
+  );
+  useEffect(() => () => search.cancel(), [search]);
+
+  function type(text: string) {
+    setTyped(text);
+    search(text);
+    if (!text) search.flush();
+  }
+
+  const text = typed ?? query;
+  return (
+    <TextField
+      pill
+      hideLabel
+      icon="search-outline"
+      label={t('search')}
+      placeholder={t('searchHint')}
+      role="searchbox"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={MAX_QUERY_LENGTH}
+      value={text}
+      onChangeText={type}
+      onSubmitEditing={() => search.flush()}
+      trailing={
+        !!text && (
+          <RoundButton variant="plain" icon="close" label={t('clearSearch')} onPress={() => type('')} />
+        )
+      }
+    />
+  );
+}

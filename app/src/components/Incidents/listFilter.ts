@@ -1,0 +1,25 @@
+import type { Incident } from '@incident/core/records/incident';
+import { incidentFilterSchema, incidentMatcher } from '@incident/core/search/incidentFilter';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+import { useNewestIncidents } from '../../store/ordered';
+import { useOrganisation } from '../../store/records';
+
+/** The list's URL parameters. A new filter adds a line here, in `useMatches`, `FilterSheet` and `useFilterChips`. */
+export const listFilterSchema = incidentFilterSchema;
+export type ListFilter = z.infer<typeof listFilterSchema>;
+
+export const noFilter: ListFilter = Object.fromEntries(
+  Object.keys(listFilterSchema.shape).map((name) => [name, undefined]),
+);
+
+/** The incidents that pass the filter, newest first; with `ids`, only those among them. */
+export function useMatches(filter: ListFilter, ids: ReadonlySet<string> | undefined): readonly Incident[] {
+  const incidents = useNewestIncidents();
+  const { timeZone } = useOrganisation();
+  return useMemo(() => {
+    if (!ids && !Object.keys(filter).length) return incidents;
+    const matches = incidentMatcher(filter, timeZone);
+    return incidents.filter((incident) => (!ids || ids.has(incident.id)) && matches(incident));
+  }, [incidents, filter, ids, timeZone]);
+}

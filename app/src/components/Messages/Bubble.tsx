@@ -1,0 +1,45 @@
+import type { Message } from '@incident/core/records/message';
+import { StyleSheet, View } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useMemberName } from '../../hooks/useMembers';
+import { messageText } from '../../i18n/messages';
+import { useText } from '../../i18n/useText';
+import { useMe } from '../../store/records';
+import { colors, radius, size, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Stack } from '../Stack';
+import { SyncBadge } from '../SyncBadge';
+
+export function Bubble({ message }: { message: Message }) {
+  const t = useText(messageText);
+  const dates = useDates();
+  const author = useMemberName(message.authorUid);
+  const mine = useMe().uid === message.authorUid;
+  return (
+    <Stack gap="xs" testID="message" align={mine ? 'flex-end' : 'flex-start'}>
+      <AppText variant="small">{`${mine ? t('you') : author} · ${dates.recent(message.createdAt)}`}</AppText>
+      <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
+        <AppText color={mine ? 'onPrimary' : 'heading'} selectable>
+          {message.text}
+        </AppText>
+      </View>
+      <SyncBadge entity="message" id={message.id} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '82%',
+    paddingHorizontal: space.md + space.xxs,
+    paddingVertical: space.sm + space.xxs,
+    borderRadius: radius.card,
+  },
+  mine: { backgroundColor: colors.primary, borderTopRightRadius: radius.sm },
+  theirs: {
+    backgroundColor: colors.card,
+    borderColor: colors.fieldBorder,
+    borderWidth: size.hairline,
+    borderTopLeftRadius: radius.sm,
+  },
+});

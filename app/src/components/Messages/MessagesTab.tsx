@@ -1,0 +1,56 @@
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
+import { useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { messageText } from '../../i18n/messages';
+import { useText } from '../../i18n/useText';
+import { useChildren } from '../../store/records';
+import { EmptyState } from '../EmptyState';
+import { TabPage } from '../IncidentDetail/TabPage';
+import type { TabProps } from '../IncidentDetail/tabs';
+import { PillButton } from '../PillButton';
+import { Stack } from '../Stack';
+import { Bubble } from './Bubble';
+import { Composer } from './Composer';
+import { ThreadNote } from './ThreadNote';
+
+const PAGE = 50;
+
+export default function MessagesTab({ incident }: TabProps) {
+  const t = useText(messageText);
+  const messages = useChildren('message', incident.id);
+  const [reach, setReach] = useState(PAGE);
+  const thread = useMemo(
+    () => [...messages].sort(latestMadeFirst).slice(0, reach).reverse(),
+    [messages, reach],
+  );
+  const scroller = useRef<ScrollView>(null);
+  const scrolledFor = useRef(0);
+
+  function followNewest() {
+    if (scrolledFor.current === messages.length) return;
+    scroller.current?.scrollToEnd({ animated: scrolledFor.current > 0 });
+    scrolledFor.current = messages.length;
+  }
+
+  return (
+    <TabPage
+      scrollRef={scroller}
+      onContentSizeChange={followNewest}
+      footer={<Composer incidentId={incident.id} />}
+    >
+      {!messages.length && <EmptyState icon="chatbubbles-outline" title={t('empty')} text={t('emptyHint')} />}
+      {messages.length > reach && (
+        <PillButton variant="text" label={t('earlier')} onPress={() => setReach(reach + PAGE)} />
+      )}
+      <Stack aria-live="polite">
+        {thread.map((message) =>
+          message.note ? (
+            <ThreadNote key={message.id} note={message.note} at={message.createdAt} />
+          ) : (
+            <Bubble key={message.id} message={message} />
+          ),
+        )}
+      </Stack>
+    </TabPage>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Note } from '@incident/core/records/message';
+import { StyleSheet } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useFieldWords } from '../../hooks/useFieldWords';
+import { messageText } from '../../i18n/messages';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { radius, size, space, tones } from '../../theme';
+import { AppText } from '../AppText';
+import { Stack } from '../Stack';
+
+/** What the product itself noted in the thread, worded for this reader. */
+export function ThreadNote({ note, at }: { note: Note; at: string }) {
+  const t = useText(messageText);
+  const words = useFieldWords();
+  const dates = useDates();
+  const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
+
+  function wording(): string {
+    if (note.kind === 'reopened') return t('reopened', { title: note.actionTitle });
+    if (note.kind === 'renumbered') return t('renumbered', { from: note.from, to: note.to });
+    const name = words.name(note.entity, note.field);
+    const field = action ? `${name} (${action.title})` : name;
+    if (note.value === undefined) return t('overwrittenHidden', { field });
+    const value = words.value(note.entity, note.field, note.value);
+    return t(value ? 'overwritten' : 'overwrittenEmpty', { field, value });
+  }
+
+  return (
+    <Stack gap="xxs" testID="thread-note" style={styles.note}>
+      <AppText variant="caption" color="body" align="center" selectable>
+        {wording()}
+      </AppText>
+      <AppText variant="small" align="center">
+        {dates.recent(at)}
+      </AppText>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.dialog,
+    padding: space.md,
+    borderRadius: radius.field,
+    backgroundColor: tones.neutral.fill,
+  },
+});

@@ -1,0 +1,37 @@
+import type { Observation } from '@incident/core/records/observation';
+import { observationTypeLabels } from '@incident/core/text/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useDates } from '../../hooks/useDates';
+import { useMemberName } from '../../hooks/useMembers';
+import { observationText } from '../../i18n/followUp';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { colors } from '../../theme';
+import { AccentCard } from '../AccentCard';
+import { Badge } from '../Badge';
+import { SyncBadge } from '../SyncBadge';
+import { observationIcons } from './types';
+
+export const ObservationCard = memo(function ObservationCard({ observation }: { observation: Observation }) {
+  const { id, type } = observation;
+  const t = useText(observationText);
+  const language = useLanguage();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const author = useMemberName(observation.authorUid);
+  return (
+    <AccentCard
+      testID="observation-card"
+      accent={colors.primary}
+      title={observation.title}
+      excerpt={observation.description}
+      meta={[dates.recent(observation.createdAt), author]}
+      onPress={() => navigation.navigate('ObservationDetail', { id })}
+    >
+      <SyncBadge entity="observation" id={id} />
+      <Badge icon={observationIcons[type]} label={observationTypeLabels[type][language]} />
+      {observation.raisedIncidentId && <Badge tone="neutral" label={t('raised')} />}
+    </AccentCard>
+  );
+});

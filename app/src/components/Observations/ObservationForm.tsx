@@ -1,0 +1,103 @@
+import type { Observation, ObservationType } from '@incident/core/records/observation';
+import { observationTypeLabels } from '@incident/core/text/vocabulary';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { usePosition } from '../../device/usePosition';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { observationText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
+import { Card } from '../Card';
+import { ChoiceChips } from '../ChoiceChips';
+import { PhotoPicker } from '../PhotoPicker';
+import { SaveBar } from '../SaveBar';
+import { Screen } from '../Screen';
+import { SelectField } from '../SelectField';
+import { TextField } from '../TextField';
+import { observationIcons, recordedTypes } from './types';
+
+type Props = { observation: Observation | undefined; type: ObservationType };
+
+export function ObservationForm({ observation, type }: Props) {
+  const t = useText(observationText);
+  const field = useText(fieldText);
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const position = usePosition(!observation);
+  const form = useRecordForm('observation', observation, {
+    type,
+    ...(position.status === 'found' && position.position),
+  });
+  const { values, set, errorFor } = form;
+  const sites = useRecords('site')
+    .filter(({ id, archived }) => !archived || id === values.siteId)
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  const types = [...new Set([...recordedTypes, type])].map((value) => ({
+    value,
+    label: observationTypeLabels[value][language],
+    icon: observationIcons[value],
+  }));
+  const leave = (id: string) =>
+    observation ? goBack() : navigation.dispatch(StackActions.replace('ObservationDetail', { id }));
+
+  return (
+    <Screen
+      title={t(observation ? 'edit' : 'new')}
+      width="form"
+      footer={
+        <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(leave)} />
+      }
+    >
+      <Card gap="lg">
+        <ChoiceChips
+          label={field('type')}
+          options={types}
+          value={values.type}
+          onChange={(chosen) => set({ type: chosen })}
+        />
+        <TextField
+          label={field('title')}
+          value={values.title ?? ''}
+          error={errorFor('title')}
+          onChangeText={(title) => set({ title })}
+        />
+        <TextField
+          multiline
+          label={field('description')}
+          value={values.description ?? ''}
+          error={errorFor('description')}
+          onChangeText={(description) => set({ description })}
+        />
+        <PhotoPicker
+          label={field('photoPaths')}
+          paths={values.photoPaths ?? []}
+          onAdd={(path) => set(({ photoPaths = [] }) => ({ photoPaths: [...photoPaths, path] }))}
+          onRemove={(path) =>
+            set(({ photoPaths = [] }) => ({ photoPaths: photoPaths.filter((other) => other !== path) }))
+          }
+        />
+        {sites.length > 0 && (
+          <SelectField
+            label={field('siteId')}
+            placeholder={t('noSite')}
+            options={sites}
+            value={values.siteId}
+            onChange={(siteId) => set({ siteId })}
+            onClear={() => set({ siteId: undefined })}
+          />
+        )}
+        <TextField
+          label={field('address')}
+          hint={observation ? undefined : t(position.status)}
+          value={values.address ?? ''}
+          error={errorFor('address')}
+          onChangeText={(address) => set({ address })}
+        />
+      </Card>
+    </Screen>
+  );
+}

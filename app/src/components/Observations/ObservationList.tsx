@@ -1,0 +1,74 @@
+import type { Observation } from '@incident/core/records/observation';
+import { observationTypeLabels } from '@incident/core/text/vocabulary';
+import { useMemo } from 'react';
+import { observationText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import type { ScreenProps } from '../../navigation/params';
+import { useNewestObservations } from '../../store/ordered';
+import { CardList } from '../CardList';
+import { EmptyState } from '../EmptyState';
+import { FilterChip } from '../FilterChip';
+import { PillButton } from '../PillButton';
+import { ResultCount } from '../ResultCount';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { SelectField } from '../SelectField';
+import type { Selection } from '../selection';
+import { ObservationCard } from './ObservationCard';
+
+const renderCard = (observation: Observation) => <ObservationCard observation={observation} />;
+
+type Props = ScreenProps<'Observations'> & { selection?: Selection };
+
+export function ObservationList({ route, navigation, selection }: Props) {
+  const t = useText(observationText);
+  const field = useText(fieldText);
+  const types = useFormat().options(observationTypeLabels);
+  const type = types.find(({ value }) => value === route.params?.type)?.value;
+  const observations = useNewestObservations();
+  const ids = selection?.ids;
+  const matches = useMemo(
+    () => observations.filter((found) => (!type || found.type === type) && (!ids || ids.has(found.id))),
+    [observations, type, ids],
+  );
+  const filters = (
+    <Row wrap>
+      {selection && (
+        <FilterChip label={selection.label} onRemove={() => navigation.setParams({ drill: undefined })} />
+      )}
+      <SelectField
+        chip
+        label={field('type')}
+        placeholder={t('allTypes')}
+        options={types}
+        value={type}
+        onChange={(value) => navigation.setParams({ type: value })}
+        onClear={() => navigation.setParams({ type: undefined })}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      title={t('title')}
+      actions={<ResultCount count={matches.length} />}
+      scroll={false}
+      footer={
+        <PillButton
+          icon="add"
+          label={t('add')}
+          onPress={() => navigation.navigate('ObservationEditor', { type })}
+        />
+      }
+    >
+      <CardList
+        records={matches}
+        renderCard={renderCard}
+        query={JSON.stringify(route.params ?? {})}
+        header={filters}
+        empty={<EmptyState icon="eye-outline" title={t('none')} text={t('noneHint')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Observation } from '@incident/core/records/observation';
+import { isAdmin, isStaff } from '@incident/core/rules/roles';
+import { observationTypeLabels } from '@incident/core/text/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useMemberName } from '../../hooks/useMembers';
+import { commonText } from '../../i18n/common';
+import { observationText } from '../../i18n/followUp';
+import { fieldText } from '../../i18n/incidents';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useMe, useRecord } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { DeleteButton } from '../DeleteButton';
+import { Facts } from '../Facts';
+import { incidentName } from '../incidentName';
+import { MapPin } from '../MapPin';
+import { Notice } from '../Notice';
+import { PhotoGallery } from '../PhotoGallery';
+import { PillButton } from '../PillButton';
+import { Screen } from '../Screen';
+import { SyncBadge } from '../SyncBadge';
+import { RaiseSheet } from './RaiseSheet';
+
+export function ObservationView({ observation }: { observation: Observation }) {
+  const { id, lat, lng, link, raisedIncidentId } = observation;
+  const t = useText(observationText);
+  const field = useText(fieldText);
+  const common = useText(commonText);
+  const language = useLanguage();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const me = useMe();
+  const author = useMemberName(observation.authorUid);
+  const site = useRecord('site', observation.siteId);
+  const incident = useRecord('incident', raisedIncidentId);
+  const [raising, setRaising] = useState(false);
+
+  return (
+    <Screen title={observationTypeLabels[observation.type][language]} width="form">
+      {incident ? (
+        <Notice
+          title={t('raised')}
+          text={incidentName(incident.number, incident.title)}
+          onPress={() => navigation.navigate('IncidentDetail', { id: incident.id })}
+        />
+      ) : (
+        raisedIncidentId && !isStaff(me) && <Notice text={t('raised')} />
+      )}
+      <Card title={observation.title} trailing={<SyncBadge entity="observation" id={id} />}>
+        {!!observation.description && <AppText selectable>{observation.description}</AppText>}
+        {observation.photoPaths.length > 0 && <PhotoGallery paths={observation.photoPaths} />}
+        <Facts
+          facts={[
+            [field('createdAt'), dates.full(observation.createdAt)],
+            [t('author'), author],
+            [field('siteId'), site?.name],
+            [field('address'), observation.address],
+            [field('reference'), observation.reference],
+          ]}
+        />
+        {lat !== undefined && lng !== undefined && <MapPin lat={lat} lng={lng} />}
+        {link && (
+          <PillButton
+            variant="text"
+            icon="open-outline"
+            label={t('source')}
+            onPress={() => Linking.openURL(link)}
+          />
+        )}
+      </Card>
+      {isStaff(me) && !incident && (
+        <PillButton icon="arrow-up-circle-outline" label={t('raise')} onPress={() => setRaising(true)} />
+      )}
+      <PillButton
+        variant="secondary"
+        icon="create-outline"
+        label={common('edit')}
+        onPress={() => navigation.navigate('ObservationEditor', { id })}
+      />
+      {isAdmin(me) && (
+        <DeleteButton
+          entity="observation"
+          id={id}
+          question={t('deleteTitle')}
+          consequence={t('deleteHint')}
+        />
+      )}
+      {raising && <RaiseSheet observation={observation} onClose={() => setRaising(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { formatNumber } from '@incident/core/text/format';
+import { listText } from '../i18n/incidents';
+import { useLanguage } from '../i18n/language';
+import { useText } from '../i18n/useText';
+import { AppText } from './AppText';
+
+export function ResultCount({ count }: { count: number }) {
+  const t = useText(listText);
+  const language = useLanguage();
+  return (
+    <AppText variant="caption" role="status" testID="result-count">
+      {t('results', { count, total: formatNumber(count, language) })}
+    </AppText>
+  );
+}

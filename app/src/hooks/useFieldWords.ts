@@ -1,0 +1,91 @@
+import { partyLabels } from '@incident/core/forms/content/parties';
+import { labelIn } from '@incident/core/forms/definition';
+import { describeValue, questionOfField } from '@incident/core/forms/describe';
+import { FormLibrary } from '@incident/core/forms/library';
+import { weatherSchema } from '@incident/core/records/incident';
+import type { Answer } from '@incident/core/records/kind';
+import { memberName } from '@incident/core/records/member';
+import { day, instant } from '@incident/core/records/values';
+import type { Phrase } from '@incident/core/text/define';
+import * as vocabulary from '@incident/core/text/vocabulary';
+import { describeWeather } from '@incident/core/weather/describe';
+import { rootCauseName } from '../components/Analysis/rootCauses';
+import { fieldText } from '../i18n/incidents';
+import { useFormat } from '../i18n/useFormat';
+import { useText } from '../i18n/useText';
+
+import { currentRecords, useOrganisation, useRecords } from '../store/records';
+import { useDates } from './useDates';
+
+const codeLabels: Record<string, Record<string, Phrase>> = {
+  'incident.category': vocabulary.categoryLabels,
+  'incident.severity': vocabulary.severityLabels,
+  'incident.status': vocabulary.incidentStatusLabels,
+  'incident.anyoneHurt': vocabulary.yesNoUnknownLabels,
+  'action.status': vocabulary.actionStatusLabels,
+  'action.priority': vocabulary.priorityLabels,
+  'action.controlLevel': vocabulary.controlLevelLabels,
+  'analysis.method': vocabulary.analysisMethodLabels,
+  'notice.party': partyLabels,
+};
+const memberFields = ['reporterUid', 'ownerUid', 'sharedWith'];
+const fileLists = ['photoPaths', 'evidencePaths'];
+const COORDINATE_DECIMALS = 5;
+
+const isNamedField = (field: string): field is keyof typeof fieldText.phrases =>
+  Object.hasOwn(fieldText.phrases, field);
+
+/** Readable names and values for stored fields. A note's value comes from another device, so any shape must do. */
+export function useFieldWords() {
+  const t = useText(fieldText);
+  const format = useFormat();
+  const dates = useDates();
+  const organisation = useOrganisation();
+  const library = new FormLibrary(organisation, useRecords('form'));
+  const { timeZone } = organisation;
+  const { language } = format;
+  const records = currentRecords();
+  const nameOfMember = (uid: string) => memberName(records.get('member', uid), language);
+
+  function describeText(entity: string, field: string, text: string): string {
+    if (memberFields.includes(field)) return nameOfMember(text);
+    if (field === 'siteId') return records.get('site', text)?.name ?? '?';
+    if (field === 'rootCauses') return rootCauseName(text, language);
+    if (field === 'dueDate' && day.safeParse(text).success) return dates.date(text);
+    if (field.endsWith('At') && instant.safeParse(text).success) return dates.full(text);
+    return codeLabels[`${entity}.${field}`]?.[text]?.[language] ?? text;
+  }
+
+  /** Empty for an empty field. */
+  function value(entity: string, field: string, stored: unknown): string {
+    if (stored == null) return '';
+    const question = questionOfField(library, entity, field);
+    if (question) {
+      const incidentName = (id: string) => records.get('incident', id)?.title;
+      return describeValue(question, stored as Answer, {
+        language,
+        timeZone,
+        memberName: nameOfMember,
+        incidentName,
+      });
+    }
+    if (Array.isArray(stored)) {
+      if (fileLists.includes(field)) return stored.length ? String(stored.length) : '';
+      return stored.map((item) => value(entity, field, item)).join(', ');
+    }
+    if (typeof stored === 'string') return describeText(entity, field, stored);
+    if (typeof stored === 'number')
+      return field === 'number' ? `#${stored}` : format.number(stored, COORDINATE_DECIMALS);
+    if (typeof stored === 'boolean') return vocabulary.yesNoUnknownLabels[stored ? 'yes' : 'no'][language];
+    const weather = weatherSchema.safeParse(stored);
+    return weather.success ? describeWeather(weather.data, language) : JSON.stringify(stored);
+  }
+
+  function name(entity: string, field: string): string {
+    const question = questionOfField(library, entity, field);
+    if (question) return labelIn(question.label, language);
+    return isNamedField(field) ? t(field) : field;
+  }
+
+  return { name, value };
+}

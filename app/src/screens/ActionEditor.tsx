@@ -1,0 +1,20 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { ActionForm } from '../components/Actions/ActionForm';
+import { ActionSummary } from '../components/Actions/ActionSummary';
+import { MissingRecord } from '../components/MissingRecord';
+import { actionText } from '../i18n/followUp';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useMe, useRecord } from '../store/records';
+
+export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
+  const { id, incidentId } = route.params ?? {};
+  const t = useText(actionText);
+  const me = useMe();
+  const action = useRecord('action', id);
+  const incident = useRecord('incident', id ? action?.incidentId : incidentId);
+  if (incident && isStaff(me) && !(action && incident.status === 'closed')) {
+    return <ActionForm key={id ?? incidentId} incident={incident} action={action} />;
+  }
+  return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;
+}

@@ -1,0 +1,45 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { Suspense } from 'react';
+import { IncidentBadges } from '../components/IncidentBadges';
+import { tabs } from '../components/IncidentDetail/tabs';
+import { incidentName } from '../components/incidentName';
+import { Loading } from '../components/Loading';
+import { MissingRecord } from '../components/MissingRecord';
+import { Screen } from '../components/Screen';
+import { Segments } from '../components/Segments';
+import { useWide } from '../hooks/useWide';
+import { detailText } from '../i18n/incidentDetail';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useMe, useRecord } from '../store/records';
+
+export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetail'>) {
+  const t = useText(detailText);
+  const me = useMe();
+  const wide = useWide();
+  const incident = useRecord('incident', route.params.id);
+  if (!incident) return <MissingRecord title={t('incident')} />;
+
+  const offered = tabs.filter((tab) => !('staffOnly' in tab) || isStaff(me));
+  const { name, Content } = offered.find((tab) => tab.name === route.params.tab) ?? tabs[0];
+  return (
+    <Screen
+      title={incidentName(incident.number, incident.title)}
+      actions={wide && <IncidentBadges incident={incident} />}
+      scroll={false}
+      pinned={
+        <Segments
+          kind="tabs"
+          label={t('sections')}
+          options={offered.map((tab) => ({ value: tab.name, label: t(tab.name) }))}
+          value={name}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      }
+    >
+      <Suspense key={`${incident.id}/${name}`} fallback={<Loading />}>
+        <Content incident={incident} />
+      </Suspense>
+    </Screen>
+  );
+}

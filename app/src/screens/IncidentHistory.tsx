@@ -1,0 +1,45 @@
+import type { HistoryReply } from '@incident/core/sync/history';
+import { useMemo } from 'react';
+import { useFetched } from '../api/useFetched';
+import { CardList } from '../components/CardList';
+import { EmptyState } from '../components/EmptyState';
+import { HistoryCard } from '../components/History/HistoryCard';
+import { historyLines, type HistoryLine } from '../components/History/lines';
+import { Loading } from '../components/Loading';
+import { Screen } from '../components/Screen';
+import { commonText } from '../i18n/common';
+import { historyText } from '../i18n/history';
+import { detailText } from '../i18n/incidentDetail';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useRecord } from '../store/records';
+
+const renderCard = (line: HistoryLine) => <HistoryCard line={line} />;
+
+export function IncidentHistory({ route }: ScreenProps<'IncidentHistory'>) {
+  const { id } = route.params;
+  const t = useText(historyText);
+  const detail = useText(detailText);
+  const common = useText(commonText);
+  const number = useRecord('incident', id)?.number;
+  const { data, error, reload } = useFetched<HistoryReply>(`/incidents/${encodeURIComponent(id)}/history`);
+  const lines = useMemo(() => historyLines(data?.entries ?? []), [data]);
+  return (
+    <Screen
+      title={number ? `${detail('history')} #${number}` : detail('history')}
+      width="form"
+      scroll={false}
+    >
+      {error ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('needsConnection')}
+          text={error}
+          action={{ label: common('retry'), onPress: reload }}
+        />
+      ) : (
+        <CardList records={lines} renderCard={renderCard} query={id} empty={<Loading />} />
+      )}
+    </Screen>
+  );
+}
