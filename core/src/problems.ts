@@ -20,16 +20,6 @@ const catalogue = {
     en: 'You can add up to {{max}} photos.',
     nl: "Je kunt hoogstens {{max}} foto's toevoegen.",
   },
-  attachment_type: {
-    status: 415,
-    en: 'This kind of file cannot be attached. Choose a PDF, an Office file or an image.',
-    nl: 'Dit soort bestand kun je niet bijvoegen. Kies een pdf, Office-bestand of afbeelding.',
-  },
-  attachment_too_large: {
-    status: 413,
-    en: 'This file is larger than {{max}} MB. Choose a smaller one.',
-    nl: 'Dit bestand is groter dan {{max}} MB. Kies een kleiner bestand.',
-  },
   unknown_field: { en: 'There is no field called {{name}}.', nl: 'Er is geen veld dat {{name}} heet.' },
   fixed_field: { en: 'This cannot be changed afterwards.', nl: 'Dit kun je achteraf niet wijzigen.' },
   in_future: {

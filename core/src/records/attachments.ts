@@ -1,6 +1,6 @@
 import { Refusal } from '../problems';
 
-const MEGABYTES = 25;
+const MEGABYTES = 10;
 export const attachmentLimits = { megabytes: MEGABYTES, bytes: MEGABYTES * 1024 * 1024 } as const;
 
 const OPEN_XML = 'application/vnd.openxmlformats-officedocument';
@@ -33,6 +33,6 @@ export function attachmentTypeOf(name: string): string | undefined {
 export function requireAttachable({ name, size }: { name: string; size?: number }): void {
   if (!attachmentTypeOf(name) || size === 0) throw new Refusal('attachment_type');
   if (size !== undefined && size > attachmentLimits.bytes) {
-    throw new Refusal('attachment_too_large', { params: { max: attachmentLimits.megabytes } });
+    throw new Refusal('file_too_large', { params: { max: attachmentLimits.megabytes } });
   }
 }
