@@ -1,4 +1,6 @@
 import { Home } from '../screens/Home';
+import { IncidentDetail } from '../screens/IncidentDetail';
+import { Incidents } from '../screens/Incidents';
 import { QuickReport } from '../screens/QuickReport';
 import { Register } from '../screens/Register';
 import { SignIn } from '../screens/SignIn';
@@ -20,6 +22,26 @@ export const screens = [
   screen('QuickReport', { path: 'report', component: QuickReport }),
 
   // Incidents and follow-up
+  screen('Incidents', { path: 'incidents', component: Incidents }),
+  screen('IncidentDetail', { path: 'incident/:id', component: IncidentDetail }),
+  screen('IncidentHistory', {
+    path: 'incident/:id/history',
+    load: () => import('../screens/IncidentHistory'),
+    access: ['coordinator', 'admin'],
+  }),
+  screen('AnalysisEditor', {
+    path: 'incident/:incidentId/analysis',
+    load: () => import('../screens/AnalysisEditor'),
+    access: ['coordinator', 'admin'],
+  }),
+  screen('Actions', { path: 'actions', load: () => import('../screens/Actions') }),
+  screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor') }),
+  screen('Observations', { path: 'observations', load: () => import('../screens/Observations') }),
+  screen('ObservationDetail', {
+    path: 'observation/:id',
+    load: () => import('../screens/ObservationDetail'),
+  }),
+  screen('ObservationEditor', { path: 'observe', load: () => import('../screens/ObservationEditor') }),
 
   // Insight
 

@@ -3,6 +3,8 @@ import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../SyncBanner';
 import { Greeting } from './Greeting';
 import { InviteColleagues } from './InviteColleagues';
+import { MyActions } from './MyActions';
+import { Shortcuts } from './Shortcuts';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
@@ -15,10 +17,10 @@ export const homeSections = {
   summary: [Greeting] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
-  attention: [] as ComponentType[],
+  attention: [MyActions] as ComponentType[],
 
   recent: [] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
-  side: [InviteColleagues] as ComponentType[],
+  side: [Shortcuts, InviteColleagues] as ComponentType[],
 };
