@@ -9,6 +9,8 @@ const leftOut = [
   { from: /toastify-react-native|react-native-paper/, name: /vector-icons/ },
   // Validation messages come from our own catalogue.
   { from: /node_modules[\\/]zod[\\/]/, name: /\/locales\/index\.c?js$/ },
+  // Turning schemas into code or JSON and back.
+  { from: /node_modules[\\/]zod[\\/]/, name: /\/(compile|serialize|deserialize|from-json-schema)\.c?js$/ },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -9,6 +9,7 @@ import { filesUnder, fromRoot } from '../paths.mjs';
 const require = createRequire(fromRoot('app/package.json'));
 const CACHE = fromRoot('node_modules/.cache/fonts');
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const SUBSET = { targetFormat: 'woff2', noHinting: true, keepFeatures: ['kern', 'tnum', 'ccmp', 'mark'] };
 
 const textFaces = {
   'Inter-Regular': '400Regular',
@@ -60,10 +61,12 @@ async function iconsInUse() {
 
 async function writeSubset(output, family, source, characters) {
   const font = await readFile(require.resolve(source));
-  const name = `${family}.${createHash('md5').update(font).update(characters).digest('hex')}.woff2`;
+  const name = `${family}.${createHash('md5')
+    .update(font)
+    .update(characters + JSON.stringify(SUBSET))
+    .digest('hex')}.woff2`;
   const cached = path.join(CACHE, name);
-  if (!existsSync(cached))
-    await writeFile(cached, await subsetFont(font, characters, { targetFormat: 'woff2' }));
+  if (!existsSync(cached)) await writeFile(cached, await subsetFont(font, characters, SUBSET));
   await copyFile(cached, path.join(output, 'assets/fonts', name));
   return `/assets/fonts/${name}`;
 }

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../SyncBanner';
+import { Counts } from './Counts';
 import { Greeting } from './Greeting';
 import { InviteColleagues } from './InviteColleagues';
 import { MyActions } from './MyActions';
+import { RecentIncidents } from './RecentIncidents';
 import { Shortcuts } from './Shortcuts';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
@@ -14,12 +16,12 @@ export const homeSections = {
   /** What waits for the user: unsent work, an unfinished report. */
   banners: [SyncBanner, UnfinishedReports] as ComponentType[],
 
-  summary: [Greeting] as ComponentType[],
+  summary: [Greeting, Counts] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
   attention: [MyActions] as ComponentType[],
 
-  recent: [] as ComponentType[],
+  recent: [RecentIncidents] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
   side: [Shortcuts, InviteColleagues] as ComponentType[],

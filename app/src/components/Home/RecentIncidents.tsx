@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { commonText } from '../../i18n/common';
+import { homeText } from '../../i18n/home';
+import { useText } from '../../i18n/useText';
+import { useNewestIncidents } from '../../store/ordered';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { IncidentCard } from '../IncidentCard';
+import { OnceSynced } from '../OnceSynced';
+import { SectionHeading } from '../SectionHeading';
+
+const SHOWN = 4;
+
+export function RecentIncidents() {
+  const t = useText(homeText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const recent = useNewestIncidents().slice(0, SHOWN);
+
+  if (recent.length === 0) {
+    return (
+      <OnceSynced>
+        <Card>
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t('empty')}
+            text={t('emptyHint')}
+            action={{ label: t('reportFirst'), onPress: () => navigation.navigate('QuickReport') }}
+          />
+        </Card>
+      </OnceSynced>
+    );
+  }
+  return (
+    <>
+      <SectionHeading
+        title={t('recent')}
+        action={{ label: common('seeAll'), onPress: () => navigation.navigate('Incidents') }}
+      />
+      {recent.map((incident) => (
+        <IncidentCard key={incident.id} incident={incident} />
+      ))}
+    </>
+  );
+}
