@@ -1,0 +1,28 @@
+// Bundles the server with `core` into dist/server. Dependencies stay outside, to be installed by npm.
+import { readdir, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const source = path.join(root, 'server/src');
+const outdir = path.join(root, 'dist/server');
+
+const { dependencies } = JSON.parse(await readFile(path.join(root, 'package.json'), 'utf8'));
+const workers = (await readdir(source, { recursive: true })).filter((file) => file.endsWith('.worker.ts'));
+
+await rm(outdir, { recursive: true, force: true });
+await build({
+  entryPoints: ['main.ts', ...workers].map((file) => path.join(source, file)),
+  // Flat, because packagePath() counts on every output file lying two folders deep.
+  entryNames: '[name]',
+  chunkNames: '[name]-[hash]',
+  outdir,
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20.19',
+  external: Object.keys(dependencies),
+  logLevel: 'warning',
+});

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
+import { Refusal } from '@incident/core/problems';
+import type { Member, Role } from '@incident/core/records/member';
+import { viewOf } from '@incident/core/rules/policy';
+import type { Actor } from '@incident/core/rules/roles';
+import type { Db } from '../db/tables';
+import type { OrgWrite } from '../records/orgWrite';
+import { readOrganisation, requireRecord } from '../records/read';
+import { systemActor } from '../records/writer';
+import type { Services } from '../services';
+import { requireOpenInvite } from './invites';
+import { hashPassword, passwordMatches } from './secrets';
+import { actorOf, startSession } from './sessions';
+
+export async function signIn(db: Db, member: Member, now: number): Promise<SignedIn> {
+  const organisation = viewOf(actorOf(member), 'organisation', await readOrganisation(db, member.orgId));
+  return { token: await startSession(db, member, now), member, organisation };
+}
+
+export type NewMember = Pick<Registration, 'email' | 'name' | 'language'> & {
+  role: Role;
+  passwordHash: string;
+};
+
+export async function addMember(write: OrgWrite, { passwordHash, ...fields }: NewMember): Promise<SignedIn> {
+  const { db, orgId } = write;
+  const uid = randomUUID();
+  const account = await db
+    .insertInto('accounts')
+    .values({ uid, org_id: orgId, email: fields.email, password_hash: passwordHash })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('uid')
+    .executeTakeFirst();
+  if (!account) throw new Refusal('email_taken', { field: 'email' });
+  const member = await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
+  await write.flush();
+  return signIn(db, member, write.now);
+}
+
+export async function register({ db, writer, now }: Services, registration: Registration): Promise<SignedIn> {
+  const { organisation, inviteCode, password, ...person } = registration;
+  if (organisation && inviteCode) throw new Refusal('invalid', { field: 'inviteCode' });
+
+  if (inviteCode) {
+    const { org_id } = await requireOpenInvite(db, inviteCode, now());
+    const passwordHash = await hashPassword(password);
+    return writer.transact(org_id, async (write) => {
+      // Again under the lock: two people may have typed the same code.
+      const { role } = await requireOpenInvite(write.db, inviteCode, write.now);
+      const joined = await addMember(write, { ...person, role, passwordHash });
+      await write.db
+        .updateTable('invites')
+        .set({ used_by: joined.member.uid })
+        .where('code', '=', inviteCode)
+        .execute();
+      return joined;
+    });
+  }
+
+  if (!organisation) throw new Refusal('required', { field: 'organisation' });
+  const passwordHash = await hashPassword(password);
+  const orgId = randomUUID();
+  return writer.found(orgId, async (write) => {
+    await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
+    return addMember(write, { ...person, role: 'admin', passwordHash });
+  });
+}
+
+export async function login({ db, now }: Services, email: string, password: string): Promise<SignedIn> {
+  const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+  const matches = await passwordMatches(account?.password_hash, password);
+  if (!account || !matches) throw new Refusal('wrong_credentials', { field: 'password' });
+  const member = await requireRecord(db, account.org_id, 'member', account.uid);
+  if (!member.active) throw new Refusal('deactivated');
+  return signIn(db, member, now());
+}
+
+/**
+ * The member's records stay with the organisation; their name and address go, from the history too.
+ * Their other devices are answered `deactivated` from now on, which makes them clear their copy.
+ */
+export function deleteAccount({ writer }: Services, { uid, orgId }: Actor): Promise<void> {
+  return writer.transact(orgId, async (write) => {
+    const fields = { former: true, active: false, name: null, email: null, pushToken: null };
+    await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
+    write.forgetHistory(uid);
+    await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
+    const members = await write.read((records) => records.list('member'));
+    // Nobody may join an organisation that has no admin left.
+    if (!members.some(({ active }) => active))
+      await write.db.deleteFrom('invites').where('org_id', '=', orgId).execute();
+  });
+}

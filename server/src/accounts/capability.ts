@@ -1,0 +1,123 @@
+import { loginSchema, registerSchema } from '@incident/core/accounts/protocol';
+import { roles } from '@incident/core/records/member';
+import { id } from '@incident/core/records/values';
+import { viewOf } from '@incident/core/rules/policy';
+import { DAY } from '@incident/core/time/calendar';
+import { z } from 'zod';
+import type { Capability } from '../capability';
+import type { Api } from '../http/api';
+import type { PeriodicTask } from '../jobs/job';
+import type { Subscriber } from '../records/orgWrite';
+import { readOrganisation } from '../records/read';
+import type { Services } from '../services';
+import { deleteAccount, login, register } from './accounts';
+import { inviteRoutes } from './invites';
+import { endAllSessions, endSession } from './sessions';
+import { accountMigrations } from './tables';
+import { accountLimits, addressLimit, countAttempt, forgetAttempts } from './throttle';
+
+function accountRoutes(api: Api, services: Services) {
+  const tags = ['Accounts'];
+  const open = { config: { access: 'public' }, bodyLimit: 16 * 1024 } as const;
+  const config = { access: 'member' } as const;
+
+  api.post(
+    '/auth/register',
+    {
+      ...open,
+      schema: { tags, summary: 'Start an organisation, or join one by invite', body: registerSchema },
+    },
+    async ({ body, ip }) => {
+      await countAttempt(services, [addressLimit(ip)]);
+      return register(services, body);
+    },
+  );
+
+  api.post(
+    '/auth/login',
+    { ...open, schema: { tags, summary: 'Sign in', body: loginSchema } },
+    async ({ body, ip }) => {
+      const limits = accountLimits(body.email, ip);
+      await countAttempt(services, [addressLimit(ip), ...limits]);
+      const signedIn = await login(services, body.email, body.password);
+      await forgetAttempts(services, limits);
+      return signedIn;
+    },
+  );
+
+  api.post(
+    '/auth/logout',
+    { config, schema: { tags, summary: 'End this sign-in' } },
+    async ({ session }, reply) => {
+      await endSession(services.db, session.token);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get('/me', { config, schema: { tags, summary: 'Who is signed in' } }, async ({ actor, session }) => ({
+    member: session.member,
+    organisation: viewOf(actor, 'organisation', await readOrganisation(services.db, actor.orgId)),
+  }));
+
+  api.delete(
+    '/me',
+    { config, schema: { tags, summary: 'Delete this account; its records stay' } },
+    async ({ actor }, reply) => {
+      await deleteAccount(services, actor);
+      return reply.code(204).send();
+    },
+  );
+
+  api.patch(
+    '/members/:uid',
+    {
+      config: { access: 'admin' },
+      schema: {
+        tags: ['Members'],
+        summary: "Change a member's role, or deactivate them",
+        params: z.object({ uid: id }),
+        body: z.strictObject({ role: z.enum(roles).optional(), active: z.boolean().optional() }),
+      },
+    },
+    async ({ actor, params, body }) => {
+      const edit = { entity: 'member', recordId: params.uid, mustExist: true, fields: body } as const;
+      return viewOf(actor, 'member', await services.writer.save(actor, edit));
+    },
+  );
+}
+
+/**
+ * A deactivated member's sessions are kept, so that their devices hear why they are refused and clear their copy.
+ * They end on reactivation: a lost phone must not come back with the member.
+ */
+const endSessionsOnReturn: Subscriber = async ({ db }, applied) => {
+  for (const write of applied.flatMap(({ writes }) => writes)) {
+    if (write.entity === 'member' && write.before?.active === false && write.after?.active) {
+      await endAllSessions(db, write.id);
+    }
+  }
+};
+
+const clearExpired: PeriodicTask = {
+  name: 'clear expired sign-ins',
+  everySeconds: 3600,
+  async run({ db, now }) {
+    await db.deleteFrom('sessions').where('expires_at', '<=', now()).execute();
+    await db.deleteFrom('attempt_counts').where('resets_at', '<=', now()).execute();
+    // Kept for a while, so that a late worker reads "expired" and not "unknown".
+    await db
+      .deleteFrom('invites')
+      .where('expires_at', '<=', now() - 90 * DAY)
+      .execute();
+  },
+};
+
+export const accounts: Capability = {
+  migrations: accountMigrations,
+  routes(api, services) {
+    accountRoutes(api, services);
+    inviteRoutes(api, services);
+  },
+  subscribers: [endSessionsOnReturn],
+  periodic: [clearExpired],
+};

@@ -1,0 +1,72 @@
+import { Refusal } from '@incident/core/problems';
+import type { Member } from '@incident/core/records/member';
+import type { Actor } from '@incident/core/rules/roles';
+import type { Watermark } from '@incident/core/sync/protocol';
+import { DAY } from '@incident/core/time/calendar';
+import type { Db } from '../db/tables';
+import type { Services } from '../services';
+import { hashToken, newToken } from './secrets';
+
+/** Counted from the last use, so a worker who reports twice a year is still signed in. */
+const lifetime = 365 * DAY;
+
+export interface Session {
+  token: string;
+  actor: Actor;
+  member: Member;
+  /** How far the organisation had come when the member's role was read. */
+  head: Watermark;
+}
+
+export async function startSession(db: Db, { uid, orgId }: Member, now: number): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: hashToken(token), uid, org_id: orgId, expires_at: now + lifetime })
+    .execute();
+  return token;
+}
+
+export async function endSession(db: Db, token: string) {
+  await db.deleteFrom('sessions').where('token_hash', '=', hashToken(token)).execute();
+}
+
+export async function endAllSessions(db: Db, uid: string) {
+  await db.deleteFrom('sessions').where('uid', '=', uid).execute();
+}
+
+/** Read on every request, so that a changed role or a deactivation holds at once in every process. */
+export async function requireSession({ db, now }: Services, token: string): Promise<Session> {
+  const tokenHash = hashToken(token);
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('organisations', 'organisations.id', 'sessions.org_id')
+    .innerJoin('records', (join) =>
+      join
+        .onRef('records.id', '=', 'sessions.uid')
+        .onRef('records.org_id', '=', 'sessions.org_id')
+        .on('records.entity', '=', 'member'),
+    )
+    .select(['sessions.expires_at', 'organisations.epoch', 'organisations.seq', 'records.data'])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!row?.data || row.expires_at <= now()) throw new Refusal('unauthorized');
+
+  const member: Member = JSON.parse(row.data);
+  if (!member.active) throw new Refusal('deactivated');
+  if (row.expires_at < now() + lifetime - 30 * DAY) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: now() + lifetime })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return { token, member, actor: actorOf(member), head: { epoch: row.epoch, version: row.seq } };
+}
+
+export const actorOf = ({ uid, orgId, role = 'reporter' }: Member): Actor => ({
+  uid,
+  orgId,
+  role,
+  via: 'app',
+});

@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { Kysely, Migrator, type Migration } from 'kysely';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operatorError';
+import type { Settings } from '../settings';
+import type { Db, Tables } from './tables';
+
+/** Migrations by name. They run in the order of their names, so each starts with a number. */
+export type Migrations = Record<string, Migration>;
+
+/** Raised when stored values change meaning without a migration. An unknown migration also marks a newer store. */
+export const storeFormat = 1;
+
+const storeInfo: Migration = {
+  async up(db: Db) {
+    await db.schema
+      .createTable('store_info')
+      .addColumn('name', 'text', (column) => column.primaryKey())
+      .addColumn('value', 'text', (column) => column.notNull())
+      .execute();
+    await db
+      .insertInto('store_info')
+      .values([
+        { name: 'format', value: String(storeFormat) },
+        { name: 'secret', value: randomBytes(32).toString('base64url') },
+      ])
+      .execute();
+  },
+};
+
+export async function readStoreInfo(db: Db, name: Tables['store_info']['name']): Promise<string> {
+  const row = await db
+    .selectFrom('store_info')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirstOrThrow();
+  return row.value;
+}
+
+async function refuseNewerStore(db: Db, known: Migrations) {
+  const store = db.withTables<{ kysely_migration: { name: string } }>();
+  const tables = await db.introspection.getTables();
+  if (!tables.some((table) => table.name === 'store_info')) return;
+  const applied = await store.selectFrom('kysely_migration').select('name').execute();
+  if (Number(await readStoreInfo(db, 'format')) > storeFormat || applied.some(({ name }) => !known[name])) {
+    throw new OperatorError(
+      'This store was written by a newer release. Upgrade the server; nothing was changed.',
+    );
+  }
+}
+
+/** Connects to PostgreSQL or the embedded store and brings it up to date. */
+export async function openDatabase(settings: Settings, migrations: Migrations, log: Logger): Promise<Db> {
+  const dialect = settings.DATABASE_URL
+    ? (await import('./postgres')).postgresDialect(settings.DATABASE_URL, log)
+    : (await import('./sqlite')).sqliteDialect(settings.DATA_DIR);
+  const db = new Kysely<Tables>({ dialect });
+  const known = { '000-store': storeInfo, ...migrations };
+  try {
+    await refuseNewerStore(db, known);
+    const provider = { getMigrations: async () => known };
+    const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+    if (error) throw error;
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,91 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { Refusal } from '@incident/core/problems';
+import { photoLimits, parseOrRefuse } from '@incident/core/records/values';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { capabilities } from '../capabilities';
+import { readStoreInfo } from '../db/open';
+import type { Services } from '../services';
+import { enforceAccess } from './access';
+import type { Api } from './api';
+import { sendError } from './errors';
+import { parseJsonBodies } from './jsonBody';
+import { serveOpenApi } from './openApi';
+import { serveWebApp } from './webApp';
+
+function validatorFor({ schema }: { schema: z.ZodType }) {
+  return (input: unknown) => {
+    try {
+      return { value: parseOrRefuse(schema, input) };
+    } catch (error) {
+      if (error instanceof Refusal) return { error };
+      throw error;
+    }
+  };
+}
+
+/** Nothing here asks for HTTPS unless the public address has it, so the app also opens on a local network. */
+function securityHeaders(overHttps: boolean) {
+  const local = ["'self'", 'blob:', 'data:'];
+  return {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: local,
+        connectSrc: local,
+        fontSrc: local,
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: overHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: overHttps,
+    originAgentCluster: overHttps,
+  };
+}
+
+export async function buildApi(services: Services): Promise<Api> {
+  const { settings } = services;
+  const api: Api = Fastify({
+    // Fastify's own info lines quote addresses, which hold tokens and search words.
+    loggerInstance: services.log.child(
+      {},
+      { level: settings.LOG_LEVEL === 'silent' ? 'silent' : 'warn' },
+    ) as FastifyBaseLogger,
+    bodyLimit: 1024 * 1024,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorFor);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(sendError);
+  api.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+  parseJsonBodies(api);
+
+  await api.register(helmet, securityHeaders(settings.PUBLIC_URL?.startsWith('https:') ?? false));
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 }, chunkSize: 256 * 1024 },
+    zlibOptions: { level: 3, chunkSize: 256 * 1024 },
+  });
+  // A route that takes more passes its own limits to `request.parts`.
+  await api.register(multipart, { limits: { fileSize: photoLimits.bytes, files: 1, fields: 10, parts: 12 } });
+  enforceAccess(api, services);
+  await serveOpenApi(api);
+  await serveWebApp(api, settings.WEB_DIR);
+
+  api.get(
+    '/health',
+    { config: { access: 'public' }, schema: { summary: 'Answers 200 when ready' } },
+    async () => {
+      await readStoreInfo(services.db, 'format');
+      return { status: 'ok' };
+    },
+  );
+  for (const { routes } of capabilities)
+    if (routes) await api.register(async (scope) => routes(scope, services));
+  return api;
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+import type { Services } from '../services';
+import type { JobRow } from './tables';
+
+export interface Attempt {
+  /** The same for every attempt at one job. */
+  jobId: string;
+  /** Counts from 1. */
+  number: number;
+  /** Aborts when the server stops. The job then runs again at the next start. */
+  signal: AbortSignal;
+}
+
+/** Outgoing work. It runs at least once, and again after a crash, so `run` must bear repeating. */
+export interface JobKind<Payload> {
+  name: string;
+  /** The wait after each failure (a throw). When the list runs out the job is logged and dropped. */
+  retryAfterSeconds: readonly number[];
+  /** How many of this kind one process runs at once. Kinds never wait for each other. */
+  concurrency?: number;
+  run(services: Services, payload: Payload, attempt: Attempt): Promise<void>;
+}
+
+/** Runs once per interval, in whichever process comes first. */
+export interface PeriodicTask {
+  name: string;
+  everySeconds: number;
+  run(services: Services): Promise<void>;
+}
+
+export interface JobOptions {
+  /** A second job with this id is ignored while the first still waits. */
+  id?: string;
+  orgId?: string;
+  /** The incident or other record that the payload tells of. Deleting that record drops the job. */
+  aboutId?: string;
+  runAt?: number;
+}
+
+export function jobRow<Payload>(kind: JobKind<Payload>, payload: Payload, options: JobOptions = {}): JobRow {
+  return {
+    id: options.id ?? randomUUID(),
+    kind: kind.name,
+    payload: JSON.stringify(payload),
+    org_id: options.orgId ?? null,
+    about_id: options.aboutId ?? null,
+    run_at: options.runAt ?? 0,
+    attempts: 0,
+  };
+}
+
+export async function insertJobs(db: Db, rows: readonly JobRow[]) {
+  for (const part of chunks(rows)) {
+    await db
+      .insertInto('jobs')
+      .values(part)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** Stores a job outside a write. Inside one use `write.enqueue`, which also starts it on commit. */
+export function enqueue<Payload>(db: Db, kind: JobKind<Payload>, payload: Payload, options?: JobOptions) {
+  return insertJobs(db, [jobRow(kind, payload, options)]);
+}

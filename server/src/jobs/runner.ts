@@ -1,0 +1,163 @@
+import { setMaxListeners } from 'node:events';
+import type { Services } from '../services';
+import type { JobKind, PeriodicTask } from './job';
+import type { JobRow } from './tables';
+
+const pollMilliseconds = 1000;
+const leaseMilliseconds = 15_000;
+const defaultConcurrency = 8;
+
+/** Runs stored jobs and periodic tasks. Any number of processes may share one database. */
+export class JobRunner {
+  private readonly running = new Map<string, { kind: string; done: Promise<void> }>();
+  private readonly stopping = new AbortController();
+  private readonly periodicDue = new Map<string, number>();
+  private timers: NodeJS.Timeout[] = [];
+  private round: Promise<void> = Promise.resolve();
+  private roundWaiting = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly kinds: readonly JobKind<never>[],
+    private readonly tasks: readonly PeriodicTask[],
+  ) {
+    setMaxListeners(0, this.stopping.signal);
+  }
+
+  start() {
+    this.timers = [
+      setInterval(() => this.wake(), pollMilliseconds),
+      setInterval(() => this.renewLeases().catch(this.logFault), leaseMilliseconds / 3),
+    ];
+    this.wake();
+  }
+
+  /** Looks for due work now rather than at the next poll. */
+  wake() {
+    if (this.timers.length > 0 && !this.roundWaiting) void this.nextRound();
+  }
+
+  /** Runs what is due, and what that leads to, to its end. */
+  async drain() {
+    do {
+      await Promise.all([...this.running.values()].map(({ done }) => done));
+      await this.nextRound();
+    } while (this.running.size > 0);
+  }
+
+  async stop() {
+    this.timers.splice(0).forEach(clearInterval);
+    this.stopping.abort();
+    await this.round;
+    await Promise.all([...this.running.values()].map(({ done }) => done));
+  }
+
+  private readonly logFault = (error: unknown) =>
+    this.services.log.error({ err: error }, 'job runner failed');
+
+  private nextRound() {
+    this.roundWaiting = true;
+    this.round = this.round
+      .then(async () => {
+        this.roundWaiting = false;
+        if (this.stopping.signal.aborted) return;
+        for (const task of this.tasks) await this.startIfDue(task);
+        await this.startDueJobs();
+      })
+      .catch(this.logFault);
+    return this.round;
+  }
+
+  private track(id: string, kind: string, work: Promise<void>) {
+    const done = work.catch(this.logFault).finally(() => {
+      this.running.delete(id);
+      this.wake();
+    });
+    this.running.set(id, { kind, done });
+  }
+
+  private async startDueJobs() {
+    const { db } = this.services;
+    for (const kind of this.kinds) {
+      const busy = [...this.running.values()].filter((job) => job.kind === kind.name).length;
+      const room = (kind.concurrency ?? defaultConcurrency) - busy;
+      if (room <= 0) continue;
+      const now = this.services.now();
+      const due = await db
+        .selectFrom('jobs')
+        .select('id')
+        .where('kind', '=', kind.name)
+        .where('run_at', '<=', now)
+        .orderBy('run_at')
+        .limit(room)
+        .execute();
+      const ids = due.map(({ id }) => id).filter((id) => !this.running.has(id));
+      if (ids.length === 0) continue;
+      // The repeated test of run_at is the claim: of two processes, only one still finds it true.
+      const claimed = await db
+        .updateTable('jobs')
+        .set((eb) => ({ run_at: now + leaseMilliseconds, attempts: eb('attempts', '+', 1) }))
+        .where('id', 'in', ids)
+        .where('run_at', '<=', now)
+        .returningAll()
+        .execute();
+      for (const job of claimed) this.track(job.id, kind.name, this.attempt(kind, job));
+    }
+  }
+
+  private async attempt(kind: JobKind<never>, job: JobRow) {
+    const { db, log } = this.services;
+    const { signal } = this.stopping;
+    const reschedule = (values: Partial<JobRow>) =>
+      db.updateTable('jobs').set(values).where('id', '=', job.id).execute();
+    try {
+      await kind.run(this.services, JSON.parse(job.payload) as never, {
+        jobId: job.id,
+        number: job.attempts,
+        signal,
+      });
+    } catch (error) {
+      if (signal.aborted) return void (await reschedule({ run_at: 0, attempts: job.attempts - 1 }));
+      const wait = kind.retryAfterSeconds[job.attempts - 1];
+      const details = { err: error, kind: kind.name, job: job.id, attempt: job.attempts };
+      log.warn(details, wait === undefined ? 'job given up' : 'job failed and will be retried');
+      if (wait !== undefined) return void (await reschedule({ run_at: this.services.now() + wait * 1000 }));
+    }
+    await db.deleteFrom('jobs').where('id', '=', job.id).execute();
+  }
+
+  private async renewLeases() {
+    if (this.running.size === 0) return;
+    const now = this.services.now();
+    await this.services.db
+      .updateTable('jobs')
+      .set({ run_at: now + leaseMilliseconds })
+      .where('id', 'in', [...this.running.keys()])
+      // A job that was rescheduled a moment ago keeps its own time.
+      .where('run_at', '<', now + leaseMilliseconds)
+      .execute();
+  }
+
+  private async startIfDue(task: PeriodicTask) {
+    const id = `periodic:${task.name}`;
+    const now = this.services.now();
+    if (this.running.has(id) || now < (this.periodicDue.get(id) ?? 0)) return;
+    const next = now + task.everySeconds * 1000;
+    this.periodicDue.set(id, next);
+    const claimed = await this.services.db
+      .insertInto('periodic_runs')
+      .values({ name: task.name, next_at: next })
+      .onConflict((conflict) =>
+        conflict
+          .column('name')
+          .doUpdateSet({ next_at: next })
+          // A time beyond one interval from now means that the clock was put back.
+          .where((eb) =>
+            eb.or([eb('periodic_runs.next_at', '<=', now), eb('periodic_runs.next_at', '>', next)]),
+          ),
+      )
+      .returning('name')
+      .executeTakeFirst();
+    if (claimed) this.track(id, id, task.run(this.services));
+  }
+}

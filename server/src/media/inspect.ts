@@ -1,0 +1,61 @@
+import path from 'node:path';
+import { Refusal } from '@incident/core/problems';
+import { attachmentTypes } from '@incident/core/records/attachments';
+import { photoLimits } from '@incident/core/records/values';
+
+export interface Inspected {
+  bytes: Buffer;
+  contentType: string;
+}
+
+const field = 'file';
+const readablePhotos = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
+/** Room for the largest phone cameras. A small file can claim far more. */
+const maxInputPixels = 210_000_000;
+
+/** The formats of Office before 2007 share one container, and differ only in their extension. */
+const oldOfficeExtensions = ['doc', 'xls', 'ppt'];
+
+/** By content: a name or a declared type is only what the sender says. */
+async function typeOf(bytes: Buffer) {
+  const { fileTypeFromBuffer } = await import('file-type');
+  return fileTypeFromBuffer(bytes).catch(() => undefined);
+}
+
+/** A JPEG or PNG that is upright, at most 1600 px and free of metadata. One that already is, stays byte for byte. */
+export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
+  const type = await typeOf(bytes);
+  if (type?.ext === 'heic') throw new Refusal('heic_unsupported', { field });
+  if (!type || !readablePhotos.includes(type.ext)) throw new Refusal('not_an_image', { field });
+
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  try {
+    const image = sharp(bytes, { limitInputPixels: maxInputPixels, failOn: 'error', autoOrient: true });
+    const { width, height, exif, xmp, iptc, comments } = await image.metadata();
+    const fits = Math.max(width, height) <= photoLimits.pixels;
+    if (fits && ['jpg', 'png'].includes(type.ext) && !(exif ?? xmp ?? iptc ?? comments)) {
+      // Decoding finds a file that was cut short; at this size it costs little.
+      await image.resize(16, 16, { fit: 'fill' }).raw().toBuffer();
+      return { bytes, contentType: type.mime };
+    }
+    const scaled = await image
+      .resize(photoLimits.pixels, photoLimits.pixels, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer();
+    return { bytes: scaled, contentType: 'image/jpeg' };
+  } catch {
+    throw new Refusal('not_an_image', { field });
+  }
+}
+
+/** Attachments stay as they are: a diagram needs its detail. */
+export async function prepareAttachment(bytes: Buffer, name: string): Promise<Inspected> {
+  const found = (await typeOf(bytes))?.ext;
+  const named = path.extname(name).slice(1).toLowerCase();
+  const extension = found === 'cfb' ? oldOfficeExtensions.find((old) => old === named) : found;
+  const contentType = Object.entries(attachmentTypes).find(([known]) => known === extension)?.[1];
+  if (!contentType) throw new Refusal('attachment_type', { field });
+  return { bytes, contentType };
+}

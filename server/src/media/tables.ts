@@ -1,0 +1,43 @@
+import type { Entity } from '@incident/core/records/kinds';
+import type { Migrations } from '../db/open';
+import type { Db } from '../db/tables';
+
+/** `bytes` and `sha256` are of the upload; the stored file may be a scaled copy. */
+export interface MediaRow {
+  id: string;
+  org_id: string;
+  entity: Entity;
+  record_id: string;
+  file_key: string;
+  content_type: string;
+  name: string;
+  bytes: number;
+  sha256: string;
+}
+
+declare module '../db/tables' {
+  interface Tables {
+    media: MediaRow;
+  }
+}
+
+export const mediaMigrations: Migrations = {
+  '040-media': {
+    async up({ schema }: Db) {
+      await schema
+        .createTable('media')
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('entity', 'text', (column) => column.notNull())
+        .addColumn('record_id', 'text', (column) => column.notNull())
+        .addColumn('file_key', 'text', (column) => column.notNull())
+        .addColumn('content_type', 'text', (column) => column.notNull())
+        .addColumn('name', 'text', (column) => column.notNull())
+        .addColumn('bytes', 'integer', (column) => column.notNull())
+        .addColumn('sha256', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('media_key', ['id', 'org_id'])
+        .execute();
+      await schema.createIndex('media_record').on('media').column('record_id').execute();
+    },
+  },
+};

@@ -1,0 +1,170 @@
+import type { Incident } from '@incident/core/records/incident';
+import type { BaseRecord } from '@incident/core/records/kind';
+import { incidentIdOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
+import { audienceOf } from '@incident/core/rules/policy';
+import type { Actor } from '@incident/core/rules/roles';
+import type { Outcome, Write } from '@incident/core/sync/apply';
+import { withStamps } from '@incident/core/sync/conflicts';
+import { valueAt } from '@incident/core/sync/fields';
+import type { HistoryEntry } from '@incident/core/sync/history';
+import type { Change } from '@incident/core/sync/protocol';
+import { dequal } from 'dequal/lite';
+import { PendingRows } from './pendingRows';
+import type { WorkingSet } from './workingSet';
+
+export interface Counters {
+  seq: number;
+  lastNumber: number;
+}
+
+/** Who made a change, where and when. */
+export interface Source {
+  actor: Actor;
+  deviceId: string;
+  receivedAt: string;
+}
+
+type Accepted = Extract<Outcome, { applied: true }>;
+type Line = Pick<HistoryEntry, 'entity' | 'recordId' | 'op' | 'changes' | 'overwritten' | 'number'>;
+
+/** Who sees an incident's actions, analyses and messages follows from who sees the incident. */
+export function changesAudience(write: Write): write is Write & { before: Incident; after: Incident } {
+  if (write.entity !== 'incident' || !write.before || !write.after) return false;
+  return !dequal(
+    audienceOf('incident', write.before, undefined),
+    audienceOf('incident', write.after, undefined),
+  );
+}
+
+/** Turns accepted changes into rows: the record, its place in each member's feed, and its history. */
+export class Ledger {
+  rows = new PendingRows();
+
+  constructor(
+    private readonly orgId: string,
+    private readonly records: WorkingSet,
+    readonly counters: Counters,
+  ) {}
+
+  enter(change: Change, { at, writes, overwritten }: Accepted, source: Source) {
+    const lost = overwritten.length > 0 ? overwritten : undefined;
+    const isTarget = (write: Write) => write.id === change.recordId && write.entity === change.entity;
+    const note = (aboutId: string, version: number, line: Line) => {
+      const { actor, receivedAt } = source;
+      const entry: HistoryEntry = { version, ...line, uid: actor.uid, via: actor.via, at, receivedAt };
+      const row = {
+        about_id: aboutId,
+        org_id: this.orgId,
+        seq: version,
+        record_id: line.recordId,
+        entry: JSON.stringify(entry),
+      };
+      (line.op === 'delete' ? this.rows.lastLines : this.rows.history).push(row);
+    };
+
+    // Read first: a deletion takes the parent away before its children are stored.
+    const parents = writes.map((write) =>
+      this.parentOf(write.entity, (write.after ?? write.before) as BaseRecord),
+    );
+    writes.forEach((write, index) => {
+      const { entity, id: recordId, before, after } = write;
+      const { version, aboutId, isPersonal } = this.store(write, parents[index], source.deviceId, at);
+      if (!after) this.rows.purges.push({ id: recordId, aboutId });
+      if (isPersonal) return;
+      if (after) {
+        const changes = write.fields.map((field) => ({
+          field,
+          from: valueAt(before as AnyRecord | undefined, field),
+          to: valueAt(after as BaseRecord as AnyRecord, field),
+        }));
+        const op = before ? 'update' : 'create';
+        note(aboutId, version, {
+          entity,
+          recordId,
+          op,
+          changes,
+          overwritten: isTarget(write) ? lost : undefined,
+        });
+      } else if (isTarget(write)) {
+        const number = write.entity === 'incident' ? write.before?.number : undefined;
+        note(aboutId, version, { entity, recordId, op: 'delete', changes: [], number });
+      }
+    });
+
+    // A change that lost on every field stores no record, but its values must not vanish.
+    if (lost && !writes.some(isTarget)) {
+      const { entity, recordId } = change;
+      const aboutId = this.records.known(entity, recordId)?.parentId ?? recordId;
+      note(aboutId, ++this.counters.seq, { entity, recordId, op: 'update', changes: [], overwritten: lost });
+    }
+  }
+
+  private parentOf(entity: Entity, record: BaseRecord): Incident | undefined {
+    const id = entity === 'incident' ? undefined : incidentIdOf(entity, record);
+    return id ? (this.records.known('incident', id)?.record as Incident | undefined) : undefined;
+  }
+
+  private store(write: Write, parent: Incident | undefined, deviceId: string, at: string) {
+    const { entity, id, before, after } = write;
+    const version = ++this.counters.seq;
+    const latest = (after ?? before) as BaseRecord;
+    const aboutId = incidentIdOf(entity, latest) ?? id;
+    const parentId = entity === 'incident' ? null : (incidentIdOf(entity, latest) ?? null);
+    const held =
+      this.records.known(entity, id) ??
+      this.records.create({
+        entity,
+        id,
+        parentId,
+        createdSeq: version,
+        record: undefined,
+        stamps: undefined,
+      });
+
+    if (after) after.version = version;
+    if (write.entity === 'incident' && !before) this.counters.lastNumber++;
+    held.record = after;
+    held.stamps = before && after && withStamps(held.stamps, write.fields, { version, deviceId, at });
+
+    const { roles, uids } = audienceOf(entity, latest, parent);
+    const data = after ? JSON.stringify(after) : null;
+    this.rows.records.set(`${id}/${entity}`, {
+      id,
+      org_id: this.orgId,
+      entity,
+      parent_id: parentId,
+      seq: version,
+      created_seq: held.createdSeq,
+      audience: roles,
+      size: data?.length ?? 0,
+      stamps: held.stamps ? JSON.stringify(held.stamps) : null,
+      data,
+    });
+
+    if (roles !== 'everyone') {
+      const readers = after ? uids : [];
+      for (const uid of readers) this.setAccess(entity, id, uid, version, 1);
+      for (const uid of before ? audienceOf(entity, before, parent).uids : []) {
+        if (!readers.includes(uid)) this.setAccess(entity, id, uid, version, 0);
+      }
+    }
+    if (changesAudience(write)) this.passOnAudience(write.before, write.after);
+    return { version, aboutId, isPersonal: roles === 'none' };
+  }
+
+  private passOnAudience(before: Incident, after: Incident) {
+    for (const { entity, id, record } of this.records.heldChildren(after.id)) {
+      if (!record) continue;
+      const had = audienceOf(entity, record, before).uids;
+      const has = audienceOf(entity, record, after).uids;
+      // A number of its own for each child, so that a page of a pull can end between any two.
+      const seq = ++this.counters.seq;
+      for (const uid of has) if (!had.includes(uid)) this.setAccess(entity, id, uid, seq, 1);
+      for (const uid of had) if (!has.includes(uid)) this.setAccess(entity, id, uid, seq, 0);
+    }
+  }
+
+  private setAccess(entity: Entity, id: string, uid: string, seq: number, visible: 0 | 1) {
+    this.rows.access.set(`${id}/${uid}/${entity}`, { id, org_id: this.orgId, entity, uid, seq, visible });
+  }
+}

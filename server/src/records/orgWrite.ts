@@ -1,0 +1,270 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type ProblemCode } from '@incident/core/problems';
+import type { Records } from '@incident/core/records/kind';
+import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
+import { eventsOf, type DomainEvent } from '@incident/core/rules/events';
+import { canSee, isStaffField } from '@incident/core/rules/policy';
+import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { applyChange, type Write } from '@incident/core/sync/apply';
+import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+import { jobRow, type JobKind, type JobOptions } from '../jobs/job';
+import type { Services } from '../services';
+import { changesAudience, Ledger, type Counters } from './ledger';
+import { PendingRows, resultSubject } from './pendingRows';
+import type { ResultRow } from './tables';
+import { WorkingSet } from './workingSet';
+
+/** An edit with an `id` is applied once however often it is given; one without is not remembered. */
+export type Submission = Edit & Partial<Pick<Change, 'id' | 'at' | 'base' | 'mustExist'>>;
+
+/** The device that sent the changes. Absent for changes made on the server. */
+export interface Sender {
+  deviceId: string;
+  /** Milliseconds, measured on arrival, so that waiting for the lock does not pass for a slow clock. */
+  clockAhead: number;
+}
+
+export interface Batch {
+  actor: Actor;
+  changes: readonly Submission[];
+  sender?: Sender;
+}
+
+/** One accepted change, or one emitted event, as subscribers hear of it. */
+export interface Applied {
+  actor: Actor;
+  changeId: string;
+  writes: readonly Write[];
+  events: readonly DomainEvent[];
+}
+
+/** Runs inside the transaction, once for all its changes, and again for any that subscribers add. */
+export type Subscriber = (write: OrgWrite, applied: readonly Applied[]) => Promise<void>;
+
+const maxSubscriberRounds = 8;
+const referenceField = /(Id|Uid)$/;
+
+/** After a restore, the record that such a change waits for may still be on its way from another device. */
+const worthAnotherTry: readonly ProblemCode[] = ['not_found', 'unknown_site', 'unknown_member'];
+
+/** One organisation's share of a transaction, under its row lock. Get one from `services.writer.transact`. */
+export class OrgWrite {
+  /** The server's clock for everything in this transaction. */
+  readonly now: number;
+  hasJobs = false;
+  private readonly records: WorkingSet;
+  private readonly ledger: Ledger;
+  private readonly receivedAt: string;
+  /** By member and change id. Undefined where it was looked up and is new. */
+  private readonly results = new Map<string, ResultRow | undefined>();
+  private unannounced: Applied[] = [];
+
+  constructor(
+    readonly services: Services,
+    /** The transaction. Records that were applied show in it only after `flush`; `read` sees them at once. */
+    readonly db: Db,
+    readonly orgId: string,
+    private readonly epoch: string,
+    counters: Counters,
+  ) {
+    this.now = services.now();
+    this.receivedAt = new Date(this.now).toISOString();
+    this.records = new WorkingSet(db, orgId);
+    this.ledger = new Ledger(orgId, this.records, counters);
+  }
+
+  get watermark(): Watermark {
+    return { epoch: this.epoch, version: this.ledger.counters.seq };
+  }
+
+  /** Reads records as this transaction has them. `look` may run more than once, so it must change nothing. */
+  read<Value>(look: (records: Records) => Value): Promise<Value> {
+    return this.records.settle(look);
+  }
+
+  /** Applies one edit and gives the record as it now is, or throws the `Refusal`. */
+  async save<E extends Entity>(
+    actor: Actor,
+    edit: Submission & { entity: E; op?: 'put' },
+  ): Promise<RecordOf[E]> {
+    const [result] = await this.apply(actor, [edit]);
+    if (result?.error) throw new Refusal(result.error);
+    const record = await this.read((records) => records.get(edit.entity, edit.recordId));
+    if (!record) throw new Refusal('deleted');
+    return record;
+  }
+
+  /** Applies each change whole or not at all. A rejected one does not stop the others. */
+  async apply(actor: Actor, changes: readonly Submission[], sender?: Sender): Promise<ChangeResult[]> {
+    await this.prefetch([{ actor, changes }]);
+    return this.applyPrefetched({ actor, changes, sender });
+  }
+
+  /** As `apply`, for several members at the price of one. */
+  async applyBatches(batches: readonly Batch[]): Promise<ChangeResult[][]> {
+    await this.prefetch(batches);
+    const results: ChangeResult[][] = [];
+    for (const batch of batches) results.push(await this.applyPrefetched(batch));
+    return results;
+  }
+
+  /** Stores a job with this transaction's changes, and starts it once they are committed. */
+  enqueue<Payload>(kind: JobKind<Payload>, payload: Payload, options?: JobOptions) {
+    this.ledger.rows.jobs.push(jobRow(kind, payload, { orgId: this.orgId, ...options }));
+    this.hasJobs = true;
+  }
+
+  /** Tells subscribers of an event that no change caused, such as an action falling overdue. */
+  emit(actor: Actor, event: DomainEvent, changeId: string = randomUUID()) {
+    this.unannounced.push({ actor, changeId, writes: [], events: [event] });
+  }
+
+  /** Removes the earlier values of a record that itself stays, such as a former member. */
+  forgetHistory(recordId: string) {
+    this.ledger.rows.purges.push({ id: recordId, aboutId: recordId });
+  }
+
+  async flush() {
+    const { rows } = this.ledger;
+    this.ledger.rows = new PendingRows();
+    await rows.store(this.db, this.orgId);
+  }
+
+  /** The writer calls this before it commits. */
+  async finish(subscribers: readonly Subscriber[]): Promise<Counters> {
+    for (let round = 0; this.unannounced.length > 0; round++) {
+      if (round === maxSubscriberRounds) throw new Error('Subscribers keep answering each other');
+      const applied = this.unannounced.map((one) => ({
+        ...one,
+        events: one.events.filter(this.isStillThere),
+      }));
+      this.unannounced = [];
+      for (const subscriber of subscribers) await subscriber(this, applied);
+    }
+    await this.flush();
+    return this.ledger.counters;
+  }
+
+  /** Nobody is told of what was deleted again within the same transaction. */
+  private readonly isStillThere = (event: DomainEvent): boolean => {
+    const held =
+      'incident' in event
+        ? this.records.known('incident', event.incident.id)
+        : 'action' in event
+          ? this.records.known('action', event.action.id)
+          : this.records.known('message', event.message.id);
+    return !held || held.record !== undefined;
+  };
+
+  private async prefetch(batches: readonly Batch[]) {
+    const recordIds: string[] = [];
+    const deletedIncidents: string[] = [];
+    const changeIds: string[] = [];
+    for (const { actor, changes } of batches) {
+      if (actor.orgId !== this.orgId) throw new Error('The actor belongs to another organisation');
+      for (const { id, entity, recordId, op, fields } of changes) {
+        recordIds.push(recordId);
+        if (op === 'delete' && entity === 'incident') deletedIncidents.push(recordId);
+        for (const field in fields) {
+          const value = fields[field];
+          if (typeof value === 'string' && referenceField.test(field) && /^[\w-]{36}$/.test(value))
+            recordIds.push(value);
+        }
+        if (id && !this.results.has(`${actor.uid}/${id}`)) {
+          this.results.set(`${actor.uid}/${id}`, undefined);
+          changeIds.push(id);
+        }
+      }
+    }
+    await this.records.load(recordIds);
+    await this.records.loadChildren(deletedIncidents);
+    for (const ids of chunks(changeIds)) {
+      for (const row of await this.db
+        .selectFrom('change_results')
+        .selectAll()
+        .where('id', 'in', ids)
+        .execute()) {
+        this.results.set(`${row.uid}/${row.id}`, row);
+      }
+    }
+  }
+
+  private async applyPrefetched({ actor, changes, sender }: Batch): Promise<ChangeResult[]> {
+    const results: ChangeResult[] = [];
+    for (const submission of changes) {
+      const earlier = submission.id && this.results.get(`${actor.uid}/${submission.id}`);
+      const result = await this.records.settle(() =>
+        earlier ? this.repeat(actor, submission, earlier) : this.decide(actor, submission, sender),
+      );
+      if (submission.id && !earlier) this.remember(actor, submission, result);
+      results.push(result);
+    }
+    return results;
+  }
+
+  /** Reads all that it needs before it changes anything, since a read may make it start again. */
+  private decide(actor: Actor, submission: Submission, sender: Sender | undefined): ChangeResult {
+    const { records, now, receivedAt } = this;
+    const { id = randomUUID(), op = 'put', at = receivedAt, entity, recordId } = submission;
+    // The server's own writers edit the record as it stands, so they meet no conflicts.
+    const base = sender ? submission.base : (submission.base ?? records.get(entity, recordId)?.version);
+    const change = { ...submission, id, op, at, base };
+    // Two members who share a phone each have their own copy of the data on it.
+    const deviceId = sender ? `${actor.uid}/${sender.deviceId}` : 'server';
+    const outcome = applyChange(change, {
+      actor,
+      records,
+      authority: {
+        now,
+        sentAt: sender && now + sender.clockAhead,
+        deviceId,
+        nextNumber: this.ledger.counters.lastNumber + 1,
+        isDeleted: (kind, key) => records.isDeleted(kind, key),
+        stampsOf: (kind, key) => records.held(kind, key)?.stamps,
+      },
+    });
+    if (!outcome.applied) return { id, status: 'rejected', error: outcome.error };
+
+    const { writes, overwritten } = outcome;
+    for (const write of writes) if (changesAudience(write)) records.heldChildren(write.id);
+    this.ledger.enter(change, outcome, { actor, deviceId, receivedAt });
+    if (writes.length > 0)
+      this.unannounced.push({ actor, changeId: id, writes, events: eventsOf(writes, actor) });
+
+    const result: ChangeResult = { id, status: 'applied' };
+    const number = entity === 'incident' ? records.get(entity, recordId)?.number : undefined;
+    if (number) result.number = number;
+    if (overwritten.length > 0) result.overwritten = overwritten;
+    return result;
+  }
+
+  private remember(actor: Actor, { recordId }: Submission, { id, overwritten, ...result }: ChangeResult) {
+    if (result.error && worthAnotherTry.includes(result.error.code)) return;
+    const row = {
+      id,
+      uid: actor.uid,
+      result: JSON.stringify(result),
+      overwritten: overwritten ? JSON.stringify(overwritten) : null,
+      subject: overwritten ? resultSubject(this.orgId, recordId) : null,
+    };
+    this.results.set(`${actor.uid}/${id}`, row);
+    this.ledger.rows.results.push(row);
+  }
+
+  /** The first result again, less any values that the member has since lost the right to see. */
+  private repeat(actor: Actor, { entity, recordId }: Submission, row: ResultRow): ChangeResult {
+    const result: ChangeResult = { id: row.id, ...JSON.parse(row.result) };
+    const record = row.subject === resultSubject(this.orgId, recordId) && this.records.get(entity, recordId);
+    if (!record || !row.overwritten) return result;
+    const incidentId = incidentIdOf(entity, record);
+    if (!canSee(actor, entity, record, incidentId ? this.records.get('incident', incidentId) : undefined))
+      return result;
+    const lost: NonNullable<ChangeResult['overwritten']> = JSON.parse(row.overwritten);
+    return {
+      ...result,
+      overwritten: lost.filter(({ field }) => isStaff(actor) || !isStaffField(entity, field)),
+    };
+  }
+}

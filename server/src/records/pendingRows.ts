@@ -1,0 +1,77 @@
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+import { insertJobs } from '../jobs/job';
+import type { JobRow } from '../jobs/tables';
+import type { AccessRow, HistoryRow, RecordRow, ResultRow } from './tables';
+
+/** What a transaction has decided to store, gathered so that each table takes one statement per few hundred rows. */
+export class PendingRows {
+  readonly records = new Map<string, RecordRow>();
+  readonly access = new Map<string, AccessRow>();
+  readonly history: HistoryRow[] = [];
+  readonly results: ResultRow[] = [];
+  readonly jobs: JobRow[] = [];
+  /** Records whose earlier values must go from history, results and jobs, with the incident that each belongs to. */
+  readonly purges: { id: string; aboutId: string }[] = [];
+  /** History that is written after the purges, and so outlives them. */
+  readonly lastLines: HistoryRow[] = [];
+
+  async store(db: Db, orgId: string) {
+    for (const rows of chunks([...this.records.values()])) {
+      await db
+        .insertInto('records')
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict.columns(['id', 'org_id', 'entity']).doUpdateSet(({ ref }) => ({
+            seq: ref('excluded.seq'),
+            size: ref('excluded.size'),
+            stamps: ref('excluded.stamps'),
+            data: ref('excluded.data'),
+          })),
+        )
+        .execute();
+    }
+    for (const rows of chunks([...this.access.values()])) {
+      await db
+        .insertInto('record_access')
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict
+            .columns(['id', 'uid', 'entity'])
+            .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), visible: ref('excluded.visible') })),
+        )
+        .execute();
+    }
+    for (const rows of chunks(this.history)) await db.insertInto('history').values(rows).execute();
+    for (const rows of chunks(this.results)) await db.insertInto('change_results').values(rows).execute();
+    await insertJobs(db, this.jobs);
+    await this.purge(db, orgId);
+    for (const rows of chunks(this.lastLines)) await db.insertInto('history').values(rows).execute();
+  }
+
+  private async purge(db: Db, orgId: string) {
+    for (const part of chunks(this.purges)) {
+      const ids = part.map(({ id }) => id);
+      const aboutIds = part.map(({ aboutId }) => aboutId);
+      await db
+        .deleteFrom('history')
+        .where('about_id', 'in', aboutIds)
+        .where('org_id', '=', orgId)
+        .where((eb) => eb.or([eb('about_id', 'in', ids), eb('record_id', 'in', ids)]))
+        .execute();
+      await db.deleteFrom('jobs').where('about_id', 'in', ids).where('org_id', '=', orgId).execute();
+      await db
+        .updateTable('change_results')
+        .set({ overwritten: null, subject: null })
+        .where(
+          'subject',
+          'in',
+          ids.map((id) => resultSubject(orgId, id)),
+        )
+        .execute();
+    }
+  }
+}
+
+/** Devices make record ids, so two organisations can hold the same one. */
+export const resultSubject = (orgId: string, recordId: string) => `${orgId}/${recordId}`;

@@ -1,0 +1,115 @@
+import { setImmediate } from 'node:timers/promises';
+import { Refusal } from '@incident/core/problems';
+import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
+import { canSee, viewOf } from '@incident/core/rules/policy';
+import type { Actor } from '@incident/core/rules/roles';
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+
+// Only `requireVisible` applies the access policy. The others return records whole.
+
+const sliceSize = 1000;
+
+const ofKind = (db: Db, orgId: string, entity: Entity) =>
+  db.selectFrom('records').where('org_id', '=', orgId).where('entity', '=', entity);
+
+function parseAll<E extends Entity>(rows: { data: string | null }[]): RecordOf[E][] {
+  return rows.flatMap(({ data }) => (data ? [JSON.parse(data) as RecordOf[E]] : []));
+}
+
+export async function findRecords<E extends Entity>(
+  db: Db,
+  orgId: string,
+  entity: E,
+  ids: readonly string[],
+) {
+  const found: RecordOf[E][] = [];
+  for (const part of chunks(ids)) {
+    // By id alone, so that no planner prefers the index of the whole kind.
+    const rows = await db
+      .selectFrom('records')
+      .select(['org_id', 'entity', 'data'])
+      .where('id', 'in', part)
+      .execute();
+    found.push(...parseAll<E>(rows.filter((row) => row.org_id === orgId && row.entity === entity)));
+  }
+  return found;
+}
+
+export async function findRecord<E extends Entity>(db: Db, orgId: string, entity: E, id: string) {
+  return (await findRecords(db, orgId, entity, [id])).at(0);
+}
+
+export async function requireRecord<E extends Entity>(db: Db, orgId: string, entity: E, id: string) {
+  const record = await findRecord(db, orgId, entity, id);
+  if (!record) throw new Refusal('not_found');
+  return record;
+}
+
+export const readOrganisation = (db: Db, orgId: string) => requireRecord(db, orgId, 'organisation', orgId);
+
+/** The record as this actor may see it, or a 404. */
+export async function requireVisible<E extends Entity>(db: Db, actor: Actor, entity: E, id: string) {
+  const record = await requireRecord(db, actor.orgId, entity, id);
+  const parentId = entity === 'incident' ? undefined : incidentIdOf(entity, record);
+  const parent = parentId ? await findRecord(db, actor.orgId, 'incident', parentId) : undefined;
+  if (!canSee(actor, entity, record, parent)) throw new Refusal('not_found');
+  return viewOf(actor, entity, record);
+}
+
+/** In the order in which they arrived. */
+export async function listChildren<E extends Entity>(db: Db, orgId: string, entity: E, incidentId: string) {
+  const rows = await db
+    .selectFrom('records')
+    .select(['entity', 'data'])
+    .where('parent_id', '=', incidentId)
+    .where('org_id', '=', orgId)
+    .orderBy('created_seq')
+    .execute();
+  return parseAll<E>(rows.filter((row) => row.entity === entity));
+}
+
+/** For small collections. Use `scanRecords` for incidents and what belongs to them. */
+export async function listRecords<E extends Entity>(db: Db, orgId: string, entity: E) {
+  return parseAll<E>(await ofKind(db, orgId, entity).select('data').orderBy('seq').execute());
+}
+
+export interface Slice<R> {
+  records: R[];
+  deletedIds: string[];
+  /** Pass it as `afterVersion` to go on from here, now or later. */
+  version: number;
+}
+
+/**
+ * Every record of a kind that was written after a version, in order of version, in slices between which
+ * other requests are served. A record that changes during the scan comes again, so key them by id.
+ */
+export async function* scanRecords<E extends Entity>(
+  db: Db,
+  orgId: string,
+  entity: E,
+  afterVersion = 0,
+): AsyncGenerator<Slice<RecordOf[E]>> {
+  for (let version = afterVersion; ; await setImmediate()) {
+    const rows = await ofKind(db, orgId, entity)
+      .select(['id', 'seq', 'data'])
+      .where('seq', '>', version)
+      .orderBy('seq')
+      .limit(sliceSize)
+      .execute();
+    const last = rows.at(-1);
+    if (!last) return;
+    version = last.seq;
+    yield {
+      records: parseAll<E>(rows),
+      deletedIds: rows.flatMap(({ id, data }) => (data ? [] : id)),
+      version,
+    };
+    if (rows.length < sliceSize) return;
+  }
+}
+
+export async function isDeleted(db: Db, orgId: string, entity: Entity, id: string): Promise<boolean> {
+  return (await ofKind(db, orgId, entity).select('size').where('id', '=', id).executeTakeFirst())?.size === 0;
+}

@@ -1,0 +1,140 @@
+import type { Audience } from '@incident/core/records/kind';
+import type { Entity } from '@incident/core/records/kinds';
+import { sql } from 'kysely';
+import type { Migrations } from '../db/open';
+import type { Db } from '../db/tables';
+
+/** Every kind of record lives in this one table, as the JSON that a coordinator receives. */
+export interface RecordRow {
+  id: string;
+  org_id: string;
+  entity: Entity;
+  parent_id: string | null;
+  /** The record's version: the organisation's sequence number at its last write. */
+  seq: number;
+  created_seq: number;
+  audience: Audience['roles'];
+  /** The length of `data`, and 0 once the record is deleted. */
+  size: number;
+  stamps: string | null;
+  /** Null once deleted. The row stays, so that deleted stays deleted. */
+  data: string | null;
+}
+
+/** A member whom a record's audience names, or once named. `seq` is when they last needed to hear of it. */
+export interface AccessRow {
+  id: string;
+  org_id: string;
+  entity: Entity;
+  uid: string;
+  seq: number;
+  visible: 0 | 1;
+}
+
+/** `about_id` is the record's incident, or else the record itself. */
+export interface HistoryRow {
+  about_id: string;
+  org_id: string;
+  seq: number;
+  record_id: string;
+  entry: string;
+}
+
+/** The values that lost a conflict are kept apart, under their record, so that its deletion can remove them. */
+export interface ResultRow {
+  id: string;
+  uid: string;
+  result: string;
+  overwritten: string | null;
+  subject: string | null;
+}
+
+declare module '../db/tables' {
+  interface Tables {
+    /** The row that writers lock. The organisation's name and settings are in its synced record. */
+    organisations: { id: string; epoch: string; seq: number; last_number: number };
+    records: RecordRow;
+    record_access: AccessRow;
+    history: HistoryRow;
+    change_results: ResultRow;
+  }
+}
+
+export const recordMigrations: Migrations = {
+  '010-records': {
+    async up({ schema }: Db) {
+      await schema
+        .createTable('organisations')
+        .addColumn('id', 'text', (column) => column.primaryKey())
+        .addColumn('epoch', 'text', (column) => column.notNull())
+        .addColumn('seq', 'bigint', (column) => column.notNull())
+        .addColumn('last_number', 'integer', (column) => column.notNull())
+        .execute();
+
+      await schema
+        .createTable('records')
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('entity', 'text', (column) => column.notNull())
+        .addColumn('parent_id', 'text')
+        .addColumn('seq', 'bigint', (column) => column.notNull())
+        .addColumn('created_seq', 'bigint', (column) => column.notNull())
+        .addColumn('audience', 'text', (column) => column.notNull())
+        .addColumn('size', 'integer', (column) => column.notNull())
+        .addColumn('stamps', 'text')
+        .addColumn('data', 'text')
+        .addPrimaryKeyConstraint('records_key', ['id', 'org_id', 'entity'])
+        .execute();
+      await schema
+        .createIndex('records_feed')
+        .on('records')
+        .columns(['org_id', 'audience', 'seq', 'size'])
+        .execute();
+      await schema.createIndex('records_kind').on('records').columns(['org_id', 'entity', 'seq']).execute();
+      await schema
+        .createIndex('records_parent')
+        .on('records')
+        .columns(['parent_id', 'org_id'])
+        .where(sql.ref('parent_id'), 'is not', null)
+        .execute();
+
+      await schema
+        .createTable('record_access')
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('entity', 'text', (column) => column.notNull())
+        .addColumn('uid', 'text', (column) => column.notNull())
+        .addColumn('seq', 'bigint', (column) => column.notNull())
+        .addColumn('visible', 'integer', (column) => column.notNull())
+        .addPrimaryKeyConstraint('record_access_key', ['id', 'uid', 'entity'])
+        .execute();
+      await schema.createIndex('record_access_feed').on('record_access').columns(['uid', 'seq']).execute();
+
+      await schema
+        .createTable('history')
+        .addColumn('about_id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('seq', 'bigint', (column) => column.notNull())
+        .addColumn('record_id', 'text', (column) => column.notNull())
+        .addColumn('entry', 'text', (column) => column.notNull())
+        .execute();
+      await schema.createIndex('history_about').on('history').column('about_id').execute();
+
+      await schema
+        .createTable('change_results')
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('uid', 'text', (column) => column.notNull())
+        .addColumn('overwritten', 'text')
+        .addColumn('subject', 'text')
+        .addColumn('result', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('change_results_key', ['id', 'uid'])
+        .execute();
+      await schema
+        .createIndex('change_results_subject')
+        .on('change_results')
+        .column('subject')
+        .where(sql.ref('subject'), 'is not', null)
+        .execute();
+    },
+  },
+};

@@ -1,0 +1,159 @@
+import type { BaseRecord, Records } from '@incident/core/records/kind';
+import type { Entity, RecordOf } from '@incident/core/records/kinds';
+import type { Stamps } from '@incident/core/sync/conflicts';
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+
+/** A record as the transaction has it now. */
+export interface Held {
+  entity: Entity;
+  id: string;
+  parentId: string | null;
+  createdSeq: number;
+  /** Undefined once deleted. */
+  record: BaseRecord | undefined;
+  stamps: Stamps | undefined;
+}
+
+/** Thrown through a rule that asks for something not loaded yet; `settle` loads it and runs the rule again. */
+class NotLoaded {
+  constructor(readonly load: () => Promise<void>) {}
+}
+
+/**
+ * The records that one transaction has read or written. The rules in `core` are synchronous and the database
+ * is not, so what a batch is likely to need is fetched in bulk, and anything else on demand.
+ */
+export class WorkingSet implements Records {
+  /** Records of different kinds may share an id. */
+  private readonly byId = new Map<string, Held[]>();
+  private readonly loadedIds = new Set<string>();
+  private readonly byParent = new Map<string, Held[]>();
+  private readonly loadedParents = new Set<string>();
+  private readonly lists = new Map<Entity, Held[]>();
+
+  constructor(
+    private readonly db: Db,
+    private readonly orgId: string,
+  ) {}
+
+  /** Runs a function that only reads, loading what it asks for. */
+  async settle<Value>(read: (records: this) => Value): Promise<Value> {
+    for (;;) {
+      try {
+        return read(this);
+      } catch (thrown) {
+        if (!(thrown instanceof NotLoaded)) throw thrown;
+        await thrown.load();
+      }
+    }
+  }
+
+  held(entity: Entity, id: string): Held | undefined {
+    const found = this.known(entity, id);
+    if (!found && !this.loadedIds.has(id)) throw new NotLoaded(() => this.load([id]));
+    return found;
+  }
+
+  /** Looks no further than what is loaded. */
+  known(entity: Entity, id: string): Held | undefined {
+    return this.byId.get(id)?.find((held) => held.entity === entity);
+  }
+
+  get<E extends Entity>(entity: E, id: string) {
+    return this.held(entity, id)?.record as RecordOf[E] | undefined;
+  }
+
+  isDeleted(entity: Entity, id: string): boolean {
+    const held = this.held(entity, id);
+    return held !== undefined && !held.record;
+  }
+
+  heldChildren(incidentId: string): readonly Held[] {
+    if (!this.loadedParents.has(incidentId)) throw new NotLoaded(() => this.loadChildren([incidentId]));
+    return this.byParent.get(incidentId) ?? [];
+  }
+
+  children<E extends Entity>(entity: E, incidentId: string) {
+    return living(entity, this.heldChildren(incidentId));
+  }
+
+  list<E extends Entity>(entity: E) {
+    const list = this.lists.get(entity);
+    if (!list) throw new NotLoaded(() => this.loadKind(entity));
+    return living(entity, list);
+  }
+
+  /** Takes in a record that this transaction creates. */
+  create(held: Held): Held {
+    if (held.entity === 'incident') this.loadedParents.add(held.id);
+    return this.add(held);
+  }
+
+  /** Loads the records with these ids, of whatever kind, and their parents. */
+  async load(ids: Iterable<string>): Promise<void> {
+    const wanted = [...new Set(ids)].filter((id) => !this.loadedIds.has(id));
+    const parents: string[] = [];
+    for (const part of chunks(wanted)) {
+      for (const { parentId } of await this.fetch(this.query().where('id', 'in', part))) {
+        if (parentId) parents.push(parentId);
+      }
+    }
+    for (const id of wanted) this.loadedIds.add(id);
+    if (parents.length > 0) await this.load(parents);
+  }
+
+  async loadChildren(incidentIds: readonly string[]): Promise<void> {
+    const wanted = incidentIds.filter((id) => !this.loadedParents.has(id));
+    for (const part of chunks(wanted)) await this.fetch(this.query().where('parent_id', 'in', part));
+    for (const id of wanted) this.loadedParents.add(id);
+  }
+
+  private async loadKind(entity: Entity) {
+    await this.fetch(this.query().where('org_id', '=', this.orgId).where('entity', '=', entity));
+    this.lists.set(
+      entity,
+      [...this.byId.values()].flat().filter((held) => held.entity === entity),
+    );
+  }
+
+  /** The organisation is checked in `fetch`: as a condition it tempts planners to scan all its records. */
+  private query() {
+    return this.db
+      .selectFrom('records')
+      .select(['id', 'org_id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data']);
+  }
+
+  private async fetch(query: ReturnType<WorkingSet['query']>): Promise<Held[]> {
+    const rows = (await query.execute()).filter((row) => row.org_id === this.orgId);
+    return rows.map(
+      ({ id, entity, parent_id, created_seq, stamps, data }) =>
+        this.known(entity, id) ??
+        this.add({
+          entity,
+          id,
+          parentId: parent_id,
+          createdSeq: created_seq,
+          record: data ? JSON.parse(data) : undefined,
+          stamps: stamps ? JSON.parse(stamps) : undefined,
+        }),
+    );
+  }
+
+  private add(held: Held): Held {
+    append(this.byId, held.id, held);
+    if (held.parentId) append(this.byParent, held.parentId, held);
+    this.lists.get(held.entity)?.push(held);
+    return held;
+  }
+}
+
+function append(index: Map<string, Held[]>, key: string, held: Held) {
+  const list = index.get(key);
+  if (list) list.push(held);
+  else index.set(key, [held]);
+}
+
+function living<E extends Entity>(entity: E, all: readonly Held[]): RecordOf[E][] {
+  return all.flatMap((held) => (held.entity === entity && held.record ? [held.record as RecordOf[E]] : []));
+}

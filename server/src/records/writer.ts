@@ -1,0 +1,149 @@
+import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { Refusal } from '@incident/core/problems';
+import type { Entity, RecordOf } from '@incident/core/records/kinds';
+import type { Actor } from '@incident/core/rules/roles';
+import type { PushReply } from '@incident/core/sync/protocol';
+import type { Db } from '../db/tables';
+import type { Services } from '../services';
+import { OrgWrite, type Batch, type Submission, type Subscriber } from './orgWrite';
+
+/** Bounds how long one commit holds the lock and the event loop. */
+const changesPerCommit = 1000;
+
+export const newEpoch = () => randomBytes(6).toString('base64url');
+
+/** The server acting by itself, in a member's name or, with none given, the organisation's. It skips visibility checks. */
+export const systemActor = (orgId: string, uid = orgId): Actor => ({
+  uid,
+  orgId,
+  role: 'admin',
+  via: 'system',
+});
+
+interface WaitingPush extends Batch {
+  resolve(reply: PushReply): void;
+  reject(error: unknown): void;
+}
+
+type Lock = (orgId: string) => Promise<OrgWrite>;
+
+/** The one way in which records are stored, for devices, the API, imports and automation alike. */
+export class Writer {
+  /** Pushes that wait for the commit before them. SQLite commits one at a time, PostgreSQL one per organisation. */
+  private readonly lanes = new Map<string, WaitingPush[]>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly subscribers: readonly Subscriber[],
+  ) {}
+
+  /** Runs `work` in one transaction under the organisation's lock. If it throws, nothing is stored. */
+  transact<Value>(orgId: string, work: (write: OrgWrite) => Promise<Value>): Promise<Value> {
+    return this.commit(async (lock) => work(await lock(orgId)));
+  }
+
+  /** As `transact`, for an organisation that does not exist yet. */
+  found<Value>(orgId: string, work: (write: OrgWrite) => Promise<Value>): Promise<Value> {
+    return this.commit(async (lock, db) => {
+      await db
+        .insertInto('organisations')
+        .values({ id: orgId, epoch: newEpoch(), seq: 0, last_number: 0 })
+        .execute();
+      return work(await lock(orgId));
+    });
+  }
+
+  /** One edit in a transaction of its own. Gives the record, or throws the `Refusal`. */
+  save<E extends Entity>(actor: Actor, edit: Submission & { entity: E; op?: 'put' }): Promise<RecordOf[E]> {
+    return this.transact(actor.orgId, (write) => write.save(actor, edit));
+  }
+
+  /** Pushes that arrive together share one commit, and so one wait for the disk. */
+  push(batch: Batch): Promise<PushReply> {
+    return new Promise((resolve, reject) => {
+      const key = this.services.settings.DATABASE_URL ? batch.actor.orgId : '';
+      const waiting = { ...batch, resolve, reject };
+      const lane = this.lanes.get(key);
+      if (lane) lane.push(waiting);
+      else void this.drain(key, [waiting]);
+    });
+  }
+
+  private async drain(key: string, lane: WaitingPush[]) {
+    this.lanes.set(key, lane);
+    while (lane.length > 0) {
+      await setImmediate();
+      let changes = 0;
+      const overflow = lane.findIndex((push) => (changes += push.changes.length) > changesPerCommit);
+      await this.commitGroup(lane.splice(0, overflow < 0 ? lane.length : Math.max(overflow, 1)));
+    }
+    this.lanes.delete(key);
+  }
+
+  private async commitGroup(group: WaitingPush[]) {
+    const byOrganisation = new Map<string, WaitingPush[]>();
+    for (const push of group) {
+      const pushes = byOrganisation.get(push.actor.orgId) ?? [];
+      pushes.push(push);
+      byOrganisation.set(push.actor.orgId, pushes);
+    }
+    try {
+      const outcomes = await this.commit(async (lock) => {
+        const done = [];
+        for (const [orgId, pushes] of byOrganisation) {
+          const write = await lock(orgId);
+          done.push({ write, pushes, results: await write.applyBatches(pushes) });
+        }
+        return done;
+      });
+      for (const { write, pushes, results } of outcomes) {
+        pushes.forEach((push, index) =>
+          push.resolve({ results: results[index] ?? [], pushed: write.watermark }),
+        );
+      }
+    } catch (error) {
+      if (group.length === 1) return group[0]?.reject(error);
+      // One push's fault must not fail its neighbours.
+      for (const push of group) await this.commitGroup([push]);
+    }
+  }
+
+  private async commit<Value>(work: (lock: Lock, db: Db) => Promise<Value>): Promise<Value> {
+    const { services } = this;
+    const locked: { write: OrgWrite; startedAt: number }[] = [];
+    const value = await services.db.transaction().execute(async (db) => {
+      const result = await work(async (orgId) => {
+        // An update that changes nothing is the row lock that both databases know.
+        const row = await db
+          .updateTable('organisations')
+          .set(({ ref }) => ({ seq: ref('seq') }))
+          .where('id', '=', orgId)
+          .returning(['epoch', 'seq', 'last_number'])
+          .executeTakeFirst();
+        if (!row) throw new Refusal('not_found');
+        const write = new OrgWrite(services, db, orgId, row.epoch, {
+          seq: row.seq,
+          lastNumber: row.last_number,
+        });
+        locked.push({ write, startedAt: row.seq });
+        return write;
+      }, db);
+      for (const { write, startedAt } of locked) {
+        const { seq, lastNumber } = await write.finish(this.subscribers);
+        if (seq === startedAt) continue;
+        await db
+          .updateTable('organisations')
+          .set({ seq, last_number: lastNumber })
+          .where('id', '=', write.orgId)
+          .execute();
+      }
+      return result;
+    });
+    for (const { write } of locked) {
+      services.commits.announce(write.orgId, write.watermark.version);
+      if (write.hasJobs) services.jobs.wake();
+    }
+    return value;
+  }
+}

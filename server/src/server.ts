@@ -1,0 +1,36 @@
+import type { AddressInfo } from 'node:net';
+import type { Api } from './http/api';
+import { buildApi } from './http/buildApi';
+import { OperatorError } from './operatorError';
+import { openServices, urlOf, type Services } from './services';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  url: string;
+  api: Api;
+  services: Services;
+  /** Finishes the requests in hand, then closes the store. */
+  close(): Promise<void>;
+}
+
+export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
+  const services = await openServices(settings, now);
+  try {
+    const api = await buildApi(services);
+    await api.listen({ port: settings.PORT, host: settings.HOST, backlog: 2048 });
+    services.port = (api.server.address() as AddressInfo).port;
+    services.jobs.start();
+    const close = async () => {
+      // Long polls answer first, or closing would wait for them.
+      services.commits.close();
+      await services.jobs.stop();
+      await api.close();
+      await services.close();
+    };
+    return { url: urlOf(settings.HOST, services.port), api, services, close };
+  } catch (error) {
+    await services.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${settings.PORT} is in use. Stop what uses it, or set PORT to another.`);
+  }
+}

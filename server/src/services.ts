@@ -1,0 +1,76 @@
+import type { Logger } from 'pino';
+import { capabilities } from './capabilities';
+import { openDatabase, readStoreInfo, type Migrations } from './db/open';
+import type { Db } from './db/tables';
+import { diskStore } from './files/diskStore';
+import type { FileStore } from './files/fileStore';
+import { JobRunner } from './jobs/runner';
+import { createLog } from './log';
+import { CommitWatcher } from './records/commitWatcher';
+import { Writer } from './records/writer';
+import type { Settings } from './settings';
+
+/** What every route, job and command works with. */
+export interface Services {
+  settings: Settings;
+  log: Logger;
+  db: Db;
+  files: FileStore;
+  writer: Writer;
+  jobs: JobRunner;
+  commits: CommitWatcher;
+  /** A random key made with the store, for signing what the server hands out. */
+  secret: string;
+  /** The clock, in milliseconds. Tests bring their own. */
+  now(): number;
+  /** The base of links that are sent out, with no slash at the end. */
+  publicUrl(): string;
+  /** The port in use, which differs from the setting when that is 0. */
+  port: number;
+  close(): Promise<void>;
+}
+
+export const migrations: Migrations = Object.assign({}, ...capabilities.map((one) => one.migrations));
+
+export const urlOf = (host: string, port: number) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+/** Opens the store. Jobs run only after `jobs.start()`, so a command can use it beside a running server. */
+export async function openServices(
+  settings: Settings,
+  now: () => number = () => Date.now(),
+): Promise<Services> {
+  const log = createLog(settings);
+  const db = await openDatabase(settings, migrations, log);
+  const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST;
+
+  const base = {
+    settings,
+    log,
+    db,
+    files: diskStore(settings.DATA_DIR),
+    commits: new CommitWatcher(db, log),
+    secret: await readStoreInfo(db, 'secret'),
+    now,
+    port: settings.PORT,
+    publicUrl: () => settings.PUBLIC_URL ?? urlOf(host, services.port),
+    async close() {
+      services.commits.close();
+      await services.jobs.stop();
+      await db.destroy();
+    },
+  } satisfies Omit<Services, 'writer' | 'jobs'>;
+
+  // These two hand the whole of it on to subscribers and jobs.
+  const services = base as unknown as Services;
+  services.writer = new Writer(
+    services,
+    capabilities.flatMap((one) => one.subscribers ?? []),
+  );
+  services.jobs = new JobRunner(
+    services,
+    capabilities.flatMap((one) => one.jobs ?? []),
+    capabilities.flatMap((one) => one.periodic ?? []),
+  );
+  return services;
+}

@@ -1,0 +1,97 @@
+import { Refusal } from '@incident/core/problems';
+import { id } from '@incident/core/records/values';
+import type { HistoryReply } from '@incident/core/sync/history';
+import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Capability } from '../capability';
+import { pull } from './pull';
+import { push } from './push';
+
+const tags = ['Sync'];
+const maxWaitSeconds = 60;
+
+const pullQuery = z.object({
+  since: z
+    .string()
+    .max(200)
+    .optional()
+    .describe('The cursor of the last reply. Without it, the pull starts at the beginning.'),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .max(maxWaitSeconds)
+    .optional()
+    .describe('Seconds to wait for news when there is none.'),
+});
+
+/** Aborts after that many seconds, or when the device hangs up. */
+function patience(reply: FastifyReply, seconds: number): AbortSignal {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), seconds * 1000);
+  reply.raw.once('close', () => {
+    clearTimeout(timer);
+    controller.abort();
+  });
+  return controller.signal;
+}
+
+export const sync: Capability = {
+  routes(api, services) {
+    const config = { access: 'member' } as const;
+
+    api.post(
+      '/sync',
+      {
+        config,
+        bodyLimit: syncLimits.bodyBytes,
+        schema: {
+          tags,
+          summary: 'Push changes',
+          description:
+            'A change is `{id, entity, recordId, op, at, base?, fields?, add?, remove?}`. ' +
+            'Each applies whole or not at all, and once however often it is sent.',
+          body: pushSchema,
+        },
+      },
+      ({ actor, body }) => push(services, actor, body),
+    );
+
+    api.get(
+      '/sync',
+      { config, schema: { tags, summary: 'Pull what changed, for this role', querystring: pullQuery } },
+      async ({ session, query }, reply) => {
+        const json = await pull(
+          services,
+          session,
+          query.since,
+          query.wait ? patience(reply, query.wait) : undefined,
+        );
+        return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+      },
+    );
+
+    api.get(
+      '/incidents/:id/history',
+      {
+        config: { access: 'staff' },
+        schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
+      },
+      async ({ actor, params }): Promise<HistoryReply> => {
+        const rows = await services.db
+          .selectFrom('history')
+          .select('entry')
+          .where('about_id', '=', params.id)
+          .where('org_id', '=', actor.orgId)
+          .orderBy('seq')
+          .execute();
+        const entries: HistoryReply['entries'] = rows.map(({ entry }) => JSON.parse(entry));
+        if (!entries.some(({ entity }) => entity === 'incident')) throw new Refusal('not_found');
+        // A member or a site may bear the same id.
+        return {
+          entries: entries.filter(({ entity, recordId }) => entity === 'incident' || recordId !== params.id),
+        };
+      },
+    );
+  },
+};

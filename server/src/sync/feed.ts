@@ -1,0 +1,115 @@
+import type { Entity } from '@incident/core/records/kinds';
+import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/tables';
+import type { Cursor } from './cursor';
+
+export const pageLimits = { records: 2500, characters: 2_000_000 } as const;
+
+/** So few sequence numbers fit one page without measuring them first. */
+const smallStep = 50;
+
+/** No `data`: the member must drop the record. */
+export interface FeedRow {
+  seq: number;
+  entity: Entity;
+  id: string;
+  data: string | null;
+}
+
+export interface Page {
+  rows: FeedRow[];
+  /** The sequence number up to which the page is complete. */
+  seq: number;
+  more: boolean;
+  remaining: number;
+}
+
+/** One index range that feeds a member. `r` is the record. */
+interface Source {
+  seq: RawBuilder<number>;
+  size: RawBuilder<number>;
+  data: RawBuilder<string | null>;
+  from: RawBuilder<unknown>;
+}
+
+function sourcesFor({ uid, orgId, role }: Actor, { seq, floor, staffUntil }: Cursor): Source[] {
+  const byRole = (audience: 'everyone' | 'staff'): Source => ({
+    seq: sql`r.seq`,
+    size: sql`r.size`,
+    data: sql`r.data`,
+    from: sql`records r where r.org_id = ${orgId} and r.audience = ${audience} and r.seq > ${seq}
+      and (r.size > 0 or r.seq > ${floor})`,
+  });
+  // The cross join keeps SQLite from starting at the records.
+  const byName: Source = {
+    seq: sql`a.seq`,
+    size: sql`r.size * a.visible`,
+    data: sql`case when a.visible = 1 then r.data end`,
+    from: sql`record_access a cross join records r
+      where a.uid = ${uid} and a.seq > ${seq} and (a.visible = 1 or a.seq > ${floor})
+      and r.id = a.id and r.org_id = a.org_id and r.entity = a.entity`,
+  };
+  if (isStaff({ role })) {
+    const notByRole = { ...byName, from: sql`${byName.from} and r.audience <> 'staff'` };
+    return [byRole('everyone'), byRole('staff'), notByRole];
+  }
+  if (!staffUntil) return [byRole('everyone'), byName];
+  const lostWithRole: Source = {
+    seq: sql`r.seq`,
+    size: sql`0`,
+    data: sql`null`,
+    from: sql`${byRole('staff').from} and r.created_seq <= ${staffUntil} and not exists (
+      select 1 from record_access a
+      where a.id = r.id and a.uid = ${uid} and a.entity = r.entity and (a.visible = 1 or a.seq > ${floor}))`,
+  };
+  return [byRole('everyone'), byName, lostWithRole];
+}
+
+const unionAll = (queries: RawBuilder<unknown>[]) => sql.join(queries, sql` union all `);
+
+/** Where the page must end to stay within its limits; undefined if all that is left fits. */
+async function endOfPage(db: Db, sources: Source[]): Promise<number | undefined> {
+  const firsts = sources.map(
+    ({ seq, size, from }, index) =>
+      sql`select * from (select ${seq} as seq, ${size} as size from ${from} order by ${seq}
+        limit ${sql.lit(pageLimits.records + 1)}) ${sql.id(`source${index}`)}`,
+  );
+  const { rows } = await sql<{ seq: number; size: number }>`${unionAll(firsts)}`.execute(db);
+  rows.sort((a, b) => a.seq - b.seq);
+  let characters = 0;
+  const overflow = rows.findIndex(
+    ({ size }, index) =>
+      ((characters += size) > pageLimits.characters && index > 0) || index === pageLimits.records,
+  );
+  return rows[overflow - 1]?.seq;
+}
+
+async function countRows(db: Db, sources: Source[]): Promise<number> {
+  const counts = sources.map(({ from }) => sql`select count(*) as count from ${from}`);
+  const { rows } = await sql<{ count: number }>`${unionAll(counts)}`.execute(db);
+  return rows.reduce((sum, { count }) => sum + count, 0);
+}
+
+/**
+ * What a member has not seen since the cursor. The rows come from one statement, and so from one moment:
+ * the last page holds everything up to `head`, even if a record was written again meanwhile.
+ */
+export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: number): Promise<Page> {
+  if (cursor.seq >= head) return { rows: [], seq: cursor.seq, more: false, remaining: 0 };
+  const sources = sourcesFor(actor, cursor);
+  const end = head - cursor.seq > smallStep ? await endOfPage(db, sources) : undefined;
+  const selects = sources.map(
+    ({ seq, data, from }) =>
+      sql`select ${seq} as seq, r.entity, r.id, ${data} as data from ${from} ${end ? sql`and ${seq} <= ${end}` : sql``}`,
+  );
+  const { rows } = await sql<FeedRow>`${unionAll(selects)}`.execute(db);
+  rows.sort((a, b) => a.seq - b.seq);
+  if (!end) return { rows, seq: Math.max(head, rows.at(-1)?.seq ?? 0), more: false, remaining: 0 };
+  return {
+    rows,
+    seq: end,
+    more: true,
+    remaining: await countRows(db, sourcesFor(actor, { ...cursor, seq: end })),
+  };
+}

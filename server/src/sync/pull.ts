@@ -1,0 +1,85 @@
+import { entities, kindOf, type Entity } from '@incident/core/records/kinds';
+import { needsRedaction, viewOf } from '@incident/core/rules/policy';
+import { isStaff, type Actor } from '@incident/core/rules/roles';
+import type { PullReply } from '@incident/core/sync/protocol';
+import { requireSession, type Session } from '../accounts/sessions';
+import type { Services } from '../services';
+import { readCursor, writeCursor, type Cursor } from './cursor';
+import { readPage, type Page } from './feed';
+import { startNewEpoch } from './restore';
+
+/** A new role changes what every record shows, so the device goes through them all again. */
+function forRole(cursor: Cursor, { role }: Actor): Cursor {
+  if (cursor.role === role) return cursor;
+  const { epoch, seq, floor, staffUntil } = cursor;
+  return {
+    epoch,
+    role,
+    seq: 0,
+    floor: Math.max(floor, seq),
+    staffUntil: isStaff(cursor) ? Math.max(staffUntil, seq) : staffUntil,
+  };
+}
+
+/** Stored JSON goes out as it is wherever the policy hides nothing: parsing it would cost more than all the rest. */
+function render(
+  actor: Actor,
+  { rows, more, remaining }: Page,
+  rest: Pick<PullReply, 'cursor' | 'reset' | 'pulled'>,
+) {
+  const collections = new Map<Entity, string[]>(entities.map((entity) => [entity, []]));
+  const removed: PullReply['removed'] = [];
+  for (const { entity, id, data } of rows) {
+    if (!data) removed.push({ entity, id });
+    else
+      collections
+        .get(entity)
+        ?.push(
+          needsRedaction(actor, entity) ? JSON.stringify(viewOf(actor, entity, JSON.parse(data))) : data,
+        );
+  }
+  const records = [...collections].map(
+    ([entity, list]) => `"${kindOf(entity).collection}":[${list.join(',')}]`,
+  );
+  const envelope: Omit<PullReply, 'records'> = { ...rest, more, remaining, removed };
+  return `${JSON.stringify(envelope).slice(0, -1)},"records":{${records.join(',')}}}`;
+}
+
+/** The JSON of a `PullReply`. With `patience`, an empty one is held back until there is news or the signal aborts. */
+export async function pull(
+  services: Services,
+  first: Session,
+  since: string | undefined,
+  patience?: AbortSignal,
+): Promise<string> {
+  const { db, secret, commits } = services;
+  const { uid, orgId } = first.actor;
+  let session = first;
+  let known = since ? readCursor(secret, uid, since) : undefined;
+
+  // Only this store can have signed a cursor. One from its future proves a restore that nobody marked.
+  if (known?.epoch === session.head.epoch && Math.max(known.seq, known.floor) > session.head.version) {
+    await startNewEpoch(db, orgId, known.epoch);
+    session = await requireSession(services, session.token);
+  }
+
+  for (;;) {
+    const { actor, head } = session;
+    const continued = known?.epoch === head.epoch ? known : undefined;
+    const from = continued
+      ? forRole(continued, actor)
+      : { epoch: head.epoch, role: actor.role, seq: 0, floor: head.version, staffUntil: 0 };
+    const page = await readPage(db, actor, from, head.version);
+    known = page.more ? { ...from, seq: page.seq } : { ...from, seq: page.seq, floor: 0, staffUntil: 0 };
+
+    const isEmpty = continued && page.rows.length === 0 && !page.more;
+    if (!isEmpty || !patience || !(await commits.waitForCommit(orgId, page.seq, patience))) {
+      return render(actor, page, {
+        cursor: writeCursor(secret, uid, known),
+        reset: Boolean(since) && !continued,
+        pulled: { epoch: head.epoch, version: page.seq },
+      });
+    }
+    session = await requireSession(services, session.token);
+  }
+}

@@ -1,0 +1,38 @@
+import { startServer, type RunningServer } from '../../src/server';
+import { readSettings, type Environment } from '../../src/settings';
+import { createStore, type TestStore } from './store';
+
+export interface TestServer extends RunningServer {
+  store: TestStore;
+  /** Moves the server's clock: jobs, expiry and overdue follow it. */
+  advanceClock(milliseconds: number): void;
+  /** Stops the server and keeps its store, to start another on it. `close` also removes the store. */
+  stop(): Promise<void>;
+}
+
+export interface TestServerOptions {
+  env?: Environment;
+  store?: TestStore;
+  now?: () => number;
+}
+
+/** The real server on a free loopback port, with a store of its own. */
+export async function startTestServer({
+  env,
+  store: given,
+  now = Date.now,
+}: TestServerOptions = {}): Promise<TestServer> {
+  const store = given ?? (await createStore());
+  let ahead = 0;
+  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'error', ...store.env, ...env });
+  const server = await startServer(settings, () => now() + ahead);
+  let stopped: Promise<void> | undefined;
+  const stop = () => (stopped ??= server.close());
+  return {
+    ...server,
+    store,
+    advanceClock: (milliseconds) => void (ahead += milliseconds),
+    stop,
+    close: () => stop().then(store.remove),
+  };
+}
