@@ -1,11 +1,11 @@
+import type { Invite as CreatedInvite } from '@incident/core/accounts/protocol';
 import type { Role } from '@incident/core/records/member';
-import { inviteUrl } from '@incident/core/text/inviteLink';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../api/client';
 import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
-import { InviteCard, type CreatedInvite } from '../components/Invite/InviteCard';
+import { InviteCard } from '../components/Invite/InviteCard';
 import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
@@ -13,20 +13,18 @@ import { useAttempt } from '../hooks/useAttempt';
 import { inviteText } from '../i18n/invite';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import { useSession } from '../store/session';
 
 export function Invite() {
   const t = useText(inviteText);
   const format = useFormat();
-  const server = useSession((session) => session.serverUrl);
   const [role, setRole] = useState<Role>('reporter');
   const [invite, setInvite] = useState<CreatedInvite>();
   const attempt = useAttempt();
 
   const create = () =>
     attempt.run(async () => {
-      const { data } = await api.post<Omit<CreatedInvite, 'role' | 'url'>>('/invites', { role });
-      setInvite({ url: inviteUrl({ code: data.code, server }), ...data, role });
+      const { data } = await api.post<CreatedInvite>('/invites', { role });
+      setInvite(data);
     });
 
   return (

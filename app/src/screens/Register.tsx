@@ -1,5 +1,7 @@
+import { inviteAppUrl, parseInviteUrl } from '@incident/core/accounts/inviteLink';
+import { passwordLimits, registerSchema } from '@incident/core/accounts/protocol';
 import type { Industry } from '@incident/core/records/organisation';
-import { inviteAppUrl, parseInviteUrl } from '@incident/core/text/inviteLink';
+import { parseOrRefuse } from '@incident/core/records/values';
 import { industryLabels } from '@incident/core/text/vocabulary';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
@@ -59,7 +61,7 @@ function RegisterForm({ navigation, route: { params } }: ScreenProps<'Register'>
     attempt.run(async () => {
       if (asksForServer) await setServerUrl(server);
       const timeZone = getCalendars()[0].timeZone ?? undefined;
-      await register({
+      const registration = {
         name: valueOf('name'),
         email: valueOf('email'),
         password: valueOf('password'),
@@ -67,7 +69,9 @@ function RegisterForm({ navigation, route: { params } }: ScreenProps<'Register'>
         ...(way === 'join'
           ? { inviteCode: valueOf('inviteCode') }
           : { organisation: { name: valueOf('organisation.name'), industry, timeZone } }),
-      });
+      };
+      parseOrRefuse(registerSchema, registration);
+      await register(registration);
     });
 
   const appLink =
@@ -109,6 +113,7 @@ function RegisterForm({ navigation, route: { params } }: ScreenProps<'Register'>
         {...bind('password')}
         secret
         label={t('password')}
+        hint={t('passwordHint', passwordLimits)}
         autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={submit}

@@ -1,3 +1,5 @@
+import { loginSchema } from '@incident/core/accounts/protocol';
+import { parseOrRefuse } from '@incident/core/records/values';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { LapsedNotice } from '../components/LapsedNotice';
@@ -27,6 +29,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
   const submit = () =>
     attempt.run(async () => {
       if (asksForServer) await setServerUrl(server);
+      parseOrRefuse(loginSchema, { email, password });
       await signIn(email, password);
     });
 

@@ -1,5 +1,4 @@
-import type { Role } from '@incident/core/records/member';
-import { isOnlyThisMachine } from '@incident/core/text/inviteLink';
+import type { Invite } from '@incident/core/accounts/protocol';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
@@ -17,9 +16,7 @@ import { Stack } from '../Stack';
 import { toast } from '../toast';
 import { QrCode } from './QrCode';
 
-export type CreatedInvite = { code: string; url: string; role: Role; expiresAt: string };
-
-export function InviteCard({ code, url, role, expiresAt }: CreatedInvite) {
+export function InviteCard({ code, link, localOnly, role, expiresAt }: Invite) {
   const t = useText(inviteText);
   const common = useText(commonText);
   const format = useFormat();
@@ -35,25 +32,25 @@ export function InviteCard({ code, url, role, expiresAt }: CreatedInvite) {
         <AppText variant="heading" align="center">
           {t('scan')}
         </AppText>
-        <QrCode text={url} label={t('qr')} />
+        <QrCode text={link} label={t('qr')} />
         <AppText variant="figure" selectable style={styles.code}>
           {code}
         </AppText>
         <AppText variant="caption" align="center" selectable style={styles.link}>
-          {url}
+          {link}
         </AppText>
         <AppText variant="caption" align="center">
           {t('validity', { role: format.phrase(roleLabels[role]), date: format.date(expiresAt) })}
         </AppText>
       </Stack>
       <Row wrap justify="center">
-        <PillButton variant="secondary" label={t('copyLink')} onPress={() => copy(url)} />
+        <PillButton variant="secondary" label={t('copyLink')} onPress={() => copy(link)} />
         <PillButton variant="secondary" label={t('copyCode')} onPress={() => copy(code)} />
       </Row>
-      {isOnlyThisMachine(url) ? (
+      {localOnly ? (
         <Notice tone="warning" title={t('localOnly')} text={t('localOnlyHint')} />
       ) : (
-        url.startsWith('http:') && <Notice text={t('plainHttp')} />
+        link.startsWith('http:') && <Notice text={t('plainHttp')} />
       )}
     </Card>
   );
