@@ -1,5 +1,6 @@
 import { accounts } from './accounts/capability';
 import type { Capability } from './capability';
+import { geo } from './geo/capability';
 import { jobMigrations } from './jobs/tables';
 import { mailJob } from './mail/mail';
 import { media } from './media/capability';
@@ -13,4 +14,5 @@ export const capabilities: readonly Capability[] = [
   sites,
   sync,
   media,
+  geo,
 ];

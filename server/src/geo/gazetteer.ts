@@ -3,6 +3,9 @@ import { deserialize, serialize } from 'node:v8';
 import type { Position } from '@incident/core/geo/distance';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import { packagePath } from '../packagePath';
+
+export const GAZETTEER_FILE = packagePath('dist/gazetteer.bin');
 
 /** Further than this from any town, "near" would mislead: the position alone says more. */
 const MAX_DISTANCE_KM = 50;

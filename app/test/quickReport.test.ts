@@ -1,0 +1,122 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { Paths } from 'expo-file-system';
+import { filesIn, launch, launchSignedIn, settle, type App } from './support/app';
+import { phone, sendFix } from './support/phone';
+import type * as Screen from './support/reportScreen';
+
+let close: (() => void) | undefined;
+afterEach(() => close?.());
+
+async function show(launching: () => Promise<App>) {
+  close?.();
+  const app = await launching();
+  const { act, fireEvent, render, reportScreen, cleanup, AppState, Linking } =
+    jest.requireActual<typeof Screen>('./support/reportScreen');
+  const view = render(reportScreen);
+  close = cleanup;
+  const happen = (event: () => unknown) => act(async () => void (event(), await settle()));
+  await happen(() => {});
+  return {
+    view,
+    happen,
+    AppState,
+    Linking,
+    incidents: () => app.currentRecords().list('incident'),
+    tap: (name: string | RegExp) => happen(() => fireEvent.press(view.getByRole('button', { name }))),
+    tapText: (text: string) => happen(() => fireEvent.press(view.getByText(text))),
+    type: (label: string, text: string) =>
+      happen(() => fireEvent.changeText(view.getByLabelText(label), text)),
+  };
+}
+
+async function beginReport(title = 'Clamp fell') {
+  const user = await show(launchSignedIn);
+  await user.tap('New report');
+  await user.type('What happened?', title);
+  return user;
+}
+
+test('two taps and a title make a report, with no network and no position', async () => {
+  const { tap, view, incidents } = await beginReport();
+  await tap('Report');
+  expect(view.queryByText('The saved incident')).not.toBeNull();
+  expect(incidents()).toMatchObject([{ title: 'Clamp fell', category: 'safety', status: 'reported' }]);
+  expect(phone.watchers.size).toBe(0);
+});
+
+test('a late position replaces no typed address, and lands on no other report', async () => {
+  const { tap, tapText, type, happen, incidents } = await beginReport('First');
+  await tap('Report');
+  await tapText('The saved incident');
+  await tap('New report');
+  await type('What happened?', 'Second');
+  await tap(/^Place/);
+  await type('Address or spot', 'Gate 4');
+  await tap('Done');
+  await happen(() => sendFix(51.95, 4.4, 900));
+  await happen(() => sendFix(51.9, 4.48, 10));
+  expect(phone.watchers.size).toBe(0);
+  await tap('Report');
+  expect(
+    incidents()
+      .map(({ title, lat, address }) => [title, lat, address])
+      .sort(),
+  ).toEqual([
+    ['First', undefined, undefined],
+    ['Second', 51.9, 'Gate 4'],
+  ]);
+});
+
+test('denied location and camera are explained, link to settings, and block nothing', async () => {
+  Object.assign(phone, { locationAllowed: false, cameraAllowed: false });
+  const { tap, view, happen, incidents, Linking } = await beginReport();
+  expect(view.queryByText('Location off')).not.toBeNull();
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await tap('Camera');
+  await happen(() => {});
+  expect(view.queryByText(/may not use the camera/)).not.toBeNull();
+  await tap('Report');
+  expect(incidents()).toMatchObject([{ locationOff: true }]);
+});
+
+test('location that is switched on in settings is picked up without asking again', async () => {
+  phone.locationSwitchedOn = false;
+  const { tap, happen, incidents, AppState } = await beginReport();
+  phone.locationSwitchedOn = true;
+  await happen(() => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active'));
+  await happen(() => sendFix(51.9, 4.48, 10));
+  await tap('Report');
+  expect([incidents()[0]?.lat, incidents()[0]?.locationOff, phone.permissionPrompts]).toEqual([
+    51.9,
+    undefined,
+    1,
+  ]);
+});
+
+test('killed behind the camera, even an empty form comes back with the photo, once', async () => {
+  const first = await show(launchSignedIn);
+  await first.tap('New report');
+  Object.assign(phone, { killsBehindPicker: true, toPick: ['4000x3000'] });
+  await first.tap('Camera');
+
+  await show(launch);
+  const { tap, type, view, incidents } = await show(launch);
+  expect(view.queryByText(/1 photo/)).not.toBeNull();
+  await tap('Continue');
+  await type('What happened?', 'Clamp fell');
+  await tap('Report');
+  expect(incidents().map(({ photoPaths }) => photoPaths.length)).toEqual([1]);
+});
+
+test('with the storage full nothing is "saved", the form stays, and it can go without photos', async () => {
+  const { tap, view, incidents } = await beginReport();
+  phone.toPick = ['4000x3000'];
+  await tap('Library');
+  phone.storageIsFull = () => filesIn(Paths.document).length > 0;
+  await tap('Report');
+  expect(view.queryByText(/Not saved: the storage on this device is full/)).not.toBeNull();
+  expect([view.getByLabelText('What happened?').props.value, incidents()]).toEqual(['Clamp fell', []]);
+  await tap('Remove the photos and save');
+  expect(incidents()).toMatchObject([{ title: 'Clamp fell', photoPaths: [] }]);
+});

@@ -1,0 +1,127 @@
+import type { Change } from '@incident/core/sync/protocol';
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import type { AxiosStatic, InternalAxiosRequestConfig } from 'axios';
+import { Directory, File, Paths } from 'expo-file-system';
+import { resetPhone } from './phone';
+
+const uid = '00000000-0000-4000-8000-000000000001';
+const orgId = '00000000-0000-4000-8000-000000000002';
+export const TOKEN = 'token-of-this-test';
+
+/** Takes whatever it is sent and has no news. The real server meets the app in e2e/. */
+export const server = {
+  reachable: false,
+  changes: [] as Change[],
+  uploads: [] as { content: string; authorization?: string }[],
+};
+
+function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknown {
+  if (url === '/auth/login') {
+    return {
+      token: TOKEN,
+      member: {
+        id: uid,
+        uid,
+        orgId,
+        version: 1,
+        name: 'Sam',
+        role: 'reporter',
+        language: 'en',
+        active: true,
+      },
+      organisation: {
+        id: orgId,
+        orgId,
+        version: 1,
+        name: 'Kade Bouw',
+        industry: 'construction',
+        timeZone: 'UTC',
+      },
+    };
+  }
+  if (!server.reachable || !url.startsWith('/sync')) throw new Error('Network Error');
+  const changes: Change[] = method === 'post' ? JSON.parse(data).changes : [];
+  server.changes.push(...changes);
+  const watermark = { epoch: 'first', version: server.changes.length };
+  return method === 'post'
+    ? { results: changes.map(({ id }) => ({ id, status: 'applied' })), pushed: watermark }
+    : {
+        cursor: `${watermark.version}`,
+        more: false,
+        reset: false,
+        records: {},
+        removed: [],
+        pulled: watermark,
+        remaining: 0,
+      };
+}
+
+async function upload(this: File, _url: string, options?: Parameters<File['upload']>[1]) {
+  if (!server.reachable) throw new Error('Network Error');
+  server.uploads.push({ content: this.textSync(), authorization: options?.headers?.Authorization });
+  return {
+    status: 200,
+    headers: {},
+    body: JSON.stringify({ path: `media/${options?.parameters?.id}`, bytes: this.size }),
+  };
+}
+
+const load = <Module>(path: string) => jest.requireActual<Module>(`../../src/${path}`);
+
+let stopApp: (() => Promise<void>) | undefined;
+
+/** Ends the running app, if any, and starts one that knows only what the phone has stored. */
+export async function launch() {
+  await stopApp?.();
+  jest.resetModules();
+  jest.requireActual<AxiosStatic>('axios').defaults.adapter = async (config) => ({
+    config,
+    data: replyTo(config),
+    status: 200,
+    statusText: 'OK',
+    headers: { 'content-type': 'application/json' },
+  });
+  const app = {
+    ...load<typeof import('../../src/store/session')>('store/session'),
+    ...load<typeof import('../../src/store/records')>('store/records'),
+    ...load<typeof import('../../src/store/sync')>('store/sync'),
+    ...load<typeof import('../../src/store/media')>('store/media'),
+    ...load<typeof import('../../src/store/photos')>('store/photos'),
+    ...load<typeof import('../../src/store/reportForms')>('store/reportForms'),
+    ...load<typeof import('../../src/device/photos')>('device/photos'),
+  };
+  const { closeWorkspace } = load<typeof import('../../src/store/workspace')>('store/workspace');
+  stopApp = async () => {
+    const { workspace } = app.useSession.getState();
+    if (workspace) await closeWorkspace(workspace);
+  };
+  await app.restoreSession();
+  await settle();
+  return app;
+}
+export type App = Awaited<ReturnType<typeof launch>>;
+
+/** The stand-ins answer without timers, so one turn of the event loop finishes all that they began. */
+export const settle = () => new Promise((resolve) => setTimeout(resolve));
+
+export async function launchSignedIn(): Promise<App> {
+  const app = await launch();
+  await app.setServerUrl('http://127.0.0.1');
+  await app.signIn('sam@example.test', 'a password');
+  await settle();
+  return app;
+}
+
+export const filesIn = (directory: Directory): File[] =>
+  directory.list().flatMap((entry) => (entry instanceof File ? entry : filesIn(entry)));
+
+export const empty = (directory: Directory) => filesIn(directory).forEach((file) => file.delete());
+
+beforeEach(() => {
+  resetPhone();
+  Object.assign(server, { reachable: false, changes: [], uploads: [] });
+  [Paths.cache, Paths.document].forEach(empty);
+  jest.spyOn(File.prototype, 'upload').mockImplementation(upload);
+});
+
+afterEach(() => stopApp?.());

@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Button, Text } from 'react-native';
+import { UnfinishedReports } from '../../src/components/QuickReport/UnfinishedReports';
+import type { Params, ScreenProps } from '../../src/navigation/params';
+import { QuickReport } from '../../src/screens/QuickReport';
+
+// Loaded anew with each launch, so that the screen, React and these helpers are of the same run.
+export * from '@testing-library/react-native/pure';
+export { AppState, Linking } from 'react-native';
+
+const Stack = createNativeStackNavigator<Params>();
+
+const Home = ({ navigation }: ScreenProps<'Home'>) => (
+  <>
+    <UnfinishedReports />
+    <Button title="New report" onPress={() => navigation.navigate('QuickReport')} />
+  </>
+);
+
+const Saved = ({ navigation }: ScreenProps<'IncidentDetail'>) => (
+  <Text onPress={navigation.goBack}>The saved incident</Text>
+);
+
+/** The real report screen, between the least that leads to it and from it. */
+export const reportScreen = (
+  <NavigationContainer>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={Home} />
+      <Stack.Screen name="QuickReport" component={QuickReport} />
+      <Stack.Screen name="IncidentDetail" component={Saved} />
+    </Stack.Navigator>
+  </NavigationContainer>
+);
