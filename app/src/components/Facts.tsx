@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../theme';
+
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -9,7 +9,7 @@ export type Fact = [label: string, value: string | false | undefined];
 /** Labelled values, two to a line. Those without a value are left out. */
 export function Facts({ facts }: { facts: readonly Fact[] }) {
   return (
-    <Row wrap gap="none" align="flex-start" style={styles.grid}>
+    <Row wrap gap="md" align="flex-start">
       {facts.map(
         ([label, value]) =>
           !!value && (
@@ -26,6 +26,5 @@ export function Facts({ facts }: { facts: readonly Fact[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: space.md },
-  fact: { width: '50%', paddingRight: space.sm },
+  fact: { width: '47%' },
 });

@@ -3,7 +3,7 @@ import { defineText } from '@incident/core/text/define';
 export const incidentListText = defineText('incidentList', {
   title: { en: 'Incidents', nl: 'Incidenten' },
   search: { en: 'Search', nl: 'Zoeken' },
-  searchHint: { en: 'Title, description or number', nl: 'Titel, omschrijving of nummer' },
+  searchHint: { en: 'Title, text or number', nl: 'Titel, tekst of nummer' },
   clearSearch: { en: 'Clear search', nl: 'Zoekopdracht wissen' },
   all: { en: 'All', nl: 'Alle' },
   open: { en: 'Open', nl: 'Open' },

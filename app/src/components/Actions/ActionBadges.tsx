@@ -15,15 +15,15 @@ export function ActionBadges({ action }: { action: Action }) {
   const language = useLanguage();
   const today = useToday();
   const owner = useRecord('member', action.ownerUid);
-  const open = isOpenAction(action);
+
   return (
     <>
       {isOverdue(action, today) && <Badge tone="danger" icon="alarm-outline" label={t('overdue')} />}
       {needsOwner(action, owner) && <Badge tone="danger" icon="person-add-outline" label={t('needsOwner')} />}
-      <Badge tone={open ? 'info' : 'success'} label={actionStatusLabels[action.status][language]} />
-      {open && action.priority === 'high' && (
-        <Badge tone="neutral" icon="arrow-up" label={t('highPriority')} />
-      )}
+      <Badge
+        tone={isOpenAction(action) ? 'info' : 'success'}
+        label={actionStatusLabels[action.status][language]}
+      />
       <SyncBadge entity="action" id={action.id} />
     </>
   );

@@ -36,7 +36,11 @@ export const ActionCard = memo(function ActionCard({ action, withinIncident }: P
       excerpt={
         withinIncident ? action.description : incidentName(action.incidentNumber, action.incidentTitle)
       }
-      meta={[t('due', { day: dates.short(action.dueDate) }), owner]}
+      meta={[
+        t('due', { day: dates.short(action.dueDate) }),
+        owner,
+        action.priority === 'high' && t('highPriority'),
+      ]}
       onPress={() => navigation.navigate('ActionEditor', { id: action.id })}
     >
       <ActionBadges action={action} />

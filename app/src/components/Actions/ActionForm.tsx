@@ -33,12 +33,13 @@ export function ActionForm({ incident, action }: Props) {
   const owners = useMemberOptions(values.ownerUid);
   return (
     <Screen
-      title={t(action ? 'action' : 'new')}
+      title={action?.title ?? t('new')}
       width="form"
       footer={
         <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
       }
     >
+      {action && <ProgressCard action={action} />}
       <Card gap="lg">
         <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
         <TextField
@@ -85,15 +86,12 @@ export function ActionForm({ incident, action }: Props) {
         />
       </Card>
       {action && (
-        <>
-          <ProgressCard action={action} />
-          <DeleteButton
-            entity="action"
-            id={action.id}
-            question={t('deleteTitle')}
-            consequence={t('deleteHint')}
-          />
-        </>
+        <DeleteButton
+          entity="action"
+          id={action.id}
+          question={t('deleteTitle')}
+          consequence={t('deleteHint')}
+        />
       )}
     </Screen>
   );

@@ -26,7 +26,9 @@ export function historyLines(entries: readonly HistoryEntry[]): HistoryLine[] {
     .map((entry) => ({
       ...entry,
       id: String(entry.version),
-      changes: entry.changes.filter(({ field }) => !bookkeeping.includes(field) && !isFormStamp(field)),
+      changes: entry.changes
+        .filter(({ field }) => !bookkeeping.includes(field) && !isFormStamp(field))
+        .sort((a, b) => Number(b.field === 'title') - Number(a.field === 'title')),
     }))
     .filter(({ op, changes, overwritten }) => op !== 'update' || changes.length > 0 || overwritten);
 }

@@ -1,12 +1,15 @@
 import type { Action } from '@incident/core/records/action';
-import { isOpenAction } from '@incident/core/rules/status';
+import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useDates } from '../../hooks/useDates';
 import { commonText } from '../../i18n/common';
 import { actionText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe } from '../../store/records';
-import { ActionCard } from '../Actions/ActionCard';
+import { space } from '../../theme';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { SectionHeading } from '../SectionHeading';
@@ -25,20 +28,30 @@ function mostUrgentOf(uid: string, actions: readonly Action[]): Action[] {
 export function MyActions() {
   const t = useText(actionText);
   const common = useText(commonText);
+  const dates = useDates();
   const navigation = useNavigation();
   const mine = mostUrgentOf(useMe().uid, useActionsByUrgency());
   const seeAll = { label: common('seeAll'), onPress: () => navigation.navigate('Actions', {}) };
   return (
     <>
       <SectionHeading title={t('mine')} action={mine.length ? seeAll : undefined} />
-      {mine.map((action) => (
-        <ActionCard key={action.id} action={action} />
-      ))}
-      {!mine.length && (
-        <Card>
-          <ListRow icon="checkmark-done-outline" title={t('nothingToDo')} subtitle={t('nothingToDoHint')} />
-        </Card>
-      )}
+      <Card gap="xs" style={styles.card}>
+        {mine.map((action) => (
+          <ListRow
+            key={action.id}
+            testID="my-action"
+            title={action.title}
+            subtitle={t('due', { day: dates.short(action.dueDate) })}
+            trailing={
+              isOverdue(action, dates.today) ? <Badge tone="danger" label={t('overdue')} /> : undefined
+            }
+            onPress={() => navigation.navigate('ActionEditor', { id: action.id })}
+          />
+        ))}
+        {!mine.length && <ListRow icon="checkmark-done-outline" title={t('nothingToDo')} />}
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

@@ -1,5 +1,6 @@
 import { problemText } from '@incident/core/problems';
 import { isStaff } from '@incident/core/rules/roles';
+import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { Notice } from '../Notice';
@@ -11,9 +12,10 @@ type Props = TabProps & { label: string; onPress: () => void };
 /** Lets a coordinator add follow-up to an open incident, and otherwise says why not. */
 export function AddButton({ incident: { status }, label, onPress }: Props) {
   const reason = useText(problemText);
+  const wide = useWide();
   if (!isStaff(useMe())) return null;
   if (status === 'closed')
     return <Notice tone="neutral" icon="lock-closed-outline" text={reason('incident_closed')} />;
   if (status === 'draft') return <Notice tone="neutral" text={reason('incident_is_draft')} />;
-  return <PillButton icon="add" label={label} onPress={onPress} />;
+  return <PillButton icon="add" label={label} onPress={onPress} style={wide && { alignSelf: 'flex-end' }} />;
 }

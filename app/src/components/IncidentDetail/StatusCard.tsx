@@ -10,9 +10,10 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { save, useChildren } from '../../store/records';
 import { Card } from '../Card';
-import { ChoiceChips } from '../ChoiceChips';
+import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
+import { Segments } from '../Segments';
 import type { TabProps } from './tabs';
 
 /** A coordinator's controls: the severity and the next step in the status flow. */
@@ -37,12 +38,14 @@ export default function StatusCard({ incident }: TabProps) {
   return (
     <Card title={t('followUp')}>
       {status !== 'closed' && (
-        <ChoiceChips
-          label={field('severity')}
-          options={format.options(severityLabels)}
-          value={incident.severity}
-          onChange={(severity) => change({ severity })}
-        />
+        <Field label={field('severity')}>
+          <Segments
+            label={field('severity')}
+            options={format.options(severityLabels)}
+            value={incident.severity}
+            onChange={(severity) => change({ severity })}
+          />
+        </Field>
       )}
       {triedClosing && blockers.length > 0 && (
         <Notice
