@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../hooks/useWide';
 import { isSidebarDestination, isTab } from '../navigation/destinations';
 import { colors, size, space } from '../theme';
+import { DemoStrip } from './DemoStrip';
 import { ScreenHeader } from './ScreenHeader';
 import { Stack } from './Stack';
 
@@ -67,6 +68,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: wide ? 0 : insets.left, paddingRight: insets.right },
       ]}
     >
+      <DemoStrip />
       <Stack gap="sm" style={[column, styles.top, wide && styles.wideTop]}>
         <ScreenHeader
           {...{ title, heading, onBack, actions }}

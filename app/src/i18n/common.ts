@@ -29,6 +29,7 @@ export const commonText = defineText('common', {
   unreadableDay: { en: 'Enter a date as day-month-year.', nl: 'Vul een datum in als dag-maand-jaar.' },
   unreadableTime: { en: 'Enter a time such as 14:30.', nl: 'Vul een tijd in zoals 14:30.' },
   unexpected: { en: 'Something went wrong. Try again.', nl: 'Er ging iets mis. Probeer het opnieuw.' },
+  demo: { en: 'Demo: all data is made up', nl: 'Demo: alle gegevens zijn verzonnen' },
   crashTitle: { en: 'This could not be shown', nl: 'Dit kan niet worden getoond' },
   crashText: {
     en: 'Everything you saved is still on this device.',

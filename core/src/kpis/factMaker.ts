@@ -18,7 +18,7 @@ const NONE: readonly never[] = [];
 const distinct = (values: string[]) => (values.length > 0 ? [...new Set(values)] : NONE);
 
 /** Drafts are in no figure, and a reporter's figures leave out what was only shared with them. */
-export function countsFor(viewer: Viewer, incident: Incident): boolean {
+export function countsFor(viewer: Viewer, incident: Pick<Incident, 'status' | 'reporterUid'>): boolean {
   return incident.status !== 'draft' && (isStaff(viewer) || incident.reporterUid === viewer.uid);
 }
 
@@ -60,11 +60,15 @@ export class FactMaker {
     return this.causes.get(key) ?? words;
   }
 
+  rootCauses(inForm: readonly string[], analyses: readonly Analysis[]): readonly string[] {
+    const causes = [...inForm, ...analyses.flatMap((analysis) => analysis.rootCauses)];
+    return distinct(causes.map((cause) => this.causeOf(cause)));
+  }
+
   incident(file: CaseFile, analyses: readonly Analysis[]): IncidentFact {
     const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
     const sheet = new CaseSheet(this.library, file, this.today);
     const day = this.dayOf(occurredAt);
-    const causes = [...sheet.codes('rootCauses'), ...analyses.flatMap((analysis) => analysis.rootCauses)];
     return {
       id,
       day,
@@ -80,7 +84,7 @@ export class FactMaker {
               afterDays: Math.max(0, Date.parse(closedAt) - Date.parse(createdAt)) / DAY,
             }
           : undefined,
-      rootCauses: distinct(causes.map((cause) => this.causeOf(cause))),
+      rootCauses: this.rootCauses(sheet.codes('rootCauses'), analyses),
       potentialSeverity: sheet.text('potentialSeverity'),
       likelihood: sheet.codes('likelihood')[0],
       bodyParts: distinct(sheet.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),

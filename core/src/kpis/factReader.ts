@@ -48,7 +48,7 @@ export function factReader(library: FormLibrary, today: Day) {
     });
   }
 
-  return (records: Records, viewer: Viewer): Facts => {
+  function read(records: Records, viewer: Viewer): Facts {
     const incidents = records
       .list('incident')
       .filter((incident) => countsFor(viewer, incident))
@@ -63,5 +63,8 @@ export function factReader(library: FormLibrary, today: Day) {
       hours: records.list('hours'),
       sites: records.list('site'),
     };
-  };
+  }
+
+  /** `prepare` works out one incident ahead of `read`, so that the work can be spread over idle moments. */
+  return { read, prepare: incidentFact };
 }

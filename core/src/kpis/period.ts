@@ -63,13 +63,14 @@ export function presetPeriod(preset: PeriodPreset, today: Day): Period {
 /**
  * The like period before. One that starts on the 1st moves back by its number of months, so that a
  * quarter meets the quarter before and an unfinished month meets the same days of an earlier month.
- * A year so far meets the same part of last year.
+ * A year or quarter so far meets the same part of the one before.
  */
 export function previousPeriod({ from, to }: Period, today: Day): Period {
   if (!from.endsWith('-01'))
     return { from: addDays(from, -daysBetween(from, to) - 1), to: addDays(from, -1) };
   const yearSoFar = to === today && from === `${today.slice(0, 4)}-01-01`;
-  const back = yearSoFar ? 12 : monthsApart(monthOf(from), monthOf(to)) + 1;
+  const quarterSoFar = to === today && from === presetPeriod('thisQuarter', today).from;
+  const back = yearSoFar ? 12 : quarterSoFar ? 3 : monthsApart(monthOf(from), monthOf(to)) + 1;
   const moved = wholeMonths(addMonths(monthOf(from), -back), addMonths(monthOf(to), -back));
   const endsMonth = to === wholeMonths(monthOf(to)).to;
   return endsMonth ? moved : overlap(moved, { from: moved.from, to: `${monthOf(moved.to)}${to.slice(7)}` });

@@ -38,13 +38,16 @@ function againstBaseline(history: readonly MonthCount[], start: number, end: num
   const earlierWithHours = earlier.filter((month) => month.hours);
   const byHours =
     earlierWithHours.length >= BASELINE_MONTHS.least &&
-    tested.every((month) => month.hours !== undefined && !month.running);
+    tested.every((month) => month.hours !== undefined || month.running);
+  const compared = byHours ? earlierWithHours : earlier;
+  // The running month's hours are not known yet, so it may be as busy as any before it.
+  const hoursOf = ({ hours = 0, running }: MonthCount) =>
+    running ? Math.max(hours, ...compared.map((month) => month.hours ?? 0)) : hours;
   const tally = (months: readonly MonthCount[]): Tally => ({
     count: sum(months, (month) => month.count),
-    exposure: byHours ? sum(months, (month) => month.hours ?? 0) : months.length,
+    exposure: byHours ? sum(months, hoursOf) : months.length,
   });
-  const seen = tally(tested);
-  const baseline = tally(byHours ? earlierWithHours : earlier);
+  const [seen, baseline] = [tally(tested), tally(compared)];
   return baseline.count === 0 || seen.exposure === 0 ? null : { seen, baseline, byHours };
 }
 

@@ -34,6 +34,12 @@ export function dayIn(timeZone: string, instant: string | number): Day {
   return dayOfUtc(time + offsetAt(timeZone, time));
 }
 
+/** A date whose UTC fields read as the clocks in `timeZone` did at an instant. */
+export function wallClock(timeZone: string, instant: string): Date {
+  const time = Date.parse(instant);
+  return new Date(time + offsetAt(timeZone, time));
+}
+
 /** The instant at which the clocks in `timeZone` show this day and time. */
 export function instantIn(timeZone: string, day: Day, hours = 0, minutes = 0, seconds = 0): number {
   const utc = new Date(day);

@@ -1,0 +1,356 @@
+import { describe, expect, it } from 'vitest';
+import { answerCard } from '../../src/charts/breakdownCards';
+import { describeInsight } from '../../src/charts/insightText';
+import { headlineTiles, injuryFrequencyTile } from '../../src/charts/tiles';
+import { wordingFor } from '../../src/charts/wording';
+import { readDrill, recordsBehind, writeDrill } from '../../src/kpis/drill';
+import { factReader } from '../../src/kpis/factReader';
+import type { Facts } from '../../src/kpis/facts';
+import { computeFigures } from '../../src/kpis/figures';
+import type { Filter } from '../../src/kpis/filter';
+import { monthsFrom, monthsIn, presetPeriod, previousPeriod } from '../../src/kpis/period';
+import { offeredQuestions } from '../../src/kpis/questions';
+import { vitalFew } from '../../src/kpis/ranking';
+import { parseHours, pastedCells } from '../../src/kpis/typedHours';
+import {
+  coordinator,
+  factsOf,
+  inMonth,
+  libraryIn,
+  recordsOf,
+  times,
+  TODAY,
+  YEAR,
+  type Row,
+  type Rows,
+} from './support';
+
+const figuresOf = (rows: Rows, filter: Filter = YEAR) => computeFigures(factsOf(rows), filter);
+const inputOf = (facts: Facts, language: 'en' | 'nl' = 'en') => ({
+  facts,
+  filter: YEAR,
+  figures: computeFigures(facts, YEAR),
+  words: wordingFor(facts, language),
+});
+const hoursOf2026 = (total: number) => monthsIn(YEAR).map((month) => ({ month, hours: total / 12 }));
+const hurt = (count: number, row: Row) => times(count, { incidentId: 'incident-0', ...row });
+
+describe('the headline figures', () => {
+  it('leaves out drafts and observations, and keeps empty months and unset severity', () => {
+    const figures = figuresOf({
+      incident: [{ nearMiss: true }, { severity: 'minor' }, {}, {}, { status: 'draft', nearMiss: true }],
+      observation: [{ type: 'inspection', createdAt: '2026-03-01T10:00:00.000Z' }],
+    });
+    expect(figures).toMatchObject({
+      incidents: 4,
+      nearMissRatio: 0.25,
+      observations: 1,
+      bySeverity: { minor: 1, unset: 3 },
+    });
+    expect(figures.byMonth.map(({ total }) => total)).toEqual([0, 0, 0, 0, 0, 4, 0, 0, 0, 0, 0, 0]);
+  });
+
+  it("judges on time by the organisation's date, and counts verified as done", () => {
+    const done = (status: string, completedAt: string) => ({
+      incidentId: 'incident-0',
+      status,
+      completedAt,
+      dueDate: '2026-07-01',
+    });
+    const action = [done('done', '2026-07-01T21:59:00.000Z'), done('verified', '2026-07-01T22:01:00.000Z')];
+    expect(figuresOf({ incident: [{}], action })).toMatchObject({
+      actionsDone: 2,
+      onTimeRatio: 0.5,
+      openActions: 0,
+    });
+  });
+
+  it('averages days to close over what closed in the period, without imports that lack a closing date', () => {
+    const closed = (createdAt: string, closedAt?: string) => ({
+      status: 'closed',
+      occurredAt: createdAt,
+      createdAt,
+      closedAt,
+    });
+    const incident = [
+      closed('2025-12-30T12:00:00.000Z', '2026-01-03T00:00:00.000Z'),
+      closed('2026-02-01T00:00:00.000Z', '2026-02-02T12:00:00.000Z'),
+      closed('2026-12-01T00:00:00.000Z', '2027-01-02T00:00:00.000Z'),
+      closed('2026-05-01T00:00:00.000Z'),
+    ];
+    expect(figuresOf({ incident })).toMatchObject({ closedIncidents: 2, averageDaysToClose: 2.5 });
+  });
+
+  it('shows a dash and the reason when there is nothing to divide by', () => {
+    const [, , onTime, daysToClose] = headlineTiles(inputOf(factsOf({ incident: [{}] })));
+    expect([onTime?.value, onTime?.base]).toEqual(['–', 'No actions completed']);
+    expect([daysToClose?.value, daysToClose?.base]).toEqual(['–', 'No incidents closed']);
+  });
+
+  it('gives a reporter their own reports and the actions they own, not what is shared with them', () => {
+    const rows = {
+      incident: [{ reporterUid: 'me' }, { reporterUid: 'other' }],
+      action: [
+        { incidentId: 'incident-1', ownerUid: 'other' },
+        { incidentId: 'unseen', ownerUid: 'me' },
+      ],
+    };
+    const facts = factsOf(rows, { viewer: { uid: 'me', role: 'reporter' } });
+    expect(computeFigures(facts, YEAR)).toMatchObject({ incidents: 1, openActions: 1 });
+  });
+
+  it('redoes only the facts of an incident whose records changed', () => {
+    const { read } = factReader(libraryIn(), TODAY);
+    const records = recordsOf({ incident: [{}, {}] });
+    const withAction = {
+      ...records,
+      children: recordsOf({ action: [{ incidentId: 'incident-1' }] }).children,
+    };
+    const [before, after] = [read(records, coordinator), read(withAction, coordinator)];
+    expect(after.incidents[0]).toBe(before.incidents[0]);
+    expect(after.incidents[1]?.actions).toHaveLength(1);
+  });
+});
+
+describe('periods', () => {
+  it.each([
+    ['last12', '2026-06-01', '2027-05-20', '2025-06-01', '2026-05-20'],
+    ['thisYear', '2027-01-01', '2027-05-20', '2026-01-01', '2026-05-20'],
+    ['lastYear', '2026-01-01', '2026-12-31', '2025-01-01', '2025-12-31'],
+    ['lastQuarter', '2027-01-01', '2027-03-31', '2026-10-01', '2026-12-31'],
+    ['thisQuarter', '2027-04-01', '2027-05-20', '2027-01-01', '2027-02-20'],
+  ] as const)('%s meets a like period before it', (preset, from, to, earlierFrom, earlierTo) => {
+    expect(presetPeriod(preset, '2027-05-20')).toEqual({ from, to });
+    expect(previousPeriod({ from, to }, '2027-05-20')).toEqual({ from: earlierFrom, to: earlierTo });
+  });
+
+  it('moves other periods back by their length, and never to a day that does not exist', () => {
+    expect(previousPeriod({ from: '2026-03-10', to: '2026-03-19' }, TODAY)).toEqual({
+      from: '2026-02-28',
+      to: '2026-03-09',
+    });
+    expect(previousPeriod({ from: '2026-03-01', to: '2026-03-30' }, TODAY)).toEqual({
+      from: '2026-02-01',
+      to: '2026-02-28',
+    });
+  });
+});
+
+describe('rates', () => {
+  const injury = [
+    ...hurt(3, { absent: 'yes', workDaysLost: 15 }),
+    ...hurt(2, { modifiedWork: 'yes' }),
+    ...hurt(4, { treatment: 'doctor' }),
+    ...hurt(20, { treatment: 'first_aid' }),
+  ];
+
+  it('match the worked example, counting people and not incidents', () => {
+    const input = inputOf(factsOf({ incident: [{}], injury, hours: hoursOf2026(320_000) }));
+    const close = (value: number, low: number, high: number) => ({
+      value: expect.closeTo(value, 6),
+      low: expect.closeTo(low, 2),
+      high: expect.closeTo(high, 2),
+    });
+    expect(input.figures.rates).toMatchObject({
+      injuryFrequency: close(9.375, 1.93, 27.4),
+      trir: close(5.625, 2.57, 10.68),
+      dart: close(3.125, 1.01, 7.29),
+      daysLost: 45,
+      meanAbsence: 15,
+    });
+    expect(injuryFrequencyTile(input)).toMatchObject({ value: '9.4', base: '3 cases in 320,000 h' });
+  });
+
+  it('say what zero cases still fit', () => {
+    const { injuryFrequency } = figuresOf({ hours: hoursOf2026(320_000) }).rates;
+    expect(injuryFrequency).toEqual({ value: 0, low: 0, high: expect.closeTo(11.53, 2) });
+  });
+
+  it('divide sums and never average rates', () => {
+    const hours = [
+      { month: '2026-06', hours: 10_000 },
+      { month: '2026-07', hours: 30_000 },
+    ];
+    const { rates } = figuresOf(
+      { incident: [{}], injury: hurt(1, { absent: 'yes' }), hours },
+      { from: '2026-06-01', to: '2026-07-31' },
+    );
+    expect(rates.injuryFrequency?.value).toBe(25);
+  });
+
+  it('leave out subcontractors, third parties, commuting and what is not work-related', () => {
+    const relations = ['employee', 'agency', 'trainee', 'self_employed', 'subcontractor', 'third_party'];
+    const { rates } = figuresOf({
+      incident: [
+        {},
+        { standardFields: { workRelation: 'commute' } },
+        { standardFields: { workRelation: 'none' } },
+      ],
+      injury: [
+        ...relations.flatMap((relation) => hurt(1, { relation, absent: 'yes' })),
+        ...['incident-1', 'incident-2'].map((incidentId) => ({ incidentId, absent: 'yes' })),
+      ],
+    });
+    expect(rates.cases.lostTime).toBe(4);
+  });
+
+  it('name the month without hours in place of a rate', () => {
+    const hours = hoursOf2026(320_000).filter(({ month }) => month !== '2026-03');
+    const tile = injuryFrequencyTile(inputOf(factsOf({ incident: [{}], injury, hours }), 'nl'));
+    expect(tile).toMatchObject({ value: '–', base: 'Geen uren voor maart 2026' });
+  });
+
+  it('end at the last complete month while the running one has no hours', () => {
+    const { rates } = figuresOf({ hours: hoursOf2026(120_000) }, presetPeriod('last12', TODAY));
+    expect(rates).toMatchObject({ hours: 110_000, filter: { from: '2026-02-01', to: '2026-12-31' } });
+  });
+
+  it("take the organisation's hours before the sites', and sites only when all that had incidents are there", () => {
+    const june = { from: '2026-06-01', to: '2026-06-30' };
+    const at = (siteId: string | undefined, hours: number) => ({ month: '2026-06', siteId, hours });
+    const hoursWith = (...hours: Row[]) =>
+      figuresOf({ incident: [{ siteId: 'a' }, { siteId: 'b' }], hours }, june).rates.hours;
+    expect(hoursWith(at('a', 100), at('b', 200))).toBe(300);
+    expect(hoursWith(at('a', 100), at('b', 200), at(undefined, 350))).toBe(350);
+    expect(hoursWith(at('a', 100))).toBeNull();
+  });
+
+  it('read hours pasted from a spreadsheet', () => {
+    expect(pastedCells('Uren\r\n26.500\r\n\r\n27 100,5\r\n').map(parseHours)).toEqual([
+      26_500,
+      null,
+      27_100.5,
+    ]);
+    expect(pastedCells('Jan\t26,500\nFeb\t900').map(parseHours)).toEqual([26_500, 900]);
+    expect(pastedCells('100\t200')).toEqual(['100', '200']);
+    expect(() => parseHours('1,2,3')).toThrow('not valid');
+  });
+});
+
+describe('where and why', () => {
+  const full = (...rootCauses: string[]) => ({ severity: 'serious', standardFields: { rootCauses } });
+
+  it('counts a root cause once per incident, in the form or in an analysis, in either language', () => {
+    const { rootCauses } = figuresOf({
+      incident: [full('training', 'procedures'), {}, {}],
+      analysis: [
+        { incidentId: 'incident-0', rootCauses: ['Opleiding', 'Worn sling'] },
+        { incidentId: 'incident-1', rootCauses: ['training', 'worn  SLING'] },
+      ],
+    });
+    expect(rootCauses).toEqual({
+      groups: [
+        { key: 'Worn sling', count: 2 },
+        { key: 'training', count: 2 },
+        { key: 'procedures', count: 1 },
+      ],
+      other: 0,
+      unclassified: 1,
+    });
+  });
+
+  it('marks the bars up to the one that crosses 80%', () => {
+    const groups = [21, 16, 11, 8, 5].map((count) => ({ key: String(count), count }));
+    expect(vitalFew({ groups, other: 7, unclassified: 0 })).toBe(4);
+  });
+
+  it('keeps the answer to a hidden question out of the charts until it is shown again', () => {
+    const barsWith = (atHeight: string) => {
+      const facts = factsOf({
+        incident: [{ industryFields: { atHeight, fallHeight: 2.8, access: 'ladder' } }],
+      });
+      return answerCard(inputOf(facts), 'access').table?.rows.map(({ label }) => label);
+    };
+    expect(barsWith('no')).toEqual([]);
+    expect(barsWith('yes')).toEqual(['Ladder']);
+  });
+
+  it('still breaks down by a question of an earlier profile, under its own labels', () => {
+    const facts = factsOf({ incident: [{ standardFields: { hazard: 'electricity' } }] });
+    expect(offeredQuestions(facts).map(({ id }) => id)).toContain('hazard');
+    expect(answerCard(inputOf(facts, 'nl'), 'hazard').table?.rows[0]?.label).toBe('Elektriciteit');
+  });
+
+  it('carries a drill-down through a URL, and ignores a damaged one', () => {
+    const text = writeDrill({ ...YEAR, of: 'incidents', by: 'rootCause', is: 'a "b" & c' });
+    expect(readDrill(text)?.is).toBe('a "b" & c');
+    expect(readDrill(text.slice(0, -3))).toBeUndefined();
+  });
+});
+
+describe('insights', () => {
+  function sentences(rows: Rows, language: 'en' | 'nl' = 'en') {
+    const { facts, figures, words } = inputOf(factsOf(rows), language);
+    for (const { count, drill } of figures.insights) expect(recordsBehind(facts, drill)).toHaveLength(count);
+    return figures.insights.map((insight) => describeInsight(insight, words));
+  }
+  const usual = (first: string, last: string, count: number, row?: Row) =>
+    monthsFrom(first, last).flatMap((month) => inMonth(month, count, row));
+  const spike = [...usual('2024-01', '2026-12', 8, { category: 'health' }), ...inMonth('2026-11', 14)];
+  const couldHaveKilled = { nearMiss: true, standardFields: { potentialSeverity: 'fatal' } };
+  const overdue = (dueDate: string) => times(5, { incidentId: 'incident-0', dueDate });
+
+  it('has none for a steady organisation', () => {
+    expect(sentences({ incident: usual('2024-01', '2026-12', 8) })).toEqual([]);
+  });
+
+  it('names a month beyond its limit', () => {
+    expect(sentences({ incident: spike })).toEqual([
+      'November 2026 had 22 incidents; about 8 is usual. 14 were safety.',
+    ]);
+    expect(sentences({ incident: spike }, 'nl')[0]).toContain(
+      'November 2026 telde 22 incidenten; ongeveer 8 is gebruikelijk.',
+    );
+  });
+
+  it('names a site whose reporting dried up, unless it is archived', () => {
+    const incident = [
+      ...usual('2024-01', '2026-12', 8, { siteId: 'a' }),
+      ...usual('2024-01', '2026-09', 4, { siteId: 'b' }),
+    ];
+    const site = (archived: boolean) => [
+      { id: 'a', name: 'North' },
+      { id: 'b', name: 'Harbour', archived },
+    ];
+    expect(sentences({ incident, site: site(false) })).toEqual([
+      'Harbour reported 0 incidents in three months; about 12 is usual. Has reporting stopped?',
+    ]);
+    expect(sentences({ incident, site: site(true) })).toEqual([]);
+  });
+
+  it('names a root cause that came back after its action was completed', () => {
+    const incident = [untrainedOn('2026-06-01'), untrainedOn('2026-11-20')];
+    const action = (completedAt: string) => [{ incidentId: 'incident-0', status: 'done', completedAt }];
+    expect(sentences({ incident, action: action('2026-07-01T10:00:00.000Z') })[0]).toContain(
+      '“Training” came back in 1 incident',
+    );
+    expect(sentences({ incident, action: action('2026-12-01T10:00:00.000Z') })).toEqual([]);
+
+    function untrainedOn(day: string) {
+      return {
+        occurredAt: `${day}T10:00:00.000Z`,
+        severity: 'serious',
+        standardFields: { rootCauses: ['training'] },
+      };
+    }
+  });
+
+  it('names near misses that could have killed and have no action', () => {
+    expect(
+      sentences({ incident: times(2, couldHaveKilled), action: [{ incidentId: 'incident-0' }] }),
+    ).toEqual(['1 near miss could have killed someone and has no action.']);
+  });
+
+  it('names overdue actions only while their number grows', () => {
+    expect(sentences({ incident: [{}], action: overdue('2027-01-02') })).toEqual([
+      '5 actions are overdue; 30 days ago it was 0.',
+    ]);
+    expect(sentences({ incident: [{}], action: overdue('2026-07-01') })).toEqual([]);
+  });
+
+  it('ranks them and keeps three', () => {
+    const incident = [...spike, ...inMonth('2026-02', 30), couldHaveKilled];
+    const { insights } = figuresOf({ incident, action: overdue('2027-01-02') });
+    expect(insights.map(({ rule }) => rule)).toEqual(['unaddressed', 'highMonth', 'overduePile']);
+  });
+});
