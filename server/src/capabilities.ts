@@ -1,12 +1,18 @@
 import { accounts } from './accounts/capability';
+import { automation } from './automation/capability';
 import type { Capability } from './capability';
+import { incidentExport } from './exports/capability';
 import { geo } from './geo/capability';
 import { jobMigrations } from './jobs/tables';
 import { mailJob } from './mail/mail';
 import { media } from './media/capability';
+import { overdue } from './overdue/capability';
+import { publicApi } from './publicApi/capability';
 import { recordMigrations } from './records/tables';
+import { sharing } from './sharing/capability';
 import { sites } from './sites/capability';
 import { sync } from './sync/capability';
+import { webhooks } from './webhooks/capability';
 
 export const capabilities: readonly Capability[] = [
   { migrations: { ...recordMigrations, ...jobMigrations }, jobs: [mailJob] },
@@ -15,4 +21,10 @@ export const capabilities: readonly Capability[] = [
   sync,
   media,
   geo,
+  incidentExport,
+  sharing,
+  webhooks,
+  overdue,
+  automation,
+  publicApi,
 ];

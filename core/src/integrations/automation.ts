@@ -29,7 +29,7 @@ export const newRuleSchema = z.strictObject({
 
 export type Effect = z.output<typeof effectSchema>;
 export type NewRule = z.output<typeof newRuleSchema>;
-export type Rule = NewRule & { id: string; active: boolean };
+export type Rule = NewRule & { id: string; active: boolean; authorUid: string };
 
 const conditions = ['category', 'severity', 'siteId'] as const;
 

@@ -1,7 +1,7 @@
 import type { DocumentFormat, DocumentModel } from './model';
 
-/** Runs in a worker. Each renderer is loaded when first asked for, since both are large. */
-export async function renderDocument(job: {
+/** Each renderer is loaded when first asked for, since both are large. */
+export default async function renderDocument(job: {
   model: DocumentModel;
   format: DocumentFormat;
 }): Promise<Uint8Array> {

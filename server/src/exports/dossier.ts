@@ -1,0 +1,58 @@
+import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { FormLibrary } from '@incident/core/forms/library';
+import type { Analysis } from '@incident/core/records/analysis';
+import type { Incident } from '@incident/core/records/incident';
+import type { Member } from '@incident/core/records/member';
+import type { Organisation } from '@incident/core/records/organisation';
+import { id } from '@incident/core/records/values';
+import type { Actor } from '@incident/core/rules/roles';
+import { dayIn } from '@incident/core/time/calendar';
+import { readMedia } from '../media/media';
+import {
+  findRecord,
+  findRecords,
+  listChildren,
+  listRecords,
+  readOrganisation,
+  requireVisible,
+} from '../records/read';
+import type { Services } from '../services';
+
+/** All that an incident's report is made from. */
+export interface Dossier {
+  organisation: Organisation;
+  sheet: CaseSheet;
+  analyses: Analysis[];
+  members: Member[];
+  /** The incidents that its answers point to. */
+  related: Incident[];
+  /** Without those that are still on their way. */
+  photos: Uint8Array[];
+}
+
+export async function readDossier(services: Services, actor: Actor, incidentId: string): Promise<Dossier> {
+  const { db } = services;
+  const { orgId } = actor;
+  const incident = await requireVisible(db, actor, 'incident', incidentId);
+  const organisation = await readOrganisation(db, orgId);
+  const file = {
+    incident,
+    injuries: await listChildren(db, orgId, 'injury', incidentId),
+    actions: await listChildren(db, orgId, 'action', incidentId),
+    notices: await listChildren(db, orgId, 'notice', incidentId),
+    site: incident.siteId ? await findRecord(db, orgId, 'site', incident.siteId) : undefined,
+  };
+  const library = new FormLibrary(organisation, await listRecords(db, orgId, 'form'));
+  const answeredIds = Object.values(incident.standardFields)
+    .flat()
+    .flatMap((answer) => id.safeParse(answer).data ?? []);
+  const photos = await Promise.all(incident.photoPaths.map((path) => readMedia(services, actor, path)));
+  return {
+    organisation,
+    sheet: new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())),
+    analyses: await listChildren(db, orgId, 'analysis', incidentId),
+    members: await listRecords(db, orgId, 'member'),
+    related: await findRecords(db, orgId, 'incident', answeredIds),
+    photos: photos.filter((photo) => photo !== undefined),
+  };
+}

@@ -1,0 +1,133 @@
+import { describeSections } from '@incident/core/forms/describe';
+import type { Action } from '@incident/core/records/action';
+import type { Analysis } from '@incident/core/records/analysis';
+import { memberName } from '@incident/core/records/member';
+import { isOverdue } from '@incident/core/rules/status';
+import { factsOf, summarise } from '@incident/core/sharing/summary';
+import type { Language } from '@incident/core/text/define';
+import { formatDate } from '@incident/core/text/format';
+import { translator } from '@incident/core/text/translate';
+import {
+  actionStatusLabels,
+  analysisMethodLabels,
+  controlLevelLabels,
+  priorityLabels,
+} from '@incident/core/text/vocabulary';
+import type { Block, DocumentModel } from '../documents/model';
+import type { Dossier } from './dossier';
+import { reportText } from './text';
+
+/** A heading with nothing under it is left out. */
+const section = (text: string, blocks: Block[]): Block[] =>
+  blocks.length ? [{ type: 'heading', text }, ...blocks] : [];
+const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
+
+export function incidentReport(dossier: Dossier, language: Language, injuryData: boolean): DocumentModel {
+  const { organisation, sheet, analyses, members, related, photos } = dossier;
+  const { incident, site } = sheet.file;
+  const { address, lat, lng } = incident;
+  const t = translator(reportText, language);
+  const nameOf = (uid: string) =>
+    memberName(
+      members.find((member) => member.uid === uid),
+      language,
+    );
+  const date = (value: string) => formatDate(value, 'date', language, organisation.timeZone);
+  const dateTime = (value: string) => formatDate(value, 'dateTime', language, organisation.timeZone);
+
+  function describeAnalysis({
+    method,
+    authorUid,
+    createdAt,
+    findings,
+    rootCauses,
+    attachmentName,
+  }: Analysis): Block[] {
+    return [
+      { type: 'heading', level: 2, text: analysisMethodLabels[method][language] },
+      { type: 'paragraph', muted: true, text: `${nameOf(authorUid)} · ${date(createdAt)}` },
+      { type: 'paragraph', text: findings },
+      {
+        type: 'fields',
+        fields: factsOf([t('rootCauses'), lines(...rootCauses)], [t('attachment'), attachmentName]),
+      },
+    ];
+  }
+
+  function actionRow(action: Action): string[] {
+    const { controlLevel, completedAt } = action;
+    const level = controlLevel && t('controlLevel', { level: controlLevelLabels[controlLevel][language] });
+    return [
+      lines(action.title, action.description, level),
+      nameOf(action.ownerUid),
+      lines(date(action.dueDate), isOverdue(action, sheet.today) && t('overdue')),
+      priorityLabels[action.priority][language],
+      lines(actionStatusLabels[action.status][language], completedAt && date(completedAt)),
+    ];
+  }
+
+  const summary = summarise({ incident, organisation, site, actions: sheet.actions }, language);
+  const details = factsOf(
+    [
+      t('address'),
+      address && incident.addressSource === 'approximate' ? t('approximate', { address }) : address,
+    ],
+    [
+      t('position'),
+      lat !== undefined && lng !== undefined
+        ? `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+        : incident.locationOff
+          ? t('locationOff')
+          : undefined,
+    ],
+    [t('reporter'), nameOf(incident.reporterUid)],
+    [t('createdAt'), dateTime(incident.createdAt)],
+    [t('closedAt'), incident.closedAt && dateTime(incident.closedAt)],
+    [t('reference'), incident.reference],
+  );
+  const answers = describeSections(sheet, {
+    language,
+    injuryData,
+    memberName(uid) {
+      const member = members.find((candidate) => candidate.uid === uid);
+      return member && memberName(member, language);
+    },
+    incidentName(id) {
+      const other = related.find((candidate) => candidate.id === id);
+      return other && `#${other.number} ${other.title}`;
+    },
+  });
+
+  const images = photos.map((bytes, index) => ({ bytes, description: t('photo', { number: index + 1 }) }));
+  const missing = incident.photoPaths.length - photos.length;
+  const pictures: Block[] = images.length ? [{ type: 'images', images }] : [];
+  if (missing)
+    pictures.push({ type: 'paragraph', muted: true, text: t('photosMissing', { count: missing }) });
+
+  const columns = [
+    { label: t('action'), weight: 3 },
+    { label: t('owner'), weight: 1.5 },
+    { label: t('dueDate'), weight: 1.4 },
+    { label: t('priority'), weight: 1.1 },
+    { label: t('status'), weight: 1.4 },
+  ];
+  const rows = sheet.actions.map(actionRow);
+
+  return {
+    title: incident.title,
+    subtitle: `${summary.heading} · ${t('exported', { date: date(sheet.today) })}`,
+    language,
+    footer: injuryData && sheet.people.length ? `${summary.heading} · ${t('healthData')}` : summary.heading,
+    blocks: [
+      { type: 'fields', fields: [...summary.facts, ...details] },
+      ...section(
+        t('description'),
+        incident.description ? [{ type: 'paragraph', text: incident.description }] : [],
+      ),
+      ...section(t('photos'), pictures),
+      ...answers.flatMap(({ title, answers: fields }) => section(title, [{ type: 'fields', fields }])),
+      ...section(t('analyses'), analyses.flatMap(describeAnalysis)),
+      ...section(t('actions'), rows.length ? [{ type: 'table', columns, rows }] : []),
+    ],
+  };
+}

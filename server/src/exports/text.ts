@@ -1,0 +1,33 @@
+import { defineText } from '@incident/core/text/define';
+
+export const reportText = defineText('incidentReport', {
+  exported: { en: 'exported {{date}}', nl: 'geëxporteerd op {{date}}' },
+  healthData: { en: 'Confidential: contains health data', nl: 'Vertrouwelijk: bevat gezondheidsgegevens' },
+  description: { en: 'What happened', nl: 'Toedracht' },
+  address: { en: 'Address', nl: 'Adres' },
+  approximate: { en: '{{address}} (approximate)', nl: '{{address}} (bij benadering)' },
+  position: { en: 'Position', nl: 'Positie' },
+  locationOff: { en: 'Location off', nl: 'Locatie staat uit' },
+  reporter: { en: 'Reported by', nl: 'Gemeld door' },
+  createdAt: { en: 'Reported on', nl: 'Gemeld op' },
+  closedAt: { en: 'Closed on', nl: 'Afgesloten op' },
+  reference: { en: 'Reference', nl: 'Kenmerk' },
+  photos: { en: 'Photos', nl: "Foto's" },
+  photo: { en: 'Photo {{number}}', nl: 'Foto {{number}}' },
+  photosMissing_one: { en: '{{count}} photo has not arrived yet.', nl: '{{count}} foto is nog niet binnen.' },
+  photosMissing_other: {
+    en: '{{count}} photos have not arrived yet.',
+    nl: "{{count}} foto's zijn nog niet binnen.",
+  },
+  analyses: { en: 'Analyses', nl: 'Analyses' },
+  rootCauses: { en: 'Root causes', nl: 'Basisoorzaken' },
+  attachment: { en: 'Attachment', nl: 'Bijlage' },
+  actions: { en: 'Actions', nl: 'Acties' },
+  action: { en: 'Action', nl: 'Actie' },
+  owner: { en: 'Owner', nl: 'Actiehouder' },
+  dueDate: { en: 'Due date', nl: 'Uiterste datum' },
+  priority: { en: 'Priority', nl: 'Prioriteit' },
+  status: { en: 'Status', nl: 'Status' },
+  overdue: { en: 'Overdue', nl: 'Te laat' },
+  controlLevel: { en: 'Level of control: {{level}}', nl: 'Niveau van de maatregel: {{level}}' },
+});

@@ -1,0 +1,83 @@
+import { isOverdue } from '@incident/core/rules/status';
+import { addDays, dayIn, instantIn, type Day } from '@incident/core/time/calendar';
+import type { Capability } from '../capability';
+import { chunks } from '../db/chunks';
+import type { PeriodicTask } from '../jobs/job';
+import type { OrgWrite } from '../records/orgWrite';
+import { findRecords, readOrganisation, scanRecords } from '../records/read';
+import { systemActor } from '../records/writer';
+import type { Services } from '../services';
+import { overdueMigrations } from './tables';
+
+/** Reads the actions again under the lock, since one may have been finished after the scan saw it. */
+async function announce(write: OrgWrite, actionIds: string[], today: Day) {
+  const { db, orgId } = write;
+  const actions = (await findRecords(db, orgId, 'action', actionIds)).filter((action) =>
+    isOverdue(action, today),
+  );
+  if (actions.length === 0) return;
+  const fresh = await db
+    .insertInto('overdue_events')
+    .values(actions.map(({ id, dueDate }) => ({ org_id: orgId, action_id: id, due_date: dueDate })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('action_id')
+    .execute();
+  for (const action of actions.filter(({ id }) => fresh.some((row) => row.action_id === id))) {
+    write.emit(systemActor(orgId), { type: 'action.overdue', action });
+  }
+}
+
+interface Backlog {
+  orgId: string;
+  seq: number;
+  checkedSeq: number | null;
+  checkedDay: Day | null;
+}
+
+/** Looks at every action once a day, and in between only at those that were written since. */
+async function check({ db, writer, now }: Services, { orgId, seq, checkedSeq, checkedDay }: Backlog) {
+  const { timeZone } = await readOrganisation(db, orgId);
+  const today = dayIn(timeZone, now());
+  for await (const { records } of scanRecords(
+    db,
+    orgId,
+    'action',
+    (checkedDay === today && checkedSeq) || 0,
+  )) {
+    const late = records.filter((action) => isOverdue(action, today)).map(({ id }) => id);
+    for (const ids of chunks(late)) await writer.transact(orgId, (write) => announce(write, ids, today));
+  }
+  const progress = { seq, day: today, day_ends_at: instantIn(timeZone, addDays(today, 1)) };
+  await db
+    .insertInto('overdue_checks')
+    .values({ org_id: orgId, ...progress })
+    .onConflict((conflict) => conflict.column('org_id').doUpdateSet(progress))
+    .execute();
+}
+
+/** With nothing written and no midnight passed, a round is one query that finds nothing. */
+export const findOverdueActions: PeriodicTask = {
+  name: 'find overdue actions',
+  everySeconds: 5,
+  async run(services) {
+    const backlogs = await services.db
+      .selectFrom('organisations as org')
+      .leftJoin('overdue_checks as checked', 'checked.org_id', 'org.id')
+      .select(['org.id as orgId', 'org.seq', 'checked.seq as checkedSeq', 'checked.day as checkedDay'])
+      .where((eb) =>
+        eb.or([
+          eb('checked.seq', 'is', null),
+          eb('checked.seq', '!=', eb.ref('org.seq')),
+          eb('checked.day_ends_at', '<=', services.now()),
+        ]),
+      )
+      .execute();
+    for (const backlog of backlogs) {
+      await check(services, backlog).catch((err: unknown) =>
+        services.log.error({ err, orgId: backlog.orgId }, 'the search for overdue actions failed'),
+      );
+    }
+  },
+};
+
+export const overdue: Capability = { migrations: overdueMigrations, periodic: [findOverdueActions] };
