@@ -216,3 +216,20 @@ test('a draft is finished later, and can be edited until the investigation opens
   await shown(page, 'The investigation has started').waitFor();
   expect(await titleField(page).inputValue()).toBe('Cut left hand');
 });
+
+test('an edit that lay open while a colleague changed the same field notes their value in the thread', async () => {
+  const admin = await product.newOrganisation();
+  const reporter = await admin.invite('reporter');
+  const id = await reporter.report({ title: 'Pallet fell' });
+  const { page } = await product.open(reporter);
+  await shown(page, 'Pallet fell').click();
+  await button(page, 'Edit').click();
+  await titleField(page).fill('Pallet fell in aisle 4');
+  await admin.push({ entity: 'incident', recordId: id, fields: { title: 'Pallet fell off the rack' } });
+  await page.getByText('Pallet fell off the rack').first().waitFor({ state: 'attached' });
+  await button(page, 'Save').click();
+  const thread = async () =>
+    JSON.stringify((await admin.call<{ records: { messages: unknown } }>('GET', '/sync')).records.messages);
+  await expect.poll(thread).toContain('Pallet fell off the rack');
+  expect(await incidentsOf(admin)).toMatchObject([{ title: 'Pallet fell in aisle 4' }]);
+});

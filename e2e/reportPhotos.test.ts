@@ -36,7 +36,8 @@ test('a sideways photo is stored upright, scaled and without metadata, and opens
   const full = page.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' });
   await full.waitFor();
   expect(await accessibilityFaults()).toEqual([]);
-  await page.mouse.dblclick(180, 400, { delay: 30 });
+  // The plain photo shows first, and a double tap does nothing until the zoom has loaded.
+  await page.getByTestId('zoomable').dblclick({ delay: 30 });
   await expect.poll(async () => (await full.boundingBox())?.width).toBe(900);
   await button(page, 'Close').click();
 
@@ -60,6 +61,7 @@ test('a file that is no image, a HEIC and an eleventh photo each get a message; 
   await shown(page, 'You can add up to 10 photos.').waitFor();
   await expect.poll(() => photoWidths(page)).toHaveLength(10);
   await button(page, 'Remove photo 3').click();
+  await button(page, 'Remove').click();
   await expect.poll(() => photoWidths(page)).toHaveLength(9);
   expect(await titleField(page).inputValue()).toBe('Cracked sling');
 });

@@ -4,7 +4,6 @@ import type { Incident } from '../src/records/incident';
 import type { Site } from '../src/records/site';
 import * as form from '../src/report/form';
 import { createMissedLookups } from '../src/report/lookups';
-import { lookedUpFields } from '../src/report/place';
 import { editOf, problemsIn } from '../src/report/submit';
 import { DAY, HOUR, MINUTE } from '../src/time/calendar';
 
@@ -12,7 +11,7 @@ const NOW = Date.parse('2027-01-06T08:00:00Z');
 const quay = { lat: 51.9, lng: 4.48 };
 const found: GeoContext = { address: 'Kade 1', tempC: 12, addressStatus: 'found', weatherStatus: 'found' };
 const blank = form.blankForm('r1', NOW);
-const lookedUp = (report: form.ReportForm) => form.withValues(report, lookedUpFields(report.values, found));
+const lookedUp = (report: form.ReportForm) => form.withLookup(report, found);
 const atQuay = lookedUp(form.withFix(blank, quay, NOW));
 
 const incident = (fields: Partial<Incident> = {}): Incident => ({
@@ -67,6 +66,18 @@ describe('place', () => {
     expect(continued.values).toMatchObject({ occurredAt: '2027-01-06T08:00:00.000Z', lat: undefined });
   });
 
+  test('the address at a rough fix is approximate until a sharper one comes', () => {
+    const rough = lookedUp(form.withFix(blank, { lat: 51.92, lng: 4.5, accuracyM: 3000 }, NOW));
+    expect(rough.values.addressSource).toBe('approximate');
+    expect(lookedUp(form.withFix(rough, { ...quay, accuracyM: 10 }, NOW)).values.addressSource).toBe('auto');
+  });
+
+  test('only an empty form starts afresh after lying idle', () => {
+    expect([MINUTE, HOUR].map((idle) => form.hasLainIdle(atQuay, NOW + idle))).toEqual([false, true]);
+    expect(form.hasLainIdle(form.withValues(atQuay, { title: 'C' }), NOW + HOUR)).toBe(false);
+    expect(form.hasLainIdle({ ...atQuay, picking: true }, NOW + HOUR)).toBe(false);
+  });
+
   test('the site is the one underfoot, else the last used unless that is elsewhere', () => {
     const site = (id: string, rest: Partial<Site> = {}): Site => ({
       id,
@@ -111,6 +122,7 @@ describe('saving', () => {
     expect(editOf(edited)).toEqual({
       entity: 'incident',
       recordId: 'r1',
+      base: 1,
       fields: { title: 'Clamp', anyoneHurt: null },
       add: { photoPaths: ['media/c'] },
       remove: { photoPaths: ['media/a'] },

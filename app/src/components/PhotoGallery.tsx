@@ -45,9 +45,7 @@ export function PhotoGallery({ paths, onRemove, leading, trailing }: Props) {
         </View>
       ))}
       {trailing}
-      {opened && (
-        <PhotoViewer paths={paths} first={opened} onClose={() => setOpened(undefined)} onRemove={onRemove} />
-      )}
+      {opened && <PhotoViewer paths={paths} first={opened} onClose={() => setOpened(undefined)} />}
     </Row>
   );
 }

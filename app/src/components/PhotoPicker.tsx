@@ -10,6 +10,7 @@ import { useText } from '../i18n/useText';
 import { keepPhotos, type PhotoFault } from '../store/photos';
 import { colors } from '../theme';
 import { AppText } from './AppText';
+import { confirm } from './confirm';
 import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Notice } from './Notice';
@@ -54,8 +55,9 @@ export function PhotoPicker({
     setFaults(room > 0 ? [] : ['tooMany']);
     if (room <= 0) return;
     try {
+      const prepared = beforePick?.();
       // A browser opens its picker only straight from the tap.
-      if (Platform.OS !== 'web') await beforePick?.();
+      if (Platform.OS !== 'web') await prepared;
       const picked = await choosePhotos(source, room);
       setDenied(picked === 'denied');
       if (picked === 'denied') return;
@@ -68,6 +70,14 @@ export function PhotoPicker({
       setPreparing(false);
       afterPick?.();
     }
+  }
+
+  // A photo from the camera exists nowhere else, and a glove is not precise.
+  async function remove(path: string) {
+    if (!(await confirm({ title: t('removeQuestion'), confirmLabel: t('confirmRemove'), danger: true })))
+      return;
+    setFaults([]);
+    onRemove(path);
   }
 
   const describe = (fault: PhotoFault) =>
@@ -88,10 +98,7 @@ export function PhotoPicker({
     <Field label={label ?? t('photos')} hideLabel={!label} error={faults.map(describe).join(' ') || error}>
       <PhotoGallery
         paths={paths}
-        onRemove={(path) => {
-          setFaults([]);
-          onRemove(path);
-        }}
+        onRemove={(path) => void remove(path)}
         leading={
           <>
             {button('camera', 'camera-outline')}

@@ -6,6 +6,8 @@ export const photoText = defineText('photos', {
   library: { en: 'Library', nl: 'Galerij' },
   photo: { en: 'Photo {{number}} of {{total}}', nl: 'Foto {{number}} van {{total}}' },
   remove: { en: 'Remove photo {{number}}', nl: 'Foto {{number}} verwijderen' },
+  removeQuestion: { en: 'Remove this photo?', nl: 'Deze foto verwijderen?' },
+  confirmRemove: { en: 'Remove', nl: 'Verwijderen' },
   previous: { en: 'Previous photo', nl: 'Vorige foto' },
   next: { en: 'Next photo', nl: 'Volgende foto' },
   preparing: { en: 'Preparing photo', nl: 'Foto voorbereiden' },

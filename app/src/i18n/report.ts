@@ -10,10 +10,11 @@ export const reportText = defineText('report', {
   titleExample: { en: 'In a few words', nl: 'In een paar woorden' },
   description: { en: 'More detail (optional)', nl: 'Meer details (optioneel)' },
   anyoneHurt: { en: 'Anyone hurt? (optional)', nl: 'Iemand gewond? (optioneel)' },
-  callFirst: { en: 'Call 112 first', nl: 'Bel eerst 112' },
+  circumstances: { en: 'Time and place', nl: 'Tijd en plaats' },
+  callFirst: { en: 'Urgent? Call 112 first', nl: 'Spoed? Bel eerst 112' },
   callFirstWhy: {
-    en: 'If someone needs urgent help. This report alerts no emergency service, and it can wait.',
-    nl: 'Als iemand dringend hulp nodig heeft. Deze melding waarschuwt geen hulpdienst en kan wachten.',
+    en: 'This report alerts no emergency service.',
+    nl: 'Deze melding waarschuwt geen hulpdienst.',
   },
   call: { en: 'Call 112 now', nl: 'Bel nu 112' },
   cannotCall: {
@@ -65,7 +66,7 @@ export const circumstanceText = defineText('circumstances', {
   place: { en: 'Place', nl: 'Plaats' },
   where: { en: 'Where did it happen?', nl: 'Waar is het gebeurd?' },
   address: { en: 'Address or spot', nl: 'Adres of plek' },
-  addressExample: { en: 'Street, building, floor or gate', nl: 'Straat, gebouw, verdieping of poort' },
+  addressExample: { en: 'Street, building or gate', nl: 'Straat, gebouw of poort' },
   addAddress: { en: 'Add the address', nl: 'Adres invullen' },
   searching: {
     en: 'Finding your position. No need to wait.',

@@ -1,7 +1,9 @@
-import { problem } from '@incident/core/problems';
-import { blankForm, formOf, hasWork, type ReportForm } from '@incident/core/report/form';
+import { problem, type ProblemCode } from '@incident/core/problems';
+import type { Incident } from '@incident/core/records/incident';
+import { blankForm, formOf, hasLainIdle, hasWork, type ReportForm } from '@incident/core/report/form';
 import { canEditIncident } from '@incident/core/rules/status';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Loading } from '../components/Loading';
 import { ReportEditor } from '../components/QuickReport/ReportEditor';
@@ -25,38 +27,43 @@ export function QuickReport(props: Props) {
   const { incidentId, unfinished } = props.route.params ?? {};
   const incident = useRecord('incident', incidentId);
   const loaded = useReportForms((state) => state.loaded);
-  const [first, setFirst] = useState<ReportForm>();
+  const asked = incidentId ?? unfinished;
+  const [opened, setOpened] = useState<{ first: ReportForm; asked: string | undefined }>();
+  const startAfresh = useCallback(() => setOpened(undefined), []);
 
-  if (first && (!incidentId || first.incidentId === incidentId)) {
+  // A new report stays open while its id comes into the address, or goes from it.
+  if (
+    opened &&
+    (asked === opened.asked || asked === opened.first.incidentId || (!asked && !opened.first.original))
+  ) {
+    const { first } = opened;
+    const isReported = !!incident && incident.status !== 'draft';
     return (
       <OpenForm
         key={first.incidentId}
         first={first}
-        isReported={!!incident && incident.status !== 'draft'}
+        isReported={isReported}
+        onIdle={startAfresh}
         {...props}
       />
     );
   }
 
-  const resumed = incidentId ?? unfinished;
   const editable = incident && canEditIncident(me, incident) ? formOf(incident) : undefined;
-  const waiting = resumed !== undefined && !loaded;
-  const start = !waiting && (unfinishedForm(resumed) ?? (incidentId ? editable : freshForm()));
-  if (start) setFirst(start);
+  const waiting = asked !== undefined && !loaded;
+  const start = !waiting && (unfinishedForm(asked) ?? (incidentId ? editable : freshForm()));
+  if (start) setOpened({ first: start, asked });
 
-  const reason = !incident
-    ? 'not_found'
-    : incident.status === 'closed'
-      ? 'incident_closed'
-      : incident.reporterUid === me.uid
-        ? 'incident_locked'
-        : 'forbidden';
   return (
     <Screen title={t(incidentId ? 'editTitle' : 'title')}>
       {waiting ? (
         <Loading />
       ) : (
-        <EmptyState icon="lock-closed-outline" title={t('gone')} text={describe(problem(reason))} />
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('gone')}
+          text={describe(problem(whyLocked(incident, me.uid)))}
+        />
       )}
     </Screen>
   );
@@ -64,7 +71,15 @@ export function QuickReport(props: Props) {
 
 const freshForm = () => blankForm(newId(), Date.now());
 
-function OpenForm({ first, isReported, navigation }: Props & { first: ReportForm; isReported: boolean }) {
+function whyLocked(incident: Incident | undefined, uid: string): ProblemCode {
+  if (!incident) return 'not_found';
+  if (incident.status === 'closed') return 'incident_closed';
+  return incident.reporterUid === uid ? 'incident_locked' : 'forbidden';
+}
+
+type OpenProps = Props & { first: ReportForm; isReported: boolean; onIdle: () => void };
+
+function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const t = useText(reportText);
   const id = first.incidentId;
   const form = useReportForms((state) => state.forms[id]) ?? first;
@@ -79,6 +94,14 @@ function OpenForm({ first, isReported, navigation }: Props & { first: ReportForm
     () => navigation.addListener('beforeRemove', () => unfinishedForm(id) && toast(keptForLater, 'info')),
     [navigation, id, keptForLater],
   );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      const held = useReportForms.getState().forms[id];
+      if (state === 'active' && held && hasLainIdle(held, Date.now())) onIdle();
+    });
+    return () => subscription.remove();
+  }, [id, onIdle]);
 
   // With the form's id in the address, a reloaded page comes back to it.
   const isWorthResuming = !form.original && hasWork(form);

@@ -53,6 +53,8 @@ export const size = {
   touch: 48,
   button: 52,
   raisedButton: 62,
+  /** Four fit across a card on a 360 px phone. */
+  photoTile: 67,
   thumbnail: 72,
   textArea: 96,
   pie: 144,

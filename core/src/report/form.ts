@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
+import type { GeoContext } from '../geo/context';
 import { metresBetween, siteAt, type Position } from '../geo/distance';
 import type { Incident } from '../records/incident';
 import type { Site } from '../records/site';
 import { HOUR, MINUTE } from '../time/calendar';
-import { positionIn } from './place';
+import { lookedUpFields, positionIn } from './place';
 
 export const reportFields = [
   'title',
@@ -30,10 +31,12 @@ export interface ReportForm {
   values: ReportValues;
   /** For an edit: the incident as the editor saw it. Only what differs from this is saved. */
   original?: ReportValues;
+  /** Its version then, so that an edit that others made while the form lay open counts as a conflict. */
+  base?: number;
   /** `now` and `ago` are readings of the device's clock, which the server corrects. */
   time: 'now' | 'ago' | 'picked';
   /** Where the device was, and when. It is the incident's position only if the two belong together. */
-  fix?: Position & { at: number };
+  fix?: Position & { at: number; accuracyM?: number };
   happenedHere?: boolean;
   siteChosen?: boolean;
   /** The camera or the photo library is open on top of this form. */
@@ -42,6 +45,9 @@ export interface ReportForm {
 
 /** Within this, a sharper fix is still the same address. */
 const SAME_SPOT_M = 50;
+const ROUGH_FIX_M = 200;
+/** After this, a form's "now" is no longer now, and its position may be of another place. */
+const STILL_NOW_MS = 10 * MINUTE;
 /** Weather is known by the hour. */
 const SAME_WEATHER_MS = 10 * MINUTE;
 
@@ -62,6 +68,7 @@ export function formOf(incident: Incident): ReportForm {
     incidentId: incident.id,
     values,
     original: values,
+    base: incident.version || undefined,
     time: 'picked',
     siteChosen: true,
     ...(position && { fix: { ...position, at: Date.parse(incident.occurredAt) }, happenedHere: true }),
@@ -88,6 +95,15 @@ export function hasWork({ values, original, incidentId }: ReportForm): boolean {
   );
 }
 
+export function isStillNow({ time, values }: ReportForm, now: number): boolean {
+  return time === 'now' && now - Date.parse(values.occurredAt) < STILL_NOW_MS;
+}
+
+/** An empty form that went into a pocket, and must not lend its time and place to the next report. */
+export function hasLainIdle(form: ReportForm, now: number): boolean {
+  return form.time === 'now' && !isStillNow(form, now) && !hasWork(form) && !form.picking;
+}
+
 export function withValues(form: ReportForm, values: Partial<ReportValues>): ReportForm {
   return { ...form, values: { ...form.values, ...values } };
 }
@@ -104,8 +120,19 @@ export function withTime(form: ReportForm, instant: number, time: ReportForm['ti
   return placed({ ...withValues(form, values), time });
 }
 
-export function withFix(form: ReportForm, position: Position, now: number): ReportForm {
+export function withFix(
+  form: ReportForm,
+  position: Position & { accuracyM?: number },
+  now: number,
+): ReportForm {
   return placed({ ...withValues(form, { locationOff: undefined }), fix: { ...position, at: now } });
+}
+
+/** A street address for a fix from a mast or a network address would claim more than is known. */
+export function withLookup(form: ReportForm, context: GeoContext): ReportForm {
+  const found = lookedUpFields(form.values, context);
+  const isRough = found.address && (form.fix?.accuracyM ?? 0) > ROUGH_FIX_M;
+  return withValues(form, isRough ? { ...found, addressSource: 'approximate' } : found);
 }
 
 export function withLocationOff(form: ReportForm): ReportForm {

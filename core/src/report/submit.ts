@@ -9,7 +9,10 @@ type Field = (typeof reportFields)[number];
 export type ReportProblems = Partial<Record<Field, Problem>>;
 
 /** The change that saves the form. Without a `status`, an edit leaves it as it is. */
-export function editOf({ incidentId, values, original, time }: ReportForm, status?: IncidentStatus): Edit {
+export function editOf(
+  { incidentId, values, original, base, time }: ReportForm,
+  status?: IncidentStatus,
+): Edit {
   const fields: Record<string, unknown> = status ? { status } : {};
   for (const field of reportFields) {
     if (!dequal(values[field], original?.[field])) fields[field] = values[field] ?? null;
@@ -25,6 +28,7 @@ export function editOf({ incidentId, values, original, time }: ReportForm, statu
     entity: 'incident',
     recordId: incidentId,
     fields,
+    ...(base && { base }),
     ...(added.length > 0 && { add: { photoPaths: added } }),
     ...(removed.length > 0 && { remove: { photoPaths: removed } }),
     ...('occurredAt' in fields && { fromClock: time !== 'picked' }),

@@ -23,6 +23,8 @@ export interface Edit {
   remove?: Record<string, string[]>;
   /** `occurredAt` was read from the device's clock (true), or picked by the user (false). */
   fromClock?: boolean;
+  /** The version that the editor saw. A device takes the one it holds, unless a form that lay open states it. */
+  base?: number;
 }
 
 export interface Change extends Edit {
@@ -30,8 +32,6 @@ export interface Change extends Edit {
   op: 'put' | 'delete';
   /** When it was made, on the device's clock. */
   at: string;
-  /** The version that the editor saw. */
-  base?: number;
   /** An edit that must never create the record, though it has no `base`. */
   mustExist?: boolean;
 }

@@ -10,16 +10,20 @@ import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
 
-const ZoomableImage = lazy(() => import('./ZoomableImage'));
+const PlainImage = ({ uri, label }: { uri: string; label: string }) => (
+  <Image accessibilityLabel={label} source={{ uri }} resizeMode="contain" style={styles.stage} />
+);
+
+// A page without a service worker cannot fetch the zoom while offline, but can still show the photo.
+const ZoomableImage = lazy(() => import('./ZoomableImage').catch(() => ({ default: PlainImage })));
 
 type Props = {
   paths: readonly string[];
   first: string;
   onClose: () => void;
-  onRemove?: (path: string) => void;
 };
 
-export function PhotoViewer({ paths, first, onClose, onRemove }: Props) {
+export function PhotoViewer({ paths, first, onClose }: Props) {
   const t = useText(photoText);
   const common = useText(commonText);
   const insets = useSafeAreaInsets();
@@ -28,11 +32,6 @@ export function PhotoViewer({ paths, first, onClose, onRemove }: Props) {
   const index = Math.max(0, paths.indexOf(path));
   const label = t('photo', { number: index + 1, total: paths.length });
   const step = (by: number) => setPath(paths[(index + by + paths.length) % paths.length] ?? path);
-
-  function remove() {
-    onClose();
-    onRemove?.(path);
-  }
 
   return (
     <Modal
@@ -47,18 +46,11 @@ export function PhotoViewer({ paths, first, onClose, onRemove }: Props) {
           <AppText variant="strong" color="onPrimary" grow>
             {label}
           </AppText>
-          {onRemove && (
-            <RoundButton icon="trash-outline" label={t('remove', { number: index + 1 })} onPress={remove} />
-          )}
           <RoundButton icon="close" label={common('close')} onPress={onClose} />
         </Row>
         <View style={styles.stage}>
           {media.state === 'ready' && (
-            <Suspense
-              fallback={
-                <Image aria-hidden source={{ uri: media.uri }} resizeMode="contain" style={styles.stage} />
-              }
-            >
+            <Suspense fallback={<PlainImage uri={media.uri} label={label} />}>
               <ZoomableImage key={path} uri={media.uri} label={label} onSwipe={step} />
             </Suspense>
           )}

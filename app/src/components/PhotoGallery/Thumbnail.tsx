@@ -36,8 +36,8 @@ export function Thumbnail({ path, label, onPress }: Props) {
 
 export const tile = StyleSheet.create({
   frame: {
-    minWidth: size.thumbnail,
-    minHeight: size.thumbnail,
+    minWidth: size.photoTile,
+    minHeight: size.photoTile,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,

@@ -58,7 +58,7 @@ export default function ZoomableImage({ uri, label, onSwipe }: Props) {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, swipe, doubleTap)}>
-        <View collapsable={false} style={styles.fill}>
+        <View collapsable={false} testID="zoomable" style={styles.fill}>
           <Animated.Image
             accessible
             accessibilityLabel={label}

@@ -1,13 +1,13 @@
 import type { Site } from '@incident/core/records/site';
 import {
   isDatedBack,
+  isStillNow,
   withHappenedHere,
   withTime,
   withTypedAddress,
   withValues,
   type ReportForm,
 } from '@incident/core/report/form';
-import { MINUTE } from '@incident/core/time/calendar';
 import { describeWeather } from '@incident/core/weather/describe';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -31,14 +31,13 @@ type Props = {
   form: ReportForm;
   sites: readonly Site[];
   siteId: string | undefined;
+  /** Set apart from the fields that share its card. */
+  boxed: boolean;
   errorFor: (field: string) => string | undefined;
 };
 
-/** After this, a form's "now" is shown as the time that it was. */
-const STILL_NOW_MS = 10 * MINUTE;
-
 /** Time, place, site and weather: filled in by themselves, each one tap from being corrected. */
-export function Circumstances({ form, sites, siteId, errorFor }: Props) {
+export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
   const t = useText(circumstanceText);
   const format = useFormat();
   const [openedAt] = useState(Date.now);
@@ -63,7 +62,7 @@ export function Circumstances({ form, sites, siteId, errorFor }: Props) {
 
   function describeTime() {
     const time = format.date(occurredAt, 'time');
-    if (form.time === 'now' && openedAt - Date.parse(occurredAt) < STILL_NOW_MS) return t('nowAt', { time });
+    if (isStillNow(form, openedAt)) return t('nowAt', { time });
     if (isToday(occurredAt)) return t('todayAt', { time });
     return isYesterday(occurredAt) ? t('yesterdayAt', { time }) : format.date(occurredAt, 'dateTime');
   }
@@ -81,7 +80,7 @@ export function Circumstances({ form, sites, siteId, errorFor }: Props) {
 
   return (
     <>
-      <View style={styles.box}>
+      <View style={boxed && styles.box}>
         <FactRow
           icon="time-outline"
           label={t('time')}

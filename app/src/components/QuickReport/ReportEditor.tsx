@@ -40,6 +40,9 @@ type Props = {
   onDiscarded: () => void;
 };
 
+/** Far past the limits, so that too much text gets a message and no silent cut, yet fits one stored value. */
+const LONGEST_PASTE = 100_000;
+
 export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) {
   const t = useText(reportText);
   const common = useText(commonText);
@@ -55,6 +58,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
   const content = useRef<View>(null);
   const title = useRef<TextInput>(null);
   const description = useRef<TextInput>(null);
+  const hurt = useRef<View>(null);
   useRevealOverKeyboard(title, description, { scroller, content });
 
   const { submit, submitWithoutPhotos, isSaving, errorFor, failure } = useSubmit(form, onSaved, (field) => {
@@ -68,8 +72,22 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
     }
   });
 
+  function answerHurt(anyoneHurt: ReportValues['anyoneHurt']) {
+    set({ anyoneHurt });
+    if (anyoneHurt !== 'yes') return;
+    // "Call 112 first" must not appear below the edge of the screen.
+    Keyboard.dismiss();
+    requestAnimationFrame(() => reveal(hurt.current, { scroller, content }));
+  }
+
   const circumstances = (
-    <Circumstances form={form} sites={sites} siteId={siteIdOf(form, sites, lastSiteId)} errorFor={errorFor} />
+    <Circumstances
+      boxed={!wide}
+      form={form}
+      sites={sites}
+      siteId={siteIdOf(form, sites, lastSiteId)}
+      errorFor={errorFor}
+    />
   );
   const mainStatus = isReported ? undefined : 'reported';
   const draftStatus = form.original ? undefined : 'draft';
@@ -109,7 +127,13 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
       title={t(form.original ? 'editTitle' : 'title')}
       scrollRef={scroller}
       footer={footer}
-      side={wide && <Card>{circumstances}</Card>}
+      side={
+        wide && (
+          <Card title={t('circumstances')} gap="xs">
+            {circumstances}
+          </Card>
+        )
+      }
       actions={
         hasWork(form) && (
           <RoundButton
@@ -148,10 +172,12 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
             autoFocus={!form.original && !values.title}
             autoComplete="off"
             returnKeyType="done"
+            maxLength={LONGEST_PASTE}
           />
           <TextField
             ref={description}
             multiline
+            maxLength={LONGEST_PASTE}
             hideLabel
             label={t('description')}
             placeholder={t('description')}
@@ -167,7 +193,9 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
             afterPick={() => void markPicking(incidentId, false)}
             error={errorFor('photoPaths')}
           />
-          <AnyoneHurt value={values.anyoneHurt} onChange={(anyoneHurt) => set({ anyoneHurt })} />
+          <View ref={hurt} collapsable={false} style={styles.content}>
+            <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt} />
+          </View>
           {!wide && circumstances}
         </Card>
       </View>

@@ -1,6 +1,6 @@
 import type { GeoContext } from '@incident/core/geo/context';
-import { withFix, withLocationOff, withValues, type ReportForm } from '@incident/core/report/form';
-import { lookedUpFields, needsLookup } from '@incident/core/report/place';
+import { withFix, withLocationOff, withLookup, type ReportForm } from '@incident/core/report/form';
+import { needsLookup } from '@incident/core/report/place';
 import { MINUTE } from '@incident/core/time/calendar';
 import { useEffect, useState } from 'react';
 import { fetchGeoContext } from '../../api/geo';
@@ -26,7 +26,9 @@ export function useAutomaticPlace(form: ReportForm, paused: boolean) {
 
   useEffect(() => {
     if (position.status === 'found')
-      changeForm(incidentId, (held) => withFix(held, position.position, Date.now()));
+      changeForm(incidentId, (held) =>
+        withFix(held, { ...position.position, accuracyM: position.accuracyM }, Date.now()),
+      );
     if (position.status === 'off') changeForm(incidentId, withLocationOff);
   }, [incidentId, position]);
 
@@ -44,7 +46,7 @@ export function useAutomaticPlace(form: ReportForm, paused: boolean) {
     const settle = (context?: GeoContext) => {
       if (abort.signal.aborted) return;
       setAnswer({ question, context });
-      if (context) changeForm(incidentId, (held) => withValues(held, lookedUpFields(held.values, context)));
+      if (context) changeForm(incidentId, (held) => withLookup(held, context));
     };
     fetchGeoContext({ lat, lng }, new Date(at).toISOString(), { fromClock, signal: abort.signal }).then(
       settle,

@@ -31,7 +31,7 @@ export class Editor {
       op: edit.op ?? 'put',
       at: instantNow(ports),
       ...(seen && { mustExist: true }),
-      ...(seen?.version && { base: seen.version }),
+      ...(seen?.version && { base: edit.base ?? seen.version }),
     };
   }
 
