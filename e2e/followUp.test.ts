@@ -245,7 +245,7 @@ test('an unsafe situation is recorded offline, counts on Home, and becomes an in
     position: { latitude: 51.9, longitude: 4.5 },
   });
   await worker.goOffline();
-  await button(worker.page, 'Unsafe situations: 0').click();
+  await button(worker.page, '0 Unsafe situations').click();
   await button(worker.page, 'Record what you see').click();
   await field(worker.page, 'Title').fill('Open floor hatch');
   await addPhoto(worker.page);
@@ -256,7 +256,7 @@ test('an unsafe situation is recorded offline, counts on Home, and becomes an in
   await worker.goOnline();
 
   const { page } = await product.open(admin);
-  await button(page, 'Unsafe situations: 1').click();
+  await button(page, '1 Unsafe situations').click();
   await page.getByTestId('observation-card').click();
   await seePhoto(page);
   await button(page, 'Raise to an incident').click();

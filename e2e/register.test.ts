@@ -29,6 +29,9 @@ test('an admin founds an organisation and invites a worker, who joins by the lin
   await page.getByRole('img', { name: 'QR code of the invite link' }).waitFor();
   await shown(page, 'This link only works on this machine').waitFor();
   await screenshot('invite-created');
+  await button(page, 'Copy code').click();
+  await shown(page, 'Copied').waitFor();
+  await screenshot('invite-copied');
   const link = new URL(await shown(page, /\/join\?code=/).innerText());
   expect(link.origin).toBe(product.url);
 

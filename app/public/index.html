@@ -24,7 +24,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #2f8cf0;
         outline-offset: -2px;
       }

@@ -43,7 +43,11 @@ export function Notice({
         <AppText variant="label" style={{ color }}>
           {title ?? text}
         </AppText>
-        {title !== undefined && <AppText style={{ color }}>{text}</AppText>}
+        {title !== undefined && (
+          <AppText variant="caption" style={{ color }}>
+            {text}
+          </AppText>
+        )}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <AppText variant="label" style={[styles.link, { color }]}>

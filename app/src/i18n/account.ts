@@ -2,8 +2,8 @@ import { defineText } from '@incident/core/text/define';
 
 export const accountText = defineText('account', {
   tagline: {
-    en: 'Report it in a minute, with or without signal.',
-    nl: 'Meld het in een minuut, met of zonder bereik.',
+    en: 'Report in a minute, even without signal.',
+    nl: 'In een minuut gemeld, ook zonder bereik.',
   },
   signIn: { en: 'Sign in', nl: 'Inloggen' },
   register: { en: 'Create account', nl: 'Account maken' },

@@ -1,5 +1,6 @@
 import type { Role } from '@incident/core/records/member';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { lazyScreen } from './lazyScreen';
 import type { ScreenName, ScreenProps } from './params';
 
 type ScreenComponent<Name extends ScreenName> = ComponentType<ScreenProps<Name>>;
@@ -22,7 +23,9 @@ type Options<Name extends ScreenName> = Pick<ScreenEntry, 'path' | 'access'> &
 
 export function screen<Name extends ScreenName>(name: Name, options: Options<NoInfer<Name>>): ScreenEntry {
   const component =
-    'load' in options ? lazy(async () => ({ default: (await options.load())[name] })) : options.component;
+    'load' in options
+      ? lazyScreen<ScreenProps<Name>>(async () => (await options.load())[name])
+      : options.component;
   // The navigator hands each screen the props of its own name, which one list can't express.
   return { name, path: options.path, access: options.access, component: component as ComponentType<object> };
 }

@@ -5,7 +5,7 @@ import { parseOrRefuse } from '@incident/core/records/values';
 import { industryLabels } from '@incident/core/text/vocabulary';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, type TextInput } from 'react-native';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
@@ -26,6 +26,9 @@ import { register, setServerUrl, useSession } from '../store/session';
 const ways = ['join', 'found'] as const;
 const typedFields = ['inviteCode', 'organisation.name', 'name', 'email', 'password'] as const;
 type TypedField = (typeof typedFields)[number];
+
+/** The form is taller than a small phone, so a refused field may be out of sight. */
+const bringIntoView = (input: TextInput | null) => input?.focus();
 
 export function Register(props: ScreenProps<'Register'>) {
   // Another invite link, opened while this screen is up, starts the form afresh.
@@ -48,6 +51,7 @@ function RegisterForm({ navigation, route: { params } }: ScreenProps<'Register'>
   const bind = (field: TypedField) => ({
     value: valueOf(field),
     error: attempt.errorFor(field),
+    ref: attempt.errorFor(field) ? bringIntoView : undefined,
     onChangeText: (text: string) => setTyped((before) => ({ ...before, [field]: text })),
   });
 

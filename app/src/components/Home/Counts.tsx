@@ -20,7 +20,7 @@ export function Counts() {
   const overdue = useRecords('action').filter((action) => isOverdue(action, today)).length;
 
   const tile = (count: number, label: string, onPress: () => void, urgent = false) => (
-    <Card gap="none" label={`${label}: ${count}`} onPress={onPress} style={styles.tile}>
+    <Card gap="none" onPress={onPress} style={styles.tile}>
       <AppText variant="figure" color={urgent ? 'danger' : 'heading'}>
         {format.number(count)}
       </AppText>

@@ -17,7 +17,7 @@ type TileProps = { name: string; icon: IconName; count: number; onPress: () => v
 function Tile({ name, icon, count, onPress }: TileProps) {
   const total = useFormat().number(count);
   return (
-    <Touchable aria-label={`${name}: ${total}`} onPress={onPress} style={styles.tile}>
+    <Touchable onPress={onPress} style={styles.tile}>
       <Row justify="space-between">
         <Icon name={icon} size="lg" color={colors.onPrimary} />
         <AppText variant="heading" color="onPrimary">

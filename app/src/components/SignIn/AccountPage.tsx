@@ -13,7 +13,6 @@ import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
 import { Icon } from '../Icon';
 import { Logo } from '../Logo';
-import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Touchable } from '../Touchable';
 
@@ -36,17 +35,20 @@ export function AccountPage({ title, children }: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.page, wide && styles.widePage]}
         >
-          <Stack gap="sm" style={[styles.brand, !wide && styles.grow]}>
-            <Row justify="space-between" wrap>
-              <Logo color="onPrimary" />
-              <Touchable onPress={() => chooseLanguage(otherLanguage)} style={styles.language}>
-                <Icon name="globe-outline" color={colors.onPrimary} />
-                <AppText variant="label" color="onPrimary">
-                  {languageNames[otherLanguage]}
-                </AppText>
-              </Touchable>
-            </Row>
-            <AppText color="onPrimaryMuted">{t('tagline')}</AppText>
+          <Touchable
+            onPress={() => chooseLanguage(otherLanguage)}
+            style={[styles.language, wide && styles.wideLanguage]}
+          >
+            <Icon name="globe-outline" color={colors.onPrimary} />
+            <AppText variant="label" color="onPrimary">
+              {languageNames[otherLanguage]}
+            </AppText>
+          </Touchable>
+          <Stack gap="sm" align="center" style={[styles.brand, !wide && styles.grow]}>
+            <Logo color="onPrimary" />
+            <AppText color="onPrimaryMuted" align="center">
+              {t('tagline')}
+            </AppText>
           </Stack>
           <View style={styles.peek} />
           <Stack
@@ -71,8 +73,16 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   page: { flexGrow: 1, width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
   widePage: { justifyContent: 'center', paddingBottom: space.xxl },
-  brand: { justifyContent: 'center', padding: space.xl },
-  language: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  brand: { justifyContent: 'center', paddingHorizontal: space.xl, paddingBottom: space.xl },
+  language: {
+    alignSelf: 'flex-end',
+    paddingHorizontal: space.lg,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  wideLanguage: { position: 'absolute', top: space.sm, alignSelf: 'center' },
   peek: {
     ...roundTop,
     height: size.touch,
