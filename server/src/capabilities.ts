@@ -4,11 +4,13 @@ import type { Capability } from './capability';
 import { incidentExport } from './exports/capability';
 import { geo } from './geo/capability';
 import { jobMigrations } from './jobs/tables';
+import { kpis } from './kpis/capability';
 import { mailJob } from './mail/mail';
 import { media } from './media/capability';
 import { overdue } from './overdue/capability';
 import { publicApi } from './publicApi/capability';
 import { recordMigrations } from './records/tables';
+import { register } from './register/capability';
 import { sharing } from './sharing/capability';
 import { sites } from './sites/capability';
 import { sync } from './sync/capability';
@@ -27,4 +29,6 @@ export const capabilities: readonly Capability[] = [
   overdue,
   automation,
   publicApi,
+  kpis,
+  register,
 ];

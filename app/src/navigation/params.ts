@@ -25,7 +25,9 @@ export type Params = {
 
   Actions: { owner?: string; status?: string; overdue?: string; drill?: string } | undefined;
 
-  Charts: undefined;
+  Charts: { period?: string; from?: string; to?: string; siteId?: string } | undefined;
+  Hours: undefined;
+  Injuries: { drill?: string } | undefined;
 
   QuickReport: { incidentId?: string; unfinished?: string } | undefined;
 
