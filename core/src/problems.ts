@@ -38,6 +38,8 @@ const catalogue = {
   },
 
   // Forms
+  not_a_number: { en: 'Enter one number, such as 12.5.', nl: 'Vul één getal in, zoals 12,5.' },
+  two_decimals: { en: 'Use at most two decimals.', nl: 'Gebruik hoogstens twee decimalen.' },
   whole_number: { en: 'Enter a whole number.', nl: 'Vul een heel getal in.' },
   cas_format: { en: 'A CAS number looks like 67-64-1.', nl: 'Een CAS-nummer ziet eruit als 67-64-1.' },
   cas_check_digit: {

@@ -1,4 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
+import { isStaff } from '@incident/core/rules/roles';
 import { shortCategoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -6,10 +7,11 @@ import { useDates } from '../hooks/useDates';
 import { listText } from '../i18n/incidents';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
-import { useRecord } from '../store/records';
+import { useMe, useRecord } from '../store/records';
 import { categoryColors, colors } from '../theme';
 import { AccentCard } from './AccentCard';
 import { IncidentBadges } from './IncidentBadges';
+import { FormBadges } from './Standard/FormBadges';
 import { SyncBadge } from './SyncBadge';
 
 type Props = {
@@ -24,6 +26,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();
+  const staff = isStaff(useMe());
   const site = useRecord('site', incident.siteId);
   return (
     <AccentCard
@@ -41,6 +44,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
     >
       <SyncBadge entity="incident" id={id} />
       <IncidentBadges incident={incident} />
+      {staff && <FormBadges incident={incident} />}
     </AccentCard>
   );
 });

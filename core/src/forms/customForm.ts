@@ -22,6 +22,7 @@ export const formLimits = {
   options: 100,
   label: 200,
   help: 500,
+  unit: 20,
   tests: 10,
 } as const;
 

@@ -36,7 +36,7 @@ const question = z.object({
   help: wording(formLimits.help).optional(),
   options: z.array(z.object({ code, label, retired })).max(formLimits.options).optional(),
   need: z.boolean().optional(),
-  unit: text(20).optional(),
+  unit: text(formLimits.unit).optional(),
   when,
   retired,
 });

@@ -31,7 +31,7 @@ export function keepTypedPlace(values: Map<string, unknown>, before: Incident | 
   }
 }
 
-function staysOpenAfterClosing(field: string): boolean {
+export function staysOpenAfterClosing(field: string): boolean {
   return field === 'sharedWith' || field.startsWith('standardFields.effectiveness');
 }
 

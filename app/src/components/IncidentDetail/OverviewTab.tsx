@@ -20,6 +20,7 @@ import { Notice } from '../Notice';
 import { PhotoGallery } from '../PhotoGallery';
 import { PillButton } from '../PillButton';
 import { Row } from '../Row';
+import { LegalFlags } from '../Standard/LegalFlags';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { TabPage } from './TabPage';
@@ -83,6 +84,7 @@ export default function OverviewTab({ incident }: TabProps) {
           action={mayEdit ? { label: t('finishDraft'), onPress: edit } : undefined}
         />
       )}
+      {isStaff(me) && <LegalFlags incident={incident} />}
       <Delivery incident={incident} />
       <Card title={incident.title}>
         {!wide && (

@@ -16,6 +16,7 @@ type Tab = {
 /** Overview is not lazy: a save leads straight to it. */
 export const tabs = [
   { name: 'overview', Content: OverviewTab },
+  { name: 'standard', Content: lazy(() => import('../Standard/StandardTab')), staffOnly: true },
 
   { name: 'analysis', Content: lazy(() => import('../Analysis/AnalysisTab')) },
   { name: 'actions', Content: lazy(() => import('../Actions/ActionsTab')) },

@@ -1,11 +1,14 @@
+import { isStaff } from '@incident/core/rules/roles';
 import { statusesOf } from '@incident/core/search/incidentFilter';
 import { joinList, splitList } from '@incident/core/search/params';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
 import { useMemberOptions } from '../../hooks/useMembers';
+import { formStatusText } from '../../i18n/formStatus';
 import { fieldText, incidentListText, listText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useRecords } from '../../store/records';
+import { formStatuses } from '../../store/formStatus';
+import { useMe, useRecords } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
@@ -24,6 +27,8 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const t = useText(incidentListText);
   const list = useText(listText);
   const field = useText(fieldText);
+  const form = useText(formStatusText);
+  const staff = isStaff(useMe());
   const format = useFormat();
   const reporters = useMemberOptions(filter.reporter, { inactive: true });
   const sites = useRecords('site')
@@ -79,6 +84,13 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
         ]}
         {...one('nearMiss')}
       />
+      {staff && (
+        <ChoiceChips<string>
+          label={form('filter')}
+          options={formStatuses.map((value) => ({ value, label: form(value) }))}
+          {...one('form')}
+        />
+      )}
       <SelectField label={field('siteId')} placeholder={t('allSites')} options={sites} {...one('site')} />
       <SelectField
         label={field('reporterUid')}

@@ -1,12 +1,13 @@
 import type { Incident } from '@incident/core/records/incident';
 import { incidentFilterSchema, incidentMatcher } from '@incident/core/search/incidentFilter';
 import { useMemo } from 'react';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { formStatuses, useWithFormStatus } from '../../store/formStatus';
 import { useNewestIncidents } from '../../store/ordered';
 import { useOrganisation } from '../../store/records';
 
 /** The list's URL parameters. A new filter adds a line here, in `useMatches`, `FilterSheet` and `useFilterChips`. */
-export const listFilterSchema = incidentFilterSchema;
+export const listFilterSchema = incidentFilterSchema.extend({ form: z.enum(formStatuses).optional() });
 export type ListFilter = z.infer<typeof listFilterSchema>;
 
 export const noFilter: ListFilter = Object.fromEntries(
@@ -17,9 +18,10 @@ export const noFilter: ListFilter = Object.fromEntries(
 export function useMatches(filter: ListFilter, ids: ReadonlySet<string> | undefined): readonly Incident[] {
   const incidents = useNewestIncidents();
   const { timeZone } = useOrganisation();
-  return useMemo(() => {
+  const matching = useMemo(() => {
     if (!ids && !Object.keys(filter).length) return incidents;
     const matches = incidentMatcher(filter, timeZone);
     return incidents.filter((incident) => (!ids || ids.has(incident.id)) && matches(incident));
   }, [incidents, filter, ids, timeZone]);
+  return useWithFormStatus(matching, filter.form);
 }

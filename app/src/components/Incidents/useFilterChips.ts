@@ -4,6 +4,7 @@ import { splitList } from '@incident/core/search/params';
 import type { Phrase } from '@incident/core/text/define';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
+import { formStatusText } from '../../i18n/formStatus';
 import { fieldText, incidentListText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
@@ -16,6 +17,7 @@ export const statusSegments = { all: 'all', open: 'open', closed: 'closed', draf
 export function useFilterChips(filter: ListFilter): { name: string; label: string }[] {
   const t = useText(incidentListText);
   const field = useText(fieldText);
+  const form = useText(formStatusText);
   const language = useLanguage();
   const dates = useDates();
   const site = useRecord('site', filter.site);
@@ -32,6 +34,7 @@ export function useFilterChips(filter: ListFilter): { name: string; label: strin
       none: incidentListText.phrases.noSeverityChip,
     }),
     nearMiss: nearMiss && t(nearMiss === 'true' ? 'onlyNearMisses' : 'noNearMisses'),
+    form: filter.form && form(filter.form),
     site: filter.site && (site?.name ?? field('siteId')),
     reporter: filter.reporter && memberName(reporter, language),
     from: from && t('fromDay', { day: dates.date(from) }),

@@ -1,0 +1,43 @@
+import { describePerson } from '@incident/core/forms/describe';
+import { registerGrounds } from '@incident/core/forms/legal/flags';
+import type { RegisterEntry } from '@incident/core/forms/legal/register';
+import { useNavigation } from '@react-navigation/native';
+import { accidentRegisterText } from '../../i18n/accidentRegister';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { colors } from '../../theme';
+import { AccentCard } from '../AccentCard';
+import { Badge } from '../Badge';
+import { incidentName } from '../Standard/incidentName';
+
+const NATURE = ['injuryType', 'bodyParts', 'mechanism'];
+
+export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry }) {
+  const t = useText(accidentRegisterText);
+  const { language, date, phrase } = useFormat();
+  const navigation = useNavigation();
+  const { incident } = person.incident.file;
+  const nature = describePerson(person, { language }).filter(({ key }) => NATURE.includes(key));
+  const count = person.workDaysLost;
+  const stillAbsent = person.is('absent', 'yes') && !person.value('returnedOn') && !incident.importId;
+
+  return (
+    <AccentCard
+      testID="register-entry"
+      accent={colors.danger}
+      title={incidentName(incident)}
+      excerpt={nature.map(({ value }) => value).join(' · ')}
+      meta={[date(day), person.text('personName'), count ? t('workDays', { count }) : undefined]}
+      onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
+    >
+      {registerGrounds(person).map(({ code, label }) => (
+        <Badge
+          key={code}
+          tone="neutral"
+          label={phrase(label).replace(/^./, (first) => first.toUpperCase())}
+        />
+      ))}
+      {stillAbsent && <Badge tone="warning" label={t('stillAbsent')} />}
+    </AccentCard>
+  );
+}

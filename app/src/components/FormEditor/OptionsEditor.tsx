@@ -1,0 +1,61 @@
+import { formLimits } from '@incident/core/forms/customForm';
+import { labelIn, type Option, type Question } from '@incident/core/forms/definition';
+import { blankLabel, freshKey, moved } from '@incident/core/forms/draft';
+import { newId } from '../../device/ids';
+import { formEditorText } from '../../i18n/formEditor';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { ItemActions } from './ItemActions';
+import { LabelFields } from './LabelFields';
+
+export const newOption = (): Option => ({ code: freshKey('o', newId()), label: blankLabel() });
+
+type Props = { question: Question; inUse: ReadonlySet<string>; onChange: (options: Option[]) => void };
+
+export function OptionsEditor({ question: { key, options = [] }, inUse, onChange }: Props) {
+  const t = useText(formEditorText);
+  const language = useLanguage();
+  const replace = (option: Option, ...others: Option[]) =>
+    onChange(options.flatMap((found) => (found === option ? others : found)));
+  return (
+    <>
+      {options.map((option, index) => {
+        const position = t('option', { number: index + 1 });
+        const name = labelIn(option.label, language) || position;
+        return (
+          <Stack key={option.code} gap="sm">
+            {option.retired ? (
+              <AppText color="muted">{`${name} · ${t('retired')}`}</AppText>
+            ) : (
+              <LabelFields
+                label={position}
+                value={option.label}
+                maxLength={formLimits.label}
+                onChange={(label) => replace(option, { ...option, label })}
+              />
+            )}
+            <ItemActions
+              name={name}
+              retired={option.retired}
+              inUse={inUse.has(`${key}.${option.code}`)}
+              isFirst={index === 0}
+              isLast={index === options.length - 1}
+              onMove={(step) => onChange(moved(options, index, step))}
+              onRetire={(retired) => replace(option, { ...option, retired })}
+              onRemove={() => replace(option)}
+            />
+          </Stack>
+        );
+      })}
+      {options.length < formLimits.options && (
+        <Row>
+          <Chip icon="add" label={t('addOption')} onPress={() => onChange([...options, newOption()])} />
+        </Row>
+      )}
+    </>
+  );
+}

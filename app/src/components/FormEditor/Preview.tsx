@@ -1,0 +1,84 @@
+import { isAnswered, labelIn, optionsOf, type Question } from '@incident/core/forms/definition';
+import type { FormDraft } from '@incident/core/forms/draft';
+import { circumstancesOf, PreviewSheet } from '@incident/core/forms/preview';
+import type { Answer, Answers } from '@incident/core/records/kind';
+import { memo, useState } from 'react';
+import { useToday } from '../../hooks/useDates';
+import { formEditorText } from '../../i18n/formEditor';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useOrganisation } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+import { SelectField } from '../SelectField';
+import { Stack } from '../Stack';
+import { Questions } from '../Standard/Questions';
+
+function withAnswer(answers: Answers, key: string, value: Answer | null): Answers {
+  const { [key]: _replaced, ...others } = answers;
+  return value !== null && isAnswered(value) ? { ...others, [key]: value } : others;
+}
+
+/** The draft in the fields of the Standard tab, so that conditions can be tried before publishing. */
+export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
+  const t = useText(formEditorText);
+  const language = useLanguage();
+  const [answers, setAnswers] = useState<Answers>({});
+  const [circumstances, setCircumstances] = useState<Answers>({ full: 'yes' });
+  const sheet = new PreviewSheet(draft, useOrganisation(), answers, circumstances, useToday());
+  const shown = draft.sections.filter((section) => sheet.asked(section).length > 0);
+  const tested = circumstancesOf(draft);
+
+  function control(question: Question) {
+    const { key } = question;
+    const label = labelIn(question.label, language);
+    const set = (value: string | null) => setCircumstances(withAnswer(circumstances, key, value));
+    if (optionsOf(question)[0]?.code === 'yes') {
+      const isSo = sheet.is(key, 'yes');
+      return (
+        <Chip
+          key={key}
+          role="checkbox"
+          label={label}
+          selected={isSo}
+          onPress={() => set(isSo ? 'no' : 'yes')}
+        />
+      );
+    }
+    return (
+      <SelectField
+        key={key}
+        chip
+        label={label}
+        placeholder={label}
+        options={optionsOf(question).map((option) => ({
+          value: option.code,
+          label: labelIn(option.label, language),
+        }))}
+        value={sheet.text(key)}
+        onChange={set}
+        onClear={() => set(null)}
+      />
+    );
+  }
+
+  return (
+    <Stack testID="form-preview">
+      <AppText variant="caption">{t(shown.length || tested.length ? 'previewHint' : 'previewEmpty')}</AppText>
+      {tested.length > 0 && <Row wrap>{tested.map(control)}</Row>}
+      {shown.map((section) => (
+        <Card key={section.key} gap="lg" title={labelIn(section.title, language) || t('newSection')}>
+          <Questions
+            partId={section.key}
+            sheet={sheet}
+            section={section}
+            columns={false}
+            onAnswer={async (key, value) => setAnswers((before) => withAnswer(before, key, value))}
+          />
+        </Card>
+      ))}
+    </Stack>
+  );
+});

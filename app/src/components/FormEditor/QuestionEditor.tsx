@@ -1,0 +1,103 @@
+import { formLimits } from '@incident/core/forms/customForm';
+import { labelIn, QUESTION_TYPES, type Question, type QuestionType } from '@incident/core/forms/definition';
+import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@incident/core/forms/draft';
+import { formEditorText } from '../../i18n/formEditor';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { SelectField } from '../SelectField';
+import { TextField } from '../TextField';
+import { Toggle } from '../Toggle';
+import { ConditionEditor } from './ConditionEditor';
+import { ItemActions } from './ItemActions';
+import { LabelFields } from './LabelFields';
+import { newOption, OptionsEditor } from './OptionsEditor';
+
+type Props = {
+  draft: FormDraft;
+  question: Question;
+  inUse: ReadonlySet<string>;
+  onChange: (draft: FormDraft) => void;
+};
+
+const hasOptions = (type: QuestionType) => type === 'one' || type === 'many';
+const hasUnit = (type: QuestionType) => type === 'number' || type === 'int';
+
+export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
+  const t = useText(formEditorText);
+  const language = useLanguage();
+  const { key, type, label, help, retired } = question;
+  const isInUse = inUse.has(key);
+  const set = (changes: Partial<Question>) => onChange(withQuestion(draft, key, { ...question, ...changes }));
+
+  const setType = (picked: QuestionType) =>
+    set({
+      type: picked,
+      options: hasOptions(picked) ? (question.options ?? [newOption(), newOption()]) : undefined,
+      unit: hasUnit(picked) ? question.unit : undefined,
+    });
+
+  return (
+    <>
+      {!retired && (
+        <>
+          <LabelFields
+            label={t('question')}
+            value={label}
+            maxLength={formLimits.label}
+            autoFocus={!label.en && !label.nl}
+            onChange={(wording) => set({ label: wording })}
+          />
+          <SelectField
+            label={t('type')}
+            options={QUESTION_TYPES.filter((value) => value !== 'controls' || value === type).map(
+              (value) => ({ value, label: t(value) }),
+            )}
+            value={type}
+            disabled={isInUse}
+            hint={isInUse ? t('typeLocked') : undefined}
+            onChange={setType}
+          />
+          {hasOptions(type) && (
+            <OptionsEditor question={question} inUse={inUse} onChange={(options) => set({ options })} />
+          )}
+          {hasUnit(type) && (
+            <TextField
+              label={t('unit')}
+              value={question.unit ?? ''}
+              maxLength={formLimits.unit}
+              onChangeText={(unit) => set({ unit })}
+            />
+          )}
+          <LabelFields
+            label={t('help')}
+            value={help ?? blankLabel()}
+            maxLength={formLimits.help}
+            onChange={(wording) => set({ help: wording })}
+          />
+          <Toggle
+            label={t('needed')}
+            hint={t('neededHint')}
+            value={question.need ?? false}
+            onChange={(need) => set({ need })}
+          />
+          <ConditionEditor
+            draft={draft}
+            ownKey={key}
+            when={question.when}
+            onChange={(when) => set({ when })}
+          />
+        </>
+      )}
+      <ItemActions
+        name={labelIn(label, language) || t('newQuestion')}
+        retired={retired}
+        inUse={isInUse}
+        isFirst={draft.sections[0]?.questions[0] === question}
+        isLast={draft.sections.at(-1)?.questions.at(-1) === question}
+        onMove={(step) => onChange(moveQuestion(draft, key, step))}
+        onRetire={(isRetired) => set({ retired: isRetired })}
+        onRemove={() => onChange(withQuestion(draft, key, undefined))}
+      />
+    </>
+  );
+}

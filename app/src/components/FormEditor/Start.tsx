@@ -1,0 +1,27 @@
+import { copyOfProfile, emptyDraft, type FormDraft } from '@incident/core/forms/draft';
+import { standardProfileLabels } from '@incident/core/text/vocabulary';
+import { formEditorText } from '../../i18n/formEditor';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+
+export function Start({ onStart }: { onStart: (draft: FormDraft) => void }) {
+  const t = useText(formEditorText);
+  const { phrase } = useFormat();
+  return (
+    <Card title={t('startTitle')} gap="sm">
+      <AppText>{t('startHint')}</AppText>
+      {(['iso45001', 'vca'] as const).map((profile) => (
+        <ListRow
+          key={profile}
+          icon="copy-outline"
+          title={t('startCopy', { profile: phrase(standardProfileLabels[profile]) })}
+          onPress={() => onStart(copyOfProfile(profile))}
+        />
+      ))}
+      <ListRow icon="document-outline" title={t('startEmpty')} onPress={() => onStart(emptyDraft())} />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { organisationText } from '../../i18n/organisation';
+import { useText } from '../../i18n/useText';
+import { save, useOrganisation } from '../../store/records';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
+import { TextField } from '../TextField';
+
+export function Departments() {
+  const t = useText(organisationText);
+  const { id, departments } = useOrganisation();
+  const { run, error } = useAttempt();
+  const [typed, setTyped] = useState('');
+  const target = { entity: 'organisation', recordId: id } as const;
+
+  async function add(): Promise<void> {
+    if (await run(() => save({ ...target, add: { departments: [typed] } }))) setTyped('');
+  }
+
+  return (
+    <Card title={t('departments')}>
+      {departments.length > 0 && (
+        <Row wrap>
+          {departments.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              accessibilityLabel={t('removeDepartment', { name })}
+              trailingIcon="close"
+              onPress={() => run(() => save({ ...target, remove: { departments: [name] } }))}
+            />
+          ))}
+        </Row>
+      )}
+      <TextField
+        label={t('newDepartment')}
+        hint={t('departmentsHint')}
+        error={error}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={add}
+        submitBehavior="submit"
+        trailing={<RoundButton variant="plain" icon="add" label={t('addDepartment')} onPress={add} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Language } from '@incident/core/text/define';
+import { getAllCountries } from 'countries-and-timezones';
+import en from 'i18n-iso-countries/langs/en.json';
+import nl from 'i18n-iso-countries/langs/nl.json';
+import type { Option } from '../option';
+
+// These lists ship as data because Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf.
+
+const IN_A_REGION = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
+const byLabel = (a: Option, b: Option) => a.label.localeCompare(b.label);
+
+export function countryOptions(language: Language): Option[] {
+  // The English list has a country's everyday name first, the Dutch list last.
+  const everyday = language === 'en' ? 0 : -1;
+  return Object.entries({ en, nl }[language].countries)
+    .map(([value, names]) => ({ value, label: [names].flat().at(everyday) ?? value }))
+    .sort(byLabel);
+}
+
+export function timeZoneOptions(chosen: string): Option[] {
+  // Europe/Amsterdam and other capitals are links in the database, which this library calls deprecated.
+  const cities = Object.values(getAllCountries({ deprecated: true })).flatMap(({ timezones }) => timezones);
+  return [...new Set([chosen, 'UTC', ...cities])]
+    .filter((zone) => zone === chosen || zone === 'UTC' || IN_A_REGION.test(zone))
+    .map((value) => ({ value, label: value.replaceAll('_', ' ') }))
+    .sort(byLabel);
+}

@@ -1,0 +1,33 @@
+import type { Incident } from '@incident/core/records/incident';
+import { describeWeather } from '@incident/core/weather/describe';
+import { useDates } from '../../hooks/useDates';
+import { useLanguage } from '../../i18n/language';
+import { standardText } from '../../i18n/standard';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { PhotoGallery } from '../PhotoGallery';
+import { Stack } from '../Stack';
+
+export function AsReported({ incident }: { incident: Incident }) {
+  const t = useText(standardText);
+  const language = useLanguage();
+  const dates = useDates();
+  const site = useRecord('site', incident.siteId);
+  const { title, description, photoPaths, occurredAt, address, weather } = incident;
+  return (
+    <Card title={t('asReported')}>
+      <AppText selectable color="heading">
+        {description || title}
+      </AppText>
+      {photoPaths.length > 0 && <PhotoGallery paths={photoPaths} />}
+      <Stack gap="none">
+        <AppText variant="caption">
+          {[dates.full(occurredAt), site?.name, address].filter(Boolean).join(' · ')}
+        </AppText>
+        {weather && <AppText variant="caption">{describeWeather(weather, language)}</AppText>}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Incident } from '@incident/core/records/incident';
+import { categoryLabels, nearMissLabel } from '@incident/core/text/vocabulary';
+import { useAttempt } from '../../hooks/useAttempt';
+import { fieldText } from '../../i18n/incidents';
+import { standardText } from '../../i18n/standard';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { save, useRecords } from '../../store/records';
+import { ChoiceChips } from '../ChoiceChips';
+import { Field } from '../Field';
+import { Notice } from '../Notice';
+import { Segments } from '../Segments';
+import { SelectField } from '../SelectField';
+
+/** What the reporter chose, for the coordinator to correct. */
+export function Classification({ incident }: { incident: Incident }) {
+  const t = useText(standardText);
+  const field = useText(fieldText);
+  const { options, phrase } = useFormat();
+  const attempt = useAttempt();
+  const sites = useRecords('site')
+    .filter(({ id, archived }) => !archived || id === incident.siteId)
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  const disabled = incident.status === 'closed';
+  const set = (fields: Record<string, unknown>) =>
+    attempt.run(() => save({ entity: 'incident', recordId: incident.id, fields }));
+
+  return (
+    <>
+      {attempt.error && <Notice tone="danger" text={attempt.error} />}
+      <ChoiceChips
+        label={field('category')}
+        options={options(categoryLabels)}
+        value={incident.category}
+        disabled={disabled}
+        onChange={(category) => set({ category })}
+      />
+      <Field label={t('kind')}>
+        <Segments
+          label={t('kind')}
+          options={[
+            { value: 'incident', label: t('incident') },
+            { value: 'nearMiss', label: phrase(nearMissLabel) },
+          ]}
+          value={incident.nearMiss ? 'nearMiss' : 'incident'}
+          disabled={disabled}
+          onChange={(kind) => set({ nearMiss: kind === 'nearMiss' })}
+        />
+      </Field>
+      {sites.length > 0 && (
+        <SelectField
+          label={field('siteId')}
+          options={sites}
+          value={incident.siteId}
+          disabled={disabled}
+          onChange={(siteId) => set({ siteId })}
+          onClear={() => set({ siteId: null })}
+        />
+      )}
+    </>
+  );
+}

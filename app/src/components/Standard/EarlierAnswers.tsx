@@ -1,0 +1,25 @@
+import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { earlierAnswers, formText } from '@incident/core/forms/describe';
+import { standardText } from '../../i18n/standard';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Field } from '../Field';
+import { useWording } from './useWording';
+
+export function EarlierAnswers({ sheet }: { sheet: CaseSheet }) {
+  const t = useText(standardText);
+  const form = useText(formText);
+  const answers = earlierAnswers(sheet, useWording());
+  if (!answers.length) return null;
+  return (
+    <Card title={form('earlier')} testID="earlier-answers">
+      <AppText variant="caption">{t('earlierHint')}</AppText>
+      {answers.map(({ key, label, value }) => (
+        <Field key={key} label={label}>
+          <AppText selectable>{value}</AppText>
+        </Field>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { labelIn, type Question } from '@incident/core/forms/definition';
+import { describeValue } from '@incident/core/forms/describe';
+import type { Answer } from '@incident/core/records/kind';
+import { memo, use, useEffect, useState, type ComponentType } from 'react';
+import { standardText } from '../../i18n/standard';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Field } from '../Field';
+import { BodyAnswer } from './BodyAnswer';
+import type { ControlProps } from './control';
+import { DateAnswer } from './DateAnswer';
+import { GuideContext } from './guide';
+import { LinksAnswer } from './LinksAnswer';
+import { MemberAnswer } from './MemberAnswer';
+import { PickAnswer } from './PickAnswer';
+import { SeverityAnswer } from './SeverityAnswer';
+import { TypedAnswer } from './TypedAnswer';
+import { useWording } from './useWording';
+
+const controlsByKey: Partial<Record<string, ComponentType<ControlProps>>> = {
+  severity: SeverityAnswer,
+  bodyParts: BodyAnswer,
+};
+
+const controlsByType: Record<Question['type'], ComponentType<ControlProps>> = {
+  ynu: PickAnswer,
+  one: PickAnswer,
+  many: PickAnswer,
+  controls: PickAnswer,
+  text: TypedAnswer,
+  long: TypedAnswer,
+  number: TypedAnswer,
+  int: TypedAnswer,
+  money: TypedAnswer,
+  date: DateAnswer,
+  datetime: DateAnswer,
+  member: MemberAnswer,
+  person: MemberAnswer,
+  incidents: LinksAnswer,
+};
+
+type Props = {
+  id: string;
+  question: Question;
+  value: Answer | undefined;
+  stored: Answer | undefined;
+  /** Said below the field, before the question's own help. */
+  note?: string;
+  contradiction?: string;
+  readOnly: boolean;
+  onAnswer: (key: string, value: Answer | null) => Promise<unknown>;
+};
+
+/** Memoised: an answer redraws its own field, not the form. */
+export const QuestionField = memo(function QuestionField({
+  id,
+  question,
+  value,
+  stored,
+  note,
+  contradiction,
+  readOnly,
+  onAnswer,
+}: Props) {
+  const t = useText(standardText);
+  const wording = useWording();
+  const describe = useProblemText();
+  const guide = use(GuideContext);
+  const [failure, setFailure] = useState<{ cause: unknown }>();
+  const [unreadable, setUnreadable] = useState(false);
+
+  const unsaved = unreadable || failure !== undefined;
+  useEffect(() => {
+    if (!unsaved) return;
+    guide?.markUnsaved(id, true);
+    return () => guide?.markUnsaved(id, false);
+  }, [guide, id, unsaved]);
+
+  async function give(answer: Answer | null): Promise<boolean> {
+    guide?.visit(id);
+    try {
+      await onAnswer(question.key, answer);
+      setFailure(undefined);
+      return true;
+    } catch (cause) {
+      setFailure({ cause });
+      return false;
+    }
+  }
+
+  const { language } = wording;
+  const label = labelIn(question.label, language);
+  const error = failure ? describe(failure.cause) : contradiction;
+  const help = question.help && labelIn(question.help, language);
+
+  // A field with unsaved text stays, also if someone closes the incident meanwhile.
+  if (readOnly && !unsaved) {
+    return (
+      <Field label={label} hint={note} error={error}>
+        <AppText selectable color={value === undefined ? 'muted' : 'heading'}>
+          {value === undefined ? t('notAnswered') : describeValue(question, value, wording)}
+        </AppText>
+      </Field>
+    );
+  }
+
+  const isOptional = !question.need && value === undefined;
+  const hint = [note, isOptional && t('optionalHint'), help].filter(Boolean).join(' ');
+  const Control = controlsByKey[question.key] ?? controlsByType[question.type];
+  return (
+    <Control {...{ question, value, stored, label, hint, error }} onAnswer={give} onUnsaved={setUnreadable} />
+  );
+});

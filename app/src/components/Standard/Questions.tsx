@@ -1,0 +1,134 @@
+import { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { Place } from '@incident/core/forms/catalogue';
+import { contradictionAt } from '@incident/core/forms/contradictions';
+import { labelIn, type Question, type Section } from '@incident/core/forms/definition';
+import { describeValue, questionAsAnswered } from '@incident/core/forms/describe';
+import type { InjurySheet } from '@incident/core/forms/injurySheet';
+import type { Answer } from '@incident/core/records/kind';
+import { staysOpenAfterClosing } from '@incident/core/rules/incidentEdits';
+import { describeWind } from '@incident/core/weather/describe';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { standardText } from '../../i18n/standard';
+import { useText } from '../../i18n/useText';
+import { space } from '../../theme';
+import { ActionControls } from './ActionControls';
+import { Anchor } from './Anchor';
+import { QuestionField } from './QuestionField';
+import { RiskAnswer } from './RiskAnswer';
+import { useWording } from './useWording';
+
+const NARROW_TYPES: Question['type'][] = [
+  'ynu',
+  'text',
+  'number',
+  'int',
+  'money',
+  'date',
+  'member',
+  'person',
+];
+
+type Props = {
+  partId: string;
+  sheet: CaseSheet | InjurySheet;
+  section: Section;
+  /** Puts short fields two to a line. */
+  columns: boolean;
+  onAnswer: (key: string, value: Answer | null) => Promise<unknown>;
+};
+
+/** The questions that one section asks now. */
+export function Questions({ partId, sheet, section, columns, onAnswer: give }: Props) {
+  const t = useText(standardText);
+  const wording = useWording();
+  const { language } = wording;
+  // A handler that never changes lets the fields skip a redraw.
+  const latest = useRef(give);
+  useLayoutEffect(() => {
+    latest.current = give;
+  });
+  const onAnswer = useCallback((key: string, value: Answer | null) => latest.current(key, value), []);
+
+  const incidentSheet = sheet instanceof CaseSheet ? sheet : undefined;
+  const isLocked = (key: string) =>
+    incidentSheet?.file.incident.status === 'closed' && !staysOpenAfterClosing(`standardFields.${key}`);
+
+  function noteFor(place: Place): string | undefined {
+    const { question } = place;
+    const { key, help } = question;
+    const value = sheet.value(key);
+    if (sheet.isFixed(key)) return help ? labelIn(help, language) : t('derived');
+    if (value !== undefined && sheet.stored(key) === undefined) return help ? undefined : t('proposed');
+    const weather = incidentSheet?.file.incident.weather;
+    if (key === 'loadKg' && weather?.windKmh !== undefined)
+      return t('wind', { wind: describeWind(weather, language) });
+
+    const asAnswered = incidentSheet ? questionAsAnswered(incidentSheet, place) : question;
+    if (asAnswered === question || value === undefined) return undefined;
+    const [then, now] = [asAnswered, question].map((version) => ({
+      label: labelIn(version.label, language),
+      value: describeValue(version, value, wording),
+    }));
+    return then?.label === now?.label && then?.value === now?.value ? undefined : t('answeredAs', then);
+  }
+
+  function control(place: Place, id: string) {
+    const { question } = place;
+    const { key } = question;
+    if (key === 'potentialSeverity') {
+      return (
+        <Anchor id={`${partId}/likelihood`}>
+          <RiskAnswer
+            severity={sheet.text(key)}
+            likelihood={sheet.text('likelihood')}
+            readOnly={isLocked(key)}
+            onAnswer={onAnswer}
+          />
+        </Anchor>
+      );
+    }
+    if (question.type === 'controls') {
+      return (
+        <ActionControls question={question} actions={incidentSheet?.actions ?? []} readOnly={isLocked(key)} />
+      );
+    }
+    return (
+      <QuestionField
+        {...{ id, question, onAnswer }}
+        value={sheet.value(key)}
+        stored={sheet.stored(key)}
+        note={noteFor(place)}
+        contradiction={contradictionAt(sheet, key)?.[language]}
+        readOnly={isLocked(key) || sheet.isFixed(key)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      {sheet.asked(section).map((place) => {
+        const { key, type } = place.question;
+        const id = `${partId}/${key}`;
+        // The risk matrix asks for it together with the outcome.
+        if (key === 'likelihood') return null;
+        return (
+          <Anchor
+            key={key}
+            id={id}
+            testID={`question-${key}`}
+            style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
+          >
+            {control(place, id)}
+          </Anchor>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.lg },
+  whole: { width: '100%' },
+  half: { width: '48.5%' },
+});

@@ -1,0 +1,19 @@
+import type { Question } from '@incident/core/forms/definition';
+import type { Answer } from '@incident/core/records/kind';
+import type { FieldProps } from '../Field';
+
+/** What every control for one answer takes. */
+export type ControlProps = FieldProps & {
+  question: Question;
+  /** The answer that counts, which may be a proposal. */
+  value: Answer | undefined;
+  /** What the record holds. */
+  stored: Answer | undefined;
+  /** `null` clears. Resolves to whether it was saved; if not, `error` says why. */
+  onAnswer: (value: Answer | null) => Promise<boolean>;
+  /** The control shows something that it could not turn into an answer. */
+  onUnsaved: (unsaved: boolean) => void;
+};
+
+export const textOf = (value: Answer | undefined) => (value === undefined ? undefined : String(value));
+export const codesOf = (value: Answer | undefined) => (value === undefined ? [] : [value].flat().map(String));

@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { reveal } from '../../device/reveal';
+import type { Guide } from './guide';
+import type { Part } from './parts';
+
+/** Which sections are unfolded, and the way to the next open question. */
+export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const anchors = useRef(new Map<string, View>());
+  const cursor = useRef<string>(undefined);
+  const [unsaved, setUnsaved] = useState<readonly string[]>([]);
+  const [target, setTarget] = useState<{ id: string }>();
+  // Decided once per section, so that a section never folds under the user's hands when it becomes complete.
+  const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
+
+  const undecided = parts.filter(({ id }) => !(id in unfolded));
+  if (undecided.length) {
+    const isFirstView = undecided.length === parts.length;
+    const open = undecided.filter((part) => part.open.length > 0);
+    const shown = unfoldAll || !isFirstView ? open : open.slice(0, 1);
+    setUnfolded({
+      ...unfolded,
+      ...Object.fromEntries(undecided.map((part) => [part.id, shown.includes(part)])),
+    });
+  }
+
+  useEffect(() => {
+    if (!target) return;
+    // The section that was just unfolded has its place one frame later.
+    const frame = requestAnimationFrame(() => {
+      const view = anchors.current.get(target.id);
+      if (view) reveal(view, scroller.current, content.current);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [target]);
+
+  const guide = useMemo(
+    (): Guide => ({
+      anchor: (id, view) => void (view ? anchors.current.set(id, view) : anchors.current.delete(id)),
+      visit: (id) => void (cursor.current = id),
+      markUnsaved: (id, isUnsaved) =>
+        setUnsaved((ids) => {
+          if (ids.includes(id) === isUnsaved) return ids;
+          return isUnsaved ? [...ids, id] : ids.filter((other) => other !== id);
+        }),
+    }),
+    [],
+  );
+
+  const fold = (id: string, isUnfolded: boolean) =>
+    setUnfolded((before) => ({ ...before, [id]: isUnfolded }));
+
+  /** Goes on from where the user is, or from the end of the section `after`, and round again from the top. */
+  function goToNextOpen(after?: Part): void {
+    const stops = parts.flatMap((part) =>
+      part.keys.map((key) => ({ part, id: `${part.id}/${key}`, isOpen: part.open.includes(key) })),
+    );
+    const from = after ? `${after.id}/${after.keys.at(-1)}` : cursor.current;
+    const start = stops.findIndex(({ id }) => id === from) + 1;
+    const next = [...stops.slice(start), ...stops.slice(0, start)].find(
+      ({ id, isOpen }) => isOpen || unsaved.includes(id),
+    );
+    if (!next) return;
+    cursor.current = next.id;
+    fold(next.part.id, true);
+    setTarget({ id: next.id });
+  }
+
+  return { guide, scroller, content, unfolded, fold, unsavedCount: unsaved.length, goToNextOpen };
+}

@@ -1,0 +1,55 @@
+import { caseFileOf, CaseSheet, type CaseFile } from '@incident/core/forms/caseSheet';
+import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
+import { openFlags } from '@incident/core/forms/legal/flags';
+import type { FormLibrary } from '@incident/core/forms/library';
+import type { Incident } from '@incident/core/records/incident';
+import type { Day } from '@incident/core/time/calendar';
+import { useMemo } from 'react';
+import { useToday } from '../hooks/useDates';
+import { useFormLibrary } from './forms';
+import { currentRecords, useRecords } from './records';
+
+const tests = {
+  incomplete: isIncomplete,
+  flagged: (sheet: CaseSheet) => openFlags(sheet).length > 0,
+  reviewDue: isReviewDue,
+};
+export type FormStatus = keyof typeof tests;
+export const formStatuses = Object.keys(tests) as FormStatus[];
+
+type Verdicts = Partial<Record<FormStatus, boolean>> & { library: FormLibrary; today: Day; file: CaseFile };
+
+// Kept per incident, so that a save judges one incident again and not the whole register.
+const verdicts = new WeakMap<Incident, Verdicts>();
+
+const isSameFile = (a: CaseFile, b: CaseFile) =>
+  a.injuries === b.injuries && a.actions === b.actions && a.notices === b.notices && a.site === b.site;
+
+function hasStatus(incident: Incident, status: FormStatus, library: FormLibrary, today: Day): boolean {
+  const file = caseFileOf(currentRecords(), incident);
+  let known = verdicts.get(incident);
+  if (known?.library !== library || known.today !== today || !isSameFile(known.file, file)) {
+    verdicts.set(incident, (known = { library, today, file }));
+  }
+  return (known[status] ??= tests[status](new CaseSheet(library, file, today)));
+}
+
+/** Those of `incidents` whose form has this status; all of them without one. */
+export function useWithFormStatus(
+  incidents: readonly Incident[],
+  status: FormStatus | undefined,
+): readonly Incident[] {
+  const library = useFormLibrary();
+  const today = useToday();
+  const [injuries, actions, notices, sites] = [
+    useRecords('injury'),
+    useRecords('action'),
+    useRecords('notice'),
+    useRecords('site'),
+  ];
+  return useMemo(
+    () => (status ? incidents.filter((incident) => hasStatus(incident, status, library, today)) : incidents),
+    // oxlint-disable-next-line react/exhaustive-deps -- hasStatus reads these collections from the store
+    [incidents, status, library, today, injuries, actions, notices, sites],
+  );
+}

@@ -1,0 +1,29 @@
+import type { Injury } from '../../records/injury';
+import type { Records } from '../../records/kind';
+import type { Day } from '../../time/calendar';
+import { caseFileOf, CaseSheet } from '../caseSheet';
+import type { InjurySheet } from '../injurySheet';
+import type { FormLibrary } from '../library';
+import { registerGrounds } from './flags';
+
+export interface RegisterEntry {
+  id: string;
+  /** The day of the accident, in the organisation's zone. */
+  day: Day;
+  person: InjurySheet;
+}
+
+/** One entry per injured person who belongs on the accident register, newest first. */
+export function accidentRegister(
+  injuries: readonly Injury[],
+  records: Pick<Records, 'get' | 'children'>,
+  library: FormLibrary,
+  today: Day,
+): RegisterEntry[] {
+  return [...new Set(injuries.map(({ incidentId }) => incidentId))]
+    .flatMap((id) => records.get('incident', id) ?? [])
+    .flatMap((incident) => new CaseSheet(library, caseFileOf(records, incident), today).people)
+    .filter((person) => registerGrounds(person).length > 0)
+    .map((person) => ({ id: person.injury.id, day: person.incident.day, person }))
+    .sort((a, b) => (a.day < b.day ? 1 : a.day > b.day ? -1 : 0));
+}

@@ -1,0 +1,57 @@
+import type { Incident } from '../records/incident';
+import type { Answer, Answers } from '../records/kind';
+import type { Day } from '../time/calendar';
+import { CaseSheet } from './caseSheet';
+import { CONDITION_SUBJECTS } from './customForm';
+import { testsOf, type Question } from './definition';
+import type { FormDraft } from './draft';
+import { FormLibrary, type FormSettings } from './library';
+
+const NO_RECORD = { id: 'preview', orgId: '', version: 0 };
+
+/** A draft form on an incident that is stored nowhere, whose circumstances the admin sets by hand. */
+export class PreviewSheet extends CaseSheet {
+  private readonly circumstances: Answers;
+
+  constructor(
+    draft: FormDraft,
+    settings: FormSettings,
+    answers: Answers,
+    circumstances: Answers,
+    today: Day,
+  ) {
+    const at = `${today}T12:00:00.000Z`;
+    const form = { ...draft, ...NO_RECORD, revision: 1, authorUid: '', createdAt: at };
+    const incident: Incident = {
+      ...NO_RECORD,
+      title: '',
+      description: '',
+      nearMiss: false,
+      status: 'investigating',
+      occurredAt: at,
+      standardFields: answers,
+      industryFields: {},
+      answerForms: Object.fromEntries(Object.keys(answers).map((key) => [key, form.id])),
+      photoPaths: [],
+      sharedWith: [],
+      reporterUid: '',
+      createdAt: at,
+      updatedAt: at,
+    };
+    super(new FormLibrary({ ...settings, standardProfile: 'custom' }, [form]), { incident }, today);
+    this.circumstances = circumstances;
+  }
+
+  override value(key: string): Answer | undefined {
+    return this.circumstances[key] ?? super.value(key);
+  }
+}
+
+/** The circumstances that the draft's conditions test. */
+export function circumstancesOf({ sections }: FormDraft): Question[] {
+  const conditions = sections
+    .flatMap((section) => [section, ...section.questions])
+    .filter(({ retired }) => !retired);
+  const tested = new Set(conditions.flatMap(({ when }) => testsOf(when)).map(({ key }) => key));
+  return CONDITION_SUBJECTS.filter(({ key }) => tested.has(key));
+}
