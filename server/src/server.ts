@@ -13,6 +13,17 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const graceMilliseconds = 10_000;
+
+/** A connection that was busy when closing began would otherwise stay open until its keep-alive ran out. */
+async function closeHttp(api: Api) {
+  const sweep = setInterval(() => api.server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => api.server.closeAllConnections(), graceMilliseconds);
+  await api.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
   const services = await openServices(settings, now);
   try {
@@ -24,7 +35,7 @@ export async function startServer(settings: Settings, now?: () => number): Promi
       // Long polls answer first, or closing would wait for them.
       services.commits.close();
       await services.jobs.stop();
-      await api.close();
+      await closeHttp(api);
       await services.close();
     };
     return { url: urlOf(settings.HOST, services.port), api, services, close };

@@ -60,11 +60,14 @@ export function enforceAccess(api: Api, services: Services) {
     if (request.url.includes('%00')) throw new Refusal('malformed');
     const { url, config } = request.routeOptions;
     const access = accessOf(url, config.access);
-    if (request.is404 || access === 'public') return;
+    if (request.is404 || access === 'public') return void reply.helmet();
     // A screen of the web app may have the same address as a route.
-    if (access !== 'apiKey' && asksForPage(request)) return sendWebApp(reply);
+    if (access !== 'apiKey' && asksForPage(request)) {
+      reply.helmet();
+      return sendWebApp(reply);
+    }
 
-    reply.header('cache-control', 'no-store');
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     const token = bearerToken(request);
     if (access === 'apiKey') {
       const actor = token && (await actorForKey?.(services, token));

@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { Refusal } from '@incident/core/problems';
 import { photoLimits, parseOrRefuse } from '@incident/core/records/values';
+import { MINUTE } from '@incident/core/time/calendar';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -32,6 +33,8 @@ function validatorFor({ schema }: { schema: z.ZodType }) {
 function securityHeaders(overHttps: boolean) {
   const local = ["'self'", 'blob:', 'data:'];
   return {
+    // The access hook sets them on pages. On an idle sync they would outweigh the reply.
+    global: false,
     contentSecurityPolicy: {
       directives: {
         imgSrc: local,
@@ -53,9 +56,11 @@ export async function buildApi(services: Services): Promise<Api> {
     // Fastify's own info lines quote addresses, which hold tokens and search words.
     loggerInstance: services.log.child(
       {},
-      { level: settings.LOG_LEVEL === 'silent' ? 'silent' : 'warn' },
+      { level: ['info', 'debug'].includes(settings.LOG_LEVEL) ? 'warn' : settings.LOG_LEVEL },
     ) as FastifyBaseLogger,
     bodyLimit: 1024 * 1024,
+    // Enough for 10 MB at 50 kbit/s.
+    requestTimeout: 30 * MINUTE,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 

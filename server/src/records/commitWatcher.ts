@@ -1,10 +1,18 @@
+import type { Actor } from '@incident/core/rules/roles';
 import type { Logger } from 'pino';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 
 const pollMilliseconds = 500;
 
+/** What is known of a commit made by this process. */
+interface OwnCommit {
+  startedAt: number;
+  concerns(viewer: Actor): boolean;
+}
+
 interface Waiter {
+  viewer: Actor;
   after: number;
   wake(): void;
 }
@@ -26,8 +34,14 @@ export class CommitWatcher {
     this.timer = setInterval(look, pollMilliseconds).unref();
   }
 
+  /** How many pulls are being held. */
+  get waiting(): number {
+    return [...this.waiters.values()].reduce((sum, group) => sum + group.size, 0);
+  }
+
   /** True once the organisation's sequence is past `after`; false if the signal aborts or the server stops first. */
-  waitForCommit(orgId: string, after: number, signal: AbortSignal): Promise<boolean> {
+  waitForCommit(viewer: Actor, after: number, signal: AbortSignal): Promise<boolean> {
+    const { orgId } = viewer;
     if (signal.aborted || this.closed) return Promise.resolve(false);
     return new Promise((resolve) => {
       const group = this.waiters.get(orgId) ?? new Set();
@@ -37,14 +51,19 @@ export class CommitWatcher {
         if (group.size === 0) this.waiters.delete(orgId);
         resolve(!signal.aborted && !this.closed);
       };
-      const waiter = { after, wake };
+      const waiter = { viewer, after, wake };
       this.waiters.set(orgId, group.add(waiter));
       signal.addEventListener('abort', wake);
     });
   }
 
-  announce(orgId: string, seq: number) {
-    for (const waiter of this.waiters.get(orgId) ?? []) if (seq > waiter.after) waiter.wake();
+  /** One report must not wake the phones of a whole crew, so those whom it does not concern sleep on. */
+  announce(orgId: string, seq: number, own?: OwnCommit) {
+    for (const waiter of this.waiters.get(orgId) ?? []) {
+      if (seq <= waiter.after) continue;
+      if (own && own.startedAt <= waiter.after && !own.concerns(waiter.viewer)) waiter.after = seq;
+      else waiter.wake();
+    }
   }
 
   close() {

@@ -1,5 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
-import type { BaseRecord } from '@incident/core/records/kind';
+import type { Audience, BaseRecord } from '@incident/core/records/kind';
 import { incidentIdOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
 import { audienceOf } from '@incident/core/rules/policy';
 import type { Actor } from '@incident/core/rules/roles';
@@ -39,6 +39,8 @@ export function changesAudience(write: Write): write is Write & { before: Incide
 /** Turns accepted changes into rows: the record, its place in each member's feed, and its history. */
 export class Ledger {
   rows = new PendingRows();
+  /** Everyone whose feed this transaction has added to. */
+  readonly reach = { roles: new Set<Audience['roles']>(), uids: new Set<string>() };
 
   constructor(
     private readonly orgId: string,
@@ -127,6 +129,7 @@ export class Ledger {
     held.stamps = before && after && withStamps(held.stamps, write.fields, { version, deviceId, at });
 
     const { roles, uids } = audienceOf(entity, latest, parent);
+    this.reach.roles.add(roles);
     const data = after ? JSON.stringify(after) : null;
     this.rows.records.set(`${id}/${entity}`, {
       id,
@@ -165,6 +168,7 @@ export class Ledger {
   }
 
   private setAccess(entity: Entity, id: string, uid: string, seq: number, visible: 0 | 1) {
+    this.reach.uids.add(uid);
     this.rows.access.set(`${id}/${uid}/${entity}`, { id, org_id: this.orgId, entity, uid, seq, visible });
   }
 }

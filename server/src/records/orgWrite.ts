@@ -3,7 +3,7 @@ import { Refusal, type ProblemCode } from '@incident/core/problems';
 import type { Records } from '@incident/core/records/kind';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import { eventsOf, type DomainEvent } from '@incident/core/rules/events';
-import { canSee, isStaffField } from '@incident/core/rules/policy';
+import { canSee, isStaffField, type Viewer } from '@incident/core/rules/policy';
 import { isStaff, type Actor } from '@incident/core/rules/roles';
 import { applyChange, type Write } from '@incident/core/sync/apply';
 import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
@@ -77,6 +77,12 @@ export class OrgWrite {
 
   get watermark(): Watermark {
     return { epoch: this.epoch, version: this.ledger.counters.seq };
+  }
+
+  /** Whether anything in this transaction is news to that member. */
+  concerns(viewer: Viewer): boolean {
+    const { roles, uids } = this.ledger.reach;
+    return roles.has('everyone') || (roles.has('staff') && isStaff(viewer)) || uids.has(viewer.uid);
   }
 
   /** Reads records as this transaction has them. `look` may run more than once, so it must change nothing. */

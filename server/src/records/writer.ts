@@ -140,8 +140,11 @@ export class Writer {
       }
       return result;
     });
-    for (const { write } of locked) {
-      services.commits.announce(write.orgId, write.watermark.version);
+    for (const { write, startedAt } of locked) {
+      services.commits.announce(write.orgId, write.watermark.version, {
+        startedAt,
+        concerns: (viewer) => write.concerns(viewer),
+      });
       if (write.hasJobs) services.jobs.wake();
     }
     return value;

@@ -4,10 +4,12 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/tables';
 import type { Cursor } from './cursor';
 
-export const pageLimits = { records: 2500, characters: 2_000_000 } as const;
-
-/** So few sequence numbers fit one page without measuring them first. */
-const smallStep = 50;
+export const pageLimits = {
+  records: 2500,
+  characters: 2_000_000,
+  /** So few sequence numbers make one page without measuring them first. */
+  unmeasured: 50,
+};
 
 /** No `data`: the member must drop the record. */
 export interface FeedRow {
@@ -98,7 +100,7 @@ async function countRows(db: Db, sources: Source[]): Promise<number> {
 export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: number): Promise<Page> {
   if (cursor.seq >= head) return { rows: [], seq: cursor.seq, more: false, remaining: 0 };
   const sources = sourcesFor(actor, cursor);
-  const end = head - cursor.seq > smallStep ? await endOfPage(db, sources) : undefined;
+  const end = head - cursor.seq > pageLimits.unmeasured ? await endOfPage(db, sources) : undefined;
   const selects = sources.map(
     ({ seq, data, from }) =>
       sql`select ${seq} as seq, r.entity, r.id, ${data} as data from ${from} ${end ? sql`and ${seq} <= ${end}` : sql``}`,

@@ -73,7 +73,7 @@ export async function pull(
     known = page.more ? { ...from, seq: page.seq } : { ...from, seq: page.seq, floor: 0, staffUntil: 0 };
 
     const isEmpty = continued && page.rows.length === 0 && !page.more;
-    if (!isEmpty || !patience || !(await commits.waitForCommit(orgId, page.seq, patience))) {
+    if (!isEmpty || !patience || !(await commits.waitForCommit(actor, page.seq, patience))) {
       return render(actor, page, {
         cursor: writeCursor(secret, uid, known),
         reset: Boolean(since) && !continued,
