@@ -1,7 +1,6 @@
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { labelIn } from '@incident/core/forms/definition';
 import { describeValue, questionOfField } from '@incident/core/forms/describe';
-import { FormLibrary } from '@incident/core/forms/library';
 import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/kind';
 import { memberName } from '@incident/core/records/member';
@@ -14,7 +13,8 @@ import { fieldText } from '../i18n/incidents';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 
-import { currentRecords, useOrganisation, useRecords } from '../store/records';
+import { useFormLibrary } from '../store/forms';
+import { currentRecords } from '../store/records';
 import { useDates } from './useDates';
 
 const codeLabels: Record<string, Record<string, Phrase>> = {
@@ -40,9 +40,8 @@ export function useFieldWords() {
   const t = useText(fieldText);
   const format = useFormat();
   const dates = useDates();
-  const organisation = useOrganisation();
-  const library = new FormLibrary(organisation, useRecords('form'));
-  const { timeZone } = organisation;
+  const library = useFormLibrary();
+  const { timeZone } = library.settings;
   const { language } = format;
   const records = currentRecords();
   const nameOfMember = (uid: string) => memberName(records.get('member', uid), language);

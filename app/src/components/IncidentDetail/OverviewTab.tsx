@@ -2,7 +2,7 @@ import { isStaff } from '@incident/core/rules/roles';
 import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status';
 import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { lazy, Suspense } from 'react';
+
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useWide } from '../../hooks/useWide';
@@ -19,15 +19,14 @@ import { IncidentBadges } from '../IncidentBadges';
 import { Notice } from '../Notice';
 import { PhotoGallery } from '../PhotoGallery';
 import { PillButton } from '../PillButton';
+import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
 import { LegalFlags } from '../Standard/LegalFlags';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
+import { StatusCard } from './StatusCard';
 import { TabPage } from './TabPage';
 import type { TabProps } from './tabs';
-
-// It brings the standard form with it, which reporters never need.
-const StatusCard = lazy(() => import('./StatusCard'));
 
 export default function OverviewTab({ incident }: TabProps) {
   const { id, number, category, anyoneHurt, closedAt } = incident;
@@ -45,15 +44,12 @@ export default function OverviewTab({ incident }: TabProps) {
   const mayEdit = canEditIncident(me, incident);
   const edit = () => navigation.navigate('QuickReport', { incidentId: id });
 
-  const followUp = isStaff(me) && !isDraft && (
-    <Suspense>
-      <StatusCard incident={incident} />
-    </Suspense>
-  );
+  const followUp = isStaff(me) && !isDraft && <StatusCard incident={incident} />;
+  const placeInMain = wide && followUp;
   const side = (
     <>
       {followUp}
-      <PlaceCard incident={incident} />
+      {!placeInMain && <PlaceCard incident={incident} />}
       {isStaff(me) && number !== undefined && (
         <PillButton
           variant="secondary"
@@ -86,7 +82,10 @@ export default function OverviewTab({ incident }: TabProps) {
       )}
       {isStaff(me) && <LegalFlags incident={incident} />}
       <Delivery incident={incident} />
-      <Card title={incident.title}>
+      <Card
+        title={incident.title}
+        trailing={mayEdit && <RoundButton icon="create-outline" label={t('edit')} onPress={edit} />}
+      >
         {!wide && (
           <Row wrap gap="xs">
             <IncidentBadges incident={incident} />
@@ -106,8 +105,8 @@ export default function OverviewTab({ incident }: TabProps) {
             [field('closedAt'), closedAt && dates.full(closedAt)],
           ]}
         />
-        {mayEdit && <PillButton variant="secondary" icon="create-outline" label={t('edit')} onPress={edit} />}
       </Card>
+      {placeInMain && <PlaceCard incident={incident} />}
     </TabPage>
   );
 }

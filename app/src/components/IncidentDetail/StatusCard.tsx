@@ -1,3 +1,4 @@
+import { completeness } from '@incident/core/forms/completeness';
 import { describeProblem } from '@incident/core/problems';
 import { closingBlockers, statusSteps } from '@incident/core/rules/status';
 import { severityLabels } from '@incident/core/text/vocabulary';
@@ -8,8 +9,10 @@ import { detailText } from '../../i18n/incidentDetail';
 import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
+import { useCaseSheet } from '../../store/forms';
 import { save, useChildren } from '../../store/records';
 import { Card } from '../Card';
+import { confirm } from '../confirm';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
@@ -17,7 +20,7 @@ import { Segments } from '../Segments';
 import type { TabProps } from './tabs';
 
 /** A coordinator's controls: the severity and the next step in the status flow. */
-export default function StatusCard({ incident }: TabProps) {
+export function StatusCard({ incident }: TabProps) {
   const { id, status } = incident;
   const t = useText(detailText);
   const field = useText(fieldText);
@@ -26,12 +29,20 @@ export default function StatusCard({ incident }: TabProps) {
   const { run, error } = useAttempt();
   const [triedClosing, setTriedClosing] = useState(false);
   const blockers = closingBlockers(incident, useChildren('action', id));
+  const sheet = useCaseSheet(incident);
   const change = (fields: Record<string, unknown>) =>
     run(() => save({ entity: 'incident', recordId: id, fields }));
 
   async function close() {
     setTriedClosing(blockers.length > 0);
     if (blockers.length) return;
+    const { answered, total } = completeness(sheet);
+    const question = {
+      title: t('closeIncomplete'),
+      text: t('closeIncompleteHint', { count: total - answered }),
+      confirmLabel: t('closeAnyway'),
+    };
+    if (answered < total && !(await confirm(question))) return;
     await change({ status: 'closed' });
   }
 
