@@ -39,6 +39,8 @@ export const chartScreenText = defineText('chartScreen', {
   },
   daysLost_one: { en: '{{count}} working day lost', nl: '{{count}} verzuimdag' },
   daysLost_other: { en: '{{count}} working days lost', nl: '{{count}} verzuimdagen' },
+  injured_one: { en: '{{count}} injured person', nl: '{{count}} getroffene' },
+  injured_other: { en: '{{count}} injured people', nl: '{{count}} getroffenen' },
   nobody: { en: 'Nobody in this period.', nl: 'Niemand in deze periode.' },
   export: { en: 'Export', nl: 'Exporteren' },
   pdf: { en: 'Management review (PDF)', nl: 'Directiebeoordeling (PDF)' },

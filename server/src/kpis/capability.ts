@@ -7,8 +7,8 @@ import { MINUTE } from '@incident/core/time/calendar';
 import { translator } from '@incident/core/text/translate';
 import type { Capability } from '../capability';
 import { sendDocument } from '../documents/send';
+import { exportOptions, readExportOptions } from '../exports/options';
 import { readOrganisation } from '../records/read';
-import { exportOptions, languageOf } from '../register/exportOptions';
 import { OrganisationFacts } from './organisationFacts';
 import { reviewDocument, reviewText } from './review';
 
@@ -65,20 +65,21 @@ export const kpis: Capability = {
       '/kpis/export',
       {
         config: { access: 'staff' },
+        compress: false,
         schema: {
           tags,
           summary: "A period's figures and charts as a PDF, for the management review",
           querystring: filterQuerySchema.extend(exportOptions),
         },
       },
-      async ({ actor, query }, reply) => {
-        const language = await languageOf(services.db, actor, query);
+      async ({ actor, session, query }, reply) => {
+        const { language, injuryData } = readExportOptions(query, session);
         const input = await figuresFor(actor, query);
         const { name } = await readOrganisation(services.db, actor.orgId);
         const model = reviewDocument(
           { ...input, words: wordingFor(input.facts, language) },
           name,
-          query.injuries === 'true',
+          injuryData,
         );
         const fileName = `${translator(reviewText, language)('fileName')}-${input.filter.from}-${input.filter.to}`;
         return sendDocument(reply, model, 'pdf', fileName);

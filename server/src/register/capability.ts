@@ -2,7 +2,7 @@ import { incidentFilterSchema } from '@incident/core/search/incidentFilter';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../capability';
-import { exportOptions, languageOf } from './exportOptions';
+import { exportOptions, readExportOptions } from '../exports/options';
 import { readRegister } from './readRegister';
 import { spreadsheets } from './spreadsheets';
 
@@ -13,7 +13,7 @@ export const register: Capability = {
       {
         config: { access: 'staff' },
         schema: {
-          tags: ['KPIs'],
+          tags: ['Export'],
           summary: 'The incidents that pass a filter, as a spreadsheet',
           querystring: incidentFilterSchema.extend({
             ...exportOptions,
@@ -21,11 +21,8 @@ export const register: Capability = {
           }),
         },
       },
-      async ({ actor, query }, reply) => {
-        const options = {
-          language: await languageOf(services.db, actor, query),
-          injuryData: query.injuries === 'true',
-        };
+      async ({ actor, session, query }, reply) => {
+        const options = readExportOptions(query, session);
         const { contentType, write } = spreadsheets[query.format];
         const content = write(await readRegister(services, actor.orgId, query, options));
         return reply

@@ -90,7 +90,7 @@ it('keeps the answers to an earlier profile under their own labels', async () =>
     'standardFields.hazard': 'electricity',
     'industryFields.workType': 'roofing',
   });
-  expect(await csv(admin)).toMatchObject([{ Hazard: 'Electricity', 'Type of work': 'Roofing' }]);
+  expect(await csv(admin)).toMatchObject([{ 'Type of hazard': 'Electricity', 'Type of work': 'Roofing' }]);
 });
 
 it('includes injury data only on request, and never a name', async () => {

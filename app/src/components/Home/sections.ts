@@ -3,6 +3,7 @@ import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../SyncBanner';
 import { Counts } from './Counts';
 import { Greeting } from './Greeting';
+import { HomeInsight } from './HomeInsight';
 import { InviteColleagues } from './InviteColleagues';
 import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
@@ -19,7 +20,7 @@ export const homeSections = {
   summary: [Greeting, Counts] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
-  attention: [MyActions] as ComponentType[],
+  attention: [HomeInsight, MyActions] as ComponentType[],
 
   recent: [RecentIncidents] as ComponentType[],
 

@@ -1,0 +1,79 @@
+import type { Card as CardModel, Chart } from '@incident/core/charts/card';
+import { legendOf } from '@incident/core/charts/legend';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScreenReader } from '../../device/useScreenReader';
+import { chartScreenText } from '../../i18n/charts';
+import { useText } from '../../i18n/useText';
+import { space } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { RoundButton } from '../RoundButton';
+import { BarChart } from './BarChart';
+import { useChartTools } from './chartContext';
+import { DataTable } from './DataTable';
+import { DatumRow } from './DatumRow';
+import { HeatMap } from './HeatMap';
+import { Legend } from './Legend';
+import { Measured } from './Measured';
+import { PieChart } from './PieChart';
+import { TimeChart } from './TimeChart';
+
+type Props = {
+  card: CardModel;
+  /** Chooses what the card shows. */
+  control?: ReactNode;
+  footer?: ReactNode;
+};
+
+function ChartBody({ chart }: { chart: Chart }) {
+  const { words } = useChartTools();
+  switch (chart.kind) {
+    case 'columns':
+    case 'control':
+      return (
+        <>
+          <Legend entries={legendOf(chart, words)} />
+          <Measured>{(width) => <TimeChart chart={chart} width={width} />}</Measured>
+        </>
+      );
+    case 'pie':
+      return <PieChart chart={chart} />;
+    case 'bars':
+      return <Measured>{(width) => <BarChart bars={chart.bars} width={width} />}</Measured>;
+    case 'risk':
+    case 'body':
+      return <HeatMap chart={chart} />;
+  }
+}
+
+export function ChartCard({ card: { id, title, note, chart, table, aside }, control, footer }: Props) {
+  const t = useText(chartScreenText);
+  const screenReader = useScreenReader();
+  const [chosen, choose] = useState<boolean>();
+  const asTable = !chart || (chosen ?? screenReader);
+  const toggle = chart && table && (
+    <View style={styles.toggle}>
+      <RoundButton
+        variant="plain"
+        icon={asTable ? 'bar-chart-outline' : 'list-outline'}
+        label={t(asTable ? 'showChart' : 'showTable', { name: title })}
+        onPress={() => choose(!asTable)}
+      />
+    </View>
+  );
+  return (
+    <Card title={title} trailing={toggle} testID={`chart-${id}`} style={styles.card}>
+      {control}
+      {note && <AppText variant="caption">{note}</AppText>}
+      {asTable ? table && <DataTable table={table} label={title} /> : <ChartBody chart={chart} />}
+      {aside && <DatumRow datum={aside} />}
+      {footer}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  toggle: { margin: -space.md },
+});

@@ -1,0 +1,77 @@
+import type { CardInput } from '@incident/core/charts/card';
+import { insightText } from '@incident/core/charts/insightText';
+import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
+import { pieCard, trendCard, type PieSplit } from '@incident/core/charts/trendCards';
+import { memo, useState } from 'react';
+import { useWide } from '../../hooks/useWide';
+import { chartScreenText } from '../../i18n/charts';
+import { useText } from '../../i18n/useText';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { Notice } from '../Notice';
+import { Segments } from '../Segments';
+import { Stack } from '../Stack';
+import { ChartCard } from './ChartCard';
+import { useChartTools } from './chartContext';
+import { Grid } from './Grid';
+import { InsightNotice } from './InsightNotice';
+import { KpiTile } from './KpiTile';
+
+type Props = { input: CardInput };
+
+/** What the screen leads with: the tiles, the insights and the two main charts. */
+export const Dashboard = memo(function Dashboard({ input }: Props) {
+  const t = useText(chartScreenText);
+  const insights = useText(insightText);
+  const tools = useChartTools();
+  const wide = useWide();
+  const [split, setSplit] = useState<PieSplit>('category');
+  const { facts, figures, words } = input;
+  const tiles = [...headlineTiles(input), ...(facts.hours.length > 0 ? [injuryFrequencyTile(input)] : [])];
+  const splits = (['category', 'severity'] as const).map((value) => ({ value, label: words.t(value) }));
+  const hasIncidents = figures.incidents > 0;
+
+  return (
+    <>
+      {(hasIncidents || facts.incidents.length + facts.actions.length > 0) && (
+        <Grid
+          weights={wide ? tiles.map(() => 1) : [1, 1]}
+          items={tiles.map((tile) => (
+            <KpiTile key={tile.id} tile={tile} />
+          ))}
+        />
+      )}
+      {(hasIncidents || figures.insights.length > 0) && (
+        <Stack gap="sm">
+          {figures.insights.map((insight, index) => (
+            <InsightNotice key={index} insight={insight} {...tools} />
+          ))}
+          {figures.insights.length === 0 && (
+            <Notice tone="neutral" icon="checkmark-circle-outline" text={insights('nothing')} />
+          )}
+        </Stack>
+      )}
+      {hasIncidents ? (
+        <Grid
+          weights={wide ? [3, 2] : [1]}
+          items={[
+            <ChartCard key="trend" card={trendCard(input)} />,
+            <ChartCard
+              key="pie"
+              card={pieCard(input, split)}
+              footer={<Segments label={t('split')} options={splits} value={split} onChange={setSplit} />}
+            />,
+          ]}
+        />
+      ) : (
+        <Card>
+          <EmptyState
+            icon="bar-chart-outline"
+            title={words.t('notEnoughData')}
+            text={t(facts.incidents.length > 0 ? 'noIncidentsHere' : 'noIncidentsYet')}
+          />
+        </Card>
+      )}
+    </>
+  );
+});

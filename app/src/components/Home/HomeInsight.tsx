@@ -1,0 +1,23 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { lazy, Suspense } from 'react';
+import { useMe } from '../../store/records';
+import { useHasSynced } from '../../store/sync';
+
+// An extra on Home: without a connection to fetch its code, Home must still stand.
+const FirstInsight = lazy(() =>
+  import('../Charts/FirstInsight').then(
+    (module) => ({ default: module.FirstInsight }),
+    () => ({ default: () => null }),
+  ),
+);
+
+/** Waits for the first sync, since half a history would give false alarms. */
+export function HomeInsight() {
+  const me = useMe();
+  const hasSynced = useHasSynced();
+  return isStaff(me) && hasSynced ? (
+    <Suspense>
+      <FirstInsight />
+    </Suspense>
+  ) : null;
+}

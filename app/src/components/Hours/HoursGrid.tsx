@@ -1,0 +1,113 @@
+import { addMonths, monthOf, monthsIn, wholeYear, type Month } from '@incident/core/kpis/period';
+import { pastedCells } from '@incident/core/kpis/typedHours';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useToday } from '../../hooks/useDates';
+import { hoursText } from '../../i18n/charts';
+import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
+import { size, space } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { TextField } from '../TextField';
+import { useHoursEntry } from './useHoursEntry';
+
+/** Two, so that a saved value never reads as thousands when it is edited again. */
+const DECIMALS = 2;
+
+type Props = { year: number; siteId: string | undefined };
+
+export function HoursGrid({ year, siteId }: Props) {
+  const t = useText(hoursText);
+  const format = useFormat();
+  const describe = useProblemText();
+  const now = monthOf(useToday());
+  const entries = useRecords('hours');
+  const { draftOf, type, commit } = useHoursEntry(siteId);
+  const [pasted, setPasted] = useState<{ text: string; complete: boolean }>();
+  const inputs = useRef(new Map<Month, TextInput | null>());
+
+  const months = monthsIn(wholeYear(year)).filter((month) => month <= now);
+  const savedIn = (month: Month) =>
+    entries.find((entry) => entry.month === month && entry.siteId === siteId)?.hours;
+  const atSitesIn = (month: Month) =>
+    entries.reduce((sum, entry) => sum + (entry.month === month && entry.siteId ? (entry.hours ?? 0) : 0), 0);
+
+  async function paste(first: Month, cells: string[]) {
+    const values = cells
+      .map((text, index) => ({ text, month: addMonths(first, index) }))
+      .filter(({ text }) => text.trim());
+    const past = values.filter(({ month }) => month <= now);
+    const refused: string[] = [];
+    for (const { month, text } of past)
+      if (!(await commit(month, text))) refused.push(format.date(month, 'monthYear'));
+    const problems = [
+      ...(refused.length > 0 ? [t('unsaved', { months: refused.join(', ') })] : []),
+      ...(past.length < values.length ? [t('inFuture', { count: values.length - past.length })] : []),
+    ];
+    setPasted({
+      text: [t('pasted', { count: past.length - refused.length }), ...problems].join(' '),
+      complete: problems.length === 0,
+    });
+  }
+
+  function change(month: Month, text: string) {
+    const cells = pastedCells(text);
+    if (/[\t\r\n]/.test(text.trim())) void paste(month, cells);
+    else type(month, cells[0] ?? '');
+  }
+
+  return (
+    <Card gap="sm">
+      {pasted && <Notice tone={pasted.complete ? 'success' : 'warning'} text={pasted.text} />}
+      {months.map((month) => {
+        const [draft, saved] = [draftOf(month), savedIn(month)];
+        const atSites = siteId ? 0 : atSitesIn(month);
+        return (
+          <Row key={month} align="flex-start">
+            <AppText aria-hidden variant="label" style={styles.month}>
+              {format.date(month, 'month')}
+            </AppText>
+            <View style={styles.field}>
+              <TextField
+                hideLabel
+                ref={(input) => void inputs.current.set(month, input)}
+                label={format.date(month, 'monthYear')}
+                suffix={t('unit')}
+                inputMode="decimal"
+                enterKeyHint="next"
+                // A single-line field would lose the line breaks of a pasted column.
+                multiline
+                numberOfLines={1}
+                blurOnSubmit
+                selectTextOnFocus
+                value={draft?.text ?? (saved === undefined ? '' : format.number(saved, DECIMALS))}
+                placeholder={atSites > 0 ? t('fromSites', { hours: format.number(atSites) }) : undefined}
+                error={draft?.failure ? describe(draft.failure) : undefined}
+                onChangeText={(text) => change(month, text)}
+                onBlur={() => draft && void commit(month, draft.text)}
+                onSubmitEditing={() => inputs.current.get(addMonths(month, 1))?.focus()}
+              />
+            </View>
+          </Row>
+        );
+      })}
+      <Row justify="space-between" style={styles.total}>
+        <AppText variant="strong">{t('total')}</AppText>
+        <AppText variant="strong" testID="hours-total">
+          {`${format.number(months.reduce((sum, month) => sum + (savedIn(month) ?? (siteId ? 0 : atSitesIn(month))), 0))} ${t('unit')}`}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { flex: 1, paddingTop: space.lg },
+  field: { flex: 2 },
+  total: { minHeight: size.touch },
+});

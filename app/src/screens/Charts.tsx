@@ -1,0 +1,72 @@
+import type { CardInput } from '@incident/core/charts/card';
+import { computeFigures } from '@incident/core/kpis/figures';
+import { isStaff } from '@incident/core/rules/roles';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { AppText } from '../components/AppText';
+import { Analysis } from '../components/Charts/Analysis';
+import { ChartContext } from '../components/Charts/chartContext';
+import { ChartFilters } from '../components/Charts/ChartFilters';
+import { Dashboard } from '../components/Charts/Dashboard';
+import { ExportSheet } from '../components/Charts/ExportSheet';
+import { useChartFilter } from '../components/Charts/useChartFilter';
+import { useTools } from '../components/Charts/useTools';
+import { OnceSynced } from '../components/OnceSynced';
+import { RoundButton } from '../components/RoundButton';
+import { Screen } from '../components/Screen';
+import { useWide } from '../hooks/useWide';
+import { chartScreenText } from '../i18n/charts';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useFacts } from '../store/facts';
+import { useMe } from '../store/records';
+
+export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
+  const t = useText(chartScreenText);
+  const wide = useWide();
+  const staff = isStaff(useMe());
+  const facts = useFacts();
+  const tools = useTools(facts);
+  const { filter, preset } = useChartFilter(route.params, facts.today);
+  const [exporting, setExporting] = useState(false);
+  const input = useMemo(
+    (): CardInput => ({ facts, filter, figures: computeFigures(facts, filter), words: tools.words }),
+    [facts, filter, tools],
+  );
+  // What lies below the fold is drawn after the first screenful.
+  const laterInput = useDeferredValue<CardInput | null>(input, null);
+
+  const filters = (
+    <ChartFilters
+      filter={filter}
+      preset={preset}
+      sites={facts.sites}
+      onSite={(siteId) => navigation.setParams({ siteId })}
+      onPeriod={(period) =>
+        navigation.setParams(
+          typeof period === 'string'
+            ? { period, from: undefined, to: undefined }
+            : { period: undefined, from: period.from, to: period.to },
+        )
+      }
+    />
+  );
+  const actions = (
+    <>
+      {wide && filters}
+      {staff && <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />}
+    </>
+  );
+
+  return (
+    <ChartContext value={tools}>
+      <Screen title={t('title')} actions={actions} pinned={!wide && filters}>
+        <OnceSynced>
+          {!staff && <AppText variant="caption">{t('ownRecords')}</AppText>}
+          <Dashboard input={input} />
+          {laterInput && <Analysis input={laterInput} staff={staff} />}
+        </OnceSynced>
+        {exporting && <ExportSheet filter={filter} onClose={() => setExporting(false)} />}
+      </Screen>
+    </ChartContext>
+  );
+}

@@ -1,0 +1,56 @@
+import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
+import { FlashList } from '@shopify/flash-list';
+import { AppText } from '../components/AppText';
+import { useDrillDown } from '../components/Charts/useDrillDown';
+import { EmptyState } from '../components/EmptyState';
+import { incidentName } from '../components/incidentName';
+import { ListRow } from '../components/ListRow';
+import { Screen } from '../components/Screen';
+import { useDates } from '../hooks/useDates';
+import { chartScreenText } from '../i18n/charts';
+import { useFormat } from '../i18n/useFormat';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useFacts } from '../store/facts';
+
+/** The people behind an injury rate, one row each: an incident can have hurt several. */
+export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
+  const t = useText(chartScreenText);
+  const { phrase } = useFormat();
+  const dates = useDates();
+  const selection = useDrillDown(route.params?.drill);
+  const rows = useFacts()
+    .incidents.flatMap(({ injuries, day, sheet }) =>
+      injuries.flatMap((injury) =>
+        sheet && selection?.ids.has(injury.id) ? { injury, day, incident: sheet.file.incident } : [],
+      ),
+    )
+    .sort((a, b) => b.day.localeCompare(a.day));
+
+  return (
+    <Screen title={t('injured', { count: rows.length })} width="form" scroll={false}>
+      {selection && <AppText>{selection.label}</AppText>}
+      <FlashList
+        data={rows}
+        keyExtractor={({ injury }) => injury.id}
+        ListEmptyComponent={<EmptyState icon="medkit-outline" title={t('nobody')} />}
+        renderItem={({ item: { injury, day, incident } }) => {
+          const caseClass = CASE_CLASS_OPTIONS.find(({ code }) => code === injury.caseClass);
+          const details = [
+            dates.date(day),
+            caseClass && phrase(caseClass.label),
+            injury.workDaysLost > 0 && t('daysLost', { count: injury.workDaysLost }),
+          ];
+          return (
+            <ListRow
+              testID="injured-person"
+              title={incidentName(incident.number, incident.title)}
+              subtitle={details.filter(Boolean).join(' · ')}
+              onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

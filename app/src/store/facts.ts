@@ -1,0 +1,71 @@
+import type { FormLibrary } from '@incident/core/forms/library';
+import { factReader } from '@incident/core/kpis/factReader';
+import type { Facts } from '@incident/core/kpis/facts';
+import type { Day } from '@incident/core/time/calendar';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useToday } from '../hooks/useDates';
+import { useFormLibrary } from './forms';
+import { currentMe, currentRecords, subscribeToRecords } from './records';
+
+const sources = [
+  'incident',
+  'action',
+  'analysis',
+  'injury',
+  'notice',
+  'observation',
+  'hours',
+  'site',
+] as const;
+const PREPARED_AT_ONCE = 500;
+
+interface Cache {
+  today: Day;
+  reader: ReturnType<typeof factReader>;
+  last?: { inputs: unknown[]; facts: Facts };
+}
+
+/** Shared by every screen that shows figures, and dropped with the account's form library. */
+const caches = new WeakMap<FormLibrary, Cache>();
+
+function cacheFor(library: FormLibrary, today: Day): Cache {
+  let cache = caches.get(library);
+  if (cache?.today !== today) caches.set(library, (cache = { today, reader: factReader(library, today) }));
+  return cache;
+}
+
+function currentFacts(cache: Cache): Facts {
+  const [records, me] = [currentRecords(), currentMe()];
+  const inputs = [me.uid, me.role, ...sources.map((entity) => records.list(entity))];
+  if (!cache.last?.inputs.every((input, index) => input === inputs[index])) {
+    cache.last = { inputs, facts: cache.reader.read(records, me) };
+  }
+  return cache.last.facts;
+}
+
+const ignoreChanges = () => () => {};
+
+/** The same object until a record changes. A screen in the background catches up when it returns. */
+export function useFacts(): Facts {
+  const cache = cacheFor(useFormLibrary(), useToday());
+  return useSyncExternalStore(useIsFocused() ? subscribeToRecords : ignoreChanges, () => currentFacts(cache));
+}
+
+/** Works the facts out a few at a time, so that a tap never waits for them. True once `useFacts` is cheap. */
+export function usePreparedFacts(): boolean {
+  const cache = cacheFor(useFormLibrary(), useToday());
+  const [prepared, setPrepared] = useState<Cache>();
+  useEffect(() => {
+    const incidents = currentRecords().list('incident');
+    const prepareFrom = (start: number) => {
+      const end = start + PREPARED_AT_ONCE;
+      for (const incident of incidents.slice(start, end)) cache.reader.prepare(currentRecords(), incident);
+      if (end < incidents.length) timer = setTimeout(prepareFrom, 0, end);
+      else setPrepared(cache);
+    };
+    let timer = setTimeout(prepareFrom, 0, 0);
+    return () => clearTimeout(timer);
+  }, [cache]);
+  return prepared === cache;
+}
