@@ -44,6 +44,17 @@ export const screens = [
   screen('ObservationEditor', { path: 'observe', load: () => import('../screens/ObservationEditor') }),
 
   // Insight
+  screen('Charts', { path: 'charts', load: () => import('../screens/Charts') }),
+  screen('Hours', {
+    path: 'hours',
+    load: () => import('../screens/Hours'),
+    access: ['coordinator', 'admin'],
+  }),
+  screen('Injuries', {
+    path: 'injuries',
+    load: () => import('../screens/Injuries'),
+    access: ['coordinator', 'admin'],
+  }),
 
   // Sync
 
