@@ -30,5 +30,5 @@ console.log(`
 Scan the code below with Expo Go. The app will use the server at ${publicUrl}.
 A phone's browser can open that address too, but needs HTTPS for offline use and GPS.
 `);
-await expo(['start', '--go'], { env: { EXPO_PUBLIC_SERVER_URL: publicUrl } });
+await expo(['start', '--go', ...process.argv.slice(2)], { env: { EXPO_PUBLIC_SERVER_URL: publicUrl } });
 server.kill();

@@ -18,7 +18,7 @@ type Props = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof looks;
-  /** A red counter on the button's shoulder, hidden at zero. */
+  /** A red counter on the button's shoulder, hidden at zero. Say it in `label` too. */
   count?: number;
   disabled?: boolean;
   testID?: string;

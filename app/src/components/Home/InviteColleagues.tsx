@@ -3,15 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
-import { useMe } from '../../store/records';
+import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 
-export function InviteColleagues() {
+/** Inviting is an admin's first job, so it is shown high on Home until someone has joined. */
+export const InviteFirstColleague = () => <InviteColleagues whileAlone />;
+
+export function InviteColleagues({ whileAlone = false }: { whileAlone?: boolean }) {
   const t = useText(homeText);
   const navigation = useNavigation();
-  if (!isAdmin(useMe())) return null;
+  const me = useMe();
+  const alone = useRecords('member').length < 2;
+  if (!isAdmin(me) || alone !== whileAlone) return null;
   return (
     <Card style={styles.card}>
       <ListRow

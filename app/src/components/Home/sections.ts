@@ -4,7 +4,7 @@ import { SyncBanner } from '../SyncBanner';
 import { Counts } from './Counts';
 import { Greeting } from './Greeting';
 import { HomeInsight } from './HomeInsight';
-import { InviteColleagues } from './InviteColleagues';
+import { InviteColleagues, InviteFirstColleague } from './InviteColleagues';
 import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
 import { Shortcuts } from './Shortcuts';
@@ -17,7 +17,7 @@ export const homeSections = {
   /** What waits for the user: unsent work, an unfinished report. */
   banners: [SyncBanner, UnfinishedReports] as ComponentType[],
 
-  summary: [Greeting, Counts] as ComponentType[],
+  summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
   attention: [HomeInsight, MyActions] as ComponentType[],
