@@ -27,6 +27,18 @@ export function AccountPage({ title, children }: Props) {
   const otherLanguage = useLanguage() === 'en' ? 'nl' : 'en';
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const languageButton = (
+    <Touchable
+      onPress={() => chooseLanguage(otherLanguage)}
+      style={[styles.language, wide && styles.wideLanguage]}
+    >
+      <Icon name="globe-outline" color={colors.onPrimary} />
+      <AppText variant="label" color="onPrimary">
+        {languageNames[otherLanguage]}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <Gradient style={styles.fill}>
       <StatusBar style="light" />
@@ -35,15 +47,7 @@ export function AccountPage({ title, children }: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.page, wide && styles.widePage]}
         >
-          <Touchable
-            onPress={() => chooseLanguage(otherLanguage)}
-            style={[styles.language, wide && styles.wideLanguage]}
-          >
-            <Icon name="globe-outline" color={colors.onPrimary} />
-            <AppText variant="label" color="onPrimary">
-              {languageNames[otherLanguage]}
-            </AppText>
-          </Touchable>
+          {!wide && languageButton}
           <Stack gap="sm" align="center" style={[styles.brand, !wide && styles.grow]}>
             <Logo color="onPrimary" />
             <AppText color="onPrimaryMuted" align="center">
@@ -61,6 +65,7 @@ export function AccountPage({ title, children }: Props) {
             {children}
           </Stack>
         </ScrollView>
+        {wide && languageButton}
       </KeyboardAvoidingView>
     </Gradient>
   );
@@ -72,7 +77,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   page: { flexGrow: 1, width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
-  widePage: { justifyContent: 'center', paddingBottom: space.xxl },
+  widePage: { justifyContent: 'center', paddingVertical: space.xxl },
   brand: { justifyContent: 'center', paddingHorizontal: space.xl, paddingBottom: space.xl },
   language: {
     alignSelf: 'flex-end',
@@ -82,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  wideLanguage: { position: 'absolute', top: space.sm, alignSelf: 'center' },
+  wideLanguage: { position: 'absolute', top: space.sm, right: space.sm },
   peek: {
     ...roundTop,
     height: size.touch,
