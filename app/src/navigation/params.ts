@@ -17,6 +17,7 @@ export type Params = {
           | 'to'
           | 'nearMiss'
           | 'reporter'
+          | 'form'
           | 'drill',
           string
         >
@@ -33,6 +34,7 @@ export type Params = {
 
   IncidentDetail: { id: string; tab?: string };
 
+  AccidentRegister: { year?: string } | undefined;
   IncidentHistory: { id: string };
   ActionEditor: { id?: string; incidentId?: string } | undefined;
   AnalysisEditor: { incidentId: string; id?: string };
@@ -47,6 +49,8 @@ export type Params = {
 
   Admin: undefined;
 
+  OrganisationSettings: undefined;
+  FormEditor: undefined;
   Invite: undefined;
   Settings: undefined;
   SignIn: undefined;

@@ -29,6 +29,11 @@ export const screens = [
     load: () => import('../screens/IncidentHistory'),
     access: ['coordinator', 'admin'],
   }),
+  screen('AccidentRegister', {
+    path: 'accident-register',
+    load: () => import('../screens/AccidentRegister'),
+    access: ['coordinator', 'admin'],
+  }),
   screen('AnalysisEditor', {
     path: 'incident/:incidentId/analysis',
     load: () => import('../screens/AnalysisEditor'),
@@ -59,4 +64,14 @@ export const screens = [
   // Sync
 
   // Administration
+  screen('OrganisationSettings', {
+    path: 'admin/organisation',
+    load: () => import('../screens/OrganisationSettings'),
+    access: ['admin'],
+  }),
+  screen('FormEditor', {
+    path: 'admin/custom-profile',
+    load: () => import('../screens/FormEditor'),
+    access: ['admin'],
+  }),
 ];

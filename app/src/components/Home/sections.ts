@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../SyncBanner';
 import { Counts } from './Counts';
+import { FlaggedIncidents } from './FlaggedIncidents';
+import { FormFollowUp } from './FormFollowUp';
 import { Greeting } from './Greeting';
 import { HomeInsight } from './HomeInsight';
 import { InviteColleagues, InviteFirstColleague } from './InviteColleagues';
@@ -20,10 +22,10 @@ export const homeSections = {
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
-  attention: [HomeInsight, MyActions] as ComponentType[],
+  attention: [FlaggedIncidents, HomeInsight, MyActions] as ComponentType[],
 
   recent: [RecentIncidents] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
-  side: [Shortcuts, InviteColleagues] as ComponentType[],
+  side: [Shortcuts, FormFollowUp, InviteColleagues] as ComponentType[],
 };

@@ -1,0 +1,35 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { useNavigation } from '@react-navigation/native';
+import { formStatusText } from '../../i18n/formStatus';
+import { useText } from '../../i18n/useText';
+import { useWithFormStatus } from '../../store/formStatus';
+import { useNewestIncidents } from '../../store/ordered';
+import { useMe } from '../../store/records';
+import { PillButton } from '../PillButton';
+import { FlagSummary } from './FlagSummary';
+
+const MOST_SHOWN = 3;
+
+/** Stays on Home until someone records the notification, or why none is needed. */
+export function FlaggedIncidents() {
+  const t = useText(formStatusText);
+  const navigation = useNavigation();
+  const incidents = useNewestIncidents();
+  const staff = isStaff(useMe());
+  const flagged = useWithFormStatus(incidents, staff ? 'flagged' : undefined);
+  if (!staff) return null;
+  return (
+    <>
+      {flagged.slice(0, MOST_SHOWN).map((incident) => (
+        <FlagSummary key={incident.id} incident={incident} />
+      ))}
+      {flagged.length > MOST_SHOWN && (
+        <PillButton
+          variant="text"
+          label={t('moreFlagged', { count: flagged.length - MOST_SHOWN })}
+          onPress={() => navigation.navigate('Incidents', { form: 'flagged' })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { isStaff } from '@incident/core/rules/roles';
+import { useNavigation } from '@react-navigation/native';
+import { formStatusText } from '../../i18n/formStatus';
+import { useText } from '../../i18n/useText';
+import { useWithFormStatus } from '../../store/formStatus';
+import { useMe, useRecords } from '../../store/records';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+
+export function FormFollowUp() {
+  const t = useText(formStatusText);
+  const navigation = useNavigation();
+  const staff = isStaff(useMe());
+  const incidents = useRecords('incident');
+  const due = useWithFormStatus(incidents, staff ? 'reviewDue' : undefined).length;
+  if (!staff || !incidents.length) return null;
+  return (
+    <Card gap="none">
+      {due > 0 && (
+        <ListRow
+          icon="alarm-outline"
+          title={t('reviewDue')}
+          trailing={<Badge tone="warning" label={String(due)} />}
+          onPress={() => navigation.navigate('Incidents', { form: 'reviewDue' })}
+        />
+      )}
+      <ListRow
+        icon="book-outline"
+        title={t('register')}
+        onPress={() => navigation.navigate('AccidentRegister')}
+      />
+    </Card>
+  );
+}

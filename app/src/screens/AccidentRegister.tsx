@@ -1,0 +1,76 @@
+import { hasLegalRules } from '@incident/core/forms/legal/flags';
+import { accidentRegister, type RegisterEntry } from '@incident/core/forms/legal/register';
+import { useMemo } from 'react';
+import { RegisterCard } from '../components/AccidentRegister/RegisterCard';
+import { AppText } from '../components/AppText';
+import { CardList } from '../components/CardList';
+import { EmptyState } from '../components/EmptyState';
+import { ResultCount } from '../components/ResultCount';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { SelectField } from '../components/SelectField';
+import { useToday } from '../hooks/useDates';
+import { accidentRegisterText } from '../i18n/accidentRegister';
+import { formStatusText } from '../i18n/formStatus';
+import { standardText } from '../i18n/standard';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useFormLibrary } from '../store/forms';
+import { currentRecords, useRecords } from '../store/records';
+
+const renderCard = (entry: RegisterEntry) => <RegisterCard entry={entry} />;
+
+export function AccidentRegister({ route, navigation }: ScreenProps<'AccidentRegister'>) {
+  const t = useText(accidentRegisterText);
+  const status = useText(formStatusText);
+  const standard = useText(standardText);
+  const library = useFormLibrary();
+  const today = useToday();
+  const injuries = useRecords('injury');
+  const incidents = useRecords('incident');
+  const year = route.params?.year;
+
+  const entries = useMemo(
+    () => (incidents.length ? accidentRegister(injuries, currentRecords(), library, today) : []),
+    [injuries, incidents, library, today],
+  );
+  const shown = useMemo(() => entries.filter(({ day }) => day.startsWith(year ?? '')), [entries, year]);
+  const years = [...new Set([today, ...entries.map(({ day }) => day)].map((day) => day.slice(0, 4)))];
+  const hasRules = hasLegalRules(library.settings.country);
+
+  return (
+    <Screen
+      title={status('register')}
+      width="form"
+      scroll={false}
+      pinned={
+        <Row justify="space-between">
+          <SelectField
+            chip
+            label={t('year')}
+            placeholder={year ?? t('allYears')}
+            options={years.map((value) => ({ value, label: value }))}
+            value={year}
+            onChange={(picked) => navigation.setParams({ year: picked })}
+            onClear={() => navigation.setParams({ year: undefined })}
+          />
+          <ResultCount count={shown.length} />
+        </Row>
+      }
+    >
+      <CardList
+        records={shown}
+        renderCard={renderCard}
+        query={year ?? ''}
+        header={hasRules ? <AppText variant="caption">{t('explanation')}</AppText> : undefined}
+        empty={
+          <EmptyState
+            icon="book-outline"
+            title={t('empty')}
+            text={hasRules ? t('emptyHint') : standard('noRules')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { hasLegalRules } from '@incident/core/forms/legal/flags';
+import { industryLabels, standardProfileLabels } from '@incident/core/text/vocabulary';
+import { useMemo, useState } from 'react';
+import { Card } from '../components/Card';
+import { ChoiceChips } from '../components/ChoiceChips';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { Departments } from '../components/Organisation/Departments';
+import { countryOptions, timeZoneOptions } from '../components/Organisation/places';
+import { Screen } from '../components/Screen';
+import { SelectField } from '../components/SelectField';
+import { useSaveAfterPause } from '../components/Standard/useSaveAfterPause';
+import { TextField } from '../components/TextField';
+import { Toggle } from '../components/Toggle';
+import { useAttempt } from '../hooks/useAttempt';
+import { organisationText } from '../i18n/organisation';
+import { standardText } from '../i18n/standard';
+import { useFormat } from '../i18n/useFormat';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { save, useOrganisation, useRecords } from '../store/records';
+
+export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSettings'>) {
+  const t = useText(organisationText);
+  const standard = useText(standardText);
+  const { language, options } = useFormat();
+  const organisation = useOrganisation();
+  const { id, standardProfile, country, timeZone } = organisation;
+  const hasCustomForm = useRecords('form').length > 0;
+  const choice = useAttempt();
+  const naming = useAttempt();
+  const [typedName, setTypedName] = useState<string>();
+  const saveAfterPause = useSaveAfterPause();
+  const countries = useMemo(() => countryOptions(language), [language]);
+  const timeZones = useMemo(() => timeZoneOptions(timeZone), [timeZone]);
+
+  const change = (fields: Record<string, unknown>) => save({ entity: 'organisation', recordId: id, fields });
+  const set = (fields: Record<string, unknown>) => choice.run(() => change(fields));
+
+  return (
+    <Screen
+      title={t('title')}
+      width="form"
+      pinned={choice.error && <Notice tone="danger" text={choice.error} />}
+    >
+      <Card title={t('form')} gap="lg">
+        <ChoiceChips
+          label={t('profile')}
+          hint={standardProfile === 'custom' && !hasCustomForm ? t('noCustomForm') : undefined}
+          options={options(standardProfileLabels)}
+          value={standardProfile}
+          onChange={(picked) => set({ standardProfile: picked })}
+        />
+        <ChoiceChips
+          label={t('industry')}
+          hint={t('switchHint')}
+          options={options(industryLabels)}
+          value={organisation.industry}
+          onChange={(industry) => set({ industry })}
+        />
+        <Toggle
+          label={t('injuryDetails')}
+          hint={t('injuryDetailsHint')}
+          value={organisation.injuryDetails !== false}
+          onChange={(injuryDetails) => set({ injuryDetails })}
+        />
+        <ListRow
+          icon="create-outline"
+          title={t('editCustom')}
+          onPress={() => navigation.navigate('FormEditor')}
+        />
+      </Card>
+      <Card title={t('organisation')} gap="lg">
+        <TextField
+          label={t('name')}
+          error={naming.error}
+          value={typedName ?? organisation.name}
+          onChangeText={(name) => {
+            setTypedName(name);
+            saveAfterPause(() => naming.run(() => change({ name })));
+          }}
+          onBlur={() => saveAfterPause.flush()}
+        />
+        <SelectField
+          label={t('country')}
+          hint={hasLegalRules(country) ? t('hasRules') : standard('noRules')}
+          options={countries}
+          value={country}
+          onChange={(picked) => set({ country: picked })}
+        />
+        <SelectField
+          label={t('timeZone')}
+          hint={t('timeZoneHint')}
+          options={timeZones}
+          value={timeZone}
+          onChange={(picked) => set({ timeZone: picked })}
+        />
+      </Card>
+      <Departments />
+    </Screen>
+  );
+}

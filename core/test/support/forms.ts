@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { answerEdit } from '../../src/forms/answers';
+import { caseFileOf, CaseSheet } from '../../src/forms/caseSheet';
+import type { Question, Section } from '../../src/forms/definition';
+import type { InjurySheet } from '../../src/forms/injurySheet';
+import { FormLibrary, type FormSettings } from '../../src/forms/library';
+import type { Answer } from '../../src/records/kind';
+import type { Edit } from '../../src/sync/protocol';
+import { memoryOrganisation } from './organisation';
+
+export const defaultSettings: FormSettings = {
+  industry: 'construction',
+  standardProfile: 'vca',
+  departments: [],
+  country: 'NL',
+  timeZone: 'Europe/Amsterdam',
+};
+
+export const question = (key: string, en: string, more: Partial<Question> = {}): Question => ({
+  key,
+  type: 'ynu',
+  label: { en, nl: '' },
+  ...more,
+});
+
+export const sectionOf = (...questions: Question[]): Section => ({
+  key: 'own',
+  title: { en: 'Own', nl: 'Eigen' },
+  questions,
+});
+
+/** An incident of Thursday 7 January 2027, filled in through the write path as the Standard tab does it. */
+export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<FormSettings> = {}) {
+  const organisation = memoryOrganisation();
+  const { records } = organisation;
+  const admin = organisation.join('admin');
+  const settings = { ...defaultSettings, ...chosen };
+  const incidentId: string = organisation.report(admin, fields).record.id;
+
+  const attempt = ({ entity, fields: values, ...more }: Edit) =>
+    organisation.create(admin, entity, values, more);
+  function write(edit: Edit): void {
+    const { error } = attempt(edit);
+    if (error) throw new Error(`${error.field}: ${error.message}`);
+  }
+  function add(entity: Edit['entity'], values: Edit['fields']): string {
+    const recordId = randomUUID();
+    write({ entity, recordId, fields: values });
+    return recordId;
+  }
+  const sheet = (today = '2027-01-20') =>
+    new CaseSheet(
+      new FormLibrary(settings, records.list('form')),
+      caseFileOf(records, records.get('incident', incidentId)),
+      today,
+    );
+  const person = (id: string, today?: string) =>
+    sheet(today).people.find(({ injury }) => injury.id === id) as InjurySheet;
+
+  return {
+    settings,
+    admin,
+    incidentId,
+    attempt,
+    write,
+    sheet,
+    person,
+    set: (values: Edit['fields']) => write({ entity: 'incident', recordId: incidentId, fields: values }),
+    addChild: (entity: Edit['entity'], values: Edit['fields'] = {}) => add(entity, { incidentId, ...values }),
+    answer(answers: Record<string, Answer | null>) {
+      for (const [key, value] of Object.entries(answers)) write(answerEdit(sheet(), key, value));
+    },
+    publish(...sections: Section[]) {
+      settings.standardProfile = 'custom';
+      return add('form', {
+        name: { en: 'Ours', nl: '' },
+        revision: records.list('form').length + 1,
+        sections,
+      });
+    },
+  };
+}
