@@ -3,7 +3,7 @@ import { defineText } from '@incident/core/text/define';
 export const chartScreenText = defineText('chartScreen', {
   title: { en: 'Charts', nl: 'Grafieken' },
   period: { en: 'Period', nl: 'Periode' },
-  last12: { en: 'Last 12 months', nl: 'Laatste 12 maanden' },
+  last12: { en: 'Last 12 months', nl: '12 maanden' },
   thisYear: { en: 'This year', nl: 'Dit jaar' },
   lastYear: { en: 'Last year', nl: 'Vorig jaar' },
   thisQuarter: { en: 'This quarter', nl: 'Dit kwartaal' },

@@ -15,7 +15,10 @@ export const insightText = defineText('insights', {
   },
   about: { en: 'about {{number}}', nl: 'ongeveer {{number}}' },
   belowOne: { en: 'less than 1', nl: 'minder dan 1' },
-  mainCategory: { en: '{{number}} were {{category}}.', nl: 'Daarvan {{number}} in {{category}}.' },
+  mainCategory: {
+    en: '{{number}} were {{category}}.',
+    nl: 'Daarvan vielen er {{number}} onder {{category}}.',
+  },
   lowMonth: { en: 'Check that everything was reported.', nl: 'Ga na of alles is gemeld.' },
   quietSite: {
     en: '{{site}} reported {{incidents}} in three months; {{usual}} is usual. Has reporting stopped?',

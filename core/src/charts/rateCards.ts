@@ -44,7 +44,7 @@ export function rateCard({ figures: { rates }, words }: CardInput): Card {
     title: rate('rates'),
     note: rates.hours
       ? `${rate('covers', { period, hours: number(rates.hours, 0) })} ${rate('ratesNote')}`
-      : `${period}. ${missingHoursText(words, rates)}.`,
+      : `${missingHoursText(words, rates)} (${period}).`,
     aside:
       rates.unclassified > 0
         ? { label: rate('noClass'), count: rates.unclassified, drill: casesDrill(rates, UNSET) }

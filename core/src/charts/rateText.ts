@@ -24,7 +24,7 @@ export const rateText = defineText('rates', {
   noClass: { en: 'Injured, no case class yet', nl: 'Getroffen, nog geen letselklasse' },
   base_one: { en: '{{number}} case in {{hours}} h', nl: '{{number}} geval in {{hours}} uur' },
   base_other: { en: '{{number}} cases in {{hours}} h', nl: '{{number}} gevallen in {{hours}} uur' },
-  covers: { en: '{{period}}: {{hours}} hours worked.', nl: '{{period}}: {{hours}} gewerkte uren.' },
+  covers: { en: '{{hours}} hours worked in {{period}}.', nl: '{{hours}} gewerkte uren in {{period}}.' },
   missingHours_one: { en: 'No hours for {{month}}', nl: 'Geen uren voor {{month}}' },
   missingHours_other: { en: 'No hours for {{count}} months', nl: 'Geen uren voor {{count}} maanden' },
   zeroHours: { en: 'No hours were worked', nl: 'Er zijn geen uren gewerkt' },

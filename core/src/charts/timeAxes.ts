@@ -16,10 +16,9 @@ export interface TimeDrawing extends Drawing {
 
 export type FormatCount = (count: number) => string;
 
-const HEIGHT = 216;
+const HEIGHT = { least: 216, most: 280, perWidth: 0.48 };
 const TOP = 20;
 const LINE = LABEL_SIZE + 4;
-const BOTTOM = HEIGHT - 2 * LINE - 4;
 const GAP = 4;
 
 /** Whole, round values from zero to just past the largest: at most four steps. */
@@ -51,17 +50,23 @@ export function withoutOverlap(labels: readonly Label[], width: number): Label[]
   });
 }
 
-function tickLabels(ticks: readonly Tick[], step: number, centre: (index: number) => number, width: number) {
+function tickLabels(
+  ticks: readonly Tick[],
+  step: number,
+  centre: (index: number) => number,
+  width: number,
+  bottom: number,
+) {
   const widest = Math.max(...ticks.map((tick) => labelWidth(tick.short))) + GAP;
   const narrow = widest > step && step >= LABEL_SIZE + GAP && ticks.every((tick) => tick.narrow);
   const every = narrow ? 1 : Math.ceil(widest / step);
   const names = ticks.flatMap((tick, index) =>
     index % every === 0
-      ? [axisLabel((narrow && tick.narrow) || tick.short, centre(index), BOTTOM + LINE)]
+      ? [axisLabel((narrow && tick.narrow) || tick.short, centre(index), bottom + LINE)]
       : [],
   );
   const years = ticks.flatMap(({ year }, index) =>
-    year && year !== ticks[index - 1]?.year ? [axisLabel(year, centre(index), BOTTOM + 2 * LINE)] : [],
+    year && year !== ticks[index - 1]?.year ? [axisLabel(year, centre(index), bottom + 2 * LINE)] : [],
   );
   // A year that starts right after the first column matters more than the one that is ending.
   const [first, second] = years;
@@ -71,12 +76,14 @@ function tickLabels(ticks: readonly Tick[], step: number, centre: (index: number
 
 /** The grid, labels and scales that every chart over time has. */
 export function timeAxes(ticks: readonly Tick[], largest: number, width: number, format: FormatCount) {
+  const height = Math.round(Math.min(HEIGHT.most, Math.max(HEIGHT.least, width * HEIGHT.perWidth)));
+  const bottom = height - 2 * LINE - GAP;
   const counts = countTicks(largest);
   const top = counts[counts.length - 1] ?? 1;
   const left = labelWidth(format(top)) + 2 * GAP;
   const step = (width - left) / ticks.length;
   const centre = (index: number) => left + (index + 0.5) * step;
-  const y = (count: number) => BOTTOM - (count / top) * (BOTTOM - TOP);
+  const y = (count: number) => bottom - (count / top) * (bottom - TOP);
 
   const grid: Shape = {
     path: counts.map((count) => `M${point(left, y(count))}L${point(width, y(count))}`).join(''),
@@ -84,13 +91,13 @@ export function timeAxes(ticks: readonly Tick[], largest: number, width: number,
   };
   const labels = [
     ...counts.map((count) => axisLabel(format(count), left - 2 * GAP, y(count) + LABEL_SIZE / 3, 'end')),
-    ...tickLabels(ticks, step, centre, width),
+    ...tickLabels(ticks, step, centre, width, bottom),
   ];
   const columns = ticks.map((_, index) => ({
     x: left + index * step,
     y: 0,
     width: step,
-    height: BOTTOM + LINE + GAP,
+    height: bottom + LINE + GAP,
   }));
-  return { step, centre, y, grid, labels, frame: { width, height: HEIGHT, columns } };
+  return { step, centre, y, grid, labels, frame: { width, height, columns } };
 }

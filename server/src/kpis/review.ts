@@ -33,11 +33,22 @@ export const reviewText = defineText('review', {
 /** The other pictures print every number that their table has. */
 const withTable = new Set(['trend', 'sites']);
 
-const tableBlock = ({ columns, rows }: Table): Block => ({
-  type: 'table',
-  columns: columns.map((label, index) => (index === 0 ? { label, weight: 1.6 } : { label, align: 'right' })),
-  rows: rows.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]),
-});
+const MARGIN_LETTERS = 3;
+const MOST_LETTERS = 30;
+
+function tableBlock({ columns, rows }: Table): Block {
+  const texts = rows.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
+  const longest = (column: number) => Math.max(...[columns, ...texts].map((row) => row[column]?.length ?? 0));
+  return {
+    type: 'table',
+    columns: columns.map((label, column) => ({
+      label,
+      weight: Math.min(MOST_LETTERS, longest(column)) + MARGIN_LETTERS,
+      ...(column > 0 && { align: 'right' }),
+    })),
+    rows: texts,
+  };
+}
 
 function cardBlocks({ id, title, note, chart, table, aside }: Card, words: Wording): Block[] {
   const blocks: (Block | false | undefined)[] = [

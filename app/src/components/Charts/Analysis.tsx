@@ -9,6 +9,7 @@ import {
 } from '@incident/core/charts/breakdownCards';
 import type { Card, CardInput } from '@incident/core/charts/card';
 import { auditCard, rateCard } from '@incident/core/charts/rateCards';
+import { injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { controlCard } from '@incident/core/charts/trendCards';
 import { labelIn } from '@incident/core/forms/definition';
 import { firstQuestion, offeredQuestions } from '@incident/core/kpis/questions';
@@ -18,11 +19,19 @@ import { useWide } from '../../hooks/useWide';
 import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { PillButton } from '../PillButton';
+import { Row } from '../Row';
 import { SelectField } from '../SelectField';
+import { Stack } from '../Stack';
 import { ChartCard } from './ChartCard';
-import { Grid } from './Grid';
+import { KpiTile } from './KpiTile';
 
 const show = (card: Card | undefined) => card && <ChartCard key={card.id} card={card} />;
+
+/** About equally long when every card has data. */
+const wideColumns = [
+  ['control', 'sites', 'risk', 'body', 'actionAge', 'rates'],
+  ['rootCauses', 'answers', 'observations', 'audit'],
+] as const;
 
 type Props = { input: CardInput; staff: boolean };
 
@@ -30,7 +39,7 @@ type Props = { input: CardInput; staff: boolean };
 export const Analysis = memo(function Analysis({ input, staff }: Props) {
   const t = useText(chartScreenText);
   const navigation = useNavigation();
-  const weights = useWide() ? [1, 1] : [1];
+  const wide = useWide();
   const [chosen, choose] = useState<string>();
   const { facts, figures, words } = input;
   const questions = offeredQuestions(facts).map(({ id, question, ofInjury }) => {
@@ -66,21 +75,30 @@ export const Analysis = memo(function Analysis({ input, staff }: Props) {
     />
   );
 
+  const cards = {
+    control: figures.incidents > 0 && show(controlCard(input)),
+    rootCauses: show(rootCauseCard(input)),
+    sites: show(siteCard(input)),
+    answers,
+    risk: show(riskCard(input)),
+    body: show(bodyCard(input)),
+    actionAge: show(actionAgeCard(input)),
+    observations: show(observationCard(input)),
+    // Wide windows have room for this tile at the top.
+    tile: !wide && facts.hours.length > 0 && <KpiTile key="tile" tile={injuryFrequencyTile(input)} />,
+    rates,
+    audit: staff && show(auditCard(input)),
+  };
+  if (!wide) return Object.values(cards);
+
+  const columns = wideColumns.map((names) => names.map((name) => cards[name])).filter((column) => column.some(Boolean));
   return (
-    <Grid
-      weights={weights}
-      items={[
-        figures.incidents > 0 && show(controlCard(input)),
-        show(rootCauseCard(input)),
-        show(siteCard(input)),
-        answers,
-        show(riskCard(input)),
-        show(bodyCard(input)),
-        show(actionAgeCard(input)),
-        show(observationCard(input)),
-        rates,
-        staff && show(auditCard(input)),
-      ]}
-    />
+    <Row gap="md" align="flex-start">
+      {columns.map((column, index) => (
+        <Stack key={index} grow>
+          {column}
+        </Stack>
+      ))}
+    </Row>
   );
 });

@@ -66,7 +66,11 @@ export function ChartCard({ card: { id, title, note, chart, table, aside }, cont
     <Card title={title} trailing={toggle} testID={`chart-${id}`} style={styles.card}>
       {control}
       {note && <AppText variant="caption">{note}</AppText>}
-      {asTable ? table && <DataTable table={table} label={title} /> : <ChartBody chart={chart} />}
+      {asTable ? (
+        table && <Measured>{(width) => <DataTable table={table} label={title} width={width} />}</Measured>
+      ) : (
+        <ChartBody chart={chart} />
+      )}
       {aside && <DatumRow datum={aside} />}
       {footer}
     </Card>

@@ -27,7 +27,10 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
   const wide = useWide();
   const [split, setSplit] = useState<PieSplit>('category');
   const { facts, figures, words } = input;
-  const tiles = [...headlineTiles(input), ...(facts.hours.length > 0 ? [injuryFrequencyTile(input)] : [])];
+  const tiles = [
+    ...headlineTiles(input),
+    ...(wide && facts.hours.length > 0 ? [injuryFrequencyTile(input)] : []),
+  ];
   const splits = (['category', 'severity'] as const).map((value) => ({ value, label: words.t(value) }));
   const hasIncidents = figures.incidents > 0;
 

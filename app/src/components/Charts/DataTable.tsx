@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { useChartTools } from './chartContext';
 
-type Props = { table: Table; label: string };
+type Props = { table: Table; label: string; width: number };
 
 /** Roughly what a letter takes, to keep the longest word of each column whole. */
 const LETTER = space.sm + size.hairline;
@@ -21,16 +21,22 @@ function columnWidths({ columns, rows }: Table, fontScale: number): number[] {
   });
 }
 
-/** Scrolls sideways where it does not fit. */
-export function DataTable({ table, label }: Props) {
+/** Where it does not fit, each row's name moves above its cells. If that is not enough, it scrolls sideways. */
+export function DataTable({ table, label, width }: Props) {
   const { open } = useChartTools();
   const { fontScale } = useWindowDimensions();
   const widths = columnWidths(table, fontScale);
-  const cell = (column: number) => [styles.cell, { width: widths[column] }, column === 0 && styles.first];
+  const cellsWidth = widths.slice(1).reduce((sum, column) => sum + column, 0);
+  const stacked = cellsWidth <= width && cellsWidth + (widths[0] ?? 0) > width;
+  const cell = (column: number) =>
+    column === 0 && stacked
+      ? styles.above
+      : [styles.cell, { width: widths[column] }, column === 0 && styles.first];
+  const row = [styles.row, stacked && { flexWrap: 'wrap' as const, width }];
   return (
     <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.fill}>
       <View role="table" aria-label={label} style={styles.fill}>
-        <View role="row" style={styles.row}>
+        <View role="row" style={row}>
           {table.columns.map((heading, column) => (
             <View key={column} role="columnheader" style={[cell(column), styles.heading]}>
               <AppText variant="small" align={column > 0 ? 'right' : undefined}>
@@ -39,18 +45,18 @@ export function DataTable({ table, label }: Props) {
             </View>
           ))}
         </View>
-        {table.rows.map((row, index) => (
-          <View key={index} role="row" style={styles.row}>
+        {table.rows.map(({ label: name, cells }, index) => (
+          <View key={index} role="row" style={row}>
             <View role="rowheader" style={cell(0)}>
               <AppText variant="label" color="body">
-                {row.label}
+                {name}
               </AppText>
             </View>
-            {row.cells.map(({ text, drill }, column) => (
+            {cells.map(({ text, drill }, column) => (
               <View key={column} role="cell" style={cell(column + 1)}>
                 {drill ? (
                   <Touchable
-                    aria-label={`${row.label}, ${table.columns[column + 1]}: ${text}`}
+                    aria-label={`${name}, ${table.columns[column + 1]}: ${text}`}
                     onPress={() => open(drill)}
                     style={styles.link}
                   >
@@ -75,8 +81,9 @@ export function DataTable({ table, label }: Props) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', borderBottomWidth: size.hairline, borderColor: colors.border },
-  cell: { flexGrow: 1, minHeight: size.touch, justifyContent: 'center' },
-  first: { flexGrow: 2 },
+  cell: { flexGrow: 1, paddingLeft: space.xs, minHeight: size.touch, justifyContent: 'center' },
+  above: { width: '100%', paddingTop: space.sm, marginBottom: -space.sm },
+  first: { flexGrow: 2, paddingLeft: 0 },
   heading: { minHeight: 0, justifyContent: 'flex-end', paddingBottom: space.sm },
   link: { minHeight: size.touch, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },

@@ -63,7 +63,7 @@ export function KpiTile({ tile: { id, title, value, base, formula, previous, par
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flexGrow: 1 },
   tile: { flexGrow: 1, padding: space.md },
   value: { marginRight: space.xl },
   info: {

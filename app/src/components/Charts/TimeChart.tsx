@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
-import { colors, radius, size, typography } from '../../theme';
+import { colors, radius, size, space, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { useChartTools } from './chartContext';
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0, borderRadius: radius.sm },
   active: { borderWidth: size.hairline, borderColor: colors.off },
   // Room for two lines, so that the cards below stay put while the pointer moves.
-  readout: { minHeight: 2 * typography.caption.lineHeight },
+  readout: { marginTop: space.xs, minHeight: 2 * typography.caption.lineHeight },
 });
