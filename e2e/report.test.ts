@@ -233,3 +233,17 @@ test('an edit that lay open while a colleague changed the same field notes their
   await expect.poll(thread).toContain('Pallet fell off the rack');
   expect(await incidentsOf(admin)).toMatchObject([{ title: 'Pallet fell in aisle 4' }]);
 });
+
+test('in the room that a keyboard leaves, the title and the button are both in view', async () => {
+  const viewport = { width: 320, height: 300 };
+  const { page } = await product.open(await product.newOrganisation(), {
+    path: '/report',
+    context: { viewport },
+  });
+  const isOnTop = (element: Element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  };
+  await expect.poll(() => titleField(page).evaluate(isOnTop)).toBe(true);
+  expect(await button(page, 'Report').evaluate(isOnTop)).toBe(true);
+});

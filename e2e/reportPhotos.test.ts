@@ -26,7 +26,7 @@ async function storedPhoto(account: Account) {
   return { width, height, exif };
 }
 
-test('a sideways photo is stored upright, scaled and without metadata, and opens full screen', async () => {
+test('a sideways photo is stored upright, scaled and without metadata, and zooms full screen', async () => {
   const { admin, page, accessibilityFaults } = await openForm();
   const sideways = sharp(await testPhoto({ width: 4000, height: 3000 })).withMetadata({ orientation: 6 });
   await attach(page, [jpeg(await sideways.toBuffer())]);
@@ -39,6 +39,18 @@ test('a sideways photo is stored upright, scaled and without metadata, and opens
   // The plain photo shows first, and a double tap does nothing until the zoom has loaded.
   await page.getByTestId('zoomable').dblclick({ delay: 30 });
   await expect.poll(async () => (await full.boundingBox())?.width).toBe(900);
+
+  const touch = await page.context().newCDPSession(page);
+  const fingers = (apart: number) => [
+    { x: 180 - apart, y: 400, id: 1 },
+    { x: 180 + apart, y: 400, id: 2 },
+  ];
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(150) });
+  for (let apart = 140; apart >= 20; apart -= 10) {
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(apart) });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await full.boundingBox())?.width).toBe(360);
   await button(page, 'Close').click();
 
   await tapReport(page);

@@ -17,6 +17,7 @@ async function show(launching: () => Promise<App>) {
   const happen = (event: () => unknown) => act(async () => void (event(), await settle()));
   await happen(() => {});
   return {
+    app,
     view,
     happen,
     AppState,
@@ -107,6 +108,14 @@ test('killed behind the camera, even an empty form comes back with the photo, on
   await type('What happened?', 'Clamp fell');
   await tap('Report');
   expect(incidents().map(({ photoPaths }) => photoPaths.length)).toEqual([1]);
+});
+
+test('the photo also comes back when Android ended only the screens', async () => {
+  const first = await beginReport();
+  Object.assign(phone, { killsBehindPicker: true, toPick: ['4000x3000'] });
+  await first.tap('Camera');
+  const { view } = await show(async () => first.app);
+  expect(view.queryByText(/1 photo/)).not.toBeNull();
 });
 
 test('with the storage full nothing is "saved", the form stays, and it can go without photos', async () => {

@@ -10,6 +10,7 @@ import {
   type ReportForm,
 } from '@incident/core/report/form';
 import { editOf } from '@incident/core/report/submit';
+import { coalesce } from '@incident/core/sync/device/turns';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { takePendingPhotos } from '../device/photos';
@@ -96,7 +97,7 @@ function update(id: string, step: (form: HeldForm) => HeldForm): Promise<void> {
 export const openForm = (form: ReportForm) => hold(unfinishedForm(form.incidentId) ?? form);
 
 export function leaveForm(id: string): void {
-  if (unfinishedForm(id)) return;
+  if (unfinishedForm(id) || (held(id)?.picking && !held(id)?.ended)) return;
   useReportForms.setState(({ forms: { [id]: left, ...forms } }) => ({ forms }));
 }
 
@@ -150,6 +151,19 @@ export async function submitForm(id: string, status?: IncidentStatus): Promise<v
     .catch((error) => console.warn('Could not remember the site', error));
 }
 
+/**
+ * Gives a form the photos that the picker returned while its screen was gone. Behind the camera Android may
+ * end the whole app, or only its screens, so this runs at start and whenever Home is built anew.
+ */
+export const attachPendingPhotos = coalesce(async () => {
+  for (const { incidentId: id, picking, values } of Object.values(useReportForms.getState().forms)) {
+    if (!picking) continue;
+    const room = photoLimits.count - values.photoPaths.length;
+    await keepPhotos(await takePendingPhotos(), room, (path) => addPhoto(id, path));
+    await markPicking(id, false);
+  }
+});
+
 async function restore({ engine }: Workspace): Promise<void> {
   const [stored, lastSiteId] = await Promise.all([
     engine.listKept<ReportForm>(FORM),
@@ -160,15 +174,8 @@ async function restore({ engine }: Workspace): Promise<void> {
   const byId = Object.fromEntries(forms.map((form) => [form.incidentId, form]));
   useReportForms.setState((state) => ({ forms: { ...byId, ...state.forms }, lastSiteId, loaded: true }));
 
-  for (const { incidentId: id, picking, values } of forms) {
-    if (picking) {
-      await keepPhotos(await takePendingPhotos(), photoLimits.count - values.photoPaths.length, (path) =>
-        addPhoto(id, path),
-      );
-      await markPicking(id, false);
-    }
-    if (!unfinishedForm(id)) await end(id);
-  }
+  await attachPendingPhotos();
+  for (const { incidentId } of forms) if (!unfinishedForm(incidentId)) await end(incidentId);
 }
 
 followWorkspace((workspace) => {

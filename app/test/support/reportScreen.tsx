@@ -14,7 +14,11 @@ const Stack = createNativeStackNavigator<Params>();
 const Home = ({ navigation }: ScreenProps<'Home'>) => (
   <>
     <UnfinishedReports />
-    <Button title="New report" onPress={() => navigation.navigate('QuickReport')} />
+    <Button
+      title="New report"
+      accessibilityLabel="New report"
+      onPress={() => navigation.navigate('QuickReport')}
+    />
   </>
 );
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useUnfinishedForms } from '../../store/reportForms';
+import { attachPendingPhotos, useUnfinishedForms } from '../../store/reportForms';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -16,6 +17,10 @@ export function UnfinishedReports() {
   const t = useText(reportText);
   const format = useFormat();
   const navigation = useNavigation();
+  useEffect(() => {
+    attachPendingPhotos().catch((error) => console.warn('Could not recover the photo', error));
+  }, []);
+
   return useUnfinishedForms().map((form) => {
     const { incidentId, original, values } = form;
     const photos = values.photoPaths.length > 0 && t('photos', { count: values.photoPaths.length });
