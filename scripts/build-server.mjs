@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const source = path.join(root, 'server/src');
-const outdir = path.join(root, process.argv[2] ?? 'dist/server');
+const outdir = path.join(root, process.argv.slice(2).find((word) => !word.startsWith('--')) ?? 'dist/server');
 
 const { dependencies } = JSON.parse(await readFile(path.join(root, 'package.json'), 'utf8'));
 const workers = (await readdir(source, { recursive: true })).filter((file) => file.endsWith('.worker.ts'));
