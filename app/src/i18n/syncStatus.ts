@@ -42,3 +42,15 @@ export const syncStatusText = defineText('syncStatus', {
     nl: "Het staat alleen op dit apparaat. De foto's, en alles wat je eraan hebt toegevoegd, verdwijnen ook.",
   },
 });
+
+/** The kinds of record that the history has no name for. */
+export const kindText = defineText('kinds', {
+  observation: { en: 'Observation', nl: 'Observatie' },
+  message: { en: 'Message', nl: 'Bericht' },
+  site: { en: 'Site', nl: 'Locatie' },
+  member: { en: 'Member', nl: 'Gebruiker' },
+  organisation: { en: 'Organisation', nl: 'Organisatie' },
+  form: { en: 'Form', nl: 'Formulier' },
+  hours: { en: 'Hours worked', nl: 'Gewerkte uren' },
+  record: { en: 'Record', nl: 'Item' },
+});

@@ -62,6 +62,7 @@ export const screens = [
   }),
 
   // Sync
+  screen('SyncStatus', { path: 'outbox', load: () => import('../screens/SyncStatus') }),
 
   // Administration
   screen('OrganisationSettings', {

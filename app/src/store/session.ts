@@ -1,7 +1,6 @@
+import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { problem, Refusal } from '@incident/core/problems';
-import type { Industry } from '@incident/core/records/organisation';
 import type { Account } from '@incident/core/sync/device/engine';
-import type { Language } from '@incident/core/text/define';
 import { api } from '../api/client';
 import { createHttp } from '../api/http';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../device/background';
@@ -12,10 +11,6 @@ import { announceSynced, driveSync } from './sync';
 import { clearWorkspace, closeWorkspace, openWorkspace, scopeOf } from './workspace';
 
 export { useSession };
-
-export type Registration = { email: string; password: string; name: string; language?: Language } & (
-  { organisation: { name: string; industry: Industry; timeZone?: string } } | { inviteCode: string }
-);
 
 interface LastSignIn {
   serverUrl: string;
@@ -37,7 +32,8 @@ async function enter({ serverUrl, account }: LastSignIn, token: string | undefin
   const workspace = await openWorkspace(account, { serverUrl, token }, announceSynced);
   useSession.setState({ workspace, serverUrl, lapsed: !token, status: token ? 'signedIn' : 'signedOut' });
   if (!token) return;
-  stopDriving = driveSync(workspace);
+  // Who has lost access to the organisation keeps none of its records.
+  stopDriving = driveSync(workspace, () => void signOut());
   scheduleBackgroundSync().catch((error) => console.warn('No background sync', error));
 }
 
@@ -82,8 +78,7 @@ export async function setServerUrl(typed: string): Promise<void> {
 async function authenticate(path: string, body: object): Promise<void> {
   const { serverUrl, workspace, lapsed } = useSession.getState();
   if (!serverUrl) throw new Refusal('required', { field: 'serverUrl' });
-  const { token, member, organisation } = (await anonymous.post<Account & { token?: string }>(path, body))
-    .data;
+  const { token, member, organisation } = (await anonymous.post<SignedIn>(path, body)).data;
   if (!token) throw new Refusal('unreachable');
   const signedIn = { serverUrl, account: { member, organisation } };
 

@@ -1,3 +1,6 @@
+import { textLimits } from '@incident/core/records/values';
+import type { QueueEntry } from '@incident/core/sync/device/entry';
+import { derivedId } from '@incident/core/sync/ids';
 import { initialStatus, type SyncStatus } from '@incident/core/sync/device/status';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useSyncExternalStore } from 'react';
@@ -68,10 +71,23 @@ export async function discardRefused(key: string): Promise<void> {
   void syncNow();
 }
 
+/** Puts what a refused change said in its incident's thread, in as many messages as it takes, and drops the change. */
+export async function postRefusedText({ key, change, incidentId }: QueueEntry, text: string): Promise<void> {
+  const characters = [...text];
+  for (let start = 0; start < characters.length; start += textLimits.message) {
+    const fields = { incidentId, text: characters.slice(start, start + textLimits.message).join('') };
+    const recordId = derivedId(change.id, 'posted', start);
+    if (fields.text.trim()) await currentWorkspace().engine.save({ entity: 'message', recordId, fields });
+  }
+  await discardRefused(key);
+}
+
 /** Syncs on reconnecting and on coming to the front, until the returned function is called. */
-export function driveSync({ engine, scheduler }: Workspace): () => void {
+export function driveSync({ engine, scheduler }: Workspace, onDeactivated: () => void): () => void {
   const stopWatchingStatus = engine.status.subscribe(() => {
-    if (engine.status.current.failure?.code === 'unauthorized') noteLapsed();
+    const code = engine.status.current.failure?.code;
+    if (code === 'unauthorized') noteLapsed();
+    if (code === 'deactivated') onDeactivated();
   });
   const stopWatchingNetwork = watchNetwork((isConnected) => {
     const hasReturned = isConnected && !useHasNetwork.getState();

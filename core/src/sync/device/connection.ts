@@ -98,8 +98,12 @@ export class Connection {
   }
 }
 
+/** Whether nothing will get through until the user has signed in again. */
+export const needsSignIn = (failure: Problem | undefined) =>
+  failure?.code === 'unauthorized' || failure?.code === 'deactivated';
+
 /** Whether the error is a verdict on what was sent, so that sending the same again is of no use. */
 export function isVerdict(error: unknown): error is Refusal {
-  const passing = ['unreachable', 'unauthorized', 'deactivated', 'too_many_requests', 'server_error'];
-  return error instanceof Refusal && !passing.includes(error.problem.code);
+  const passing = ['unreachable', 'too_many_requests', 'server_error'];
+  return error instanceof Refusal && !passing.includes(error.problem.code) && !needsSignIn(error.problem);
 }

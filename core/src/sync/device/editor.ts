@@ -107,7 +107,7 @@ export class Editor {
   }
 
   discard(key: string): Promise<void> {
-    return this.withRefused(key, (entry) => (entry.pushed ? this.dropFile(entry) : this.drop(entry)));
+    return this.withRefused(key, (entry) => (entry.pushed ? this.dropFiles(entry) : this.drop(entry)));
   }
 
   private withRefused(key: string, task: (entry: QueueEntry) => Promise<void>): Promise<void> {
@@ -118,7 +118,7 @@ export class Editor {
   }
 
   private async renew(
-    { refusal, awaits, ...entry }: QueueEntry,
+    { refusal, refusedFiles, awaits, ...entry }: QueueEntry,
     corrections?: Edit['fields'],
   ): Promise<void> {
     if (entry.pushed) return this.commit([entry]);
@@ -151,12 +151,14 @@ export class Editor {
     return this.commit([], [...dependants, entry]);
   }
 
-  private async dropFile({ refusal, ...entry }: QueueEntry): Promise<void> {
-    const [id, ...unsentFiles] = entry.unsentFiles!;
-    await this.commit([{ ...entry, unsentFiles, files: entry.files!.filter((other) => other !== id) }]);
+  private async dropFiles({ refusal, refusedFiles = [], ...entry }: QueueEntry): Promise<void> {
+    const others = (ids?: string[]) => ids?.filter((id) => !refusedFiles.includes(id));
+    await this.commit([{ ...entry, files: others(entry.files), unsentFiles: others(entry.unsentFiles) }]);
+    for (const id of refusedFiles) await this.takeOff(entry.change, mediaPathOf(id));
+  }
 
-    const { entity, recordId } = entry.change;
-    const path = mediaPathOf(id!);
+  /** So that others are not told for ever that the file is on its way. */
+  private async takeOff({ entity, recordId }: Change, path: string): Promise<void> {
     const record = this.parts.view.get(entity, recordId) as AnyRecord | undefined;
     const field = Object.keys(record ?? {}).find((name) => [record![name]].flat().includes(path));
     if (!field) return;

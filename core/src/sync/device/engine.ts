@@ -4,7 +4,7 @@ import type { Member } from '../../records/member';
 import type { Organisation } from '../../records/organisation';
 import { DAY } from '../../time/calendar';
 import type { Edit } from '../protocol';
-import { Connection } from './connection';
+import { Connection, needsSignIn } from './connection';
 import { ServerCopy } from './copy';
 import { Editor } from './editor';
 import { clearAllButUnsent, forgetOldWork, KEPT } from './housekeeping';
@@ -186,7 +186,7 @@ export class SyncEngine {
       if (cancelled?.aborted || this.closing.signal.aborted) return false;
       // All that can fail besides the network is storage.
       const failure = error instanceof Refusal ? error.problem : problem('storage_failed');
-      if (failure.code === 'unauthorized') this.puller.knowsEpoch = false;
+      if (needsSignIn(failure)) this.puller.knowsEpoch = false;
       this.status.post({ failure });
       return false;
     }

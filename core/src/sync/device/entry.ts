@@ -17,12 +17,14 @@ export interface QueueEntry {
   /** The media ids that the change adds, and those of them that the server does not have yet. */
   files?: string[];
   unsentFiles?: string[];
+  /** Those of the unsent files that the server refused. */
+  refusedFiles?: string[];
   /** Set once the server has applied the change. */
   pushed?: Watermark;
   number?: number;
   /** The server had this once, and lost it or may have lost it in a restore. */
   resent?: boolean;
-  /** Why the change was refused or, once `pushed` is set, the first of `unsentFiles`. */
+  /** Why the change was refused or, once `pushed` is set, the last of `refusedFiles`. */
   refusal?: Problem;
   /** The record that a restore took away. The change goes again when its author has brought it back. */
   awaits?: RecordKey;

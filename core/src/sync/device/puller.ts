@@ -73,15 +73,15 @@ export class Puller {
     await this.retire();
   }
 
-  /** The server keeps its refusal under the first id, so the change goes again under a new one. */
+  /** With the current epoch, a second refusal is final. */
   private async resumeAwaiting(): Promise<void> {
-    const { copy, queue, view, ports } = this.parts;
+    const { copy, queue, view } = this.parts;
     const resumed = queue.entries
       .filter(({ awaits }) => awaits && copy.confirms(...awaits))
       .map(({ awaits, refusal, ...entry }) => ({
         ...entry,
         epoch: copy.epoch,
-        change: { ...entry.change, id: ports.newId(), base: undefined },
+        change: { ...entry.change, base: undefined },
       }));
     if (!resumed.length) return;
     await queue.update(resumed);

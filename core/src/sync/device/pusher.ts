@@ -7,12 +7,20 @@ import type { RecordKey } from './copy';
 import { hasUnsentFiles, isBookkeeping, sendable, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
 
-/** Under the 1 MB that many proxies accept, for text in Latin script. Any other shrinks on a 413. */
-const BATCH_CHARACTERS = 750_000;
+/** Under the 1 MB that many proxies accept. */
+const LARGEST_BATCH = 750_000;
+/** What even a poor link carries. A single change may be larger. */
+const SMALLEST_BATCH = 16_000;
+
+const utf8 = new TextEncoder();
+const bytesOf = (text: string) => (/[\u0080-\uffff]/.test(text) ? utf8.encode(text).length : text.length);
 
 /** Sends the queue's changes, and records what the server made of them. */
 export class Pusher {
-  private batchCharacters = BATCH_CHARACTERS;
+  /** Lowered for good when something on the way refuses a batch. */
+  private acceptedBytes = LARGEST_BATCH;
+  /** Halves when a batch does not get through, and grows back slowly. */
+  private carriedBytes = LARGEST_BATCH;
 
   constructor(private readonly parts: Parts) {}
 
@@ -22,36 +30,41 @@ export class Pusher {
 
   async run(): Promise<void> {
     for (let batch = this.nextBatch(); batch.entries.length; batch = this.nextBatch()) {
-      const { entries, json } = batch;
+      const { entries, json, bytes } = batch;
       try {
         const changeIds = entries.map(({ change }) => change.id);
         await this.record(entries, await this.parts.connection.push(json, changeIds));
+        this.carriedBytes = Math.min(this.carriedBytes * 1.25, LARGEST_BATCH);
       } catch (error) {
-        if (!isVerdict(error)) throw error;
-        if (entries.length > 1) this.batchCharacters = json.length / 2;
+        if (!isVerdict(error)) {
+          this.carriedBytes = Math.max(bytes / 2, SMALLEST_BATCH);
+          throw error;
+        }
+        if (entries.length > 1) this.acceptedBytes = bytes / 2;
         else await this.refuse([[entries[0]!, error.problem]]);
       }
     }
   }
 
-  private nextBatch(): { entries: QueueEntry[]; json: string } {
+  private nextBatch(): { entries: QueueEntry[]; json: string; bytes: number } {
     const { queue, copy, ports, deviceId } = this.parts;
     const entries: QueueEntry[] = [];
     const changes: string[] = [];
-    let characters = 0;
+    const limit = Math.min(this.acceptedBytes, this.carriedBytes);
+    let bytes = 0;
     for (const entry of sendable(queue.entries)) {
       const { change, epoch } = entry;
       const json = JSON.stringify(
         change.base && epoch !== copy.epoch ? { ...change, base: undefined } : change,
       );
-      characters += json.length;
-      if (entries.length && (characters > this.batchCharacters || entries.length === syncLimits.changes))
-        break;
+      const total = bytes + bytesOf(json);
+      if (entries.length && (total > limit || entries.length === syncLimits.changes)) break;
+      bytes = total;
       entries.push(entry);
       changes.push(json);
     }
     const json = `{"deviceId":"${deviceId}","sentAt":"${instantNow(ports)}","changes":[${changes.join(',')}]}`;
-    return { entries, json };
+    return { entries, json, bytes };
   }
 
   private async record(entries: QueueEntry[], { results, pushed }: PushReply): Promise<void> {

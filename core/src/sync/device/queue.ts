@@ -126,11 +126,13 @@ export class Queue {
       const isLost = (entry: QueueEntry) => entry.pushed !== undefined && entry.pushed.epoch !== epoch;
       const log = [...(await this.readLog())].filter(([, entries]) => entries.some(isLost));
       const logged = log.flatMap(([, entries]) => entries).filter(({ key }) => !this.byKey.has(key));
-      const again = [...logged, ...this.entries.filter(isLost)].map(({ pushed, refusal, ...entry }) => ({
-        ...entry,
-        unsentFiles: entry.files,
-        resent: true,
-      }));
+      const again = [...logged, ...this.entries.filter(isLost)].map(
+        ({ pushed, refusal, refusedFiles, ...entry }) => ({
+          ...entry,
+          unsentFiles: entry.files,
+          resent: true,
+        }),
+      );
       if (again.length) await this.write(again, []);
       if (log.length) await this.ports.storage.write(log.map(([key]) => [key, null]));
     });

@@ -1,3 +1,4 @@
+import { needsSignIn } from './connection';
 import type { SyncEngine } from './engine';
 
 const FIRST_RETRY = 1000;
@@ -55,8 +56,8 @@ export class Scheduler {
   }
 
   private retryLater(): void {
-    const needsSignIn = this.engine.status.current.failure?.code === 'unauthorized';
-    if (this.isStopped || needsSignIn || !(this.isInFront || this.engine.hasWork)) return;
+    if (this.isStopped || needsSignIn(this.engine.status.current.failure)) return;
+    if (!(this.isInFront || this.engine.hasWork)) return;
     clearTimeout(this.timer);
     this.timer = setTimeout(() => void this.syncNow(), retryDelay(++this.failures));
   }

@@ -2,15 +2,19 @@ import { Refusal } from '../../problems';
 import { filesOf } from '../../records/kinds';
 import { isVerdict } from './connection';
 import { covers } from './copy';
-import { hasUnsentFiles, mediaPathOf, type QueueEntry } from './entry';
+import { mediaPathOf, type QueueEntry } from './entry';
 import type { Parts } from './parts';
 
 /** Sends the files of changes that the server has applied, one at a time. */
 export class Uploader {
   constructor(private readonly parts: Parts) {}
 
-  private next(): QueueEntry | undefined {
-    return this.parts.queue.entries.find((entry) => entry.pushed && !entry.refusal && hasUnsentFiles(entry));
+  private next(): [entry: QueueEntry, id: string] | undefined {
+    for (const entry of this.parts.queue.entries) {
+      const id = entry.pushed && entry.unsentFiles?.find((file) => !entry.refusedFiles?.includes(file));
+      if (id) return [entry, id];
+    }
+    return undefined;
   }
 
   get hasWork(): boolean {
@@ -20,13 +24,16 @@ export class Uploader {
   async run(): Promise<void> {
     const { queue, board } = this.parts;
     try {
-      for (let entry = this.next(); entry; entry = this.next()) {
-        const [id, ...others] = entry.unsentFiles!;
-        const refusal = await this.send(entry, id!);
+      for (let next = this.next(); next; next = this.next()) {
+        const [{ key, pushed }, id] = next;
+        const refusal = (await this.send(...next))?.problem;
+        const entry = queue.get(key);
         // After a restore the entry has started over, and this upload does not count.
-        if (queue.get(entry.key)?.pushed?.epoch !== entry.pushed!.epoch) continue;
+        if (!entry || entry.pushed?.epoch !== pushed?.epoch) continue;
         await queue.update([
-          refusal ? { ...entry, refusal: refusal.problem } : { ...entry, unsentFiles: others },
+          refusal
+            ? { ...entry, refusal, refusedFiles: [...(entry.refusedFiles ?? []), id] }
+            : { ...entry, unsentFiles: entry.unsentFiles?.filter((other) => other !== id) },
         ]);
         board.post();
       }

@@ -1,0 +1,70 @@
+import { syncText } from '../../i18n/sync';
+import { syncStatusText } from '../../i18n/syncStatus';
+import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { askToSignIn, useSession } from '../../store/session';
+import { syncNow, useOnline, useSyncStatus, useUnsyncedCount } from '../../store/sync';
+import { colors } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+
+export function Summary() {
+  const t = useText(syncStatusText);
+  const banner = useText(syncText);
+  const format = useFormat();
+  const describe = useProblemText();
+  const lapsed = useSession((session) => session.lapsed);
+  const online = useOnline();
+  const count = useUnsyncedCount();
+  const { syncing, failure, lastSuccessAt, download } = useSyncStatus((status) => status);
+
+  const obstacle = lapsed ? banner('signInToSend') : online ? failure && describe(failure) : t('offline');
+  const progress =
+    download &&
+    banner('downloading', {
+      received: format.number(download.received),
+      total: format.number(download.total),
+    });
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon
+          size="xl"
+          name={count ? 'cloud-upload-outline' : 'cloud-done-outline'}
+          color={count ? colors.warning : colors.success}
+        />
+        <Stack gap="xxs" grow aria-live="polite">
+          <AppText variant="heading">{count ? banner('unsynced', { count }) : t('allSent')}</AppText>
+          <AppText variant="caption">
+            {lastSuccessAt ? t('lastSuccess', { time: format.date(lastSuccessAt, 'dateTime') }) : t('never')}
+          </AppText>
+        </Stack>
+      </Row>
+      {obstacle && <Notice tone="warning" text={obstacle} />}
+      {download && progress && (
+        <Stack gap="xs">
+          <AppText variant="caption">{progress}</AppText>
+          <ProgressBar value={download.received / download.total} label={progress} />
+        </Stack>
+      )}
+      {lapsed ? (
+        <PillButton icon="log-in-outline" label={t('signIn')} onPress={askToSignIn} />
+      ) : (
+        <PillButton
+          variant="secondary"
+          icon="sync-outline"
+          label={t('syncNow')}
+          busy={syncing}
+          onPress={() => void syncNow()}
+        />
+      )}
+    </Card>
+  );
+}

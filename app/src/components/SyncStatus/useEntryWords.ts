@@ -1,0 +1,55 @@
+import type { QueueEntry } from '@incident/core/sync/device/entry';
+import { useFieldWords } from '../../hooks/useFieldWords';
+import { historyText } from '../../i18n/history';
+import { kindText, syncStatusText } from '../../i18n/syncStatus';
+import { useText } from '../../i18n/useText';
+import { currentRecords } from '../../store/records';
+
+export interface FieldLine {
+  field: string;
+  label: string;
+  value: string;
+  /** Free text, which the user can correct here or post to the thread. */
+  isTyped: boolean;
+}
+
+const typedFields = ['title', 'name', 'description', 'text', 'findings', 'address'];
+const internalFields = ['incidentId', 'addressSource', 'locationOff', 'attachmentPath', 'lat', 'lng'];
+
+const isIn = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table =>
+  Object.hasOwn(table, key);
+
+/** Words a queued change: what it is about, and what it holds. */
+export function useEntryWords() {
+  const t = useText(syncStatusText);
+  const kinds = useText(kindText);
+  const history = useText(historyText);
+  const fields = useFieldWords();
+
+  function kind({ change }: QueueEntry): string {
+    const entity: string = change.entity;
+    if (isIn(historyText.phrases, entity)) return history(entity);
+    return kinds(isIn(kindText.phrases, entity) ? entity : 'record');
+  }
+
+  function step({ change, creates }: QueueEntry): string {
+    if (change.op === 'delete') return t('deleted');
+    return t(creates ? 'created' : 'changed');
+  }
+
+  return {
+    title: (entry: QueueEntry) =>
+      entry.title ?? currentRecords().get('incident', entry.incidentId ?? '')?.title ?? kind(entry),
+    summary: (entry: QueueEntry, detail = step(entry)) => `${kind(entry)} · ${detail}`,
+    lines: ({ change: { entity, fields: values, add } }: QueueEntry): FieldLine[] =>
+      Object.entries({ ...values, ...add })
+        .filter(([field]) => !internalFields.includes(field))
+        .map(([field, value]) => ({
+          field,
+          label: field === 'text' ? kinds('message') : fields.name(entity, field),
+          value: fields.value(entity, field, value),
+          isTyped: typeof value === 'string' && typedFields.includes(field),
+        }))
+        .filter(({ value }) => value !== ''),
+  };
+}

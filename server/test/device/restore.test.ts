@@ -1,0 +1,53 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { markRestore } from '../../src/sync/restore';
+import { registerTeam } from '../support/client';
+import { TestDevice } from '../support/device';
+import { startTestServer } from '../support/server';
+import { notesAt, statusOfFile } from './support';
+
+test('after a restore from last night’s backup, devices send again what the server lost, in any order', async () => {
+  const yesterday = await startTestServer();
+  const { admin, coordinator, reporter } = await registerTeam(yesterday.url);
+  await reporter.report({ title: 'In the backup' });
+  await yesterday.stop();
+  const backup = await yesterday.store.copy();
+
+  const today = await startTestServer({ store: yesterday.store });
+  const phone = await TestDevice.synced(await reporter.login(today.url));
+  const photo = await phone.takePhoto();
+  const lost = await phone.report({ title: 'After the backup', photoPaths: [photo] });
+  await phone.sync();
+  const desk = await TestDevice.synced(await coordinator.login(today.url));
+  await desk.edit('incident', lost, { status: 'investigating' });
+  await desk.create('message', { incidentId: lost, text: 'Which rack?' });
+  await desk.sync();
+  await today.close();
+
+  const restored = await startTestServer({ store: backup });
+  onTestFinished(restored.close);
+  await markRestore(restored.services.db);
+  for (const member of [admin, coordinator, reporter]) await member.login(restored.url);
+  await admin.report({ title: 'Takes number 2' });
+
+  await desk.restart();
+  await desk.sync();
+  expect(desk.status.refused).toBe(0);
+  expect(desk.status.unsynced.size).toBe(2);
+
+  await phone.restart();
+  await phone.sync();
+  await desk.sync();
+  expect(desk.status.unsynced.size).toBe(0);
+  expect(desk.incident(lost)).toMatchObject({
+    number: 3,
+    title: 'After the backup',
+    status: 'investigating',
+    reporterUid: reporter.uid,
+  });
+  expect((await admin.all('message')).filter(({ text }) => text)).toMatchObject([
+    { text: 'Which rack?', authorUid: coordinator.uid },
+  ]);
+  expect(await notesAt(admin)).toEqual([{ kind: 'renumbered', from: 2, to: 3 }]);
+  expect(await statusOfFile(admin, photo)).toBe(200);
+  expect(await admin.all('incident')).toHaveLength(3);
+});

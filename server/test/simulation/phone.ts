@@ -1,0 +1,78 @@
+import { Refusal } from '@incident/core/problems';
+import { SyncEngine } from '@incident/core/sync/device/engine';
+import type { QueueEntry } from '@incident/core/sync/device/entry';
+import type { SignedIn } from '@incident/core/accounts/protocol';
+import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
+import type { Network } from './network';
+import type { World } from './world';
+
+/** A device that runs the real engine, and can be killed between any two writes to its storage. */
+export class Phone {
+  engine!: SyncEngine;
+  clockAhead = 0;
+  readonly files = new MemoryFiles();
+  private readonly values = new Map<string, string>();
+  private signedIn!: SignedIn;
+  /** How many more writes this run of the app will make. */
+  private life = { writesLeft: Infinity };
+
+  constructor(
+    readonly uid: string,
+    private readonly world: World,
+    private readonly network: Network,
+    private readonly newId: () => string,
+  ) {}
+
+  readonly now = () => this.world.now + this.clockAhead;
+
+  get entries(): QueueEntry[] {
+    return [...this.engine.status.current.unsynced.values()].flatMap(({ entries }) => entries);
+  }
+
+  async signIn() {
+    this.signedIn = await this.world.signIn(this.uid);
+    await this.restart();
+  }
+
+  killAfter(writes: number) {
+    if (this.life.writesLeft >= 0) this.life.writesLeft = writes;
+  }
+
+  async restart() {
+    this.life.writesLeft = -1;
+    await this.engine?.close();
+    const life = (this.life = { writesLeft: Infinity });
+    const storage = new MemoryStorage(this.values);
+    storage.beforeWrite = () => {
+      if (--life.writesLeft < 0) throw new Error('Killed');
+    };
+    const transport = this.network.transportFor(this.uid, this.signedIn.token);
+    this.engine = await SyncEngine.open(
+      { storage, files: this.files, transport, now: this.now, newId: this.newId },
+      this.signedIn,
+    );
+  }
+
+  async signOutAndIn() {
+    await this.restart();
+    await this.engine.closeAndClear();
+    await this.signIn();
+  }
+
+  /** Does what the user would on picking the phone up: starts the app, or signs in again. */
+  async wake() {
+    if (this.engine.status.current.failure?.code === 'unauthorized') await this.signIn();
+    else if (this.life.writesLeft < 0) await this.restart();
+  }
+
+  /** Resolves to the entry that the action added to the queue, if it added one. */
+  async act(action: (engine: SyncEngine) => Promise<void>): Promise<QueueEntry | undefined> {
+    const before = new Set(this.entries.map(({ change }) => change.id));
+    try {
+      await action(this.engine);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+    return this.entries.findLast(({ change }) => !before.has(change.id));
+  }
+}
