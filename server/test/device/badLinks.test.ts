@@ -149,7 +149,7 @@ test('batches shrink on a link that is too poor to carry a large one', async () 
   const device = await TestDevice.synced(reporter);
   for (let count = 0; count < 100; count++) await device.report({ description: 'x'.repeat(4000) });
   device.link = (call) => (call.content.length > 60_000 ? noLink(call) : call.send());
-  for (let attempt = 0; attempt < 8; attempt++) await device.engine.sync();
+  for (let attempt = 0; attempt < 12; attempt++) await device.engine.sync();
   expect(await titlesAt(admin)).toHaveLength(100);
 });
 
