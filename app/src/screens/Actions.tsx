@@ -1,6 +1,11 @@
 import { ActionList } from '../components/Actions/ActionList';
+import { WithSelection } from '../components/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Actions(props: ScreenProps<'Actions'>) {
-  return <ActionList {...props} />;
+  return (
+    <WithSelection drill={props.route.params?.drill}>
+      {(selection) => <ActionList {...props} selection={selection} />}
+    </WithSelection>
+  );
 }

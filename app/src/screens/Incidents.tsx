@@ -1,6 +1,11 @@
 import { IncidentList } from '../components/Incidents/IncidentList';
+import { WithSelection } from '../components/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Incidents(props: ScreenProps<'Incidents'>) {
-  return <IncidentList {...props} />;
+  return (
+    <WithSelection drill={props.route.params?.drill}>
+      {(selection) => <IncidentList {...props} selection={selection} />}
+    </WithSelection>
+  );
 }

@@ -1,6 +1,11 @@
 import { ObservationList } from '../components/Observations/ObservationList';
+import { WithSelection } from '../components/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Observations(props: ScreenProps<'Observations'>) {
-  return <ObservationList {...props} />;
+  return (
+    <WithSelection drill={props.route.params?.drill}>
+      {(selection) => <ObservationList {...props} selection={selection} />}
+    </WithSelection>
+  );
 }
