@@ -14,7 +14,7 @@ import { Touchable } from '../components/Touchable';
 import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
-import { isSidebarDestination, isTab, sidebarDestinations } from './destinations';
+import { isSidebarDestination, isTab, sidebarDestinations, type Destination } from './destinations';
 import type { ScreenName } from './params';
 
 type Props = {
@@ -31,7 +31,7 @@ export function Sidebar({ state, navigation, available }: Props) {
     .filter(isSidebarDestination)
     .pop();
 
-  function open(name: ScreenName) {
+  function open(name: Destination['name'] | 'QuickReport') {
     if (isTab(name)) navigation.navigate('Tabs', { screen: name }, { pop: true });
     else navigation.navigate(name, undefined, { pop: true });
   }

@@ -48,6 +48,11 @@ export type Params = {
   Notifications: undefined;
 
   Admin: undefined;
+  Members: undefined;
+  Sites: undefined;
+  Automation: undefined;
+  Webhooks: undefined;
+  ApiKeys: undefined;
 
   OrganisationSettings: undefined;
   FormEditor: undefined;

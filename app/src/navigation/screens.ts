@@ -65,6 +65,20 @@ export const screens = [
   screen('SyncStatus', { path: 'outbox', load: () => import('../screens/SyncStatus') }),
 
   // Administration
+  screen('Admin', { path: 'admin', load: () => import('../screens/Admin'), access: ['admin'] }),
+  screen('Members', { path: 'admin/members', load: () => import('../screens/Members'), access: ['admin'] }),
+  screen('Sites', { path: 'admin/sites', load: () => import('../screens/Sites'), access: ['admin'] }),
+  screen('Automation', {
+    path: 'admin/automation',
+    load: () => import('../screens/Automation'),
+    access: ['admin'],
+  }),
+  screen('Webhooks', {
+    path: 'admin/webhooks',
+    load: () => import('../screens/Webhooks'),
+    access: ['admin'],
+  }),
+  screen('ApiKeys', { path: 'admin/keys', load: () => import('../screens/ApiKeys'), access: ['admin'] }),
   screen('OrganisationSettings', {
     path: 'admin/organisation',
     load: () => import('../screens/OrganisationSettings'),

@@ -21,4 +21,6 @@ export const tabs = [
   { name: 'analysis', Content: lazy(() => import('../Analysis/AnalysisTab')) },
   { name: 'actions', Content: lazy(() => import('../Actions/ActionsTab')) },
   { name: 'messages', Content: lazy(() => import('../Messages/MessagesTab')) },
+  { name: 'share', Content: lazy(() => import('../Share/ShareTab')), staffOnly: true },
+  { name: 'export', Content: lazy(() => import('../Export/ExportTab')), staffOnly: true },
 ] as const satisfies readonly [Tab, ...Tab[]];

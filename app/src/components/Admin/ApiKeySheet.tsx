@@ -1,0 +1,42 @@
+import { newApiKeySchema } from '@incident/core/integrations/apiKeys';
+import { parseOrRefuse } from '@incident/core/records/values';
+import { useState } from 'react';
+import { api } from '../../api/client';
+import { useAttempt } from '../../hooks/useAttempt';
+import { integrationsText } from '../../i18n/integrations';
+import { useText } from '../../i18n/useText';
+import { TextField } from '../TextField';
+import { FormSheet } from './FormSheet';
+
+export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
+  const t = useText(integrationsText);
+  const { run, busy, errorFor, errorBesides } = useAttempt();
+  const [label, setLabel] = useState('');
+  const [key, setKey] = useState<string>();
+
+  async function create() {
+    setKey(
+      (await api.post<{ key: string }>('/api-keys', parseOrRefuse(newApiKeySchema, { label }))).data.key,
+    );
+    onSaved();
+  }
+
+  return (
+    <FormSheet
+      title={t('addKey')}
+      busy={busy}
+      error={errorBesides('label')}
+      secret={{ label: t('key'), value: key }}
+      onSave={() => run(create)}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('label')}
+        hint={t('keyAuthor')}
+        value={label}
+        onChangeText={setLabel}
+        error={errorFor('label')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { commonText } from '../../i18n/common';
+import { integrationsText } from '../../i18n/integrations';
+import { useText } from '../../i18n/useText';
+import { CopyField } from '../CopyField';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Sheet } from '../Sheet';
+
+type Props = {
+  title: string;
+  busy: boolean;
+  /** A failure that no field shows. */
+  error: string | undefined;
+  /** Takes the form's place once there is a value. It is the same sheet, as iOS opens none while one closes. */
+  secret?: { label: string; value: string | undefined };
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+export function FormSheet({ title, busy, error, secret, onSave, onClose, children }: Props) {
+  const t = useText(integrationsText);
+  const common = useText(commonText);
+  if (secret?.value) {
+    return (
+      <Sheet title={title} onClose={onClose} footer={<PillButton label={common('done')} onPress={onClose} />}>
+        <Notice tone="warning" text={t('shownOnce')} />
+        <CopyField label={secret.label} value={secret.value} />
+      </Sheet>
+    );
+  }
+  const footer = (
+    <>
+      {error && <Notice tone="danger" text={error} />}
+      <PillButton label={common('save')} busy={busy} onPress={onSave} />
+    </>
+  );
+  return <Sheet {...{ title, onClose, footer }}>{children}</Sheet>;
+}

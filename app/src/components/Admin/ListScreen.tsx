@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { Fetched } from '../../api/useFetched';
+import { EmptyState } from '../EmptyState';
+import { FetchError } from '../FetchError';
+import type { IconName } from '../Icon';
+import { Loading } from '../Loading';
+import { PillButton } from '../PillButton';
+import { Screen } from '../Screen';
+
+type Props<Item> = {
+  title: string;
+  list: Fetched<{ items: Item[] }>;
+  empty: { icon: IconName; title: string; text: string };
+  add: { label: string; onPress: () => void };
+  renderItem: (item: Item) => ReactNode;
+  children?: ReactNode;
+};
+
+/** A list that the server keeps, with its loading, failed and empty states. */
+export function ListScreen<Item>({ title, list, empty, add, renderItem, children }: Props<Item>) {
+  return (
+    <Screen title={title} width="form" footer={<PillButton icon="add" {...add} />}>
+      <FetchError of={list} />
+      {!list.data && !list.error && <Loading />}
+      {list.data?.items.length === 0 && <EmptyState {...empty} />}
+      {list.data?.items.map(renderItem)}
+      {children}
+    </Screen>
+  );
+}

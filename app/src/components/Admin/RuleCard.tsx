@@ -1,0 +1,56 @@
+import type { Effect, Rule } from '@incident/core/integrations/automation';
+import type { Webhook } from '@incident/core/integrations/webhooks';
+import { memberName } from '@incident/core/records/member';
+import { categoryLabels, severityLabels } from '@incident/core/text/vocabulary';
+import { integrationsText, triggerLabels } from '../../i18n/integrations';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { SwitchableCard } from './SwitchableCard';
+
+type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promise<void> };
+
+export function RuleCard({ rule, webhooks, onChanged }: Props) {
+  const t = useText(integrationsText);
+  const format = useFormat();
+  const { effect, category, severity } = rule;
+  const site = useRecords('site').find(({ id }) => id === rule.siteId);
+  const member = useRecords('member').find(({ uid }) => 'memberUid' in effect && uid === effect.memberUid);
+  const conditions = [
+    category && format.phrase(categoryLabels[category]),
+    severity && format.phrase(severityLabels[severity]),
+    site?.name,
+  ].filter((label) => label !== undefined);
+
+  function describe(what: Effect): string {
+    const name = memberName(member, format.language);
+    if (what.type === 'notify') return t('notifies', { name });
+    if (what.type === 'action') return t('createsAction', { name, title: what.title, count: what.dueInDays });
+    const url = webhooks.find(({ id }) => id === what.webhookId)?.url;
+    return url ? t('calls', { url }) : t('webhook');
+  }
+
+  return (
+    <SwitchableCard
+      title={format.phrase(triggerLabels[rule.event])}
+      path={`/automation-rules/${rule.id}`}
+      active={rule.active}
+      deleteQuestion={t('deleteRule')}
+      onChanged={onChanged}
+    >
+      {conditions.length > 0 && (
+        <Row wrap>
+          {conditions.map((label, index) => (
+            <Badge key={index} label={label} />
+          ))}
+        </Row>
+      )}
+      <AppText>{describe(effect)}</AppText>
+      {member?.active === false && <Notice tone="warning" text={t('memberGone')} />}
+    </SwitchableCard>
+  );
+}

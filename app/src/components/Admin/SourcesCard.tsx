@@ -1,0 +1,40 @@
+import type { GeoSources } from '@incident/core/geo/context';
+import { useFetched } from '../../api/useFetched';
+import { adminText } from '../../i18n/admin';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { FetchError } from '../FetchError';
+import { Loading } from '../Loading';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+
+const tones = { connected: 'success', not_set: 'neutral', failing: 'danger' } as const;
+const sources = ['weather', 'geocoder', 'mail'] as const;
+
+export function SourcesCard() {
+  const t = useText(adminText);
+  const geo = useFetched<GeoSources>('/geo/sources');
+  const mail = useFetched<{ mail: keyof typeof tones }>('/mail/source');
+  const states = geo.data && mail.data && { ...geo.data, ...mail.data };
+  const error = geo.error ?? mail.error;
+  const reload = async () => void (await Promise.all([geo.reload(), mail.reload()]));
+  return (
+    <Card title={t('sources')}>
+      <FetchError of={{ error, reload }} />
+      {!states && !error && <Loading />}
+      {states &&
+        sources.map((source) => (
+          <Stack key={source} gap="xxs">
+            <Row justify="space-between" wrap>
+              <AppText variant="strong">{t(source)}</AppText>
+              <Badge tone={tones[states[source]]} label={t(states[source])} />
+            </Row>
+            {states[source] === 'not_set' && <AppText variant="caption">{t(`${source}Missing`)}</AppText>}
+          </Stack>
+        ))}
+      <AppText variant="caption">{t('sourcesHint')}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { api } from '../../api/client';
+import { useAttempt } from '../../hooks/useAttempt';
+import { commonText } from '../../i18n/common';
+import { integrationsText } from '../../i18n/integrations';
+import { useText } from '../../i18n/useText';
+import { Card } from '../Card';
+import { confirm } from '../confirm';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+import { Toggle } from '../Toggle';
+
+type Props = {
+  title: string;
+  /** Its address in the API. */
+  path: string;
+  active: boolean;
+  deleteQuestion: string;
+  /** The label of a button that sends a test. */
+  testLabel?: string;
+  onChanged: () => Promise<void>;
+  children: ReactNode;
+};
+
+/** A webhook or a rule: both can be switched off and deleted. */
+export function SwitchableCard({
+  title,
+  path,
+  active,
+  deleteQuestion,
+  testLabel,
+  onChanged,
+  children,
+}: Props) {
+  const t = useText(integrationsText);
+  const common = useText(commonText);
+  const { run, busy, error } = useAttempt();
+  const change = (call: () => Promise<unknown>) => run(() => call().then(onChanged));
+
+  async function remove() {
+    if (await confirm({ title: deleteQuestion, confirmLabel: common('delete'), danger: true })) {
+      await change(() => api.delete(path));
+    }
+  }
+
+  return (
+    <Card title={title} gap="sm">
+      {children}
+      <Toggle
+        label={t('active')}
+        value={active}
+        onChange={(on) => change(() => api.patch(path, { active: on }))}
+      />
+      {error && <Notice tone="danger" text={error} />}
+      <Row wrap justify={testLabel ? 'space-between' : 'flex-end'}>
+        {testLabel && (
+          <PillButton
+            variant="secondary"
+            label={testLabel}
+            busy={busy}
+            onPress={() => change(() => api.post(`${path}/test`))}
+          />
+        )}
+        <PillButton variant="dangerText" label={common('delete')} onPress={remove} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { api } from '../api/client';
+import { useAttempt } from '../hooks/useAttempt';
+import { shareText } from '../i18n/outbound';
+import { useText } from '../i18n/useText';
+import { confirm } from './confirm';
+import { ListRow } from './ListRow';
+import { Notice } from './Notice';
+import { PillButton } from './PillButton';
+
+type Props = {
+  title: string;
+  subtitle: string;
+  /** Its address in the API. */
+  path: string;
+  question: { title: string; text?: string };
+  onRevoked: () => Promise<void>;
+};
+
+/** Something that gives outsiders access: a link or a key. */
+export function RevocableRow({ title, subtitle, path, question, onRevoked }: Props) {
+  const label = useText(shareText)('revoke');
+  const { run, busy, error } = useAttempt();
+
+  async function revoke() {
+    if (await confirm({ ...question, confirmLabel: label, danger: true })) {
+      await run(() => api.delete(path).then(onRevoked));
+    }
+  }
+
+  const button = (
+    <PillButton
+      variant="dangerText"
+      label={label}
+      accessibilityLabel={`${label}: ${title}`}
+      busy={busy}
+      onPress={revoke}
+    />
+  );
+  return (
+    <>
+      <ListRow title={title} subtitle={subtitle} trailing={button} />
+      {error && <Notice tone="danger" text={error} />}
+    </>
+  );
+}

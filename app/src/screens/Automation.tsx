@@ -1,0 +1,36 @@
+import type { Rule } from '@incident/core/integrations/automation';
+import type { Webhook } from '@incident/core/integrations/webhooks';
+import { useState } from 'react';
+import { useFetched } from '../api/useFetched';
+import { ListScreen } from '../components/Admin/ListScreen';
+import { RuleCard } from '../components/Admin/RuleCard';
+import { RuleSheet } from '../components/Admin/RuleSheet';
+import { integrationsText } from '../i18n/integrations';
+import { useText } from '../i18n/useText';
+
+export function Automation() {
+  const t = useText(integrationsText);
+  const list = useFetched<{ items: Rule[] }>('/automation-rules');
+  const hooks = useFetched<{ items: Webhook[] }>('/webhooks');
+  const webhooks = hooks.data?.items ?? [];
+  const [adding, setAdding] = useState(false);
+
+  function add() {
+    void hooks.reload();
+    setAdding(true);
+  }
+
+  return (
+    <ListScreen
+      title={t('rules')}
+      list={list}
+      empty={{ icon: 'flash-outline', title: t('noRules'), text: t('rulesPurpose') }}
+      add={{ label: t('addRule'), onPress: add }}
+      renderItem={(rule) => (
+        <RuleCard key={rule.id} rule={rule} webhooks={webhooks} onChanged={list.reload} />
+      )}
+    >
+      {adding && <RuleSheet webhooks={webhooks} onSaved={list.reload} onClose={() => setAdding(false)} />}
+    </ListScreen>
+  );
+}

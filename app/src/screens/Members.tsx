@@ -1,0 +1,55 @@
+import { fold } from '@incident/core/text/fold';
+import { useState } from 'react';
+import { MemberCard } from '../components/Admin/MemberCard';
+import { AppText } from '../components/AppText';
+import { PillButton } from '../components/PillButton';
+import { Screen } from '../components/Screen';
+import { TextField } from '../components/TextField';
+import { adminText } from '../i18n/admin';
+import { commonText } from '../i18n/common';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { useMe, useRecords } from '../store/records';
+
+const MOST_SHOWN = 50;
+
+export function Members({ navigation }: ScreenProps<'Members'>) {
+  const t = useText(adminText);
+  const common = useText(commonText);
+  const me = useMe();
+  const [query, setQuery] = useState('');
+  const found = useRecords('member')
+    .filter(({ former, name, email }) => !former && fold(`${name} ${email}`).includes(fold(query)))
+    .sort((a, b) => a.name.localeCompare(b.name));
+
+  return (
+    <Screen
+      title={t('members')}
+      width="form"
+      pinned={
+        <TextField
+          pill
+          hideLabel
+          icon="search-outline"
+          label={t('searchMembers')}
+          placeholder={t('searchMembers')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      footer={
+        <PillButton
+          icon="person-add-outline"
+          label={t('invite')}
+          onPress={() => navigation.navigate('Invite')}
+        />
+      }
+    >
+      {found.slice(0, MOST_SHOWN).map((member) => (
+        <MemberCard key={member.uid} member={member} isMe={member.uid === me.uid} />
+      ))}
+      {found.length === 0 && <AppText align="center">{common('nothingFound')}</AppText>}
+      {found.length > MOST_SHOWN && <AppText align="center">{common('searchForMore')}</AppText>}
+    </Screen>
+  );
+}

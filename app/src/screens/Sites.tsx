@@ -1,0 +1,49 @@
+import type { Site } from '@incident/core/records/site';
+import { useState } from 'react';
+import { SiteSheet } from '../components/Admin/SiteSheet';
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { ListRow } from '../components/ListRow';
+import { PillButton } from '../components/PillButton';
+import { Screen } from '../components/Screen';
+import { adminText } from '../i18n/admin';
+import { useText } from '../i18n/useText';
+import { useRecords } from '../store/records';
+
+const inUseFirst = (a: Site, b: Site) =>
+  Number(!!a.archived) - Number(!!b.archived) || a.name.localeCompare(b.name);
+
+export function Sites() {
+  const t = useText(adminText);
+  const sites = [...useRecords('site')].sort(inUseFirst);
+  const [editing, setEditing] = useState<{ site?: Site }>();
+  const details = ({ archived, address, seveso = 'no' }: Site) =>
+    [archived && t('archived'), address, seveso !== 'no' && `Seveso: ${t(seveso)}`]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Screen
+      title={t('sites')}
+      width="form"
+      footer={<PillButton icon="add" label={t('addSite')} onPress={() => setEditing({})} />}
+    >
+      {sites.length === 0 ? (
+        <EmptyState icon="location-outline" title={t('noSites')} text={t('sitesPurpose')} />
+      ) : (
+        <Card gap="xs">
+          {sites.map((site) => (
+            <ListRow
+              key={site.id}
+              icon="location-outline"
+              title={site.name}
+              subtitle={details(site)}
+              onPress={() => setEditing({ site })}
+            />
+          ))}
+        </Card>
+      )}
+      {editing && <SiteSheet site={editing.site} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
