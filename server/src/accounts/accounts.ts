@@ -84,7 +84,7 @@ export function deleteAccount({ writer }: Services, { uid, orgId }: Actor): Prom
   return writer.transact(orgId, async (write) => {
     const fields = { former: true, active: false, name: null, email: null, pushToken: null };
     await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
-    write.forgetHistory(uid);
+    await write.forgetHistory('member', uid);
     await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
     const members = await write.read((records) => records.list('member'));
     // Nobody may join an organisation that has no admin left.

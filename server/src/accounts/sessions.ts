@@ -3,6 +3,7 @@ import type { Member } from '@incident/core/records/member';
 import type { Actor } from '@incident/core/rules/roles';
 import type { Watermark } from '@incident/core/sync/protocol';
 import { DAY } from '@incident/core/time/calendar';
+import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
 import { hashToken, newToken } from './secrets';
@@ -38,18 +39,13 @@ export async function endAllSessions(db: Db, uid: string) {
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
 export async function requireSession({ db, now }: Services, token: string): Promise<Session> {
   const tokenHash = hashToken(token);
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('organisations', 'organisations.id', 'sessions.org_id')
-    .innerJoin('records', (join) =>
-      join
-        .onRef('records.id', '=', 'sessions.uid')
-        .onRef('records.org_id', '=', 'sessions.org_id')
-        .on('records.entity', '=', 'member'),
-    )
-    .select(['sessions.expires_at', 'organisations.epoch', 'organisations.seq', 'records.data'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  // Written out, because building it anew for every request costs several times as much as running it.
+  const { rows } = await sql<{ expires_at: number; epoch: string; seq: number; data: string | null }>`
+    select s.expires_at, o.epoch, o.seq, r.data from sessions s
+    join organisations o on o.id = s.org_id
+    join records r on r.org_id = s.org_id and r.id = s.uid and r.entity = 'member'
+    where s.token_hash = ${tokenHash}`.execute(db);
+  const [row] = rows;
   if (!row?.data || row.expires_at <= now()) throw new Refusal('unauthorized');
 
   const member: Member = JSON.parse(row.data);

@@ -14,9 +14,26 @@ import { LRUCache } from 'lru-cache';
 
 export const sqliteFile = (dataDir: string) => path.join(dataDir, 'incidents.db');
 
+const busyMilliseconds = 30_000;
+const quietMilliseconds = 2000;
+
+/**
+ * Moves the write-ahead log into the file and empties it. Done in a quiet moment it delays no request, and it
+ * takes deleted text out of the log. It never waits for another process: the next quiet moment will do.
+ */
+function checkpoint(database: Database.Database) {
+  database.pragma('busy_timeout = 0');
+  try {
+    database.pragma('wal_checkpoint(TRUNCATE)');
+  } catch {
+    // A full disk, say. The log still holds every commit, and the next write reports the fault.
+  }
+  database.pragma(`busy_timeout = ${busyMilliseconds}`);
+}
+
 function open(file: string): SqliteDatabase {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Database(file, { timeout: 30_000 });
+  const database = new Database(file, { timeout: busyMilliseconds });
   // Takes effect on a new file only. Several 1 kB records share a page of this size without overflow.
   database.pragma('page_size = 8192');
   database.pragma('journal_mode = WAL');
@@ -25,13 +42,30 @@ function open(file: string): SqliteDatabase {
   database.pragma('foreign_keys = ON');
   // Deleted text is overwritten rather than left in the file's free pages.
   database.pragma('secure_delete = ON');
+  // Else every statement of many rows copies the pages that it changes to a temporary file.
+  database.pragma('temp_store = MEMORY');
+  // 64 MB: only a server that is never quiet gets there.
+  database.pragma('wal_autocheckpoint = 8192');
 
+  const whenQuiet = setTimeout(
+    () => (database.inTransaction ? whenQuiet.refresh() : checkpoint(database)),
+    quietMilliseconds,
+  ).unref();
   const statements = new LRUCache<string, Database.Statement>({
     maxSize: 250_000,
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => database.prepare(sql),
   });
-  return { prepare: (sql) => statements.memo(sql), close: () => database.close() };
+  return {
+    prepare(sql) {
+      if (sql === 'commit') whenQuiet.refresh();
+      return statements.memo(sql);
+    },
+    close() {
+      clearTimeout(whenQuiet);
+      database.close();
+    },
+  };
 }
 
 /** Takes the write lock at the start: a later upgrade fails at once if another process has written. */

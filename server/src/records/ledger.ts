@@ -10,7 +10,7 @@ import type { HistoryEntry } from '@incident/core/sync/history';
 import type { Change } from '@incident/core/sync/protocol';
 import { dequal } from 'dequal/lite';
 import { PendingRows } from './pendingRows';
-import type { WorkingSet } from './workingSet';
+import type { Held, WorkingSet } from './workingSet';
 
 export interface Counters {
   seq: number;
@@ -25,7 +25,7 @@ export interface Source {
 }
 
 type Accepted = Extract<Outcome, { applied: true }>;
-type Line = Pick<HistoryEntry, 'entity' | 'recordId' | 'op' | 'changes' | 'overwritten' | 'number'>;
+type Line = Pick<HistoryEntry, 'op' | 'changes' | 'overwritten' | 'number'>;
 
 /** Who sees an incident's actions, analyses and messages follows from who sees the incident. */
 export function changesAudience(write: Write): write is Write & { before: Incident; after: Incident } {
@@ -48,20 +48,32 @@ export class Ledger {
     readonly counters: Counters,
   ) {}
 
-  enter(change: Change, { at, writes, overwritten }: Accepted, source: Source) {
+  enter(change: Change, { at, writes, overwritten }: Accepted, { actor, deviceId, receivedAt }: Source) {
     const lost = overwritten.length > 0 ? overwritten : undefined;
     const isTarget = (write: Write) => write.id === change.recordId && write.entity === change.entity;
-    const note = (aboutId: string, version: number, line: Line) => {
-      const { actor, receivedAt } = source;
-      const entry: HistoryEntry = { version, ...line, uid: actor.uid, via: actor.via, at, receivedAt };
-      const row = {
-        about_id: aboutId,
-        org_id: this.orgId,
-        seq: version,
-        record_id: line.recordId,
-        entry: JSON.stringify(entry),
+    const note = (held: Held, version: number, { op, changes, overwritten, number }: Line) => {
+      const { entity, id: recordId } = held;
+      const { uid, via } = actor;
+      const entry: HistoryEntry = {
+        version,
+        entity,
+        recordId,
+        op,
+        uid,
+        via,
+        at,
+        receivedAt,
+        changes,
+        overwritten,
+        number,
       };
-      (line.op === 'delete' ? this.rows.lastLines : this.rows.history).push(row);
+      (op === 'delete' ? this.rows.lastLines : this.rows.history).push({
+        org_id: this.orgId,
+        about_seq: this.aboutSeq(held),
+        record_seq: held.createdSeq,
+        seq: version,
+        entry: JSON.stringify(entry),
+      });
     };
 
     // Read first: a deletion takes the parent away before its children are stored.
@@ -69,9 +81,9 @@ export class Ledger {
       this.parentOf(write.entity, (write.after ?? write.before) as BaseRecord),
     );
     writes.forEach((write, index) => {
-      const { entity, id: recordId, before, after } = write;
-      const { version, aboutId, isPersonal } = this.store(write, parents[index], source.deviceId, at);
-      if (!after) this.rows.purges.push({ id: recordId, aboutId });
+      const { before, after } = write;
+      const { held, version, isPersonal } = this.store(write, parents[index], deviceId, at);
+      if (!after) this.purge(held);
       if (isPersonal) return;
       if (after) {
         const changes = write.fields.map((field) => ({
@@ -79,26 +91,31 @@ export class Ledger {
           from: valueAt(before as AnyRecord | undefined, field),
           to: valueAt(after as BaseRecord as AnyRecord, field),
         }));
-        const op = before ? 'update' : 'create';
-        note(aboutId, version, {
-          entity,
-          recordId,
-          op,
+        note(held, version, {
+          op: before ? 'update' : 'create',
           changes,
           overwritten: isTarget(write) ? lost : undefined,
         });
       } else if (isTarget(write)) {
-        const number = write.entity === 'incident' ? write.before?.number : undefined;
-        note(aboutId, version, { entity, recordId, op: 'delete', changes: [], number });
+        note(held, version, {
+          op: 'delete',
+          changes: [],
+          number: write.entity === 'incident' ? write.before?.number : undefined,
+        });
       }
     });
 
     // A change that lost on every field stores no record, but its values must not vanish.
-    if (lost && !writes.some(isTarget)) {
-      const { entity, recordId } = change;
-      const aboutId = this.records.known(entity, recordId)?.parentId ?? recordId;
-      note(aboutId, ++this.counters.seq, { entity, recordId, op: 'update', changes: [], overwritten: lost });
-    }
+    const target = lost && !writes.some(isTarget) && this.records.known(change.entity, change.recordId);
+    if (target) note(target, ++this.counters.seq, { op: 'update', changes: [], overwritten: lost });
+  }
+
+  purge(held: Held) {
+    this.rows.purges.push({ id: held.id, recordSeq: held.createdSeq, aboutSeq: this.aboutSeq(held) });
+  }
+
+  private aboutSeq(held: Held): number {
+    return ((held.parentId && this.records.known('incident', held.parentId)) || held).createdSeq;
   }
 
   private parentOf(entity: Entity, record: BaseRecord): Incident | undefined {
@@ -110,7 +127,6 @@ export class Ledger {
     const { entity, id, before, after } = write;
     const version = ++this.counters.seq;
     const latest = (after ?? before) as BaseRecord;
-    const aboutId = incidentIdOf(entity, latest) ?? id;
     const parentId = entity === 'incident' ? null : (incidentIdOf(entity, latest) ?? null);
     const held =
       this.records.known(entity, id) ??
@@ -131,7 +147,7 @@ export class Ledger {
     const { roles, uids } = audienceOf(entity, latest, parent);
     this.reach.roles.add(roles);
     const data = after ? JSON.stringify(after) : null;
-    this.rows.records.set(`${id}/${entity}`, {
+    this.rows.records.set(held.createdSeq, {
       id,
       org_id: this.orgId,
       entity,
@@ -146,29 +162,43 @@ export class Ledger {
 
     if (roles !== 'everyone') {
       const readers = after ? uids : [];
-      for (const uid of readers) this.setAccess(entity, id, uid, version, 1);
+      for (const uid of readers) this.setAccess(held, roles, uid, version, 1);
       for (const uid of before ? audienceOf(entity, before, parent).uids : []) {
-        if (!readers.includes(uid)) this.setAccess(entity, id, uid, version, 0);
+        if (!readers.includes(uid)) this.setAccess(held, roles, uid, version, 0);
       }
     }
     if (changesAudience(write)) this.passOnAudience(write.before, write.after);
-    return { version, aboutId, isPersonal: roles === 'none' };
+    return { held, version, isPersonal: roles === 'none' };
   }
 
   private passOnAudience(before: Incident, after: Incident) {
-    for (const { entity, id, record } of this.records.heldChildren(after.id)) {
-      if (!record) continue;
-      const had = audienceOf(entity, record, before).uids;
-      const has = audienceOf(entity, record, after).uids;
+    for (const child of this.records.heldChildren(after.id)) {
+      if (!child.record) continue;
+      const had = audienceOf(child.entity, child.record, before).uids;
+      const { roles, uids: has } = audienceOf(child.entity, child.record, after);
       // A number of its own for each child, so that a page of a pull can end between any two.
       const seq = ++this.counters.seq;
-      for (const uid of has) if (!had.includes(uid)) this.setAccess(entity, id, uid, seq, 1);
-      for (const uid of had) if (!has.includes(uid)) this.setAccess(entity, id, uid, seq, 0);
+      for (const uid of has) if (!had.includes(uid)) this.setAccess(child, roles, uid, seq, 1);
+      for (const uid of had) if (!has.includes(uid)) this.setAccess(child, roles, uid, seq, 0);
     }
   }
 
-  private setAccess(entity: Entity, id: string, uid: string, seq: number, visible: 0 | 1) {
+  private setAccess(
+    { entity, id, createdSeq }: Held,
+    audience: Audience['roles'],
+    uid: string,
+    seq: number,
+    visible: 0 | 1,
+  ) {
     this.reach.uids.add(uid);
-    this.rows.access.set(`${id}/${uid}/${entity}`, { id, org_id: this.orgId, entity, uid, seq, visible });
+    this.rows.access.set(`${uid}/${createdSeq}`, {
+      uid,
+      record_seq: createdSeq,
+      id,
+      entity,
+      audience,
+      seq,
+      visible,
+    });
   }
 }

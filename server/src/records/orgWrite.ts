@@ -128,8 +128,9 @@ export class OrgWrite {
   }
 
   /** Removes the earlier values of a record that itself stays, such as a former member. */
-  forgetHistory(recordId: string) {
-    this.ledger.rows.purges.push({ id: recordId, aboutId: recordId });
+  async forgetHistory(entity: Entity, id: string) {
+    const held = await this.records.settle((records) => records.held(entity, id));
+    if (held) this.ledger.purge(held);
   }
 
   async flush() {
@@ -187,13 +188,13 @@ export class OrgWrite {
     await this.records.load(recordIds);
     await this.records.loadChildren(deletedIncidents);
     for (const ids of chunks(changeIds)) {
-      for (const row of await this.db
+      const rows = await this.db
         .selectFrom('change_results')
         .selectAll()
+        .where('org_id', '=', this.orgId)
         .where('id', 'in', ids)
-        .execute()) {
-        this.results.set(`${row.uid}/${row.id}`, row);
-      }
+        .execute();
+      for (const row of rows) this.results.set(`${row.uid}/${row.id}`, row);
     }
   }
 
@@ -249,6 +250,7 @@ export class OrgWrite {
   private remember(actor: Actor, { recordId }: Submission, { id, overwritten, ...result }: ChangeResult) {
     if (result.error && worthAnotherTry.includes(result.error.code)) return;
     const row = {
+      org_id: this.orgId,
       id,
       uid: actor.uid,
       result: JSON.stringify(result),

@@ -6,13 +6,13 @@ import type { AccessRow, HistoryRow, RecordRow, ResultRow } from './tables';
 
 /** What a transaction has decided to store, gathered so that each table takes one statement per few hundred rows. */
 export class PendingRows {
-  readonly records = new Map<string, RecordRow>();
+  readonly records = new Map<number, RecordRow>();
   readonly access = new Map<string, AccessRow>();
   readonly history: HistoryRow[] = [];
   readonly results: ResultRow[] = [];
   readonly jobs: JobRow[] = [];
-  /** Records whose earlier values must go from history, results and jobs, with the incident that each belongs to. */
-  readonly purges: { id: string; aboutId: string }[] = [];
+  /** Records whose earlier values must go from history, results and jobs. */
+  readonly purges: { id: string; recordSeq: number; aboutSeq: number }[] = [];
   /** History that is written after the purges, and so outlives them. */
   readonly lastLines: HistoryRow[] = [];
 
@@ -22,7 +22,7 @@ export class PendingRows {
         .insertInto('records')
         .values(rows)
         .onConflict((conflict) =>
-          conflict.columns(['id', 'org_id', 'entity']).doUpdateSet(({ ref }) => ({
+          conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref }) => ({
             seq: ref('excluded.seq'),
             size: ref('excluded.size'),
             stamps: ref('excluded.stamps'),
@@ -37,7 +37,7 @@ export class PendingRows {
         .values(rows)
         .onConflict((conflict) =>
           conflict
-            .columns(['id', 'uid', 'entity'])
+            .columns(['uid', 'record_seq'])
             .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), visible: ref('excluded.visible') })),
         )
         .execute();
@@ -52,12 +52,13 @@ export class PendingRows {
   private async purge(db: Db, orgId: string) {
     for (const part of chunks(this.purges)) {
       const ids = part.map(({ id }) => id);
-      const aboutIds = part.map(({ aboutId }) => aboutId);
+      const recordSeqs = part.map(({ recordSeq }) => recordSeq);
+      const aboutSeqs = part.map(({ aboutSeq }) => aboutSeq);
       await db
         .deleteFrom('history')
-        .where('about_id', 'in', aboutIds)
         .where('org_id', '=', orgId)
-        .where((eb) => eb.or([eb('about_id', 'in', ids), eb('record_id', 'in', ids)]))
+        .where('about_seq', 'in', aboutSeqs)
+        .where((eb) => eb.or([eb('about_seq', 'in', recordSeqs), eb('record_seq', 'in', recordSeqs)]))
         .execute();
       await db.deleteFrom('jobs').where('about_id', 'in', ids).where('org_id', '=', orgId).execute();
       await db

@@ -3,6 +3,7 @@ import { Refusal } from '@incident/core/problems';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import { canSee, viewOf } from '@incident/core/rules/policy';
 import type { Actor } from '@incident/core/rules/roles';
+import type { HistoryEntry } from '@incident/core/sync/history';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 
@@ -17,6 +18,17 @@ function parseAll<E extends Entity>(rows: { data: string | null }[]): RecordOf[E
   return rows.flatMap(({ data }) => (data ? [JSON.parse(data) as RecordOf[E]] : []));
 }
 
+/** The kind is checked afterwards: as a condition it tempts planners to scan all of that kind. */
+async function findRows(db: Db, orgId: string, entity: Entity, ids: readonly string[]) {
+  const rows = await db
+    .selectFrom('records')
+    .select(['entity', 'created_seq', 'data'])
+    .where('org_id', '=', orgId)
+    .where('id', 'in', ids)
+    .execute();
+  return rows.filter((row) => row.entity === entity);
+}
+
 export async function findRecords<E extends Entity>(
   db: Db,
   orgId: string,
@@ -24,15 +36,7 @@ export async function findRecords<E extends Entity>(
   ids: readonly string[],
 ) {
   const found: RecordOf[E][] = [];
-  for (const part of chunks(ids)) {
-    // By id alone, so that no planner prefers the index of the whole kind.
-    const rows = await db
-      .selectFrom('records')
-      .select(['org_id', 'entity', 'data'])
-      .where('id', 'in', part)
-      .execute();
-    found.push(...parseAll<E>(rows.filter((row) => row.org_id === orgId && row.entity === entity)));
-  }
+  for (const part of chunks(ids)) found.push(...parseAll<E>(await findRows(db, orgId, entity, part)));
   return found;
 }
 
@@ -111,5 +115,19 @@ export async function* scanRecords<E extends Entity>(
 }
 
 export async function isDeleted(db: Db, orgId: string, entity: Entity, id: string): Promise<boolean> {
-  return (await ofKind(db, orgId, entity).select('size').where('id', '=', id).executeTakeFirst())?.size === 0;
+  return (await findRows(db, orgId, entity, [id])).at(0)?.data === null;
+}
+
+/** Of the incident and all that belongs to it, oldest first. A deleted incident has one entry. */
+export async function readHistory(db: Db, orgId: string, incidentId: string): Promise<HistoryEntry[]> {
+  const [incident] = await findRows(db, orgId, 'incident', [incidentId]);
+  if (!incident) throw new Refusal('not_found');
+  const rows = await db
+    .selectFrom('history')
+    .select('entry')
+    .where('org_id', '=', orgId)
+    .where('about_seq', '=', incident.created_seq)
+    .orderBy('seq')
+    .execute();
+  return rows.map(({ entry }) => JSON.parse(entry));
 }

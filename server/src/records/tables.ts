@@ -21,27 +21,32 @@ export interface RecordRow {
   data: string | null;
 }
 
+// Access and history refer to a record by its `created_seq`. New rows then go at the end of their index,
+// where a random id would make a commit rewrite a page for each.
+
 /** A member whom a record's audience names, or once named. `seq` is when they last needed to hear of it. */
 export interface AccessRow {
-  id: string;
-  org_id: string;
-  entity: Entity;
   uid: string;
+  record_seq: number;
+  id: string;
+  entity: Entity;
+  audience: Audience['roles'];
   seq: number;
   visible: 0 | 1;
 }
 
-/** `about_id` is the record's incident, or else the record itself. */
+/** `about_seq` stands for the record's incident, or else the record itself. */
 export interface HistoryRow {
-  about_id: string;
   org_id: string;
+  about_seq: number;
+  record_seq: number;
   seq: number;
-  record_id: string;
   entry: string;
 }
 
 /** The values that lost a conflict are kept apart, under their record, so that its deletion can remove them. */
 export interface ResultRow {
+  org_id: string;
   id: string;
   uid: string;
   result: string;
@@ -83,14 +88,15 @@ export const recordMigrations: Migrations = {
         .addColumn('size', 'integer', (column) => column.notNull())
         .addColumn('stamps', 'text')
         .addColumn('data', 'text')
-        .addPrimaryKeyConstraint('records_key', ['id', 'org_id', 'entity'])
+        .addPrimaryKeyConstraint('records_key', ['org_id', 'id', 'entity'])
         .execute();
+      // These do not start with the organisation, so that no planner uses them to look for an id.
       await schema
         .createIndex('records_feed')
         .on('records')
-        .columns(['org_id', 'audience', 'seq', 'size'])
+        .columns(['audience', 'org_id', 'seq', 'size'])
         .execute();
-      await schema.createIndex('records_kind').on('records').columns(['org_id', 'entity', 'seq']).execute();
+      await schema.createIndex('records_kind').on('records').columns(['entity', 'org_id', 'seq']).execute();
       await schema
         .createIndex('records_parent')
         .on('records')
@@ -100,34 +106,40 @@ export const recordMigrations: Migrations = {
 
       await schema
         .createTable('record_access')
-        .addColumn('id', 'text', (column) => column.notNull())
-        .addColumn('org_id', 'text', (column) => column.notNull())
-        .addColumn('entity', 'text', (column) => column.notNull())
         .addColumn('uid', 'text', (column) => column.notNull())
+        .addColumn('record_seq', 'bigint', (column) => column.notNull())
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('entity', 'text', (column) => column.notNull())
+        .addColumn('audience', 'text', (column) => column.notNull())
         .addColumn('seq', 'bigint', (column) => column.notNull())
         .addColumn('visible', 'integer', (column) => column.notNull())
-        .addPrimaryKeyConstraint('record_access_key', ['id', 'uid', 'entity'])
+        .addPrimaryKeyConstraint('record_access_key', ['uid', 'record_seq'])
         .execute();
-      await schema.createIndex('record_access_feed').on('record_access').columns(['uid', 'seq']).execute();
+      await schema
+        .createIndex('record_access_feed')
+        .on('record_access')
+        .columns(['uid', 'audience', 'seq'])
+        .execute();
 
       await schema
         .createTable('history')
-        .addColumn('about_id', 'text', (column) => column.notNull())
         .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('about_seq', 'bigint', (column) => column.notNull())
+        .addColumn('record_seq', 'bigint', (column) => column.notNull())
         .addColumn('seq', 'bigint', (column) => column.notNull())
-        .addColumn('record_id', 'text', (column) => column.notNull())
         .addColumn('entry', 'text', (column) => column.notNull())
         .execute();
-      await schema.createIndex('history_about').on('history').column('about_id').execute();
+      await schema.createIndex('history_about').on('history').columns(['org_id', 'about_seq']).execute();
 
       await schema
         .createTable('change_results')
+        .addColumn('org_id', 'text', (column) => column.notNull())
         .addColumn('id', 'text', (column) => column.notNull())
         .addColumn('uid', 'text', (column) => column.notNull())
         .addColumn('overwritten', 'text')
         .addColumn('subject', 'text')
         .addColumn('result', 'text', (column) => column.notNull())
-        .addPrimaryKeyConstraint('change_results_key', ['id', 'uid'])
+        .addPrimaryKeyConstraint('change_results_key', ['org_id', 'id', 'uid'])
         .execute();
       await schema
         .createIndex('change_results_subject')

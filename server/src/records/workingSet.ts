@@ -110,22 +110,22 @@ export class WorkingSet implements Records {
   }
 
   private async loadKind(entity: Entity) {
-    await this.fetch(this.query().where('org_id', '=', this.orgId).where('entity', '=', entity));
+    await this.fetch(this.query().where('entity', '=', entity));
     this.lists.set(
       entity,
       [...this.byId.values()].flat().filter((held) => held.entity === entity),
     );
   }
 
-  /** The organisation is checked in `fetch`: as a condition it tempts planners to scan all its records. */
   private query() {
     return this.db
       .selectFrom('records')
-      .select(['id', 'org_id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data']);
+      .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data'])
+      .where('org_id', '=', this.orgId);
   }
 
   private async fetch(query: ReturnType<WorkingSet['query']>): Promise<Held[]> {
-    const rows = (await query.execute()).filter((row) => row.org_id === this.orgId);
+    const rows = await query.execute();
     return rows.map(
       ({ id, entity, parent_id, created_seq, stamps, data }) =>
         this.known(entity, id) ??

@@ -1,10 +1,10 @@
-import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
 import type { HistoryReply } from '@incident/core/sync/history';
 import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Capability } from '../capability';
+import { readHistory } from '../records/read';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -67,7 +67,7 @@ export const sync: Capability = {
           query.since,
           query.wait ? patience(reply, query.wait) : undefined,
         );
-        return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+        return reply.type('application/json; charset=utf-8').send(json);
       },
     );
 
@@ -77,21 +77,9 @@ export const sync: Capability = {
         config: { access: 'staff' },
         schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
       },
-      async ({ actor, params }): Promise<HistoryReply> => {
-        const rows = await services.db
-          .selectFrom('history')
-          .select('entry')
-          .where('about_id', '=', params.id)
-          .where('org_id', '=', actor.orgId)
-          .orderBy('seq')
-          .execute();
-        const entries: HistoryReply['entries'] = rows.map(({ entry }) => JSON.parse(entry));
-        if (!entries.some(({ entity }) => entity === 'incident')) throw new Refusal('not_found');
-        // A member or a site may bear the same id.
-        return {
-          entries: entries.filter(({ entity, recordId }) => entity === 'incident' || recordId !== params.id),
-        };
-      },
+      async ({ actor, params }): Promise<HistoryReply> => ({
+        entries: await readHistory(services.db, actor.orgId, params.id),
+      }),
     );
   },
 };

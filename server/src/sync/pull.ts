@@ -21,28 +21,38 @@ function forRole(cursor: Cursor, { role }: Actor): Cursor {
   };
 }
 
+const comma = Buffer.from(',');
+
 /** Stored JSON goes out as it is wherever the policy hides nothing: parsing it would cost more than all the rest. */
 function render(
   actor: Actor,
   { rows, more, remaining }: Page,
   rest: Pick<PullReply, 'cursor' | 'reset' | 'pulled'>,
-) {
-  const collections = new Map<Entity, string[]>(entities.map((entity) => [entity, []]));
+): Buffer {
+  const collections = new Map<Entity, Buffer[]>(entities.map((entity) => [entity, []]));
   const removed: PullReply['removed'] = [];
-  for (const { entity, id, data } of rows) {
-    if (!data) removed.push({ entity, id });
-    else
-      collections
-        .get(entity)
-        ?.push(
-          needsRedaction(actor, entity) ? JSON.stringify(viewOf(actor, entity, JSON.parse(data))) : data,
-        );
+  for (const row of rows) {
+    const { entity } = row;
+    if ('removedId' in row) {
+      removed.push({ entity, id: row.removedId });
+      continue;
+    }
+    const json = needsRedaction(actor, entity)
+      ? Buffer.from(JSON.stringify(viewOf(actor, entity, JSON.parse(row.json.toString()))))
+      : row.json;
+    collections.get(entity)?.push(comma, json);
   }
-  const records = [...collections].map(
-    ([entity, list]) => `"${kindOf(entity).collection}":[${list.join(',')}]`,
-  );
+
   const envelope: Omit<PullReply, 'records'> = { ...rest, more, remaining, removed };
-  return `${JSON.stringify(envelope).slice(0, -1)},"records":{${records.join(',')}}}`;
+  const parts = [...collections].flatMap(([entity, list], index) => [
+    Buffer.from(`${index === 0 ? '' : '],'}"${kindOf(entity).collection}":[`),
+    ...list.slice(1),
+  ]);
+  return Buffer.concat([
+    Buffer.from(`${JSON.stringify(envelope).slice(0, -1)},"records":{`),
+    ...parts,
+    Buffer.from(']}}'),
+  ]);
 }
 
 /** The JSON of a `PullReply`. With `patience`, an empty one is held back until there is news or the signal aborts. */
@@ -51,7 +61,7 @@ export async function pull(
   first: Session,
   since: string | undefined,
   patience?: AbortSignal,
-): Promise<string> {
+): Promise<Buffer> {
   const { db, secret, commits } = services;
   const { uid, orgId } = first.actor;
   let session = first;
