@@ -10,10 +10,11 @@ const product = productUnderTest();
 
 test('signing in and reaching the report form loads under 600 kB gzipped', async ({ skip }) => {
   if (!existsSync(fromRoot('dist/web/index.html.gz'))) skip('A --quick build is not minified.');
-  const admin = await product.newOrganisation();
+  const reporter = await (await product.newOrganisation()).invite('reporter');
+  await reporter.report({ title: 'Loose cable' });
   const { page } = await product.open(undefined);
-  await signIn(page, admin);
-  await shown(page, 'No incidents yet').waitFor();
+  await signIn(page, reporter);
+  await shown(page, 'Loose cable').waitFor();
   await button(page, 'Report incident').click();
   await page.getByRole('heading', { name: 'Report incident' }).waitFor();
 

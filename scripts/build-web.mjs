@@ -39,7 +39,11 @@ await expo(
 
 const page = path.join(staging, 'index.html');
 const fontTags = await writeFonts(staging);
-await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fontTags}</head>`));
+const html = (await readFile(page, 'utf8'))
+  .replace('</head>', `${fontTags}</head>`)
+  // See app/asyncRequire.web.js.
+  .replace(/<script src="([^"]*__common-[^"]*)" defer><\/script>/, '<meta name="shared-chunk" content="$1">');
+await writeFile(page, html);
 await rm(path.join(staging, 'metadata.json'), { force: true });
 await writeServiceWorker(staging, { minify: !quick });
 if (!quick)
