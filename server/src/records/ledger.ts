@@ -6,9 +6,9 @@ import type { Actor } from '@incident/core/rules/roles';
 import type { Outcome, Write } from '@incident/core/sync/apply';
 import { withStamps } from '@incident/core/sync/conflicts';
 import { valueAt } from '@incident/core/sync/fields';
-import type { HistoryEntry } from '@incident/core/sync/history';
 import type { Change } from '@incident/core/sync/protocol';
 import { dequal } from 'dequal/lite';
+import type { StoredEntry } from './history';
 import { PendingRows } from './pendingRows';
 import type { Held, WorkingSet } from './workingSet';
 
@@ -25,7 +25,7 @@ export interface Source {
 }
 
 type Accepted = Extract<Outcome, { applied: true }>;
-type Line = Pick<HistoryEntry, 'op' | 'changes' | 'overwritten' | 'number'>;
+type Line = Pick<StoredEntry, 'op' | 'fields' | 'changes' | 'overwritten' | 'number'>;
 
 /** Who sees an incident's actions, analyses and messages follows from who sees the incident. */
 export function changesAudience(write: Write): write is Write & { before: Incident; after: Incident } {
@@ -51,11 +51,12 @@ export class Ledger {
   enter(change: Change, { at, writes, overwritten }: Accepted, { actor, deviceId, receivedAt }: Source) {
     const lost = overwritten.length > 0 ? overwritten : undefined;
     const isTarget = (write: Write) => write.id === change.recordId && write.entity === change.entity;
-    const note = (held: Held, version: number, { op, changes, overwritten, number }: Line) => {
+    const note = (held: Held, version: number, { op, fields, changes, overwritten, number }: Line) => {
       const { entity, id: recordId } = held;
       const { uid, via } = actor;
-      const entry: HistoryEntry = {
+      const entry: StoredEntry = {
         version,
+        fields,
         entity,
         recordId,
         op,
@@ -85,17 +86,15 @@ export class Ledger {
       const { held, version, isPersonal } = this.store(write, parents[index], deviceId, at);
       if (!after) this.purge(held);
       if (isPersonal) return;
-      if (after) {
+      if (after && !before) {
+        note(held, version, { op: 'create', fields: write.fields });
+      } else if (after) {
         const changes = write.fields.map((field) => ({
           field,
-          from: valueAt(before as AnyRecord | undefined, field),
+          from: valueAt(before as BaseRecord as AnyRecord, field),
           to: valueAt(after as BaseRecord as AnyRecord, field),
         }));
-        note(held, version, {
-          op: before ? 'update' : 'create',
-          changes,
-          overwritten: isTarget(write) ? lost : undefined,
-        });
+        note(held, version, { op: 'update', changes, overwritten: isTarget(write) ? lost : undefined });
       } else if (isTarget(write)) {
         note(held, version, {
           op: 'delete',

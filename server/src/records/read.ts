@@ -3,7 +3,6 @@ import { Refusal } from '@incident/core/problems';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import { canSee, viewOf } from '@incident/core/rules/policy';
 import type { Actor } from '@incident/core/rules/roles';
-import type { HistoryEntry } from '@incident/core/sync/history';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 
@@ -19,7 +18,7 @@ function parseAll<E extends Entity>(rows: { data: string | null }[]): RecordOf[E
 }
 
 /** The kind is checked afterwards: as a condition it tempts planners to scan all of that kind. */
-async function findRows(db: Db, orgId: string, entity: Entity, ids: readonly string[]) {
+export async function findRows(db: Db, orgId: string, entity: Entity, ids: readonly string[]) {
   const rows = await db
     .selectFrom('records')
     .select(['entity', 'created_seq', 'data'])
@@ -116,18 +115,4 @@ export async function* scanRecords<E extends Entity>(
 
 export async function isDeleted(db: Db, orgId: string, entity: Entity, id: string): Promise<boolean> {
   return (await findRows(db, orgId, entity, [id])).at(0)?.data === null;
-}
-
-/** Of the incident and all that belongs to it, oldest first. A deleted incident has one entry. */
-export async function readHistory(db: Db, orgId: string, incidentId: string): Promise<HistoryEntry[]> {
-  const [incident] = await findRows(db, orgId, 'incident', [incidentId]);
-  if (!incident) throw new Refusal('not_found');
-  const rows = await db
-    .selectFrom('history')
-    .select('entry')
-    .where('org_id', '=', orgId)
-    .where('about_seq', '=', incident.created_seq)
-    .orderBy('seq')
-    .execute();
-  return rows.map(({ entry }) => JSON.parse(entry));
 }

@@ -4,7 +4,7 @@ import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Capability } from '../capability';
-import { readHistory } from '../records/read';
+import { readHistory } from '../records/history';
 import { pull } from './pull';
 import { push } from './push';
 

@@ -225,6 +225,27 @@ describe('conflicts', () => {
   });
 });
 
+test("the history keeps the reporter's first words, through any number of edits, and those of each action", async () => {
+  const { admin, reporter } = await registerTeam(server.url);
+  const id = await reporter.report({ description: 'First words', address: 'Kade 1' });
+  await admin.edit('incident', id, { description: 'Second words', address: null });
+  await admin.edit('incident', id, { description: 'Third words' });
+  const fields = { incidentId: id, title: 'Fix the rack', ownerUid: admin.uid, dueDate: '2099-01-01' };
+  await admin.edit('action', await admin.create('action', fields), { title: 'Replace the rack' });
+
+  const created = (await historyOf(admin, id)).filter(({ op }) => op === 'create');
+  const firstValues = (kind: string) =>
+    Object.fromEntries(
+      created.find(({ entity }) => entity === kind)?.changes.map(({ field, to }) => [field, to]) ?? [],
+    );
+  expect(firstValues('incident')).toMatchObject({
+    title: 'Pallet fell from the rack',
+    description: 'First words',
+    address: 'Kade 1',
+  });
+  expect(firstValues('action')).toEqual(fields);
+});
+
 describe('limits', () => {
   const nested = (levels: number) => `${'['.repeat(levels)}${']'.repeat(levels)}`;
   const body = (changes: unknown) => ({ deviceId: 'phone', sentAt: fromNow(0), changes });
