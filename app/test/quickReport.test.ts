@@ -4,16 +4,16 @@ import { filesIn, launch, launchSignedIn, settle, type App } from './support/app
 import { phone, sendFix } from './support/phone';
 import type * as Screen from './support/reportScreen';
 
-let close: (() => void) | undefined;
+let close: (() => Promise<void>) | undefined;
 afterEach(() => close?.());
 
 async function show(launching: () => Promise<App>) {
-  close?.();
+  await close?.();
   const app = await launching();
-  const { act, fireEvent, render, reportScreen, cleanup, AppState, Linking } =
+  const { act, fireEvent, render, reportScreen, cleanupAsync, AppState, Linking } =
     jest.requireActual<typeof Screen>('./support/reportScreen');
   const view = render(reportScreen);
-  close = cleanup;
+  close = cleanupAsync;
   const happen = (event: () => unknown) => act(async () => void (event(), await settle()));
   await happen(() => {});
   return {
