@@ -18,6 +18,8 @@ export interface Workspace {
   downloads: MediaFolder;
 }
 
+const letOthersRun = () => new Promise<void>((resolve) => setTimeout(resolve));
+
 export const scopeOf = (serverUrl: string, { member }: Account) => derivedId(serverUrl, member.uid);
 
 export async function openWorkspace(
@@ -28,7 +30,14 @@ export async function openWorkspace(
   const scope = scopeOf(credentials.serverUrl, account);
   const ownFiles = openFolder(scope, 'own');
   const transport = createTransport(credentials, scope);
-  const ports = { storage: openStorage(scope), files: ownFiles, transport, now: () => Date.now(), newId };
+  const ports = {
+    storage: openStorage(scope),
+    files: ownFiles,
+    transport,
+    now: () => Date.now(),
+    newId,
+    letOthersRun,
+  };
   const engine = await SyncEngine.open(ports, account);
   const scheduler = new Scheduler(engine, onSynced);
   return { account, credentials, engine, scheduler, ownFiles, downloads: openFolder(scope, 'cache') };

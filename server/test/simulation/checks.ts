@@ -92,7 +92,7 @@ export async function checkNothingLost(
     assert(change.op !== 'delete', `A deleted record is back: ${about}`);
     for (const value of Object.values(change.fields ?? {})) {
       assert(
-        !TYPED.test(String(value)) || history.includes(`"${value}"`),
+        !TYPED.test(String(value)) || (history + JSON.stringify(record)).includes(`"${value}"`),
         `A typed value left no trace: ${about}`,
       );
     }

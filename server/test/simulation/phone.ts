@@ -48,7 +48,14 @@ export class Phone {
     };
     const transport = this.network.transportFor(this.uid, this.signedIn.token);
     this.engine = await SyncEngine.open(
-      { storage, files: this.files, transport, now: this.now, newId: this.newId },
+      {
+        storage,
+        files: this.files,
+        transport,
+        now: this.now,
+        newId: this.newId,
+        letOthersRun: async () => undefined,
+      },
       this.signedIn,
     );
   }

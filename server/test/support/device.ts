@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Entity } from '@incident/core/records/kinds';
 import { SyncEngine } from '@incident/core/sync/device/engine';
 import type { QueueEntry } from '@incident/core/sync/device/entry';
@@ -6,7 +7,7 @@ import type { HttpReply, Transfer } from '@incident/core/sync/device/ports';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
 import { incidentFields, type TestMember } from './client';
 import { testPhoto } from './photos';
-import { fetchTransport } from './transport';
+import { httpTransport } from './transport';
 
 export interface Call {
   kind: 'pull' | 'push' | 'upload';
@@ -57,7 +58,7 @@ export class TestDevice {
   async restart() {
     await this.engine?.close();
     const { member, storage, files, now } = this;
-    const server = fetchTransport(member.url, member.token ?? '', files);
+    const server = httpTransport(member.url, member.token ?? '', files);
     const through = (call: Call) => {
       this.calls.push(call);
       return this.link(call);
@@ -68,6 +69,7 @@ export class TestDevice {
         files,
         now,
         newId: randomUUID,
+        letOthersRun: () => setImmediate(),
         transport: {
           get: (path, transfer) =>
             through({ kind: 'pull', content: path, transfer, send: () => server.get(path, transfer) }),

@@ -1,19 +1,34 @@
 import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
+import axios from 'axios';
 import type { MemoryFiles } from '../../../core/test/support/memoryPorts';
 
-/** The device engine's transport, over Node's `fetch`. */
-export function fetchTransport(url: string, token: string, { files }: MemoryFiles): Transport {
-  async function call(path: string, { signal }: Transfer, body?: FormData | string): Promise<HttpReply> {
-    const headers = {
-      authorization: `Bearer ${token}`,
-      ...(typeof body === 'string' && { 'content-type': 'application/json' }),
-    };
-    const reply = await fetch(url + path, { method: body ? 'POST' : 'GET', headers, body, signal });
-    return { status: reply.status, body: await reply.json() };
+/** The device engine's transport in Node. It goes through axios, as the app's does. */
+export function httpTransport(baseURL: string, token: string, { files }: MemoryFiles): Transport {
+  const http = axios.create({
+    baseURL,
+    headers: { authorization: `Bearer ${token}` },
+    validateStatus: null,
+    proxy: false,
+    maxRedirects: 0,
+  });
+  async function call(
+    url: string,
+    { signal }: Transfer,
+    data?: FormData | Buffer,
+    type?: string,
+  ): Promise<HttpReply> {
+    const reply = await http.request({
+      method: data ? 'POST' : 'GET',
+      url,
+      data,
+      signal,
+      headers: { 'content-type': type },
+    });
+    return { status: reply.status, body: reply.data };
   }
   return {
     get: call,
-    post: (path, json, transfer) => call(path, transfer, json),
+    post: (path, json, transfer) => call(path, transfer, Buffer.from(json), 'application/json'),
     upload(file, transfer) {
       const form = new FormData();
       for (const [name, value] of Object.entries(file)) form.set(name, value);

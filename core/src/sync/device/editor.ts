@@ -4,7 +4,7 @@ import { filesOf, incidentIdOf, isEntity, kindOf, type AnyRecord } from '../../r
 import { parseOrRefuse } from '../../records/values';
 import type { Write } from '../apply';
 import { changeSchema, type Change, type Edit } from '../protocol';
-import { belongsTo, isRefusedChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
+import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
 import { takeTurns } from './turns';
 
@@ -61,20 +61,18 @@ export class Editor {
     const isFromBeforeRestore =
       copy.isUnconfirmed(write.entity, write.id) || copy.isUnconfirmed('incident', incidentId ?? '');
     const files = filesAddedBy(write);
-    const json = JSON.stringify({
+    const entry: QueueEntry = {
       key: queue.nextKey(change.id),
-      change,
+      // What a restart would read, and sharing nothing with the caller.
+      change: JSON.parse(JSON.stringify(change)) as Change,
       creates: !write.before,
       incidentId,
       title: (record.title ?? record.name) as string | undefined,
       epoch: isFromBeforeRestore ? undefined : copy.epoch,
       ...(files.length && { files, unsentFiles: files }),
-    } satisfies QueueEntry);
-    if (json.length > ENTRY_CHARACTERS) throw new Refusal('too_large');
-
-    // Parsed back, so that the entry is what a restart would read, and shares nothing with the caller.
-    const entry = JSON.parse(json) as QueueEntry;
-    await this.makingRoom(() => queue.append(entry, json));
+    };
+    if (jsonOfChange(entry.change).length > ENTRY_CHARACTERS) throw new Refusal('too_large');
+    await this.makingRoom(() => queue.append(entry));
     view.add(entry);
     board.post();
 

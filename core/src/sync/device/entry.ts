@@ -30,6 +30,19 @@ export interface QueueEntry {
   awaits?: RecordKey;
 }
 
+const serialised = new WeakMap<Change, string>();
+
+/** A change is written to the queue, sent, and written to the log, but serialised only once. */
+export function jsonOfChange(change: Change): string {
+  let json = serialised.get(change);
+  if (json === undefined) serialised.set(change, (json = JSON.stringify(change)));
+  return json;
+}
+
+export function jsonOfEntry({ change, ...rest }: QueueEntry): string {
+  return `{"change":${jsonOfChange(change)},${JSON.stringify(rest).slice(1)}`;
+}
+
 export const mediaIdOf = (path: string) => path.slice('media/'.length);
 export const mediaPathOf = (id: string) => `media/${id}`;
 

@@ -68,4 +68,6 @@ export interface DevicePorts {
   /** The device's wall clock in milliseconds. It may be wrong, and may jump. */
   now(): number;
   newId(): string;
+  /** Resolves in a later turn of the event loop, so that a request can leave and a tap is answered. */
+  letOthersRun(): Promise<void>;
 }

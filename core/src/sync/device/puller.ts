@@ -53,6 +53,7 @@ export class Puller {
       // The next page travels while this one is stored.
       next = page.more ? connection.pull(page.cursor) : undefined;
       next?.catch(() => undefined);
+      if (next) await this.parts.ports.letOthersRun();
 
       const { epoch } = page.pulled;
       const isLost = queue.entries.some(({ pushed }) => pushed && pushed.epoch !== epoch);

@@ -4,7 +4,7 @@ import { conflictNote } from '../notes';
 import { syncLimits, type Change, type ChangeResult, type PushReply } from '../protocol';
 import { isVerdict } from './connection';
 import type { RecordKey } from './copy';
-import { hasUnsentFiles, isBookkeeping, sendable, type QueueEntry } from './entry';
+import { hasUnsentFiles, isBookkeeping, jsonOfChange, sendable, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
 
 /** Under the 1 MB that many proxies accept. */
@@ -12,8 +12,8 @@ const LARGEST_BATCH = 750_000;
 /** What even a poor link carries. A single change may be larger. */
 const SMALLEST_BATCH = 16_000;
 
-const utf8 = new TextEncoder();
-const bytesOf = (text: string) => (/[\u0080-\uffff]/.test(text) ? utf8.encode(text).length : text.length);
+/** No less than its size in UTF-8, found without encoding it. */
+const bytesOf = (text: string) => text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
 
 /** Sends the queue's changes, and records what the server made of them. */
 export class Pusher {
@@ -54,7 +54,7 @@ export class Pusher {
     let bytes = 0;
     for (const entry of sendable(queue.entries)) {
       const { change, epoch } = entry;
-      const json = JSON.stringify(
+      const json = jsonOfChange(
         change.base && epoch !== copy.epoch ? { ...change, base: undefined } : change,
       );
       const total = bytes + bytesOf(json);

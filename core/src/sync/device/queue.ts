@@ -1,5 +1,5 @@
 import { DAY } from '../../time/calendar';
-import type { QueueEntry } from './entry';
+import { jsonOfEntry, type QueueEntry } from './entry';
 import type { DevicePorts, StorageWrite } from './ports';
 import { takeTurns } from './turns';
 
@@ -62,9 +62,9 @@ export class Queue {
   }
 
   /** A save: one write. */
-  append(entry: QueueEntry, json: string): Promise<void> {
+  append(entry: QueueEntry): Promise<void> {
     return this.inTurn(async () => {
-      await this.ports.storage.write([[QUEUE + entry.key, json]]);
+      await this.ports.storage.write([[QUEUE + entry.key, jsonOfEntry(entry)]]);
       this.byKey.set(entry.key, entry);
     });
   }
@@ -82,7 +82,7 @@ export class Queue {
 
   private async write(entries: readonly QueueEntry[], removed: readonly QueueEntry[]): Promise<void> {
     await this.ports.storage.write([
-      ...entries.map((entry): StorageWrite => [QUEUE + entry.key, JSON.stringify(entry)]),
+      ...entries.map((entry): StorageWrite => [QUEUE + entry.key, jsonOfEntry(entry)]),
       ...removed.map((entry): StorageWrite => [QUEUE + entry.key, null]),
     ]);
     const addsKeys = entries.some(({ key }) => !this.byKey.has(key));
@@ -100,7 +100,7 @@ export class Queue {
       let parts: string[] = [];
       let characters = 0;
       for (const entry of done) {
-        const json = JSON.stringify(entry);
+        const json = jsonOfEntry(entry);
         parts.push(json);
         characters += json.length;
         if (characters < SENT_CHARACTERS && entry !== done.at(-1)) continue;
