@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 const MAX_REPLY_BYTES = 1_000_000;
 
 /**
@@ -12,6 +10,7 @@ export async function askSource(
   params: Record<string, string | number>,
   signal: AbortSignal,
 ): Promise<unknown> {
+  const { default: axios } = await import('axios');
   const url = new URL(baseUrl);
   url.pathname = `${url.pathname.replace(/\/+$/, '')}${path}`;
   const reply = await axios.get<unknown>(url.href, {

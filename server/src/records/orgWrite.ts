@@ -247,13 +247,17 @@ export class OrgWrite {
     return result;
   }
 
-  private remember(actor: Actor, { recordId }: Submission, { id, overwritten, ...result }: ChangeResult) {
-    if (result.error && worthAnotherTry.includes(result.error.code)) return;
+  private remember(
+    actor: Actor,
+    { recordId }: Submission,
+    { id, status, number, error, overwritten }: ChangeResult,
+  ) {
+    if (error && worthAnotherTry.includes(error.code)) return;
     const row = {
       org_id: this.orgId,
       id,
       uid: actor.uid,
-      result: JSON.stringify(result),
+      result: JSON.stringify({ status, number, error }),
       overwritten: overwritten ? JSON.stringify(overwritten) : null,
       subject: overwritten ? resultSubject(this.orgId, recordId) : null,
     };

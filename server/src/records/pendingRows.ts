@@ -1,10 +1,39 @@
+import { bulkInsert } from '../db/bulkInsert';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { insertJobs } from '../jobs/job';
 import type { JobRow } from '../jobs/tables';
 import type { AccessRow, HistoryRow, RecordRow, ResultRow } from './tables';
 
-/** What a transaction has decided to store, gathered so that each table takes one statement per few hundred rows. */
+const storeRecords = bulkInsert<RecordRow>((db, rows) =>
+  db
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref }) => ({
+        seq: ref('excluded.seq'),
+        size: ref('excluded.size'),
+        stamps: ref('excluded.stamps'),
+        data: ref('excluded.data'),
+      })),
+    ),
+);
+
+const storeAccess = bulkInsert<AccessRow>((db, rows) =>
+  db
+    .insertInto('record_access')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['uid', 'record_seq'])
+        .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), visible: ref('excluded.visible') })),
+    ),
+);
+
+const storeHistory = bulkInsert<HistoryRow>((db, rows) => db.insertInto('history').values(rows));
+const storeResults = bulkInsert<ResultRow>((db, rows) => db.insertInto('change_results').values(rows));
+
+/** What a transaction has decided to store, gathered so that each table takes one statement per hundred rows or so. */
 export class PendingRows {
   readonly records = new Map<number, RecordRow>();
   readonly access = new Map<string, AccessRow>();
@@ -17,36 +46,13 @@ export class PendingRows {
   readonly lastLines: HistoryRow[] = [];
 
   async store(db: Db, orgId: string) {
-    for (const rows of chunks([...this.records.values()])) {
-      await db
-        .insertInto('records')
-        .values(rows)
-        .onConflict((conflict) =>
-          conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref }) => ({
-            seq: ref('excluded.seq'),
-            size: ref('excluded.size'),
-            stamps: ref('excluded.stamps'),
-            data: ref('excluded.data'),
-          })),
-        )
-        .execute();
-    }
-    for (const rows of chunks([...this.access.values()])) {
-      await db
-        .insertInto('record_access')
-        .values(rows)
-        .onConflict((conflict) =>
-          conflict
-            .columns(['uid', 'record_seq'])
-            .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), visible: ref('excluded.visible') })),
-        )
-        .execute();
-    }
-    for (const rows of chunks(this.history)) await db.insertInto('history').values(rows).execute();
-    for (const rows of chunks(this.results)) await db.insertInto('change_results').values(rows).execute();
+    await storeRecords(db, [...this.records.values()]);
+    await storeAccess(db, [...this.access.values()]);
+    await storeHistory(db, this.history);
+    await storeResults(db, this.results);
     await insertJobs(db, this.jobs);
     await this.purge(db, orgId);
-    for (const rows of chunks(this.lastLines)) await db.insertInto('history').values(rows).execute();
+    await storeHistory(db, this.lastLines);
   }
 
   private async purge(db: Db, orgId: string) {
