@@ -14,6 +14,7 @@ export const isFormStamp = (field: string) => field === 'formId' || field.starts
  */
 export function checkAnswers({ after, touched, records }: Step<Incident>): void {
   for (const field of touched) {
+    if (!field.includes('.')) continue;
     const [root, key = ''] = field.split('.');
     const map = answerMaps.find((name) => name === root);
     const value = map && after[map][key];

@@ -6,7 +6,7 @@ import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../rules/incide
 import { requireMembers, requireSite } from '../rules/references';
 import { allowIf, isStaff } from '../rules/roles';
 import { canDeleteIncident, stepStatus } from '../rules/status';
-import { correctOccurredAt } from '../sync/clock';
+import { correctOccurredAt, instantAt } from '../sync/clock';
 import type { Answers, BaseRecord, Kind, Step } from './kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
 
@@ -113,7 +113,7 @@ export const incidentKind: Kind<Incident> = {
     reporterUid: actor.uid,
     createdAt: at,
     updatedAt: at,
-    ...(authority && { number: authority.nextNumber, receivedAt: new Date(authority.now).toISOString() }),
+    ...(authority && { number: authority.nextNumber, receivedAt: instantAt(authority.now) }),
   }),
 
   prepare(values, before, change, { authority }) {

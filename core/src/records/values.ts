@@ -7,14 +7,15 @@ export function failWith(payload: z.core.ParsePayload, code: ProblemCode, params
   payload.issues.push({ code: 'custom', input: payload.value, message: code, params: { code, params } });
 }
 
+const surrogate = /[\uD800-\uDFFF]/;
+
 /** PostgreSQL refuses NUL, and a lone surrogate cannot be written as UTF-8. */
 function clean(value: string): string {
-  return value
-    .replaceAll('\u0000', '')
-    .replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (found) =>
-      found.length === 2 ? found : '\uFFFD',
-    )
-    .trim();
+  const text = value.replaceAll('\u0000', '').trim();
+  if (!surrogate.test(text)) return text;
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (found) =>
+    found.length === 2 ? found : '\uFFFD',
+  );
 }
 
 export function codePointCount(value: string): number {
@@ -50,10 +51,13 @@ function inOurEra(payload: z.core.ParsePayload<string>): void {
 
 export const day = z.iso.date().check(inOurEra);
 
+/** Whether a valid instant is written as `toISOString`, which is slow, would write it. */
+export const isInStoredForm = (value: string) => value.length === 24 && value.endsWith('Z');
+
 /** Any ISO 8601 instant, stored in UTC so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString())
+  .overwrite((value) => (isInStoredForm(value) ? value : new Date(value).toISOString()))
   .check(inOurEra);
 
 export const mediaPath = z.string().regex(/^media\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);

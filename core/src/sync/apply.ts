@@ -11,7 +11,7 @@ import {
 } from '../records/kinds';
 import { canSee, isStaffField } from '../rules/policy';
 import { allowIf, isStaff } from '../rules/roles';
-import { correctClock } from './clock';
+import { correctClock, instantAt } from './clock';
 import { settleConflicts } from './conflicts';
 import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
 import { isNoteOnOwnAction, withoutHiddenValue } from './notes';
@@ -141,7 +141,7 @@ function put(
     const fields = old ? changedFields(kindOf(target), old, record) : created;
     if (old && !fields.length) return [];
     // On the server's clock, so that a client that asks "what changed since?" misses nothing.
-    if ('updatedAt' in record) record.updatedAt = authority ? new Date(authority.now).toISOString() : at;
+    if ('updatedAt' in record) record.updatedAt = authority ? instantAt(authority.now) : at;
     return [writeOf(target, record.id, old, record, fields)];
   };
   const start =

@@ -123,7 +123,7 @@ export function readEdit(kind: AnyKind, edit: Edit, actor: Actor): FieldEdits {
 }
 
 export function blankRecord(kind: AnyKind, id: string, orgId: string): AnyRecord {
-  const record: AnyRecord = { id, orgId, version: 0, ...kind.defaults };
+  const record: AnyRecord = Object.assign({ id, orgId, version: 0 }, kind.defaults);
   for (const list in kind.lists) record[list] = [];
   for (const map of kind.maps ?? []) record[map] = {};
   return record;
@@ -135,7 +135,8 @@ export function withEdits(
   original: AnyRecord,
   { values, add, remove }: FieldEdits,
 ): AnyRecord {
-  const record = { ...original };
+  // Not a spread: V8 gives each spread copy that gains a field a hidden class of its own, which slows all that follows.
+  const record = Object.assign({}, original);
   const set = (field: string, value: unknown) => {
     const root = rootOf(field);
     if (root === field) {
@@ -183,9 +184,12 @@ function differingKeys(before: Record<string, unknown>, after: Record<string, un
 
 /** The fields whose values differ, with each answer in a map as a field of its own. */
 export function changedFields(kind: AnyKind, before: AnyRecord, after: AnyRecord): string[] {
-  return differingKeys(before, after).flatMap((field) => {
-    if (field === 'version' || field === 'updatedAt') return [];
-    if (!kind.maps?.includes(field)) return field;
-    return differingKeys(before[field] as Answers, after[field] as Answers).map((key) => `${field}.${key}`);
-  });
+  const fields: string[] = [];
+  for (const field of differingKeys(before, after)) {
+    if (kind.maps?.includes(field)) {
+      const keys = differingKeys(before[field] as Answers, after[field] as Answers);
+      fields.push(...keys.map((key) => `${field}.${key}`));
+    } else if (field !== 'version' && field !== 'updatedAt') fields.push(field);
+  }
+  return fields;
 }
