@@ -8,7 +8,7 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { enforceAccess } from '../src/http/access';
 import { readSettings } from '../src/settings';
 import { Client } from './support/client';
-import { useTestServer } from './support/fixture';
+import { sharedTestServer } from './support/fixture';
 import { runCommand, startServerProcess } from './support/process';
 import { startTestServer } from './support/server';
 
@@ -19,7 +19,7 @@ await writeFile(path.join(webDir, 'index.html'), '<p>The app</p>');
 await writeFile(path.join(webDir, `${script}.gz`), gzipSync('start()'));
 afterAll(() => rm(webDir, { recursive: true }));
 
-const server = useTestServer({ env: { WEB_DIR: webDir } });
+const server = sharedTestServer({ env: { WEB_DIR: webDir } });
 const get = (address: string, headers?: Record<string, string>) =>
   new Client(server.url).request('GET', address, undefined, headers);
 const asBrowser = { accept: 'text/html,*/*' };

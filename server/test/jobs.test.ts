@@ -5,9 +5,9 @@ import { JobRunner } from '../src/jobs/runner';
 import type { Subscriber } from '../src/records/orgWrite';
 import { Writer } from '../src/records/writer';
 import { changeOf, incidentFields, registerAdmin } from './support/client';
-import { useTestServer } from './support/fixture';
+import { sharedTestServer } from './support/fixture';
 
-const server = useTestServer();
+const server = sharedTestServer();
 
 function runnerFor(kinds: JobKind<never>[], tasks: PeriodicTask[] = []) {
   const runner = new JobRunner(server.services, kinds, tasks);

@@ -4,10 +4,10 @@ import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 import { registerAdmin, registerTeam, type TestMember } from './support/client';
-import { useTestServer } from './support/fixture';
+import { sharedTestServer } from './support/fixture';
 import { testPhoto } from './support/photos';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const pdf = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n');
 const heic = Buffer.concat([
   Buffer.from([0, 0, 0, 24]),

@@ -18,6 +18,8 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
 
   if (error instanceof Refusal) return send(httpStatusOf(error.problem.code), error.problem);
   const { statusCode = 500 } = error;
+  // Hanging up on a client that is still sending shows it a broken connection instead of this answer.
+  if (statusCode === 413) reply.removeHeader('connection');
   if (statusCode >= 400 && statusCode < 500) return send(statusCode, fromFramework(statusCode));
   // The route's pattern, not the address: that may hold a token.
   request.log.error(

@@ -2,23 +2,36 @@ import { Refusal } from '@incident/core/problems';
 import { syncLimits } from '@incident/core/sync/protocol';
 import type { Api } from './api';
 
-function isDeeperThan(levels: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  if (levels === 0) return true;
-  for (const item of Array.isArray(value) ? value : Object.values(value)) {
-    if (typeof item === 'object' && isDeeperThan(levels - 1, item)) return true;
+/** The index of the quote that ends the string which opens at `start`, or the end of the text. */
+function endOfString(json: string, start: number): number {
+  for (let end = json.indexOf('"', start + 1); end >= 0; end = json.indexOf('"', end + 1)) {
+    let backslashes = 0;
+    while (json[end - 1 - backslashes] === '\\') backslashes++;
+    if (backslashes % 2 === 0) return end;
   }
-  return false;
+  return json.length;
+}
+
+/** Judged on the text, because parsing megabytes of brackets would stall the server for seconds. */
+function isDeeperThan(levels: number, json: string): boolean {
+  let depth = 0;
+  for (let index = 0; index < json.length && depth <= levels; index++) {
+    const character = json[index];
+    if (character === '"') index = endOfString(json, index);
+    else if (character === '[' || character === '{') depth++;
+    else if (character === ']' || character === '}') depth--;
+  }
+  return depth > levels;
 }
 
 /** Fastify's parser, with a limit on nesting. Clients often label an empty body as JSON, so that is no body. */
 export function parseJsonBodies(api: Api) {
   const parse = api.getDefaultJsonParser('error', 'error');
+  const max = syncLimits.nesting;
   api.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
-    if (bytes.length === 0) return done(null, undefined);
-    void parse(request, bytes.toString(), (error, body) => {
-      const max = syncLimits.nesting;
-      done(error ?? (isDeeperThan(max, body) ? new Refusal('too_deep', { params: { max } }) : null), body);
-    });
+    const json = bytes.toString();
+    if (!json) done(null, undefined);
+    else if (isDeeperThan(max, json)) done(new Refusal('too_deep', { params: { max } }));
+    else void parse(request, json, done);
   });
 }

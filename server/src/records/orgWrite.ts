@@ -217,7 +217,8 @@ export class OrgWrite {
     const { id = randomUUID(), op = 'put', at = receivedAt, entity, recordId } = submission;
     // The server's own writers edit the record as it stands, so they meet no conflicts.
     const base = sender ? submission.base : (submission.base ?? records.get(entity, recordId)?.version);
-    const change = { ...submission, id, op, at, base };
+    // Not a spread with further keys, which in Node 20 gives every copy a hidden class of its own.
+    const change = Object.assign({}, submission, { id, op, at, base });
     // Two members who share a phone each have their own copy of the data on it.
     const deviceId = sender ? `${actor.uid}/${sender.deviceId}` : 'server';
     const outcome = applyChange(change, {

@@ -4,9 +4,9 @@ import { DAY, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, test } from 'vitest';
 import { isLocalOnly } from '../../src/accounts/invites';
 import { Client, registerAdmin, registerTeam, testPassword } from '../support/client';
-import { useTestServer } from '../support/fixture';
+import { sharedTestServer } from '../support/fixture';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const organisation = { name: 'De Vries Bouw', industry: 'construction' };
 const newEmail = () => `${randomUUID()}@example.com`;
 

@@ -10,10 +10,10 @@ import { actorOf } from '../../src/accounts/sessions';
 import { listRecords, requireRecord } from '../../src/records/read';
 import { pageLimits } from '../../src/sync/feed';
 import { incidentFields, registerTeam, type TestMember } from '../support/client';
-import { useTestServer } from '../support/fixture';
+import { sharedTestServer } from '../support/fixture';
 import { Replica } from '../support/replica';
 
-const server = useTestServer();
+const server = sharedTestServer();
 // Tiny pages, so that shares, deletions and role changes fall between the pages of one sweep.
 Object.assign(pageLimits, { records: 3, unmeasured: 0 });
 

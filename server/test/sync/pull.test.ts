@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { HistoryReply } from '@incident/core/sync/history';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
 import { incidentFields, registerAdmin, registerTeam, TestMember } from '../support/client';
-import { useTestServer } from '../support/fixture';
+import { sharedTestServer } from '../support/fixture';
+import { postgresUrl } from '../support/store';
 import { Replica } from '../support/replica';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const actionOn = (incidentId: string, ownerUid: string) => ({
   incidentId,
   ownerUid,
@@ -186,4 +189,20 @@ test('a deleted incident leaves one line, and none of its words', async () => {
   expect(
     (await reporter.send({ entity: 'incident', recordId: randomUUID(), fields: incidentFields() })).number,
   ).toBe(2);
+});
+
+test.skipIf(postgresUrl)('deleted words also leave the files of the embedded store', async () => {
+  const admin = await registerAdmin(server.url);
+  const id = await admin.report({ description: 'Okapi at the gate' });
+  await admin.edit('incident', id, { description: 'Okapi in the yard' });
+  const folder = server.store.env.DATA_DIR;
+  const isOnDisk = async () => {
+    const files = (await readdir(folder)).filter((name) => /\.db(-wal)?$/.test(name));
+    return (await Promise.all(files.map((name) => readFile(path.join(folder, name))))).some((bytes) =>
+      bytes.includes('Okapi'),
+    );
+  };
+  expect(await isOnDisk()).toBe(true);
+  await admin.send({ entity: 'incident', recordId: id, op: 'delete' });
+  await expect.poll(isOnDisk, { interval: 250, timeout: 60_000 }).toBe(false);
 });

@@ -4,9 +4,9 @@ import type { Change } from '@incident/core/sync/protocol';
 import { DAY, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, test } from 'vitest';
 import { changeOf, incidentFields, registerAdmin, registerTeam, type TestMember } from '../support/client';
-import { useTestServer } from '../support/fixture';
+import { sharedTestServer } from '../support/fixture';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const newIncident = (fields?: Record<string, unknown>) =>
   changeOf({ entity: 'incident', recordId: randomUUID(), fields: incidentFields(fields) });
 const fromNow = (milliseconds: number) => new Date(Date.now() + milliseconds).toISOString();
@@ -249,6 +249,12 @@ test("the history keeps the reporter's first words, through any number of edits,
 describe('limits', () => {
   const nested = (levels: number) => `${'['.repeat(levels)}${']'.repeat(levels)}`;
   const body = (changes: unknown) => ({ deviceId: 'phone', sentAt: fromNow(0), changes });
+
+  test('brackets and quotes in text are not nesting', async () => {
+    const admin = await registerAdmin(server.url);
+    const fields = { title: 'Ends in \\', description: `"${'[{'.repeat(40)}` };
+    expect(await admin.find('incident', await admin.report(fields))).toMatchObject(fields);
+  });
 
   test.each([
     ['501 changes', body(Array.from({ length: 501 }, () => newIncident())), 400, 'too_many'],
