@@ -29,6 +29,7 @@ export const chartScreenText = defineText('chartScreen', {
   showTable: { en: 'Show as a table: {{name}}', nl: 'Toon als tabel: {{name}}' },
   showChart: { en: 'Show as a chart: {{name}}', nl: 'Toon als grafiek: {{name}}' },
   hint: { en: 'Select a column to open its incidents.', nl: 'Kies een kolom om de incidenten te openen.' },
+  scrollSideways: { en: 'Scroll sideways for more columns', nl: 'Schuif opzij voor meer kolommen' },
   split: { en: 'Split by', nl: 'Verdelen naar' },
   question: { en: 'Question', nl: 'Vraag' },
   ofInjury: { en: 'Injured person: {{label}}', nl: 'Getroffene: {{label}}' },

@@ -10,16 +10,23 @@ export type Dimension<Fact> = (fact: Fact) => string | readonly string[] | undef
 /** The group of records that have no value. */
 export const UNSET = '';
 
+function oneOrSeveral<Fact>(fact: Fact, dimension: Dimension<Fact>) {
+  const groups = dimension(fact);
+  return groups?.length ? groups : UNSET;
+}
+
 export function groupsOf<Fact>(fact: Fact, dimension: Dimension<Fact>): readonly string[] {
-  const groups = dimension(fact) ?? UNSET;
-  if (typeof groups === 'string') return [groups];
-  return groups.length > 0 ? groups : [UNSET];
+  const groups = oneOrSeveral(fact, dimension);
+  return typeof groups === 'string' ? [groups] : groups;
 }
 
 export function countBy<Fact>(facts: readonly Fact[], dimension: Dimension<Fact>): Map<string, number> {
   const counts = new Map<string, number>();
+  const count = (group: string) => counts.set(group, (counts.get(group) ?? 0) + 1);
   for (const fact of facts) {
-    for (const group of groupsOf(fact, dimension)) counts.set(group, (counts.get(group) ?? 0) + 1);
+    const groups = oneOrSeveral(fact, dimension);
+    if (typeof groups === 'string') count(groups);
+    else groups.forEach(count);
   }
   return counts;
 }

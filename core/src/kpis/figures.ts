@@ -126,6 +126,9 @@ export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figu
   const whereAndWhy = {
     bySite: bySite(facts, incidents, filter),
     rootCauses: rank(incidents, incidentDimensions.rootCause, MAX_CAUSES),
+  };
+  yield;
+  const heat = {
     byRisk: classified(countBy(incidents, incidentDimensions.risk)),
     byBodyPart: classified(countBy(incidents, incidentDimensions.bodyPart)),
   };
@@ -144,6 +147,7 @@ export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figu
     openActionsByAge: countsOf(actionAgeNames, countBy(open, actionDimensions(facts.today).age)),
     ...shares,
     ...whereAndWhy,
+    ...heat,
     observations: observations.length,
     observationsByType: countsOf(
       observationTypes,

@@ -66,31 +66,20 @@ function remediedOn({ actions }: IncidentFact): Day | undefined {
   );
 }
 
-const repeats = remembered((facts: Facts): IncidentFact[] => {
-  const events = facts.incidents
-    .filter((incident) => incident.rootCauses.length > 0)
-    .flatMap((incident) => {
-      const remedied = remediedOn(incident);
-      const occurrence = { day: incident.day, remedy: false, incident };
-      if (!remedied) return [occurrence];
-      return [occurrence, { day: remedied > incident.day ? remedied : incident.day, remedy: true, incident }];
-    })
-    // Within a day the incidents come first: a repeat follows its remedy by at least a day.
-    .sort((a, b) => (a.day === b.day ? Number(a.remedy) - Number(b.remedy) : a.day < b.day ? -1 : 1));
+const causeAtSite = (cause: string, { siteId }: IncidentFact) => `${siteId} ${cause}`;
 
-  const lastRemedy = new Map<string, Day>();
-  return events.flatMap(({ day, remedy, incident }) => {
-    const keyOf = (cause: string) => `${incident.siteId} ${cause}`;
-    if (remedy) {
-      for (const cause of incident.rootCauses) lastRemedy.set(keyOf(cause), day);
-      return [];
+/** For each cause at each site, the days on which it was dealt with, latest first. */
+const remedies = remembered((facts: Facts) => {
+  const days = new Map<string, Set<Day>>();
+  for (const incident of facts.incidents) {
+    const remedied = incident.rootCauses.length > 0 && remediedOn(incident);
+    if (!remedied) continue;
+    for (const key of incident.rootCauses.map((cause) => causeAtSite(cause, incident))) {
+      // Never before its own incident, which would then count as its own repeat.
+      days.set(key, (days.get(key) ?? new Set<Day>()).add(remedied > incident.day ? remedied : incident.day));
     }
-    const rootCauses = incident.rootCauses.filter((cause) => {
-      const remedied = lastRemedy.get(keyOf(cause));
-      return remedied && daysBetween(remedied, day) <= REPEAT_WITHIN_DAYS;
-    });
-    return rootCauses.length > 0 ? [{ ...incident, rootCauses }] : [];
-  });
+  }
+  return new Map([...days].map(([key, found]) => [key, [...found].sort().reverse()]));
 });
 
 /**
@@ -98,4 +87,12 @@ const repeats = remembered((facts: Facts): IncidentFact[] => {
  * were completed. Each keeps only the causes that came back.
  */
 export const repeatsIn = (facts: Facts, filter: Filter) =>
-  repeats(facts).filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
+  incidentsIn(facts, filter).flatMap((incident) => {
+    const rootCauses = incident.rootCauses.filter((cause) => {
+      const remedied = remedies(facts)
+        .get(causeAtSite(cause, incident))
+        ?.find((day) => day < incident.day);
+      return remedied && daysBetween(remedied, incident.day) <= REPEAT_WITHIN_DAYS;
+    });
+    return rootCauses.length > 0 ? [{ ...incident, rootCauses }] : [];
+  });

@@ -43,16 +43,24 @@ export function expectedCount(baseline: Tally, exposure: number): number {
 
 /** The counts that raise no alarm, when each side may raise a false one with chance `alpha`. */
 export function usualRange(baseline: Tally, exposure: number, alpha: number): Range {
-  const low = firstCount((count) => chanceOfAtMost({ count, exposure }, baseline) > alpha);
-  const alarm = firstCount((count) => chanceOfAtLeast({ count, exposure }, baseline) <= alpha);
+  const expected = expectedCount(baseline, exposure);
+  const reach = 3 * Math.sqrt(expected);
+  const low = firstCount(expected - reach, (count) => chanceOfAtMost({ count, exposure }, baseline) > alpha);
+  const alarm = firstCount(
+    expected + reach,
+    (count) => chanceOfAtLeast({ count, exposure }, baseline) <= alpha,
+  );
   return { low, high: alarm - 1 };
 }
 
-/** The smallest count that passes a test which every larger count passes too. */
-function firstCount(passes: (count: number) => boolean): number {
-  let failing = -1;
-  let passing = 0;
-  while (!passes(passing)) [failing, passing] = [passing, passing * 2 + 1];
+/** The smallest count that passes a test which every larger count passes too. It searches outward from a guess. */
+function firstCount(guess: number, passes: (count: number) => boolean): number {
+  let passing = Math.max(0, Math.round(guess));
+  let failing = passing - 1;
+  for (let step = 1; !passes(passing); step *= 2) [failing, passing] = [passing, passing + step];
+  for (let step = 1; failing >= 0 && passes(failing); step *= 2) {
+    [failing, passing] = [Math.max(-1, failing - step), failing];
+  }
   while (passing - failing > 1) {
     const middle = Math.floor((failing + passing) / 2);
     if (passes(middle)) passing = middle;

@@ -99,14 +99,14 @@ export class OrganisationFacts {
     } = this;
     const enter = async (incidents: readonly Incident[]) => {
       for (const file of await readCaseFiles(db, orgId, incidents, this.sites)) this.enter(maker, file);
+      await setImmediate();
     };
     for await (const { records, deletedIds } of scanRecords(db, orgId, 'incident', since)) {
       for (const id of deletedIds) this.entries.delete(id);
-      await enter(records);
+      for (const part of chunks(records)) await enter(part);
     }
     for (const ids of chunks(since > 0 ? await this.parentsOfChanged(since) : [])) {
       await enter(await findRecords(db, orgId, 'incident', ids));
-      await setImmediate();
     }
     for await (const { records, deletedIds } of scanRecords(db, orgId, 'observation', since)) {
       for (const id of deletedIds) this.observations.delete(id);

@@ -1,28 +1,34 @@
 import type { Table } from '@incident/core/charts/card';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, size, space } from '../../theme';
+import { chartScreenText } from '../../i18n/charts';
+import { useText } from '../../i18n/useText';
+import { colors, size, space, typography } from '../../theme';
 import { AppText } from '../AppText';
+import { Stack } from '../Stack';
 import { Touchable } from '../Touchable';
 import { useChartTools } from './chartContext';
 
 type Props = { table: Table; label: string; width: number };
 
 /** Roughly what a letter takes, to keep the longest word of each column whole. */
-const LETTER = space.sm + size.hairline;
+const HEADING_LETTER = typography.small.fontSize * 0.6;
+const CELL_LETTER = typography.label.fontSize * 0.62;
+
+const longestWord = (texts: string[]) =>
+  Math.max(0, ...texts.flatMap((text) => text.split(' ')).map((word) => word.length));
 
 function columnWidths({ columns, rows }: Table, fontScale: number): number[] {
   return columns.map((heading, column) => {
-    const texts = [
-      heading,
-      ...rows.map((row) => (column === 0 ? row.label : (row.cells[column - 1]?.text ?? ''))),
-    ];
-    const longestWord = Math.max(...texts.flatMap((text) => text.split(/[ -]/)).map((word) => word.length));
-    return Math.min(size.pie, Math.max(size.touch, longestWord * LETTER + space.sm)) * fontScale;
+    const texts = rows.map((row) => (column === 0 ? row.label : (row.cells[column - 1]?.text ?? '')));
+    const needed = Math.max(longestWord([heading]) * HEADING_LETTER, longestWord(texts) * CELL_LETTER);
+    const least = column === 0 ? size.thumbnail : size.touch;
+    return Math.min(size.sidebar, Math.max(least, needed + (column === 0 ? 0 : space.md))) * fontScale;
   });
 }
 
 /** Where it does not fit, each row's name moves above its cells. If that is not enough, it scrolls sideways. */
 export function DataTable({ table, label, width }: Props) {
+  const t = useText(chartScreenText);
   const { open } = useChartTools();
   const { fontScale } = useWindowDimensions();
   const widths = columnWidths(table, fontScale);
@@ -33,7 +39,7 @@ export function DataTable({ table, label, width }: Props) {
       ? styles.above
       : [styles.cell, { width: widths[column] }, column === 0 && styles.first];
   const row = [styles.row, stacked && { flexWrap: 'wrap' as const, width }];
-  return (
+  const grid = (
     <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.fill}>
       <View role="table" aria-label={label} style={styles.fill}>
         <View role="row" style={row}>
@@ -76,12 +82,22 @@ export function DataTable({ table, label, width }: Props) {
       </View>
     </ScrollView>
   );
+  return (
+    <Stack gap="sm">
+      {cellsWidth > width && (
+        <AppText aria-hidden variant="caption" align="right">
+          {t('scrollSideways')}
+        </AppText>
+      )}
+      {grid}
+    </Stack>
+  );
 }
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row', borderBottomWidth: size.hairline, borderColor: colors.border },
-  cell: { flexGrow: 1, paddingLeft: space.xs, minHeight: size.touch, justifyContent: 'center' },
+  cell: { flexGrow: 1, paddingLeft: space.md, minHeight: size.touch, justifyContent: 'center' },
   above: { width: '100%', paddingTop: space.sm, marginBottom: -space.sm },
   first: { flexGrow: 2, paddingLeft: 0 },
   heading: { minHeight: 0, justifyContent: 'flex-end', paddingBottom: space.sm },
