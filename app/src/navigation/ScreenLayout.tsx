@@ -3,15 +3,19 @@ import { Suspense, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Loading } from '../components/Loading';
+import { InFront } from '../store/inFront';
 
 function ScreenLayout({ children }: { children: ReactNode }) {
+  const inFront = useIsFocused();
   // A browser would let the keyboard reach the controls of a tab that lies behind another.
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const hidden = !inFront && Platform.OS === 'web';
   return (
     <View style={hidden ? styles.hidden : styles.shown}>
-      <ErrorBoundary>
-        <Suspense fallback={<Loading />}>{children}</Suspense>
-      </ErrorBoundary>
+      <InFront value={inFront}>
+        <ErrorBoundary>
+          <Suspense fallback={<Loading />}>{children}</Suspense>
+        </ErrorBoundary>
+      </InFront>
     </View>
   );
 }

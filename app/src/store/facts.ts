@@ -2,11 +2,10 @@ import type { FormLibrary } from '@incident/core/forms/library';
 import { factReader } from '@incident/core/kpis/factReader';
 import type { Facts } from '@incident/core/kpis/facts';
 import type { Day } from '@incident/core/time/calendar';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
-import { currentMe, currentRecords, subscribeToRecords } from './records';
+import { currentMe, currentRecords, useSelectedInFront } from './records';
 
 const sources = [
   'incident',
@@ -44,12 +43,10 @@ function currentFacts(cache: Cache): Facts {
   return cache.last.facts;
 }
 
-const ignoreChanges = () => () => {};
-
 /** The same object until a record changes. A screen in the background catches up when it returns. */
 export function useFacts(): Facts {
   const cache = cacheFor(useFormLibrary(), useToday());
-  return useSyncExternalStore(useIsFocused() ? subscribeToRecords : ignoreChanges, () => currentFacts(cache));
+  return useSelectedInFront(() => currentFacts(cache));
 }
 
 /** Works the facts out a few at a time, so that a tap never waits for them. True once `useFacts` is cheap. */

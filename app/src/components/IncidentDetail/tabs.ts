@@ -1,6 +1,7 @@
 import type { Incident } from '@incident/core/records/incident';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { detailText } from '../../i18n/incidentDetail';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import OverviewTab from './OverviewTab';
 
 export type TabProps = { incident: Incident };
@@ -13,14 +14,17 @@ type Tab = {
   staffOnly?: boolean;
 };
 
+const lazyTab = (load: () => Promise<{ default: ComponentType<TabProps> }>) =>
+  lazyScreen(async () => (await load()).default);
+
 /** Overview is not lazy: a save leads straight to it. */
 export const tabs = [
   { name: 'overview', Content: OverviewTab },
-  { name: 'standard', Content: lazy(() => import('../Standard/StandardTab')), staffOnly: true },
+  { name: 'standard', Content: lazyTab(() => import('../Standard/StandardTab')), staffOnly: true },
 
-  { name: 'analysis', Content: lazy(() => import('../Analysis/AnalysisTab')) },
-  { name: 'actions', Content: lazy(() => import('../Actions/ActionsTab')) },
-  { name: 'messages', Content: lazy(() => import('../Messages/MessagesTab')) },
-  { name: 'share', Content: lazy(() => import('../Share/ShareTab')), staffOnly: true },
-  { name: 'export', Content: lazy(() => import('../Export/ExportTab')), staffOnly: true },
+  { name: 'analysis', Content: lazyTab(() => import('../Analysis/AnalysisTab')) },
+  { name: 'actions', Content: lazyTab(() => import('../Actions/ActionsTab')) },
+  { name: 'messages', Content: lazyTab(() => import('../Messages/MessagesTab')) },
+  { name: 'share', Content: lazyTab(() => import('../Share/ShareTab')), staffOnly: true },
+  { name: 'export', Content: lazyTab(() => import('../Export/ExportTab')), staffOnly: true },
 ] as const satisfies readonly [Tab, ...Tab[]];
