@@ -3,6 +3,7 @@ import { automation } from './automation/capability';
 import type { Capability } from './capability';
 import { incidentExport } from './exports/capability';
 import { geo } from './geo/capability';
+import { imports } from './imports/capability';
 import { jobMigrations } from './jobs/tables';
 import { kpis } from './kpis/capability';
 import { mailJob } from './mail/mail';
@@ -31,4 +32,5 @@ export const capabilities: readonly Capability[] = [
   publicApi,
   kpis,
   register,
+  imports,
 ];

@@ -16,7 +16,7 @@ export interface WorkerPool<Task, Result> {
  */
 export function workerPool<Task, Result>(
   file: `${string}.worker.ts`,
-  { maxThreads = 1 } = {},
+  { maxThreads = 1, maxMegabytes }: { maxThreads?: number; maxMegabytes?: number } = {},
 ): WorkerPool<Task, Result> {
   const entry = runsFromSource
     ? { filename: packagePath('server/src/sourceWorker.mjs'), workerData: packagePath(`server/src/${file}`) }
@@ -26,7 +26,14 @@ export function workerPool<Task, Result>(
   return {
     async run(task, options) {
       pool ??= import('piscina').then(
-        ({ Piscina }) => new Piscina({ ...entry, minThreads: 0, maxThreads, idleTimeout: idleMilliseconds }),
+        ({ Piscina }) =>
+          new Piscina({
+            ...entry,
+            minThreads: 0,
+            maxThreads,
+            idleTimeout: idleMilliseconds,
+            resourceLimits: { maxOldGenerationSizeMb: maxMegabytes },
+          }),
       );
       return (await pool).run(task, options);
     },

@@ -102,7 +102,7 @@ export const incidentKind: Kind<Incident> = {
     reference: text(textLimits.name),
     formId: text(textLimits.name),
   },
-  trustedFields: { importId: id, createdAt: instant, closedAt: instant },
+  trustedFields: { importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
   maps: ['standardFields', 'industryFields', 'answerForms'],
   staffFields: ['standardFields', 'industryFields', 'formId', 'answerForms'],

@@ -6,9 +6,9 @@ import { stringify } from 'csv-stringify/sync';
 import { chunks } from '../db/chunks';
 import type { Register } from './readRegister';
 
-/** A spreadsheet knows no zones, so it gets the time on the organisation's clocks. */
+/** A spreadsheet knows no zones, so it gets the time on the organisation's clocks, in whole seconds. */
 const plain = (cell: Cell, timeZone: string) =>
-  typeof cell === 'object' ? wallClock(timeZone, cell.instant) : cell;
+  typeof cell === 'object' ? wallClock(timeZone, cell.instant.replace(/\.\d+Z$/, 'Z')) : cell;
 
 /** Excel reads a CSV by its own locale: in Dutch that means semicolons and decimal commas. */
 async function* csvParts({ language, timeZone, columns, rows }: Register) {

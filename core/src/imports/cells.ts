@@ -1,0 +1,57 @@
+import type { Problem } from '../problems';
+import { fold } from '../text/fold';
+
+/** A number only where a workbook holds one. A date cell comes as ISO text without a zone. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  number: number;
+  cells: readonly Cell[];
+}
+
+/** Why a cell cannot be read. It gets its wording only if it is listed, since a file can have a million. */
+export class Fault {
+  constructor(
+    readonly code: Problem['code'],
+    readonly params?: Problem['params'],
+  ) {}
+}
+
+const QUOTED_LENGTH = 60;
+const NEEDS_TIDYING = /[^\n -~]/;
+const NO_VALUE = new Set(['', 'na', 'nvt', 'nan', 'null', 'nb', 'onbekend', 'unknown', 'nietvantoepassing']);
+
+export function textOf(cell: Cell): string {
+  // A spreadsheet shows 15 digits; what lies beyond is the noise of binary fractions.
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
+  if (!NEEDS_TIDYING.test(cell)) return cell.trim();
+  return cell
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replaceAll('\u0000', '')
+    .trim();
+}
+
+/** Blind to punctuation and spaces too, so that `Near-miss`, `near miss` and `NearMiss` are one word. */
+export const squash = (text: string) => fold(text).replace(/[\s!-/:-@[-`{-~°€–—]/g, '');
+
+export const withoutBrackets = (text: string) => text.replace(/\([^()]*\)|\[[^[\]]*\]/g, '');
+
+/** A dash, a question mark, `n/a` and the like. */
+export const meansNothing = (text: string) => NO_VALUE.has(squash(text));
+
+export function quoted(cell: Cell): string {
+  const text = textOf(cell);
+  return text.length > QUOTED_LENGTH ? shorten(text, QUOTED_LENGTH) : text;
+}
+
+/** At most `max` characters, ending in an ellipsis, after a whole word where it can. */
+export function shorten(text: string, max: number): string {
+  const start = Array.from(text.slice(0, max * 2))
+    .slice(0, max - 1)
+    .join('');
+  const lastSpace = start.lastIndexOf(' ');
+  return `${lastSpace > start.length - 30 && lastSpace > 10 ? start.slice(0, lastSpace) : start}…`;
+}

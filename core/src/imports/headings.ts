@@ -1,0 +1,177 @@
+import { isNumeric, isPickList } from '../forms/definition';
+import { Refusal } from '../problems';
+import { answerHeading } from '../register/answerCells';
+import { registerColumns } from '../register/columns';
+import { languages } from '../text/define';
+import { fold } from '../text/fold';
+import type { Day } from '../time/calendar';
+import { meansNothing, quoted, squash, textOf, withoutBrackets, type Cell, type SheetRow } from './cells';
+import { parseMoment, parseTimeCell } from './dates';
+import { parseNumberCell } from './numbers';
+import { headingParts, headingSynonyms, listOf } from './synonyms';
+import { findTarget, type Target } from './targets';
+import { isNameList, Words } from './words';
+
+/** The header is looked for among this many rows that are not empty. */
+export const HEADER_SEARCH = 30;
+const LONGEST_HEADING = 300;
+const SAMPLE_SIZE = 200;
+/** "Name" and "Employer" are as often about the reporter or the company as about who was hurt. */
+const VAGUE_LABELS = ['injury.personName', 'injury.employer', 'injury.jobTitle'];
+/** Proposed whatever they hold, so that their faults are shown and not passed over. */
+const ALWAYS_PROPOSED = ['occurredAt', 'category', 'severity', 'status'];
+
+/** Per target, the index of its column. */
+export type Mapping = Map<Target, number>;
+
+const labelsOf = ({ key, question }: Target): string[] =>
+  VAGUE_LABELS.includes(key)
+    ? []
+    : [
+        ...languages.flatMap((language) => [answerHeading(question, language), question.label[language]]),
+        key,
+      ];
+
+const synonymsOf = ({ key }: Target) => listOf(headingSynonyms[key]);
+const headingText = (cell: Cell) => textOf(cell).slice(0, LONGEST_HEADING).replace(/\s+/g, ' ');
+
+/** Picks the row that reads most like a header: by the names we know or were given, then by its width. */
+export function headerFinder(targets: readonly Target[], given: readonly string[] = []) {
+  const known = new Set(
+    targets.flatMap((target) => [...labelsOf(target), ...synonymsOf(target)]).map(squash),
+  );
+  const wanted = new Set(given.map(squash));
+  const worth = (name: string) => (!name ? 0 : wanted.has(name) ? 1e6 : known.has(name) ? 1e3 : 1);
+  return (rows: readonly SheetRow[]): { index: number; score: number } => {
+    let best = { index: 0, score: 0 };
+    rows.slice(0, HEADER_SEARCH).forEach(({ cells }, index) => {
+      const names = [...new Set(cells.map((cell) => squash(headingText(cell))))];
+      // A date or a number is no heading.
+      const score = names.reduce((sum, name) => sum + (/^\d+$/.test(name) ? 0 : worth(name)), 0);
+      const isUnknown = score < 1e3 && best.score > 0;
+      if (score > best.score * (isUnknown ? 2 : 1)) best = { index, score };
+    });
+    return best;
+  };
+}
+
+function columnLetters(index: number): string {
+  return (
+    (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26))
+  );
+}
+
+/** Each column gets a name of its own: an unnamed one its letter, a repeated one its letter as well. */
+export function uniqueHeadings(cells: readonly Cell[]): string[] {
+  const taken = new Set<string>();
+  return cells.map((cell, index) => {
+    const text = headingText(cell);
+    const heading = text && !taken.has(fold(text)) ? text : `${text} [${columnLetters(index)}]`.trim();
+    taken.add(fold(heading));
+    return heading;
+  });
+}
+
+export function isOwnExport(headings: readonly string[]): boolean {
+  const present = new Set(headings.map(squash));
+  const fixed = Object.values(registerColumns).filter(({ injuryData }) => !injuryData);
+  return languages.some(
+    (language) =>
+      fixed.filter(({ heading }) => present.has(squash(heading[language]))).length > fixed.length * 0.75,
+  );
+}
+
+export function givenMapping(
+  targets: readonly Target[],
+  headings: readonly string[],
+  columns: Record<string, string>,
+): Mapping {
+  const mapping: Mapping = new Map();
+  for (const [key, heading] of Object.entries(columns)) {
+    const field = `columns.${key}`;
+    const target = requireTarget(targets, key, field);
+    const index = [fold, squash]
+      .map((plain) => headings.findIndex((one) => plain(one) === plain(heading)))
+      .find((found) => found >= 0);
+    if (index === undefined) {
+      const params = { column: quoted(heading), headings: headings.slice(0, 30).map(quoted).join(', ') };
+      throw new Refusal('import_no_such_column', { field, params });
+    }
+    mapping.set(target, index);
+  }
+  return mapping;
+}
+
+export function requireTarget(targets: readonly Target[], key: string, field: string): Target {
+  const target = findTarget(targets, key);
+  if (!target) throw new Refusal('unknown_field', { field, params: { name: quoted(key) } });
+  return target;
+}
+
+function fitsCell(target: Target, today: Day): (cell: Cell) => boolean {
+  const { question } = target;
+  if (target.key === 'time') return (cell) => parseTimeCell(cell, today) !== undefined;
+  if (question.type.startsWith('date')) return (cell) => parseMoment(cell, today) !== undefined;
+  if (isNumeric(question)) return (cell) => parseNumberCell(question, cell).kind !== 'invalid';
+  if (!isPickList(question) || isNameList(target)) return () => true;
+  const words = new Words(target);
+  return (cell) => words.split(textOf(cell)).every((word) => words.codeOf(word) !== undefined);
+}
+
+/** A heading alone can mislead: "Letsel" may hold yes and no, or "snijwond". */
+function suits(target: Target, index: number, rows: readonly SheetRow[], today: Day): boolean {
+  const sample = rows
+    .slice(0, SAMPLE_SIZE)
+    .map(({ cells }) => cells[index] ?? '')
+    .filter((cell) => !meansNothing(textOf(cell)));
+  return sample.filter(fitsCell(target, today)).length * 2 >= sample.length;
+}
+
+export function proposeMapping(
+  targets: readonly Target[],
+  header: readonly Cell[],
+  rows: readonly SheetRow[],
+  today: Day,
+): Mapping {
+  const headings = header.map(headingText);
+  const ownExport = isOwnExport(headings);
+  const [whole, stripped] = [headings.map(squash), headings.map((one) => squash(withoutBrackets(one)))];
+  const mapping: Mapping = new Map();
+  const taken = new Set<number>();
+
+  type Match = (index: number, name: string) => boolean | undefined;
+  const assign = (among: readonly Target[], namesOf: (target: Target) => string[], matches: Match) => {
+    for (const target of among) {
+      for (const name of namesOf(target).map(squash)) {
+        if (mapping.has(target) || !name) continue;
+        const isSure = matches === exactly && ALWAYS_PROPOSED.includes(target.key);
+        const index = headings.findIndex(
+          (_, at) => !taken.has(at) && matches(at, name) && (isSure || suits(target, at, rows, today)),
+        );
+        if (index < 0) continue;
+        mapping.set(target, index);
+        taken.add(index);
+      }
+    }
+  };
+  const exactly: Match = (index, name) => whole[index] === name;
+  const loosely: Match = (index, name) => stripped[index] === name;
+  const inGroups = (...groups: Target['group'][]) => targets.filter(({ group }) => groups.includes(group));
+  const own = inGroups('incident');
+
+  assign(own, labelsOf, exactly);
+  if (ownExport) {
+    assign(inGroups('form', 'otherForm').concat(inGroups('person')), labelsOf, exactly);
+    return mapping;
+  }
+  const others = inGroups('person', 'form');
+  assign(own, synonymsOf, exactly);
+  assign(others, labelsOf, exactly);
+  assign([...own, ...others], (target) => [...labelsOf(target), ...synonymsOf(target)], loosely);
+  assign(
+    own,
+    ({ key }) => listOf(headingParts[key]),
+    (index, name) => whole[index]?.includes(name),
+  );
+  return mapping;
+}

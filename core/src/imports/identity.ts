@@ -1,0 +1,21 @@
+import type { Incident } from '../records/incident';
+import { fold } from '../text/fold';
+import { MINUTE, wallClock } from '../time/calendar';
+
+export type Identified = Pick<Incident, 'occurredAt' | 'title' | 'category' | 'reference'> &
+  Partial<Pick<Incident, 'description'>>;
+
+/**
+ * What makes two rows, or a row and an incident, the same. It holds nothing that saving a file again can
+ * change, and nothing that a register fills in later, such as severity or status.
+ */
+export function identityOf(incident: Identified, siteName: string | undefined, timeZone: string): string {
+  const { occurredAt, title, description, reference, category } = incident;
+  // On the wall's clock, because a file cannot tell apart the two hours of the night on which it goes back.
+  const minute = Math.floor(wallClock(timeZone, occurredAt).getTime() / MINUTE);
+  return [
+    minute,
+    category,
+    ...[title, description, reference, siteName].map((text) => fold(text ?? '')),
+  ].join('\n');
+}

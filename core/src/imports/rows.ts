@@ -1,0 +1,264 @@
+import { CaseSheet } from '../forms/caseSheet';
+import { BUILT_IN_PLACES } from '../forms/catalogue';
+import type { FormLibrary } from '../forms/library';
+import type { Incident } from '../records/incident';
+import type { Injury } from '../records/injury';
+import type { Answer, Answers } from '../records/kind';
+import { codePointCount, textLimits } from '../records/values';
+import { dayIn, type Day } from '../time/calendar';
+import { Fault, meansNothing, shorten, type Cell, type SheetRow } from './cells';
+import { check, type ColumnReader, type Dated, type Value } from './columns';
+import { clockIn } from './dates';
+import type { Identified } from './identity';
+import type { SiteChoice } from './sites';
+import { NEAR_MISS, type Target } from './targets';
+
+export interface Column extends ColumnReader {
+  target: Target;
+  /** Absent for a target that has only a default. */
+  heading: string | undefined;
+  cellOf(row: SheetRow): Cell;
+  fallback?: Value;
+}
+
+export type IncidentFields = Identified &
+  Pick<Incident, 'status' | 'nearMiss' | 'createdAt'> &
+  Partial<Incident>;
+
+/** What one row adds: the fields of an incident, and those of each injured person. */
+export interface RowRecords {
+  incident: IncidentFields;
+  people: Answers[];
+  siteName?: string;
+}
+
+export interface Finding {
+  fault: Fault;
+  column?: string;
+  skipped: boolean;
+}
+
+interface Context {
+  library: FormLibrary;
+  sites: SiteChoice;
+  now: number;
+  today: Day;
+  cutLongText: boolean;
+}
+
+const PLAIN_FIELDS = ['reference', 'address', 'lat', 'lng', 'severity', 'anyoneHurt'];
+const WEATHER_FIELDS = Object.entries({
+  tempC: 'tempC',
+  windKmh: 'windKmh',
+  windDirDeg: 'windDirDeg',
+  weatherCode: 'code',
+});
+/** A register fills these in for incidents in which nobody was hurt. */
+const NO_INJURY: readonly Answer[] = [0, 'no', 'none', 'unknown'];
+const FIRST_SENTENCE = /^.{20,}?[a-z]{3}[.!?](?= [A-Z])/;
+
+const isDated = (value: Value | undefined): value is Dated => typeof value === 'object' && 'day' in value;
+const oneLine = (text: string) => text.replace(/\s*[\n\t]\s*/g, ' ');
+const fitsTitle = (text: string) => codePointCount(text) <= textLimits.title;
+
+function titleFrom(description: string): string {
+  const start = oneLine(description.slice(0, textLimits.title * 3));
+  if (fitsTitle(start)) return start;
+  const sentence = FIRST_SENTENCE.exec(start)?.[0];
+  return sentence && fitsTitle(sentence) ? sentence : shorten(start, textLimits.title);
+}
+
+/** Turns rows into records, and says of each what stands in its way. */
+export class RowReader {
+  private readonly clock: ReturnType<typeof clockIn>;
+  private readonly byKey: Map<string, Column>;
+  private readonly questions: Column[];
+  private readonly personal: Column[];
+  private values = new Map<string, Value>();
+  private findings: Finding[] = [];
+
+  constructor(
+    private readonly columns: readonly Column[],
+    private readonly targets: ReadonlyMap<string, Target>,
+    private readonly context: Context,
+  ) {
+    this.clock = clockIn(context.library.settings.timeZone);
+    this.byKey = new Map(columns.map((column) => [column.target.key, column]));
+    this.questions = columns.filter(({ target }) => target.group === 'form' || target.group === 'otherForm');
+    this.personal = columns.filter(({ target }) => target.group === 'person');
+  }
+
+  read(row: SheetRow): { records?: RowRecords; findings: Finding[] } {
+    this.values = new Map();
+    this.findings = [];
+    for (const { target, read, cellOf, fallback } of this.columns) {
+      const value = read(cellOf(row)) ?? fallback;
+      if (value instanceof Fault) this.report(target.key, value);
+      else if (value !== undefined) this.values.set(target.key, value);
+    }
+    const records = this.compose();
+    const faults = this.findings.filter(({ skipped }) => skipped);
+    return faults.length > 0 ? { findings: faults } : { records, findings: this.findings };
+  }
+
+  private report(key: string, fault: Fault, skipped = true): undefined {
+    const column = this.byKey.get(key)?.heading;
+    // A date that cannot be read is not also missing.
+    if (!this.findings.some((one) => one.skipped && one.column === column)) {
+      this.findings.push({ fault, column, skipped });
+    }
+  }
+
+  private instant({ day, time = 0, offset }: Dated): string {
+    return new Date(
+      offset === undefined ? this.clock(day, time) : Date.parse(day) + time - offset,
+    ).toISOString();
+  }
+
+  /** The value as it will be stored. Text that is too long is cut only on request, and never unremarked. */
+  private stored(key: string, value = this.values.get(key), from = key): Answer | undefined {
+    const target = this.targets.get(key);
+    if (value === undefined || !target) return undefined;
+    const { type, options } = target.question;
+    if (isDated(value)) return type === 'date' ? value.day : this.instant(value);
+    if (typeof value !== 'string' || options || type === 'ynu') return value;
+    const checked = check(target, value);
+    if (!(checked instanceof Fault)) return checked;
+    if (checked.code !== 'too_long') return this.report(from, checked);
+    if (!this.context.cutLongText) return this.report(from, new Fault('import_too_long', checked.params));
+    this.report(from, new Fault('import_cut', checked.params), false);
+    return shorten(value, Number(checked.params?.max));
+  }
+
+  private text(key: string): string | undefined {
+    const value = this.values.get(key);
+    return typeof value === 'string' ? value : undefined;
+  }
+
+  private pastInstant(key: string, time?: Value): string | undefined {
+    const value = this.values.get(key);
+    if (!isDated(value)) return undefined;
+    const instant = this.instant(typeof time === 'number' ? { ...value, time } : value);
+    if (Date.parse(instant) <= this.context.now) return instant;
+    return this.report(key, new Fault('import_in_future', { value: value.day }));
+  }
+
+  /** A date without a time stands for its midnight, which must not put it before an event on that same day. */
+  private notBefore(key: string, earliest: string): string | undefined {
+    const instant = this.pastInstant(key);
+    if (!instant || instant >= earliest) return instant;
+    const { timeZone } = this.context.library.settings;
+    if (dayIn(timeZone, instant) === dayIn(timeZone, earliest)) return earliest;
+    return this.report(key, new Fault('import_date_too_early'), false);
+  }
+
+  private wording(): { title?: Answer; description?: Answer } {
+    let [title, description] = [this.text('title'), this.text('description')];
+    const from = description ? 'description' : 'title';
+    if (title && description && meansNothing(title)) title = undefined;
+    if (title && !fitsTitle(oneLine(title))) {
+      this.report('title', new Fault('import_title_moved', { max: textLimits.title }), false);
+      description = description?.startsWith(title) ? description : [title, description].join('\n\n').trim();
+      title = undefined;
+    }
+    const titleSource = title || !description ? (this.byKey.has('title') ? 'title' : 'description') : from;
+    const chosen = title ? oneLine(title) : description && titleFrom(description);
+    if (!chosen) return this.report(titleSource, new Fault('import_no_title')) ?? {};
+    return {
+      title: this.stored('title', chosen, titleSource),
+      description: this.stored('description', description, from),
+    };
+  }
+
+  private people(): Answers[] {
+    const first: Answers = {};
+    for (const { target } of this.personal) {
+      const value = this.stored(target.key);
+      const isBlank = target.question.type === 'text' && meansNothing(String(value));
+      if (value !== undefined && !isBlank) first[target.question.key] = value;
+    }
+    const { injured = 0, caseClass, ...answers } = first;
+    const classes = Array.isArray(caseClass) ? caseClass : [];
+    const someoneHurt = this.text('anyoneHurt') === 'yes';
+    const hasPerson = Object.values(answers).some((value) => someoneHurt || !NO_INJURY.includes(value));
+    const count = Math.max(Number(injured), classes.length, Number(hasPerson));
+    // The days of a row are its total, so they go to someone who lost time.
+    const holder = Math.max(classes.indexOf('lwc'), 0);
+    return Array.from({ length: count }, (_, index) => ({
+      ...(index === holder && answers),
+      ...(classes[index] && { caseClass: classes[index] }),
+    }));
+  }
+
+  private addAnswers(incident: IncidentFields, people: Answers[]) {
+    const maps = { standardFields: {} as Answers, industryFields: {} as Answers };
+    const conditional: Target[] = [];
+    const { library, today } = this.context;
+    for (const { target } of this.questions) {
+      const value = this.stored(target.key);
+      if (value === undefined) continue;
+      const { key } = target.question;
+      maps[target.key.startsWith('industryFields.') ? 'industryFields' : 'standardFields'][key] = value;
+      if (target.formVersion) incident.answerForms = { ...incident.answerForms, [key]: target.formVersion };
+      const places = library.current.places.get(key) ?? BUILT_IN_PLACES.get(key);
+      if (!places?.some(({ question, section }) => !question.when && !section.when)) conditional.push(target);
+      Object.assign(incident, maps, { formId: library.current.id });
+    }
+    if (conditional.length === 0 || !incident.occurredAt) return;
+
+    const injuries = people.map(
+      (person) => ({ bodyParts: [], createdAt: '', ...person }) as unknown as Injury,
+    );
+    const hidden = () => {
+      const sheet = new CaseSheet(library, { incident: incident as Incident, injuries }, today);
+      return conditional.filter(({ question }) => sheet.value(question.key) === undefined);
+    };
+    let lost = hidden();
+    // Whoever answered the questions of a full investigation held one.
+    if (lost.length > 0 && maps.standardFields.fullInvestigation === undefined) {
+      maps.standardFields.fullInvestigation = 'yes';
+      const stillLost = hidden();
+      if (stillLost.length === lost.length) delete maps.standardFields.fullInvestigation;
+      lost = stillLost;
+    }
+    for (const { key } of lost) this.report(key, new Fault('import_answer_hidden'), false);
+  }
+
+  private compose(): RowRecords {
+    const occurredAt = this.pastInstant('occurredAt', this.values.get('time'));
+    if (!occurredAt) this.report('occurredAt', new Fault('import_no_date'));
+    const [category, status = 'closed'] = [this.text('category'), this.text('status')];
+    if (!category && status !== 'draft') this.report('category', new Fault('import_no_category'));
+    const createdAt = occurredAt && (this.notBefore('createdAt', occurredAt) ?? occurredAt);
+
+    const fields: Record<string, unknown> = {
+      ...this.wording(),
+      occurredAt,
+      createdAt,
+      status,
+      category: category === NEAR_MISS ? 'safety' : category,
+      nearMiss: category === NEAR_MISS || this.text('nearMiss') === 'yes',
+    };
+    if (status === 'closed' && createdAt) fields.closedAt = this.notBefore('closedAt', createdAt);
+    for (const key of PLAIN_FIELDS) fields[key] = this.stored(key);
+    const weather = WEATHER_FIELDS.flatMap(([key, name]) =>
+      this.values.has(key) ? [[name, this.values.get(key)]] : [],
+    );
+    if (weather.length > 0) fields.weather = { ...Object.fromEntries(weather), source: 'manual' };
+
+    const reporter = this.text('reporter');
+    if (reporter) fields.reporterUid = this.byKey.get('reporter')?.words?.entry(reporter).code || undefined;
+    const place = this.text('site');
+    const site = place === undefined ? undefined : this.context.sites.siteOf(place);
+    if (site) fields.siteId = site.id;
+    else if (place && !meansNothing(place)) {
+      fields.address = this.stored('address', [place, fields.address].filter(Boolean).join(', '), 'site');
+    }
+
+    const people = this.people();
+    if (people.length > 0) fields.anyoneHurt ??= 'yes';
+    const incident = fields as IncidentFields;
+    this.addAnswers(incident, people);
+    return { incident, people, siteName: site?.name };
+  }
+}

@@ -1,0 +1,109 @@
+import { BUILT_IN_PLACES, isIncidentField, mapOf, type Places } from '../forms/catalogue';
+import { INJURY } from '../forms/content/injury';
+import { optionsFrom, type Option, type Question, type QuestionType } from '../forms/definition';
+import { placesOfCustom, type FormLibrary } from '../forms/library';
+import type { Member } from '../records/member';
+import type { Site } from '../records/site';
+import { registerColumns, type RegisterField } from '../register/columns';
+import { categoryLabels, incidentStatusLabels, nearMissLabel, severityLabels } from '../text/vocabulary';
+
+/** Many registers have near misses as a category. Such a row is a safety incident and a near miss. */
+export const NEAR_MISS = 'near_miss';
+const MOST_INJURED = 50;
+
+/** Somewhere a column can go. Each is described as a question, so that one reader serves them all. */
+export interface Target {
+  /** `title`, `standardFields.directCause`, `injury.treatment`. */
+  key: string;
+  group: 'incident' | 'form' | 'otherForm' | 'person';
+  question: Question;
+  /** The version of the custom form that asks it. */
+  formVersion?: string;
+}
+
+export interface Setting {
+  library: FormLibrary;
+  sites: readonly Pick<Site, 'id' | 'name'>[];
+  members: readonly Pick<Member, 'id' | 'name'>[];
+}
+
+export const namedOptions = (records: readonly { id: string; name: string }[]): Option[] =>
+  records.map(({ id, name }) => ({ code: id, label: { en: name, nl: name } }));
+
+function field(key: RegisterField, type: QuestionType, details?: Partial<Question>): Target {
+  return { key, group: 'incident', question: { key, type, label: registerColumns[key].heading, ...details } };
+}
+
+function incidentTargets({ sites, members }: Setting): Target[] {
+  const time: Question = { key: 'time', type: 'text', label: { en: 'Time of day', nl: 'Tijdstip' } };
+  return [
+    field('occurredAt', 'datetime'),
+    { key: 'time', group: 'incident', question: time },
+    field('title', 'long'),
+    field('description', 'long'),
+    field('category', 'one', { options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel }) }),
+    field('nearMiss', 'ynu'),
+    field('anyoneHurt', 'ynu'),
+    field('severity', 'one', { options: optionsFrom(severityLabels) }),
+    field('status', 'one', { options: optionsFrom(incidentStatusLabels) }),
+    field('site', 'one', { options: namedOptions(sites) }),
+    field('reference', 'text'),
+    field('reporter', 'one', { options: namedOptions(members) }),
+    field('createdAt', 'datetime'),
+    field('closedAt', 'datetime'),
+    field('address', 'text'),
+    field('lat', 'number'),
+    field('lng', 'number'),
+    field('tempC', 'number'),
+    field('windKmh', 'number'),
+    field('windDirDeg', 'int'),
+    field('weatherCode', 'int'),
+  ];
+}
+
+function personTargets({ settings }: FormLibrary): Target[] {
+  const withheld = settings.injuryDetails === false ? ['injuryType', 'bodyParts'] : [];
+  const questions = INJURY.questions
+    .filter(({ key }) => !withheld.includes(key))
+    // Our own export lists a class for each injured person.
+    .map((question): Question => (question.key === 'caseClass' ? { ...question, type: 'many' } : question));
+  return [...questions, field('injured', 'int', { min: 0, max: MOST_INJURED }).question].map((question) => ({
+    key: `injury.${question.key}`,
+    group: 'person',
+    question,
+  }));
+}
+
+/** Today's form first. Links to other incidents and answers about actions have nothing to point at. */
+function formTargets({ current, versions }: FormLibrary): Target[] {
+  const targets = new Map<string, Target>();
+  const add = (places: Places, group: Target['group'], version = current.custom) => {
+    for (const [key, [place]] of places) {
+      if (!place || targets.has(key) || isIncidentField(key)) continue;
+      if (place.question.type === 'incidents' || place.question.type === 'controls') continue;
+      const formVersion = version && placesOfCustom(version).has(key) ? version.id : undefined;
+      targets.set(key, { key: `${mapOf(place)}.${key}`, group, question: place.question, formVersion });
+    }
+  };
+  add(current.places, 'form');
+  for (const version of versions) add(placesOfCustom(version), 'otherForm', version);
+  add(BUILT_IN_PLACES, 'otherForm');
+  return [...targets.values()];
+}
+
+export function importTargets(setting: Setting): Target[] {
+  return [...incidentTargets(setting), ...personTargets(setting.library), ...formTargets(setting.library)];
+}
+
+const OTHER_KEYS = new Map([
+  ['siteId', 'site'],
+  ['reporterUid', 'reporter'],
+  ['daysLost', 'workDaysLost'],
+]);
+
+/** By its whole key, or by the part after the point. */
+export function findTarget(targets: readonly Target[], key: string): Target | undefined {
+  const last = key.slice(key.indexOf('.') + 1);
+  const short = OTHER_KEYS.get(last) ?? last;
+  return targets.find((one) => one.key === key) ?? targets.find(({ question }) => question.key === short);
+}
