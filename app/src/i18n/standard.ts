@@ -7,7 +7,7 @@ export const standardText = defineText('standard', {
   complete: { en: 'Complete', nl: 'Compleet' },
   open: { en: '{{count}} open', nl: '{{count}} open' },
   optional: { en: 'Optional', nl: 'Optioneel' },
-  optionalHint: { en: 'Optional.', nl: 'Optioneel.' },
+  optionalLabel: { en: '{{label}} (optional)', nl: '{{label}} (optioneel)' },
   savesItself: { en: 'Saves as you go', nl: 'Slaat direct op' },
   unsaved_one: { en: '{{count}} answer not saved', nl: '{{count}} antwoord niet opgeslagen' },
   unsaved_other: { en: '{{count}} answers not saved', nl: '{{count}} antwoorden niet opgeslagen' },

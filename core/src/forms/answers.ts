@@ -18,7 +18,7 @@ export function countingAnswers(sheet: CaseSheet, { injuryData = false } = {}): 
   const counting = (map: AnswerMap) =>
     Object.fromEntries(
       Object.keys(sheet.file.incident[map] ?? {}).flatMap((key) => {
-        const value = sheet.value(key);
+        const value = sheet.mapValue(key);
         return value === undefined || (!injuryData && isInjuryDerived(sheet, key)) ? [] : [[key, value]];
       }),
     );

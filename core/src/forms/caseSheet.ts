@@ -5,7 +5,7 @@ import type { Answer, Records } from '../records/kind';
 import type { Notice } from '../records/notice';
 import type { Site } from '../records/site';
 import { dayIn, type Day } from '../time/calendar';
-import type { Place } from './catalogue';
+import { isIncidentField, type Place } from './catalogue';
 import { CASE_RULES } from './facts';
 import { InjurySheet } from './injurySheet';
 import type { Form, FormLibrary } from './library';
@@ -75,8 +75,16 @@ export class CaseSheet extends Sheet {
   }
 
   stored(key: string): Answer | undefined {
+    return isIncidentField(key) ? this.file.incident[key] : this.inMaps(key);
+  }
+
+  /** The answer that counts for a key in the maps. Another system's key may share its name with a fact. */
+  mapValue(key: string): Answer | undefined {
+    return CASE_RULES.facts.has(key) || isIncidentField(key) ? this.inMaps(key) : this.value(key);
+  }
+
+  private inMaps(key: string): Answer | undefined {
     const { incident } = this.file;
-    if (key === 'severity' || key === 'anyoneHurt') return incident[key];
     return own(incident.standardFields, key) ?? own(incident.industryFields, key);
   }
 

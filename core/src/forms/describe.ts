@@ -5,6 +5,7 @@ import { formatDate, formatNumber } from '../text/format';
 import { translator } from '../text/translate';
 import { formerMemberLabel } from '../text/vocabulary';
 import { isInjuryDerived } from './answers';
+import { answerSchema } from './answerSchema';
 import type { CaseSheet } from './caseSheet';
 import { answerMaps, type Place } from './catalogue';
 import { CLASSIFY } from './content/core';
@@ -64,7 +65,7 @@ function describeItem(
   switch (question?.type) {
     case 'date':
     case 'datetime':
-      if (Number.isNaN(Date.parse(code))) return code;
+      if (!answerSchema(question).safeParse(code).success) return code;
       return formatDate(code, question.type === 'date' ? 'date' : 'dateTime', language, wording.timeZone);
     case 'member':
     case 'person':
@@ -116,7 +117,9 @@ function describeAnswer(
 export function earlierAnswers(sheet: CaseSheet, wording: Wording): DescribedAnswer[] {
   const keys = new Set(answerMaps.flatMap((map) => Object.keys(sheet.file.incident[map] ?? {})));
   return [...keys].flatMap((key) =>
-    sheet.placeOf(key) ? [] : describeAnswer(key, sheet.origin(key)[0]?.question, sheet.value(key), wording),
+    sheet.placeOf(key)
+      ? []
+      : describeAnswer(key, sheet.origin(key)[0]?.question, sheet.mapValue(key), wording),
   );
 }
 

@@ -84,6 +84,13 @@ export const CASE_RULES: Rules<CaseSheet> = {
       return file.incident.nearMiss ? 'no' : undefined;
     },
     fullInvestigation: () => 'no',
+    involved(sheet) {
+      const known = [
+        ...(sheet.is('hurt', 'yes') ? ['person'] : []),
+        ...(usedEquipment(sheet) ? ['equipment'] : []),
+      ];
+      return known.length ? known : undefined;
+    },
     eventKind(sheet) {
       if (sheet.file.incident.nearMiss) return 'near_miss';
       if (sheet.is('category', 'health')) return 'ill_health';

@@ -38,7 +38,12 @@ export class PreviewSheet extends CaseSheet {
       createdAt: at,
       updatedAt: at,
     };
-    super(new FormLibrary({ ...settings, standardProfile: 'custom' }, [form]), { incident }, today);
+    // The general set shares no key with a profile, so it takes no question out of the preview.
+    super(
+      new FormLibrary({ ...settings, standardProfile: 'custom', industry: 'general' }, [form]),
+      { incident },
+      today,
+    );
     this.circumstances = circumstances;
   }
 

@@ -3,7 +3,6 @@ import type { CustomForm } from '@incident/core/records/form';
 import { useEffect, useState } from 'react';
 import { useProblemText } from '../../i18n/useProblemText';
 import { keep, readKept } from '../../store/kept';
-import { useSaveAfterPause } from '../Standard/useSaveAfterPause';
 
 const NAME = 'customFormDraft';
 
@@ -15,7 +14,6 @@ export function useFormDraft(published: CustomForm | undefined) {
   const describe = useProblemText();
   const [kept, setKept] = useState<Kept | undefined | 'loading'>('loading');
   const [failure, setFailure] = useState<unknown>();
-  const saveAfterPause = useSaveAfterPause();
 
   useEffect(() => {
     readKept<Kept>(NAME).then(setKept, (cause: unknown) => {
@@ -27,7 +25,7 @@ export function useFormDraft(published: CustomForm | undefined) {
   const edit = kept === 'loading' ? undefined : kept;
   function store(next: Kept | undefined): void {
     setKept(next);
-    saveAfterPause(() => keep(NAME, next).then(() => setFailure(undefined), setFailure));
+    keep(NAME, next).then(() => setFailure(undefined), setFailure);
   }
 
   return {
@@ -38,9 +36,6 @@ export function useFormDraft(published: CustomForm | undefined) {
     error: failure === undefined ? undefined : describe(failure),
     change: ({ name, sections }: FormDraft) =>
       store({ draft: { name, sections }, basedOn: edit ? edit.basedOn : published?.id }),
-    discard() {
-      store(undefined);
-      saveAfterPause.flush();
-    },
+    discard: () => store(undefined),
   };
 }

@@ -1,4 +1,5 @@
 import { labelIn, optionsOf } from '@incident/core/forms/definition';
+import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { ChoiceChips } from '../ChoiceChips';
 import { Field } from '../Field';
@@ -6,10 +7,12 @@ import { Segments } from '../Segments';
 import { SelectField } from '../SelectField';
 import { codesOf, textOf, type ControlProps } from './control';
 
-const MOST_CHIPS = 16;
+/** A longer list opens in a sheet, or one question would fill the screen. */
+const MOST_CHIPS = { phone: 9, wide: 16 };
 
 export function PickAnswer({ question, value, onAnswer, label, hint, error }: ControlProps) {
   const language = useLanguage();
+  const mostChips = MOST_CHIPS[useWide() ? 'wide' : 'phone'];
   const field = { label, hint, error };
   const chosen = codesOf(value);
   const known = optionsOf(question);
@@ -42,6 +45,6 @@ export function PickAnswer({ question, value, onAnswer, label, hint, error }: Co
       </Field>
     );
   }
-  const Control = options.length > MOST_CHIPS ? SelectField : ChoiceChips;
+  const Control = options.length > mostChips ? SelectField : ChoiceChips;
   return <Control {...field} {...single} onChange={onAnswer} onClear={() => onAnswer(null)} />;
 }

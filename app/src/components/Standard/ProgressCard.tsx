@@ -20,7 +20,7 @@ export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, o
   const count = t('answered', { answered, total });
   return (
     <Card gap="sm" style={styles.card} testID="form-progress">
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap justify="space-between" style={styles.head}>
         <AppText variant="strong" style={styles.shrink}>
           {title}
         </AppText>
@@ -31,14 +31,14 @@ export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, o
         label={count}
         color={answered === total ? colors.success : undefined}
       />
-      <Row wrap gap="none" justify="space-between" style={styles.foot}>
-        <Row gap="xs" role="status">
+      <Row style={styles.foot}>
+        <Row grow gap="xs" role="status">
           <Icon
             name={unsavedCount ? 'alert-circle' : 'checkmark'}
             size="sm"
             color={unsavedCount ? colors.danger : colors.success}
           />
-          <AppText variant="small" color={unsavedCount ? 'danger' : undefined}>
+          <AppText grow variant="small" color={unsavedCount ? 'danger' : undefined}>
             {unsavedCount
               ? t('unsaved', { count: unsavedCount })
               : hasSaved
@@ -58,7 +58,8 @@ export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, o
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
+  head: { rowGap: space.xxs },
   shrink: { flexShrink: 1 },
-  foot: { minHeight: size.touch, marginTop: -space.sm },
-  next: { marginHorizontal: -space.sm },
+  foot: { minHeight: size.touch, marginTop: -space.xs },
+  next: { flexShrink: 1, marginHorizontal: -space.sm },
 });

@@ -105,10 +105,15 @@ export const QuestionField = memo(function QuestionField({
     );
   }
 
-  const isOptional = !question.need && value === undefined;
-  const hint = [note, isOptional && t('optionalHint'), help].filter(Boolean).join(' ');
+  const hasProposal = question.key === 'fullInvestigation' || question.key === 'caseClass';
+  const hint = [note, help].filter(Boolean).join(' ');
   const Control = controlsByKey[question.key] ?? controlsByType[question.type];
   return (
-    <Control {...{ question, value, stored, label, hint, error }} onAnswer={give} onUnsaved={setUnreadable} />
+    <Control
+      {...{ question, value, stored, hint, error }}
+      label={question.need || hasProposal ? label : t('optionalLabel', { label })}
+      onAnswer={give}
+      onUnsaved={setUnreadable}
+    />
   );
 });

@@ -1,7 +1,7 @@
 import { isNumeric } from '@incident/core/forms/definition';
 import { asTyped, plainNumber, readNumber, readTyped, type Reading } from '@incident/core/forms/typedAnswer';
 import type { Answer } from '@incident/core/records/kind';
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { standardText } from '../../i18n/standard';
@@ -12,6 +12,7 @@ import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { TextField } from '../TextField';
 import type { ControlProps } from './control';
+import { GuideContext } from './guide';
 import { useSaveAfterPause } from './useSaveAfterPause';
 
 function keypadFor({ type, min, format }: ControlProps['question']): KeyboardTypeOptions {
@@ -38,6 +39,7 @@ export function TypedAnswer({
   const [doubt, setDoubt] = useState<Exclude<Reading, { kind: 'answer' }>>();
   const edit = useRef<{ before: Answer | undefined; hasSaved: boolean; isSaved: boolean }>(undefined);
   const saveAfterPause = useSaveAfterPause();
+  const guide = use(GuideContext);
   const focused = useRef(false);
 
   /** The field goes back to showing the record, and so to showing other people's edits. */
@@ -67,6 +69,12 @@ export function TypedAnswer({
     setDraft(text);
   }
 
+  async function submit(): Promise<void> {
+    saveAfterPause.cancel();
+    if (draft !== undefined) await give(readTyped(question, draft));
+    if (edit.current?.isSaved !== false) guide?.advance();
+  }
+
   const doubtText = doubt && (doubt.kind === 'ambiguous' ? t('whichNumber') : describe(doubt.problem));
   return (
     <Stack gap="sm">
@@ -78,6 +86,7 @@ export function TypedAnswer({
         suffix={question.type === 'money' ? '€' : question.unit}
         keyboardType={keypadFor(question)}
         autoComplete="off"
+        {...(question.type !== 'long' && { enterKeyHint: 'next', onSubmitEditing: submit })}
         onChangeText={(text) => {
           show(text);
           saveAfterPause(() => give(readTyped(question, text)));

@@ -7,6 +7,8 @@ export interface Guide {
   anchor(id: string, view: View | null): void;
   /** The user is at this question, so the next open one comes after it. */
   visit(id: string): void;
+  /** Goes on to the next open question. */
+  advance(): void;
   /** The field shows text that could not be saved. */
   markUnsaved(id: string, unsaved: boolean): void;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { reveal } from '../../device/reveal';
 import type { Guide } from './guide';
@@ -11,6 +11,7 @@ export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
   const anchors = useRef(new Map<string, View>());
   const cursor = useRef<string>(undefined);
   const [unsaved, setUnsaved] = useState<readonly string[]>([]);
+  const [advances, setAdvances] = useState(0);
   const [target, setTarget] = useState<{ id: string }>();
   // Decided once per section, so that a section never folds under the user's hands when it becomes complete.
   const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
@@ -40,6 +41,7 @@ export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
     (): Guide => ({
       anchor: (id, view) => void (view ? anchors.current.set(id, view) : anchors.current.delete(id)),
       visit: (id) => void (cursor.current = id),
+      advance: () => setAdvances((count) => count + 1),
       markUnsaved: (id, isUnsaved) =>
         setUnsaved((ids) => {
           if (ids.includes(id) === isUnsaved) return ids;
@@ -67,6 +69,12 @@ export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
     fold(next.part.id, true);
     setTarget({ id: next.id });
   }
+
+  // After the next render, in which the answer just given may have opened a question.
+  const onAdvance = useEffectEvent(() => requestAnimationFrame(() => goToNextOpen()));
+  useEffect(() => {
+    if (advances) onAdvance();
+  }, [advances]);
 
   return { guide, scroller, content, unfolded, fold, unsavedCount: unsaved.length, goToNextOpen };
 }

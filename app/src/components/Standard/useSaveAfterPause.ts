@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-const PAUSE = 600;
+const PAUSE = 500;
 
 /** Runs the last save when typing pauses, and at once when the field or the app is left. */
 export function useSaveAfterPause() {
