@@ -49,7 +49,7 @@ async function fourIncidents(admin: Account): Promise<string> {
 
 it('says "Not enough data" at first; with four incidents, one a near miss, the ratio is 25% and the pie totals 4', async () => {
   const admin = await product.newOrganisation();
-  const { page, goOffline } = await product.open(admin);
+  const { page, goOffline } = await product.open(admin, { context: { hasTouch: true } });
   await openFromMenu(page, 'Charts');
   await shown(page, 'Not enough data').waitFor();
 
@@ -59,6 +59,9 @@ it('says "Not enough data" at first; with four incidents, one a near miss, the r
   await goOffline();
   await page.reload();
   await textOf(page.getByTestId('pie')).toBe('4');
+  await button(page, 'Total: 4 incidents').tap({ position: { x: 30, y: 30 } });
+  await textOf(page.getByTestId('result-count')).toMatch(/^1 result/);
+  await page.goBack();
   await page.getByRole('radio', { name: 'Severity' }).click();
   await button(page, 'Not set: 3 incidents, 75%').waitFor();
   await button(page, 'How this is worked out: Near-miss ratio').click();

@@ -3,15 +3,17 @@ import { answerCard } from '../../src/charts/breakdownCards';
 import { describeInsight } from '../../src/charts/insightText';
 import { headlineTiles, injuryFrequencyTile } from '../../src/charts/tiles';
 import { wordingFor } from '../../src/charts/wording';
+import { FormLibrary } from '../../src/forms/library';
 import { readDrill, recordsBehind, writeDrill } from '../../src/kpis/drill';
 import { factReader } from '../../src/kpis/factReader';
 import type { Facts } from '../../src/kpis/facts';
 import { computeFigures } from '../../src/kpis/figures';
 import type { Filter } from '../../src/kpis/filter';
 import { monthsFrom, monthsIn, presetPeriod, previousPeriod } from '../../src/kpis/period';
-import { offeredQuestions } from '../../src/kpis/questions';
+import { firstQuestion, offeredQuestions } from '../../src/kpis/questions';
 import { vitalFew } from '../../src/kpis/ranking';
 import { parseHours, pastedCells } from '../../src/kpis/typedHours';
+import type { CustomForm } from '../../src/records/form';
 import {
   coordinator,
   factsOf,
@@ -269,6 +271,28 @@ describe('where and why', () => {
     const facts = factsOf({ incident: [{ standardFields: { hazard: 'electricity' } }] });
     expect(offeredQuestions(facts).map(({ id }) => id)).toContain('hazard');
     expect(answerCard(inputOf(facts, 'nl'), 'hazard').table?.rows[0]?.label).toBe('Elektriciteit');
+  });
+
+  it('breaks down by a question of a custom form', () => {
+    const label = (en: string) => ({ en, nl: '' });
+    const options = [{ code: 'night', label: label('Night shift') }];
+    const questions = [{ key: 'crew', type: 'one', label: label('Crew'), options }];
+    const form = {
+      id: 'form',
+      revision: 1,
+      name: label('Ours'),
+      sections: [{ key: 'own', title: label('Own'), questions }],
+    };
+    const library = new FormLibrary({ ...libraryIn().settings, standardProfile: 'custom' }, [
+      form as CustomForm,
+    ]);
+    const records = recordsOf({ incident: [{ standardFields: { crew: 'night' } }, {}] });
+    const facts = factReader(library, TODAY).read(records, coordinator);
+    expect(firstQuestion(facts)).toBe('crew');
+    expect(answerCard(inputOf(facts, 'nl'), 'crew')).toMatchObject({
+      chart: { bars: [{ label: 'Night shift', count: 1 }] },
+      aside: { count: 1 },
+    });
   });
 
   it('carries a drill-down through a URL, and ignores a damaged one', () => {

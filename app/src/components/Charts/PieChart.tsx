@@ -2,7 +2,7 @@ import type { Chart } from '@incident/core/charts/card';
 import { drawSwatch } from '@incident/core/charts/drawing';
 import { SYMBOL_SIZE } from '@incident/core/charts/legend';
 import { drawPie, sliceAt } from '@incident/core/charts/drawPie';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../AppText';
@@ -17,7 +17,12 @@ export function PieChart({ chart: { slices, total } }: Props) {
   const [active, setActive] = useState(-1);
   const shown = slices[active] ?? total;
   const drawing = useMemo(() => drawPie(slices, size.pie, words.number(shown.count)), [slices, shown, words]);
-  const pointAt = (x: number, y: number) => setActive(sliceAt(slices, size.pie, x, y));
+  // A quick tap can press and release before the state has followed.
+  const pointed = useRef(-1);
+  const pointAt = (x: number, y: number) => {
+    pointed.current = sliceAt(slices, size.pie, x, y);
+    setActive(pointed.current);
+  };
   const leave = () => setActive(-1);
 
   return (
@@ -32,7 +37,8 @@ export function PieChart({ chart: { slices, total } }: Props) {
           onPressIn={({ nativeEvent }) => pointAt(nativeEvent.locationX, nativeEvent.locationY)}
           onHoverOut={leave}
           onPress={() => {
-            open(shown.drill);
+            open((slices[pointed.current] ?? total).drill);
+            pointed.current = -1;
             leave();
           }}
         />

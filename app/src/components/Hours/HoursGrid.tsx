@@ -83,6 +83,8 @@ export function HoursGrid({ year, siteId }: Props) {
                 // A single-line field would lose the line breaks of a pasted column.
                 multiline
                 numberOfLines={1}
+                // Enter moves on: a phone reads the first of these, the web the second.
+                submitBehavior="submit"
                 blurOnSubmit
                 selectTextOnFocus
                 value={draft?.text ?? (saved === undefined ? '' : format.number(saved, DECIMALS))}
