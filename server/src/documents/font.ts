@@ -20,3 +20,6 @@ export function drawable(text: string): string {
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[^\n -~]/gu, (character) => (covered.has(character.codePointAt(0)!) ? character : PLACEHOLDER));
 }
+
+/** pdfmake is very slow to break a word of thousands of letters, so a long one gets invisible breaking points. */
+export const wrappable = (text: string) => drawable(text).replace(/[^ \n]{60}(?=[^ \n])/gu, '$&\u200B');

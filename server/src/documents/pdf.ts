@@ -1,7 +1,7 @@
 import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
 import { colours } from './colours';
-import { drawable, fontFiles } from './font';
+import { drawable, fontFiles, wrappable } from './font';
 import {
   CELL_PADDING,
   MARGIN,
@@ -40,7 +40,7 @@ async function draw(block: Block, width: number): Promise<Content> {
     case 'heading': {
       const level = block.level ?? 1;
       return {
-        text: drawable(block.text),
+        text: wrappable(block.text),
         headlineLevel: level,
         fontSize: fontSizes[level],
         bold: true,
@@ -50,26 +50,26 @@ async function draw(block: Block, width: number): Promise<Content> {
     }
     case 'paragraph':
       return {
-        text: drawable(block.text),
+        text: wrappable(block.text),
         color: block.muted ? colours.muted : colours.body,
         marginBottom: 6,
       };
     case 'fields': {
       const rows = block.fields.map(({ label, value }) => [
-        { text: drawable(label), color: colours.muted },
-        { text: drawable(value) },
+        { text: wrappable(label), color: colours.muted },
+        { text: wrappable(value) },
       ]);
       return table(fieldColumns, rows, width, 0);
     }
     case 'table': {
       const header = block.columns.map(({ label, align }) => ({
-        text: drawable(label),
+        text: wrappable(label),
         alignment: align,
         bold: true,
         fillColor: colours.shade,
       }));
       const rows = block.rows.map((row) =>
-        block.columns.map(({ align }, index) => ({ text: drawable(row[index] ?? ''), alignment: align })),
+        block.columns.map(({ align }, index) => ({ text: wrappable(row[index] ?? ''), alignment: align })),
       );
       return table(block.columns, [header, ...rows], width, 1);
     }
@@ -95,8 +95,8 @@ const LAST_HEADING_POSITION = 0.9;
 export async function renderPdf(model: DocumentModel): Promise<Buffer> {
   const width = contentWidth(model);
   const content: Content[] = [
-    { text: drawable(model.title), fontSize: fontSizes.title, bold: true, color: colours.title },
-    { text: drawable(model.subtitle ?? ''), color: colours.muted, margin: [0, 2, 0, 10] },
+    { text: wrappable(model.title), fontSize: fontSizes.title, bold: true, color: colours.title },
+    { text: wrappable(model.subtitle ?? ''), color: colours.muted, margin: [0, 2, 0, 10] },
   ];
   let heading: Content | undefined;
   for (const block of model.blocks) {
@@ -123,7 +123,7 @@ export async function renderPdf(model: DocumentModel): Promise<Buffer> {
         node.headlineLevel !== undefined && node.startPosition.verticalRatio > LAST_HEADING_POSITION,
       footer: (page, pages) => ({
         columns: [
-          { text: drawable(model.footer), width: width - 50 },
+          { text: wrappable(model.footer), width: width - 50 },
           { text: `${page} / ${pages}`, alignment: 'right' },
         ],
         fontSize: fontSizes.footer,

@@ -18,6 +18,9 @@ export const pageParams = z.object({
   updatedSince: instant.optional().describe('Only what was created or changed at or after this time'),
 });
 
+/** A filter may pass few records, so a short page still reads this many at a time. */
+const smallestSlice = 100;
+
 /** How far the clocks of two server processes may differ, or one may be put back. */
 const clockSlack = HOUR;
 
@@ -62,7 +65,7 @@ export async function readPage<E extends Listed>(
       ? await versionBefore(db, orgId, entity, updatedSince)
       : 0;
   const items: RecordOf[E][] = [];
-  for await (const { records } of scanRecords(db, orgId, entity, start)) {
+  for await (const { records } of scanRecords(db, orgId, entity, start, Math.max(limit, smallestSlice) + 1)) {
     for (const record of records) {
       if ((updatedSince && record.updatedAt < updatedSince) || !matches(record)) continue;
       if (items.length === limit) return { items, next: String(items.at(-1)?.version) };

@@ -202,8 +202,10 @@ export class OrgWrite {
     const results: ChangeResult[] = [];
     for (const submission of changes) {
       const earlier = submission.id && this.results.get(`${actor.uid}/${submission.id}`);
+      // Chosen once: rules derive record ids from it, so a new one on each start would never finish loading.
+      const id = submission.id ?? randomUUID();
       const result = await this.records.settle(() =>
-        earlier ? this.repeat(actor, submission, earlier) : this.decide(actor, submission, sender),
+        earlier ? this.repeat(actor, submission, earlier) : this.decide(actor, submission, id, sender),
       );
       if (submission.id && !earlier) this.remember(actor, submission, result);
       results.push(result);
@@ -212,9 +214,9 @@ export class OrgWrite {
   }
 
   /** Reads all that it needs before it changes anything, since a read may make it start again. */
-  private decide(actor: Actor, submission: Submission, sender: Sender | undefined): ChangeResult {
+  private decide(actor: Actor, submission: Submission, id: string, sender: Sender | undefined): ChangeResult {
     const { records, now, receivedAt } = this;
-    const { id = randomUUID(), op = 'put', at = receivedAt, entity, recordId } = submission;
+    const { op = 'put', at = receivedAt, entity, recordId } = submission;
     // The server's own writers edit the record as it stands, so they meet no conflicts.
     const base = sender ? submission.base : (submission.base ?? records.get(entity, recordId)?.version);
     // Not a spread with further keys, which in Node 20 gives every copy a hidden class of its own.

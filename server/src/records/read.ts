@@ -8,8 +8,6 @@ import type { Db } from '../db/tables';
 
 // Only `requireVisible` applies the access policy. The others return records whole.
 
-const sliceSize = 1000;
-
 const ofKind = (db: Db, orgId: string, entity: Entity) =>
   db.selectFrom('records').where('org_id', '=', orgId).where('entity', '=', entity);
 
@@ -93,6 +91,7 @@ export async function* scanRecords<E extends Entity>(
   orgId: string,
   entity: E,
   afterVersion = 0,
+  sliceSize = 1000,
 ): AsyncGenerator<Slice<RecordOf[E]>> {
   for (let version = afterVersion; ; await setImmediate()) {
     const rows = await ofKind(db, orgId, entity)
