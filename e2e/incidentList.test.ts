@@ -91,7 +91,7 @@ test("a reporter sees their own incident only, without the coordinator's tabs", 
   await shown(page, 'Not available').waitFor();
 });
 
-test('a long list draws a screenful, and scrolls to its oldest incident', async () => {
+test('a long list draws a screenful, scrolls to its oldest incident, and is still there after Back', async () => {
   const admin = await product.newOrganisation();
   await admin.push(
     ...Array.from({ length: 250 }, (_, index) => ({
@@ -114,4 +114,13 @@ test('a long list draws a screenful, and scrolls to its oldest incident', async 
       return page.getByText('Spill 249.').isVisible();
     })
     .toBe(true);
+
+  await page.getByText('Spill 249.').click();
+  await shown(page, 'Place and weather').waitFor();
+  expect(await page.getByTestId('incident-card').count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect
+    .poll(async () => (await cards(page).filter({ hasText: 'Spill 249.' }).boundingBox())?.y)
+    .toSatisfy((y) => y > 0 && y < 740);
+  expect(await cards(page).count()).toBeLessThan(40);
 });

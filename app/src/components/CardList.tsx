@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Activity, useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { InFront } from '../store/inFront';
 import { space } from '../theme';
 import { OnceSynced } from './OnceSynced';
 
@@ -22,6 +23,8 @@ const keyOf = ({ record }: { record: { id: string } }) => record.id;
 
 export function CardList<R extends { id: string }>({ records, renderCard, query, header, empty }: Props<R>) {
   const list = useRef<FlashListRef<{ record: R; previous: R | undefined }>>(null);
+  // A browser collapses a screen in the background. FlashList would measure its rows as empty, and draw them all.
+  const collapsed = !useContext(InFront) && Platform.OS === 'web';
   const [reach, setReach] = useState({ query, rows: PAGE });
   const shown = reach.query === query ? reach.rows : PAGE;
   const rows = useMemo(
@@ -32,21 +35,23 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
 
   return (
     <View style={styles.frame}>
-      <FlashList
-        ref={list}
-        testID="card-list"
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
-        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
-        ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
-        onEndReached={() => shown < records.length && setReach({ query, rows: shown + PAGE })}
-        onEndReachedThreshold={4}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-      />
+      <Activity mode={collapsed ? 'hidden' : 'visible'}>
+        <FlashList
+          ref={list}
+          testID="card-list"
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
+          ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+          ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
+          onEndReached={() => shown < records.length && setReach({ query, rows: shown + PAGE })}
+          onEndReachedThreshold={4}
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+      </Activity>
     </View>
   );
 }

@@ -14,11 +14,10 @@ type Props = {
   id: string;
   question: string;
   consequence: string;
-  /** For a record that is one of several on the screen. Otherwise the screen closes. */
-  stay?: boolean;
 };
 
-export function DeleteButton({ entity, id, question, consequence, stay }: Props) {
+/** Asks, deletes the screen's record, and closes the screen. */
+export function DeleteButton({ entity, id, question, consequence }: Props) {
   const t = useText(detailText);
   const goBack = useGoBack();
   const { run, error } = useAttempt();
@@ -28,7 +27,7 @@ export function DeleteButton({ entity, id, question, consequence, stay }: Props)
       return;
     if (!(await run(() => save({ entity, recordId: id, op: 'delete' })))) return;
     toast(t('deleted'));
-    if (!stay) goBack();
+    goBack();
   }
 
   return (

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
 import { useWide } from '../hooks/useWide';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
@@ -13,10 +13,10 @@ type Props = { title: string; heading?: ReactNode; back: boolean; onBack?: () =>
 
 export function ScreenHeader({ title, heading, back, onBack, actions }: Props) {
   const t = useText(commonText);
-  const navigation = useNavigation();
+
   const wide = useWide();
   const centred = back && !wide;
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'));
+  const goBack = useGoBack();
   return (
     <Row style={styles.header}>
       {back && (

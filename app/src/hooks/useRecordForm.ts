@@ -71,7 +71,6 @@ export function useRecordForm<E extends Entity>(
     values,
     set,
     submit,
-    release,
     busy: attempt.busy,
     /** Belongs beside the save button, where it is seen even if the field has scrolled away. */
     error: problems.length ? t('checkFields') : attempt.error,

@@ -1,6 +1,6 @@
 import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
-import { FlashList } from '@shopify/flash-list';
 import { AppText } from '../components/AppText';
+import { CardList } from '../components/CardList';
 import { useDrillDown } from '../components/Charts/useDrillDown';
 import { EmptyState } from '../components/EmptyState';
 import { incidentName } from '../components/incidentName';
@@ -22,7 +22,9 @@ export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
   const rows = useFacts()
     .incidents.flatMap(({ injuries, day, sheet }) =>
       injuries.flatMap((injury) =>
-        sheet && selection?.ids.has(injury.id) ? { injury, day, incident: sheet.file.incident } : [],
+        sheet && selection?.ids.has(injury.id)
+          ? { id: injury.id, injury, day, incident: sheet.file.incident }
+          : [],
       ),
     )
     .sort((a, b) => b.day.localeCompare(a.day));
@@ -30,11 +32,11 @@ export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
   return (
     <Screen title={t('injured', { count: rows.length })} width="form" scroll={false}>
       {selection && <AppText>{selection.label}</AppText>}
-      <FlashList
-        data={rows}
-        keyExtractor={({ injury }) => injury.id}
-        ListEmptyComponent={<EmptyState icon="medkit-outline" title={t('nobody')} />}
-        renderItem={({ item: { injury, day, incident } }) => {
+      <CardList
+        records={rows}
+        query={route.params?.drill ?? ''}
+        empty={<EmptyState icon="medkit-outline" title={t('nobody')} />}
+        renderCard={({ injury, day, incident }) => {
           const caseClass = CASE_CLASS_OPTIONS.find(({ code }) => code === injury.caseClass);
           const details = [
             dates.date(day),

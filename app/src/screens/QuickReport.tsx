@@ -10,6 +10,7 @@ import { ReportEditor } from '../components/QuickReport/ReportEditor';
 import { Screen } from '../components/Screen';
 import { toast } from '../components/toast';
 import { newId } from '../device/ids';
+import { useGoBack } from '../hooks/useGoBack';
 import { reportText } from '../i18n/report';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
@@ -81,6 +82,7 @@ type OpenProps = Props & { first: ReportForm; isReported: boolean; onIdle: () =>
 
 function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const t = useText(reportText);
+  const goBack = useGoBack();
   const id = first.incidentId;
   const form = useReportForms((state) => state.forms[id]) ?? first;
   const keptForLater = t('keptForLater');
@@ -118,7 +120,7 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
           ? navigation.popTo('IncidentDetail', { id })
           : navigation.replace('IncidentDetail', { id })
       }
-      onDiscarded={() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'))}
+      onDiscarded={goBack}
     />
   );
 }

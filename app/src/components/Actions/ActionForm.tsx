@@ -17,7 +17,7 @@ import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
 import { Segments } from '../Segments';
 import { SelectField } from '../SelectField';
-import { TextField } from '../TextField';
+import { TitleFields } from '../TitleFields';
 import { IncidentLink } from './IncidentLink';
 import { ProgressCard } from './ProgressCard';
 
@@ -42,19 +42,7 @@ export function ActionForm({ incident, action }: Props) {
       {action && <ProgressCard action={action} />}
       <Card gap="lg">
         <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
-        <TextField
-          label={field('title')}
-          value={values.title ?? ''}
-          error={errorFor('title')}
-          onChangeText={(title) => set({ title })}
-        />
-        <TextField
-          multiline
-          label={field('description')}
-          value={values.description ?? ''}
-          error={errorFor('description')}
-          onChangeText={(description) => set({ description })}
-        />
+        <TitleFields form={form} />
         <SelectField
           label={field('ownerUid')}
           options={owners}

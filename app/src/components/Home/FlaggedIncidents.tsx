@@ -1,5 +1,6 @@
 import { isStaff } from '@incident/core/rules/roles';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
 import { useWithFormStatus } from '../../store/formStatus';
@@ -14,7 +15,8 @@ const MOST_SHOWN = 3;
 export function FlaggedIncidents() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  const incidents = useNewestIncidents();
+  // Judging every form must not hold up the rest of Home.
+  const incidents = useDeferredValue(useNewestIncidents(), []);
   const staff = isStaff(useMe());
   const flagged = useWithFormStatus(incidents, staff ? 'flagged' : undefined);
   if (!staff) return null;

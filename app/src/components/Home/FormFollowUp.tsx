@@ -1,5 +1,6 @@
 import { isStaff } from '@incident/core/rules/roles';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
 import { useWithFormStatus } from '../../store/formStatus';
@@ -12,7 +13,8 @@ export function FormFollowUp() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
   const staff = isStaff(useMe());
-  const incidents = useRecords('incident');
+  // Judging every form must not hold up the rest of Home.
+  const incidents = useDeferredValue(useRecords('incident'), []);
   const due = useWithFormStatus(incidents, staff ? 'reviewDue' : undefined).length;
   if (!staff || !incidents.length) return null;
   return (

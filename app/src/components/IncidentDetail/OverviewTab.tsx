@@ -2,6 +2,7 @@ import { isStaff } from '@incident/core/rules/roles';
 import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status';
 import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
@@ -40,6 +41,8 @@ export default function OverviewTab({ incident }: TabProps) {
   const wide = useWide();
   const site = useRecord('site', incident.siteId);
   const reporter = useMemberName(incident.reporterUid);
+  // After a save, the report and its delivery state show first; the rest follows a frame later.
+  const drawRest = useDeferredValue(true, false);
   const isDraft = incident.status === 'draft';
   const mayEdit = canEditIncident(me, incident);
   const edit = () => navigation.navigate('QuickReport', { incidentId: id });
@@ -70,7 +73,7 @@ export default function OverviewTab({ incident }: TabProps) {
   );
 
   return (
-    <TabPage side={side}>
+    <TabPage side={drawRest ? side : <></>}>
       {isDraft && (
         <Notice
           tone="neutral"

@@ -3,12 +3,13 @@ import { statusesOf } from '@incident/core/search/incidentFilter';
 import { joinList, splitList } from '@incident/core/search/params';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
 import { useMemberOptions } from '../../hooks/useMembers';
+import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { formStatusText } from '../../i18n/formStatus';
 import { fieldText, incidentListText, listText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { formStatuses } from '../../store/formStatus';
-import { useMe, useRecords } from '../../store/records';
+import { useMe } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
@@ -31,9 +32,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const staff = isStaff(useMe());
   const format = useFormat();
   const reporters = useMemberOptions(filter.reporter, { inactive: true });
-  const sites = useRecords('site')
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const sites = useSiteOptions(filter.site, { archived: true });
 
   const several = (name: keyof ListFilter, value = splitList(filter[name])) => ({
     many: true as const,

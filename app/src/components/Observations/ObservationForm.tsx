@@ -4,11 +4,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { usePosition } from '../../device/usePosition';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { observationText } from '../../i18n/followUp';
 import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { useRecords } from '../../store/records';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
 import { PhotoPicker } from '../PhotoPicker';
@@ -16,6 +16,7 @@ import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
 import { SelectField } from '../SelectField';
 import { TextField } from '../TextField';
+import { TitleFields } from '../TitleFields';
 import { observationIcons, recordedTypes } from './types';
 
 type Props = { observation: Observation | undefined; type: ObservationType };
@@ -32,10 +33,7 @@ export function ObservationForm({ observation, type }: Props) {
     ...(position.status === 'found' && position.position),
   });
   const { values, set, errorFor } = form;
-  const sites = useRecords('site')
-    .filter(({ id, archived }) => !archived || id === values.siteId)
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const sites = useSiteOptions(values.siteId);
   const types = [...new Set([...recordedTypes, type])].map((value) => ({
     value,
     label: observationTypeLabels[value][language],
@@ -59,19 +57,7 @@ export function ObservationForm({ observation, type }: Props) {
           value={values.type}
           onChange={(chosen) => set({ type: chosen })}
         />
-        <TextField
-          label={field('title')}
-          value={values.title ?? ''}
-          error={errorFor('title')}
-          onChangeText={(title) => set({ title })}
-        />
-        <TextField
-          multiline
-          label={field('description')}
-          value={values.description ?? ''}
-          error={errorFor('description')}
-          onChangeText={(description) => set({ description })}
-        />
+        <TitleFields form={form} />
         <PhotoPicker
           label={field('photoPaths')}
           paths={values.photoPaths ?? []}

@@ -1,11 +1,12 @@
 import type { Incident } from '@incident/core/records/incident';
 import { categoryLabels, nearMissLabel } from '@incident/core/text/vocabulary';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { fieldText } from '../../i18n/incidents';
 import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { save, useRecords } from '../../store/records';
+import { save } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
@@ -18,10 +19,7 @@ export function Classification({ incident }: { incident: Incident }) {
   const field = useText(fieldText);
   const { options, phrase } = useFormat();
   const attempt = useAttempt();
-  const sites = useRecords('site')
-    .filter(({ id, archived }) => !archived || id === incident.siteId)
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const sites = useSiteOptions(incident.siteId);
   const disabled = incident.status === 'closed';
   const set = (fields: Record<string, unknown>) =>
     attempt.run(() => save({ entity: 'incident', recordId: incident.id, fields }));

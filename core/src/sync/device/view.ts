@@ -55,12 +55,10 @@ export class View implements Records {
   }
 
   children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][] {
+    const found = this.byIncident[entity].get(incidentId);
+    if (!found?.size) return none;
     let list = this.childLists.get(entity + incidentId);
-    if (!list) {
-      const found = this.byIncident[entity].get(incidentId);
-      if (!found?.size) return none;
-      this.childLists.set(entity + incidentId, (list = Array.from(found.values())));
-    }
+    if (!list) this.childLists.set(entity + incidentId, (list = Array.from(found.values())));
     return list as unknown as RecordOf[E][];
   }
 

@@ -1,0 +1,10 @@
+import type { Option } from '../components/option';
+import { useRecords } from '../store/records';
+
+/** The sites in use by name, and `chosen` even if it was archived. Filters ask for the archived ones too. */
+export function useSiteOptions(chosen: string | undefined, { archived = false } = {}): Option[] {
+  return useRecords('site')
+    .filter((site) => archived || !site.archived || site.id === chosen)
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+}
