@@ -29,10 +29,13 @@ export function openStorage(scope: string): DeviceStorage {
 
     async write(writes, guard) {
       if (guard && (await get(guard.key)) !== guard.value) return false;
-      // One by one: on iOS `multiSet` is not atomic and carries on after an entry has failed.
-      for (const [key, value] of writes) {
-        if (value === null) await AsyncStorage.removeItem(root + key);
-        else await AsyncStorage.setItem(root + key, value);
+      const removals: string[] = [];
+      // Values one by one: on iOS `multiSet` is not atomic and carries on after an entry has failed.
+      for (const [index, [key, value]] of writes.entries()) {
+        if (value !== null) await AsyncStorage.setItem(root + key, value);
+        else removals.push(root + key);
+        if (removals.length && writes[index + 1]?.[1] !== null)
+          await AsyncStorage.multiRemove(removals.splice(0));
       }
       return true;
     },

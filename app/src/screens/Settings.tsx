@@ -9,6 +9,7 @@ import { host } from '../device/host';
 import { useSignOut } from '../hooks/useSignOut';
 import { navigationText } from '../i18n/navigation';
 import { settingsText } from '../i18n/settings';
+import { syncStatusText } from '../i18n/syncStatus';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -18,6 +19,7 @@ import { useSession } from '../store/session';
 export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const t = useText(settingsText);
   const menu = useText(navigationText);
+  const sync = useText(syncStatusText);
   const format = useFormat();
   const me = useMe();
   const organisation = useOrganisation();
@@ -45,6 +47,11 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
       <LanguageCard />
       <Card gap="xs">
         <ListRow icon="server-outline" title={t('server')} subtitle={serverUrl} />
+        <ListRow
+          icon="sync-outline"
+          title={sync('title')}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
         {host.needsHttps && <Notice tone="warning" text={t('needsHttps')} />}
       </Card>
       <PillButton variant="secondary" icon="log-out-outline" label={t('signOut')} onPress={signOut} />

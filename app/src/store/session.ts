@@ -1,14 +1,16 @@
 import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { problem, Refusal } from '@incident/core/problems';
 import type { Account } from '@incident/core/sync/device/engine';
+import { takeTurns } from '@incident/core/sync/device/turns';
+import { AppState } from 'react-native';
 import { api } from '../api/client';
 import { createHttp } from '../api/http';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../device/background';
 import { readSecret, removeSecret, writeSecret } from '../device/secrets';
 import { openStorage } from '../device/storage';
-import { useSession } from './sessionState';
+import { currentWorkspace, useSession } from './sessionState';
 import { announceSynced, driveSync } from './sync';
-import { clearWorkspace, closeWorkspace, openWorkspace, scopeOf } from './workspace';
+import { clearWorkspace, closeWorkspace, eraseWorkspace, openWorkspace, scopeOf } from './workspace';
 
 export { useSession };
 
@@ -23,6 +25,8 @@ const storage = openStorage('session');
 const tokenName = ({ serverUrl, account }: LastSignIn) => `token.${scopeOf(serverUrl, account)}`;
 const anonymous = createHttp(() => ({ serverUrl: useSession.getState().serverUrl }));
 
+/** Signing in, signing out and following another tab never overlap. */
+const inTurn = takeTurns();
 let stopDriving: (() => void) | undefined;
 
 async function enter({ serverUrl, account }: LastSignIn, token: string | undefined): Promise<void> {
@@ -61,7 +65,7 @@ let restoring: Promise<void> | undefined;
 
 /** Opens the account that was last signed in, without the network. Call it at start, and again if `unreadable`. */
 export function restoreSession(): Promise<void> {
-  return (restoring ??= restore());
+  return (restoring ??= inTurn(restore));
 }
 
 /** Takes an address as people type it. Throws a `Refusal` for the field `serverUrl`. */
@@ -92,8 +96,10 @@ async function authenticate(path: string, body: object): Promise<void> {
   await enter(signedIn, token);
 }
 
-export const signIn = (email: string, password: string) => authenticate('/auth/login', { email, password });
-export const register = (registration: Registration) => authenticate('/auth/register', registration);
+export const signIn = (email: string, password: string) =>
+  inTurn(() => authenticate('/auth/login', { email, password }));
+export const register = (registration: Registration) =>
+  inTurn(() => authenticate('/auth/register', registration));
 
 /** While `lapsed`: back into the app, where work is saved and waits for the next sign-in. */
 export function continueWithoutSignIn(): void {
@@ -106,7 +112,9 @@ export function askToSignIn(): void {
 }
 
 /** Keeps unsent work for this account, and clears the rest from the device. Works offline. */
-export async function signOut(): Promise<void> {
+export const signOut = () => inTurn(leave);
+
+async function leave(): Promise<void> {
   const { workspace } = useSession.getState();
   if (!workspace) return;
   const { credentials, account } = workspace;
@@ -123,9 +131,32 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
+  const workspace = currentWorkspace();
   await api.delete('/me');
   await signOut();
+  await eraseWorkspace(workspace);
 }
+
+/** Another tab may have signed out, or in, while this one was out of sight. */
+async function followStoredSignIn(): Promise<void> {
+  const { status, lapsed, workspace } = useSession.getState();
+  if (status === 'loading' || status === 'unreadable') return;
+  const last = await readLastSignIn();
+  const token = last && (await readSecret(tokenName(last)));
+  if (last && token && token !== workspace?.credentials.token) {
+    useSession.setState({ status: 'loading' });
+    await restore();
+  } else if (!last && workspace && (status === 'signedIn' || lapsed)) {
+    stopDriving?.();
+    useSession.setState({ status: 'signedOut', lapsed: false });
+    await closeWorkspace(workspace);
+  }
+}
+
+AppState.addEventListener('change', (state) => {
+  if (state === 'active')
+    inTurn(followStoredSignIn).catch((error) => console.warn('Could not read the sign-in', error));
+});
 
 defineBackgroundSync(async () => {
   await restoreSession();

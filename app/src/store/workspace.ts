@@ -1,3 +1,5 @@
+import { entities } from '@incident/core/records/kinds';
+import { removeUnlisted } from '@incident/core/sync/device/housekeeping';
 import { SyncEngine, type Account } from '@incident/core/sync/device/engine';
 import { Scheduler } from '@incident/core/sync/device/scheduler';
 import { derivedId } from '@incident/core/sync/ids';
@@ -40,7 +42,15 @@ export async function openWorkspace(
   };
   const engine = await SyncEngine.open(ports, account);
   const scheduler = new Scheduler(engine, onSynced);
-  return { account, credentials, engine, scheduler, ownFiles, downloads: openFolder(scope, 'cache') };
+  const downloads = openFolder(scope, 'cache');
+  const { records } = engine;
+  records.subscribe((change) => {
+    const lostOne = entities.some((entity) =>
+      [...(change[entity] ?? [])].some((id) => !records.get(entity, id)),
+    );
+    if (lostOne) removeUnlisted(downloads, records).catch((error) => console.warn('Downloads stay', error));
+  });
+  return { account, credentials, engine, scheduler, ownFiles, downloads };
 }
 
 export async function closeWorkspace({ scheduler, engine }: Workspace): Promise<void> {
@@ -53,4 +63,11 @@ export async function clearWorkspace({ scheduler, engine, downloads }: Workspace
   scheduler.stop();
   await engine.closeAndClear();
   for (const { id } of await downloads.list()) await downloads.remove(id);
+}
+
+/** For an account that was deleted: its unsent work can never be sent. */
+export async function eraseWorkspace({ account, credentials, ownFiles }: Workspace): Promise<void> {
+  const storage = openStorage(scopeOf(credentials.serverUrl, account));
+  await storage.write((await storage.keys('')).map((key) => [key, null]));
+  for (const { id } of await ownFiles.list()) await ownFiles.remove(id);
 }

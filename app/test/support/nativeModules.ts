@@ -23,7 +23,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async (key: string) => mockPhone.storage.get(key) ?? null,
   getAllKeys: async () => [...mockPhone.storage.keys()],
   multiGet: async (keys: string[]) => keys.map((key) => [key, mockPhone.storage.get(key) ?? null]),
-  removeItem: async (key: string) => void mockPhone.storage.delete(key),
+  multiRemove: async (keys: string[]) => keys.forEach((key) => mockPhone.storage.delete(key)),
   async setItem(key: string, value: string) {
     if (mockPhone.storageIsFull()) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
     mockPhone.storage.set(key, value);
@@ -101,12 +101,20 @@ jest.mock('expo-location', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockUuid() }));
-jest.mock('expo-task-manager', () => ({ defineTask() {} }));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name: string, task: () => Promise<number>) => (mockPhone.backgroundTask = task),
+}));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   async registerTaskAsync() {},
 }));
-jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener: () => () => {} }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener: (state: { isConnected: boolean }) => void) {
+    mockPhone.networkListeners.add(listener);
+    return () => mockPhone.networkListeners.delete(listener);
+  },
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,

@@ -7,6 +7,8 @@ function newPhone() {
     storageIsFull: (): boolean => false,
     keychain: new Map<string, string>(),
     keychainIsReadable: true,
+    networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+    backgroundTask: undefined as (() => Promise<number>) | undefined,
 
     cameraAllowed: true,
     /** What the picker will return: a file that holds its size, such as `4000x3000`, is an image. */

@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mediaIdOf } from '@incident/core/sync/device/entry';
 import { Scheduler } from '@incident/core/sync/device/scheduler';
 import { afterEach, expect, test, vi } from 'vitest';
+import { registerTeam } from '../support/client';
 import { gate, goodLink, noLink, TestDevice } from '../support/device';
-import { callsOf, notesAt, sharedServer, statusOfFile, titlesAt } from './support';
+import { sharedTestServer } from '../support/fixture';
+import { callsOf, notesAt, statusOfFile, titlesAt } from './support';
 
-const { newTeam, services } = sharedServer();
+const server = sharedTestServer();
+const newTeam = () => registerTeam(server.url);
 afterEach(() => void vi.useRealTimers());
 
 test('a push whose reply is lost, sent again while it still runs, gives one incident, number, event and note', async () => {
@@ -33,6 +36,8 @@ test('a push whose reply is lost, sent again while it still runs, gives one inci
   ]);
   const { entries } = await admin.ok<{ entries: unknown[] }>('GET', `/incidents/${second}/history`);
   expect(entries).toHaveLength(1);
+  const alerts = (await admin.all('alert')).filter(({ incidentId }) => incidentId === second);
+  expect(alerts).toMatchObject([{ kind: 'reported' }]);
 });
 
 test('killed after the server stored a photo and before the app knew, there is one photo', async () => {
@@ -47,9 +52,9 @@ test('killed after the server stored a photo and before the app knew, there is o
   await device.sync();
 
   expect(callsOf(device, 'upload')).toHaveLength(2);
-  expect(await services().db.selectFrom('media').select('id').where('record_id', '=', id).execute()).toEqual([
-    { id: mediaIdOf(photo) },
-  ]);
+  expect(
+    await server.services.db.selectFrom('media').select('id').where('record_id', '=', id).execute(),
+  ).toEqual([{ id: mediaIdOf(photo) }]);
   expect(device.status.unsynced.size).toBe(0);
 });
 

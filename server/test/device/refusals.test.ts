@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mediaIdOf } from '@incident/core/sync/device/entry';
 import { DAY } from '@incident/core/time/calendar';
 import { expect, test } from 'vitest';
+import { registerTeam } from '../support/client';
 import { goodLink, noLink, TestDevice } from '../support/device';
-import { callsOf, notesAt, sharedServer, statusOfFile, titlesAt } from './support';
+import { sharedTestServer } from '../support/fixture';
+import { callsOf, notesAt, statusOfFile, titlesAt } from './support';
 
-const { newTeam } = sharedServer();
+const server = sharedTestServer();
+const newTeam = () => registerTeam(server.url);
 
 async function withRefusedB() {
   const team = await newTeam();

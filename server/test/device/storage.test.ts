@@ -4,11 +4,13 @@ import { trimToBudget } from '@incident/core/sync/device/housekeeping';
 import { DAY } from '@incident/core/time/calendar';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
-import { incidentFields, type TestMember } from '../support/client';
+import { incidentFields, registerTeam, type TestMember } from '../support/client';
 import { gate, goodLink, noLink, TestDevice } from '../support/device';
-import { callsOf, sharedServer, statusOfFile, titlesAt } from './support';
+import { sharedTestServer } from '../support/fixture';
+import { callsOf, statusOfFile, titlesAt } from './support';
 
-const { newTeam } = sharedServer();
+const server = sharedTestServer();
+const newTeam = () => registerTeam(server.url);
 const MB = 1024 * 1024;
 
 function storageOf(megabytes: number): MemoryStorage {

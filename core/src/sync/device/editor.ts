@@ -16,6 +16,14 @@ function filesAddedBy({ entity, before, after }: Write): string[] {
   return (after ? filesOf(entity, after) : []).filter((path) => !had.includes(path)).map(mediaIdOf);
 }
 
+async function orStorageFull(write: Promise<unknown>): Promise<void> {
+  try {
+    await write;
+  } catch {
+    throw new Refusal('storage_full');
+  }
+}
+
 /** Turns the user's edits into queue entries, and carries out their decisions on refused ones. */
 export class Editor {
   private readonly inTurn = takeTurns();
@@ -72,7 +80,7 @@ export class Editor {
       ...(files.length && { files, unsentFiles: files }),
     };
     if (jsonOfChange(entry.change).length > ENTRY_CHARACTERS) throw new Refusal('too_large');
-    await this.makingRoom(() => queue.append(entry));
+    await orStorageFull(queue.append(entry));
     view.add(entry);
     board.post();
 
@@ -88,16 +96,7 @@ export class Editor {
   }
 
   keep(key: string, json: string | null): Promise<void> {
-    return this.inTurn(() => this.makingRoom(() => this.parts.ports.storage.write([[key, json]])));
-  }
-
-  /** The copy can be pulled again, so it gives way when storage has no room for the user's work. */
-  private async makingRoom(write: () => Promise<unknown>): Promise<void> {
-    try {
-      await write().catch(() => this.parts.copy.giveUpStorage().then(write));
-    } catch {
-      throw new Refusal('storage_full');
-    }
+    return this.inTurn(() => orStorageFull(this.parts.ports.storage.write([[key, json]])));
   }
 
   retry(key: string, corrections?: Edit['fields']): Promise<void> {
@@ -171,7 +170,7 @@ export class Editor {
 
   private async commit(entries: QueueEntry[], removed?: QueueEntry[]): Promise<void> {
     const { queue, view, board } = this.parts;
-    await this.makingRoom(() => queue.update(entries, removed));
+    await orStorageFull(queue.update(entries, removed));
     view.rebase([], queue.entries);
     board.post();
   }

@@ -7,7 +7,7 @@ import type { Edit } from '../protocol';
 import { Connection, needsSignIn } from './connection';
 import { ServerCopy } from './copy';
 import { Editor } from './editor';
-import { clearAllButUnsent, forgetOldWork, KEPT } from './housekeeping';
+import { clearAllButUnsent, forgetOldWork, KEPT, makingRoom } from './housekeeping';
 import type { Parts } from './parts';
 import type { DevicePorts } from './ports';
 import { Puller } from './puller';
@@ -70,10 +70,11 @@ export class SyncEngine {
   }
 
   /** Rejects when the unsent work cannot be read. */
-  static async open(ports: DevicePorts, { member, organisation }: Account): Promise<SyncEngine> {
-    const deviceId = await readDeviceId(ports);
+  static async open(platform: DevicePorts, { member, organisation }: Account): Promise<SyncEngine> {
+    const deviceId = await readDeviceId(platform);
+    const copy = new ServerCopy(platform.storage, platform.newId);
+    const ports = { ...platform, storage: makingRoom(platform.storage, copy) };
     const queue = new Queue(ports);
-    const copy = new ServerCopy(ports.storage, ports.newId);
     await queue.load();
     await copy.load();
     if (!copy.records.member.has(member.uid)) copy.put('member', member as Member & AnyRecord);

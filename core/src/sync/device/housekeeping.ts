@@ -1,9 +1,24 @@
+import type { Records } from '../../records/kind';
+import { entities, filesOf } from '../../records/kinds';
+import type { ServerCopy } from './copy';
+import { mediaPathOf } from './entry';
 import type { Parts } from './parts';
-import type { FileFolder } from './ports';
+import type { DeviceStorage, FileFolder } from './ports';
 import { KEEP_SENT } from './queue';
 
 /** Where screens keep their small values, such as an unfinished form. */
 export const KEPT = 'kept/';
+
+/** The copy can be pulled again, so it gives way when storage has no room for anything else. */
+export function makingRoom(storage: DeviceStorage, copy: ServerCopy): DeviceStorage {
+  return {
+    get: (key) => storage.get(key),
+    keys: (prefix) => storage.keys(prefix),
+    read: (prefix) => storage.read(prefix),
+    write: (writes) =>
+      storage.write(writes).catch(() => copy.giveUpStorage().then(() => storage.write(writes))),
+  };
+}
 
 /** Removes the device's own files that are older than `time`, unless a change or an unfinished form holds them. */
 async function removeFilesBefore(time: number, { ports, queue }: Parts): Promise<void> {
@@ -29,6 +44,16 @@ export async function clearAllButUnsent(parts: Parts): Promise<void> {
   await parts.queue.retire((entry) => entry.pushed !== undefined && !entry.unsentFiles?.length);
   await parts.queue.forgetSentBefore(Infinity);
   await removeFilesBefore(Infinity, parts);
+}
+
+/** Removes the downloads of records that were deleted, or that the member may no longer see. */
+export async function removeUnlisted(cache: FileFolder, records: Records): Promise<void> {
+  const files = await cache.list();
+  if (!files.length) return;
+  const listed = new Set(
+    entities.flatMap((entity) => records.list(entity).flatMap((record) => filesOf(entity, record))),
+  );
+  for (const { id } of files) if (!listed.has(mediaPathOf(id))) await cache.remove(id);
 }
 
 /** Removes the oldest downloads until the folder fits the budget. The newest always stays. */
