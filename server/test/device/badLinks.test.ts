@@ -5,15 +5,18 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { registerTeam } from '../support/client';
 import { gate, goodLink, noLink, TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
+import { startReceiver } from '../support/receiver';
 import { callsOf, notesAt, statusOfFile, titlesAt } from './support';
 
-const server = sharedTestServer();
+const server = sharedTestServer({ env: { WEBHOOK_ALLOWED_HOSTS: '127.0.0.1' } });
 const newTeam = () => registerTeam(server.url);
 afterEach(() => void vi.useRealTimers());
 
 test('a push whose reply is lost, sent again while it still runs, gives one incident, number, event and note', async () => {
   const { admin, coordinator, reporter } = await newTeam();
   const first = await reporter.report({ title: 'First words' });
+  const receiver = await startReceiver();
+  await admin.ok('POST', '/webhooks', { event: 'incident.reported', url: receiver.url });
   const device = await TestDevice.synced(reporter);
   await coordinator.edit('incident', first, { title: 'Coordinator’s words' });
   await device.edit('incident', first, { title: 'Later words' });
@@ -36,8 +39,8 @@ test('a push whose reply is lost, sent again while it still runs, gives one inci
   ]);
   const { entries } = await admin.ok<{ entries: unknown[] }>('GET', `/incidents/${second}/history`);
   expect(entries).toHaveLength(1);
-  const alerts = (await admin.all('alert')).filter(({ incidentId }) => incidentId === second);
-  expect(alerts).toMatchObject([{ kind: 'reported' }]);
+  await server.services.jobs.drain();
+  expect(receiver.calls.map(({ body }) => JSON.parse(body).incidentId)).toEqual([second]);
 });
 
 test('killed after the server stored a photo and before the app knew, there is one photo', async () => {
