@@ -2,6 +2,8 @@ import { defineText } from '@incident/core/text/define';
 
 export const incidentListText = defineText('incidentList', {
   title: { en: 'Incidents', nl: 'Incidenten' },
+  import: { en: 'Import a register', nl: 'Register importeren' },
+  imported: { en: 'Imported', nl: 'Geïmporteerd' },
   search: { en: 'Search', nl: 'Zoeken' },
   searchHint: { en: 'Title, text or number', nl: 'Titel, tekst of nummer' },
   clearSearch: { en: 'Clear search', nl: 'Zoekopdracht wissen' },

@@ -35,6 +35,7 @@ export type Params = {
   IncidentDetail: { id: string; tab?: string };
 
   AccidentRegister: { year?: string } | undefined;
+  Import: undefined;
   IncidentHistory: { id: string };
   ActionEditor: { id?: string; incidentId?: string } | undefined;
   AnalysisEditor: { incidentId: string; id?: string };

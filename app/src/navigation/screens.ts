@@ -34,6 +34,11 @@ export const screens = [
     load: () => import('../screens/AccidentRegister'),
     access: ['coordinator', 'admin'],
   }),
+  screen('Import', {
+    path: 'import',
+    load: () => import('../screens/Import'),
+    access: ['coordinator', 'admin'],
+  }),
   screen('AnalysisEditor', {
     path: 'incident/:incidentId/analysis',
     load: () => import('../screens/AnalysisEditor'),

@@ -216,6 +216,7 @@ export function planImport(
     today,
     cutLongText: !!options.cutLongText,
   });
+  let [first, last] = [Infinity, -Infinity];
   for (const row of rows) {
     const { records, findings }: ReturnType<RowReader['read']> = overflows(row, headings.length)
       ? { findings: [{ fault: new Fault('import_extra_cells'), skipped: true }] }
@@ -225,7 +226,11 @@ export function planImport(
     else {
       show(reading, row.number, records);
       accept(row.number, records);
+      const time = Date.parse(records.incident.occurredAt);
+      [first, last] = [Math.min(first, time), Math.max(last, time)];
     }
   }
+  const { timeZone } = library.settings;
+  if (first <= last) reading.period = { from: dayIn(timeZone, first), to: dayIn(timeZone, last) };
   return { reading, newSites: sites.created };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Period } from '../kpis/period';
 import type { Problem } from '../problems';
 import type { Category, IncidentStatus, Severity } from '../records/incident';
 
@@ -95,6 +96,8 @@ export interface Reading {
   /** What holds for the whole file. */
   notes: Problem[];
   preview: RowView[];
+  /** The days of the first and the last row that can be imported. */
+  period?: Period;
   /** What must be settled first. Only a dry run is answered with it; an import is refused. */
   question?: Problem;
 }

@@ -1,5 +1,6 @@
 import type { Phrase } from '@incident/core/text/define';
 import { adminText } from '../../i18n/admin';
+import { incidentListText } from '../../i18n/incidents';
 import { integrationsText } from '../../i18n/integrations';
 import type { ScreenName } from '../../navigation/params';
 import type { IconName } from '../Icon';
@@ -23,7 +24,10 @@ export const adminGroups = [
   },
   {
     title: admin.records,
-    rows: [{ screen: 'OrganisationSettings', icon: 'business-outline', title: admin.profile }],
+    rows: [
+      { screen: 'OrganisationSettings', icon: 'business-outline', title: admin.profile },
+      { screen: 'Import', icon: 'cloud-upload-outline', title: incidentListText.phrases.import },
+    ],
   },
   {
     title: admin.integrations,

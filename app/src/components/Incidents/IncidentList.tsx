@@ -1,10 +1,12 @@
 import type { Incident } from '@incident/core/records/incident';
+import { isStaff } from '@incident/core/rules/roles';
 import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useDates } from '../../hooks/useDates';
 import { fieldText, incidentListText, listText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/params';
+import { useMe } from '../../store/records';
 import { AppText } from '../AppText';
 import { CardList } from '../CardList';
 import { EmptyState } from '../EmptyState';
@@ -31,6 +33,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
   const list = useText(listText);
   const field = useText(fieldText);
   const dates = useDates();
+  const me = useMe();
   const [filtering, setFiltering] = useState(false);
   const filter = useMemo(() => readParams(listFilterSchema, route.params), [route.params]);
   const matches = useMatches(filter, selection?.ids);
@@ -100,7 +103,18 @@ export function IncidentList({ route, navigation, selection }: Props) {
   return (
     <Screen
       title={t('title')}
-      actions={<ResultCount count={matches.length} />}
+      actions={
+        <>
+          <ResultCount count={matches.length} />
+          {isStaff(me) && (
+            <RoundButton
+              icon="cloud-upload-outline"
+              label={t('import')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
+        </>
+      }
       pinned={controls}
       scroll={false}
     >

@@ -1,0 +1,64 @@
+import { categoryLabels } from '@incident/core/text/vocabulary';
+import { importText } from '../../i18n/imports';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { SelectField } from '../SelectField';
+import type { Choices } from './choices';
+import { Pair } from './Pair';
+import type { NamedTarget } from './useTargets';
+
+export function ColumnsCard({ reply, options, onChange, targets }: Choices & { targets: NamedTarget[] }) {
+  const t = useText(importText);
+  const format = useFormat();
+  const choices = targets.map(({ key, label }) => ({ value: key, label }));
+  const mapping = options.columns
+    ? Object.entries(options.columns)
+    : reply.columns.flatMap(({ target, heading }) => (target ? [[target, heading] as const] : []));
+  const defaultCategory = options.defaults?.category;
+  const needsCategory =
+    !mapping.some(([target]) => target === 'category') ||
+    reply.problems.some(({ code }) => code === 'import_no_category');
+
+  function send(heading: string, target?: string) {
+    const others = Object.fromEntries(mapping.filter(([, from]) => from !== heading));
+    onChange({ columns: target ? { ...others, [target]: heading } : others });
+  }
+
+  return (
+    <Card
+      title={t('columns')}
+      trailing={<Badge label={t('mapped', { used: mapping.length, all: reply.columns.length })} />}
+    >
+      <AppText variant="caption">{t('columnsHint')}</AppText>
+      {reply.columns.map(({ heading, example, dateOrder }) => (
+        <Pair
+          key={heading}
+          name={heading}
+          detail={[example, dateOrder && t(dateOrder)].filter(Boolean).join(' · ')}
+        >
+          <SelectField
+            hideLabel
+            label={heading}
+            placeholder={t('notImported')}
+            options={choices}
+            value={mapping.find(([, from]) => from === heading)?.[0]}
+            onChange={(target) => send(heading, target)}
+            onClear={() => send(heading)}
+          />
+        </Pair>
+      ))}
+      {(needsCategory || !!defaultCategory) && (
+        <SelectField
+          label={t('defaultCategory')}
+          options={format.options(categoryLabels)}
+          value={defaultCategory === undefined ? undefined : String(defaultCategory)}
+          onChange={(category) => onChange({ defaults: { category } })}
+          onClear={() => onChange({ defaults: undefined })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ImportReply } from '@incident/core/imports/protocol';
+import { categoryLabels } from '@incident/core/text/vocabulary';
+import { useDates } from '../../hooks/useDates';
+import { importText } from '../../i18n/imports';
+import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IncidentBadges } from '../IncidentBadges';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+import { Counts } from './Counts';
+
+export function PreviewCard({ reply }: { reply: ImportReply }) {
+  const t = useText(importText);
+  const describe = useProblemText();
+  const dates = useDates();
+  const { phrase } = useFormat();
+  return (
+    <Card title={t('preview')} gap="lg">
+      <Counts reply={reply} />
+      {reply.notes.map((note) => (
+        <Notice key={note.code} text={describe(note)} />
+      ))}
+      {reply.preview.map((row) => (
+        <Stack key={row.row} gap="xs">
+          <AppText variant="strong" numberOfLines={2}>
+            {row.title}
+          </AppText>
+          <AppText variant="caption">
+            {[dates.full(row.occurredAt), row.category && phrase(categoryLabels[row.category]), row.site]
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
+          <Row wrap gap="xs">
+            <IncidentBadges incident={row} />
+          </Row>
+        </Stack>
+      ))}
+    </Card>
+  );
+}

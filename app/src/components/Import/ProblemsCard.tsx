@@ -1,0 +1,57 @@
+import type { ImportReply } from '@incident/core/imports/protocol';
+import { useState, type ReactNode } from 'react';
+import { commonText } from '../../i18n/common';
+import { importText } from '../../i18n/imports';
+import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+import { Stack } from '../Stack';
+
+const FIRST_PAGE = 10;
+const NEXT_PAGE = 100;
+
+type Props = { reply: ImportReply; children?: ReactNode };
+
+export function ProblemsCard({ reply: { problems, problemCount, failed }, children }: Props) {
+  const t = useText(importText);
+  const common = useText(commonText);
+  const describe = useProblemText();
+  const format = useFormat();
+  const [shown, setShown] = useState(FIRST_PAGE);
+  if (problems.length === 0) return null;
+
+  return (
+    <Card title={t('problems')} trailing={<Badge tone="warning" label={format.number(problemCount)} />}>
+      {failed > 0 && <AppText variant="caption">{t('problemsHint')}</AppText>}
+      {children}
+      {problems.slice(0, shown).map((problem) => (
+        <Stack key={`${problem.row} ${problem.column} ${problem.code}`} gap="xxs">
+          <Row>
+            <AppText variant="label" grow>
+              {[t('row', { row: problem.row }), problem.column].filter(Boolean).join(' · ')}
+            </AppText>
+            <Badge
+              tone={problem.skipped ? 'danger' : 'neutral'}
+              label={t(problem.skipped ? 'failed' : 'remark')}
+            />
+          </Row>
+          <AppText>{describe(problem)}</AppText>
+        </Stack>
+      ))}
+      {shown < problems.length ? (
+        <PillButton variant="text" label={common('scrollOn')} onPress={() => setShown(shown + NEXT_PAGE)} />
+      ) : (
+        problemCount > problems.length && (
+          <AppText variant="caption">
+            {t('unlisted', { number: format.number(problemCount - problems.length) })}
+          </AppText>
+        )
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ImportReply } from '@incident/core/imports/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { importText } from '../../i18n/imports';
+import { incidentListText } from '../../i18n/incidents';
+import { useText } from '../../i18n/useText';
+import { Card } from '../Card';
+import { PillButton } from '../PillButton';
+import { Screen } from '../Screen';
+import { Counts } from './Counts';
+import { ProblemsCard } from './ProblemsCard';
+import { useCounted } from './useCounted';
+
+export function ResultStep({ reply, onDone }: { reply: ImportReply; onDone: () => void }) {
+  const t = useText(importText);
+  const list = useText(incidentListText);
+  const counted = useCounted();
+  const navigation = useNavigation();
+  return (
+    <Screen title={list('import')} width="form" onBack={onDone}>
+      <Card title={t('finished', counted(reply.created))}>
+        <Counts reply={reply} stored />
+        <PillButton label={t('seeCharts')} onPress={() => navigation.navigate('Charts', reply.period)} />
+        <PillButton
+          variant="secondary"
+          label={t('seeIncidents')}
+          onPress={() => navigation.navigate('Incidents')}
+        />
+        <PillButton variant="text" label={t('another')} onPress={onDone} />
+      </Card>
+      <ProblemsCard reply={reply} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { importText } from '../../i18n/imports';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { ProgressBar } from '../ProgressBar';
+import { Stack } from '../Stack';
+
+export function RunProgress({ created, total }: { created: number; total: number }) {
+  const t = useText(importText);
+  const format = useFormat();
+  const label = t('progress', { done: format.number(created), total: format.number(total) });
+  return (
+    <Stack gap="xs">
+      <AppText variant="label">{label}</AppText>
+      <ProgressBar value={created / total} label={label} />
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import { labelIn, optionsOf } from '@incident/core/forms/definition';
+import { LEAVE_EMPTY, NEW_SITE, type WordView } from '@incident/core/imports/protocol';
+import { isAdmin } from '@incident/core/rules/roles';
+import { useState } from 'react';
+import { commonText } from '../../i18n/common';
+import { importText } from '../../i18n/imports';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useMe } from '../../store/records';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+import { SelectField } from '../SelectField';
+import { Stack } from '../Stack';
+import { Pair } from './Pair';
+import { useCounted } from './useCounted';
+import type { NamedTarget } from './useTargets';
+
+const PAGE = 20;
+
+type Props = {
+  target: NamedTarget;
+  words: WordView[];
+  chosen: Record<string, string>;
+  onChange: (chosen: Record<string, string>) => void;
+};
+
+/** One column's words. It starts open when one of them is not understood. */
+export function WordList({ target, words, chosen, onChange }: Props) {
+  const t = useText(importText);
+  const common = useText(commonText);
+  const language = useLanguage();
+  const counted = useCounted();
+  const me = useMe();
+  const codeOf = ({ word, code }: WordView) => (Object.hasOwn(chosen, word) ? chosen[word] : code);
+  const unknown = words.filter((word) => codeOf(word) === undefined).length;
+  const [open, setOpen] = useState(unknown > 0);
+  const [shown, setShown] = useState(PAGE);
+
+  const isSite = target.key === 'site';
+  const choices = [
+    ...(isSite && isAdmin(me) ? [{ value: NEW_SITE, label: t('newSite') }] : []),
+    ...optionsOf(target.question).map(({ code, label }) => ({
+      value: code,
+      label: labelIn(label, language),
+    })),
+    {
+      value: LEAVE_EMPTY,
+      label: t(isSite ? 'keepAsAddress' : target.key === 'reporter' ? 'importer' : 'leaveEmpty'),
+    },
+  ];
+
+  return (
+    <Stack>
+      <ListRow
+        title={target.label}
+        subtitle={t('wordCount', { count: words.length })}
+        onPress={() => setOpen(!open)}
+        trailing={
+          <Row>
+            {unknown > 0 && <Badge tone="warning" label={t('unknownWords', { count: unknown })} />}
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} />
+          </Row>
+        }
+      />
+      {words.slice(0, open ? shown : 0).map((word) => (
+        <Pair key={word.word} name={word.word} detail={t('rows', counted(word.rows))}>
+          <SelectField
+            hideLabel
+            label={word.word}
+            options={choices}
+            value={codeOf(word)}
+            onChange={(code) => onChange({ ...chosen, [word.word]: code })}
+          />
+        </Pair>
+      ))}
+      {open && shown < words.length && (
+        <PillButton variant="text" label={common('scrollOn')} onPress={() => setShown(shown + PAGE)} />
+      )}
+    </Stack>
+  );
+}
