@@ -59,7 +59,9 @@ function tickLabels(
 ) {
   const widest = Math.max(...ticks.map((tick) => labelWidth(tick.short))) + GAP;
   const narrow = widest > step && step >= LABEL_SIZE + GAP && ticks.every((tick) => tick.narrow);
-  const every = narrow ? 1 : Math.ceil(widest / step);
+  const needed = narrow ? 1 : Math.ceil(widest / step);
+  // Steps that divide a year name the same months in every year.
+  const every = [1, 2, 3, 4, 6, 12].find((months) => months >= needed) ?? needed;
   const names = ticks.flatMap((tick, index) =>
     index % every === 0
       ? [axisLabel((narrow && tick.narrow) || tick.short, centre(index), bottom + LINE)]

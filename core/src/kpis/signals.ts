@@ -5,6 +5,8 @@ export interface MonthCount {
   month: string;
   count: number;
   hours?: number;
+  /** Its days as a share of an average month's. 1 when absent. */
+  length?: number;
   /** The month is not over yet. */
   running?: boolean;
 }
@@ -31,7 +33,9 @@ const sum = (months: readonly MonthCount[], value: (month: MonthCount) => number
 
 /** Sets the months from `start` up to `end` against the 12 to 24 months before them. */
 function againstBaseline(history: readonly MonthCount[], start: number, end: number) {
-  const earlier = history.slice(Math.max(0, start - BASELINE_MONTHS.most), Math.max(0, start));
+  // Reporting seldom begins on the 1st, so the first month is left out as soon as it can be spared.
+  const first = start > BASELINE_MONTHS.least ? Math.max(1, start - BASELINE_MONTHS.most) : 0;
+  const earlier = history.slice(first, Math.max(0, start));
   if (earlier.length < BASELINE_MONTHS.least) return null;
 
   const tested = history.slice(start, end);
@@ -59,14 +63,19 @@ export function monthLimits(history: readonly MonthCount[], index: number, alter
   const comparison = againstBaseline(history, index, index + 1);
   if (!comparison) return null;
   const { seen, baseline, byHours } = comparison;
-  const range = usualRange(baseline, seen.exposure, MONTH_ALPHA / alternatives);
-  const low = history[index]?.running ? 0 : range.low;
+  const rangeAt = (exposure: number) => usualRange(baseline, exposure, MONTH_ALPHA / alternatives);
+  // At hundreds a month, February's missing days would pass for a change. The band holds whether
+  // incidents come by the month or by the day.
+  const byMonth = rangeAt(seen.exposure);
+  const byDay = byHours ? byMonth : rangeAt(history[index]?.length ?? 1);
+  const low = history[index]?.running ? 0 : Math.min(byMonth.low, byDay.low);
+  const high = Math.max(byMonth.high, byDay.high);
   return {
     low,
-    high: range.high,
+    high,
     expected: expectedCount(baseline, seen.exposure),
     byHours,
-    signal: seen.count > range.high ? 'high' : seen.count < low ? 'low' : null,
+    signal: seen.count > high ? 'high' : seen.count < low ? 'low' : null,
   };
 }
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import type { Facts, IncidentFact } from '../../src/kpis/facts';
 import { historyOf } from '../../src/kpis/history';
 import { findInsights } from '../../src/kpis/insights';
-import { addMonths, monthsFrom, wholeMonths } from '../../src/kpis/period';
+import { addMonths, monthLength, monthsFrom, wholeMonths } from '../../src/kpis/period';
 import { monthLimits } from '../../src/kpis/signals';
 import type { Hours } from '../../src/records/hours';
 import type { Site } from '../../src/records/site';
@@ -11,7 +11,7 @@ import { libraryIn } from './support';
 
 const ORGANISATIONS = 2000;
 /** The rules were settled on seeds 1 and 2. */
-const SEED = Number(process.env.SIMULATION_SEED ?? 70_001);
+const SEED = Number(process.env.SIMULATION_SEED ?? 80_001);
 const TESTED = monthsFrom('2026-01', '2026-12');
 const MEANS = [0.25, 0.5, 1, 2, 4, 8, 20, 50, 120, 300];
 const SITES = [1, 3, 8, 20];
@@ -61,11 +61,14 @@ it('gives at most 5% of steady organisations a false insight in a year, all rule
 }) => {
   const random = randomLcg(SEED);
   const alarmed = Array.from({ length: ORGANISATIONS }, (_, index) => {
+    const mean = MEANS[index % MEANS.length] ?? 0;
+    const withHours = random() < 0.5;
+    const byDay = !withHours && random() < 0.5;
     const plan = {
-      meanIn: () => MEANS[index % MEANS.length] ?? 0,
+      meanIn: (month: string) => mean * (byDay ? monthLength(month) : 1),
       sites: SITES[Math.floor(random() * SITES.length)] ?? 1,
       baseline: 12 + Math.floor(random() * 13),
-      withHours: random() < 0.5,
+      withHours,
     };
     return getsInsight(simulate(plan, random));
   }).filter(Boolean).length;

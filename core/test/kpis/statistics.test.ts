@@ -54,6 +54,18 @@ describe('control limits', () => {
     expect(monthLimits(history([...steady(12, 100), ...steady(24, 8), 8]), 36)?.expected).toBe(8);
   });
 
+  it('takes neither a short February nor a first month that began late for a change', () => {
+    const february = history(
+      [...steady(24, 3000), 2760],
+      [...steady(24, 1), 0.92].map((length) => ({ length })),
+    );
+    expect(monthLimits(february, 24)).toMatchObject({ expected: 3000, signal: null });
+    expect(monthLimits(history([100, ...steady(13, 3000)]), 13)).toMatchObject({
+      expected: 3000,
+      signal: null,
+    });
+  });
+
   it('never calls the running month low', () => {
     const months = history([...steady(24, 50), 2]);
     expect(monthLimits(months, 24)?.signal).toBe('low');

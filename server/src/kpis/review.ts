@@ -34,16 +34,19 @@ export const reviewText = defineText('review', {
 const withTable = new Set(['trend', 'sites']);
 
 const MARGIN_LETTERS = 3;
-const MOST_LETTERS = 30;
+const MOST_LETTERS = 24;
+/** Headings are bold, and a word in them cannot wrap. */
+const HEADING_WIDTH = 1.4;
 
 function tableBlock({ columns, rows }: Table): Block {
   const texts = rows.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
-  const longest = (column: number) => Math.max(...[columns, ...texts].map((row) => row[column]?.length ?? 0));
+  const longest = (column: number) => Math.max(...texts.map((row) => row[column]?.length ?? 0));
   return {
     type: 'table',
     columns: columns.map((label, column) => ({
       label,
-      weight: Math.min(MOST_LETTERS, longest(column)) + MARGIN_LETTERS,
+      weight:
+        Math.min(MOST_LETTERS, Math.max(longest(column), label.length * HEADING_WIDTH)) + MARGIN_LETTERS,
       ...(column > 0 && { align: 'right' }),
     })),
     rows: texts,

@@ -89,9 +89,11 @@ export const Analysis = memo(function Analysis({ input, staff }: Props) {
     rates,
     audit: staff && show(auditCard(input)),
   };
-  if (!wide) return Object.values(cards);
+  if (!wide) return <Stack>{Object.values(cards)}</Stack>;
 
-  const columns = wideColumns.map((names) => names.map((name) => cards[name])).filter((column) => column.some(Boolean));
+  const columns = wideColumns
+    .map((names) => names.map((name) => cards[name]))
+    .filter((column) => column.some(Boolean));
   return (
     <Row gap="md" align="flex-start">
       {columns.map((column, index) => (
