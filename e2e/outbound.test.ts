@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { Client } from '../server/test/support/client';
 import { readDocument } from '../server/test/support/documents';
 import { startReceiver } from '../server/test/support/receiver';
 import { DESKTOP } from './support/device';
@@ -172,4 +173,19 @@ test('an admin makes a rule and a key, in Dutch', async () => {
   await inDialog(page, 'Intrekken').click();
   await shown(page, 'Nog geen API-sleutels').waitFor();
   expect((await read()).status).toBe(401);
+});
+
+test('a deviation from a companion module counts on Home, and the API reference opens', async () => {
+  const admin = await product.newOrganisation();
+  const { key } = await admin.call<{ key: string }>('POST', '/api-keys', { label: 'Quality' });
+  await new Client(product.url, key).ok('POST', '/api/v1/observations', {
+    type: 'deviation',
+    title: 'Wrong bolts',
+  });
+  const { page } = await product.open(admin);
+  await page.getByRole('button', { name: /Deviations.*1|1.*Deviations/ }).click();
+  await shown(page, 'Wrong bolts').waitFor();
+
+  await page.goto('/docs');
+  await shown(page, 'List incidents, in order of last change').waitFor();
 });

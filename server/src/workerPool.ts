@@ -31,6 +31,8 @@ export function workerPool<Task, Result>(
             ...entry,
             minThreads: 0,
             maxThreads,
+            // Where cores are scarce, requests go before background work.
+            niceIncrement: 10,
             idleTimeout: idleMilliseconds,
             resourceLimits: { maxOldGenerationSizeMb: maxMegabytes },
           }),

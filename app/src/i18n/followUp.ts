@@ -85,6 +85,8 @@ export const observationText = defineText('observations', {
   observation: { en: 'Observation', nl: 'Observatie' },
   behaviour: { en: 'Observations', nl: 'Observaties' },
   inspection: { en: 'Inspections', nl: 'Inspecties' },
+  deviation: { en: 'Deviations', nl: 'Afwijkingen' },
+  lmra: { en: 'LMRAs', nl: "LMRA's" },
   unsafe_situation: { en: 'Unsafe situations', nl: 'Onveilige situaties' },
   drafts: { en: 'Drafts', nl: 'Concepten' },
   allTypes: { en: 'All types', nl: 'Alle soorten' },

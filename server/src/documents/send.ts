@@ -5,7 +5,6 @@ import { documentContentTypes, type DocumentFormat, type DocumentModel } from '.
 
 export const renderers = workerPool<{ model: DocumentModel; format: DocumentFormat }, Uint8Array>(
   'documents/render.worker.ts',
-  { maxThreads: 2 },
 );
 
 /** Renders off the event loop, and answers with the file. `name` has no extension. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
 import { commonText } from '../../i18n/common';
@@ -58,6 +59,7 @@ export default function ExportTab({ incident }: TabProps) {
               key={format}
               variant={format === 'pdf' ? 'primary' : 'secondary'}
               icon="document-text-outline"
+              style={styles.button}
               label={t(format)}
               busy={busy && chosen === format}
               disabled={!number || (busy && chosen !== format)}
@@ -69,3 +71,5 @@ export default function ExportTab({ incident }: TabProps) {
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { observationTypes } from '@incident/core/records/observation';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -38,10 +39,10 @@ export function Shortcuts() {
   const incidents = useRecords('incident');
   const counts = useMemo(
     () =>
-      recordedTypes.map((type) => ({
-        type,
-        count: observations.filter((found) => found.type === type).length,
-      })),
+      observationTypes
+        .map((type) => ({ type, count: observations.filter((found) => found.type === type).length }))
+        // A companion module gets its tile once it has sent something.
+        .filter(({ type, count }) => count > 0 || recordedTypes.some((recorded) => recorded === type)),
     [observations],
   );
   const drafts = useMemo(() => incidents.filter(({ status }) => status === 'draft').length, [incidents]);
