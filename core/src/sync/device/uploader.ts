@@ -59,8 +59,7 @@ export class Uploader {
       return undefined;
     } catch (error) {
       if (!isVerdict(error)) throw error;
-      const { code } = error.problem;
-      return code === 'deleted' || (code === 'not_found' && entry.resent) ? undefined : error;
+      return error.problem.code === 'deleted' ? undefined : error;
     }
   }
 
