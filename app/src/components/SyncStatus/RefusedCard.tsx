@@ -3,6 +3,7 @@ import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { commonText } from '../../i18n/common';
 import { syncStatusText } from '../../i18n/syncStatus';
@@ -81,19 +82,20 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
       {canPost && <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={post} />}
       <Row wrap>
         {!awaits && typed.length > 0 && (
-          <PillButton variant="secondary" {...named(common('edit'))} onPress={edit} />
+          <PillButton variant="secondary" style={styles.choice} {...named(common('edit'))} onPress={edit} />
         )}
         {!awaits && (
           <PillButton
             variant="secondary"
+            style={styles.choice}
             {...named(common('retry'))}
             onPress={() => attempt.run(() => retryRefused(key))}
           />
         )}
         {!canPost && lines.length > 0 && (
-          <PillButton variant="secondary" {...named(t('copy'))} onPress={copy} />
+          <PillButton variant="secondary" style={styles.choice} {...named(t('copy'))} onPress={copy} />
         )}
-        <PillButton variant="dangerText" {...named(t('discard'))} onPress={discard} />
+        <PillButton variant="dangerText" style={styles.choice} {...named(t('discard'))} onPress={discard} />
       </Row>
       <CorrectionSheet
         entryKey={key}
@@ -104,3 +106,5 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });
