@@ -5,6 +5,7 @@ import { takeTurns } from './turns';
 
 /** Small enough that rewriting one costs little, and far below the 2 MB that Android can read back. */
 const CHUNK_CHARACTERS = 64_000;
+const FIRST_GUESS = 100;
 const PREFIX = 'copy/';
 const HEAD = `${PREFIX}head`;
 
@@ -214,19 +215,17 @@ export class ServerCopy {
     loose.clear();
 
     const writes: StorageWrite[] = [];
-    for (let next = 0; next < ids.length;) {
-      const chunk: Chunk = { entity, key: PREFIX + this.newId(), ids: new Set(), characters: 0 };
-      const parts = [JSON.stringify(entity)];
-      for (; next < ids.length && chunk.characters < CHUNK_CHARACTERS; next++) {
-        const id = ids[next]!;
-        const json = JSON.stringify(this.records[entity].get(id));
-        parts.push(json);
-        chunk.characters += json.length;
-        chunk.ids.add(id);
-        this.chunkOf[entity].set(id, chunk);
-      }
+    // One call per chunk is much cheaper than one per record, so the count is guessed from the chunk before.
+    for (let start = 0, count = FIRST_GUESS; start < ids.length;) {
+      const part = ids.slice(start, start + count);
+      const json = JSON.stringify([entity, ...part.map((id) => this.records[entity].get(id))]);
+      count = Math.ceil((part.length * CHUNK_CHARACTERS) / json.length);
+      if (json.length > 2 * CHUNK_CHARACTERS && part.length > 1) continue;
+      const chunk = { entity, key: PREFIX + this.newId(), ids: new Set(part), characters: json.length };
+      for (const id of part) this.chunkOf[entity].set(id, chunk);
       this.chunks.add(chunk);
-      writes.push([chunk.key!, `[${parts.join(',')}]`]);
+      writes.push([chunk.key, json]);
+      start += part.length;
     }
     return writes;
   }
