@@ -98,6 +98,11 @@ const catalogue = {
     en: 'This e-mail address and password do not match.',
     nl: 'Dit e-mailadres en wachtwoord horen niet bij elkaar.',
   },
+  wrong_password: { en: 'This is not your current password.', nl: 'Dit is niet je huidige wachtwoord.' },
+  reset_link_invalid: {
+    en: 'This link has expired or was already used. Ask for a new one.',
+    nl: 'Deze link is verlopen of al gebruikt. Vraag een nieuwe aan.',
+  },
   deactivated: {
     status: 401,
     en: 'Your account has been deactivated. Ask your admin.',

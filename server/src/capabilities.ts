@@ -8,6 +8,7 @@ import { jobMigrations } from './jobs/tables';
 import { kpis } from './kpis/capability';
 import { mailJob } from './mail/mail';
 import { media } from './media/capability';
+import { notifications } from './notifications/capability';
 import { overdue } from './overdue/capability';
 import { publicApi } from './publicApi/capability';
 import { recordMigrations } from './records/tables';
@@ -29,6 +30,7 @@ export const capabilities: readonly Capability[] = [
   webhooks,
   overdue,
   automation,
+  notifications,
   publicApi,
   kpis,
   register,

@@ -47,6 +47,13 @@ const rule = async (admin: TestMember) =>
   (await admin.ok<{ id: string }>('POST', '/automation-rules', newRule(admin.uid))).id;
 const observation = { type: 'deviation', title: 'Wrong bolts' };
 
+const colleague = async (admin: TestMember) => (await admin.invite('reporter')).uid;
+
+async function resetByLink(admin: TestMember) {
+  const { url } = await admin.ok<{ url: string }>('POST', `/members/${await colleague(admin)}/reset-link`);
+  return { body: { token: new URL(url).searchParams.get('token'), password: testPassword } };
+}
+
 async function link(admin: TestMember) {
   const id = await admin.report();
   const shared = await admin.ok<{ links: [{ id: string; url: string }] }>('POST', `/incidents/${id}/share`, {
@@ -90,13 +97,14 @@ const table: Record<string, Entry> = {
     }),
   ],
   'POST /auth/login': [everyone, ({ email }) => ({ body: { email, password: testPassword } })],
+  'POST /auth/forgot-password': [everyone, ({ email }) => ({ body: { email } })],
+  'POST /auth/reset-password': [everyone, resetByLink],
+  'POST /me/password': [signedIn, sending({ currentPassword: testPassword, password: testPassword })],
+  'POST /members/:uid/reset-link': [ourAdmin, naming(colleague)],
   'POST /auth/logout': [signedIn],
   'GET /me': [signedIn],
   'DELETE /me': [signedIn, async (admin) => (await admin.invite('admin')) && {}],
-  'PATCH /members/:uid': [
-    ourAdmin,
-    naming(async (admin) => (await admin.invite('reporter')).uid, { body: { active: false } }),
-  ],
+  'PATCH /members/:uid': [ourAdmin, naming(colleague, { body: { active: false } })],
   'GET /invites': [anyAdmin],
   'POST /invites': [anyAdmin, sending({ role: 'reporter' })],
   'DELETE /invites/:code': [

@@ -12,6 +12,8 @@ import { readOrganisation } from '../records/read';
 import type { Services } from '../services';
 import { deleteAccount, login, register } from './accounts';
 import { inviteRoutes } from './invites';
+import { passwordRoutes } from './passwords';
+import { endLinksOnLeaving, resetMailJob } from './resetLinks';
 import { endAllSessions, endSession } from './sessions';
 import { accountMigrations } from './tables';
 import { accountLimits, addressLimit, countAttempt, forgetAttempts } from './throttle';
@@ -104,6 +106,7 @@ const clearExpired: PeriodicTask = {
   async run({ db, now }) {
     await db.deleteFrom('sessions').where('expires_at', '<=', now()).execute();
     await db.deleteFrom('attempt_counts').where('resets_at', '<=', now()).execute();
+    await db.deleteFrom('reset_links').where('expires_at', '<=', now()).execute();
     // Kept for a while, so that a late worker reads "expired" and not "unknown".
     await db
       .deleteFrom('invites')
@@ -117,7 +120,9 @@ export const accounts: Capability = {
   routes(api, services) {
     accountRoutes(api, services);
     inviteRoutes(api, services);
+    passwordRoutes(api, services);
   },
-  subscribers: [endSessionsOnReturn],
+  subscribers: [endSessionsOnReturn, endLinksOnLeaving],
+  jobs: [resetMailJob],
   periodic: [clearExpired],
 };

@@ -36,6 +36,14 @@ export async function endAllSessions(db: Db, uid: string) {
   await db.deleteFrom('sessions').where('uid', '=', uid).execute();
 }
 
+export async function endOtherSessions(db: Db, uid: string, token: string) {
+  await db
+    .deleteFrom('sessions')
+    .where('uid', '=', uid)
+    .where('token_hash', '!=', hashToken(token))
+    .execute();
+}
+
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
 export async function requireSession({ db, now }: Services, token: string): Promise<Session> {
   const tokenHash = hashToken(token);

@@ -8,6 +8,8 @@ declare module '../db/tables' {
     accounts: { uid: string; org_id: string; email: string; password_hash: string };
     sessions: { token_hash: string; uid: string; org_id: string; expires_at: number };
     invites: { code: string; org_id: string; role: Role; expires_at: number; used_by: string | null };
+    /** `made_by` is the admin who was shown the link. */
+    reset_links: { token_hash: string; uid: string; made_by: string | null; expires_at: number };
     attempt_counts: { key: string; count: number; resets_at: number };
   }
 }
@@ -44,6 +46,17 @@ export const accountMigrations: Migrations = {
         .addColumn('key', 'text', (column) => column.primaryKey())
         .addColumn('count', 'integer', (column) => column.notNull())
         .addColumn('resets_at', 'bigint', (column) => column.notNull())
+        .execute();
+    },
+  },
+  '021-reset-links': {
+    async up(db: Db) {
+      await db.schema
+        .createTable('reset_links')
+        .addColumn('token_hash', 'text', (column) => column.primaryKey())
+        .addColumn('uid', 'text', (column) => column.notNull())
+        .addColumn('made_by', 'text')
+        .addColumn('expires_at', 'bigint', (column) => column.notNull())
         .execute();
     },
   },

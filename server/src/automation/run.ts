@@ -2,6 +2,7 @@ import { ruleApplies, type Rule } from '@incident/core/integrations/automation';
 import { derivedId } from '@incident/core/sync/ids';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import { notify } from '../notifications/notify';
+import type { Notification } from '../notifications/sender';
 import type { OrgWrite, Subscriber } from '../records/orgWrite';
 import { systemActor } from '../records/writer';
 import { queueCall } from '../webhooks/delivery';
@@ -12,12 +13,13 @@ async function carryOut(
   write: OrgWrite,
   { id, effect, authorUid }: Rule,
   happening: Happening,
+  toSend: Notification[],
 ): Promise<void> {
   const { incident, actionId } = happening;
   if (effect.type === 'webhook') return queueCall(write, effect.webhookId, happening);
   if (effect.type === 'notify') {
     const about = { incidentId: incident.id, actionId, cause: happening.id };
-    return notify(write, { recipientUid: effect.memberUid, kind: 'rule', ...about });
+    return void toSend.push({ recipientUid: effect.memberUid, kind: 'rule', ...about });
   }
 
   // A new action can fall overdue, and it reopens a closed incident. One per rule and incident ends both circles.
@@ -44,9 +46,12 @@ export const runRules: Subscriber = async (write, applied) => {
   const happenings = await happeningsIn(write, applied);
   if (happenings.length === 0) return;
   const rules = (await listRules(write.db, write.orgId)).filter(({ active }) => active);
+  const toSend: Notification[] = [];
   for (const happening of happenings) {
     for (const rule of rules) {
-      if (ruleApplies(rule, happening.event, happening.incident)) await carryOut(write, rule, happening);
+      if (ruleApplies(rule, happening.event, happening.incident))
+        await carryOut(write, rule, happening, toSend);
     }
   }
+  await notify(write, toSend);
 };

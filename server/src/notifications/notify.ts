@@ -1,34 +1,41 @@
-import type { AlertKind } from '@incident/core/records/alert';
-import { canSee } from '@incident/core/rules/policy';
-import { derivedId } from '@incident/core/sync/ids';
+import { isOverdue } from '@incident/core/rules/status';
+import { dayIn } from '@incident/core/time/calendar';
+import type { JobKind } from '../jobs/job';
 import type { OrgWrite } from '../records/orgWrite';
-import { systemActor } from '../records/writer';
+import { findRecords, readOrganisation } from '../records/read';
+import { queueMail } from './mail';
+import { Sender, type Notification, type Reminder } from './sender';
 
-export interface Notification {
-  recipientUid: string;
-  kind: AlertKind;
-  incidentId: string;
-  actionId?: string;
-  /** Names what happened. One cause tells a member once. */
-  cause: string;
+/** What reaches a bell is also mailed, where the operator set a mail server. */
+export function senderFor(write: OrgWrite): Sender {
+  const sender = new Sender(write, reminderJob);
+  if (write.services.settings.SMTP_URL) sender.onReceive((push) => queueMail(write, push));
+  return sender;
 }
 
-/** Puts an alert under a member's bell, unless they left, muted this kind, or may not see what it is about. */
-export async function notify(write: OrgWrite, { cause, ...fields }: Notification): Promise<void> {
-  const { recipientUid, kind, incidentId, actionId } = fields;
-  const recordId = derivedId('alert', cause, kind, recipientUid);
-  const isDue = await write.read((records) => {
-    const member = records.get('member', recipientUid);
-    const incident = records.get('incident', incidentId);
-    if (!member?.active || !member.role || member.muted?.includes(kind) || !incident) return false;
-    if (records.get('alert', recordId)) return false;
-    const viewer = { uid: member.uid, role: member.role };
-    const action = actionId && records.get('action', actionId);
-    return action
-      ? canSee(viewer, 'action', action, incident)
-      : canSee(viewer, 'incident', incident, undefined);
-  });
-  if (!isDue) return;
-  const edit = { entity: 'alert', recordId, fields: { ...fields, actionId: actionId ?? null } } as const;
-  await write.apply(systemActor(write.orgId), [edit]);
-}
+export const notify = (write: OrgWrite, notifications: readonly Notification[]) =>
+  senderFor(write).send(notifications);
+
+/** Looks at the actions again, since some were finished or moved during the night. */
+export const reminderJob: JobKind<Reminder> = {
+  name: 'overdue reminder',
+  retryAfterSeconds: [5, 60, 600, 3600],
+  concurrency: 1,
+  run: ({ writer }, { orgId, actionIds }) =>
+    writer.transact(orgId, async (write) => {
+      const today = dayIn((await readOrganisation(write.db, orgId)).timeZone, write.now);
+      const actions = await findRecords(write.db, orgId, 'action', actionIds);
+      await notify(
+        write,
+        actions
+          .filter((action) => isOverdue(action, today))
+          .map(({ id, incidentId, ownerUid, dueDate }) => ({
+            recipientUid: ownerUid,
+            kind: 'overdue',
+            incidentId,
+            actionId: id,
+            cause: `${id} ${dueDate}`,
+          })),
+      );
+    }),
+};

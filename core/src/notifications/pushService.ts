@@ -1,0 +1,22 @@
+import type { Alert } from '../records/alert';
+
+/** What a notification says. It holds no text, so it is safe on a lock screen and in a mailbox. */
+export type Push = Pick<Alert, 'kind' | 'incidentId' | 'actionId' | 'count'>;
+
+/** Phones, the web and the server each have one. None of them uses a hosted push service. */
+export interface PushService<Received extends Push = Push> {
+  /** Gets ready to deliver, and gives the push token: empty, as nothing is sent from outside. */
+  register(): Promise<string>;
+  /** Tells the action's owner at `at` (milliseconds) that it is overdue. Calls made together are grouped. */
+  schedule(actionId: string, at: number): Promise<void>;
+  /** Hears of each notification that reached its member. Gives the function that stops listening. */
+  onReceive(handler: (push: Received) => void): () => void;
+}
+
+/** The screen that a notification opens, from the bell, a tap or a mail. */
+export function pathOf({ kind, incidentId, actionId }: Push): string {
+  if (actionId) return `/action?id=${actionId}`;
+  if (incidentId) return `/incident/${incidentId}${kind === 'reply' ? '?tab=messages' : ''}`;
+  if (kind === 'overdue') return '/actions?overdue=true';
+  return kind === 'assigned' ? '/actions' : '/incidents';
+}

@@ -1,0 +1,97 @@
+import type { ResetLink } from '@incident/core/accounts/passwords';
+import { Refusal } from '@incident/core/problems';
+import type { Member } from '@incident/core/records/member';
+import { isAdmin } from '@incident/core/rules/roles';
+import { defineText } from '@incident/core/text/define';
+import { translator } from '@incident/core/text/translate';
+import { DAY, HOUR } from '@incident/core/time/calendar';
+import type { Db } from '../db/tables';
+import type { JobKind } from '../jobs/job';
+import { mailJob } from '../mail/mail';
+import { OperatorError } from '../operatorError';
+import type { Subscriber } from '../records/orgWrite';
+import { findRecord } from '../records/read';
+import type { Services } from '../services';
+import { isLocalOnly } from './invites';
+import { hashToken, newToken } from './secrets';
+
+/** A link that is passed on by hand takes longer to reach its member. */
+const lifetimes = { mailed: HOUR, handed: DAY };
+
+async function createLink(
+  { db, now, publicUrl }: Services,
+  uid: string,
+  lifetime: number,
+  madeBy: string | null = null,
+): Promise<ResetLink> {
+  const token = newToken();
+  const expiresAt = now() + lifetime;
+  await db
+    .insertInto('reset_links')
+    .values({ token_hash: hashToken(token), uid, made_by: madeBy, expires_at: expiresAt })
+    .execute();
+  return {
+    url: `${publicUrl()}/reset-password?token=${token}`,
+    expiresAt: new Date(expiresAt).toISOString(),
+    localOnly: isLocalOnly(publicUrl()),
+  };
+}
+
+export async function endResetLinks(db: Db, uid: string) {
+  await db.deleteFrom('reset_links').where('uid', '=', uid).execute();
+}
+
+/** Takes the place of the member's earlier links, which is how one that went astray is withdrawn. */
+export async function handOutResetLink(services: Services, member: Member, madeBy?: string) {
+  if (!member.active) throw new Refusal('unknown_member');
+  await endResetLinks(services.db, member.uid);
+  return createLink(services, member.uid, lifetimes.handed, madeBy);
+}
+
+export const findAccount = (db: Db, email: string) =>
+  db.selectFrom('accounts').select(['uid', 'org_id']).where('email', '=', email).executeTakeFirst();
+
+/** For the operator's command line: the way back in for an only admin on a server without mail. */
+export async function resetLinkForEmail(services: Services, email: string): Promise<ResetLink> {
+  const account = await findAccount(services.db, email.trim().toLowerCase());
+  const member = account && (await findRecord(services.db, account.org_id, 'member', account.uid));
+  if (!member?.active) throw new OperatorError(`No active member has the address ${email}.`);
+  return handOutResetLink(services, member);
+}
+
+const text = defineText('resetMail', {
+  subject: { en: 'Choose a new password', nl: 'Kies een nieuw wachtwoord' },
+  body: {
+    en: 'Choose a new password for incident reporting here:\n{{url}}\n\nThe link works once, for one hour. If you did not ask for it, do nothing: your password stays as it is.',
+    nl: 'Kies hier een nieuw wachtwoord voor het melden van incidenten:\n{{url}}\n\nDe link werkt één keer, een uur lang. Heb je er niet om gevraagd? Doe dan niets: je wachtwoord blijft hetzelfde.',
+  },
+});
+
+/** The link is made as the mail leaves, so that the store never holds it and an outage does not use up its hour. */
+export const resetMailJob: JobKind<{ account?: { uid: string; org_id: string } }> = {
+  ...mailJob,
+  name: 'reset mail',
+  async run(services, { account }, attempt) {
+    const member = account && (await findRecord(services.db, account.org_id, 'member', account.uid));
+    if (!member?.active || !member.email) return;
+    const t = translator(text, member.language ?? 'en');
+    const { url } = await createLink(services, member.uid, lifetimes.mailed);
+    await mailJob.run(
+      services,
+      { to: member.email, subject: t('subject'), text: t('body', { url }) },
+      attempt,
+    );
+  },
+};
+
+/** A link ends with its member's access, and with the rights of the admin who has seen it. */
+export const endLinksOnLeaving: Subscriber = async ({ db }, applied) => {
+  for (const write of applied.flatMap(({ writes }) => writes)) {
+    if (write.entity !== 'member' || !write.before || !write.after) continue;
+    const { before, after } = write;
+    if (!after.active) await endResetLinks(db, after.uid);
+    if (isAdmin(before) && !(after.active && isAdmin(after))) {
+      await db.deleteFrom('reset_links').where('made_by', '=', after.uid).execute();
+    }
+  }
+};

@@ -1,0 +1,87 @@
+import { setImmediate } from 'node:timers/promises';
+import { concerns } from '@incident/core/notifications/audience';
+import { alertLimits, type Alert } from '@incident/core/records/alert';
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
+import type { Write } from '@incident/core/sync/apply';
+import { DAY } from '@incident/core/time/calendar';
+import { chunks } from '../db/chunks';
+import type { PeriodicTask } from '../jobs/job';
+import { changesAudience } from '../records/ledger';
+import type { OrgWrite, Subscriber } from '../records/orgWrite';
+import { findRecords } from '../records/read';
+import { systemActor } from '../records/writer';
+
+function remove(write: OrgWrite, ids: readonly string[]) {
+  const edits = ids.map((recordId) => ({ entity: 'alert', recordId, op: 'delete' }) as const);
+  return write.apply(systemActor(write.orgId), edits);
+}
+
+/** The alerts whose recipients may have lost access by this write. */
+async function alertsInDoubt(write: OrgWrite, one: Write): Promise<readonly Alert[]> {
+  const onIncident = (id: string) => write.read((records) => records.children('alert', id));
+  if (one.entity === 'action' && one.before && one.before.ownerUid !== one.after?.ownerUid) {
+    return onIncident(one.before.incidentId);
+  }
+  if (one.entity !== 'member') return changesAudience(one) ? onIncident(one.id) : [];
+  if (!one.before || (one.before.role === one.after?.role && one.after?.active)) return [];
+
+  await write.flush();
+  const rows = await write.db
+    .selectFrom('record_access')
+    .select('id')
+    .where('uid', '=', one.id)
+    .where('audience', '=', 'none')
+    .where('visible', '=', 1)
+    .execute();
+  return findRecords(
+    write.db,
+    write.orgId,
+    'alert',
+    rows.map(({ id }) => id),
+  );
+}
+
+/** An alert goes in the commit that ends its recipient's access to what it is about. */
+export const withdrawAlerts: Subscriber = async (write, applied) => {
+  const lost = new Set<string>();
+  for (const one of applied.flatMap(({ writes }) => writes)) {
+    if (!one.before) continue;
+    for (const alert of await alertsInDoubt(write, one)) {
+      if (!(await write.read((records) => concerns(alert, records)))) lost.add(alert.id);
+    }
+  }
+  if (lost.size > 0) await remove(write, [...lost]);
+};
+
+function surplusOf(alerts: Alert[], now: number): Alert[] {
+  const counts = new Map<string, number>();
+  return alerts.sort(latestMadeFirst).filter(({ recipientUid, createdAt }) => {
+    const place = (counts.get(recipientUid) ?? 0) + 1;
+    counts.set(recipientUid, place);
+    return place > alertLimits.perMember || Date.parse(createdAt) < now - alertLimits.days * DAY;
+  });
+}
+
+/** Apart from the write path, which would otherwise have to count a member's alerts on every report. */
+export const pruneAlerts: PeriodicTask = {
+  name: 'prune alerts',
+  everySeconds: 3600,
+  async run({ db, writer, now }) {
+    for (const { id: orgId } of await db.selectFrom('organisations').select('id').execute()) {
+      const rows = await db
+        .selectFrom('records')
+        .select('data')
+        .where('audience', '=', 'none')
+        .where('org_id', '=', orgId)
+        .where('size', '>', 0)
+        .where('entity', '=', 'alert')
+        .execute();
+      const alerts = rows.flatMap(({ data }): Alert[] => (data ? [JSON.parse(data)] : []));
+      // SQLite answers without yielding, and requests must get their turn between organisations.
+      await setImmediate();
+      for (const ids of chunks(surplusOf(alerts, now()).map(({ id }) => id))) {
+        await writer.transact(orgId, (write) => remove(write, ids));
+      }
+    }
+  },
+};

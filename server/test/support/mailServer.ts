@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** A real SMTP server on loopback, which keeps its port over an outage. */
+export async function startMailServer() {
+  const received: ReceivedMail[] = [];
+  let port = 0;
+  let smtp: SMTPServer;
+
+  async function start() {
+    smtp = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onData(stream, { envelope }, done) {
+        simpleParser(stream).then(({ subject = '', text = '' }) => {
+          for (const { address } of envelope.rcptTo) received.push({ to: address, subject, text });
+          done();
+        }, done);
+      },
+    });
+    await once(smtp.listen(port, '127.0.0.1'), 'listening');
+    port = (smtp.server.address() as AddressInfo).port;
+  }
+
+  await start();
+  return {
+    url: `smtp://127.0.0.1:${port}`,
+    received,
+    mailTo: ({ email }: { email: string }) => received.filter(({ to }) => to === email),
+    start,
+    stop: () => new Promise<void>((closed) => smtp.close(closed)),
+  };
+}
+
+export const firstLinkIn = (mail: ReceivedMail | undefined) =>
+  new URL(/http\S+/.exec(mail?.text ?? '')?.[0] ?? '');
