@@ -324,6 +324,10 @@ const catalogue = {
     en: 'The workbook has several sheets. Only “{{sheet}}” is read.',
     nl: 'De werkmap heeft meerdere werkbladen. Alleen ‘{{sheet}}’ wordt gelezen.',
   },
+  import_unused_columns: {
+    en: 'These columns are not imported: {{headings}}.',
+    nl: 'Deze kolommen worden niet geïmporteerd: {{headings}}.',
+  },
   import_all_safety: {
     en: 'No column holds the category, so every row counts as Safety.',
     nl: 'Geen kolom bevat de categorie, dus elke rij telt als Veiligheid.',

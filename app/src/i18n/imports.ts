@@ -66,6 +66,15 @@ export const importText = defineText('imports', {
 
   start_one: { en: 'Import {{number}} incident', nl: '{{number}} incident importeren' },
   start_other: { en: 'Import {{number}} incidents', nl: '{{number}} incidenten importeren' },
+  leftOut_one: {
+    en: '{{number}} row is left out: see Problems.',
+    nl: '{{number}} rij valt af: zie Problemen.',
+  },
+  leftOut_other: {
+    en: '{{number}} rows are left out: see Problems.',
+    nl: '{{number}} rijen vallen af: zie Problemen.',
+  },
+  notReady: { en: 'Import', nl: 'Importeren' },
   nothingToAdd: { en: 'Nothing to import', nl: 'Niets te importeren' },
   progress: { en: '{{done}} of {{total}} imported', nl: '{{done}} van {{total}} geïmporteerd' },
   finished_one: { en: '{{number}} incident imported', nl: '{{number}} incident geïmporteerd' },

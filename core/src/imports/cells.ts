@@ -18,6 +18,7 @@ export class Fault {
 }
 
 const QUOTED_LENGTH = 60;
+const LISTED_NAMES = 30;
 const NEEDS_TIDYING = /[^\n -~]/;
 const NO_VALUE = new Set(['', 'na', 'nvt', 'nan', 'null', 'nb', 'onbekend', 'unknown', 'nietvantoepassing']);
 
@@ -46,6 +47,9 @@ export function quoted(cell: Cell): string {
   const text = textOf(cell);
   return text.length > QUOTED_LENGTH ? shorten(text, QUOTED_LENGTH) : text;
 }
+
+export const listed = (names: readonly string[]) =>
+  [...names.slice(0, LISTED_NAMES).map(quoted), ...(names.length > LISTED_NAMES ? ['…'] : [])].join(', ');
 
 /** At most `max` characters, ending in an ellipsis, after a whole word where it can. */
 export function shorten(text: string, max: number): string {

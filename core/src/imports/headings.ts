@@ -5,7 +5,16 @@ import { registerColumns } from '../register/columns';
 import { languages } from '../text/define';
 import { fold } from '../text/fold';
 import type { Day } from '../time/calendar';
-import { meansNothing, quoted, squash, textOf, withoutBrackets, type Cell, type SheetRow } from './cells';
+import {
+  listed,
+  meansNothing,
+  quoted,
+  squash,
+  textOf,
+  withoutBrackets,
+  type Cell,
+  type SheetRow,
+} from './cells';
 import { parseMoment, parseTimeCell } from './dates';
 import { parseNumberCell } from './numbers';
 import { headingParts, headingSynonyms, listOf } from './synonyms';
@@ -18,7 +27,7 @@ const LONGEST_HEADING = 300;
 const SAMPLE_SIZE = 200;
 /** "Name" and "Employer" are as often about the reporter or the company as about who was hurt. */
 const VAGUE_LABELS = ['injury.personName', 'injury.employer', 'injury.jobTitle'];
-/** Proposed whatever they hold, so that their faults are shown and not passed over. */
+/** Proposed whatever they hold, as is any incident field under our own label: their faults must be shown. */
 const ALWAYS_PROPOSED = ['occurredAt', 'category', 'severity', 'status'];
 
 /** Per target, the index of its column. */
@@ -94,7 +103,7 @@ export function givenMapping(
       .map((plain) => headings.findIndex((one) => plain(one) === plain(heading)))
       .find((found) => found >= 0);
     if (index === undefined) {
-      const params = { column: quoted(heading), headings: headings.slice(0, 30).map(quoted).join(', ') };
+      const params = { column: quoted(heading), headings: listed(headings) };
       throw new Refusal('import_no_such_column', { field, params });
     }
     mapping.set(target, index);
@@ -144,7 +153,8 @@ export function proposeMapping(
     for (const target of among) {
       for (const name of namesOf(target).map(squash)) {
         if (mapping.has(target) || !name) continue;
-        const isSure = matches === exactly && ALWAYS_PROPOSED.includes(target.key);
+        const isOwnLabel = namesOf === labelsOf && target.group === 'incident' && target.key !== 'time';
+        const isSure = matches === exactly && (isOwnLabel || ALWAYS_PROPOSED.includes(target.key));
         const index = headings.findIndex(
           (_, at) => !taken.has(at) && matches(at, name) && (isSure || suits(target, at, rows, today)),
         );

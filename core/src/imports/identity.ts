@@ -5,6 +5,10 @@ import { MINUTE, wallClock } from '../time/calendar';
 export type Identified = Pick<Incident, 'occurredAt' | 'title' | 'category' | 'reference'> &
   Partial<Pick<Incident, 'description'>>;
 
+/** A spreadsheet takes 007 for the number 7, and a script writes that as 7.0. */
+const plainReference = (reference = '') =>
+  /^\d+(?:[.,]0+)?$/.test(reference) ? reference.replace(/^0+|[.,]0+$/g, '') : reference;
+
 /**
  * What makes two rows, or a row and an incident, the same. It holds nothing that saving a file again can
  * change, and nothing that a register fills in later, such as severity or status.
@@ -16,6 +20,6 @@ export function identityOf(incident: Identified, siteName: string | undefined, t
   return [
     minute,
     category,
-    ...[title, description, reference, siteName].map((text) => fold(text ?? '')),
+    ...[title, description, plainReference(reference), siteName].map((text) => fold(text ?? '')),
   ].join('\n');
 }

@@ -1,6 +1,6 @@
 import { describeProblem, problem, Refusal, type Problem } from '../problems';
 import { dayIn } from '../time/calendar';
-import { Fault, quoted, textOf, type Cell, type SheetRow } from './cells';
+import { Fault, listed, quoted, textOf, type Cell, type SheetRow } from './cells';
 import { columnReader } from './columns';
 import {
   givenMapping,
@@ -86,7 +86,7 @@ function makeColumns(
 }
 
 function requireEssentials(keys: readonly string[], headings: readonly string[], row: number) {
-  const params = { row, headings: headings.slice(0, 30).map(quoted).join(', ') };
+  const params = { row, headings: listed(headings) };
   if (!keys.includes('occurredAt'))
     throw new Refusal('import_needs_date', { field: 'columns.occurredAt', params });
   if (!keys.includes('title') && !keys.includes('description')) {
@@ -171,6 +171,15 @@ export function planImport(
     notes,
     preview: [],
   };
+
+  const unused = reading.columns.filter(({ target, example }) => !target && example !== undefined);
+  if (unused.length > 0 && !options.columns) {
+    notes.push(
+      problem('import_unused_columns', {
+        params: { headings: listed(unused.map(({ heading }) => heading)) },
+      }),
+    );
+  }
 
   const keys = [...[...mapping.keys()].map(({ key }) => key), ...Object.keys(options.defaults ?? {})];
   const defaults = keys.includes('category')

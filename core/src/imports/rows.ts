@@ -58,7 +58,7 @@ const NO_INJURY: readonly Answer[] = [0, 'no', 'none', 'unknown'];
 const FIRST_SENTENCE = /^.{20,}?[a-z]{3}[.!?](?= [A-Z])/;
 
 const isDated = (value: Value | undefined): value is Dated => typeof value === 'object' && 'day' in value;
-const oneLine = (text: string) => text.replace(/\s*[\n\t]\s*/g, ' ');
+const oneLine = (text: string) => text.replace(/\s+/g, (gap) => (/[\n\t]/.test(gap) ? ' ' : gap));
 const fitsTitle = (text: string) => codePointCount(text) <= textLimits.title;
 
 function titleFrom(description: string): string {

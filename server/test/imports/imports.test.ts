@@ -68,6 +68,14 @@ describe('rows', () => {
     ]);
   });
 
+  test('a column that is not proposed is named, and one under our own label is never passed over', async () => {
+    const file = lines('Datum;Titel;Soort;Letsel;Bijna-ongeval', '2025-01-13;Val;Milieu;snijwond;misschien');
+    expect(await importFile(await newAdmin(), file)).toMatchObject({
+      problems: [{ row: 2, column: 'Bijna-ongeval', code: 'import_unknown_word' }],
+      notes: [{ code: 'import_unused_columns', params: { headings: 'Letsel' } }],
+    });
+  });
+
   test('long text is never cut without a word', async () => {
     const admin = await newAdmin();
     const [title, description] = ['Lange titel '.repeat(15).trim(), 'woord '.repeat(1000).trim()];
@@ -156,6 +164,15 @@ describe('importing again', () => {
     expect(await importFile(admin, same(2))).toMatchObject({ created: 0, skipped: 2, problems: [] });
     expect(await importFile(admin, same(3))).toMatchObject({ created: 1 });
     expect(await runsOf(admin)).toHaveLength(2);
+  });
+
+  test('a number that lost its leading zeros is the same row', async () => {
+    const admin = await newAdmin();
+    const numbered = (reference: string) => lines('Nr;Datum;Titel', `${reference};2025-01-13;Val`);
+    const created = [];
+    for (const reference of ['070', '70', '70.0', '7'])
+      created.push((await importFile(admin, numbered(reference))).created);
+    expect(created).toEqual([1, 0, 0, 1]);
   });
 
   test('another mapping, an edit or a deletion brings no row back', async () => {

@@ -6,6 +6,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { importText } from '../../i18n/imports';
 import { incidentListText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
 import { Loading } from '../Loading';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
@@ -44,8 +45,19 @@ export function CheckStep({ file, onImported, onCancel }: Props) {
   ) : (
     <Stack gap="sm">
       {!!attempt.error && <Notice tone="danger" text={attempt.error} />}
+      {!!settled?.failed && !loading && (
+        <AppText variant="label" color="danger" align="center">
+          {t('leftOut', counted(settled.failed))}
+        </AppText>
+      )}
       <PillButton
-        label={loading ? t('reading') : count > 0 ? t('start', counted(count)) : t('nothingToAdd')}
+        label={
+          loading
+            ? t('reading')
+            : count > 0
+              ? t('start', counted(count))
+              : t(settled && !failure ? 'nothingToAdd' : 'notReady')
+        }
         busy={loading}
         disabled={!loading && (count === 0 || !!failure)}
         onPress={() => attempt.run(async () => onImported(await sendRegister(file, options)))}

@@ -18,10 +18,12 @@ export function PreviewCard({ reply }: { reply: ImportReply }) {
   const describe = useProblemText();
   const dates = useDates();
   const { phrase } = useFormat();
+  // The list of columns already shows which are not imported.
+  const notes = reply.notes.filter(({ code }) => code !== 'import_unused_columns');
   return (
     <Card title={t('preview')} gap="lg">
       <Counts reply={reply} />
-      {reply.notes.map((note) => (
+      {notes.map((note) => (
         <Notice key={note.code} text={describe(note)} />
       ))}
       {reply.preview.map((row) => (

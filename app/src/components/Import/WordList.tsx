@@ -2,11 +2,13 @@ import { labelIn, optionsOf } from '@incident/core/forms/definition';
 import { LEAVE_EMPTY, NEW_SITE, type WordView } from '@incident/core/imports/protocol';
 import { isAdmin } from '@incident/core/rules/roles';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { importText } from '../../i18n/imports';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
+import { colors, size, space } from '../../theme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -19,6 +21,8 @@ import { useCounted } from './useCounted';
 import type { NamedTarget } from './useTargets';
 
 const PAGE = 20;
+/** The charts rest on these, so what was made of their words is shown unasked. */
+const KEY_FIELDS = ['category', 'severity', 'site'];
 
 type Props = {
   target: NamedTarget;
@@ -36,7 +40,7 @@ export function WordList({ target, words, chosen, onChange }: Props) {
   const me = useMe();
   const codeOf = ({ word, code }: WordView) => (Object.hasOwn(chosen, word) ? chosen[word] : code);
   const unknown = words.filter((word) => codeOf(word) === undefined).length;
-  const [open, setOpen] = useState(unknown > 0);
+  const [open, setOpen] = useState(unknown > 0 || (KEY_FIELDS.includes(target.key) && words.length <= PAGE));
   const [shown, setShown] = useState(PAGE);
 
   const isSite = target.key === 'site';
@@ -53,8 +57,9 @@ export function WordList({ target, words, chosen, onChange }: Props) {
   ];
 
   return (
-    <Stack>
+    <Stack style={styles.list}>
       <ListRow
+        icon="pricetags-outline"
         title={target.label}
         subtitle={t('wordCount', { count: words.length })}
         onPress={() => setOpen(!open)}
@@ -82,3 +87,7 @@ export function WordList({ target, words, chosen, onChange }: Props) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { borderTopWidth: size.hairline, borderTopColor: colors.border, paddingTop: space.sm },
+});
