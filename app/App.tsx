@@ -9,6 +9,7 @@ import { host } from './src/device/host';
 import { restoreLanguage } from './src/i18n/chosenLanguage';
 import { useLanguage } from './src/i18n/language';
 import { SessionGate } from './src/navigation/SessionGate';
+import { keepRemindersCurrent } from './src/store/reminders';
 import { restoreSession } from './src/store/session';
 
 export function App() {
@@ -19,6 +20,7 @@ export function App() {
     host.keepOffline();
     void restoreLanguage().then(restoreSession);
   }, []);
+  useEffect(() => keepRemindersCurrent(), []);
   useEffect(() => host.setLanguage(language), [language]);
 
   return (

@@ -17,6 +17,27 @@ const reasons = {
   },
 };
 
+/** expo-notifications brings libraries for remote push and for a count on the launcher icon. We use neither. */
+const unusedByNotifications = [
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Incidents',
@@ -38,7 +59,11 @@ module.exports = {
     package: IDENTIFIER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY },
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map((name) => `android.permission.${name}`),
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      ...unusedByNotifications,
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: PRIMARY },
   plugins: [
@@ -62,6 +87,8 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'nl'] }],
     'expo-background-task',
+    './plugins/withLocalNotificationsOnly',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
     ['./plugins/withStorageSize', { megabytes: 512 }],
     ['./plugins/withCleartext', { allowed: servedOverPlainHttp }],
   ],

@@ -53,13 +53,14 @@ async function nativeConfig(settings?: Record<string, string>) {
       .map(({ $ }) => $['android:name']?.replace('android.permission.', '')),
     application: manifest.application[0]?.$,
     gradleProperties: android.gradleProperties as object[],
+    entitlements: ios.entitlements as object,
     infoPlist: ios.infoPlist as Record<string, unknown>,
   };
 }
 
 describe('the generated native config', () => {
   test('asks only for what the app uses, and keeps its data out of backups', async () => {
-    const { permissions, application, gradleProperties, infoPlist } = await nativeConfig();
+    const { permissions, application, gradleProperties, infoPlist, entitlements } = await nativeConfig();
     expect(permissions.sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -88,6 +89,8 @@ describe('the generated native config', () => {
       'NSLocationWhenInUseUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+    expect(entitlements, 'reminders are local, and need no push entitlement').toEqual({});
+    expect(infoPlist.UIBackgroundModes).not.toContain('remote-notification');
     expect(infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: true,

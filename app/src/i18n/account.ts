@@ -13,6 +13,7 @@ export const accountText = defineText('account', {
   email: { en: 'E-mail', nl: 'E-mail' },
   password: { en: 'Password', nl: 'Wachtwoord' },
   passwordHint: { en: 'At least {{min}} characters.', nl: 'Minstens {{min}} tekens.' },
+  forgot: { en: 'Forgot your password?', nl: 'Wachtwoord vergeten?' },
   way: { en: 'How do you start?', nl: 'Hoe begin je?' },
   join: { en: 'I have a code', nl: 'Ik heb een code' },
   found: { en: 'New organisation', nl: 'Nieuwe organisatie' },

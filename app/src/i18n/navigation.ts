@@ -11,5 +11,7 @@ export const navigationText = defineText('navigation', {
   Charts: { en: 'Charts', nl: 'Grafieken' },
   Observations: { en: 'Observations', nl: 'Observaties' },
   Admin: { en: 'Admin', nl: 'Beheer' },
+  Notifications: { en: 'Notifications', nl: 'Notificaties' },
+  unreadNotifications: { en: 'Notifications, {{count}} unread', nl: 'Notificaties, {{count}} ongelezen' },
   Settings: { en: 'Settings', nl: 'Instellingen' },
 });

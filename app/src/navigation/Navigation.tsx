@@ -1,11 +1,13 @@
 import type { Role } from '@incident/core/records/member';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
 import { isTab } from './destinations';
 import { linking } from './linking';
+import { OpenOnTap } from './OpenOnTap';
 import { isOpenTo } from './screenEntry';
 import { screenLayout } from './ScreenLayout';
 import { screens } from './screens';
@@ -22,10 +24,16 @@ const theme: Theme = {
 /** `role` is absent while nobody is signed in. */
 export function Navigation({ role }: { role: Role | undefined }) {
   const wide = useWide();
+  const [isReady, setIsReady] = useState(false);
   const open = screens.filter((entry) => isOpenTo(entry, role));
   return (
     // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.
-    <NavigationContainer linking={linking} theme={theme} navigationInChildEnabled>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      navigationInChildEnabled
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         // A link opened while signed out is followed after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
@@ -36,6 +44,7 @@ export function Navigation({ role }: { role: Role | undefined }) {
             {wide && role && (
               <Sidebar state={state} navigation={navigation} available={open.map(({ name }) => name)} />
             )}
+            {isReady && state.routeNames.includes('Tabs') && <OpenOnTap />}
             <View role="main" style={styles.main}>
               {children}
             </View>

@@ -59,6 +59,9 @@ export type Params = {
   FormEditor: undefined;
   Invite: undefined;
   Settings: undefined;
+  Account: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token?: string } | undefined;
   SignIn: undefined;
   Register: { code?: string; server?: string } | undefined;
 };

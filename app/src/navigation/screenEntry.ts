@@ -11,7 +11,7 @@ export interface ScreenEntry {
   path: string;
   component: ComponentType<object>;
   /** Who may open it: every member unless stated. */
-  access?: readonly Role[] | 'signedOut';
+  access?: readonly Role[] | 'signedOut' | 'anyone';
 }
 
 type Options<Name extends ScreenName> = Pick<ScreenEntry, 'path' | 'access'> &
@@ -32,6 +32,7 @@ export function screen<Name extends ScreenName>(name: Name, options: Options<NoI
 
 /** `role` is absent while nobody is signed in. */
 export function isOpenTo({ access }: ScreenEntry, role: Role | undefined): boolean {
+  if (access === 'anyone') return true;
   if (access === 'signedOut') return role === undefined;
   return role !== undefined && (access?.includes(role) ?? true);
 }

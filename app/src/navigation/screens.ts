@@ -14,9 +14,21 @@ export const screens = [
   // Accounts
   screen('SignIn', { path: 'sign-in', component: SignIn, access: 'signedOut' }),
   screen('Register', { path: 'join', component: Register, access: 'signedOut' }),
+  screen('ForgotPassword', {
+    path: 'forgot-password',
+    load: () => import('../screens/ForgotPassword'),
+    access: 'signedOut',
+  }),
+  screen('ResetPassword', {
+    path: 'reset-password',
+    load: () => import('../screens/ResetPassword'),
+    access: 'anyone',
+  }),
   screen('Home', { path: '', component: Home }),
   screen('Invite', { path: 'invite', load: () => import('../screens/Invite'), access: ['admin'] }),
   screen('Settings', { path: 'settings', load: () => import('../screens/Settings') }),
+  screen('Account', { path: 'settings/account', load: () => import('../screens/Account') }),
+  screen('Notifications', { path: 'notifications', load: () => import('../screens/Notifications') }),
 
   // Reporting
   screen('QuickReport', { path: 'report', component: QuickReport }),

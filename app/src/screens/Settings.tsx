@@ -5,6 +5,7 @@ import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { LanguageCard } from '../components/Settings/LanguageCard';
+import { NotificationsCard } from '../components/Settings/NotificationsCard';
 import { host } from '../device/host';
 import { useSignOut } from '../hooks/useSignOut';
 import { navigationText } from '../i18n/navigation';
@@ -29,7 +30,12 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   return (
     <Screen title={menu('Settings')} width="form">
       <Card gap="xs">
-        <ListRow icon="person-circle-outline" title={me.name} subtitle={me.email} />
+        <ListRow
+          icon="person-circle-outline"
+          title={me.name}
+          subtitle={me.email}
+          onPress={() => navigation.navigate('Account')}
+        />
         <ListRow
           icon="business-outline"
           title={organisation.name}
@@ -45,6 +51,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
         )}
       </Card>
       <LanguageCard />
+      <NotificationsCard />
       <Card gap="xs">
         <ListRow icon="server-outline" title={t('server')} subtitle={serverUrl} />
         <ListRow

@@ -59,6 +59,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
       />
       {otherError && <Notice tone="danger" text={otherError} />}
       <PillButton label={t('signIn')} busy={attempt.busy} onPress={submit} />
+      <PillButton variant="text" label={t('forgot')} onPress={() => navigation.navigate('ForgotPassword')} />
       <OtherWay
         question={t('noAccount')}
         label={t('register')}

@@ -1,6 +1,6 @@
 import { openStorage } from '../device/storage';
 
-type Preference = 'language' | 'coachMarkSeen';
+type Preference = 'language' | 'coachMarkSeen' | 'remindersOffered';
 
 /** These belong to the device, not to an account. None is worth stopping the app for. */
 const storage = openStorage('preferences');

@@ -8,6 +8,7 @@ import { createHttp } from '../api/http';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../device/background';
 import { readSecret, removeSecret, writeSecret } from '../device/secrets';
 import { openStorage } from '../device/storage';
+import { rebuildReminders } from './reminders';
 import { currentWorkspace, useSession } from './sessionState';
 import { announceSynced, driveSync } from './sync';
 import { clearWorkspace, closeWorkspace, eraseWorkspace, openWorkspace, scopeOf } from './workspace';
@@ -161,5 +162,7 @@ AppState.addEventListener('change', (state) => {
 defineBackgroundSync(async () => {
   await restoreSession();
   const { status, lapsed, workspace } = useSession.getState();
-  return status !== 'signedIn' || lapsed || !workspace || workspace.scheduler.syncNow();
+  const succeeded = status !== 'signedIn' || lapsed || !workspace || (await workspace.scheduler.syncNow());
+  await rebuildReminders();
+  return succeeded;
 });

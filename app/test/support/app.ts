@@ -4,14 +4,16 @@ import type { AxiosStatic, InternalAxiosRequestConfig } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { resetPhone } from './phone';
 
-const uid = '00000000-0000-4000-8000-000000000001';
-const orgId = '00000000-0000-4000-8000-000000000002';
+export const uid = '00000000-0000-4000-8000-000000000001';
+export const orgId = '00000000-0000-4000-8000-000000000002';
 export const TOKEN = 'token-of-this-test';
 
-/** Takes whatever it is sent and has no news. The real server meets the app in e2e/. */
+/** Takes whatever it is sent and has only the news that a test gives it. The real server meets the app in e2e/. */
 export const server = {
   reachable: false,
   changes: [] as Change[],
+  /** What the next pull brings, by collection. */
+  news: {} as Record<string, object[]>,
   uploads: [] as { content: string; authorization?: string }[],
 };
 
@@ -49,7 +51,7 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
         cursor: `${watermark.version}`,
         more: false,
         reset: false,
-        records: {},
+        records: server.news,
         removed: [],
         pulled: watermark,
         remaining: 0,
@@ -85,6 +87,7 @@ export async function launch() {
     ...load<typeof import('../../src/store/session')>('store/session'),
     ...load<typeof import('../../src/store/records')>('store/records'),
     ...load<typeof import('../../src/store/sync')>('store/sync'),
+    ...load<typeof import('../../src/store/reminders')>('store/reminders'),
     ...load<typeof import('../../src/store/media')>('store/media'),
     ...load<typeof import('../../src/store/photos')>('store/photos'),
     ...load<typeof import('../../src/store/reportForms')>('store/reportForms'),
@@ -119,7 +122,7 @@ export const empty = (directory: Directory) => filesIn(directory).forEach((file)
 
 beforeEach(() => {
   resetPhone();
-  Object.assign(server, { reachable: false, changes: [], uploads: [] });
+  Object.assign(server, { reachable: false, changes: [], news: {}, uploads: [] });
   [Paths.cache, Paths.document].forEach(empty);
   jest.spyOn(File.prototype, 'upload').mockImplementation(upload);
 });

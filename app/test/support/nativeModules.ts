@@ -3,6 +3,7 @@ import { randomUUID as mockUuid } from 'node:crypto';
 import { jest } from '@jest/globals';
 import type * as FileSystem from 'expo-file-system';
 import type { LocationObject } from 'expo-location';
+import type { DateTriggerInput, NotificationRequestInput } from 'expo-notifications';
 import { phone as mockPhone } from './phone';
 
 // Expo's own in-memory file system, loaded once so that files outlive a restart of the app.
@@ -97,6 +98,39 @@ jest.mock('expo-location', () => ({
   async watchPositionAsync(_options: object, watcher: (fix: LocationObject) => void) {
     mockPhone.watchers.add(watcher);
     return { remove: () => mockPhone.watchers.delete(watcher) };
+  },
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ timeZone: mockPhone.timeZone }],
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async (id: string) => void mockPhone.notificationChannels.add(id),
+  getPermissionsAsync: async () => ({
+    granted: mockPhone.notificationPermission === 'granted',
+    canAskAgain: mockPhone.notificationPermission !== 'denied',
+  }),
+  async requestPermissionsAsync() {
+    mockPhone.notificationPrompts++;
+    mockPhone.notificationPermission = mockPhone.allowsNotificationsWhenAsked ? 'granted' : 'denied';
+  },
+  getAllScheduledNotificationsAsync: async () => [...mockPhone.scheduled.values()],
+  cancelScheduledNotificationAsync: async (id: string) => void mockPhone.scheduled.delete(id),
+  // As strict as iOS: it refuses a time in the past, and keeps 64.
+  async scheduleNotificationAsync(request: NotificationRequestInput & { identifier: string }) {
+    if (Number((request.trigger as DateTriggerInput).date) <= Date.now()) throw new Error('Time has passed');
+    if (mockPhone.scheduled.size < 64) mockPhone.scheduled.set(request.identifier, request);
+  },
+  getLastNotificationResponse: () => mockPhone.lastTap,
+  clearLastNotificationResponse: () => void (mockPhone.lastTap = null),
+  addNotificationResponseReceivedListener(listener: () => void) {
+    mockPhone.tapListeners.add(listener);
+    return { remove: () => mockPhone.tapListeners.delete(listener) };
   },
 }));
 

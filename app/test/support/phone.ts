@@ -1,4 +1,7 @@
 import type { LocationObject } from 'expo-location';
+import type { NotificationRequestInput } from 'expo-notifications';
+
+type Tap = { notification: { request: NotificationRequestInput } };
 
 /** What a phone keeps while the app is dead, and how its system answers. */
 function newPhone() {
@@ -19,6 +22,15 @@ function newPhone() {
     encodedBytes: undefined as number | undefined,
     heldBitmaps: 0,
 
+    timeZone: 'Europe/Amsterdam',
+    notificationPermission: 'undecided' as 'undecided' | 'granted' | 'denied',
+    allowsNotificationsWhenAsked: true,
+    notificationPrompts: 0,
+    notificationChannels: new Set<string>(),
+    scheduled: new Map<string, NotificationRequestInput>(),
+    lastTap: null as Tap | null,
+    tapListeners: new Set<(tap: Tap) => void>(),
+
     locationAllowed: true,
     locationSwitchedOn: true,
     permissionPrompts: 0,
@@ -30,6 +42,11 @@ function newPhone() {
 const holder = globalThis as { phone?: ReturnType<typeof newPhone> };
 export const phone = (holder.phone ??= newPhone());
 export const resetPhone = () => void Object.assign(phone, newPhone());
+
+export function tapNotification(request: NotificationRequestInput): void {
+  const tap = (phone.lastTap = { notification: { request } });
+  phone.tapListeners.forEach((listener) => listener(tap));
+}
 
 export function sendFix(latitude: number, longitude: number, accuracy: number): void {
   const coords = {

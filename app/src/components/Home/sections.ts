@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../SyncBanner';
+import { Bell } from './Bell';
 import { Counts } from './Counts';
 import { FlaggedIncidents } from './FlaggedIncidents';
 import { FormFollowUp } from './FormFollowUp';
@@ -9,12 +10,13 @@ import { HomeInsight } from './HomeInsight';
 import { InviteColleagues, InviteFirstColleague } from './InviteColleagues';
 import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
+import { ReminderOffer } from './ReminderOffer';
 import { Shortcuts } from './Shortcuts';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
   /** Round buttons in the header, such as the bell. */
-  buttons: [] as ComponentType[],
+  buttons: [Bell] as ComponentType[],
 
   /** What waits for the user: unsent work, an unfinished report. */
   banners: [SyncBanner, UnfinishedReports] as ComponentType[],
@@ -22,7 +24,7 @@ export const homeSections = {
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
-  attention: [FlaggedIncidents, HomeInsight, MyActions] as ComponentType[],
+  attention: [FlaggedIncidents, HomeInsight, MyActions, ReminderOffer] as ComponentType[],
 
   recent: [RecentIncidents] as ComponentType[],
 

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { accountText } from '../../i18n/account';
+import { commonText } from '../../i18n/common';
+import { myAccountText } from '../../i18n/myAccount';
+import { useText } from '../../i18n/useText';
+import { save, useMe } from '../../store/records';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
+import { TextField } from '../TextField';
+import { toast } from '../toast';
+
+export function NameCard() {
+  const t = useText(myAccountText);
+  const account = useText(accountText);
+  const common = useText(commonText);
+  const me = useMe();
+  const [typed, setTyped] = useState<string>();
+  const { run, error } = useAttempt();
+  const name = typed ?? me.name;
+
+  const submit = () =>
+    run(async () => {
+      await save({ entity: 'member', recordId: me.uid, fields: { name } });
+      setTyped(undefined);
+      toast(common('saved'));
+    });
+
+  return (
+    <Card>
+      <ListRow icon="mail-outline" title={account('email')} subtitle={me.email} />
+      <TextField
+        label={account('name')}
+        value={name}
+        onChangeText={setTyped}
+        error={error}
+        autoComplete="name"
+        onSubmitEditing={submit}
+      />
+      <PillButton variant="secondary" label={t('saveName')} onPress={submit} />
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser gets no reminders. */
+export const ReminderOffer = () => null;

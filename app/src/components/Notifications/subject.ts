@@ -1,0 +1,10 @@
+import type { Alert } from '@incident/core/records/alert';
+import type { Records } from '@incident/core/records/kind';
+import { incidentName } from '../incidentName';
+
+/** What an alert is about, from the records that this member holds. */
+export function subjectOf({ incidentId, actionId }: Alert, records: Records): string | undefined {
+  if (actionId) return records.get('action', actionId)?.title;
+  const incident = incidentId && records.get('incident', incidentId);
+  return incident ? incidentName(incident.number, incident.title) : undefined;
+}

@@ -1,0 +1,17 @@
+import { DeleteCard } from '../components/Account/DeleteCard';
+import { NameCard } from '../components/Account/NameCard';
+import { PasswordCard } from '../components/Account/PasswordCard';
+import { Screen } from '../components/Screen';
+import { myAccountText } from '../i18n/myAccount';
+import { useText } from '../i18n/useText';
+
+export function Account() {
+  const t = useText(myAccountText);
+  return (
+    <Screen title={t('title')} width="form">
+      <NameCard />
+      <PasswordCard />
+      <DeleteCard />
+    </Screen>
+  );
+}

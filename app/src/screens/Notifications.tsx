@@ -1,0 +1,100 @@
+import { headlineOf } from '@incident/core/notifications/text';
+import type { Alert } from '@incident/core/records/alert';
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
+import { fold } from '@incident/core/text/fold';
+import { useMemo, useState } from 'react';
+import { AppText } from '../components/AppText';
+import { CardList } from '../components/CardList';
+import { confirm } from '../components/confirm';
+import { EmptyState } from '../components/EmptyState';
+import { Notice } from '../components/Notice';
+import { AlertCard, markRead } from '../components/Notifications/AlertCard';
+import { subjectOf } from '../components/Notifications/subject';
+import { PillButton } from '../components/PillButton';
+import { RoundButton } from '../components/RoundButton';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { TextField } from '../components/TextField';
+import { useAttempt } from '../hooks/useAttempt';
+import { commonText } from '../i18n/common';
+import { useLanguage } from '../i18n/language';
+import { navigationText } from '../i18n/navigation';
+import { notificationText } from '../i18n/notifications';
+import { useText } from '../i18n/useText';
+import { currentRecords, save, useRecords } from '../store/records';
+
+const renderCard = (alert: Alert) => <AlertCard alert={alert} />;
+const remove = ({ id }: Alert) => save({ entity: 'alert', recordId: id, op: 'delete' });
+
+export function Notifications() {
+  const t = useText(notificationText);
+  const common = useText(commonText);
+  const menu = useText(navigationText);
+  const language = useLanguage();
+  const alerts = useRecords('alert');
+  const [query, setQuery] = useState('');
+  const { run, error } = useAttempt();
+  const unread = alerts.filter(({ read }) => !read);
+
+  const found = useMemo(() => {
+    const wordsOf = (alert: Alert) =>
+      `${headlineOf(alert, language)} ${subjectOf(alert, currentRecords()) ?? ''}`;
+    const wanted = fold(query.trim());
+    return alerts.filter((alert) => !wanted || fold(wordsOf(alert)).includes(wanted)).sort(latestMadeFirst);
+  }, [alerts, query, language]);
+
+  async function clearAll() {
+    const question = { title: t('clearQuestion'), text: t('clearEffect'), confirmLabel: t('clearAll') };
+    if (await confirm({ ...question, danger: true })) await run(() => Promise.all(alerts.map(remove)));
+  }
+
+  const tools = (
+    <>
+      <TextField
+        pill
+        hideLabel
+        icon="search-outline"
+        label={common('search')}
+        placeholder={common('search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <Row wrap justify="space-between">
+        <AppText variant="label" role="status">
+          {unread.length ? t('unreadCount', { count: unread.length }) : t('allRead')}
+        </AppText>
+        <PillButton
+          variant="text"
+          label={t('markAllRead')}
+          disabled={!unread.length}
+          onPress={() => run(() => Promise.all(unread.map(markRead)))}
+        />
+      </Row>
+      {error && <Notice tone="danger" text={error} />}
+    </>
+  );
+
+  const hasAny = alerts.length > 0;
+  return (
+    <Screen
+      title={menu('Notifications')}
+      width="form"
+      scroll={false}
+      pinned={hasAny && tools}
+      actions={hasAny && <RoundButton icon="trash-outline" label={t('clearAll')} onPress={clearAll} />}
+    >
+      <CardList
+        records={found}
+        renderCard={renderCard}
+        query={query}
+        empty={
+          hasAny ? (
+            <AppText align="center">{common('nothingFound')}</AppText>
+          ) : (
+            <EmptyState icon="notifications-outline" title={t('none')} text={t('noneHint')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

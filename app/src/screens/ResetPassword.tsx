@@ -1,0 +1,60 @@
+import { resetPasswordSchema } from '@incident/core/accounts/passwords';
+import { parseOrRefuse } from '@incident/core/records/values';
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { api } from '../api/client';
+import { NewPasswordField } from '../components/Account/NewPasswordField';
+import { Notice } from '../components/Notice';
+import { PillButton } from '../components/PillButton';
+import { AccountPage } from '../components/SignIn/AccountPage';
+import { useAttempt } from '../hooks/useAttempt';
+import { commonText } from '../i18n/common';
+import { myAccountText } from '../i18n/myAccount';
+import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/params';
+import { syncNow } from '../store/sync';
+
+export function ResetPassword({ route, navigation }: ScreenProps<'ResetPassword'>) {
+  const t = useText(myAccountText);
+  const common = useText(commonText);
+  const [password, setPassword] = useState('');
+  const [isDone, setIsDone] = useState(false);
+  const { run, busy, errorFor, errorBesides } = useAttempt();
+  const otherError = errorBesides('password');
+
+  const submit = () =>
+    run(async () => {
+      const request = { token: route.params?.token ?? '', password };
+      await api.post('/auth/reset-password', parseOrRefuse(resetPasswordSchema, request));
+      setIsDone(true);
+      // If that member is signed in here, this finds out that the sign-in has ended.
+      void syncNow();
+    });
+
+  // To Sign in, or to Home for someone who is signed in.
+  const leave = () =>
+    navigation.dispatch(({ routeNames: [name = 'SignIn'] }) => CommonActions.reset({ routes: [{ name }] }));
+
+  return (
+    <AccountPage title={t('resetTitle')}>
+      {isDone ? (
+        <>
+          <Notice tone="success" text={t('wasReset')} />
+          <PillButton label={t('carryOn')} onPress={leave} />
+        </>
+      ) : (
+        <>
+          <NewPasswordField
+            value={password}
+            onChangeText={setPassword}
+            error={errorFor('password')}
+            onSubmitEditing={submit}
+          />
+          {otherError && <Notice tone="danger" text={otherError} />}
+          <PillButton label={t('savePassword')} busy={busy} onPress={submit} />
+          <PillButton variant="text" label={common('cancel')} onPress={leave} />
+        </>
+      )}
+    </AccountPage>
+  );
+}
