@@ -293,7 +293,7 @@ test.each([
 
 test('the keyboard alone completes the form', async () => {
   const admin = await product.newOrganisation({ industry: 'general' });
-  const id = await admin.report({ nearMiss: true });
+  const id = await admin.report({ nearMiss: true, occurredAt });
   const { page } = await product.open(admin, { width: DESKTOP, path: standardTab(id) });
   const form = standardForm(page, 'en');
   const next = button(page, 'Next open question');
@@ -306,7 +306,8 @@ test('the keyboard alone completes the form', async () => {
     const focused = page.locator('[data-testid^="question-"] :focus');
     const isText = await focused.evaluate((element) => element.matches('input, textarea'));
     const opensSheet = await focused.evaluate((element) => element.matches('[role=button]'));
-    if (isText) await page.keyboard.type('Typed');
+    // Serves as a text and as a date.
+    if (isText) await page.keyboard.type('12-1-2026');
     await page.keyboard.press(isText ? 'Tab' : 'Space');
     if (opensSheet) {
       const dialog = page.getByRole('dialog');

@@ -6,6 +6,7 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Stack } from '../Stack';
 import { Touchable } from '../Touchable';
+import { FieldGroup } from './FieldGroup';
 
 type Props = {
   title: string;
@@ -36,7 +37,7 @@ export function FoldingCard({ title, subtitle, badge, unfolded, onToggle, testID
       </View>
       {drawn && (
         <Stack gap="lg" style={unfolded ? styles.body : styles.folded}>
-          {children}
+          <FieldGroup>{children}</FieldGroup>
         </Stack>
       )}
     </Card>

@@ -4,8 +4,16 @@ import { reveal } from '../../device/reveal';
 import type { Guide } from './guide';
 import type { Part } from './parts';
 
+/** How many questions a wide window starts with. A phone starts with one section. */
+const FIRST_VIEW = 50;
+
+function firstView(open: readonly Part[], wide: boolean): Part[] {
+  let room = wide ? FIRST_VIEW : 0;
+  return open.filter((part, index) => (room -= part.keys.length) >= 0 || index === 0);
+}
+
 /** Which sections are unfolded, and the way to the next open question. */
-export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
+export function useGuide(parts: readonly Part[], wide: boolean) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const anchors = useRef(new Map<string, View>());
@@ -20,7 +28,7 @@ export function useGuide(parts: readonly Part[], unfoldAll: boolean) {
   if (undecided.length) {
     const isFirstView = undecided.length === parts.length;
     const open = undecided.filter((part) => part.open.length > 0);
-    const shown = unfoldAll || !isFirstView ? open : open.slice(0, 1);
+    const shown = isFirstView ? firstView(open, wide) : open;
     setUnfolded({
       ...unfolded,
       ...Object.fromEntries(undecided.map((part) => [part.id, shown.includes(part)])),

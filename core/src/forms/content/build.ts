@@ -9,20 +9,6 @@ export const options = (...rows: OptionRow[]): Option[] =>
 
 type Details = Omit<Question, 'key' | 'type' | 'label' | 'need'>;
 
-export const needed = (
-  key: string,
-  type: QuestionType,
-  en: string,
-  nl: string,
-  details?: Details,
-): Question => ({
-  key,
-  type,
-  label: label(en, nl),
-  need: true,
-  ...details,
-});
-
 export const optional = (
   key: string,
   type: QuestionType,
@@ -35,6 +21,8 @@ export const optional = (
   label: label(en, nl),
   ...details,
 });
+
+export const needed: typeof optional = (...parts) => ({ ...optional(...parts), need: true });
 
 export const section = (
   key: string,
