@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { entities, filesOf, kindOf } from '@incident/core/records/kinds';
+import type { Member } from '@incident/core/records/member';
 import { isStaff } from '@incident/core/rules/roles';
 import { mediaIdOf, type QueueEntry } from '@incident/core/sync/device/entry';
 import type { HttpReply } from '@incident/core/sync/device/ports';
@@ -9,7 +10,7 @@ import type { Overwritten, PullReply } from '@incident/core/sync/protocol';
 import { SECRET, TYPED } from './edits';
 import type { Call } from './network';
 import type { Phone } from './phone';
-import { keyOf, memberIn, viewFor, type Snapshot, type World } from './world';
+import { keyOf, viewFor, type Snapshot, type World } from './world';
 
 /** An edit for which `save` resolved. */
 export interface Saved {
@@ -22,21 +23,25 @@ export interface Saved {
 }
 
 /** No device receives what it may not see, and nothing makes the server fail. */
-export async function checkReply(world: World, { uid, request }: Call, { status, body }: HttpReply) {
+export async function checkReply(
+  world: World,
+  { uid, request }: Call,
+  { status, body }: HttpReply,
+  sender: Member,
+) {
   assert(status < 500, `${request.method} ${request.url} answered ${status}`);
   if (status !== 200) return;
   const { records = {} } = body as Partial<PullReply>;
   const received = entities.flatMap((entity) =>
     (records[kindOf(entity).collection] ?? []).map((record) => ({ entity, record })),
   );
-  const holdsSecret = JSON.stringify(body).includes(SECRET);
-  if (!received.length && !holdsSecret) return;
-
-  const snapshot = await world.snapshot();
   assert(
-    !holdsSecret || isStaff(memberIn(snapshot, uid)),
+    isStaff(sender) || !JSON.stringify(body).includes(SECRET),
     'A reporter received a value that is for staff only',
   );
+  if (!received.length) return;
+
+  const snapshot = await world.snapshot();
   const allowed = viewFor(snapshot, uid);
   for (const { entity, record } of received) {
     assert.deepEqual(

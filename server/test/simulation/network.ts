@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Member } from '@incident/core/records/member';
 import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
 import type { InjectOptions } from 'fastify';
 import type { Dice } from '../../../bench/support/data';
@@ -33,7 +34,7 @@ export class Network {
     private readonly world: World,
     private readonly dice: Dice,
     /** Sees each reply at the moment that the server gives it. */
-    private readonly inspect: (call: Call, reply: HttpReply) => Promise<void>,
+    private readonly inspect: (call: Call, reply: HttpReply, sender: Member) => Promise<void>,
   ) {}
 
   get isIdle(): boolean {
@@ -73,9 +74,11 @@ export class Network {
   }
 
   private async serve(call: Call): Promise<HttpReply> {
+    // Read first: an admin may step down in the very request whose answer is judged.
+    const sender = await this.world.member(call.uid);
     const response = await this.world.api.inject(call.request);
     const reply = { status: response.statusCode, body: response.json() };
-    await this.inspect(call, reply);
+    await this.inspect(call, reply, sender);
     return reply;
   }
 

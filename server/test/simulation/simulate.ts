@@ -38,7 +38,7 @@ class Run {
   ) {
     const dice = (this.dice = seededDice(seed));
     const newId = () => v4({ random: Uint8Array.from({ length: 16 }, () => dice.between(0, 255)) });
-    this.network = new Network(world, dice, (call, reply) => checkReply(world, call, reply));
+    this.network = new Network(world, dice, (...seen) => checkReply(world, ...seen));
     // One member has two phones.
     this.phones = [...world.uids, dice.pick(world.uids)].map(
       (uid) => new Phone(uid, world, this.network, newId),

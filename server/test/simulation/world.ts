@@ -136,7 +136,7 @@ export class World {
   }
 }
 
-export const memberIn = (snapshot: Snapshot, uid: string) =>
+const memberIn = (snapshot: Snapshot, uid: string) =>
   snapshot.get(keyOf('member', uid))!.record as AnyRecord & Member;
 
 /** What the policy lets a member have, by entity and id. */
