@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -10,4 +10,10 @@ export function filesUnder(folder) {
   return readdirSync(folder, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+/** The first of `folders`, or else of the PATH, that holds the program. */
+export function folderWith(program, ...folders) {
+  const candidates = [...folders, ...(process.env.PATH ?? '').split(path.delimiter)];
+  return candidates.find((folder) => existsSync(path.join(folder, program)));
 }

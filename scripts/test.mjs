@@ -9,4 +9,5 @@ runScript('typecheck');
 buildIfStale();
 runScript('test:native');
 runScript('test:node');
+runScript('test:postgres');
 runScript('test:browser');

@@ -113,6 +113,11 @@ const catalogue = {
     en: 'There is already an account with this e-mail address. Sign in instead.',
     nl: 'Er is al een account met dit e-mailadres. Log daarmee in.',
   },
+  registration_closed: {
+    status: 403,
+    en: 'This server takes no new organisations. Ask your admin for an invite code.',
+    nl: 'Op deze server kun je geen nieuwe organisatie starten. Vraag je beheerder om een uitnodigingscode.',
+  },
   invite_unknown: {
     en: 'This invite code is not known. Check its 8 characters.',
     nl: 'Deze uitnodigingscode is niet bekend. Controleer de 8 tekens.',

@@ -1,42 +1,33 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { addStoreCommands } from './operations/commands';
 import { OperatorError } from './operatorError';
+import { readVersion } from './packagePath';
 import { startServer } from './server';
-import { openServices, type Services } from './services';
-import { readSettings } from './settings';
-import { markRestore } from './sync/restore';
+import { readSettings, settingsHelp } from './settings';
 
 async function serve() {
   const server = await startServer(readSettings(process.env));
+  // A second signal changes nothing: a terminal and npm each pass on the same Ctrl-C.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (closing ??= server.close()));
   console.log(`Incident reporting is running at ${server.services.publicUrl()}`);
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
 }
 
-async function withServices(work: (services: Services) => Promise<void>) {
-  const services = await openServices(readSettings(process.env));
-  try {
-    await work(services);
-  } finally {
-    await services.close();
-  }
-}
-
-const program = new Command('incident-server').description(
-  'Workplace incident reporting. Settings come from environment variables such as PORT, HOST and DATA_DIR.',
-);
-
-program.command('serve', { isDefault: true }).description('serve the API and the web app').action(serve);
+const program = new Command('incident-server')
+  .description('Workplace incident reporting. Without a command, it serves.')
+  .version(readVersion())
+  .addHelpText('after', `\nSettings, from environment variables:\n${settingsHelp()}`);
 
 program
-  .command('mark-restore')
-  .description('after putting a backup back: have devices send again what the backup lacks')
-  .action(() =>
-    withServices(async ({ db }) => {
-      await markRestore(db);
-      console.log('Restore marked. Everyone signs in again, and devices send back what the backup lacks.');
-      console.log('Recheck members, API keys and share links: a revocation may have been undone.');
-    }),
-  );
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app')
+  .allowExcessArguments()
+  .action((_options, { args: [word] }: Command) => {
+    if (word) throw new OperatorError(`There is no command ${word}. See incident-server --help.`);
+    return serve();
+  });
+addStoreCommands(program);
 
 // The store holds health data: whatever this process creates is for its owner alone.
 process.umask(0o077);

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 /**
@@ -7,3 +8,6 @@ import { fileURLToPath } from 'node:url';
 export function packagePath(relative: string): string {
   return fileURLToPath(new URL(`../../${relative}`, import.meta.url));
 }
+
+export const readVersion = (): string =>
+  JSON.parse(readFileSync(packagePath('package.json'), 'utf8')).version;

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { Api } from './http/api';
 import { buildApi } from './http/buildApi';
-import { OperatorError } from './operatorError';
+import { explainAs, OperatorError } from './operatorError';
 import { openServices, urlOf, type Services } from './services';
 import type { Settings } from './settings';
 
@@ -24,24 +24,33 @@ async function closeHttp(api: Api) {
   clearTimeout(deadline);
 }
 
+async function listen(api: Api, { HOST, PORT }: Settings) {
+  await api.ready();
+  await api.listen({ port: PORT, host: HOST, backlog: 2048 }).catch(async (error) => {
+    await api.close();
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') {
+      throw new OperatorError(`Port ${PORT} is in use. Stop what uses it, or set PORT to another.`);
+    }
+    explainAs('Settings HOST and PORT: cannot listen there')(error);
+  });
+}
+
 export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
   const services = await openServices(settings, now);
   try {
     const api = await buildApi(services);
-    await api.listen({ port: settings.PORT, host: settings.HOST, backlog: 2048 });
+    await listen(api, settings);
     services.port = (api.server.address() as AddressInfo).port;
     services.jobs.start();
     const close = async () => {
       // Long polls answer first, or closing would wait for them.
       services.commits.close();
-      await services.jobs.stop();
-      await closeHttp(api);
+      await Promise.all([services.jobs.stop(), closeHttp(api)]);
       await services.close();
     };
     return { url: urlOf(settings.HOST, services.port), api, services, close };
   } catch (error) {
     await services.close();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${settings.PORT} is in use. Stop what uses it, or set PORT to another.`);
+    throw error;
   }
 }

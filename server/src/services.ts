@@ -2,8 +2,8 @@ import type { Logger } from 'pino';
 import { capabilities } from './capabilities';
 import { openDatabase, readStoreInfo, type Migrations } from './db/open';
 import type { Db } from './db/tables';
-import { diskStore } from './files/diskStore';
 import type { FileStore } from './files/fileStore';
+import { openFiles } from './files/openFiles';
 import { JobRunner } from './jobs/runner';
 import { createLog } from './log';
 import { CommitWatcher } from './records/commitWatcher';
@@ -41,6 +41,7 @@ export async function openServices(
   now: () => number = () => Date.now(),
 ): Promise<Services> {
   const log = createLog(settings);
+  const files = await openFiles(settings);
   const db = await openDatabase(settings, migrations, log);
   const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST;
 
@@ -48,7 +49,7 @@ export async function openServices(
     settings,
     log,
     db,
-    files: diskStore(settings.DATA_DIR),
+    files,
     commits: new CommitWatcher(db, log),
     secret: await readStoreInfo(db, 'secret'),
     now,

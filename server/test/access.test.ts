@@ -82,6 +82,7 @@ const imported = async (admin: TestMember) =>
 /** Who gets a success from each route. Written out by hand, so that it checks the routes and does not repeat them. */
 const table: Record<string, Entry> = {
   'GET /health': [everyone],
+  'GET /health/live': [everyone],
   'GET /openapi.json': [everyone],
   'GET /shared/:token': [everyone, naming(async (admin) => (await link(admin)).url.split('/').at(-1)!)],
 

@@ -1,26 +1,15 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import type { Change } from '@incident/core/sync/protocol';
 import { randomLcg } from 'd3-random';
 import { expect, onTestFinished, test } from 'vitest';
-import { packagePath } from '../src/packagePath';
+import { buildBundle } from './support/bundle';
 import { changeOf, incidentFields, registerAdmin } from './support/client';
 import { testPhoto } from './support/photos';
 import { startServerProcess } from './support/process';
 import { createStore } from './support/store';
 
 const kills = 50;
-
-/** A bundle of its own, which starts far quicker than the source and leaves `dist/server` alone. */
-async function buildBundle() {
-  const folder = `dist/test-${randomUUID()}`;
-  onTestFinished(() => rm(packagePath(folder), { recursive: true, force: true }));
-  await promisify(execFile)(process.execPath, [packagePath('scripts/build-server.mjs'), folder]);
-  return [packagePath(`${folder}/main.js`)];
-}
 
 test(
   `nothing acknowledged is lost when the process is killed ${kills} times under writes`,

@@ -38,7 +38,10 @@ export async function addMember(write: OrgWrite, { passwordHash, ...fields }: Ne
   return signIn(db, member, write.now);
 }
 
-export async function register({ db, writer, now }: Services, registration: Registration): Promise<SignedIn> {
+export async function register(
+  { db, writer, now, settings }: Services,
+  registration: Registration,
+): Promise<SignedIn> {
   const { organisation, inviteCode, password, ...person } = registration;
   if (organisation && inviteCode) throw new Refusal('invalid', { field: 'inviteCode' });
 
@@ -59,6 +62,7 @@ export async function register({ db, writer, now }: Services, registration: Regi
   }
 
   if (!organisation) throw new Refusal('required', { field: 'organisation' });
+  if (settings.NEW_ORGANISATIONS === 'closed') throw new Refusal('registration_closed');
   const passwordHash = await hashPassword(password);
   const orgId = randomUUID();
   return writer.found(orgId, async (write) => {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Kysely, Migrator, type Migration } from 'kysely';
 import type { Logger } from 'pino';
-import { OperatorError } from '../operatorError';
+import { explainAs, OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 import type { Db, Tables } from './tables';
 
@@ -49,11 +49,16 @@ async function refuseNewerStore(db: Db, known: Migrations) {
   }
 }
 
-/** Connects to PostgreSQL or the embedded store and brings it up to date. */
-export async function openDatabase(settings: Settings, migrations: Migrations, log: Logger): Promise<Db> {
+/** Connects to PostgreSQL or the embedded store and brings it up to date. For `holdsLock`, see `lockFolder`. */
+export async function openDatabase(
+  settings: Settings,
+  migrations: Migrations,
+  log: Logger,
+  { holdsLock = false } = {},
+): Promise<Db> {
   const dialect = settings.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(settings.DATABASE_URL, log)
-    : (await import('./sqlite')).sqliteDialect(settings.DATA_DIR);
+    : (await import('./sqlite')).sqliteDialect(settings.DATA_DIR, holdsLock);
   const db = new Kysely<Tables>({ dialect });
   const known = { '000-store': storeInfo, ...migrations };
   try {
@@ -64,6 +69,10 @@ export async function openDatabase(settings: Settings, migrations: Migrations, l
     return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    return explainAs(
+      settings.DATABASE_URL
+        ? 'Setting DATABASE_URL: cannot open the database'
+        : `Setting DATA_DIR: cannot open the store in ${settings.DATA_DIR}`,
+    )(error);
   }
 }

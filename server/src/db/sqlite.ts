@@ -11,6 +11,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { lockFolder } from './folderLock';
 
 export const sqliteFile = (dataDir: string) => path.join(dataDir, 'incidents.db');
 
@@ -31,9 +32,7 @@ function checkpoint(database: Database.Database) {
   database.pragma(`busy_timeout = ${busyMilliseconds}`);
 }
 
-function open(file: string): SqliteDatabase {
-  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Database(file, { timeout: busyMilliseconds });
+function configure(database: Database.Database) {
   // Takes effect on a new file only. Several 1 kB records share a page of this size without overflow.
   database.pragma('page_size = 8192');
   database.pragma('journal_mode = WAL');
@@ -46,6 +45,22 @@ function open(file: string): SqliteDatabase {
   database.pragma('temp_store = MEMORY');
   // 64 MB: only a server that is never quiet gets there.
   database.pragma('wal_autocheckpoint = 8192');
+}
+
+function open(dataDir: string, holdsLock: boolean): SqliteDatabase {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const unlock = holdsLock ? undefined : lockFolder(dataDir, 'shared');
+  const database = new Database(sqliteFile(dataDir), { timeout: busyMilliseconds });
+  const close = () => {
+    database.close();
+    unlock?.();
+  };
+  try {
+    configure(database);
+  } catch (error) {
+    close();
+    throw error;
+  }
 
   const whenQuiet = setTimeout(
     () => (database.inTransaction ? whenQuiet.refresh() : checkpoint(database)),
@@ -63,7 +78,7 @@ function open(file: string): SqliteDatabase {
     },
     close() {
       clearTimeout(whenQuiet);
-      database.close();
+      close();
     },
   };
 }
@@ -82,8 +97,8 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(dataDir: string): Dialect {
-  const config = { database: async () => open(sqliteFile(dataDir)) };
+export function sqliteDialect(dataDir: string, holdsLock = false): Dialect {
+  const config = { database: async () => open(dataDir, holdsLock) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalAdapter(),

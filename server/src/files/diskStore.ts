@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { FileStore } from './fileStore';
 
 /** A new name is durable only once the folder that holds it has been flushed. Windows has no such call. */
-async function flushFolder(folder: string) {
+export async function flushFolder(folder: string) {
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');
   try {

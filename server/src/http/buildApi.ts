@@ -9,13 +9,14 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { capabilities } from '../capabilities';
-import { readStoreInfo } from '../db/open';
 import type { Services } from '../services';
 import { enforceAccess } from './access';
 import type { Api } from './api';
 import { sendError } from './errors';
+import { healthRoutes } from './health';
 import { parseJsonBodies } from './jsonBody';
 import { serveOpenApi } from './openApi';
+import { logRequests } from './requestLog';
 import { serveWebApp } from './webApp';
 
 function validatorFor({ schema }: { schema: z.ZodType }) {
@@ -58,6 +59,7 @@ export async function buildApi(services: Services): Promise<Api> {
       {},
       { level: ['info', 'debug'].includes(settings.LOG_LEVEL) ? 'warn' : settings.LOG_LEVEL },
     ) as FastifyBaseLogger,
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     bodyLimit: 1024 * 1024,
     // Enough for 10 MB at 50 kbit/s.
     requestTimeout: 30 * MINUTE,
@@ -69,6 +71,7 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
   parseJsonBodies(api);
+  logRequests(api, services.log);
 
   await api.register(helmet, securityHeaders(settings.PUBLIC_URL?.startsWith('https:') ?? false));
   await api.register(compress, {
@@ -82,14 +85,7 @@ export async function buildApi(services: Services): Promise<Api> {
   await serveOpenApi(api);
   await serveWebApp(api, settings.WEB_DIR);
 
-  api.get(
-    '/health',
-    { config: { access: 'public' }, schema: { summary: 'Answers 200 when ready' } },
-    async () => {
-      await readStoreInfo(services.db, 'format');
-      return { status: 'ok' };
-    },
-  );
+  healthRoutes(api, services);
   for (const { routes } of capabilities)
     if (routes) await api.register(async (scope) => routes(scope, services));
   return api;

@@ -1,20 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { packagePath } from '../packagePath';
+import { readVersion } from '../packagePath';
 import { docsPrefix } from './access';
 import type { Api } from './api';
 
 /** The reference at /docs, made from the routes' own schemas. It loads nothing from elsewhere. */
 export async function serveOpenApi(api: Api) {
-  const { version } = JSON.parse(await readFile(packagePath('package.json'), 'utf8'));
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: {
         title: 'Incident reporting',
-        version,
+        version: readVersion(),
         description: 'JSON, with ISO 8601 times. An error is `{"error": {"code", "message", "field"}}`.',
       },
       components: {

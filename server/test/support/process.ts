@@ -5,6 +5,9 @@ import type { Environment } from '../../src/settings';
 
 export interface ServerProcess {
   url: string;
+  pid?: number;
+  /** All that it has printed so far. */
+  output(): string;
   /** Resolves to the exit code, which is null when the signal itself ended it. */
   kill(signal: NodeJS.Signals): Promise<number | null>;
 }
@@ -22,20 +25,28 @@ function launch(entry: string[], args: string[], env: Environment): ChildProcess
 /** The server in a process of its own, on a free loopback port. */
 export function startServerProcess(env: Environment, entry = fromSource): Promise<ServerProcess> {
   const child = launch(entry, [], env);
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   let output = '';
+  let url: string | undefined;
   return new Promise((resolve, reject) => {
     child.stderr?.on('data', (text) => (output += text));
     child.stdout?.on('data', (text) => {
-      const url = /http:\/\/127\.0\.0\.1:\d+/.exec((output += text))?.[0];
-      if (url) resolve({ url, kill: async (signal) => (child.kill(signal), (await exited)[0]) });
+      output += text;
+      url ??= /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
+      if (url)
+        resolve({
+          url,
+          pid: child.pid,
+          output: () => output,
+          kill: async (signal) => (child.kill(signal), (await exited)[0]),
+        });
     });
     void exited.then(() => reject(new Error(`The server did not start: ${output}`)));
   });
 }
 
-export async function runCommand(args: string[], env: Environment) {
-  const child = launch(fromSource, args, env);
+export async function runCommand(args: string[], env: Environment, entry = fromSource) {
+  const child = launch(entry, args, env);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
   const [code] = await once(child, 'close');
