@@ -31,12 +31,19 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
     () => records.slice(0, shown).map((record, index) => ({ record, previous: records[index - 1] })),
     [records, shown],
   );
+  // A hidden FlashList stops tracking which rows it shows, and throws if it then gets fewer: start a new one.
+  const [last, setLast] = useState({ length: rows.length, collapsed, generation: 0 });
+  if (last.length !== rows.length || last.collapsed !== collapsed) {
+    const shrankWhileHidden = (collapsed || last.collapsed) && rows.length < last.length;
+    setLast({ length: rows.length, collapsed, generation: last.generation + Number(shrankWhileHidden) });
+  }
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
     <View style={styles.frame}>
       <Activity mode={collapsed ? 'hidden' : 'visible'}>
         <FlashList
+          key={last.generation}
           ref={list}
           testID="card-list"
           data={rows}
