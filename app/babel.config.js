@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Imports only the parts of react-native-paper that are used.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Imports only the parts of react-native-paper that are used.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest cannot run the `import()` of a lazy screen.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

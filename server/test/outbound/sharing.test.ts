@@ -1,8 +1,8 @@
 import type { ShareReply } from '@incident/core/sharing/links';
 import { DAY, MINUTE } from '@incident/core/time/calendar';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import type { TestMember } from '../support/client';
-import { startMailbox } from '../support/mailbox';
+import { startMailServer } from '../support/mailServer';
 import { setUp } from './setUp';
 
 const share = (member: TestMember, id: string, body: object = { emails: ['client@example.test'] }) =>
@@ -77,8 +77,9 @@ describe('sharing', () => {
   });
 
   it('mails each address its own link, and keeps markup as text in the mail and the page', async () => {
-    const { url, mails } = await startMailbox();
-    const { admin, settle } = await setUp({ env: { SMTP_URL: url } });
+    const smtp = await startMailServer();
+    onTestFinished(smtp.stop);
+    const { admin, settle } = await setUp({ env: { SMTP_URL: smtp.url } });
     const title = '<img src=x onerror=alert(1)> {{url}} $t(goneTitle)';
     const emails = ['a@example.test', 'b@example.test'];
     const { links, mailed } = await share(admin, await admin.report({ title }), {
@@ -87,9 +88,9 @@ describe('sharing', () => {
     });
     await settle();
 
-    expect([mailed, mails.length]).toEqual([true, 2]);
+    expect([mailed, links.flatMap(smtp.mailTo).length]).toEqual([true, 2]);
     for (const link of links) {
-      const mail = mails.find(({ recipients }) => recipients.join() === link.email);
+      const [mail] = smtp.mailTo(link);
       expect(mail?.html).toBe(false);
       expect(mail?.text).toContain(title);
       expect(mail?.text).toContain(link.url);

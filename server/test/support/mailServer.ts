@@ -7,6 +7,7 @@ export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  html: string | false;
 }
 
 /** A real SMTP server on loopback, which keeps its port over an outage. */
@@ -20,8 +21,8 @@ export async function startMailServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       onData(stream, { envelope }, done) {
-        simpleParser(stream).then(({ subject = '', text = '' }) => {
-          for (const { address } of envelope.rcptTo) received.push({ to: address, subject, text });
+        simpleParser(stream).then(({ subject = '', text = '', html }) => {
+          received.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text, html });
           done();
         }, done);
       },
