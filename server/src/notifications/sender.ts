@@ -2,6 +2,7 @@ import { isWanted, type AddressedPush } from '@incident/core/notifications/audie
 import type { PushService } from '@incident/core/notifications/pushService';
 import { byMorning } from '@incident/core/notifications/reminders';
 import { derivedId } from '@incident/core/sync/ids';
+import { chunks } from '../db/chunks';
 import type { JobKind } from '../jobs/job';
 import type { OrgWrite } from '../records/orgWrite';
 import { systemActor } from '../records/writer';
@@ -64,8 +65,9 @@ export class Sender implements PushService<AddressedPush> {
   async send(notifications: readonly Notification[]): Promise<void> {
     const { write } = this;
     const wanted: Notification[] = [];
-    for (const notification of notifications) {
-      if (await write.read((records) => isWanted(notification, records))) wanted.push(notification);
+    // In parts, since a read starts again whenever it meets a record that is not loaded.
+    for (const part of chunks(notifications)) {
+      wanted.push(...(await write.read((records) => part.filter((one) => isWanted(one, records)))));
     }
     if (wanted.length === 0) return;
     const edits = condense(wanted).map(({ cause, ...push }) => ({
