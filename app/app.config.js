@@ -1,5 +1,6 @@
 const PRIMARY = '#07519C';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.incidents.mobile';
+const BUILD_NUMBER = process.env.APP_BUILD_NUMBER ?? '1';
 const servedOverPlainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ?? false;
 
 const reasons = {
@@ -49,6 +50,7 @@ module.exports = {
   locales: { en: { ios: reasons.en }, nl: { ios: reasons.nl } },
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: reasons.en.NSLocalNetworkUsageDescription,
@@ -57,6 +59,7 @@ module.exports = {
   },
   android: {
     package: IDENTIFIER,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY },
     blockedPermissions: [

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { lockFolder } from '../../src/db/folderLock';
@@ -116,8 +116,9 @@ test('a damaged, foreign or newer backup is refused and costs nothing', async ()
   await server.stop();
 
   const whole = await readFile(file);
-  const withFlipAt = (position: number) =>
-    whole.map((byte, index) => (index === position ? byte ^ 0x10 : byte));
+  const altered = gunzipSync(whole);
+  altered.write('On', altered.indexOf('In the backup'));
+  const withOriginalChecksum = Buffer.concat([gzipSync(altered).subarray(0, -8), whole.subarray(-8)]);
   async function archiveOf(entries: Record<string, string>) {
     const made = `${file}.${randomUUID()}`;
     await writeArchive(made, async (add) => {
@@ -137,8 +138,7 @@ test('a damaged, foreign or newer backup is refused and costs nothing', async ()
       'damaged',
     ]),
     [whole.subarray(0, -4), 'damaged'],
-    [withFlipAt(Math.floor(whole.length / 2)), ''],
-    [withFlipAt(whole.length - 6), 'damaged'],
+    [withOriginalChecksum, 'damaged'],
     [await archiveOf({ 'holiday.jpg': 'Sea' }), 'not a backup of this product'],
     [
       await archiveOf({ 'backup.json': label(1), 'media/../notes.txt': 'Hello' }),

@@ -16,8 +16,8 @@ export async function scratchFolder() {
 }
 
 /** A server with exactly these settings, whichever database the other tests run on. */
-export async function serve(env: Environment) {
-  const server = await startServer(settingsOf(env));
+export async function serve(env: Environment, now?: () => number) {
+  const server = await startServer(settingsOf(env), now);
   let stopped: Promise<void> | undefined;
   const stop = () => (stopped ??= server.close());
   onTestFinished(stop);

@@ -1,0 +1,127 @@
+import { execFileSync } from 'node:child_process';
+import { hash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Entity } from '@incident/core/records/kinds';
+import { DAY } from '@incident/core/time/calendar';
+import Database from 'better-sqlite3';
+import { describe, expect, test } from 'vitest';
+import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
+import { sqliteFile } from '../../src/db/sqlite';
+import { moveToPostgres, moveToS3 } from '../../src/operations/move';
+import { restore } from '../../src/operations/restore';
+import { packagePath, readVersion } from '../../src/packagePath';
+import { download, emptyStore, scratchFolder, serve, settingsOf } from '../operations/support';
+import { Client, TestMember, testPassword } from '../support/client';
+import { TestDevice } from '../support/device';
+import type { Expected, StoredDevice } from './stored';
+
+const root = packagePath('server/test/releases');
+const releases = readdirSync(root).filter((name) => /^\d+\.\d+\.\d+$/.test(name));
+
+test('this release has its stores among them', () => expect(releases).toContain(readVersion()));
+
+describe.each(releases)('what release %s stored', (release) => {
+  const fileOf = (name: string) => path.join(root, release, name);
+  const expected: Expected = JSON.parse(readFileSync(fileOf('expected.json'), 'utf8'));
+  const device: StoredDevice = JSON.parse(readFileSync(fileOf('device.json'), 'utf8'));
+  // The day after, so that no sign-in, invite or link has expired.
+  const clockAhead = expected.writtenAt + DAY - Date.now();
+  const now = () => Date.now() + clockAhead;
+
+  const unpackInto = (folder: string) => execFileSync('tar', ['-xzf', fileOf('data.tar.gz'), '-C', folder]);
+
+  /** On PostgreSQL too, by way of a move. */
+  async function serveStored() {
+    const env = await emptyStore();
+    unpackInto(env.DATA_DIR);
+    const settings = settingsOf(env);
+    if (settings.DATABASE_URL) await moveToPostgres(settings);
+    else if (settings.s3) await moveToS3(settings);
+    return serve(env, now);
+  }
+
+  /** A later release may add fields, and may lose none. */
+  async function expectWhole(admin: TestMember) {
+    for (const [entity, records] of Object.entries(expected.records)) {
+      expect(await admin.all(entity as Entity), entity).toMatchObject(records);
+    }
+    for (const [address, body] of Object.entries(expected.replies)) {
+      expect(await admin.ok('GET', address), address).toMatchObject(body);
+    }
+    for (const [file, sha256] of Object.entries(expected.files)) {
+      expect(hash('sha256', await download(admin, file)), file).toBe(sha256);
+    }
+  }
+
+  test('the server store opens whole, and its sign-ins, cursors, keys, links and invites still work', async () => {
+    const { url, services } = await serveStored();
+    const admin = new TestMember(url, expected.admin);
+    await expectWhole(admin);
+    expect(await admin.pull(expected.cursor)).toMatchObject({ reset: false, removed: [] });
+    expect(await admin.ok('GET', '/kpis?from=2026-01-01&to=2026-06-30')).toMatchObject({ incidents: 2 });
+    expect((await new Client(url, expected.apiKey).request('GET', '/api/v1/incidents')).status).toBe(200);
+    expect(String((await new Client(url).request('GET', expected.sharePath)).bytes)).toContain(
+      'fell from a ladder',
+    );
+    expect(await services.db.selectFrom('webhooks').select('secret').execute()).toEqual([
+      { secret: expected.webhookSecret },
+    ]);
+    const newcomer = { name: 'New', email: 'new@example.com', password: testPassword };
+    expect(
+      await new Client(url).ok('POST', '/auth/register', { ...newcomer, inviteCode: expected.inviteCode }),
+    ).toMatchObject({ member: { role: 'coordinator', orgId: admin.orgId } });
+  });
+
+  test('its backup restores whole, and its passwords still work', async () => {
+    const env = { DATA_DIR: await scratchFolder() };
+    await restore(settingsOf(env), fileOf('backup.tar.gz'));
+    await expectWhole(await new TestMember((await serve(env, now)).url, expected.admin).login());
+  });
+
+  test('the device store opens whole, and its unsent work arrives', async () => {
+    const { url } = await serveStored();
+    const files = new MemoryFiles();
+    for (const [id, { content, storedAt }] of Object.entries(device.files)) {
+      files.files.set(id, { content: Buffer.from(content, 'base64'), storedAt });
+    }
+    const storage = new MemoryStorage(new Map(Object.entries(device.storage)));
+    const phone = await TestDevice.open(new TestMember(url, device.signedIn), storage, files);
+    phone.clockAhead = clockAhead;
+    const { synced, queued, unfinished } = device.ids;
+    expect(phone.incident(synced)).toMatchObject({
+      number: 4,
+      title: 'In the copy',
+      description: 'Edited offline',
+    });
+    expect(phone.incident(queued)).toMatchObject({ title: 'In the queue' });
+    expect(phone.status.unsynced.size).toBe(2);
+
+    await phone.sync();
+    expect(phone.status.unsynced.size).toBe(0);
+    const admin = new TestMember(url, expected.admin);
+    expect(await admin.find('incident', synced)).toMatchObject({ description: 'Edited offline' });
+    const arrived = await admin.find('incident', queued);
+    expect(arrived).toMatchObject({ number: 5, title: 'In the queue' });
+    const [sent = '', inForm = ''] = Object.keys(device.files);
+    expect(arrived?.photoPaths).toEqual([`media/${sent}`]);
+    expect((await download(admin, `media/${sent}`)).toString('base64')).toBe(device.files[sent]?.content);
+    expect(await phone.engine.readKept(`reportForm/${unfinished}`)).toMatchObject({
+      values: { title: 'Still being typed', photoPaths: [`media/${inForm}`] },
+    });
+    expect(await files.has(inForm)).toBe(true);
+  });
+
+  test.each([
+    ['format', "update store_info set value = '999' where name = 'format'"],
+    ['migration', "insert into kysely_migration values ('999-future', '2099-01-01')"],
+  ])('with a newer %s, the server store is refused and keeps every byte', async (_name, statement) => {
+    const DATA_DIR = await scratchFolder();
+    unpackInto(DATA_DIR);
+    new Database(sqliteFile(DATA_DIR)).exec(statement).close();
+    const fingerprint = () => hash('sha256', readFileSync(sqliteFile(DATA_DIR)));
+    const before = fingerprint();
+    await expect(serve({ DATA_DIR })).rejects.toThrow('written by a newer release');
+    expect(fingerprint()).toBe(before);
+  });
+});
