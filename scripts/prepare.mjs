@@ -7,6 +7,14 @@ import { fromRoot } from './paths.mjs';
 const { npm_command: command, npm_config_local_prefix: project = fromRoot() } = process.env;
 const forAnotherProject = realpathSync(project) !== realpathSync(fromRoot());
 
+// Left to go on, npm would install a link to its temporary clone, delete the clone, and report success.
+if (process.env.npm_config_global === 'true' && process.env._PACOTE_NO_PREPARE_) {
+  console.error(
+    'npm cannot build from a git URL with --global. Run `npm pack <git URL>`, and install that tarball.',
+  );
+  process.exit(1);
+}
+
 if (forAnotherProject || command === 'pack' || command === 'publish') {
   installIfStale();
   buildIfStale();

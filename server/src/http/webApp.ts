@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -15,8 +16,10 @@ export const sendWebApp = (reply: FastifyReply) => reply.sendFile('index.html');
 
 /** Serves the web build. Any other address that a browser opens is one of the app's own screens. */
 export async function serveWebApp(api: Api, root: string) {
+  if (!existsSync(root)) api.log.warn(`Setting WEB_DIR: there is no web app in ${root}`);
   await api.register(fastifyStatic, {
     root,
+    suppressWarning: true,
     serve: false,
     preCompressed: true,
     cacheControl: false,
