@@ -39,6 +39,11 @@ const catalogue = {
 
   // Forms
   not_a_number: { en: 'Enter one number, such as 12.5.', nl: 'Vul één getal in, zoals 12,5.' },
+  not_an_option: { en: 'Use one of these codes: {{codes}}.', nl: 'Gebruik een van deze codes: {{codes}}.' },
+  industry_quantity: {
+    en: 'Send this amount as quantityKg (chemical) or quantityLost (logistics).',
+    nl: 'Stuur deze hoeveelheid als quantityKg (chemie) of quantityLost (logistiek).',
+  },
   two_decimals: { en: 'Use at most two decimals.', nl: 'Gebruik hoogstens twee decimalen.' },
   whole_number: { en: 'Enter a whole number.', nl: 'Vul een heel getal in.' },
   cas_format: { en: 'A CAS number looks like 67-64-1.', nl: 'Een CAS-nummer ziet eruit als 67-64-1.' },

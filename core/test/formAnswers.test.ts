@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { answerEdit, countingAnswers } from '../src/forms/answers';
 import { completeness, isIncomplete, isReviewDue } from '../src/forms/completeness';
 import { contradictionAt } from '../src/forms/contradictions';
-import type { Question } from '../src/forms/definition';
-import { describeSections, earlierAnswers } from '../src/forms/describe';
+import { helpFor, type Question } from '../src/forms/definition';
+import { describeSections, earlierAnswers, holdsInjuryData } from '../src/forms/describe';
 import { asTyped, readTyped } from '../src/forms/typedAnswer';
 import { openCase, question, sectionOf } from './support/forms';
 
@@ -45,6 +45,34 @@ describe('hidden answers', () => {
       JSON.stringify(describeSections(incident.sheet(), { ...english, injuryData }));
     expect(text(false)).not.toMatch(/Jan"|Lost-time|Declined/);
     expect(text(true)).toMatch(/Lost-time accident.*Declined.*"Jan"/);
+  });
+
+  test('so are the answers to custom questions that only an absence brings up', () => {
+    const incident = openCase();
+    incident.publish(
+      sectionOf(
+        question('visited', 'Visited at home', { when: { key: 'cannotDoOwnWork', is: ['yes'] } }),
+        question('flowers', 'Brought flowers', { when: { key: 'visited' } }),
+        question('rain', 'Rain'),
+      ),
+    );
+    incident.addChild('injury', { absent: 'yes' });
+    incident.answer({ visited: 'yes', flowers: 'yes', rain: 'no' });
+    expect(countingAnswers(incident.sheet()).standardFields).toEqual({ rain: 'no' });
+    expect(countingAnswers(incident.sheet(), { injuryData: true }).standardFields).toEqual({
+      visited: 'yes',
+      flowers: 'yes',
+      rain: 'no',
+    });
+  });
+
+  test('a written reason is health data, unless its duty concerns a release', () => {
+    const incident = openCase();
+    const text = () => JSON.stringify(describeSections(incident.sheet(), english));
+    incident.addChild('notice', { party: 'environment_agency', reason: 'Only rainwater' });
+    expect([text().includes('Only rainwater'), holdsInjuryData(incident.sheet())]).toEqual([true, false]);
+    incident.addChild('notice', { party: 'inspectorate', reason: 'Only a bruise' });
+    expect([text().includes('Only a bruise'), holdsInjuryData(incident.sheet())]).toEqual([false, true]);
   });
 
   test('the admin switch hides injury type and body part', () => {
@@ -215,6 +243,24 @@ describe('bad input', () => {
     ['costEstimate', '0,1234', 'two_decimals'],
   ])('%s %j reads as %j', (key, text, expected) => {
     expect(read(asked(key), text)).toBe(expected);
+  });
+
+  test('the hint on fall protection comes from 2.5 m', () => {
+    expect([undefined, 2.49, 2.5].map((height) => helpFor(asked('fallHeight'), height)?.en)).toEqual([
+      undefined,
+      undefined,
+      'From 2.5 m, fall protection is always required.',
+    ]);
+  });
+
+  test('a return to work is flagged until its day has come', () => {
+    const incident = openCase();
+    const id = incident.addChild('injury', { returnedOn: '2027-02-01' });
+    expect(
+      ['2027-01-31', '2027-02-01'].map(
+        (today) => contradictionAt(incident.person(id, today), 'returnedOn')?.en,
+      ),
+    ).toEqual(['This date is in the future.', undefined]);
   });
 
   test('money is shown as it would be typed', () => {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { CaseSheet } from '../src/forms/caseSheet';
 import { describeFlag, openFlags, registerGrounds } from '../src/forms/legal/flags';
 import { openCase } from './support/forms';
 
@@ -60,7 +61,31 @@ test.each([
   expect(person.placeOf('caseClassReason') !== undefined).toBe('caseClass' in fields);
 });
 
+test('a class that was picked earlier does not hide a death', () => {
+  const incident = openCase();
+  const person = incident.person(incident.addChild('injury', { caseClass: 'mtc', died: 'yes' }));
+  expect([person.caseClass, person.placeOf('caseClassReason')]).toEqual(['fat', undefined]);
+});
+
 describe('flags in the Netherlands', () => {
+  test('a fatal incident stays flagged while none of its injured persons is marked as dead', () => {
+    const incident = openCase({ severity: 'fatal' });
+    incident.addChild('injury', { treatment: 'first_aid' });
+    incident.addChild('injury', { treatment: 'outpatient' });
+    expect(openFlags(incident.sheet()).map((flag) => describeFlag(flag, 'en'))).toEqual([
+      'Probably reportable: classed as fatal. Tell the Arbeidsinspectie at once.',
+    ]);
+  });
+
+  test('an imported incident is flagged once someone works on its form', () => {
+    const { library, file, today } = openCase({ anyoneHurt: 'yes' }).sheet();
+    const flags = (formId?: string) =>
+      openFlags(
+        new CaseSheet(library, { incident: { ...file.incident, importId: 'import', formId } }, today),
+      );
+    expect([flags().length, flags(library.current.id).length]).toEqual([0, 1]);
+  });
+
   test.each([
     [{ treatment: 'admitted' }, ['inspectorate probable']],
     [{ treatment: 'outpatient', permanent: 'no' }, []],

@@ -78,6 +78,8 @@ test('the server checks answers as the device does', async () => {
     'standardFields.rootCauses': ['human_error'],
     'standardFields.toolboxOn': '2027-02-30',
     'standardFields.depth': 'deep',
+    'industryFields.loadKg': '1.250',
+    'industryFields.quantity': 20,
   };
   const results = await admin.push(
     Object.entries(wrong).map(([field, value]) => ({
@@ -90,10 +92,14 @@ test('the server checks answers as the device does', async () => {
   expect(results.map(({ error }) => error?.code)).toEqual([
     'cas_check_digit',
     'too_small',
-    'invalid',
+    'not_an_option',
     'invalid_date',
-    'invalid',
+    'not_a_number',
+    'not_a_number',
+    'industry_quantity',
   ]);
+
+  expect(results[2]?.error?.message).toMatch(/^Use one of these codes: organisation, incompatible_goals, /);
 
   await admin.edit('incident', recordId, { standardFields: { lmra: true, likelihood: 3, ownNote: 'kept' } });
   expect((await admin.all('incident'))[0]?.standardFields).toEqual({
@@ -130,4 +136,38 @@ test('two people who fill in different questions offline both keep their work, a
     recovered: 8,
     medium: ['soil', 'sewer'],
   });
+});
+
+test('another system may name an option by its words, and send a number as text', async () => {
+  const { admin } = await registerTeam(server.url);
+  const incidentId = await admin.report({
+    standardFields: {
+      workRelation: 'at work',
+      vcaDiploma: 'B-VCA',
+      project: 2027014,
+      medium: ['Riool', 'surface water'],
+    },
+    industryFields: { adrClass: 4.1, packingGroup: 'II', access: 'MEWP', fallHeight: '2,8', unNumber: 1203 },
+  });
+  await admin.create('injury', { incidentId, treatment: 'first aid', bodyParts: [53], workDaysLost: '3' });
+  expect(await admin.all('incident')).toMatchObject([
+    {
+      standardFields: {
+        workRelation: 'at_work',
+        vcaDiploma: 'b_vca',
+        project: '2027014',
+        medium: ['sewer', 'surface_water'],
+      },
+      industryFields: {
+        adrClass: '4_1',
+        packingGroup: 'ii',
+        access: 'mewp',
+        fallHeight: 2.8,
+        unNumber: '1203',
+      },
+    },
+  ]);
+  expect(await admin.all('injury')).toMatchObject([
+    { treatment: 'first_aid', bodyParts: ['53'], workDaysLost: 3 },
+  ]);
 });

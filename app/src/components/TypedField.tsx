@@ -1,4 +1,4 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import { Suspense, useEffect, useState, type ReactNode } from 'react';
 import type { FieldProps } from './Field';
 import type { IconName } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -8,6 +8,8 @@ export type TypedValueProps = FieldProps & {
   value: string | undefined;
   /** Gets `undefined` while the field is empty or can't be read, so a form never saves a value that is not shown. */
   onChange: (value: string | undefined) => void;
+  /** Told whether the field was left with something in it that is no value. */
+  onUnreadable?: (unreadable: boolean) => void;
   disabled?: boolean;
 };
 
@@ -31,6 +33,7 @@ type Props = TypedValueProps & {
 export function TypedField({
   value,
   onChange,
+  onUnreadable,
   disabled,
   error,
   parse,
@@ -45,6 +48,7 @@ export function TypedField({
   const [picking, setPicking] = useState(false);
   const staysUnreadable = !focused && value === undefined && !!typed?.trim() && parse(typed) === undefined;
   const tidy = value === undefined ? '' : format(value);
+  useEffect(() => onUnreadable?.(staysUnreadable), [onUnreadable, staysUnreadable]);
 
   function type(text: string) {
     setTyped(text);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Answer } from '../records/kind';
 import { day, failWith, instant, text, textLimits } from '../records/values';
-import { optionsOf, type Question } from './definition';
+import { parseNumber } from '../text/parseNumber';
+import { optionsOf, type Option, type Question } from './definition';
 
 const SHORT_ANSWER_LIMIT = 500;
 const LARGEST_NUMBER = 1e12;
@@ -19,15 +20,37 @@ function checkUnNumber(payload: z.core.ParsePayload<string>): void {
   if (!/^(\d{4})?$/.test(payload.value)) failWith(payload, 'un_number');
 }
 
-/** Other systems send `true` for yes and `3` for the option "3". */
-function asCode(value: unknown): unknown {
+const simplified = (words: string) => words.toLowerCase().replace(/[\s_.,'()-]+/g, '_');
+
+/** Other systems send `true` for yes, `3` for the option "3", and "Main contractor" for `main_contractor`. */
+function asCode(options: readonly Option[], value: unknown): unknown {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  return typeof value === 'number' ? String(value) : value;
+  const given = asText(value);
+  if (typeof given !== 'string' || !given || options.some(({ code }) => code === given)) return given;
+  const wanted = simplified(given);
+  const meant =
+    options.find(({ code }) => simplified(code) === wanted) ??
+    options.find(({ label }) => simplified(label.en) === wanted || simplified(label.nl) === wanted);
+  return meant?.code ?? given;
+}
+
+const asText = (value: unknown) => (typeof value === 'number' ? String(value) : value);
+
+function asNumber(value: unknown, payload: z.core.ParsePayload): unknown {
+  if (typeof value !== 'string') return value;
+  const parsed = parseNumber(value);
+  return parsed.kind === 'number' ? parsed.value : failWith(payload, 'not_a_number');
 }
 
 export function optionSchema(question: Question): z.ZodType<string> {
-  const codes = optionsOf(question).map(({ code }) => code);
-  return z.preprocess(asCode, z.enum(codes));
+  const options = optionsOf(question);
+  const codes = options.map(({ code }) => code);
+  return z.preprocess(
+    (value) => asCode(options, value),
+    z.string().check((payload) => {
+      if (!codes.includes(payload.value)) failWith(payload, 'not_an_option', { codes: codes.join(', ') });
+    }),
+  );
 }
 
 function build(question: Question): z.ZodType<Answer> {
@@ -42,11 +65,11 @@ function build(question: Question): z.ZodType<Answer> {
     case 'incidents':
       return z.array(z.guid());
     case 'number':
-      return z.number().min(min).max(max);
+      return z.preprocess(asNumber, z.number().min(min).max(max));
     case 'int':
-      return z.number().min(min).max(max).check(checkWhole);
+      return z.preprocess(asNumber, z.number().min(min).max(max).check(checkWhole));
     case 'money':
-      return z.number().min(0).max(max).check(checkWhole);
+      return z.preprocess(asNumber, z.number().min(0).max(max).check(checkWhole));
     case 'date':
       return day;
     case 'datetime':
@@ -55,9 +78,10 @@ function build(question: Question): z.ZodType<Answer> {
       return text(textLimits.description);
     case 'member':
     case 'person':
-    case 'text':
-      if (!question.format) return text(SHORT_ANSWER_LIMIT);
-      return text(SHORT_ANSWER_LIMIT).check(question.format === 'cas' ? checkCas : checkUnNumber);
+    case 'text': {
+      const checks = question.format ? [question.format === 'cas' ? checkCas : checkUnNumber] : [];
+      return z.preprocess(asText, text(SHORT_ANSWER_LIMIT).check(...checks));
+    }
   }
 }
 

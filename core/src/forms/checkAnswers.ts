@@ -1,3 +1,4 @@
+import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
 import type { Step } from '../records/kind';
 import { parseOrRefuse } from '../records/values';
@@ -19,6 +20,8 @@ export function checkAnswers({ after, touched, records }: Step<Incident>): void 
     const map = answerMaps.find((name) => name === root);
     const value = map && after[map][key];
     if (!map || value === undefined) continue;
+    // `quantity` is the environment block's. Kept here, an amount of dangerous goods would raise no flag.
+    if (field === 'industryFields.quantity') throw new Refusal('industry_quantity', { field });
 
     const fits = (question: Question) => answerSchema(question).safeParse(value).success;
     let question = BUILT_IN_PLACES.get(key)?.[0]?.question;

@@ -77,10 +77,10 @@ const INJURY_CHECKS: Checks<InjurySheet> = new Map(
       exceeds(person.incident.day, person.text('absenceFrom')) && BEFORE_INCIDENT,
     returnedOn(person: InjurySheet) {
       const returnedOn = person.text('returnedOn');
-      if (exceeds(person.incident.day, returnedOn)) return BEFORE_INCIDENT;
       return (
-        exceeds(person.text('absenceFrom'), returnedOn) &&
-        label('This is before the first day absent.', 'Dit is vóór de eerste verzuimdag.')
+        outsideCase(person.incident, returnedOn) ||
+        (exceeds(person.text('absenceFrom'), returnedOn) &&
+          label('This is before the first day absent.', 'Dit is vóór de eerste verzuimdag.'))
       );
     },
     workDaysLost: (person: InjurySheet) =>

@@ -36,6 +36,8 @@ export type Question = {
   type: QuestionType;
   label: Label;
   help?: Label;
+  /** The help concerns only answers of this size or more. */
+  helpFrom?: number;
   options?: Option[];
   /** Counts for completeness while it is shown. */
   need?: boolean;
@@ -68,6 +70,9 @@ export const optionsOf = (question: Question): Option[] =>
 
 /** A custom form need not be translated: the other language stands in. */
 export const labelIn = (label: Label, language: Language) => label[language] || label.en || label.nl;
+
+export const helpFor = ({ help, helpFrom }: Question, value: Answer | undefined) =>
+  helpFrom === undefined || (typeof value === 'number' && value >= helpFrom) ? help : undefined;
 
 export const isAnswered = (value: Answer | undefined): value is Answer =>
   value !== undefined && value !== '' && !(Array.isArray(value) && value.length === 0);

@@ -140,6 +140,17 @@ export function describePerson(person: InjurySheet, wording: Wording): Described
     .flatMap(({ question }) => describeAnswer(question.key, question, person.value(question.key), wording));
 }
 
+/** A written reason for not notifying is often about someone's injury, unless the duty concerns a release. */
+const mayTellOfInjury = ({ notifiedAt, party }: Notice) =>
+  !notifiedAt && party !== 'environment_agency' && party !== 'ilt';
+
+/** Whether an export with injury data says more than one without. */
+export function holdsInjuryData(sheet: CaseSheet): boolean {
+  const count = (injuryData: boolean) =>
+    describeSections(sheet, { language: 'en', injuryData }).flatMap(({ answers }) => answers).length;
+  return sheet.people.length > 0 || count(true) > count(false);
+}
+
 /** Everything that counts, as labelled text. Severity and "anyone hurt" are the incident's own, and left out. */
 export function describeSections(
   sheet: CaseSheet,
@@ -165,9 +176,8 @@ export function describeSections(
     title: t('person', { number: index + 1 }),
     answers: describePerson(person, wording),
   }));
-  // A written reason for not notifying is often about someone's injury.
   const notices = (sheet.file.notices ?? [])
-    .filter(({ notifiedAt }) => injuryData || notifiedAt)
+    .filter((notice) => injuryData || !mayTellOfInjury(notice))
     .map((notice) => ({
       key: notice.id,
       label: partyLabels[notice.party][wording.language],

@@ -10,7 +10,7 @@ export type CaseClass = 'fat' | 'lwc' | 'rwc' | 'mtc' | 'fac';
 /** Worst first. */
 export const CASE_CLASSES: readonly CaseClass[] = ['fat', 'lwc', 'rwc', 'mtc', 'fac'];
 
-const PLACES = placesOf([INJURY]);
+export const INJURY_PLACES = placesOf([INJURY]);
 
 function weekdaysFrom(first: Day, days: number): number {
   const weekday = new Date(first).getUTCDay();
@@ -51,7 +51,11 @@ const RULES: Rules<InjurySheet> = {
     survived: (person) => yesIf(!person.is('died', 'yes')),
     classOverridden: (person) => yesIf(person.caseClass !== derivedClass(person)),
   }),
-  fixed: formulas({ calendarDaysLost: (person) => absence(person)?.days }),
+  fixed: formulas({
+    calendarDaysLost: (person) => absence(person)?.days,
+    // A class that was picked while the person lived must not hide a later death.
+    caseClass: (person) => (person.is('died', 'yes') ? 'fat' : undefined),
+  }),
   proposed: formulas({
     died(person) {
       if (person.stored('diedOn')) return 'yes';
@@ -90,7 +94,7 @@ export class InjurySheet extends Sheet {
   }
 
   places(key: string) {
-    return PLACES.get(key);
+    return INJURY_PLACES.get(key);
   }
 
   stored(key: string) {

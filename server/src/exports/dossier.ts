@@ -26,9 +26,12 @@ export interface Dossier {
   members: Member[];
   /** The incidents that its answers point to. */
   related: Incident[];
-  /** Without those that are still on their way. */
-  photos: Uint8Array[];
+  /** The incident's photos and its actions' evidence, by path; `undefined` while one is still on its way. */
+  photos: ReadonlyMap<string, Uint8Array | undefined>;
 }
+
+/** An incident can have any number of actions, and a document is made in memory. */
+const MOST_PHOTOS = 50;
 
 export async function readDossier(services: Services, actor: Actor, incidentId: string): Promise<Dossier> {
   const { db } = services;
@@ -46,13 +49,16 @@ export async function readDossier(services: Services, actor: Actor, incidentId: 
   const answeredIds = Object.values(incident.standardFields)
     .flat()
     .flatMap((answer) => id.safeParse(answer).data ?? []);
-  const photos = await Promise.all(incident.photoPaths.map((path) => readMedia(services, actor, path)));
+  const paths = [...incident.photoPaths, ...file.actions.flatMap(({ evidencePaths }) => evidencePaths)];
+  const photos = await Promise.all(
+    paths.slice(0, MOST_PHOTOS).map(async (path) => [path, await readMedia(services, actor, path)] as const),
+  );
   return {
     organisation,
     sheet: new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())),
     analyses: await listChildren(db, orgId, 'analysis', incidentId),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),
-    photos: photos.filter((photo) => photo !== undefined),
+    photos: new Map(photos),
   };
 }

@@ -1,6 +1,7 @@
-import { describeSections } from '@incident/core/forms/describe';
+import { describeSections, holdsInjuryData } from '@incident/core/forms/describe';
 import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
+import type { YesNoUnknown } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
 import { isOverdue } from '@incident/core/rules/status';
 import { factsOf, summarise } from '@incident/core/sharing/summary';
@@ -12,6 +13,7 @@ import {
   analysisMethodLabels,
   controlLevelLabels,
   priorityLabels,
+  yesNoUnknownLabels,
 } from '@incident/core/text/vocabulary';
 import type { Block, DocumentModel } from '../documents/model';
 import type { Dossier } from './dossier';
@@ -54,6 +56,23 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
     ];
   }
 
+  function pictures(paths: readonly string[]): Block[] {
+    const read = paths.filter((path) => photos.has(path));
+    const images = read
+      .flatMap((path) => photos.get(path) ?? [])
+      .map((bytes, index) => ({ bytes, description: t('photo', { number: index + 1 }) }));
+    const note = (key: 'photosMissing' | 'photosLeftOut', count: number): Block[] =>
+      count ? [{ type: 'paragraph', muted: true, text: t(key, { count }) }] : [];
+    return [
+      ...(images.length ? [{ type: 'images', images } as const] : []),
+      ...note('photosMissing', read.length - images.length),
+      ...note('photosLeftOut', paths.length - read.length),
+    ];
+  }
+
+  const evidenceOf = ({ title, evidencePaths }: Action): Block[] =>
+    evidencePaths.length ? [{ type: 'heading', level: 2, text: title }, ...pictures(evidencePaths)] : [];
+
   function actionRow(action: Action): string[] {
     const { controlLevel, completedAt } = action;
     const level = controlLevel && t('controlLevel', { level: controlLevelLabels[controlLevel][language] });
@@ -67,7 +86,9 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
   }
 
   const summary = summarise({ incident, organisation, site, actions: sheet.actions }, language);
+  const hurt = sheet.text('anyoneHurt') as YesNoUnknown | undefined;
   const details = factsOf(
+    [t('anyoneHurt'), hurt && yesNoUnknownLabels[hurt][language]],
     [
       t('address'),
       address && incident.addressSource === 'approximate' ? t('approximate', { address }) : address,
@@ -98,12 +119,6 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
     },
   });
 
-  const images = photos.map((bytes, index) => ({ bytes, description: t('photo', { number: index + 1 }) }));
-  const missing = incident.photoPaths.length - photos.length;
-  const pictures: Block[] = images.length ? [{ type: 'images', images }] : [];
-  if (missing)
-    pictures.push({ type: 'paragraph', muted: true, text: t('photosMissing', { count: missing }) });
-
   const columns = [
     { label: t('action'), weight: 3 },
     { label: t('owner'), weight: 1.5 },
@@ -117,17 +132,19 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
     title: incident.title,
     subtitle: `${summary.heading} · ${t('exported', { date: date(sheet.today) })}`,
     language,
-    footer: injuryData && sheet.people.length ? `${summary.heading} · ${t('healthData')}` : summary.heading,
+    footer:
+      injuryData && holdsInjuryData(sheet) ? `${summary.heading} · ${t('healthData')}` : summary.heading,
     blocks: [
       { type: 'fields', fields: [...summary.facts, ...details] },
       ...section(
         t('description'),
         incident.description ? [{ type: 'paragraph', text: incident.description }] : [],
       ),
-      ...section(t('photos'), pictures),
+      ...section(t('photos'), pictures(incident.photoPaths)),
       ...answers.flatMap(({ title, answers: fields }) => section(title, [{ type: 'fields', fields }])),
       ...section(t('analyses'), analyses.flatMap(describeAnalysis)),
       ...section(t('actions'), rows.length ? [{ type: 'table', columns, rows }] : []),
+      ...section(t('evidence'), sheet.actions.flatMap(evidenceOf)),
     ],
   };
 }

@@ -63,11 +63,32 @@ describe.each(documentFormats)('an export to %s', (format) => {
     expect((await exported(admin, id, '&language=nl')).text).toContain('Directe oorzaak Worn thread');
   });
 
+  it("holds each action's evidence, and says how many photos did not fit", async () => {
+    const admin = await registerAdmin(server.url);
+    const id = await admin.report();
+    const photoId = randomUUID();
+    const actionId = await addAction(admin, id, { evidencePaths: [`media/${photoId}`] });
+    await admin.upload('action', actionId, await testPhoto(), { id: photoId });
+    for (let count = 0; count < 5; count++) {
+      await addAction(admin, id, {
+        title: 'Sort the clamps',
+        evidencePaths: Array.from({ length: 10 }, () => `media/${randomUUID()}`),
+      });
+    }
+    const { text, images } = await exported(admin, id);
+    expect(images).toBe(1);
+    expect(text).toMatch(
+      /Evidence Fit toe boards .*9 photos have not arrived yet\. 1 more photo is in the app\./,
+    );
+  });
+
   it('leaves injured persons out unless they are asked for', async () => {
     const admin = await registerAdmin(server.url);
-    const id = await admin.report({ anyoneHurt: 'yes' });
+    const id = await admin.report({ anyoneHurt: 'yes', 'standardFields.injuryType': 'fracture' });
     await admin.create('injury', { incidentId: id, personName: 'Piet Jansen', injuryType: '020' });
-    expect((await exported(admin, id)).text).not.toMatch(/Piet|fracture/i);
+    const { text } = await exported(admin, id);
+    expect(text).toContain('Anyone hurt Yes');
+    expect(text).not.toMatch(/Piet|fracture/i);
     expect((await exported(admin, id, '&injuries=true')).text).toMatch(/Piet Jansen.*fracture/i);
   });
 

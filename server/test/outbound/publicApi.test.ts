@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { callsPerMinute } from '../../src/publicApi/capability';
 import { Client, incidentFields, registerAdmin } from '../support/client';
 import { startReceiver } from '../support/receiver';
-import { addAction, addWebhook, closeIncident, daysFromToday, keyClient, setUp } from './setUp';
+import { addAction, addWebhook, closeIncident, customForm, daysFromToday, keyClient, setUp } from './setUp';
 
 type Page = { items: Incident[]; next: string | null };
 const incidents = '/api/v1/incidents';
@@ -128,6 +128,8 @@ describe('the public API', () => {
       anyoneHurt: 'yes',
       'standardFields.client': 'Port of Rotterdam',
       'standardFields.vcaClass': 'lost_time',
+      'standardFields.personName': 'Piet Jansen',
+      'standardFields.treatment': 'admitted',
       'industryFields.atHeight': 'no',
       'industryFields.fallHeight': 2.8,
     });
@@ -142,6 +144,20 @@ describe('the public API', () => {
       atHeight: 'yes',
       fallHeight: 2.8,
     });
+  });
+
+  it('gives answers that arrive after their form was replaced', async () => {
+    const { api, admin } = await withKey();
+    const formId = await admin.create('form', customForm(1, 'Crane number'));
+    const id = await admin.report();
+    await admin.edit('organisation', admin.orgId, { standardProfile: 'vca', industry: 'logistics' });
+    const answers = {
+      standardFields: { craneNumber: 'K-7', hazard: 'lifting' },
+      industryFields: { workType: 'lifting', loadKg: 800 },
+    };
+    await admin.edit('incident', id, { ...answers, 'answerForms.craneNumber': formId });
+    const { standardFields, industryFields } = await api.ok<Incident>('GET', `${incidents}/${id}`);
+    expect({ standardFields, industryFields }).toEqual(answers);
   });
 
   it('keeps to its own organisation, and gives no e-mail addresses', async () => {

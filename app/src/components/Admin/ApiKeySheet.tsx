@@ -6,7 +6,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { integrationsText } from '../../i18n/integrations';
 import { useText } from '../../i18n/useText';
 import { TextField } from '../TextField';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../FormSheet';
 
 export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
   const t = useText(integrationsText);
@@ -24,6 +24,7 @@ export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose
   return (
     <FormSheet
       title={t('addKey')}
+      edited={label !== ''}
       busy={busy}
       error={errorBesides('label')}
       secret={{ label: t('key'), value: key }}

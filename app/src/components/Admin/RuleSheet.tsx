@@ -19,7 +19,7 @@ import { useRecords } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
 import { SelectField } from '../SelectField';
 import { TextField } from '../TextField';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../FormSheet';
 import { typedNumber } from './typedNumber';
 
 type Form = Omit<NewRule, 'effect'> & {
@@ -77,6 +77,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
   return (
     <FormSheet
       title={t('addRule')}
+      edited={form !== blank}
       busy={busy}
       error={errorBesides(...effectFields)}
       onSave={() => run(create)}

@@ -10,7 +10,7 @@ import { save } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
 import { TextField } from '../TextField';
 import { Toggle } from '../Toggle';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../FormSheet';
 import { typedNumber } from './typedNumber';
 
 const COORDINATE_DIGITS = 7;
@@ -53,6 +53,7 @@ export function SiteSheet({ site, onClose }: { site?: Site; onClose: () => void 
   return (
     <FormSheet
       title={site?.name ?? t('addSite')}
+      edited={form !== found}
       busy={busy}
       error={errorBesides('name', 'address', 'lat', 'lng')}
       onSave={() => run(store)}

@@ -8,7 +8,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { ChoiceChips } from '../ChoiceChips';
 import { TextField } from '../TextField';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../FormSheet';
 
 export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
   const t = useText(integrationsText);
@@ -27,6 +27,7 @@ export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClos
   return (
     <FormSheet
       title={t('addWebhook')}
+      edited={url !== ''}
       busy={busy}
       error={errorBesides('url')}
       secret={{ label: t('secret'), value: secret }}

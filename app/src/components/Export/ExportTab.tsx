@@ -1,3 +1,4 @@
+import { holdsInjuryData } from '@incident/core/forms/describe';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
@@ -6,7 +7,8 @@ import { commonText } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { exportText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
-import { useChildren, useSyncState } from '../../store/records';
+import { useCaseSheet } from '../../store/forms';
+import { useSyncState } from '../../store/records';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { TabPage } from '../IncidentDetail/TabPage';
@@ -26,7 +28,7 @@ export default function ExportTab({ incident }: TabProps) {
   const { run, busy, error } = useAttempt();
   const [chosen, setChosen] = useState<Format>('pdf');
   const [injuries, setInjuries] = useState(false);
-  const hasInjuries = useChildren('injury', incident.id).length > 0;
+  const hasInjuries = holdsInjuryData(useCaseSheet(incident));
   const unsent = useSyncState('incident', incident.id) !== 'synced';
   const { id, number } = incident;
 

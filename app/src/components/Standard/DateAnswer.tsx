@@ -9,15 +9,7 @@ import { useSaveAfterPause } from './useSaveAfterPause';
 
 type Draft = { value: string | undefined };
 
-export function DateAnswer({
-  question,
-  value,
-  stored,
-  onAnswer,
-  onUnsaved: _onUnsaved,
-  hint,
-  ...field
-}: ControlProps) {
+export function DateAnswer({ question, value, stored, onAnswer, onUnsaved, hint, ...field }: ControlProps) {
   const t = useText(standardText);
   const format = useFormat();
   const saveAfterPause = useSaveAfterPause();
@@ -41,6 +33,7 @@ export function DateAnswer({
   return (
     <Control
       {...field}
+      onUnreadable={onUnsaved}
       hint={proposal ? t('countsAs', { day: format.date(proposal) }) : hint}
       value={draft ? draft.value : textOf(value)}
       onChange={(typed) => {

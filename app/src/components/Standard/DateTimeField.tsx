@@ -1,6 +1,6 @@
 import { formatDate } from '@incident/core/text/format';
 import { dayIn, instantIn } from '@incident/core/time/calendar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useOrganisation } from '../../store/records';
@@ -14,7 +14,7 @@ import type { TypedValueProps } from '../TypedField';
 type Halves = { day?: string; time?: string };
 
 /** An instant, entered as a date and a time in the organisation's zone. */
-export function DateTimeField({ value, onChange, label, hint, error }: TypedValueProps) {
+export function DateTimeField({ value, onChange, onUnreadable, label, hint, error }: TypedValueProps) {
   const t = useText(standardText);
   const { timeZone } = useOrganisation();
   const [partial, setPartial] = useState<Halves>({});
@@ -31,6 +31,7 @@ export function DateTimeField({ value, onChange, label, hint, error }: TypedValu
   }
 
   const isHalf = !halves.day !== !halves.time;
+  useEffect(() => onUnreadable?.(isHalf), [onUnreadable, isHalf]);
   return (
     <Field label={label} hint={isHalf ? t('dateAndTime') : hint} error={error}>
       <Row wrap align="flex-start">

@@ -6,17 +6,14 @@ import type { Party } from '@incident/core/records/notice';
 import { useState } from 'react';
 import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
 import { formStatusText } from '../../i18n/formStatus';
 import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
+import { FormSheet } from '../FormSheet';
 import { Segments } from '../Segments';
-import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { DateTimeField } from './DateTimeField';
 
@@ -26,7 +23,6 @@ type Props = { sheet: CaseSheet; party?: Party; onClose: () => void };
 export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
   const t = useText(standardText);
   const status = useText(formStatusText);
-  const common = useText(commonText);
   const { options } = useFormat();
   const me = useMe();
   const attempt = useAttempt();
@@ -56,17 +52,14 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
     onClose();
   }
 
-  const otherError = attempt.errorBesides('party', 'notifiedAt', 'notifiedBy', 'reference', 'reason');
   return (
-    <Sheet
+    <FormSheet
       title={status('recordNotice')}
+      edited={reference !== '' || reason !== '' || notifiedBy !== me.name}
+      busy={attempt.busy}
+      error={attempt.errorBesides('party', 'notifiedAt', 'notifiedBy', 'reference', 'reason')}
+      onSave={() => attempt.run(record)}
       onClose={onClose}
-      footer={
-        <>
-          {otherError && <Notice tone="danger" text={otherError} />}
-          <PillButton label={common('save')} busy={attempt.busy} onPress={() => attempt.run(record)} />
-        </>
-      }
     >
       <ChoiceChips
         label={t('party')}
@@ -114,6 +107,6 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
           onChangeText={setReason}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
-import { labelIn, type Question } from '@incident/core/forms/definition';
+import { helpFor, labelIn, type Question } from '@incident/core/forms/definition';
 import { describeValue } from '@incident/core/forms/describe';
 import type { Answer } from '@incident/core/records/kind';
-import { memo, use, useEffect, useState, type ComponentType } from 'react';
+import { use, useEffect, useState, type ComponentType } from 'react';
 import { standardText } from '../../i18n/standard';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -52,8 +52,7 @@ type Props = {
   onAnswer: (key: string, value: Answer | null) => Promise<unknown>;
 };
 
-/** Memoised: an answer redraws its own field, not the form. */
-export const QuestionField = memo(function QuestionField({
+export function QuestionField({
   id,
   question,
   value,
@@ -92,7 +91,7 @@ export const QuestionField = memo(function QuestionField({
   const { language } = wording;
   const label = labelIn(question.label, language);
   const error = failure ? describe(failure.cause) : contradiction;
-  const help = question.help && labelIn(question.help, language);
+  const help = helpFor(question, value);
 
   // A field with unsaved text stays, also if someone closes the incident meanwhile.
   if (readOnly && !unsaved) {
@@ -106,7 +105,7 @@ export const QuestionField = memo(function QuestionField({
   }
 
   const hasProposal = question.key === 'fullInvestigation' || question.key === 'caseClass';
-  const hint = [note, help].filter(Boolean).join(' ');
+  const hint = [note, help && labelIn(help, language)].filter(Boolean).join(' ');
   const Control = controlsByKey[question.key] ?? controlsByType[question.type];
   return (
     <Control
@@ -116,4 +115,4 @@ export const QuestionField = memo(function QuestionField({
       onUnsaved={setUnreadable}
     />
   );
-});
+}

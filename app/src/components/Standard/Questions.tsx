@@ -7,8 +7,8 @@ import type { InjurySheet } from '@incident/core/forms/injurySheet';
 import type { Answer } from '@incident/core/records/kind';
 import { staysOpenAfterClosing } from '@incident/core/rules/incidentEdits';
 import { describeWind } from '@incident/core/weather/describe';
-import { useCallback, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useLayoutEffect, useRef, type ComponentProps } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
@@ -37,6 +37,19 @@ type Props = {
   columns: boolean;
   onAnswer: (key: string, value: Answer | null) => Promise<unknown>;
 };
+
+/** Memoised: an answer redraws its own field, not the form. */
+const AnchoredField = memo(function AnchoredField({
+  testID,
+  style,
+  ...field
+}: ComponentProps<typeof QuestionField> & Pick<ViewProps, 'testID' | 'style'>) {
+  return (
+    <Anchor id={field.id} {...{ testID, style }}>
+      <QuestionField {...field} />
+    </Anchor>
+  );
+});
 
 /** The questions that one section asks now. */
 export function Questions({ partId, sheet, section, columns, onAnswer: give }: Props) {
@@ -73,29 +86,43 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
     return then?.label === now?.label && then?.value === now?.value ? undefined : t('answeredAs', then);
   }
 
-  function control(place: Place, id: string) {
+  function control(place: Place) {
     const { question } = place;
-    const { key } = question;
+    const { key, type } = question;
+    const id = `${partId}/${key}`;
+    const slot = { id, testID: `question-${key}`, style: styles.whole };
+    // The risk matrix asks for it together with the outcome.
+    if (key === 'likelihood') return null;
     if (key === 'potentialSeverity') {
       return (
-        <Anchor id={`${partId}/likelihood`}>
-          <RiskAnswer
-            severity={sheet.text(key)}
-            likelihood={sheet.text('likelihood')}
+        <Anchor key={key} {...slot}>
+          <Anchor id={`${partId}/likelihood`}>
+            <RiskAnswer
+              severity={sheet.text(key)}
+              likelihood={sheet.text('likelihood')}
+              readOnly={isLocked(key)}
+              onAnswer={onAnswer}
+            />
+          </Anchor>
+        </Anchor>
+      );
+    }
+    if (type === 'controls') {
+      return (
+        <Anchor key={key} {...slot}>
+          <ActionControls
+            question={question}
+            actions={incidentSheet?.actions ?? []}
             readOnly={isLocked(key)}
-            onAnswer={onAnswer}
           />
         </Anchor>
       );
     }
-    if (question.type === 'controls') {
-      return (
-        <ActionControls question={question} actions={incidentSheet?.actions ?? []} readOnly={isLocked(key)} />
-      );
-    }
     return (
-      <QuestionField
-        {...{ id, question, onAnswer }}
+      <AnchoredField
+        key={key}
+        {...{ ...slot, question, onAnswer }}
+        style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
         value={sheet.value(key)}
         stored={sheet.stored(key)}
         note={noteFor(place)}
@@ -105,26 +132,7 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
     );
   }
 
-  return (
-    <View style={styles.grid}>
-      {sheet.asked(section).map((place) => {
-        const { key, type } = place.question;
-        const id = `${partId}/${key}`;
-        // The risk matrix asks for it together with the outcome.
-        if (key === 'likelihood') return null;
-        return (
-          <Anchor
-            key={key}
-            id={id}
-            testID={`question-${key}`}
-            style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
-          >
-            {control(place, id)}
-          </Anchor>
-        );
-      })}
-    </View>
-  );
+  return <View style={styles.grid}>{sheet.asked(section).map(control)}</View>;
 }
 
 const styles = StyleSheet.create({

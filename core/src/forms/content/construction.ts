@@ -48,6 +48,7 @@ export const CONSTRUCTION = section('construction', 'Construction', 'Bouw', [
     unit: 'm',
     min: 0,
     max: 1000,
+    helpFrom: 2.5,
     help: label(
       'From 2.5 m, fall protection is always required.',
       'Vanaf 2,5 m is valbeveiliging altijd verplicht.',

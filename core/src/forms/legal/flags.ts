@@ -37,10 +37,10 @@ function isSettled({ duty, grounds }: Flag, notices: readonly Notice[]): boolean
   );
 }
 
-/** Drafts and imported history raise no flags. */
+/** Drafts raise no flags, nor does imported history until someone works on its form. */
 export function flaggedDuties(sheet: CaseSheet): Flag[] {
-  const { status, importId } = sheet.file.incident;
-  return status === 'draft' || importId ? [] : dutiesOf(sheet);
+  const { status, importId, formId } = sheet.file.incident;
+  return status === 'draft' || (importId && !formId) ? [] : dutiesOf(sheet);
 }
 
 /** The flags that still need a notification or a written reason. */

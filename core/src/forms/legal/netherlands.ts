@@ -44,8 +44,8 @@ const UNCERTAIN_OUTCOMES: Ground<InjurySheet>[] = [
   ),
 ];
 
-const nobodyRecorded = (sheet: CaseSheet) =>
-  !sheet.people.length && !sheet.is('workRelation', 'commute', 'none');
+const isWorkRelated = (sheet: CaseSheet) => !sheet.is('workRelation', 'commute', 'none');
+const nobodyRecorded = (sheet: CaseSheet) => !sheet.people.length && isWorkRelated(sheet);
 const inTransport = (sheet: CaseSheet) => !sheet.is('operation', 'picking');
 const amountLost = (sheet: CaseSheet) => sheet.number('quantityLost');
 
@@ -63,7 +63,11 @@ export const NETHERLANDS: LegalRules = {
           'probable',
           'classed as fatal',
           'ingedeeld als dodelijk',
-          (sheet) => nobodyRecorded(sheet) && !sheet.file.incident.nearMiss && sheet.is('severity', 'fatal'),
+          (sheet) =>
+            sheet.is('severity', 'fatal') &&
+            !sheet.file.incident.nearMiss &&
+            isWorkRelated(sheet) &&
+            !sheet.people.some((person) => person.is('died', 'yes')),
         ),
         ground(
           'nobody_recorded',
