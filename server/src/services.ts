@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { sessionFinder } from './accounts/sessions';
 import { capabilities } from './capabilities';
 import { openDatabase, readStoreInfo, type Migrations } from './db/open';
 import type { Db } from './db/tables';
@@ -19,6 +20,7 @@ export interface Services {
   writer: Writer;
   jobs: JobRunner;
   commits: CommitWatcher;
+  sessions: ReturnType<typeof sessionFinder>;
   /** A random key made with the store, for signing what the server hands out. */
   secret: string;
   /** The clock, in milliseconds. Tests bring their own. */
@@ -51,6 +53,7 @@ export async function openServices(
     db,
     files,
     commits: new CommitWatcher(db, log),
+    sessions: sessionFinder(db),
     secret: await readStoreInfo(db, 'secret'),
     now,
     port: settings.PORT,

@@ -3,7 +3,10 @@ import type { Member } from '@incident/core/records/member';
 import type { Actor } from '@incident/core/rules/roles';
 import type { Watermark } from '@incident/core/sync/protocol';
 import { DAY } from '@incident/core/time/calendar';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { isAmong } from '../db/dialects';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
 import { hashToken, newToken } from './secrets';
@@ -44,16 +47,39 @@ export async function endOtherSessions(db: Db, uid: string, token: string) {
     .execute();
 }
 
+interface SessionRow {
+  token_hash: string;
+  expires_at: number;
+  epoch: string;
+  seq: number;
+  data: string | null;
+}
+
+// The `|| ''` keeps the planners to one lookup by id for each member.
+const findSessions = statement(
+  ({ hashes }: { hashes: string }, db) => sql<SessionRow>`
+    select s.token_hash, s.expires_at, o.epoch, o.seq, r.data
+    from sessions s cross join organisations o cross join records r
+    where ${isAmong(db, 's.token_hash', hashes)} and o.id = s.org_id
+    and r.org_id = s.org_id and r.id = s.uid and r.entity || '' = 'member'`,
+);
+
+/** Requests that arrive together share one query. Nothing is remembered. */
+export function sessionFinder(db: Db) {
+  return new DataLoader<string, SessionRow | undefined>(
+    async (hashes) => {
+      const rows = await findSessions(db, { hashes: JSON.stringify(hashes) });
+      const byHash = new Map(rows.map((row) => [row.token_hash, row]));
+      return hashes.map((hash) => byHash.get(hash));
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch), maxBatchSize: 250 },
+  );
+}
+
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
-export async function requireSession({ db, now }: Services, token: string): Promise<Session> {
+export async function requireSession({ db, sessions, now }: Services, token: string): Promise<Session> {
   const tokenHash = hashToken(token);
-  // Written out, because building it anew for every request costs several times as much as running it.
-  const { rows } = await sql<{ expires_at: number; epoch: string; seq: number; data: string | null }>`
-    select s.expires_at, o.epoch, o.seq, r.data from sessions s
-    join organisations o on o.id = s.org_id
-    join records r on r.org_id = s.org_id and r.id = s.uid and r.entity = 'member'
-    where s.token_hash = ${tokenHash}`.execute(db);
-  const [row] = rows;
+  const row = await sessions.load(tokenHash);
   if (!row?.data || row.expires_at <= now()) throw new Refusal('unauthorized');
 
   const member: Member = JSON.parse(row.data);

@@ -1,5 +1,6 @@
 import type { NewRule, Rule } from '@incident/core/integrations/automation';
 import type { Migrations } from '../db/open';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 
 declare module '../db/tables' {
@@ -33,13 +34,12 @@ export const ruleMigrations: Migrations = {
   },
 };
 
+const findRules = statement(({ orgId }: { orgId: string }, db) =>
+  db.selectFrom('automation_rules').selectAll().where('org_id', '=', orgId).orderBy('created_at'),
+);
+
 export async function listRules(db: Db, orgId: string): Promise<Rule[]> {
-  const rows = await db
-    .selectFrom('automation_rules')
-    .selectAll()
-    .where('org_id', '=', orgId)
-    .orderBy('created_at')
-    .execute();
+  const rows = await findRules(db, { orgId });
   return rows.map(({ id, definition, active, author_uid }) => ({
     ...(JSON.parse(definition) as NewRule),
     id,

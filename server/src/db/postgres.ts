@@ -1,6 +1,15 @@
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { statementNames } from './statement';
+
+/** Kysely sends every query without a name, and PostgreSQL would parse and plan each one anew. */
+function keepPlans(client: pg.PoolClient) {
+  const query = client.query.bind(client);
+  Object.assign(client, {
+    query: (text: string, values: unknown[]) => query({ text, values, name: statementNames.get(text) }),
+  });
+}
 
 export function postgresDialect(connectionString: string, log: Logger): Dialect {
   // Our big integers are counters and milliseconds, far below 2^53.
@@ -10,6 +19,6 @@ export function postgresDialect(connectionString: string, log: Logger): Dialect 
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 15_000 });
   // Without listeners, a restart of the database would end this process. The pool reconnects by itself.
   pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', (client) => keepPlans(client.on('error', () => undefined)));
   return new PostgresDialect({ pool });
 }

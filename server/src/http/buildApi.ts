@@ -76,6 +76,8 @@ export async function buildApi(services: Services): Promise<Api> {
   await api.register(helmet, securityHeaders(settings.PUBLIC_URL?.startsWith('https:') ?? false));
   await api.register(compress, {
     encodings: ['br', 'gzip'],
+    // Below this, compressing saves a packet or two and costs more than all the rest of the request.
+    threshold: 4096,
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 }, chunkSize: 256 * 1024 },
     zlibOptions: { level: 3, chunkSize: 256 * 1024 },
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chunks } from '../db/chunks';
+import { bulkInsert } from '../db/bulkInsert';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
 import type { JobRow } from './tables';
@@ -36,6 +36,8 @@ export interface JobOptions {
   orgId?: string;
   /** The incident or other record that the payload tells of. Deleting that record drops the job. */
   aboutId?: string;
+  /** Only a few jobs of one lane run at once, so a slow lane holds up no other. */
+  lane?: string;
   runAt?: number;
 }
 
@@ -46,20 +48,18 @@ export function jobRow<Payload>(kind: JobKind<Payload>, payload: Payload, option
     payload: JSON.stringify(payload),
     org_id: options.orgId ?? null,
     about_id: options.aboutId ?? null,
+    lane: options.lane ?? '',
     run_at: options.runAt ?? 0,
     attempts: 0,
   };
 }
 
-export async function insertJobs(db: Db, rows: readonly JobRow[]) {
-  for (const part of chunks(rows)) {
-    await db
-      .insertInto('jobs')
-      .values(part)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
+export const insertJobs = bulkInsert<JobRow>((db, rows) =>
+  db
+    .insertInto('jobs')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing()),
+);
 
 /** Stores a job outside a write. Inside one use `write.enqueue`, which also starts it on commit. */
 export function enqueue<Payload>(db: Db, kind: JobKind<Payload>, payload: Payload, options?: JobOptions) {

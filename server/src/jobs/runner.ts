@@ -1,4 +1,6 @@
 import { setMaxListeners } from 'node:events';
+import { isAmong } from '../db/dialects';
+import { statement } from '../db/statement';
 import type { Services } from '../services';
 import type { JobKind, PeriodicTask } from './job';
 import type { JobRow } from './tables';
@@ -6,10 +8,24 @@ import type { JobRow } from './tables';
 const pollMilliseconds = 1000;
 const leaseMilliseconds = 15_000;
 const defaultConcurrency = 8;
+export const jobsPerLane = 8;
+
+type Place = Pick<JobRow, 'kind' | 'lane'>;
+
+const findDue = statement((given: { kind: string; now: number; fullLanes: string; room: number }, db) =>
+  db
+    .selectFrom('jobs')
+    .select(['id', 'lane'])
+    .where('kind', '=', given.kind)
+    .where('run_at', '<=', given.now)
+    .where(({ not }) => not(isAmong(db, 'lane', given.fullLanes)))
+    .orderBy('run_at')
+    .limit(given.room),
+);
 
 /** Runs stored jobs and periodic tasks. Any number of processes may share one database. */
 export class JobRunner {
-  private readonly running = new Map<string, { kind: string; done: Promise<void> }>();
+  private readonly running = new Map<string, Place & { done: Promise<void> }>();
   private readonly stopping = new AbortController();
   private readonly periodicDue = new Map<string, number>();
   private timers: NodeJS.Timeout[] = [];
@@ -62,47 +78,47 @@ export class JobRunner {
         this.roundWaiting = false;
         if (this.stopping.signal.aborted) return;
         for (const task of this.tasks) await this.startIfDue(task);
-        await this.startDueJobs();
+        for (const kind of this.kinds) await this.startDueJobs(kind);
       })
       .catch(this.logFault);
     return this.round;
   }
 
-  private track(id: string, kind: string, work: Promise<void>) {
+  private track(id: string, place: Place, work: Promise<void>) {
     const done = work.catch(this.logFault).finally(() => {
       this.running.delete(id);
       this.wake();
     });
-    this.running.set(id, { kind, done });
+    this.running.set(id, { ...place, done });
   }
 
-  private async startDueJobs() {
+  /** Looks again while it had to pass over jobs, since those may have hidden the jobs of other lanes. */
+  private async startDueJobs(kind: JobKind<never>): Promise<void> {
     const { db } = this.services;
-    for (const kind of this.kinds) {
-      const busy = [...this.running.values()].filter((job) => job.kind === kind.name).length;
-      const room = (kind.concurrency ?? defaultConcurrency) - busy;
-      if (room <= 0) continue;
-      const now = this.services.now();
-      const due = await db
-        .selectFrom('jobs')
-        .select('id')
-        .where('kind', '=', kind.name)
-        .where('run_at', '<=', now)
-        .orderBy('run_at')
-        .limit(room)
-        .execute();
-      const ids = due.map(({ id }) => id).filter((id) => !this.running.has(id));
-      if (ids.length === 0) continue;
-      // The repeated test of run_at is the claim: of two processes, only one still finds it true.
-      const claimed = await db
-        .updateTable('jobs')
-        .set((eb) => ({ run_at: now + leaseMilliseconds, attempts: eb('attempts', '+', 1) }))
-        .where('id', 'in', ids)
-        .where('run_at', '<=', now)
-        .returningAll()
-        .execute();
-      for (const job of claimed) this.track(job.id, kind.name, this.attempt(kind, job));
-    }
+    const busy = [...this.running.values()].filter((job) => job.kind === kind.name);
+    const room = (kind.concurrency ?? defaultConcurrency) - busy.length;
+    if (room <= 0) return;
+    const inLane = new Map<string, number>();
+    const takePlace = (lane: string) =>
+      !lane || inLane.set(lane, (inLane.get(lane) ?? 0) + 1).get(lane)! <= jobsPerLane;
+    for (const { lane } of busy) takePlace(lane);
+    const fullLanes = [...inLane].flatMap(([lane, count]) => (count >= jobsPerLane ? lane : []));
+
+    const now = this.services.now();
+    const due = await findDue(db, { kind: kind.name, now, fullLanes: JSON.stringify(fullLanes), room });
+    const ids = due.filter(({ id, lane }) => !this.running.has(id) && takePlace(lane)).map(({ id }) => id);
+    if (ids.length === 0) return;
+    // The repeated test of run_at is the claim: of two processes, only one still finds it true.
+    const claimed = await db
+      .updateTable('jobs')
+      .set((eb) => ({ run_at: now + leaseMilliseconds, attempts: eb('attempts', '+', 1) }))
+      .where('id', 'in', ids)
+      .where('run_at', '<=', now)
+      .returningAll()
+      .execute();
+    for (const job of claimed)
+      this.track(job.id, { kind: kind.name, lane: job.lane }, this.attempt(kind, job));
+    if (due.length === room && ids.length < room) await this.startDueJobs(kind);
   }
 
   private async attempt(kind: JobKind<never>, job: JobRow) {
@@ -158,6 +174,6 @@ export class JobRunner {
       )
       .returning('name')
       .executeTakeFirst();
-    if (claimed) this.track(id, id, task.run(this.services));
+    if (claimed) this.track(id, { kind: id, lane: '' }, task.run(this.services));
   }
 }

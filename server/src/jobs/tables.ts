@@ -7,6 +7,8 @@ export interface JobRow {
   payload: string;
   org_id: string | null;
   about_id: string | null;
+  /** Empty for a job that shares a lane with no other. */
+  lane: string;
   /** When it is due. While it runs this is the end of the lease, so the job of a dead process falls due again. */
   run_at: number;
   attempts: number;
@@ -39,6 +41,17 @@ export const jobMigrations: Migrations = {
         .addColumn('name', 'text', (column) => column.primaryKey())
         .addColumn('next_at', 'bigint', (column) => column.notNull())
         .execute();
+    },
+  },
+  '031-job-lanes': {
+    async up({ schema }: Db) {
+      await schema
+        .alterTable('jobs')
+        .addColumn('lane', 'text', (column) => column.notNull().defaultTo(''))
+        .execute();
+      // With the lane in the index, passing over a full lane reads none of its rows.
+      await schema.dropIndex('jobs_due').execute();
+      await schema.createIndex('jobs_due').on('jobs').columns(['kind', 'run_at', 'lane']).execute();
     },
   },
 };

@@ -154,7 +154,7 @@ export class Ledger {
       seq: version,
       created_seq: held.createdSeq,
       audience: roles,
-      size: data?.length ?? 0,
+      size: data ? Buffer.byteLength(data) : 0,
       stamps: held.stamps ? JSON.stringify(held.stamps) : null,
       data,
     });

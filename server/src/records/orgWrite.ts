@@ -7,7 +7,8 @@ import { canSee, isStaffField, type Viewer } from '@incident/core/rules/policy';
 import { isStaff, type Actor } from '@incident/core/rules/roles';
 import { applyChange, type Write } from '@incident/core/sync/apply';
 import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
-import { chunks } from '../db/chunks';
+import { isAmong } from '../db/dialects';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import { jobRow, type JobKind, type JobOptions } from '../jobs/job';
 import type { Services } from '../services';
@@ -48,6 +49,14 @@ const referenceField = /(Id|Uid)$/;
 
 /** After a restore, the record that such a change waits for may still be on its way from another device. */
 const worthAnotherTry: readonly ProblemCode[] = ['not_found', 'unknown_site', 'unknown_member'];
+
+const findResults = statement(({ orgId, ids }: { orgId: string; ids: string }, db) =>
+  db
+    .selectFrom('change_results')
+    .selectAll()
+    .where('org_id', '=', orgId)
+    .where(isAmong(db, 'id', ids)),
+);
 
 /** One organisation's share of a transaction, under its row lock. Get one from `services.writer.transact`. */
 export class OrgWrite {
@@ -187,15 +196,9 @@ export class OrgWrite {
     }
     await this.records.load(recordIds);
     await this.records.loadChildren(deletedIncidents);
-    for (const ids of chunks(changeIds)) {
-      const rows = await this.db
-        .selectFrom('change_results')
-        .selectAll()
-        .where('org_id', '=', this.orgId)
-        .where('id', 'in', ids)
-        .execute();
-      for (const row of rows) this.results.set(`${row.uid}/${row.id}`, row);
-    }
+    if (changeIds.length === 0) return;
+    const rows = await findResults(this.db, { orgId: this.orgId, ids: JSON.stringify(changeIds) });
+    for (const row of rows) this.results.set(`${row.uid}/${row.id}`, row);
   }
 
   private async applyPrefetched({ actor, changes, sender }: Batch): Promise<ChangeResult[]> {

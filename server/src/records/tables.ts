@@ -14,7 +14,7 @@ export interface RecordRow {
   seq: number;
   created_seq: number;
   audience: Audience['roles'];
-  /** The length of `data`, and 0 once the record is deleted. */
+  /** The bytes of `data`, and 0 once the record is deleted. */
   size: number;
   stamps: string | null;
   /** Null once deleted. The row stays, so that deleted stays deleted. */

@@ -1,7 +1,8 @@
 import type { BaseRecord, Records } from '@incident/core/records/kind';
 import type { Entity, RecordOf } from '@incident/core/records/kinds';
 import type { Stamps } from '@incident/core/sync/conflicts';
-import { chunks } from '../db/chunks';
+import { isAmong } from '../db/dialects';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 
 /** A record as the transaction has it now. */
@@ -14,6 +15,21 @@ export interface Held {
   record: BaseRecord | undefined;
   stamps: Stamps | undefined;
 }
+
+const inOrganisation = (db: Db, orgId: string) =>
+  db
+    .selectFrom('records')
+    .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data'])
+    .where('org_id', '=', orgId);
+
+const findBy = (column: 'id' | 'parent_id') =>
+  statement(({ orgId, ids }: { orgId: string; ids: string }, db) =>
+    inOrganisation(db, orgId).where(isAmong(db, column, ids)),
+  );
+const [findById, findByParent] = [findBy('id'), findBy('parent_id')];
+const findByKind = statement(({ orgId, entity }: { orgId: string; entity: Entity }, db) =>
+  inOrganisation(db, orgId).where('entity', '=', entity),
+);
 
 /** Thrown through a rule that asks for something not loaded yet; `settle` loads it and runs the rule again. */
 class NotLoaded {
@@ -93,39 +109,28 @@ export class WorkingSet implements Records {
   /** Loads the records with these ids, of whatever kind, and their parents. */
   async load(ids: Iterable<string>): Promise<void> {
     const wanted = [...new Set(ids)].filter((id) => !this.loadedIds.has(id));
-    const parents: string[] = [];
-    for (const part of chunks(wanted)) {
-      for (const { parentId } of await this.fetch(this.query().where('id', 'in', part))) {
-        if (parentId) parents.push(parentId);
-      }
-    }
+    if (wanted.length === 0) return;
+    const found = this.takeIn(await findById(this.db, { orgId: this.orgId, ids: JSON.stringify(wanted) }));
     for (const id of wanted) this.loadedIds.add(id);
-    if (parents.length > 0) await this.load(parents);
+    await this.load(found.flatMap(({ parentId }) => parentId ?? []));
   }
 
   async loadChildren(incidentIds: readonly string[]): Promise<void> {
     const wanted = incidentIds.filter((id) => !this.loadedParents.has(id));
-    for (const part of chunks(wanted)) await this.fetch(this.query().where('parent_id', 'in', part));
+    if (wanted.length === 0) return;
+    this.takeIn(await findByParent(this.db, { orgId: this.orgId, ids: JSON.stringify(wanted) }));
     for (const id of wanted) this.loadedParents.add(id);
   }
 
   private async loadKind(entity: Entity) {
-    await this.fetch(this.query().where('entity', '=', entity));
+    this.takeIn(await findByKind(this.db, { orgId: this.orgId, entity }));
     this.lists.set(
       entity,
       [...this.byId.values()].flat().filter((held) => held.entity === entity),
     );
   }
 
-  private query() {
-    return this.db
-      .selectFrom('records')
-      .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data'])
-      .where('org_id', '=', this.orgId);
-  }
-
-  private async fetch(query: ReturnType<WorkingSet['query']>): Promise<Held[]> {
-    const rows = await query.execute();
+  private takeIn(rows: Awaited<ReturnType<typeof findById>>): Held[] {
     return rows.map(
       ({ id, entity, parent_id, created_seq, stamps, data }) =>
         this.known(entity, id) ??

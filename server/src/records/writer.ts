@@ -4,8 +4,10 @@ import { Refusal } from '@incident/core/problems';
 import type { Entity, RecordOf } from '@incident/core/records/kinds';
 import type { Actor } from '@incident/core/rules/roles';
 import type { PushReply } from '@incident/core/sync/protocol';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
+import type { Counters } from './ledger';
 import { OrgWrite, type Batch, type Submission, type Subscriber } from './orgWrite';
 
 /** Bounds how long one commit holds the lock and the event loop. */
@@ -27,6 +29,35 @@ interface WaitingPush extends Batch {
 }
 
 type Lock = (orgId: string) => Promise<OrgWrite>;
+
+// An update that changes nothing is the row lock that both databases know.
+const lockOrganisation = statement(({ orgId }: { orgId: string }, db) =>
+  db
+    .updateTable('organisations')
+    .set(({ ref }) => ({ seq: ref('seq') }))
+    .where('id', '=', orgId)
+    .returning(['epoch', 'seq', 'last_number']),
+);
+
+const storeCounters = statement(({ orgId, seq, lastNumber }: Counters & { orgId: string }, db) =>
+  db.updateTable('organisations').set({ seq, last_number: lastNumber }).where('id', '=', orgId),
+);
+
+function takeGroup(lane: WaitingPush[]): WaitingPush[] {
+  let changes = 0;
+  const overflow = lane.findIndex((push) => (changes += push.changes.length) > changesPerCommit);
+  return lane.splice(0, overflow < 0 ? lane.length : Math.max(overflow, 1));
+}
+
+function byOrganisation(group: WaitingPush[]): Map<string, WaitingPush[]> {
+  const found = new Map<string, WaitingPush[]>();
+  for (const push of group) {
+    const pushes = found.get(push.actor.orgId) ?? [];
+    pushes.push(push);
+    found.set(push.actor.orgId, pushes);
+  }
+  return found;
+}
 
 /** The one way in which records are stored, for devices, the API, imports and automation alike. */
 export class Writer {
@@ -74,24 +105,20 @@ export class Writer {
     this.lanes.set(key, lane);
     while (lane.length > 0) {
       await setImmediate();
-      let changes = 0;
-      const overflow = lane.findIndex((push) => (changes += push.changes.length) > changesPerCommit);
-      await this.commitGroup(lane.splice(0, overflow < 0 ? lane.length : Math.max(overflow, 1)));
+      await this.commitGroup(lane);
     }
     this.lanes.delete(key);
   }
 
-  private async commitGroup(group: WaitingPush[]) {
-    const byOrganisation = new Map<string, WaitingPush[]>();
-    for (const push of group) {
-      const pushes = byOrganisation.get(push.actor.orgId) ?? [];
-      pushes.push(push);
-      byOrganisation.set(push.actor.orgId, pushes);
-    }
+  /** Takes its group off the lane only once it has a connection and a lock, so that all who waited meanwhile join. */
+  private async commitGroup(lane: WaitingPush[]) {
+    let group: WaitingPush[] | undefined;
     try {
       const outcomes = await this.commit(async (lock) => {
+        await lock(lane[0]!.actor.orgId);
+        group = takeGroup(lane);
         const done = [];
-        for (const [orgId, pushes] of byOrganisation) {
+        for (const [orgId, pushes] of byOrganisation(group)) {
           const write = await lock(orgId);
           done.push({ write, pushes, results: await write.applyBatches(pushes) });
         }
@@ -103,7 +130,9 @@ export class Writer {
         );
       }
     } catch (error) {
-      if (group.length === 1) return group[0]?.reject(error);
+      // Without a lock the database is at fault, and trying each push would only keep them all waiting.
+      if (!group || group.length === 1)
+        return (group ?? takeGroup(lane)).forEach((push) => push.reject(error));
       // One push's fault must not fail its neighbours.
       for (const push of group) await this.commitGroup([push]);
     }
@@ -114,13 +143,9 @@ export class Writer {
     const locked: { write: OrgWrite; startedAt: number }[] = [];
     const value = await services.db.transaction().execute(async (db) => {
       const result = await work(async (orgId) => {
-        // An update that changes nothing is the row lock that both databases know.
-        const row = await db
-          .updateTable('organisations')
-          .set(({ ref }) => ({ seq: ref('seq') }))
-          .where('id', '=', orgId)
-          .returning(['epoch', 'seq', 'last_number'])
-          .executeTakeFirst();
+        const held = locked.find(({ write }) => write.orgId === orgId);
+        if (held) return held.write;
+        const [row] = await lockOrganisation(db, { orgId });
         if (!row) throw new Refusal('not_found');
         const write = new OrgWrite(services, db, orgId, row.epoch, {
           seq: row.seq,
@@ -131,12 +156,7 @@ export class Writer {
       }, db);
       for (const { write, startedAt } of locked) {
         const { seq, lastNumber } = await write.finish(this.subscribers);
-        if (seq === startedAt) continue;
-        await db
-          .updateTable('organisations')
-          .set({ seq, last_number: lastNumber })
-          .where('id', '=', write.orgId)
-          .execute();
+        if (seq !== startedAt) await storeCounters(db, { orgId: write.orgId, seq, lastNumber });
       }
       return result;
     });

@@ -1,16 +1,13 @@
 import type { Entity } from '@incident/core/records/kinds';
 import { isStaff, type Actor } from '@incident/core/rules/roles';
 import { sql, type RawBuilder } from 'kysely';
-import { selectBytes } from '../db/selectBytes';
+import { undecoded } from '../db/dialects';
+import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import type { Cursor } from './cursor';
 
-export const pageLimits = {
-  records: 2500,
-  characters: 2_000_000,
-  /** So few sequence numbers make one page without measuring them first. */
-  unmeasured: 50,
-};
+/** A record that is larger than that by itself gets a page of its own. */
+export const pageLimits = { records: 2500, bytes: 2_000_000 };
 
 /** A record's stored JSON, or the id of one that the member must drop. */
 export type FeedRow = { seq: number; entity: Entity } & ({ json: Buffer } | { removedId: string });
@@ -31,12 +28,16 @@ interface Source {
   from: RawBuilder<unknown>;
 }
 
-function sourcesFor({ uid, orgId, role }: Actor, { seq, floor, staffUntil }: Cursor): Source[] {
+/** Whose feed it is, where it starts, and the limits of a page. */
+type Range = Pick<Actor, 'uid' | 'orgId'> & Pick<Cursor, 'seq' | 'floor' | 'staffUntil'> & typeof pageLimits;
+type Reader = 'staff' | 'reporter' | 'demoted';
+
+function sourcesFor(reader: Reader, { uid, orgId, seq, floor, staffUntil }: Range): Source[] {
   const byRole = (audience: 'everyone' | 'staff'): Source => ({
     seq: sql`r.seq`,
     size: sql`r.size`,
     data: sql`r.data`,
-    from: sql`records r where r.org_id = ${orgId} and r.audience = ${audience} and r.seq > ${seq}
+    from: sql`records r where r.org_id = ${orgId} and r.audience = ${sql.lit(audience)} and r.seq > ${seq}
       and (r.size > 0 or r.seq > ${floor})`,
   });
   // The cross join and the `|| ''` keep the planners to one lookup by id for each access row.
@@ -45,11 +46,15 @@ function sourcesFor({ uid, orgId, role }: Actor, { seq, floor, staffUntil }: Cur
     size: sql`r.size * a.visible`,
     data: sql`case when a.visible = 1 then r.data end`,
     from: sql`record_access a cross join records r
-      where a.uid = ${uid} and a.audience = ${audience} and a.seq > ${seq} and (a.visible = 1 or a.seq > ${floor})
+      where a.uid = ${uid} and a.audience = ${sql.lit(audience)} and a.seq > ${seq} and (a.visible = 1 or a.seq > ${floor})
       and r.org_id = ${orgId} and r.id = a.id and r.entity || '' = a.entity`,
   });
-  const sources = [byRole('everyone'), isStaff({ role }) ? byRole('staff') : byName('staff'), byName('none')];
-  if (isStaff({ role }) || !staffUntil) return sources;
+  const sources = [
+    byRole('everyone'),
+    reader === 'staff' ? byRole('staff') : byName('staff'),
+    byName('none'),
+  ];
+  if (reader !== 'demoted') return sources;
   const lostWithRole: Source = {
     seq: sql`r.seq`,
     size: sql`0`,
@@ -63,43 +68,72 @@ function sourcesFor({ uid, orgId, role }: Actor, { seq, floor, staffUntil }: Cur
 
 const unionAll = (queries: RawBuilder<unknown>[]) => sql.join(queries, sql` union all `);
 
-/** Where the page must end to stay within its limits; undefined if all that is left fits. */
-async function endOfPage(db: Db, sources: Source[]): Promise<number | undefined> {
-  const firsts = sources.map(
-    ({ seq, size, from }, index) =>
-      sql`select * from (select ${seq} as seq, ${size} as size from ${from} order by ${seq}
-        limit ${sql.lit(pageLimits.records + 1)}) ${sql.id(`source${index}`)}`,
+/** The number and size of the next records: enough of them to overflow a page. */
+const nextSizes = (sources: Source[], { records }: Range) =>
+  unionAll(
+    sources.map(
+      ({ seq, size, from }, index) =>
+        sql`select * from (select ${seq} as seq, ${size} as size from ${from} order by ${seq}
+          limit ${records} + 1) ${sql.id(`source${index}`)}`,
+    ),
   );
-  const { rows } = await sql<{ seq: number; size: number }>`${unionAll(firsts)}`.execute(db);
-  rows.sort((a, b) => a.seq - b.seq);
-  let characters = 0;
-  const overflow = rows.findIndex(
-    ({ size }, index) =>
-      ((characters += size) > pageLimits.characters && index > 0) || index === pageLimits.records,
-  );
-  return rows[overflow - 1]?.seq;
-}
-
-async function countRows(db: Db, sources: Source[]): Promise<number> {
-  const counts = sources.map(({ from }) => sql`select count(*) as count from ${from}`);
-  const { rows } = await sql<{ count: number }>`${unionAll(counts)}`.execute(db);
-  return rows.reduce((sum, { count }) => sum + count, 0);
-}
-
-const [newline, space, openingBrace] = [0x0a, 0x20, 0x7b];
 
 /**
  * The database joins the page into one run of bytes, a line per record (stored JSON holds no line break).
  * Making a string of each record, only to encode it again, took longer than everything else in a pull.
  */
-async function readRows(db: Db, sources: Source[], end: number | undefined): Promise<FeedRow[]> {
+function linesOf(db: Db, sources: Source[], end?: number) {
   const lines = sources.map(
     ({ seq, data, from }) =>
       sql`select ${seq} || ' ' || r.entity || ' ' || coalesce(${data}, r.id) as line
         from ${from} ${end ? sql`and ${seq} <= ${end}` : sql``}`,
   );
-  const page = await selectBytes(db, sql`string_agg(line, ${'\n'})`, sql`(${unionAll(lines)}) feed`);
+  const joined = undecoded(db, sql`coalesce(string_agg(line, ${sql.lit('\n')}), '')`);
+  return sql`(select ${joined} from (${unionAll(lines)}) feed)`;
+}
 
+type Lines = { lines: Buffer | string | null };
+
+const queriesFor = (reader: Reader) => ({
+  /** All that is left, or null if that is more than a page. Measured and read in one moment. */
+  rest: statement((range: Range, db) => {
+    const sources = sourcesFor(reader, range);
+    return sql<Lines>`select case when count(*) <= 1 or (count(*) <= ${range.records} and sum(size) <= ${range.bytes})
+      then ${linesOf(db, sources)} end as lines from (${nextSizes(sources, range)}) sizes`;
+  }),
+  sizes: statement(
+    (range: Range) => sql<{ seq: number; size: number }>`${nextSizes(sourcesFor(reader, range), range)}`,
+  ),
+  upTo: statement(
+    (range: Range & { end: number }, db) =>
+      sql<Lines>`select ${linesOf(db, sourcesFor(reader, range), range.end)} as lines`,
+  ),
+  counts: statement((range: Range) => {
+    const counts = sourcesFor(reader, range).map(({ from }) => sql`select count(*) as count from ${from}`);
+    return sql<{ count: number }>`${unionAll(counts)}`;
+  }),
+});
+
+const queries = {
+  staff: queriesFor('staff'),
+  reporter: queriesFor('reporter'),
+  demoted: queriesFor('demoted'),
+};
+
+/** The sequence number of the last record that fits on the page. */
+function endOfPage(sizes: { seq: number; size: number }[]): number | undefined {
+  let bytes = 0;
+  return sizes
+    .sort((a, b) => a.seq - b.seq)
+    .slice(0, pageLimits.records)
+    .filter(({ size }, index) => (bytes += size) <= pageLimits.bytes || index === 0)
+    .at(-1)?.seq;
+}
+
+const [newline, space, openingBrace] = [0x0a, 0x20, 0x7b];
+
+function rowsIn(lines: Buffer | string): FeedRow[] {
+  const page = typeof lines === 'string' ? Buffer.from(lines) : lines;
   const rows: FeedRow[] = [];
   for (let start = 0; start < page.length;) {
     const entityAt = page.indexOf(space, start) + 1;
@@ -119,19 +153,25 @@ async function readRows(db: Db, sources: Source[], end: number | undefined): Pro
 }
 
 /**
- * What a member has not seen since the cursor. The rows come from one statement, and so from one moment:
- * the last page holds everything up to `head`, even if a record was written again meanwhile.
+ * What a member has not seen since the cursor. The last page comes from one statement, and so from one moment:
+ * it holds everything up to `head`, even if a record was written again meanwhile.
  */
 export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: number): Promise<Page> {
-  if (cursor.seq >= head) return { rows: [], seq: cursor.seq, more: false, remaining: 0 };
-  const sources = sourcesFor(actor, cursor);
-  const end = head - cursor.seq > pageLimits.unmeasured ? await endOfPage(db, sources) : undefined;
-  const rows = await readRows(db, sources, end);
-  if (!end) return { rows, seq: Math.max(head, rows.at(-1)?.seq ?? 0), more: false, remaining: 0 };
-  return {
-    rows,
-    seq: end,
-    more: true,
-    remaining: await countRows(db, sourcesFor(actor, { ...cursor, seq: end })),
-  };
+  const { seq, floor, staffUntil } = cursor;
+  if (seq >= head) return { rows: [], seq, more: false, remaining: 0 };
+  const { rest, sizes, upTo, counts } =
+    queries[isStaff(actor) ? 'staff' : staffUntil ? 'demoted' : 'reporter'];
+  const range = { uid: actor.uid, orgId: actor.orgId, seq, floor, staffUntil, ...pageLimits };
+
+  const [whole] = await rest(db, range);
+  if (whole && whole.lines !== null) {
+    const rows = rowsIn(whole.lines);
+    return { rows, seq: Math.max(head, rows.at(-1)?.seq ?? 0), more: false, remaining: 0 };
+  }
+  // A record that grows meanwhile gets a later number, and so leaves this page.
+  const end = endOfPage(await sizes(db, range)) ?? seq;
+  const [part] = await upTo(db, { ...range, end });
+  const left = await counts(db, { ...range, seq: end });
+  const remaining = left.reduce((sum, { count }) => sum + count, 0);
+  return { rows: rowsIn(part?.lines ?? ''), seq: end, more: true, remaining };
 }

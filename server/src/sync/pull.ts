@@ -22,14 +22,18 @@ function forRole(cursor: Cursor, { role }: Actor): Cursor {
 }
 
 const comma = Buffer.from(',');
+const openings = entities.map((entity, index) =>
+  Buffer.from(`${index === 0 ? ',"records":{' : '],'}"${kindOf(entity).collection}":[`),
+);
+const closing = Buffer.from(']}}');
 
 /** Stored JSON goes out as it is wherever the policy hides nothing: parsing it would cost more than all the rest. */
 function render(
   actor: Actor,
   { rows, more, remaining }: Page,
-  rest: Pick<PullReply, 'cursor' | 'reset' | 'pulled'>,
+  { cursor, reset, pulled }: Pick<PullReply, 'cursor' | 'reset' | 'pulled'>,
 ): Buffer {
-  const collections = new Map<Entity, Buffer[]>(entities.map((entity) => [entity, []]));
+  const collections = new Map<Entity, Buffer[]>();
   const removed: PullReply['removed'] = [];
   for (const row of rows) {
     const { entity } = row;
@@ -40,19 +44,16 @@ function render(
     const json = needsRedaction(actor, entity)
       ? Buffer.from(JSON.stringify(viewOf(actor, entity, JSON.parse(row.json.toString()))))
       : row.json;
-    collections.get(entity)?.push(comma, json);
+    const collection = collections.get(entity);
+    if (collection) collection.push(comma, json);
+    else collections.set(entity, [json]);
   }
 
-  const envelope: Omit<PullReply, 'records'> = { ...rest, more, remaining, removed };
-  const parts = [...collections].flatMap(([entity, list], index) => [
-    Buffer.from(`${index === 0 ? '' : '],'}"${kindOf(entity).collection}":[`),
-    ...list.slice(1),
-  ]);
-  return Buffer.concat([
-    Buffer.from(`${JSON.stringify(envelope).slice(0, -1)},"records":{`),
-    ...parts,
-    Buffer.from(']}}'),
-  ]);
+  const envelope: Omit<PullReply, 'records'> = { cursor, reset, pulled, more, remaining, removed };
+  const parts: Buffer[] = [Buffer.from(JSON.stringify(envelope).slice(0, -1))];
+  entities.forEach((entity, index) => parts.push(openings[index]!, ...(collections.get(entity) ?? [])));
+  parts.push(closing);
+  return Buffer.concat(parts);
 }
 
 /** The JSON of a `PullReply`. With `patience`, an empty one is held back until there is news or the signal aborts. */

@@ -1,4 +1,5 @@
 import { isDelivered } from '@incident/core/integrations/webhooks';
+import { statement } from '../db/statement';
 import type { JobKind } from '../jobs/job';
 import type { OrgWrite, Subscriber } from '../records/orgWrite';
 import type { Services } from '../services';
@@ -26,7 +27,7 @@ export async function deliver(
 export const webhookJob: JobKind<{ webhookId: string; body: string }> = {
   name: 'webhook',
   retryAfterSeconds: [5, 60, 900],
-  // A call that waits costs only a socket. So many may wait at once that a slow receiver holds up no other.
+  // A call that waits costs only a socket. Slow receivers fill their own lanes, and leave room for the others.
   concurrency: 1000,
 
   async run(services, { webhookId, body }, { jobId, signal }) {
@@ -57,19 +58,18 @@ export function queueCall(write: OrgWrite, webhookId: string, happening: Happeni
   write.enqueue(
     webhookJob,
     { webhookId, body },
-    { id: messageIdOf(happening, webhookId), aboutId: incidentId },
+    { id: messageIdOf(happening, webhookId), aboutId: incidentId, lane: webhookId },
   );
 }
+
+const findActive = statement(({ orgId }: { orgId: string }, db) =>
+  db.selectFrom('webhooks').select(['id', 'event']).where('org_id', '=', orgId).where('active', '=', 1),
+);
 
 export const callSubscribedWebhooks: Subscriber = async (write, applied) => {
   const happenings = await happeningsIn(write, applied);
   if (happenings.length === 0) return;
-  const webhooks = await write.db
-    .selectFrom('webhooks')
-    .select(['id', 'event'])
-    .where('org_id', '=', write.orgId)
-    .where('active', '=', 1)
-    .execute();
+  const webhooks = await findActive(write.db, { orgId: write.orgId });
   for (const happening of happenings) {
     for (const { id, event } of webhooks) if (event === happening.event) queueCall(write, id, happening);
   }

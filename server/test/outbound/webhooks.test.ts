@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { Webhook } from '@incident/core/integrations/webhooks';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import { Webhook as Verifier } from 'standardwebhooks';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { jobsPerLane } from '../../src/jobs/runner';
 import { findOverdueActions } from '../../src/overdue/capability';
-import type { TestMember } from '../support/client';
+import { incidentFields, type TestMember } from '../support/client';
 import { startReceiver } from '../support/receiver';
 import { startTestServer } from '../support/server';
 import { addAction, addWebhook, allowLoopback, closeIncident, daysFromToday, setUp } from './setUp';
@@ -68,6 +70,20 @@ describe('a webhook', () => {
     expect(counts).toEqual([1, 1, 2, 2, 3, 3, 4, 4]);
     expect(new Set(calls.map(({ headers }) => headers['webhook-id'])).size).toBe(1);
     expect((await listed(admin))[0]?.lastStatus).toBe(503);
+  });
+
+  it('is not held up by thousands of calls that wait for a receiver that hangs', async () => {
+    const { server, admin } = await setUp();
+    const [hanging, healthy] = await Promise.all([startReceiver(() => undefined), startReceiver()]);
+    await addWebhook(admin, 'incident.reported', hanging.url);
+    await addWebhook(admin, 'incident.closed', healthy.url);
+    const report = () => ({ entity: 'incident', recordId: randomUUID(), fields: incidentFields() }) as const;
+    for (let batch = 0; batch < 5; batch++) await admin.push(Array.from({ length: 500 }, report));
+    await closeIncident(admin, await admin.report());
+
+    await vi.waitUntil(() => healthy.calls.length === 1 && hanging.calls.length >= jobsPerLane, 30_000);
+    const calls = server.services.db.selectFrom('jobs').select('id').where('kind', '=', 'webhook');
+    expect((await calls.where('attempts', '=', 0).execute()).length).toBeGreaterThan(2400);
   });
 
   it('is retried after a restart', async () => {

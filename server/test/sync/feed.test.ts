@@ -15,7 +15,7 @@ import { Replica } from '../support/replica';
 
 const server = sharedTestServer();
 // Tiny pages, so that shares, deletions and role changes fall between the pages of one sweep.
-Object.assign(pageLimits, { records: 3, unmeasured: 0 });
+Object.assign(pageLimits, { records: 3 });
 
 /** What the policy says, worked out from the records alone and not from the feeds. */
 async function expectedView({ orgId, uid }: TestMember) {

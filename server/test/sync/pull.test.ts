@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { HistoryReply } from '@incident/core/sync/history';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { pageLimits } from '../../src/sync/feed';
 import { startTestServer } from '../support/server';
 import { incidentFields, registerAdmin, registerTeam, TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
@@ -48,7 +49,8 @@ describe('who receives what', () => {
     expect([device.ids('incidents'), device.ids('messages')]).toEqual([[id], [message]]);
 
     await coordinator.edit('incident', id, {}, { remove: { sharedWith: [reporter.uid] } });
-    expect(await device.catchUp()).toEqual([id, message]);
+    const sharedAlert = device.ids('alerts').at(-1);
+    expect(await device.catchUp()).toEqual([id, message, sharedAlert]);
     await coordinator.edit('action', action, { ownerUid: coordinator.uid });
     expect(await device.catchUp()).toContain(action);
   });
@@ -69,7 +71,8 @@ describe('who receives what', () => {
     await admin.ok('PATCH', `/members/${coordinator.uid}`, { role: 'reporter' });
     const since = await admin.report();
 
-    expect(await device.catchUp()).toEqual([others]);
+    const alerts = device.ids('alerts');
+    expect(await device.catchUp()).toEqual([others, ...alerts]);
     expect(device.records.get(`incidents/${own}`)).toHaveProperty('standardFields', {});
     await admin.ok('PATCH', `/members/${coordinator.uid}`, { role: 'coordinator' });
     await device.catchUp();
@@ -92,6 +95,26 @@ describe('cursors and pages', () => {
     expect([first.more, second.more]).toEqual([true, false]);
     expect(Object.values(second.records).flat()).toHaveLength(first.remaining);
     expect([first, second].flatMap(({ records }) => records.incidents)).toHaveLength(500);
+  });
+
+  test('a few large records are paged too, by their bytes and not their letters', async () => {
+    const admin = await registerAdmin(server.url);
+    const device = new Replica(admin);
+    await device.catchUp();
+    const limits = { ...pageLimits };
+    onTestFinished(() => void Object.assign(pageLimits, limits));
+    pageLimits.bytes = 10_000;
+    for (const letters of [1300, 1300, 1300, 5000, 10])
+      await admin.report({ description: '€'.repeat(letters) });
+
+    const pages = [];
+    for (let count = 0; count < 4; count++) pages.push(await device.pullPage());
+    expect(pages.map(({ records, more }) => [records.incidents?.length, more])).toEqual([
+      [2, true],
+      [1, true],
+      [1, true],
+      [1, false],
+    ]);
   });
 
   test('a pull with nothing new is under 1 kB with its headers', async () => {
