@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as it does on a phone. */
+      textarea:not([rows]) {
+        field-sizing: content;
+        max-height: 50vh;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #2f8cf0;
         outline-offset: -2px;

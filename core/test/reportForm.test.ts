@@ -148,6 +148,7 @@ describe('missed lookups', () => {
     const restart = () =>
       createMissedLookups({
         ownIncidents: () => [state.incident],
+        ownObservations: () => [],
         ask: async (_position, at) => (state.asked.push(at), answer()),
         save: async ({ fields }) => (state.incident = { ...state.incident, ...fields }),
         readSettled: async () => state.settled,

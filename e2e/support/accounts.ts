@@ -23,7 +23,12 @@ export interface Account {
   invite(role: Role, name?: string): Promise<Account>;
 }
 
-async function request<Reply>(url: string, method: string, body?: unknown, token?: string): Promise<Reply> {
+export async function request<Reply>(
+  url: string,
+  method: string,
+  body?: unknown,
+  token?: string,
+): Promise<Reply> {
   const reply = await fetch(url, {
     method,
     headers: {

@@ -28,9 +28,11 @@ const signInLabels = {
   submit: /^(Sign in|Inloggen)$/,
 };
 
-export async function signIn(page: Page, { email }: Pick<Account, 'email'>) {
+type SignIn = Pick<Account, 'email'> & { password?: string };
+
+export async function signIn(page: Page, { email, password = PASSWORD }: SignIn) {
   await page.getByLabel(signInLabels.email).fill(email);
-  await page.getByLabel(signInLabels.password).fill(PASSWORD);
+  await page.getByLabel(signInLabels.password).fill(password);
   await page.getByRole('button', { name: signInLabels.submit }).click();
   await page.getByLabel(signInLabels.password).waitFor({ state: 'detached' });
 }
@@ -39,7 +41,7 @@ export async function signIn(page: Page, { email }: Pick<Account, 'email'>) {
 export async function openDevice(
   browser: Browser,
   serverUrl: string,
-  account: Account | undefined,
+  account: SignIn | undefined,
   options: DeviceOptions = {},
 ) {
   const { width = PHONE, language, position } = options;

@@ -17,6 +17,7 @@ type Props = {
 };
 
 export function ListRow({ title, subtitle, icon, trailing, onPress, testID }: Props) {
+  const style = [styles.row, !!subtitle && styles.twoLines];
   const content = (
     <>
       {icon && <Icon name={icon} size="lg" />}
@@ -28,11 +29,11 @@ export function ListRow({ title, subtitle, icon, trailing, onPress, testID }: Pr
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} testID={testID}>
+    <Touchable onPress={onPress} style={style} testID={testID}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row} testID={testID}>
+    <View style={style} testID={testID}>
       {content}
     </View>
   );
@@ -46,4 +47,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs,
   },
+  twoLines: { paddingVertical: space.sm },
 });

@@ -46,7 +46,6 @@ export function Segments<Value extends string>({
     <Touchable
       aria-label={t(side === 'start' ? 'scrollBack' : 'scrollOn')}
       onPress={() => scroller.current?.scrollTo({ x: offset + (side === 'start' ? -width : width) / 2 })}
-      hitSlop={space.sm}
       style={[styles.pager, styles[side]]}
     >
       <Icon name={side === 'start' ? 'chevron-back' : 'chevron-forward'} />
@@ -130,7 +129,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: space.xxl,
+    width: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.card,

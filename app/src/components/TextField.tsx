@@ -19,6 +19,8 @@ type Props = FieldProps &
     trailing?: ReactNode;
     /** The shape of a search box. */
     pill?: boolean;
+    /** A multiline field that starts two lines high. */
+    short?: boolean;
     ref?: Ref<TextInput>;
   };
 
@@ -32,6 +34,7 @@ export function TextField({
   secret,
   trailing,
   pill,
+  short,
   onFocus,
   onBlur,
   ...input
@@ -64,7 +67,11 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && input.numberOfLines !== 1 && styles.multiline]}
+          style={[
+            styles.input,
+            input.multiline && input.numberOfLines !== 1 && styles.multiline,
+            short && styles.short,
+          ]}
         />
         {!!suffix && (
           <AppText color="muted" style={styles.suffix}>
@@ -99,6 +106,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: size.textArea, textAlignVertical: 'top' },
+  short: { minHeight: size.shortTextArea },
   pill: { borderRadius: size.button / 2, backgroundColor: colors.card },
   icon: { marginRight: space.sm },
   suffix: { paddingRight: space.md },

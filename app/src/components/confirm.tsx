@@ -1,9 +1,10 @@
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { AppText } from './AppText';
 import { PillButton } from './PillButton';
-import { Sheet } from './Sheet';
+import { SheetFrame } from './SheetFrame';
 
 type Question = {
   title: string;
@@ -13,12 +14,11 @@ type Question = {
   danger?: boolean;
 };
 
-const useQuestion = create<{ open?: Question & { answer: (confirmed: boolean) => void } }>(() => ({}));
+type State = { open?: Question & { answer: (confirmed: boolean) => void }; hosts: string[] };
 
-/**
- * Asks before a step that can't be undone; `Alert.alert` does nothing on the web.
- * Close an open `Sheet` first: iOS shows no modal beside another.
- */
+const useQuestion = create<State>(() => ({ hosts: [] }));
+
+/** Asks before a step that can't be undone; `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
   useQuestion.getState().open?.answer(false);
   return new Promise((resolve) => {
@@ -30,13 +30,19 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+/** iOS shows a modal only from within the topmost one, so each sheet has a host and the newest one asks. */
 export function ConfirmHost() {
   const t = useText(commonText);
-  const question = useQuestion((state) => state.open);
+  const id = useId();
+  useEffect(() => {
+    useQuestion.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useQuestion.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+  const question = useQuestion(({ open, hosts }) => (hosts.at(-1) === id ? open : undefined));
   if (!question) return null;
   const decline = () => question.answer(false);
   return (
-    <Sheet
+    <SheetFrame
       title={question.title}
       onClose={decline}
       footer={
@@ -51,6 +57,6 @@ export function ConfirmHost() {
       }
     >
       {!!question.text && <AppText>{question.text}</AppText>}
-    </Sheet>
+    </SheetFrame>
   );
 }

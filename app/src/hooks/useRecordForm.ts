@@ -3,21 +3,23 @@ import { editFrom, fieldProblems } from '@incident/core/sync/formEdits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { confirm } from '../components/confirm';
-import { newId } from '../device/ids';
 import { formText } from '../i18n/followUp';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import { save } from '../store/records';
 import { useAttempt } from './useAttempt';
+import { useKeptInput } from './useKeptInput';
 
 /** Asks before the screen closes on unsaved input. Call the result once there is nothing left to lose. */
-function useLeaveQuestion(unsaved: boolean): () => void {
+function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
   const t = useText(formText);
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     const question = { title: t('leave'), confirmLabel: t('discard'), cancelLabel: t('stay'), danger: true };
-    if (released.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!released.current && !(await confirm(question))) return;
+    onLeave();
+    navigation.dispatch(data.action);
   });
   return () => (released.current = true);
 }
@@ -32,25 +34,21 @@ export function useRecordForm<E extends Entity>(
   const t = useText(formText);
   const describe = useProblemText();
   const attempt = useAttempt();
-  const [id] = useState(() => record?.id ?? newId());
-  // `found` holds each entered field as it was when the user first touched it.
-  const [{ found, entered }, setInput] = useState<{ found: Values; entered: Values }>({
-    found: {},
-    entered: {},
-  });
+  const { id, found, entered, base, setInput, ...kept } = useKeptInput(entity, record?.id, initial);
   const [submitted, setSubmitted] = useState(false);
-  const release = useLeaveQuestion(Object.keys(entered).length > 0);
+  const release = useLeaveQuestion(kept.isUnsaved, kept.end);
 
-  const values: Values = { ...(record ?? initial), ...entered };
+  const values: Values = { ...(record ?? base), ...entered };
   const problems = submitted ? fieldProblems(entity, values) : [];
 
   /** Takes the new values, or a function of the current ones for input that arrives in a burst. */
   function set(change: Values | ((current: Values) => Values)) {
     setInput((input) => {
       const changed =
-        typeof change === 'function' ? change({ ...(record ?? initial), ...input.entered }) : change;
+        typeof change === 'function' ? change({ ...(record ?? base), ...input.entered }) : change;
       const untouched = Object.entries(record ?? {}).filter(([field]) => field in changed);
       return {
+        ...input,
         found: { ...Object.fromEntries(untouched), ...input.found },
         entered: { ...input.entered, ...changed },
       };
@@ -63,6 +61,7 @@ export function useRecordForm<E extends Entity>(
     const given = Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
     const edit = record ? editFrom(entity, id, found, entered) : editFrom(entity, id, {}, given);
     if (!(await attempt.run(() => save(edit)))) return;
+    kept.end();
     release();
     onSaved(id);
   }
@@ -71,6 +70,8 @@ export function useRecordForm<E extends Entity>(
     values,
     set,
     submit,
+    isRestored: kept.isRestored,
+    startOver: kept.startOver,
     busy: attempt.busy,
     /** Belongs beside the save button, where it is seen even if the field has scrolled away. */
     error: problems.length ? t('checkFields') : attempt.error,

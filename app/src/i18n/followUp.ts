@@ -102,7 +102,10 @@ export const observationText = defineText('observations', {
   author: { en: 'Recorded by', nl: 'Vastgelegd door' },
   noSite: { en: 'No site', nl: 'Geen locatie' },
   searching: { en: 'Finding your position…', nl: 'Je positie wordt bepaald…' },
-  found: { en: 'Your position is saved with it.', nl: 'Je positie wordt mee opgeslagen.' },
+  found: {
+    en: 'Leave it empty to get the address of your position.',
+    nl: 'Laat leeg voor het adres van je positie.',
+  },
   off: { en: 'Location off. You can type the address.', nl: 'Locatie staat uit. Je kunt het adres typen.' },
   unavailable: {
     en: 'No position found. You can type the address.',
@@ -134,6 +137,13 @@ export const observationText = defineText('observations', {
 export const formText = defineText('recordForm', {
   leave: { en: 'Discard what you entered?', nl: 'Je invoer weggooien?' },
   discard: { en: 'Discard', nl: 'Weggooien' },
+  restored: { en: 'This is what you had not saved yet.', nl: 'Dit had je nog niet opgeslagen.' },
+  startOver: { en: 'Start over', nl: 'Opnieuw beginnen' },
+  closed: {
+    en: 'This incident is closed. Reopen it to save your changes.',
+    nl: 'Dit incident is afgesloten. Heropen het om je wijzigingen op te slaan.',
+  },
+  reopen: { en: 'Reopen incident', nl: 'Incident heropenen' },
   stay: { en: 'Keep editing', nl: 'Verder invullen' },
   checkFields: {
     en: 'Not saved yet: check the marked fields.',

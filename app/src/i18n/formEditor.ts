@@ -8,7 +8,7 @@ export const formEditorText = defineText('formEditor', {
     nl: 'De kernvragen, getroffenen, milieu, schade en je branchevragen worden altijd gesteld. Je profiel komt daarna.',
   },
   startEmpty: { en: 'Start empty', nl: 'Leeg beginnen' },
-  startCopy: { en: 'Start from a copy of {{profile}}', nl: 'Beginnen met een kopie van {{profile}}' },
+  startCopy: { en: 'Start from a copy of {{profile}}', nl: 'Beginnen met een kopie van ‘{{profile}}’' },
   view: { en: 'View', nl: 'Weergave' },
   questions: { en: 'Questions', nl: 'Vragen' },
   preview: { en: 'Preview', nl: 'Voorbeeld' },

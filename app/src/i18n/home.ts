@@ -20,4 +20,6 @@ export const homeText = defineText('home', {
     en: 'Something happened? Tap + to report it.',
     nl: 'Iets gebeurd? Tik op + om het te melden.',
   },
+  unfinishedObservation: { en: 'Unfinished observation', nl: 'Observatie nog niet af' },
+  finishIt: { en: 'Continue where you stopped', nl: 'Ga verder waar je was gebleven' },
 });

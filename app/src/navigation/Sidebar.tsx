@@ -14,7 +14,7 @@ import { Touchable } from '../components/Touchable';
 import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
-import { isSidebarDestination, isTab, sidebarDestinations, type Destination } from './destinations';
+import { destinationOf, isTab, sidebarDestinations, type Destination } from './destinations';
 import type { ScreenName } from './params';
 
 type Props = {
@@ -28,7 +28,7 @@ export function Sidebar({ state, navigation, available }: Props) {
   const insets = useSafeAreaInsets();
   const current = state.routes
     .map((route) => (route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name))
-    .filter(isSidebarDestination)
+    .flatMap((screen) => destinationOf(screen)?.name ?? [])
     .pop();
 
   function open(name: Destination['name'] | 'QuickReport') {

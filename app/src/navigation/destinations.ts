@@ -20,6 +20,30 @@ export const sidebarDestinations = [
 
 export type Destination = (typeof sidebarDestinations)[number];
 
+/** The sidebar entry that a screen belongs under, however it was reached. */
+const screensUnder: Partial<Record<Destination['name'], ScreenName[]>> = {
+  Incidents: ['IncidentDetail', 'IncidentHistory', 'AnalysisEditor', 'AccidentRegister', 'Import'],
+  Actions: ['ActionEditor'],
+  Charts: ['Hours', 'Injuries'],
+  Observations: ['ObservationDetail', 'ObservationEditor'],
+  Admin: [
+    'Members',
+    'Invite',
+    'Sites',
+    'OrganisationSettings',
+    'FormEditor',
+    'Automation',
+    'Webhooks',
+    'ApiKeys',
+  ],
+  Settings: ['Account', 'SyncStatus'],
+};
+
+export const destinationOf = (screen: string) =>
+  sidebarDestinations.find(
+    ({ name }) => name === screen || screensUnder[name]?.some((under) => under === screen),
+  );
+
 export const isTab = (name: string) => tabs.some((tab) => tab.name === name);
 
 export const isSidebarDestination = (name: string) =>

@@ -1,4 +1,5 @@
 import { isStaff } from '@incident/core/rules/roles';
+import { useState } from 'react';
 import { ActionForm } from '../components/Actions/ActionForm';
 import { ActionSummary } from '../components/Actions/ActionSummary';
 import { MissingRecord } from '../components/MissingRecord';
@@ -13,7 +14,10 @@ export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
   const me = useMe();
   const action = useRecord('action', id);
   const incident = useRecord('incident', id ? action?.incidentId : incidentId);
-  if (incident && isStaff(me) && !(action && incident.status === 'closed')) {
+  // A form that is open stays, with its input, when a colleague closes the incident.
+  const [editedId, setEditedId] = useState<string>();
+  if (incident && incident.status !== 'closed' && editedId !== id) setEditedId(id);
+  if (incident && isStaff(me) && (!id || editedId === id)) {
     return <ActionForm key={id ?? incidentId} incident={incident} action={action} />;
   }
   return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;

@@ -22,7 +22,7 @@ export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
   const rows = useFacts()
     .incidents.flatMap(({ injuries, day, sheet }) =>
       injuries.flatMap((injury) =>
-        sheet && selection?.ids.has(injury.id)
+        sheet && (!route.params?.drill || selection?.ids.has(injury.id))
           ? { id: injury.id, injury, day, incident: sheet.file.incident }
           : [],
       ),

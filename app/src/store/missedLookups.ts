@@ -6,12 +6,14 @@ import { isOnline, onSynced, syncNow } from './sync';
 const SETTLED = 'settledLookups';
 const RECHECK_MS = 30_000;
 
-/** From now on, fetches after each sync the address and weather that the member's reports missed. */
+/** From now on, fetches after each sync the address and weather that the member's reports and observations missed. */
 export function fetchMissedLookups(): () => void {
   return followWorkspace(({ engine, account }) => {
     const run = createMissedLookups({
       ownIncidents: () =>
         engine.records.list('incident').filter(({ reporterUid }) => reporterUid === account.member.uid),
+      ownObservations: () =>
+        engine.records.list('observation').filter(({ authorUid }) => authorUid === account.member.uid),
       ask: fetchGeoContext,
       save: (edit) => engine.save(edit).then(() => void syncNow()),
       readSettled: async () => (await engine.readKept<string[]>(SETTLED)) ?? [],

@@ -55,6 +55,7 @@ export const size = {
   raisedButton: 62,
   /** Four fit across a card on a 360 px phone. */
   photoTile: 67,
+  shortTextArea: 68,
   thumbnail: 72,
   textArea: 96,
   pie: 144,

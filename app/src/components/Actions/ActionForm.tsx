@@ -10,9 +10,11 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
+import { ClosedNotice } from '../ClosedNotice';
 import { DateField } from '../DateField';
 import { DeleteButton } from '../DeleteButton';
 import { Field } from '../Field';
+import { RestoredNotice } from '../RestoredNotice';
 import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
 import { Segments } from '../Segments';
@@ -39,6 +41,8 @@ export function ActionForm({ incident, action }: Props) {
         <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
       }
     >
+      <RestoredNotice form={form} />
+      {action && <ClosedNotice incidentId={incident.id} />}
       {action && <ProgressCard action={action} />}
       <Card gap="lg">
         <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />

@@ -8,7 +8,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
+import { ClosedNotice } from '../ClosedNotice';
 import { DeleteButton } from '../DeleteButton';
+import { RestoredNotice } from '../RestoredNotice';
 import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
 import { TextField } from '../TextField';
@@ -32,6 +34,8 @@ export function AnalysisForm({ incidentId, analysis }: Props) {
         <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
       }
     >
+      <RestoredNotice form={form} />
+      <ClosedNotice incidentId={incidentId} />
       <Card gap="lg">
         <ChoiceChips
           label={field('method')}

@@ -33,6 +33,11 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
   ];
   const splits = (['category', 'severity'] as const).map((value) => ({ value, label: words.t(value) }));
   const hasIncidents = figures.incidents > 0;
+  const notices = figures.insights.map((insight, index) => (
+    <InsightNotice key={index} insight={insight} {...tools} />
+  ));
+  // On a phone, more than one would push the charts off the first screen.
+  const leading = wide ? notices.length : 1;
 
   return (
     <>
@@ -46,9 +51,7 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
       )}
       {(hasIncidents || figures.insights.length > 0) && (
         <Stack gap="sm">
-          {figures.insights.map((insight, index) => (
-            <InsightNotice key={index} insight={insight} {...tools} />
-          ))}
+          {notices.slice(0, leading)}
           {figures.insights.length === 0 && (
             <Notice tone="neutral" icon="checkmark-circle-outline" text={insights('nothing')} />
           )}
@@ -75,6 +78,7 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
           />
         </Card>
       )}
+      {notices.slice(leading)}
     </>
   );
 });

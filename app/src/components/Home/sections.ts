@@ -12,6 +12,7 @@ import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
 import { ReminderOffer } from './ReminderOffer';
 import { Shortcuts } from './Shortcuts';
+import { UnfinishedObservation } from './UnfinishedObservation';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
@@ -19,7 +20,7 @@ export const homeSections = {
   buttons: [Bell] as ComponentType[],
 
   /** What waits for the user: unsent work, an unfinished report. */
-  banners: [SyncBanner, UnfinishedReports] as ComponentType[],
+  banners: [SyncBanner, UnfinishedReports, UnfinishedObservation] as ComponentType[],
 
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 

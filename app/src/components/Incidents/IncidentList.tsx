@@ -108,7 +108,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
           <ResultCount count={matches.length} />
           {isStaff(me) && (
             <RoundButton
-              icon="cloud-upload-outline"
+              icon="enter-outline"
               label={t('import')}
               onPress={() => navigation.navigate('Import')}
             />

@@ -1,3 +1,4 @@
+import { siteAt } from '@incident/core/geo/distance';
 import type { Observation, ObservationType } from '@incident/core/records/observation';
 import { observationTypeLabels } from '@incident/core/text/vocabulary';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -9,9 +10,11 @@ import { observationText } from '../../i18n/followUp';
 import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { useRecords } from '../../store/records';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
 import { PhotoPicker } from '../PhotoPicker';
+import { RestoredNotice } from '../RestoredNotice';
 import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
 import { SelectField } from '../SelectField';
@@ -28,9 +31,12 @@ export function ObservationForm({ observation, type }: Props) {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const position = usePosition(!observation);
+  const inUse = useRecords('site').filter((site) => !site.archived);
+  const here = position.status === 'found' ? position.position : undefined;
   const form = useRecordForm('observation', observation, {
     type,
-    ...(position.status === 'found' && position.position),
+    ...here,
+    siteId: here && siteAt(here, inUse)?.id,
   });
   const { values, set, errorFor } = form;
   const sites = useSiteOptions(values.siteId);
@@ -50,6 +56,7 @@ export function ObservationForm({ observation, type }: Props) {
         <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(leave)} />
       }
     >
+      <RestoredNotice form={form} />
       <Card gap="lg">
         <ChoiceChips
           label={field('type')}
@@ -78,7 +85,7 @@ export function ObservationForm({ observation, type }: Props) {
         )}
         <TextField
           label={field('address')}
-          hint={observation ? undefined : t(position.status)}
+          hint={observation || form.isRestored ? undefined : t(position.status)}
           value={values.address ?? ''}
           error={errorFor('address')}
           onChangeText={(address) => set({ address })}

@@ -36,7 +36,7 @@ type Props = {
   errorFor: (field: string) => string | undefined;
 };
 
-/** Time, place, site and weather: filled in by themselves, each one tap from being corrected. */
+/** Time, place, weather and site: filled in by themselves, each one tap from being corrected. */
 export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
   const t = useText(circumstanceText);
   const format = useFormat();
@@ -107,6 +107,15 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
           error={errorFor('address')}
           onPress={open('place')}
         />
+        <FactRow
+          icon="partly-sunny-outline"
+          label={t('weather')}
+          value={weather && describeWeather(weather, format.language)}
+          prompt={t('addWeather')}
+          note={weatherNotes[lookup.weather]}
+          error={errorFor('weather')}
+          onPress={open('weather')}
+        />
         {offered.length > 0 && (
           <FactRow
             icon="flag-outline"
@@ -117,15 +126,6 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
             onPress={open('site')}
           />
         )}
-        <FactRow
-          icon="partly-sunny-outline"
-          label={t('weather')}
-          value={weather && describeWeather(weather, format.language)}
-          prompt={t('addWeather')}
-          note={weatherNotes[lookup.weather]}
-          error={errorFor('weather')}
-          onPress={open('weather')}
-        />
       </View>
       {position === 'off' && locationOff && <LocationOff />}
 
@@ -172,7 +172,6 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
 const styles = StyleSheet.create({
   box: {
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
     borderRadius: radius.field,
     borderWidth: size.hairline,
     borderColor: colors.fieldBorder,

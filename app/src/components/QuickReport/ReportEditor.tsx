@@ -156,7 +156,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
           value={values.nearMiss ? 'nearMiss' : 'incident'}
           onChange={(kind) => set({ nearMiss: kind === 'nearMiss' })}
         />
-        <Card>
+        <Card gap={wide ? 'md' : 'sm'}>
           <CategoryTiles
             value={values.category}
             onChange={(category) => set({ category })}
@@ -177,6 +177,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
           <TextField
             ref={description}
             multiline
+            short={!wide}
             maxLength={LONGEST_PASTE}
             hideLabel
             label={t('description')}
@@ -193,10 +194,10 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
             afterPick={() => void markPicking(incidentId, false)}
             error={errorFor('photoPaths')}
           />
+          {!wide && circumstances}
           <View ref={hurt} collapsable={false} style={styles.content}>
             <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt} />
           </View>
-          {!wide && circumstances}
         </Card>
       </View>
     </Screen>
@@ -204,7 +205,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md },
+  content: { gap: space.sm },
   button: { flexGrow: 1 },
   wideButton: { width: size.sidePanel },
 });
