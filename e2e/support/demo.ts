@@ -1,13 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import type { Action } from '@incident/core/records/action';
-import type { Incident } from '@incident/core/records/incident';
-import type { Observation } from '@incident/core/records/observation';
 import { DEMO_PASSWORD, emailOf, type Person } from '../../server/demo/content';
+import { LATEST } from '../../server/demo/latest';
 import { request } from './accounts';
 import { freePort, fromRoot } from './server';
 
-type Records = { incidents: Incident[]; actions: Action[]; observations: Observation[] };
+type Pull = {
+  more: boolean;
+  cursor: string;
+  records: Partial<Record<'incidents' | 'actions' | 'observations', { id: string; title: string }[]>>;
+};
 
 export const demoSignIn = (person: Person) => ({ email: emailOf(person), password: DEMO_PASSWORD });
 
@@ -31,19 +33,29 @@ export async function startDemo() {
   return {
     url,
 
-    /** What this person's device would hold. */
-    async recordsOf(person: Person): Promise<Records> {
-      const { token } = await request<{ token: string }>(`${url}/auth/login`, 'POST', demoSignIn(person));
-      const all: Records = { incidents: [], actions: [], observations: [] };
-      let page = { more: true, cursor: '', records: {} as Partial<Records> };
-      while (page.more) {
-        const query = page.cursor && `?since=${encodeURIComponent(page.cursor)}`;
-        page = await request(`${url}/sync${query}`, 'GET', undefined, token);
-        all.incidents.push(...(page.records.incidents ?? []));
-        all.actions.push(...(page.records.actions ?? []));
-        all.observations.push(...(page.records.observations ?? []));
-      }
-      return all;
+    /** Yesterday's accident, its overdue action, and an observation. */
+    async latestIds() {
+      const { token } = await request<{ token: string }>(`${url}/auth/login`, 'POST', demoSignIn('reporter'));
+      const pages: Pull[] = [];
+      do {
+        const since = pages.at(-1)?.cursor;
+        pages.push(
+          await request(
+            `${url}/sync${since ? `?since=${encodeURIComponent(since)}` : ''}`,
+            'GET',
+            undefined,
+            token,
+          ),
+        );
+      } while (pages.at(-1)?.more);
+      const idOf = (kind: keyof Pull['records'], title?: string) =>
+        pages.flatMap(({ records }) => records[kind] ?? []).find((found) => !title || found.title === title)
+          ?.id ?? '';
+      return {
+        incident: idOf('incidents', LATEST.accident),
+        action: idOf('actions', LATEST.overdueAction),
+        observation: idOf('observations'),
+      };
     },
 
     async stop() {

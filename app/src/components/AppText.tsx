@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../theme';
+import { colors, textGrowth, typography, type ColorName, type TextVariant } from '../theme';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -12,6 +12,7 @@ type Props = TextProps & {
 export function AppText({ variant = 'body', color, align, grow, style, ...rest }: Props) {
   return (
     <Text
+      maxFontSizeMultiplier={textGrowth[variant]}
       {...rest}
       style={[
         variants[variant],

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-
+import { useLargeText } from '../hooks/useLargeText';
+import { space } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -8,12 +9,13 @@ export type Fact = [label: string, value: string | false | undefined];
 
 /** Labelled values, two to a line. Those without a value are left out. */
 export function Facts({ facts }: { facts: readonly Fact[] }) {
+  const style = useLargeText() ? styles.alone : styles.fact;
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row wrap align="flex-start" style={styles.facts}>
       {facts.map(
         ([label, value]) =>
           !!value && (
-            <Stack key={label} gap="none" style={styles.fact}>
+            <Stack key={label} gap="none" style={style}>
               <AppText variant="caption">{label}</AppText>
               <AppText variant="strong" selectable>
                 {value}
@@ -26,5 +28,7 @@ export function Facts({ facts }: { facts: readonly Fact[] }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { width: '47%' },
+  facts: { rowGap: space.md },
+  fact: { width: '48%' },
+  alone: { width: '100%' },
 });

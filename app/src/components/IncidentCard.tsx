@@ -37,7 +37,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
       meta={[
         number ? `#${number}` : t('pending'),
         category && shortCategoryLabels[category][language],
-        grouped ? dates.time(occurredAt) : dates.recent(occurredAt),
+        grouped ? dates.time(occurredAt) : dates.brief(occurredAt),
         site?.name,
       ]}
       onPress={() => navigation.navigate('IncidentDetail', { id })}

@@ -1,6 +1,6 @@
 import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
-import { colors } from '../theme';
+import { BAR_TEXT_GROWTH, colors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -10,7 +10,7 @@ export function Logo({ color = 'primary' }: { color?: 'primary' | 'onPrimary' })
   return (
     <Row>
       <Icon name="shield-checkmark" size="xl" color={colors[color]} />
-      <AppText variant="title" color={color} numberOfLines={1}>
+      <AppText variant="title" color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
         {t('product')}
       </AppText>
     </Row>

@@ -4,7 +4,7 @@ import { useGoBack } from '../hooks/useGoBack';
 import { useWide } from '../hooks/useWide';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
-import { size, space } from '../theme';
+import { BAR_TEXT_GROWTH, size, space } from '../theme';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
@@ -30,6 +30,7 @@ export function ScreenHeader({ title, heading, back, onBack, actions }: Props) {
             variant={centred ? 'heading' : 'title'}
             align={centred ? 'center' : undefined}
             numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
           >
             {title}
           </AppText>

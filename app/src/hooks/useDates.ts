@@ -37,6 +37,8 @@ export function useDates() {
       heading: (day: Day) =>
         near(day) ?? (isThisYear(day) ? formatDate(day, 'weekday', language) : date(day)),
       recent: (instant: string) => `${near(dayOf(instant)) ?? short(dayOf(instant))}, ${time(instant)}`,
+      brief: (instant: string) =>
+        dayOf(instant) === today ? time(instant) : (near(dayOf(instant)) ?? short(dayOf(instant))),
     };
   }, [t, language, timeZone, today]);
 }

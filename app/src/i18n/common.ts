@@ -10,7 +10,7 @@ export const commonText = defineText('common', {
   delete: { en: 'Delete', nl: 'Verwijderen' },
   done: { en: 'Done', nl: 'Klaar' },
   retry: { en: 'Try again', nl: 'Opnieuw proberen' },
-  seeAll: { en: 'See all', nl: 'Bekijk alle' },
+  seeAll: { en: 'See all', nl: 'Bekijk alles' },
   copied: { en: 'Copied', nl: 'Gekopieerd' },
   loading: { en: 'Loading', nl: 'Bezig met laden' },
   choose: { en: 'Choose', nl: 'Kies' },

@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   half: { flex: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    flexBasis: 0,
     minWidth: size.touch,
     alignItems: 'center',
     gap: space.xs,

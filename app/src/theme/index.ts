@@ -58,6 +58,8 @@ export const size = {
   shortTextArea: 68,
   thumbnail: 72,
   textArea: 96,
+  /** An icon beside the longest word of a category. */
+  wordTile: 140,
   pie: 144,
   qr: 208,
   sidebar: 232,
@@ -101,3 +103,9 @@ export const typography = {
   small: face(fonts.semibold, 12, 16, colors.muted),
 } as const;
 export type TextVariant = keyof typeof typography;
+
+/** As on the platforms, text that is large already follows the system's text size less far. */
+export const textGrowth: Partial<Record<TextVariant, number>> = { figure: 1.4, title: 1.45, heading: 1.75 };
+
+/** For text in a bar that never scrolls away. */
+export const BAR_TEXT_GROWTH = 1.3;

@@ -3,6 +3,7 @@ import { insightText } from '@incident/core/charts/insightText';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { pieCard, trendCard, type PieSplit } from '@incident/core/charts/trendCards';
 import { memo, useState } from 'react';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useWide } from '../../hooks/useWide';
 import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
@@ -25,6 +26,7 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
   const insights = useText(insightText);
   const tools = useChartTools();
   const wide = useWide();
+  const narrow = useLargeText() ? [1] : [1, 1];
   const [split, setSplit] = useState<PieSplit>('category');
   const { facts, figures, words } = input;
   const tiles = [
@@ -43,7 +45,7 @@ export const Dashboard = memo(function Dashboard({ input }: Props) {
     <>
       {(hasIncidents || facts.incidents.length + facts.actions.length > 0) && (
         <Grid
-          weights={wide ? tiles.map(() => 1) : [1, 1]}
+          weights={wide ? tiles.map(() => 1) : narrow}
           items={tiles.map((tile) => (
             <KpiTile key={tile.id} tile={tile} />
           ))}

@@ -1,11 +1,13 @@
+import { isStaff } from '@incident/core/rules/roles';
 import { isOpenIncident, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
+import { useLargeText } from '../../hooks/useLargeText';
 import { homeText } from '../../i18n/home';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useRecords } from '../../store/records';
+import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -17,10 +19,16 @@ export function Counts() {
   const navigation = useNavigation();
   const today = useToday();
   const open = useRecords('incident').filter(isOpenIncident).length;
-  const overdue = useRecords('action').filter((action) => isOverdue(action, today)).length;
+  const me = useMe();
+  const stacked = useLargeText();
+  // A reporter also sees other people's actions on their incidents, but can do nothing about those.
+  const owner = isStaff(me) ? 'all' : me.uid;
+  const overdue = useRecords('action').filter(
+    (action) => (owner === 'all' || action.ownerUid === owner) && isOverdue(action, today),
+  ).length;
 
   const tile = (count: number, label: string, onPress: () => void, urgent = false) => (
-    <Card gap="none" onPress={onPress} style={styles.tile}>
+    <Card gap="none" onPress={onPress} style={[styles.tile, { flexBasis: stacked ? '100%' : 0 }]}>
       <AppText variant="figure" color={urgent ? 'danger' : 'heading'}>
         {format.number(count)}
       </AppText>
@@ -29,16 +37,16 @@ export function Counts() {
   );
 
   return (
-    <Row gap="md" align="stretch">
+    <Row wrap gap="md" align="stretch">
       {tile(open, t('openIncidents'), () => navigation.navigate('Incidents', { status: 'open' }))}
       {tile(
         overdue,
         t('overdueActions'),
-        () => navigation.navigate('Actions', { owner: 'all', overdue: 'true' }),
+        () => navigation.navigate('Actions', { owner, overdue: 'true' }),
         overdue > 0,
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, paddingVertical: space.md } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, paddingVertical: space.md } });

@@ -7,7 +7,7 @@ import { commonText } from '../../i18n/common';
 import { actionText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { useActionsByUrgency } from '../../store/ordered';
-import { useMe } from '../../store/records';
+import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -30,7 +30,11 @@ export function MyActions() {
   const common = useText(commonText);
   const dates = useDates();
   const navigation = useNavigation();
-  const mine = mostUrgentOf(useMe().uid, useActionsByUrgency());
+  const actions = useActionsByUrgency();
+  const mine = mostUrgentOf(useMe().uid, actions);
+  const hasIncidents = useRecords('incident').length > 0;
+  // Leaves a new member's first screen to "No incidents yet".
+  if (!hasIncidents && actions.length === 0) return null;
   const seeAll = { label: common('seeAll'), onPress: () => navigation.navigate('Actions', {}) };
   return (
     <>

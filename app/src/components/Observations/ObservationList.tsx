@@ -53,6 +53,7 @@ export function ObservationList({ route, navigation, selection }: Props) {
     <Screen
       title={t('title')}
       actions={<ResultCount count={matches.length} />}
+      width="form"
       scroll={false}
       footer={
         <PillButton

@@ -1,6 +1,7 @@
 import { categories, type Category } from '@incident/core/records/incident';
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { StyleSheet } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
@@ -24,6 +25,7 @@ const icons: Record<Category, IconName> = {
 export function CategoryTiles({ value, onChange, error }: Props) {
   const label = useText(reportText)('category');
   const format = useFormat();
+  const stacked = useLargeText();
   return (
     <Field label={label} hideLabel error={error}>
       <Row wrap role="radiogroup" aria-label={label} align="stretch">
@@ -36,7 +38,12 @@ export function CategoryTiles({ value, onChange, error }: Props) {
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(category)}
-              style={[styles.tile, isDamage && styles.damage, chosen && styles.chosen]}
+              style={[
+                styles.tile,
+                (isDamage || stacked) && styles.damage,
+                stacked && styles.ownLine,
+                chosen && styles.chosen,
+              ]}
             >
               <Icon name={icons[category]} color={chosen ? colors.onPrimary : colors.heading} />
               <AppText variant="label" color={chosen ? 'onPrimary' : 'heading'} style={styles.label}>
@@ -59,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.field,
     borderWidth: size.hairline,
@@ -68,10 +75,12 @@ const styles = StyleSheet.create({
   },
   damage: {
     flexBasis: '45%',
-    minWidth: '45%',
+    minWidth: size.wordTile,
     flexDirection: 'row',
     gap: space.sm,
+    paddingHorizontal: space.sm,
   },
+  ownLine: { flexBasis: '100%' },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { colors, size, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Touchable } from '../Touchable';
 import { FieldGroup } from './FieldGroup';
@@ -21,6 +23,7 @@ type Props = {
 export function FoldingCard({ title, subtitle, badge, unfolded, onToggle, testID, children }: Props) {
   // Drawn when first unfolded and then kept, so that folding loses no text that could not be saved.
   const [drawn, setDrawn] = useState(unfolded);
+  const stacked = useLargeText();
   if (unfolded && !drawn) setDrawn(true);
 
   return (
@@ -30,8 +33,9 @@ export function FoldingCard({ title, subtitle, badge, unfolded, onToggle, testID
           <Stack gap="none" grow>
             <AppText variant="heading">{title}</AppText>
             {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+            {stacked && <Row>{badge}</Row>}
           </Stack>
-          {badge}
+          {!stacked && badge}
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} color={colors.heading} />
         </Touchable>
       </View>

@@ -1,5 +1,6 @@
 import type { Progress } from '@incident/core/forms/completeness';
 import { StyleSheet } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { commonText } from '../../i18n/common';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
@@ -17,6 +18,7 @@ type Props = Progress & { title: string; unsavedCount: number; hasSaved: boolean
 export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, onNextOpen }: Props) {
   const t = useText(standardText);
   const common = useText(commonText);
+  const stacked = useLargeText();
   const count = t('answered', { answered, total });
   return (
     <Card gap="sm" style={styles.card} testID="form-progress">
@@ -31,8 +33,8 @@ export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, o
         label={count}
         color={answered === total ? colors.success : undefined}
       />
-      <Row style={styles.foot}>
-        <Row grow gap="xs" role="status">
+      <Row wrap={stacked} style={styles.foot}>
+        <Row grow gap="xs" role="status" style={stacked && styles.ownLine}>
           <Icon
             name={unsavedCount ? 'alert-circle' : 'checkmark'}
             size="sm"
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   head: { rowGap: space.xxs },
   shrink: { flexShrink: 1 },
   foot: { minHeight: size.touch, marginTop: -space.xs },
+  ownLine: { minWidth: '100%' },
   next: { flexShrink: 1, marginHorizontal: -space.sm },
 });
