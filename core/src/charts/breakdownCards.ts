@@ -22,7 +22,7 @@ function rankedBars(words: Wording, { groups, other }: Ranking, base: Drill): Ba
 }
 
 const unclassified = (words: Wording, ranking: Ranking, base: Drill) =>
-  ranking.unclassified > 0 ? datumOf(words, ranking.unclassified, { ...base, is: UNSET }) : undefined;
+  ranking.unclassified > 0 ? [datumOf(words, ranking.unclassified, { ...base, is: UNSET })] : [];
 
 export function rootCauseCard({ figures: { rootCauses }, filter, words }: CardInput): Card | undefined {
   const { t } = words;
@@ -37,7 +37,7 @@ export function rootCauseCard({ figures: { rootCauses }, filter, words }: CardIn
     title: t('rootCauses'),
     note: t('vitalFew'),
     chart: { kind: 'bars', bars },
-    aside: unclassified(words, rootCauses, base),
+    asides: unclassified(words, rootCauses, base),
     table: {
       columns: [t('rootCause'), t('incidents'), t('cumulative')],
       rows: bars.map(({ label, count, drill }) => ({
@@ -59,7 +59,7 @@ export function answerCard({ facts, filter, words }: CardInput, question: string
     title: t('byQuestion'),
     note: questionOf(facts.library, question)?.type === 'many' ? t('severalAnswers') : undefined,
     chart: { kind: 'bars', bars },
-    aside: unclassified(words, ranking, base),
+    asides: unclassified(words, ranking, base),
     table: shareTable(words, [t('answer'), t('incidents')], bars, incidents.length - ranking.unclassified),
   };
 }
@@ -178,7 +178,7 @@ export function observationCard({ figures, filter, words }: CardInput): Card | u
     title: t('observations'),
     note: t('observationsNote'),
     chart: { kind: 'bars', bars },
-    aside: { label: t('total'), count: figures.observations, drill: base },
+    asides: [{ label: t('total'), count: figures.observations, drill: base }],
     table: shareTable(words, [t('type'), t('observations')], bars, figures.observations),
   };
 }

@@ -57,7 +57,7 @@ export interface Card {
   chart?: Chart;
   table?: Table;
   /** What the chart leaves out. */
-  aside?: Datum;
+  asides?: Datum[];
 }
 
 export interface CardInput {

@@ -2,10 +2,11 @@ import { UNSET, type CaseSet } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
 import { rateDefinitions, rateNames, type Rate, type Rates } from '../kpis/rates';
 import { formatDate } from '../text/format';
-import { countCell, type Card, type CardInput, type Cell } from './card';
+import { countCell, type Card, type CardInput, type Cell, type Datum } from './card';
 import { DASH, type Wording } from './wording';
 
 const RATE_DIGITS = 2;
+const NAMED_SITES = 3;
 
 export const casesDrill = (rates: Rates, is: string): Drill => ({
   ...rates.filter,
@@ -25,12 +26,21 @@ export function intervalText(words: Wording, rate: Rate | null): string {
 }
 
 /** Why there is no rate. */
-export function missingHoursText(words: Wording, { monthsWithoutHours }: Rates): string {
+export function missingHoursText(words: Wording, { monthsWithoutHours, sitesWithoutHours }: Rates): string {
   const [first] = monthsWithoutHours;
   if (!first) return words.rate('zeroHours');
   const month = formatDate(first, 'monthYear', words.language);
-  return words.rate('missingHours', { count: monthsWithoutHours.length, month });
+  const missing = words.rate('missingHours', { count: monthsWithoutHours.length, month });
+  const sites = sitesWithoutHours.slice(0, NAMED_SITES).map(words.site);
+  if (sitesWithoutHours.length > NAMED_SITES) sites.push('…');
+  return sites.length > 0 ? `${missing}: ${sites.join(', ')}` : missing;
 }
+
+/** What is in no rate until someone completes the record. */
+const gapsOf = (words: Wording, rates: Rates): [Datum, Datum] => [
+  { label: words.rate('noClass'), count: rates.unclassified, drill: casesDrill(rates, UNSET) },
+  { label: words.t('unrecorded'), count: rates.unrecorded, drill: { ...rates.filter, of: 'unrecorded' } },
+];
 
 export function rateCard({ figures: { rates }, words }: CardInput): Card {
   const { rate, number } = words;
@@ -45,10 +55,7 @@ export function rateCard({ figures: { rates }, words }: CardInput): Card {
     note: rates.hours
       ? `${rate('covers', { period, hours: number(rates.hours, 0) })} ${rate('ratesNote')}`
       : `${missingHoursText(words, rates)} (${period}).`,
-    aside:
-      rates.unclassified > 0
-        ? { label: rate('noClass'), count: rates.unclassified, drill: casesDrill(rates, UNSET) }
-        : undefined,
+    asides: gapsOf(words, rates).filter(({ count }) => count > 0),
     table: {
       columns: [rate('figure'), rate('value'), rate('interval'), rate('cases')],
       rows: [
@@ -75,6 +82,11 @@ export function auditCard({ facts, figures: { ratesByYear }, words }: CardInput)
   const { rate, number } = words;
   const row = (label: string, cell: (year: Rates) => Cell) => ({ label, cells: ratesByYear.map(cell) });
   const years = ratesByYear.map(({ filter }) => filter.from.slice(0, 4));
+  const gaps = ([0, 1] as const).flatMap((kind) => {
+    const perYear = ratesByYear.map((year) => gapsOf(words, year)[kind]);
+    const label = perYear.find(({ count }) => count > 0)?.label;
+    return label ? { label, cells: perYear.map(({ count, drill }) => countCell(words, count, drill)) } : [];
+  });
   return {
     id: 'audit',
     title: rate('audit'),
@@ -87,6 +99,7 @@ export function auditCard({ facts, figures: { ratesByYear }, words }: CardInput)
       rows: [
         row(rate('hours'), (year) => ({ text: number(year.hours, 0) })),
         ...auditedCases.map((set) => row(rate(set), (year) => casesCell(words, year, set))),
+        ...gaps,
         row(rate('daysLost'), (year) => ({ text: number(year.daysLost) })),
         row(rate('meanAbsence'), (year) => ({ text: number(year.meanAbsence) })),
         ...rateNames.map((name) =>

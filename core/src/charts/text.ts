@@ -44,14 +44,20 @@ export const chartText = defineText('charts', {
   low: { en: 'Unusually low', nl: 'Ongewoon laag' },
   ordinary: { en: 'Ordinary', nl: 'Gewoon' },
   noBaseline: { en: 'Too little history', nl: 'Te weinig historie' },
-  changeByChance: {
-    en: 'This period has {{now}} against {{before}} in the one before: chance can explain that.',
-    nl: 'Deze periode telt er {{now}} tegen {{before}} in de vorige: dat kan toeval zijn.',
+  compared: {
+    en: 'There were {{number}} in {{now}}, against {{earlier}} in {{before}}.',
+    nl: 'In {{now}} waren het er {{number}}, tegen {{earlier}} in {{before}}.',
   },
-  changeIsReal: {
-    en: 'This period has {{now}} against {{before}} in the one before: chance alone rarely gives such a difference.',
-    nl: 'Deze periode telt er {{now}} tegen {{before}} in de vorige: zo’n verschil ontstaat zelden door toeval.',
+  comparedByHours: {
+    en: 'The comparison allows for the hours worked.',
+    nl: 'De vergelijking houdt rekening met de gewerkte uren.',
   },
+  chance: { en: 'Chance can explain that.', nl: 'Dat kan toeval zijn.' },
+  unsure: {
+    en: 'That hints at a change, but chance gives such a difference now and then.',
+    nl: 'Dat wijst op een verandering, maar toeval geeft af en toe zo’n verschil.',
+  },
+  real: { en: 'That is very likely a real change.', nl: 'Dat is zeer waarschijnlijk een echte verandering.' },
 
   rootCauses: { en: 'Root causes', nl: 'Basisoorzaken' },
   rootCause: { en: 'Root cause', nl: 'Basisoorzaak' },
@@ -109,6 +115,7 @@ export const chartText = defineText('charts', {
     en: 'Possibly fatal near misses without an action',
     nl: 'Mogelijk dodelijke bijna-ongevallen zonder actie',
   },
+  unrecorded: { en: 'Someone hurt, nobody recorded yet', nl: 'Iemand gewond, nog niemand vastgelegd' },
   repeats: { en: 'Cause came back', nl: 'Oorzaak keerde terug' },
   cases: { en: 'Injured people', nl: 'Getroffenen' },
 });

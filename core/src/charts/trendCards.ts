@@ -28,7 +28,6 @@ const severityPaints: Record<Severity, Paint> = {
 
 /** More bars than this are too thin for a phone, so the chart turns to years. */
 const MAX_MONTH_COLUMNS = 36;
-const SIGNIFICANT = 0.05;
 
 const monthTick = (month: Month, language: Language): Tick => ({
   short: formatDate(month, 'shortMonth', language),
@@ -130,12 +129,20 @@ export function pieCard(input: CardInput, split: PieSplit): Card {
   };
 }
 
-function changeSentence({ figures, words }: CardInput): string {
-  if (figures.changePValue === null) return '';
-  return words.t(figures.changePValue < SIGNIFICANT ? 'changeIsReal' : 'changeByChance', {
-    now: words.number(figures.incidents),
-    before: words.number(figures.previous.incidents),
-  });
+function changeSentences({ figures: { change }, words }: CardInput): string[] {
+  if (!change) return [];
+  const { t, number, period } = words;
+  const { now, before } = change;
+  return [
+    t('compared', {
+      number: number(now.incidents),
+      now: period(now),
+      earlier: number(before.incidents),
+      before: period(before),
+    }),
+    ...(change.byHours ? [t('comparedByHours')] : []),
+    t(change.verdict),
+  ];
 }
 
 export function controlCard(input: CardInput): Card {
@@ -143,7 +150,7 @@ export function controlCard(input: CardInput): Card {
   const { t, number } = words;
   const card = { id: 'control', title: t('control') };
   const sentences = (...parts: (string | false)[]) =>
-    [...parts, changeSentence(input)].filter(Boolean).join(' ');
+    [...parts, ...changeSentences(input)].filter(Boolean).join(' ');
   if (!figures.control.some(({ limits }) => limits))
     return { ...card, note: sentences(t('tooLittleHistory')) };
 

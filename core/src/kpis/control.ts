@@ -1,6 +1,6 @@
 import type { Facts } from './facts';
 import type { Filter } from './filter';
-import { historyOf } from './history';
+import { alternativesTo, historyOf } from './history';
 import { monthOf, type Month } from './period';
 import { monthLimits, type Limits } from './signals';
 
@@ -17,7 +17,7 @@ const MAX_MONTHS = 36;
 /** The last months of the period, each against the months before it. */
 export function controlPoints(facts: Facts, { from, to, siteId }: Filter): ControlPoint[] {
   const history = historyOf(facts, siteId);
-  const alternatives = siteId ? Math.max(1, facts.sites.length) : 1;
+  const alternatives = alternativesTo(facts, siteId);
   return history
     .map((entry, index) => ({ ...entry, index }))
     .filter(({ month }) => month >= monthOf(from) && month <= monthOf(to))

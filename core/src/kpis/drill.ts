@@ -18,6 +18,7 @@ import {
   openActionsIn,
   repeatsIn,
   unaddressedIn,
+  unrecordedIn,
 } from './populations';
 import { answerDimension } from './questions';
 
@@ -27,6 +28,7 @@ export const drillTargets = {
   nearMisses: 'incident',
   closed: 'incident',
   unaddressed: 'incident',
+  unrecorded: 'incident',
   repeats: 'incident',
   openActions: 'action',
   doneActions: 'action',
@@ -99,6 +101,8 @@ export function recordsBehind(facts: Facts, drill: Drill): readonly { id: string
       return incidents(closedIn(facts, drill));
     case 'unaddressed':
       return incidents(unaddressedIn(facts, drill));
+    case 'unrecorded':
+      return incidents(unrecordedIn(facts, drill));
     case 'repeats':
       return incidents(repeatsIn(facts, drill));
     case 'openActions':

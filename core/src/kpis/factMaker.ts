@@ -1,4 +1,5 @@
 import { CaseSheet, type CaseFile } from '../forms/caseSheet';
+import { lacksInjuredPerson } from '../forms/completeness';
 import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { bodyPartOf } from '../forms/content/injury';
 import type { InjurySheet } from '../forms/injurySheet';
@@ -89,6 +90,7 @@ export class FactMaker {
       likelihood: sheet.codes('likelihood')[0],
       bodyParts: distinct(sheet.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
       injuries: sheet.people.map(injuryFact),
+      unrecorded: lacksInjuredPerson(sheet) || (severity === 'fatal' && !nearMiss && !sheet.people.length),
       actions: sheet.actions.map((action) => this.action(action, siteId)),
       sheet,
     };

@@ -43,6 +43,8 @@ export interface IncidentFact {
   likelihood?: string;
   bodyParts: readonly string[];
   injuries: readonly InjuryFact[];
+  /** Someone was hurt or killed, but no injured person is recorded. */
+  unrecorded?: boolean;
   actions: readonly ActionFact[];
   /** Works out any other answer when a breakdown asks for it. The server lets go of it, to save memory. */
   sheet?: CaseSheet;

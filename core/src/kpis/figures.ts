@@ -1,6 +1,6 @@
 import { categories, severities, type Category, type Severity } from '../records/incident';
 import { observationTypes, type ObservationType } from '../records/observation';
-import { daysBetween } from '../time/calendar';
+import { changeIn, type Change } from './change';
 import { controlPoints, type ControlPoint } from './control';
 import {
   actionAgeNames,
@@ -14,13 +14,11 @@ import {
 import type { Facts, IncidentFact } from './facts';
 import type { Filter } from './filter';
 import { headlineOf, type Headline } from './headline';
-import { historyOf } from './history';
 import { findInsights, MAX_INSIGHTS, type Insight } from './insights';
-import { monthOf, monthsIn, overlap, previousPeriod, type Month } from './period';
+import { monthsIn, previousPeriod, type Month } from './period';
 import { incidentsIn, observationsIn, openActionsIn, openActionsOn } from './populations';
 import { largestFirst, rank, type Ranking } from './ranking';
 import { auditYears, incidentsPer100000Hours, ratesIn, type Rates } from './rates';
-import { comparePeriods } from './statistics';
 
 export type MonthFigures = { month: Month; total: number } & Record<Category, number>;
 
@@ -35,8 +33,7 @@ export interface SiteFigures {
 
 export interface Figures extends Headline {
   previous: Headline & { openActionsAtEnd: number };
-  /** The p-value of the exact test that incidents came as often as in the period before. */
-  changePValue: number | null;
+  change: Change | null;
   openActions: number;
   overdueActions: number;
   openActionsByAge: Record<ActionAge, number>;
@@ -94,17 +91,6 @@ function bySite(facts: Facts, incidents: readonly IncidentFact[], filter: Filter
   }));
 }
 
-/** Null when reporting began after the start of the earlier period: then any rise is only the app's arrival. */
-function changePValue(facts: Facts, current: Headline, previous: Headline): number | null {
-  const [first] = historyOf(facts, current.siteId);
-  if (!first || first.month > monthOf(previous.from) || current.from > facts.today) return null;
-  const tally = (headline: Headline) => {
-    const { from, to } = overlap(headline, { from: headline.from, to: facts.today });
-    return { count: headline.incidents, exposure: daysBetween(from, to) + 1 };
-  };
-  return comparePeriods(tally(current), tally(previous));
-}
-
 /** Works out every figure, and pauses between passes over the records so that a server can serve others. */
 export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figures> {
   const incidents = incidentsIn(facts, filter);
@@ -154,7 +140,7 @@ export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figu
       countBy(observations, (observation) => observation.type),
     ),
     previous,
-    changePValue: changePValue(facts, headline, previous),
+    change: changeIn(facts, filter),
     control,
     insights,
     rates,

@@ -1,6 +1,6 @@
 import { UNSET } from './dimensions';
 import { remembered, type Facts } from './facts';
-import { monthLength, monthOf, monthsFrom, type Month } from './period';
+import { addMonths, monthLength, monthOf, monthsFrom, type Month } from './period';
 import type { MonthCount } from './signals';
 
 /** Values by month, then by site. `UNSET` is "no site". */
@@ -24,20 +24,35 @@ const ledgers = remembered((facts: Facts) => {
   for (const entry of facts.hours) {
     if (entry.hours !== undefined) rowOf(hours, entry.month).set(entry.siteId ?? UNSET, entry.hours);
   }
-  return { incidents, hours, months: [...incidents.keys()].sort() };
+  const archived = new Set(facts.sites.flatMap((site) => (site.archived ? site.id : [])));
+  return { incidents, hours, archived, months: [...incidents.keys()].sort() };
 });
 
 /**
- * The organisation's own figure comes first. Without one the sites are added up, but only if every
- * site that had an incident has its hours: otherwise the rates would come out too high.
+ * The sites whose hours a month's total lacks: those that had an incident, and those still in use that
+ * had hours the month before. None where the organisation's own figure stands, or nothing is entered.
  */
-export function hoursWorked(facts: Facts, month: Month, siteId?: string): number | undefined {
-  const { incidents, hours } = ledgers(facts);
+export function sitesWithoutHours(facts: Facts, month: Month): string[] {
+  const { incidents, hours, archived } = ledgers(facts);
   const entered = hours.get(month);
-  if (!entered || siteId || entered.has(UNSET)) return entered?.get(siteId ?? UNSET);
-  const sites = [...(incidents.get(month)?.keys() ?? [])];
-  return sites.every((site) => site === UNSET || entered.has(site)) ? sum(entered) : undefined;
+  if (!entered || entered.has(UNSET)) return [];
+  const atWork = [...(hours.get(addMonths(month, -1)) ?? [])].flatMap(([site, worked]) =>
+    worked > 0 && !archived.has(site) ? site : [],
+  );
+  const expected = new Set([...(incidents.get(month)?.keys() ?? []), ...atWork]);
+  return [...expected].filter((site) => site !== UNSET && !entered.has(site));
 }
+
+/** The organisation's own figure comes first. Without one the sites are added up, unless one is missing. */
+export function hoursWorked(facts: Facts, month: Month, siteId?: string): number | undefined {
+  const entered = ledgers(facts).hours.get(month);
+  if (!entered || siteId || entered.has(UNSET)) return entered?.get(siteId ?? UNSET);
+  return sitesWithoutHours(facts, month).length === 0 ? sum(entered) : undefined;
+}
+
+/** The number of like histories that a reader can leaf through. They share one false-alarm budget. */
+export const alternativesTo = (facts: Facts, siteId?: string) =>
+  siteId ? Math.max(1, facts.sites.length) : 1;
 
 export function incidentCount(facts: Facts, month: Month, siteId?: string): number {
   const row = ledgers(facts).incidents.get(month);

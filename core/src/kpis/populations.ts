@@ -44,6 +44,11 @@ export const casesIn = (facts: Facts, filter: Filter) =>
     .filter((incident) => isIn(incident.day, filter) && atSite(incident, filter))
     .flatMap((incident) => incident.injuries.filter((injury) => injury.countsForRates));
 
+const withUnrecorded = remembered((facts: Facts) => facts.incidents.filter(({ unrecorded }) => unrecorded));
+
+export const unrecordedIn = (facts: Facts, filter: Filter) =>
+  withUnrecorded(facts).filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
+
 /** Near misses that could have killed and have no action. */
 export const unaddressedIn = (facts: Facts, filter: Filter) =>
   facts.incidents.filter(

@@ -1,9 +1,9 @@
 import { caseSetDimension, caseSetNames, countBy, UNSET, type CaseSet } from './dimensions';
 import type { Facts } from './facts';
 import type { Filter } from './filter';
-import { hoursWorked, incidentCount } from './history';
+import { hoursWorked, incidentCount, sitesWithoutHours } from './history';
 import { addMonths, monthOf, monthsFrom, wholeMonths, type Month } from './period';
-import { casesIn } from './populations';
+import { casesIn, unrecordedIn } from './populations';
 import { countInterval, type Range } from './statistics';
 
 /** The cases that each rate counts, and the hours that it is stated per. */
@@ -26,9 +26,13 @@ export interface Rates extends Record<RateName, Rate | null> {
   /** Null while any month lacks them. */
   hours: number | null;
   monthsWithoutHours: Month[];
+  /** The sites that keep those months from adding up. */
+  sitesWithoutHours: string[];
   cases: Record<CaseSet, number>;
   /** Injured people whose case class is not known yet. */
   unclassified: number;
+  /** Incidents in which someone was hurt, with no injured person recorded: the rates miss them. */
+  unrecorded: number;
   daysLost: number;
   meanAbsence: number | null;
 }
@@ -78,8 +82,12 @@ export function ratesIn(facts: Facts, asked: Filter): Rates {
     filter,
     hours,
     monthsWithoutHours,
+    sitesWithoutHours: asked.siteId
+      ? []
+      : [...new Set(monthsWithoutHours.flatMap((month) => sitesWithoutHours(facts, month)))],
     cases,
     unclassified: counts.get(UNSET) ?? 0,
+    unrecorded: unrecordedIn(facts, filter).length,
     daysLost,
     meanAbsence: cases.absent > 0 ? daysLost / cases.absent : null,
     injuryFrequency: rate('injuryFrequency'),

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { answerCard } from '../../src/charts/breakdownCards';
+import { auditCard, rateCard } from '../../src/charts/rateCards';
+import { controlCard } from '../../src/charts/trendCards';
 import { describeInsight } from '../../src/charts/insightText';
 import { headlineTiles, injuryFrequencyTile } from '../../src/charts/tiles';
 import { wordingFor } from '../../src/charts/wording';
@@ -217,6 +219,49 @@ describe('rates', () => {
     expect(hoursWith(at('a', 100))).toBeNull();
   });
 
+  it('name a site whose hours were forgotten, until it gets a zero or is archived', () => {
+    const site = [
+      { id: 'a', name: 'North' },
+      { id: 'b', name: 'South' },
+    ];
+    const hours = monthsIn(YEAR)
+      .flatMap((month) => site.map(({ id }) => ({ month, siteId: id, hours: 1000 })))
+      .slice(0, -1);
+    expect(injuryFrequencyTile(inputOf(factsOf({ site, hours }))).base).toBe(
+      'No hours for December 2026: South',
+    );
+    const zero = { month: '2026-12', siteId: 'b', hours: 0 };
+    expect(figuresOf({ site, hours: [...hours, zero] }).rates.hours).toBe(23_000);
+    expect(figuresOf({ site: [{ id: 'a' }, { id: 'b', archived: true }], hours }).rates.hours).toBe(23_000);
+  });
+
+  it('show beside a rate of zero who was hurt but is not recorded or classed yet', () => {
+    const incident = [{}, { anyoneHurt: 'yes' }, { severity: 'fatal' }, { anyoneHurt: 'no' }];
+    const input = inputOf(factsOf({ incident, injury: hurt(1, {}), hours: hoursOf2026(1200) }));
+    expect(input.figures.rates).toMatchObject({
+      injuryFrequency: { value: 0 },
+      unclassified: 1,
+      unrecorded: 2,
+    });
+    expect(
+      rateCard(input).asides?.map(({ drill }) => recordsBehind(input.facts, drill).map(({ id }) => id)),
+    ).toEqual([['injury-0'], ['incident-1', 'incident-2']]);
+    const row = auditCard(input)?.table?.rows.find(({ label }) => label.startsWith('Someone hurt'));
+    expect(row?.cells.map(({ text }) => text)).toEqual(['0', '0', '2']);
+  });
+
+  it.each([
+    ['month names above a row', 'Jan\tFeb\tMrt\n100\t200\t250', ['100', '200', '250']],
+    ['a named row with its total', '\tJan\tFeb\tTotaal\nUren\t100\t200\t300', ['100', '200']],
+    ['a total below', 'Maand\tUren\nJan\t100\nFeb\t200\nTotaal\t300\n', ['100', '200']],
+    ['a sum without a name', '1.000\n2.000\n1.500\n4.500', ['1.000', '2.000', '1.500']],
+    ['n.v.t. in the first month', 'n.v.t.\n100\n200', ['n.v.t.', '100', '200']],
+    ['a unit in the first month', '100 uur\n200', ['100 uur', '200']],
+    ['two months of own, hired and all hours', 'Jan\t10\t5\t15\nFeb\t20\t6\t26', ['15', '26']],
+  ])('put no pasted hours in the wrong month: %s', (_name, text, cells) => {
+    expect(pastedCells(text)).toEqual(cells);
+  });
+
   it('read hours pasted from a spreadsheet', () => {
     expect(pastedCells('Uren\r\n26.500\r\n\r\n27 100,5\r\n').map(parseHours)).toEqual([
       26_500,
@@ -226,6 +271,52 @@ describe('rates', () => {
     expect(pastedCells('Jan\t26,500\nFeb\t900').map(parseHours)).toEqual([26_500, 900]);
     expect(pastedCells('100\t200')).toEqual(['100', '200']);
     expect(() => parseHours('1,2,3')).toThrow('not valid');
+  });
+});
+
+describe('one period against the one before', () => {
+  const june = { from: '2026-06-01', to: '2026-06-30' };
+  const counts = (may: number, now: number) => [
+    ...inMonth('2026-01', 1),
+    ...inMonth('2026-05', may),
+    ...inMonth('2026-06', now),
+  ];
+  const hoursOf = (may: number, now: number) => [
+    { month: '2026-05', hours: may },
+    { month: '2026-06', hours: now },
+  ];
+
+  it.each([
+    [6, 0.51, 'chance'],
+    [12, 0.035, 'unsure'],
+    [24, 0.00005, 'real'],
+  ])('judges 3 against %i on equal hours', (now, pValue, verdict) => {
+    expect(figuresOf({ incident: counts(3, now), hours: hoursOf(900, 900) }, june).change).toMatchObject({
+      pValue: expect.closeTo(pValue, 2),
+      verdict,
+    });
+  });
+
+  it('sees no change when the hours rose as much as the incidents', () => {
+    expect(figuresOf({ incident: counts(30, 90) }, june).change?.verdict).toBe('real');
+    expect(figuresOf({ incident: counts(30, 90), hours: hoursOf(900, 2700) }, june).change).toMatchObject({
+      byHours: true,
+      verdict: 'chance',
+    });
+  });
+
+  it('leaves out the running month and the first month of reporting', () => {
+    const facts = factsOf({
+      incident: monthsFrom('2025-01', '2026-12').flatMap((month) => inMonth(month, 2)),
+    });
+    expect(computeFigures(facts, presetPeriod('thisQuarter', TODAY)).change).toBeNull();
+    expect(computeFigures(facts, { from: '2025-01-01', to: '2025-12-31' }).change).toBeNull();
+    expect(computeFigures(facts, presetPeriod('last12', TODAY)).change).toEqual(
+      computeFigures(facts, YEAR).change,
+    );
+    expect(controlCard(inputOf(facts)).note).toContain(
+      'There were 22 in February 2026 – December 2026, against 22 in February 2025 – December 2025. Chance can explain that.',
+    );
   });
 });
 
@@ -291,7 +382,7 @@ describe('where and why', () => {
     expect(firstQuestion(facts)).toBe('crew');
     expect(answerCard(inputOf(facts, 'nl'), 'crew')).toMatchObject({
       chart: { bars: [{ label: 'Night shift', count: 1 }] },
-      aside: { count: 1 },
+      asides: [{ count: 1 }],
     });
   });
 

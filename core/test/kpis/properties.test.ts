@@ -144,14 +144,14 @@ it('agrees with a naive count in every time zone and across clock changes', () =
   );
 });
 
-function numbersOn({ chart, table, aside }: Card): Omit<Datum, 'label'>[] {
+function numbersOn({ chart, table, asides = [] }: Card): Omit<Datum, 'label'>[] {
   const cells = (table?.rows ?? []).flatMap((row) => row.cells);
   const drawn = Object.values(chart ?? {}).flatMap((part) =>
     typeof part === 'string' ? [] : 'drill' in part ? part : Object.values(part),
   );
   return [
     ...cells.flatMap(({ text, drill }) => (drill ? { count: Number(text), drill } : [])),
-    ...(aside ? [aside] : []),
+    ...asides,
     ...drawn,
   ];
 }

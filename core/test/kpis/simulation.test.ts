@@ -1,5 +1,6 @@
 import { randomLcg, randomPoisson } from 'd3-random';
 import { expect, it } from 'vitest';
+import { changeIn } from '../../src/kpis/change';
 import type { Facts, IncidentFact } from '../../src/kpis/facts';
 import { historyOf } from '../../src/kpis/history';
 import { findInsights } from '../../src/kpis/insights';
@@ -44,7 +45,7 @@ function simulate({ sites: siteCount, baseline, withHours, meanIn }: Plan, rando
   return { today: '2027-01-01', incidents, hours, sites, library, actions: [], observations: [] };
 }
 
-/** Someone looks on the last evening of each month, and again when it is over. */
+/** Someone looks on the last evening of each month, and again when it is over, then at three periods. */
 function getsInsight(facts: Facts): boolean {
   const history = historyOf(facts);
   return TESTED.some((month) => {
@@ -52,7 +53,12 @@ function getsInsight(facts: Facts): boolean {
     const running = history.map((entry, at) =>
       at === index ? { ...entry, hours: undefined, running: true } : entry,
     );
-    return Boolean(monthLimits(running, index)?.signal) || findInsights(facts, wholeMonths(month)).length > 0;
+    const periods = [1, 3, 12].map((months) => wholeMonths(addMonths(month, 1 - months), month));
+    return (
+      Boolean(monthLimits(running, index)?.signal) ||
+      findInsights(facts, wholeMonths(month)).length > 0 ||
+      periods.some((period) => changeIn(facts, period)?.verdict === 'real')
+    );
   });
 }
 

@@ -53,12 +53,15 @@ function tableBlock({ columns, rows }: Table): Block {
   };
 }
 
-function cardBlocks({ id, title, note, chart, table, aside }: Card, words: Wording): Block[] {
+function cardBlocks({ id, title, note, chart, table, asides = [] }: Card, words: Wording): Block[] {
   const blocks: (Block | false | undefined)[] = [
     { type: 'heading', text: title },
     chart && chartPicture(chart, title, words),
     table && (!chart || withTable.has(id)) && tableBlock(table),
-    aside && { type: 'paragraph', text: `${aside.label}: ${words.number(aside.count)}` },
+    ...asides.map(({ label, count }): Block => ({
+      type: 'paragraph',
+      text: `${label}: ${words.number(count)}`,
+    })),
     note !== undefined && { type: 'paragraph', text: note, muted: true },
   ];
   return blocks.filter((block) => !!block);

@@ -17,6 +17,7 @@ import { HeatMap } from './HeatMap';
 import { Legend } from './Legend';
 import { Measured } from './Measured';
 import { PieChart } from './PieChart';
+import { SpokenTable } from './SpokenTable';
 import { TimeChart } from './TimeChart';
 
 type Props = {
@@ -47,7 +48,7 @@ function ChartBody({ chart }: { chart: Chart }) {
   }
 }
 
-export function ChartCard({ card: { id, title, note, chart, table, aside }, control, footer }: Props) {
+export function ChartCard({ card: { id, title, note, chart, table, asides }, control, footer }: Props) {
   const t = useText(chartScreenText);
   const screenReader = useScreenReader();
   const [chosen, choose] = useState<boolean>();
@@ -71,7 +72,10 @@ export function ChartCard({ card: { id, title, note, chart, table, aside }, cont
       ) : (
         <ChartBody chart={chart} />
       )}
-      {aside && <DatumRow datum={aside} />}
+      {!asTable && table && <SpokenTable table={table} label={title} />}
+      {asides?.map((aside) => (
+        <DatumRow key={aside.label} datum={aside} />
+      ))}
       {footer}
     </Card>
   );
