@@ -131,6 +131,23 @@ describe('access', () => {
     expect(org.edit(reporter, action, { status: 'done' }).error.code).toBe('forbidden');
   });
 
+  test('evidence outlasts a verification and a closure, and may still be added', () => {
+    const incident = org.report(coordinator, { severity: 'minor' }).record;
+    const action = addAction(incident).record;
+    const [photo, late] = [`media/${randomUUID()}`, `media/${randomUUID()}`];
+    const removal = (actor) =>
+      org.edit(actor, action, {}, { remove: { evidencePaths: [photo] } }).error?.code;
+    org.edit(colleague, action, { status: 'done' }, { add: { evidencePaths: [photo] } });
+    org.edit(coordinator, action, { status: 'verified' });
+    expect(removal(colleague)).toBe('forbidden');
+    org.edit(coordinator, incident, { status: 'closed' });
+    expect(removal(coordinator)).toBe('incident_closed');
+    expect(org.edit(colleague, action, {}, { add: { evidencePaths: [late] } }).record.evidencePaths).toEqual([
+      photo,
+      late,
+    ]);
+  });
+
   test('only an admin deletes a reported incident; its children go too, and it stays deleted', () => {
     const incident = org.report(reporter).record;
     addAction(incident);

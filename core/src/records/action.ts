@@ -82,7 +82,10 @@ export const actionKind: Kind<Action> = {
       allowIf(!touched.includes('status') || (after.status !== 'verified' && before?.status !== 'verified'));
     }
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
-    if (before && !onlyProgress) requireNotClosed(incident);
+    // Evidence may still arrive late, but removing it destroys the file that a verification or closure rests on.
+    const dropsEvidence = before?.evidencePaths.some((path) => !after.evidencePaths.includes(path));
+    if (dropsEvidence) allowIf(isStaff(actor) || before?.status !== 'verified');
+    if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
   },
 
   decide(step) {

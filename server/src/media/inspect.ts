@@ -22,19 +22,24 @@ async function typeOf(bytes: Buffer) {
   return fileTypeFromBuffer(bytes).catch(() => undefined);
 }
 
+async function openImage(bytes: Buffer) {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  const image = sharp(bytes, { limitInputPixels: maxInputPixels, failOn: 'error', autoOrient: true });
+  const { format, width, height, exif, xmp, iptc, comments } = await image.metadata();
+  return { image, format, width, height, hasMetadata: Boolean(exif ?? xmp ?? iptc ?? comments) };
+}
+
 /** A JPEG or PNG that is upright, at most 1600 px and free of metadata. One that already is, stays byte for byte. */
 export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
   const type = await typeOf(bytes);
   if (type?.ext === 'heic') throw new Refusal('heic_unsupported', { field });
   if (!type || !readablePhotos.includes(type.ext)) throw new Refusal('not_an_image', { field });
 
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
   try {
-    const image = sharp(bytes, { limitInputPixels: maxInputPixels, failOn: 'error', autoOrient: true });
-    const { width, height, exif, xmp, iptc, comments } = await image.metadata();
+    const { image, width, height, hasMetadata } = await openImage(bytes);
     const fits = Math.max(width, height) <= photoLimits.pixels;
-    if (fits && ['jpg', 'png'].includes(type.ext) && !(exif ?? xmp ?? iptc ?? comments)) {
+    if (fits && ['jpg', 'png'].includes(type.ext) && !hasMetadata) {
       // Decoding finds a file that was cut short; at this size it costs little.
       await image.resize(16, 16, { fit: 'fill' }).raw().toBuffer();
       return { bytes, contentType: type.mime };
@@ -50,12 +55,23 @@ export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
   }
 }
 
-/** Attachments stay as they are: a diagram needs its detail. */
+/** At full size, since a diagram needs its detail. A photo of one still tells where it was taken. */
+async function withoutMetadata(bytes: Buffer): Promise<Buffer> {
+  try {
+    const { image, hasMetadata, format } = await openImage(bytes);
+    if (!hasMetadata) return bytes;
+    return await image.toFormat(format, format === 'png' ? {} : { quality: 92 }).toBuffer();
+  } catch {
+    throw new Refusal('attachment_type', { field });
+  }
+}
+
+/** Documents stay as they are. */
 export async function prepareAttachment(bytes: Buffer, name: string): Promise<Inspected> {
   const found = (await typeOf(bytes))?.ext;
   const named = path.extname(name).slice(1).toLowerCase();
   const extension = found === 'cfb' ? oldOfficeExtensions.find((old) => old === named) : found;
   const contentType = Object.entries(attachmentTypes).find(([known]) => known === extension)?.[1];
   if (!contentType) throw new Refusal('attachment_type', { field });
-  return { bytes, contentType };
+  return { bytes: contentType.startsWith('image/') ? await withoutMetadata(bytes) : bytes, contentType };
 }
