@@ -28,6 +28,8 @@ export function text(max: number, min = 0) {
     .string()
     .overwrite(clean)
     .check((payload) => {
+      // A code point takes one or two units, so most texts need no counting.
+      if (payload.value.length <= max && payload.value.length >= 2 * min) return;
       const length = codePointCount(payload.value);
       if (length > max) failWith(payload, 'too_long', { max, length });
       else if (length < min) failWith(payload, length ? 'too_short' : 'required', { min });

@@ -10,6 +10,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type { z } from 'zod';
 import { capabilities } from '../capabilities';
 import type { Services } from '../services';
+import { acceptConnectionsFirst } from './acceptFirst';
 import { enforceAccess } from './access';
 import type { Api } from './api';
 import { sendError } from './errors';
@@ -70,6 +71,7 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(sendError);
   api.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+  acceptConnectionsFirst(api);
   parseJsonBodies(api);
   logRequests(api, services.log);
 

@@ -134,7 +134,10 @@ export class Writer {
       if (!group || group.length === 1)
         return (group ?? takeGroup(lane)).forEach((push) => push.reject(error));
       // One push's fault must not fail its neighbours.
-      for (const push of group) await this.commitGroup([push]);
+      for (const push of group) {
+        await setImmediate();
+        await this.commitGroup([push]);
+      }
     }
   }
 
