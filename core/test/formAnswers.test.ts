@@ -283,6 +283,6 @@ describe('bad input', () => {
     const id = incident.addChild('injury', { absent: 'yes', returnedOn: '2027-01-05' });
     expect(contradictionAt(incident.sheet(), 'anyoneHurt')?.nl).toMatch(/bijna-ongeval is er geen letsel/);
     expect(contradictionAt(incident.person(id), 'returnedOn')?.en).toMatch(/before the incident/);
-    expect(incident.person(id).daysLost).toBe(0);
+    expect(incident.person(id).workDaysLost).toBeUndefined();
   });
 });

@@ -19,15 +19,18 @@ function weekdaysFrom(first: Day, days: number): number {
   return count;
 }
 
-/** The days away, without the day of the accident. An absence that still lasts counts up to yesterday. */
-function absence(person: InjurySheet): { first: Day; days: number } | undefined {
+/** The day of the accident is no day away. */
+function firstDayAway(person: InjurySheet): Day | undefined {
   const from = person.text('absenceFrom');
-  const end = person.text('returnedOn');
-  if (!from || (!end && person.incident.file.incident.importId)) return undefined;
   const dayAfter = addDays(person.incident.day, 1);
-  const first = from > dayAfter ? from : dayAfter;
-  if (end && end < person.incident.day) return undefined;
-  return { first, days: Math.max(0, daysBetween(first, end ?? person.incident.today)) };
+  return from && (from > dayAfter ? from : dayAfter);
+}
+
+/** An absence that still lasts counts up to yesterday, but not one from an old register. */
+function daysAway(person: InjurySheet): number | undefined {
+  const [first, end] = [firstDayAway(person), person.text('returnedOn')];
+  if (!first || (end ? end < person.incident.day : person.incident.file.incident.importId)) return undefined;
+  return Math.max(0, daysBetween(first, end ?? person.incident.today));
 }
 
 function derivedClass(person: InjurySheet): CaseClass | undefined {
@@ -52,7 +55,7 @@ const RULES: Rules<InjurySheet> = {
     classOverridden: (person) => yesIf(person.caseClass !== derivedClass(person)),
   }),
   fixed: formulas({
-    calendarDaysLost: (person) => absence(person)?.days,
+    calendarDaysLost: daysAway,
     // A class that was picked while the person lived must not hide a later death.
     caseClass: (person) => (person.is('died', 'yes') ? 'fat' : undefined),
   }),
@@ -67,8 +70,8 @@ const RULES: Rules<InjurySheet> = {
     modifiedWork: yesIfAnyStored('restrictedDays'),
     absenceFrom: ({ incident }) => addDays(incident.day, 1),
     workDaysLost(person) {
-      const away = absence(person);
-      return away && weekdaysFrom(away.first, away.days);
+      const [first, days] = [firstDayAway(person), person.calendarDaysLost];
+      return first && days !== undefined ? weekdaysFrom(first, days) : undefined;
     },
     caseClass: derivedClass,
   }),
@@ -112,11 +115,6 @@ export class InjurySheet extends Sheet {
 
   get calendarDaysLost(): number | undefined {
     return this.number('calendarDaysLost');
-  }
-
-  /** Calendar days; working days where only those are known, as in an imported register. */
-  get daysLost(): number {
-    return this.calendarDaysLost ?? this.workDaysLost ?? 0;
   }
 
   /** Hurt at work, under our direction. What is not filled in yet is taken to be so. */

@@ -30,7 +30,7 @@ function injuryFact(person: InjurySheet): InjuryFact {
     id: person.injury.id,
     incidentId: person.injury.incidentId,
     caseClass,
-    workDaysLost: person.workDaysLost ?? person.daysLost,
+    workDaysLost: person.workDaysLost ?? 0,
     countsForRates: person.countsForRates && !unharmed,
   };
 }

@@ -165,6 +165,14 @@ describe('rates', () => {
     expect(injuryFrequencyTile(input)).toMatchObject({ value: '9.4', base: '3 cases in 320,000 h' });
   });
 
+  it("turn an old register's calendar days into working days", () => {
+    const { rates } = figuresOf({
+      incident: [{ importId: 'old' }],
+      injury: hurt(1, { calendarDaysLost: 14 }),
+    });
+    expect(rates).toMatchObject({ daysLost: 10, cases: { absent: 1 } });
+  });
+
   it('say what zero cases still fit', () => {
     const { injuryFrequency } = figuresOf({ hours: hoursOf2026(320_000) }).rates;
     expect(injuryFrequency).toEqual({ value: 0, low: 0, high: expect.closeTo(11.53, 2) });

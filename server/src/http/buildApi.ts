@@ -20,10 +20,16 @@ import { serveOpenApi } from './openApi';
 import { logRequests } from './requestLog';
 import { serveWebApp } from './webApp';
 
-function validatorFor({ schema }: { schema: z.ZodType }) {
+/** Forms and URL templates send `?from=&to=` for what was left open. */
+const withoutEmpty = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+function validatorFor({ schema, httpPart }: { schema: z.ZodType; httpPart?: string }) {
   return (input: unknown) => {
     try {
-      return { value: parseOrRefuse(schema, input) };
+      return {
+        value: parseOrRefuse(schema, httpPart === 'querystring' ? withoutEmpty(input as object) : input),
+      };
     } catch (error) {
       if (error instanceof Refusal) return { error };
       throw error;

@@ -94,6 +94,23 @@ describe('GET /kpis', () => {
       expect((await reporter.request('GET', path)).status).toBe(403);
   });
 
+  it('takes an empty parameter for an absent one', async () => {
+    const admin = await registerAdmin(server.url);
+    await admin.report();
+    expect((await kpis(admin, 'from&to=&siteId=')).incidents).toBe(1);
+  });
+
+  it('follows a reopening and a change of role', async () => {
+    const { admin, coordinator } = await registerTeam(server.url);
+    const id = await admin.report({ severity: 'minor' });
+    for (const status of ['investigating', 'closed']) await admin.edit('incident', id, { status });
+    expect(await kpis(coordinator)).toMatchObject({ closedIncidents: 1 });
+    await admin.edit('incident', id, { status: 'investigating' });
+    expect(await kpis(coordinator)).toMatchObject({ incidents: 1, averageDaysToClose: null });
+    await admin.ok('PATCH', `/members/${coordinator.uid}`, { role: 'reporter' });
+    expect((await kpis(coordinator)).incidents).toBe(0);
+  });
+
   it.each([
     'from=2025-02-30',
     'from=2025-06-02&to=2025-06-01',
