@@ -21,7 +21,12 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
   const rate = translator(rateText, language);
   const number = (value: number | null, digits = 1) =>
     value === null ? DASH : formatNumber(value, language, digits);
-  const percent = (ratio: number | null) => (ratio === null ? DASH : formatPercent(ratio, language));
+  function percent(ratio: number | null): string {
+    if (ratio === null) return DASH;
+    // An auditor reads 100% as "all" and 0% as "none", so rounding must give neither.
+    if (ratio > 0.99 && ratio < 1) return `>${formatPercent(0.99, language)}`;
+    return ratio > 0 && ratio < 0.01 ? `<${formatPercent(0.01, language)}` : formatPercent(ratio, language);
+  }
   const phrase = (labels: Partial<Record<string, Phrase>>, code: string) =>
     labels[code]?.[language] ?? t('notSet');
   const option = (options: readonly Option[], code: string) => {

@@ -1,3 +1,4 @@
+import { addDays } from '../time/calendar';
 import type { Facts } from './facts';
 import type { Filter } from './filter';
 import { alternativesTo, historyOf } from './history';
@@ -35,8 +36,9 @@ const compared = (months: readonly MonthCount[]): Compared => ({
 /** Null without a complete month, and when reporting began later: then a rise is only the app's arrival. */
 export function changeIn(facts: Facts, filter: Filter): Change | null {
   const history = historyOf(facts, filter.siteId);
+  const next = monthOf(addDays(filter.to, 1));
   const covered = ({ month, running }: MonthCount) =>
-    !running && `${month}-01` >= filter.from && wholeMonths(month).to <= filter.to;
+    !running && `${month}-01` >= filter.from && month < next;
   const length = history.filter(covered).length;
   const start = history.findIndex(covered);
   const earlier = previousPeriod(filter, facts.today);

@@ -59,8 +59,16 @@ export function incidentCount(facts: Facts, month: Month, siteId?: string): numb
   return siteId ? (row?.get(siteId) ?? 0) : sum(row);
 }
 
+const histories = remembered((_facts: Facts) => new Map<string | undefined, readonly MonthCount[]>());
+
 /** Incidents per month, from the first incident until now. */
-export function historyOf(facts: Facts, siteId?: string): MonthCount[] {
+export function historyOf(facts: Facts, siteId?: string): readonly MonthCount[] {
+  const history = histories(facts).get(siteId) ?? countMonths(facts, siteId);
+  if (history.length > 0) histories(facts).set(siteId, history);
+  return history;
+}
+
+function countMonths(facts: Facts, siteId?: string): MonthCount[] {
   const first = ledgers(facts).months.find((month) => incidentCount(facts, month, siteId) > 0);
   const now = monthOf(facts.today);
   return (first ? monthsFrom(first, now) : []).map((month) => ({

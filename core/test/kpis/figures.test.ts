@@ -85,6 +85,11 @@ describe('the headline figures', () => {
     expect(figuresOf({ incident })).toMatchObject({ closedIncidents: 2, averageDaysToClose: 2.5 });
   });
 
+  it('never rounds to all or none', () => {
+    const { percent } = wordingFor(factsOf({}), 'en');
+    expect([0, 1 / 300, 0.25, 299 / 300, 1].map(percent)).toEqual(['0%', '<1%', '25%', '>99%', '100%']);
+  });
+
   it('shows a dash and the reason when there is nothing to divide by', () => {
     const [, , onTime, daysToClose] = headlineTiles(inputOf(factsOf({ incident: [{}] })));
     expect([onTime?.value, onTime?.base]).toEqual(['–', 'No actions completed']);
