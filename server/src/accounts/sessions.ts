@@ -55,13 +55,13 @@ interface SessionRow {
   data: string | null;
 }
 
-// The `|| ''` keeps the planners to one lookup by id for each member.
+// The subquery and the `|| ''` keep the planners to one lookup by id for each member.
 const findSessions = statement(
   ({ hashes }: { hashes: string }, db) => sql<SessionRow>`
-    select s.token_hash, s.expires_at, o.epoch, o.seq, r.data
-    from sessions s cross join organisations o cross join records r
-    where ${isAmong(db, 's.token_hash', hashes)} and o.id = s.org_id
-    and r.org_id = s.org_id and r.id = s.uid and r.entity || '' = 'member'`,
+    select s.token_hash, s.expires_at, o.epoch, o.seq,
+      (select r.data from records r where r.org_id = s.org_id and r.id = s.uid and r.entity || '' = 'member') as data
+    from sessions s cross join organisations o
+    where ${isAmong(db, 's.token_hash', hashes)} and o.id = s.org_id`,
 );
 
 /** Requests that arrive together share one query. Nothing is remembered. */

@@ -27,9 +27,6 @@ const findBy = (column: 'id' | 'parent_id') =>
     inOrganisation(db, orgId).where(isAmong(db, column, ids)),
   );
 const [findById, findByParent] = [findBy('id'), findBy('parent_id')];
-const findByKind = statement(({ orgId, entity }: { orgId: string; entity: Entity }, db) =>
-  inOrganisation(db, orgId).where('entity', '=', entity),
-);
 
 /** Thrown through a rule that asks for something not loaded yet; `settle` loads it and runs the rule again. */
 class NotLoaded {
@@ -123,7 +120,8 @@ export class WorkingSet implements Records {
   }
 
   private async loadKind(entity: Entity) {
-    this.takeIn(await findByKind(this.db, { orgId: this.orgId, entity }));
+    // Planned each time: a plan that had to serve every kind would scan the table.
+    this.takeIn(await inOrganisation(this.db, this.orgId).where('entity', '=', entity).execute());
     this.lists.set(
       entity,
       [...this.byId.values()].flat().filter((held) => held.entity === entity),

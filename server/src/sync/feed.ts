@@ -28,17 +28,23 @@ interface Source {
   from: RawBuilder<unknown>;
 }
 
-/** Whose feed it is, where it starts, and the limits of a page. */
-type Range = Pick<Actor, 'uid' | 'orgId'> & Pick<Cursor, 'seq' | 'floor' | 'staffUntil'> & typeof pageLimits;
+/** Whose feed it is, where it starts and ends, and the limits of a page. */
+type Range = Pick<Actor, 'uid' | 'orgId'> &
+  Pick<Cursor, 'seq' | 'floor' | 'staffUntil'> &
+  typeof pageLimits & { end: number };
+
+/** With a lower bound alone, the plan that PostgreSQL keeps would count on a third of all rows, and scan them. */
+const openEnd = Number.MAX_SAFE_INTEGER;
+
 type Reader = 'staff' | 'reporter' | 'demoted';
 
-function sourcesFor(reader: Reader, { uid, orgId, seq, floor, staffUntil }: Range): Source[] {
+function sourcesFor(reader: Reader, { uid, orgId, seq, end, floor, staffUntil }: Range): Source[] {
   const byRole = (audience: 'everyone' | 'staff'): Source => ({
     seq: sql`r.seq`,
     size: sql`r.size`,
     data: sql`r.data`,
-    from: sql`records r where r.org_id = ${orgId} and r.audience = ${sql.lit(audience)} and r.seq > ${seq}
-      and (r.size > 0 or r.seq > ${floor})`,
+    from: sql`records r where r.org_id = ${orgId} and r.audience = ${sql.lit(audience)}
+      and r.seq > ${seq} and r.seq <= ${end} and (r.size > 0 or r.seq > ${floor})`,
   });
   // The cross join and the `|| ''` keep the planners to one lookup by id for each access row.
   const byName = (audience: 'staff' | 'none'): Source => ({
@@ -46,7 +52,8 @@ function sourcesFor(reader: Reader, { uid, orgId, seq, floor, staffUntil }: Rang
     size: sql`r.size * a.visible`,
     data: sql`case when a.visible = 1 then r.data end`,
     from: sql`record_access a cross join records r
-      where a.uid = ${uid} and a.audience = ${sql.lit(audience)} and a.seq > ${seq} and (a.visible = 1 or a.seq > ${floor})
+      where a.uid = ${uid} and a.audience = ${sql.lit(audience)}
+      and a.seq > ${seq} and a.seq <= ${end} and (a.visible = 1 or a.seq > ${floor})
       and r.org_id = ${orgId} and r.id = a.id and r.entity || '' = a.entity`,
   });
   const sources = [
@@ -82,11 +89,10 @@ const nextSizes = (sources: Source[], { records }: Range) =>
  * The database joins the page into one run of bytes, a line per record (stored JSON holds no line break).
  * Making a string of each record, only to encode it again, took longer than everything else in a pull.
  */
-function linesOf(db: Db, sources: Source[], end?: number) {
+function linesOf(db: Db, sources: Source[]) {
   const lines = sources.map(
     ({ seq, data, from }) =>
-      sql`select ${seq} || ' ' || r.entity || ' ' || coalesce(${data}, r.id) as line
-        from ${from} ${end ? sql`and ${seq} <= ${end}` : sql``}`,
+      sql`select ${seq} || ' ' || r.entity || ' ' || coalesce(${data}, r.id) as line from ${from}`,
   );
   const joined = undecoded(db, sql`coalesce(string_agg(line, ${sql.lit('\n')}), '')`);
   return sql`(select ${joined} from (${unionAll(lines)}) feed)`;
@@ -105,8 +111,7 @@ const queriesFor = (reader: Reader) => ({
     (range: Range) => sql<{ seq: number; size: number }>`${nextSizes(sourcesFor(reader, range), range)}`,
   ),
   upTo: statement(
-    (range: Range & { end: number }, db) =>
-      sql<Lines>`select ${linesOf(db, sourcesFor(reader, range), range.end)} as lines`,
+    (range: Range, db) => sql<Lines>`select ${linesOf(db, sourcesFor(reader, range))} as lines`,
   ),
   counts: statement((range: Range) => {
     const counts = sourcesFor(reader, range).map(({ from }) => sql`select count(*) as count from ${from}`);
@@ -161,7 +166,7 @@ export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: numbe
   if (seq >= head) return { rows: [], seq, more: false, remaining: 0 };
   const { rest, sizes, upTo, counts } =
     queries[isStaff(actor) ? 'staff' : staffUntil ? 'demoted' : 'reporter'];
-  const range = { uid: actor.uid, orgId: actor.orgId, seq, floor, staffUntil, ...pageLimits };
+  const range = { uid: actor.uid, orgId: actor.orgId, seq, end: openEnd, floor, staffUntil, ...pageLimits };
 
   const [whole] = await rest(db, range);
   if (whole && whole.lines !== null) {
