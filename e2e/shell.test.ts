@@ -24,7 +24,7 @@ describe('acceptance', () => {
     await button(page, 'Terug').click();
     await shown(page, 'Recente incidenten').waitFor();
     const text = await page.locator('body').innerText();
-    for (const dutch of ['Incident melden', 'Open incidenten', 'Veiligheid', 'Gemeld', 'Acties'])
+    for (const dutch of ['Incident melden', 'Open incident', 'Veiligheid', 'Gemeld', 'Acties'])
       expect(text).toContain(dutch);
     expect(text).not.toMatch(/Report|Safety|Charts|Overdue|Good /);
     expect(text).toContain('Open trench near the gate');

@@ -26,4 +26,4 @@ export function AppText({ variant = 'body', color, align, grow, style, ...rest }
 }
 
 const variants = StyleSheet.create({ ...typography });
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ grow: { flex: 1, minWidth: 0 } });

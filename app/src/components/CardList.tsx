@@ -46,6 +46,7 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
           key={last.generation}
           ref={list}
           testID="card-list"
+          tabIndex={0}
           data={rows}
           keyExtractor={keyOf}
           renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}

@@ -24,7 +24,7 @@ export function ScreenHeader({ title, heading, back, onBack, actions }: Props) {
           <RoundButton variant="plain" icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />
         </View>
       )}
-      <View role="heading" aria-level={1} style={styles.title}>
+      <View accessible role="heading" aria-level={1} style={styles.title}>
         {heading ?? (
           <AppText
             variant={centred ? 'heading' : 'title'}

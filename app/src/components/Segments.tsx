@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
@@ -35,6 +36,8 @@ export function Segments<Value extends string>({
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [offset, setOffset] = useState(0);
+  // An answer that has scrolled out of sight would not be considered.
+  const stacked = useLargeText() && kind === 'choice';
   const hiddenWidth = width > 0 ? contentWidth - width : 0;
 
   useEffect(() => {
@@ -56,7 +59,8 @@ export function Segments<Value extends string>({
     <View style={styles.track} testID={testID}>
       <ScrollView
         ref={scroller}
-        horizontal
+        horizontal={!stacked}
+        scrollEnabled={!stacked}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
@@ -65,7 +69,11 @@ export function Segments<Value extends string>({
         onContentSizeChange={setContentWidth}
         contentContainerStyle={styles.content}
       >
-        <View role={kind === 'tabs' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
+        <View
+          role={kind === 'tabs' ? 'tablist' : 'radiogroup'}
+          aria-label={label}
+          style={!stacked && styles.group}
+        >
           {options.map((option) => {
             const chosen = option.value === value;
             return (
@@ -103,7 +111,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderColor: colors.fieldBorder,
     borderWidth: size.hairline,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
     overflow: 'hidden',
   },
   content: { flexGrow: 1 },

@@ -5,8 +5,10 @@ export const homeText = defineText('home', {
   afternoon: { en: 'Good afternoon, {{name}}', nl: 'Goedemiddag, {{name}}' },
   evening: { en: 'Good evening, {{name}}', nl: 'Goedenavond, {{name}}' },
   night: { en: 'Hello, {{name}}', nl: 'Hallo, {{name}}' },
-  openIncidents: { en: 'Open incidents', nl: 'Open incidenten' },
-  overdueActions: { en: 'Overdue actions', nl: 'Acties te laat' },
+  openIncidents_one: { en: 'Open incident', nl: 'Open incident' },
+  openIncidents_other: { en: 'Open incidents', nl: 'Open incidenten' },
+  overdueActions_one: { en: 'Overdue action', nl: 'Actie te laat' },
+  overdueActions_other: { en: 'Overdue actions', nl: 'Acties te laat' },
   recent: { en: 'Recent incidents', nl: 'Recente incidenten' },
   empty: { en: 'No incidents yet', nl: 'Nog geen incidenten gemeld' },
   emptyHint: {

@@ -1,5 +1,7 @@
 import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
 import { CardList } from '../components/CardList';
 import { useDrillDown } from '../components/Charts/useDrillDown';
 import { EmptyState } from '../components/EmptyState';
@@ -12,6 +14,7 @@ import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useFacts } from '../store/facts';
+import { space } from '../theme';
 
 /** The people behind an injury rate, one row each: an incident can have hurt several. */
 export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
@@ -44,15 +47,19 @@ export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
             injury.workDaysLost > 0 && t('daysLost', { count: injury.workDaysLost }),
           ];
           return (
-            <ListRow
-              testID="injured-person"
-              title={incidentName(incident.number, incident.title)}
-              subtitle={details.filter(Boolean).join(' · ')}
-              onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
-            />
+            <Card style={styles.card}>
+              <ListRow
+                testID="injured-person"
+                title={incidentName(incident.number, incident.title)}
+                subtitle={details.filter(Boolean).join(' · ')}
+                onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
+              />
+            </Card>
           );
         }}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xs } });

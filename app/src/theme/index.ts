@@ -108,4 +108,4 @@ export type TextVariant = keyof typeof typography;
 export const textGrowth: Partial<Record<TextVariant, number>> = { figure: 1.4, title: 1.45, heading: 1.75 };
 
 /** For text in a bar that never scrolls away. */
-export const BAR_TEXT_GROWTH = 1.3;
+export const BAR_TEXT_GROWTH = 1.2;

@@ -2,6 +2,9 @@ import { App } from '../../App';
 
 // Loaded anew with each launch, so that the app, React and these helpers are of the same run.
 export * from '@testing-library/react-native/pure';
-export { Linking } from 'react-native';
+export { Linking, Modal } from 'react-native';
+export { confirm } from '../../src/components/confirm';
+export { Failure } from '../../src/components/Failure';
+export { screens } from '../../src/navigation/screens';
 
 export const wholeApp = <App />;

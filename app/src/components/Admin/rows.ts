@@ -26,7 +26,7 @@ export const adminGroups = [
     title: admin.records,
     rows: [
       { screen: 'OrganisationSettings', icon: 'business-outline', title: admin.profile },
-      { screen: 'Import', icon: 'enter-outline', title: incidentListText.phrases.import },
+      { screen: 'Import', icon: 'document-attach-outline', title: incidentListText.phrases.import },
     ],
   },
   {

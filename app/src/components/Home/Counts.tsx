@@ -38,10 +38,12 @@ export function Counts() {
 
   return (
     <Row wrap gap="md" align="stretch">
-      {tile(open, t('openIncidents'), () => navigation.navigate('Incidents', { status: 'open' }))}
+      {tile(open, t('openIncidents', { count: open }), () =>
+        navigation.navigate('Incidents', { status: 'open' }),
+      )}
       {tile(
         overdue,
-        t('overdueActions'),
+        t('overdueActions', { count: overdue }),
         () => navigation.navigate('Actions', { owner, overdue: 'true' }),
         overdue > 0,
       )}

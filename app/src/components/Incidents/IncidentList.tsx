@@ -108,7 +108,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
           <ResultCount count={matches.length} />
           {isStaff(me) && (
             <RoundButton
-              icon="enter-outline"
+              icon="document-attach-outline"
               label={t('import')}
               onPress={() => navigation.navigate('Import')}
             />
