@@ -254,6 +254,11 @@ const catalogue = {
     en: 'Unpacked, this file is larger than {{max}} MB. Split it, or save only the register as CSV.',
     nl: 'Uitgepakt is dit bestand groter dan {{max}} MB. Splits het, of sla alleen het register op als CSV.',
   },
+  import_too_many_cells: {
+    status: 413,
+    en: 'This file has too many cells to read at once. Split it, or remove the sheets and columns that you do not need.',
+    nl: 'Dit bestand heeft te veel cellen om in één keer te lezen. Splits het, of verwijder de werkbladen en kolommen die je niet nodig hebt.',
+  },
   import_no_such_sheet: {
     en: 'There is no such sheet. Choose from: {{sheets}}.',
     nl: 'Dit werkblad bestaat niet. Kies uit: {{sheets}}.',

@@ -3,7 +3,13 @@ import type { Piscina } from 'piscina';
 import { packagePath } from './packagePath';
 
 const runsFromSource = import.meta.url.endsWith('.ts');
-const idleMilliseconds = 30_000;
+
+interface PoolOptions {
+  maxThreads?: number;
+  /** A thread whose heap outgrows this is ended, and its task fails. */
+  maxMegabytes?: number;
+  idleMilliseconds?: number;
+}
 
 export interface WorkerPool<Task, Result> {
   run(task: Task, options?: Parameters<Piscina['run']>[1]): Promise<Result>;
@@ -16,7 +22,7 @@ export interface WorkerPool<Task, Result> {
  */
 export function workerPool<Task, Result>(
   file: `${string}.worker.ts`,
-  { maxThreads = 1, maxMegabytes }: { maxThreads?: number; maxMegabytes?: number } = {},
+  { maxThreads = 1, maxMegabytes, idleMilliseconds = 30_000 }: PoolOptions = {},
 ): WorkerPool<Task, Result> {
   const entry = runsFromSource
     ? { filename: packagePath('server/src/sourceWorker.mjs'), workerData: packagePath(`server/src/${file}`) }

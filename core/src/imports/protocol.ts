@@ -7,7 +7,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const importLimits = {
   bytes: 50 * MEGABYTE,
-  unpackedBytes: 200 * MEGABYTE,
+  unpackedBytes: 160 * MEGABYTE,
   rows: 200_000,
   columns: 1000,
   newSites: 100,

@@ -1,17 +1,12 @@
 import { importLimits, importOptionsSchema, type ImportOptions } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
 import { id, parseOrRefuse, text } from '@incident/core/records/values';
-import { isAdmin, type Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/roles';
 import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../capability';
 import { readForm } from '../http/readForm';
-import { readFormLibrary } from '../records/caseFiles';
-import { listRecords } from '../records/read';
-import { workerPool } from '../workerPool';
-import { unpacksTooLarge } from './limits';
-import type planOrRefuse from './plan.worker';
-import type { Plan, PlanTask } from './plan.worker';
+import { createPlanner } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
 import { previewImport, storeImport } from './store';
 import { importMigrations } from './tables';
@@ -22,8 +17,6 @@ const config = { access: 'staff' } as const;
 const params = z.object({ id });
 const LISTED_RUNS = 200;
 const LONGEST_NAME = 200;
-/** A small workbook with one cell in a far corner is a vast table. The thread then ends, not the server. */
-const READER_MEGABYTES = 600;
 
 function readOptions(given: unknown): ImportOptions {
   let options = given || {};
@@ -42,33 +35,10 @@ export const imports: Capability = {
 
   routes(api, services) {
     const { db, now } = services;
-    const reader = workerPool<PlanTask, Awaited<ReturnType<typeof planOrRefuse>>>('imports/plan.worker.ts', {
-      maxMegabytes: READER_MEGABYTES,
-    });
+    const planner = createPlanner(services);
     const stopping = new AbortController();
     api.addHook('preClose', async () => stopping.abort());
-    api.addHook('onClose', () => reader.close());
-
-    async function planFor(actor: Actor, bytes: Buffer, options: ImportOptions): Promise<Plan> {
-      const { settings, versions: forms } = await readFormLibrary(db, actor.orgId);
-      const sites = await listRecords(db, actor.orgId, 'site');
-      const members = (await listRecords(db, actor.orgId, 'member')).filter(({ name }) => name);
-      const task = {
-        bytes,
-        options,
-        settings,
-        forms,
-        sites,
-        members,
-        now: now(),
-        mayCreateSites: isAdmin(actor),
-      };
-      const outcome = await reader.run(task).catch((error: NodeJS.ErrnoException) => {
-        throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? unpacksTooLarge() : error;
-      });
-      if ('refusal' in outcome) throw new Refusal(outcome.refusal);
-      return outcome;
-    }
+    api.addHook('onClose', () => planner.close());
 
     api.post(
       '/imports',
@@ -88,7 +58,7 @@ export const imports: Capability = {
         const { fields, file } = await readForm(request, importLimits.bytes);
         const options = readOptions(fields.options);
         const actor = importing(request.actor);
-        const plan = await planFor(actor, file.bytes, options);
+        const plan = await planner.plan(actor, file.bytes, options);
         if (options.dryRun) return previewImport(services, actor, plan);
         const name = parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
         return storeImport(services, actor, plan, name, stopping.signal);

@@ -9,6 +9,7 @@ import { Refusal, type Problem } from '@incident/core/problems';
 import type { CustomForm } from '@incident/core/records/form';
 import { chunks } from '../db/chunks';
 import { fingerprint } from './fingerprint';
+import { pack } from './packing';
 import { readTable } from './readTable';
 
 /** Small enough that a sync which arrives during a commit hardly notices it. */
@@ -30,7 +31,7 @@ export interface PlannedRow {
   occurrence: number;
 }
 
-/** Two JSON arrays in step, of `PlannedRow` and of `RowRecords`. As bytes they cross threads without a pause. */
+/** Two packed arrays in step, of `PlannedRow` and of `RowRecords`. */
 export interface PlannedBatch {
   rows: Uint8Array;
   records: Uint8Array;
@@ -65,11 +66,10 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   };
   const planned = planImport(table, options, { ...setting, targets, newId: randomUUID }, accept);
 
-  const encoder = new TextEncoder();
   accepted.sort((a, b) => a.time - b.time);
   const batches = chunks(accepted, ROWS_PER_COMMIT).map((part) => ({
-    rows: encoder.encode(JSON.stringify(part.map((one) => one.planned))),
-    records: encoder.encode(`[${part.map(({ json }) => json).join()}]`),
+    rows: pack(JSON.stringify(part.map((one) => one.planned))),
+    records: pack(`[${part.map(({ json }) => json).join()}]`),
   }));
   return { ...planned, batches, fileHash: `${hash('sha256', file, 'base64url')}/${table.sheet ?? ''}` };
 }

@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { promisify } from 'node:util';
+import { finished } from 'node:stream/promises';
 import type { Cell, SheetRow } from '@incident/core/imports/cells';
 import { importLimits } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
@@ -15,13 +14,15 @@ export interface NamedSheet {
 /** A cell that holds only a time lies on day zero of either of Excel's calendars. */
 const DAY_ZERO = ['1899-12-30', '1899-12-31', '1904-01-01'];
 
-/** The reader sets aside for each part the size that the archive states, so the stated sizes are what counts. */
-async function unpackedSize(bytes: Buffer): Promise<number> {
-  const archive = await promisify<Buffer, yauzl.ZipFile>(yauzl.fromBuffer)(bytes);
+/** An archive states its sizes, and yauzl fails on a part as soon as it proves larger than stated. */
+async function unpacksWithin(bytes: Buffer, limit: number): Promise<boolean> {
+  const archive = await yauzl.fromBufferPromise(bytes);
   let size = 0;
-  archive.on('entry', (entry: yauzl.Entry) => (size += entry.uncompressedSize));
-  await once(archive, 'end');
-  return size;
+  for await (const entry of archive.eachEntry()) {
+    if ((size += entry.uncompressedSize) > limit) return false;
+    await finished((await archive.openReadStreamPromise(entry)).resume());
+  }
+  return true;
 }
 
 /** A date cell has no zone: the reader gives its clock time as UTC. */
@@ -40,7 +41,7 @@ export async function readWorkbook(bytes: Buffer): Promise<NamedSheet[]> {
   const unreadable = () => {
     throw new Refusal('import_unreadable', { field: 'file' });
   };
-  if ((await unpackedSize(bytes).catch(unreadable)) > importLimits.unpackedBytes) throw unpacksTooLarge();
+  if (!(await unpacksWithin(bytes, importLimits.unpackedBytes).catch(unreadable))) throw unpacksTooLarge();
   const sheets = await readXlsxFile(bytes).catch(unreadable);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,

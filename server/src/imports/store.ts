@@ -8,12 +8,10 @@ import { v7 } from 'uuid';
 import type { OrgWrite, Submission } from '../records/orgWrite';
 import type { Services } from '../services';
 import { duplicateTest } from './duplicates';
+import { unpack } from './packing';
 import type { Plan, PlannedRow } from './plan.worker';
 import { inTurn } from './runs';
 import type { ImportedRow } from './tables';
-
-const decoder = new TextDecoder();
-const unpack = <Item>(bytes: Uint8Array): Item[] => JSON.parse(decoder.decode(bytes));
 
 async function countDuplicates({ batches }: Plan, isDuplicate: (row: PlannedRow) => boolean) {
   let count = 0;

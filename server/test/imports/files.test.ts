@@ -226,9 +226,9 @@ test('accents survive anywhere in a large workbook, and formulas give their resu
 });
 
 describe('refusals', () => {
-  async function claimingToUnpackLarge() {
+  async function claimingToUnpackTo(size: number) {
     const workbook = await workbookOf({ Blad: [header] });
-    workbook.writeUInt32LE(importLimits.unpackedBytes + 1, workbook.lastIndexOf('PK\u0001\u0002') + 24);
+    workbook.writeUInt32LE(size, workbook.lastIndexOf('PK\u0001\u0002') + 24);
     return workbook;
   }
   const oldWorkbook = () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex');
@@ -247,7 +247,13 @@ describe('refusals', () => {
     ['no date column', () => lines('Wat;Titel', 'x;Val'), 400, 'import_needs_date'],
     ['too many rows', () => manyRows(importLimits.rows + 1), 413, 'import_too_many_rows'],
     ['too many bytes', () => Buffer.alloc(importLimits.bytes + 1, 'a'), 413, 'file_too_large'],
-    ['a workbook that unpacks too large', claimingToUnpackLarge, 413, 'import_unpacks_too_large'],
+    [
+      'a workbook that unpacks too large',
+      () => claimingToUnpackTo(importLimits.unpackedBytes + 1),
+      413,
+      'import_unpacks_too_large',
+    ],
+    ['a workbook that understates its size', () => claimingToUnpackTo(10), 415, 'import_unreadable'],
     ['options that are not JSON', () => clean, 400, 'malformed', '{'],
     ['a column that is not there', () => clean, 400, 'import_no_such_column', { columns: { title: 'Kop' } }],
     ['an unknown target', () => clean, 400, 'unknown_field', { columns: { colour: 'Nr' } }],
