@@ -343,6 +343,14 @@ const catalogue = {
     en: 'These columns are not imported: {{headings}}.',
     nl: 'Deze kolommen worden niet geïmporteerd: {{headings}}.',
   },
+  import_rows_in_cell: {
+    en: 'A cell seems to hold the rows below it. Look for a quotation mark that is not closed.',
+    nl: 'Een cel lijkt de rijen eronder te bevatten. Zoek een aanhalingsteken dat niet wordt gesloten.',
+  },
+  import_swapped_dates: {
+    en: 'In “{{column}}” only dates up to the 12th are real date cells. The spreadsheet may have swapped their day and month: check them.',
+    nl: 'In ‘{{column}}’ zijn alleen datums tot en met de 12e echte datumcellen. Het rekenblad heeft misschien dag en maand verwisseld: controleer ze.',
+  },
   import_all_safety: {
     en: 'No column holds the category, so every row counts as Safety.',
     nl: 'Geen kolom bevat de categorie, dus elke rij telt als Veiligheid.',

@@ -38,10 +38,13 @@ export function textOf(cell: Cell): string {
 /** Blind to punctuation and spaces too, so that `Near-miss`, `near miss` and `NearMiss` are one word. */
 export const squash = (text: string) => fold(text).replace(/[\s!-/:-@[-`{-~°€–—]/g, '');
 
+/** In a value these signs do count: `<3` is not `>3`. */
+export const wordKey = (text: string) => squash(text) + text.replace(/[^<>+]/g, '');
+
 export const withoutBrackets = (text: string) => text.replace(/\([^()]*\)|\[[^[\]]*\]/g, '');
 
 /** A dash, a question mark, `n/a` and the like. */
-export const meansNothing = (text: string) => NO_VALUE.has(squash(text));
+export const meansNothing = (text: string) => NO_VALUE.has(wordKey(text));
 
 export function quoted(cell: Cell): string {
   const text = textOf(cell);

@@ -41,6 +41,8 @@ export interface ColumnSource {
 export interface ColumnReader {
   read(cell: Cell): Value | Fault | undefined;
   dateOrder?: DateOrder;
+  /** A spreadsheet seems to have turned round the day and month of the dates that it could read. */
+  looksSwapped?: boolean;
   words?: Words;
 }
 
@@ -90,8 +92,10 @@ function dateReader(source: ColumnSource): ColumnReader {
   const parse = remembered((cell) => parseMoment(cell, today));
   const proof: Partial<Record<DateOrder, SheetRow>> = {};
   let doubtful: SheetRow | undefined;
+  const converted: Day[] = [];
   for (const row of rows) {
     const days = parse(cellOf(row))?.days;
+    if (days?.dmy && String(cellOf(row)).startsWith(days.dmy)) converted.push(days.dmy);
     if (!days || days.dmy === days.mdy) continue;
     if (days.dmy && days.mdy) doubtful ??= row;
     else proof[days.dmy ? 'dmy' : 'mdy'] ??= row;
@@ -105,6 +109,8 @@ function dateReader(source: ColumnSource): ColumnReader {
   if (!order && doubtful) throw ask('import_date_order', 'dateOrder', source, doubtful);
   return {
     dateOrder: shown || doubtful ? order : undefined,
+    looksSwapped:
+      !!shown && !doubtful && converted.length > 0 && converted.every((day) => day.slice(8) <= '12'),
     read(cell) {
       const moment = parse(cell);
       if (!moment) return unless(cell, 'import_not_a_date');

@@ -17,7 +17,7 @@ import {
 } from './cells';
 import { parseMoment, parseTimeCell } from './dates';
 import { parseNumberCell } from './numbers';
-import { headingParts, headingSynonyms, listOf } from './synonyms';
+import { headingParts, headingSynonyms, listOf, otherDates } from './synonyms';
 import { findTarget, type Target } from './targets';
 import { isNameList, Words } from './words';
 
@@ -136,6 +136,15 @@ function suits(target: Target, index: number, rows: readonly SheetRow[], today: 
   return sample.filter(fitsCell(target, today)).length * 2 >= sample.length;
 }
 
+/** "Verzuim (uren)" does not hold days, nor "Kosten (x 1000)" euros. */
+function hasOurUnit({ question }: Target, heading: string): boolean {
+  const unit = /[([]([^()[\]]*)[)\]]/.exec(heading)?.[1];
+  if (unit === undefined || !isNumeric(question)) return true;
+  const ours =
+    question.type === 'money' ? ['', 'eur', 'euro'] : /days/i.test(question.key) ? ['dagen', 'days'] : [];
+  return [...ours, squash(question.unit ?? 'aantal')].includes(squash(unit).replace(/^in(?=..)/, ''));
+}
+
 export function proposeMapping(
   targets: readonly Target[],
   header: readonly Cell[],
@@ -148,7 +157,7 @@ export function proposeMapping(
   const mapping: Mapping = new Map();
   const taken = new Set<number>();
 
-  type Match = (index: number, name: string) => boolean | undefined;
+  type Match = (index: number, name: string, target: Target) => boolean | undefined;
   const assign = (among: readonly Target[], namesOf: (target: Target) => string[], matches: Match) => {
     for (const target of among) {
       for (const name of namesOf(target).map(squash)) {
@@ -156,7 +165,8 @@ export function proposeMapping(
         const isOwnLabel = namesOf === labelsOf && target.group === 'incident' && target.key !== 'time';
         const isSure = matches === exactly && (isOwnLabel || ALWAYS_PROPOSED.includes(target.key));
         const index = headings.findIndex(
-          (_, at) => !taken.has(at) && matches(at, name) && (isSure || suits(target, at, rows, today)),
+          (_, at) =>
+            !taken.has(at) && matches(at, name, target) && (isSure || suits(target, at, rows, today)),
         );
         if (index < 0) continue;
         mapping.set(target, index);
@@ -165,7 +175,8 @@ export function proposeMapping(
     }
   };
   const exactly: Match = (index, name) => whole[index] === name;
-  const loosely: Match = (index, name) => stripped[index] === name;
+  const loosely: Match = (index, name, target) =>
+    stripped[index] === name && hasOurUnit(target, headings[index] ?? '');
   const inGroups = (...groups: Target['group'][]) => targets.filter(({ group }) => groups.includes(group));
   const own = inGroups('incident');
 
@@ -177,11 +188,15 @@ export function proposeMapping(
   const others = inGroups('person', 'form');
   assign(own, synonymsOf, exactly);
   assign(others, labelsOf, exactly);
-  assign([...own, ...others], (target) => [...labelsOf(target), ...synonymsOf(target)], loosely);
+  assign(
+    [...own, ...others],
+    (target) => [...labelsOf(target).map(withoutBrackets), ...synonymsOf(target)],
+    loosely,
+  );
   assign(
     own,
     ({ key }) => listOf(headingParts[key]),
-    (index, name) => whole[index]?.includes(name),
+    (index, name) => whole[index]?.includes(name) && !otherDates.test(whole[index]),
   );
   return mapping;
 }

@@ -135,6 +135,21 @@ function withoutRepeatedHeader(table: Table): Table {
 const overflows = ({ cells }: SheetRow, width: number) =>
   cells.length > width && cells.slice(width).some((cell) => textOf(cell) !== '');
 
+/** A quotation mark that is left open takes in all up to the next one: lines with a date and a row's separators. */
+const holdsRows = ({ cells }: SheetRow, width: number) =>
+  cells.some(
+    (cell) =>
+      typeof cell === 'string' &&
+      cell.includes('\n') &&
+      cell
+        .split('\n')
+        .slice(1)
+        .some(
+          (line) =>
+            /\d[-/.]\d\d?[-/.]\d/.test(line) && line.split(/[;,\t|]/).length >= Math.max(width - 1, 3),
+        ),
+  );
+
 /** Reads a whole table. Each row that can be imported goes to `accept`, so that the caller decides how to hold it. */
 export function planImport(
   whole: Table,
@@ -211,7 +226,9 @@ export function planImport(
   for (const stranger of strangers) stranger.code = LEAVE_EMPTY;
   if (strangers.length > 0)
     notes.push(problem('import_unknown_reporters', { params: { count: strangers.length } }));
-  for (const { target, heading, words, dateOrder } of columns) {
+  for (const { target, heading, words, dateOrder, looksSwapped } of columns) {
+    if (looksSwapped && table.format === 'xlsx')
+      notes.push(problem('import_swapped_dates', { params: { column: heading ?? '' } }));
     if (words && heading) reading.words[target.key] = words.listed();
     const view = reading.columns.find((column) => column.heading === heading);
     if (view && dateOrder) view.dateOrder = dateOrder;
@@ -230,6 +247,8 @@ export function planImport(
     const { records, findings }: ReturnType<RowReader['read']> = overflows(row, headings.length)
       ? { findings: [{ fault: new Fault('import_extra_cells'), skipped: true }] }
       : reader.read(row);
+    if (table.format === 'csv' && holdsRows(row, headings.length))
+      findings.push({ fault: new Fault('import_rows_in_cell'), skipped: !records });
     for (const finding of findings) list(reading, row.number, finding);
     if (!records) reading.failed++;
     else {

@@ -11,7 +11,7 @@ import { check, type ColumnReader, type Dated, type Value } from './columns';
 import { clockIn } from './dates';
 import type { Identified } from './identity';
 import type { SiteChoice } from './sites';
-import { NEAR_MISS, type Target } from './targets';
+import { ACCIDENT_CLASSES, NEAR_MISS, type Target } from './targets';
 
 export interface Column extends ColumnReader {
   target: Target;
@@ -170,7 +170,7 @@ export class RowReader {
     };
   }
 
-  private people(): Answers[] {
+  private people(accidentClass: string | undefined): Answers[] {
     const first: Answers = {};
     for (const { target } of this.personal) {
       const value = this.stored(target.key);
@@ -178,7 +178,7 @@ export class RowReader {
       if (value !== undefined && !isBlank) first[target.question.key] = value;
     }
     const { injured = 0, caseClass, ...answers } = first;
-    const classes = Array.isArray(caseClass) ? caseClass : [];
+    const classes = Array.isArray(caseClass) ? caseClass : accidentClass ? [accidentClass] : [];
     const someoneHurt = this.text('anyoneHurt') === 'yes';
     const hasPerson = Object.values(answers).some((value) => someoneHurt || !NO_INJURY.includes(value));
     const count = Math.max(Number(injured), classes.length, Number(hasPerson));
@@ -231,12 +231,14 @@ export class RowReader {
     if (!category && status !== 'draft') this.report('category', new Fault('import_no_category'));
     const createdAt = occurredAt && (this.notBefore('createdAt', occurredAt) ?? occurredAt);
 
+    const accidentClass = category && Object.hasOwn(ACCIDENT_CLASSES, category) ? category : undefined;
+
     const fields: Record<string, unknown> = {
       ...this.wording(),
       occurredAt,
       createdAt,
       status,
-      category: category === NEAR_MISS ? 'safety' : category,
+      category: category === NEAR_MISS || accidentClass ? 'safety' : category,
       nearMiss: category === NEAR_MISS || this.text('nearMiss') === 'yes',
     };
     if (status === 'closed' && createdAt) fields.closedAt = this.notBefore('closedAt', createdAt);
@@ -255,7 +257,7 @@ export class RowReader {
       fields.address = this.stored('address', [place, fields.address].filter(Boolean).join(', '), 'site');
     }
 
-    const people = this.people();
+    const people = this.people(accidentClass);
     if (people.length > 0) fields.anyoneHurt ??= 'yes';
     const incident = fields as IncidentFields;
     this.addAnswers(incident, people);

@@ -45,6 +45,10 @@ export const headingParts: Record<string, string> = {
   description: 'omschrijving, beschrijving, description, narrative',
 };
 
+/** Dates that a register holds beside that of the incident. */
+export const otherDates =
+  /geboorte|birth|streef|due|deadline|uiterste|herstel|dienst|hire|gereed|wijzig|update|export/;
+
 export const yesNoSynonyms: Record<string, string> = {
   yes: 'j, y, x, 1, true, waar, wel, ✓, ✔',
   no: 'n, 0, false, onwaar, niet, neen, geen',
@@ -59,8 +63,11 @@ const severityWords = {
 
 export const wordSynonyms: Record<string, Record<string, string>> = {
   category: {
-    safety: `ongeval, arbeidsongeval, bedrijfsongeval, ongeval met verzuim, ongeval zonder verzuim, letsel,
+    safety: `ongeval, arbeidsongeval, bedrijfsongeval, ongeval zonder verzuim, letsel,
       accident, injury`,
+    lwc: 'verzuimongeval, lti, lost time injury, lost time, verzuim',
+    rwc: 'aangepast werk, restricted work',
+    fat: 'dodelijk, fatality',
     near_miss: 'bijna-incident, bijna-ongeluk, near hit, close call',
     health: 'gezondheidsklacht, beroepsziekte, ziekte, illness, ill health',
     environment: 'milieu-incident, milieuschade, lekkage, morsing, environmental, spill',

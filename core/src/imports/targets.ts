@@ -7,8 +7,13 @@ import type { Site } from '../records/site';
 import { registerColumns, type RegisterField } from '../register/columns';
 import { categoryLabels, incidentStatusLabels, nearMissLabel, severityLabels } from '../text/vocabulary';
 
-/** Many registers have near misses as a category. Such a row is a safety incident and a near miss. */
 export const NEAR_MISS = 'near_miss';
+/** Many registers say in their category how bad an accident was. The rates need that as an injured person's class. */
+export const ACCIDENT_CLASSES = {
+  rwc: { en: 'Accident with modified work', nl: 'Ongeval met aangepast werk' },
+  lwc: { en: 'Lost-time accident', nl: 'Ongeval met verzuim' },
+  fat: { en: 'Fatal accident', nl: 'Dodelijk ongeval' },
+};
 const MOST_INJURED = 50;
 
 /** Somewhere a column can go. Each is described as a question, so that one reader serves them all. */
@@ -41,7 +46,9 @@ function incidentTargets({ sites, members }: Setting): Target[] {
     { key: 'time', group: 'incident', question: time },
     field('title', 'long'),
     field('description', 'long'),
-    field('category', 'one', { options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel }) }),
+    field('category', 'one', {
+      options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel, ...ACCIDENT_CLASSES }),
+    }),
     field('nearMiss', 'ynu'),
     field('anyoneHurt', 'ynu'),
     field('severity', 'one', { options: optionsFrom(severityLabels) }),

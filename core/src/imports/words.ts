@@ -1,7 +1,7 @@
 import { optionsOf } from '../forms/definition';
 import { Refusal } from '../problems';
 import { fold } from '../text/fold';
-import { meansNothing, squash, withoutBrackets } from './cells';
+import { meansNothing, withoutBrackets, wordKey } from './cells';
 import { importLimits, LEAVE_EMPTY, NEW_SITE, type WordView } from './protocol';
 import { listOf, wordSynonyms, yesNoSynonyms } from './synonyms';
 import type { Target } from './targets';
@@ -20,7 +20,7 @@ export class Words {
     private readonly target: Target,
     chosen: Record<string, string> = {},
   ) {
-    this.keyOf = isNameList(target) ? fold : squash;
+    this.keyOf = isNameList(target) ? fold : wordKey;
     const options = optionsOf(target.question);
     const synonyms = target.question.type === 'ynu' ? yesNoSynonyms : wordSynonyms[target.key];
     const learn = (word: string, code: string) => {

@@ -1,11 +1,12 @@
 import type { ImportRun } from '@incident/core/imports/protocol';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { OrgWrite } from '../../src/records/orgWrite';
 import { registerAdmin, registerTeam, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 import { startServerProcess } from '../support/process';
 import { startTestServer } from '../support/server';
 import { createStore } from '../support/store';
-import { contentOf, importFile, lines, manyRows, sendFile } from './support';
+import { contentOf, importFile, lines, manyRows, sendFile, workbookOf } from './support';
 
 vi.setConfig({ testTimeout: 120_000 });
 const server = sharedTestServer();
@@ -76,6 +77,45 @@ describe('rows', () => {
     });
   });
 
+  test('a lost-time accident gets its injured person, and hours are not taken for days', async () => {
+    const admin = await newAdmin();
+    await importFile(
+      admin,
+      lines(
+        'Geboortedatum;Datum van het voorval;Titel;Soort;Verzuim (uren)',
+        '1980-01-01;2025-01-13;Val;Ongeval met verzuim;16',
+      ),
+    );
+    expect(await contentOf(admin)).toMatchObject([
+      { occurredAt: '2025-01-12T23:00:00.000Z', category: 'safety' },
+    ]);
+    expect((await contentOf(admin))[0]?.people).toEqual([{ caseClass: 'lwc', bodyParts: [] }]);
+  });
+
+  test('rows swallowed by a quotation mark, and dates that a spreadsheet swapped, are pointed out', async () => {
+    const admin = await newAdmin();
+    const swallowing = lines(
+      'Datum;Titel;Omschrijving',
+      '2025-01-13;Val;"open',
+      '2025-01-14;Rook;weg',
+      '2025-01-15;Lek;"dicht"',
+    );
+    expect((await importFile(admin, swallowing, { dryRun: true })).problems).toMatchObject([
+      { row: 2, code: 'import_rows_in_cell' },
+    ]);
+    const swapped = await workbookOf({
+      Blad: [
+        ['Datum', 'Titel'],
+        [new Date('2025-07-01'), 'Val'],
+        ['13-1-2025', 'Rook'],
+      ],
+    });
+    expect((await importFile(admin, swapped, { dryRun: true })).notes).toMatchObject([
+      {},
+      { code: 'import_swapped_dates' },
+    ]);
+  });
+
   test('long text is never cut without a word', async () => {
     const admin = await newAdmin();
     const [title, description] = ['Lange titel '.repeat(15).trim(), 'woord '.repeat(1000).trim()];
@@ -130,7 +170,7 @@ describe('rows', () => {
 
   test('history is marked, and tells nobody', async () => {
     const { admin, coordinator } = await registerTeam(server.url, organisation);
-    const enqueued = vi.spyOn(server.services.jobs, 'wake');
+    const enqueued = vi.spyOn(OrgWrite.prototype, 'enqueue');
     onTestFinished(() => enqueued.mockRestore());
     const { id } = await importFile(
       admin,

@@ -24,7 +24,7 @@ export function PreviewCard({ reply }: { reply: ImportReply }) {
     <Card title={t('preview')} gap="lg">
       <Counts reply={reply} />
       {notes.map((note) => (
-        <Notice key={note.code} text={describe(note)} />
+        <Notice key={note.message} text={describe(note)} />
       ))}
       {reply.preview.map((row) => (
         <Stack key={row.row} gap="xs">
