@@ -63,6 +63,7 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY },
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       ...unusedByNotifications,
@@ -92,6 +93,7 @@ module.exports = {
     'expo-background-task',
     './plugins/withLocalNotificationsOnly',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
+    './plugins/withStorageForOldCameras',
     ['./plugins/withStorageSize', { megabytes: 512 }],
     ['./plugins/withCleartext', { allowed: servedOverPlainHttp }],
   ],

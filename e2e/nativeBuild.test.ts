@@ -50,7 +50,11 @@ async function nativeConfig(settings?: Record<string, string>) {
   return {
     permissions: manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name']?.replace('android.permission.', '')),
+      .map(({ $ }) =>
+        [$['android:name']?.replace('android.permission.', ''), $['android:maxSdkVersion']]
+          .filter(Boolean)
+          .join(' up to '),
+      ),
     application: manifest.application[0]?.$,
     gradleProperties: android.gradleProperties as object[],
     entitlements: ios.entitlements as object,
@@ -65,10 +69,8 @@ describe('the generated native config', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
-      // The photo picker needs these two up to Android 12.
-      'READ_EXTERNAL_STORAGE',
       'VIBRATE',
-      'WRITE_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE up to 28',
     ]);
     expect(application).toMatchObject({
       'android:allowBackup': 'false',

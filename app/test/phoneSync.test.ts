@@ -52,3 +52,14 @@ test('a server address is taken as people type it, or refused beside its field',
     problem: { field: 'serverUrl' },
   });
 });
+
+test.each([
+  ['keeps the log of sent work when the sign-in had lapsed', false, 1],
+  ['clears the log of sent work otherwise', true, 0],
+])('signing out %s', async (_outcome, keychainIsReadable, logs) => {
+  server.reachable = true;
+  await (await withWaitingReport()).syncNow();
+  phone.keychainIsReadable = keychainIsReadable;
+  await (await launch()).signOut();
+  expect([...phone.storage.keys()].filter((key) => key.includes('/sent/'))).toHaveLength(logs);
+});

@@ -178,8 +178,27 @@ describe('missed lookups', () => {
     expect(state.asked).toHaveLength(1);
   });
 
-  test('back off while a source fails, and end after a week', async () => {
-    const { state, restart } = device(incident(), () => ({
+  test('are still made when the phone comes back weeks after the report went', async () => {
+    const { state, restart } = device(incident(), () => found);
+    state.now += 40 * DAY;
+    await restart()();
+    expect(state.incident.weather).toMatchObject({ tempC: 12, source: 'auto' });
+  });
+
+  test('do not ask for the weather of one report after another when there is no source', async () => {
+    const { state, restart } = device(incident({ address: 'Gate 4' }), () => ({
+      addressStatus: 'no_data',
+      weatherStatus: 'no_source',
+    }));
+    const run = restart();
+    await run();
+    state.incident = incident({ id: 'another', address: 'Gate 5' });
+    await run();
+    expect(state.asked).toHaveLength(1);
+  });
+
+  test('back off while a source fails, and end a week after the incident was closed', async () => {
+    const { state, restart } = device(incident({ closedAt: new Date(NOW).toISOString() }), () => ({
       addressStatus: 'failed',
       weatherStatus: 'failed',
     }));

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,7 +8,7 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { enforceAccess } from '../src/http/access';
 import { readSettings } from '../src/settings';
-import { Client } from './support/client';
+import { Client, incidentFields, registerTeam } from './support/client';
 import { sharedTestServer } from './support/fixture';
 import { runCommand, startServerProcess } from './support/process';
 import { startTestServer } from './support/server';
@@ -113,4 +114,25 @@ describe('starting and stopping', () => {
     await newer.stop();
     await expect(startTestServer({ store: newer.store })).rejects.toThrow('newer release');
   });
+});
+
+test('a reporter is refused the export of their own incident, and finds no other', async () => {
+  const { admin, reporter } = await registerTeam(server.url);
+  const statusOf = async (id: string) =>
+    (await reporter.request('GET', `/incidents/${id}/export?format=pdf`)).status;
+  expect([await statusOf(await reporter.report()), await statusOf(await admin.report())]).toEqual([403, 404]);
+});
+
+test('a change whose id is no UUID does not stop the others', async () => {
+  const { reporter } = await registerTeam(server.url);
+  const report = (id: string) => ({
+    id,
+    entity: 'incident' as const,
+    recordId: randomUUID(),
+    fields: incidentFields(),
+  });
+  expect(await reporter.push([report('first'), report(randomUUID())])).toMatchObject([
+    { id: 'first', status: 'rejected', error: { field: 'id' } },
+    { status: 'applied', number: 1 },
+  ]);
 });

@@ -1,8 +1,11 @@
 import { hash, randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { HOUR } from '@incident/core/time/calendar';
+import axios from 'axios';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { readDossier } from '../src/exports/dossier';
 import { registerAdmin, registerTeam, type TestMember } from './support/client';
 import { sharedTestServer } from './support/fixture';
 import { testPhoto } from './support/photos';
@@ -64,6 +67,22 @@ describe('photos', () => {
     expect((await admin.upload('incident', incident, await testPhoto({ seed: 1 }), { id })).status).toBe(409);
   });
 
+  test('a path that is on its way cannot be taken for another record, nor does its file go into that one’s export', async () => {
+    const { admin, reporter } = await registerTeam(server.url);
+    const [id, photo] = [randomUUID(), await testPhoto()];
+    const photoPaths = [`media/${id}`];
+    const first = await admin.report({ photoPaths, sharedWith: [reporter.uid] });
+    const second = await reporter.report({ photoPaths });
+    const taken = await reporter.upload('incident', second, await testPhoto({ seed: 1 }), { id });
+    expect(taken.body.error?.code).toBe('file_id_taken');
+
+    expect((await admin.upload('incident', first, photo, { id })).status).toBe(200);
+    const photosOf = async (incident: string) => [
+      ...(await readDossier(server.services, admin.actor, incident)).photos.values(),
+    ];
+    expect([await photosOf(first), await photosOf(second)]).toEqual([[photo], [undefined]]);
+  });
+
   test('a large photo with metadata comes back upright, at 1600 px and bare', async () => {
     const admin = await registerAdmin(server.url);
     const photo = await sharp(await testPhoto({ width: 3200, height: 2400 }))
@@ -110,6 +129,26 @@ describe('photos', () => {
       Array.from({ length: 11 }, () => admin.upload('incident', incident, photo)),
     );
     expect(replies.flatMap(({ body }) => body.error?.code ?? [])).toEqual(['too_many_photos']);
+  });
+
+  test('an upload that is refused halfway leaves its connection fit for the next request', async () => {
+    const { token } = await registerAdmin(server.url);
+    const httpAgent = new Agent({ keepAlive: true, maxSockets: 1 });
+    onTestFinished(() => httpAgent.destroy());
+    const headers = { authorization: `Bearer ${token}` };
+    const http = axios.create({
+      baseURL: server.url,
+      httpAgent,
+      headers,
+      proxy: false,
+      validateStatus: null,
+    });
+    const form = new FormData();
+    for (const name of ['a.jpg', 'b.jpg']) form.append('file', new Blob([Buffer.alloc(2_000_000)]), name);
+    const body = new Response(form);
+    const type = { 'content-type': body.headers.get('content-type') };
+    const refused = await http.post('/media', Buffer.from(await body.arrayBuffer()), { headers: type });
+    expect([refused.status, (await http.get('/sync')).status]).toEqual([400, 200]);
   });
 
   test('a malformed upload gets a 4xx', async () => {

@@ -90,7 +90,7 @@ async function authenticate(path: string, body: object): Promise<void> {
   // Someone else takes over the device from a member whose sign-in had lapsed.
   const before = lapsed &&
     workspace && { serverUrl: workspace.credentials.serverUrl, account: workspace.account };
-  if (before && tokenName(before) !== tokenName(signedIn)) await clearWorkspace(workspace);
+  if (before && tokenName(before) !== tokenName(signedIn)) await clearWorkspace(workspace, lapsed);
 
   await writeSecret(tokenName(signedIn), token);
   await storage.write([[SIGN_IN, JSON.stringify(signedIn)]]);
@@ -116,13 +116,13 @@ export function askToSignIn(): void {
 export const signOut = () => inTurn(leave);
 
 async function leave(): Promise<void> {
-  const { workspace } = useSession.getState();
+  const { workspace, lapsed } = useSession.getState();
   if (!workspace) return;
   const { credentials, account } = workspace;
   stopDriving?.();
   await storage.write([[SIGN_IN, null]]);
   await removeSecret(tokenName({ serverUrl: credentials.serverUrl, account }));
-  await clearWorkspace(workspace);
+  await clearWorkspace(workspace, lapsed);
   useSession.setState({ status: 'signedOut', lapsed: false });
   // Offline, the server cannot be told; the token is gone from the device all the same.
   if (credentials.token)

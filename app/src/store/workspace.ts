@@ -58,10 +58,13 @@ export async function closeWorkspace({ scheduler, engine }: Workspace): Promise<
   await engine.close();
 }
 
-/** Closes, and leaves only unsent work on the device. */
-export async function clearWorkspace({ scheduler, engine, downloads }: Workspace): Promise<void> {
+/** Closes, and leaves on the device only the work that the server may not have. */
+export async function clearWorkspace(
+  { scheduler, engine, downloads }: Workspace,
+  lapsed: boolean,
+): Promise<void> {
   scheduler.stop();
-  await engine.closeAndClear();
+  await engine.closeAndClear({ lapsed });
   for (const { id } of await downloads.list()) await downloads.remove(id);
 }
 

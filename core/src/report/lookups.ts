@@ -19,7 +19,7 @@ export interface LookupPorts {
   now(): number;
 }
 
-/** Counted from when the server last heard of the incident, so weeks offline cost nothing. */
+/** Counted from closing. An open incident is never too old: its reporter may have been offline for weeks. */
 const GIVE_UP_AFTER = 7 * DAY;
 const FIRST_PAUSE = MINUTE / 2;
 
@@ -38,14 +38,18 @@ const isWaiting = (record: Located) =>
 /** Returns the step, to be run after each sync, that fetches the address and weather that reports missed. */
 export function createMissedLookups(ports: LookupPorts): () => Promise<void> {
   const retries = new Map<string, { pause: number; due: number }>();
+  /** Once the server has said so, a report that lacks only its weather is not worth a request. */
+  let lacksWeatherSource = false;
 
   const own = () => [...ports.ownIncidents(), ...ports.ownObservations()];
-  const waiting = () =>
-    own().filter((record) => isWaiting(record) && ports.now() - Date.parse(record.updatedAt) < GIVE_UP_AFTER);
+  const isLongClosed = (record: Located) =>
+    isIncident(record) && !!record.closedAt && ports.now() - Date.parse(record.closedAt) > GIVE_UP_AFTER;
+  const waiting = () => own().filter((record) => isWaiting(record) && !isLongClosed(record));
 
   /** Resolves to whether the answer was final. */
   async function lookUp(record: Located, position: Position): Promise<boolean> {
     const context = await ports.ask(position, timeOf(record));
+    lacksWeatherSource = context.weatherStatus === 'no_source';
     // While we waited, someone may have typed an address, changed the time or deleted the record.
     const current = own().find((other) => questionOf(other) === questionOf(record));
     if (!current) return true;
@@ -72,6 +76,7 @@ export function createMissedLookups(ports: LookupPorts): () => Promise<void> {
       const position = positionIn(record);
       const retry = retries.get(question);
       if (!position || settled.has(question) || (retry && retry.due > ports.now())) continue;
+      if (lacksWeatherSource && record.address) continue;
       if (await lookUp(record, position)) {
         await ports.writeSettled([...settled.add(question)]);
       } else {

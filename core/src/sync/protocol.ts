@@ -57,7 +57,7 @@ export const changeSchema = z.object({
 export const pushSchema = z.object({
   deviceId: text(100, 1),
   sentAt: instant,
-  changes: z.array(z.looseObject({ id })).max(syncLimits.changes),
+  changes: z.array(z.looseObject({ id: z.string().max(100) })).max(syncLimits.changes),
 });
 
 export interface PushRequest {

@@ -1,8 +1,8 @@
-import { tz } from '@date-fns/tz/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
 import { parseISO } from 'date-fns/parseISO';
+import { wallClock } from '../time/calendar';
 import type { Language } from './define';
 
 const dateLocales = { en: enGB, nl };
@@ -31,10 +31,15 @@ export function formatDate(
   timeZone?: string,
 ): string {
   const plain = typeof value === 'string' && !value.includes('T');
-  const text = format(plain ? parseISO(value) : value, patterns[style], {
-    locale: dateLocales[language],
-    in: timeZone && !plain ? tz(timeZone) : undefined,
-  });
+  let date = plain ? parseISO(value) : value;
+  let pattern: string = patterns[style];
+  if (timeZone && !plain) {
+    // The time goes in as text: the device's own zone may skip the hour that the other one shows.
+    const wall = wallClock(timeZone, value).toISOString();
+    date = parseISO(wall.slice(0, 10));
+    pattern = pattern.replace(patterns.time, wall.slice(11, 16));
+  }
+  const text = format(date, pattern, { locale: dateLocales[language] });
   // date-fns ends Dutch short months with a point; Dutch forms leave it out.
   return text.replace('.', '');
 }

@@ -1,6 +1,3 @@
-import { TZDate } from '@date-fns/tz/date';
-import { tzOffset } from '@date-fns/tz/tzOffset';
-
 /** A plain date, `2027-01-07`. These sort and compare as text. */
 export type Day = string;
 
@@ -8,20 +5,54 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const offsetsByZone = new Map<string, Map<number, number | null>>();
+interface Zone {
+  clock: Intl.DateTimeFormat;
+  /** By UTC day; `null` for a day on which the offset changes. */
+  offsets: Map<number, number | null>;
+}
+
+const zones = new Map<string, Zone>();
+
+function zoneOf(name: string): Zone {
+  let zone = zones.get(name);
+  if (!zone) {
+    const clock = new Intl.DateTimeFormat('en-US', {
+      // An old phone may not know a renamed zone. Its own is the best guess, and the app must still open.
+      timeZone: isTimeZone(name) ? name : undefined,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      second: '2-digit',
+    });
+    zones.set(name, (zone = { clock, offsets: new Map() }));
+  }
+  return zone;
+}
+
+/** Read off the zone's clock. Zone libraries ask Intl for the offset's name, which on Hermes takes polyfills. */
+function readOffset({ clock }: Zone, time: number): number {
+  const [month = 0, date, year = 0, hours = 0, minutes, seconds] = clock
+    .format(time)
+    .match(/\d+/g)!
+    .map(Number);
+  // Some engines write midnight as 24.
+  return Date.UTC(year, month - 1, date, hours % 24, minutes, seconds) - Math.floor(time / 1000) * 1000;
+}
 
 /** Asking Intl is slow, so the offset is remembered for each day on which it does not change. */
 function offsetAt(timeZone: string, time: number): number {
-  let offsets = offsetsByZone.get(timeZone);
-  if (!offsets) offsetsByZone.set(timeZone, (offsets = new Map()));
+  const zone = zoneOf(timeZone);
   const day = Math.floor(time / DAY);
-  let offset = offsets.get(day);
+  let offset = zone.offsets.get(day);
   if (offset === undefined) {
-    const atStart = tzOffset(timeZone, new Date(day * DAY));
-    offset = atStart === tzOffset(timeZone, new Date((day + 1) * DAY)) ? atStart : null;
-    offsets.set(day, offset);
+    const atStart = readOffset(zone, day * DAY);
+    offset = atStart === readOffset(zone, (day + 1) * DAY) ? atStart : null;
+    zone.offsets.set(day, offset);
   }
-  return (offset ?? tzOffset(timeZone, new Date(time))) * MINUTE;
+  return offset ?? readOffset(zone, time);
 }
 
 function dayOfUtc(time: number): Day {
@@ -35,16 +66,20 @@ export function dayIn(timeZone: string, instant: string | number): Day {
 }
 
 /** A date whose UTC fields read as the clocks in `timeZone` did at an instant. */
-export function wallClock(timeZone: string, instant: string): Date {
-  const time = Date.parse(instant);
+export function wallClock(timeZone: string, instant: string | number | Date): Date {
+  const time = new Date(instant).getTime();
   return new Date(time + offsetAt(timeZone, time));
 }
 
-/** The instant at which the clocks in `timeZone` show this day and time. */
+/**
+ * The instant at which the clocks in `timeZone` show this day and time. Of a time that occurs twice it gives
+ * the first, and a time that the clocks skip moves forward with them.
+ */
 export function instantIn(timeZone: string, day: Day, hours = 0, minutes = 0, seconds = 0): number {
-  const utc = new Date(day);
-  const [year, month, date] = [utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate()];
-  return new TZDate(year, month, date, hours, minutes, seconds, timeZone).getTime();
+  const wall = Date.parse(day) + hours * HOUR + minutes * MINUTE + seconds * 1000;
+  const [before, after] = [offsetAt(timeZone, wall - DAY), offsetAt(timeZone, wall + DAY)];
+  const holds = (offset: number) => offsetAt(timeZone, wall - offset) === offset;
+  return wall - (holds(before) || !holds(after) ? before : after);
 }
 
 export function addDays(day: Day, days: number): Day {

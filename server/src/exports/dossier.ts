@@ -50,8 +50,11 @@ export async function readDossier(services: Services, actor: Actor, incidentId: 
     .flat()
     .flatMap((answer) => id.safeParse(answer).data ?? []);
   const paths = [...incident.photoPaths, ...file.actions.flatMap(({ evidencePaths }) => evidencePaths)];
+  const owners = [incidentId, ...file.actions.map((action) => action.id)];
   const photos = await Promise.all(
-    paths.slice(0, MOST_PHOTOS).map(async (path) => [path, await readMedia(services, actor, path)] as const),
+    paths
+      .slice(0, MOST_PHOTOS)
+      .map(async (path) => [path, await readMedia(services, orgId, owners, path)] as const),
   );
   return {
     organisation,

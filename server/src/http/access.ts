@@ -1,8 +1,9 @@
 import { Refusal } from '@incident/core/problems';
-import { allowIf, isAdmin, isStaff, type Actor } from '@incident/core/rules/roles';
+import { isAdmin, isStaff, type Actor } from '@incident/core/rules/roles';
 import type { FastifyRequest } from 'fastify';
 import { requireSession, type Session } from '../accounts/sessions';
 import { capabilities } from '../capabilities';
+import { requireVisible } from '../records/read';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { asksForPage, sendWebApp } from './webApp';
@@ -78,6 +79,10 @@ export function enforceAccess(api: Api, services: Services) {
     if (!token) throw new Refusal('unauthorized');
     request.session = await requireSession(services, token);
     request.actor = request.session.actor;
-    allowIf(access === 'member' || (access === 'staff' ? isStaff : isAdmin)(request.actor));
+    if (access === 'member' || (access === 'staff' ? isStaff : isAdmin)(request.actor)) return;
+    // An incident that the caller may not see is not there, whatever they ask of it.
+    if (url?.startsWith('/incidents/:id'))
+      await requireVisible(services.db, request.actor, 'incident', (request.params as { id: string }).id);
+    throw new Refusal('forbidden');
   });
 }

@@ -26,6 +26,8 @@ export async function readForm(request: FastifyRequest, maxFileBytes: number): P
       else file = { name: part.filename ?? '', bytes: await part.toBuffer() };
     }
   } catch (error) {
+    // Left unread, the rest of the body would hold up the next request on this connection.
+    request.raw.unpipe().resume();
     throw (error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE'
       ? fileTooLarge(maxFileBytes)
       : new Refusal('malformed');

@@ -5,6 +5,7 @@ import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../capability';
 import { fileTooLarge, readForm } from '../http/readForm';
+import { claimListedFiles } from './claims';
 import { openMedia, storeUpload, takesAttachments } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
 import { mediaMigrations } from './tables';
@@ -15,7 +16,7 @@ const fileName = text(1000);
 
 export const media: Capability = {
   migrations: mediaMigrations,
-  subscribers: [removeDroppedFiles],
+  subscribers: [claimListedFiles, removeDroppedFiles],
   jobs: [removeFileJob],
 
   routes(api, services) {

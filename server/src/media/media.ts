@@ -6,11 +6,13 @@ import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/rec
 import type { UploadReply } from '@incident/core/records/media';
 import { photoLimits } from '@incident/core/records/values';
 import { allowIf, isStaff, type Actor } from '@incident/core/rules/roles';
+import { mediaIdOf, mediaPathOf } from '@incident/core/sync/device/entry';
 import { HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../db/tables';
 import { enqueue } from '../jobs/job';
 import { isDeleted, requireVisible } from '../records/read';
 import type { Services } from '../services';
+import { findClaim } from './claims';
 import { prepareAttachment, preparePhoto } from './inspect';
 import { removeFileJob } from './removal';
 import type { MediaRow } from './tables';
@@ -25,12 +27,10 @@ export interface Upload {
 
 export const takesAttachments = (entity: Entity) => entity === 'analysis';
 
-const pathOf = (id: string) => `media/${id}`;
-
 /** The name that the record gives a file comes before the one that it was uploaded under. */
 function displayName(record: BaseRecord, id: string, uploadedAs: string): string {
   const { attachmentPath, attachmentName } = record as AnyRecord;
-  return (attachmentPath === pathOf(id) && (attachmentName as string | undefined)) || uploadedAs || id;
+  return (attachmentPath === mediaPathOf(id) && (attachmentName as string | undefined)) || uploadedAs || id;
 }
 
 const findMedia = (db: Db, orgId: string, id: string) =>
@@ -52,20 +52,19 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
   allowIf(mayAddFiles(actor, entity, record));
 
   const stored = await findMedia(db, actor.orgId, id);
-  if (stored) {
-    if (stored.entity === entity && stored.record_id === recordId && stored.sha256 === sha256)
-      return undefined;
-    throw new Refusal('file_id_taken', { field: 'id' });
-  }
+  const owner = stored ?? (await findClaim(db, actor.orgId, id));
+  const isAnothers = owner && (owner.entity !== entity || owner.record_id !== recordId);
+  if (isAnothers || (stored && stored.sha256 !== sha256)) throw new Refusal('file_id_taken', { field: 'id' });
+  if (stored) return undefined;
   const listed = filesOf(entity, record);
-  if (listed.includes(pathOf(id))) return record;
+  if (listed.includes(mediaPathOf(id))) return record;
   const others = await db
     .selectFrom('media')
     .select('id')
     .where('record_id', '=', recordId)
     .where('org_id', '=', actor.orgId)
     .execute();
-  if (new Set([...listed, ...others.map((other) => pathOf(other.id))]).size >= photoLimits.count) {
+  if (new Set([...listed, ...others.map((other) => mediaPathOf(other.id))]).size >= photoLimits.count) {
     throw new Refusal('too_many_photos', { field: 'file', params: { max: photoLimits.count } });
   }
   return record;
@@ -103,7 +102,7 @@ export async function storeUpload(services: Services, actor: Actor, upload: Uplo
       await write.db.deleteFrom('jobs').where('id', '=', jobId).execute();
     });
   }
-  return { path: pathOf(id), ...received };
+  return { path: mediaPathOf(id), ...received };
 }
 
 /** A file follows the record that it was uploaded for, whichever other records list its path. */
@@ -117,12 +116,14 @@ export async function openMedia({ db, files }: Services, actor: Actor, id: strin
   return { stream, contentType: row.content_type, downloadAs };
 }
 
-/** The bytes at a record's `media/<id>` path; undefined while the file is on its way, or if the actor may not see it. */
-export async function readMedia(services: Services, actor: Actor, path: string): Promise<Buffer | undefined> {
-  try {
-    return await buffer((await openMedia(services, actor, path.replace('media/', ''))).stream);
-  } catch (error) {
-    if (error instanceof Refusal) return undefined;
-    throw error;
-  }
+/** The bytes at a path; undefined while the file is on its way, or if it belongs to none of these records. */
+export async function readMedia(
+  { db, files }: Services,
+  orgId: string,
+  recordIds: readonly string[],
+  path: string,
+) {
+  const row = await findMedia(db, orgId, mediaIdOf(path));
+  const stream = row && recordIds.includes(row.record_id) ? await files.open(row.file_key) : undefined;
+  return stream && buffer(stream);
 }

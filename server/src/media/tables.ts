@@ -15,9 +15,13 @@ export interface MediaRow {
   sha256: string;
 }
 
+/** The record that first listed a path, and so the only one that its file can be uploaded for. */
+export type ClaimRow = Pick<MediaRow, 'id' | 'org_id' | 'entity' | 'record_id'>;
+
 declare module '../db/tables' {
   interface Tables {
     media: MediaRow;
+    media_claims: ClaimRow;
   }
 }
 
@@ -38,6 +42,18 @@ export const mediaMigrations: Migrations = {
         .addPrimaryKeyConstraint('media_key', ['id', 'org_id'])
         .execute();
       await schema.createIndex('media_record').on('media').column('record_id').execute();
+    },
+  },
+  '041-media-claims': {
+    async up({ schema }: Db) {
+      await schema
+        .createTable('media_claims')
+        .addColumn('id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('entity', 'text', (column) => column.notNull())
+        .addColumn('record_id', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('media_claims_key', ['id', 'org_id'])
+        .execute();
     },
   },
 };

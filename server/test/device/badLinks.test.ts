@@ -3,7 +3,7 @@ import { mediaIdOf } from '@incident/core/sync/device/entry';
 import { Scheduler } from '@incident/core/sync/device/scheduler';
 import { afterEach, expect, test, vi } from 'vitest';
 import { registerTeam } from '../support/client';
-import { gate, goodLink, noLink, TestDevice } from '../support/device';
+import { gate, goodLink, noLink, TestDevice, type Call } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
 import { startReceiver } from '../support/receiver';
 import { callsOf, notesAt, statusOfFile, titlesAt } from './support';
@@ -86,31 +86,51 @@ test('when the link drops during photo 2 of 3 the report still counts as unsynce
   expect(device.status.unsynced.size).toBe(0);
 });
 
+/** Plays `seconds` of a transfer, and gives the second in which the engine gave up, if it did. */
+function play({ transfer }: Call, seconds: number, sentAfter: (second: number) => number | undefined) {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  let gaveUpAt: number | undefined;
+  for (let second = 0; second <= seconds && !gaveUpAt; second++) {
+    if (second) vi.advanceTimersByTime(1000);
+    const sent = sentAfter(second);
+    if (transfer.signal.aborted) gaveUpAt = second;
+    else if (sent !== undefined) transfer.onProgress(sent, 600_000);
+  }
+  vi.useRealTimers();
+  return gaveUpAt;
+}
+
+const steadily = (second: number) => second * 12_500;
+const intoBuffer = (second: number) => (second ? undefined : 600_000);
+
 test.each([
-  ['reports its progress', (second: number) => second * 12_500],
-  ['disappears at once into the system’s buffer', (second: number) => (second === 1 ? 600_000 : undefined)],
-])('a 600 kB photo at 100 kbit/s that %s completes, after its text', async (_how, sentAfter) => {
+  ['report their progress', steadily, [undefined, undefined]],
+  ['disappear at once into the system’s buffer', intoBuffer, [15, undefined, undefined]],
+])('600 kB photos at 100 kbit/s that %s complete, after their text', async (_how, sentAfter, timeouts) => {
   const { admin, reporter } = await newTeam();
   const device = await TestDevice.synced(reporter);
-  const photo = await device.takePhoto();
-  await device.report({ title: 'Text first', photoPaths: [photo] });
-  let titlesBeforePhoto: string[] = [];
+  const photos = [await device.takePhoto(), await device.takePhoto()];
+  await device.report({ title: 'Text first', photoPaths: photos });
+  const attempts: unknown[] = [];
   device.link = async (call) => {
     if (call.kind !== 'upload') return call.send();
-    titlesBeforePhoto = await titlesAt(admin);
-    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-    call.transfer.onProgress(0, 600_000);
-    for (let second = 1; second <= 48; second++) {
-      vi.advanceTimersByTime(1000);
-      const sent = sentAfter(second);
-      if (sent) call.transfer.onProgress(sent, 600_000);
-    }
-    vi.useRealTimers();
+    attempts.push([await titlesAt(admin), play(call, 48, sentAfter)]);
     return call.send();
   };
+  await device.engine.sync();
   await device.sync();
-  expect(titlesBeforePhoto).toEqual(['Text first']);
-  expect(await statusOfFile(admin, photo)).toBe(200);
+  expect(attempts).toEqual(timeouts.map((second) => [['Text first'], second]));
+  expect(await Promise.all(photos.map((path) => statusOfFile(admin, path)))).toEqual([200, 200]);
+});
+
+test('a push that gets no answer is given up after 15 s, however large and however often', async () => {
+  const device = await TestDevice.synced((await newTeam()).reporter);
+  await device.report();
+  const gaveUpAt: unknown[] = [];
+  device.link = (call) => (gaveUpAt.push(play(call, 200, intoBuffer)), noLink(call));
+  await device.engine.sync();
+  await device.engine.sync();
+  expect(gaveUpAt).toEqual([15, 15]);
 });
 
 test('an upload is given up after 15 s without progress, and a new report does not wait behind it', async () => {

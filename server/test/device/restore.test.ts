@@ -3,7 +3,7 @@ import { markRestore } from '../../src/sync/restore';
 import { registerTeam } from '../support/client';
 import { TestDevice } from '../support/device';
 import { startTestServer } from '../support/server';
-import { notesAt, statusOfFile } from './support';
+import { notesAt, statusOfFile, titlesAt } from './support';
 
 test('after a restore from last night’s backup, devices send again what the server lost, in any order', async () => {
   const yesterday = await startTestServer();
@@ -50,4 +50,31 @@ test('after a restore from last night’s backup, devices send again what the se
   expect(await notesAt(admin)).toEqual([{ kind: 'renumbered', from: 2, to: 3 }]);
   expect(await statusOfFile(admin, photo)).toBe(200);
   expect(await admin.all('incident')).toHaveLength(3);
+});
+
+test('a shared phone that a colleague takes over after the restore still brings back what its last user sent', async () => {
+  const yesterday = await startTestServer();
+  const { reporter } = await registerTeam(yesterday.url);
+  await yesterday.stop();
+  const backup = await yesterday.store.copy();
+  const today = await startTestServer({ store: yesterday.store });
+  const phone = await TestDevice.synced(await reporter.login(today.url));
+  const photo = await phone.takePhoto();
+  await phone.report({ title: 'After the backup', photoPaths: [photo] });
+  await phone.sync();
+  await today.close();
+
+  const restored = await startTestServer({ store: backup });
+  onTestFinished(restored.close);
+  await markRestore(restored.services.db);
+  await phone.engine.closeAndClear({ lapsed: true });
+  expect(await phone.storage.keys('copy/')).toEqual([]);
+
+  await reporter.login(restored.url);
+  await phone.restart();
+  await phone.sync();
+  expect([await titlesAt(reporter), await statusOfFile(reporter, photo)]).toEqual([
+    ['After the backup'],
+    200,
+  ]);
 });

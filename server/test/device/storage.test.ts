@@ -7,7 +7,7 @@ import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPor
 import { incidentFields, registerTeam, type TestMember } from '../support/client';
 import { gate, goodLink, noLink, TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
-import { callsOf, statusOfFile, titlesAt } from './support';
+import { callsOf, notesAt, statusOfFile, titlesAt } from './support';
 
 const server = sharedTestServer();
 const newTeam = () => registerTeam(server.url);
@@ -157,6 +157,23 @@ test('signing out with a pull in flight keeps unsent work and its photos, and no
   await device.sync();
   expect(await titlesAt(admin)).toEqual(['Sent before', 'In the pull', 'Still queued']);
   expect(await statusOfFile(admin, queued)).toBe(200);
+});
+
+test('edits that waited through a sign-out make no false conflict, and a refusal is shown as one', async () => {
+  const { admin, coordinator, reporter } = await newTeam();
+  const own = await reporter.report();
+  await coordinator.edit('incident', own, { title: 'Seen by the reporter' });
+  const shared = await admin.report({ sharedWith: [reporter.uid] });
+  const device = await TestDevice.synced(reporter);
+  await device.edit('incident', own, { title: 'Edited after seeing it' });
+  await device.create('message', { incidentId: shared, text: 'I saw it fall' });
+  await device.engine.closeAndClear();
+  await admin.edit('incident', shared, {}, { remove: { sharedWith: [reporter.uid] } });
+
+  await device.restart();
+  await device.sync();
+  expect(device.incident(own)?.title).toBe('Edited after seeing it');
+  expect([await notesAt(admin), device.status.refused]).toEqual([[], 1]);
 });
 
 test('a phone that is restored from a backup sends nothing twice, and its next report arrives', async () => {

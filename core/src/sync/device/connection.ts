@@ -50,11 +50,11 @@ export async function withStallTimeout(
   }
 }
 
-const sendingPatience = (done: number, total: number | undefined) =>
-  CALL_TIMEOUT + (done === total ? Math.min(done, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS : 0);
-
 /** The sync protocol over a transport. An answer counts only if it has the shape that our server gives. */
 export class Connection {
+  /** The last upload was still unanswered 15 s after the system had taken all of it. */
+  private isTrickling = false;
+
   constructor(
     private readonly transport: Transport,
     private readonly closed: AbortSignal,
@@ -62,7 +62,7 @@ export class Connection {
 
   async push(json: string, changeIds: readonly string[]): Promise<PushReply> {
     const send = (transfer: Transfer) => this.transport.post('/sync', json, transfer);
-    const reply = await withStallTimeout(send, [this.closed], sendingPatience);
+    const reply = await withStallTimeout(send, [this.closed]);
     const body = reply.body as Partial<PushReply> | undefined;
     const answersAll = changeIds.every((id, index) => body?.results?.[index]?.id === id);
     if (reply.status !== 200 || !body?.pushed || !answersAll) throw refusalFor(reply);
@@ -83,16 +83,26 @@ export class Connection {
     return body as PullReply;
   }
 
+  /** A batch that times out can shrink; a file cannot. So on a link that has proved slow it gets time to drain. */
   async upload(file: FileUpload, onProgress: (fraction: number) => void): Promise<void> {
+    const mayTrickle = this.isTrickling;
+    const patience = (done: number, total: number | undefined) =>
+      CALL_TIMEOUT +
+      (mayTrickle && done === total ? Math.min(done, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS : 0);
+    let tail: ReturnType<typeof setTimeout> | undefined;
     const send = ({ signal, onProgress: keepAlive }: Transfer) =>
       this.transport.upload(file, {
         signal,
-        onProgress(done, total) {
+        onProgress: (done, total) => {
+          if (done === total && !tail) {
+            this.isTrickling = false;
+            tail = setTimeout(() => (this.isTrickling = true), CALL_TIMEOUT);
+          }
           keepAlive(done, total);
           if (total) onProgress(done / total);
         },
       });
-    const reply = await withStallTimeout(send, [this.closed], sendingPatience);
+    const reply = await withStallTimeout(send, [this.closed], patience).finally(() => clearTimeout(tail));
     const body = reply.body as { path?: string } | undefined;
     if (reply.status >= 300 || !body?.path?.endsWith(file.id)) throw refusalFor(reply);
   }

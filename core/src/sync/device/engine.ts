@@ -146,7 +146,10 @@ export class SyncEngine {
 
   private async exchange(onTextSynced?: () => void): Promise<void> {
     // After a restore, what the server lost must go before anything that was built on it.
-    const mayBeRestored = !this.puller.knowsEpoch && this.parts.copy.epoch !== undefined;
+    // Signing out clears the copy and its epoch, yet the waiting edits still count on theirs.
+    const { copy, queue } = this.parts;
+    const mayBeRestored =
+      !this.puller.knowsEpoch && (copy.epoch !== undefined || queue.entries.some(({ epoch }) => epoch));
     if (mayBeRestored || !this.pusher.hasWork) await this.pull();
     while (this.pusher.hasWork) {
       await this.push();
@@ -219,9 +222,12 @@ export class SyncEngine {
     await Promise.allSettled(this.running);
   }
 
-  /** For signing out: closes, and removes from the device all but the work that has not been sent. */
-  async closeAndClear(): Promise<void> {
+  /**
+   * For signing out: closes, and removes from the device all but the work that has not been sent. A restore
+   * ends every sign-in, so after one has `lapsed` the log may hold the only copy of what was sent, and stays.
+   */
+  async closeAndClear({ lapsed = false } = {}): Promise<void> {
     await this.close();
-    await clearAllButUnsent(this.parts);
+    await (lapsed ? this.parts.copy.giveUpStorage() : clearAllButUnsent(this.parts));
   }
 }
