@@ -3,8 +3,8 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { expo } from './expo.mjs';
 import { filesUnder, fromRoot } from './paths.mjs';
+import { writeBundle } from './web/bundle.mjs';
 import { writeFonts } from './web/fonts.mjs';
 import { writeServiceWorker } from './web/offline.mjs';
 
@@ -22,29 +22,9 @@ async function compress(file) {
 }
 
 console.log('Building the web app');
-await rm(staging, { recursive: true, force: true });
-await expo(
-  [
-    'export',
-    '--platform',
-    'web',
-    '--output-dir',
-    staging,
-    '--max-workers',
-    '3',
-    ...(quick ? ['--no-minify'] : []),
-  ],
-  { quiet: true },
-);
-
+const tags = (await writeBundle(staging, { minify: !quick })) + (await writeFonts(staging));
 const page = path.join(staging, 'index.html');
-const fontTags = await writeFonts(staging);
-const html = (await readFile(page, 'utf8'))
-  .replace('</head>', `${fontTags}</head>`)
-  // See app/asyncRequire.web.js.
-  .replace(/<script src="([^"]*__common-[^"]*)" defer><\/script>/, '<meta name="shared-chunk" content="$1">');
-await writeFile(page, html);
-await rm(path.join(staging, 'metadata.json'), { force: true });
+await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
 await writeServiceWorker(staging, { minify: !quick });
 if (!quick)
   await Promise.all(

@@ -7,14 +7,7 @@ const BUILD_STAMP = fromRoot('dist/.built');
 const INSTALL_STAMP = fromRoot('node_modules/.package-lock.json');
 const LOCK_FILE = fromRoot('package-lock.json');
 const sourceFolders = ['core/src', 'server/src', 'app/src', 'app/public', 'app/assets', 'scripts'];
-const sourceFiles = [
-  'App.tsx',
-  'asyncRequire.web.js',
-  'index.ts',
-  'app.config.js',
-  'metro.config.js',
-  'babel.config.js',
-];
+const sourceFiles = ['App.tsx', 'index.ts'];
 
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 

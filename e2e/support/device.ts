@@ -17,6 +17,8 @@ export interface DeviceOptions {
   language?: Language;
   /** Grants location access at this position. Without it, access is denied. */
   position?: { latitude: number; longitude: number };
+  /** Milliseconds to wait for anything on the page. */
+  timeout?: number;
   context?: BrowserContextOptions;
 }
 
@@ -55,7 +57,7 @@ export async function openDevice(
     permissions: position ? ['geolocation'] : [],
     ...options.context,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(options.timeout ?? 20_000);
   const errors: string[] = [];
   context.on('weberror', (failure) => errors.push(failure.error().stack ?? failure.error().message));
   context.on('console', (message) => {

@@ -17,7 +17,7 @@ export async function writeServiceWorker(output, { minify }) {
     globDirectory: output,
     globPatterns: ['**/*.{html,js,css,woff2,png,ico,webmanifest}'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
-    dontCacheBustURLsMatching: /[\da-f]{32}/,
+    dontCacheBustURLsMatching: /[\da-f]{16}/,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [await appUrls()],
     clientsClaim: true,

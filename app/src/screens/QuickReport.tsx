@@ -16,7 +16,7 @@ import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
-import { leaveForm, openForm, unfinishedForm, useReportForms } from '../store/reportForms';
+import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/reportForms';
 
 type Props = ScreenProps<'QuickReport'>;
 
@@ -84,7 +84,7 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const t = useText(reportText);
   const goBack = useGoBack();
   const id = first.incidentId;
-  const form = useReportForms((state) => state.forms[id]) ?? first;
+  const form = useOpenForm(first);
   const keptForLater = t('keptForLater');
 
   useEffect(() => {

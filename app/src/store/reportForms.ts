@@ -61,6 +61,16 @@ export function useUnfinishedForms(): ReportForm[] {
   return useReportForms(useShallow(({ forms }) => Object.values(forms).filter(isUnfinished)));
 }
 
+/** The form as its screen shows it. Its end changes nothing there, and so draws nothing. */
+export function useOpenForm(first: ReportForm): ReportForm {
+  return useReportForms(
+    useShallow(({ forms }) => {
+      const { ended, ...form }: HeldForm = forms[first.incidentId] ?? first;
+      return form;
+    }),
+  );
+}
+
 let writing: Promise<void> = Promise.resolve();
 const toWrite = new Map<string, { engine: Workspace['engine']; form: ReportForm | undefined }>();
 

@@ -86,7 +86,7 @@ export async function buildApi(services: Services): Promise<Api> {
     encodings: ['br', 'gzip'],
     // Below this, compressing saves a packet or two and costs more than all the rest of the request.
     threshold: 4096,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 }, chunkSize: 256 * 1024 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },
     zlibOptions: { level: 3, chunkSize: 256 * 1024 },
   });
   // A route that takes more passes its own limits to `request.parts`.

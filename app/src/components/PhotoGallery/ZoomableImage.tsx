@@ -50,9 +50,11 @@ export default function ZoomableImage({ uri, label, onSwipe }: Props) {
       y.set(withTiming(0));
     });
 
-  const zoom = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-  }));
+  // The web build has no Babel plugin to find the dependencies.
+  const zoom = useAnimatedStyle(
+    () => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }] }),
+    [x, y, scale],
+  );
 
   // On Android a modal is a window of its own, and needs its own gesture root.
   return (

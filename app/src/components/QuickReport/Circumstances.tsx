@@ -1,7 +1,7 @@
-import type { Site } from '@incident/core/records/site';
 import {
   isDatedBack,
   isStillNow,
+  siteIdOf,
   withHappenedHere,
   withTime,
   withTypedAddress,
@@ -16,7 +16,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { circumstanceText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { changeForm } from '../../store/reportForms';
+import { useRecords } from '../../store/records';
+import { changeForm, useReportForms } from '../../store/reportForms';
 import { colors, radius, size, space } from '../../theme';
 import { ChoiceChips } from '../ChoiceChips';
 import { OptionSheet } from '../OptionSheet';
@@ -25,21 +26,23 @@ import { LocationOff } from './LocationOff';
 import { PlaceSheet } from './PlaceSheet';
 import { TimeSheet } from './TimeSheet';
 import { useAutomaticPlace } from './useAutomaticPlace';
+import type { FieldErrors } from './useSubmit';
 import { WeatherSheet } from './WeatherSheet';
 
 type Props = {
   form: ReportForm;
-  sites: readonly Site[];
-  siteId: string | undefined;
   /** Set apart from the fields that share its card. */
   boxed: boolean;
-  errorFor: (field: string) => string | undefined;
+  errors: FieldErrors;
 };
 
 /** Time, place, weather and site: filled in by themselves, each one tap from being corrected. */
-export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
+export function Circumstances({ form, errors, boxed }: Props) {
   const t = useText(circumstanceText);
   const format = useFormat();
+  const sites = useRecords('site');
+  const lastSiteId = useReportForms((state) => state.lastSiteId);
+  const siteId = siteIdOf(form, sites, lastSiteId);
   const [openedAt] = useState(Date.now);
   const [sheet, setSheet] = useState<'time' | 'place' | 'site' | 'weather'>();
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
@@ -85,7 +88,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
           icon="time-outline"
           label={t('time')}
           value={describeTime()}
-          error={errorFor('occurredAt')}
+          error={errors.occurredAt}
           onPress={open('time')}
         />
         {isDatedBack(form) && !form.original && (
@@ -104,7 +107,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
           value={address || (lat === undefined ? undefined : t('positionSaved'))}
           prompt={t('addAddress')}
           note={placeNote()}
-          error={errorFor('address')}
+          error={errors.address}
           onPress={open('place')}
         />
         <FactRow
@@ -113,7 +116,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
           value={weather && describeWeather(weather, format.language)}
           prompt={t('addWeather')}
           note={weatherNotes[lookup.weather]}
-          error={errorFor('weather')}
+          error={errors.weather}
           onPress={open('weather')}
         />
         {offered.length > 0 && (
@@ -122,7 +125,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
             label={t('site')}
             value={offered.find((site) => site.id === siteId)?.name}
             prompt={t('chooseSite')}
-            error={errorFor('siteId')}
+            error={errors.siteId}
             onPress={open('site')}
           />
         )}
@@ -132,7 +135,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
       {sheet === 'time' && (
         <TimeSheet
           occurredAt={occurredAt}
-          error={errorFor('occurredAt')}
+          error={errors.occurredAt}
           onChange={(instant, time) => change((held) => withTime(held, instant, time))}
           onClose={close}
         />
@@ -140,7 +143,7 @@ export function Circumstances({ form, sites, siteId, errorFor, boxed }: Props) {
       {sheet === 'place' && (
         <PlaceSheet
           values={form.values}
-          error={errorFor('address')}
+          error={errors.address}
           onAddress={(typed) => change((held) => withTypedAddress(held, typed))}
           onHere={form.fix || position === 'unasked' ? answerHere : undefined}
           onClose={close}

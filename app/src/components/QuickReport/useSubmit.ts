@@ -15,7 +15,9 @@ const FIELDS_ON_SCREEN = [
   'siteId',
   'weather',
   'photoPaths',
-];
+] as const;
+
+export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], string>>;
 
 /** Saves the form, and says beside which field a refusal belongs. */
 export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
@@ -43,7 +45,7 @@ export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (fie
   const addedPhotos = form.values.photoPaths.filter((path) => !form.original?.photoPaths.includes(path));
   return {
     submit,
-    errorFor,
+    errors: Object.fromEntries(FIELDS_ON_SCREEN.map((field) => [field, errorFor(field)])) as FieldErrors,
     /** Which of the buttons is at work. */
     isSaving: (status?: IncidentStatus) => attempt.busy && tried?.status === status,
     failure: attempt.errorBesides(...FIELDS_ON_SCREEN),

@@ -1,0 +1,71 @@
+// Metro bundles the phone apps. For the web it keeps every unused export and puts all that lazy screens share
+// in one chunk, which together exceed the first load's budget. So the web app is bundled by Vite.
+import { build, transformWithEsbuild } from 'vite';
+import { fromRoot } from '../paths.mjs';
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+/** React Native libraries publish JSX in `.js` files. */
+const jsxInLibraries = {
+  name: 'jsx-in-libraries',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /node_modules\/[^/]*(expo|react-native)[^?]*\.js$/, code: /<\/|\/>/ },
+    handler: (code, id) => transformWithEsbuild(code, id, { loader: 'jsx', jsx: 'automatic' }),
+  },
+};
+
+/** Toasts and pickers would bring icon fonts; we hand them our own icons. */
+const withoutLibraryIcons = {
+  name: 'without-library-icons',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /vector-icons/ },
+    handler: (_name, importer) =>
+      /toastify-react-native|react-native-paper/.test(importer) ? '\0no-icons' : undefined,
+  },
+  load: { filter: { id: /^\0no-icons$/ }, handler: () => 'export default undefined' },
+};
+
+/** Writes the scripts and the files of app/public, and returns the HTML that starts the app. */
+export async function writeBundle(outDir, { minify }) {
+  // Vite would follow a test runner's setting, and bundle React's slow development build.
+  process.env.NODE_ENV = 'production';
+  const { output } = await build({
+    configFile: false,
+    envFile: false,
+    root: fromRoot('app'),
+    logLevel: 'warn',
+    plugins: [jsxInLibraries, withoutLibraryIcons],
+    define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions, '.json'],
+    },
+    // Libraries publish TypeScript whose own tsconfig cannot be resolved.
+    esbuild: { jsx: 'automatic', jsxDev: false, tsconfigRaw: '{}' },
+    build: {
+      outDir,
+      emptyOutDir: true,
+      minify,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      assetsInlineLimit: 0,
+      modulePreload: { polyfill: false },
+      commonjsOptions: { transformMixedEsModules: true, extensions: ['.js', '.cjs', '.ts', '.tsx'] },
+      rollupOptions: {
+        input: fromRoot('app/index.ts'),
+        // That TypeScript also re-exports types as if they were values.
+        shimMissingExports: true,
+        onwarn: (warning, warn) => warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
+        output: {
+          hashCharacters: 'hex',
+          entryFileNames: 'assets/[name]-[hash:16].js',
+          chunkFileNames: 'assets/[name]-[hash:16].js',
+          assetFileNames: 'assets/[name]-[hash:16][extname]',
+        },
+      },
+    },
+  });
+  return `<script type="module" src="/${output.find(({ isEntry }) => isEntry).fileName}"></script>`;
+}
