@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
 import { BackgroundTaskResult } from 'expo-background-task';
-import { launch, launchSignedIn, server, settle } from './support/app';
+import { File, Paths } from 'expo-file-system';
+import { filesIn, launch, launchSignedIn, server, settle } from './support/app';
 import { phone } from './support/phone';
 
 async function withWaitingReport() {
@@ -62,4 +63,12 @@ test.each([
   phone.keychainIsReadable = keychainIsReadable;
   await (await launch()).signOut();
   expect([...phone.storage.keys()].filter((key) => key.includes('/sent/'))).toHaveLength(logs);
+});
+
+test('signing out removes the last exported report from the cache', async () => {
+  const app = await launchSignedIn();
+  new File(Paths.cache, 'outgoing', 'Incident 1.pdf').create({ intermediates: true });
+  expect(filesIn(Paths.cache)).toHaveLength(1);
+  await app.signOut();
+  expect(filesIn(Paths.cache)).toEqual([]);
 });

@@ -2,10 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from '@incident/core/text/fileName';
 
-/** Reports hold personal data, so the previous copy goes when the next one is made. */
-function freshCopy(name: string): File {
-  const folder = new Directory(Paths.cache, 'outgoing');
+const outgoing = () => new Directory(Paths.cache, 'outgoing');
+
+/** Reports hold personal data, so the last copy goes when the next one is made, and on signing out. */
+export function removeOffered(): void {
+  const folder = outgoing();
   if (folder.exists) folder.delete();
+}
+
+function freshCopy(name: string): File {
+  removeOffered();
+  const folder = outgoing();
   folder.create();
   return new File(folder, safeFileName(name));
 }

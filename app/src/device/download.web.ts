@@ -16,3 +16,6 @@ export async function offerContent(
 export async function offerLocalFile(uri: string, name: string, _mimeType?: string) {
   Object.assign(document.createElement('a'), { href: uri, download: safeFileName(name) }).click();
 }
+
+/** A download is the user's own file, and the app keeps no copy. */
+export function removeOffered(): void {}

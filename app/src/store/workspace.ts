@@ -5,6 +5,7 @@ import { Scheduler } from '@incident/core/sync/device/scheduler';
 import { derivedId } from '@incident/core/sync/ids';
 import type { Credentials } from '../api/http';
 import { createTransport } from '../api/transport';
+import { removeOffered } from '../device/download';
 import { openFolder } from '../device/files';
 import { newId } from '../device/ids';
 import type { MediaFolder } from '../device/mediaFolder';
@@ -66,6 +67,7 @@ export async function clearWorkspace(
   scheduler.stop();
   await engine.closeAndClear({ lapsed });
   for (const { id } of await downloads.list()) await downloads.remove(id);
+  removeOffered();
 }
 
 /** For an account that was deleted: its unsent work can never be sent. */
