@@ -1,3 +1,4 @@
+import type { Role } from '@incident/core/records/member';
 import type { Change } from '@incident/core/sync/protocol';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import type { AxiosStatic, InternalAxiosRequestConfig } from 'axios';
@@ -11,6 +12,8 @@ export const TOKEN = 'token-of-this-test';
 /** Takes whatever it is sent and has only the news that a test gives it. The real server meets the app in e2e/. */
 export const server = {
   reachable: false,
+  /** Of the member who signs in. */
+  role: 'reporter' as Role,
   changes: [] as Change[],
   /** What the next pull brings, by collection. */
   news: {} as Record<string, object[]>,
@@ -27,7 +30,7 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
         orgId,
         version: 1,
         name: 'Sam',
-        role: 'reporter',
+        role: server.role,
         language: 'en',
         active: true,
       },
@@ -38,6 +41,7 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
         name: 'Kade Bouw',
         industry: 'construction',
         timeZone: 'UTC',
+        country: 'NL',
       },
     };
   }
@@ -122,7 +126,7 @@ export const empty = (directory: Directory) => filesIn(directory).forEach((file)
 
 beforeEach(() => {
   resetPhone();
-  Object.assign(server, { reachable: false, changes: [], news: {}, uploads: [] });
+  Object.assign(server, { reachable: false, role: 'reporter', changes: [], news: {}, uploads: [] });
   [Paths.cache, Paths.document].forEach(empty);
   jest.spyOn(File.prototype, 'upload').mockImplementation(upload);
 });

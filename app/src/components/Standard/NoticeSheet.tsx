@@ -104,7 +104,10 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
           hint={t('reasonHint')}
           value={reason}
           error={attempt.errorFor('reason')}
-          onChangeText={setReason}
+          onChangeText={(text) => {
+            setReason(text);
+            attempt.clear();
+          }}
         />
       )}
     </FormSheet>

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { launchSignedIn, server, settle } from './support/app';
+import type * as Screen from './support/standardScreen';
+
+let close: (() => Promise<void>) | undefined;
+afterEach(() => close?.());
+
+async function showForm(more: Record<string, unknown>) {
+  server.role = 'coordinator';
+  const app = await launchSignedIn();
+  const fields = {
+    title: 'Fell off a ladder',
+    category: 'safety',
+    occurredAt: '2026-01-08T10:00:00Z',
+    ...more,
+  };
+  await app.save({ entity: 'incident', recordId: randomUUID(), fields });
+  const screen = jest.requireActual<typeof Screen>('./support/standardScreen');
+  const { act, fireEvent, render } = screen;
+  const view = render(screen.standardScreen);
+  close = screen.cleanupAsync;
+  const happen = (event: () => unknown) => act(async () => void (event(), await settle()));
+  await happen(() => {});
+  return {
+    screen,
+    view,
+    happen,
+    records: app.currentRecords,
+    tap: (text: string) => happen(() => fireEvent.press(view.getByText(text))),
+    type: (label: string | RegExp, text: string) =>
+      happen(() => fireEvent.changeText(view.getByLabelText(label), text)),
+    leave: (label: string | RegExp) => happen(() => fireEvent(view.getByLabelText(label), 'blur')),
+  };
+}
+
+test('a phone records an injured person offline, and flags the hospital admission', async () => {
+  const { view, tap, type, leave, records } = await showForm({ anyoneHurt: 'yes', severity: 'serious' });
+  expect(view.queryByText(/^Check now whether this is reportable/)).not.toBeNull();
+  await tap('Add injured person');
+  await tap('Admitted to hospital (day admission too)');
+  await tap('Wrist');
+  await type('Name', 'Jan Smit');
+  await leave('Name');
+  expect(view.queryByText(/^Probably reportable: hospital admission/)).not.toBeNull();
+  expect(records().list('injury')).toMatchObject([
+    { personName: 'Jan Smit', treatment: 'admitted', bodyParts: ['55'] },
+  ]);
+});
+
+test('a number that is being typed is saved when the app goes to the background', async () => {
+  const { screen, view, tap, type, happen, records } = await showForm({ 'industryFields.atHeight': 'yes' });
+  await tap('Construction');
+  expect(view.queryByText(/^From 2.5 m/)).toBeNull();
+  await type('Fall height', '2,8');
+  await happen(() =>
+    jest
+      .mocked(screen.AppState.addEventListener)
+      .mock.calls.forEach(([event, listener]) => event === 'change' && listener('background')),
+  );
+  expect(records().list('incident')[0]?.industryFields).toEqual({ atHeight: 'yes', fallHeight: 2.8 });
+  expect(view.queryByText(/^From 2.5 m/)).not.toBeNull();
+});
+
+test('"Next open question" unfolds its section, scrolls there and moves the screen reader', async () => {
+  const { screen, view, tap, happen } = await showForm({ nearMiss: true, severity: 'minor' });
+  await tap('The event');
+  expect(view.queryByLabelText('Work being done')).toBeNull();
+  jest
+    .mocked(screen.View.prototype.measureLayout)
+    .mockImplementation((_parent, found) => found(0, 500, 300, 80));
+  await tap('Next open question');
+  await screen.waitFor(() =>
+    expect(screen.ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 500 - screen.space.xxl }),
+  );
+  await happen(() => {});
+  expect(view.queryByLabelText('Work being done')).not.toBeNull();
+  const [target, event] = jest.mocked(screen.AccessibilityInfo.sendAccessibilityEvent).mock.lastCall ?? [];
+  expect({ target, event }).toMatchObject({
+    target: { props: { testID: 'question-activity' } },
+    event: 'focus',
+  });
+});
