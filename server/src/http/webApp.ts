@@ -19,8 +19,6 @@ export async function serveWebApp(api: Api, root: string) {
   if (!existsSync(root)) api.log.warn(`Setting WEB_DIR: there is no web app in ${root}`);
   await api.register(fastifyStatic, {
     root,
-    // The plugin reads this option, but its types lack it.
-    ...{ suppressWarning: true },
     serve: false,
     preCompressed: true,
     cacheControl: false,
