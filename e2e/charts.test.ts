@@ -162,6 +162,9 @@ it('puts a spike on Home and on Charts, readable by pointer, keyboard and table,
   );
   expect(clashes).toEqual([]);
   expect(await accessibilityFaults()).toEqual([]);
+  expect(await trend.getByRole('table', { name: 'Incidenten per maand' }).ariaSnapshot()).toContain(
+    '24 8 16',
+  );
   await button(page, 'Toon als tabel: Incidenten per maand').click();
   expect(await trend.getByRole('row').count()).toBe(13);
   expect(await accessibilityFaults()).toEqual([]);

@@ -355,6 +355,10 @@ const catalogue = {
     en: 'No column holds the category, so every row counts as Safety.',
     nl: 'Geen kolom bevat de categorie, dus elke rij telt als Veiligheid.',
   },
+  import_rewritten_rows: {
+    en: 'These rows have the reference and time of an incident that is in already, but differ from it, and so come in as new: {{rows}}.',
+    nl: 'Deze rijen hebben het kenmerk en de tijd van een incident dat er al in staat, maar wijken ervan af en komen er dus als nieuw bij: {{rows}}.',
+  },
   import_new_sites_one: {
     en: '{{count}} site is new, and is added.',
     nl: '{{count}} locatie is nieuw en wordt toegevoegd.',

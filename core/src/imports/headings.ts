@@ -24,6 +24,8 @@ import { isNameList, Words } from './words';
 /** The header is looked for among this many rows that are not empty. */
 export const HEADER_SEARCH = 30;
 const LONGEST_HEADING = 300;
+/** Whether a cell is a date does not depend on today. */
+const ANY_DAY = '2000-01-01';
 const SAMPLE_SIZE = 200;
 /** "Name" and "Employer" are as often about the reporter or the company as about who was hurt. */
 const VAGUE_LABELS = ['injury.personName', 'injury.employer', 'injury.jobTitle'];
@@ -58,7 +60,9 @@ export function headerFinder(targets: readonly Target[], given: readonly string[
       // A date or a number is no heading.
       const score = names.reduce((sum, name) => sum + (/^\d+$/.test(name) ? 0 : worth(name)), 0);
       const isUnknown = score < 1e3 && best.score > 0;
-      if (score > best.score * (isUnknown ? 2 : 1)) best = { index, score };
+      // "Letsel" or "Incident" in a row of data must not make it the header, which would drop the rows above.
+      const isData = () => best.score > 0 && score < 1e6 && cells.some((cell) => parseMoment(cell, ANY_DAY));
+      if (score > best.score * (isUnknown ? 2 : 1) && !isData()) best = { index, score };
     });
     return best;
   };

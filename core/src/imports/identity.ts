@@ -9,16 +9,23 @@ export type Identified = Pick<Incident, 'occurredAt' | 'title' | 'category' | 'r
 const plainReference = (reference = '') =>
   /^\d+(?:[.,]0+)?$/.test(reference) ? reference.replace(/^0+|[.,]0+$/g, '') : reference;
 
+/** On the wall's clock, because a file cannot tell apart the two hours of the night on which it goes back. */
+const minuteOf = (occurredAt: string, timeZone: string) =>
+  Math.floor(wallClock(timeZone, occurredAt).getTime() / MINUTE);
+
+/** Too little to skip a row by, since two registers can use one number, but enough to remark on. */
+export function likenessOf({ reference, occurredAt }: Identified, timeZone: string): string | undefined {
+  return reference ? `${minuteOf(occurredAt, timeZone)} ${fold(plainReference(reference))}` : undefined;
+}
+
 /**
  * What makes two rows, or a row and an incident, the same. It holds nothing that saving a file again can
  * change, and nothing that a register fills in later, such as severity or status.
  */
 export function identityOf(incident: Identified, siteName: string | undefined, timeZone: string): string {
   const { occurredAt, title, description, reference, category } = incident;
-  // On the wall's clock, because a file cannot tell apart the two hours of the night on which it goes back.
-  const minute = Math.floor(wallClock(timeZone, occurredAt).getTime() / MINUTE);
   return [
-    minute,
+    minuteOf(occurredAt, timeZone),
     category,
     ...[title, description, plainReference(reference), siteName].map((text) => fold(text ?? '')),
   ].join('\n');

@@ -32,7 +32,7 @@ export interface PlanContext extends Setting {
   newId(): string;
 }
 
-/** Our CSV export puts an apostrophe before text that a spreadsheet would take for a formula. */
+/** Our CSV export puts an apostrophe before text that a spreadsheet would take for a formula. Saving it as a workbook keeps that. */
 const FORMULA_GUARD = /^'(?=[-=+@\t\r＝＋－＠])/;
 const FALLBACK_CATEGORY = 'safety';
 
@@ -53,7 +53,6 @@ function makeColumns(
   const words = byTarget(targets, 'words', options.words);
   const orders = byTarget(targets, 'dateOrders', options.dateOrders);
   const ownExport = isOwnExport(headings);
-  const guarded = ownExport && table.format === 'csv';
   const today = dayIn(library.settings.timeZone, now);
 
   return targets.flatMap((target): Column[] => {
@@ -61,7 +60,7 @@ function makeColumns(
     if (index === undefined && given === undefined) return [];
     const cellOf = ({ cells }: SheetRow): Cell => {
       const cell = cells[index ?? -1] ?? '';
-      return guarded && typeof cell === 'string' ? cell.replace(FORMULA_GUARD, '') : cell;
+      return ownExport && typeof cell === 'string' ? cell.replace(FORMULA_GUARD, '') : cell;
     };
     const heading = headings[index ?? -1];
     const reader = columnReader({

@@ -30,6 +30,8 @@ export interface RowRecords {
   incident: IncidentFields;
   people: Answers[];
   siteName?: string;
+  /** The site as the file names it, which stays the same when sites are added or renamed. */
+  place?: string;
 }
 
 export interface Finding {
@@ -185,6 +187,7 @@ export class RowReader {
     // The days of a row are its total, so they go to someone who lost time.
     const holder = Math.max(classes.indexOf('lwc'), 0);
     return Array.from({ length: count }, (_, index) => ({
+      ...(answers.relation && { relation: answers.relation }),
       ...(index === holder && answers),
       ...(classes[index] && { caseClass: classes[index] }),
     }));
@@ -261,6 +264,11 @@ export class RowReader {
     if (people.length > 0) fields.anyoneHurt ??= 'yes';
     const incident = fields as IncidentFields;
     this.addAnswers(incident, people);
-    return { incident, people, siteName: site?.name };
+    return {
+      incident,
+      people,
+      siteName: site?.name,
+      place: place && !meansNothing(place) ? place : undefined,
+    };
   }
 }

@@ -3,7 +3,7 @@ import type { Facts } from './facts';
 import type { Filter } from './filter';
 import { alternativesTo, historyOf } from './history';
 import { monthOf, monthsApart, previousPeriod, wholeMonths, type Period } from './period';
-import type { MonthCount } from './signals';
+import { sum, type MonthCount } from './signals';
 import { comparePeriods } from './statistics';
 
 export interface Compared extends Period {
@@ -25,8 +25,6 @@ export interface Change {
 const ALPHA = { real: 0.001, unsure: 0.05 };
 
 type Measure = (month: MonthCount) => number;
-const sum = (months: readonly MonthCount[], measure: Measure) =>
-  months.reduce((total, month) => total + measure(month), 0);
 
 const compared = (months: readonly MonthCount[]): Compared => ({
   ...wholeMonths(months[0]?.month ?? '', months[months.length - 1]?.month),

@@ -28,7 +28,7 @@ const QUIET_ALPHA = 0.001;
 /** A large site can fall significantly and still report plenty. Dried up means far below usual. */
 const QUIET_SHARE = 0.25;
 
-const sum = (months: readonly MonthCount[], value: (month: MonthCount) => number) =>
+export const sum = (months: readonly MonthCount[], value: (month: MonthCount) => number) =>
   months.reduce((total, month) => total + value(month), 0);
 
 /** Sets the months from `start` up to `end` against the 12 to 24 months before them. */

@@ -1,5 +1,5 @@
 import type { CaseSheet } from '../forms/caseSheet';
-import { CASE_CLASS_OPTIONS } from '../forms/content/injury';
+import { CASE_CLASS_OPTIONS, RELATION_OPTIONS } from '../forms/content/injury';
 import type { Incident } from '../records/incident';
 import { isOpenAction } from '../rules/status';
 import type { Language, Phrase } from '../text/define';
@@ -120,6 +120,15 @@ export const registerColumns = {
         )
         .join(', '),
     ),
+  ),
+  // It decides who counts for the rates.
+  relation: ofInjured(
+    column('Relation to us', 'Arbeidsrelatie', 22, ({ sheet, language }) => {
+      const [relation, ...others] = new Set(sheet.people.map((person) => person.text('relation')));
+      return others.length > 0
+        ? undefined
+        : RELATION_OPTIONS.find(({ code }) => code === relation)?.label[language];
+    }),
   ),
   workDaysLost: ofInjured(
     column('Working days lost', 'Verzuimde werkdagen', 20, ({ sheet }) =>

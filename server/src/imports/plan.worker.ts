@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import { FormLibrary, type FormSettings } from '@incident/core/forms/library';
+import { likenessOf } from '@incident/core/imports/identity';
 import { planImport } from '@incident/core/imports/plan';
 import type { ImportOptions, Reading } from '@incident/core/imports/protocol';
 import type { RowRecords } from '@incident/core/imports/rows';
@@ -29,6 +30,7 @@ export interface PlannedRow {
   fingerprint: string;
   /** 2 for the second of identical rows. */
   occurrence: number;
+  likeness?: string;
 }
 
 /** Two packed arrays in step, of `PlannedRow` and of `RowRecords`. */
@@ -54,13 +56,18 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
 
   const accepted: { time: number; planned: PlannedRow; json: string }[] = [];
   const occurrences = new Map<string, number>();
-  const accept = (row: number, { siteName, ...records }: RowRecords) => {
-    const key = fingerprint(records.incident, siteName, settings.timeZone);
+  const accept = (row: number, { siteName, place, ...records }: RowRecords) => {
+    const key = fingerprint(records.incident, place, settings.timeZone);
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
     accepted.push({
       time: Date.parse(records.incident.occurredAt),
-      planned: { row, fingerprint: key, occurrence },
+      planned: {
+        row,
+        fingerprint: key,
+        occurrence,
+        likeness: likenessOf(records.incident, settings.timeZone),
+      },
       json: options.dryRun ? '' : JSON.stringify(records),
     });
   };

@@ -1,23 +1,34 @@
 import { setImmediate } from 'node:timers/promises';
+import { listed } from '@incident/core/imports/cells';
 import type { ImportReply } from '@incident/core/imports/protocol';
 import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
+import { problem } from '@incident/core/problems';
 import type { Actor } from '@incident/core/rules/roles';
 import { fold } from '@incident/core/text/fold';
 import { v7 } from 'uuid';
 import type { OrgWrite, Submission } from '../records/orgWrite';
 import type { Services } from '../services';
-import { duplicateTest } from './duplicates';
+import { duplicateTest, type DuplicateTest } from './duplicates';
 import { unpack } from './packing';
 import type { Plan, PlannedRow } from './plan.worker';
 import { inTurn } from './runs';
 import type { ImportedRow } from './tables';
 
-async function countDuplicates({ batches }: Plan, isDuplicate: (row: PlannedRow) => boolean) {
+/** Also notes the new rows that look like a rewritten old one. */
+async function countDuplicates({ batches, reading }: Plan, { isDuplicate, looksFamiliar }: DuplicateTest) {
   let count = 0;
+  const rewritten: number[] = [];
   for (const { rows } of batches) {
-    count += unpack<PlannedRow>(rows).filter(isDuplicate).length;
+    for (const row of unpack<PlannedRow>(rows)) {
+      if (isDuplicate(row)) count++;
+      else if (looksFamiliar(row)) rewritten.push(row.row);
+    }
     await setImmediate();
+  }
+  if (rewritten.length > 0) {
+    const rows = listed(rewritten.sort((a, b) => a - b).map(String));
+    reading.notes.push(problem('import_rewritten_rows', { params: { rows } }));
   }
   return count;
 }
@@ -130,8 +141,8 @@ export async function storeImport(
 
   let duplicates = 0;
   await inTurn(services, { id, orgId, begin, signal }, async (step) => {
-    const isDuplicate = await duplicateTest(db, orgId, plan.fileHash);
-    duplicates = await countDuplicates(plan, isDuplicate);
+    const known = await duplicateTest(db, orgId, plan.fileHash);
+    duplicates = await countDuplicates(plan, known);
     const total = replyOf(plan, duplicates).created;
     await db.updateTable('imports').set({ total }).where('id', '=', id).execute();
 
@@ -139,7 +150,7 @@ export async function storeImport(
     for (const batch of total > 0 ? plan.batches : []) {
       const records = unpack<RowRecords>(batch.records);
       const rows = unpack<PlannedRow>(batch.rows).flatMap((row, index) =>
-        isDuplicate(row) ? [] : { ...row, ...(records[index] as RowRecords) },
+        known.isDuplicate(row) ? [] : { ...row, ...(records[index] as RowRecords) },
       );
       await (rows.length > 0 ? step((write) => writer.store(write, rows)) : setImmediate());
     }

@@ -1,4 +1,5 @@
 import type { ImportRun } from '@incident/core/imports/protocol';
+import { parse } from 'csv-parse/sync';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { OrgWrite } from '../../src/records/orgWrite';
 import { registerAdmin, registerTeam, type TestMember } from '../support/client';
@@ -116,6 +117,19 @@ describe('rows', () => {
     ]);
   });
 
+  test('a row of data is not taken for the header because it holds a word that we know', async () => {
+    const file = lines(
+      'Dag van het voorval;Wat;Klasse',
+      '13-1-25;Val;Schade',
+      '14-1-25;Snijwond;Letsel',
+      '15-1-25;Stoot;Schade',
+    );
+    expect(await importFile(await newAdmin(), file, { dryRun: true })).toMatchObject({
+      headerRow: 1,
+      rows: 3,
+    });
+  });
+
   test('long text is never cut without a word', async () => {
     const admin = await newAdmin();
     const [title, description] = ['Lange titel '.repeat(15).trim(), 'woord '.repeat(1000).trim()];
@@ -204,6 +218,25 @@ describe('importing again', () => {
     expect(await importFile(admin, same(2))).toMatchObject({ created: 0, skipped: 2, problems: [] });
     expect(await importFile(admin, same(3))).toMatchObject({ created: 1 });
     expect(await runsOf(admin)).toHaveLength(2);
+  });
+
+  test('a file that has grown adds only its new row, also after its sites were added', async () => {
+    const { admin, coordinator } = await registerTeam(server.url, organisation);
+    await importFile(coordinator, twoRows);
+    await admin.create('site', { name: 'Hal 1' });
+    const grown = lines(twoRows, '2025-01-15;Uitglijden;Hal 1;');
+    expect(await importFile(coordinator, grown)).toMatchObject({ created: 1, duplicates: 2 });
+  });
+
+  test('a rewritten row that kept its number and date is pointed out', async () => {
+    const admin = await newAdmin();
+    const register = (title: string) =>
+      lines('Nr;Datum;Titel;Categorie', '1;2025-01-13;Val;Milieu', `2;2025-01-14;${title};Milieu`);
+    await importFile(admin, register('Lekkage'));
+    expect(await importFile(admin, register('Lekkage van olie'), { dryRun: true })).toMatchObject({
+      created: 1,
+      notes: [{ code: 'import_rewritten_rows', params: { rows: '3' } }],
+    });
   });
 
   test('a number that lost its leading zeros is the same row', async () => {
@@ -324,8 +357,8 @@ describe.each(['csv', 'xlsx'])('our own %s export', (format) => {
       },
       industryFields: { atHeight: 'yes', fallHeight: 2.125, project: '@P-12' },
     });
-    await source.create('injury', { incidentId, treatment: 'first_aid' });
-    await source.create('injury', { incidentId, workDaysLost: 5 });
+    await source.create('injury', { incidentId, treatment: 'first_aid', relation: 'subcontractor' });
+    await source.create('injury', { incidentId, workDaysLost: 5, relation: 'subcontractor' });
     await source.report({ occurredAt: '2025-10-26T00:30:00Z', category: 'equipment_damage', nearMiss: true });
     const path = `/exports/incidents?format=${format}&language=${language}&injuries=true`;
     const { bytes } = await source.request('GET', path);
@@ -337,7 +370,18 @@ describe.each(['csv', 'xlsx'])('our own %s export', (format) => {
       ...before,
       occurredAt: '2025-07-01T10:15:59.000Z',
       createdAt: expect.any(String),
-      people: [{ caseClass: 'fac' }, { caseClass: 'lwc', workDaysLost: 5 }],
+      people: [
+        { caseClass: 'fac', relation: 'subcontractor' },
+        { caseClass: 'lwc', workDaysLost: 5, relation: 'subcontractor' },
+      ],
     });
   });
+});
+
+test('our own CSV, saved again as a workbook, is still the same register', async () => {
+  const admin = await newAdmin();
+  await admin.report({ title: '+31 6 call back' });
+  const { bytes } = await admin.request('GET', '/exports/incidents?format=csv&language=nl');
+  const workbook = await workbookOf({ Blad1: parse(bytes, { delimiter: ';', bom: true }) });
+  expect(await importFile(admin, workbook)).toMatchObject({ created: 0, duplicates: 1 });
 });

@@ -27,6 +27,15 @@ export const BODY_PARTS = options(
   ['78', 'Several parts', 'Meerdere delen'],
 );
 
+export const RELATION_OPTIONS = options(
+  ['employee', 'Employee', 'Eigen medewerker'],
+  ['agency', 'Agency worker', 'Uitzend- of inleenkracht'],
+  ['self_employed', 'Self-employed under our direction', "Zzp'er onder gezag"],
+  ['subcontractor', 'Subcontractor', 'Onderaannemer'],
+  ['trainee', 'Trainee', 'Stagiair'],
+  ['third_party', 'Third party', 'Derde'],
+);
+
 export const SIDES = options(['left', 'left', 'links'], ['right', 'right', 'rechts']);
 
 export const hasSides = (part: string) => part === '13' || part === '14' || /^[56]/.test(part);
@@ -60,14 +69,7 @@ export const INJURY = section('injury', 'Injured person', 'Getroffene', [
   }),
   optional('jobTitle', 'text', 'Job', 'Functie'),
   needed('relation', 'one', 'Relation to us', 'Arbeidsrelatie', {
-    options: options(
-      ['employee', 'Employee', 'Eigen medewerker'],
-      ['agency', 'Agency worker', 'Uitzend- of inleenkracht'],
-      ['self_employed', 'Self-employed under our direction', "Zzp'er onder gezag"],
-      ['subcontractor', 'Subcontractor', 'Onderaannemer'],
-      ['trainee', 'Trainee', 'Stagiair'],
-      ['third_party', 'Third party', 'Derde'],
-    ),
+    options: RELATION_OPTIONS,
   }),
   needed('employer', 'text', 'Employer', 'Werkgever of uitlener', {
     when: is('relation', 'agency', 'self_employed', 'subcontractor', 'trainee', 'third_party'),
