@@ -74,7 +74,7 @@ test('a Dutch device is told in Dutch that the password is wrong', async () => {
   const admin = await product.newOrganisation();
   const { page } = await product.open(undefined, { language: 'nl' });
   await page.getByLabel('E-mail').fill(admin.email);
-  await page.getByLabel('Wachtwoord').fill('not the password');
+  await page.getByLabel('Wachtwoord', { exact: true }).fill('not the password');
   await page.keyboard.press('Enter');
   expect(await page.getByRole('alert').innerText()).toMatch(/wachtwoord/);
   expect(await page.getByLabel('E-mail').inputValue()).toBe(admin.email);

@@ -16,7 +16,7 @@ import { fromRoot } from './support/server';
 import { standardTab } from './support/standardForm';
 import { visit } from './support/tour';
 
-const PHONE = { width: 375, height: 812 };
+const PHONE = { width: 393, height: 852 };
 const SCALE = 1.5;
 const [GAP, CORNER] = [16 * SCALE, 20 * SCALE];
 const BACKDROP = '#DCE3EC';

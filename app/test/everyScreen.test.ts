@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { organisationKind } from '@incident/core/records/organisation';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { launch, launchSignedIn, orgId, server, settle, uid } from './support/app';
 import type * as WholeApp from './support/wholeApp';
@@ -15,6 +16,10 @@ async function prepare() {
   server.news = {
     members: [{ id: uid, uid, orgId, version: 2, name: 'Sam', role: 'admin', language: 'en', active: true }],
   };
+  const organisation = app.currentRecords().get('organisation', orgId);
+  server.news.organisations = [
+    { ...organisationKind.defaults, ...organisation, departments: [], version: 2 },
+  ];
   await app.syncNow();
   server.reachable = false;
   const incidentId = ids.incident;

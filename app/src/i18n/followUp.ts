@@ -103,8 +103,8 @@ export const observationText = defineText('observations', {
   noSite: { en: 'No site', nl: 'Geen locatie' },
   searching: { en: 'Finding your position…', nl: 'Je positie wordt bepaald…' },
   found: {
-    en: 'Leave it empty to get the address of your position.',
-    nl: 'Laat leeg voor het adres van je positie.',
+    en: 'Your position is saved with it. Leave this empty to have its address looked up.',
+    nl: 'Je positie wordt mee opgeslagen. Laat dit leeg om het adres te laten opzoeken.',
   },
   off: { en: 'Location off. You can type the address.', nl: 'Locatie staat uit. Je kunt het adres typen.' },
   unavailable: {

@@ -42,12 +42,13 @@ export const newOrganisationSchema = z.object({
 
 /** Give `organisation` to start one, or `inviteCode` to join one. */
 export const registerSchema = z.object({
+  // In the order of the form, since the first problem is the one that is shown.
+  inviteCode: inviteCode.optional(),
+  organisation: newOrganisationSchema.optional(),
+  name,
   email,
   password: newPassword,
-  name,
   language: z.enum(languages).optional(),
-  organisation: newOrganisationSchema.optional(),
-  inviteCode: inviteCode.optional(),
 });
 export type Registration = z.output<typeof registerSchema>;
 

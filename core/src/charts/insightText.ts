@@ -1,4 +1,5 @@
 import { PILE, type Insight } from '../kpis/insights';
+import { capitalise } from '../text/capitalise';
 import { defineText } from '../text/define';
 import { formatDate } from '../text/format';
 import { translator } from '../text/translate';
@@ -52,8 +53,7 @@ export function describeInsight(insight: Insight, words: Wording): string {
   switch (insight.rule) {
     case 'highMonth':
     case 'lowMonth': {
-      const name = formatDate(insight.month, 'monthYear', words.language);
-      const month = name.charAt(0).toUpperCase() + name.slice(1);
+      const month = capitalise(formatDate(insight.month, 'monthYear', words.language));
       const numbers = { ...values, month, usual: usual(insight.expected) };
       if (insight.rule === 'lowMonth') return `${t('month', numbers)} ${t('lowMonth')}`;
       const sentence = t(insight.running ? 'runningMonth' : 'month', numbers);

@@ -1,6 +1,7 @@
 import { describePerson } from '@incident/core/forms/describe';
 import { registerGrounds } from '@incident/core/forms/legal/flags';
 import type { RegisterEntry } from '@incident/core/forms/legal/register';
+import { capitalise } from '@incident/core/text/capitalise';
 import { useNavigation } from '@react-navigation/native';
 import { accidentRegisterText } from '../../i18n/accidentRegister';
 import { useFormat } from '../../i18n/useFormat';
@@ -8,7 +9,7 @@ import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
 import { AccentCard } from '../AccentCard';
 import { Badge } from '../Badge';
-import { incidentName } from '../Standard/incidentName';
+import { incidentName } from '../incidentName';
 
 const NATURE = ['injuryType', 'bodyParts', 'mechanism'];
 
@@ -25,17 +26,13 @@ export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry 
     <AccentCard
       testID="register-entry"
       accent={colors.danger}
-      title={incidentName(incident)}
+      title={incidentName(incident.number, incident.title)}
       excerpt={nature.map(({ value }) => value).join(' · ')}
       meta={[date(day), person.text('personName'), count ? t('workDays', { count }) : undefined]}
       onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
     >
       {registerGrounds(person).map(({ code, label }) => (
-        <Badge
-          key={code}
-          tone="neutral"
-          label={phrase(label).replace(/^./, (first) => first.toUpperCase())}
-        />
+        <Badge key={code} tone="neutral" label={capitalise(phrase(label))} />
       ))}
       {stillAbsent && <Badge tone="warning" label={t('stillAbsent')} />}
     </AccentCard>

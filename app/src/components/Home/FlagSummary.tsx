@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLanguage } from '../../i18n/language';
 import { useCaseSheet } from '../../store/forms';
 import { Notice } from '../Notice';
-import { incidentName } from '../Standard/incidentName';
+import { incidentName } from '../incidentName';
 
 export function FlagSummary({ incident }: { incident: Incident }) {
   const language = useLanguage();
@@ -14,7 +14,7 @@ export function FlagSummary({ incident }: { incident: Incident }) {
     <Notice
       testID="home-flag"
       tone={flags.some(({ duty }) => duty.reportable) ? 'danger' : 'warning'}
-      title={incidentName(incident)}
+      title={incidentName(incident.number, incident.title)}
       text={flags.map((flag) => describeFlag(flag, language)).join('\n')}
       onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
     />

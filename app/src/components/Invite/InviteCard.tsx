@@ -43,9 +43,19 @@ export function InviteCard({ code, link, localOnly, role, expiresAt }: Invite) {
           {t('validity', { role: format.phrase(roleLabels[role]), date: format.date(expiresAt) })}
         </AppText>
       </Stack>
-      <Row wrap justify="center">
-        <PillButton variant="secondary" label={t('copyLink')} onPress={() => copy(link)} />
-        <PillButton variant="secondary" label={t('copyCode')} onPress={() => copy(code)} />
+      <Row wrap style={styles.buttons}>
+        <PillButton
+          variant="secondary"
+          label={t('copyLink')}
+          onPress={() => copy(link)}
+          style={styles.copy}
+        />
+        <PillButton
+          variant="secondary"
+          label={t('copyCode')}
+          onPress={() => copy(code)}
+          style={styles.copy}
+        />
       </Row>
       {localOnly ? (
         <Notice tone="warning" title={t('localOnly')} text={t('localOnlyHint')} />
@@ -56,4 +66,9 @@ export function InviteCard({ code, link, localOnly, role, expiresAt }: Invite) {
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: space.xs }, link: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  code: { letterSpacing: space.xs },
+  link: { maxWidth: '100%' },
+  buttons: { alignSelf: 'stretch' },
+  copy: { flexGrow: 1 },
+});

@@ -17,6 +17,9 @@ type Props = {
   onPress: () => void;
 };
 
+const keepBracketsWhole = (text: string) =>
+  text.replace(/\(\S+ \S+\)/g, (pair) => pair.replace(' ', '\u00A0'));
+
 /** One fact that fills itself in, and opens for correction on a tap. */
 export function FactRow({ icon, label, value, prompt, note, error, onPress }: Props) {
   const shown = value || prompt;
@@ -30,7 +33,7 @@ export function FactRow({ icon, label, value, prompt, note, error, onPress }: Pr
         <Icon name={icon} color={error ? colors.danger : colors.primary} />
         <Stack gap="none" grow>
           <AppText variant="label" color={value ? 'heading' : 'primary'}>
-            {shown}
+            {shown && keepBracketsWhole(shown)}
           </AppText>
           {!!note && <AppText variant="caption">{note}</AppText>}
         </Stack>

@@ -1,5 +1,6 @@
 import { weatherSchema, type Weather } from '@incident/core/records/incident';
 import { problemFromIssue } from '@incident/core/records/values';
+import { capitalise } from '@incident/core/text/capitalise';
 import { parseNumber } from '@incident/core/text/parseNumber';
 import { MANUAL_CODES } from '@incident/core/weather/conditions';
 import {
@@ -39,7 +40,6 @@ const FORCES = Array.from({ length: MAX_BEAUFORT + 1 }, (_, force) => ({
   value: `${force}`,
   label: `${force}`,
 }));
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** No temperature is in the thousands, so `1.250` has one reading here. */
 function readTemperature(typed: string): number | undefined {
@@ -79,7 +79,7 @@ export function WeatherSheet({ weather, onChange, onClose }: Props) {
 
   const conditions = [...new Set([...MANUAL_CODES, code ?? 0])].flatMap((option) => {
     const name = describeCondition(option, language);
-    return name ? [{ value: `${option}`, label: capitalised(name) }] : [];
+    return name ? [{ value: `${option}`, label: capitalise(name) }] : [];
   });
   const fault = faultIn(typed);
 

@@ -2,7 +2,7 @@ import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useNewestIncidents } from '../../store/ordered';
 import { OptionSheet } from '../OptionSheet';
-import { incidentName } from './incidentName';
+import { incidentName } from '../incidentName';
 
 type Props = { except: readonly (string | undefined)[]; onPick: (id: string) => void; onClose: () => void };
 
@@ -10,7 +10,7 @@ export function IncidentPicker({ except, onPick, onClose }: Props) {
   const t = useText(standardText);
   const options = useNewestIncidents()
     .filter(({ id, status }) => status !== 'draft' && !except.includes(id))
-    .map((incident) => ({ value: incident.id, label: incidentName(incident) }));
+    .map((incident) => ({ value: incident.id, label: incidentName(incident.number, incident.title) }));
   return (
     <OptionSheet
       title={t('linkIncident')}

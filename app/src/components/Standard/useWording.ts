@@ -3,7 +3,7 @@ import { memberName } from '@incident/core/records/member';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { currentRecords, useOrganisation } from '../../store/records';
-import { incidentName } from './incidentName';
+import { incidentName } from '../incidentName';
 
 /** What it takes to put answers into words. */
 export function useWording(): Wording {
@@ -16,7 +16,7 @@ export function useWording(): Wording {
       memberName: (uid) => memberName(currentRecords().get('member', uid), language),
       incidentName(id) {
         const incident = currentRecords().get('incident', id);
-        return incident && incidentName(incident);
+        return incident && incidentName(incident.number, incident.title);
       },
     }),
     [language, timeZone],
