@@ -65,7 +65,7 @@ test.each([
 
     await view('Preview', 'Voorbeeld');
     const preview = page.getByTestId('form-preview');
-    expect(await preview.getByLabel(depth).count()).toBe(0);
+    await preview.getByLabel(depth).waitFor({ state: 'detached' });
     await preview.getByRole('radio', { name: say('Yes', 'Ja') }).click();
     await preview.getByLabel(depth).waitFor();
     await view('Questions', 'Vragen');

@@ -327,7 +327,7 @@ test('a number that turns unreadable is not saved cut short, and Enter goes on t
   const { page } = await product.open(admin, { width: DESKTOP, path: standardTab(id) });
   const { field } = standardForm(page, 'en');
   const height = field('fallHeight').getByRole('textbox');
-  const stored = async () => ((await onServer(admin)).incidents?.[0] as Incident).industryFields;
+  const stored = async () => ((await onServer(admin)).incidents?.[0] as Incident | undefined)?.industryFields;
 
   await height.fill('1,2');
   await expect.poll(stored).toEqual({ atHeight: 'yes', fallHeight: 1.2 });
