@@ -20,13 +20,14 @@ async function expo(args: string[], settings: Record<string, string> = {}) {
   return stdout;
 }
 
-test('the app bundles for iOS and Android', { timeout: 900_000 }, async () => {
+test('Expo bundles the app for iOS, Android and the web', { timeout: 900_000 }, async () => {
   const output = await mkdtemp(path.join(tmpdir(), 'incident-native-'));
   onTestFinished(() => rm(output, { recursive: true, force: true }));
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', output, ...bytecode]);
+  await expo(['export', '-p', 'ios', '-p', 'android', '-p', 'web', '--output-dir', output, ...bytecode]);
 
+  expect(await readFile(path.join(output, 'index.html'), 'utf8')).toContain('<script src=');
   const { fileMetadata } = JSON.parse(await readFile(path.join(output, 'metadata.json'), 'utf8'));
   for (const platform of ['ios', 'android']) {
     const { bundle, assets } = fileMetadata[platform] as { bundle: string; assets: { ext: string }[] };

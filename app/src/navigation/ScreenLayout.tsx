@@ -3,18 +3,21 @@ import { Suspense, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Loading } from '../components/Loading';
-import { InFront } from '../store/inFront';
+import { InFront, useVisit, Visit } from '../store/inFront';
 
 function ScreenLayout({ children }: { children: ReactNode }) {
   const inFront = useIsFocused();
+  const visit = useVisit(inFront);
   // A browser would let the keyboard reach the controls of a tab that lies behind another.
   const hidden = !inFront && Platform.OS === 'web';
   return (
     <View style={hidden ? styles.hidden : styles.shown}>
       <InFront value={inFront}>
-        <ErrorBoundary>
-          <Suspense fallback={<Loading />}>{children}</Suspense>
-        </ErrorBoundary>
+        <Visit value={visit}>
+          <ErrorBoundary>
+            <Suspense fallback={<Loading />}>{children}</Suspense>
+          </ErrorBoundary>
+        </Visit>
       </InFront>
     </View>
   );

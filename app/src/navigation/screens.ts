@@ -1,3 +1,4 @@
+import { Actions } from '../screens/Actions';
 import { Home } from '../screens/Home';
 import { IncidentDetail } from '../screens/IncidentDetail';
 import { Incidents } from '../screens/Incidents';
@@ -7,8 +8,8 @@ import { SignIn } from '../screens/SignIn';
 import { screen } from './screenEntry';
 
 /**
- * Every screen of the app. A path must not be one of the API's. Only what lies on the way to a saved
- * report is loaded up front.
+ * Every screen of the app. A path must not be one of the API's. Only the daily lists and what lies on
+ * the way to a saved report are loaded up front.
  */
 export const screens = [
   // Accounts
@@ -56,7 +57,7 @@ export const screens = [
     load: () => import('../screens/AnalysisEditor'),
     access: ['coordinator', 'admin'],
   }),
-  screen('Actions', { path: 'actions', load: () => import('../screens/Actions') }),
+  screen('Actions', { path: 'actions', component: Actions }),
   screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor') }),
   screen('Observations', { path: 'observations', load: () => import('../screens/Observations') }),
   screen('ObservationDetail', {

@@ -1,10 +1,12 @@
 import type { FormLibrary } from '@incident/core/forms/library';
 import { factReader } from '@incident/core/kpis/factReader';
 import type { Facts } from '@incident/core/kpis/facts';
+import type { Incident } from '@incident/core/records/incident';
 import type { Day } from '@incident/core/time/calendar';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
+import { usePrepared } from './prepared';
 import { currentMe, currentRecords, useSelectedInFront } from './records';
 
 const sources = [
@@ -17,7 +19,6 @@ const sources = [
   'hours',
   'site',
 ] as const;
-const PREPARED_AT_ONCE = 500;
 
 interface Cache {
   today: Day;
@@ -49,20 +50,12 @@ export function useFacts(): Facts {
   return useSelectedInFront(() => currentFacts(cache));
 }
 
-/** Works the facts out a few at a time, so that a tap never waits for them. True once `useFacts` is cheap. */
+/** Works the facts out ahead. True once `useFacts` is cheap. */
 export function usePreparedFacts(): boolean {
   const cache = cacheFor(useFormLibrary(), useToday());
-  const [prepared, setPrepared] = useState<Cache>();
-  useEffect(() => {
-    const incidents = currentRecords().list('incident');
-    const prepareFrom = (start: number) => {
-      const end = start + PREPARED_AT_ONCE;
-      for (const incident of incidents.slice(start, end)) cache.reader.prepare(currentRecords(), incident);
-      if (end < incidents.length) timer = setTimeout(prepareFrom, 0, end);
-      else setPrepared(cache);
-    };
-    let timer = setTimeout(prepareFrom, 0, 0);
-    return () => clearTimeout(timer);
-  }, [cache]);
-  return prepared === cache;
+  const prepare = useCallback(
+    (incident: Incident) => cache.reader.prepare(currentRecords(), incident),
+    [cache],
+  );
+  return usePrepared(prepare) === prepare;
 }

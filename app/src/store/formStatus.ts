@@ -4,9 +4,11 @@ import { openFlags } from '@incident/core/forms/legal/flags';
 import type { FormLibrary } from '@incident/core/forms/library';
 import type { Incident } from '@incident/core/records/incident';
 import type { Day } from '@incident/core/time/calendar';
-import { useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
+import { useNewestIncidents } from './ordered';
+import { usePrepared } from './prepared';
 import { currentRecords, useRecords } from './records';
 
 const tests = {
@@ -52,4 +54,19 @@ export function useWithFormStatus(
     // oxlint-disable-next-line react/exhaustive-deps -- hasStatus reads these collections from the store
     [incidents, status, library, today, injuries, actions, notices, sites],
   );
+}
+
+const none: readonly Incident[] = [];
+
+/** For Home, which judging every form must not hold up: none until that is done, or without a status. */
+export function useAllWithFormStatus(status: FormStatus | undefined): readonly Incident[] {
+  const library = useFormLibrary();
+  const today = useToday();
+  const judge = useCallback(
+    (incident: Incident) => status && hasStatus(incident, status, library, today),
+    [status, library, today],
+  );
+  const isJudged = usePrepared(judge) !== undefined;
+  const incidents = useDeferredValue(useNewestIncidents());
+  return useWithFormStatus(isJudged && status ? incidents : none, status);
 }

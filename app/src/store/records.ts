@@ -6,8 +6,8 @@ import type { Organisation } from '@incident/core/records/organisation';
 import type { SyncState } from '@incident/core/sync/device/status';
 import type { ViewChange } from '@incident/core/sync/device/view';
 import type { Edit } from '@incident/core/sync/protocol';
-import { useContext, useSyncExternalStore } from 'react';
-import { InFront } from './inFront';
+import { useSyncExternalStore } from 'react';
+import { useStoreInFront } from './inFront';
 import { currentWorkspace, followWorkspace, useSession } from './sessionState';
 import { syncNow, useSyncStatus } from './sync';
 
@@ -44,11 +44,9 @@ export function subscribeToRecords(listener: (change: ViewChange) => void): () =
 
 const useSelected = <Value>(select: () => Value) => useSyncExternalStore(subscribeToRecords, select);
 
-const ignoreChanges = () => () => {};
-
 /** For work over whole collections. A screen in the background skips it, and catches up when it returns. */
 export function useSelectedInFront<Value>(select: () => Value): Value {
-  return useSyncExternalStore(useContext(InFront) ? subscribeToRecords : ignoreChanges, select);
+  return useStoreInFront(subscribeToRecords, select);
 }
 
 /** In no particular order. The list is the same object until one of its records changes. */

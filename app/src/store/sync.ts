@@ -3,10 +3,10 @@ import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { derivedId } from '@incident/core/sync/ids';
 import { initialStatus, type SyncStatus } from '@incident/core/sync/device/status';
 import type { Edit } from '@incident/core/sync/protocol';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { watchNetwork } from '../device/network';
+import { useStoreInFront } from './inFront';
 import { currentWorkspace, followWorkspace, noteLapsed, useSession } from './sessionState';
 import type { Workspace } from './workspace';
 
@@ -25,7 +25,7 @@ function subscribeToStatus(listener: () => void): () => void {
 
 /** `select` must return a primitive or a part of the status, not a new object. */
 export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part {
-  return useSyncExternalStore(subscribeToStatus, () => select(currentSyncStatus()));
+  return useStoreInFront(subscribeToStatus, () => select(currentSyncStatus()));
 }
 
 /** The number of records with work that has not reached the server. */

@@ -1,6 +1,7 @@
 import { isStaff } from '@incident/core/rules/roles';
 import { isOpenIncident, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -18,14 +19,19 @@ export function Counts() {
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const open = useRecords('incident').filter(isOpenIncident).length;
+  const incidents = useRecords('incident');
+  const actions = useRecords('action');
+  const open = useMemo(() => incidents.filter(isOpenIncident).length, [incidents]);
   const me = useMe();
   const stacked = useLargeText();
   // A reporter also sees other people's actions on their incidents, but can do nothing about those.
   const owner = isStaff(me) ? 'all' : me.uid;
-  const overdue = useRecords('action').filter(
-    (action) => (owner === 'all' || action.ownerUid === owner) && isOverdue(action, today),
-  ).length;
+  const overdue = useMemo(
+    () =>
+      actions.filter((action) => (owner === 'all' || action.ownerUid === owner) && isOverdue(action, today))
+        .length,
+    [actions, owner, today],
+  );
 
   const tile = (count: number, label: string, onPress: () => void, urgent = false) => (
     <Card gap="none" onPress={onPress} style={[styles.tile, { flexBasis: stacked ? '100%' : 0 }]}>

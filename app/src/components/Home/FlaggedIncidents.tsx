@@ -1,10 +1,8 @@
 import { isStaff } from '@incident/core/rules/roles';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
-import { useWithFormStatus } from '../../store/formStatus';
-import { useNewestIncidents } from '../../store/ordered';
+import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe } from '../../store/records';
 import { PillButton } from '../PillButton';
 import { FlagSummary } from './FlagSummary';
@@ -15,10 +13,8 @@ const MOST_SHOWN = 3;
 export function FlaggedIncidents() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  // Judging every form must not hold up the rest of Home.
-  const incidents = useDeferredValue(useNewestIncidents(), []);
   const staff = isStaff(useMe());
-  const flagged = useWithFormStatus(incidents, staff ? 'flagged' : undefined);
+  const flagged = useAllWithFormStatus(staff ? 'flagged' : undefined);
   if (!staff) return null;
   return (
     <>

@@ -1,9 +1,8 @@
 import { isStaff } from '@incident/core/rules/roles';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
-import { useWithFormStatus } from '../../store/formStatus';
+import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe, useRecords } from '../../store/records';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -13,9 +12,8 @@ export function FormFollowUp() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
   const staff = isStaff(useMe());
-  // Judging every form must not hold up the rest of Home.
-  const incidents = useDeferredValue(useRecords('incident'), []);
-  const due = useWithFormStatus(incidents, staff ? 'reviewDue' : undefined).length;
+  const incidents = useRecords('incident');
+  const due = useAllWithFormStatus(staff ? 'reviewDue' : undefined).length;
   if (!staff || !incidents.length) return null;
   return (
     <Card gap="none">

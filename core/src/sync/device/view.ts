@@ -155,7 +155,7 @@ export class View implements Records {
         if (old?.version === record?.version && dequal(old, record)) this.set(entity, id, old);
         else {
           ids.add(id);
-          this.childLists.delete(entity + incidentIdOf(entity, (record ?? old)!));
+          if (this.childLists.size) this.childLists.delete(entity + incidentIdOf(entity, (record ?? old)!));
         }
       }
       if (!ids.size) continue;
