@@ -9,7 +9,7 @@ import { LATEST } from '../server/demo/latest';
 import { drawPicture } from '../server/demo/pictures';
 import { launchChromium } from './support/chromium';
 import { demoSignIn, startDemo } from './support/demo';
-import { DESKTOP, openDevice } from './support/device';
+import { DESKTOP, openDevice, type Device } from './support/device';
 import { shown } from './support/product';
 import { attach, jpeg, photoWidths, tapReport, titleField } from './support/report';
 import { fromRoot } from './support/server';
@@ -36,12 +36,16 @@ const surroundings: GeoContext = {
 
 const [demo, browser] = await Promise.all([startDemo(), launchChromium()]);
 
+const devices: Device[] = [];
+
 async function open(person: Person, viewport = PHONE): Promise<Page> {
   const [site] = sites;
-  const { page, context } = await openDevice(browser, demo.url, demoSignIn(person), {
+  const device = await openDevice(browser, demo.url, demoSignIn(person), {
     position: site && { latitude: site.lat, longitude: site.lng },
     context: { viewport, deviceScaleFactor: viewport === PHONE ? SCALE : 1, serviceWorkers: 'block' },
   });
+  devices.push(device);
+  const { page, context } = device;
   await context.route('**/geo/context?*', (route) => route.fulfill({ json: surroundings }));
   await shown(page, LATEST.accident).waitFor();
   // The first run's coach mark is shown once.
@@ -123,6 +127,7 @@ try {
 
   await writePhones('overview', [home, report, list, standard, charts]);
 } finally {
+  for (const device of devices) await device.close();
   await browser.close();
   await demo.stop();
 }

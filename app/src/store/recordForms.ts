@@ -20,10 +20,14 @@ const nameOf = (entity: Entity, subject = 'new') => `recordForm/${entity}/${subj
 // The form itself still holds the input, and saving it reports a store that is full.
 const warn = (error: unknown) => void console.warn('Unsaved input is not kept', error);
 
+/** A read waits for it, or Home would offer what was discarded a moment ago. */
+let lastWrite: Promise<void> = Promise.resolve();
+
 export async function readInput<Values>(
   entity: Entity,
   subject?: string,
 ): Promise<Input<Values> | undefined> {
+  await lastWrite;
   const stored = await readKept<Stored<Values>>(nameOf(entity, subject)).catch(warn);
   if (!stored) return undefined;
   const { emptied, entered, ...input } = stored;
@@ -34,5 +38,5 @@ export function writeInput(entity: Entity, subject: string | undefined, input: I
   const emptied = Object.entries(input?.entered ?? {}).flatMap(([field, value]) =>
     value === undefined ? field : [],
   );
-  keep(nameOf(entity, subject), input && { ...input, emptied }).catch(warn);
+  lastWrite = keep(nameOf(entity, subject), input && { ...input, emptied }).catch(warn);
 }
