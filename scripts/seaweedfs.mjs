@@ -15,7 +15,7 @@ const BUCKET = 'incident-tests';
 const START_SECONDS = 120;
 
 function findOrInstall() {
-  const find = () => folderWith('weed', path.join(CACHE, 'bin'), '/opt/seaweedfs/bin');
+  const find = () => folderWith('weed', path.join(CACHE, 'bin'));
   if (!find()) {
     const install = ['create', '-qy', '-p', CACHE, '--override-channels', '-c', 'conda-forge', 'seaweedfs'];
     spawnSync('micromamba', install, { stdio: 'inherit' });

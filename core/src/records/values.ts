@@ -56,7 +56,7 @@ export const day = z.iso.date().check(inOurEra);
 /** Whether a valid instant is written as `toISOString`, which is slow, would write it. */
 export const isInStoredForm = (value: string) => value.length === 24 && value.endsWith('Z');
 
-/** Any ISO 8601 instant, stored in UTC so that instants sort as text. */
+/** An ISO 8601 instant with seconds and an offset, stored in UTC so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((value) => (isInStoredForm(value) ? value : new Date(value).toISOString()))
