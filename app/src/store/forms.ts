@@ -1,5 +1,4 @@
 import { CaseSheet } from '@incident/core/forms/caseSheet';
-import { completeness, type Progress } from '@incident/core/forms/completeness';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { CustomForm } from '@incident/core/records/form';
 import type { Incident } from '@incident/core/records/incident';
@@ -30,9 +29,4 @@ export function useCaseSheet(incident: Incident): CaseSheet {
     () => new CaseSheet(library, { incident, injuries, actions, notices, site }, today),
     [library, incident, injuries, actions, notices, site, today],
   );
-}
-
-export function useCompleteness(incident: Incident): Progress {
-  const sheet = useCaseSheet(incident);
-  return useMemo(() => completeness(sheet), [sheet]);
 }

@@ -60,12 +60,6 @@ export const pushSchema = z.object({
   changes: z.array(z.looseObject({ id: z.string().max(100) })).max(syncLimits.changes),
 });
 
-export interface PushRequest {
-  deviceId: string;
-  sentAt: string;
-  changes: Change[];
-}
-
 export interface Overwritten {
   field: string;
   /** The value that lost, whichever side it came from. `null` is an empty field. */
