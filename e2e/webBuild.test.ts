@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { addMonths, monthOf, monthsFrom } from '@incident/core/kpis/period';
-import { roles } from '@incident/core/records/member';
-import { isStaff } from '@incident/core/rules/roles';
+import { can, roles } from '@incident/core/rules/permissions';
 import type { Edit } from '@incident/core/sync/protocol';
 import { dayIn } from '@incident/core/time/calendar';
 import { expect, test } from 'vitest';
@@ -38,7 +37,7 @@ test.for(roles)(
     const { page } = await product.open(undefined);
     await signIn(page, member);
     await shown(page, 'Loose cable').waitFor();
-    if (isStaff({ role })) await page.getByTestId('insight').waitFor();
+    if (can({ role }, 'investigate')) await page.getByTestId('insight').waitFor();
     await button(page, 'Report incident').click();
     await page.getByRole('heading', { name: 'Report incident' }).waitFor();
 

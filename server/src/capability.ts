@@ -1,4 +1,4 @@
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import type { Migrations } from './db/open';
 import type { Api } from './http/api';
 import type { JobKind, PeriodicTask } from './jobs/job';

@@ -1,5 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { shortCategoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -26,7 +26,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();
-  const staff = isStaff(useMe());
+  const staff = can(useMe(), 'investigate');
   const site = useRecord('site', incident.siteId);
   return (
     <AccentCard

@@ -7,6 +7,10 @@ export const inviteText = defineText('invite', {
     en: 'Reports incidents and sees their own reports.',
     nl: 'Meldt incidenten en ziet de eigen meldingen.',
   },
+  supervisor: {
+    en: 'Also sees what is reported at their sites, and adds and verifies actions there. No injury data.',
+    nl: 'Ziet ook wat op de eigen locaties is gemeld, en voegt daar acties toe en verifieert ze. Geen letselgegevens.',
+  },
   coordinator: {
     en: 'Sees every incident, investigates and assigns actions.',
     nl: 'Ziet alle incidenten, onderzoekt ze en wijst acties toe.',

@@ -1,4 +1,4 @@
-import type { Role } from '@incident/core/records/member';
+import { canSomewhere, type Role, type Verb } from '@incident/core/rules/permissions';
 import type { ComponentType } from 'react';
 import { lazyScreen } from './lazyScreen';
 import type { ScreenName, ScreenProps } from './params';
@@ -11,7 +11,7 @@ export interface ScreenEntry {
   path: string;
   component: ComponentType<object>;
   /** Who may open it: every member unless stated. */
-  access?: readonly Role[] | 'signedOut' | 'anyone';
+  access?: Verb | 'signedOut' | 'anyone';
 }
 
 type Options<Name extends ScreenName> = Pick<ScreenEntry, 'path' | 'access'> &
@@ -34,5 +34,5 @@ export function screen<Name extends ScreenName>(name: Name, options: Options<NoI
 export function isOpenTo({ access }: ScreenEntry, role: Role | undefined): boolean {
   if (access === 'anyone') return true;
   if (access === 'signedOut') return role === undefined;
-  return role !== undefined && (access?.includes(role) ?? true);
+  return role !== undefined && (access === undefined || canSomewhere({ role }, access));
 }

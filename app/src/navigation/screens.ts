@@ -26,7 +26,7 @@ export const screens = [
     access: 'anyone',
   }),
   screen('Home', { path: '', component: Home }),
-  screen('Invite', { path: 'invite', load: () => import('../screens/Invite'), access: ['admin'] }),
+  screen('Invite', { path: 'invite', load: () => import('../screens/Invite'), access: 'administer' }),
   screen('Settings', { path: 'settings', load: () => import('../screens/Settings') }),
   screen('Account', { path: 'settings/account', load: () => import('../screens/Account') }),
   screen('Notifications', { path: 'notifications', load: () => import('../screens/Notifications') }),
@@ -40,22 +40,22 @@ export const screens = [
   screen('IncidentHistory', {
     path: 'incident/:id/history',
     load: () => import('../screens/IncidentHistory'),
-    access: ['coordinator', 'admin'],
+    access: 'seeConfidential',
   }),
   screen('AccidentRegister', {
     path: 'accident-register',
     load: () => import('../screens/AccidentRegister'),
-    access: ['coordinator', 'admin'],
+    access: 'seeInjuries',
   }),
   screen('Import', {
     path: 'import',
     load: () => import('../screens/Import'),
-    access: ['coordinator', 'admin'],
+    access: 'import',
   }),
   screen('AnalysisEditor', {
     path: 'incident/:incidentId/analysis',
     load: () => import('../screens/AnalysisEditor'),
-    access: ['coordinator', 'admin'],
+    access: 'investigate',
   }),
   screen('Actions', { path: 'actions', component: Actions }),
   screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor') }),
@@ -71,40 +71,44 @@ export const screens = [
   screen('Hours', {
     path: 'hours',
     load: () => import('../screens/Hours'),
-    access: ['coordinator', 'admin'],
+    access: 'enterHours',
   }),
   screen('Injuries', {
     path: 'injuries',
     load: () => import('../screens/Injuries'),
-    access: ['coordinator', 'admin'],
+    access: 'seeInjuries',
   }),
 
   // Sync
   screen('SyncStatus', { path: 'outbox', load: () => import('../screens/SyncStatus') }),
 
   // Administration
-  screen('Admin', { path: 'admin', load: () => import('../screens/Admin'), access: ['admin'] }),
-  screen('Members', { path: 'admin/members', load: () => import('../screens/Members'), access: ['admin'] }),
-  screen('Sites', { path: 'admin/sites', load: () => import('../screens/Sites'), access: ['admin'] }),
+  screen('Admin', { path: 'admin', load: () => import('../screens/Admin'), access: 'administer' }),
+  screen('Members', {
+    path: 'admin/members',
+    load: () => import('../screens/Members'),
+    access: 'administer',
+  }),
+  screen('Sites', { path: 'admin/sites', load: () => import('../screens/Sites'), access: 'administer' }),
   screen('Automation', {
     path: 'admin/automation',
     load: () => import('../screens/Automation'),
-    access: ['admin'],
+    access: 'administer',
   }),
   screen('Webhooks', {
     path: 'admin/webhooks',
     load: () => import('../screens/Webhooks'),
-    access: ['admin'],
+    access: 'administer',
   }),
-  screen('ApiKeys', { path: 'admin/keys', load: () => import('../screens/ApiKeys'), access: ['admin'] }),
+  screen('ApiKeys', { path: 'admin/keys', load: () => import('../screens/ApiKeys'), access: 'administer' }),
   screen('OrganisationSettings', {
     path: 'admin/organisation',
     load: () => import('../screens/OrganisationSettings'),
-    access: ['admin'],
+    access: 'administer',
   }),
   screen('FormEditor', {
     path: 'admin/custom-profile',
     load: () => import('../screens/FormEditor'),
-    access: ['admin'],
+    access: 'administer',
   }),
 ];

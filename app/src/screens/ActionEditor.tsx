@@ -1,4 +1,5 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
+import { canEditAction } from '@incident/core/rules/status';
 import { useState } from 'react';
 import { ActionForm } from '../components/Actions/ActionForm';
 import { ActionSummary } from '../components/Actions/ActionSummary';
@@ -17,7 +18,8 @@ export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
   // A form that is open stays, with its input, when a colleague closes the incident.
   const [editedId, setEditedId] = useState<string>();
   if (incident && incident.status !== 'closed' && editedId !== id) setEditedId(id);
-  if (incident && isStaff(me) && (!id || editedId === id)) {
+  const mayEdit = action ? canEditAction(me, action, incident) : can(me, 'addAction', incident);
+  if (incident && mayEdit && (!id || editedId === id)) {
     return <ActionForm key={id ?? incidentId} incident={incident} action={action} />;
   }
   return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;

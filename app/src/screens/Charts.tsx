@@ -1,6 +1,6 @@
 import type { CardInput } from '@incident/core/charts/card';
 import { computeFigures } from '@incident/core/kpis/figures';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { AppText } from '../components/AppText';
 import { Analysis } from '../components/Charts/Analysis';
@@ -23,7 +23,7 @@ import { useMe } from '../store/records';
 export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
   const t = useText(chartScreenText);
   const wide = useWide();
-  const staff = isStaff(useMe());
+  const staff = can(useMe(), 'seeInjuries');
   const facts = useFacts();
   const tools = useTools(facts);
   const { filter, preset } = useChartFilter(route.params, facts.today);

@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { Suspense } from 'react';
 import { IncidentBadges } from '../components/IncidentBadges';
 import { tabs } from '../components/IncidentDetail/tabs';
@@ -20,7 +20,7 @@ export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetai
   const incident = useRecord('incident', route.params.id);
   if (!incident) return <MissingRecord title={t('incident')} />;
 
-  const offered = tabs.filter((tab) => !('staffOnly' in tab) || isStaff(me));
+  const offered = tabs.filter((tab) => !('verb' in tab) || can(me, tab.verb, incident));
   const { name, Content } = offered.find((tab) => tab.name === route.params.tab) ?? tabs[0];
   return (
     <Screen

@@ -1,5 +1,5 @@
 import type { Invite as CreatedInvite } from '@incident/core/accounts/protocol';
-import type { Role } from '@incident/core/records/member';
+import type { Role } from '@incident/core/rules/permissions';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../api/client';

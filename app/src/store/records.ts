@@ -1,7 +1,8 @@
 import type { Problem } from '@incident/core/problems';
 import type { Records } from '@incident/core/records/kind';
 import { entities, type Entity, type RecordOf } from '@incident/core/records/kinds';
-import type { Member, Role } from '@incident/core/records/member';
+import type { Member } from '@incident/core/records/member';
+import type { Role } from '@incident/core/rules/permissions';
 import type { Organisation } from '@incident/core/records/organisation';
 import type { SyncState } from '@incident/core/sync/device/status';
 import type { ViewChange } from '@incident/core/sync/device/view';

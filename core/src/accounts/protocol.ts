@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { roles, type Member, type Role } from '../records/member';
+import type { Member } from '../records/member';
+import { roles, type Role } from '../rules/permissions';
 import { industries, type Organisation } from '../records/organisation';
 import { codePointCount, email, failWith, name, timeZone } from '../records/values';
 import { languages } from '../text/define';

@@ -8,8 +8,7 @@ import type { Action } from '../records/action';
 import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Observation } from '../records/observation';
-import type { Viewer } from '../rules/policy';
-import { isStaff } from '../rules/roles';
+import { can, type Viewer } from '../rules/permissions';
 import { fold } from '../text/fold';
 import { DAY, dayIn, type Day } from '../time/calendar';
 import type { ActionFact, IncidentFact, InjuryFact, ObservationFact } from './facts';
@@ -19,8 +18,11 @@ const NONE: readonly never[] = [];
 const distinct = (values: string[]) => (values.length > 0 ? [...new Set(values)] : NONE);
 
 /** Drafts are in no figure, and a reporter's figures leave out what was only shared with them. */
-export function countsFor(viewer: Viewer, incident: Pick<Incident, 'status' | 'reporterUid'>): boolean {
-  return incident.status !== 'draft' && (isStaff(viewer) || incident.reporterUid === viewer.uid);
+export function countsFor(
+  viewer: Viewer,
+  incident: Pick<Incident, 'status' | 'reporterUid' | 'siteId'>,
+): boolean {
+  return incident.status !== 'draft' && can(viewer, 'count', incident);
 }
 
 function injuryFact(person: InjurySheet): InjuryFact {

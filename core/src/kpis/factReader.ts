@@ -4,8 +4,7 @@ import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Records } from '../records/kind';
 import type { Observation } from '../records/observation';
-import type { Viewer } from '../rules/policy';
-import { isStaff } from '../rules/roles';
+import { can, type Viewer } from '../rules/permissions';
 import type { Day } from '../time/calendar';
 import { countsFor, FactMaker } from './factMaker';
 import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
@@ -58,7 +57,7 @@ export function factReader(library: FormLibrary, today: Day) {
       today,
       library,
       incidents,
-      actions: isStaff(viewer) ? actions : [...actions, ...ownedElsewhere(records, viewer)],
+      actions: can(viewer, 'count') ? actions : [...actions, ...ownedElsewhere(records, viewer)],
       observations: records.list('observation').map(observationFact),
       hours: records.list('hours'),
       sites: records.list('site'),

@@ -1,7 +1,7 @@
 import type { Alert } from '../records/alert';
 import type { Records } from '../records/kind';
 import { canSee } from '../rules/policy';
-import { isStaff } from '../rules/roles';
+import { canSomewhere } from '../rules/permissions';
 import type { Push } from './pushService';
 
 export type AddressedPush = Push & Pick<Alert, 'recipientUid'>;
@@ -12,16 +12,15 @@ export function concerns(
   records: Records,
 ): boolean {
   const member = records.get('member', recipientUid);
-  if (!member?.active || !member.role) return false;
-  const viewer = { uid: member.uid, role: member.role };
-  if (!incidentId) return kind !== 'reported' || isStaff(viewer);
+  if (!member?.active) return false;
+  if (!incidentId) return kind !== 'reported' || canSomewhere(member, 'hearOfReports');
 
   const incident = records.get('incident', incidentId);
   if (!incident) return false;
-  if (!actionId) return canSee(viewer, 'incident', incident, undefined);
+  if (!actionId) return canSee(member, 'incident', incident, undefined);
   const action = records.get('action', actionId);
   if (!action) return false;
-  return kind === 'rule' ? canSee(viewer, 'action', action, incident) : action.ownerUid === member.uid;
+  return kind === 'rule' ? canSee(member, 'action', action, incident) : action.ownerUid === member.uid;
 }
 
 /** Whether to tell the member now: it concerns them, and they did not switch this kind off. */

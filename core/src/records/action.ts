@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { incidentAudience } from '../rules/audiences';
 import { requireMembers } from '../rules/references';
-import { allowIf, isStaff } from '../rules/roles';
-import { isOpenAction, requireNotClosed } from '../rules/status';
+import { allowIf, can, type Verb } from '../rules/permissions';
+import { canEditAction, isOpenAction, requireNotClosed } from '../rules/status';
 import { derivedId } from '../sync/ids';
 import type { BaseRecord, Kind, Step } from './kind';
 import { day, description, id, photoList, title } from './values';
@@ -77,14 +76,15 @@ export const actionKind: Kind<Action> = {
 
   permit({ actor, before, after, touched, incident }) {
     const onlyProgress = touched.every((field) => progressFields.includes(field));
-    if (!isStaff(actor)) {
-      allowIf(before?.ownerUid === actor.uid && onlyProgress);
-      allowIf(!touched.includes('status') || (after.status !== 'verified' && before?.status !== 'verified'));
-    }
+    const may = (verb: Verb) => can(actor, verb, before ?? after, incident);
+    const verifies = after.status === 'verified' || before?.status === 'verified';
+    if (!before || !onlyProgress) allowIf(canEditAction(actor, before ?? after, incident));
+    if (touched.includes('evidencePaths')) allowIf(may('workOnAction'));
+    if (touched.includes('status')) allowIf(may('verifyAction') || (may('workOnAction') && !verifies));
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
     // Evidence may still arrive late, but removing it destroys the file that a verification or closure rests on.
     const dropsEvidence = before?.evidencePaths.some((path) => !after.evidencePaths.includes(path));
-    if (dropsEvidence) allowIf(isStaff(actor) || before?.status !== 'verified');
+    if (dropsEvidence) allowIf(may('investigate') || before?.status !== 'verified');
     if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
   },
 
@@ -101,10 +101,10 @@ export const actionKind: Kind<Action> = {
   },
 
   permitDelete(_action, { actor }, incident) {
-    allowIf(isStaff(actor));
+    allowIf(can(actor, 'investigate'));
     requireNotClosed(incident);
   },
 
-  audience: (action, incident) => incidentAudience(incident, action.ownerUid),
+  audience: 'involved',
   files: (action) => action.evidencePaths,
 };

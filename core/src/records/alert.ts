@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allowIf } from '../rules/roles';
+import { allowIf } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { id } from './values';
 
@@ -37,5 +37,5 @@ export const alertKind: Kind<Alert> = {
   create: (_context, at) => ({ createdAt: at }),
   permit: ({ actor, before }) => allowIf(before !== undefined || actor.via === 'system'),
   permitDelete: (alert, { actor }) => allowIf(alert.recipientUid === actor.uid || actor.via === 'system'),
-  audience: ({ recipientUid }) => ({ roles: 'none', uids: [recipientUid] }),
+  audience: 'owner',
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { incidentAudience } from '../rules/audiences';
-import { allowIf, isStaff, type Actor } from '../rules/roles';
+import { allowIf, can, type Actor } from '../rules/permissions';
 import { requireNotClosed } from '../rules/status';
 import { fold } from '../text/fold';
 import type { Incident } from './incident';
@@ -28,7 +27,7 @@ const method = z
   .pipe(z.enum(analysisMethods));
 
 function permitAnalysis(actor: Actor, incident: Incident | undefined): void {
-  allowIf(isStaff(actor));
+  allowIf(can(actor, 'investigate'));
   requireNotClosed(incident);
 }
 
@@ -47,6 +46,6 @@ export const analysisKind: Kind<Analysis> = {
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
   permit: ({ actor, incident }) => permitAnalysis(actor, incident),
   permitDelete: (_analysis, { actor }, incident) => permitAnalysis(actor, incident),
-  audience: (_analysis, incident) => incidentAudience(incident),
+  audience: 'involved',
   files: ({ attachmentPath }) => (attachmentPath ? [attachmentPath] : []),
 };

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { formLimits, publishProblems } from '../forms/customForm';
 import { QUESTION_TYPES, type Label, type Section } from '../forms/definition';
 import { Refusal } from '../problems';
-import { staffOnly } from '../rules/audiences';
-import { allowIf, isAdmin } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { text } from './values';
 
@@ -59,7 +58,7 @@ export const formKind: Kind<CustomForm> = {
   required: ['revision', 'name', 'sections'],
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
   permit({ actor, before, touched }) {
-    allowIf(isAdmin(actor));
+    allowIf(can(actor, 'administer'));
     if (before && touched.length) throw new Refusal('fixed_field', { field: touched[0] });
   },
   decide({ after }) {
@@ -67,5 +66,5 @@ export const formKind: Kind<CustomForm> = {
     const [first] = publishProblems(after.sections);
     if (first) throw new Refusal(first);
   },
-  audience: () => staffOnly,
+  audience: 'confidential',
 };

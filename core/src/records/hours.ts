@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { staffOnly } from '../rules/audiences';
-import { allowIf, isStaff } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import { derivedId } from '../sync/ids';
 import type { BaseRecord, Kind } from './kind';
 import { id } from './values';
@@ -29,7 +28,7 @@ export const hoursKind: Kind<Hours> = {
     hours: z.number().min(0).max(MAX_HOURS),
   },
   required: ['month'],
-  permit: ({ actor }) => allowIf(isStaff(actor)),
+  permit: ({ actor }) => allowIf(can(actor, 'enterHours')),
   decide({ before, after, touched, authority, records }) {
     const moved = before && touched.find((field) => field !== 'hours');
     if (moved) throw new Refusal('fixed_field', { field: moved });
@@ -40,5 +39,5 @@ export const hoursKind: Kind<Hours> = {
       throw new Refusal('unknown_site', { field: 'siteId' });
     }
   },
-  audience: () => staffOnly,
+  audience: 'confidential',
 };

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { checkAnswers } from '../forms/checkAnswers';
 import { Refusal } from '../problems';
-import { incidentAudience } from '../rules/audiences';
 import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../rules/incidentEdits';
 import { requireMembers, requireSite } from '../rules/references';
-import { allowIf, isStaff } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import { canDeleteIncident, stepStatus } from '../rules/status';
 import { correctOccurredAt, instantAt } from '../sync/clock';
 import type { Answers, BaseRecord, Kind, Step } from './kind';
@@ -105,7 +104,13 @@ export const incidentKind: Kind<Incident> = {
   trustedFields: { importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
   maps: ['standardFields', 'industryFields', 'answerForms'],
-  staffFields: ['standardFields', 'industryFields', 'formId', 'answerForms'],
+  sensitiveFields: {
+    standardFields: 'confidential',
+    industryFields: 'confidential',
+    formId: 'confidential',
+    answerForms: 'confidential',
+  },
+  guardedFields: { severity: 'investigate', reference: 'investigate', sharedWith: 'share' },
   defaults: { description: '', nearMiss: false, status: 'reported' },
   required: ['title', 'occurredAt'],
 
@@ -150,10 +155,10 @@ export const incidentKind: Kind<Incident> = {
   },
 
   permitDelete(incident, { actor }) {
-    const undoesImport = actor.via === 'import' && isStaff(actor) && incident.importId !== undefined;
+    const undoesImport = actor.via === 'import' && can(actor, 'import') && incident.importId !== undefined;
     allowIf(undoesImport || canDeleteIncident(actor, incident));
   },
 
-  audience: (incident) => incidentAudience(incident),
+  audience: 'involved',
   files: (incident) => incident.photoPaths,
 };

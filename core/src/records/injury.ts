@@ -1,7 +1,6 @@
 import { answerSchema, optionSchema } from '../forms/answerSchema';
 import { BODY_PART_OPTIONS, INJURY } from '../forms/content/injury';
-import { staffOnly } from '../rules/audiences';
-import { allowIf, isStaff } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { YesNoUnknown } from './incident';
 import type { BaseRecord, Kind } from './kind';
 import { id } from './values';
@@ -54,7 +53,7 @@ export const injuryKind: Kind<Injury> = {
     ]),
   ),
   create: (_context, at) => ({ createdAt: at }),
-  permit: ({ actor }) => allowIf(isStaff(actor)),
-  permitDelete: (_injury, { actor }) => allowIf(isStaff(actor)),
-  audience: () => staffOnly,
+  permit: ({ actor }) => allowIf(can(actor, 'investigate')),
+  permitDelete: (_injury, { actor }) => allowIf(can(actor, 'investigate')),
+  audience: 'health',
 };

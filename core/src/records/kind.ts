@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { ProblemCode } from '../problems';
-import type { Actor } from '../rules/roles';
+import type { Actor, Verb, Viewer } from '../rules/permissions';
 import type { Stamps } from '../sync/conflicts';
 import type { Change } from '../sync/protocol';
 import type { Incident } from './incident';
@@ -58,11 +58,14 @@ export interface Step<R> extends WriteContext {
   alsoWrite<E extends Entity>(entity: E, record: RecordOf[E]): void;
 }
 
-/** Who may see a record: everyone with one of these roles, and these members. */
-export interface Audience {
-  roles: 'everyone' | 'staff' | 'none';
-  uids: readonly string[];
-}
+/** `health` is what tells of someone's injury. */
+export type Sensitivity = 'confidential' | 'health';
+
+/**
+ * Who receives a record: the whole organisation, those whose verb `see` reaches it, only its owner,
+ * or those who are cleared for its sensitivity.
+ */
+export type Audience = 'everyone' | 'involved' | 'owner' | Sensitivity;
 
 export interface ListRule {
   item: z.ZodType<string>;
@@ -89,8 +92,10 @@ export interface Kind<R extends BaseRecord> {
   /** What a new record starts with, and what clearing the field gives. */
   defaults?: Partial<R>;
   required?: readonly Field<R>[];
-  /** Fields that only coordinators and admins see and write. */
-  staffFields?: readonly Field<R>[];
+  /** Fields that only those who are cleared for them see and write. */
+  sensitiveFields?: { [F in Field<R>]?: Sensitivity };
+  /** Fields that take a verb of their own to change. */
+  guardedFields?: { [F in Field<R>]?: Verb };
   /** The fields that the server fills in on a new record. */
   create?(context: WriteContext, at: string, id: string): Partial<R>;
   /** Adjusts the incoming values (`null` clears) before they are compared with the record. */
@@ -103,9 +108,11 @@ export interface Kind<R extends BaseRecord> {
   decide?(step: Step<R>): void;
   /** Absent: records of this kind cannot be deleted. */
   permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
-  audience(record: R, incident: Incident | undefined): Audience;
-  /** Narrows the record for one viewer, beyond `staffFields`. */
-  redact?(record: R, viewer: Pick<Actor, 'uid' | 'role'>): R;
+  audience: Audience;
+  /** The field of another record that this one gives away, and whose sensitivity it inherits. */
+  tellsOf?(record: R): { entity: string; field: string } | undefined;
+  /** Narrows the record for one viewer, beyond `sensitiveFields`. */
+  redact?(record: R, viewer: Viewer): R;
   /** The media paths that the record lists. */
   files?(record: R): readonly string[];
 }

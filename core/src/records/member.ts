@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { everyone } from '../rules/audiences';
-import { allowIf, isAdmin, isStaff } from '../rules/roles';
+import { allowIf, can, roles, type Actor, type Role } from '../rules/permissions';
 import { languages, type Language } from '../text/define';
 import { formerMemberLabel } from '../text/vocabulary';
 import { alertKinds, type AlertKind } from './alert';
 import type { BaseRecord, Kind } from './kind';
-import { email, name, text } from './values';
+import { email, id, name, text } from './values';
 
-export const roles = ['reporter', 'coordinator', 'admin'] as const;
-export type Role = (typeof roles)[number];
+/** A sync cursor names them, and travels in a URL. */
+const MAX_SITES = 50;
 
 /** Others get less than the member themself: see `redact`. */
 export interface Member extends BaseRecord {
@@ -20,6 +19,8 @@ export interface Member extends BaseRecord {
   former?: boolean;
   email?: string;
   role?: Role;
+  /** A supervisor's sites. */
+  siteIds?: string[];
   language?: Language;
   pushToken?: string;
   /** The notifications that the member switched off. */
@@ -30,8 +31,16 @@ export function memberName(member: Member | undefined, language: Language): stri
   return member && !member.former ? member.name : formerMemberLabel[language];
 }
 
-const adminFields = ['role', 'active'];
-const isActiveAdmin = (member: Member) => member.active && isAdmin(member);
+export const actorOf = ({ uid, orgId, role = 'reporter', siteIds }: Member): Actor => ({
+  uid,
+  orgId,
+  role,
+  siteIds,
+  via: 'app',
+});
+
+const adminFields = ['role', 'active', 'siteIds'];
+const isActiveAdmin = (member: Member) => member.active && can(member, 'administer');
 
 export const memberKind: Kind<Member> = {
   collection: 'members',
@@ -43,7 +52,10 @@ export const memberKind: Kind<Member> = {
     active: z.boolean(),
   },
   trustedFields: { email, former: z.boolean() },
-  lists: { muted: { item: z.enum(alertKinds), max: alertKinds.length } },
+  lists: {
+    siteIds: { item: id, max: MAX_SITES },
+    muted: { item: z.enum(alertKinds), max: alertKinds.length },
+  },
   defaults: { name: '', active: true, language: 'en' },
   required: ['role'],
   create: (_context, _at, uid) => ({ uid }),
@@ -53,7 +65,11 @@ export const memberKind: Kind<Member> = {
     // Judged on the fields named, changed or not, so that a refusal tells nothing about hidden values.
     const named = Object.keys({ ...change.fields, ...change.add, ...change.remove });
     allowIf(before !== undefined && !before.former);
-    allowIf(named.every((field) => (adminFields.includes(field) ? isAdmin(actor) : after.uid === actor.uid)));
+    allowIf(
+      named.every((field) =>
+        adminFields.includes(field) ? can(actor, 'administer') : after.uid === actor.uid,
+      ),
+    );
   },
 
   decide({ before, after, records }) {
@@ -61,15 +77,15 @@ export const memberKind: Kind<Member> = {
     if (!before || !isActiveAdmin(before) || isActiveAdmin(after)) return;
     const others = records.list('member').filter((member) => member.active && member.uid !== after.uid);
     const isLastToLeave = after.former && !others.length;
-    if (!isLastToLeave && !others.some(isAdmin)) throw new Refusal('last_admin');
+    if (!isLastToLeave && !others.some(isActiveAdmin)) throw new Refusal('last_admin');
   },
 
-  audience: () => everyone,
+  audience: 'everyone',
 
   redact(member, viewer) {
     if (member.uid === viewer.uid) return member;
-    const { pushToken, muted, language, ...forStaff } = member;
-    const { email, role, ...forAll } = forStaff;
-    return isStaff(viewer) ? forStaff : forAll;
+    const { pushToken, muted, language, ...confidential } = member;
+    const { email, role, siteIds, ...forAll } = confidential;
+    return can(viewer, 'seeConfidential') ? confidential : forAll;
   },
 };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { staffOnly } from '../rules/audiences';
-import { allowIf, isStaff } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { id, instant, name, text, textLimits } from './values';
 
@@ -45,11 +44,11 @@ export const noticeKind: Kind<Notice> = {
   lists: { grounds: { item: name, max: 20 } },
   required: ['party'],
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
-  permit: ({ actor }) => allowIf(isStaff(actor)),
+  permit: ({ actor }) => allowIf(can(actor, 'investigate')),
   decide({ after }) {
     if (after.notifiedAt && !after.notifiedBy) throw new Refusal('required', { field: 'notifiedBy' });
     if (!after.notifiedAt && !after.reason) throw new Refusal('required', { field: 'reason' });
   },
-  permitDelete: (_notice, { actor }) => allowIf(isStaff(actor)),
-  audience: () => staffOnly,
+  permitDelete: (_notice, { actor }) => allowIf(can(actor, 'investigate')),
+  audience: 'health',
 };

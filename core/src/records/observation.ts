@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { requireSite } from '../rules/references';
-import { allowIf, isAdmin, isStaff } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
 
@@ -48,9 +48,10 @@ export const observationKind: Kind<Observation> = {
   defaults: { description: '' },
   required: ['type', 'title'],
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
-  permit: ({ actor, touched }) => allowIf(isStaff(actor) || !touched.includes('raisedIncidentId')),
+  guardedFields: { raisedIncidentId: 'investigate' },
+  permit: ({ actor, after }) => allowIf(can(actor, 'edit', after)),
   decide: requireSite,
-  permitDelete: (_observation, { actor }) => allowIf(isAdmin(actor)),
-  audience: ({ authorUid }) => ({ roles: 'staff', uids: [authorUid] }),
+  permitDelete: (_observation, { actor }) => allowIf(can(actor, 'delete')),
+  audience: 'involved',
   files: (observation) => observation.photoPaths,
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { everyone } from '../rules/audiences';
-import { allowIf, isAdmin } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { name, timeZone } from './values';
 
@@ -40,11 +39,15 @@ export const organisationKind: Kind<Organisation> = {
   },
   trustedFields: { demo: z.boolean() },
   lists: { departments: { item: name, max: 500 } },
-  staffFields: ['standardProfile', 'departments', 'injuryDetails'],
+  sensitiveFields: {
+    standardProfile: 'confidential',
+    departments: 'confidential',
+    injuryDetails: 'confidential',
+  },
   defaults: { timeZone: defaultTimeZone, country: 'NL', standardProfile: 'iso45001', injuryDetails: true },
   required: ['name', 'industry'],
   create: (_context, at) => ({ createdAt: at }),
   permit: ({ actor, before, after }) =>
-    allowIf(after.id === actor.orgId && (before ? isAdmin(actor) : actor.via === 'system')),
-  audience: () => everyone,
+    allowIf(after.id === actor.orgId && (before ? can(actor, 'administer') : actor.via === 'system')),
+  audience: 'everyone',
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { everyone } from '../rules/audiences';
-import { allowIf, isAdmin } from '../rules/roles';
+import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { latitude, longitude, name, text, textLimits } from './values';
 
@@ -27,7 +26,7 @@ export const siteKind: Kind<Site> = {
     archived: z.boolean(),
   },
   required: ['name'],
-  permit: ({ actor }) => allowIf(isAdmin(actor)),
-  permitDelete: (_site, { actor }) => allowIf(isAdmin(actor)),
-  audience: () => everyone,
+  permit: ({ actor }) => allowIf(can(actor, 'administer')),
+  permitDelete: (_site, { actor }) => allowIf(can(actor, 'administer')),
+  audience: 'everyone',
 };

@@ -2,7 +2,7 @@ import { isFormStamp } from '../forms/checkAnswers';
 import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
 import type { Step } from '../records/kind';
-import { allowIf, isStaff } from './roles';
+import { allowIf, can } from './permissions';
 import { canEditIncident } from './status';
 
 const placeFields = ['address', 'addressSource', 'weather'];
@@ -36,15 +36,15 @@ export function staysOpenAfterClosing(field: string): boolean {
 }
 
 export function permitIncidentEdit({ actor, before, after, touched }: Step<Incident>): void {
-  if (!isStaff(actor)) {
-    allowIf(after.reporterUid === actor.uid && !touched.includes('sharedWith'));
-    allowIf(!touched.includes('status') || after.status === 'draft' || after.status === 'reported');
-  }
+  const investigates = can(actor, 'investigate', after);
+  allowIf(can(actor, 'edit', after));
+  if (touched.includes('status'))
+    allowIf(investigates || after.status === 'draft' || after.status === 'reported');
   if (!before || canEditIncident(actor, before)) return;
 
   // A quick coordinator must not cost the report the address and weather that arrive later.
   const edited = touched.filter((field) => !isAutomatic(after, field));
-  if (!isStaff(actor)) {
+  if (!investigates) {
     if (edited.length) throw new Refusal(before.status === 'closed' ? 'incident_closed' : 'incident_locked');
   } else if (after.status === 'closed' && !edited.every(staysOpenAfterClosing)) {
     throw new Refusal('incident_closed');

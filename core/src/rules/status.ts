@@ -2,8 +2,7 @@ import { problem, Refusal, type Problem } from '../problems';
 import type { Action } from '../records/action';
 import type { Incident, IncidentStatus } from '../records/incident';
 import type { Day } from '../time/calendar';
-import type { Viewer } from './policy';
-import { isAdmin, isStaff } from './roles';
+import { can, type Viewer } from './permissions';
 
 export function isOpenAction({ status }: Pick<Action, 'status'>): boolean {
   return status === 'open' || status === 'in_progress';
@@ -18,13 +17,23 @@ export function isOpenIncident({ status }: Pick<Incident, 'status'>): boolean {
   return status !== 'draft' && status !== 'closed';
 }
 
-export function canEditIncident(viewer: Viewer, { status, reporterUid }: Incident): boolean {
-  if (isStaff(viewer)) return status !== 'closed';
-  return reporterUid === viewer.uid && (status === 'draft' || status === 'reported');
+export function canEditIncident(viewer: Viewer, incident: Incident): boolean {
+  if (can(viewer, 'investigate', incident)) return incident.status !== 'closed';
+  return can(viewer, 'edit', incident) && (incident.status === 'draft' || incident.status === 'reported');
 }
 
-export function canDeleteIncident(viewer: Viewer, { status, reporterUid }: Incident): boolean {
-  return isAdmin(viewer) || (reporterUid === viewer.uid && status === 'draft');
+export function canDeleteIncident(viewer: Viewer, incident: Incident): boolean {
+  return (
+    can(viewer, 'delete', incident) || (incident.status === 'draft' && can(viewer, 'deleteDraft', incident))
+  );
+}
+
+/** Whoever may add an action may also correct the ones that they added. */
+export function canEditAction(viewer: Viewer, action: Action, incident: Incident | undefined): boolean {
+  return (
+    can(viewer, 'investigate', action, incident) ||
+    (action.authorUid === viewer.uid && can(viewer, 'addAction', action, incident))
+  );
 }
 
 export function closingBlockers(incident: Pick<Incident, 'severity'>, actions: readonly Action[]): Problem[] {

@@ -9,8 +9,9 @@ import {
   type Entity,
   type RecordOf,
 } from '../records/kinds';
-import { canSee, isStaffField } from '../rules/policy';
-import { allowIf, isStaff } from '../rules/roles';
+import { allowIf, can, type Subject } from '../rules/permissions';
+import { canSee } from '../rules/policy';
+import { canSeeField } from '../rules/sensitivity';
 import { correctClock, instantAt } from './clock';
 import { settleConflicts } from './conflicts';
 import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
@@ -96,8 +97,15 @@ function requireAccessToFields(
   { values, add, remove }: FieldEdits,
   { actor }: WriteContext,
 ): void {
-  if (isStaff(actor) || actor.via === 'system') return;
-  allowIf(![...values, ...add, ...remove].some(([field]) => isStaffField(entity, field)));
+  if (!kindOf(entity).sensitiveFields) return;
+  allowIf([...values, ...add, ...remove].every(([field]) => canSeeField(actor, entity, field)));
+}
+
+function requireVerbsOfFields(entity: Entity, { actor, after, touched, incident }: Step<AnyRecord>): void {
+  for (const field of touched) {
+    const verb = kindOf(entity).guardedFields?.[field];
+    if (verb) allowIf(can(actor, verb, after as Subject, incident));
+  }
 }
 
 function requireParent(entity: Entity, step: Step<AnyRecord>): void {
@@ -167,6 +175,7 @@ function put(
 
   let step = propose();
   requireParent(entity, step);
+  requireVerbsOfFields(entity, step);
   kind.permit(step);
 
   let overwritten: Overwritten[] = [];

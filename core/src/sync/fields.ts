@@ -4,7 +4,7 @@ import { Refusal } from '../problems';
 import type { Answers, Kind, ListRule } from '../records/kind';
 import type { AnyRecord } from '../records/kinds';
 import { parseOrRefuse, text, textLimits } from '../records/values';
-import type { Actor } from '../rules/roles';
+import type { Actor } from '../rules/permissions';
 import { syncLimits, type Edit } from './protocol';
 
 type AnyKind = Kind<AnyRecord>;

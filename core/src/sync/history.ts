@@ -1,5 +1,5 @@
 import type { Entity } from '../records/kinds';
-import type { Actor } from '../rules/roles';
+import type { Actor } from '../rules/permissions';
 import type { Overwritten } from './protocol';
 
 /** An absent `from` or `to` is an empty field. An answer in a map is `map.key`. */

@@ -1,20 +1,13 @@
 import type { WriteContext } from '../records/kind';
-import { isEntity, type AnyRecord, type Entity } from '../records/kinds';
-import type { Note } from '../records/message';
-import { isStaffField } from '../rules/policy';
+import type { AnyRecord, Entity } from '../records/kinds';
+import type { Note } from '../records/note';
+import { sensitivityOf } from '../rules/sensitivity';
 import { derivedId } from './ids';
 import type { Change, Overwritten } from './protocol';
-
-/** The kinds that everyone who reads a thread can see. */
-const sharedWithThread: readonly Entity[] = ['incident', 'action', 'analysis'];
 
 function overwrittenNoteOf(entity: Entity, record: AnyRecord) {
   const note = entity === 'message' ? (record.note as Note | undefined) : undefined;
   return note?.kind === 'overwritten' ? note : undefined;
-}
-
-function readersMaySee(entity: string, field: string): boolean {
-  return isEntity(entity) && sharedWithThread.includes(entity) && !isStaffField(entity, field);
 }
 
 /** The change that notes a lost value in the thread. Its ids follow from the change, so it is posted once. */
@@ -30,7 +23,7 @@ export function conflictNote(
     entity,
     recordId,
     field,
-    ...(readersMaySee(entity, field) && { value }),
+    ...(!sensitivityOf(entity, field) && { value }),
   };
   return {
     id: derivedId(change.id, field, 'change'),
@@ -42,10 +35,10 @@ export function conflictNote(
   };
 }
 
-/** Whatever a client sends, a note never shows the thread a value that only staff may see. */
+/** Whatever a client sends, a note holds no sensitive value: it would outlive the record that the value was of. */
 export function withoutHiddenValue(entity: Entity, record: AnyRecord): AnyRecord {
   const note = overwrittenNoteOf(entity, record);
-  if (!note || readersMaySee(note.entity, note.field)) return record;
+  if (!note || !sensitivityOf(note.entity, note.field)) return record;
   const { value, ...rest } = note;
   return { ...record, note: rest };
 }

@@ -1,7 +1,7 @@
 import type { ActionStatus, ControlLevel, Priority } from '../records/action';
 import type { AnalysisMethod } from '../records/analysis';
 import type { Category, IncidentStatus, Severity, YesNoUnknown } from '../records/incident';
-import type { Role } from '../records/member';
+import type { Role } from '../rules/permissions';
 import type { ObservationType } from '../records/observation';
 import type { Industry, StandardProfile } from '../records/organisation';
 import type { Phrase } from './define';
@@ -83,6 +83,7 @@ export const observationTypeLabels: Labels<ObservationType> = {
 
 export const roleLabels: Labels<Role> = {
   reporter: { en: 'Reporter', nl: 'Melder' },
+  supervisor: { en: 'Site supervisor', nl: 'Uitvoerder' },
   coordinator: { en: 'Safety coordinator', nl: 'KAM-coördinator' },
   admin: { en: 'Admin', nl: 'Beheerder' },
 };

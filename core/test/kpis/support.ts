@@ -3,7 +3,7 @@ import { factReader } from '../../src/kpis/factReader';
 import type { Facts } from '../../src/kpis/facts';
 import type { Records } from '../../src/records/kind';
 import type { Entity } from '../../src/records/kinds';
-import type { Viewer } from '../../src/rules/policy';
+import type { Viewer } from '../../src/rules/permissions';
 
 export const TODAY = '2027-01-07';
 export const YEAR = { from: '2026-01-01', to: '2026-12-31' };

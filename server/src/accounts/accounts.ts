@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
-import type { Member, Role } from '@incident/core/records/member';
+import { actorOf, type Member } from '@incident/core/records/member';
+import type { Actor, Role } from '@incident/core/rules/permissions';
 import { viewOf } from '@incident/core/rules/policy';
-import type { Actor } from '@incident/core/rules/roles';
 import type { Db } from '../db/tables';
 import type { OrgWrite } from '../records/orgWrite';
 import { readOrganisation, requireRecord } from '../records/read';
@@ -11,7 +11,7 @@ import { systemActor } from '../records/writer';
 import type { Services } from '../services';
 import { requireOpenInvite } from './invites';
 import { hashPassword, passwordMatches } from './secrets';
-import { actorOf, startSession } from './sessions';
+import { startSession } from './sessions';
 
 export async function signIn(db: Db, member: Member, now: number): Promise<SignedIn> {
   const organisation = viewOf(actorOf(member), 'organisation', await readOrganisation(db, member.orgId));

@@ -1,5 +1,5 @@
 import { loginSchema, registerSchema } from '@incident/core/accounts/protocol';
-import { roles } from '@incident/core/records/member';
+import { roles } from '@incident/core/rules/permissions';
 import { id } from '@incident/core/records/values';
 import { viewOf } from '@incident/core/rules/policy';
 import { DAY } from '@incident/core/time/calendar';
@@ -73,7 +73,7 @@ function accountRoutes(api: Api, services: Services) {
   api.patch(
     '/members/:uid',
     {
-      config: { access: 'admin' },
+      config: { access: 'administer' },
       schema: {
         tags: ['Members'],
         summary: "Change a member's role, or deactivate them",

@@ -26,7 +26,7 @@ export async function requireOpenInvite(db: Db, code: string, now: number): Prom
 }
 
 export function inviteRoutes(api: Api, { db, now, publicUrl }: Services) {
-  const config = { access: 'admin' } as const;
+  const config = { access: 'administer' } as const;
   const tags = ['Members'];
   const describe = ({ code, role, expires_at, used_by }: Tables['invites']): Invite => ({
     code,

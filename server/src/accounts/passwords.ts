@@ -6,7 +6,7 @@ import {
 } from '@incident/core/accounts/passwords';
 import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
-import { allowIf } from '@incident/core/rules/roles';
+import { allowIf } from '@incident/core/rules/permissions';
 import { z } from 'zod';
 import type { Db } from '../db/tables';
 import type { Api } from '../http/api';
@@ -125,7 +125,7 @@ export function passwordRoutes(api: Api, services: Services) {
   api.post(
     '/members/:uid/reset-link',
     {
-      config: { access: 'admin' },
+      config: { access: 'administer' },
       schema: {
         tags: ['Members'],
         summary: 'Make a password reset link to pass on; only this reply holds it',

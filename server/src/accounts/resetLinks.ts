@@ -1,7 +1,7 @@
 import type { ResetLink } from '@incident/core/accounts/passwords';
 import { Refusal } from '@incident/core/problems';
 import type { Member } from '@incident/core/records/member';
-import { isAdmin } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import { DAY, HOUR } from '@incident/core/time/calendar';
@@ -90,7 +90,7 @@ export const endLinksOnLeaving: Subscriber = async ({ db }, applied) => {
     if (write.entity !== 'member' || !write.before || !write.after) continue;
     const { before, after } = write;
     if (!after.active) await endResetLinks(db, after.uid);
-    if (isAdmin(before) && !(after.active && isAdmin(after))) {
+    if (can(before, 'administer') && !(after.active && can(after, 'administer'))) {
       await db.deleteFrom('reset_links').where('made_by', '=', after.uid).execute();
     }
   }

@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
-import type { Member } from '@incident/core/records/member';
-import type { Actor } from '@incident/core/rules/roles';
+import { actorOf, type Member } from '@incident/core/records/member';
+import type { Actor } from '@incident/core/rules/permissions';
 import type { Watermark } from '@incident/core/sync/protocol';
 import { DAY } from '@incident/core/time/calendar';
 import DataLoader from 'dataloader';
@@ -93,10 +93,3 @@ export async function requireSession({ db, sessions, now }: Services, token: str
   }
   return { token, member, actor: actorOf(member), head: { epoch: row.epoch, version: row.seq } };
 }
-
-export const actorOf = ({ uid, orgId, role = 'reporter' }: Member): Actor => ({
-  uid,
-  orgId,
-  role,
-  via: 'app',
-});

@@ -1,4 +1,4 @@
-import type { Role } from '@incident/core/records/member';
+import type { Role } from '@incident/core/rules/permissions';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';
 

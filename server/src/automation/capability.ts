@@ -12,7 +12,7 @@ import { listRules, ruleMigrations } from './rules';
 import { runRules } from './run';
 
 const tags = ['Automation'];
-const config = { access: 'admin' } as const;
+const config = { access: 'administer' } as const;
 const params = z.object({ id });
 
 async function requireReferences({ db, orgId }: OrgWrite, { siteId, effect }: NewRule) {

@@ -16,7 +16,7 @@ export const incidentExport: Capability = {
     api.get(
       '/incidents/:id/export',
       {
-        config: { access: 'staff' },
+        config: { access: 'export' },
         compress: false,
         schema: {
           tags: ['Export'],

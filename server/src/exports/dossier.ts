@@ -5,7 +5,7 @@ import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
 import { id } from '@incident/core/records/values';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { dayIn } from '@incident/core/time/calendar';
 import { readMedia } from '../media/media';
 import {

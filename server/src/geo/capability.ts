@@ -49,7 +49,7 @@ export const geo: Capability = {
     api.get(
       '/geo/sources',
       {
-        config: { access: 'admin' },
+        config: { access: 'administer' },
         schema: {
           tags,
           summary: 'Whether the weather source and the geocoder answer',

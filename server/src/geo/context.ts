@@ -1,7 +1,7 @@
 import type { GeoContext, GeoSources } from '@incident/core/geo/context';
 import { siteAt, type Position } from '@incident/core/geo/distance';
 import { textLimits } from '@incident/core/records/values';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import { findRecord, listRecords } from '../records/read';

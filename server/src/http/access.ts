@@ -1,5 +1,5 @@
 import { Refusal } from '@incident/core/problems';
-import { isAdmin, isStaff, type Actor } from '@incident/core/rules/roles';
+import { can, type Actor, type Verb } from '@incident/core/rules/permissions';
 import type { FastifyRequest } from 'fastify';
 import { requireSession, type Session } from '../accounts/sessions';
 import { capabilities } from '../capabilities';
@@ -8,7 +8,8 @@ import type { Services } from '../services';
 import type { Api } from './api';
 import { asksForPage, sendWebApp } from './webApp';
 
-export type Access = 'public' | 'member' | 'staff' | 'admin' | 'apiKey';
+/** A verb admits the members who have it throughout their organisation. */
+export type Access = 'public' | 'member' | 'apiKey' | Verb;
 
 export interface RouteEntry {
   method: string;
@@ -23,7 +24,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Who is calling. Not set on public routes. */
     actor: Actor;
-    /** Set on member, staff and admin routes. */
+    /** Set on the routes for signed-in members. */
     session: Session;
   }
   interface FastifyInstance {
@@ -79,7 +80,7 @@ export function enforceAccess(api: Api, services: Services) {
     if (!token) throw new Refusal('unauthorized');
     request.session = await requireSession(services, token);
     request.actor = request.session.actor;
-    if (access === 'member' || (access === 'staff' ? isStaff : isAdmin)(request.actor)) return;
+    if (access === 'member' || (access && can(request.actor, access))) return;
     // An incident that the caller may not see is not there, whatever they ask of it.
     if (url?.startsWith('/incidents/:id'))
       await requireVisible(services.db, request.actor, 'incident', (request.params as { id: string }).id);

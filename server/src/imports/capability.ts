@@ -1,7 +1,7 @@
 import { importLimits, importOptionsSchema, type ImportOptions } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
 import { id, parseOrRefuse, text } from '@incident/core/records/values';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../capability';
@@ -13,7 +13,7 @@ import { importMigrations } from './tables';
 import { undoImport } from './undo';
 
 const tags = ['Import'];
-const config = { access: 'staff' } as const;
+const config = { access: 'import' } as const;
 const params = z.object({ id });
 const LISTED_RUNS = 200;
 const LONGEST_NAME = 200;

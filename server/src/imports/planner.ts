@@ -1,6 +1,6 @@
 import type { ImportOptions } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
-import { isAdmin, type Actor } from '@incident/core/rules/roles';
+import { can, type Actor } from '@incident/core/rules/permissions';
 import { readFormLibrary } from '../records/caseFiles';
 import { listRecords } from '../records/read';
 import type { Services } from '../services';
@@ -35,7 +35,7 @@ export function createPlanner({ db, now }: Services) {
         sites,
         members,
         now: now(),
-        mayCreateSites: isAdmin(actor),
+        mayCreateSites: can(actor, 'administer'),
       };
       // A large buffer has its memory to itself, so it can be handed over and need not be copied.
       const planning =

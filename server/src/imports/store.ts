@@ -4,7 +4,7 @@ import type { ImportReply } from '@incident/core/imports/protocol';
 import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
 import { problem } from '@incident/core/problems';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { fold } from '@incident/core/text/fold';
 import { v7 } from 'uuid';
 import type { OrgWrite, Submission } from '../records/orgWrite';

@@ -1,5 +1,5 @@
 import { Refusal } from '@incident/core/problems';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import type { Db } from '../db/tables';
 import type { OrgWrite } from '../records/orgWrite';
 import { scanRecords } from '../records/read';

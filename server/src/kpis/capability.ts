@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { wordingFor } from '@incident/core/charts/wording';
 import { figureSteps } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
-import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { can, type Actor } from '@incident/core/rules/permissions';
 import { MINUTE } from '@incident/core/time/calendar';
 import { translator } from '@incident/core/text/translate';
 import type { Capability } from '../capability';
@@ -57,14 +57,14 @@ export const kpis: Capability = {
       async ({ actor, query }) => {
         const { figures } = await figuresFor(actor, query);
         const { rates, previousRates, ratesByYear, byBodyPart, byRisk, ...forEveryone } = figures;
-        return isStaff(actor) ? figures : forEveryone;
+        return can(actor, 'seeInjuries') ? figures : forEveryone;
       },
     );
 
     api.get(
       '/kpis/export',
       {
-        config: { access: 'staff' },
+        config: { access: 'export' },
         compress: false,
         schema: {
           tags,

@@ -5,8 +5,7 @@ import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident
 import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
 import type { Site } from '@incident/core/records/site';
-import type { Viewer } from '@incident/core/rules/policy';
-import { isStaff } from '@incident/core/rules/roles';
+import { can, type Viewer } from '@incident/core/rules/permissions';
 import { dayIn } from '@incident/core/time/calendar';
 import { chunks } from '../db/chunks';
 import { caseFileParts, readCaseFiles, readFormLibrary, type FullCaseFile } from '../records/caseFiles';
@@ -50,7 +49,9 @@ export class OrganisationFacts {
   factsFor(viewer: Viewer): Promise<Facts> {
     const facts = this.turn.then(async () => {
       const maker = await this.catchUp();
-      return isStaff(viewer) ? (this.staffFacts ??= this.gather(maker, viewer)) : this.gather(maker, viewer);
+      return can(viewer, 'seeInjuries')
+        ? (this.staffFacts ??= this.gather(maker, viewer))
+        : this.gather(maker, viewer);
     });
     this.turn = facts.catch(() => {});
     return facts;
@@ -141,7 +142,7 @@ export class OrganisationFacts {
   }
 
   private gather({ today, library }: FactMaker, viewer: Viewer): Facts {
-    const staff = isStaff(viewer);
+    const staff = can(viewer, 'seeInjuries');
     const incidents: IncidentFact[] = [];
     const actions: ActionFact[] = [];
     for (const entry of this.entries.values()) {

@@ -5,7 +5,7 @@ import type { BaseRecord } from '@incident/core/records/kind';
 import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
 import type { UploadReply } from '@incident/core/records/media';
 import { photoLimits } from '@incident/core/records/values';
-import { allowIf, isStaff, type Actor } from '@incident/core/rules/roles';
+import { allowIf, can, type Actor, type Subject } from '@incident/core/rules/permissions';
 import { mediaIdOf, mediaPathOf } from '@incident/core/sync/device/entry';
 import { HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../db/tables';
@@ -37,19 +37,14 @@ const findMedia = (db: Db, orgId: string, id: string) =>
   db.selectFrom('media').selectAll().where('id', '=', id).where('org_id', '=', orgId).executeTakeFirst();
 
 /** In any status: a coordinator who opens the investigation quickly must not cost the report its photos. */
-function mayAddFiles(actor: Actor, entity: Entity, record: BaseRecord): boolean {
-  const { reporterUid, authorUid, ownerUid } = record as AnyRecord;
-  return (
-    isStaff(actor) || (!takesAttachments(entity) && (ownerUid ?? reporterUid ?? authorUid) === actor.uid)
-  );
-}
+const mayAddFiles = (actor: Actor, record: BaseRecord) => can(actor, 'edit', record as Subject);
 
 /** Throws unless the upload may be stored. Gives its record, or nothing if it is stored already. */
 async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha256: string) {
   if (!kindOf(entity).files) throw new Refusal('invalid', { field: 'entity' });
   if (await isDeleted(db, actor.orgId, entity, recordId)) throw new Refusal('deleted');
   const record = await requireVisible(db, actor, entity, recordId);
-  allowIf(mayAddFiles(actor, entity, record));
+  allowIf(mayAddFiles(actor, record));
 
   const stored = await findMedia(db, actor.orgId, id);
   const owner = stored ?? (await findClaim(db, actor.orgId, id));

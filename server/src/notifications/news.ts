@@ -1,7 +1,7 @@
 import { morningOf } from '@incident/core/notifications/reminders';
 import type { Records } from '@incident/core/records/kind';
 import type { DomainEvent } from '@incident/core/rules/events';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import type { Write } from '@incident/core/sync/apply';
 import { dayIn } from '@incident/core/time/calendar';
 import type { Subscriber } from '../records/orgWrite';
@@ -43,7 +43,9 @@ function sharingIn(write: Write, changeId: string): News[] {
 export const tellMembers: Subscriber = async (write, applied) => {
   const hasReports = applied.some(({ events }) => events.some(({ type }) => type === 'incident.reported'));
   const members = hasReports ? await write.read((records) => records.list('member')) : [];
-  const staff = members.filter((member) => member.active && isStaff(member)).map(({ uid }) => uid);
+  const staff = members
+    .filter((member) => member.active && can(member, 'hearOfReports'))
+    .map(({ uid }) => uid);
 
   const notifications = await write.read((records) => {
     const found: Notification[] = [];

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
 import { kindOf, type RecordOf } from '@incident/core/records/kinds';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { derivedId } from '@incident/core/sync/ids';
 import { hashToken } from '../accounts/secrets';
 import { findRecord } from '../records/read';

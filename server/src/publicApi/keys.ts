@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { newApiKeySchema, type ApiKey } from '@incident/core/integrations/apiKeys';
 import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { HOUR } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import { hashToken, newToken } from '../accounts/secrets';
@@ -32,7 +32,7 @@ export const keyIdOf = (actor: Actor) => (actor as KeyActor).keyId;
 
 export function keyRoutes(api: Api, { db, writer }: Services) {
   const tags = ['API keys'];
-  const config = { access: 'admin' } as const;
+  const config = { access: 'administer' } as const;
 
   api.get('/api-keys', { config, schema: { tags, summary: 'List keys' } }, async ({ actor }) => {
     const rows = await db

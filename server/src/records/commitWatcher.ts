@@ -1,4 +1,4 @@
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import type { Logger } from 'pino';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';

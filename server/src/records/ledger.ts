@@ -1,8 +1,8 @@
 import type { Incident } from '@incident/core/records/incident';
-import type { Audience, BaseRecord } from '@incident/core/records/kind';
+import type { BaseRecord } from '@incident/core/records/kind';
 import { incidentIdOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
-import { audienceOf } from '@incident/core/rules/policy';
-import type { Actor } from '@incident/core/rules/roles';
+import { audienceOf as levelOf } from '@incident/core/rules/policy';
+import { can, ownerOf, type Actor, type Subject, type Viewer } from '@incident/core/rules/permissions';
 import type { Outcome, Write } from '@incident/core/sync/apply';
 import { withStamps } from '@incident/core/sync/conflicts';
 import { valueAt } from '@incident/core/sync/fields';
@@ -11,6 +11,15 @@ import { dequal } from 'dequal/lite';
 import type { StoredEntry } from './history';
 import { PendingRows } from './pendingRows';
 import type { Held, WorkingSet } from './workingSet';
+
+function audienceOf(entity: Entity, record: BaseRecord, incident: Subject = record as Subject) {
+  const level = levelOf(entity, record);
+  const owner = [ownerOf(record as Subject) ?? []].flat();
+  if (level === 'everyone') return { roles: level, uids: [] as string[] };
+  if (level === 'owner') return { roles: 'none' as const, uids: owner };
+  const involved = [...owner, incident.reporterUid ?? [], incident.sharedWith ?? []].flat();
+  return { roles: 'staff' as const, uids: level === 'involved' ? involved : [] };
+}
 
 export interface Counters {
   seq: number;
@@ -40,7 +49,7 @@ export function changesAudience(write: Write): write is Write & { before: Incide
 export class Ledger {
   rows = new PendingRows();
   /** Everyone whose feed this transaction has added to. */
-  readonly reach = { roles: new Set<Audience['roles']>(), uids: new Set<string>() };
+  readonly reach = { roles: new Set<'everyone' | 'staff' | 'none'>(), uids: new Set<string>() };
 
   constructor(
     private readonly orgId: string,
@@ -107,6 +116,11 @@ export class Ledger {
     // A change that lost on every field stores no record, but its values must not vanish.
     const target = lost && !writes.some(isTarget) && this.records.known(change.entity, change.recordId);
     if (target) note(target, ++this.counters.seq, { op: 'update', changes: [], overwritten: lost });
+  }
+
+  concerns(viewer: Viewer): boolean {
+    const { roles, uids } = this.reach;
+    return roles.has('everyone') || (roles.has('staff') && can(viewer, 'see')) || uids.has(viewer.uid);
   }
 
   purge(held: Held) {
@@ -184,7 +198,7 @@ export class Ledger {
 
   private setAccess(
     { entity, id, createdSeq }: Held,
-    audience: Audience['roles'],
+    audience: 'everyone' | 'staff' | 'none',
     uid: string,
     seq: number,
     visible: 0 | 1,

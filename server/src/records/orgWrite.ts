@@ -3,8 +3,9 @@ import { Refusal, type ProblemCode } from '@incident/core/problems';
 import type { Records } from '@incident/core/records/kind';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import { eventsOf, type DomainEvent } from '@incident/core/rules/events';
-import { canSee, isStaffField, type Viewer } from '@incident/core/rules/policy';
-import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { canSee } from '@incident/core/rules/policy';
+import { canSeeField } from '@incident/core/rules/sensitivity';
+import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import { applyChange, type Write } from '@incident/core/sync/apply';
 import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
 import { isAmong } from '../db/dialects';
@@ -90,8 +91,7 @@ export class OrgWrite {
 
   /** Whether anything in this transaction is news to that member. */
   concerns(viewer: Viewer): boolean {
-    const { roles, uids } = this.ledger.reach;
-    return roles.has('everyone') || (roles.has('staff') && isStaff(viewer)) || uids.has(viewer.uid);
+    return this.ledger.concerns(viewer);
   }
 
   /** Reads records as this transaction has them. `look` may run more than once, so it must change nothing. */
@@ -282,7 +282,7 @@ export class OrgWrite {
     const lost: NonNullable<ChangeResult['overwritten']> = JSON.parse(row.overwritten);
     return {
       ...result,
-      overwritten: lost.filter(({ field }) => isStaff(actor) || !isStaffField(entity, field)),
+      overwritten: lost.filter(({ field }) => canSeeField(actor, entity, field)),
     };
   }
 }

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import { canSee, viewOf } from '@incident/core/rules/policy';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 

@@ -1,4 +1,3 @@
-import type { Audience } from '@incident/core/records/kind';
 import type { Entity } from '@incident/core/records/kinds';
 import { sql } from 'kysely';
 import type { Migrations } from '../db/open';
@@ -13,7 +12,7 @@ export interface RecordRow {
   /** The record's version: the organisation's sequence number at its last write. */
   seq: number;
   created_seq: number;
-  audience: Audience['roles'];
+  audience: 'everyone' | 'staff' | 'none';
   /** The bytes of `data`, and 0 once the record is deleted. */
   size: number;
   stamps: string | null;
@@ -30,7 +29,7 @@ export interface AccessRow {
   record_seq: number;
   id: string;
   entity: Entity;
-  audience: Audience['roles'];
+  audience: 'everyone' | 'staff' | 'none';
   seq: number;
   visible: 0 | 1;
 }

@@ -11,7 +11,7 @@ export const register: Capability = {
     api.get(
       '/exports/incidents',
       {
-        config: { access: 'staff' },
+        config: { access: 'export' },
         schema: {
           tags: ['Export'],
           summary: 'The incidents that pass a filter, as a spreadsheet',

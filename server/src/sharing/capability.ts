@@ -11,7 +11,7 @@ import { gonePage, pageHeaders, summaryPage } from './page';
 import { sharingMigrations } from './tables';
 
 const tags = ['Sharing'];
-const config = { access: 'staff' } as const;
+const config = { access: 'share' } as const;
 const params = z.object({ id });
 /** Anyone can start an organisation, and must not get a mail cannon with it. */
 const mailingsPerQuarterHour = 50;
@@ -113,7 +113,7 @@ export const sharing: Capability = {
 
     api.get(
       '/mail/source',
-      { config: { access: 'admin' }, schema: { tags, summary: 'Whether a mail server is set' } },
+      { config: { access: 'administer' }, schema: { tags, summary: 'Whether a mail server is set' } },
       () => ({
         mail: settings.SMTP_URL ? 'connected' : 'not_set',
       }),

@@ -24,7 +24,7 @@ export const sites: Capability = {
 
     api.post(
       '/sites',
-      { config: { access: 'admin' }, schema: { tags, summary: 'Add a site', body: newSite } },
+      { config: { access: 'administer' }, schema: { tags, summary: 'Add a site', body: newSite } },
       ({ actor, body }) => writer.save(actor, { entity: 'site', recordId: randomUUID(), fields: body }),
     );
   },

@@ -74,7 +74,7 @@ export const sync: Capability = {
     api.get(
       '/incidents/:id/history',
       {
-        config: { access: 'staff' },
+        config: { access: 'seeConfidential' },
         schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
       },
       async ({ actor, params }): Promise<HistoryReply> => ({

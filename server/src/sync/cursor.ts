@@ -1,6 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import { roles, type Role } from '@incident/core/records/member';
+import type { Role } from '@incident/core/rules/permissions';
+
+const roles: Role[] = ['reporter', 'coordinator', 'admin', 'supervisor'];
 
 export interface Cursor {
   epoch: string;

@@ -1,5 +1,5 @@
 import type { Entity } from '@incident/core/records/kinds';
-import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { can, type Actor } from '@incident/core/rules/permissions';
 import { sql, type RawBuilder } from 'kysely';
 import { undecoded } from '../db/dialects';
 import { statement } from '../db/statement';
@@ -165,7 +165,7 @@ export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: numbe
   const { seq, floor, staffUntil } = cursor;
   if (seq >= head) return { rows: [], seq, more: false, remaining: 0 };
   const { rest, sizes, upTo, counts } =
-    queries[isStaff(actor) ? 'staff' : staffUntil ? 'demoted' : 'reporter'];
+    queries[can(actor, 'see') ? 'staff' : staffUntil ? 'demoted' : 'reporter'];
   const range = { uid: actor.uid, orgId: actor.orgId, seq, end: openEnd, floor, staffUntil, ...pageLimits };
 
   const [whole] = await rest(db, range);

@@ -1,6 +1,6 @@
 import { entities, kindOf, type Entity } from '@incident/core/records/kinds';
 import { needsRedaction, viewOf } from '@incident/core/rules/policy';
-import { isStaff, type Actor } from '@incident/core/rules/roles';
+import { can, type Actor } from '@incident/core/rules/permissions';
 import type { PullReply } from '@incident/core/sync/protocol';
 import { requireSession, type Session } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -9,7 +9,7 @@ import { readPage, type Page } from './feed';
 import { startNewEpoch } from './restore';
 
 /** A new role changes what every record shows, so the device goes through them all again. */
-function forRole(cursor: Cursor, { role }: Actor): Cursor {
+function forRole(cursor: Cursor, { uid, role }: Actor): Cursor {
   if (cursor.role === role) return cursor;
   const { epoch, seq, floor, staffUntil } = cursor;
   return {
@@ -17,7 +17,7 @@ function forRole(cursor: Cursor, { role }: Actor): Cursor {
     role,
     seq: 0,
     floor: Math.max(floor, seq),
-    staffUntil: isStaff(cursor) ? Math.max(staffUntil, seq) : staffUntil,
+    staffUntil: can({ uid, role: cursor.role }, 'see') ? Math.max(staffUntil, seq) : staffUntil,
   };
 }
 

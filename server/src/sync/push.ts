@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
 import { parseOrRefuse } from '@incident/core/records/values';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor } from '@incident/core/rules/permissions';
 import {
   changeSchema,
   type Change,

@@ -13,7 +13,7 @@ import { callSubscribedWebhooks, deliver, webhookJob } from './delivery';
 import { webhookMigrations, type WebhookRow } from './tables';
 
 const tags = ['Webhooks'];
-const config = { access: 'admin' } as const;
+const config = { access: 'administer' } as const;
 const params = z.object({ id });
 const testsPerQuarterHour = 100;
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { entities, filesOf, kindOf } from '@incident/core/records/kinds';
 import type { Member } from '@incident/core/records/member';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { mediaIdOf, type QueueEntry } from '@incident/core/sync/device/entry';
 import type { HttpReply } from '@incident/core/sync/device/ports';
 import type { HistoryEntry } from '@incident/core/sync/history';
@@ -36,7 +36,7 @@ export async function checkReply(
     (records[kindOf(entity).collection] ?? []).map((record) => ({ entity, record })),
   );
   assert(
-    isStaff(sender) || !JSON.stringify(body).includes(SECRET),
+    can(sender, 'investigate') || !JSON.stringify(body).includes(SECRET),
     'A reporter received a value that is for staff only',
   );
   if (!received.length) return;

@@ -1,7 +1,7 @@
 import { actionStatuses } from '@incident/core/records/action';
 import { incidentStatuses, severities } from '@incident/core/records/incident';
 import type { Entity } from '@incident/core/records/kinds';
-import { roles } from '@incident/core/records/member';
+import { roles } from '@incident/core/rules/permissions';
 import type { Edit } from '@incident/core/sync/protocol';
 import type { Dice } from '../../../bench/support/data';
 import type { Phone } from './phone';

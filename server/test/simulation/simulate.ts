@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { isStaff } from '@incident/core/rules/roles';
+import type {} from '@incident/core/rules/permissions';
 import { belongsTo, type QueueEntry } from '@incident/core/sync/device/entry';
 import type { Edit } from '@incident/core/sync/protocol';
 import { DAY, MINUTE } from '@incident/core/time/calendar';

@@ -3,8 +3,7 @@ import type { Invite, SignedIn } from '@incident/core/accounts/protocol';
 import type { Problem } from '@incident/core/problems';
 import { kindOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
 import type { UploadReply } from '@incident/core/records/media';
-import type { Role } from '@incident/core/records/member';
-import type { Actor } from '@incident/core/rules/roles';
+import type { Actor, Role } from '@incident/core/rules/permissions';
 import type { Change, ChangeResult, Edit, PullReply, PushReply } from '@incident/core/sync/protocol';
 
 export interface Reply<Body> {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { BaseRecord } from '@incident/core/records/kind';
 import { entities, incidentIdOf, kindOf } from '@incident/core/records/kinds';
-import { roles } from '@incident/core/records/member';
+import { roles } from '@incident/core/rules/permissions';
 import { canSee, viewOf } from '@incident/core/rules/policy';
 import type { Edit } from '@incident/core/sync/protocol';
 import { randomLcg } from 'd3-random';
 import { expect, test } from 'vitest';
-import { actorOf } from '../../src/accounts/sessions';
+import { actorOf } from '@incident/core/records/member';
 import { listRecords, requireRecord } from '../../src/records/read';
 import { pageLimits } from '../../src/sync/feed';
 import { incidentFields, registerTeam, type TestMember } from '../support/client';

@@ -1,5 +1,5 @@
 import type { Action } from '@incident/core/records/action';
-import { isStaff } from '@incident/core/rules/roles';
+import { canSomewhere } from '@incident/core/rules/permissions';
 import {
   actionFilterSchema,
   actionMatcher,
@@ -67,7 +67,7 @@ export function ActionList({ route, navigation, selection }: Props) {
     );
   }, [actions, members, owner, status, overdue, ids, today]);
 
-  const whose = isStaff(me) && (
+  const whose = canSomewhere(me, 'verifyAction') && (
     <Segments
       label={t('whose')}
       options={[
@@ -100,7 +100,7 @@ export function ActionList({ route, navigation, selection }: Props) {
         selected={overdue === 'true'}
         onPress={() => navigation.setParams({ overdue: overdue ? undefined : 'true' })}
       />
-      {isStaff(me) && !mine && (
+      {canSomewhere(me, 'verifyAction') && !mine && (
         <SelectField
           chip
           label={field('ownerUid')}
@@ -124,7 +124,7 @@ export function ActionList({ route, navigation, selection }: Props) {
 
   return (
     <Screen
-      title={t(mine && !isStaff(me) ? 'mine' : 'title')}
+      title={t(mine && !canSomewhere(me, 'verifyAction') ? 'mine' : 'title')}
       actions={<ResultCount count={matches.length} />}
       pinned={whose}
       scroll={false}

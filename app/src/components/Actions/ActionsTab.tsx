@@ -23,6 +23,7 @@ export default function ActionsTab({ incident }: TabProps) {
     <TabPage
       footer={
         <AddButton
+          verb="addAction"
           incident={incident}
           label={t('add')}
           onPress={() => navigation.navigate('ActionEditor', { incidentId: incident.id })}

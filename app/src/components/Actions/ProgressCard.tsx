@@ -1,5 +1,5 @@
 import type { Action, ActionStatus } from '@incident/core/records/action';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { isOpenAction } from '@incident/core/rules/status';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -33,9 +33,10 @@ export function ProgressCard({ action }: { action: Action }) {
   const me = useMe();
   const incident = useRecord('incident', action.incidentId);
   const { run, error } = useAttempt();
-  const mayWork = isStaff(me) || (action.ownerUid === me.uid && action.status !== 'verified');
+  const mayVerify = can(me, 'verifyAction', action, incident);
+  const mayWork = can(me, 'workOnAction', action) && (mayVerify || action.status !== 'verified');
   const steps = nextStatuses[action.status].filter(
-    (status) => mayWork && (isStaff(me) || status !== 'verified'),
+    (status) => mayVerify || (mayWork && status !== 'verified'),
   );
   const change = (edit: Pick<Edit, 'fields' | 'add' | 'remove'>) =>
     save({ entity: 'action', recordId: action.id, ...edit });

@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useNavigation } from '@react-navigation/native';
 import { analysisText } from '../../i18n/followUp';
@@ -14,10 +14,12 @@ export default function AnalysisTab({ incident }: TabProps) {
   const t = useText(analysisText);
   const navigation = useNavigation();
   const analyses = [...useChildren('analysis', incident.id)].sort(latestMadeFirst);
-  const mayEdit = isStaff(useMe()) && incident.status !== 'closed';
+  const mayEdit = can(useMe(), 'investigate') && incident.status !== 'closed';
   const edit = (id?: string) => navigation.navigate('AnalysisEditor', { incidentId: incident.id, id });
   return (
-    <TabPage footer={<AddButton incident={incident} label={t('add')} onPress={() => edit()} />}>
+    <TabPage
+      footer={<AddButton verb="investigate" incident={incident} label={t('add')} onPress={() => edit()} />}
+    >
       {!analyses.length && <EmptyState icon="git-network-outline" title={t('none')} text={t('noneHint')} />}
       {analyses.map((analysis) => (
         <AnalysisCard

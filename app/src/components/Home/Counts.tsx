@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { canSomewhere } from '@incident/core/rules/permissions';
 import { isOpenIncident, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -25,7 +25,7 @@ export function Counts() {
   const me = useMe();
   const stacked = useLargeText();
   // A reporter also sees other people's actions on their incidents, but can do nothing about those.
-  const owner = isStaff(me) ? 'all' : me.uid;
+  const owner = canSomewhere(me, 'verifyAction') ? 'all' : me.uid;
   const overdue = useMemo(
     () =>
       actions.filter((action) => (owner === 'all' || action.ownerUid === owner) && isOverdue(action, today))

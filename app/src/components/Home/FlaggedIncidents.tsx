@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
@@ -13,7 +13,7 @@ const MOST_SHOWN = 3;
 export function FlaggedIncidents() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  const staff = isStaff(useMe());
+  const staff = can(useMe(), 'seeInjuries');
   const flagged = useAllWithFormStatus(staff ? 'flagged' : undefined);
   if (!staff) return null;
   return (

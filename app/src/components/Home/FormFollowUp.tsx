@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
@@ -11,7 +11,7 @@ import { ListRow } from '../ListRow';
 export function FormFollowUp() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  const staff = isStaff(useMe());
+  const staff = can(useMe(), 'investigate');
   const incidents = useRecords('incident');
   const due = useAllWithFormStatus(staff ? 'reviewDue' : undefined).length;
   if (!staff || !incidents.length) return null;

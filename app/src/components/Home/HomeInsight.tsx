@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { lazy, Suspense } from 'react';
 import { useMe } from '../../store/records';
 import { useHasSynced } from '../../store/sync';
@@ -15,7 +15,7 @@ const FirstInsight = lazy(() =>
 export function HomeInsight() {
   const me = useMe();
   const hasSynced = useHasSynced();
-  return isStaff(me) && hasSynced ? (
+  return can(me, 'count') && hasSynced ? (
     <Suspense>
       <FirstInsight />
     </Suspense>

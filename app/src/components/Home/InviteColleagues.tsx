@@ -1,4 +1,4 @@
-import { isAdmin } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { homeText } from '../../i18n/home';
@@ -16,7 +16,7 @@ export function InviteColleagues({ whileAlone = false }: { whileAlone?: boolean 
   const navigation = useNavigation();
   const me = useMe();
   const alone = useRecords('member').length < 2;
-  if (!isAdmin(me) || alone !== whileAlone) return null;
+  if (!can(me, 'administer') || alone !== whileAlone) return null;
   return (
     <Card style={styles.card}>
       <ListRow

@@ -1,6 +1,6 @@
 import { labelIn, optionsOf } from '@incident/core/forms/definition';
 import { LEAVE_EMPTY, NEW_SITE, type WordView } from '@incident/core/imports/protocol';
-import { isAdmin } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonText } from '../../i18n/common';
@@ -45,7 +45,7 @@ export function WordList({ target, words, chosen, onChange }: Props) {
 
   const isSite = target.key === 'site';
   const choices = [
-    ...(isSite && isAdmin(me) ? [{ value: NEW_SITE, label: t('newSite') }] : []),
+    ...(isSite && can(me, 'administer') ? [{ value: NEW_SITE, label: t('newSite') }] : []),
     ...optionsOf(target.question).map(({ code, label }) => ({
       value: code,
       label: labelIn(label, language),

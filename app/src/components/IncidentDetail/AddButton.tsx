@@ -1,5 +1,5 @@
 import { problemText } from '@incident/core/problems';
-import { isStaff } from '@incident/core/rules/roles';
+import { can, type Verb } from '@incident/core/rules/permissions';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
@@ -7,13 +7,14 @@ import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import type { TabProps } from './tabs';
 
-type Props = TabProps & { label: string; onPress: () => void };
+type Props = TabProps & { verb: Verb; label: string; onPress: () => void };
 
-/** Lets a coordinator add follow-up to an open incident, and otherwise says why not. */
-export function AddButton({ incident: { status }, label, onPress }: Props) {
+/** Lets those who have the verb add follow-up to an open incident, and otherwise says why not. */
+export function AddButton({ incident, verb, label, onPress }: Props) {
   const reason = useText(problemText);
   const wide = useWide();
-  if (!isStaff(useMe())) return null;
+  const { status } = incident;
+  if (!can(useMe(), verb, incident)) return null;
   if (status === 'closed')
     return <Notice tone="neutral" icon="lock-closed-outline" text={reason('incident_closed')} />;
   if (status === 'draft') return <Notice tone="neutral" text={reason('incident_is_draft')} />;

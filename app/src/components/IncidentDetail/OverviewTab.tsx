@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status';
 import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
@@ -47,13 +47,13 @@ export default function OverviewTab({ incident }: TabProps) {
   const mayEdit = canEditIncident(me, incident);
   const edit = () => navigation.navigate('QuickReport', { incidentId: id });
 
-  const followUp = isStaff(me) && !isDraft && <StatusCard incident={incident} />;
+  const followUp = can(me, 'investigate', incident) && !isDraft && <StatusCard incident={incident} />;
   const placeInMain = wide && followUp;
   const side = (
     <>
       {followUp}
       {!placeInMain && <PlaceCard incident={incident} />}
-      {isStaff(me) && number !== undefined && (
+      {can(me, 'seeConfidential') && number !== undefined && (
         <PillButton
           variant="secondary"
           icon="time-outline"
@@ -83,7 +83,7 @@ export default function OverviewTab({ incident }: TabProps) {
           action={mayEdit ? { label: t('finishDraft'), onPress: edit } : undefined}
         />
       )}
-      {isStaff(me) && <LegalFlags incident={incident} />}
+      {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
       <Delivery incident={incident} />
       <Card
         title={incident.title}

@@ -1,4 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
+import type { Verb } from '@incident/core/rules/permissions';
 import type { ComponentType } from 'react';
 import type { detailText } from '../../i18n/incidentDetail';
 import { lazyScreen } from '../../navigation/lazyScreen';
@@ -10,8 +11,8 @@ type Tab = {
   /** In the URL, and the key of its label. */
   name: keyof typeof detailText.phrases;
   Content: ComponentType<TabProps>;
-  /** For coordinators and admins. */
-  staffOnly?: boolean;
+  /** Who gets it, if not all who see the incident. */
+  verb?: Verb;
 };
 
 const lazyTab = (load: () => Promise<{ default: ComponentType<TabProps> }>) =>
@@ -20,11 +21,11 @@ const lazyTab = (load: () => Promise<{ default: ComponentType<TabProps> }>) =>
 /** Overview is not lazy: a save leads straight to it. */
 export const tabs = [
   { name: 'overview', Content: OverviewTab },
-  { name: 'standard', Content: lazyTab(() => import('../Standard/StandardTab')), staffOnly: true },
+  { name: 'standard', Content: lazyTab(() => import('../Standard/StandardTab')), verb: 'investigate' },
 
   { name: 'analysis', Content: lazyTab(() => import('../Analysis/AnalysisTab')) },
   { name: 'actions', Content: lazyTab(() => import('../Actions/ActionsTab')) },
   { name: 'messages', Content: lazyTab(() => import('../Messages/MessagesTab')) },
-  { name: 'share', Content: lazyTab(() => import('../Share/ShareTab')), staffOnly: true },
-  { name: 'export', Content: lazyTab(() => import('../Export/ExportTab')), staffOnly: true },
+  { name: 'share', Content: lazyTab(() => import('../Share/ShareTab')), verb: 'share' },
+  { name: 'export', Content: lazyTab(() => import('../Export/ExportTab')), verb: 'export' },
 ] as const satisfies readonly [Tab, ...Tab[]];

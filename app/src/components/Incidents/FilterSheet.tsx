@@ -1,4 +1,4 @@
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { statusesOf } from '@incident/core/search/incidentFilter';
 import { joinList, splitList } from '@incident/core/search/params';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
@@ -29,7 +29,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const list = useText(listText);
   const field = useText(fieldText);
   const form = useText(formStatusText);
-  const staff = isStaff(useMe());
+  const investigates = can(useMe(), 'investigate');
   const format = useFormat();
   const reporters = useMemberOptions(filter.reporter, { inactive: true });
   const sites = useSiteOptions(filter.site, { archived: true });
@@ -83,7 +83,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
         ]}
         {...one('nearMiss')}
       />
-      {staff && (
+      {investigates && (
         <ChoiceChips<string>
           label={form('filter')}
           options={formStatuses.map((value) => ({ value, label: form(value) }))}

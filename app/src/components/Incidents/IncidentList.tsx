@@ -1,5 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
-import { isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useDates } from '../../hooks/useDates';
@@ -106,7 +106,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
       actions={
         <>
           <ResultCount count={matches.length} />
-          {isStaff(me) && (
+          {can(me, 'import') && (
             <RoundButton
               icon="document-attach-outline"
               label={t('import')}

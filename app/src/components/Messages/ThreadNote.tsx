@@ -1,4 +1,4 @@
-import type { Note } from '@incident/core/records/message';
+import type { Note } from '@incident/core/records/note';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useFieldWords } from '../../hooks/useFieldWords';

@@ -1,5 +1,5 @@
 import type { Observation } from '@incident/core/records/observation';
-import { isAdmin, isStaff } from '@incident/core/rules/roles';
+import { can } from '@incident/core/rules/permissions';
 import { observationTypeLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -48,7 +48,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
           onPress={() => navigation.navigate('IncidentDetail', { id: incident.id })}
         />
       ) : (
-        raisedIncidentId && !isStaff(me) && <Notice text={t('raised')} />
+        raisedIncidentId && !can(me, 'investigate') && <Notice text={t('raised')} />
       )}
       <Card title={observation.title} trailing={<SyncBadge entity="observation" id={id} />}>
         {!!observation.description && <AppText selectable>{observation.description}</AppText>}
@@ -72,7 +72,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
           />
         )}
       </Card>
-      {isStaff(me) && !incident && (
+      {can(me, 'investigate') && !incident && (
         <PillButton icon="arrow-up-circle-outline" label={t('raise')} onPress={() => setRaising(true)} />
       )}
       <PillButton
@@ -81,7 +81,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
         label={common('edit')}
         onPress={() => navigation.navigate('ObservationEditor', { id })}
       />
-      {isAdmin(me) && (
+      {can(me, 'delete') && (
         <DeleteButton
           entity="observation"
           id={id}

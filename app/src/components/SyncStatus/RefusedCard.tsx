@@ -1,4 +1,4 @@
-import { isStaffField } from '@incident/core/rules/policy';
+import { sensitivityOf } from '@incident/core/rules/sensitivity';
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
@@ -49,7 +49,7 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
     typed.length > 0 &&
     incident?.number !== undefined &&
     postableEntities.includes(change.entity) &&
-    !lines.some(({ field }) => isStaffField(change.entity, field));
+    !lines.some(({ field }) => sensitivityOf(change.entity, field));
 
   const edit = () =>
     isNewIncident && incident

@@ -80,7 +80,7 @@ export class SyncEngine {
     if (!copy.records.member.has(member.uid)) copy.put('member', member as Member & AnyRecord);
     if (!copy.records.organisation.size) copy.put('organisation', organisation as Organisation & AnyRecord);
 
-    const view = new View(copy, { uid: member.uid, orgId: member.orgId, role: member.role ?? 'reporter' });
+    const view = new View(copy, member);
     view.rebuild(queue.entries);
     const board = new StatusBoard(queue);
     const lastSuccessAt = Number(await ports.storage.get(LAST_SUCCESS)) || undefined;

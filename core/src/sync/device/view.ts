@@ -8,7 +8,7 @@ import {
   type Entity,
   type RecordOf,
 } from '../../records/kinds';
-import type { Actor } from '../../rules/roles';
+import { actorOf, type Member } from '../../records/member';
 import { applyChange, type Outcome, type Write } from '../apply';
 import type { Change } from '../protocol';
 import { covers, perEntity, type RecordKey, type ServerCopy } from './copy';
@@ -40,7 +40,7 @@ export class View implements Records {
 
   constructor(
     private readonly copy: ServerCopy,
-    private readonly account: Omit<Actor, 'via'>,
+    private readonly account: Member,
   ) {}
 
   get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined {
@@ -69,9 +69,8 @@ export class View implements Records {
 
   /** What the change would do, without doing it. */
   preview(change: Change): Outcome {
-    const { uid, orgId } = this.account;
-    const role = (this.copy.records.member.get(uid)?.role ?? this.account.role) as Actor['role'];
-    return applyChange(change, { actor: { uid, orgId, role, via: 'app' }, records: this.uncached });
+    const member = (this.copy.records.member.get(this.account.uid) as Member | undefined) ?? this.account;
+    return applyChange(change, { actor: actorOf(member), records: this.uncached });
   }
 
   /** Shows one more entry. The cost does not depend on how much is stored or queued. */
