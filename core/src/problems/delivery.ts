@@ -31,6 +31,10 @@ export const deliveryProblems = {
     en: 'The file is no longer on this device.',
     nl: 'Het bestand staat niet meer op dit apparaat.',
   },
+  file_replaced: {
+    en: 'Another file has been attached since. Save this one if you still need it, and then discard it.',
+    nl: 'Er is intussen een ander bestand bijgevoegd. Bewaar dit bestand als je het nog nodig hebt, en gooi het daarna weg.',
+  },
   storage_full: {
     en: 'Not saved: the storage on this device is full. Free some space and try again.',
     nl: 'Niet opgeslagen: de opslag van dit apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',

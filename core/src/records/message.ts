@@ -1,28 +1,40 @@
 import { Refusal } from '../problems';
 import { allowIf } from '../rules/permissions';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind, Step } from './kind';
 import { noteSchema, type Note } from './note';
-import { id, text, textLimits } from './values';
+import { id, photoList, text, textLimits } from './values';
 
 export interface Message extends BaseRecord {
   incidentId: string;
-  /** Empty for a note. */
+  /** Empty for a note, and for photos alone. */
   text: string;
+  /** Absent in a note, and in a message from before messages had photos. */
+  photoPaths?: string[];
   note?: Note;
   authorUid: string;
   createdAt: string;
+}
+
+/** What was said stands. Its author can only add photos, which is how a refused one is offered again. */
+function permitMessage({ actor, before, after, touched }: Step<Message>): void {
+  if (!before || !touched.length) return;
+  const keepsPhotos = (before.photoPaths ?? []).every((path) => after.photoPaths?.includes(path));
+  allowIf(before.authorUid === actor.uid && keepsPhotos && touched.every((field) => field === 'photoPaths'));
 }
 
 export const messageKind: Kind<Message> = {
   collection: 'messages',
   parent: 'required',
   fields: { incidentId: id, text: text(textLimits.message), note: noteSchema },
+  lists: { photoPaths: photoList },
   defaults: { text: '' },
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
-  permit: ({ before, touched }) => allowIf(!before || !touched.length),
-  decide({ after }) {
-    if (!after.text && !after.note) throw new Refusal('required', { field: 'text' });
+  permit: permitMessage,
+  decide({ before, after }) {
+    const isEmpty = !after.text && !after.note && !after.photoPaths?.length;
+    if (!before && isEmpty) throw new Refusal('required', { field: 'text' });
   },
+  files: ({ photoPaths = [] }) => photoPaths,
   audience: 'involved',
   tellsOf: ({ note }) => (note?.kind === 'overwritten' ? note : undefined),
 };

@@ -1,8 +1,10 @@
 import { Refusal, type Problem } from '../../problems';
 import type { BaseRecord } from '../../records/kind';
-import { filesOf, incidentIdOf, isEntity, kindOf, type AnyRecord } from '../../records/kinds';
+import { filesOf, incidentIdOf, isEntity, type AnyRecord } from '../../records/kinds';
 import { parseOrRefuse } from '../../records/values';
 import type { Write } from '../apply';
+import { metClosedIncident } from '../delivery/delivery';
+import { withFilesAgain, withoutFile } from '../delivery/files';
 import { changeSchema, type Change, type Edit } from '../protocol';
 import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
@@ -14,6 +16,11 @@ const ENTRY_CHARACTERS = 600_000;
 function filesAddedBy({ entity, before, after }: Write): string[] {
   const had = before ? filesOf(entity, before) : [];
   return (after ? filesOf(entity, after) : []).filter((path) => !had.includes(path)).map(mediaIdOf);
+}
+
+function withoutRefusedFiles({ refusal, refusedFiles = [], ...entry }: QueueEntry): QueueEntry {
+  const others = (ids?: string[]) => ids?.filter((id) => !refusedFiles.includes(id));
+  return { ...entry, files: others(entry.files), unsentFiles: others(entry.unsentFiles) };
 }
 
 async function orStorageFull(write: Promise<unknown>): Promise<void> {
@@ -100,11 +107,38 @@ export class Editor {
   }
 
   retry(key: string, corrections?: Edit['fields']): Promise<void> {
-    return this.withRefused(key, (entry) => this.renew(entry, corrections));
+    return this.withRefused(key, (entry) =>
+      entry.pushed ? this.renewFiles(entry) : this.renew(entry, corrections),
+    );
   }
 
   discard(key: string): Promise<void> {
     return this.withRefused(key, (entry) => (entry.pushed ? this.dropFiles(entry) : this.drop(entry)));
+  }
+
+  /** Reopens the incident if it is closed, and offers again all that was refused because it was. */
+  reopenAndRetry(incidentId: string): Promise<void> {
+    return this.inTurn(async () => {
+      const { queue, copy, ports } = this.parts;
+      const unsent = queue.entries.filter((entry) => !entry.pushed && belongsTo(entry, incidentId));
+      if (!unsent.some(metClosedIncident)) return;
+      const isClosed = copy.records.incident.get(incidentId)?.status === 'closed';
+      const reopening = this.entryFor(
+        { entity: 'incident', recordId: incidentId, fields: { status: 'investigating' } },
+        incidentId,
+      );
+
+      // All of it moves behind the reopening, in its order. The user has not gone over these values,
+      // so each keeps its time and base: a colleague's later answer stands, and the loss is noted.
+      const moved = unsent.map((entry) => {
+        const { refusal, ...rest } = entry;
+        const again = metClosedIncident(entry)
+          ? { ...rest, change: { ...entry.change, id: ports.newId() } }
+          : entry;
+        return { ...again, key: queue.nextKey(again.change.id) };
+      });
+      await this.commit(isClosed ? [reopening, ...moved] : moved, unsent);
+    });
   }
 
   private withRefused(key: string, task: (entry: QueueEntry) => Promise<void>): Promise<void> {
@@ -118,7 +152,6 @@ export class Editor {
     { refusal, refusedFiles, awaits, ...entry }: QueueEntry,
     corrections?: Edit['fields'],
   ): Promise<void> {
-    if (entry.pushed) return this.commit([entry]);
     const { view, copy, ports } = this.parts;
     const { change } = entry;
     const renewed = {
@@ -148,24 +181,32 @@ export class Editor {
     return this.commit([], [...dependants, entry]);
   }
 
-  private async dropFiles({ refusal, refusedFiles = [], ...entry }: QueueEntry): Promise<void> {
-    const others = (ids?: string[]) => ids?.filter((id) => !refusedFiles.includes(id));
-    await this.commit([{ ...entry, files: others(entry.files), unsentFiles: others(entry.unsentFiles) }]);
-    for (const id of refusedFiles) await this.takeOff(entry.change, mediaPathOf(id));
+  /** A refused file is taken off its record, so it has to be listed again. */
+  private async renewFiles(entry: QueueEntry): Promise<void> {
+    const { view } = this.parts;
+    const { change, incidentId, title, refusedFiles: files = [] } = entry;
+    const attached = change.fields?.attachmentPath && view.get('analysis', change.recordId)?.attachmentPath;
+    if (attached && attached !== change.fields?.attachmentPath) throw new Refusal('file_replaced');
+    const again = this.entryFor(withFilesAgain(change, files.map(mediaPathOf)), incidentId);
+    await this.commit([{ ...again, title, files, unsentFiles: files }, withoutRefusedFiles(entry)]);
   }
 
-  /** So that others are not told for ever that the file is on its way. */
-  private async takeOff({ entity, recordId }: Change, path: string): Promise<void> {
-    const record = this.parts.view.get(entity, recordId) as AnyRecord | undefined;
-    const field = Object.keys(record ?? {}).find((name) => [record![name]].flat().includes(path));
-    if (!field) return;
-    const isList = kindOf(entity).lists?.[field] !== undefined;
-    const edit = {
-      entity,
-      recordId,
-      ...(isList ? { remove: { [field]: [path] } } : { fields: { [field]: null } }),
-    };
-    if (!this.check(edit)) await this.enqueue(edit);
+  /** For an edit that only the server is to judge. */
+  private entryFor(edit: Edit, incidentId: string | undefined): QueueEntry {
+    const { queue, copy } = this.parts;
+    const change = { ...this.changeFor(edit), mustExist: true };
+    return { key: queue.nextKey(change.id), change, creates: false, incidentId, epoch: copy.epoch };
+  }
+
+  private async dropFiles(entry: QueueEntry): Promise<void> {
+    await this.commit([withoutRefusedFiles(entry)]);
+    // What an older app or server refused is still listed, and others wait for it.
+    const { entity, recordId } = entry.change;
+    for (const id of entry.refusedFiles ?? []) {
+      const record = this.parts.view.get(entity, recordId);
+      const edit = record && withoutFile(entity, record, mediaPathOf(id));
+      if (edit && !this.check(edit)) await this.enqueue(edit);
+    }
   }
 
   private async commit(entries: QueueEntry[], removed?: QueueEntry[]): Promise<void> {
