@@ -1,5 +1,5 @@
 import type { Entity, RecordOf } from '@incident/core/records/kinds';
-import { editFrom, fieldProblems } from '@incident/core/sync/formEdits';
+import { fieldProblems } from '@incident/core/sync/formEdits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { confirm } from '../components/confirm';
@@ -8,7 +8,7 @@ import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import { save } from '../store/records';
 import { useAttempt } from './useAttempt';
-import { useKeptInput } from './useKeptInput';
+import { useRecordInput } from './useRecordInput';
 
 /** Asks before the screen closes on unsaved input. Call the result once there is nothing left to lose. */
 function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
@@ -34,33 +34,16 @@ export function useRecordForm<E extends Entity>(
   const t = useText(formText);
   const describe = useProblemText();
   const attempt = useAttempt();
-  const { id, found, entered, base, setInput, ...kept } = useKeptInput(entity, record?.id, initial);
+  const { id, values, set, ...kept } = useRecordInput(entity, record, initial);
   const [submitted, setSubmitted] = useState(false);
   const release = useLeaveQuestion(kept.isUnsaved, kept.end);
 
-  const values: Values = { ...(record ?? base), ...entered };
   const problems = submitted ? fieldProblems(entity, values) : [];
-
-  /** Takes the new values, or a function of the current ones for input that arrives in a burst. */
-  function set(change: Values | ((current: Values) => Values)) {
-    setInput((input) => {
-      const changed =
-        typeof change === 'function' ? change({ ...(record ?? base), ...input.entered }) : change;
-      const untouched = Object.entries(record ?? {}).filter(([field]) => field in changed);
-      return {
-        ...input,
-        found: { ...Object.fromEntries(untouched), ...input.found },
-        entered: { ...input.entered, ...changed },
-      };
-    });
-  }
 
   async function submit(onSaved: (id: string) => void) {
     setSubmitted(true);
     if (fieldProblems(entity, values).length) return;
-    const given = Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
-    const edit = record ? editFrom(entity, id, found, entered) : editFrom(entity, id, {}, given);
-    if (!(await attempt.run(() => save(edit)))) return;
+    if (!(await attempt.run(() => save(kept.edit())))) return;
     kept.end();
     release();
     onSaved(id);

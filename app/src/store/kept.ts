@@ -1,12 +1,96 @@
-import { currentWorkspace } from './sessionState';
+import { Refusal } from '@incident/core/problems';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { currentWorkspace, followWorkspace, useSession } from './sessionState';
 
-// Small JSON values that belong to the signed-in account, such as an unfinished form. They survive signing out,
-// and so does any file whose media id they mention.
+// The one store for input that is not saved yet: small JSON values of the signed-in account, by name. They survive
+// a reload, a kill and signing out, and so does any file whose media id they mention. A value that belongs to a
+// record has that record's id, and its incident's, in its name or in itself.
 
-export const readKept = <Value>(name: string) => currentWorkspace().engine.readKept<Value>(name);
+interface Kept {
+  values: Readonly<Record<string, unknown>>;
+  /** What an earlier run left has been read. */
+  loaded: boolean;
+  /** The last write found the storage full, so a kill would lose input. */
+  isFull: boolean;
+}
 
-/** Every value whose name starts with `prefix`, by name. */
-export const listKept = <Value>(prefix: string) => currentWorkspace().engine.listKept<Value>(prefix);
+const empty: Kept = { values: {}, loaded: false, isFull: false };
+export const useKeptStore = create<Kept>(() => empty);
 
-/** `undefined` removes the value. Writes happen in the order of the calls, and of saves. Throws a `Refusal`. */
-export const keep = (name: string, value: unknown) => currentWorkspace().engine.keep(name, value);
+export const readKept = <Value>(name: string) => useKeptStore.getState().values[name] as Value | undefined;
+
+/** Every name that starts with `prefix`. */
+export const keptNames = (prefix: string, { values } = useKeptStore.getState()) =>
+  Object.keys(values).filter((name) => name.startsWith(prefix));
+
+let writing: Promise<void> = Promise.resolve();
+/** The newest value of each name that storage does not have yet. */
+let unwritten = new Map<string, { value: unknown; isQueued: boolean }>();
+
+/**
+ * Shows at once and stores at once, with no timer for a kill to beat. `undefined` removes the value. Keystrokes
+ * that come during a write share the next one. Resolves when the write is over, and never rejects: see `isFull`.
+ */
+export function keep(name: string, value: unknown): Promise<void> {
+  if (value === readKept(name) && useKeptStore.getState().loaded) return writing;
+  useKeptStore.setState(({ values: { [name]: _replaced, ...others } }) => ({
+    values: value === undefined ? others : { ...others, [name]: value },
+  }));
+  const { engine } = currentWorkspace();
+  const pending = unwritten;
+  const wasQueued = pending.get(name)?.isQueued;
+  pending.set(name, { value, isQueued: true });
+  if (wasQueued) return writing;
+
+  return (writing = writing.then(async () => {
+    const next = pending.get(name)!;
+    next.isQueued = false;
+    try {
+      await engine.keep(name, next.value);
+      if (pending.get(name) === next) pending.delete(name);
+      if (useKeptStore.getState().isFull && !pending.size) useKeptStore.setState({ isFull: false });
+    } catch (error) {
+      if (error instanceof Refusal && error.problem.code === 'storage_full')
+        useKeptStore.setState({ isFull: true });
+    }
+  }));
+}
+
+type SetKept<Value> = (next: Value | undefined | ((current: Value | undefined) => Value | undefined)) => void;
+
+/** Like `useState`, but kept under `name`. Set `undefined` once the input is saved or discarded. */
+export function useKept<Value>(name: string): [Value | undefined, SetKept<Value>] {
+  const value = useKeptStore(({ values }) => values[name] as Value | undefined);
+  return [value, (next) => void keep(name, next instanceof Function ? next(readKept<Value>(name)) : next)];
+}
+
+/** Reads storage anew, in turn with the writes. What was entered meanwhile stays. */
+export function reloadKept(): Promise<void> {
+  const { workspace } = useSession.getState();
+  return (writing = writing.then(async () => {
+    const stored = await workspace?.engine
+      .listKept<unknown>('')
+      .catch((error) => void console.warn('Could not read the unfinished input', error));
+    if (!workspace || useSession.getState().workspace !== workspace) return;
+    for (const [name, { value }] of unwritten) {
+      if (value === undefined) stored?.delete(name);
+      else stored?.set(name, value);
+    }
+    useKeptStore.setState({ loaded: true, ...(stored && { values: Object.fromEntries(stored) }) });
+  }));
+}
+
+/** Resolves when all that was asked of the store so far is done, its first reading included. */
+export const keptSettled = () => writing;
+
+followWorkspace(() => {
+  void reloadKept();
+  return () => {
+    unwritten = new Map();
+    useKeptStore.setState(empty, true);
+  };
+});
+
+// Another tab may have added to the input, or finished it.
+AppState.addEventListener('change', (state) => state === 'active' && void reloadKept());

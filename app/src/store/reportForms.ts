@@ -14,6 +14,7 @@ import { coalesce } from '@incident/core/sync/device/turns';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { takePendingPhotos } from '../device/photos';
+import { keep, keptNames, keptSettled, readKept, reloadKept, useKept, useKeptStore } from './kept';
 import { dropFile } from './media';
 import { keepPhotos, photosSettled } from './photos';
 import { currentRecords, save, useRecords } from './records';
@@ -24,31 +25,31 @@ import type { Workspace } from './workspace';
 type HeldForm = ReportForm & { ended?: boolean };
 
 interface ReportForms {
-  /** The open form and the unfinished ones, by incident id. */
+  /** The forms whose screen is open, by incident id. Those with work in them are in the kept store too. */
   forms: Record<string, HeldForm>;
+  /** The unfinished forms of an earlier run are known. */
   loaded: boolean;
-  lastSiteId?: string;
-  /** The last attempt to store a form failed. */
-  notKept: boolean;
 }
 
 const FORM = 'reportForm/';
 const LAST_SITE = 'lastSite';
-const empty: ReportForms = { forms: {}, loaded: false, notKept: false };
+const empty: ReportForms = { forms: {}, loaded: false };
 
 export const useReportForms = create<ReportForms>(() => empty);
+export const useLastSiteId = () => useKept<string>(LAST_SITE)[0];
 
-const held = (id: string): HeldForm | undefined => useReportForms.getState().forms[id];
+const keptForms = () => keptNames(FORM).map((name) => readKept<ReportForm>(name)!);
+const held = (id: string): HeldForm | undefined => useReportForms.getState().forms[id] ?? readKept(FORM + id);
 const hold = (form: HeldForm) =>
   useReportForms.setState(({ forms }) => ({ forms: { ...forms, [form.incidentId]: form } }));
-const isWorthStoring = (form: HeldForm | undefined) =>
-  !!form && !form.ended && (hasWork(form) || !!form.picking);
+const isWorthStoring = (form: HeldForm) => !form.ended && (hasWork(form) || !!form.picking);
 
 /** A kill between saving and clearing up, or another tab, may leave a form whose work is already saved. */
 function isUnfinished(form: HeldForm): boolean {
   if (form.ended || !hasWork(form)) return false;
   const incident = currentRecords().get('incident', form.incidentId);
-  return !incident || (!!form.original && hasWork({ ...form, original: formOf(incident).values }));
+  if (!form.original) return !incident;
+  return !!incident && hasWork({ ...form, original: formOf(incident).values });
 }
 
 export function unfinishedForm(id: string | undefined): ReportForm | undefined {
@@ -56,9 +57,11 @@ export function unfinishedForm(id: string | undefined): ReportForm | undefined {
   return form && isUnfinished(form) ? form : undefined;
 }
 
+export const unfinishedForms = (): ReportForm[] => keptForms().filter(isUnfinished);
+
 export function useUnfinishedForms(): ReportForm[] {
   useRecords('incident');
-  return useReportForms(useShallow(({ forms }) => Object.values(forms).filter(isUnfinished)));
+  return useKeptStore(useShallow(unfinishedForms));
 }
 
 /** The form as its screen shows it. Its end changes nothing there, and so draws nothing. */
@@ -71,43 +74,28 @@ export function useOpenForm(first: ReportForm): ReportForm {
   );
 }
 
-let writing: Promise<void> = Promise.resolve();
-const toWrite = new Map<string, { engine: Workspace['engine']; form: ReportForm | undefined }>();
-
-/**
- * Stores at once, with no timer for a kill to beat. Keystrokes that come during a write share the next one,
- * and the last state always wins, so a slow write cannot bring a saved form back.
- */
-function store(form: HeldForm): Promise<void> {
-  const id = form.incidentId;
-  const isQueued = toWrite.has(id);
-  toWrite.set(id, { engine: currentWorkspace().engine, form: isWorthStoring(form) ? form : undefined });
-  if (isQueued) return writing;
-  return (writing = writing.then(async () => {
-    const next = toWrite.get(id);
-    toWrite.delete(id);
-    try {
-      await next?.engine.keep(FORM + id, next.form);
-      if (useReportForms.getState().notKept) useReportForms.setState({ notKept: false });
-    } catch (error) {
-      if (error instanceof Refusal && error.problem.code === 'storage_full')
-        useReportForms.setState({ notKept: true });
-    }
-  }));
-}
-
 function update(id: string, step: (form: HeldForm) => HeldForm): Promise<void> {
   const before = held(id);
-  if (!before || before.ended) return writing;
+  if (!before || before.ended) return keptSettled();
   const after = step(withClock(before, Date.now()));
-  hold(after);
-  return isWorthStoring(before) || isWorthStoring(after) ? store(after) : writing;
+  if (id in useReportForms.getState().forms) hold(after);
+  return keep(FORM + id, isWorthStoring(after) ? after : undefined);
 }
 
 export const openForm = (form: ReportForm) => hold(unfinishedForm(form.incidentId) ?? form);
 
+/** The forms that another workspace has stored. */
+export const reportFormsIn = async (engine: Workspace['engine']): Promise<ReportForm[]> => [
+  ...(await engine.listKept<ReportForm>(FORM)).values(),
+];
+
+/** Takes over a form from another workspace. Throws a `Refusal` if it could not be stored. */
+export async function adoptForm(form: ReportForm): Promise<void> {
+  await currentWorkspace().engine.keep(FORM + form.incidentId, form);
+  await reloadKept();
+}
+
 export function leaveForm(id: string): void {
-  if (unfinishedForm(id) || (held(id)?.picking && !held(id)?.ended)) return;
   useReportForms.setState(({ forms: { [id]: left, ...forms } }) => ({ forms }));
 }
 
@@ -137,8 +125,9 @@ export async function removePhotos(id: string, paths: readonly string[]): Promis
 const end = (id: string) => update(id, (form) => ({ ...form, ended: true }));
 
 export async function discardForm(id: string): Promise<void> {
+  const photoPaths = held(id)?.values.photoPaths ?? [];
   await end(id);
-  await dropUnsaved(id, held(id)?.values.photoPaths ?? []);
+  await dropUnsaved(id, photoPaths);
 }
 
 /** Resolves when the report is durable on the device. On a `Refusal` the form stays as it is. */
@@ -149,16 +138,11 @@ export async function submitForm(id: string, status?: IncidentStatus): Promise<v
   const records = currentRecords();
   if (form.original && !records.get('incident', id)) throw new Refusal('deleted');
 
-  const { lastSiteId } = useReportForms.getState();
-  const siteId = siteIdOf(form, records.list('site'), lastSiteId);
+  const siteId = siteIdOf(form, records.list('site'), readKept(LAST_SITE));
   await save(editOf(withValues(form, { siteId }), status));
 
   void end(id);
-  if (form.original || !siteId || siteId === lastSiteId) return;
-  useReportForms.setState({ lastSiteId: siteId });
-  currentWorkspace()
-    .engine.keep(LAST_SITE, siteId)
-    .catch((error) => console.warn('Could not remember the site', error));
+  if (!form.original && siteId) void keep(LAST_SITE, siteId);
 }
 
 /**
@@ -166,7 +150,7 @@ export async function submitForm(id: string, status?: IncidentStatus): Promise<v
  * end the whole app, or only its screens, so this runs at start and whenever Home is built anew.
  */
 export const attachPendingPhotos = coalesce(async () => {
-  for (const { incidentId: id, picking, values } of Object.values(useReportForms.getState().forms)) {
+  for (const { incidentId: id, picking, values } of keptForms()) {
     if (!picking) continue;
     const room = photoLimits.count - values.photoPaths.length;
     await keepPhotos(await takePendingPhotos(), room, (path) => addPhoto(id, path));
@@ -175,17 +159,17 @@ export const attachPendingPhotos = coalesce(async () => {
 });
 
 async function restore({ engine }: Workspace): Promise<void> {
-  const [stored, lastSiteId] = await Promise.all([
-    engine.listKept<ReportForm>(FORM),
-    engine.readKept<string>(LAST_SITE),
-  ]);
+  await keptSettled();
   if (currentWorkspace().engine !== engine) return;
-  const forms = [...stored.values()];
-  const byId = Object.fromEntries(forms.map((form) => [form.incidentId, form]));
-  useReportForms.setState((state) => ({ forms: { ...byId, ...state.forms }, lastSiteId, loaded: true }));
+  const forms = keptForms();
+  useReportForms.setState({ loaded: true });
 
   await attachPendingPhotos();
-  for (const { incidentId } of forms) if (!unfinishedForm(incidentId)) await end(incidentId);
+  for (const { incidentId: id, original } of forms) {
+    // After signing in again, the incident of an edit is still on its way.
+    const isAwaited = original && !currentRecords().get('incident', id);
+    if (!isAwaited && !unfinishedForm(id)) await end(id);
+  }
 }
 
 followWorkspace((workspace) => {

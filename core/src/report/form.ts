@@ -68,7 +68,7 @@ export function formOf(incident: Incident): ReportForm {
     incidentId: incident.id,
     values,
     original: values,
-    base: incident.version || undefined,
+    base: incident.version,
     time: 'picked',
     siteChosen: true,
     ...(position && { fix: { ...position, at: Date.parse(incident.occurredAt) }, happenedHere: true }),

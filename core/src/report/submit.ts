@@ -28,7 +28,7 @@ export function editOf(
     entity: 'incident',
     recordId: incidentId,
     fields,
-    ...(base && { base }),
+    ...(base !== undefined && { base }),
     ...(added.length > 0 && { add: { photoPaths: added } }),
     ...(removed.length > 0 && { remove: { photoPaths: removed } }),
     ...('occurredAt' in fields && { fromClock: time !== 'picked' }),

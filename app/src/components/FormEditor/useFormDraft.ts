@@ -1,10 +1,8 @@
 import type { FormDraft } from '@incident/core/forms/draft';
+import { problem } from '@incident/core/problems';
 import type { CustomForm } from '@incident/core/records/form';
-import { useEffect, useState } from 'react';
 import { useProblemText } from '../../i18n/useProblemText';
-import { keep, readKept } from '../../store/kept';
-
-const NAME = 'customFormDraft';
+import { useKept, useKeptStore } from '../../store/kept';
 
 /** `basedOn` is the id of the version that the admin started from. */
 type Kept = { draft: FormDraft; basedOn?: string };
@@ -12,30 +10,17 @@ type Kept = { draft: FormDraft; basedOn?: string };
 /** The unpublished edit, kept on this device. Without one, the draft is the published version. */
 export function useFormDraft(published: CustomForm | undefined) {
   const describe = useProblemText();
-  const [kept, setKept] = useState<Kept | undefined | 'loading'>('loading');
-  const [failure, setFailure] = useState<unknown>();
-
-  useEffect(() => {
-    readKept<Kept>(NAME).then(setKept, (cause: unknown) => {
-      setFailure(cause);
-      setKept(undefined);
-    });
-  }, []);
-
-  const edit = kept === 'loading' ? undefined : kept;
-  function store(next: Kept | undefined): void {
-    setKept(next);
-    keep(NAME, next).then(() => setFailure(undefined), setFailure);
-  }
-
+  const [edit, setEdit] = useKept<Kept>('customFormDraft');
+  const loaded = useKeptStore((state) => state.loaded);
+  const isFull = useKeptStore((state) => state.isFull);
   return {
-    loading: kept === 'loading',
+    loading: !loaded,
     draft: edit?.draft ?? published,
     isEdited: edit !== undefined,
     isOvertaken: edit !== undefined && edit.basedOn !== published?.id,
-    error: failure === undefined ? undefined : describe(failure),
+    error: edit && isFull ? describe(problem('storage_full')) : undefined,
     change: ({ name, sections }: FormDraft) =>
-      store({ draft: { name, sections }, basedOn: edit ? edit.basedOn : published?.id }),
-    discard: () => store(undefined),
+      setEdit({ draft: { name, sections }, basedOn: edit ? edit.basedOn : published?.id }),
+    discard: () => setEdit(undefined),
   };
 }

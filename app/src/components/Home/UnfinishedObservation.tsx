@@ -1,9 +1,10 @@
 import type { Observation } from '@incident/core/records/observation';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import type { RecordInput } from '@incident/core/sync/formEdits';
+import { useNavigation } from '@react-navigation/native';
+import { recordInputName } from '../../hooks/useRecordInput';
 import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
-import { readInput, type Input } from '../../store/recordForms';
+import { useKept } from '../../store/kept';
 import { useRecord } from '../../store/records';
 import { Notice } from '../Notice';
 
@@ -11,8 +12,7 @@ import { Notice } from '../Notice';
 export function UnfinishedObservation() {
   const t = useText(homeText);
   const navigation = useNavigation();
-  const [input, setInput] = useState<Input<Partial<Observation>>>();
-  useFocusEffect(useCallback(() => void readInput<Partial<Observation>>('observation').then(setInput), []));
+  const [input] = useKept<RecordInput<Partial<Observation>>>(recordInputName('observation'));
   const saved = useRecord('observation', input?.id);
   if (!input || saved) return null;
   return (

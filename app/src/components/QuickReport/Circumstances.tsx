@@ -17,7 +17,7 @@ import { circumstanceText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { changeForm, useReportForms } from '../../store/reportForms';
+import { changeForm, useLastSiteId } from '../../store/reportForms';
 import { colors, radius, size, space } from '../../theme';
 import { ChoiceChips } from '../ChoiceChips';
 import { OptionSheet } from '../OptionSheet';
@@ -41,7 +41,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
   const t = useText(circumstanceText);
   const format = useFormat();
   const sites = useRecords('site');
-  const lastSiteId = useReportForms((state) => state.lastSiteId);
+  const lastSiteId = useLastSiteId();
   const siteId = siteIdOf(form, sites, lastSiteId);
   const [openedAt] = useState(Date.now);
   const [sheet, setSheet] = useState<'time' | 'place' | 'site' | 'weather'>();

@@ -5,7 +5,7 @@ import { useWide } from '../../hooks/useWide';
 import { commonText } from '../../i18n/common';
 import { reportText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
-import { useReportForms } from '../../store/reportForms';
+import { useKeptStore } from '../../store/kept';
 import { size } from '../../theme';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -31,7 +31,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
   const t = useText(reportText);
   const common = useText(commonText);
   const wide = useWide();
-  const notKept = useReportForms((state) => state.notKept);
+  const notKept = useKeptStore((state) => state.isFull);
 
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);

@@ -1,0 +1,71 @@
+import type { Entity, RecordOf } from '@incident/core/records/kinds';
+import { editOfInput, enteredIn, withEntered, type RecordInput } from '@incident/core/sync/formEdits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { newId } from '../device/ids';
+import { useKept } from '../store/kept';
+import { currentRecords } from '../store/records';
+
+/** `subject` is the record being edited, or the incident that a new one is for. */
+export const recordInputName = (entity: Entity, subject = 'new') => `recordForm/${entity}/${subject}`;
+
+/**
+ * What is entered in the form of one record and not saved yet. Without `record` it is for a new one, which starts
+ * from `initial`. That is kept too, so a continued observation has the position where it was begun.
+ */
+export function useRecordInput<E extends Entity>(
+  entity: E,
+  record: RecordOf[E] | undefined,
+  initial: Partial<RecordOf[E]>,
+) {
+  type Values = Partial<RecordOf[E]>;
+  type Input = RecordInput<Values>;
+  const parentId = 'incidentId' in initial ? String(initial.incidentId) : undefined;
+  const name = recordInputName(entity, record?.id ?? parentId);
+  const [kept, setKept] = useKept<Input>(name);
+  const open = () => ({ id: record?.id ?? newId(), base: record?.version });
+  const [opened, setOpened] = useState(open);
+  const [isOwn, setIsOwn] = useState(false);
+  // What a form that is on its way out goes on showing.
+  const [ended, setEnded] = useState<Input>();
+
+  // A kill between saving and clearing up leaves the input of a record that exists.
+  const isSpent = (input: Input) =>
+    !record && input.id !== opened.id && !!currentRecords().get(entity, input.id);
+  const unsaved = (input: Input | undefined) => (input && !isSpent(input) ? input : undefined);
+  const blank: Input = { ...opened, found: {}, entered: {}, emptied: [], start: initial };
+  const valuesOf = (input: Input): Values => ({ ...(record ?? input.start), ...enteredIn(input) });
+  const input = ended ?? unsaved(kept) ?? blank;
+
+  // A position may come in after the first keystroke.
+  const start = JSON.stringify(initial);
+  const follow = useEffectEvent((json: string) => {
+    if (isOwn) setKept((current) => current && { ...current, start: JSON.parse(json) as Values });
+  });
+  useEffect(() => follow(start), [start]);
+
+  return {
+    id: input.id,
+    values: valuesOf(input),
+    isUnsaved: unsaved(kept) !== undefined,
+    isRestored: !isOwn && input !== blank,
+    edit: () => editOfInput(entity, record, input),
+    /** Takes the new values, or a function of the current ones for input that arrives in a burst. */
+    set(change: Values | ((current: Values) => Values)) {
+      if (ended) return;
+      setKept((current) => {
+        const before = unsaved(current) ?? blank;
+        if (before === blank) setIsOwn(true);
+        return withEntered(before, record, typeof change === 'function' ? change(valuesOf(before)) : change);
+      });
+    },
+    /** For input that is saved or discarded. */
+    end() {
+      setEnded(input);
+      setKept(undefined);
+    },
+    startOver() {
+      setOpened(open());
+      setKept(undefined);
+    },
+  };
+}
