@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { addAction, addWebhook, allowLoopback, daysFromToday, keyClient } from './outbound/setUp';
+import { codeAt } from './support/authenticator';
 import {
   Client,
   incidentFields,
@@ -30,7 +31,7 @@ const ourKey = ['key'] as const;
 /** The values of the route's parameters in order, and the rest of the request. */
 type Request = { params?: string[]; query?: string; body?: unknown };
 /** Makes a valid request, and whatever it needs, afresh for each caller. */
-type Prepare = (admin: TestMember) => Request | Promise<Request>;
+type Prepare = (admin: TestMember, caller: Client) => Request | Promise<Request>;
 type Entry = [allowed: readonly Caller[], prepare?: Prepare];
 
 const naming =
@@ -102,6 +103,18 @@ const table: Record<string, Entry> = {
   'POST /auth/reset-password': [everyone, resetByLink],
   'POST /me/password': [signedIn, sending({ currentPassword: testPassword, password: testPassword })],
   'POST /members/:uid/reset-link': [ourAdmin, naming(colleague)],
+  'POST /me/two-factor': [signedIn, sending({ password: testPassword })],
+  'POST /me/two-factor/confirm': [
+    signedIn,
+    async (_admin, caller) => {
+      const { body } = await caller.request<{ key?: string }>('POST', '/me/two-factor', {
+        password: testPassword,
+      });
+      return { body: { code: body.key && codeAt(body.key, Date.now()) } };
+    },
+  ],
+  'POST /me/two-factor/off': [signedIn, sending({ password: testPassword })],
+  'DELETE /members/:uid/two-factor': [ourAdmin, naming(colleague)],
   'POST /auth/logout': [signedIn],
   'GET /me': [signedIn],
   'DELETE /me': [signedIn, async (admin) => (await admin.invite('admin')) && {}],
@@ -201,7 +214,7 @@ const table: Record<string, Entry> = {
 };
 
 /** These end a sign-in or an account, so they get a cast of their own. */
-const usesUpCaller = ['POST /auth/logout', 'DELETE /me'];
+const usesUpCaller = ['POST /auth/logout', 'DELETE /me', 'POST /me/two-factor/confirm'];
 /** The files of the web app and of the API's reference, which are the same for everyone. */
 const isStatic = (url: string) => url === '/*' || /^\/docs(\/|$)/.test(url);
 
@@ -232,7 +245,7 @@ describe('access', () => {
     const takesKey = allowed.includes('key');
     // The admin goes last, since preparing needs their sign-in.
     for (const caller of callers) {
-      const { params = [], query = '', body } = (await prepare?.(cast.admin)) ?? {};
+      const { params = [], query = '', body } = (await prepare?.(cast.admin, cast[caller])) ?? {};
       const path = pattern.replace(/:\w+/g, () => params.shift()!);
       const { status } = await cast[caller].request(method, `${path}?${query}`, body);
       const isKnown = caller !== 'nobody' && takesKey === anyKey.some((key) => key === caller);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { Member } from '../records/member';
+import { maxSites, type Member } from '../records/member';
 import { roles, type Role } from '../rules/permissions';
 import { industries, type Organisation } from '../records/organisation';
-import { codePointCount, email, failWith, name, timeZone } from '../records/values';
+import { codePointCount, email, failWith, id, name, timeZone } from '../records/values';
 import { languages } from '../text/define';
 
 export const passwordLimits = { min: 8, max: 200 } as const;
@@ -23,17 +23,20 @@ export const givenPassword = z
 export const inviteCodeLength = 8;
 
 /** People copy codes with spaces, dashes and small letters. */
-export const inviteCode = z
-  .string()
-  .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
-  .check((payload) => {
-    if (!payload.value) failWith(payload, 'required');
-    else if (payload.value.length !== inviteCodeLength || /\W/.test(payload.value)) {
-      failWith(payload, 'invite_unknown');
-    }
-  });
+const typedCode = z.string().overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase());
 
-export const loginSchema = z.object({ email, password: givenPassword });
+/** From an authenticator app, or a recovery code. */
+export const givenCode = typedCode.max(100);
+
+export const inviteCode = typedCode.check((payload) => {
+  if (!payload.value) failWith(payload, 'required');
+  else if (payload.value.length !== inviteCodeLength || /\W/.test(payload.value)) {
+    failWith(payload, 'invite_unknown');
+  }
+});
+
+export const loginSchema = z.object({ email, password: givenPassword, code: givenCode.optional() });
+export type Login = z.output<typeof loginSchema>;
 
 export const newOrganisationSchema = z.object({
   name,
@@ -59,11 +62,18 @@ export interface SignedIn {
   organisation: Organisation;
 }
 
-export const newInviteSchema = z.object({ role: z.enum(roles) });
+const siteIds = z.array(id).max(maxSites).describe("A supervisor's sites.");
+
+export const newInviteSchema = z.object({ role: z.enum(roles), siteIds: siteIds.optional() });
+
+export const memberChangeSchema = z
+  .strictObject({ role: z.enum(roles), active: z.boolean(), siteIds })
+  .partial();
 
 export interface Invite {
   code: string;
   role: Role;
+  siteIds?: string[];
   expiresAt: string;
   /** Opens the app's registration with the code and the server's address filled in. */
   link: string;

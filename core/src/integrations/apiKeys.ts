@@ -6,6 +6,7 @@ export const newApiKeySchema = z.object({ label: name });
 export interface ApiKey {
   id: string;
   label: string;
+  authorUid: string;
   createdAt: string;
   lastUsedAt?: string;
 }

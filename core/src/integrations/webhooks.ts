@@ -33,6 +33,8 @@ export interface Webhook {
   event: WebhookTrigger;
   url: string;
   active: boolean;
+  /** Absent for one that release 0.1.0 stored. */
+  authorUid?: string;
   lastCalledAt?: string;
   lastStatus?: number;
   lastFailure?: CallFailure;

@@ -21,6 +21,36 @@ export const accountProblems = {
     nl: 'Dit e-mailadres en wachtwoord horen niet bij elkaar.',
   },
   wrong_password: { en: 'This is not your current password.', nl: 'Dit is niet je huidige wachtwoord.' },
+  common_password: {
+    en: 'Many people use this password, so it is easy to guess. Choose another, such as a few words.',
+    nl: 'Dit wachtwoord wordt veel gebruikt en is dus makkelijk te raden. Kies een ander, zoals een paar woorden.',
+  },
+  code_required: {
+    status: 401,
+    en: 'Enter the code from your authenticator app, or a recovery code.',
+    nl: 'Vul de code uit je authenticator-app in, of een herstelcode.',
+  },
+  wrong_code: {
+    status: 401,
+    en: 'This code is wrong, or has been used. Try the next one.',
+    nl: 'Deze code klopt niet of is al gebruikt. Probeer de volgende.',
+  },
+  two_factor_required: {
+    status: 403,
+    en: 'Your organisation requires two-factor sign-in for this. Set it up under Account in Settings.',
+    nl: 'Je organisatie vereist hiervoor tweestapsverificatie. Stel die in onder Account bij Instellingen.',
+  },
+  two_factor_stays: {
+    status: 409,
+    en: 'Your organisation requires two-factor sign-in for your role, so it stays on.',
+    nl: 'Je organisatie vereist tweestapsverificatie voor jouw rol, dus die blijft aan.',
+  },
+  two_factor_yourself_first: {
+    status: 409,
+    en: 'Set up two-factor sign-in for yourself first, under Account in Settings.',
+    nl: 'Stel eerst zelf tweestapsverificatie in, onder Account bij Instellingen.',
+  },
+  sites_need_supervisor: { en: 'Only a supervisor has sites.', nl: 'Alleen een uitvoerder heeft locaties.' },
   reset_link_invalid: {
     en: 'This link has expired or was already used. Ask for a new one.',
     nl: 'Deze link is verlopen of al gebruikt. Vraag een nieuwe aan.',

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { allowIf, can, roles, type Actor, type Role } from '../rules/permissions';
+import { allowIf, can, roles, scopesOf, type Actor, type Role } from '../rules/permissions';
 import { languages, type Language } from '../text/define';
 import { formerMemberLabel } from '../text/vocabulary';
 import { alertKinds, type AlertKind } from './alert';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind, Step } from './kind';
+import type { Organisation } from './organisation';
 import { email, id, name, text } from './values';
 
 /** A sync cursor names them, and travels in a URL. */
-const MAX_SITES = 50;
+export const maxSites = 50;
 
 /** Others get less than the member themself: see `redact`. */
 export interface Member extends BaseRecord {
@@ -21,6 +22,10 @@ export interface Member extends BaseRecord {
   role?: Role;
   /** A supervisor's sites. */
   siteIds?: string[];
+  /** Signs in with an authenticator app. */
+  twoFactor?: boolean;
+  /** Must set one up, and until then acts as a reporter and is told that role. The server derives it. */
+  awaitsTwoFactor?: boolean;
   language?: Language;
   pushToken?: string;
   /** The notifications that the member switched off. */
@@ -31,16 +36,47 @@ export function memberName(member: Member | undefined, language: Language): stri
   return member && !member.former ? member.name : formerMemberLabel[language];
 }
 
-export const actorOf = ({ uid, orgId, role = 'reporter', siteIds }: Member): Actor => ({
-  uid,
-  orgId,
-  role,
-  siteIds,
+const actingRole = ({ role, awaitsTwoFactor }: Member): Role =>
+  role && !awaitsTwoFactor ? role : 'reporter';
+
+export const actorOf = (member: Member): Actor => ({
+  uid: member.uid,
+  orgId: member.orgId,
+  role: actingRole(member),
+  siteIds: member.siteIds,
   via: 'app',
 });
 
+export const mustUseTwoFactor = (member: Member, organisation: Organisation | undefined): boolean =>
+  Boolean(organisation?.requireTwoFactor) && can(member, 'seeInjuries');
+
+export function markAwaitingTwoFactor(member: Member, organisation: Organisation | undefined): Member {
+  if (mustUseTwoFactor(member, organisation) && !member.twoFactor) member.awaitsTwoFactor = true;
+  else delete member.awaitsTwoFactor;
+  return member;
+}
+
+export const hasSites = (role: Role | undefined): boolean => scopesOf({ role }, 'see').includes('site');
+
+/** Sites end with the role, so that they do not come back unnoticed with it. */
+function decideSites({ authority, records, before, after }: Step<Member>): void {
+  const field = 'siteIds';
+  const added = after.siteIds?.filter((siteId) => !before?.siteIds?.includes(siteId)) ?? [];
+  if (!hasSites(after.role)) {
+    if (added.length) throw new Refusal('sites_need_supervisor', { field });
+    if (after.siteIds?.length) after.siteIds = [];
+  }
+  // A site may be deleted while an invite or an offline change names it.
+  if (
+    authority &&
+    added.some((siteId) => !records.get('site', siteId) && !authority.isDeleted('site', siteId))
+  )
+    throw new Refusal('unknown_site', { field });
+}
+
 const adminFields = ['role', 'active', 'siteIds'];
-const isActiveAdmin = (member: Member) => member.active && can(member, 'administer');
+export const isActiveAdmin = (member: Member | undefined): boolean =>
+  member !== undefined && member.active && can(member, 'administer');
 
 export const memberKind: Kind<Member> = {
   collection: 'members',
@@ -51,9 +87,9 @@ export const memberKind: Kind<Member> = {
     role: z.enum(roles),
     active: z.boolean(),
   },
-  trustedFields: { email, former: z.boolean() },
+  trustedFields: { email, former: z.boolean(), twoFactor: z.boolean() },
   lists: {
-    siteIds: { item: id, max: MAX_SITES },
+    siteIds: { item: id, max: maxSites },
     muted: { item: z.enum(alertKinds), max: alertKinds.length },
   },
   defaults: { name: '', active: true, language: 'en' },
@@ -72,9 +108,12 @@ export const memberKind: Kind<Member> = {
     );
   },
 
-  decide({ before, after, records }) {
+  decide(step) {
+    const { authority, before, after, records } = step;
     if (!after.name && !after.former) throw new Refusal('required', { field: 'name' });
-    if (!before || !isActiveAdmin(before) || isActiveAdmin(after)) return;
+    decideSites(step);
+    if (authority) markAwaitingTwoFactor(after, records.get('organisation', after.orgId));
+    if (!isActiveAdmin(before) || isActiveAdmin(after)) return;
     const others = records.list('member').filter((member) => member.active && member.uid !== after.uid);
     const isLastToLeave = after.former && !others.length;
     if (!isLastToLeave && !others.some(isActiveAdmin)) throw new Refusal('last_admin');
@@ -83,9 +122,9 @@ export const memberKind: Kind<Member> = {
   audience: 'everyone',
 
   redact(member, viewer) {
-    if (member.uid === viewer.uid) return member;
+    if (member.uid === viewer.uid) return { ...member, role: actingRole(member) };
     const { pushToken, muted, language, ...confidential } = member;
-    const { email, role, siteIds, ...forAll } = confidential;
+    const { email, role, siteIds, twoFactor, awaitsTwoFactor, ...forAll } = confidential;
     return can(viewer, 'seeConfidential') ? confidential : forAll;
   },
 };

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { Refusal } from '../problems';
 import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
+import { markAwaitingTwoFactor } from './member';
 import { name, timeZone } from './values';
 
 export const industries = ['construction', 'chemical', 'logistics', 'general'] as const;
@@ -22,6 +24,8 @@ export interface Organisation extends BaseRecord {
   departments: string[];
   /** Whether injury type and body part are recorded. Reporters do not receive it. */
   injuryDetails?: boolean;
+  /** Of everyone who sees injury data. */
+  requireTwoFactor?: boolean;
   /** Holds made-up data, and says so on screen. */
   demo?: boolean;
   createdAt: string;
@@ -36,6 +40,7 @@ export const organisationKind: Kind<Organisation> = {
     country: z.string().regex(/^[A-Z]{2}$/),
     standardProfile: z.enum(standardProfiles),
     injuryDetails: z.boolean(),
+    requireTwoFactor: z.boolean(),
   },
   trustedFields: { demo: z.boolean() },
   lists: { departments: { item: name, max: 500 } },
@@ -43,11 +48,21 @@ export const organisationKind: Kind<Organisation> = {
     standardProfile: 'confidential',
     departments: 'confidential',
     injuryDetails: 'confidential',
+    requireTwoFactor: 'confidential',
   },
   defaults: { timeZone: defaultTimeZone, country: 'NL', standardProfile: 'iso45001', injuryDetails: true },
   required: ['name', 'industry'],
   create: (_context, at) => ({ createdAt: at }),
   permit: ({ actor, before, after }) =>
     allowIf(after.id === actor.orgId && (before ? can(actor, 'administer') : actor.via === 'system')),
+  decide({ actor, authority, records, after, touched, alsoWrite }) {
+    const field = 'requireTwoFactor';
+    if (!touched.includes(field)) return;
+    if (after.requireTwoFactor && actor.via === 'app' && !records.get('member', actor.uid)?.twoFactor)
+      throw new Refusal('two_factor_yourself_first', { field });
+    if (!authority) return;
+    for (const member of records.list('member'))
+      alsoWrite('member', markAwaitingTwoFactor({ ...member }, after));
+  },
   audience: 'everyone',
 };

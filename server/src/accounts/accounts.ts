@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
+import type { Login, Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
 import { actorOf, type Member } from '@incident/core/records/member';
 import type { Actor, Role } from '@incident/core/rules/permissions';
@@ -9,17 +9,26 @@ import type { OrgWrite } from '../records/orgWrite';
 import { readOrganisation, requireRecord } from '../records/read';
 import { systemActor } from '../records/writer';
 import type { Services } from '../services';
-import { requireOpenInvite } from './invites';
-import { hashPassword, passwordMatches } from './secrets';
+import { removeAuthenticator, requireCode } from './authenticators';
+import { requireOpenInvite, sitesOf } from './invites';
+import { hashChosenPassword, passwordMatches } from './secrets';
 import { startSession } from './sessions';
 
+export async function accountOf(db: Db, member: Member): Promise<Omit<SignedIn, 'token'>> {
+  const actor = actorOf(member);
+  return {
+    member: viewOf(actor, 'member', member),
+    organisation: viewOf(actor, 'organisation', await readOrganisation(db, member.orgId)),
+  };
+}
+
 export async function signIn(db: Db, member: Member, now: number): Promise<SignedIn> {
-  const organisation = viewOf(actorOf(member), 'organisation', await readOrganisation(db, member.orgId));
-  return { token: await startSession(db, member, now), member, organisation };
+  return { token: await startSession(db, member, now), ...(await accountOf(db, member)) };
 }
 
 export type NewMember = Pick<Registration, 'email' | 'name' | 'language'> & {
   role: Role;
+  siteIds?: string[];
   passwordHash: string;
 };
 
@@ -47,11 +56,12 @@ export async function register(
 
   if (inviteCode) {
     const { org_id } = await requireOpenInvite(db, inviteCode, now());
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashChosenPassword(password);
     return writer.transact(org_id, async (write) => {
       // Again under the lock: two people may have typed the same code.
-      const { role } = await requireOpenInvite(write.db, inviteCode, write.now);
-      const joined = await addMember(write, { ...person, role, passwordHash });
+      const invite = await requireOpenInvite(write.db, inviteCode, write.now);
+      const rights = { role: invite.role, siteIds: sitesOf(invite) ?? [] };
+      const joined = await addMember(write, { ...person, ...rights, passwordHash });
       await write.db
         .updateTable('invites')
         .set({ used_by: joined.member.uid })
@@ -63,7 +73,7 @@ export async function register(
 
   if (!organisation) throw new Refusal('required', { field: 'organisation' });
   if (settings.NEW_ORGANISATIONS === 'closed') throw new Refusal('registration_closed');
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashChosenPassword(password);
   const orgId = randomUUID();
   return writer.found(orgId, async (write) => {
     await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
@@ -71,12 +81,14 @@ export async function register(
   });
 }
 
-export async function login({ db, now }: Services, email: string, password: string): Promise<SignedIn> {
+export async function login(services: Services, { email, password, code }: Login): Promise<SignedIn> {
+  const { db, now } = services;
   const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
   const matches = await passwordMatches(account?.password_hash, password);
   if (!account || !matches) throw new Refusal('wrong_credentials', { field: 'password' });
   const member = await requireRecord(db, account.org_id, 'member', account.uid);
   if (!member.active) throw new Refusal('deactivated');
+  if (member.twoFactor) await requireCode(services, member.uid, code);
   return signIn(db, member, now());
 }
 
@@ -86,13 +98,10 @@ export async function login({ db, now }: Services, email: string, password: stri
  */
 export function deleteAccount({ writer }: Services, { uid, orgId }: Actor): Promise<void> {
   return writer.transact(orgId, async (write) => {
-    const fields = { former: true, active: false, name: null, email: null, pushToken: null };
+    const fields = { former: true, active: false, name: null, email: null, pushToken: null, twoFactor: null };
     await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
     await write.forgetHistory('member', uid);
     await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
-    const members = await write.read((records) => records.list('member'));
-    // Nobody may join an organisation that has no admin left.
-    if (!members.some(({ active }) => active))
-      await write.db.deleteFrom('invites').where('org_id', '=', orgId).execute();
+    await removeAuthenticator(write.db, uid);
   });
 }

@@ -1,5 +1,4 @@
-import { loginSchema, registerSchema } from '@incident/core/accounts/protocol';
-import { roles } from '@incident/core/rules/permissions';
+import { loginSchema, memberChangeSchema, registerSchema } from '@incident/core/accounts/protocol';
 import { id } from '@incident/core/records/values';
 import { viewOf } from '@incident/core/rules/policy';
 import { DAY } from '@incident/core/time/calendar';
@@ -7,16 +6,16 @@ import { z } from 'zod';
 import type { Capability } from '../capability';
 import type { Api } from '../http/api';
 import type { PeriodicTask } from '../jobs/job';
-import type { Subscriber } from '../records/orgWrite';
-import { readOrganisation } from '../records/read';
 import type { Services } from '../services';
-import { deleteAccount, login, register } from './accounts';
+import { accountOf, deleteAccount, login, register } from './accounts';
 import { inviteRoutes } from './invites';
+import { endWhatTheyHeld } from './leaving';
 import { passwordRoutes } from './passwords';
-import { endLinksOnLeaving, resetMailJob } from './resetLinks';
-import { endAllSessions, endSession } from './sessions';
+import { resetMailJob } from './resetLinks';
+import { endSession } from './sessions';
 import { accountMigrations } from './tables';
 import { accountLimits, addressLimit, countAttempt, forgetAttempts } from './throttle';
+import { twoFactorRoutes } from './twoFactor';
 
 function accountRoutes(api: Api, services: Services) {
   const tags = ['Accounts'];
@@ -41,7 +40,7 @@ function accountRoutes(api: Api, services: Services) {
     async ({ body, ip }) => {
       const limits = accountLimits(body.email, ip);
       await countAttempt(services, [addressLimit(ip), ...limits]);
-      const signedIn = await login(services, body.email, body.password);
+      const signedIn = await login(services, body);
       await forgetAttempts(services, limits);
       return signedIn;
     },
@@ -56,10 +55,9 @@ function accountRoutes(api: Api, services: Services) {
     },
   );
 
-  api.get('/me', { config, schema: { tags, summary: 'Who is signed in' } }, async ({ actor, session }) => ({
-    member: session.member,
-    organisation: viewOf(actor, 'organisation', await readOrganisation(services.db, actor.orgId)),
-  }));
+  api.get('/me', { config, schema: { tags, summary: 'Who is signed in' } }, ({ session }) =>
+    accountOf(services.db, session.member),
+  );
 
   api.delete(
     '/me',
@@ -76,9 +74,9 @@ function accountRoutes(api: Api, services: Services) {
       config: { access: 'administer' },
       schema: {
         tags: ['Members'],
-        summary: "Change a member's role, or deactivate them",
+        summary: "Change a member's role or sites, or deactivate them",
         params: z.object({ uid: id }),
-        body: z.strictObject({ role: z.enum(roles).optional(), active: z.boolean().optional() }),
+        body: memberChangeSchema,
       },
     },
     async ({ actor, params, body }) => {
@@ -87,18 +85,6 @@ function accountRoutes(api: Api, services: Services) {
     },
   );
 }
-
-/**
- * A deactivated member's sessions are kept, so that their devices hear why they are refused and clear their copy.
- * They end on reactivation: a lost phone must not come back with the member.
- */
-const endSessionsOnReturn: Subscriber = async ({ db }, applied) => {
-  for (const write of applied.flatMap(({ writes }) => writes)) {
-    if (write.entity === 'member' && write.before?.active === false && write.after?.active) {
-      await endAllSessions(db, write.id);
-    }
-  }
-};
 
 const clearExpired: PeriodicTask = {
   name: 'clear expired sign-ins',
@@ -121,8 +107,9 @@ export const accounts: Capability = {
     accountRoutes(api, services);
     inviteRoutes(api, services);
     passwordRoutes(api, services);
+    twoFactorRoutes(api, services);
   },
-  subscribers: [endSessionsOnReturn, endLinksOnLeaving],
+  subscribers: [endWhatTheyHeld],
   jobs: [resetMailJob],
   periodic: [clearExpired],
 };

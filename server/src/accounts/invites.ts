@@ -1,18 +1,15 @@
-import { randomInt } from 'node:crypto';
 import { inviteCode, inviteCodeLength, newInviteSchema, type Invite } from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
+import { hasSites, isActiveAdmin, type Member } from '@incident/core/records/member';
+import { allowIf } from '@incident/core/rules/permissions';
 import { DAY } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import type { Db, Tables } from '../db/tables';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import { newCode } from './secrets';
 
 const lifetime = 14 * DAY;
-/** Without the characters that are mistaken for each other: 0 and O; 1, I and L. */
-const alphabet = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-const newCode = () =>
-  Array.from({ length: inviteCodeLength }, () => alphabet[randomInt(alphabet.length)]).join('');
 
 export const isLocalOnly = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
@@ -25,32 +22,55 @@ export async function requireOpenInvite(db: Db, code: string, now: number): Prom
   return invite;
 }
 
-export function inviteRoutes(api: Api, { db, now, publicUrl }: Services) {
+export const sitesOf = ({ site_ids }: Tables['invites']): string[] | undefined =>
+  site_ids ? JSON.parse(site_ids) : undefined;
+
+/** An invite whose maker is unknown may be theirs, so it ends too. */
+export async function endInvitesBy(db: Db, { uid, orgId }: Member) {
+  await db
+    .deleteFrom('invites')
+    .where('org_id', '=', orgId)
+    .where('used_by', 'is', null)
+    .where(({ eb, or }) => or([eb('made_by', '=', uid), eb('made_by', 'is', null)]))
+    .execute();
+}
+
+export function inviteRoutes(api: Api, { db, writer, now, publicUrl }: Services) {
   const config = { access: 'administer' } as const;
   const tags = ['Members'];
-  const describe = ({ code, role, expires_at, used_by }: Tables['invites']): Invite => ({
-    code,
-    role,
-    expiresAt: new Date(expires_at).toISOString(),
-    link: `${publicUrl()}/join?code=${code}`,
+  const describe = (invite: Tables['invites']): Invite => ({
+    code: invite.code,
+    role: invite.role,
+    siteIds: sitesOf(invite),
+    expiresAt: new Date(invite.expires_at).toISOString(),
+    link: `${publicUrl()}/join?code=${invite.code}`,
     localOnly: isLocalOnly(publicUrl()),
-    usedBy: used_by ?? undefined,
+    usedBy: invite.used_by ?? undefined,
   });
 
   api.post(
     '/invites',
     { config, schema: { tags, summary: 'Make an invite code for one person', body: newInviteSchema } },
-    async ({ actor, body }) => {
-      const invite = {
-        code: newCode(),
-        org_id: actor.orgId,
-        role: body.role,
-        expires_at: now() + lifetime,
-        used_by: null,
-      };
-      await db.insertInto('invites').values(invite).execute();
-      return describe(invite);
-    },
+    ({ actor, body: { role, siteIds = [] } }) =>
+      writer.transact(actor.orgId, async (write) => {
+        // Again under the lock, or an invite could outlive a deactivation that it raced.
+        allowIf(await write.read((records) => isActiveAdmin(records.get('member', actor.uid))));
+        const field = 'siteIds';
+        if (siteIds.length && !hasSites(role)) throw new Refusal('sites_need_supervisor', { field });
+        if (await write.read((records) => siteIds.some((siteId) => !records.get('site', siteId))))
+          throw new Refusal('unknown_site', { field });
+        const invite = {
+          code: newCode(inviteCodeLength),
+          org_id: actor.orgId,
+          role,
+          site_ids: siteIds.length ? JSON.stringify([...new Set(siteIds)]) : null,
+          made_by: actor.uid,
+          expires_at: write.now + lifetime,
+          used_by: null,
+        };
+        await write.db.insertInto('invites').values(invite).execute();
+        return describe(invite);
+      }),
   );
 
   api.get(

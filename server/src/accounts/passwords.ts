@@ -14,7 +14,7 @@ import { enqueue } from '../jobs/job';
 import { requireRecord } from '../records/read';
 import type { Services } from '../services';
 import { endResetLinks, findAccount, handOutResetLink, resetMailJob } from './resetLinks';
-import { hashPassword, hashToken, passwordMatches } from './secrets';
+import { hashChosenPassword, hashToken, passwordMatches } from './secrets';
 import { endAllSessions, endOtherSessions, type Session } from './sessions';
 import { accountLimits, addressLimit, countAttempt, forgetAttempts } from './throttle';
 
@@ -32,21 +32,22 @@ async function storePassword(db: Db, uid: string, passwordHash: string): Promise
   return email;
 }
 
-async function changePassword(
-  { db }: Services,
-  { actor, token }: Session,
-  current: string,
-  password: string,
-) {
-  const account = await db
+/** Asked of a signed-in member before they change how they sign in. */
+export async function requirePassword(services: Services, uid: string, password: string, field: string) {
+  const limits = [{ key: `password ${uid}`, max: 10 }];
+  await countAttempt(services, limits);
+  const account = await services.db
     .selectFrom('accounts')
     .select('password_hash')
-    .where('uid', '=', actor.uid)
+    .where('uid', '=', uid)
     .executeTakeFirst();
-  if (!(await passwordMatches(account?.password_hash, current))) {
-    throw new Refusal('wrong_password', { field: 'currentPassword' });
-  }
-  const passwordHash = await hashPassword(password);
+  if (!(await passwordMatches(account?.password_hash, password)))
+    throw new Refusal('wrong_password', { field });
+  await forgetAttempts(services, limits);
+}
+
+async function changePassword({ db }: Services, { actor, token }: Session, password: string) {
+  const passwordHash = await hashChosenPassword(password);
   await db.transaction().execute(async (transaction) => {
     await storePassword(transaction, actor.uid, passwordHash);
     await endOtherSessions(transaction, actor.uid, token);
@@ -54,7 +55,7 @@ async function changePassword(
 }
 
 async function resetPassword({ db, now }: Services, token: string, password: string): Promise<string> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashChosenPassword(password);
   return db.transaction().execute(async (transaction) => {
     // Deleting is the check, so of two uses at once only one succeeds.
     const { uid } = await transaction
@@ -86,10 +87,8 @@ export function passwordRoutes(api: Api, services: Services) {
       },
     },
     async ({ session, body }, reply) => {
-      const limits = [{ key: `password ${session.actor.uid}`, max: 10 }];
-      await countAttempt(services, limits);
-      await changePassword(services, session, body.currentPassword, body.password);
-      await forgetAttempts(services, limits);
+      await requirePassword(services, session.actor.uid, body.currentPassword, 'currentPassword');
+      await changePassword(services, session, body.password);
       return reply.code(204).send();
     },
   );

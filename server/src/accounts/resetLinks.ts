@@ -1,7 +1,6 @@
 import type { ResetLink } from '@incident/core/accounts/passwords';
 import { Refusal } from '@incident/core/problems';
 import type { Member } from '@incident/core/records/member';
-import { can } from '@incident/core/rules/permissions';
 import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import { DAY, HOUR } from '@incident/core/time/calendar';
@@ -9,7 +8,6 @@ import type { Db } from '../db/tables';
 import type { JobKind } from '../jobs/job';
 import { mailJob } from '../mail/mail';
 import { OperatorError } from '../operatorError';
-import type { Subscriber } from '../records/orgWrite';
 import { findRecord } from '../records/read';
 import type { Services } from '../services';
 import { isLocalOnly } from './invites';
@@ -51,12 +49,17 @@ export async function handOutResetLink(services: Services, member: Member, madeB
 export const findAccount = (db: Db, email: string) =>
   db.selectFrom('accounts').select(['uid', 'org_id']).where('email', '=', email).executeTakeFirst();
 
-/** For the operator's command line: the way back in for an only admin on a server without mail. */
-export async function resetLinkForEmail(services: Services, email: string): Promise<ResetLink> {
-  const account = await findAccount(services.db, email.trim().toLowerCase());
-  const member = account && (await findRecord(services.db, account.org_id, 'member', account.uid));
+/** For the operator's command line. */
+export async function memberWithEmail(db: Db, email: string): Promise<Member> {
+  const account = await findAccount(db, email.trim().toLowerCase());
+  const member = account && (await findRecord(db, account.org_id, 'member', account.uid));
   if (!member?.active) throw new OperatorError(`No active member has the address ${email}.`);
-  return handOutResetLink(services, member);
+  return member;
+}
+
+/** The way back in for an only admin on a server without mail. */
+export async function resetLinkForEmail(services: Services, email: string): Promise<ResetLink> {
+  return handOutResetLink(services, await memberWithEmail(services.db, email));
 }
 
 const text = defineText('resetMail', {
@@ -84,14 +87,6 @@ export const resetMailJob: JobKind<{ account?: { uid: string; org_id: string } }
   },
 };
 
-/** A link ends with its member's access, and with the rights of the admin who has seen it. */
-export const endLinksOnLeaving: Subscriber = async ({ db }, applied) => {
-  for (const write of applied.flatMap(({ writes }) => writes)) {
-    if (write.entity !== 'member' || !write.before || !write.after) continue;
-    const { before, after } = write;
-    if (!after.active) await endResetLinks(db, after.uid);
-    if (can(before, 'administer') && !(after.active && can(after, 'administer'))) {
-      await db.deleteFrom('reset_links').where('made_by', '=', after.uid).execute();
-    }
-  }
-};
+export async function endResetLinksBy(db: Db, adminUid: string) {
+  await db.deleteFrom('reset_links').where('made_by', '=', adminUid).execute();
+}

@@ -8,8 +8,10 @@ import { sql } from 'kysely';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
+import { findRecord } from '../records/read';
 import type { Services } from '../services';
-import { hashToken, newToken } from './secrets';
+import { hashToken } from './secrets';
+import { holderOf, newSessionToken } from './tokens';
 
 /** Counted from the last use, so a worker who reports twice a year is still signed in. */
 const lifetime = 365 * DAY;
@@ -23,7 +25,7 @@ export interface Session {
 }
 
 export async function startSession(db: Db, { uid, orgId }: Member, now: number): Promise<string> {
-  const token = newToken();
+  const token = await newSessionToken(db, { uid, orgId });
   await db
     .insertInto('sessions')
     .values({ token_hash: hashToken(token), uid, org_id: orgId, expires_at: now + lifetime })
@@ -76,11 +78,19 @@ export function sessionFinder(db: Db) {
   );
 }
 
+/** A device clears itself on `deactivated`, so it must hear that however its sign-in ended. */
+async function whyRefused(services: Services, token: string): Promise<Refusal> {
+  const holder = await holderOf(services, token);
+  const member = holder && (await findRecord(services.db, holder.orgId, 'member', holder.uid));
+  return new Refusal(member && !member.active ? 'deactivated' : 'unauthorized');
+}
+
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
-export async function requireSession({ db, sessions, now }: Services, token: string): Promise<Session> {
+export async function requireSession(services: Services, token: string): Promise<Session> {
+  const { db, sessions, now } = services;
   const tokenHash = hashToken(token);
   const row = await sessions.load(tokenHash);
-  if (!row?.data || row.expires_at <= now()) throw new Refusal('unauthorized');
+  if (!row?.data || row.expires_at <= now()) throw await whyRefused(services, token);
 
   const member: Member = JSON.parse(row.data);
   if (!member.active) throw new Refusal('deactivated');

@@ -81,6 +81,8 @@ export function enforceAccess(api: Api, services: Services) {
     request.session = await requireSession(services, token);
     request.actor = request.session.actor;
     if (access === 'member' || (access && can(request.actor, access))) return;
+    const { member } = request.session;
+    if (member.awaitsTwoFactor && access && can(member, access)) throw new Refusal('two_factor_required');
     // An incident that the caller may not see is not there, whatever they ask of it.
     if (url?.startsWith('/incidents/:id'))
       await requireVisible(services.db, request.actor, 'incident', (request.params as { id: string }).id);

@@ -44,6 +44,7 @@ export function keyRoutes(api: Api, { db, writer }: Services) {
     const items = rows.map((row): ApiKey => ({
       id: row.id,
       label: row.label,
+      authorUid: row.author_uid,
       createdAt: new Date(row.created_at).toISOString(),
       lastUsedAt: row.last_used_at ? new Date(row.last_used_at).toISOString() : undefined,
     }));

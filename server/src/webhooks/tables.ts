@@ -5,6 +5,7 @@ import type { Db } from '../db/tables';
 export interface WebhookRow {
   id: string;
   org_id: string;
+  author_uid: string | null;
   event: WebhookTrigger;
   url: string;
   /** In the clear, since every call is signed with it. */
@@ -40,5 +41,8 @@ export const webhookMigrations: Migrations = {
         .execute();
       await schema.createIndex('webhooks_org').on('webhooks').column('org_id').execute();
     },
+  },
+  '070-webhooks-author': {
+    up: ({ schema }: Db) => schema.alterTable('webhooks').addColumn('author_uid', 'text').execute(),
   },
 };

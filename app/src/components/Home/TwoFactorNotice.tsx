@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { twoFactorText } from '../../i18n/twoFactor';
+import { useText } from '../../i18n/useText';
+import { useMe } from '../../store/records';
+import { Notice } from '../Notice';
+
+export function TwoFactorNotice() {
+  const t = useText(twoFactorText);
+  const navigation = useNavigation();
+  if (!useMe().awaitsTwoFactor) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="shield-checkmark-outline"
+      title={t('awaited')}
+      text={t('awaitedEffect')}
+      onPress={() => navigation.navigate('Account')}
+    />
+  );
+}
