@@ -1,4 +1,6 @@
 import type { AddressInfo } from 'node:net';
+import { watchClock } from './clock/storedClock';
+import type { TimeSource } from './clock/timeSource';
 import type { Api } from './http/api';
 import { buildApi } from './http/buildApi';
 import { explainAs, OperatorError } from './operatorError';
@@ -35,8 +37,12 @@ async function listen(api: Api, { HOST, PORT }: Settings) {
   });
 }
 
-export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
-  const services = await openServices(settings, now);
+export async function startServer(
+  settings: Settings,
+  time?: TimeSource | (() => number),
+): Promise<RunningServer> {
+  const services = await openServices(settings, time);
+  const stopWatchingClock = await watchClock(services);
   try {
     const api = await buildApi(services);
     await listen(api, settings);
@@ -45,11 +51,12 @@ export async function startServer(settings: Settings, now?: () => number): Promi
     const close = async () => {
       // Long polls answer first, or closing would wait for them.
       services.commits.close();
-      await Promise.all([services.jobs.stop(), closeHttp(api)]);
+      await Promise.all([services.jobs.stop(), closeHttp(api), stopWatchingClock()]);
       await services.close();
     };
     return { url: urlOf(settings.HOST, services.port), api, services, close };
   } catch (error) {
+    await stopWatchingClock();
     await services.close();
     throw error;
   }

@@ -1,12 +1,17 @@
 import type { Logger } from 'pino';
 import { sessionFinder } from './accounts/sessions';
 import { capabilities } from './capabilities';
+import type { Clock } from './clock/clock';
+import { openClock } from './clock/storedClock';
+import { playedTime, systemTime, type TimeSource } from './clock/timeSource';
 import { openDatabase, readStoreInfo, type Migrations } from './db/open';
 import type { Db } from './db/tables';
 import type { FileStore } from './files/fileStore';
 import { openFiles } from './files/openFiles';
+import { Damage, isCorruption } from './integrity/damage';
 import { JobRunner } from './jobs/runner';
 import { createLog } from './log';
+import { reasonOf } from './operatorError';
 import { CommitWatcher } from './records/commitWatcher';
 import { Writer } from './records/writer';
 import type { Settings } from './settings';
@@ -23,7 +28,10 @@ export interface Services {
   sessions: ReturnType<typeof sessionFinder>;
   /** A random key made with the store, for signing what the server hands out. */
   secret: string;
-  /** The clock, in milliseconds. Tests bring their own. */
+  damage: Damage;
+  /** For deadlines and for deleting by age, which must bear a jump of the clock. */
+  clock: Clock;
+  /** What the clock says, in milliseconds. */
   now(): number;
   /** The base of links that are sent out, with no slash at the end. */
   publicUrl(): string;
@@ -40,11 +48,15 @@ export const urlOf = (host: string, port: number) =>
 /** Opens the store. Jobs run only after `jobs.start()`, so a command can use it beside a running server. */
 export async function openServices(
   settings: Settings,
-  now: () => number = () => Date.now(),
+  time: TimeSource | (() => number) = systemTime(),
 ): Promise<Services> {
   const log = createLog(settings);
   const files = await openFiles(settings);
-  const db = await openDatabase(settings, migrations, log);
+  const damage = new Damage(log);
+  const db = await openDatabase(settings, migrations, log, {
+    onError: (error) => isCorruption(error) && damage.report(reasonOf(error), 'database'),
+  });
+  const clock = await openClock(db, typeof time === 'function' ? playedTime(time) : time, log);
   const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST;
 
   const base = {
@@ -55,7 +67,9 @@ export async function openServices(
     commits: new CommitWatcher(db, log),
     sessions: sessionFinder(db),
     secret: await readStoreInfo(db, 'secret'),
-    now,
+    damage,
+    clock,
+    now: clock.now,
     port: settings.PORT,
     publicUrl: () => settings.PUBLIC_URL ?? urlOf(host, services.port),
     async close() {

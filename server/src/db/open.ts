@@ -49,17 +49,27 @@ async function refuseNewerStore(db: Db, known: Migrations) {
   }
 }
 
-/** Connects to PostgreSQL or the embedded store and brings it up to date. For `holdsLock`, see `lockFolder`. */
+export interface OpenOptions {
+  /** The caller has taken `lockFolder` itself. */
+  holdsLock?: boolean;
+  /** Sees the error of every query that fails. */
+  onError?(error: unknown): unknown;
+}
+
+/** Connects to PostgreSQL or the embedded store and brings it up to date. */
 export async function openDatabase(
   settings: Settings,
   migrations: Migrations,
   log: Logger,
-  { holdsLock = false } = {},
+  { holdsLock = false, onError }: OpenOptions = {},
 ): Promise<Db> {
   const dialect = settings.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(settings.DATABASE_URL, log)
     : (await import('./sqlite')).sqliteDialect(settings.DATA_DIR, holdsLock);
-  const db = new Kysely<Tables>({ dialect });
+  const db = new Kysely<Tables>({
+    dialect,
+    log: (event) => void (event.level === 'error' && onError?.(event.error)),
+  });
   const known = { '000-store': storeInfo, ...migrations };
   try {
     await refuseNewerStore(db, known);

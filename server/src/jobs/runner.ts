@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { DAY } from '@incident/core/time/calendar';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Services } from '../services';
@@ -9,6 +10,8 @@ const pollMilliseconds = 1000;
 const leaseMilliseconds = 15_000;
 const defaultConcurrency = 8;
 export const jobsPerLane = 8;
+/** No job is set further ahead than the next morning, so one that is off by more has met a jump of the clock. */
+const longestWait = 2 * DAY;
 
 type Place = Pick<JobRow, 'kind' | 'lane'>;
 
@@ -31,6 +34,7 @@ export class JobRunner {
   private timers: NodeJS.Timeout[] = [];
   private round: Promise<void> = Promise.resolve();
   private roundWaiting = false;
+  private recalledAt = -Infinity;
 
   constructor(
     private readonly services: Services,
@@ -77,11 +81,33 @@ export class JobRunner {
       .then(async () => {
         this.roundWaiting = false;
         if (this.stopping.signal.aborted) return;
+        await this.recallStranded();
         for (const task of this.tasks) await this.startIfDue(task);
         for (const kind of this.kinds) await this.startDueJobs(kind);
       })
       .catch(this.logFault);
     return this.round;
+  }
+
+  /** A job that a jump of the clock left far from its time runs now, and that attempt does not count. */
+  private async recallStranded() {
+    const now = this.services.now();
+    if (Math.abs(now - this.recalledAt) < longestWait / 2) return;
+    await this.services.db
+      .updateTable('jobs')
+      .set((eb) => ({
+        run_at: 0,
+        attempts: eb
+          .case()
+          .when('attempts', '>', 0)
+          .then(eb('attempts', '-', 1))
+          .else(eb.lit(0))
+          .end(),
+      }))
+      .where('run_at', '>', 0)
+      .where((eb) => eb.or([eb('run_at', '<', now - longestWait), eb('run_at', '>', now + longestWait)]))
+      .execute();
+    this.recalledAt = now;
   }
 
   private track(id: string, place: Place, work: Promise<void>) {
@@ -157,8 +183,9 @@ export class JobRunner {
   private async startIfDue(task: PeriodicTask) {
     const id = `periodic:${task.name}`;
     const now = this.services.now();
-    if (this.running.has(id) || now < (this.periodicDue.get(id) ?? 0)) return;
     const next = now + task.everySeconds * 1000;
+    const due = this.periodicDue.get(id) ?? 0;
+    if (this.running.has(id) || (now < due && due <= next)) return;
     this.periodicDue.set(id, next);
     const claimed = await this.services.db
       .insertInto('periodic_runs')

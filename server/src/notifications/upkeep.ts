@@ -66,7 +66,7 @@ function surplusOf(alerts: Alert[], now: number): Alert[] {
 export const pruneAlerts: PeriodicTask = {
   name: 'prune alerts',
   everySeconds: 3600,
-  async run({ db, writer, now }) {
+  async run({ db, writer, clock }) {
     for (const { id: orgId } of await db.selectFrom('organisations').select('id').execute()) {
       const rows = await db
         .selectFrom('records')
@@ -79,7 +79,7 @@ export const pruneAlerts: PeriodicTask = {
       const alerts = rows.flatMap(({ data }): Alert[] => (data ? [JSON.parse(data)] : []));
       // SQLite answers without yielding, and requests must get their turn between organisations.
       await setImmediate();
-      for (const ids of chunks(surplusOf(alerts, now()).map(({ id }) => id))) {
+      for (const ids of chunks(surplusOf(alerts, clock.earliest()).map(({ id }) => id))) {
         await writer.transact(orgId, (write) => remove(write, ids));
       }
     }

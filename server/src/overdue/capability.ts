@@ -1,5 +1,5 @@
 import { isOverdue } from '@incident/core/rules/status';
-import { addDays, dayIn, instantIn, type Day } from '@incident/core/time/calendar';
+import { addDays, DAY, dayIn, instantIn, type Day } from '@incident/core/time/calendar';
 import type { Capability } from '../capability';
 import { chunks } from '../db/chunks';
 import type { PeriodicTask } from '../jobs/job';
@@ -35,9 +35,17 @@ interface Backlog {
 }
 
 /** Looks at every action once a day, and in between only at those that were written since. */
-async function check({ db, writer, now }: Services, { orgId, seq, checkedSeq, checkedDay }: Backlog) {
+async function check({ db, writer, clock }: Services, { orgId, seq, checkedSeq, checkedDay }: Backlog) {
   const { timeZone } = await readOrganisation(db, orgId);
-  const today = dayIn(timeZone, now());
+  const today = dayIn(timeZone, clock.likely());
+  if (checkedDay && checkedDay > today) {
+    // The clock was ahead. What it announced too early must still be announced on its day.
+    await db
+      .deleteFrom('overdue_events')
+      .where('org_id', '=', orgId)
+      .where('due_date', '>', dayIn(timeZone, clock.latest()))
+      .execute();
+  }
   for await (const { records } of scanRecords(
     db,
     orgId,
@@ -60,6 +68,7 @@ export const findOverdueActions: PeriodicTask = {
   name: 'find overdue actions',
   everySeconds: 5,
   async run(services) {
+    const now = services.clock.likely();
     const backlogs = await services.db
       .selectFrom('organisations as org')
       .leftJoin('overdue_checks as checked', 'checked.org_id', 'org.id')
@@ -68,7 +77,8 @@ export const findOverdueActions: PeriodicTask = {
         eb.or([
           eb('checked.seq', 'is', null),
           eb('checked.seq', '!=', eb.ref('org.seq')),
-          eb('checked.day_ends_at', '<=', services.now()),
+          eb('checked.day_ends_at', '<=', now),
+          eb('checked.day_ends_at', '>', now + 2 * DAY),
         ]),
       )
       .execute();
