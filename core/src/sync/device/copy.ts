@@ -12,6 +12,8 @@ const HEAD = `${PREFIX}head`;
 /** Names the chunks that make up the copy. It is written last, so a kill leaves the copy as it was before. */
 interface Head {
   chunks: string[];
+  /** The kinds of record that the app knew when it pulled. It passed over all others. Absent in 0.1.0. */
+  kinds?: readonly string[];
   cursor?: string;
   epoch?: string;
   pulled?: Watermark;
@@ -43,9 +45,13 @@ export class ServerCopy {
   pulled: Watermark | undefined;
   /** The same, for what storage holds. */
   stored: Watermark | undefined;
+  /** Goes up whenever records may have gone: the server says so, or the copy is replaced. */
+  losses = 0;
 
   /** During a pull from the start: the records held from before, which go unless the server sends them again. */
   private unconfirmed = new Map<string, RecordKey>();
+  /** False when those records are known to be of the current epoch, and are only being pulled again. */
+  private mayBeRestored = false;
   private chunks = new Set<Chunk>();
   private chunkOf = perEntity(() => new Map<string, Chunk>());
   private unplaced = perEntity(() => new Set<string>());
@@ -59,7 +65,7 @@ export class ServerCopy {
     private readonly newId: () => string,
   ) {}
 
-  /** A copy that cannot be read whole loses its cursor, so that everything is pulled again. */
+  /** A copy that cannot be read whole, or lacks a kind, loses its cursor, so that everything is pulled again. */
   async load(): Promise<void> {
     const values = await this.storage.read(PREFIX).catch(() => undefined);
     const storedHead = values ? values.get(HEAD) : await this.storage.get(HEAD).catch(() => undefined);
@@ -71,13 +77,14 @@ export class ServerCopy {
     this.unplaced = perEntity(() => new Set());
     this.unconfirmed.clear();
     this.chunks.clear();
+    this.losses++;
     this.cursor = this.epoch = this.pulled = this.stored = undefined;
     if (!storedHead) return;
     try {
       const head = JSON.parse(storedHead) as Head;
       this.epoch = head.epoch;
       for (const key of head.chunks) this.readChunk(key, values?.get(key) ?? '');
-      this.cursor = head.cursor;
+      if (entities.every((entity) => head.kinds?.includes(entity))) this.cursor = head.cursor;
       this.pulled = this.stored = head.pulled;
     } catch {
       this.cursor = undefined;
@@ -106,7 +113,7 @@ export class ServerCopy {
   }
 
   isUnconfirmed(entity: Entity, id: string): boolean {
-    return this.unconfirmed.size > 0 && this.unconfirmed.has(entity + id);
+    return this.mayBeRestored && this.unconfirmed.size > 0 && this.unconfirmed.has(entity + id);
   }
 
   put(entity: Entity, record: AnyRecord): void {
@@ -130,6 +137,8 @@ export class ServerCopy {
   /** Takes in one page of a pull, and returns the records that it touched. */
   receive(page: PullReply): RecordKey[] {
     if (page.reset || this.cursor === undefined) {
+      this.losses++;
+      this.mayBeRestored = page.pulled.epoch !== this.pulled?.epoch;
       this.pulled = undefined;
       for (const entity of entities)
         for (const id of this.records[entity].keys()) this.unconfirmed.set(entity + id, [entity, id]);
@@ -139,6 +148,7 @@ export class ServerCopy {
       this.remove(...key);
       touched.push(key);
     };
+    this.losses += page.removed.length;
     for (const { entity, id } of page.removed) if (this.records[entity]?.has(id)) drop([entity, id]);
     for (const entity of entities) {
       for (const record of page.records[kinds[entity].collection] ?? []) {
@@ -167,7 +177,7 @@ export class ServerCopy {
       // A replacement that is cut short starts again: which records were still unconfirmed is not stored.
       const cursor = this.unconfirmed.size ? undefined : this.cursor;
       try {
-        if (!(await this.commit(written, { chunks, cursor, epoch, pulled }))) return false;
+        if (!(await this.commit(written, { chunks, kinds: entities, cursor, epoch, pulled }))) return false;
         this.stored = pulled;
       } catch {
         // Storage is full. The copy lives on in memory; the stored one stays whole, though older.
@@ -180,9 +190,10 @@ export class ServerCopy {
 
   private async commit(written: StorageWrite[], head: Head): Promise<boolean> {
     const value = JSON.stringify(head);
-    if (value === this.storedHead) return true;
     const kept = new Set(head.chunks);
     const removed = this.storedKeys.filter((key) => !kept.has(key)).map((key): StorageWrite => [key, null]);
+    // A kill may have left old chunks behind a head that is up to date.
+    if (value === this.storedHead && !removed.length) return true;
     const guard = { key: HEAD, value: this.storedHead };
     if (!(await this.storage.write([...written, [HEAD, value], ...removed], guard))) return false;
     this.storedHead = value;
