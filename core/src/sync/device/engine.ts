@@ -7,7 +7,16 @@ import type { Edit } from '../protocol';
 import { Connection, needsSignIn } from './connection';
 import { ServerCopy } from './copy';
 import { Editor } from './editor';
-import { clearAllButUnsent, forgetOldWork, KEPT, makingRoom } from './housekeeping';
+import type { QueueEntry } from './entry';
+import { Forgetter } from './forgetter';
+import {
+  clearAllButUnsent,
+  forgetOldWork,
+  KEPT,
+  makingRoom,
+  removeAllKept,
+  removeUnheld,
+} from './housekeeping';
 import type { Parts } from './parts';
 import type { DevicePorts } from './ports';
 import { Puller } from './puller';
@@ -47,12 +56,14 @@ export class SyncEngine {
   readonly status: StatusBoard;
 
   private readonly editor: Editor;
+  private readonly forgetter: Forgetter;
   private readonly puller: Puller;
   private readonly pusher: Pusher;
   private readonly uploader: Uploader;
   private readonly push = coalesce(() => this.pusher.run());
   private readonly pull = coalesce(() => this.puller.run());
   private readonly upload = coalesce(() => this.uploader.run());
+  private readonly forget = coalesce(() => this.forgetter.run());
   private readonly running = new Set<Promise<unknown>>();
   private syncs = 0;
   private tidiedAt = -Infinity;
@@ -60,10 +71,12 @@ export class SyncEngine {
   private constructor(
     private readonly parts: Parts,
     private readonly closing: AbortController,
+    uid: string,
   ) {
     this.records = parts.view;
     this.status = parts.board;
     this.editor = new Editor(parts);
+    this.forgetter = new Forgetter(parts, closing.signal, uid, (key) => this.editor.keep(key, null));
     this.puller = new Puller(parts);
     this.pusher = new Pusher(parts);
     this.uploader = new Uploader(parts);
@@ -87,7 +100,7 @@ export class SyncEngine {
     board.post({ complete: copy.pulled !== undefined, lastSuccessAt });
     const closing = new AbortController();
     const connection = new Connection(ports.transport, closing.signal);
-    return new SyncEngine({ ports, deviceId, connection, copy, queue, view, board }, closing);
+    return new SyncEngine({ ports, deviceId, connection, copy, queue, view, board }, closing, member.uid);
   }
 
   /** Why `save` would refuse the edit, if it would. */
@@ -105,9 +118,33 @@ export class SyncEngine {
     return this.track(() => this.editor.retry(key, corrections));
   }
 
+  /** Reopens a closed incident, and offers again all that was refused because it was closed. */
+  reopenAndRetry(incidentId: string): Promise<void> {
+    return this.track(() => this.editor.reopenAndRetry(incidentId));
+  }
+
   /** Gives up a refused change or file. A refused new record takes its edits and children with it. */
   discard(key: string): Promise<void> {
-    return this.track(() => this.editor.discard(key));
+    return this.track(async () => {
+      const { queue } = this.parts;
+      const files = queue.entries.flatMap((entry) => entry.files ?? []);
+      await this.editor.discard(key);
+      await removeUnheld(files, this.parts);
+    });
+  }
+
+  /** Queues changes that were saved outside this account, as they are. Their files must be here already. */
+  adopt(entries: readonly QueueEntry[]): Promise<void> {
+    return this.track(async () => {
+      const { queue, view, board } = this.parts;
+      for (const entry of entries) {
+        if (queue.entries.some(({ change }) => change.id === entry.change.id)) continue;
+        const adopted = { ...entry, key: queue.nextKey(entry.change.id) };
+        await queue.append(adopted);
+        view.add(adopted);
+      }
+      board.post();
+    });
   }
 
   /** Small values that screens keep for this account. Files whose ids they mention are kept too. */
@@ -119,6 +156,11 @@ export class SyncEngine {
   async listKept<Value>(prefix: string): Promise<Map<string, Value>> {
     const stored = await this.parts.ports.storage.read(KEPT + prefix);
     return new Map([...stored].map(([key, json]) => [key.slice(KEPT.length), JSON.parse(json) as Value]));
+  }
+
+  /** Tells which kept values are about to go with their record, so that no screen stores them again. */
+  onForgotten(listener: (names: string[]) => void): () => void {
+    return this.forgetter.subscribe(listener);
   }
 
   /** `undefined` removes the value. */
@@ -156,6 +198,7 @@ export class SyncEngine {
       await this.pull();
     }
     onTextSynced?.();
+    await this.forget();
     if (!this.uploader.hasWork) return;
     await this.upload();
     await this.puller.retire();
@@ -166,6 +209,7 @@ export class SyncEngine {
     let hasNews = false;
     const succeeded = await this.attempt(async () => {
       hasNews = await this.puller.listen(signal);
+      if (this.forgetter.isDue) await this.forget();
       this.status.post({ lastSuccessAt: this.parts.ports.now() });
     }, signal);
     if (!succeeded) return 'failed';
@@ -225,9 +269,11 @@ export class SyncEngine {
   /**
    * For signing out: closes, and removes from the device all but the work that has not been sent. A restore
    * ends every sign-in, so after one has `lapsed` the log may hold the only copy of what was sent, and stays.
+   * A member who was `deactivated` loses their unfinished input too.
    */
-  async closeAndClear({ lapsed = false } = {}): Promise<void> {
+  async closeAndClear({ lapsed = false, deactivated = false } = {}): Promise<void> {
     await this.close();
+    if (deactivated) await removeAllKept(this.parts);
     await (lapsed ? this.parts.copy.giveUpStorage() : clearAllButUnsent(this.parts));
   }
 }

@@ -51,7 +51,9 @@ export const hasUnsentFiles = (entry: QueueEntry) => Boolean(entry.unsentFiles?.
 export const isUnsent = (entry: QueueEntry) => !entry.pushed || hasUnsentFiles(entry);
 
 /** Bookkeeping that the user did not write: it is not counted as their work, and a refusal needs no answer. */
-export function isBookkeeping({ change }: QueueEntry): boolean {
+export function isBookkeeping({ change, awaits }: QueueEntry): boolean {
+  // After a restore: a deletion that waits in case another device brings the record back.
+  if (awaits && change.op === 'delete') return true;
   return change.entity === 'alert' || (change.entity === 'message' && change.fields?.note !== undefined);
 }
 

@@ -20,16 +20,27 @@ export function makingRoom(storage: DeviceStorage, copy: ServerCopy): DeviceStor
   };
 }
 
-/** Removes the device's own files that are older than `time`, unless a change or an unfinished form holds them. */
-async function removeFilesBefore(time: number, { ports, queue }: Parts): Promise<void> {
-  const old = (await ports.files.list()).filter(({ storedAt }) => storedAt < time);
-  if (!old.length) return;
+/** The ids of records and files that a stored key or value names. */
+export const idsIn = (text: string): string[] =>
+  text.match(/[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi) ?? [];
+
+/** Removes these of the device's own files, unless a change or an unfinished form holds them. */
+export async function removeUnheld(ids: readonly string[], { ports, queue }: Parts): Promise<void> {
+  if (!ids.length) return;
   // Read in the order in which a file moves on, so that it is not missed on its way. Storage, not memory,
   // knows the work of other tabs.
   const holders: string[] = [];
   for (const prefix of [KEPT, ...queue.prefixes])
     holders.push(...(await ports.storage.read(prefix)).values());
-  for (const { id } of old) if (!holders.some((value) => value.includes(id))) await ports.files.remove(id);
+  for (const id of ids) if (!holders.some((value) => value.includes(id))) await ports.files.remove(id);
+}
+
+async function removeFilesBefore(time: number, parts: Parts): Promise<void> {
+  const old = (await parts.ports.files.list()).filter(({ storedAt }) => storedAt < time);
+  await removeUnheld(
+    old.map(({ id }) => id),
+    parts,
+  );
 }
 
 export async function forgetOldWork(parts: Parts): Promise<void> {
@@ -44,6 +55,11 @@ export async function clearAllButUnsent(parts: Parts): Promise<void> {
   await parts.queue.retire((entry) => entry.pushed !== undefined && !entry.unsentFiles?.length);
   await parts.queue.forgetSentBefore(Infinity);
   await removeFilesBefore(Infinity, parts);
+}
+
+/** Unfinished input quotes the records that it is about. */
+export async function removeAllKept({ ports: { storage } }: Parts): Promise<void> {
+  await storage.write((await storage.keys(KEPT)).map((key) => [key, null]));
 }
 
 /** Removes the downloads of records that were deleted, or that the member may no longer see. */

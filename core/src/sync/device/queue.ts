@@ -120,6 +120,27 @@ export class Queue {
     return new Map([...stored].map(([key, json]) => [key, JSON.parse(json) as QueueEntry[]]));
   }
 
+  async logged(): Promise<QueueEntry[]> {
+    return [...(await this.inTurn(() => this.readLog())).values()].flat();
+  }
+
+  /** Replaces each entry of the queue and the log by what `revised` makes of it. Nothing removes it. */
+  revise(revised: (entry: QueueEntry) => QueueEntry | undefined): Promise<void> {
+    return this.inTurn(async () => {
+      const isChanged = (entry: QueueEntry) => revised(entry) !== entry;
+      const left = (entries: QueueEntry[]) => entries.flatMap((entry) => revised(entry) ?? []);
+      const changed = this.entries.filter(isChanged);
+      await this.write(
+        left(changed),
+        changed.filter((entry) => !revised(entry)),
+      );
+      const log = [...(await this.readLog())].filter(([, entries]) => entries.some(isChanged));
+      await this.ports.storage.write(
+        log.map(([key, entries]) => [key, entries.some(revised) ? JSON.stringify(left(entries)) : null]),
+      );
+    });
+  }
+
   /** Queues again, under their first ids, all changes that the server acknowledged in another epoch. */
   resendAllBut(epoch: string): Promise<void> {
     return this.inTurn(async () => {
