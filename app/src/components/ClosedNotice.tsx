@@ -1,3 +1,4 @@
+import { stepEdit } from '@incident/core/sync/steps';
 import { useAttempt } from '../hooks/useAttempt';
 import { formText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
@@ -8,9 +9,9 @@ import { Notice } from './Notice';
 export function ClosedNotice({ incidentId }: { incidentId: string }) {
   const t = useText(formText);
   const { run, error } = useAttempt();
-  if (useRecord('incident', incidentId)?.status !== 'closed') return null;
-  const reopen = () =>
-    run(() => save({ entity: 'incident', recordId: incidentId, fields: { status: 'investigating' } }));
+  const incident = useRecord('incident', incidentId);
+  if (incident?.status !== 'closed') return null;
+  const reopen = () => run(() => save(stepEdit(incident, 'investigating')));
   return (
     <Notice
       tone="warning"

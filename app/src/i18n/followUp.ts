@@ -38,9 +38,19 @@ export const actionText = defineText('actions', {
   reopen: { en: 'Open again', nl: 'Opnieuw openen' },
   reopenTitle: { en: 'Open this action again?', nl: 'Deze actie opnieuw openen?' },
   reopenHint: {
-    en: 'Its incident is closed, and will be reopened too.',
-    nl: 'Het incident is afgesloten en wordt dan ook heropend.',
+    en: 'Its incident is closed, and will be reopened too. The coordinators are told.',
+    nl: 'Het incident is afgesloten en wordt dan ook heropend. De coördinatoren krijgen bericht.',
   },
+  reopenUnseenHint: {
+    en: 'If its incident has been closed, that is reopened too, and the coordinators are told.',
+    nl: 'Is het incident al afgesloten, dan wordt het ook heropend en krijgen de coördinatoren bericht.',
+  },
+  addToClosedTitle: { en: 'Reopen the incident?', nl: 'Het incident heropenen?' },
+  addToClosedHint: {
+    en: 'This incident has been closed. Saving a new action reopens it, and the coordinators are told.',
+    nl: 'Dit incident is inmiddels afgesloten. Met een nieuwe actie heropen je het, en krijgen de coördinatoren bericht.',
+  },
+  addToClosed: { en: 'Save and reopen', nl: 'Opslaan en heropenen' },
   deleteTitle: { en: 'Delete this action?', nl: 'Deze actie verwijderen?' },
   deleteHint: {
     en: 'Its evidence goes too. This cannot be undone.',

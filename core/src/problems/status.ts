@@ -21,6 +21,11 @@ export const statusProblems = {
     en: 'The incident cannot go to this status from where it is now.',
     nl: 'Het incident kan vanuit de huidige status niet naar deze status.',
   },
+  step_outdated: {
+    status: 409,
+    en: 'A colleague changed the status before your step arrived, so it stays as they left it.',
+    nl: 'Een collega heeft de status gewijzigd voordat jouw stap binnenkwam. De status blijft daarom zoals die is.',
+  },
   actions_still_open_one: {
     status: 409,
     en: '{{count}} action still open',

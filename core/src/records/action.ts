@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
+import { actionMachine } from '../rules/machines';
 import { requireMembers } from '../rules/references';
 import { allowIf, can, type Verb } from '../rules/permissions';
-import { canEditAction, isOpenAction, requireNotClosed } from '../rules/status';
+import { canEditAction, canMoveAction, isOpenAction, requireNotClosed } from '../rules/status';
 import { derivedId } from '../sync/ids';
 import type { BaseRecord, Kind, Step } from './kind';
 import { day, description, id, photoList, title } from './values';
@@ -72,15 +73,15 @@ export const actionKind: Kind<Action> = {
   lists: { evidencePaths: photoList },
   defaults: { description: '', priority: 'medium', status: 'open' },
   required: ['title', 'ownerUid', 'dueDate'],
+  machine: actionMachine,
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
 
   permit({ actor, before, after, touched, incident }) {
     const onlyProgress = touched.every((field) => progressFields.includes(field));
     const may = (verb: Verb) => can(actor, verb, before ?? after, incident);
-    const verifies = after.status === 'verified' || before?.status === 'verified';
     if (!before || !onlyProgress) allowIf(canEditAction(actor, before ?? after, incident));
     if (touched.includes('evidencePaths')) allowIf(may('workOnAction'));
-    if (touched.includes('status')) allowIf(may('verifyAction') || (may('workOnAction') && !verifies));
+    if (touched.includes('status')) allowIf(canMoveAction(actor, before ?? after, after.status, incident));
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
     // Evidence may still arrive late, but removing it destroys the file that a verification or closure rests on.
     const dropsEvidence = before?.evidencePaths.some((path) => !after.evidencePaths.includes(path));

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { checkAnswers } from '../forms/checkAnswers';
 import { Refusal } from '../problems';
 import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../rules/incidentEdits';
+import { incidentMachine } from '../rules/machines';
 import { requireMembers, requireSite } from '../rules/references';
 import { allowIf, can } from '../rules/permissions';
-import { canDeleteIncident, stepStatus } from '../rules/status';
+import { canDeleteIncident, requireClosable } from '../rules/status';
 import { correctOccurredAt, instantAt } from '../sync/clock';
 import type { Answers, BaseRecord, Kind, Step } from './kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
@@ -73,11 +74,14 @@ export interface Incident extends BaseRecord {
 function decideStatus({ actor, at, before, after, records }: Step<Incident>): void {
   // History comes in as it stood: the status flow does not apply to it.
   if (!before && actor.via === 'import') return;
-  const from = before?.status ?? 'draft';
-  if (after.status === from) return;
-  after.status = stepStatus(from, after, before ? records.children('action', after.id) : []);
-  if (after.status === 'closed') after.closedAt = at;
-  else delete after.closedAt;
+  if (!before && after.status !== 'draft' && after.status !== 'reported') {
+    throw new Refusal('invalid_status', { field: 'status' });
+  }
+  if (after.status === before?.status) return;
+  if (after.status === 'closed') {
+    requireClosable(after, records.children('action', after.id));
+    after.closedAt = at;
+  } else delete after.closedAt;
 }
 
 export const incidentKind: Kind<Incident> = {
@@ -113,6 +117,7 @@ export const incidentKind: Kind<Incident> = {
   guardedFields: { severity: 'investigate', reference: 'investigate', sharedWith: 'share' },
   defaults: { description: '', nearMiss: false, status: 'reported' },
   required: ['title', 'occurredAt'],
+  machine: incidentMachine,
 
   create: ({ actor, authority }, at) => ({
     reporterUid: actor.uid,

@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import type { ProblemCode } from '../problems';
+import type { Machine } from '../rules/machines';
 import type { Actor, Verb, Viewer } from '../rules/permissions';
 import type { Stamps } from '../sync/conflicts';
-import type { Change } from '../sync/protocol';
+import type { Change, Overwritten } from '../sync/protocol';
 import type { Incident } from './incident';
 import type { Entity, RecordOf } from './kinds';
 
@@ -34,6 +35,8 @@ export interface Authority {
   nextNumber: number;
   isDeleted(entity: Entity, id: string): boolean;
   stampsOf(entity: Entity, id: string): Stamps | undefined;
+  /** The conflicts that the actor's own changes to this record have met. */
+  conflictsMetOn(recordId: string): (Overwritten & { changeId: string })[];
 }
 
 export interface WriteContext {
@@ -96,6 +99,8 @@ export interface Kind<R extends BaseRecord> {
   sensitiveFields?: { [F in Field<R>]?: Sensitivity };
   /** Fields that take a verb of their own to change. */
   guardedFields?: { [F in Field<R>]?: Verb };
+  /** How `status` moves. It is then no value that the last writer sets, but a step that is judged. */
+  machine?: Machine;
   /** The fields that the server fills in on a new record. */
   create?(context: WriteContext, at: string, id: string): Partial<R>;
   /** Adjusts the incoming values (`null` clears) before they are compared with the record. */

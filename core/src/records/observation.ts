@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { requireSite } from '../rules/references';
 import { allowIf, can } from '../rules/permissions';
+import { derivedId } from '../sync/ids';
+import { lostValuesSchema, type KeepsLostValues } from '../sync/lostValues';
 import type { BaseRecord, Kind } from './kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
 
@@ -8,7 +10,7 @@ import { description, id, instant, latitude, longitude, photoList, text, textLim
 export const observationTypes = ['behaviour', 'inspection', 'unsafe_situation', 'deviation', 'lmra'] as const;
 export type ObservationType = (typeof observationTypes)[number];
 
-export interface Observation extends BaseRecord {
+export interface Observation extends BaseRecord, KeepsLostValues {
   type: ObservationType;
   title: string;
   description: string;
@@ -27,6 +29,10 @@ export interface Observation extends BaseRecord {
   updatedAt: string;
 }
 
+/** The same on every device, so that raising it twice gives one incident. It is another once that one is deleted. */
+export const idForRaising = ({ id, raisedIncidentId = '' }: Observation) =>
+  derivedId('raised', id, raisedIncidentId);
+
 export const observationKind: Kind<Observation> = {
   collection: 'observations',
   fields: {
@@ -38,6 +44,7 @@ export const observationKind: Kind<Observation> = {
     lng: longitude,
     address: text(textLimits.address),
     raisedIncidentId: id,
+    lostValues: lostValuesSchema,
   },
   trustedFields: {
     reference: text(textLimits.name),

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { allowIf, can } from '../rules/permissions';
+import { lostValuesSchema, type KeepsLostValues } from '../sync/lostValues';
 import type { BaseRecord, Kind } from './kind';
 import { latitude, longitude, name, text, textLimits } from './values';
 
 export const sevesoStatuses = ['no', 'lower', 'upper'] as const;
 
-export interface Site extends BaseRecord {
+export interface Site extends BaseRecord, KeepsLostValues {
   name: string;
   address?: string;
   lat?: number;
@@ -24,6 +25,7 @@ export const siteKind: Kind<Site> = {
     lng: longitude,
     seveso: z.enum(sevesoStatuses),
     archived: z.boolean(),
+    lostValues: lostValuesSchema,
   },
   required: ['name'],
   permit: ({ actor }) => allowIf(can(actor, 'administer')),

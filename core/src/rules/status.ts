@@ -1,6 +1,6 @@
 import { problem, Refusal, type Problem } from '../problems';
-import type { Action } from '../records/action';
-import type { Incident, IncidentStatus } from '../records/incident';
+import type { Action, ActionStatus } from '../records/action';
+import type { Incident } from '../records/incident';
 import type { Day } from '../time/calendar';
 import { can, type Viewer } from './permissions';
 
@@ -36,6 +36,17 @@ export function canEditAction(viewer: Viewer, action: Action, incident: Incident
   );
 }
 
+/** Only those who verify may move an action to `verified`, or away from it. */
+export function canMoveAction(
+  viewer: Viewer,
+  action: Action,
+  to: ActionStatus,
+  incident: Incident | undefined,
+): boolean {
+  if (can(viewer, 'verifyAction', action, incident)) return true;
+  return can(viewer, 'workOnAction', action, incident) && to !== 'verified' && action.status !== 'verified';
+}
+
 export function closingBlockers(incident: Pick<Incident, 'severity'>, actions: readonly Action[]): Problem[] {
   const count = actions.filter(isOpenAction).length;
   return [
@@ -44,28 +55,9 @@ export function closingBlockers(incident: Pick<Incident, 'severity'>, actions: r
   ];
 }
 
-/** The steps that a person can take. `actions_open` is reached only by adding an action. */
-export const statusSteps: Record<IncidentStatus, readonly IncidentStatus[]> = {
-  draft: ['reported'],
-  reported: ['investigating'],
-  investigating: ['closed'],
-  actions_open: ['closed'],
-  closed: ['investigating'],
-};
-
-/** The status that asking for `incident.status` leads to. */
-export function stepStatus(
-  from: IncidentStatus,
-  incident: Incident,
-  actions: readonly Action[],
-): IncidentStatus {
-  const to = incident.status;
-  // Someone else added an action meanwhile: the investigation that was asked for is already open.
-  if (from === 'actions_open' && to === 'investigating') return from;
-  if (!statusSteps[from].includes(to)) throw new Refusal('invalid_status', { field: 'status' });
-  const [blocker, ...also] = to === 'closed' ? closingBlockers(incident, actions) : [];
+export function requireClosable(incident: Incident, actions: readonly Action[]): void {
+  const [blocker, ...also] = closingBlockers(incident, actions);
   if (blocker) throw new Refusal(blocker.code, { field: blocker.field, params: blocker.params, also });
-  return to;
 }
 
 export function requireNotClosed(incident: Incident | undefined): void {

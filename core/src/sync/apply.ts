@@ -1,4 +1,4 @@
-import { Refusal, type Problem } from '../problems';
+import { problem, Refusal, type Problem } from '../problems';
 import type { Incident } from '../records/incident';
 import type { BaseRecord, Step, WriteContext } from '../records/kind';
 import {
@@ -15,8 +15,10 @@ import { canSeeField } from '../rules/sensitivity';
 import { correctClock, instantAt } from './clock';
 import { settleConflicts } from './conflicts';
 import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
+import { keepLostValues, passOverLostValues, type KeepsLostValues } from './lostValues';
 import { isNoteOnOwnAction, withoutHiddenValue } from './notes';
 import type { Change, Overwritten } from './protocol';
+import { judgeStep, type Verdict } from './steps';
 
 /** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */
 export type Write = {
@@ -29,9 +31,14 @@ export type Write = {
   };
 }[Entity];
 
-export type Outcome =
-  | { applied: true; at: string; writes: Write[]; overwritten: Overwritten[] }
-  | { applied: false; error: Problem };
+interface Effect {
+  writes: Write[];
+  overwritten: Overwritten[];
+  /** Why the status step was left out of a change that held more. */
+  dropped?: Problem;
+}
+
+export type Outcome = ({ applied: true; at: string } & Effect) | { applied: false; error: Problem };
 
 /**
  * The one way to change a record. The device runs it to show the result at once, the server to decide.
@@ -123,21 +130,36 @@ function requireParent(entity: Entity, step: Step<AnyRecord>): void {
   if (!isNoteOnOwnAction(entity, after, step)) throw new Refusal('not_found', { field });
 }
 
-function put(
+/** Takes a status step that is not to be taken out of `values`. */
+function settleStep(
   change: Change,
-  context: WriteContext,
+  before: AnyRecord | undefined,
+  values: FieldEdits['values'],
   at: string,
-): { writes: Write[]; overwritten: Overwritten[] } {
+  context: WriteContext,
+): Verdict | undefined {
+  const { machine, defaults } = kindOf(change.entity);
+  if (!machine || !before || !values.has('status')) return undefined;
+  const to = (values.get('status') ?? defaults?.status) as string;
+  const verdict = judgeStep(machine, before, to, change, at, context);
+  if (verdict === 'alreadyTrue' || verdict === 'outdated') values.delete('status');
+  return verdict;
+}
+
+function put(change: Change, context: WriteContext, at: string): Effect {
   const { entity, recordId } = change;
   const { actor, records, authority } = context;
   const kind = kindOf(entity);
   const before = findVisible(change, context);
   if (!before && authority?.isDeleted(entity, recordId)) throw new Refusal('deleted');
   if (!before && (change.base || change.mustExist)) throw new Refusal('not_found');
+  if (before && change.createOnly) return { writes: [], overwritten: [] };
 
   const edits = readEdit(kind, change, actor);
   requireAccessToFields(entity, edits, context);
   kind.prepare?.(edits.values, before, change, context);
+  passOverLostValues(edits.values);
+  const verdict = settleStep(change, before, edits.values, at, context);
 
   const writes: Write[] = [];
   const store = (
@@ -176,7 +198,8 @@ function put(
   let step = propose();
   requireParent(entity, step);
   requireVerbsOfFields(entity, step);
-  kind.permit(step);
+  if (!(change.isRepair && actor.via === 'system')) kind.permit(step);
+  if (verdict === 'invalid') throw new Refusal('invalid_status', { field: 'status' });
 
   let overwritten: Overwritten[] = [];
   if (before && authority) {
@@ -190,11 +213,15 @@ function put(
       editor,
     );
     if (overwritten.length) step = propose();
+    if (kind.fields.lostValues) keepLostValues(step.after as KeepsLostValues, overwritten);
   }
 
   const missing = kind.required?.find((field) => step.after[field] === undefined);
   if (missing) throw new Refusal('required', { field: missing });
   kind.decide?.(step);
   writes.unshift(...store(entity, before, withoutHiddenValue(entity, step.after), step.touched));
-  return { writes, overwritten };
+  if (verdict !== 'outdated') return { writes, overwritten };
+  const dropped = problem('step_outdated', { field: 'status' });
+  if (!writes.length && !overwritten.length) throw new Refusal(dropped);
+  return { writes, overwritten, dropped };
 }

@@ -1,5 +1,7 @@
 import type { Kind } from '../records/kind';
-import type { AnyRecord } from '../records/kinds';
+import { kindOf, type AnyRecord } from '../records/kinds';
+import { distance } from '../rules/machines';
+import type { Write } from './apply';
 import { valueAt } from './fields';
 import type { Overwritten } from './protocol';
 
@@ -8,13 +10,41 @@ export interface Stamp {
   version: number;
   deviceId: string;
   at: string;
+  /** For a status: the last step by any other device, which this device's later steps must not hide. */
+  rival?: Stamp;
 }
 
 /** By field. A field that still has the value it was created with has none. */
 export type Stamps = Record<string, Stamp>;
 
-export function withStamps(stamps: Stamps | undefined, fields: readonly string[], stamp: Stamp): Stamps {
-  return { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
+/** The key under which the last step backwards is stamped. */
+export const REOPENED = 'status.back';
+
+export function lastByOthers(stamp: Stamp | undefined, deviceId: string): Stamp | undefined {
+  return stamp?.deviceId === deviceId ? stamp.rival : stamp;
+}
+
+function goesBack({ entity, before, after }: Write): boolean {
+  const { machine } = kindOf(entity);
+  const statusOf = (record: unknown) => (record as { status: string }).status;
+  return machine !== undefined && distance(machine, statusOf(before), statusOf(after)) < 0;
+}
+
+export function withStamps(
+  stamps: Stamps | undefined,
+  fields: readonly string[],
+  stamp: Stamp,
+  write?: Write,
+): Stamps {
+  const next = { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
+  if (!fields.includes('status')) return next;
+  for (const key of write && goesBack(write) ? ['status', REOPENED] : ['status']) {
+    const last = lastByOthers(stamps?.[key], stamp.deviceId);
+    next[key] = last
+      ? { ...stamp, rival: { version: last.version, deviceId: last.deviceId, at: last.at } }
+      : stamp;
+  }
+  return next;
 }
 
 interface Editor {
@@ -37,6 +67,7 @@ export function settleConflicts(
 ): Overwritten[] {
   const overwritten: Overwritten[] = [];
   for (const field of touched) {
+    if (field === 'status' && kind.machine) continue;
     const stamp = stamps?.[field];
     const unseen = stamp && stamp.deviceId !== editor.deviceId && stamp.version > (editor.base ?? 0);
     if (!unseen || !values.has(field) || kind.isAutomatic?.(stored, field)) continue;

@@ -1,6 +1,7 @@
 import type { WriteContext } from '../records/kind';
 import type { AnyRecord, Entity } from '../records/kinds';
 import type { Note } from '../records/note';
+import { conflictNoteId } from '../rules/notes';
 import { sensitivityOf } from '../rules/sensitivity';
 import { derivedId } from './ids';
 import type { Change, Overwritten } from './protocol';
@@ -28,7 +29,7 @@ export function conflictNote(
   return {
     id: derivedId(change.id, field, 'change'),
     entity: 'message',
-    recordId: derivedId(change.id, field),
+    recordId: conflictNoteId(change.id, field),
     op: 'put',
     at,
     fields: { incidentId, note },

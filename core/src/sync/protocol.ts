@@ -25,6 +25,10 @@ export interface Edit {
   fromClock?: boolean;
   /** The version that the editor saw. A device takes the one it holds, unless a form that lay open states it. */
   base?: number;
+  /** With a new `status`: the one that the editor saw. It tells starting an investigation from reopening it. */
+  from?: string;
+  /** Changes nothing if the record exists already, as when two people make the same thing under a derived id. */
+  createOnly?: boolean;
 }
 
 export interface Change extends Edit {
@@ -34,6 +38,8 @@ export interface Change extends Edit {
   at: string;
   /** An edit that must never create the record, though it has no `base`. */
   mustExist?: boolean;
+  /** The server mends the record, whatever its status. Not part of the wire format. */
+  isRepair?: boolean;
 }
 
 const listEdits = z.record(z.string(), z.array(z.string()));
@@ -46,7 +52,9 @@ export const changeSchema = z.object({
   op: z.enum(['put', 'delete']),
   at: instant,
   base: z.int().nonnegative().optional(),
+  from: text(40).optional(),
   mustExist: z.boolean().optional(),
+  createOnly: z.boolean().optional(),
   fromClock: z.boolean().optional(),
   fields: z.record(z.string(), z.unknown()).optional(),
   add: listEdits.optional(),
@@ -71,6 +79,8 @@ export interface ChangeResult {
   status: 'applied' | 'rejected';
   number?: number;
   overwritten?: Overwritten[];
+  /** Why the change's status step was left out, while the rest of it was applied. */
+  dropped?: Problem;
   error?: Problem;
 }
 

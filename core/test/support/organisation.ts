@@ -33,16 +33,19 @@ export function memoryOrganisation() {
       nextNumber,
       isDeleted: (_entity, id) => deleted.has(id),
       stampsOf: (_entity, id) => stamps.get(id),
+      conflictsMetOn: () => [],
     };
     const outcome = applyChange(change, { actor, records, authority });
-    for (const { entity, id, before, after, fields } of outcome.writes ?? []) {
+    for (const one of outcome.writes ?? []) {
+      const { entity, id, before, after } = one;
       version += 1;
       if (!after) {
         stored.delete(id);
         deleted.add(id);
         continue;
       }
-      if (before) stamps.set(id, withStamps(stamps.get(id), fields, { version, deviceId, at: outcome.at }));
+      if (before)
+        stamps.set(id, withStamps(stamps.get(id), one.fields, { version, deviceId, at: outcome.at }, one));
       else if (entity === 'incident') nextNumber += 1;
       stored.set(id, { entity, record: { ...after, version } });
     }

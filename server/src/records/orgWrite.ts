@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type ProblemCode } from '@incident/core/problems';
 import type { Records } from '@incident/core/records/kind';
 import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
+import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from '@incident/core/rules/events';
 import { canSee } from '@incident/core/rules/policy';
 import { canSeeField } from '@incident/core/rules/sensitivity';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import { applyChange, type Write } from '@incident/core/sync/apply';
-import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
+import type { Change, ChangeResult, Edit, Overwritten, Watermark } from '@incident/core/sync/protocol';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
@@ -19,7 +20,7 @@ import type { ResultRow } from './tables';
 import { WorkingSet } from './workingSet';
 
 /** An edit with an `id` is applied once however often it is given; one without is not remembered. */
-export type Submission = Edit & Partial<Pick<Change, 'id' | 'at' | 'base' | 'mustExist'>>;
+export type Submission = Edit & Partial<Pick<Change, 'id' | 'at' | 'mustExist' | 'isRepair'>>;
 
 /** The device that sent the changes. Absent for changes made on the server. */
 export interface Sender {
@@ -59,6 +60,14 @@ const findResults = statement(({ orgId, ids }: { orgId: string; ids: string }, d
     .where(isAmong(db, 'id', ids)),
 );
 
+const findConflicts = statement(({ subjects }: { subjects: string }, db) =>
+  db
+    .selectFrom('change_results')
+    .selectAll()
+    .where(isAmong(db, 'subject', subjects))
+    .where('subject', 'is not', null),
+);
+
 /** One organisation's share of a transaction, under its row lock. Get one from `services.writer.transact`. */
 export class OrgWrite {
   /** The server's clock for everything in this transaction. */
@@ -69,6 +78,8 @@ export class OrgWrite {
   private readonly receivedAt: string;
   /** By member and change id. Undefined where it was looked up and is new. */
   private readonly results = new Map<string, ResultRow | undefined>();
+  /** The results that held a conflict, on the records that this transaction's notes are about. */
+  private conflicts: ResultRow[] = [];
   private unannounced: Applied[] = [];
 
   constructor(
@@ -178,11 +189,14 @@ export class OrgWrite {
     const recordIds: string[] = [];
     const deletedIncidents: string[] = [];
     const changeIds: string[] = [];
+    const noted: string[] = [];
     for (const { actor, changes } of batches) {
       if (actor.orgId !== this.orgId) throw new Error('The actor belongs to another organisation');
       for (const { id, entity, recordId, op, fields } of changes) {
         recordIds.push(recordId);
         if (op === 'delete' && entity === 'incident') deletedIncidents.push(recordId);
+        const note = fields?.note ? noteSchema.safeParse(fields.note).data : undefined;
+        if (note?.kind === 'overwritten') noted.push(resultSubject(this.orgId, note.recordId));
         for (const field in fields) {
           const value = fields[field];
           if (typeof value === 'string' && referenceField.test(field) && /^[\w-]{36}$/.test(value))
@@ -196,6 +210,7 @@ export class OrgWrite {
     }
     await this.records.load(recordIds);
     await this.records.loadChildren(deletedIncidents);
+    if (noted.length > 0) this.conflicts = await findConflicts(this.db, { subjects: JSON.stringify(noted) });
     if (changeIds.length === 0) return;
     const rows = await findResults(this.db, { orgId: this.orgId, ids: JSON.stringify(changeIds) });
     for (const row of rows) this.results.set(`${row.uid}/${row.id}`, row);
@@ -236,11 +251,12 @@ export class OrgWrite {
         nextNumber: this.ledger.counters.lastNumber + 1,
         isDeleted: (kind, key) => records.isDeleted(kind, key),
         stampsOf: (kind, key) => records.held(kind, key)?.stamps,
+        conflictsMetOn: (key) => this.conflictsMetBy(actor, key),
       },
     });
     if (!outcome.applied) return { id, status: 'rejected', error: outcome.error };
 
-    const { writes, overwritten } = outcome;
+    const { writes, overwritten, dropped } = outcome;
     for (const write of writes) if (changesAudience(write)) records.heldChildren(write.id);
     this.ledger.enter(change, outcome, { actor, deviceId, receivedAt });
     if (writes.length > 0)
@@ -250,20 +266,29 @@ export class OrgWrite {
     const number = entity === 'incident' ? records.get(entity, recordId)?.number : undefined;
     if (number) result.number = number;
     if (overwritten.length > 0) result.overwritten = overwritten;
+    if (dropped) result.dropped = dropped;
     return result;
+  }
+
+  private conflictsMetBy({ uid }: Actor, recordId: string) {
+    return this.conflicts
+      .filter((row) => row.uid === uid && row.subject === resultSubject(this.orgId, recordId))
+      .flatMap(({ id, overwritten }) =>
+        (JSON.parse(overwritten ?? '[]') as Overwritten[]).map((lost) => ({ ...lost, changeId: id })),
+      );
   }
 
   private remember(
     actor: Actor,
     { recordId }: Submission,
-    { id, status, number, error, overwritten }: ChangeResult,
+    { id, status, number, error, dropped, overwritten }: ChangeResult,
   ) {
     if (error && worthAnotherTry.includes(error.code)) return;
     const row = {
       org_id: this.orgId,
       id,
       uid: actor.uid,
-      result: JSON.stringify({ status, number, error }),
+      result: JSON.stringify({ status, number, error, dropped }),
       overwritten: overwritten ? JSON.stringify(overwritten) : null,
       subject: overwritten ? resultSubject(this.orgId, recordId) : null,
     };

@@ -1,7 +1,9 @@
 import type { Action, ActionStatus } from '@incident/core/records/action';
+import { actionMachine, stepsFrom } from '@incident/core/rules/machines';
 import { can } from '@incident/core/rules/permissions';
-import { isOpenAction } from '@incident/core/rules/status';
+import { canMoveAction } from '@incident/core/rules/status';
 import type { Edit } from '@incident/core/sync/protocol';
+import { stepEdit } from '@incident/core/sync/steps';
 import { useAttempt } from '../../hooks/useAttempt';
 import { actionText } from '../../i18n/followUp';
 import { fieldText } from '../../i18n/incidents';
@@ -17,15 +19,6 @@ import { PillButton } from '../PillButton';
 import { Row } from '../Row';
 import { ActionBadges } from './ActionBadges';
 
-/** The first is the usual next step. */
-const nextStatuses: Record<ActionStatus, ActionStatus[]> = {
-  open: ['done', 'in_progress'],
-  in_progress: ['done'],
-  done: ['verified', 'open'],
-  verified: ['open'],
-};
-const stepNames = { open: 'reopen', in_progress: 'start', done: 'markDone', verified: 'verify' } as const;
-
 /** Status and evidence, which the owner may change too. Each change is saved at once. */
 export function ProgressCard({ action }: { action: Action }) {
   const t = useText(actionText);
@@ -33,22 +26,23 @@ export function ProgressCard({ action }: { action: Action }) {
   const me = useMe();
   const incident = useRecord('incident', action.incidentId);
   const { run, error } = useAttempt();
-  const mayVerify = can(me, 'verifyAction', action, incident);
-  const mayWork = can(me, 'workOnAction', action) && (mayVerify || action.status !== 'verified');
-  const steps = nextStatuses[action.status].filter(
-    (status) => mayVerify || (mayWork && status !== 'verified'),
+  const mayWork = can(me, 'workOnAction', action) && canMoveAction(me, action, action.status, incident);
+  const steps = stepsFrom(actionMachine, action.status).filter(({ to }) =>
+    canMoveAction(me, action, to, incident),
   );
-  const change = (edit: Pick<Edit, 'fields' | 'add' | 'remove'>) =>
+  const change = (edit: Pick<Edit, 'add' | 'remove'>) =>
     save({ entity: 'action', recordId: action.id, ...edit });
 
   async function moveTo(status: ActionStatus) {
-    const reopens = incident?.status === 'closed' && isOpenAction({ status });
-    if (
-      reopens &&
-      !(await confirm({ title: t('reopenTitle'), text: t('reopenHint'), confirmLabel: t('reopen') }))
-    )
-      return;
-    await run(() => change({ fields: { status } }));
+    // An owner who cannot see the incident cannot know whether it is closed.
+    const mayReopenIncident = status === 'open' && (!incident || incident.status === 'closed');
+    const question = {
+      title: t('reopenTitle'),
+      text: t(incident ? 'reopenHint' : 'reopenUnseenHint'),
+      confirmLabel: t('reopen'),
+    };
+    if (mayReopenIncident && !(await confirm(question))) return;
+    await run(() => save(stepEdit(action, status)));
   }
 
   return (
@@ -71,12 +65,12 @@ export function ProgressCard({ action }: { action: Action }) {
         )
       )}
       {error && <Notice tone="danger" text={error} />}
-      {steps.map((status, index) => (
+      {steps.map(({ name, to }, index) => (
         <PillButton
-          key={status}
-          variant={index || status === 'open' ? 'secondary' : 'primary'}
-          label={t(stepNames[status])}
-          onPress={() => moveTo(status)}
+          key={name}
+          variant={index || name === 'reopen' ? 'secondary' : 'primary'}
+          label={t(name)}
+          onPress={() => moveTo(to)}
         />
       ))}
     </Card>

@@ -1,6 +1,9 @@
 import { completeness } from '@incident/core/forms/completeness';
 import { describeProblem } from '@incident/core/problems';
-import { closingBlockers, statusSteps } from '@incident/core/rules/status';
+import type { IncidentStatus, Severity } from '@incident/core/records/incident';
+import { incidentMachine, stepsFrom } from '@incident/core/rules/machines';
+import { closingBlockers } from '@incident/core/rules/status';
+import { stepEdit } from '@incident/core/sync/steps';
 import { severityLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -30,8 +33,9 @@ export function StatusCard({ incident }: TabProps) {
   const [triedClosing, setTriedClosing] = useState(false);
   const blockers = closingBlockers(incident, useChildren('action', id));
   const sheet = useCaseSheet(incident);
-  const change = (fields: Record<string, unknown>) =>
-    run(() => save({ entity: 'incident', recordId: id, fields }));
+  const setSeverity = (severity: Severity) =>
+    run(() => save({ entity: 'incident', recordId: id, fields: { severity } }));
+  const moveTo = (to: IncidentStatus) => run(() => save(stepEdit(incident, to)));
 
   async function close() {
     setTriedClosing(blockers.length > 0);
@@ -43,7 +47,7 @@ export function StatusCard({ incident }: TabProps) {
       confirmLabel: t('closeAnyway'),
     };
     if (answered < total && !(await confirm(question))) return;
-    await change({ status: 'closed' });
+    await moveTo('closed');
   }
 
   return (
@@ -54,7 +58,7 @@ export function StatusCard({ incident }: TabProps) {
             label={field('severity')}
             options={format.options(severityLabels)}
             value={incident.severity}
-            onChange={(severity) => change({ severity })}
+            onChange={setSeverity}
           />
         </Field>
       )}
@@ -74,14 +78,14 @@ export function StatusCard({ incident }: TabProps) {
         />
       )}
       {error && <Notice tone="danger" text={error} />}
-      {statusSteps[status].includes('closed') ? (
+      {stepsFrom(incidentMachine, status).some(({ name }) => name === 'close') ? (
         <PillButton icon="checkmark-done-outline" label={t('close')} onPress={close} />
       ) : (
         <PillButton
           variant={status === 'closed' ? 'secondary' : 'primary'}
           icon={status === 'closed' ? 'refresh-outline' : 'search-outline'}
           label={t(status === 'closed' ? 'reopen' : 'investigate')}
-          onPress={() => change({ status: 'investigating' })}
+          onPress={() => moveTo('investigating')}
         />
       )}
     </Card>
