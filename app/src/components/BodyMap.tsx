@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n/useFormat';
 import { colors, opacity, size } from '../theme';
 import { AppText } from './AppText';
+import { countsAsTap } from './doubleTap';
 
 const PALEST_HEAT = 0.2;
 const CAPTION_WIDTH = 80;
@@ -58,7 +59,7 @@ export function BodyMap({ counts, selected = [], onPress }: Props) {
           key={shape.code}
           tabIndex={-1}
           testID={`body-${shape.code}`}
-          onPress={() => onPress(shape)}
+          onPress={(event) => countsAsTap(event) && onPress(shape)}
           style={({ pressed }) => [
             styles.shape,
             pressed && styles.pressed,

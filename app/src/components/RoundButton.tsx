@@ -21,6 +21,8 @@ type Props = {
   /** A red counter on the button's shoulder, hidden at zero. Say it in `label` too. */
   count?: number;
   disabled?: boolean;
+  /** For paging, where quick taps in a row are meant. */
+  repeats?: boolean;
   testID?: string;
 };
 

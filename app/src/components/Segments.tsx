@@ -47,6 +47,7 @@ export function Segments<Value extends string>({
 
   const pager = (side: 'start' | 'end') => (
     <Touchable
+      repeats
       aria-label={t(side === 'start' ? 'scrollBack' : 'scrollOn')}
       onPress={() => scroller.current?.scrollTo({ x: offset + (side === 'start' ? -width : width) / 2 })}
       style={[styles.pager, styles[side]]}

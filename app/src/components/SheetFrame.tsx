@@ -6,6 +6,7 @@ import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, radius, shadow, size, space } from '../theme';
 import { AppText } from './AppText';
+import { countsAsTap } from './doubleTap';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -38,7 +39,7 @@ export function SheetFrame({ title, onClose, footer, children, above }: SheetPro
             aria-hidden
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={(event) => countsAsTap(event) && onClose()}
           />
           <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: insets.bottom + space.lg }]}>
             <Row style={styles.header}>

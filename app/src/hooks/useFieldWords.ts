@@ -9,6 +9,7 @@ import type { Phrase } from '@incident/core/text/define';
 import * as vocabulary from '@incident/core/text/vocabulary';
 import { describeWeather } from '@incident/core/weather/describe';
 import { rootCauseName } from '../components/Analysis/rootCauses';
+import { adminText } from '../i18n/admin';
 import { fieldText } from '../i18n/incidents';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
@@ -27,6 +28,8 @@ const codeLabels: Record<string, Record<string, Phrase>> = {
   'action.controlLevel': vocabulary.controlLevelLabels,
   'analysis.method': vocabulary.analysisMethodLabels,
   'notice.party': partyLabels,
+  'observation.type': vocabulary.observationTypeLabels,
+  'site.seveso': adminText.phrases,
 };
 const memberFields = ['reporterUid', 'ownerUid', 'sharedWith'];
 const fileLists = ['photoPaths', 'evidencePaths'];
@@ -49,6 +52,7 @@ export function useFieldWords() {
   function describeText(entity: string, field: string, text: string): string {
     if (memberFields.includes(field)) return nameOfMember(text);
     if (field === 'siteId') return records.get('site', text)?.name ?? '?';
+    if (field === 'raisedIncidentId') return records.get('incident', text)?.title ?? '?';
     if (field === 'rootCauses') return rootCauseName(text, language);
     if (field === 'dueDate' && day.safeParse(text).success) return dates.date(text);
     if (field.endsWith('At') && instant.safeParse(text).success) return dates.full(text);

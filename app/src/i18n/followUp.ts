@@ -58,6 +58,10 @@ export const actionText = defineText('actions', {
   },
 });
 
+export const noteText = defineText('notes', {
+  source: { en: 'Noted by the device of {{name}}', nl: 'Genoteerd door het apparaat van {{name}}' },
+});
+
 export const analysisText = defineText('analysis', {
   none: { en: 'No analysis yet', nl: 'Nog geen analyse' },
   noneHint: {
@@ -136,6 +140,7 @@ export const observationText = defineText('observations', {
     en: '{{count}} photos could not be fetched. They stay with the observation.',
     nl: "{{count}} foto's konden niet worden opgehaald en blijven bij de observatie.",
   },
+  raisedAlready: { en: 'A colleague has raised this already.', nl: 'Een collega heeft dit al omgezet.' },
   raised: { en: 'Raised to an incident', nl: 'Omgezet naar een incident' },
   deleteTitle: { en: 'Delete this observation?', nl: 'Deze observatie verwijderen?' },
   deleteHint: {
@@ -154,6 +159,7 @@ export const formText = defineText('recordForm', {
     nl: 'Dit incident is afgesloten. Heropen het om je wijzigingen op te slaan.',
   },
   reopen: { en: 'Reopen incident', nl: 'Incident heropenen' },
+  clearNote: { en: 'Remove this note', nl: 'Deze notitie verwijderen' },
   stay: { en: 'Keep editing', nl: 'Verder invullen' },
   checkFields: {
     en: 'Not saved yet: check the marked fields.',

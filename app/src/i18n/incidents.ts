@@ -90,5 +90,9 @@ export const fieldText = defineText('fields', {
   notifiedBy: { en: 'Notified by', nl: 'Gemeld door' },
   reason: { en: 'Reason', nl: 'Reden' },
   type: { en: 'Type', nl: 'Soort' },
+  name: { en: 'Name', nl: 'Naam' },
+  seveso: { en: 'Seveso establishment', nl: 'Seveso-inrichting' },
+  archived: { en: 'Archived', nl: 'Gearchiveerd' },
+  raisedIncidentId: { en: 'Incident', nl: 'Incident' },
   text: { en: 'Message', nl: 'Bericht' },
 });

@@ -26,6 +26,7 @@ export const notificationText = defineText('notifications', {
   overdue: { en: 'My overdue actions', nl: 'Mijn acties die te laat zijn' },
   reply: { en: 'Replies to my reports', nl: 'Reacties op mijn meldingen' },
   closed: { en: 'My report is closed', nl: 'Mijn melding is afgesloten' },
+  reopened: { en: 'Reopened incidents', nl: 'Heropende incidenten' },
   shared: { en: 'Incidents shared with me', nl: 'Met mij gedeelde incidenten' },
   rule: { en: 'Automation rules', nl: 'Automatische regels' },
 

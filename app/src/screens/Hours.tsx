@@ -35,11 +35,12 @@ export function Hours() {
         />
       )}
       <Row>
-        <RoundButton icon="chevron-back" label={t('earlier')} onPress={() => setYear(year - 1)} />
+        <RoundButton repeats icon="chevron-back" label={t('earlier')} onPress={() => setYear(year - 1)} />
         <AppText variant="title" role="heading" aria-level={2} align="center" grow>
           {year}
         </AppText>
         <RoundButton
+          repeats
           icon="chevron-forward"
           label={t('later')}
           disabled={year >= thisYear}

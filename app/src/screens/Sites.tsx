@@ -4,6 +4,7 @@ import { SiteSheet } from '../components/Admin/SiteSheet';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
+import { LostValues } from '../components/LostValues';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { adminText } from '../i18n/admin';
@@ -28,6 +29,10 @@ export function Sites() {
       width="form"
       footer={<PillButton icon="add" label={t('addSite')} onPress={() => setEditing({})} />}
     >
+      {sites.map(
+        (site) =>
+          site.lostValues && <LostValues key={site.id} entity="site" record={site} title={site.name} />,
+      )}
       {sites.length === 0 ? (
         <EmptyState icon="location-outline" title={t('noSites')} text={t('sitesPurpose')} />
       ) : (

@@ -1,10 +1,18 @@
-import type { Alert } from '../records/alert';
+import type { Alert, AlertKind } from '../records/alert';
 import type { Records } from '../records/kind';
 import { canSee } from '../rules/policy';
-import { canSomewhere } from '../rules/permissions';
+import { can, canSomewhere, type Verb, type Viewer } from '../rules/permissions';
 import type { Push } from './pushService';
 
 export type AddressedPush = Push & Pick<Alert, 'recipientUid'>;
+
+/** The kinds that go to everyone with a verb, and not to one person that a record names. */
+const verbs: Partial<Record<AlertKind, Verb>> = { reported: 'hearOfReports', reopened: 'investigate' };
+
+export function mayHearOf(viewer: Viewer, kind: AlertKind): boolean {
+  const verb = verbs[kind];
+  return !verb || canSomewhere(viewer, verb);
+}
 
 /** Whether the member may know of this: they are active, see the record, and still own what it calls theirs. */
 export function concerns(
@@ -13,10 +21,11 @@ export function concerns(
 ): boolean {
   const member = records.get('member', recipientUid);
   if (!member?.active) return false;
-  if (!incidentId) return kind !== 'reported' || canSomewhere(member, 'hearOfReports');
+  if (!incidentId) return mayHearOf(member, kind);
 
   const incident = records.get('incident', incidentId);
-  if (!incident) return false;
+  const verb = verbs[kind];
+  if (!incident || (verb && !can(member, verb, incident))) return false;
   if (!actionId) return canSee(member, 'incident', incident, undefined);
   const action = records.get('action', actionId);
   if (!action) return false;

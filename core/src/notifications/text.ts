@@ -16,6 +16,8 @@ const headlines = defineText('headlines', {
     en: '{{count}} of your reports are closed',
     nl: '{{count}} van je meldingen zijn afgesloten',
   },
+  reopened_one: { en: 'Incident reopened', nl: 'Incident heropend' },
+  reopened_other: { en: '{{count}} incidents reopened', nl: '{{count}} incidenten heropend' },
   shared_one: { en: 'Incident shared with you', nl: 'Incident met je gedeeld' },
   shared_other: { en: '{{count}} incidents shared with you', nl: '{{count}} incidenten met je gedeeld' },
   rule_one: { en: 'Needs your attention', nl: 'Vraagt je aandacht' },

@@ -3,7 +3,16 @@ import { allowIf } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
 import { id } from './values';
 
-export const alertKinds = ['reported', 'assigned', 'overdue', 'reply', 'closed', 'shared', 'rule'] as const;
+export const alertKinds = [
+  'reported',
+  'assigned',
+  'overdue',
+  'reply',
+  'closed',
+  'reopened',
+  'shared',
+  'rule',
+] as const;
 export type AlertKind = (typeof alertKinds)[number];
 
 /** What the bell keeps. */

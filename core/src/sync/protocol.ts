@@ -108,4 +108,6 @@ export interface PullReply {
   pulled: Watermark;
   /** About how many records later pages hold. */
   remaining: number;
+  /** Present while the server lacks files that it once had, and different when that list changes. */
+  filesWanted?: string;
 }

@@ -1,7 +1,8 @@
+import { mayHearOf } from '@incident/core/notifications/audience';
 import { morningOf } from '@incident/core/notifications/reminders';
+import type { AlertKind } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/kind';
 import type { DomainEvent } from '@incident/core/rules/events';
-import { can } from '@incident/core/rules/permissions';
 import type { Write } from '@incident/core/sync/apply';
 import { dayIn } from '@incident/core/time/calendar';
 import type { Subscriber } from '../records/orgWrite';
@@ -9,12 +10,13 @@ import { readOrganisation } from '../records/read';
 import { senderFor } from './notify';
 import type { Notification } from './sender';
 
-type News = Omit<Notification, 'recipientUid' | 'count'> & { to: readonly string[] };
+/** Without `to`, it goes to all whom its kind concerns. */
+type News = Omit<Notification, 'recipientUid' | 'count'> & { to?: readonly string[] };
 
-function newsOf(event: DomainEvent, changeId: string, staff: string[], records: Records): News[] {
+function newsOf(event: DomainEvent, changeId: string, records: Records): News[] {
   switch (event.type) {
     case 'incident.reported':
-      return [{ to: staff, kind: 'reported', incidentId: event.incident.id, cause: event.incident.id }];
+      return [{ kind: 'reported', incidentId: event.incident.id, cause: event.incident.id }];
     case 'incident.closed':
       return [
         { to: [event.incident.reporterUid], kind: 'closed', incidentId: event.incident.id, cause: changeId },
@@ -39,26 +41,31 @@ function sharingIn(write: Write, changeId: string): News[] {
   return [{ to, kind: 'shared', incidentId: write.id, cause: changeId }];
 }
 
+function reopeningIn(write: Write, changeId: string): News[] {
+  if (write.entity !== 'incident' || write.before?.status !== 'closed') return [];
+  if (!write.after || write.after.status === 'closed') return [];
+  return [{ kind: 'reopened', incidentId: write.id, cause: changeId }];
+}
+
 /** Tells members of a commit's changes, all at once and in that same commit. */
 export const tellMembers: Subscriber = async (write, applied) => {
-  const hasReports = applied.some(({ events }) => events.some(({ type }) => type === 'incident.reported'));
-  const members = hasReports ? await write.read((records) => records.list('member')) : [];
-  const staff = members
-    .filter((member) => member.active && can(member, 'hearOfReports'))
-    .map(({ uid }) => uid);
-
   const notifications = await write.read((records) => {
+    const listeners: Partial<Record<AlertKind, string[]>> = {};
+    const listenersFor = (kind: AlertKind) =>
+      (listeners[kind] ??= records
+        .list('member')
+        .flatMap((member) => (mayHearOf(member, kind) ? member.uid : [])));
     const found: Notification[] = [];
     for (const { actor, changeId, events, writes } of applied) {
       if (actor.via === 'import') continue;
       // A rule or an API key only borrows a member's name, so that member does want to hear of it.
       const doer = actor.via === 'app' ? actor.uid : undefined;
       const news = [
-        ...events.flatMap((event) => newsOf(event, changeId, staff, records)),
-        ...writes.flatMap((one) => sharingIn(one, changeId)),
+        ...events.flatMap((event) => newsOf(event, changeId, records)),
+        ...writes.flatMap((one) => [...sharingIn(one, changeId), ...reopeningIn(one, changeId)]),
       ];
       for (const { to, kind, incidentId, actionId, cause } of news) {
-        for (const recipientUid of to) {
+        for (const recipientUid of to ?? listenersFor(kind)) {
           if (recipientUid !== doer) found.push({ recipientUid, kind, incidentId, actionId, cause });
         }
       }

@@ -27,6 +27,8 @@ export interface Sender {
   deviceId: string;
   /** Milliseconds, measured on arrival, so that waiting for the lock does not pass for a slow clock. */
   clockAhead: number;
+  /** How far this device shows the server's clock to be ahead, after a jump. */
+  serverAhead?: number;
 }
 
 export interface Batch {
@@ -233,7 +235,9 @@ export class OrgWrite {
 
   /** Reads all that it needs before it changes anything, since a read may make it start again. */
   private decide(actor: Actor, submission: Submission, id: string, sender: Sender | undefined): ChangeResult {
-    const { records, now, receivedAt } = this;
+    const { records } = this;
+    const now = this.now - (sender?.serverAhead ?? 0);
+    const receivedAt = now === this.now ? this.receivedAt : new Date(now).toISOString();
     const { op = 'put', at = receivedAt, entity, recordId } = submission;
     // The server's own writers edit the record as it stands, so they meet no conflicts.
     const base = sender ? submission.base : (submission.base ?? records.get(entity, recordId)?.version);

@@ -11,6 +11,7 @@ import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
 import { ClosedNotice } from '../ClosedNotice';
+import { confirm } from '../confirm';
 import { DateField } from '../DateField';
 import { DeleteButton } from '../DeleteButton';
 import { Field } from '../Field';
@@ -33,13 +34,22 @@ export function ActionForm({ incident, action }: Props) {
   const form = useRecordForm('action', action, { incidentId: incident.id, priority: 'medium' });
   const { values, set, errorFor } = form;
   const owners = useMemberOptions(values.ownerUid);
+
+  async function submit() {
+    const question = {
+      title: t('addToClosedTitle'),
+      text: t('addToClosedHint'),
+      confirmLabel: t('addToClosed'),
+    };
+    if (!action && incident.status === 'closed' && !(await confirm(question))) return;
+    await form.submit(goBack);
+  }
+
   return (
     <Screen
       title={action?.title ?? t('new')}
       width="form"
-      footer={
-        <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
-      }
+      footer={<SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={submit} />}
     >
       <RestoredNotice form={form} />
       {action && <ClosedNotice incidentId={incident.id} />}

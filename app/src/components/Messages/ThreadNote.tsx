@@ -2,6 +2,8 @@ import type { Note } from '@incident/core/records/note';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useFieldWords } from '../../hooks/useFieldWords';
+import { useMemberName } from '../../hooks/useMembers';
+import { noteText } from '../../i18n/followUp';
 import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
@@ -10,10 +12,12 @@ import { AppText } from '../AppText';
 import { Stack } from '../Stack';
 
 /** What the product itself noted in the thread, worded for this reader. */
-export function ThreadNote({ note, at }: { note: Note; at: string }) {
+export function ThreadNote({ note, at, by }: { note: Note; at: string; by?: string }) {
   const t = useText(messageText);
   const words = useFieldWords();
   const dates = useDates();
+  // The server cannot vouch for a number that it lost, so that note names its source.
+  const source = useText(noteText)('source', { name: useMemberName(by) });
   const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
 
   function wording(): string {
@@ -32,7 +36,7 @@ export function ThreadNote({ note, at }: { note: Note; at: string }) {
         {wording()}
       </AppText>
       <AppText variant="small" align="center">
-        {dates.recent(at)}
+        {note.kind === 'renumbered' ? `${source} · ${dates.recent(at)}` : dates.recent(at)}
       </AppText>
     </Stack>
   );

@@ -22,6 +22,7 @@ const icons: Record<AlertKind, IconName> = {
   overdue: 'alarm-outline',
   reply: 'chatbubble-outline',
   closed: 'checkmark-done-outline',
+  reopened: 'refresh-outline',
   shared: 'people-outline',
   rule: 'flash-outline',
 };

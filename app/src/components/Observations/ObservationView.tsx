@@ -17,6 +17,7 @@ import { Card } from '../Card';
 import { DeleteButton } from '../DeleteButton';
 import { Facts } from '../Facts';
 import { incidentName } from '../incidentName';
+import { LostValues } from '../LostValues';
 import { MapPin } from '../MapPin';
 import { Notice } from '../Notice';
 import { PhotoGallery } from '../PhotoGallery';
@@ -50,6 +51,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
       ) : (
         raisedIncidentId && !can(me, 'investigate') && <Notice text={t('raised')} />
       )}
+      <LostValues entity="observation" record={observation} />
       <Card title={observation.title} trailing={<SyncBadge entity="observation" id={id} />}>
         {!!observation.description && <AppText selectable>{observation.description}</AppText>}
         {observation.photoPaths.length > 0 && <PhotoGallery paths={observation.photoPaths} />}

@@ -1,9 +1,8 @@
 import type { Category } from '@incident/core/records/incident';
-import type { Observation } from '@incident/core/records/observation';
+import { idForRaising, type Observation } from '@incident/core/records/observation';
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { observationText } from '../../i18n/followUp';
 import { fieldText } from '../../i18n/incidents';
@@ -30,11 +29,21 @@ export function RaiseSheet({ observation, onClose }: { observation: Observation;
   const format = useFormat();
   const navigation = useNavigation();
   const { run, busy, error } = useAttempt();
-  const [id] = useState(newId);
+  const [id] = useState(() => idForRaising(observation));
   const [category, setCategory] = useState<Category>('safety');
   const [nearMiss, setNearMiss] = useState(false);
 
+  function show(incidentId: string) {
+    onClose();
+    navigation.navigate('IncidentDetail', { id: incidentId });
+  }
+
   async function raise() {
+    const raised = currentRecords().get('incident', observation.raisedIncidentId ?? '');
+    if (raised) {
+      toast(t('raisedAlready'), 'info');
+      return show(raised.id);
+    }
     const { title, description, siteId, lat, lng, address, createdAt, photoPaths } = observation;
     // After a failure halfway, the incident is already there.
     if (!currentRecords().get('incident', id)) {
@@ -50,13 +59,12 @@ export function RaiseSheet({ observation, onClose }: { observation: Observation;
         nearMiss,
         occurredAt: createdAt,
       };
-      await save({ entity: 'incident', recordId: id, fields, add: { photoPaths: copies } });
+      await save({ entity: 'incident', recordId: id, createOnly: true, fields, add: { photoPaths: copies } });
       if (copies.length < photoPaths.length)
         toast(t('photosLeft', { count: photoPaths.length - copies.length }), 'info');
     }
     await save({ entity: 'observation', recordId: observation.id, fields: { raisedIncidentId: id } });
-    onClose();
-    navigation.navigate('IncidentDetail', { id });
+    show(id);
   }
 
   return (

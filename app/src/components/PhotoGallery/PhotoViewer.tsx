@@ -65,8 +65,8 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
         </View>
         {paths.length > 1 && (
           <Row justify="center" gap="xl" style={styles.bar}>
-            <RoundButton icon="chevron-back" label={t('previous')} onPress={() => step(-1)} />
-            <RoundButton icon="chevron-forward" label={t('next')} onPress={() => step(1)} />
+            <RoundButton repeats icon="chevron-back" label={t('previous')} onPress={() => step(-1)} />
+            <RoundButton repeats icon="chevron-forward" label={t('next')} onPress={() => step(1)} />
           </Row>
         )}
       </View>

@@ -1,5 +1,5 @@
+import { mayHearOf } from '@incident/core/notifications/audience';
 import { alertKinds, type AlertKind } from '@incident/core/records/alert';
-import { canSomewhere } from '@incident/core/rules/permissions';
 import { Linking } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { navigationText } from '../../i18n/navigation';
@@ -31,7 +31,7 @@ export function NotificationsCard() {
     <Card title={menu('Notifications')} gap="xs">
       <AppText variant="caption">{t('togglesHint')}</AppText>
       {alertKinds
-        .filter((kind) => kind !== 'reported' || canSomewhere(me, 'hearOfReports'))
+        .filter((kind) => mayHearOf(me, kind))
         .map((kind) => (
           <Toggle key={kind} label={t(kind)} value={isOn(kind)} onChange={(on) => toggle(kind, on)} />
         ))}
