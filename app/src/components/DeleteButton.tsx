@@ -7,7 +7,7 @@ import { save } from '../store/records';
 import { confirm } from './confirm';
 import { Notice } from './Notice';
 import { PillButton } from './PillButton';
-import { toast } from './toast';
+import { toastDelivery } from './toastDelivery';
 
 type Props = {
   entity: Entity;
@@ -26,7 +26,7 @@ export function DeleteButton({ entity, id, question, consequence }: Props) {
     if (!(await confirm({ title: question, text: consequence, confirmLabel: t('delete'), danger: true })))
       return;
     if (!(await run(() => save({ entity, recordId: id, op: 'delete' })))) return;
-    toast(t('deleted'));
+    void toastDelivery(t('deleted'), id);
     goBack();
   }
 

@@ -13,13 +13,15 @@ const toneIcons: Record<Tone, IconName> = {
   danger: 'alert-circle-outline',
 };
 
+type Link = { label: string; onPress: () => void };
+
 type Props = {
   text: string;
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** A link below the text. */
-  action?: { label: string; onPress: () => void };
+  /** Links below the text. */
+  action?: Link | Link[];
   /** Makes the whole notice a button with a chevron. Use this or `action`. */
   onPress?: () => void;
   testID?: string;
@@ -49,11 +51,15 @@ export function Notice({
           </AppText>
         )}
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" style={[styles.link, { color }]}>
-              {action.label}
-            </AppText>
-          </Touchable>
+          <View style={styles.actions}>
+            {[action].flat().map((link) => (
+              <Touchable key={link.label} onPress={link.onPress} style={styles.action}>
+                <AppText variant="label" style={[styles.link, { color }]}>
+                  {link.label}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
         )}
       </Stack>
       {onPress && <Icon name="chevron-forward" color={color} />}
@@ -79,12 +85,13 @@ const styles = StyleSheet.create({
     padding: space.md + space.xxs,
     borderRadius: radius.field,
   },
-  action: {
-    minHeight: size.touch,
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
     marginTop: -space.sm,
     marginBottom: -space.md,
   },
+  action: { minHeight: size.touch, minWidth: size.touch, flexShrink: 1, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
 });

@@ -15,14 +15,15 @@ type Props = {
   /** Tiles in the same row, before and after the photos. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  justify?: 'flex-start' | 'flex-end';
 };
 
 /** Thumbnails that open full screen. */
-export function PhotoGallery({ paths, onRemove, leading, trailing }: Props) {
+export function PhotoGallery({ paths, onRemove, leading, trailing, justify }: Props) {
   const t = useText(photoText);
   const [opened, setOpened] = useState<string>();
   return (
-    <Row wrap role="group" aria-label={t('photos')} align="stretch">
+    <Row wrap role="group" aria-label={t('photos')} align="stretch" justify={justify}>
       {leading}
       {paths.map((path, index) => (
         <View key={path}>

@@ -18,26 +18,6 @@ export const detailText = defineText('incidentDetail', {
   },
   toHome: { en: 'Go to Home', nl: 'Naar Start' },
 
-  savedHere: { en: 'Saved on this phone', nl: 'Opgeslagen op deze telefoon' },
-  savedInBrowser: { en: 'Saved on this device', nl: 'Opgeslagen op dit apparaat' },
-  savedHereHint: {
-    en: 'Nobody else has it yet. It is sent by itself as soon as there is a connection.',
-    nl: 'Nog niemand anders heeft de melding. Ze wordt vanzelf verzonden zodra er verbinding is.',
-  },
-  sending: { en: 'Sending…', nl: 'Wordt verzonden…' },
-  received: { en: 'Received as number {{number}}', nl: 'Ontvangen als nummer {{number}}' },
-  restPending: {
-    en: 'Photos or changes are still pending on this device.',
-    nl: "Er wachten nog foto's of wijzigingen op dit apparaat.",
-  },
-  refused: {
-    en: 'The server did not accept a change',
-    nl: 'De server heeft een wijziging niet geaccepteerd',
-  },
-  refusedHint: {
-    en: 'Nothing is lost. See why, and what you can do.',
-    nl: 'Er is niets kwijt. Bekijk waarom, en wat je kunt doen.',
-  },
   draft: { en: 'This is a draft', nl: 'Dit is een concept' },
   draftHint: {
     en: 'Nobody is alerted until it is reported.',

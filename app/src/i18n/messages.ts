@@ -3,6 +3,7 @@ import { defineText } from '@incident/core/text/define';
 export const messageText = defineText('messages', {
   write: { en: 'Write a message', nl: 'Schrijf een bericht' },
   send: { en: 'Send', nl: 'Versturen' },
+  addPhotos: { en: 'Add photos', nl: "Foto's toevoegen" },
   you: { en: 'You', nl: 'Jij' },
   earlier: { en: 'Show earlier messages', nl: 'Toon eerdere berichten' },
   empty: { en: 'No messages yet', nl: 'Nog geen berichten' },

@@ -14,7 +14,7 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SectionHeading } from '../components/SectionHeading';
 import { Segments } from '../components/Segments';
-import { toast } from '../components/toast';
+import { toastDelivery } from '../components/toastDelivery';
 import { newId } from '../device/ids';
 import { useAttempt } from '../hooks/useAttempt';
 import { useWide } from '../hooks/useWide';
@@ -67,14 +67,15 @@ export function FormEditor() {
     const blocked = publishProblems(sections).length > 0;
     setTriedPublishing(blocked);
     if (blocked) return;
+    const formId = newId();
     await save({
       entity: 'form',
-      recordId: newId(),
+      recordId: formId,
       fields: { name, sections, revision: (published?.revision ?? 0) + 1 },
     });
     await save({ entity: 'organisation', recordId: organisation.id, fields: { standardProfile: 'custom' } });
     discard();
-    toast(t('isPublished'));
+    void toastDelivery(t('isPublished'), formId, organisation.id);
   }
 
   async function askToDiscard(): Promise<void> {

@@ -1,6 +1,7 @@
 import { can } from '@incident/core/rules/permissions';
 import { Suspense } from 'react';
 import { IncidentBadges } from '../components/IncidentBadges';
+import { RefusedNotice } from '../components/IncidentDetail/RefusedNotice';
 import { tabs } from '../components/IncidentDetail/tabs';
 import { incidentName } from '../components/incidentName';
 import { Loading } from '../components/Loading';
@@ -28,13 +29,16 @@ export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetai
       actions={wide && <IncidentBadges incident={incident} />}
       scroll={false}
       pinned={
-        <Segments
+        <>
+<Segments
           kind="tabs"
           label={t('sections')}
           options={offered.map((tab) => ({ value: tab.name, label: t(tab.name) }))}
           value={name}
           onChange={(tab) => navigation.setParams({ tab })}
         />
+{/* The thread needs its room for the keyboard, and marks a refused message itself. */}
+{name !== 'messages' && <RefusedNotice incident={incident} />}</>
       }
     >
       <Suspense key={`${incident.id}/${name}`} fallback={<Loading />}>

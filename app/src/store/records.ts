@@ -4,6 +4,7 @@ import { entities, type Entity, type RecordOf } from '@incident/core/records/kin
 import type { Member } from '@incident/core/records/member';
 import type { Role } from '@incident/core/rules/permissions';
 import type { Organisation } from '@incident/core/records/organisation';
+import { deliveryOf } from '@incident/core/sync/delivery/delivery';
 import type { SyncState } from '@incident/core/sync/device/status';
 import type { ViewChange } from '@incident/core/sync/device/view';
 import type { Edit } from '@incident/core/sync/protocol';
@@ -68,13 +69,9 @@ export function useChildren<E extends Entity>(entity: E, incidentId: string): re
 export const useMe = (): Me => useSelected(currentMe);
 export const useOrganisation = (): Organisation => useSelected(currentOrganisation);
 
-/** A record is not `synced` until its last file has arrived. */
-export function useSyncState(entity: Entity, id: string): SyncState {
-  return useSyncStatus(({ unsynced }) => {
-    const record = unsynced.get(id);
-    return record?.entity === entity ? record.state : 'synced';
-  });
-}
+/** A record is not `synced` until its last file has arrived, and an incident not until all that belongs to it has. */
+export const useSyncState = (_entity: Entity, id: string): SyncState =>
+  useSyncStatus((status) => deliveryOf(status, id).state);
 
 /** Why `save` would refuse the edit, if it would. */
 export const check = (edit: Edit): Problem | undefined => currentWorkspace().engine.check(edit);

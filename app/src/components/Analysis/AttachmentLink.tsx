@@ -7,8 +7,10 @@ import { fetchMedia } from '../../store/media';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 
+type Props = { path: string; name: string; label?: string };
+
 /** Fetches the file on a tap, not before, and hands it to the share sheet or the browser's downloads. */
-export function AttachmentLink({ path, name }: { path: string; name: string }) {
+export function AttachmentLink({ path, name, label }: Props) {
   const t = useText(analysisText);
   const { run, busy, error, problem } = useAttempt();
   const open = () => run(async () => offerLocalFile(await fetchMedia(path), name, attachmentTypeOf(name)));
@@ -17,8 +19,8 @@ export function AttachmentLink({ path, name }: { path: string; name: string }) {
       <PillButton
         variant="secondary"
         icon="download-outline"
-        label={name}
-        accessibilityLabel={t('open', { name })}
+        label={label ?? name}
+        accessibilityLabel={label ?? t('open', { name })}
         busy={busy}
         onPress={open}
       />

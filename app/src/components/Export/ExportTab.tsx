@@ -1,4 +1,6 @@
 import { holdsInjuryData } from '@incident/core/forms/describe';
+import { childEntities } from '@incident/core/records/kinds';
+import { stepOf, type Delivery } from '@incident/core/sync/delivery/delivery';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
@@ -6,20 +8,26 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { commonText } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { exportText } from '../../i18n/outbound';
+import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
+import { deliver, useDelivery } from '../../store/delivery';
 import { useCaseSheet } from '../../store/forms';
-import { useSyncState } from '../../store/records';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { confirm } from '../confirm';
 import { TabPage } from '../IncidentDetail/TabPage';
 import type { TabProps } from '../IncidentDetail/tabs';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Row } from '../Row';
+import { useEntryWords } from '../SyncStatus/useEntryWords';
 import { Toggle } from '../Toggle';
 
 const formats = ['pdf', 'docx'] as const;
 type Format = (typeof formats)[number];
+
+/** The report holds no messages. */
+const exportedKinds = ['incident' as const, ...childEntities.filter((entity) => entity !== 'message')];
 
 export default function ExportTab({ incident }: TabProps) {
   const t = useText(exportText);
@@ -29,14 +37,28 @@ export default function ExportTab({ incident }: TabProps) {
   const [chosen, setChosen] = useState<Format>('pdf');
   const [injuries, setInjuries] = useState(false);
   const hasInjuries = holdsInjuryData(useCaseSheet(incident));
-  const unsent = useSyncState('incident', incident.id) !== 'synced';
+  const say = useText(deliveryText);
+  const words = useEntryWords();
+  const { waiting } = useDelivery(incident.id, exportedKinds);
   const { id, number } = incident;
+
+  const partsOf = (entries: Delivery['waiting']) => [...new Set(entries.map(words.kind))].join(', ');
+
+  /** The server makes the file from what it has. */
+  async function isWholeEnough(): Promise<boolean> {
+    const after = await deliver(id, exportedKinds);
+    const missing = [...after.waiting, ...after.refused.filter((entry) => !stepOf(entry))];
+    if (!missing.length) return true;
+    const text = say('exportMissing', { parts: partsOf(missing) });
+    return confirm({ title: say('exportIncomplete'), text, confirmLabel: say('exportAnyway') });
+  }
 
   function exportAs(format: Format) {
     setChosen(format);
-    return run(() =>
-      download(`/incidents/${id}/export`, `incident-${number}.${format}`, { format, language, injuries }),
-    );
+    return run(async () => {
+      if (await isWholeEnough())
+        await download(`/incidents/${id}/export`, `incident-${number}.${format}`, { format, language, injuries });
+    });
   }
 
   return (
@@ -46,7 +68,7 @@ export default function ExportTab({ incident }: TabProps) {
         {hasInjuries && (
           <Toggle label={t('injuries')} hint={t('injuriesHint')} value={injuries} onChange={setInjuries} />
         )}
-        {unsent && <Notice tone="warning" text={t(number ? 'unsent' : 'pending')} />}
+        {waiting.length > 0 && <Notice tone="warning" text={number ? say('exportWaiting', { parts: partsOf(waiting) }) : t('pending')} />}
         {error && (
           <Notice
             tone="danger"

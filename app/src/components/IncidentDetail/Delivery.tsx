@@ -1,37 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
+import { receiptOf } from '@incident/core/sync/delivery/delivery';
 import { Platform } from 'react-native';
-import { detailText } from '../../i18n/incidentDetail';
+import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
-import { useMe, useSyncState } from '../../store/records';
+import { useDelivery } from '../../store/delivery';
+import { useMe } from '../../store/records';
 import { Notice } from '../Notice';
 import type { TabProps } from './tabs';
 
-/** Tells the reporter whether anyone has the report, and anyone else whether their edit has gone out. */
-export function Delivery({ incident: { id, number, status, reporterUid } }: TabProps) {
-  const t = useText(detailText);
-  const navigation = useNavigation();
-  const state = useSyncState('incident', id);
+/** Tells the reporter whether anyone has the report, and anyone else whether their work on it has gone out. */
+export function Delivery({ incident }: TabProps) {
+  const { id, number, status, reporterUid } = incident;
+  const t = useText(deliveryText);
+  const delivery = useDelivery(id);
   const mine = useMe().uid === reporterUid;
-  const waiting = { testID: 'delivery', tone: 'warning', icon: 'cloud-upload-outline' } as const;
+  const { state, waiting } = delivery;
+  const receipt = receiptOf(incident, delivery);
+  const pending = { testID: 'delivery', tone: 'warning', icon: 'cloud-upload-outline' } as const;
 
-  if (state === 'error') {
-    return (
-      <Notice
-        testID="delivery"
-        tone="danger"
-        title={t('refused')}
-        text={t('refusedHint')}
-        onPress={() => navigation.navigate('SyncStatus')}
-      />
-    );
-  }
-  if (number === undefined) {
+  if (receipt === 'nothing') {
+    // A refused report does not go by itself, and `RefusedNotice` says so.
+    if (state === 'error') return <Notice {...pending} text={t('notReceived')} />;
     const title = state === 'sending' ? 'sending' : Platform.OS === 'web' ? 'savedInBrowser' : 'savedHere';
-    return <Notice {...waiting} title={t(title)} text={t('savedHereHint')} />;
+    return <Notice {...pending} title={t(title)} text={t('savedHereHint')} />;
   }
-  const received = mine && status === 'reported' ? t('received', { number }) : undefined;
+  if (receipt === 'draft' && status !== 'draft')
+    return <Notice {...pending} title={t('notReceived')} text={t('notReceivedHint')} />;
+
+  const received = mine && status === 'reported' ? t('received', { number: number! }) : undefined;
   // An edit on its way is over in a moment: a notice for it would only make the page jump.
-  if (state === 'local' || (state === 'sending' && received))
-    return <Notice {...waiting} title={received} text={t('restPending')} />;
-  return received && <Notice testID="delivery" tone="success" text={received} />;
+  if (waiting.length > 0 && (state !== 'sending' || received))
+    return <Notice {...pending} title={received} text={t('restPending')} />;
+  return received && <Notice testID="delivery" tone={state === 'error' ? 'neutral' : 'success'} text={received} />;
 }

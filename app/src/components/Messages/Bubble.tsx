@@ -7,6 +7,7 @@ import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../AppText';
+import { PhotoGallery } from '../PhotoGallery';
 import { Stack } from '../Stack';
 import { SyncBadge } from '../SyncBadge';
 
@@ -15,22 +16,35 @@ export function Bubble({ message }: { message: Message }) {
   const dates = useDates();
   const author = useMemberName(message.authorUid);
   const mine = useMe().uid === message.authorUid;
+  const { text, photoPaths = [] } = message;
+  // Its only photo was refused.
+  if (!text && !photoPaths.length && !mine) return null;
   return (
     <Stack gap="xs" testID="message" align={mine ? 'flex-end' : 'flex-start'}>
       <AppText variant="small">{`${mine ? t('you') : author} · ${dates.recent(message.createdAt)}`}</AppText>
-      <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
-        <AppText color={mine ? 'onPrimary' : 'heading'} selectable>
-          {message.text}
-        </AppText>
-      </View>
+      {!!text && (
+        <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
+          <AppText color={mine ? 'onPrimary' : 'heading'} selectable>
+            {text}
+          </AppText>
+        </View>
+      )}
+      {photoPaths.length > 0 && (
+        <View style={styles.photos}>
+          <PhotoGallery paths={photoPaths} justify={mine ? 'flex-end' : 'flex-start'} />
+        </View>
+      )}
       <SyncBadge entity="message" id={message.id} />
     </Stack>
   );
 }
 
+const WIDEST = '82%';
+
 const styles = StyleSheet.create({
+  photos: { maxWidth: WIDEST },
   bubble: {
-    maxWidth: '82%',
+    maxWidth: WIDEST,
     paddingHorizontal: space.md + space.xxs,
     paddingVertical: space.sm + space.xxs,
     borderRadius: radius.card,

@@ -1,9 +1,12 @@
 import type { Progress } from '@incident/core/forms/completeness';
+import { stepOf } from '@incident/core/sync/delivery/delivery';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
 import { commonText } from '../../i18n/common';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
+import { deliveryText } from '../../i18n/syncDelivery';
+import { useDelivery } from '../../store/delivery';
 import { colors, size, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -13,11 +16,34 @@ import { PillButton } from '../PillButton';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 
-type Props = Progress & { title: string; unsavedCount: number; hasSaved: boolean; onNextOpen: () => void };
+type Saving = { incidentId: string; unsavedCount: number; hasSaved: boolean };
+type Props = Progress & Saving & { title: string; onNextOpen: () => void };
 
-export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, onNextOpen }: Props) {
+/** What the form writes to. */
+const formKinds = ['incident', 'injury', 'notice'] as const;
+
+const looks = {
+  danger: { icon: 'alert-circle', text: 'danger' },
+  warning: { icon: 'cloud-upload-outline', text: 'warning' },
+  success: { icon: 'checkmark', text: undefined },
+} as const;
+
+/** "Saved" only once the server has every answer. */
+function useSaving({ incidentId, unsavedCount, hasSaved }: Saving): [tone: keyof typeof looks, text: string] {
   const t = useText(standardText);
   const common = useText(commonText);
+  const say = useText(deliveryText);
+  const { state, waiting, refused } = useDelivery(incidentId, formKinds);
+  const count = refused.filter((entry) => !stepOf(entry)).length;
+  if (unsavedCount) return ['danger', t('unsaved', { count: unsavedCount })];
+  if (count) return ['danger', say('notSaved', { count })];
+  if (waiting.length) return ['warning', say(state === 'sending' ? 'sending' : 'onlyHere')];
+  return ['success', hasSaved ? common('saved') : t('savesItself')];
+}
+
+export function ProgressCard({ title, answered, total, onNextOpen, ...saving }: Props) {
+  const t = useText(standardText);
+  const [tone, status] = useSaving(saving);
   const stacked = useLargeText();
   const count = t('answered', { answered, total });
   return (
@@ -35,20 +61,12 @@ export function ProgressCard({ title, answered, total, unsavedCount, hasSaved, o
       />
       <Row wrap={stacked} style={styles.foot}>
         <Row grow gap="xs" role="status" style={stacked && styles.ownLine}>
-          <Icon
-            name={unsavedCount ? 'alert-circle' : 'checkmark'}
-            size="sm"
-            color={unsavedCount ? colors.danger : colors.success}
-          />
-          <AppText grow variant="small" color={unsavedCount ? 'danger' : undefined}>
-            {unsavedCount
-              ? t('unsaved', { count: unsavedCount })
-              : hasSaved
-                ? common('saved')
-                : t('savesItself')}
+          <Icon name={looks[tone].icon} size="sm" color={colors[tone]} />
+          <AppText grow variant="small" color={looks[tone].text}>
+            {status}
           </AppText>
         </Row>
-        {answered < total || unsavedCount ? (
+        {answered < total || saving.unsavedCount ? (
           <PillButton variant="text" label={t('nextOpen')} onPress={onNextOpen} style={styles.next} />
         ) : (
           <Badge tone="success" label={t('complete')} />

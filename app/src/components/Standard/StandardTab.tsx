@@ -39,6 +39,7 @@ export default function StandardTab({ incident }: TabProps) {
     <ProgressCard
       {...completeness(sheet)}
       {...{ unsavedCount, hasSaved }}
+      incidentId={incident.id}
       title={sheet.form.title[language]}
       onNextOpen={() => goToNextOpen()}
     />

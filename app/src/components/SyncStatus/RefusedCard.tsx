@@ -1,4 +1,6 @@
-import { sensitivityOf } from '@incident/core/rules/sensitivity';
+import { stepOf } from '@incident/core/sync/delivery/delivery';
+import { heldFiles } from '@incident/core/sync/delivery/files';
+import { canPost } from '@incident/core/sync/delivery/posting';
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
@@ -9,8 +11,10 @@ import { commonText } from '../../i18n/common';
 import { syncStatusText } from '../../i18n/syncStatus';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { useRecord } from '../../store/records';
-import { discardRefused, postRefusedText, retryRefused } from '../../store/sync';
+import { useDelivery } from '../../store/delivery';
+import { currentRecords, useRecord } from '../../store/records';
+import { postToThread } from '../../store/refused';
+import { discardRefused, retryRefused } from '../../store/sync';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { confirm } from '../confirm';
@@ -19,17 +23,29 @@ import { PillButton } from '../PillButton';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { toast } from '../toast';
+import { toastDelivery } from '../toastDelivery';
 import { CorrectionSheet } from './CorrectionSheet';
-import { useEntryWords, type FieldLine } from './useEntryWords';
-
-/** Every reader of a thread may see these. */
-const postableEntities = ['incident', 'action', 'analysis'];
-
-const asText = (lines: readonly FieldLine[]) =>
-  lines.map(({ label, value }) => `${label}: ${value}`).join('\n');
+import { HeldFileList } from './HeldFileList';
+import { RefusedStep } from './RefusedStep';
+import { asText, useEntryWords } from './useEntryWords';
 
 /** A change or file that the server refused: what it held, why, and the ways out. */
 export function RefusedCard({ entry }: { entry: QueueEntry }) {
+  const words = useEntryWords();
+  const isFile = entry.pushed !== undefined;
+  const t = useText(syncStatusText);
+  return (
+    <Card testID="refused">
+      <Stack gap="xxs">
+        <AppText variant="strong">{words.title(entry)}</AppText>
+        <AppText variant="caption">{words.summary(entry, isFile ? t('file') : undefined)}</AppText>
+      </Stack>
+      {stepOf(entry) && !entry.awaits ? <RefusedStep entry={entry} /> : <RefusedWork entry={entry} />}
+    </Card>
+  );
+}
+
+function RefusedWork({ entry }: { entry: QueueEntry }) {
   const t = useText(syncStatusText);
   const common = useText(commonText);
   const describe = useProblemText();
@@ -39,24 +55,31 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
   const [correcting, setCorrecting] = useState(false);
   const incident = useRecord('incident', entry.incidentId);
 
-  const { key, change, creates, awaits } = entry;
+  const delivery = useDelivery(entry.change.recordId);
+
+  const { key, change, creates, awaits, refusal } = entry;
   const isFile = entry.pushed !== undefined;
   const title = words.title(entry);
-  const lines = isFile ? [] : words.lines(entry);
+  const lines = isFile ? [] : words.lines(change);
+  const files = refusal?.code === 'file_lost' ? { photos: [] } : heldFiles(entry);
+  const mayRetry = !awaits && refusal?.code !== 'deleted';
   const typed = lines.filter((line) => line.isTyped);
   const isNewIncident = creates && !isFile && change.entity === 'incident';
-  const canPost =
-    typed.length > 0 &&
-    incident?.number !== undefined &&
-    postableEntities.includes(change.entity) &&
-    !lines.some(({ field }) => sensitivityOf(change.entity, field));
+  // "Shared with" in a message would read as if it had happened.
+  const isWorthPosting = files.photos.length > 0 || lines.some(({ field }) => field !== 'sharedWith');
+  const mayPost = isWorthPosting && canPost(entry, currentRecords(), delivery);
 
   const edit = () =>
     isNewIncident && incident
       ? navigation.navigate('QuickReport', { incidentId: incident.id })
       : setCorrecting(true);
   const copy = () => attempt.run(() => setStringAsync(asText(lines)).then(() => toast(common('copied'))));
-  const post = () => attempt.run(() => postRefusedText(entry, asText(lines)).then(() => toast(t('posted'))));
+  async function post() {
+    const posting = { source: change.id, incidentId: entry.incidentId!, text: asText(lines), photos: files.photos };
+    const ids = await postToThread(posting);
+    await discardRefused(key);
+    void toastDelivery(t('posted'), ...ids);
+  }
   async function discard() {
     const text = t(creates && !isFile ? 'discardNewText' : 'discardText');
     if (await confirm({ title: t('discardTitle'), text, confirmLabel: t('discard'), danger: true })) {
@@ -66,25 +89,22 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
   const named = (label: string) => ({ label, accessibilityLabel: `${label}: ${title}` });
 
   return (
-    <Card testID="refused">
-      <Stack gap="xxs">
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption">{words.summary(entry, isFile ? t('file') : undefined)}</AppText>
-      </Stack>
-      <Notice tone={awaits ? 'warning' : 'danger'} text={awaits ? t('awaits') : describe(entry.refusal)} />
+    <>
+      <Notice tone={awaits ? 'warning' : 'danger'} text={awaits ? t('awaits') : describe(refusal)} />
       {lines.map(({ field, label, value }) => (
         <Stack key={field} gap="none">
           <AppText variant="caption">{label}</AppText>
           <AppText selectable>{value}</AppText>
         </Stack>
       ))}
+      {(files.photos.length > 0 || files.attachment) && <HeldFileList {...files} />}
       {attempt.error && <Notice tone="danger" text={attempt.error} />}
-      {canPost && <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={post} />}
+      {mayPost && <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={() => attempt.run(post)} />}
       <Row wrap>
-        {!awaits && typed.length > 0 && (
+        {mayRetry && typed.length > 0 && (
           <PillButton variant="secondary" style={styles.choice} {...named(common('edit'))} onPress={edit} />
         )}
-        {!awaits && (
+        {mayRetry && (
           <PillButton
             variant="secondary"
             style={styles.choice}
@@ -92,7 +112,7 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
             onPress={() => attempt.run(() => retryRefused(key))}
           />
         )}
-        {!canPost && lines.length > 0 && (
+        {!mayPost && lines.length > 0 && (
           <PillButton variant="secondary" style={styles.choice} {...named(t('copy'))} onPress={copy} />
         )}
         <PillButton variant="dangerText" style={styles.choice} {...named(t('discard'))} onPress={discard} />
@@ -103,7 +123,7 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
         visible={correcting}
         onClose={() => setCorrecting(false)}
       />
-    </Card>
+    </>
   );
 }
 

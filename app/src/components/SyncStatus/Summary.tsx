@@ -3,7 +3,6 @@ import { syncStatusText } from '../../i18n/syncStatus';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { askToSignIn, useSession } from '../../store/session';
 import { syncNow, useOnline, useSyncStatus, useUnsyncedCount } from '../../store/sync';
 import { colors } from '../../theme';
 import { AppText } from '../AppText';
@@ -20,12 +19,11 @@ export function Summary() {
   const banner = useText(syncText);
   const format = useFormat();
   const describe = useProblemText();
-  const lapsed = useSession((session) => session.lapsed);
   const online = useOnline();
   const count = useUnsyncedCount();
   const { syncing, failure, lastSuccessAt, download } = useSyncStatus((status) => status);
 
-  const obstacle = lapsed ? banner('signInToSend') : online ? failure && describe(failure) : t('offline');
+  const obstacle = online ? failure && describe(failure) : t('offline');
   const progress =
     download &&
     banner('downloading', {
@@ -54,9 +52,6 @@ export function Summary() {
           <ProgressBar value={download.received / download.total} label={progress} />
         </Stack>
       )}
-      {lapsed ? (
-        <PillButton icon="log-in-outline" label={t('signIn')} onPress={askToSignIn} />
-      ) : (
         <PillButton
           variant="secondary"
           icon="sync-outline"
@@ -64,7 +59,6 @@ export function Summary() {
           busy={syncing}
           onPress={() => void syncNow()}
         />
-      )}
     </Card>
   );
 }

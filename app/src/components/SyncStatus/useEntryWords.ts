@@ -1,4 +1,5 @@
 import type { QueueEntry } from '@incident/core/sync/device/entry';
+import type { Edit } from '@incident/core/sync/protocol';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { historyText } from '../../i18n/history';
 import { kindText, syncStatusText } from '../../i18n/syncStatus';
@@ -14,7 +15,12 @@ export interface FieldLine {
 }
 
 const typedFields = ['title', 'name', 'description', 'text', 'findings', 'address'];
-const internalFields = ['incidentId', 'addressSource', 'locationOff', 'attachmentPath', 'lat', 'lng'];
+const internalFields = ['incidentId', 'addressSource', 'locationOff', 'lat', 'lng'];
+/** Files are shown as themselves. */
+const fileFields = ['photoPaths', 'evidencePaths', 'attachmentPath', 'attachmentName'];
+
+export const asText = (lines: readonly FieldLine[]) =>
+  lines.map(({ label, value }) => `${label}: ${value}`).join('\n');
 
 const isIn = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table =>
   Object.hasOwn(table, key);
@@ -38,12 +44,13 @@ export function useEntryWords() {
   }
 
   return {
+    kind,
     title: (entry: QueueEntry) =>
       entry.title ?? currentRecords().get('incident', entry.incidentId ?? '')?.title ?? kind(entry),
     summary: (entry: QueueEntry, detail = step(entry)) => `${kind(entry)} · ${detail}`,
-    lines: ({ change: { entity, fields: values, add } }: QueueEntry): FieldLine[] =>
+    lines: ({ entity, fields: values, add }: Edit): FieldLine[] =>
       Object.entries({ ...values, ...add })
-        .filter(([field]) => !internalFields.includes(field))
+        .filter(([field]) => !internalFields.includes(field) && !fileFields.includes(field))
         .map(([field, value]) => ({
           field,
           label: field === 'text' ? kinds('message') : fields.name(entity, field),

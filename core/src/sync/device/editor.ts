@@ -3,7 +3,7 @@ import type { BaseRecord } from '../../records/kind';
 import { filesOf, incidentIdOf, isEntity, type AnyRecord } from '../../records/kinds';
 import { parseOrRefuse } from '../../records/values';
 import type { Write } from '../apply';
-import { metClosedIncident } from '../delivery/delivery';
+import { metClosedIncident, needsDecision, stepOf } from '../delivery/delivery';
 import { withFilesAgain, withoutFile } from '../delivery/files';
 import { changeSchema, type Change, type Edit } from '../protocol';
 import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
@@ -90,6 +90,12 @@ export class Editor {
     await orStorageFull(queue.append(entry));
     view.add(entry);
     board.post();
+
+    // Having stepped again, the user needs no more telling that an earlier step was refused.
+    const isOvertaken = (other: QueueEntry) =>
+      needsDecision(other) && other.change.recordId === edit.recordId && stepOf(other);
+    const overtaken = stepOf(entry) ? queue.entries.filter(isOvertaken) : [];
+    if (overtaken.length) await this.commit([], overtaken);
 
     const field = refusedCreation?.refusal?.field;
     if (field && edit.fields && field in edit.fields)

@@ -1,0 +1,30 @@
+import type { HeldFiles } from '@incident/core/sync/delivery/files';
+import { fieldText } from '../../i18n/incidents';
+import { syncStatusText } from '../../i18n/syncStatus';
+import { useText } from '../../i18n/useText';
+import { AttachmentLink } from '../Analysis/AttachmentLink';
+import { PhotoGallery } from '../PhotoGallery';
+import { Row } from '../Row';
+
+/** Files that only this device has: a photo from the camera exists nowhere else. */
+export function HeldFileList({ photos, attachment }: HeldFiles) {
+  const t = useText(syncStatusText);
+  const field = useText(fieldText);
+  const name = attachment?.name ?? field('attachmentName');
+  return (
+    <>
+      {photos.length > 0 && <PhotoGallery paths={photos} />}
+      <Row wrap>
+        {photos.map((path, index) => (
+          <AttachmentLink
+            key={path}
+            path={path}
+            name={`photo-${index + 1}.jpg`}
+            label={t('savePhoto', { count: photos.length, number: index + 1 })}
+          />
+        ))}
+        {attachment && <AttachmentLink path={attachment.path} name={name} label={t('saveFile', { name })} />}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { problem } from '@incident/core/problems';
+import type { ReportForm } from '@incident/core/report/form';
+import { editOf } from '@incident/core/report/submit';
+import { canEditIncident } from '@incident/core/rules/status';
+import { derivedId } from '@incident/core/sync/ids';
+import { useAttempt } from '../../hooks/useAttempt';
+import { syncStatusText } from '../../i18n/syncStatus';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { useMe, useRecord } from '../../store/records';
+import { postToThread } from '../../store/refused';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Stack } from '../Stack';
+import { toastDelivery } from '../toastDelivery';
+import { asText, useEntryWords } from './useEntryWords';
+
+/** Whether this is an unsaved edit of a report that its writer may no longer change. */
+export function useIsStranded({ incidentId, original }: ReportForm): boolean {
+  const me = useMe();
+  const incident = useRecord('incident', incidentId);
+  return !!original && !!incident && !canEditIncident(me, incident);
+}
+
+type Props = { form: ReportForm; onPosted: () => unknown };
+
+/** Says why the edit cannot be saved, and moves its text and photos to the thread. */
+export function PostEdit({ form, onPosted }: Props) {
+  const t = useText(syncStatusText);
+  const describe = useProblemText();
+  const words = useEntryWords();
+  const { run, busy, error } = useAttempt();
+  const { incidentId } = form;
+  const isClosed = useRecord('incident', incidentId)?.status === 'closed';
+  const edit = editOf(form);
+  const text = asText(words.lines(edit));
+  const photos = edit.add?.photoPaths ?? [];
+
+  async function post() {
+    const source = derivedId(incidentId, form.base ?? 0, text, ...photos);
+    const ids = await postToThread({ source, incidentId, text, photos });
+    await onPosted();
+    void toastDelivery(t('posted'), ...ids);
+  }
+
+  return (
+    <Stack gap="sm" style={{ width: '100%' }}>
+      <Notice tone="warning" text={error ?? describe(problem(isClosed ? 'incident_closed' : 'incident_locked'))} />
+      {(!!text || photos.length > 0) && (
+        <PillButton icon="chatbubble-outline" label={t('post')} busy={busy} onPress={() => run(post)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,29 @@
+import { stepOf } from '@incident/core/sync/delivery/delivery';
+import type { QueueEntry } from '@incident/core/sync/device/entry';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFieldWords } from '../../hooks/useFieldWords';
+import { deliveryText } from '../../i18n/syncDelivery';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { discardRefused } from '../../store/sync';
+import { Notice } from '../Notice';
+
+/** A status step holds no work, and is not offered again blindly: its button is on the record, as that now stands. */
+export function RefusedStep({ entry }: { entry: QueueEntry }) {
+  const t = useText(deliveryText);
+  const describe = useProblemText();
+  const words = useFieldWords();
+  const { run, error } = useAttempt();
+  const { entity } = entry.change;
+  const step = stepOf(entry);
+  const reason = describe(entry.refusal);
+  return (
+    <Notice
+      testID="refused-step"
+      tone="warning"
+      title={step === 'closed' ? t('closeRefused') : t('stepRefused', { status: words.value(entity, 'status', step) })}
+      text={error ?? (entity === 'action' && entry.title ? `${entry.title}: ${reason}` : reason)}
+      action={{ label: t('understood'), onPress: () => run(() => discardRefused(entry.key)) }}
+    />
+  );
+}
