@@ -70,8 +70,8 @@ export const useMe = (): Me => useSelected(currentMe);
 export const useOrganisation = (): Organisation => useSelected(currentOrganisation);
 
 /** A record is not `synced` until its last file has arrived, and an incident not until all that belongs to it has. */
-export const useSyncState = (_entity: Entity, id: string): SyncState =>
-  useSyncStatus((status) => deliveryOf(status, id).state);
+export const useSyncState = (entity: Entity, id: string): SyncState =>
+  useSyncStatus((status) => deliveryOf(status, id, entity === 'incident' ? undefined : [entity]).state);
 
 /** Why `save` would refuse the edit, if it would. */
 export const check = (edit: Edit): Problem | undefined => currentWorkspace().engine.check(edit);
