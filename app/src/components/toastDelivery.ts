@@ -19,5 +19,5 @@ export async function toastDelivery(claim: string, ...ids: string[]): Promise<vo
   const states = ids.map((id) => deliveryOf(currentSyncStatus(), id).state);
   if (states.includes('error')) toast(t('refused'), 'error');
   else if (states.every((state) => state === 'synced')) toast(claim);
-  else toast(t('onlyHere'), 'info');
+  else toast(t('changeOnlyHere'), 'info');
 }

@@ -19,6 +19,10 @@ export const deliveryText = defineText('delivery', {
     nl: "Er wachten nog foto's of wijzigingen op dit apparaat.",
   },
   onlyHere: { en: 'On this device, not sent yet', nl: 'Op dit apparaat, nog niet verzonden' },
+  changeOnlyHere: {
+    en: 'Change saved on this device, not sent yet',
+    nl: 'Wijziging opgeslagen op dit apparaat, nog niet verzonden',
+  },
   sharingUnsent: {
     en: 'Not sent yet. Until it is, nobody gains or loses access.',
     nl: 'Nog niet verzonden. Tot die tijd krijgt of verliest niemand toegang.',

@@ -30,15 +30,16 @@ export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetai
       scroll={false}
       pinned={
         <>
-<Segments
-          kind="tabs"
-          label={t('sections')}
-          options={offered.map((tab) => ({ value: tab.name, label: t(tab.name) }))}
-          value={name}
-          onChange={(tab) => navigation.setParams({ tab })}
-        />
-{/* The thread needs its room for the keyboard, and marks a refused message itself. */}
-{name !== 'messages' && <RefusedNotice incident={incident} />}</>
+          <Segments
+            kind="tabs"
+            label={t('sections')}
+            options={offered.map((tab) => ({ value: tab.name, label: t(tab.name) }))}
+            value={name}
+            onChange={(tab) => navigation.setParams({ tab })}
+          />
+          {/* The thread needs its room for the keyboard, and marks a refused message itself. */}
+          {name !== 'messages' && <RefusedNotice incident={incident} />}
+        </>
       }
     >
       <Suspense key={`${incident.id}/${name}`} fallback={<Loading />}>

@@ -57,7 +57,11 @@ export default function ExportTab({ incident }: TabProps) {
     setChosen(format);
     return run(async () => {
       if (await isWholeEnough())
-        await download(`/incidents/${id}/export`, `incident-${number}.${format}`, { format, language, injuries });
+        await download(`/incidents/${id}/export`, `incident-${number}.${format}`, {
+          format,
+          language,
+          injuries,
+        });
     });
   }
 
@@ -68,7 +72,12 @@ export default function ExportTab({ incident }: TabProps) {
         {hasInjuries && (
           <Toggle label={t('injuries')} hint={t('injuriesHint')} value={injuries} onChange={setInjuries} />
         )}
-        {waiting.length > 0 && <Notice tone="warning" text={number ? say('exportWaiting', { parts: partsOf(waiting) }) : t('pending')} />}
+        {waiting.length > 0 && (
+          <Notice
+            tone="warning"
+            text={number ? say('exportWaiting', { parts: partsOf(waiting) }) : t('pending')}
+          />
+        )}
         {error && (
           <Notice
             tone="danger"

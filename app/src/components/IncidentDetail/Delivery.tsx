@@ -30,5 +30,7 @@ export function Delivery({ incident }: TabProps) {
   // An edit on its way is over in a moment: a notice for it would only make the page jump.
   if (waiting.length > 0 && (state !== 'sending' || received))
     return <Notice {...pending} title={received} text={t('restPending')} />;
-  return received && <Notice testID="delivery" tone={state === 'error' ? 'neutral' : 'success'} text={received} />;
+  return (
+    received && <Notice testID="delivery" tone={state === 'error' ? 'neutral' : 'success'} text={received} />
+  );
 }

@@ -38,5 +38,7 @@ export function RefusedNotice({ incident }: TabProps) {
   }
   const step = refused.find(stepOf);
   if (step) return <RefusedStep entry={step} />;
-  return refused.length > 0 && <Notice {...shared} title={t('refused')} text={t('refusedHint')} onPress={review} />;
+  return (
+    refused.length > 0 && <Notice {...shared} title={t('refused')} text={t('refusedHint')} onPress={review} />
+  );
 }

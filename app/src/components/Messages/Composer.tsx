@@ -1,52 +1,93 @@
-import { create } from 'zustand';
+import { useState } from 'react';
 import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
-import { save, useMe } from '../../store/records';
+import { keep, readKept, useKept } from '../../store/kept';
+import { dropFile } from '../../store/media';
+import { photosSettled } from '../../store/photos';
+import { save } from '../../store/records';
+import { PhotoPicker } from '../PhotoPicker';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { TextField } from '../TextField';
 
-/** By member and incident. Kept outside the tab, so that a look at another tab costs no typed text. */
-const useUnsent = create<Record<string, string>>(() => ({}));
+type Unsent = { text: string; photoPaths: string[] };
+
+const blank: Unsent = { text: '', photoPaths: [] };
 
 /** About what fits on the one line of a small phone. */
-const ONE_LINE = 28;
+const ONE_LINE = 20;
 
 export function Composer({ incidentId }: { incidentId: string }) {
   const t = useText(messageText);
-  const key = `${useMe().uid}/${incidentId}`;
-  const text = useUnsent((unsent) => unsent[key] ?? '');
+  const name = `message/${incidentId}`;
+  const [{ text, photoPaths } = blank] = useKept<Unsent>(name);
+  const [isPicking, setPicking] = useState(false);
   const { run, error, clear } = useAttempt();
 
-  const send = () =>
-    run(async () => {
-      await save({ entity: 'message', recordId: newId(), fields: { incidentId, text } });
-      // Whatever was typed during the save stays.
-      useUnsent.setState((unsent) => ({ [key]: unsent[key]?.replace(text, '') ?? '' }));
-    });
+  function change(step: (unsent: Unsent) => Partial<Unsent>): Promise<void> {
+    const before = readKept<Unsent>(name) ?? blank;
+    const after = { ...before, ...step(before) };
+    return keep(name, after.text || after.photoPaths.length ? after : undefined);
+  }
+
+  const without = (paths: string[], gone: string[]) => paths.filter((path) => !gone.includes(path));
+
+  async function send() {
+    await photosSettled();
+    const sent = readKept<Unsent>(name) ?? blank;
+    await save({ entity: 'message', recordId: newId(), fields: { incidentId, ...sent } });
+    setPicking(false);
+    // Whatever was added during the save stays.
+    await change((now) => ({
+      text: now.text.replace(sent.text, ''),
+      photoPaths: without(now.photoPaths, sent.photoPaths),
+    }));
+  }
 
   return (
-    <Row align="flex-start">
-      <Stack grow>
-        <TextField
-          pill
-          hideLabel
-          multiline
-          numberOfLines={text.length > ONE_LINE || text.includes('\n') ? 4 : 1}
-          label={t('write')}
-          placeholder={t('write')}
-          value={text}
-          error={error}
-          onChangeText={(typed) => {
-            useUnsent.setState({ [key]: typed });
-            clear();
-          }}
+    <Stack gap="sm">
+      {(isPicking || photoPaths.length > 0) && (
+        <PhotoPicker
+          paths={photoPaths}
+          onAdd={(path) => change((now) => ({ photoPaths: [...now.photoPaths, path] }))}
+          onRemove={(path) =>
+            void change((now) => ({ photoPaths: without(now.photoPaths, [path]) })).then(() => dropFile(path))
+          }
         />
-      </Stack>
-      <RoundButton variant="primary" icon="send" label={t('send')} disabled={!text.trim()} onPress={send} />
-    </Row>
+      )}
+      <Row align="flex-start">
+        <RoundButton
+          icon="camera-outline"
+          label={t('addPhotos')}
+          onPress={() => setPicking(!isPicking || photoPaths.length > 0)}
+        />
+        <Stack grow>
+          <TextField
+            pill
+            hideLabel
+            multiline
+            numberOfLines={text.length > ONE_LINE || text.includes('\n') ? 4 : 1}
+            label={t('write')}
+            placeholder={t('write')}
+            value={text}
+            error={error}
+            onChangeText={(typed) => {
+              void change(() => ({ text: typed }));
+              clear();
+            }}
+          />
+        </Stack>
+        <RoundButton
+          variant="primary"
+          icon="send"
+          label={t('send')}
+          disabled={!text.trim() && !photoPaths.length}
+          onPress={() => run(send)}
+        />
+      </Row>
+    </Stack>
   );
 }

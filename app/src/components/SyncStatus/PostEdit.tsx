@@ -45,7 +45,10 @@ export function PostEdit({ form, onPosted }: Props) {
 
   return (
     <Stack gap="sm" style={{ width: '100%' }}>
-      <Notice tone="warning" text={error ?? describe(problem(isClosed ? 'incident_closed' : 'incident_locked'))} />
+      <Notice
+        tone="warning"
+        text={error ?? describe(problem(isClosed ? 'incident_closed' : 'incident_locked'))}
+      />
       {(!!text || photos.length > 0) && (
         <PillButton icon="chatbubble-outline" label={t('post')} busy={busy} onPress={() => run(post)} />
       )}

@@ -75,7 +75,12 @@ function RefusedWork({ entry }: { entry: QueueEntry }) {
       : setCorrecting(true);
   const copy = () => attempt.run(() => setStringAsync(asText(lines)).then(() => toast(common('copied'))));
   async function post() {
-    const posting = { source: change.id, incidentId: entry.incidentId!, text: asText(lines), photos: files.photos };
+    const posting = {
+      source: change.id,
+      incidentId: entry.incidentId!,
+      text: asText(lines),
+      photos: files.photos,
+    };
     const ids = await postToThread(posting);
     await discardRefused(key);
     void toastDelivery(t('posted'), ...ids);
@@ -99,7 +104,9 @@ function RefusedWork({ entry }: { entry: QueueEntry }) {
       ))}
       {(files.photos.length > 0 || files.attachment) && <HeldFileList {...files} />}
       {attempt.error && <Notice tone="danger" text={attempt.error} />}
-      {mayPost && <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={() => attempt.run(post)} />}
+      {mayPost && (
+        <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={() => attempt.run(post)} />
+      )}
       <Row wrap>
         {mayRetry && typed.length > 0 && (
           <PillButton variant="secondary" style={styles.choice} {...named(common('edit'))} onPress={edit} />

@@ -21,7 +21,11 @@ export function RefusedStep({ entry }: { entry: QueueEntry }) {
     <Notice
       testID="refused-step"
       tone="warning"
-      title={step === 'closed' ? t('closeRefused') : t('stepRefused', { status: words.value(entity, 'status', step) })}
+      title={
+        step === 'closed'
+          ? t('closeRefused')
+          : t('stepRefused', { status: words.value(entity, 'status', step) })
+      }
       text={error ?? (entity === 'action' && entry.title ? `${entry.title}: ${reason}` : reason)}
       action={{ label: t('understood'), onPress: () => run(() => discardRefused(entry.key)) }}
     />

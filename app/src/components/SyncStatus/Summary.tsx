@@ -52,13 +52,13 @@ export function Summary() {
           <ProgressBar value={download.received / download.total} label={progress} />
         </Stack>
       )}
-        <PillButton
-          variant="secondary"
-          icon="sync-outline"
-          label={t('syncNow')}
-          busy={syncing}
-          onPress={() => void syncNow()}
-        />
+      <PillButton
+        variant="secondary"
+        icon="sync-outline"
+        label={t('syncNow')}
+        busy={syncing}
+        onPress={() => void syncNow()}
+      />
     </Card>
   );
 }
