@@ -1,4 +1,5 @@
 import { Refusal } from '../problems';
+import { isTrueNote } from '../rules/notes';
 import { allowIf } from '../rules/permissions';
 import type { BaseRecord, Kind, Step } from './kind';
 import { noteSchema, type Note } from './note';
@@ -16,8 +17,10 @@ export interface Message extends BaseRecord {
 }
 
 /** What was said stands. Its author can only add photos, which is how a refused one is offered again. */
-function permitMessage({ actor, before, after, touched }: Step<Message>): void {
-  if (!before || !touched.length) return;
+function permitMessage(step: Step<Message>): void {
+  const { actor, before, after, touched } = step;
+  if (!before) return allowIf(isTrueNote(step));
+  if (!touched.length) return;
   const keepsPhotos = (before.photoPaths ?? []).every((path) => after.photoPaths?.includes(path));
   allowIf(before.authorUid === actor.uid && keepsPhotos && touched.every((field) => field === 'photoPaths'));
 }

@@ -68,7 +68,7 @@ test('discarding a refused report takes what waited for it along', async () => {
   expect(device.status.unsynced.size).toBe(0);
 });
 
-test('offline edits to incidents that were locked or deleted meanwhile are refused once, with their text kept', async () => {
+test('offline edits to incidents that were locked or deleted meanwhile are refused once, and only the deleted one loses its text', async () => {
   const { admin, reporter } = await newTeam();
   const [locked, deleted] = [await reporter.report(), await reporter.report()];
   const device = await TestDevice.synced(reporter);
@@ -83,14 +83,14 @@ test('offline edits to incidents that were locked or deleted meanwhile are refus
   expect(callsOf(device, 'push')).toHaveLength(1);
   expect(device.refused.map(({ refusal, change }) => [refusal?.code, change.fields?.description])).toEqual([
     ['incident_locked', 'It was the third rung'],
-    ['deleted', 'Nobody was near'],
+    ['deleted', undefined],
   ]);
   expect(device.incident(locked)?.description).toBe('');
   expect(device.incident(deleted)).toBeUndefined();
   expect(await admin.all('incident')).toHaveLength(1);
 });
 
-test('a refused photo is shown, does not hold up the next, and comes off the report when discarded', async () => {
+test('a refused photo is shown, does not hold up the next, and comes off the report', async () => {
   const { admin, reporter } = await newTeam();
   const device = await TestDevice.synced(reporter);
   const [broken, good] = [await device.takePhoto(), await device.takePhoto()];

@@ -1,4 +1,5 @@
 import { Refusal, type Problem } from '../../problems';
+import type { Incident } from '../../records/incident';
 import type { BaseRecord } from '../../records/kind';
 import { filesOf, incidentIdOf, isEntity, type AnyRecord } from '../../records/kinds';
 import { parseOrRefuse } from '../../records/values';
@@ -6,6 +7,7 @@ import type { Write } from '../apply';
 import { metClosedIncident, needsDecision, stepOf } from '../delivery/delivery';
 import { withFilesAgain, withoutFile } from '../delivery/files';
 import { changeSchema, type Change, type Edit } from '../protocol';
+import { stepEdit } from '../steps';
 import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
 import { takeTurns } from './turns';
@@ -128,11 +130,9 @@ export class Editor {
       const { queue, copy, ports } = this.parts;
       const unsent = queue.entries.filter((entry) => !entry.pushed && belongsTo(entry, incidentId));
       if (!unsent.some(metClosedIncident)) return;
-      const isClosed = copy.records.incident.get(incidentId)?.status === 'closed';
-      const reopening = this.entryFor(
-        { entity: 'incident', recordId: incidentId, fields: { status: 'investigating' } },
-        incidentId,
-      );
+      const incident = copy.records.incident.get(incidentId) as Incident | undefined;
+      const reopening =
+        incident?.status === 'closed' ? [this.entryFor(stepEdit(incident, 'investigating'), incidentId)] : [];
 
       // All of it moves behind the reopening, in its order. The user has not gone over these values,
       // so each keeps its time and base: a colleague's later answer stands, and the loss is noted.
@@ -143,7 +143,7 @@ export class Editor {
           : entry;
         return { ...again, key: queue.nextKey(again.change.id) };
       });
-      await this.commit(isClosed ? [reopening, ...moved] : moved, unsent);
+      await this.commit([...reopening, ...moved], unsent);
     });
   }
 
