@@ -45,7 +45,7 @@ export default function MessagesTab({ incident }: TabProps) {
       <Stack aria-live="polite">
         {thread.map((message) =>
           message.note ? (
-            <ThreadNote key={message.id} note={message.note} at={message.createdAt} />
+            <ThreadNote key={message.id} note={message.note} at={message.createdAt} by={message.authorUid} />
           ) : (
             <Bubble key={message.id} message={message} />
           ),
