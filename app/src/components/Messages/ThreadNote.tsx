@@ -17,7 +17,7 @@ export function ThreadNote({ note, at, by }: { note: Note; at: string; by?: stri
   const words = useFieldWords();
   const dates = useDates();
   // The server cannot vouch for a number that it lost, so that note names its source.
-  const source = useText(noteText)('source', { name: useMemberName(by) });
+  const source = useText(noteText)('source', { name: useMemberName(by ?? '') });
   const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
 
   function wording(): string {
