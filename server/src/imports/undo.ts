@@ -22,7 +22,7 @@ async function countEdited(db: Db, orgId: string, importId: string): Promise<num
     const latest = new Map<string, number>();
     for (const { id, seq, size } of await records.where('id', 'in', ids).execute())
       if (size > 0) latest.set(id, seq);
-    const children = await records.where('parent_id', 'in', ids).where('audience', '!=', 'none').execute();
+    const children = await records.where('parent_id', 'in', ids).where('entity', '!=', 'alert').execute();
     for (const { parent_id: parent, seq } of children) {
       if (parent && seq > (latest.get(parent) ?? Infinity)) latest.set(parent, seq);
     }

@@ -1,12 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import { concerns } from '@incident/core/notifications/audience';
 import { alertLimits, type Alert } from '@incident/core/records/alert';
+import { incidentIdOf } from '@incident/core/records/kinds';
+import { actorOf } from '@incident/core/records/member';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import type { Write } from '@incident/core/sync/apply';
 import { DAY } from '@incident/core/time/calendar';
 import { chunks } from '../db/chunks';
 import type { PeriodicTask } from '../jobs/job';
-import { changesAudience } from '../records/ledger';
+import { channelsOf, holdersOf, memberChannel } from '../records/channels';
 import type { OrgWrite, Subscriber } from '../records/orgWrite';
 import { findRecords } from '../records/read';
 import { systemActor } from '../records/writer';
@@ -16,22 +18,30 @@ function remove(write: OrgWrite, ids: readonly string[]) {
   return write.apply(systemActor(write.orgId), edits);
 }
 
+function hasLost(before: readonly string[], after: readonly string[]): boolean {
+  const kept = new Set(after);
+  return before.some((one) => !kept.has(one));
+}
+
 /** The alerts whose recipients may have lost access by this write. */
 async function alertsInDoubt(write: OrgWrite, one: Write): Promise<readonly Alert[]> {
   const onIncident = (id: string) => write.read((records) => records.children('alert', id));
-  if (one.entity === 'action' && one.before && one.before.ownerUid !== one.after?.ownerUid) {
-    return onIncident(one.before.incidentId);
+  if (!one.before) return [];
+  if (one.entity !== 'member') {
+    const incidentId = incidentIdOf(one.entity, one.before);
+    const isNarrowed = hasLost(holdersOf(one.entity, one.before), holdersOf(one.entity, one.after));
+    return incidentId && isNarrowed ? onIncident(incidentId) : [];
   }
-  if (one.entity !== 'member') return changesAudience(one) ? onIncident(one.id) : [];
-  if (!one.before || (one.before.role === one.after?.role && one.after?.active)) return [];
+  if (one.after?.active && !hasLost(channelsOf(actorOf(one.before)), channelsOf(actorOf(one.after))))
+    return [];
 
   await write.flush();
   const rows = await write.db
-    .selectFrom('record_access')
+    .selectFrom('records')
     .select('id')
-    .where('uid', '=', one.id)
-    .where('audience', '=', 'none')
-    .where('visible', '=', 1)
+    .where('audience', '=', memberChannel(one.id))
+    .where('org_id', '=', write.orgId)
+    .where('size', '>', 0)
     .execute();
   return findRecords(
     write.db,
@@ -45,7 +55,6 @@ async function alertsInDoubt(write: OrgWrite, one: Write): Promise<readonly Aler
 export const withdrawAlerts: Subscriber = async (write, applied) => {
   const lost = new Set<string>();
   for (const one of applied.flatMap(({ writes }) => writes)) {
-    if (!one.before) continue;
     for (const alert of await alertsInDoubt(write, one)) {
       if (!(await write.read((records) => concerns(alert, records)))) lost.add(alert.id);
     }
@@ -71,7 +80,6 @@ export const pruneAlerts: PeriodicTask = {
       const rows = await db
         .selectFrom('records')
         .select('data')
-        .where('audience', '=', 'none')
         .where('org_id', '=', orgId)
         .where('size', '>', 0)
         .where('entity', '=', 'alert')

@@ -1,25 +1,16 @@
 import type { Incident } from '@incident/core/records/incident';
 import type { BaseRecord } from '@incident/core/records/kind';
-import { incidentIdOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
-import { audienceOf as levelOf } from '@incident/core/rules/policy';
-import { can, ownerOf, type Actor, type Subject, type Viewer } from '@incident/core/rules/permissions';
+import { incidentIdOf, kindOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
+import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import type { Outcome, Write } from '@incident/core/sync/apply';
 import { withStamps } from '@incident/core/sync/conflicts';
 import { valueAt } from '@incident/core/sync/fields';
 import type { Change } from '@incident/core/sync/protocol';
-import { dequal } from 'dequal/lite';
+import { channelOf, channelsOf, holdersOf, type Channel, type Holder } from './channels';
+import { checksumOf } from './checksum';
 import type { StoredEntry } from './history';
 import { PendingRows } from './pendingRows';
 import type { Held, WorkingSet } from './workingSet';
-
-function audienceOf(entity: Entity, record: BaseRecord, incident: Subject = record as Subject) {
-  const level = levelOf(entity, record);
-  const owner = [ownerOf(record as Subject) ?? []].flat();
-  if (level === 'everyone') return { roles: level, uids: [] as string[] };
-  if (level === 'owner') return { roles: 'none' as const, uids: owner };
-  const involved = [...owner, incident.reporterUid ?? [], incident.sharedWith ?? []].flat();
-  return { roles: 'staff' as const, uids: level === 'involved' ? involved : [] };
-}
 
 export interface Counters {
   seq: number;
@@ -36,20 +27,11 @@ export interface Source {
 type Accepted = Extract<Outcome, { applied: true }>;
 type Line = Pick<StoredEntry, 'op' | 'fields' | 'changes' | 'overwritten' | 'number'>;
 
-/** Who sees an incident's actions, analyses and messages follows from who sees the incident. */
-export function changesAudience(write: Write): write is Write & { before: Incident; after: Incident } {
-  if (write.entity !== 'incident' || !write.before || !write.after) return false;
-  return !dequal(
-    audienceOf('incident', write.before, undefined),
-    audienceOf('incident', write.after, undefined),
-  );
-}
-
-/** Turns accepted changes into rows: the record, its place in each member's feed, and its history. */
+/** Turns accepted changes into rows: the record, its grants and its history. */
 export class Ledger {
   rows = new PendingRows();
-  /** Everyone whose feed this transaction has added to. */
-  readonly reach = { roles: new Set<'everyone' | 'staff' | 'none'>(), uids: new Set<string>() };
+  /** The channels and holders for whom this transaction has news. */
+  private readonly withNews = new Set<Channel>();
 
   constructor(
     private readonly orgId: string,
@@ -119,8 +101,7 @@ export class Ledger {
   }
 
   concerns(viewer: Viewer): boolean {
-    const { roles, uids } = this.reach;
-    return roles.has('everyone') || (roles.has('staff') && can(viewer, 'see')) || uids.has(viewer.uid);
+    return channelsOf(viewer).some((channel) => this.withNews.has(channel));
   }
 
   purge(held: Held) {
@@ -155,10 +136,10 @@ export class Ledger {
     if (after) after.version = version;
     if (write.entity === 'incident' && !before) this.counters.lastNumber++;
     held.record = after;
-    held.stamps = before && after && withStamps(held.stamps, write.fields, { version, deviceId, at });
+    held.stamps = before && after && withStamps(held.stamps, write.fields, { version, deviceId, at }, write);
 
-    const { roles, uids } = audienceOf(entity, latest, parent);
-    this.reach.roles.add(roles);
+    const channel = channelOf(entity, latest);
+    const wasInvolved = channel === 'involved' || (before && channelOf(entity, before) === 'involved');
     const data = after ? JSON.stringify(after) : null;
     this.rows.records.set(held.createdSeq, {
       id,
@@ -167,51 +148,33 @@ export class Ledger {
       parent_id: parentId,
       seq: version,
       created_seq: held.createdSeq,
-      audience: roles,
+      about_seq: wasInvolved
+        ? this.aboutSeq(held)
+        : (this.rows.records.get(held.createdSeq)?.about_seq ?? null),
+      audience: channel,
       size: data ? Buffer.byteLength(data) : 0,
+      checksum: data ? checksumOf(data) : null,
       stamps: held.stamps ? JSON.stringify(held.stamps) : null,
       data,
     });
 
-    if (roles !== 'everyone') {
-      const readers = after ? uids : [];
-      for (const uid of readers) this.setAccess(held, roles, uid, version, 1);
-      for (const uid of before ? audienceOf(entity, before, parent).uids : []) {
-        if (!readers.includes(uid)) this.setAccess(held, roles, uid, version, 0);
-      }
-    }
-    if (changesAudience(write)) this.passOnAudience(write.before, write.after);
-    return { held, version, isPersonal: roles === 'none' };
+    // A deleted record keeps its grants, through which their holders hear of the deletion.
+    const [had, has] = [new Set(holdersOf(entity, before)), new Set(holdersOf(entity, latest))];
+    for (const holder of has) if (!had.has(holder)) this.grant(held, holder, version, 1);
+    for (const holder of had) if (!has.has(holder)) this.grant(held, holder, version, 0);
+    const throughParent = wasInvolved ? holdersOf('incident', parent) : [];
+    for (const reader of [channel, ...had, ...has, ...throughParent]) this.withNews.add(reader);
+    return { held, version, isPersonal: kindOf(entity).audience === 'owner' };
   }
 
-  private passOnAudience(before: Incident, after: Incident) {
-    for (const child of this.records.heldChildren(after.id)) {
-      if (!child.record) continue;
-      const had = audienceOf(child.entity, child.record, before).uids;
-      const { roles, uids: has } = audienceOf(child.entity, child.record, after);
-      // A number of its own for each child, so that a page of a pull can end between any two.
-      const seq = ++this.counters.seq;
-      for (const uid of has) if (!had.includes(uid)) this.setAccess(child, roles, uid, seq, 1);
-      for (const uid of had) if (!has.includes(uid)) this.setAccess(child, roles, uid, seq, 0);
-    }
-  }
-
-  private setAccess(
-    { entity, id, createdSeq }: Held,
-    audience: 'everyone' | 'staff' | 'none',
-    uid: string,
-    seq: number,
-    visible: 0 | 1,
-  ) {
-    this.reach.uids.add(uid);
-    this.rows.access.set(`${uid}/${createdSeq}`, {
-      uid,
-      record_seq: createdSeq,
-      id,
-      entity,
-      audience,
+  private grant(held: Held, holder: Holder, seq: number, live: 0 | 1) {
+    this.rows.grants.set(`${holder}/${held.createdSeq}`, {
+      org_id: this.orgId,
+      about_seq: this.aboutSeq(held),
+      holder,
+      record_seq: held.createdSeq,
       seq,
-      visible,
+      live,
     });
   }
 }

@@ -14,7 +14,7 @@ import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import { jobRow, type JobKind, type JobOptions } from '../jobs/job';
 import type { Services } from '../services';
-import { changesAudience, Ledger, type Counters } from './ledger';
+import { Ledger, type Counters } from './ledger';
 import { PendingRows, resultSubject } from './pendingRows';
 import type { ResultRow } from './tables';
 import { WorkingSet } from './workingSet';
@@ -50,6 +50,7 @@ export type Subscriber = (write: OrgWrite, applied: readonly Applied[]) => Promi
 
 const maxSubscriberRounds = 8;
 const referenceField = /(Id|Uid)$/;
+const isId = (value: unknown): value is string => typeof value === 'string' && /^[\w-]{36}$/.test(value);
 
 /** After a restore, the record that such a change waits for may still be on its way from another device. */
 const worthAnotherTry: readonly ProblemCode[] = ['not_found', 'unknown_site', 'unknown_member'];
@@ -194,15 +195,15 @@ export class OrgWrite {
     const noted: string[] = [];
     for (const { actor, changes } of batches) {
       if (actor.orgId !== this.orgId) throw new Error('The actor belongs to another organisation');
-      for (const { id, entity, recordId, op, fields } of changes) {
+      for (const { id, entity, recordId, op, fields, add } of changes) {
         recordIds.push(recordId);
         if (op === 'delete' && entity === 'incident') deletedIncidents.push(recordId);
         const note = fields?.note ? noteSchema.safeParse(fields.note).data : undefined;
         if (note?.kind === 'overwritten') noted.push(resultSubject(this.orgId, note.recordId));
+        if (add?.sharedWith) recordIds.push(...add.sharedWith.slice(0, 1000).filter(isId));
         for (const field in fields) {
           const value = fields[field];
-          if (typeof value === 'string' && referenceField.test(field) && /^[\w-]{36}$/.test(value))
-            recordIds.push(value);
+          if (referenceField.test(field) && isId(value)) recordIds.push(value);
         }
         if (id && !this.results.has(`${actor.uid}/${id}`)) {
           this.results.set(`${actor.uid}/${id}`, undefined);
@@ -261,7 +262,6 @@ export class OrgWrite {
     if (!outcome.applied) return { id, status: 'rejected', error: outcome.error };
 
     const { writes, overwritten, dropped } = outcome;
-    for (const write of writes) if (changesAudience(write)) records.heldChildren(write.id);
     this.ledger.enter(change, outcome, { actor, deviceId, receivedAt });
     if (writes.length > 0)
       this.unannounced.push({ actor, changeId: id, writes, events: eventsOf(writes, actor) });

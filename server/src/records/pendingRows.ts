@@ -3,30 +3,33 @@ import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { insertJobs } from '../jobs/job';
 import type { JobRow } from '../jobs/tables';
-import type { AccessRow, HistoryRow, RecordRow, ResultRow } from './tables';
+import type { GrantRow, HistoryRow, RecordRow, ResultRow } from './tables';
 
 const storeRecords = bulkInsert<RecordRow>((db, rows) =>
   db
     .insertInto('records')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref }) => ({
+      conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref, fn }) => ({
         seq: ref('excluded.seq'),
+        audience: ref('excluded.audience'),
+        about_seq: fn.coalesce('records.about_seq', 'excluded.about_seq'),
         size: ref('excluded.size'),
+        checksum: ref('excluded.checksum'),
         stamps: ref('excluded.stamps'),
         data: ref('excluded.data'),
       })),
     ),
 );
 
-const storeAccess = bulkInsert<AccessRow>((db, rows) =>
+const storeGrants = bulkInsert<GrantRow>((db, rows) =>
   db
-    .insertInto('record_access')
+    .insertInto('grants')
     .values(rows)
     .onConflict((conflict) =>
       conflict
-        .columns(['uid', 'record_seq'])
-        .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), visible: ref('excluded.visible') })),
+        .columns(['org_id', 'about_seq', 'holder', 'record_seq'])
+        .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq'), live: ref('excluded.live') })),
     ),
 );
 
@@ -36,7 +39,7 @@ const storeResults = bulkInsert<ResultRow>((db, rows) => db.insertInto('change_r
 /** What a transaction has decided to store, gathered so that each table takes one statement per hundred rows or so. */
 export class PendingRows {
   readonly records = new Map<number, RecordRow>();
-  readonly access = new Map<string, AccessRow>();
+  readonly grants = new Map<string, GrantRow>();
   readonly history: HistoryRow[] = [];
   readonly results: ResultRow[] = [];
   readonly jobs: JobRow[] = [];
@@ -47,7 +50,7 @@ export class PendingRows {
 
   async store(db: Db, orgId: string) {
     await storeRecords(db, [...this.records.values()]);
-    await storeAccess(db, [...this.access.values()]);
+    await storeGrants(db, [...this.grants.values()]);
     await storeHistory(db, this.history);
     await storeResults(db, this.results);
     await insertJobs(db, this.jobs);

@@ -2,6 +2,8 @@ import type { Entity } from '@incident/core/records/kinds';
 import { sql } from 'kysely';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';
+import type { Channel, Holder } from './channels';
+import { grantsMigration } from './grantsMigration';
 
 /** Every kind of record lives in this one table, as the JSON that a coordinator receives. */
 export interface RecordRow {
@@ -12,26 +14,28 @@ export interface RecordRow {
   /** The record's version: the organisation's sequence number at its last write. */
   seq: number;
   created_seq: number;
-  audience: 'everyone' | 'staff' | 'none';
+  /** Set once grants have applied to the record: the `created_seq` of its incident, or else its own. */
+  about_seq: number | null;
+  audience: Channel;
   /** The bytes of `data`, and 0 once the record is deleted. */
   size: number;
+  checksum: number | null;
   stamps: string | null;
   /** Null once deleted. The row stays, so that deleted stays deleted. */
   data: string | null;
 }
 
-// Access and history refer to a record by its `created_seq`. New rows then go at the end of their index,
+// Grants and history refer to a record by its `created_seq`. New rows then go at the end of their index,
 // where a random id would make a commit rewrite a page for each.
 
-/** A member whom a record's audience names, or once named. `seq` is when they last needed to hear of it. */
-export interface AccessRow {
-  uid: string;
+/** Opens a record to a member or a site, or once did. `seq` is when it began or ended. */
+export interface GrantRow {
+  org_id: string;
+  about_seq: number;
+  holder: Holder;
   record_seq: number;
-  id: string;
-  entity: Entity;
-  audience: 'everyone' | 'staff' | 'none';
   seq: number;
-  visible: 0 | 1;
+  live: 0 | 1;
 }
 
 /** `about_seq` stands for the record's incident, or else the record itself. */
@@ -58,7 +62,7 @@ declare module '../db/tables' {
     /** The row that writers lock. The organisation's name and settings are in its synced record. */
     organisations: { id: string; epoch: string; seq: number; last_number: number };
     records: RecordRow;
-    record_access: AccessRow;
+    grants: GrantRow;
     history: HistoryRow;
     change_results: ResultRow;
   }
@@ -148,4 +152,5 @@ export const recordMigrations: Migrations = {
         .execute();
     },
   },
+  '011-grants': grantsMigration,
 };

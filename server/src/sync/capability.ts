@@ -3,8 +3,10 @@ import type { HistoryReply } from '@incident/core/sync/history';
 import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { explainAwaiting } from '../accounts/awaiting';
 import type { Capability } from '../capability';
 import { readHistory } from '../records/history';
+import { goneRoute } from './gone';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -14,7 +16,7 @@ const maxWaitSeconds = 60;
 const pullQuery = z.object({
   since: z
     .string()
-    .max(200)
+    .max(8000)
     .optional()
     .describe('The cursor of the last reply. Without it, the pull starts at the beginning.'),
   wait: z.coerce
@@ -39,6 +41,7 @@ function patience(reply: FastifyReply, seconds: number): AbortSignal {
 export const sync: Capability = {
   routes(api, services) {
     const config = { access: 'member' } as const;
+    goneRoute(api, services);
 
     api.post(
       '/sync',
@@ -54,7 +57,7 @@ export const sync: Capability = {
           body: pushSchema,
         },
       },
-      ({ actor, body }) => push(services, actor, body),
+      async ({ actor, session, body }) => explainAwaiting(session.member, await push(services, actor, body)),
     );
 
     api.get(

@@ -1,182 +1,152 @@
 import type { Entity } from '@incident/core/records/kinds';
-import { can, type Actor } from '@incident/core/rules/permissions';
+import type { Actor } from '@incident/core/rules/permissions';
 import { sql, type RawBuilder } from 'kysely';
 import { undecoded } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
-import type { Cursor } from './cursor';
+import { memberChannel, siteHolder, sitesOf, wholeChannelsOf } from '../records/channels';
+import { checksumOf } from '../records/checksum';
+import { completeCursor, hasReached, type Cursor, type Position } from './cursor';
+import { sourcesFor, type Shape, type Source, type Values } from './sources';
 
 /** A record that is larger than that by itself gets a page of its own. */
 export const pageLimits = { records: 2500, bytes: 2_000_000 };
 
-/** A record's stored JSON, or the id of one that the member must drop. */
-export type FeedRow = { seq: number; entity: Entity } & ({ json: Buffer } | { removedId: string });
+export interface FeedRow {
+  seq: number;
+  entity: Entity;
+  id: string;
+  /** The record as it is stored. Absent for one that the member must drop. */
+  json?: Buffer;
+  isDamaged: boolean;
+}
 
 export interface Page {
   rows: FeedRow[];
-  /** The sequence number up to which the page is complete. */
-  seq: number;
   more: boolean;
-  remaining: number;
+  next: Cursor;
 }
 
-/** One index range that feeds a member. `r` is the record. */
-interface Source {
-  seq: RawBuilder<number>;
-  size: RawBuilder<number>;
-  data: RawBuilder<string | null>;
-  from: RawBuilder<unknown>;
-}
+type Bound = Values & typeof pageLimits;
 
-/** Whose feed it is, where it starts and ends, and the limits of a page. */
-type Range = Pick<Actor, 'uid' | 'orgId'> &
-  Pick<Cursor, 'seq' | 'floor' | 'staffUntil'> &
-  typeof pageLimits & { end: number };
-
-/** With a lower bound alone, the plan that PostgreSQL keeps would count on a third of all rows, and scan them. */
-const openEnd = Number.MAX_SAFE_INTEGER;
-
-type Reader = 'staff' | 'reporter' | 'demoted';
-
-function sourcesFor(reader: Reader, { uid, orgId, seq, end, floor, staffUntil }: Range): Source[] {
-  const byRole = (audience: 'everyone' | 'staff'): Source => ({
-    seq: sql`r.seq`,
-    size: sql`r.size`,
-    data: sql`r.data`,
-    from: sql`records r where r.org_id = ${orgId} and r.audience = ${sql.lit(audience)}
-      and r.seq > ${seq} and r.seq <= ${end} and (r.size > 0 or r.seq > ${floor})`,
-  });
-  // The cross join and the `|| ''` keep the planners to one lookup by id for each access row.
-  const byName = (audience: 'staff' | 'none'): Source => ({
-    seq: sql`a.seq`,
-    size: sql`r.size * a.visible`,
-    data: sql`case when a.visible = 1 then r.data end`,
-    from: sql`record_access a cross join records r
-      where a.uid = ${uid} and a.audience = ${sql.lit(audience)}
-      and a.seq > ${seq} and a.seq <= ${end} and (a.visible = 1 or a.seq > ${floor})
-      and r.org_id = ${orgId} and r.id = a.id and r.entity || '' = a.entity`,
-  });
-  const sources = [
-    byRole('everyone'),
-    reader === 'staff' ? byRole('staff') : byName('staff'),
-    byName('none'),
-  ];
-  if (reader !== 'demoted') return sources;
-  const lostWithRole: Source = {
-    seq: sql`r.seq`,
-    size: sql`0`,
-    data: sql`null`,
-    from: sql`${byRole('staff').from} and r.created_seq <= ${staffUntil} and not exists (
-      select 1 from record_access a
-      where a.uid = ${uid} and a.record_seq = r.created_seq and (a.visible = 1 or a.seq > ${floor}))`,
-  };
-  return [...sources, lostWithRole];
-}
-
+const noEnd = sql.lit(Number.MAX_SAFE_INTEGER);
 const unionAll = (queries: RawBuilder<unknown>[]) => sql.join(queries, sql` union all `);
 
-/** The number and size of the next records: enough of them to overflow a page. */
-const nextSizes = (sources: Source[], { records }: Range) =>
+/** The position and size of what comes next: from each source enough to overflow a page. */
+const upcoming = (sources: Source[], records: number) =>
   unionAll(
     sources.map(
-      ({ seq, size, from }, index) =>
-        sql`select * from (select ${seq} as seq, ${size} as size from ${from} order by ${seq}
-          limit ${records} + 1) ${sql.id(`source${index}`)}`,
+      ({ seq, place, shows, from }, index) => sql`select * from (
+        select ${seq} as seq, ${place ?? sql`0`} as place, case when ${shows} then r.size else 0 end as size
+        from ${from} order by ${sql.join(place ? [seq, place] : [seq])} limit ${records} + 1
+      ) ${sql.id(`source${index}`)}`,
     ),
   );
 
 /**
- * The database joins the page into one run of bytes, a line per record (stored JSON holds no line break).
- * Making a string of each record, only to encode it again, took longer than everything else in a pull.
+ * The page as one run of bytes: for each record a heading line, and then its JSON. Making a string of each
+ * record, only to encode it again, took longer than everything else in a pull.
  */
-function linesOf(db: Db, sources: Source[]) {
-  const lines = sources.map(
-    ({ seq, data, from }) =>
-      sql`select ${seq} || ' ' || r.entity || ' ' || coalesce(${data}, r.id) as line from ${from}`,
-  );
-  const joined = undecoded(db, sql`coalesce(string_agg(line, ${sql.lit('\n')}), '')`);
-  return sql`(select ${joined} from (${unionAll(lines)}) feed)`;
+function joined(db: Db, sources: Source[]) {
+  const entries = sources.map(({ seq, place, shows, from }) => {
+    const body = sql`case when ${shows} then r.checksum || ' ' || octet_length(r.data) || '\n' || r.data end`;
+    const fits = place ? sql`(${seq}, ${place}) <= (select seq, place from edge)` : sql`true`;
+    return sql`select ${seq} || ' ' || r.created_seq || ' ' || r.entity || ' ' || r.id || ' ' ||
+      coalesce(${body}, case when ${shows} and r.size > 0 then '? 0\n' else '\n' end) as entry from ${from} and ${fits}`;
+  });
+  return sql`select ${undecoded(db, sql`string_agg(entry, '')`)} from (${unionAll(entries)}) entries`;
 }
 
-type Lines = { lines: Buffer | string | null };
-
-const queriesFor = (reader: Reader) => ({
-  /** All that is left, or null if that is more than a page. Measured and read in one moment. */
-  rest: statement((range: Range, db) => {
-    const sources = sourcesFor(reader, range);
-    return sql<Lines>`select case when count(*) <= 1 or (count(*) <= ${range.records} and sum(size) <= ${range.bytes})
-      then ${linesOf(db, sources)} end as lines from (${nextSizes(sources, range)}) sizes`;
-  }),
-  sizes: statement(
-    (range: Range) => sql<{ seq: number; size: number }>`${nextSizes(sourcesFor(reader, range), range)}`,
+const queriesFor = (shape: Shape) => ({
+  /** One statement, and so one moment: a last page holds all that was committed before it. */
+  page: statement(
+    (values: Bound, db) => sql<Position & { later: number; entries: Buffer | string }>`
+      with upcoming as materialized (${upcoming(sourcesFor(db, shape, values, noEnd), values.records)}),
+      edge as materialized (
+        select seq, place from (
+          select seq, place, row_number() over feed as number, sum(size) over feed as bytes
+          from upcoming window feed as (order by seq, place rows unbounded preceding)
+        ) counted
+        where number = 1 or (number <= ${values.records} and bytes <= ${values.bytes})
+        order by number desc limit 1
+      )
+      select seq, place,
+        (select count(*) from upcoming u where (u.seq, u.place) > (edge.seq, edge.place)) as later,
+        (${joined(db, sourcesFor(db, shape, values, sql`(select seq from edge)`))}) as entries
+      from edge`,
   ),
-  upTo: statement(
-    (range: Range, db) => sql<Lines>`select ${linesOf(db, sourcesFor(reader, range))} as lines`,
-  ),
-  counts: statement((range: Range) => {
-    const counts = sourcesFor(reader, range).map(({ from }) => sql`select count(*) as count from ${from}`);
-    return sql<{ count: number }>`${unionAll(counts)}`;
+  counts: statement((values: Bound, db) => {
+    const sources = sourcesFor(db, shape, values, noEnd);
+    return sql<{
+      count: number;
+    }>`${unionAll(sources.map(({ from }) => sql`select count(*) as count from ${from}`))}`;
   }),
 });
 
-const queries = {
-  staff: queriesFor('staff'),
-  reporter: queriesFor('reporter'),
-  demoted: queriesFor('demoted'),
-};
+const queriesByShape = new Map<string, ReturnType<typeof queriesFor>>();
 
-/** The sequence number of the last record that fits on the page. */
-function endOfPage(sizes: { seq: number; size: number }[]): number | undefined {
-  let bytes = 0;
-  return sizes
-    .sort((a, b) => a.seq - b.seq)
-    .slice(0, pageLimits.records)
-    .filter(({ size }, index) => (bytes += size) <= pageLimits.bytes || index === 0)
-    .at(-1)?.seq;
+function prepare(actor: Actor, { seq, place, floor, formerChannels, formerUntil }: Cursor) {
+  const holders = [memberChannel(actor.uid), ...sitesOf(actor).map(siteHolder)];
+  const shape: Shape = {
+    wholeChannels: wholeChannelsOf(actor),
+    holderCount: holders.length,
+    hasFormerChannels: formerChannels.length > 0,
+  };
+  const key = JSON.stringify(shape);
+  if (!queriesByShape.has(key)) queriesByShape.set(key, queriesFor(shape));
+  const values: Bound = {
+    orgId: actor.orgId,
+    seq,
+    place,
+    floor,
+    changedSince: Math.max(seq, floor),
+    holders: JSON.stringify(holders),
+    formerChannels: JSON.stringify(formerChannels),
+    formerUntil,
+    ...pageLimits,
+    ...Object.fromEntries(holders.map((holder, index) => [`holder${index}`, holder])),
+  };
+  return { ...queriesByShape.get(key)!, values };
 }
 
-const [newline, space, openingBrace] = [0x0a, 0x20, 0x7b];
-
-function rowsIn(lines: Buffer | string): FeedRow[] {
-  const page = typeof lines === 'string' ? Buffer.from(lines) : lines;
-  const rows: FeedRow[] = [];
-  for (let start = 0; start < page.length;) {
-    const entityAt = page.indexOf(space, start) + 1;
-    const bodyAt = page.indexOf(space, entityAt) + 1;
-    const lineBreak = page.indexOf(newline, bodyAt);
-    const stop = lineBreak < 0 ? page.length : lineBreak;
-    const seq = Number(page.toString('latin1', start, entityAt));
-    const entity = page.toString('latin1', entityAt, bodyAt - 1) as Entity;
-    rows.push(
-      page[bodyAt] === openingBrace
-        ? { seq, entity, json: page.subarray(bodyAt, stop) }
-        : { seq, entity, removedId: page.toString('latin1', bodyAt, stop) },
-    );
-    start = stop + 1;
+/** Each record once, though two grants may bring it. */
+function rowsIn(entries: Buffer): FeedRow[] {
+  const rows = new Map<string | undefined, FeedRow>();
+  for (let start = 0; start < entries.length;) {
+    const bodyAt = entries.indexOf('\n', start) + 1;
+    const [seq, key, entity, id = '', checksum, length] = entries
+      .toString('latin1', start, bodyAt - 1)
+      .split(' ');
+    start = bodyAt + Number(length ?? 0);
+    const json = checksum ? entries.subarray(bodyAt, start) : undefined;
+    const isDamaged = json !== undefined && checksumOf(json) !== Number(checksum);
+    rows.set(key, { seq: Number(seq), entity: entity as Entity, id, json, isDamaged });
   }
-  return rows.sort((a, b) => a.seq - b.seq);
+  return [...rows.values()].sort((a, b) => a.seq - b.seq);
 }
 
-/**
- * What a member has not seen since the cursor. The last page comes from one statement, and so from one moment:
- * it holds everything up to `head`, even if a record was written again meanwhile.
- */
+/** Counted once for a whole pull, which would otherwise take time by the square of its pages. */
+async function remainingAfter(db: Db, actor: Actor, next: Cursor, sent: number): Promise<number> {
+  if (next.remaining > sent) return next.remaining - sent;
+  const { counts, values } = prepare(actor, next);
+  return (await counts(db, values)).reduce((sum, { count }) => sum + count, 0);
+}
+
+/** What a member has not had since the cursor. `head` is how far the organisation had come before the call. */
 export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: number): Promise<Page> {
-  const { seq, floor, staffUntil } = cursor;
-  if (seq >= head) return { rows: [], seq, more: false, remaining: 0 };
-  const { rest, sizes, upTo, counts } =
-    queries[can(actor, 'see') ? 'staff' : staffUntil ? 'demoted' : 'reporter'];
-  const range = { uid: actor.uid, orgId: actor.orgId, seq, end: openEnd, floor, staffUntil, ...pageLimits };
-
-  const [whole] = await rest(db, range);
-  if (whole && whole.lines !== null) {
-    const rows = rowsIn(whole.lines);
-    return { rows, seq: Math.max(head, rows.at(-1)?.seq ?? 0), more: false, remaining: 0 };
+  if (hasReached(cursor, head)) return { rows: [], more: false, next: cursor };
+  const { page, values } = prepare(actor, cursor);
+  const [edge] = await page(db, values);
+  const { seq = 0, place = 0, later = 0, entries = '' } = edge ?? {};
+  const rows = rowsIn(typeof entries === 'string' ? Buffer.from(entries) : entries);
+  if (later === 0) {
+    const version = Math.max(head, seq, cursor.seq);
+    return { rows, more: false, next: completeCursor(actor, { epoch: cursor.epoch, version }) };
   }
-  // A record that grows meanwhile gets a later number, and so leaves this page.
-  const end = endOfPage(await sizes(db, range)) ?? seq;
-  const [part] = await upTo(db, { ...range, end });
-  const left = await counts(db, { ...range, seq: end });
-  const remaining = left.reduce((sum, { count }) => sum + count, 0);
-  return { rows: rowsIn(part?.lines ?? ''), seq: end, more: true, remaining };
+  const next = { ...cursor, seq, place };
+  return {
+    rows,
+    more: true,
+    next: { ...next, remaining: await remainingAfter(db, actor, next, rows.length) },
+  };
 }

@@ -33,7 +33,7 @@ async function expectedView({ orgId, uid }: TestMember) {
   return view;
 }
 
-test.each([1, 2, 3, 4, 5, 6])(
+test.each(Array.from({ length: Number(process.env.FEED_SEEDS ?? 8) }, (_, index) => index + 1))(
   'a copy ends equal to the policy, whatever happens between pages (seed %i)',
   async (seed) => {
     const random = randomLcg(seed);
@@ -46,7 +46,15 @@ test.each([1, 2, 3, 4, 5, 6])(
     const fresh = (ids: string[]) => ids[ids.push(randomUUID()) - 1] as string;
     const someone = () => pick(members).uid;
 
+    const sites = [randomUUID(), randomUUID(), randomUUID()];
+    await admin.push(sites.map((recordId) => ({ entity: 'site', recordId, fields: { name: recordId } })));
+    const someSites = () => sites.filter(() => random() < 0.5);
+
     const edits: (() => Edit)[] = [
+      () => ({ entity: 'incident', recordId: pick(incidents), fields: { siteId: pick([...sites, null]) } }),
+      () => ({ entity: 'incident', recordId: pick(incidents), fields: { siteId: pick(sites) } }),
+      () => ({ entity: 'member', recordId: someone(), fields: { role: 'supervisor', siteIds: someSites() } }),
+      () => ({ entity: 'injury', recordId: randomUUID(), fields: { incidentId: pick(incidents) } }),
       () => ({ entity: 'incident', recordId: pick(incidents), add: { sharedWith: [someone()] } }),
       () => ({ entity: 'incident', recordId: pick(incidents), remove: { sharedWith: [someone()] } }),
       () => ({
