@@ -31,6 +31,10 @@ export const deliveryProblems = {
     en: 'The file is no longer on this device.',
     nl: 'Het bestand staat niet meer op dit apparaat.',
   },
+  changed_since: {
+    en: 'This came too late for the closed incident, and you have changed it again since. Trying again replaces your newer value.',
+    nl: 'Dit kwam te laat voor het afgesloten incident, en je hebt het daarna opnieuw gewijzigd. Opnieuw proberen vervangt je nieuwere waarde.',
+  },
   file_replaced: {
     en: 'Another file has been attached since. Save this one if you still need it, and then discard it.',
     nl: 'Er is intussen een ander bestand bijgevoegd. Bewaar dit bestand als je het nog nodig hebt, en gooi het daarna weg.',

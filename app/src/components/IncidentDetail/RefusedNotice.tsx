@@ -2,6 +2,7 @@ import { can } from '@incident/core/rules/permissions';
 import { metClosedIncident, stepOf } from '@incident/core/sync/delivery/delivery';
 import { useNavigation } from '@react-navigation/native';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useLargeText } from '../../hooks/useLargeText';
 import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
@@ -19,6 +20,9 @@ export function RefusedNotice({ incident }: TabProps) {
   const { refused } = useDelivery(incident.id);
   const mayReopen = can(useMe(), 'investigate', incident);
   const review = () => navigation.navigate('SyncStatus');
+  // It does not scroll, so large text leaves no room for the explanation.
+  const isBrief = useLargeText() && !error;
+  const saying = (title: string, text: string) => (isBrief ? { text: title } : { title, text });
   const shared = { testID: 'refused-notice', tone: 'danger' } as const;
 
   const count = refused.filter(metClosedIncident).length;
@@ -30,8 +34,7 @@ export function RefusedNotice({ incident }: TabProps) {
     return (
       <Notice
         {...shared}
-        title={t('notSaved', { count })}
-        text={error ?? t('metClosed')}
+        {...saying(t('notSaved', { count }), error ?? t('metClosed'))}
         action={[send, { label: t('review'), onPress: review }]}
       />
     );
@@ -39,6 +42,6 @@ export function RefusedNotice({ incident }: TabProps) {
   const step = refused.find(stepOf);
   if (step) return <RefusedStep entry={step} />;
   return (
-    refused.length > 0 && <Notice {...shared} title={t('refused')} text={t('refusedHint')} onPress={review} />
+    refused.length > 0 && <Notice {...shared} {...saying(t('refused'), t('refusedHint'))} onPress={review} />
   );
 }

@@ -4,7 +4,7 @@ import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
-import { useMe } from '../../store/records';
+import { useMe, useSyncState } from '../../store/records';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../AppText';
 import { PhotoGallery } from '../PhotoGallery';
@@ -17,8 +17,9 @@ export function Bubble({ message }: { message: Message }) {
   const author = useMemberName(message.authorUid);
   const mine = useMe().uid === message.authorUid;
   const { text, photoPaths = [] } = message;
+  const isSynced = useSyncState('message', message.id) === 'synced';
   // Its only photo was refused.
-  if (!text && !photoPaths.length && !mine) return null;
+  if (!text && !photoPaths.length && isSynced) return null;
   return (
     <Stack gap="xs" testID="message" align={mine ? 'flex-end' : 'flex-start'}>
       <AppText variant="small">{`${mine ? t('you') : author} · ${dates.recent(message.createdAt)}`}</AppText>

@@ -1,4 +1,4 @@
-import { Refusal, type Problem } from '../../problems';
+import { problem, Refusal, type Problem } from '../../problems';
 import type { Incident } from '../../records/incident';
 import type { BaseRecord } from '../../records/kind';
 import { filesOf, incidentIdOf, isEntity, type AnyRecord } from '../../records/kinds';
@@ -93,15 +93,30 @@ export class Editor {
     view.add(entry);
     board.post();
 
-    // Having stepped again, the user needs no more telling that an earlier step was refused.
-    const isOvertaken = (other: QueueEntry) =>
-      needsDecision(other) && other.change.recordId === edit.recordId && stepOf(other);
-    const overtaken = stepOf(entry) ? queue.entries.filter(isOvertaken) : [];
-    if (overtaken.length) await this.commit([], overtaken);
+    if (write.before) await this.overtake(entry);
 
     const field = refusedCreation?.refusal?.field;
     if (field && edit.fields && field in edit.fields)
       await this.renew(refusedCreation, { [field]: edit.fields[field] });
+  }
+
+  /**
+   * The user has changed a field again whose earlier change was refused. An earlier step needs no more telling.
+   * An earlier value stays, but must no longer go along with all the rest and undo the newer one.
+   */
+  private async overtake({ change: { recordId, fields = {} } }: QueueEntry): Promise<void> {
+    const earlier = this.parts.queue.entries.filter(
+      (entry) =>
+        needsDecision(entry) &&
+        !entry.creates &&
+        entry.change.recordId === recordId &&
+        Object.keys(entry.change.fields ?? {}).some((field) => field in fields),
+    );
+    const values = earlier
+      .filter(metClosedIncident)
+      .map((entry) => ({ ...entry, refusal: problem('changed_since') }));
+    const steps = earlier.filter(stepOf);
+    if (values.length || steps.length) await this.commit(values, steps);
   }
 
   private refusedCreationOf(recordId: string): QueueEntry | undefined {
