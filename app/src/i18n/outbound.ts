@@ -18,10 +18,22 @@ export const exportText = defineText('export', {
     en: 'This report has not reached the server yet. Connect, wait for its number and try again.',
     nl: 'Deze melding is nog niet verzonden. Maak verbinding, wacht op het nummer en probeer het opnieuw.',
   },
-  unsent: {
-    en: 'Some changes have not been sent yet, and will be missing from the file.',
-    nl: 'Sommige wijzigingen zijn nog niet verzonden en ontbreken in het bestand.',
+});
+
+export const mailText = defineText('mail', {
+  waiting: { en: 'E-mail waiting', nl: 'E-mail wacht' },
+  sent: { en: 'E-mail sent', nl: 'E-mail verstuurd' },
+  failed: { en: 'E-mail failed', nl: 'E-mail mislukt' },
+  unreachable: { en: 'The mail server could not be reached.', nl: 'De mailserver was niet bereikbaar.' },
+  login_refused: {
+    en: 'The mail server refused the user name or password.',
+    nl: 'De mailserver weigerde de gebruikersnaam of het wachtwoord.',
   },
+  address_refused: { en: 'The mail server refused the address.', nl: 'De mailserver weigerde het adres.' },
+  mail_refused: { en: 'The mail server refused the e-mail.', nl: 'De mailserver weigerde de e-mail.' },
+  willRetry: { en: 'It will be tried again.', nl: 'Het wordt opnieuw geprobeerd.' },
+  shareAgain: { en: 'Check the address and share again.', nl: 'Controleer het adres en deel opnieuw.' },
+  lastFailure: { en: 'Last failure: {{when}}. {{fault}}', nl: 'Laatste fout: {{when}}. {{fault}}' },
 });
 
 export const shareText = defineText('share', {
@@ -36,8 +48,20 @@ export const shareText = defineText('share', {
   externals: { en: 'People outside the organisation', nl: 'Mensen buiten de organisatie' },
   emails: { en: 'E-mail addresses', nl: 'E-mailadressen' },
   emailsHint: { en: 'Separate them with commas.', nl: "Zet er komma's tussen." },
+  title: { en: 'Title', nl: 'Titel' },
+  titleHint: {
+    en: 'Without one, they see the number and category.',
+    nl: 'Zonder titel zien ze het nummer en de categorie.',
+  },
   text: { en: 'What happened', nl: 'Wat is er gebeurd' },
-  textHint: { en: 'Take out names and injury details.', nl: 'Haal namen en gegevens over letsel eruit.' },
+  textHint: {
+    en: 'Write it without names or injury details.',
+    nl: 'Schrijf het zonder namen of gegevens over letsel.',
+  },
+  replaces: {
+    en: 'The earlier link for {{emails}} stops working.',
+    nl: 'De eerdere link voor {{emails}} werkt dan niet meer.',
+  },
   preview: { en: 'Preview and share', nl: 'Bekijken en delen' },
   previewTitle: { en: 'This is what they will see', nl: 'Dit krijgen ze te zien' },
   lifetime: {
@@ -51,7 +75,10 @@ export const shareText = defineText('share', {
     nl: 'Je kunt een link maken zodra je wijzigingen in dit incident zijn verzonden.',
   },
   linksReady: { en: 'The links are ready', nl: 'De links staan klaar' },
-  mailed: { en: 'The e-mails are on their way.', nl: 'De e-mails zijn onderweg.' },
+  shownOnce: {
+    en: 'You can also pass a link on yourself. It is shown only now.',
+    nl: 'Je kunt een link ook zelf doorsturen. Je ziet hem alleen nu.',
+  },
   notMailed: {
     en: 'No e-mail was sent, as this server has no mail set up. Pass each link on yourself: it is shown only now.',
     nl: 'Er is geen e-mail verstuurd, want op deze server is geen e-mail ingesteld. Stuur elke link zelf door: je ziet hem alleen nu.',

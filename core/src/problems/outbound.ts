@@ -19,6 +19,11 @@ export const outboundProblems = {
     en: 'This Idempotency-Key was already used for a different request.',
     nl: 'Deze Idempotency-Key is al gebruikt voor een ander verzoek.',
   },
+  draft_stays_inside: {
+    status: 409,
+    en: 'A draft cannot be shared outside the organisation. Report it first.',
+    nl: 'Een concept kun je niet buiten de organisatie delen. Meld het incident eerst.',
+  },
   webhook_in_use: {
     status: 409,
     en: 'An automation rule calls this webhook. Delete that rule first.',

@@ -1,13 +1,18 @@
 import { z } from 'zod';
-import { description, email, id } from '../records/values';
+import type { MailOutcome } from '../mail/outcome';
+import type { Incident } from '../records/incident';
+import { description, email, id, text, textLimits } from '../records/values';
 import { languages } from '../text/define';
 
 export const linkLifetimeDays = 30;
 
+export const canShareOutside = ({ status }: Incident) => status !== 'draft';
+
 export const shareRequestSchema = z.object({
   memberUids: z.array(id).max(1000).default([]),
   emails: z.array(email).max(20).default([]),
-  /** The sharer's own account. The report's description is never taken unseen, since it may hold names. */
+  /** The sharer's own words. The report's are never taken unseen, since they may hold names. */
+  title: text(textLimits.title).default(''),
   text: description.default(''),
   language: z.enum(languages).optional(),
 });
@@ -16,11 +21,13 @@ export interface ShareLink {
   id: string;
   email: string;
   expiresAt: string;
+  /** Absent when the sharer passes the link on. */
+  mail?: MailOutcome;
 }
 
 export interface ShareReply {
   /** Only this reply holds the addresses. */
   links: (ShareLink & { url: string })[];
-  /** False without a mail server: the sharer then passes the links on. */
+  /** Whether the server will try to mail them. Without a mail server the sharer passes the links on. */
   mailed: boolean;
 }

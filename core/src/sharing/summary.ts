@@ -1,3 +1,4 @@
+import type { CaseSheet } from '../forms/caseSheet';
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { Organisation } from '../records/organisation';
@@ -32,11 +33,16 @@ export interface Fact {
   value: string;
 }
 
-/** All that an outsider gets: no names, injuries, messages, photos or exact position. */
-export interface Summary {
+/** What the sharer writes for outsiders. Either may be empty. */
+export interface OwnWords {
+  title: string;
+  text: string;
+}
+
+/** All that an outsider gets: no names, injuries, messages, photos or place. */
+export interface Summary extends OwnWords {
   language: Language;
   heading: string;
-  title: string;
   facts: Fact[];
 }
 
@@ -48,28 +54,55 @@ export function factsOf(...candidates: [label: string, value: string | undefined
 interface Subject {
   incident: Incident;
   organisation: Organisation;
-  site: Site | undefined;
+  site?: Site;
   actions: readonly Action[];
 }
 
-/** The app previews with this and the server stores its result, so the page shows what the sharer saw. */
-export function summarise({ incident, organisation, site, actions }: Subject, language: Language): Summary {
+const numberOf = ({ number }: Incident, language: Language) =>
+  translator(summaryText, language)('incident', { number });
+
+export const headingOf = ({ incident, organisation }: Subject, language: Language) =>
+  `${numberOf(incident, language)} · ${organisation.name}`;
+
+export function mainFacts({ incident, organisation, site, actions }: Subject, language: Language): Fact[] {
   const t = translator(summaryText, language);
   const { category, severity, weather } = incident;
   const done = actions.filter((action) => !isOpenAction(action)).length;
+  return factsOf(
+    [t('occurredAt'), formatDate(incident.occurredAt, 'dateTime', language, organisation.timeZone)],
+    [t('category'), category && categoryLabels[category][language]],
+    [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
+    [t('severity'), severity && severityLabels[severity][language]],
+    [t('status'), incidentStatusLabels[incident.status][language]],
+    [t('site'), site?.name],
+    [t('weather'), weather && describeWeather(weather, language)],
+    [t('actions'), actions.length ? t('actionsDone', { done, total: actions.length }) : undefined],
+  );
+}
+
+/**
+ * The app previews with this and the server stores its result, so the page shows what the sharer saw.
+ * The site is left out, since its name is typed text and can be a client's or a home address.
+ */
+export function summarise(
+  subject: Omit<Subject, 'site'>,
+  { title, text }: OwnWords,
+  language: Language,
+): Summary {
+  const { incident, organisation } = subject;
+  const category = incident.category ? [categoryLabels[incident.category][language]] : [];
   return {
     language,
-    heading: `${t('incident', { number: incident.number })} · ${organisation.name}`,
-    title: incident.title,
-    facts: factsOf(
-      [t('occurredAt'), formatDate(incident.occurredAt, 'dateTime', language, organisation.timeZone)],
-      [t('category'), category && categoryLabels[category][language]],
-      [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
-      [t('severity'), severity && severityLabels[severity][language]],
-      [t('status'), incidentStatusLabels[incident.status][language]],
-      [t('site'), site?.name],
-      [t('weather'), weather && describeWeather(weather, language)],
-      [t('actions'), actions.length ? t('actionsDone', { done, total: actions.length }) : undefined],
-    ),
+    heading: title ? headingOf(subject, language) : organisation.name,
+    title: title || [numberOf(incident, language), ...category].join(' · '),
+    text,
+    facts: mainFacts(subject, language),
   };
+}
+
+/** The report's own words are offered only when it is known that nobody's health is involved. */
+export function startingWords(sheet: CaseSheet): OwnWords {
+  const { title, description, category, severity } = sheet.file.incident;
+  const nobodyHurt = sheet.is('anyoneHurt', 'no') && sheet.people.length === 0 && severity !== 'fatal';
+  return nobodyHurt && category !== 'health' ? { title, text: description } : { title: '', text: '' };
 }

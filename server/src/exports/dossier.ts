@@ -26,7 +26,7 @@ export interface Dossier {
   members: Member[];
   /** The incidents that its answers point to. */
   related: Incident[];
-  /** The incident's photos and its actions' evidence, by path; `undefined` while one is still on its way. */
+  /** The incident's photos and its actions' evidence, by path; `undefined` for one that is on its way, or lost. */
   photos: ReadonlyMap<string, Uint8Array | undefined>;
 }
 

@@ -4,7 +4,7 @@ import type { Analysis } from '@incident/core/records/analysis';
 import type { YesNoUnknown } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
 import { isOverdue } from '@incident/core/rules/status';
-import { factsOf, summarise } from '@incident/core/sharing/summary';
+import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
 import type { Language } from '@incident/core/text/define';
 import { formatDate } from '@incident/core/text/format';
 import { translator } from '@incident/core/text/translate';
@@ -85,7 +85,8 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
     ];
   }
 
-  const summary = summarise({ incident, organisation, site, actions: sheet.actions }, language);
+  const subject = { incident, organisation, site, actions: sheet.actions };
+  const heading = headingOf(subject, language);
   const hurt = sheet.text('anyoneHurt') as YesNoUnknown | undefined;
   const details = factsOf(
     [t('anyoneHurt'), hurt && yesNoUnknownLabels[hurt][language]],
@@ -130,12 +131,11 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
 
   return {
     title: incident.title,
-    subtitle: `${summary.heading} · ${t('exported', { date: date(sheet.today) })}`,
+    subtitle: `${heading} · ${t('exported', { date: date(sheet.today) })}`,
     language,
-    footer:
-      injuryData && holdsInjuryData(sheet) ? `${summary.heading} · ${t('healthData')}` : summary.heading,
+    footer: injuryData && holdsInjuryData(sheet) ? `${heading} · ${t('healthData')}` : heading,
     blocks: [
-      { type: 'fields', fields: [...summary.facts, ...details] },
+      { type: 'fields', fields: [...mainFacts(subject, language), ...details] },
       ...section(
         t('description'),
         incident.description ? [{ type: 'paragraph', text: incident.description }] : [],

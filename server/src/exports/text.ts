@@ -15,10 +15,13 @@ export const reportText = defineText('incidentReport', {
   reference: { en: 'Reference', nl: 'Kenmerk' },
   photos: { en: 'Photos', nl: "Foto's" },
   photo: { en: 'Photo {{number}}', nl: 'Foto {{number}}' },
-  photosMissing_one: { en: '{{count}} photo has not arrived yet.', nl: '{{count}} foto is nog niet binnen.' },
+  photosMissing_one: {
+    en: '{{count}} photo is not available on the server.',
+    nl: '{{count}} foto is niet beschikbaar op de server.',
+  },
   photosMissing_other: {
-    en: '{{count}} photos have not arrived yet.',
-    nl: "{{count}} foto's zijn nog niet binnen.",
+    en: '{{count}} photos are not available on the server.',
+    nl: "{{count}} foto's zijn niet beschikbaar op de server.",
   },
   photosLeftOut_one: { en: '{{count}} more photo is in the app.', nl: 'Nog {{count}} foto staat in de app.' },
   photosLeftOut_other: {

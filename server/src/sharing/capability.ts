@@ -1,12 +1,15 @@
 import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
-import { shareRequestSchema, type ShareLink } from '@incident/core/sharing/links';
+import { shareRequestSchema } from '@incident/core/sharing/links';
 import { z } from 'zod';
 import { hashToken } from '../accounts/secrets';
 import { countAttempt } from '../accounts/throttle';
 import type { Capability } from '../capability';
+import { readMailSource } from '../mail/failures';
+import { mailMigrations } from '../mail/tables';
 import { requireVisible } from '../records/read';
-import { clearExpiredLinks, createLinks, dropLinksOfDeleted } from './links';
+import { clearExpiredLinks, createLinks, describeLink, dropLinksOfDeleted, endLink } from './links';
+import { linkMailJob } from './mail';
 import { gonePage, pageHeaders, summaryPage } from './page';
 import { sharingMigrations } from './tables';
 
@@ -17,13 +20,14 @@ const params = z.object({ id });
 const mailingsPerQuarterHour = 50;
 
 export const sharing: Capability = {
-  migrations: sharingMigrations,
+  migrations: { ...mailMigrations, ...sharingMigrations },
   subscribers: [dropLinksOfDeleted],
+  jobs: [linkMailJob],
   periodic: [clearExpiredLinks],
 
   routes(api, services) {
     const { db, writer, settings } = services;
-    const liveLinks = () => db.selectFrom('share_links').where('expires_at', '>', services.now());
+    const liveLinks = () => db.selectFrom('share_links').where('expires_at', '>', services.clock.latest());
 
     api.post(
       '/incidents/:id/share',
@@ -61,18 +65,13 @@ export const sharing: Capability = {
       async ({ actor, params }) => {
         await requireVisible(db, actor, 'incident', params.id);
         const rows = await liveLinks()
-          .select(['id', 'email', 'expires_at'])
+          .selectAll()
           .where('incident_id', '=', params.id)
           .where('org_id', '=', actor.orgId)
           .orderBy('expires_at')
           .orderBy('email')
           .execute();
-        return {
-          items: rows.map(({ expires_at, ...link }): ShareLink => ({
-            ...link,
-            expiresAt: new Date(expires_at).toISOString(),
-          })),
-        };
+        return { items: rows.map(describeLink) };
       },
     );
 
@@ -80,13 +79,8 @@ export const sharing: Capability = {
       '/incidents/:id/links/:linkId',
       { config, schema: { tags, summary: 'Revoke a link', params: params.extend({ linkId: id }) } },
       async ({ actor, params }, reply) => {
-        await db
-          .deleteFrom('share_links')
-          .where('id', '=', params.linkId)
-          .where('incident_id', '=', params.id)
-          .where('org_id', '=', actor.orgId)
-          .returning('id')
-          .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+        const link = { id: params.linkId, incident_id: params.id, org_id: actor.orgId };
+        if (!(await endLink(db, link))) throw new Refusal('not_found');
         return reply.code(204).send();
       },
     );
@@ -113,10 +107,11 @@ export const sharing: Capability = {
 
     api.get(
       '/mail/source',
-      { config: { access: 'administer' }, schema: { tags, summary: 'Whether a mail server is set' } },
-      () => ({
-        mail: settings.SMTP_URL ? 'connected' : 'not_set',
-      }),
+      {
+        config: { access: 'administer' },
+        schema: { tags, summary: 'Whether a mail server is set, and its last failure' },
+      },
+      ({ actor }) => readMailSource(services, actor.orgId),
     );
   },
 };

@@ -7,7 +7,6 @@ import { sharingText } from './text';
 
 /** What a link shows. It is fixed when the link is made, so later edits reach no outsider unseen. */
 export interface SharedPage extends Summary {
-  text: string;
   validity: string;
 }
 

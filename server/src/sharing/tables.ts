@@ -1,5 +1,7 @@
+import type { MailFault, MailOutcome } from '@incident/core/mail/outcome';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';
+import { cleanOldLinks } from './cleanOldLinks';
 
 declare module '../db/tables' {
   interface Tables {
@@ -12,6 +14,9 @@ declare module '../db/tables' {
       /** A `SharedPage`, as JSON. */
       page: string;
       expires_at: number;
+      /** Null when the sharer passes the link on. */
+      mail_state: MailOutcome['state'] | null;
+      mail_fault: MailFault | null;
     };
   }
 }
@@ -30,6 +35,13 @@ export const sharingMigrations: Migrations = {
         .addColumn('expires_at', 'bigint', (column) => column.notNull())
         .execute();
       await schema.createIndex('share_links_incident').on('share_links').column('incident_id').execute();
+    },
+  },
+  '073-sharing-mail': {
+    async up(db: Db) {
+      await db.schema.alterTable('share_links').addColumn('mail_state', 'text').execute();
+      await db.schema.alterTable('share_links').addColumn('mail_fault', 'text').execute();
+      await cleanOldLinks(db);
     },
   },
 };

@@ -10,8 +10,12 @@ export const sharingText = defineText('sharing', {
     en: 'It has expired or was withdrawn. Ask the sender for a new one.',
     nl: 'De link is verlopen of ingetrokken. Vraag de afzender om een nieuwe.',
   },
+  mailSubject: {
+    en: '{{sender}} shared incident #{{number}} with you',
+    nl: '{{sender}} heeft incident #{{number}} met je gedeeld',
+  },
   mailBody: {
-    en: '{{sender}} shared an incident with you:\n\n{{title}}\n\nRead the summary here:\n{{url}}\n\nThe link works until {{until}}.',
-    nl: '{{sender}} heeft een incident met je gedeeld:\n\n{{title}}\n\nLees hier de samenvatting:\n{{url}}\n\nDe link werkt tot {{until}}.',
+    en: '{{subject}}.\n\nRead the summary here:\n{{url}}\n\nThe link works until {{until}}.',
+    nl: '{{subject}}.\n\nLees hier de samenvatting:\n{{url}}\n\nDe link werkt tot {{until}}.',
   },
 });

@@ -52,7 +52,7 @@ describe.each(documentFormats)('an export to %s', (format) => {
       'Kade 1, Rotterdam',
       '12 °C, overcast · SW 18 km/h (3 Bft)',
       'Direct cause Worn thread',
-      '1 photo has not arrived yet.',
+      '1 photo is not available on the server.',
       'Tripod',
       'Nobody inspects returned clamps.',
       'Fit toe boards Anna de Vries 8 Jul 2026',
@@ -78,7 +78,7 @@ describe.each(documentFormats)('an export to %s', (format) => {
     const { text, images } = await exported(admin, id);
     expect(images).toBe(1);
     expect(text).toMatch(
-      /Evidence Fit toe boards .*9 photos have not arrived yet\. 1 more photo is in the app\./,
+      /Evidence Fit toe boards .*9 photos are not available on the server\. 1 more photo is in the app\./,
     );
   });
 

@@ -1,7 +1,7 @@
-import type { ShareReply } from '@incident/core/sharing/links';
-import { DAY, MINUTE } from '@incident/core/time/calendar';
+import type { ShareLink, ShareReply } from '@incident/core/sharing/links';
+import { DAY, HOUR, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import type { TestMember } from '../support/client';
+import { registerAdmin, type TestMember } from '../support/client';
 import { startMailServer } from '../support/mailServer';
 import { setUp } from './setUp';
 
@@ -12,6 +12,15 @@ async function open(url: string | undefined) {
   const reply = await fetch(url!, { headers: { accept: 'text/html' } });
   return { status: reply.status, html: await reply.text() };
 }
+
+async function setUpWithMail() {
+  const smtp = await startMailServer();
+  onTestFinished(smtp.stop);
+  return { smtp, ...(await setUp({ env: { SMTP_URL: smtp.url } })) };
+}
+
+const linksOf = async (member: TestMember, id: string) =>
+  (await member.ok('GET', `/incidents/${id}/links`)).items;
 
 describe('sharing', () => {
   it('gives a member the incident', async () => {
@@ -25,8 +34,10 @@ describe('sharing', () => {
   });
 
   it('shows an outsider the summary as it was shared, without names, injuries, messages or position', async () => {
-    const { coordinator, reporter } = await setUp();
+    const { admin, coordinator, reporter } = await setUp();
     const id = await reporter.report({
+      title: 'Piet lost a finger',
+      siteId: await admin.create('site', { name: 'Kade house' }),
       description: 'Piet fell',
       address: 'Kade 1',
       lat: 51.9123,
@@ -37,6 +48,7 @@ describe('sharing', () => {
     await coordinator.create('message', { incidentId: id, text: 'Between us' });
     const { links, mailed } = await share(coordinator, id, {
       emails: ['Client@Example.test'],
+      title: 'Falling load',
       text: 'A pallet slid.',
       language: 'nl',
     });
@@ -44,9 +56,45 @@ describe('sharing', () => {
 
     const { status, html } = await open(links[0]?.url);
     expect([status, mailed, links[0]?.email]).toEqual([200, false, 'client@example.test']);
-    for (const shown of ['Pallet fell from the rack', 'Incident #1', 'A pallet slid.', 'Veiligheid'])
+    for (const shown of ['<h1>Falling load</h1>', 'Incident #1', 'A pallet slid.', 'Veiligheid'])
       expect(html).toContain(shown);
     expect(html).not.toMatch(/Piet|Kade|51[.,]91|Between us|Test reporter|Test coordinator/);
+  });
+
+  it("shows the number and category, and none of the report's words, when the sharer wrote nothing", async () => {
+    const { admin } = await setUp();
+    const { links } = await share(
+      admin,
+      await admin.report({ title: 'Piet lost a finger', description: 'Piet fell' }),
+    );
+    const { html } = await open(links[0]?.url);
+    expect(html).toContain('<h1>Incident #1 · Safety</h1>');
+    expect(html).not.toContain('Piet');
+  });
+
+  it('keeps a draft inside', async () => {
+    const { admin, reporter } = await setUp();
+    const id = await admin.report({ status: 'draft' });
+    const members = { memberUids: [reporter.uid] };
+    const { status, body } = await admin.request('POST', `/incidents/${id}/share`, {
+      ...members,
+      emails: ['a@example.test'],
+    });
+    expect([status, body.error?.code]).toEqual([409, 'draft_stays_inside']);
+    expect([await linksOf(admin, id), await reporter.all('incident')]).toEqual([[], []]);
+    await share(admin, id, members);
+    expect(await reporter.all('incident')).toMatchObject([{ id }]);
+  });
+
+  it('replaces the link that an address had for this incident, and no other', async () => {
+    const { admin } = await setUp();
+    const [id, other] = [await admin.report(), await admin.report()];
+    const [old, colleague] = (await share(admin, id, { emails: ['a@example.test', 'b@example.test'] })).links;
+    const [elsewhere] = (await share(admin, other, { emails: ['a@example.test'] })).links;
+    const [fresh] = (await share(admin, id, { emails: ['A@example.test'] })).links;
+    const pages = await Promise.all([old, fresh, colleague, elsewhere].map((link) => open(link?.url)));
+    expect(pages.map(({ status }) => status)).toEqual([404, 200, 200, 200]);
+    expect(await linksOf(admin, id)).toMatchObject([{ id: colleague?.id }, { id: fresh?.id }]);
   });
 
   it('ends a link after 30 days, when it is revoked, and with its incident', async () => {
@@ -76,14 +124,11 @@ describe('sharing', () => {
     }
   });
 
-  it('mails each address its own link, and keeps markup as text in the mail and the page', async () => {
-    const smtp = await startMailServer();
-    onTestFinished(smtp.stop);
-    const { admin, settle } = await setUp({ env: { SMTP_URL: smtp.url } });
-    const title = '<img src=x onerror=alert(1)> {{url}} $t(goneTitle)';
-    const emails = ['a@example.test', 'b@example.test'];
-    const { links, mailed } = await share(admin, await admin.report({ title }), {
-      emails,
+  it('mails each address its own link and nothing typed, and keeps markup as text in the page', async () => {
+    const { smtp, admin, settle } = await setUpWithMail();
+    const { links, mailed } = await share(admin, await admin.report({ title: 'Piet lost a finger' }), {
+      emails: ['a@example.test', 'b@example.test'],
+      title: '<img src=x onerror=alert(1)>',
       text: '</p><script>1</script>',
     });
     await settle();
@@ -91,13 +136,75 @@ describe('sharing', () => {
     expect([mailed, links.flatMap(smtp.mailTo).length]).toEqual([true, 2]);
     for (const link of links) {
       const [mail] = smtp.mailTo(link);
-      expect(mail?.html).toBe(false);
-      expect(mail?.text).toContain(title);
+      expect(mail).toMatchObject({ html: false, subject: expect.stringContaining('incident #1') });
       expect(mail?.text).toContain(link.url);
+      expect(JSON.stringify(mail)).not.toMatch(/Piet|<img|<script/);
     }
     const { html } = await open(links[0]?.url);
     expect(html).toContain('&lt;img src=x onerror=alert(1)&gt;');
     expect(html).not.toMatch(/<img|<script/);
+  });
+
+  it('never sends the waiting mail of a link that was revoked, replaced or has expired', async () => {
+    const { smtp, server, admin, settle } = await setUpWithMail();
+    await smtp.stop();
+    const id = await admin.report();
+    await share(admin, id, { emails: ['expired@example.test'] });
+    await settle();
+    server.advanceClock(29 * DAY);
+    const [revoked] = (await share(admin, id, { emails: ['revoked@example.test', 'again@example.test'] }))
+      .links;
+    await settle();
+    await admin.ok('DELETE', `/incidents/${id}/links/${revoked?.id}`);
+    const [fresh] = (await share(admin, id, { emails: ['again@example.test'] })).links;
+    await settle();
+    expect(JSON.stringify(await server.services.db.selectFrom('jobs').selectAll().execute())).not.toContain(
+      revoked?.url,
+    );
+
+    server.advanceClock(DAY);
+    await smtp.start();
+    await settle();
+    expect(smtp.received.filter(({ to }) => to.endsWith('.test'))).toMatchObject([
+      { to: 'again@example.test', text: expect.stringContaining(fresh!.url) },
+    ]);
+  });
+
+  it('says of each address whether its mail waits, went or failed, and tells only its own admins', async () => {
+    const { smtp, server, admin, settle } = await setUpWithMail();
+    const id = await admin.report();
+    const source = (member = admin) => member.ok('GET', '/mail/source');
+    expect(await source()).toEqual({ mail: 'connected' });
+    await smtp.stop();
+    const { links } = await share(admin, id, { emails: ['a@example.test', 'gone@example.test'] });
+    expect(links).toMatchObject(Array(2).fill({ mail: { state: 'waiting' } }));
+    await settle();
+    expect(await linksOf(admin, id)).toMatchObject(
+      Array(2).fill({ mail: { state: 'waiting', fault: 'unreachable' } }),
+    );
+    expect(await source()).toMatchObject({ mail: 'failing', lastFailure: { fault: 'unreachable' } });
+    expect(await source(await registerAdmin(server.url))).toEqual({ mail: 'connected' });
+
+    await smtp.start();
+    await settle(MINUTE);
+    expect((await linksOf(admin, id)).map(({ mail }: ShareLink) => mail)).toEqual([
+      { state: 'sent' },
+      { state: 'failed', fault: 'address_refused' },
+    ]);
+    await share(admin, id, { emails: ['b@example.test'] });
+    await settle();
+    expect(await source()).toMatchObject({ mail: 'connected', lastFailure: { fault: 'address_refused' } });
+  });
+
+  it('calls a mail failed once the retries have run out', async () => {
+    const { smtp, admin, settle } = await setUpWithMail();
+    await smtp.stop();
+    const id = await admin.report();
+    await share(admin, id);
+    for (let hours = 0; hours < 48; hours += 4) await settle(4 * HOUR);
+    expect(await linksOf(admin, id)).toMatchObject([{ mail: { state: 'waiting' } }]);
+    for (let hours = 0; hours < 60; hours += 4) await settle(4 * HOUR);
+    expect(await linksOf(admin, id)).toMatchObject([{ mail: { state: 'failed', fault: 'unreachable' } }]);
   });
 
   it('shares nothing when an address or a member is wrong', async () => {

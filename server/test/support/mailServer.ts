@@ -10,7 +10,7 @@ export interface ReceivedMail {
   html: string | false;
 }
 
-/** A real SMTP server on loopback, which keeps its port over an outage. */
+/** A real SMTP server on loopback, which keeps its port over an outage. It knows no address that starts with `gone`. */
 export async function startMailServer() {
   const received: ReceivedMail[] = [];
   let port = 0;
@@ -20,6 +20,12 @@ export async function startMailServer() {
     smtp = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
+      onRcptTo: ({ address }, _session, done) =>
+        done(
+          address.startsWith('gone')
+            ? Object.assign(new Error('No such user'), { responseCode: 550 })
+            : undefined,
+        ),
       onData(stream, { envelope }, done) {
         simpleParser(stream).then(({ subject = '', text = '', html }) => {
           received.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text, html });

@@ -1,6 +1,9 @@
 import type { GeoSources } from '@incident/core/geo/context';
+import type { MailSource } from '@incident/core/mail/outcome';
 import { useFetched } from '../../api/useFetched';
+import { useDates } from '../../hooks/useDates';
 import { adminText } from '../../i18n/admin';
+import { mailText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -13,10 +16,16 @@ import { Stack } from '../Stack';
 const tones = { connected: 'success', not_set: 'neutral', failing: 'danger' } as const;
 const sources = ['weather', 'geocoder', 'mail'] as const;
 
+function LastFailure({ at, fault }: NonNullable<MailSource['lastFailure']>) {
+  const t = useText(mailText);
+  const dates = useDates();
+  return <AppText variant="caption">{t('lastFailure', { when: dates.full(at), fault: t(fault) })}</AppText>;
+}
+
 export function SourcesCard() {
   const t = useText(adminText);
   const geo = useFetched<GeoSources>('/geo/sources');
-  const mail = useFetched<{ mail: keyof typeof tones }>('/mail/source');
+  const mail = useFetched<MailSource>('/mail/source');
   const states = geo.data && mail.data && { ...geo.data, ...mail.data };
   const error = geo.error ?? mail.error;
   const reload = async () => void (await Promise.all([geo.reload(), mail.reload()]));
@@ -32,6 +41,7 @@ export function SourcesCard() {
               <Badge tone={tones[states[source]]} label={t(states[source])} />
             </Row>
             {states[source] === 'not_set' && <AppText variant="caption">{t(`${source}Missing`)}</AppText>}
+            {source === 'mail' && states.lastFailure && <LastFailure {...states.lastFailure} />}
           </Stack>
         ))}
       <AppText variant="caption">{t('sourcesHint')}</AppText>

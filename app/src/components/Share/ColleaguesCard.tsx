@@ -11,6 +11,7 @@ import type { TabProps } from '../IncidentDetail/tabs';
 import { ListRow } from '../ListRow';
 import { RoundButton } from '../RoundButton';
 import { SelectField } from '../SelectField';
+import { SharingUnsent } from '../SharingUnsent';
 
 export function ColleaguesCard({ incident }: TabProps) {
   const t = useText(shareText);
@@ -40,6 +41,7 @@ export function ColleaguesCard({ incident }: TabProps) {
         );
         return <ListRow key={uid} icon="person-outline" title={name} trailing={stop} />;
       })}
+      <SharingUnsent incidentId={incident.id} />
       <SelectField
         label={t('addMember')}
         error={error}

@@ -1,74 +1,96 @@
+import { problem } from '@incident/core/problems';
 import { parseOrRefuse } from '@incident/core/records/values';
-import { shareRequestSchema, type ShareLink } from '@incident/core/sharing/links';
+import { canShareOutside, shareRequestSchema } from '@incident/core/sharing/links';
+import { startingWords } from '@incident/core/sharing/summary';
 import { useState } from 'react';
-import { useFetched } from '../../api/useFetched';
 import { useAttempt } from '../../hooks/useAttempt';
 import { shareText } from '../../i18n/outbound';
 import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { useSyncState } from '../../store/records';
+import { useDelivery } from '../../store/delivery';
+import { useCaseSheet } from '../../store/forms';
+import { useKept } from '../../store/kept';
 import { Card } from '../Card';
 import { FetchError } from '../FetchError';
 import type { TabProps } from '../IncidentDetail/tabs';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { RevocableRow } from '../RevocableRow';
+import { Stack } from '../Stack';
 import { TextField } from '../TextField';
+import { MailStatus } from './MailStatus';
 import { PreviewSheet, type Draft } from './PreviewSheet';
+import { useLinks } from './useLinks';
 
-export function OutsidersCard({ incident }: TabProps) {
+type Typed = Partial<Record<'addresses' | 'title' | 'text', string>>;
+
+function LinksCard({ incident }: TabProps) {
   const t = useText(shareText);
   const format = useFormat();
   const { run, errorFor, errorBesides } = useAttempt();
-  const links = useFetched<{ items: ShareLink[] }>(`/incidents/${incident.id}/links`);
+  const links = useLinks(incident.id);
   // The server summarises its own copy, which must be the one that is previewed.
-  const synced = useSyncState('incident', incident.id) === 'synced';
-  const [addresses, setAddresses] = useState('');
-  const [text, setText] = useState(incident.description);
+  const synced = useDelivery(incident.id, ['incident', 'action']).state === 'synced';
+  const [typed, setTyped] = useKept<Typed>(`share/${incident.id}`);
+  const { addresses = '', title, text } = { ...startingWords(useCaseSheet(incident)), ...typed };
   const [draft, setDraft] = useState<Draft>();
+  const set = (field: keyof Typed) => (value: string) =>
+    setTyped((before) => ({ ...before, [field]: value }));
 
   function preview() {
     const { shape } = shareRequestSchema;
-    const typed = addresses.split(/[\s,;]+/).filter(Boolean);
+    const emails = addresses.split(/[\s,;]+/).filter(Boolean);
     setDraft({
-      emails: parseOrRefuse(shape.emails, typed.length ? typed : [''], 'emails'),
+      emails: [...new Set(parseOrRefuse(shape.emails, emails.length ? emails : [''], 'emails'))],
+      title: parseOrRefuse(shape.title, title, 'title'),
       text: parseOrRefuse(shape.text, text, 'text'),
     });
   }
 
-  function shared() {
-    setAddresses('');
-    void links.reload();
+  // The title and text stay, so that a next share does not start from the report's own words again.
+  async function shared() {
+    set('addresses')('');
+    await links.reload();
   }
 
   return (
     <Card title={t('externals')}>
       {incident.number !== undefined && <FetchError of={links} />}
-      {links.data?.items.map(({ id, email, expiresAt }) => (
-        <RevocableRow
-          key={id}
-          title={email}
-          subtitle={t('validUntil', { date: format.date(expiresAt) })}
-          path={`/incidents/${incident.id}/links/${id}`}
-          question={{ title: t('revokeQuestion', { email }) }}
-          onRevoked={links.reload}
-        />
+      {links.items.map(({ id, email, expiresAt, mail }) => (
+        <Stack key={id} gap="none">
+          <RevocableRow
+            title={email}
+            subtitle={t('validUntil', { date: format.date(expiresAt) })}
+            path={`/incidents/${incident.id}/links/${id}`}
+            question={{ title: t('revokeQuestion', { email }) }}
+            onRevoked={links.reload}
+          />
+          <MailStatus mail={mail} />
+        </Stack>
       ))}
       <TextField
         label={t('emails')}
         hint={t('emailsHint')}
         value={addresses}
-        onChangeText={setAddresses}
-        error={errorBesides('text')}
+        onChangeText={set('addresses')}
+        error={errorBesides('title', 'text')}
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <TextField
+        label={t('title')}
+        hint={t('titleHint')}
+        value={title}
+        onChangeText={set('title')}
+        error={errorFor('title')}
       />
       <TextField
         multiline
         label={t('text')}
         hint={t('textHint')}
         value={text}
-        onChangeText={setText}
+        onChangeText={set('text')}
         error={errorFor('text')}
       />
       {!synced && <Notice tone="warning" text={t('waitForSync')} />}
@@ -77,10 +99,22 @@ export function OutsidersCard({ incident }: TabProps) {
         <PreviewSheet
           incident={incident}
           draft={draft}
+          links={links.items}
           onShared={shared}
           onClose={() => setDraft(undefined)}
         />
       )}
+    </Card>
+  );
+}
+
+export function OutsidersCard({ incident }: TabProps) {
+  const t = useText(shareText);
+  const describe = useProblemText();
+  if (canShareOutside(incident)) return <LinksCard key={incident.id} incident={incident} />;
+  return (
+    <Card title={t('externals')}>
+      <Notice text={describe(problem('draft_stays_inside'))} />
     </Card>
   );
 }

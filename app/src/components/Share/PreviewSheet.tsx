@@ -1,6 +1,6 @@
 import type { Incident } from '@incident/core/records/incident';
-import { linkLifetimeDays, type ShareReply } from '@incident/core/sharing/links';
-import { summarise } from '@incident/core/sharing/summary';
+import { linkLifetimeDays, type ShareLink, type ShareReply } from '@incident/core/sharing/links';
+import { summarise, type OwnWords } from '@incident/core/sharing/summary';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -8,7 +8,7 @@ import { commonText } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { shareText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
-import { useChildren, useOrganisation, useRecords } from '../../store/records';
+import { useChildren, useOrganisation } from '../../store/records';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CopyField } from '../CopyField';
@@ -16,26 +16,35 @@ import { Facts } from '../Facts';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
+import { Stack } from '../Stack';
+import { MailStatus } from './MailStatus';
 
-export type Draft = { emails: string[]; text: string };
+export type Draft = OwnWords & { emails: string[] };
 
-type Props = { incident: Incident; draft: Draft; onShared: () => void; onClose: () => void };
+type Props = {
+  incident: Incident;
+  draft: Draft;
+  /** The incident's links as the server has them now. */
+  links: readonly ShareLink[];
+  onShared: () => Promise<void>;
+  onClose: () => void;
+};
 
 /** Shows what outsiders will read, and then their links. */
-export function PreviewSheet({ incident, draft, onShared, onClose }: Props) {
+export function PreviewSheet({ incident, draft, links, onShared, onClose }: Props) {
   const t = useText(shareText);
   const common = useText(commonText);
   const language = useLanguage();
   const { run, busy, error } = useAttempt();
   const [reply, setReply] = useState<ShareReply>();
   const organisation = useOrganisation();
-  const site = useRecords('site').find(({ id }) => id === incident.siteId);
   const actions = useChildren('action', incident.id);
-  const { heading, title, facts } = summarise({ incident, organisation, site, actions }, language);
+  const { heading, title, text, facts } = summarise({ incident, organisation, actions }, draft, language);
+  const replaced = draft.emails.filter((email) => links.some((link) => link.email === email));
 
   async function share() {
     setReply((await api.post<ShareReply>(`/incidents/${incident.id}/share`, { ...draft, language })).data);
-    onShared();
+    await onShared();
   }
 
   if (reply) {
@@ -45,9 +54,12 @@ export function PreviewSheet({ incident, draft, onShared, onClose }: Props) {
         onClose={onClose}
         footer={<PillButton label={common('done')} onPress={onClose} />}
       >
-        <Notice tone={reply.mailed ? 'success' : 'warning'} text={t(reply.mailed ? 'mailed' : 'notMailed')} />
-        {reply.links.map(({ id, email, url }) => (
-          <CopyField key={id} label={email} value={url} />
+        <Notice tone={reply.mailed ? 'info' : 'warning'} text={t(reply.mailed ? 'shownOnce' : 'notMailed')} />
+        {reply.links.map(({ id, email, url, mail }) => (
+          <Stack key={id} gap="xs">
+            <CopyField label={email} value={url} />
+            <MailStatus mail={links.find((link) => link.id === id)?.mail ?? mail} />
+          </Stack>
         ))}
       </Sheet>
     );
@@ -63,11 +75,12 @@ export function PreviewSheet({ incident, draft, onShared, onClose }: Props) {
       <Card gap="sm">
         <AppText variant="caption">{heading}</AppText>
         <AppText variant="heading">{title}</AppText>
-        {!!draft.text && <AppText>{draft.text}</AppText>}
+        {!!text && <AppText>{text}</AppText>}
         <Facts facts={facts.map(({ label, value }) => [label, value])} />
       </Card>
       <AppText variant="strong">{draft.emails.join(', ')}</AppText>
       <AppText variant="caption">{t('lifetime', { days: linkLifetimeDays })}</AppText>
+      {replaced.length > 0 && <Notice text={t('replaces', { emails: replaced.join(', ') })} />}
     </Sheet>
   );
 }

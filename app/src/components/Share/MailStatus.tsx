@@ -1,0 +1,27 @@
+import type { MailOutcome } from '@incident/core/mail/outcome';
+import { mailText } from '../../i18n/outbound';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Row } from '../Row';
+
+const looks = {
+  waiting: { tone: 'warning', icon: 'time-outline' },
+  sent: { tone: 'success', icon: 'checkmark' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+} as const;
+
+/** What became of the mail with one link. Nothing for a link that the sharer passes on. */
+export function MailStatus({ mail }: { mail: MailOutcome | undefined }) {
+  const t = useText(mailText);
+  if (!mail) return null;
+  const { state, fault } = mail;
+  return (
+    <Row wrap>
+      <Badge {...looks[state]} label={t(state)} />
+      {fault && (
+        <AppText variant="caption">{`${t(fault)} ${t(state === 'waiting' ? 'willRetry' : 'shareAgain')}`}</AppText>
+      )}
+    </Row>
+  );
+}
