@@ -1,22 +1,31 @@
 import type { Day } from '@incident/core/time/calendar';
-import { parseTypedDay } from '@incident/core/time/typed';
+import { parseTypedDay, type DaySpan } from '@incident/core/time/typed';
 import { formatISO } from 'date-fns/formatISO';
 import { lazy } from 'react';
 import { commonText } from '../i18n/common';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import { TypedField, type TypedValueProps } from './TypedField';
+import { PickedField, type PickedValueProps } from './PickedField';
 
 const Calendar = lazy(async () => ({ default: (await import('./pickers')).CalendarPicker }));
 
+type Props = Omit<PickedValueProps, 'name'> & {
+  name?: string;
+  /** Where the answer is expected, which gives a date its year if it is typed without one. */
+  likely?: DaySpan;
+  min?: Day;
+  max?: Day;
+};
+
 /** Holds a plain date, `2027-01-07`. `min` and `max` bound the calendar only; the record's rules judge the value. */
-export function DateField({ min, max, ...field }: TypedValueProps & { min?: Day; max?: Day }) {
+export function DateField({ likely, min, max, ...field }: Props) {
   const t = useText(commonText);
   const format = useFormat();
   return (
-    <TypedField
+    <PickedField
+      name={field.label}
       {...field}
-      parse={(typed) => parseTypedDay(typed, formatISO(Date.now(), { representation: 'date' }))}
+      parse={(typed) => parseTypedDay(typed, formatISO(Date.now(), { representation: 'date' }), likely)}
       format={(day) => format.date(day)}
       placeholder={t('dayPlaceholder')}
       unreadable={t('unreadableDay')}

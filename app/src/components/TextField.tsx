@@ -1,3 +1,4 @@
+import { withLineBreaks } from '@incident/core/records/values';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { commonText } from '../i18n/common';
@@ -37,6 +38,7 @@ export function TextField({
   short,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: Props) {
   const t = useText(commonText);
@@ -59,6 +61,7 @@ export function TextField({
           secureTextEntry={secret && !revealed}
           {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
           {...input}
+          onChangeText={(text) => onChangeText?.(withLineBreaks(text, input.multiline ? '\n' : ' '))}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -2,15 +2,15 @@ import { parseTypedTime } from '@incident/core/time/typed';
 import { lazy } from 'react';
 import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
-import { TypedField, type TypedValueProps } from './TypedField';
+import { PickedField, type PickedValueProps } from './PickedField';
 
 const Clock = lazy(async () => ({ default: (await import('./pickers')).ClockPicker }));
 
 /** Holds a time of day as `HH:mm`. */
-export function TimeField(field: TypedValueProps) {
+export function TimeField(field: PickedValueProps) {
   const t = useText(commonText);
   return (
-    <TypedField
+    <PickedField
       {...field}
       parse={parseTypedTime}
       format={(time) => time}

@@ -1,92 +1,62 @@
-import { Suspense, useEffect, useState, type ReactNode } from 'react';
-import type { FieldProps } from './Field';
-import type { IconName } from './Icon';
-import { RoundButton } from './RoundButton';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TypedValue } from '../hooks/useTypedValue';
+import { typingText } from '../i18n/typing';
+import { useText } from '../i18n/useText';
+import { space } from '../theme';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { PillButton } from './PillButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
 import { TextField } from './TextField';
 
-export type TypedValueProps = FieldProps & {
-  value: string | undefined;
-  /** Gets `undefined` while the field is empty or can't be read, so a form never saves a value that is not shown. */
-  onChange: (value: string | undefined) => void;
-  /** Told whether the field was left with something in it that is no value. */
-  onUnreadable?: (unreadable: boolean) => void;
-  disabled?: boolean;
-};
+type Props = Omit<ComponentProps<typeof TextField>, 'value' | 'onBlur'> & { typed: TypedValue };
 
-export type PickerProps = {
-  label: string;
-  value: string | undefined;
-  onPick: (value: string) => void;
-  onDismiss: () => void;
-};
-
-type Props = TypedValueProps & {
-  parse: (typed: string) => string | undefined;
-  format: (value: string) => string;
-  placeholder: string;
-  unreadable: string;
-  button: { icon: IconName; label: string };
-  picker: (props: PickerProps) => ReactNode;
-};
-
-/** A value that can be typed freely or picked. It is tidied once the user leaves the field. */
-export function TypedField({
-  value,
-  onChange,
-  onUnreadable,
-  disabled,
-  error,
-  parse,
-  format,
-  unreadable,
-  button,
-  picker,
-  ...field
-}: Props) {
-  const [typed, setTyped] = useState<string>();
-  const [focused, setFocused] = useState(false);
-  const [picking, setPicking] = useState(false);
-  const staysUnreadable = !focused && value === undefined && !!typed?.trim() && parse(typed) === undefined;
-  const tidy = value === undefined ? '' : format(value);
-  useEffect(() => onUnreadable?.(staysUnreadable), [onUnreadable, staysUnreadable]);
-
-  function type(text: string) {
-    setTyped(text);
-    const parsed = parse(text);
-    if (parsed !== value) onChange(parsed);
-  }
-
-  function pick(picked: string) {
-    setPicking(false);
-    setTyped(undefined);
-    onChange(picked);
-  }
-
+/** The field of `useTypedValue`. Text that is not saved stays in it, with the reason and the ways out. */
+export function TypedField({ typed, error, onChangeText = typed.type, ...field }: Props) {
   return (
-    <>
+    <Stack gap="xs">
       <TextField
-        {...field}
-        value={focused || staysUnreadable ? (typed ?? tidy) : tidy}
-        error={staysUnreadable ? unreadable : error}
-        editable={!disabled}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
         autoComplete="off"
-        onChangeText={type}
-        onFocus={() => {
-          if (!staysUnreadable) setTyped(undefined);
-          setFocused(true);
-        }}
-        onBlur={() => setFocused(false)}
-        trailing={
-          <RoundButton variant="plain" {...button} disabled={disabled} onPress={() => setPicking(true)} />
-        }
+        onSubmitEditing={typed.end}
+        {...field}
+        value={typed.text}
+        error={typed.reason ?? error}
+        onChangeText={onChangeText}
+        onBlur={typed.onBlur}
       />
-      {picking && (
-        <Suspense>
-          {picker({ label: field.label, value, onPick: pick, onDismiss: () => setPicking(false) })}
-        </Suspense>
+      {typed.choices.length > 0 && (
+        <Row wrap role="group" aria-label={typed.reason}>
+          {typed.choices.map(({ label, pick }) => (
+            <Chip key={label} label={label} onPress={pick} />
+          ))}
+        </Row>
       )}
-    </>
+      {typed.isLeft && (
+        <WaysOut
+          stands={typed.stands}
+          onUse={typed.canSave ? typed.end : undefined}
+          onDiscard={typed.discard}
+        />
+      )}
+    </Stack>
   );
 }
+
+type WaysOutProps = { stands: string; onUse?: () => void; onDiscard: () => void };
+
+export function WaysOut({ stands, onUse, onDiscard }: WaysOutProps) {
+  const t = useText(typingText);
+  return (
+    <Row wrap justify="space-between" style={styles.waysOut}>
+      {!!stands && <AppText variant="caption">{t('stands', { value: stands })}</AppText>}
+      <Row wrap gap="xs">
+        {onUse && <PillButton variant="secondary" label={t('use')} onPress={onUse} />}
+        <PillButton variant="text" label={t('discard')} onPress={onDiscard} />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ waysOut: { rowGap: space.xxs } });

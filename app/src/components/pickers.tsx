@@ -11,7 +11,7 @@ import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { paperTheme } from '../theme/paper';
 import { Icon, type IconName } from './Icon';
-import type { PickerProps } from './TypedField';
+import type { PickerProps } from './PickedField';
 
 const locales = { en: 'en-GB', nl: 'nl' };
 registerTranslation(locales.en, enGB);

@@ -7,6 +7,8 @@ import { formText } from '../i18n/followUp';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import { save } from '../store/records';
+import { useUnsavedIn } from '../store/typing';
+import { useAfterTyping } from './useAfterTyping';
 import { useAttempt } from './useAttempt';
 import { useRecordInput } from './useRecordInput';
 
@@ -36,11 +38,12 @@ export function useRecordForm<E extends Entity>(
   const attempt = useAttempt();
   const { id, values, set, ...kept } = useRecordInput(entity, record, initial);
   const [submitted, setSubmitted] = useState(false);
+  const isLeft = useUnsavedIn(kept.name).length > 0;
   const release = useLeaveQuestion(kept.isUnsaved, kept.end);
 
   const problems = submitted ? fieldProblems(entity, values) : [];
 
-  async function submit(onSaved: (id: string) => void) {
+  async function store(onSaved: (id: string) => void) {
     setSubmitted(true);
     if (fieldProblems(entity, values).length) return;
     if (!(await attempt.run(() => save(kept.edit())))) return;
@@ -49,15 +52,19 @@ export function useRecordForm<E extends Entity>(
     onSaved(id);
   }
 
+  const submit = useAfterTyping(kept.name, store, () => setSubmitted(true));
+
   return {
     values,
+    /** The `name` for a date or number field. */
+    nameOf: (field: keyof Values & string) => `${kept.name}/${field}`,
     set,
     submit,
     isRestored: kept.isRestored,
     startOver: kept.startOver,
     busy: attempt.busy,
     /** Belongs beside the save button, where it is seen even if the field has scrolled away. */
-    error: problems.length ? t('checkFields') : attempt.error,
+    error: problems.length || (submitted && isLeft) ? t('checkFields') : attempt.error,
     errorFor(field: keyof Values & string) {
       const problem = problems.find((candidate) => candidate.field === field);
       return problem && describe(problem);

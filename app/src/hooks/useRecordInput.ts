@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { newId } from '../device/ids';
 import { useKept } from '../store/kept';
 import { currentRecords } from '../store/records';
+import { discardTyped, useHasTyped } from '../store/typing';
 
 /** `subject` is the record being edited, or the incident that a new one is for. */
 export const recordInputName = (entity: Entity, subject = 'new') => `recordForm/${entity}/${subject}`;
@@ -16,11 +17,12 @@ export function useRecordInput<E extends Entity>(
   entity: E,
   record: RecordOf[E] | undefined,
   initial: Partial<RecordOf[E]>,
+  subject = record?.id ?? ('incidentId' in initial ? String(initial.incidentId) : undefined),
 ) {
   type Values = Partial<RecordOf[E]>;
   type Input = RecordInput<Values>;
-  const parentId = 'incidentId' in initial ? String(initial.incidentId) : undefined;
-  const name = recordInputName(entity, record?.id ?? parentId);
+  const name = recordInputName(entity, subject);
+  const hasTyped = useHasTyped(name);
   const [kept, setKept] = useKept<Input>(name);
   const open = () => ({ id: record?.id ?? newId(), base: record?.version });
   const [opened, setOpened] = useState(open);
@@ -31,10 +33,27 @@ export function useRecordInput<E extends Entity>(
   // A kill between saving and clearing up leaves the input of a record that exists.
   const isSpent = (input: Input) =>
     !record && input.id !== opened.id && !!currentRecords().get(entity, input.id);
-  const unsaved = (input: Input | undefined) => (input && !isSpent(input) ? input : undefined);
+  const unsaved = (input: Input | undefined) =>
+    input && !isSpent(input) && (hasTyped || Object.keys(enteredIn(input)).length > 0) ? input : undefined;
   const blank: Input = { ...opened, found: {}, entered: {}, emptied: [], start: initial };
   const valuesOf = (input: Input): Values => ({ ...(record ?? input.start), ...enteredIn(input) });
   const input = ended ?? unsaved(kept) ?? blank;
+
+  /** Takes the new values, or a function of the current ones for input that arrives in a burst. */
+  function set(change: Values | ((current: Values) => Values)) {
+    if (ended) return;
+    setKept((current) => {
+      const before = unsaved(current) ?? blank;
+      if (before === blank) setIsOwn(true);
+      return withEntered(before, record, typeof change === 'function' ? change(valuesOf(before)) : change);
+    });
+  }
+
+  // Half a date is input too, so the version that the form opened on is kept with it.
+  const begin = useEffectEvent(() => set({}));
+  useEffect(() => {
+    if (hasTyped) begin();
+  }, [hasTyped]);
 
   // A position may come in after the first keystroke.
   const start = JSON.stringify(initial);
@@ -45,27 +64,24 @@ export function useRecordInput<E extends Entity>(
 
   return {
     id: input.id,
+    /** The scope of the form's typed fields. */
+    name,
+    hasTyped,
     values: valuesOf(input),
-    isUnsaved: unsaved(kept) !== undefined,
+    isUnsaved: hasTyped || unsaved(kept) !== undefined,
     isRestored: !isOwn && input !== blank,
     edit: () => editOfInput(entity, record, input),
-    /** Takes the new values, or a function of the current ones for input that arrives in a burst. */
-    set(change: Values | ((current: Values) => Values)) {
-      if (ended) return;
-      setKept((current) => {
-        const before = unsaved(current) ?? blank;
-        if (before === blank) setIsOwn(true);
-        return withEntered(before, record, typeof change === 'function' ? change(valuesOf(before)) : change);
-      });
-    },
+    set,
     /** For input that is saved or discarded. */
     end() {
       setEnded(input);
       setKept(undefined);
+      discardTyped(name);
     },
     startOver() {
       setOpened(open());
       setKept(undefined);
+      discardTyped(name);
     },
   };
 }

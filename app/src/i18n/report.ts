@@ -116,7 +116,7 @@ export const circumstanceText = defineText('circumstances', {
   fetching: { en: 'Looking it up', nl: 'Wordt opgezocht' },
   condition: { en: 'Condition', nl: 'Weerbeeld' },
   temperature: { en: 'Temperature', nl: 'Temperatuur' },
-  unreadableNumber: { en: 'Enter a number such as 12 or -3.5.', nl: 'Vul een getal in, zoals 12 of -3,5.' },
+
   belowZero: { en: 'Switch between above and below zero', nl: 'Wissel tussen boven en onder nul' },
   windForce: { en: 'Wind force (Beaufort)', nl: 'Windkracht (Beaufort)' },
   windFrom: { en: 'Wind from', nl: 'Wind uit' },

@@ -19,7 +19,6 @@ export const standardText = defineText('standard', {
   notAnswered: { en: 'Not answered', nl: 'Niet beantwoord' },
   derived: { en: 'Follows from other answers.', nl: 'Volgt uit andere antwoorden.' },
   proposed: { en: 'Filled in from other answers.', nl: 'Ingevuld op basis van andere antwoorden.' },
-  countsAs: { en: 'Without a date, {{day}} counts.', nl: 'Zonder datum geldt {{day}}.' },
   answeredAs: { en: 'Answered as “{{label}}”: {{value}}', nl: 'Beantwoord als ‘{{label}}’: {{value}}' },
   earlierHint: {
     en: 'The form has changed since these were given. They still count in charts and exports.',

@@ -19,6 +19,7 @@ import { dropFile } from './media';
 import { keepPhotos, photosSettled } from './photos';
 import { currentRecords, save, useRecords } from './records';
 import { currentWorkspace, followWorkspace } from './sessionState';
+import { discardTyped } from './typing';
 import type { Workspace } from './workspace';
 
 /** `ended`: saved or discarded. It stays in memory only for the screen that is on its way out. */
@@ -36,6 +37,8 @@ const LAST_SITE = 'lastSite';
 const empty: ReportForms = { forms: {}, loaded: false };
 
 export const useReportForms = create<ReportForms>(() => empty);
+/** What the text in the form's date, time and number fields is kept under. */
+export const reportScope = (id: string) => FORM + id;
 export const useLastSiteId = () => useKept<string>(LAST_SITE)[0];
 
 const keptForms = () => keptNames(FORM).map((name) => readKept<ReportForm>(name)!);
@@ -96,6 +99,8 @@ export async function adoptForm(form: ReportForm): Promise<void> {
 }
 
 export function leaveForm(id: string): void {
+  // A new form with nothing else in it is not offered again.
+  if (!held(id)?.original && !unfinishedForm(id)) discardTyped(reportScope(id));
   useReportForms.setState(({ forms: { [id]: left, ...forms } }) => ({ forms }));
 }
 
@@ -122,7 +127,10 @@ export async function removePhotos(id: string, paths: readonly string[]): Promis
   await dropUnsaved(id, paths);
 }
 
-const end = (id: string) => update(id, (form) => ({ ...form, ended: true }));
+function end(id: string): Promise<void> {
+  discardTyped(reportScope(id));
+  return update(id, (form) => ({ ...form, ended: true }));
+}
 
 export async function discardForm(id: string): Promise<void> {
   const photoPaths = held(id)?.values.photoPaths ?? [];

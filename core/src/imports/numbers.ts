@@ -1,24 +1,16 @@
 import { isNumeric, type Question } from '../forms/definition';
+import { withoutUnit } from '../forms/typedAnswer';
 import { parseNumber, type ParsedNumber } from '../text/parseNumber';
 import { textOf, type Cell } from './cells';
 import type { DecimalMark } from './protocol';
 
 const LONGEST = 60;
 const EXPONENT = /^[-+]?\d+(?:[.,]\d+)?e[-+]?\d{1,3}$/i;
-const MONEY_MARKS = /^(?:€|eur)\s*|(?:[.,]-+)?\s*(?:€|euro?)?$/gi;
-const DAY_WORD = /\s*(?:(?:werk|kalender)?dag(?:en)?|days?)$/i;
-
-/** Without the unit that the question already states. Any other unit stays, and is refused. */
-function bare(question: Question, text: string): string {
-  if (question.type === 'money') return text.replace(MONEY_MARKS, '');
-  if (question.unit && text.endsWith(question.unit)) return text.slice(0, -question.unit.length);
-  return /days/i.test(question.key) ? text.replace(DAY_WORD, '') : text;
-}
 
 export function parseNumberCell(question: Question, cell: Cell): ParsedNumber {
   if (typeof cell === 'number') return { kind: 'number', value: Number(textOf(cell)) };
   if (!isNumeric(question) || cell.length > LONGEST) return { kind: 'invalid' };
-  const text = bare(question, textOf(cell).normalize('NFKC'));
+  const text = withoutUnit(question, textOf(cell).normalize('NFKC'));
   return EXPONENT.test(text) ? { kind: 'number', value: Number(text.replace(',', '.')) } : parseNumber(text);
 }
 

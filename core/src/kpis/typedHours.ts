@@ -1,13 +1,15 @@
 import { meansNothing } from '../imports/cells';
 import { Refusal } from '../problems';
+import { hoursWorked } from '../records/hours';
+import { parseOrRefuse } from '../records/values';
 import { parseNumber } from '../text/parseNumber';
 
 /** Null for an empty cell. Nobody counts hours to three decimals, so `26.500` and `26,500` are thousands. */
 export function parseHours(text: string): number | null {
   const parsed = parseNumber(text);
   if (parsed.kind === 'empty') return null;
-  if (parsed.kind === 'invalid') throw new Refusal('invalid', { field: 'hours' });
-  return parsed.kind === 'ambiguous' ? parsed.asThousands : parsed.value;
+  if (parsed.kind === 'invalid') throw new Refusal('not_a_number', { field: 'hours' });
+  return parseOrRefuse(hoursWorked, parsed.kind === 'ambiguous' ? parsed.asThousands : parsed.value, 'hours');
 }
 
 const LEAST_MONTHS_IN_SUM = 3;

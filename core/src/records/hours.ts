@@ -6,6 +6,7 @@ import type { BaseRecord, Kind } from './kind';
 import { id } from './values';
 
 export const MAX_HOURS = 100_000_000;
+export const hoursWorked = z.number().min(0).max(MAX_HOURS);
 
 /** Hours worked in one month by own and hired staff: at one site, or without a site in the whole organisation. */
 export interface Hours extends BaseRecord {
@@ -25,7 +26,7 @@ export const hoursKind: Kind<Hours> = {
   fields: {
     month: z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/),
     siteId: id,
-    hours: z.number().min(0).max(MAX_HOURS),
+    hours: hoursWorked,
   },
   required: ['month'],
   permit: ({ actor }) => allowIf(can(actor, 'enterHours')),

@@ -1,3 +1,5 @@
+import { Refusal } from '../problems';
+
 /** What a typed number means. `ambiguous` is `1.250` or `1,250`: a fraction, or a thousand and more. */
 export type ParsedNumber =
   | { kind: 'number'; value: number }
@@ -25,6 +27,14 @@ export function parseNumber(text: string): ParsedNumber {
     return { kind: 'ambiguous', asDecimal, asThousands };
   const value = asDecimal ?? asThousands;
   return value === undefined ? { kind: 'invalid' } : { kind: 'number', value };
+}
+
+/** For a number that never reaches a thousand, so that `51.922` can only be a fraction. Throws a `Refusal`. */
+export function parseSmallNumber(text: string, field?: string): number | undefined {
+  const parsed = parseNumber(text);
+  if (parsed.kind === 'invalid') throw new Refusal('not_a_number', { field });
+  if (parsed.kind === 'empty') return undefined;
+  return parsed.kind === 'number' ? parsed.value : parsed.asDecimal;
 }
 
 function readPlain(digits: string, negative: boolean): number | undefined {

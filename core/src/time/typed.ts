@@ -1,5 +1,5 @@
 import { fold } from '../text/fold';
-import type { Day } from './calendar';
+import { addDays, type Day } from './calendar';
 
 /** English and Dutch, so that either is understood whichever language the app is in. */
 const monthNames = [
@@ -29,26 +29,56 @@ function monthOf(text: string): number {
   return Number(text) || monthNames.findIndex((names) => names.some((name) => name.startsWith(text))) + 1;
 }
 
-function yearOf(text: string | undefined, thisYear: number): number {
-  if (text === undefined) return thisYear;
+function yearOf(text: string, thisYear: number): number {
   if (text.length === 4) return Number(text);
   const latest = thisYear + YEARS_AHEAD;
   return latest - ((latest - Number(text)) % 100);
 }
 
-/** Reads `7-1-2027`, `7/1/27`, `7 jan`, `07012027` or `2027-01-07`. The day always comes before the month. */
-export function parseTypedDay(typed: string, today: Day): Day | undefined {
+function existingDay(year: number, month: number, date: number): Day | undefined {
+  if (year < 1900 || year >= 2200) return undefined;
+  const day = `${year}-${twoDigits(month)}-${twoDigits(date)}`;
+  return new Date(Date.UTC(year, month - 1, date)).toISOString().startsWith(day) ? day : undefined;
+}
+
+/** The days in which the answer to a question is expected, both included. */
+export interface DaySpan {
+  from: Day;
+  to: Day;
+}
+
+export const yearFrom = (from: Day): DaySpan => ({ from, to: addDays(from, 364) });
+export const yearUntil = (to: Day): DaySpan => ({ from: addDays(to, -364), to });
+/** Less than a year, so that a slip of a few days reads as the future, which is refused, and not as last year. */
+export const monthsUntil = (to: Day): DaySpan => ({ from: addDays(to, -330), to });
+
+/** The first such date within the span, or else the one nearest to it. */
+function nearestTo({ from, to }: DaySpan, month: number, date: number): Day | undefined {
+  const year = Number(from.slice(0, 4));
+  const distance = (day: Day) =>
+    Math.max(0, Date.parse(from) - Date.parse(day), Date.parse(day) - Date.parse(to));
+  const days = [year - 1, year, year + 1].flatMap((near) => existingDay(near, month, date) ?? []);
+  return days.sort((a, b) => distance(a) - distance(b) || a.localeCompare(b))[0];
+}
+
+/**
+ * Reads `7-1-2027`, `7/1/27`, `7 jan`, `07012027` or `2027-01-07`. The day always comes before the month. A date
+ * without a year takes the year that puts it in the `likely` days, or nearest to them.
+ */
+export function parseTypedDay(
+  typed: string,
+  today: Day,
+  likely: DaySpan = { from: today, to: today },
+): Day | undefined {
   const text = fold(typed.trim());
   const [date, month, year] =
     YEAR_FIRST.exec(text)?.slice(1).reverse() ??
     (DAY_FIRST.exec(text) ?? DIGITS_ONLY.exec(text))?.slice(1) ??
     [];
   if (!date || !month) return undefined;
-  const fullYear = yearOf(year, Number(today.slice(0, 4)));
-  if (fullYear < 1900 || fullYear >= 2200) return undefined;
-  const day = `${fullYear}-${twoDigits(monthOf(month))}-${twoDigits(Number(date))}`;
-  const existing = new Date(Date.UTC(fullYear, monthOf(month) - 1, Number(date))).toISOString();
-  return existing.startsWith(day) ? day : undefined;
+  return year === undefined
+    ? nearestTo(likely, monthOf(month), Number(date))
+    : existingDay(yearOf(year, Number(today.slice(0, 4))), monthOf(month), Number(date));
 }
 
 export const clockTime = (hours: number, minutes: number) => `${twoDigits(hours)}:${twoDigits(minutes)}`;

@@ -60,6 +60,6 @@ export async function photoRows(
 export function printableLines(text: string): string[] {
   return text
     .normalize('NFC')
-    .split(/\r\n|[\r\n\u2028\u2029]/)
+    .split(/\r\n|[\r\n\v\f\u2028\u2029]/)
     .map((line) => line.replaceAll('\t', ' ').replace(/[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu, ''));
 }

@@ -1,80 +1,83 @@
 import { Refusal } from '@incident/core/problems';
 import { sevesoStatuses, type Site } from '@incident/core/records/site';
-import { useState } from 'react';
-import { newId } from '../../device/ids';
+import { latitude, longitude } from '@incident/core/records/values';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useRecordInput } from '../../hooks/useRecordInput';
+import { useSmallNumber } from '../../hooks/useSmallNumber';
 import { adminText } from '../../i18n/admin';
-import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { save } from '../../store/records';
+import { save, useRecord } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
+import { FormSheet } from '../FormSheet';
+import { RestoredNotice } from '../RestoredNotice';
 import { TextField } from '../TextField';
 import { Toggle } from '../Toggle';
-import { FormSheet } from '../FormSheet';
-import { typedNumber } from './typedNumber';
+import { TypedField } from '../TypedField';
 
-const COORDINATE_DIGITS = 7;
-
-export function SiteSheet({ site, onClose }: { site?: Site; onClose: () => void }) {
+export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () => void }) {
   const t = useText(adminText);
-  const format = useFormat();
   const { run, busy, errorFor, errorBesides } = useAttempt();
-  const typed = (degrees?: number) =>
-    degrees === undefined ? '' : format.number(degrees, COORDINATE_DIGITS);
-  const [found] = useState({
-    name: site?.name ?? '',
-    address: site?.address ?? '',
-    lat: typed(site?.lat),
-    lng: typed(site?.lng),
-    seveso: site?.seveso ?? 'no',
-    archived: site?.archived ?? false,
+  const site = useRecord('site', opened?.id) ?? opened;
+  const form = useRecordInput('site', site, { name: '', seveso: 'no', archived: false });
+  const { values, set } = form;
+  const degrees = (field: 'lat' | 'lng') => ({
+    name: `${form.name}/${field}`,
+    value: values[field],
+    schema: field === 'lat' ? latitude : longitude,
+    onValue: (value: number | undefined) => set({ [field]: value }),
   });
-  const [form, setForm] = useState(found);
-  const input = (field: 'name' | 'address' | 'lat' | 'lng') => ({
-    label: t(field),
-    value: form[field],
-    error: errorFor(field),
-    onChangeText: (text: string) => setForm((before) => ({ ...before, [field]: text })),
-  });
+  const typed = { lat: useSmallNumber(degrees('lat')), lng: useSmallNumber(degrees('lng')) };
+  const field = (name: 'name' | 'address' | 'lat' | 'lng') => ({ label: t(name), error: errorFor(name) });
 
-  async function store() {
-    const [lat, lng] = [typedNumber(form.lat, 'lat'), typedNumber(form.lng, 'lng')];
-    if ((lat === null) !== (lng === null))
-      throw new Refusal('required', { field: lat === null ? 'lat' : 'lng' });
-    const values = { ...form, address: form.address.trim() || null, lat, lng };
-    const changed = (Object.keys(form) as (keyof typeof form)[]).filter(
-      (field) => !site || form[field] !== found[field],
-    );
-    const fields = Object.fromEntries(changed.map((field) => [field, values[field]]));
-    await save({ entity: 'site', recordId: site?.id ?? newId(), fields });
+  function close() {
+    form.end();
     onClose();
   }
+
+  async function store() {
+    if ((values.lat === undefined) !== (values.lng === undefined))
+      throw new Refusal('required', { field: values.lat === undefined ? 'lat' : 'lng' });
+    await save(form.edit());
+    close();
+  }
+  const submit = useAfterTyping(form.name, () => run(store));
 
   return (
     <FormSheet
       title={site?.name ?? t('addSite')}
-      edited={form !== found}
+      edited={form.isUnsaved}
       busy={busy}
       error={errorBesides('name', 'address', 'lat', 'lng')}
-      onSave={() => run(store)}
-      onClose={onClose}
+      onSave={submit}
+      onClose={close}
     >
-      <TextField {...input('name')} />
-      <TextField {...input('address')} />
-      <TextField {...input('lat')} keyboardType="numbers-and-punctuation" />
-      <TextField {...input('lng')} keyboardType="numbers-and-punctuation" hint={t('positionHint')} />
+      <RestoredNotice form={form} />
+      <TextField {...field('name')} value={values.name} onChangeText={(name) => set({ name })} />
+      <TextField
+        {...field('address')}
+        value={values.address ?? ''}
+        onChangeText={(address) => set({ address: address || undefined })}
+      />
+      <TypedField {...field('lat')} typed={typed.lat} keyboardType="numbers-and-punctuation" />
+      <TypedField
+        {...field('lng')}
+        typed={typed.lng}
+        keyboardType="numbers-and-punctuation"
+        hint={t('positionHint')}
+      />
       <ChoiceChips
         label={t('seveso')}
         options={sevesoStatuses.map((value) => ({ value, label: t(value) }))}
-        value={form.seveso}
-        onChange={(seveso) => setForm({ ...form, seveso })}
+        value={values.seveso ?? 'no'}
+        onChange={(seveso) => set({ seveso })}
       />
       {site && (
         <Toggle
           label={t('archived')}
           hint={t('archivedHint')}
-          value={form.archived}
-          onChange={(archived) => setForm({ ...form, archived })}
+          value={values.archived ?? false}
+          onChange={(archived) => set({ archived })}
         />
       )}
     </FormSheet>

@@ -1,13 +1,18 @@
 import { resolveFilter } from '@incident/core/kpis/filter';
 import type { Period } from '@incident/core/kpis/period';
 import { day, parseOrRefuse } from '@incident/core/records/values';
+import { yearFrom, yearUntil } from '@incident/core/time/typed';
 import { useState } from 'react';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useDates';
 import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
+
+const SCOPE = 'chartPeriod';
 
 type Props = { period: Period; onChange: (period: Period) => void; onClose: () => void };
 
@@ -16,17 +21,33 @@ export function PeriodSheet({ period, onChange, onClose }: Props) {
   const [from, setFrom] = useState<string | undefined>(period.from);
   const [to, setTo] = useState<string | undefined>(period.to);
   const { run, errorFor } = useAttempt();
-  const apply = () =>
+  const today = useToday();
+  const apply = useAfterTyping(SCOPE, () =>
     run(() => {
       const dates = { from: parseOrRefuse(day, from, 'from'), to: parseOrRefuse(day, to, 'to') };
       const checked = resolveFilter(dates, dates.to);
       onClose();
       onChange(checked);
-    });
+    }),
+  );
   return (
     <Sheet title={t('custom')} onClose={onClose} footer={<PillButton label={t('apply')} onPress={apply} />}>
-      <DateField label={t('from')} value={from} onChange={setFrom} error={errorFor('from')} />
-      <DateField label={t('to')} value={to} onChange={setTo} error={errorFor('to')} />
+      <DateField
+        name={`${SCOPE}/from`}
+        likely={yearUntil(today)}
+        label={t('from')}
+        value={from}
+        onChange={setFrom}
+        error={errorFor('from')}
+      />
+      <DateField
+        name={`${SCOPE}/to`}
+        likely={from ? yearFrom(from) : yearUntil(today)}
+        label={t('to')}
+        value={to}
+        onChange={setTo}
+        error={errorFor('to')}
+      />
     </Sheet>
   );
 }

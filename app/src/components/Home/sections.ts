@@ -13,6 +13,7 @@ import { RecentIncidents } from './RecentIncidents';
 import { ReminderOffer } from './ReminderOffer';
 import { Shortcuts } from './Shortcuts';
 import { UnfinishedObservation } from './UnfinishedObservation';
+import { UnsavedValues } from './UnsavedValues';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
@@ -20,7 +21,7 @@ export const homeSections = {
   buttons: [Bell] as ComponentType[],
 
   /** What waits for the user: unsent work, an unfinished report. */
-  banners: [SyncBanner, UnfinishedReports, UnfinishedObservation] as ComponentType[],
+  banners: [SyncBanner, UnfinishedReports, UnfinishedObservation, UnsavedValues] as ComponentType[],
 
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 

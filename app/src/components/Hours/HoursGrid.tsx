@@ -1,33 +1,28 @@
 import { addMonths, monthOf, monthsIn, wholeYear, type Month } from '@incident/core/kpis/period';
-import { pastedCells } from '@incident/core/kpis/typedHours';
+import { parseHours } from '@incident/core/kpis/typedHours';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { hoursText } from '../../i18n/charts';
 import { useFormat } from '../../i18n/useFormat';
-import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
+import { keepTyped } from '../../store/typing';
 import { size, space } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
-import { TextField } from '../TextField';
-import { useHoursEntry } from './useHoursEntry';
-
-/** Two, so that a saved value never reads as thousands when it is edited again. */
-const DECIMALS = 2;
+import { cellName, saveHours, type Cell } from './cells';
+import { HoursField } from './HoursField';
 
 type Props = { year: number; siteId: string | undefined };
 
 export function HoursGrid({ year, siteId }: Props) {
   const t = useText(hoursText);
   const format = useFormat();
-  const describe = useProblemText();
   const now = monthOf(useToday());
   const entries = useRecords('hours');
-  const { draftOf, type, commit } = useHoursEntry(siteId);
   const [pasted, setPasted] = useState<{ text: string; complete: boolean }>();
   const inputs = useRef(new Map<Month, TextInput | null>());
 
@@ -44,7 +39,7 @@ export function HoursGrid({ year, siteId }: Props) {
     const past = values.filter(({ month }) => month <= now);
     const refused: string[] = [];
     for (const { month, text } of past)
-      if (!(await commit(month, text))) refused.push(format.date(month, 'monthYear'));
+      if (!(await savePasted({ month, siteId }, text))) refused.push(format.date(month, 'monthYear'));
     const problems = [
       ...(refused.length > 0 ? [t('unsaved', { months: refused.join(', ') })] : []),
       ...(past.length < values.length ? [t('inFuture', { count: values.length - past.length })] : []),
@@ -55,17 +50,22 @@ export function HoursGrid({ year, siteId }: Props) {
     });
   }
 
-  function change(month: Month, text: string) {
-    const cells = pastedCells(text);
-    if (/[\t\r\n]/.test(text.trim())) void paste(month, cells);
-    else type(month, cells[0] ?? '');
+  /** Resolves to whether it was saved. Text that was not stays in its field. */
+  async function savePasted(cell: Cell, text: string): Promise<boolean> {
+    try {
+      await saveHours(cell, parseHours(text));
+      keepTyped(cellName(cell), undefined);
+      return true;
+    } catch {
+      keepTyped(cellName(cell), text);
+      return false;
+    }
   }
 
   return (
     <Card gap="sm">
       {pasted && <Notice tone={pasted.complete ? 'success' : 'warning'} text={pasted.text} />}
       {months.map((month) => {
-        const [draft, saved] = [draftOf(month), savedIn(month)];
         const atSites = siteId ? 0 : atSitesIn(month);
         return (
           <Row key={month} align="flex-start">
@@ -73,26 +73,14 @@ export function HoursGrid({ year, siteId }: Props) {
               {format.date(month, 'month')}
             </AppText>
             <View style={styles.field}>
-              <TextField
-                hideLabel
+              <HoursField
+                key={siteId}
                 ref={(input) => void inputs.current.set(month, input)}
-                label={format.date(month, 'monthYear')}
-                suffix={t('unit')}
-                inputMode="decimal"
-                enterKeyHint="next"
-                // A single-line field would lose the line breaks of a pasted column.
-                multiline
-                numberOfLines={1}
-                // Enter moves on: a phone reads the first of these, the web the second.
-                submitBehavior="submit"
-                blurOnSubmit
-                selectTextOnFocus
-                value={draft?.text ?? (saved === undefined ? '' : format.number(saved, DECIMALS))}
+                cell={{ month, siteId }}
+                saved={savedIn(month)}
                 placeholder={atSites > 0 ? t('fromSites', { hours: format.number(atSites) }) : undefined}
-                error={draft?.failure ? describe(draft.failure) : undefined}
-                onChangeText={(text) => change(month, text)}
-                onBlur={() => draft && void commit(month, draft.text)}
-                onSubmitEditing={() => inputs.current.get(addMonths(month, 1))?.focus()}
+                onPaste={(cells) => void paste(month, cells)}
+                onNext={() => inputs.current.get(addMonths(month, 1))?.focus()}
               />
             </View>
           </Row>

@@ -2,6 +2,9 @@ import { can } from '@incident/core/rules/permissions';
 import { statusesOf } from '@incident/core/search/incidentFilter';
 import { joinList, splitList } from '@incident/core/search/params';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
+import { yearFrom, yearUntil } from '@incident/core/time/typed';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
+import { useToday } from '../../hooks/useDates';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { formStatusText } from '../../i18n/formStatus';
@@ -10,12 +13,15 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { formStatuses } from '../../store/formStatus';
 import { useMe } from '../../store/records';
+import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../ChoiceChips';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
 import { noFilter, type ListFilter } from './listFilter';
+
+const SCOPE = 'incidentFilter';
 
 type Props = {
   filter: ListFilter;
@@ -31,6 +37,8 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const form = useText(formStatusText);
   const investigates = can(useMe(), 'investigate');
   const format = useFormat();
+  const today = useToday();
+  const show = useAfterTyping(SCOPE, onClose);
   const reporters = useMemberOptions(filter.reporter, { inactive: true });
   const sites = useSiteOptions(filter.site, { archived: true });
 
@@ -51,11 +59,14 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
       onClose={onClose}
       footer={
         <>
-          <PillButton label={list('show', { count, total: format.number(count) })} onPress={onClose} />
+          <PillButton label={list('show', { count, total: format.number(count) })} onPress={show} />
           <PillButton
             variant="text"
             label={list('clear')}
-            onPress={() => onChange({ ...noFilter, q: filter.q })}
+            onPress={() => {
+              discardTyped(SCOPE);
+              onChange({ ...noFilter, q: filter.q });
+            }}
           />
         </>
       }
@@ -97,8 +108,16 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
         options={reporters}
         {...one('reporter')}
       />
-      <DateField label={t('from')} value={filter.from} onChange={(from) => onChange({ from })} />
       <DateField
+        name={`${SCOPE}/from`}
+        likely={yearUntil(today)}
+        label={t('from')}
+        value={filter.from}
+        onChange={(from) => onChange({ from })}
+      />
+      <DateField
+        name={`${SCOPE}/to`}
+        likely={filter.from ? yearFrom(filter.from) : yearUntil(today)}
         label={t('to')}
         error={filter.from && filter.to && filter.to < filter.from ? t('backwards') : undefined}
         value={filter.to}

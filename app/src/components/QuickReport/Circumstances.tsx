@@ -14,10 +14,12 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { circumstanceText } from '../../i18n/report';
+import { typingText } from '../../i18n/typing';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { changeForm, useLastSiteId } from '../../store/reportForms';
+import { changeForm, reportScope, useLastSiteId } from '../../store/reportForms';
+import { firstTypedIn, useUnsavedIn } from '../../store/typing';
 import { colors, radius, size, space } from '../../theme';
 import { ChoiceChips } from '../ChoiceChips';
 import { OptionSheet } from '../OptionSheet';
@@ -48,6 +50,14 @@ export function Circumstances({ form, errors, boxed }: Props) {
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
   const { position, lookup, locate } = useAutomaticPlace(form, sheet === 'place' || sheet === 'weather');
   const { occurredAt, address, addressSource, lat, weather, locationOff } = form.values;
+
+  const typing = useText(typingText);
+  const scope = reportScope(form.incidentId);
+  const isLeft = useUnsavedIn(scope).length > 0;
+  function notUsed(row: 'time' | 'weather') {
+    const text = isLeft ? firstTypedIn(`${scope}/${row}`) : undefined;
+    return text && typing('notUsed', { text });
+  }
 
   const change = (step: (form: ReportForm) => ReportForm) => changeForm(form.incidentId, step);
   const chooseSite = (id?: string) =>
@@ -88,7 +98,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
           icon="time-outline"
           label={t('time')}
           value={describeTime()}
-          error={errors.occurredAt}
+          error={notUsed('time') ?? errors.occurredAt}
           onPress={open('time')}
         />
         {isDatedBack(form) && !form.original && (
@@ -116,7 +126,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
           value={weather && describeWeather(weather, format.language)}
           prompt={t('addWeather')}
           note={weatherNotes[lookup.weather]}
-          error={errors.weather}
+          error={notUsed('weather') ?? errors.weather}
           onPress={open('weather')}
         />
         {offered.length > 0 && (
@@ -134,6 +144,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
 
       {sheet === 'time' && (
         <TimeSheet
+          scope={`${scope}/time`}
           occurredAt={occurredAt}
           error={errors.occurredAt}
           onChange={(instant, time) => change((held) => withTime(held, instant, time))}
@@ -163,6 +174,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
       )}
       {sheet === 'weather' && (
         <WeatherSheet
+          scope={`${scope}/weather`}
           weather={weather}
           onChange={(typed) => change((held) => withValues(held, { weather: typed }))}
           onClose={close}

@@ -1,14 +1,15 @@
-import { problem } from '@incident/core/problems';
 import type { ReportForm } from '@incident/core/report/form';
+import { monthsUntil } from '@incident/core/time/typed';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useState } from 'react';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { commonText } from '../../i18n/common';
 import { circumstanceText } from '../../i18n/report';
-import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
+import { discardTyped } from '../../store/typing';
 import { Chip } from '../Chip';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
@@ -17,6 +18,8 @@ import { Sheet } from '../Sheet';
 import { TimeField } from '../TimeField';
 
 type Props = {
+  /** What typed text is kept under. */
+  scope: string;
   occurredAt: string;
   error?: string;
   onChange: (instant: number, time: ReportForm['time']) => void;
@@ -27,32 +30,29 @@ const MINUTES_AGO = [15, 30, 60, 120, 240];
 const dayOf = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd');
 
 /** Days and times are those on the user's own wall: the device's zone. */
-export function TimeSheet({ occurredAt, error, onChange, onClose }: Props) {
+export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props) {
   const t = useText(circumstanceText);
   const common = useText(commonText);
-  const describe = useProblemText();
   const [today] = useState(() => dayOf(Date.now()));
-  const [day, setDay] = useState<string | undefined>(dayOf(occurredAt));
-  const [time, setTime] = useState<string | undefined>(format(occurredAt, 'HH:mm'));
-  const missing = describe(problem('required'));
+  const [day, time] = [dayOf(occurredAt), format(occurredAt, 'HH:mm')];
+  const done = useAfterTyping(scope, onClose);
 
-  function pick(pickedDay: string | undefined, pickedTime: string | undefined) {
-    setDay(pickedDay);
-    setTime(pickedTime);
-    if (pickedDay && pickedTime) onChange(parseISO(`${pickedDay}T${pickedTime}`).getTime(), 'picked');
+  const pick = (pickedDay = day, pickedTime = time) =>
+    onChange(parseISO(`${pickedDay}T${pickedTime}`).getTime(), 'picked');
+
+  function pickYesterday() {
+    discardTyped(`${scope}/day`);
+    pick(dayOf(subDays(parseISO(today), 1)));
   }
 
   function goBack(minutes: number) {
+    discardTyped(scope);
     onChange(subMinutes(new Date(), minutes).getTime(), minutes ? 'ago' : 'now');
     onClose();
   }
 
   return (
-    <Sheet
-      title={t('when')}
-      onClose={onClose}
-      footer={<PillButton label={common('done')} disabled={!day || !time} onPress={onClose} />}
-    >
+    <Sheet title={t('when')} onClose={onClose} footer={<PillButton label={common('done')} onPress={done} />}>
       <Row wrap>
         <Chip label={t('now')} onPress={() => goBack(0)} />
         {MINUTES_AGO.map((minutes) => (
@@ -64,20 +64,25 @@ export function TimeSheet({ occurredAt, error, onChange, onClose }: Props) {
             onPress={() => goBack(minutes)}
           />
         ))}
-        <Chip label={t('yesterday')} onPress={() => pick(dayOf(subDays(parseISO(today), 1)), time)} />
+        <Chip label={t('yesterday')} onPress={pickYesterday} />
       </Row>
       <DateField
+        required
+        name={`${scope}/day`}
         label={t('date')}
+        likely={monthsUntil(today)}
         value={day}
         max={today}
-        onChange={(picked) => pick(picked, time)}
-        error={day !== today ? (day ? error : missing) : undefined}
+        onChange={(picked) => pick(picked)}
+        error={day === today ? undefined : error}
       />
       <TimeField
+        required
+        name={`${scope}/time`}
         label={t('time')}
         value={time}
         onChange={(picked) => pick(day, picked)}
-        error={time ? (day === today ? error : undefined) : missing}
+        error={day === today ? error : undefined}
       />
     </Sheet>
   );

@@ -3,8 +3,12 @@ import type { ReportForm } from '@incident/core/report/form';
 import { problemsIn, type ReportProblems } from '@incident/core/report/submit';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
+import { typingText } from '../../i18n/typing';
 import { useProblemText } from '../../i18n/useProblemText';
-import { removePhotos, submitForm } from '../../store/reportForms';
+import { useText } from '../../i18n/useText';
+import { removePhotos, reportScope, submitForm } from '../../store/reportForms';
+import { firstTypedIn } from '../../store/typing';
+import { confirm } from '../confirm';
 
 const FIELDS_ON_SCREEN = [
   'title',
@@ -22,15 +26,29 @@ export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], stri
 /** Saves the form, and says beside which field a refusal belongs. */
 export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
   const describe = useProblemText();
+  const t = useText(typingText);
   const attempt = useAttempt();
   const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportForm['values'] }>();
   // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment
   const problems = problemsIn(form, Date.now());
 
+  /** A report is never held up by a typo in its time or weather, nor sent as if there were none. */
+  async function goesOnWithoutTyped(): Promise<boolean> {
+    const text = firstTypedIn(reportScope(form.incidentId));
+    if (!text) return true;
+    return confirm({
+      title: t('goOnWithout', { text }),
+      text: t('formStands'),
+      confirmLabel: t('goOn'),
+      cancelLabel: t('correct'),
+    });
+  }
+
   async function submit(status?: IncidentStatus) {
     setTried({ status, values: form.values });
     const [invalid] = Object.keys(problemsIn(form, Date.now()));
     if (invalid) onInvalid(invalid);
+    else if (!(await goesOnWithoutTyped())) onInvalid('occurredAt');
     else if (await attempt.run(() => submitForm(form.incidentId, status))) onSaved();
   }
 

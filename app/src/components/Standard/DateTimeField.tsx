@@ -1,44 +1,58 @@
 import { formatDate } from '@incident/core/text/format';
 import { dayIn, instantIn } from '@incident/core/time/calendar';
-import { useEffect, useState } from 'react';
+import type { DaySpan } from '@incident/core/time/typed';
+import { useRef } from 'react';
+import { useDates } from '../../hooks/useDates';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useOrganisation } from '../../store/records';
+import { discardTyped, keepTyped, readTyped, useTyped } from '../../store/typing';
 import { DateField } from '../DateField';
 import { Field } from '../Field';
+import type { PickedValueProps } from '../PickedField';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { TimeField } from '../TimeField';
-import type { TypedValueProps } from '../TypedField';
+import { WaysOut } from '../TypedField';
 
 type Halves = { day?: string; time?: string };
+type Props = PickedValueProps & { likely: DaySpan };
 
-/** An instant, entered as a date and a time in the organisation's zone. */
-export function DateTimeField({ value, onChange, onUnreadable, label, hint, error }: TypedValueProps) {
+/** An instant, entered as a date and a time in the organisation's zone. One without the other is half-typed. */
+export function DateTimeField({ name, value, onChange, likely, label, hint, error }: Props) {
   const t = useText(standardText);
   const { timeZone } = useOrganisation();
-  const [partial, setPartial] = useState<Halves>({});
-  const halves: Halves = value
+  const dates = useDates();
+  const half = useTyped<Halves>(name);
+  const saving = useRef<Halves>(undefined);
+  const saved: Halves = value
     ? { day: dayIn(timeZone, value), time: formatDate(value, 'time', 'en', timeZone) }
-    : partial;
+    : {};
+  const halves = half ?? saved;
 
-  function change(edit: Halves): void {
-    const { day, time } = { ...halves, ...edit };
-    setPartial({ day, time });
-    if (!day || !time) return onChange(undefined);
-    const [hours, minutes] = time.split(':').map(Number);
-    onChange(new Date(instantIn(timeZone, day, hours, minutes)).toISOString());
+  async function change(edit: Halves): Promise<void> {
+    const next = { ...(saving.current ?? readTyped<Halves>(name) ?? saved), ...edit };
+    const { day, time } = next;
+    if (!day !== !time) return keepTyped(name, next);
+    const [hours, minutes] = time?.split(':').map(Number) ?? [];
+    saving.current = next;
+    try {
+      await onChange(day && new Date(instantIn(timeZone, day, hours, minutes)).toISOString());
+      keepTyped(name, undefined);
+    } finally {
+      saving.current = undefined;
+    }
   }
 
-  const isHalf = !halves.day !== !halves.time;
-  useEffect(() => onUnreadable?.(isHalf), [onUnreadable, isHalf]);
   return (
-    <Field label={label} hint={isHalf ? t('dateAndTime') : hint} error={error}>
+    <Field label={label} hint={half ? t('dateAndTime') : hint} error={error}>
       <Row wrap align="flex-start">
         <Stack grow style={{ minWidth: '52%' }}>
           <DateField
             hideLabel
+            name={`${name}/day`}
             label={t('dateOf', { label })}
+            likely={likely}
             value={halves.day}
             onChange={(day) => change({ day })}
           />
@@ -46,12 +60,14 @@ export function DateTimeField({ value, onChange, onUnreadable, label, hint, erro
         <Stack grow style={{ minWidth: '42%' }}>
           <TimeField
             hideLabel
+            name={`${name}/time`}
             label={t('timeOf', { label })}
             value={halves.time}
             onChange={(time) => change({ time })}
           />
         </Stack>
       </Row>
+      {half && value && <WaysOut stands={dates.full(value)} onDiscard={() => discardTyped(name)} />}
     </Field>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
+import { discardTyped, endTyping } from '../../store/typing';
 import { OptionSheet } from '../OptionSheet';
 import { RoundButton } from '../RoundButton';
 import { SelectField } from '../SelectField';
@@ -42,7 +43,7 @@ export function MemberAnswer(props: ControlProps) {
             variant="plain"
             icon="people-outline"
             label={t('pickMember', { label })}
-            onPress={() => setPicking(true)}
+            onPress={() => endTyping().then(() => setPicking(true))}
           />
         }
       />
@@ -51,7 +52,10 @@ export function MemberAnswer(props: ControlProps) {
           title={label}
           options={members}
           value={uid}
-          onChange={onAnswer}
+          onChange={(picked) => {
+            discardTyped(props.name);
+            void onAnswer(picked);
+          }}
           onClose={() => setPicking(false)}
         />
       )}

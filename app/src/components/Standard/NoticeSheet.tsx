@@ -4,15 +4,19 @@ import { dutiesOf, openFlags } from '@incident/core/forms/legal/flags';
 import { Refusal } from '@incident/core/problems';
 import type { Party } from '@incident/core/records/notice';
 import { useState } from 'react';
-import { newId } from '../../device/ids';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useDates';
+import { useRecordInput } from '../../hooks/useRecordInput';
 import { formStatusText } from '../../i18n/formStatus';
 import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
+import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../ChoiceChips';
 import { FormSheet } from '../FormSheet';
+import { RestoredNotice } from '../RestoredNotice';
 import { Segments } from '../Segments';
 import { TextField } from '../TextField';
 import { DateTimeField } from './DateTimeField';
@@ -26,13 +30,18 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
   const { options } = useFormat();
   const me = useMe();
   const attempt = useAttempt();
-  const [recordId] = useState(newId);
-  const [party, setParty] = useState(flagged ?? openFlags(sheet)[0]?.duty.party);
-  const [kind, setKind] = useState<'wasNotified' | 'wasNotNotified'>('wasNotified');
-  const [notifiedAt, setNotifiedAt] = useState<string | undefined>(() => new Date().toISOString());
-  const [notifiedBy, setNotifiedBy] = useState(me.name);
-  const [reference, setReference] = useState('');
-  const [reason, setReason] = useState('');
+  const today = useToday();
+  const incidentId = sheet.file.incident.id;
+  const [initial] = useState(() => ({
+    party: flagged ?? openFlags(sheet)[0]?.duty.party,
+    notifiedAt: new Date().toISOString(),
+    notifiedBy: me.name,
+  }));
+  const form = useRecordInput('notice', undefined, initial, `${incidentId}/${flagged ?? 'any'}`);
+  const { party, notifiedAt, notifiedBy = '', reference = '', reason = '' } = form.values;
+  const [kind, setKind] = useState<'wasNotified' | 'wasNotNotified'>(
+    reason ? 'wasNotNotified' : 'wasNotified',
+  );
   const flag = dutiesOf(sheet).find(({ duty }) => duty.party === party);
 
   async function record(): Promise<void> {
@@ -44,57 +53,71 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
       kind === 'wasNotified'
         ? { notifiedAt, notifiedBy, reference }
         : { reason, grounds: flag?.grounds.map(({ code }) => code) };
-    await save({
-      entity: 'notice',
-      recordId,
-      fields: { incidentId: sheet.file.incident.id, party, ...details },
-    });
+    await save({ entity: 'notice', recordId: form.id, fields: { incidentId, party, ...details } });
+    close();
+  }
+  const submit = useAfterTyping(form.name, () => attempt.run(record));
+
+  function close(): void {
+    form.end();
     onClose();
   }
 
   return (
     <FormSheet
       title={status('recordNotice')}
-      edited={reference !== '' || reason !== '' || notifiedBy !== me.name}
+      edited={
+        reference !== '' ||
+        reason !== '' ||
+        notifiedBy !== me.name ||
+        notifiedAt !== initial.notifiedAt ||
+        form.hasTyped
+      }
       busy={attempt.busy}
       error={attempt.errorBesides('party', 'notifiedAt', 'notifiedBy', 'reference', 'reason')}
-      onSave={() => attempt.run(record)}
-      onClose={onClose}
+      onSave={submit}
+      onClose={close}
     >
+      <RestoredNotice form={form} />
       <ChoiceChips
         label={t('party')}
         options={options(partyLabels).filter(({ value }) => !flagged || value === flagged)}
         value={party}
         hint={flag?.duty.source && t('basis', { source: flag.duty.source })}
         error={attempt.errorFor('party')}
-        onChange={setParty}
+        onChange={(chosen) => form.set({ party: chosen })}
       />
       <Segments
         label={t('noticeKind')}
         options={(['wasNotified', 'wasNotNotified'] as const).map((value) => ({ value, label: t(value) }))}
         value={kind}
-        onChange={setKind}
+        onChange={(chosen) => {
+          if (chosen !== kind) discardTyped(form.name);
+          setKind(chosen);
+        }}
       />
       {kind === 'wasNotified' ? (
         <>
           <DateTimeField
             label={t('notifiedAt')}
+            name={`${form.name}/notifiedAt`}
+            likely={{ from: sheet.day, to: today }}
             value={notifiedAt}
             error={attempt.errorFor('notifiedAt')}
-            onChange={setNotifiedAt}
+            onChange={(instant) => form.set({ notifiedAt: instant })}
           />
           <TextField
             label={t('notifiedBy')}
             value={notifiedBy}
             error={attempt.errorFor('notifiedBy')}
-            onChangeText={setNotifiedBy}
+            onChangeText={(text) => form.set({ notifiedBy: text })}
           />
           <TextField
             label={t('reference')}
             hint={t('referenceHint')}
             value={reference}
             error={attempt.errorFor('reference')}
-            onChangeText={setReference}
+            onChangeText={(text) => form.set({ reference: text })}
           />
         </>
       ) : (
@@ -105,7 +128,7 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
           value={reason}
           error={attempt.errorFor('reason')}
           onChangeText={(text) => {
-            setReason(text);
+            form.set({ reason: text });
             attempt.clear();
           }}
         />

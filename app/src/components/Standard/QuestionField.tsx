@@ -5,6 +5,7 @@ import { use, useEffect, useState, type ComponentType } from 'react';
 import { standardText } from '../../i18n/standard';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
+import { useHasTyped } from '../../store/typing';
 import { AppText } from '../AppText';
 import { Field } from '../Field';
 import { BodyAnswer } from './BodyAnswer';
@@ -40,7 +41,7 @@ const controlsByType: Record<Question['type'], ComponentType<ControlProps>> = {
   incidents: LinksAnswer,
 };
 
-type Props = {
+type Props = Pick<ControlProps, 'name' | 'incidentDay'> & {
   id: string;
   question: Question;
   value: Answer | undefined;
@@ -54,6 +55,8 @@ type Props = {
 
 export function QuestionField({
   id,
+  name,
+  incidentDay,
   question,
   value,
   stored,
@@ -67,26 +70,29 @@ export function QuestionField({
   const describe = useProblemText();
   const guide = use(GuideContext);
   const [failure, setFailure] = useState<{ cause: unknown }>();
-  const [unreadable, setUnreadable] = useState(false);
+  const hasTyped = useHasTyped(name);
 
-  const unsaved = unreadable || failure !== undefined;
+  const hasFailed = failure !== undefined;
   useEffect(() => {
-    if (!unsaved) return;
+    if (!hasFailed) return;
     guide?.markUnsaved(id, true);
     return () => guide?.markUnsaved(id, false);
-  }, [guide, id, unsaved]);
+  }, [guide, id, hasFailed]);
 
-  async function give(answer: Answer | null): Promise<boolean> {
+  async function save(answer: Answer | null): Promise<void> {
     guide?.visit(id);
-    try {
-      await onAnswer(question.key, answer);
-      setFailure(undefined);
-      return true;
-    } catch (cause) {
-      setFailure({ cause });
-      return false;
-    }
+    await onAnswer(question.key, answer);
+    setFailure(undefined);
   }
+
+  const give = (answer: Answer | null) =>
+    save(answer).then(
+      () => true,
+      (cause: unknown) => {
+        setFailure({ cause });
+        return false;
+      },
+    );
 
   const { language } = wording;
   const label = labelIn(question.label, language);
@@ -94,7 +100,7 @@ export function QuestionField({
   const help = helpFor(question, value);
 
   // A field with unsaved text stays, also if someone closes the incident meanwhile.
-  if (readOnly && !unsaved) {
+  if (readOnly && !hasTyped && !hasFailed) {
     return (
       <Field label={label} hint={note} error={error}>
         <AppText selectable color={value === undefined ? 'muted' : 'heading'}>
@@ -109,10 +115,9 @@ export function QuestionField({
   const Control = controlsByKey[question.key] ?? controlsByType[question.type];
   return (
     <Control
-      {...{ question, value, stored, hint, error }}
+      {...{ question, value, stored, name, incidentDay, hint, error, save }}
       label={question.need || hasProposal ? label : t('optionalLabel', { label })}
       onAnswer={give}
-      onUnsaved={setUnreadable}
     />
   );
 }

@@ -16,6 +16,7 @@ import { ActionControls } from './ActionControls';
 import { Anchor } from './Anchor';
 import { QuestionField } from './QuestionField';
 import { RiskAnswer } from './RiskAnswer';
+import { answerName } from './typedAnswers';
 import { useWording } from './useWording';
 
 const NARROW_TYPES: Question['type'][] = [
@@ -123,6 +124,8 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
         key={key}
         {...{ ...slot, question, onAnswer }}
         style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
+        name={answerName(sheet, partId, place)}
+        incidentDay={(sheet instanceof CaseSheet ? sheet : sheet.incident).day}
         value={sheet.value(key)}
         stored={sheet.stored(key)}
         note={noteFor(place)}

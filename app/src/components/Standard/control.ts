@@ -1,5 +1,6 @@
 import type { Question } from '@incident/core/forms/definition';
 import type { Answer } from '@incident/core/records/kind';
+import type { Day } from '@incident/core/time/calendar';
 import type { FieldProps } from '../Field';
 
 /** What every control for one answer takes. */
@@ -11,8 +12,11 @@ export type ControlProps = FieldProps & {
   stored: Answer | undefined;
   /** `null` clears. Resolves to whether it was saved; if not, `error` says why. */
   onAnswer: (value: Answer | null) => Promise<boolean>;
-  /** The control shows something that it could not turn into an answer. */
-  onUnsaved: (unsaved: boolean) => void;
+  /** For a control that shows a failure itself: it throws in place of setting `error`. */
+  save: (value: Answer | null) => Promise<unknown>;
+  /** What typed text is kept under until it is an answer. */
+  name: string;
+  incidentDay: Day;
 };
 
 export const textOf = (value: Answer | undefined) => (value === undefined ? undefined : String(value));

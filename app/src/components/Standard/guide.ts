@@ -9,7 +9,7 @@ export interface Guide {
   visit(id: string): void;
   /** Goes on to the next open question. */
   advance(): void;
-  /** The field shows text that could not be saved. */
+  /** The answer could not be saved. */
   markUnsaved(id: string, unsaved: boolean): void;
 }
 

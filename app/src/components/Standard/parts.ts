@@ -11,7 +11,9 @@ import type { Section } from '@incident/core/forms/definition';
 import type { InjurySheet } from '@incident/core/forms/injurySheet';
 
 /** One folding card of the form. */
-export type Part = SectionProgress & { id: string; keys: string[] } & (
+export type Part = Card & { incidentId: string };
+
+type Card = SectionProgress & { id: string; keys: string[] } & (
     | { kind: 'section'; section: Section }
     | { kind: 'person'; person: InjurySheet; number: number }
     | { kind: 'firstPerson' | 'notices' }
@@ -27,7 +29,7 @@ function questionsOf(sheet: CaseSheet | InjurySheet, section: Section) {
   };
 }
 
-function peopleOf(sheet: CaseSheet): Part[] {
+function peopleOf(sheet: CaseSheet): Card[] {
   if (lacksInjuredPerson(sheet)) {
     return [{ kind: 'firstPerson', id: 'firstPerson', keys: [ADD], open: [ADD], answered: 0, total: 1 }];
   }
@@ -41,8 +43,8 @@ function peopleOf(sheet: CaseSheet): Part[] {
 }
 
 export function partsOf(sheet: CaseSheet): Part[] {
-  const parts = sheet.form.sections.flatMap((section): Part[] => {
-    const part: Part = {
+  const parts = sheet.form.sections.flatMap((section): Card[] => {
+    const part: Card = {
       kind: 'section',
       id: `section-${section.key}`,
       section,
@@ -53,5 +55,6 @@ export function partsOf(sheet: CaseSheet): Part[] {
   });
   const notices = noticeProgress(sheet);
   const open = notices.answered < notices.total ? [ADD] : [];
-  return [...parts, { kind: 'notices', id: 'notices', keys: [ADD], open, ...notices }];
+  parts.push({ kind: 'notices', id: 'notices', keys: [ADD], open, ...notices });
+  return parts.map((part) => ({ ...part, incidentId: sheet.file.incident.id }));
 }

@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { reveal } from '../../device/reveal';
+import { useKeptStore } from '../../store/kept';
+import { discardTyped, useUnsavedIn } from '../../store/typing';
 import type { Guide } from './guide';
 import type { Part } from './parts';
+import { answerAt, answerScope } from './typedAnswers';
 
 /** How many questions a wide window starts with. A phone starts with one section. */
 const FIRST_VIEW = 50;
@@ -12,17 +15,32 @@ function firstView(open: readonly Part[], wide: boolean): Part[] {
   return open.filter((part, index) => (room -= part.keys.length) >= 0 || index === 0);
 }
 
+/** The questions that were left with unsaved text. Text goes with its question if that is no longer asked. */
+function useTypedAnswers(parts: readonly Part[]) {
+  const asked = new Set(parts.flatMap((part) => part.keys.map((key) => `${part.id}/${key}`)));
+  const names = useUnsavedIn(answerScope(parts[0]?.incidentId ?? ''));
+  useEffect(() => {
+    for (const name of names) if (!asked.has(answerAt(name).id)) discardTyped(name);
+  });
+  return names.map(answerAt).filter(({ id }) => asked.has(id));
+}
+
 /** Which sections are unfolded, and the way to the next open question. */
 export function useGuide(parts: readonly Part[], wide: boolean) {
+  const typed = useTypedAnswers(parts);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const anchors = useRef(new Map<string, View>());
   const cursor = useRef<string>(undefined);
-  const [unsaved, setUnsaved] = useState<readonly string[]>([]);
+  const [failed, setFailed] = useState<readonly string[]>([]);
+  const unsaved = [...new Set([...failed, ...typed.map(({ id }) => id)])];
   const [advances, setAdvances] = useState(0);
   const [target, setTarget] = useState<{ id: string }>();
   // Decided once per section, so that a section never folds under the user's hands when it becomes complete.
   const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
+
+  const fold = (id: string, isUnfolded: boolean) =>
+    setUnfolded((before) => ({ ...before, [id]: isUnfolded }));
 
   const undecided = parts.filter(({ id }) => !(id in unfolded));
   if (undecided.length) {
@@ -34,6 +52,13 @@ export function useGuide(parts: readonly Part[], wide: boolean) {
       ...Object.fromEntries(undecided.map((part) => [part.id, shown.includes(part)])),
     });
   }
+
+  // Text that an earlier visit left unsaved is shown, also in a section that is complete.
+  const unfoldTyped = useEffectEvent(() => typed.forEach(({ partId }) => fold(partId, true)));
+  const loaded = useKeptStore((state) => state.loaded);
+  useEffect(() => {
+    if (loaded) unfoldTyped();
+  }, [loaded]);
 
   useEffect(() => {
     if (!target) return;
@@ -51,16 +76,13 @@ export function useGuide(parts: readonly Part[], wide: boolean) {
       visit: (id) => void (cursor.current = id),
       advance: () => setAdvances((count) => count + 1),
       markUnsaved: (id, isUnsaved) =>
-        setUnsaved((ids) => {
+        setFailed((ids) => {
           if (ids.includes(id) === isUnsaved) return ids;
           return isUnsaved ? [...ids, id] : ids.filter((other) => other !== id);
         }),
     }),
     [],
   );
-
-  const fold = (id: string, isUnfolded: boolean) =>
-    setUnfolded((before) => ({ ...before, [id]: isUnfolded }));
 
   /** Goes on from where the user is, or from the end of the section `after`, and round again from the top. */
   function goToNextOpen(after?: Part): void {

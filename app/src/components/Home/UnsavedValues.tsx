@@ -1,0 +1,55 @@
+import { can } from '@incident/core/rules/permissions';
+import { useNavigation } from '@react-navigation/native';
+import { typingText } from '../../i18n/typing';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { useMe, useRecord } from '../../store/records';
+import { useUnsavedIn } from '../../store/typing';
+import { cellAt, HOURS } from '../Hours/cells';
+import { Notice } from '../Notice';
+import { answerAt, ANSWERS } from '../Standard/typedAnswers';
+
+/** Forms that save as you go have no question on leaving, so Home leads back to what they could not save. */
+export function UnsavedValues() {
+  const t = useText(typingText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const incidentIds = new Set(useUnsavedIn(ANSWERS).map((name) => answerAt(name).incidentId));
+  const months = new Set(useUnsavedIn(HOURS).map((name) => cellAt(name).month));
+  const mayEnterHours = can(useMe(), 'enterHours');
+  return (
+    <>
+      {[...incidentIds].map((id) => (
+        <UnsavedAnswer key={id} id={id} />
+      ))}
+      {mayEnterHours && months.size > 0 && (
+        <Notice
+          tone="warning"
+          icon="create-outline"
+          title={t('unsavedHours')}
+          text={[...months]
+            .sort()
+            .map((month) => format.date(month, 'monthYear'))
+            .join(', ')}
+          onPress={() => navigation.navigate('Hours')}
+        />
+      )}
+    </>
+  );
+}
+
+function UnsavedAnswer({ id }: { id: string }) {
+  const t = useText(typingText);
+  const navigation = useNavigation();
+  const incident = useRecord('incident', id);
+  if (!incident) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="create-outline"
+      title={t('unsavedAnswer')}
+      text={incident.title}
+      onPress={() => navigation.navigate('IncidentDetail', { id, tab: 'standard' })}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { mapOf, type Place } from '@incident/core/forms/catalogue';
+import { InjurySheet } from '@incident/core/forms/injurySheet';
+
+/** The scope of all text that was typed in standard forms and is no answer yet. */
+export const ANSWERS = 'answer';
+
+export const answerScope = (incidentId: string) => `${ANSWERS}/${incidentId}`;
+
+export function answerName(sheet: CaseSheet | InjurySheet, partId: string, place: Place): string {
+  const { key } = place.question;
+  return sheet instanceof InjurySheet
+    ? `${answerScope(sheet.incident.file.incident.id)}/${partId}/${key}`
+    : `${answerScope(sheet.file.incident.id)}/${partId}/${mapOf(place)}.${key}`;
+}
+
+/** `id` is the question's id in the `Guide`. */
+export function answerAt(name: string): { incidentId: string; partId: string; id: string } {
+  const [, incidentId = '', partId = '', field = ''] = name.split('/');
+  return { incidentId, partId, id: `${partId}/${field.slice(field.indexOf('.') + 1)}` };
+}
