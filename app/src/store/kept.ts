@@ -5,7 +5,7 @@ import { currentWorkspace, followWorkspace, useSession } from './sessionState';
 
 // The one store for input that is not saved yet: small JSON values of the signed-in account, by name. They survive
 // a reload, a kill and signing out, and so does any file whose media id they mention. A value that belongs to a
-// record has that record's id, and its incident's, in its name or in itself.
+// record has that record's id in its name, and its incident's in its name or in itself, and goes with them.
 
 interface Kept {
   values: Readonly<Record<string, unknown>>;
@@ -84,9 +84,12 @@ export function reloadKept(): Promise<void> {
 /** Resolves when all that was asked of the store so far is done, its first reading included. */
 export const keptSettled = () => writing;
 
-followWorkspace(() => {
+followWorkspace(({ engine }) => {
   void reloadKept();
+  // The record that they belong to is gone, or out of this member's sight.
+  const stopFollowing = engine.onForgotten((names) => names.forEach((name) => void keep(name, undefined)));
   return () => {
+    stopFollowing();
     unwritten = new Map();
     useKeptStore.setState(empty, true);
   };

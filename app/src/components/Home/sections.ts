@@ -12,6 +12,7 @@ import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
 import { ReminderOffer } from './ReminderOffer';
 import { Shortcuts } from './Shortcuts';
+import { TwoFactorNotice } from './TwoFactorNotice';
 import { UnfinishedObservation } from './UnfinishedObservation';
 import { UnsavedValues } from './UnsavedValues';
 
@@ -21,7 +22,13 @@ export const homeSections = {
   buttons: [Bell] as ComponentType[],
 
   /** What waits for the user: unsent work, an unfinished report. */
-  banners: [SyncBanner, UnfinishedReports, UnfinishedObservation, UnsavedValues] as ComponentType[],
+  banners: [
+    TwoFactorNotice,
+    SyncBanner,
+    UnfinishedReports,
+    UnfinishedObservation,
+    UnsavedValues,
+  ] as ComponentType[],
 
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 

@@ -6,6 +6,7 @@ import { commonText } from '../../i18n/common';
 import { reportText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
 import { useKeptStore } from '../../store/kept';
+import { discardForm } from '../../store/reportForms';
 import { size } from '../../theme';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -13,6 +14,7 @@ import { PillButton } from '../PillButton';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
+import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
 import { Circumstances } from './Circumstances';
 import { confirmDiscard } from './confirmDiscard';
 import { ReportFields } from './ReportFields';
@@ -53,7 +55,9 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
   const mainStatus = isReported ? undefined : 'reported';
   const draftStatus = form.original ? undefined : 'draft';
 
-  const footer = (
+  const footer = useIsStranded(form) ? (
+    <PostEdit form={form} onPosted={() => discardForm(form.incidentId).then(onDiscarded)} />
+  ) : (
     <>
       {failure && (
         <Notice

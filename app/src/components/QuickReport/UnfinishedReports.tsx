@@ -1,47 +1,55 @@
+import type { ReportForm } from '@incident/core/report/form';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { attachPendingPhotos, useUnfinishedForms } from '../../store/reportForms';
+import { attachPendingPhotos, discardForm, useUnfinishedForms } from '../../store/reportForms';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { PillButton } from '../PillButton';
 import { Row } from '../Row';
+import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
 import { confirmDiscard } from './confirmDiscard';
 
 /** Offers the forms that were left, or cut short by a closed app. */
 export function UnfinishedReports() {
-  const t = useText(reportText);
-  const format = useFormat();
-  const navigation = useNavigation();
   useEffect(() => {
     attachPendingPhotos().catch((error) => console.warn('Could not recover the photo', error));
   }, []);
 
-  return useUnfinishedForms().map((form) => {
-    const { incidentId, original, values } = form;
-    const photos = values.photoPaths.length > 0 && t('photos', { count: values.photoPaths.length });
-    return (
-      <Card key={incidentId} gap="sm" testID="unfinished-report">
-        <Row>
-          <Badge tone="warning" icon="create-outline" label={t(original ? 'unfinishedEdit' : 'unfinished')} />
-        </Row>
-        <AppText variant="strong" numberOfLines={2}>
-          {values.title.trim() || values.description.trim() || t('untitled')}
-        </AppText>
-        <AppText variant="caption">
-          {[format.date(values.occurredAt, 'dateTime'), photos, t('onlyHere')].filter(Boolean).join(' · ')}
-        </AppText>
-        <Row wrap>
-          <PillButton
-            variant="secondary"
-            label={t('discard')}
-            onPress={() => void confirmDiscard(form)}
-            style={styles.button}
-          />
+  return useUnfinishedForms().map((form) => <UnfinishedReport key={form.incidentId} form={form} />);
+}
+
+function UnfinishedReport({ form }: { form: ReportForm }) {
+  const t = useText(reportText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isStranded = useIsStranded(form);
+  const { incidentId, original, values } = form;
+  const photos = values.photoPaths.length > 0 && t('photos', { count: values.photoPaths.length });
+  return (
+    <Card gap="sm" testID="unfinished-report">
+      <Row>
+        <Badge tone="warning" icon="create-outline" label={t(original ? 'unfinishedEdit' : 'unfinished')} />
+      </Row>
+      <AppText variant="strong" numberOfLines={2}>
+        {values.title.trim() || values.description.trim() || t('untitled')}
+      </AppText>
+      <AppText variant="caption">
+        {[format.date(values.occurredAt, 'dateTime'), photos, t('onlyHere')].filter(Boolean).join(' · ')}
+      </AppText>
+      {isStranded && <PostEdit form={form} onPosted={() => discardForm(incidentId)} />}
+      <Row wrap>
+        <PillButton
+          variant="secondary"
+          label={t('discard')}
+          onPress={() => void confirmDiscard(form)}
+          style={styles.button}
+        />
+        {!isStranded && (
           <PillButton
             label={t('continue')}
             onPress={() =>
@@ -49,10 +57,10 @@ export function UnfinishedReports() {
             }
             style={styles.button}
           />
-        </Row>
-      </Card>
-    );
-  });
+        )}
+      </Row>
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
