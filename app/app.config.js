@@ -94,6 +94,7 @@ module.exports = {
     './plugins/withLocalNotificationsOnly',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
     './plugins/withStorageForOldCameras',
+    './plugins/withMediaOutOfBackup',
     ['./plugins/withStorageSize', { megabytes: 512 }],
     ['./plugins/withCleartext', { allowed: servedOverPlainHttp }],
   ],

@@ -100,6 +100,25 @@ describe('the generated native config', () => {
     });
   });
 
+  test('marks the folder of the app’s photos on iOS as no part of a backup, once', async () => {
+    const require = createRequire(fromRoot('app/package.json'));
+    const template = [
+      'xzOf',
+      require.resolve('expo/template.tgz'),
+      'package/ios/HelloWorld/AppDelegate.swift',
+    ];
+    let { stdout: contents } = await promisify(execFile)('tar', template);
+    const plugin = './plugins/withMediaOutOfBackup';
+    expect(require('./app.config').plugins).toContain(plugin);
+    const { appDelegate } = require(plugin)({}).mods.ios;
+    for (let run = 0; run < 2; run++)
+      contents = (await appDelegate({ modRequest: {}, modResults: { contents } })).modResults.contents;
+    expect(contents.match(/isExcludedFromBackup = true/g)).toHaveLength(1);
+    expect(contents).toMatch(
+      /didFinishLaunchingWithOptions[^}]*\.documentDirectory[^}]*"media"[^}]*setResourceValues/,
+    );
+  });
+
   test('allows plain HTTP on Android only in a build for a server without HTTPS', async () => {
     const { application } = await nativeConfig({ EXPO_PUBLIC_SERVER_URL: 'http://incidents.test:8080' });
     expect(application?.['android:usesCleartextTraffic']).toBe('true');
