@@ -5,8 +5,14 @@ import { mediaFile } from './files';
 import type { UploadRequest } from './uploadRequest';
 
 /** Streams the file from disk, so that it never passes through JavaScript. */
-export async function uploadFile({ credentials, scope, file, progress }: UploadRequest): Promise<HttpReply> {
-  const { status, body } = await mediaFile(scope, 'own', file.id).upload(`${credentials.serverUrl}/media`, {
+export async function uploadFile({
+  credentials,
+  scope,
+  folder = 'own',
+  file,
+  progress,
+}: UploadRequest): Promise<HttpReply> {
+  const { status, body } = await mediaFile(scope, folder, file.id).upload(`${credentials.serverUrl}/media`, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType: 'application/octet-stream',

@@ -64,6 +64,8 @@ export interface DevicePorts {
   storage: DeviceStorage;
   /** The files that were added on this device. */
   files: FileFolder;
+  /** Copies of others' files, which the server may ask back. */
+  downloads?: FileFolder;
   transport: Transport;
   /** The device's wall clock in milliseconds. It may be wrong, and may jump. */
   now(): number;

@@ -120,7 +120,10 @@ export class Pusher {
       refusal,
       awaits: this.lostRecord(entry, refusal),
     }));
-    const isKept = (entry: QueueEntry) => entry.awaits !== undefined || !isBookkeeping(entry);
+    // A step that counted before a restore has merely been overtaken.
+    const isOvertaken = ({ resent, refusal }: QueueEntry) => resent && refusal?.code === 'step_outdated';
+    const isKept = (entry: QueueEntry) =>
+      entry.awaits !== undefined || !(isBookkeeping(entry) || isOvertaken(entry));
     await queue.update(
       entries.filter(isKept),
       entries.filter((entry) => !isKept(entry)),
