@@ -54,15 +54,14 @@ test('a server address is taken as people type it, or refused beside its field',
   });
 });
 
-test.each([
-  ['keeps the log of sent work when the sign-in had lapsed', false, 1],
-  ['clears the log of sent work otherwise', true, 0],
-])('signing out %s', async (_outcome, keychainIsReadable, logs) => {
+test('signing out clears the log of sent work', async () => {
   server.reachable = true;
-  await (await withWaitingReport()).syncNow();
-  phone.keychainIsReadable = keychainIsReadable;
-  await (await launch()).signOut();
-  expect([...phone.storage.keys()].filter((key) => key.includes('/sent/'))).toHaveLength(logs);
+  const app = await withWaitingReport();
+  await app.syncNow();
+  const logs = () => [...phone.storage.keys()].filter((key) => key.includes('/sent/'));
+  expect(logs()).toHaveLength(1);
+  await app.signOut();
+  expect(logs()).toEqual([]);
 });
 
 test('signing out removes the last exported report from the cache', async () => {

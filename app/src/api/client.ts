@@ -1,4 +1,5 @@
-import { noteLapsed, useSession } from '../store/sessionState';
+import { needsSignIn } from '@incident/core/sync/device/connection';
+import { useSession } from '../store/sessionState';
 import { createHttp, type Credentials } from './http';
 
 export function currentCredentials(): Credentials {
@@ -8,5 +9,6 @@ export function currentCredentials(): Credentials {
 
 /** Calls the server as the signed-in member. It throws a `Refusal`; a 401 also leads to Sign in. */
 export const api = createHttp(currentCredentials, ({ problem }) => {
-  if (problem.code === 'unauthorized') noteLapsed();
+  // The answer may be to an earlier sign-in. A sync finds out about this one, and acts on it.
+  if (needsSignIn(problem)) void useSession.getState().workspace?.scheduler.syncNow();
 });

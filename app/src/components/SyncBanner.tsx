@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { syncText } from '../i18n/sync';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import { askToSignIn, useSession } from '../store/session';
 import { useOnline, useSyncStatus, useUnsyncedCount } from '../store/sync';
 import { Notice } from './Notice';
 import { ProgressBar } from './ProgressBar';
@@ -13,7 +12,6 @@ export function SyncBanner() {
   const t = useText(syncText);
   const format = useFormat();
   const navigation = useNavigation();
-  const lapsed = useSession((session) => session.lapsed);
   const online = useOnline();
   const count = useUnsyncedCount();
   const refused = useSyncStatus((status) => status.refused);
@@ -24,17 +22,6 @@ export function SyncBanner() {
   const shared = { testID: 'sync-banner', onPress: () => navigation.navigate('SyncStatus') };
   const withCount = (text: string) => (count ? `${text} · ${t('unsynced', { count })}` : text);
 
-  if (lapsed) {
-    return (
-      <Notice
-        {...shared}
-        tone="warning"
-        icon="log-in-outline"
-        text={withCount(t('signInToSend'))}
-        onPress={askToSignIn}
-      />
-    );
-  }
   if (refused) {
     const text = t('refused', { count: refused });
     return <Notice {...shared} tone="danger" text={count > refused ? withCount(text) : text} />;

@@ -1,7 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useSession } from '../store/sessionState';
 
-/** Goes back, or to Home from a screen that was opened by its URL. */
+/** Goes back. From a screen that was opened by its URL it goes to Home, or to Sign in without a sign-in. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
-  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'));
+  return () => {
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (useSession.getState().status === 'signedIn') navigation.navigate('Home');
+    else navigation.dispatch(StackActions.popTo('SignIn'));
+  };
 }

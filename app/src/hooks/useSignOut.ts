@@ -1,21 +1,29 @@
 import { confirm } from '../components/confirm';
-import { syncText } from '../i18n/sync';
+import { sessionText } from '../i18n/session';
 import { useText } from '../i18n/useText';
+import { unfinishedForms } from '../store/reportForms';
 import { signOut } from '../store/session';
 import { currentSyncStatus } from '../store/sync';
 
-/** Signs out, after a warning if work has not been sent. */
+/** Signs out, after a warning if work has not been sent or a report is unfinished. */
 export function useSignOut(): () => Promise<void> {
-  const t = useText(syncText);
+  const t = useText(sessionText);
   return async () => {
-    const count = currentSyncStatus().unsynced.size;
+    const unsent = currentSyncStatus().unsynced.size;
+    const unfinished = unfinishedForms().length;
     const question = {
-      title: t('signOutTitle', { count }),
-      text: t('signOutText'),
+      title: unsent ? t('signOutTitle', { count: unsent }) : t('unfinishedTitle', { count: unfinished }),
+      text: [
+        unsent && t('signOutText'),
+        unsent && unfinished && `${t('unfinishedTitle', { count: unfinished })}.`,
+        unfinished && t('unfinishedText'),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('signOutAnyway'),
       cancelLabel: t('staySignedIn'),
       danger: true,
     };
-    if (!count || (await confirm(question))) await signOut();
+    if (!(unsent || unfinished) || (await confirm(question))) await signOut();
   };
 }

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnsignedReports } from '../components/UnsignedReports';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
 import { isTab } from './destinations';
@@ -22,10 +23,10 @@ const theme: Theme = {
 };
 
 /** `role` is absent while nobody is signed in. */
-export function Navigation({ role }: { role: Role | undefined }) {
+export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: boolean }) {
   const wide = useWide();
   const [isReady, setIsReady] = useState(false);
-  const open = screens.filter((entry) => isOpenTo(entry, role));
+  const open = screens.filter((entry) => isOpenTo(entry, role, lapsed));
   return (
     // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.
     <NavigationContainer
@@ -45,6 +46,7 @@ export function Navigation({ role }: { role: Role | undefined }) {
               <Sidebar state={state} navigation={navigation} available={open.map(({ name }) => name)} />
             )}
             {isReady && state.routeNames.includes('Tabs') && <OpenOnTap />}
+            {role && <UnsignedReports />}
             <View role="main" style={styles.main}>
               {children}
             </View>
@@ -54,8 +56,14 @@ export function Navigation({ role }: { role: Role | undefined }) {
         {role && <Stack.Screen name="Tabs" component={Tabs} />}
         {open
           .filter(({ name }) => !isTab(name))
-          .map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          .map(({ name, component, access }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              // A member's open form must not stay on screen when their sign-in ends.
+              navigationKey={access === 'lapsedToo' && lapsed ? 'lapsed' : undefined}
+            />
           ))}
       </Stack.Navigator>
     </NavigationContainer>

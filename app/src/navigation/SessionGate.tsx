@@ -11,11 +11,12 @@ export function SessionGate() {
   const describe = useProblemText();
   const status = useSession((session) => session.status);
   const problem = useSession((session) => session.problem);
+  const lapsed = useSession((session) => session.lapsed !== false);
   const role = useSyncExternalStore(subscribeToRecords, () =>
     status === 'signedIn' ? currentMe().role : undefined,
   );
 
   if (status === 'loading') return <Loading />;
   if (status === 'unreadable') return <Failure text={describe(problem)} onRetry={restoreSession} />;
-  return <Navigation role={role} />;
+  return <Navigation role={role} lapsed={lapsed} />;
 }

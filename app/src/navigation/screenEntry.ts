@@ -10,8 +10,8 @@ export interface ScreenEntry {
   /** The URL without its leading slash. Parameters that it does not name go in the query. */
   path: string;
   component: ComponentType<object>;
-  /** Who may open it: every member unless stated. */
-  access?: Verb | 'signedOut' | 'anyone';
+  /** Who may open it: every member unless stated. `lapsedToo` adds whoever holds a device whose sign-in has ended. */
+  access?: Verb | 'signedOut' | 'lapsedToo' | 'anyone';
 }
 
 type Options<Name extends ScreenName> = Pick<ScreenEntry, 'path' | 'access'> &
@@ -31,8 +31,9 @@ export function screen<Name extends ScreenName>(name: Name, options: Options<NoI
 }
 
 /** `role` is absent while nobody is signed in. */
-export function isOpenTo({ access }: ScreenEntry, role: Role | undefined): boolean {
+export function isOpenTo({ access }: ScreenEntry, role: Role | undefined, lapsed = false): boolean {
   if (access === 'anyone') return true;
+  if (access === 'lapsedToo') return lapsed || role !== undefined;
   if (access === 'signedOut') return role === undefined;
   return role !== undefined && (access === undefined || canSomewhere({ role }, access));
 }

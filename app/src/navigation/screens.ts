@@ -32,7 +32,7 @@ export const screens = [
   screen('Notifications', { path: 'notifications', load: () => import('../screens/Notifications') }),
 
   // Reporting
-  screen('QuickReport', { path: 'report', component: QuickReport }),
+  screen('QuickReport', { path: 'report', component: QuickReport, access: 'lapsedToo' }),
 
   // Incidents and follow-up
   screen('Incidents', { path: 'incidents', component: Incidents }),

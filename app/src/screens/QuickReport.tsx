@@ -12,11 +12,13 @@ import { toast } from '../components/toast';
 import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
 import { reportText } from '../i18n/report';
+import { sessionText } from '../i18n/session';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
 import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/reportForms';
+import { useSession } from '../store/sessionState';
 
 type Props = ScreenProps<'QuickReport'>;
 
@@ -25,7 +27,10 @@ export function QuickReport(props: Props) {
   const t = useText(reportText);
   const describe = useProblemText();
   const me = useMe();
-  const { incidentId, unfinished } = props.route.params ?? {};
+  const lapsed = useSession((session) => session.lapsed);
+  const { unfinished, ...params } = props.route.params ?? {};
+  // Without a sign-in, a saved report may be someone else's.
+  const incidentId = lapsed ? undefined : params.incidentId;
   const incident = useRecord('incident', incidentId);
   const loaded = useReportForms((state) => state.loaded);
   const asked = incidentId ?? unfinished;
@@ -85,7 +90,9 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const goBack = useGoBack();
   const id = first.incidentId;
   const form = useOpenForm(first);
-  const keptForLater = t('keptForLater');
+  const session = useText(sessionText);
+  const [isUnsigned] = useState(() => useSession.getState().lapsed !== false);
+  const keptForLater = isUnsigned ? session('keptForSignIn') : t('keptForLater');
 
   useEffect(() => {
     openForm(first);
@@ -115,11 +122,11 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
     <ReportEditor
       form={form}
       isReported={isReported}
-      onSaved={() =>
-        form.original
-          ? navigation.popTo('IncidentDetail', { id })
-          : navigation.replace('IncidentDetail', { id })
-      }
+      onSaved={() => {
+        if (isUnsigned) navigation.popTo('SignIn');
+        else if (form.original) navigation.popTo('IncidentDetail', { id });
+        else navigation.replace('IncidentDetail', { id });
+      }}
       onDiscarded={goBack}
     />
   );

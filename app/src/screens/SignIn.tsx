@@ -6,6 +6,7 @@ import { LapsedNotice } from '../components/LapsedNotice';
 import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
+import { CodeStep } from '../components/SignIn/CodeStep';
 import { emailInput } from '../components/SignIn/inputs';
 import { OtherWay } from '../components/SignIn/OtherWay';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
@@ -18,19 +19,20 @@ import { setServerUrl, signIn, useSession } from '../store/session';
 
 export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
   const t = useText(accountText);
-  const { serverUrl, lapsed, workspace } = useSession();
+  const { serverUrl, lapsed } = useSession();
   const [server, setServer] = useState(serverUrl);
-  const [email, setEmail] = useState((lapsed && workspace?.account.member.email) || '');
+  const [email, setEmail] = useState((lapsed && lapsed.email) || '');
   const [password, setPassword] = useState('');
+  const [code, setCode] = useState('');
   const passwordInput = useRef<TextInput>(null);
   const attempt = useAttempt();
-  const otherError = attempt.errorBesides('serverUrl', 'email', 'password');
+  const otherError = attempt.errorBesides('serverUrl', 'email', 'password', 'code');
 
   const submit = () =>
     attempt.run(async () => {
       if (asksForServer) await setServerUrl(server);
       parseOrRefuse(loginSchema, { email, password });
-      await signIn(email, password);
+      await signIn(email, password, code);
     });
 
   return (
@@ -57,6 +59,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      <CodeStep attempt={attempt} value={code} onChange={setCode} onSubmit={submit} />
       {otherError && <Notice tone="danger" text={otherError} />}
       <PillButton label={t('signIn')} busy={attempt.busy} onPress={submit} />
       <PillButton variant="text" label={t('forgot')} onPress={() => navigation.navigate('ForgotPassword')} />

@@ -23,10 +23,10 @@ function wantedTimes(): Map<string, number> {
 async function rebuild(): Promise<void> {
   const permission = await pushService.permission();
   usePushPermission.setState(permission, true);
-  const { status, lapsed } = useSession.getState();
+  const { status } = useSession.getState();
   // Until the records are open it is not known what is due, and the reminders stay as they are.
   if (status === 'loading' || status === 'unreadable') return;
-  const times = permission === 'granted' && (status === 'signedIn' || lapsed) ? [...wantedTimes()] : [];
+  const times = permission === 'granted' && status === 'signedIn' ? [...wantedTimes()] : [];
   await Promise.all([pushService.cancelAll(), ...times.map(([id, at]) => pushService.schedule(id, at))]);
 }
 

@@ -1,58 +1,123 @@
 import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { problem, Refusal } from '@incident/core/problems';
-import type { Account } from '@incident/core/sync/device/engine';
-import { takeTurns } from '@incident/core/sync/device/turns';
+import { coalesce, takeTurns } from '@incident/core/sync/device/turns';
 import { AppState } from 'react-native';
 import { api } from '../api/client';
 import { createHttp } from '../api/http';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../device/background';
-import { readSecret, removeSecret, writeSecret } from '../device/secrets';
-import { openStorage } from '../device/storage';
+import { keptSettled } from './kept';
 import { rebuildReminders } from './reminders';
 import { currentWorkspace, useSession } from './sessionState';
+import {
+  fateOf,
+  forgetSignIn,
+  isSameAccount,
+  listEnded,
+  markEnded,
+  readEnded,
+  readLastSignIn,
+  readLiveToken,
+  sessionValues,
+  storeSignIn,
+  type SignIn,
+} from './signIns';
 import { announceSynced, driveSync } from './sync';
-import { clearWorkspace, closeWorkspace, eraseWorkspace, openWorkspace, scopeOf } from './workspace';
+import { offerReportsAgain, openUnsignedWorkspace } from './unsignedReports';
+import { clearWorkspace, closeWorkspace, eraseWorkspace, openWorkspace, type Workspace } from './workspace';
 
 export { useSession };
 
-interface LastSignIn {
-  serverUrl: string;
-  account: Account;
-}
-
-const SIGN_IN = 'signIn';
 const SERVER = 'server';
-const storage = openStorage('session');
-const tokenName = ({ serverUrl, account }: LastSignIn) => `token.${scopeOf(serverUrl, account)}`;
 const anonymous = createHttp(() => ({ serverUrl: useSession.getState().serverUrl }));
+const signInOf = ({ credentials: { serverUrl }, account }: Workspace): SignIn => ({ serverUrl, account });
+const open = ({ serverUrl, account }: SignIn, token?: string) =>
+  openWorkspace(account, { serverUrl, token }, announceSynced);
 
 /** Signing in, signing out and following another tab never overlap. */
 const inTurn = takeTurns();
 let stopDriving: (() => void) | undefined;
 
-async function enter({ serverUrl, account }: LastSignIn, token: string | undefined): Promise<void> {
+/** Stops syncing, once the last keystrokes are stored. */
+async function closeCurrent(): Promise<void> {
   stopDriving?.();
-  const previous = useSession.getState().workspace;
-  if (previous) await closeWorkspace(previous);
-  const workspace = await openWorkspace(account, { serverUrl, token }, announceSynced);
-  useSession.setState({ workspace, serverUrl, lapsed: !token, status: token ? 'signedIn' : 'signedOut' });
-  if (!token) return;
-  // Who has lost access to the organisation keeps none of its records.
-  stopDriving = driveSync(workspace, () => void signOut());
+  await keptSettled();
+  const { workspace } = useSession.getState();
+  if (workspace) await closeWorkspace(workspace);
+}
+
+async function enter(signIn: SignIn, token: string | undefined): Promise<void> {
+  await closeCurrent();
+  const workspace = await open(signIn, token);
+  if (!token) return lock(workspace);
+  useSession.setState({ workspace, serverUrl: signIn.serverUrl, lapsed: false, status: 'signedIn' });
+  stopDriving = driveSync(workspace, (code) => {
+    inTurn(() => beSignedOut(workspace, code)).catch((error) => console.warn('Could not clear up', error));
+  });
   scheduleBackgroundSync().catch((error) => console.warn('No background sync', error));
 }
 
-async function readLastSignIn(): Promise<LastSignIn | undefined> {
-  const json = await storage.get(SIGN_IN);
-  return json ? (JSON.parse(json) as LastSignIn) : undefined;
+/** Puts the member's work away until they sign in again, and leaves only a place for new reports. */
+async function lock(workspace: Workspace): Promise<void> {
+  const { credentials, account, engine } = workspace;
+  const lapsed = { email: account.member.email, waiting: engine.status.current.unsynced.size };
+  try {
+    await clearWorkspace(workspace, { lapsed: true });
+  } finally {
+    // Nothing of the member's may stay on screen, whatever storage does.
+    const unsigned = await openUnsignedWorkspace().catch(() => undefined);
+    useSession.setState({
+      status: 'signedOut',
+      serverUrl: credentials.serverUrl,
+      ...(unsigned && { workspace: unsigned, lapsed }),
+    });
+  }
 }
+
+async function beSignedOut(workspace: Workspace, code: 'unauthorized' | 'deactivated'): Promise<void> {
+  const session = useSession.getState();
+  if (session.workspace !== workspace || session.status !== 'signedIn') return;
+  const signIn = signInOf(workspace);
+  const last = await readLastSignIn();
+  const token = last && (await readLiveToken(last));
+  // Another tab has signed out, or in.
+  if (!last || (token && token !== workspace.credentials.token)) return followStoredSignIn();
+  await closeCurrent();
+  // Marked first, so that the next start finishes what a kill cuts short.
+  await markEnded(signIn).catch((error) => console.warn('The end of the sign-in is not stored', error));
+  if (code === 'unauthorized') return lock(workspace);
+  await clearForGood(workspace, { deactivated: true }).finally(() =>
+    useSession.setState({ status: 'signedOut' }),
+  );
+}
+
+async function clearForGood(workspace: Workspace, how: { deactivated: boolean }): Promise<void> {
+  await clearWorkspace(workspace, how);
+  await forgetSignIn(signInOf(workspace));
+}
+
+/** A member whose sign-in has ended may be deactivated later, and then their log goes too. */
+export const checkEndedSignIns = coalesce(async () => {
+  try {
+    for (const ended of await listEnded()) {
+      const fate = await fateOf(ended);
+      if (!fate) continue;
+      await inTurn(async () => {
+        if ((await readEnded(ended))?.endedAt !== ended.endedAt) return;
+        await clearForGood(await open(ended), { deactivated: fate === 'deactivated' });
+        await followStoredSignIn();
+      });
+    }
+  } catch (error) {
+    console.warn('Could not check the ended sign-ins', error);
+  }
+});
 
 async function restore(): Promise<void> {
   try {
-    const [last, serverUrl] = await Promise.all([readLastSignIn(), storage.get(SERVER)]);
-    // After a phone is restored from a backup the token is gone, or cannot be decrypted. The queue is still there.
-    if (last) await enter(last, await readSecret(tokenName(last)).catch(() => undefined));
+    const [last, serverUrl] = await Promise.all([readLastSignIn(), sessionValues.get(SERVER)]);
+    if (last) await enter(last, await readLiveToken(last));
     else useSession.setState({ status: 'signedOut', ...(serverUrl && { serverUrl }) });
+    void checkEndedSignIns();
   } catch (error) {
     restoring = undefined;
     useSession.setState({
@@ -76,59 +141,45 @@ export async function setServerUrl(typed: string): Promise<void> {
   if (!/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i.test(serverUrl)) {
     throw new Refusal(address ? 'invalid_url' : 'required', { field: 'serverUrl' });
   }
-  await storage.write([[SERVER, serverUrl]]);
+  await sessionValues.write([[SERVER, serverUrl]]);
   useSession.setState({ serverUrl });
 }
 
 async function authenticate(path: string, body: object): Promise<void> {
-  const { serverUrl, workspace, lapsed } = useSession.getState();
+  const { serverUrl, lapsed } = useSession.getState();
   if (!serverUrl) throw new Refusal('required', { field: 'serverUrl' });
   const { token, member, organisation } = (await anonymous.post<SignedIn>(path, body)).data;
   if (!token) throw new Refusal('unreachable');
   const signedIn = { serverUrl, account: { member, organisation } };
 
   // Someone else takes over the device from a member whose sign-in had lapsed.
-  const before = lapsed &&
-    workspace && { serverUrl: workspace.credentials.serverUrl, account: workspace.account };
-  if (before && tokenName(before) !== tokenName(signedIn)) await clearWorkspace(workspace, lapsed);
+  const before = lapsed && (await readLastSignIn());
+  if (before && !isSameAccount(before, signedIn)) await markEnded(before);
 
-  await writeSecret(tokenName(signedIn), token);
-  await storage.write([[SIGN_IN, JSON.stringify(signedIn)]]);
+  await offerReportsAgain();
+  await storeSignIn(signedIn, token);
   await enter(signedIn, token);
 }
 
-export const signIn = (email: string, password: string) =>
-  inTurn(() => authenticate('/auth/login', { email, password }));
+export const signIn = (email: string, password: string, code?: string) =>
+  inTurn(() => authenticate('/auth/login', { email, password, code }));
 export const register = (registration: Registration) =>
   inTurn(() => authenticate('/auth/register', registration));
-
-/** While `lapsed`: back into the app, where work is saved and waits for the next sign-in. */
-export function continueWithoutSignIn(): void {
-  if (useSession.getState().lapsed) useSession.setState({ status: 'signedIn' });
-}
-
-/** While `lapsed`: to the Sign in screen. */
-export function askToSignIn(): void {
-  if (useSession.getState().lapsed) useSession.setState({ status: 'signedOut' });
-}
 
 /** Keeps unsent work for this account, and clears the rest from the device. Works offline. */
 export const signOut = () => inTurn(leave);
 
 async function leave(): Promise<void> {
-  const { workspace, lapsed } = useSession.getState();
-  if (!workspace) return;
-  const { credentials, account } = workspace;
-  stopDriving?.();
-  await storage.write([[SIGN_IN, null]]);
-  await removeSecret(tokenName({ serverUrl: credentials.serverUrl, account }));
-  await clearWorkspace(workspace, lapsed);
-  useSession.setState({ status: 'signedOut', lapsed: false });
+  const { workspace, status } = useSession.getState();
+  if (!workspace || status !== 'signedIn') return;
+  await closeCurrent();
+  await forgetSignIn(signInOf(workspace));
+  await clearWorkspace(workspace);
+  useSession.setState({ status: 'signedOut' });
   // Offline, the server cannot be told; the token is gone from the device all the same.
-  if (credentials.token)
-    void createHttp(() => credentials)
-      .post('/auth/logout')
-      .catch(() => undefined);
+  void createHttp(() => workspace.credentials)
+    .post('/auth/logout')
+    .catch(() => undefined);
 }
 
 export async function deleteAccount(): Promise<void> {
@@ -143,26 +194,29 @@ async function followStoredSignIn(): Promise<void> {
   const { status, lapsed, workspace } = useSession.getState();
   if (status === 'loading' || status === 'unreadable') return;
   const last = await readLastSignIn();
-  const token = last && (await readSecret(tokenName(last)));
-  if (last && token && token !== workspace?.credentials.token) {
+  const token = last && (await readLiveToken(last));
+  const isAnother = token && token !== workspace?.credentials.token;
+  if (isAnother || (last && status === 'signedIn' && (await readEnded(last)))) {
     useSession.setState({ status: 'loading' });
     await restore();
-  } else if (!last && workspace && (status === 'signedIn' || lapsed)) {
-    stopDriving?.();
+  } else if (!last && (status === 'signedIn' || lapsed)) {
     useSession.setState({ status: 'signedOut', lapsed: false });
-    await closeWorkspace(workspace);
+    await closeCurrent();
   }
 }
 
 AppState.addEventListener('change', (state) => {
-  if (state === 'active')
-    inTurn(followStoredSignIn).catch((error) => console.warn('Could not read the sign-in', error));
+  if (state !== 'active') return;
+  inTurn(followStoredSignIn).then(checkEndedSignIns, (error) =>
+    console.warn('Could not read the sign-in', error),
+  );
 });
 
 defineBackgroundSync(async () => {
   await restoreSession();
-  const { status, lapsed, workspace } = useSession.getState();
-  const succeeded = status !== 'signedIn' || lapsed || !workspace || (await workspace.scheduler.syncNow());
+  await checkEndedSignIns();
+  const { status, workspace } = useSession.getState();
+  const succeeded = status !== 'signedIn' || !workspace || (await workspace.scheduler.syncNow());
   await rebuildReminders();
   return succeeded;
 });

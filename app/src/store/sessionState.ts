@@ -7,8 +7,11 @@ export interface Session {
   /** `unreadable`: the device's storage could not be opened; `problem` says why. */
   status: 'loading' | 'signedOut' | 'signedIn' | 'unreadable';
   problem?: Problem;
-  /** The server no longer accepts this sign-in. The account's records and unsent work are still open. */
-  lapsed: boolean;
+  /**
+   * While `signedOut`: the server has ended this member's sign-in, and so many of their records wait to be sent.
+   * `workspace` is then not theirs, but the one for reports without a name.
+   */
+  lapsed: false | { email: string | undefined; waiting: number };
   serverUrl: string;
   /** After signing out it stays, closed, for the screens that are on their way out. */
   workspace?: Workspace;
@@ -24,12 +27,6 @@ export function currentWorkspace(): Workspace {
   const { workspace } = useSession.getState();
   if (!workspace) throw new Refusal('unauthorized');
   return workspace;
-}
-
-/** Leads to Sign in, once: a member who chose to carry on without it is not sent there again. */
-export function noteLapsed(): void {
-  const { lapsed, status } = useSession.getState();
-  if (!lapsed && status === 'signedIn') useSession.setState({ lapsed: true, status: 'signedOut' });
 }
 
 /** Keeps `subscribe` attached to whichever workspace is open, now or later. */

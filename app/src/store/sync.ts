@@ -1,13 +1,10 @@
-import { textLimits } from '@incident/core/records/values';
-import type { QueueEntry } from '@incident/core/sync/device/entry';
-import { derivedId } from '@incident/core/sync/ids';
 import { initialStatus, type SyncStatus } from '@incident/core/sync/device/status';
 import type { Edit } from '@incident/core/sync/protocol';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { watchNetwork } from '../device/network';
 import { useStoreInFront } from './inFront';
-import { currentWorkspace, followWorkspace, noteLapsed, useSession } from './sessionState';
+import { currentWorkspace, followWorkspace, useSession } from './sessionState';
 import type { Workspace } from './workspace';
 
 const useHasNetwork = create<boolean>(() => true);
@@ -57,8 +54,7 @@ export function announceSynced(): void {
 
 /** Resolves to whether all that could go has gone. */
 export async function syncNow(): Promise<boolean> {
-  const { workspace, lapsed } = useSession.getState();
-  return workspace !== undefined && !lapsed && workspace.scheduler.syncNow();
+  return useSession.getState().workspace?.scheduler.syncNow() ?? false;
 }
 
 export async function retryRefused(key: string, corrections?: Edit['fields']): Promise<void> {
@@ -71,23 +67,14 @@ export async function discardRefused(key: string): Promise<void> {
   void syncNow();
 }
 
-/** Puts what a refused change said in its incident's thread, in as many messages as it takes, and drops the change. */
-export async function postRefusedText({ key, change, incidentId }: QueueEntry, text: string): Promise<void> {
-  const characters = [...text];
-  for (let start = 0; start < characters.length; start += textLimits.message) {
-    const fields = { incidentId, text: characters.slice(start, start + textLimits.message).join('') };
-    const recordId = derivedId(change.id, 'posted', start);
-    if (fields.text.trim()) await currentWorkspace().engine.save({ entity: 'message', recordId, fields });
-  }
-  await discardRefused(key);
-}
-
 /** Syncs on reconnecting and on coming to the front, until the returned function is called. */
-export function driveSync({ engine, scheduler }: Workspace, onDeactivated: () => void): () => void {
+export function driveSync(
+  { engine, scheduler }: Workspace,
+  onSignedOut: (code: 'unauthorized' | 'deactivated') => void,
+): () => void {
   const stopWatchingStatus = engine.status.subscribe(() => {
     const code = engine.status.current.failure?.code;
-    if (code === 'unauthorized') noteLapsed();
-    if (code === 'deactivated') onDeactivated();
+    if (code === 'unauthorized' || code === 'deactivated') onSignedOut(code);
   });
   const stopWatchingNetwork = watchNetwork((isConnected) => {
     const hasReturned = isConnected && !useHasNetwork.getState();

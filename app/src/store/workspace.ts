@@ -1,4 +1,4 @@
-import { entities } from '@incident/core/records/kinds';
+import { entities, type Entity } from '@incident/core/records/kinds';
 import { removeUnlisted } from '@incident/core/sync/device/housekeeping';
 import { SyncEngine, type Account } from '@incident/core/sync/device/engine';
 import { Scheduler } from '@incident/core/sync/device/scheduler';
@@ -32,10 +32,12 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const scope = scopeOf(credentials.serverUrl, account);
   const ownFiles = openFolder(scope, 'own');
+  const downloads = openFolder(scope, 'cache');
   const transport = createTransport(credentials, scope);
   const ports = {
     storage: openStorage(scope),
     files: ownFiles,
+    downloads,
     transport,
     now: () => Date.now(),
     newId,
@@ -43,13 +45,21 @@ export async function openWorkspace(
   };
   const engine = await SyncEngine.open(ports, account);
   const scheduler = new Scheduler(engine, onSynced);
-  const downloads = openFolder(scope, 'cache');
   const { records } = engine;
+  async function tidy(also?: { export: boolean }) {
+    try {
+      await removeUnlisted(downloads, records);
+      if (also?.export) removeOffered();
+    } catch (error) {
+      console.warn('Downloads stay', error);
+    }
+  }
+  // A kill may have come between a pull and its tidying.
+  if (engine.status.current.complete) void tidy();
   records.subscribe((change) => {
-    const lostOne = entities.some((entity) =>
-      [...(change[entity] ?? [])].some((id) => !records.get(entity, id)),
-    );
-    if (lostOne) removeUnlisted(downloads, records).catch((error) => console.warn('Downloads stay', error));
+    const lostOne = (entity: Entity) => [...(change[entity] ?? [])].some((id) => !records.get(entity, id));
+    // The last export may be of that incident.
+    if (entities.some(lostOne)) void tidy({ export: lostOne('incident') });
   });
   return { account, credentials, engine, scheduler, ownFiles, downloads };
 }
@@ -62,10 +72,10 @@ export async function closeWorkspace({ scheduler, engine }: Workspace): Promise<
 /** Closes, and leaves on the device only the work that the server may not have. */
 export async function clearWorkspace(
   { scheduler, engine, downloads }: Workspace,
-  lapsed: boolean,
+  how?: Parameters<SyncEngine['closeAndClear']>[0],
 ): Promise<void> {
   scheduler.stop();
-  await engine.closeAndClear({ lapsed });
+  await engine.closeAndClear(how);
   for (const { id } of await downloads.list()) await downloads.remove(id);
   removeOffered();
 }

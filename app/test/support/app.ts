@@ -14,6 +14,9 @@ export const server = {
   reachable: false,
   /** Of the member who signs in. */
   role: 'reporter' as Role,
+  uid,
+  /** The error that every signed-in call gets. */
+  refusal: undefined as 'unauthorized' | 'deactivated' | undefined,
   changes: [] as Change[],
   /** What the next pull brings, by collection. */
   news: {} as Record<string, object[]>,
@@ -25,8 +28,8 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
     return {
       token: TOKEN,
       member: {
-        id: uid,
-        uid,
+        id: server.uid,
+        uid: server.uid,
         orgId,
         version: 1,
         name: 'Sam',
@@ -46,6 +49,7 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
     };
   }
   if (!server.reachable || !url.startsWith('/sync')) throw new Error('Network Error');
+  if (url.startsWith('/sync/gone')) return { deleted: [], withheld: [] };
   const changes: Change[] = method === 'post' ? JSON.parse(data).changes : [];
   server.changes.push(...changes);
   const watermark = { epoch: 'first', version: server.changes.length };
@@ -80,13 +84,15 @@ let stopApp: (() => Promise<void>) | undefined;
 export async function launch() {
   await stopApp?.();
   jest.resetModules();
-  jest.requireActual<AxiosStatic>('axios').defaults.adapter = async (config) => ({
-    config,
-    data: replyTo(config),
-    status: 200,
-    statusText: 'OK',
-    headers: { 'content-type': 'application/json' },
-  });
+  const axios = jest.requireActual<AxiosStatic>('axios');
+  axios.defaults.adapter = async (config) => {
+    const reply = { config, status: 200, statusText: '', headers: { 'content-type': 'application/json' } };
+    const code = server.reachable && config.url !== '/auth/login' && server.refusal;
+    if (!code) return { ...reply, data: replyTo(config) };
+    const response = { ...reply, status: 401, data: { error: { code, message: code } } };
+    if (config.validateStatus) throw new axios.AxiosError(code, code, config, undefined, response);
+    return response;
+  };
   const app = {
     ...load<typeof import('../../src/store/session')>('store/session'),
     ...load<typeof import('../../src/store/records')>('store/records'),
@@ -95,6 +101,7 @@ export async function launch() {
     ...load<typeof import('../../src/store/media')>('store/media'),
     ...load<typeof import('../../src/store/photos')>('store/photos'),
     ...load<typeof import('../../src/store/reportForms')>('store/reportForms'),
+    ...load<typeof import('../../src/store/unsignedReports')>('store/unsignedReports'),
     ...load<typeof import('../../src/device/photos')>('device/photos'),
   };
   const { closeWorkspace } = load<typeof import('../../src/store/workspace')>('store/workspace');
@@ -126,7 +133,15 @@ export const empty = (directory: Directory) => filesIn(directory).forEach((file)
 
 beforeEach(() => {
   resetPhone();
-  Object.assign(server, { reachable: false, role: 'reporter', changes: [], news: {}, uploads: [] });
+  Object.assign(server, {
+    reachable: false,
+    role: 'reporter',
+    uid,
+    refusal: undefined,
+    changes: [],
+    news: {},
+    uploads: [],
+  });
   [Paths.cache, Paths.document].forEach(empty);
   jest.spyOn(File.prototype, 'upload').mockImplementation(upload);
 });
