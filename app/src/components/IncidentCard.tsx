@@ -26,7 +26,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();
-  const staff = can(useMe(), 'investigate');
+  const investigates = can(useMe(), 'investigate');
   const site = useRecord('site', incident.siteId);
   return (
     <AccentCard
@@ -44,7 +44,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
     >
       <SyncBadge entity="incident" id={id} />
       <IncidentBadges incident={incident} />
-      {staff && <FormBadges incident={incident} />}
+      {investigates && <FormBadges incident={incident} />}
     </AccentCard>
   );
 });

@@ -12,6 +12,10 @@ export const chartScreenText = defineText('chartScreen', {
   from: { en: 'From', nl: 'Van' },
   to: { en: 'Up to and including', nl: 'Tot en met' },
   apply: { en: 'Show', nl: 'Tonen' },
+  ownSites: {
+    en: 'These figures cover your sites and your own reports.',
+    nl: 'Deze cijfers gaan over je locaties en je eigen meldingen.',
+  },
   ownRecords: {
     en: 'These figures cover your own reports.',
     nl: 'Deze cijfers gaan over je eigen meldingen.',

@@ -1,6 +1,6 @@
 import type { CardInput } from '@incident/core/charts/card';
 import { computeFigures } from '@incident/core/kpis/figures';
-import { can } from '@incident/core/rules/permissions';
+import { can, scopesOf } from '@incident/core/rules/permissions';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { AppText } from '../components/AppText';
 import { Analysis } from '../components/Charts/Analysis';
@@ -23,7 +23,8 @@ import { useMe } from '../store/records';
 export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
   const t = useText(chartScreenText);
   const wide = useWide();
-  const staff = can(useMe(), 'seeInjuries');
+  const me = useMe();
+  const countsSites = scopesOf(me, 'count').includes('site');
   const facts = useFacts();
   const tools = useTools(facts);
   const { filter, preset } = useChartFilter(route.params, facts.today);
@@ -39,7 +40,7 @@ export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
     <ChartFilters
       filter={filter}
       preset={preset}
-      sites={facts.sites}
+      sites={countsSites ? facts.sites.filter(({ id }) => me.siteIds?.includes(id)) : facts.sites}
       onSite={(siteId) => navigation.setParams({ siteId })}
       onPeriod={(period) =>
         navigation.setParams(
@@ -53,7 +54,9 @@ export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
   const actions = (
     <>
       {wide && filters}
-      {staff && <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />}
+      {can(me, 'export') && (
+        <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
+      )}
     </>
   );
 
@@ -61,9 +64,11 @@ export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
     <ChartContext value={tools}>
       <Screen title={t('title')} actions={actions} pinned={!wide && filters}>
         <OnceSynced>
-          {!staff && <AppText variant="caption">{t('ownRecords')}</AppText>}
+          {!can(me, 'count') && (
+            <AppText variant="caption">{t(countsSites ? 'ownSites' : 'ownRecords')}</AppText>
+          )}
           <Dashboard input={input} />
-          {laterInput && <Analysis input={laterInput} staff={staff} />}
+          {laterInput && <Analysis input={laterInput} showsRates={can(me, 'seeInjuries')} />}
         </OnceSynced>
         {exporting && <ExportSheet filter={filter} onClose={() => setExporting(false)} />}
       </Screen>

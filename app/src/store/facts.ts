@@ -37,7 +37,7 @@ function cacheFor(library: FormLibrary, today: Day): Cache {
 
 function currentFacts(cache: Cache): Facts {
   const [records, me] = [currentRecords(), currentMe()];
-  const inputs = [me.uid, me.role, ...sources.map((entity) => records.list(entity))];
+  const inputs = [me, ...sources.map((entity) => records.list(entity))];
   if (!cache.last?.inputs.every((input, index) => input === inputs[index])) {
     cache.last = { inputs, facts: cache.reader.read(records, me) };
   }

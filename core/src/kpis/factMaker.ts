@@ -17,7 +17,7 @@ import { monthOf } from './period';
 const NONE: readonly never[] = [];
 const distinct = (values: string[]) => (values.length > 0 ? [...new Set(values)] : NONE);
 
-/** Drafts are in no figure, and a reporter's figures leave out what was only shared with them. */
+/** Drafts are in no figure, nor is what was only shared with the viewer. */
 export function countsFor(
   viewer: Viewer,
   incident: Pick<Incident, 'status' | 'reporterUid' | 'siteId'>,

@@ -50,7 +50,7 @@ export const kpis: Capability = {
           tags,
           summary: 'The figures behind Charts',
           description:
-            "`from` and `to` are inclusive dates in the organisation's zone; the default is the last 12 months. Ratios run from 0 to 1 and are null with nothing to divide by. A reporter gets the figures of their own records, without injury rates.",
+            "`from` and `to` are inclusive dates in the organisation's zone; the default is the last 12 months. Ratios run from 0 to 1 and are null with nothing to divide by. A reporter gets the figures of their own records, and a supervisor also those of their sites, both without injury rates.",
           querystring: filterQuerySchema,
         },
       },

@@ -6,26 +6,29 @@ import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
 import type { Site } from '@incident/core/records/site';
 import { can, type Viewer } from '@incident/core/rules/permissions';
+import { isClearedFor, sensitivities } from '@incident/core/rules/sensitivity';
 import { dayIn } from '@incident/core/time/calendar';
 import { chunks } from '../db/chunks';
 import { caseFileParts, readCaseFiles, readFormLibrary, type FullCaseFile } from '../records/caseFiles';
 import { findRecords, listRecords, scanRecords } from '../records/read';
 import type { Services } from '../services';
 
-interface Entry extends Pick<Incident, 'status' | 'reporterUid' | 'sharedWith'> {
+interface Entry extends Pick<Incident, 'status' | 'reporterUid' | 'sharedWith' | 'siteId'> {
   fact: IncidentFact;
-  /** The causes that a reporter may read: those of the analyses, not those in the form. */
+  /** The causes that all who see the incident may read: those of the analyses, not those in the form. */
   analysedCauses: readonly string[];
   /** In the order of `fact.actions`. */
   ownerUids: readonly string[];
 }
 
-/** What a reporter's device would make of it, which has neither the form nor the injured people. */
-function withoutStaffData({ fact, analysedCauses }: Entry): IncidentFact {
+/** What a device makes of it that has neither the form nor the injured people. */
+function openFact({ fact, analysedCauses }: Entry): IncidentFact {
   const { id, day, month, siteId, category, severity, nearMiss, closed, actions } = fact;
   const hidden = { rootCauses: analysedCauses, bodyParts: [], injuries: [] };
   return { id, day, month, siteId, category, severity, nearMiss, closed, actions, ...hidden };
 }
+
+const isClearedForAll = (viewer: Viewer) => sensitivities.every((level) => isClearedFor(viewer, level));
 
 /** One organisation's facts, kept in memory and caught up from the store in slices. */
 export class OrganisationFacts {
@@ -34,7 +37,7 @@ export class OrganisationFacts {
   private hours: Hours[] = [];
   private sites: Site[] = [];
   private maker?: FactMaker;
-  private staffFacts?: Facts;
+  private allFacts?: Facts;
   /** All that the facts depend on besides their own records. When it changes they are made anew. */
   private context = '';
   private read = { epoch: '', seq: 0 };
@@ -49,8 +52,8 @@ export class OrganisationFacts {
   factsFor(viewer: Viewer): Promise<Facts> {
     const facts = this.turn.then(async () => {
       const maker = await this.catchUp();
-      return can(viewer, 'seeInjuries')
-        ? (this.staffFacts ??= this.gather(maker, viewer))
+      return can(viewer, 'count') && isClearedForAll(viewer)
+        ? (this.allFacts ??= this.gather(maker, viewer))
         : this.gather(maker, viewer);
     });
     this.turn = facts.catch(() => {});
@@ -78,7 +81,7 @@ export class OrganisationFacts {
     const today = this.todayIn(library);
     this.sites = await listRecords(db, orgId, 'site');
     this.hours = await listRecords(db, orgId, 'hours');
-    this.staffFacts = undefined;
+    this.allFacts = undefined;
     const seveso = this.sites.flatMap((site) => (site.seveso ? `${site.id} ${site.seveso}` : [])).sort();
     const context = JSON.stringify([head.epoch, today, library.settings, library.versions.length, seveso]);
     if (!this.maker || context !== this.context) {
@@ -130,11 +133,12 @@ export class OrganisationFacts {
   }
 
   private enter(maker: FactMaker, file: FullCaseFile): void {
-    const { id, status, reporterUid, sharedWith } = file.incident;
+    const { id, status, reporterUid, sharedWith, siteId } = file.incident;
     this.entries.set(id, {
       status,
       reporterUid,
       sharedWith,
+      siteId,
       fact: { ...maker.incident(file, file.analyses), sheet: undefined },
       analysedCauses: maker.rootCauses([], file.analyses),
       ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
@@ -142,21 +146,21 @@ export class OrganisationFacts {
   }
 
   private gather({ today, library }: FactMaker, viewer: Viewer): Facts {
-    const staff = can(viewer, 'seeInjuries');
+    const isCleared = isClearedForAll(viewer);
     const incidents: IncidentFact[] = [];
     const actions: ActionFact[] = [];
     for (const entry of this.entries.values()) {
       if (countsFor(viewer, entry)) {
-        incidents.push(staff ? entry.fact : withoutStaffData(entry));
+        incidents.push(isCleared ? entry.fact : openFact(entry));
         actions.push(...entry.fact.actions);
       } else if (entry.ownerUids.includes(viewer.uid)) {
-        const siteId = entry.sharedWith.includes(viewer.uid) ? entry.fact.siteId : undefined;
+        const siteId = can(viewer, 'see', entry) ? entry.siteId : undefined;
         const owned = entry.fact.actions.filter((_, index) => entry.ownerUids[index] === viewer.uid);
         actions.push(...owned.map((action) => ({ ...action, siteId })));
       }
     }
-    const observations = [...this.observations.values()].filter(
-      ({ authorUid }) => staff || authorUid === viewer.uid,
+    const observations = [...this.observations.values()].filter((observation) =>
+      can(viewer, 'count', observation),
     );
     return {
       today,
@@ -165,7 +169,7 @@ export class OrganisationFacts {
       actions,
       observations,
       sites: this.sites,
-      hours: staff ? this.hours : [],
+      hours: isCleared ? this.hours : [],
     };
   }
 }

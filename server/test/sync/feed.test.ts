@@ -33,7 +33,7 @@ async function expectedView({ orgId, uid }: TestMember) {
   return view;
 }
 
-test.each(Array.from({ length: Number(process.env.FEED_SEEDS ?? 8) }, (_, index) => index + 1))(
+test.each(Array.from({ length: 8 }, (_, index) => index + 1))(
   'a copy ends equal to the policy, whatever happens between pages (seed %i)',
   async (seed) => {
     const random = randomLcg(seed);

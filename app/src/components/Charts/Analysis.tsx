@@ -33,10 +33,10 @@ const wideColumns = [
   ['rootCauses', 'answers', 'observations', 'audit'],
 ] as const;
 
-type Props = { input: CardInput; staff: boolean };
+type Props = { input: CardInput; showsRates: boolean };
 
 /** The cards below the main charts. One without data is left out. */
-export const Analysis = memo(function Analysis({ input, staff }: Props) {
+export const Analysis = memo(function Analysis({ input, showsRates }: Props) {
   const t = useText(chartScreenText);
   const navigation = useNavigation();
   const wide = useWide();
@@ -58,7 +58,7 @@ export const Analysis = memo(function Analysis({ input, staff }: Props) {
     />
   );
   const hasRates = facts.hours.length > 0 || Object.values(figures.rates.cases).some(Boolean);
-  const rates = staff && (hasRates || facts.incidents.length > 0) && (
+  const rates = showsRates && (hasRates || facts.incidents.length > 0) && (
     <ChartCard
       key="rates"
       card={
@@ -87,7 +87,7 @@ export const Analysis = memo(function Analysis({ input, staff }: Props) {
     // Wide windows have room for this tile at the top.
     tile: !wide && facts.hours.length > 0 && <KpiTile key="tile" tile={injuryFrequencyTile(input)} />,
     rates,
-    audit: staff && show(auditCard(input)),
+    audit: showsRates && show(auditCard(input)),
   };
   if (!wide) return <Stack>{Object.values(cards)}</Stack>;
 

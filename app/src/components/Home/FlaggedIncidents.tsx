@@ -13,9 +13,9 @@ const MOST_SHOWN = 3;
 export function FlaggedIncidents() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  const staff = can(useMe(), 'seeInjuries');
-  const flagged = useAllWithFormStatus(staff ? 'flagged' : undefined);
-  if (!staff) return null;
+  const seesFlags = can(useMe(), 'seeInjuries');
+  const flagged = useAllWithFormStatus(seesFlags ? 'flagged' : undefined);
+  if (!seesFlags) return null;
   return (
     <>
       {flagged.slice(0, MOST_SHOWN).map((incident) => (

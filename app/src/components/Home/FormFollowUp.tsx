@@ -11,10 +11,10 @@ import { ListRow } from '../ListRow';
 export function FormFollowUp() {
   const t = useText(formStatusText);
   const navigation = useNavigation();
-  const staff = can(useMe(), 'investigate');
+  const investigates = can(useMe(), 'investigate');
   const incidents = useRecords('incident');
-  const due = useAllWithFormStatus(staff ? 'reviewDue' : undefined).length;
-  if (!staff || !incidents.length) return null;
+  const due = useAllWithFormStatus(investigates ? 'reviewDue' : undefined).length;
+  if (!investigates || !incidents.length) return null;
   return (
     <Card gap="none">
       {due > 0 && (

@@ -1,0 +1,58 @@
+// The store was written by release 0.1.0. Each member's device had pulled everything; then the admin unshared
+// "Unshared", deleted "Deleted" and took "Reassigned" from its owner, and none of the devices had heard.
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { moveToPostgres } from '../../src/operations/move';
+import { packagePath } from '../../src/packagePath';
+import { emptyStore, serve, settingsOf } from '../operations/support';
+import { TestMember } from '../support/client';
+import { Replica } from '../support/replica';
+
+const fileOf = (name) => packagePath(`server/test/releases/0.1.0/${name}`);
+const { writtenAt, siteId, members } = JSON.parse(readFileSync(fileOf('access.json'), 'utf8'));
+
+async function upgrade() {
+  const env = await emptyStore();
+  execFileSync('tar', ['-xzf', fileOf('access.tar.gz'), '-C', env.DATA_DIR]);
+  if (env.DATABASE_URL) await moveToPostgres(settingsOf(env));
+  const clockAhead = writtenAt - Date.now();
+  const { url } = await serve(env, () => Date.now() + clockAhead);
+  return (name) => new TestMember(url, members[name].signedIn);
+}
+
+async function held(device: Replica) {
+  await device.catchUp();
+  const names = [...device.records.values()].map(
+    (one) => one.title ?? one.personName ?? one.note?.field ?? one.text,
+  );
+  return names.filter(Boolean).sort();
+}
+
+const onFall = ['Fall', 'On fall', 'Owned', 'Reassigned', 'title'];
+const restricted = ['Test victim', 'diedOn', 'standardFields.directCause'];
+
+test.each([
+  ['reporter', [...onFall, 'Draft', 'Loose board']],
+  ['owner', ['Owned']],
+  ['guest', ['Shared', 'On shared']],
+  [
+    'admin',
+    [...onFall, ...restricted, 'Draft', 'Loose board', 'Shared', 'On shared', 'Unshared', 'On unshared'],
+  ],
+])('after the upgrade the %s holds what they should, on an old device and a new one', async (name, names) => {
+  const member = (await upgrade())(name);
+  const old = new Replica(member);
+  old.cursor = members[name].cursor;
+  for (const [key, record] of members[name].records) old.records.set(key, record);
+  expect((await member.pull(old.cursor)).reset).toBe(false);
+  expect(await held(old)).toEqual(names.sort());
+  expect(await held(new Replica(member))).toEqual(names.sort());
+});
+
+test('a supervisor gets what was reported at their site before the upgrade', async () => {
+  const member = await upgrade();
+  const owner = member('owner');
+  await member('admin').ok('PATCH', `/members/${owner.uid}`, { role: 'supervisor', siteIds: [siteId] });
+  expect(await held(new Replica(owner))).toEqual([...onFall, 'Loose board'].sort());
+});
