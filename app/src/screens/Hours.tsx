@@ -1,5 +1,7 @@
+import { addMonths, monthOf } from '@incident/core/kpis/period';
 import { useState } from 'react';
 import { AppText } from '../components/AppText';
+import { cellAt, HOURS } from '../components/Hours/cells';
 import { HoursGrid } from '../components/Hours/HoursGrid';
 import { RoundButton } from '../components/RoundButton';
 import { Row } from '../components/Row';
@@ -9,6 +11,7 @@ import { useToday } from '../hooks/useDates';
 import { hoursText } from '../i18n/charts';
 import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';
+import { typedIn } from '../store/typing';
 
 const ORGANISATION = 'organisation';
 
@@ -16,9 +19,12 @@ export function Hours() {
   const t = useText(hoursText);
   const today = useToday();
   const thisYear = Number(today.slice(0, 4));
-  // In January the month to fill in is last year's December.
-  const [year, setYear] = useState(today.slice(5, 7) === '01' ? thisYear - 1 : thisYear);
-  const [scope, setScope] = useState(ORGANISATION);
+  // It opens where hours were left unsaved, or else on last month: in January that is last year's December.
+  const [first] = useState(
+    () => typedIn(HOURS).map(cellAt)[0] ?? { month: addMonths(monthOf(today), -1), siteId: undefined },
+  );
+  const [year, setYear] = useState(Number(first.month.slice(0, 4)));
+  const [scope, setScope] = useState(first.siteId ?? ORGANISATION);
   const sites = useRecords('site')
     .map(({ id, name }) => ({ value: id, label: name }))
     .sort((a, b) => a.label.localeCompare(b.label));

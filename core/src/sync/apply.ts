@@ -158,7 +158,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   const edits = readEdit(kind, change, actor);
   requireAccessToFields(entity, edits, context);
   kind.prepare?.(edits.values, before, change, context);
-  passOverLostValues(edits.values);
+  passOverLostValues(edits.values, change, context);
   const verdict = settleStep(change, before, edits.values, at, context);
 
   const writes: Write[] = [];

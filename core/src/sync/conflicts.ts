@@ -34,11 +34,11 @@ export function withStamps(
   stamps: Stamps | undefined,
   fields: readonly string[],
   stamp: Stamp,
-  write?: Write,
+  write: Write,
 ): Stamps {
   const next = { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
   if (!fields.includes('status')) return next;
-  for (const key of write && goesBack(write) ? ['status', REOPENED] : ['status']) {
+  for (const key of goesBack(write) ? ['status', REOPENED] : ['status']) {
     const last = lastByOthers(stamps?.[key], stamp.deviceId);
     next[key] = last
       ? { ...stamp, rival: { version: last.version, deviceId: last.deviceId, at: last.at } }

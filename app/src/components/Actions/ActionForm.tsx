@@ -1,6 +1,8 @@
 import type { Action } from '@incident/core/records/action';
 import type { Incident } from '@incident/core/records/incident';
 import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
+import { yearFrom } from '@incident/core/time/typed';
+import { useToday } from '../../hooks/useDates';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -15,6 +17,7 @@ import { confirm } from '../confirm';
 import { DateField } from '../DateField';
 import { DeleteButton } from '../DeleteButton';
 import { Field } from '../Field';
+import { Notice } from '../Notice';
 import { RestoredNotice } from '../RestoredNotice';
 import { SaveBar } from '../SaveBar';
 import { Screen } from '../Screen';
@@ -30,10 +33,12 @@ export function ActionForm({ incident, action }: Props) {
   const t = useText(actionText);
   const field = useText(fieldText);
   const format = useFormat();
+  const today = useToday();
   const goBack = useGoBack();
   const form = useRecordForm('action', action, { incidentId: incident.id, priority: 'medium' });
   const { values, set, errorFor } = form;
   const owners = useMemberOptions(values.ownerUid);
+  const reopens = !action && incident.status === 'closed';
 
   async function submit() {
     const question = {
@@ -41,7 +46,7 @@ export function ActionForm({ incident, action }: Props) {
       text: t('addToClosedHint'),
       confirmLabel: t('addToClosed'),
     };
-    if (!action && incident.status === 'closed' && !(await confirm(question))) return;
+    if (reopens && !(await confirm(question))) return;
     await form.submit(goBack);
   }
 
@@ -53,6 +58,7 @@ export function ActionForm({ incident, action }: Props) {
     >
       <RestoredNotice form={form} />
       {action && <ClosedNotice incidentId={incident.id} />}
+      {reopens && <Notice tone="warning" icon="lock-closed-outline" text={t('addToClosedHint')} />}
       {action && <ProgressCard action={action} />}
       <Card gap="lg">
         <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
@@ -66,6 +72,8 @@ export function ActionForm({ incident, action }: Props) {
         />
         <DateField
           label={field('dueDate')}
+          name={form.nameOf('dueDate')}
+          likely={yearFrom(today)}
           value={values.dueDate}
           error={errorFor('dueDate')}
           onChange={(dueDate) => set({ dueDate })}

@@ -12,12 +12,12 @@ import { AppText } from '../AppText';
 import { Stack } from '../Stack';
 
 /** What the product itself noted in the thread, worded for this reader. */
-export function ThreadNote({ note, at, by }: { note: Note; at: string; by?: string }) {
+export function ThreadNote({ note, at, by }: { note: Note; at: string; by: string }) {
   const t = useText(messageText);
   const words = useFieldWords();
   const dates = useDates();
   // The server cannot vouch for a number that it lost, so that note names its source.
-  const source = useText(noteText)('source', { name: useMemberName(by ?? '') });
+  const source = useText(noteText)('source', { name: useMemberName(by) });
   const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
 
   function wording(): string {
