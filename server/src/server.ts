@@ -3,6 +3,7 @@ import { watchClock } from './clock/storedClock';
 import type { TimeSource } from './clock/timeSource';
 import type { Api } from './http/api';
 import { buildApi } from './http/buildApi';
+import { watchStore } from './integrity/watch';
 import { explainAs, OperatorError } from './operatorError';
 import { openServices, urlOf, type Services } from './services';
 import type { Settings } from './settings';
@@ -42,7 +43,8 @@ export async function startServer(
   time?: TimeSource | (() => number),
 ): Promise<RunningServer> {
   const services = await openServices(settings, time);
-  const stopWatchingClock = await watchClock(services);
+  const watches = [await watchClock(services), await watchStore(services)];
+  const stopWatching = () => Promise.all(watches.map((stop) => stop()));
   try {
     const api = await buildApi(services);
     await listen(api, settings);
@@ -51,12 +53,12 @@ export async function startServer(
     const close = async () => {
       // Long polls answer first, or closing would wait for them.
       services.commits.close();
-      await Promise.all([services.jobs.stop(), closeHttp(api), stopWatchingClock()]);
+      await Promise.all([services.jobs.stop(), closeHttp(api), stopWatching()]);
       await services.close();
     };
     return { url: urlOf(settings.HOST, services.port), api, services, close };
   } catch (error) {
-    await stopWatchingClock();
+    await stopWatching();
     await services.close();
     throw error;
   }

@@ -11,6 +11,7 @@ import { openFiles } from './files/openFiles';
 import { Damage, isCorruption } from './integrity/damage';
 import { JobRunner } from './jobs/runner';
 import { createLog } from './log';
+import { LostFiles } from './media/lostFiles';
 import { reasonOf } from './operatorError';
 import { CommitWatcher } from './records/commitWatcher';
 import { Writer } from './records/writer';
@@ -29,6 +30,7 @@ export interface Services {
   /** A random key made with the store, for signing what the server hands out. */
   secret: string;
   damage: Damage;
+  lostFiles: LostFiles;
   /** For deadlines and for deleting by age, which must bear a jump of the clock. */
   clock: Clock;
   /** What the clock says, in milliseconds. */
@@ -54,7 +56,8 @@ export async function openServices(
   const files = await openFiles(settings);
   const damage = new Damage(log);
   const db = await openDatabase(settings, migrations, log, {
-    onError: (error) => isCorruption(error) && damage.report(reasonOf(error), 'database'),
+    onError: (error) =>
+      isCorruption(error) && damage.report(`The database is damaged: ${reasonOf(error)}`, 'database'),
   });
   const clock = await openClock(db, typeof time === 'function' ? playedTime(time) : time, log);
   const host = ['0.0.0.0', '::'].includes(settings.HOST) ? 'localhost' : settings.HOST;
@@ -77,10 +80,11 @@ export async function openServices(
       await services.jobs.stop();
       await db.destroy();
     },
-  } satisfies Omit<Services, 'writer' | 'jobs'>;
+  } satisfies Omit<Services, 'writer' | 'jobs' | 'lostFiles'>;
 
-  // These two hand the whole of it on to subscribers and jobs.
+  // These need the whole of it.
   const services = base as unknown as Services;
+  services.lostFiles = new LostFiles(services);
   services.writer = new Writer(
     services,
     capabilities.flatMap((one) => one.subscribers ?? []),

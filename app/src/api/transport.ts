@@ -1,5 +1,6 @@
 import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
+import { openFolder } from '../device/files';
 import { uploadFile } from '../device/upload';
 import { authorization, errorBodyOf, isWebPage, type Credentials } from './http';
 
@@ -34,7 +35,11 @@ export function createTransport(credentials: Credentials, scope: string): Transp
   return {
     get: (url, progress) => send({ url }, progress),
     post: (url, data, progress) => send({ method: 'POST', url, data, ...asJson }, progress),
-    upload: (file, progress) => uploadFile({ credentials, scope, file, progress, send }),
+    async upload(file, progress) {
+      // The server may ask back a file that this device only downloaded.
+      const folder = (await openFolder(scope, 'own').has(file.id)) ? 'own' : 'cache';
+      return uploadFile({ credentials, scope, folder, file, progress, send });
+    },
   };
 }
 

@@ -21,6 +21,11 @@ export const fileProblems = {
     en: 'This file is larger than {{max}} MB.',
     nl: 'Dit bestand is groter dan {{max}} MB.',
   },
+  file_missing: {
+    status: 404,
+    en: 'The server has lost this file. It returns when a device that still has it connects.',
+    nl: 'De server is dit bestand kwijt. Het komt terug zodra een apparaat dat het nog heeft verbinding maakt.',
+  },
   file_id_taken: {
     status: 409,
     en: 'Another file was already stored under this id.',

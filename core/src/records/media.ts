@@ -4,3 +4,5 @@ export interface UploadReply {
   bytes: number;
   sha256: string;
 }
+
+export const mediaLimits = { offeredAtOnce: 500 } as const;

@@ -37,7 +37,10 @@ export async function readStoreInfo(db: Db, name: Tables['store_info']['name']):
   return row.value;
 }
 
-async function refuseNewerStore(db: Db, known: Migrations) {
+const withStoreInfo = (migrations: Migrations): Migrations => ({ '000-store': storeInfo, ...migrations });
+
+export async function refuseNewerStore(db: Db, migrations: Migrations) {
+  const known = withStoreInfo(migrations);
   const store = db.withTables<{ kysely_migration: { name: string } }>();
   const tables = await db.introspection.getTables();
   if (!tables.some((table) => table.name === 'store_info')) return;
@@ -56,24 +59,32 @@ export interface OpenOptions {
   onError?(error: unknown): unknown;
 }
 
-/** Connects to PostgreSQL or the embedded store and brings it up to date. */
-export async function openDatabase(
+/** To PostgreSQL or the embedded store, as it is. */
+export async function connect(
   settings: Settings,
-  migrations: Migrations,
   log: Logger,
-  { holdsLock = false, onError }: OpenOptions = {},
+  { holdsLock, onError }: OpenOptions = {},
 ): Promise<Db> {
   const dialect = settings.DATABASE_URL
     ? (await import('./postgres')).postgresDialect(settings.DATABASE_URL, log)
     : (await import('./sqlite')).sqliteDialect(settings.DATA_DIR, holdsLock);
-  const db = new Kysely<Tables>({
+  return new Kysely<Tables>({
     dialect,
     log: (event) => void (event.level === 'error' && onError?.(event.error)),
   });
-  const known = { '000-store': storeInfo, ...migrations };
+}
+
+/** Connects, and brings the store up to date. */
+export async function openDatabase(
+  settings: Settings,
+  migrations: Migrations,
+  log: Logger,
+  options?: OpenOptions,
+): Promise<Db> {
+  const db = await connect(settings, log, options);
   try {
-    await refuseNewerStore(db, known);
-    const provider = { getMigrations: async () => known };
+    await refuseNewerStore(db, migrations);
+    const provider = { getMigrations: async () => withStoreInfo(migrations) };
     const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
     if (error) throw error;
     return db;

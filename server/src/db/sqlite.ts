@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { lockFolder } from './folderLock';
+import { refuseLostDatabase } from './lostStore';
 
 export const sqliteFile = (dataDir: string) => path.join(dataDir, 'incidents.db');
 
@@ -47,7 +48,8 @@ function configure(database: Database.Database) {
   database.pragma('wal_autocheckpoint = 8192');
 }
 
-function open(dataDir: string, holdsLock: boolean): SqliteDatabase {
+async function open(dataDir: string, holdsLock: boolean): Promise<SqliteDatabase> {
+  await refuseLostDatabase(sqliteFile(dataDir), dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const unlock = holdsLock ? undefined : lockFolder(dataDir, 'shared');
   const database = new Database(sqliteFile(dataDir), { timeout: busyMilliseconds });
@@ -98,7 +100,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(dataDir: string, holdsLock = false): Dialect {
-  const config = { database: async () => open(dataDir, holdsLock) };
+  const config = { database: () => open(dataDir, holdsLock) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new TransactionalAdapter(),

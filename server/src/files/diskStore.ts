@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore } from './fileStore';
 
@@ -12,6 +12,10 @@ export async function flushFolder(folder: string) {
   } finally {
     await handle.close();
   }
+}
+
+function unlessAbsent(error: unknown): undefined {
+  if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
 }
 
 export const mediaFolder = (dataDir: string) => path.join(dataDir, 'media');
@@ -38,13 +42,15 @@ export function diskStore(dataDir: string): FileStore {
       await flushFolder(folder);
     },
 
-    async open(key) {
-      try {
-        return (await open(fileOf(key))).createReadStream();
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-        throw error;
+    open: (key) => open(fileOf(key)).then((file) => file.createReadStream(), unlessAbsent),
+
+    async sizes() {
+      const sizes = new Map<string, number>();
+      for (const name of (await readdir(root, { recursive: true }).catch(unlessAbsent)) ?? []) {
+        const found = await stat(path.join(root, name)).catch(unlessAbsent);
+        if (found?.isFile()) sizes.set(path.basename(name), found.size);
       }
+      return sizes;
     },
 
     remove: (key) => rm(fileOf(key), { force: true }),

@@ -6,6 +6,8 @@ export interface FileStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
   /** Undefined when there is no such file. */
   open(key: string): Promise<Readable | undefined>;
+  /** The size of every file, by its key. */
+  sizes(): Promise<Map<string, number>>;
   /** Removing a file that is not there is no error. */
   remove(key: string): Promise<void>;
 }

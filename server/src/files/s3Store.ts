@@ -4,6 +4,7 @@ import {
   GetObjectCommand,
   ListObjectsV2Command,
   NoSuchKey,
+  paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
@@ -46,6 +47,14 @@ export async function openS3Store(settings: S3Settings): Promise<FileStore> {
         if (error instanceof NoSuchKey) return undefined;
         throw error;
       }
+    },
+
+    async sizes() {
+      const sizes = new Map<string, number>();
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix })) {
+        for (const { Key = '', Size = 0 } of Contents) sizes.set(Key.slice(Prefix.length), Size);
+      }
+      return sizes;
     },
 
     async remove(key) {

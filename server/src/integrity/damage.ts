@@ -20,9 +20,10 @@ export class Damage {
     return [...this.found.values()].includes(kind);
   }
 
-  /** For when a check of the whole store has found none of this kind. */
-  clear(kind: DamageKind) {
+  /** Takes over what a check of the whole store found of this kind, which forgets what has been mended. */
+  replace(kind: DamageKind, descriptions: readonly string[]) {
     for (const [description, its] of this.found) if (its === kind) this.found.delete(description);
+    for (const description of descriptions) this.report(description, kind);
   }
 }
 

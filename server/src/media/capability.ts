@@ -1,5 +1,6 @@
 import { attachmentLimits } from '@incident/core/records/attachments';
 import { entities } from '@incident/core/records/kinds';
+import { mediaLimits } from '@incident/core/records/media';
 import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/values';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
@@ -9,6 +10,8 @@ import { claimListedFiles } from './claims';
 import { openMedia, storeUpload, takesAttachments } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
 import { mediaMigrations } from './tables';
+import { wantedAmong } from './wanted';
+import { withdrawalRoute } from './withdraw';
 
 const tags = ['Files'];
 const uploadFields = z.object({ id, entity: z.enum(entities), recordId: id });
@@ -21,6 +24,7 @@ export const media: Capability = {
 
   routes(api, services) {
     const config = { access: 'member' } as const;
+    withdrawalRoute(api, services);
 
     api.post(
       '/media',
@@ -47,16 +51,30 @@ export const media: Capability = {
       },
     );
 
+    api.post(
+      '/media/wanted',
+      {
+        config,
+        schema: {
+          tags,
+          summary: 'Ask which of these files the server has lost',
+          description: 'Gives `{files: [{id, entity, recordId}]}`. Upload those again.',
+          body: z.object({ ids: z.array(id).max(mediaLimits.offeredAtOnce) }),
+        },
+      },
+      async ({ actor, body }) => ({ files: await wantedAmong(services.db, actor, body.ids) }),
+    );
+
     api.get(
       '/media/:id',
       { config, compress: false, schema: { tags, summary: 'Download a file', params: z.object({ id }) } },
       async ({ actor, params }, reply) => {
-        const { stream, contentType, downloadAs } = await openMedia(services, actor, params.id);
+        const { bytes, contentType, downloadAs } = await openMedia(services, actor, params.id);
         if (downloadAs) {
           const fallback = downloadAs.replace(/[^ -~]/g, '_');
           reply.header('content-disposition', contentDisposition(downloadAs, { fallback }));
         }
-        return reply.type(contentType).send(stream);
+        return reply.type(contentType).send(bytes);
       },
     );
   },

@@ -55,6 +55,25 @@ export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
   }
 }
 
+/** A decoder forgives the loss of these last bytes. */
+const endings: Record<string, string> = { jpeg: 'ffd9', png: '49454e44ae426082' };
+
+/** For an image that this server wrote, and so one in which even a warning means damage. */
+export async function isWholeImage(bytes: Buffer): Promise<boolean> {
+  const { default: sharp } = await import('sharp');
+  try {
+    const image = sharp(bytes, { limitInputPixels: maxInputPixels, failOn: 'warning' });
+    const { format } = await image.metadata();
+    await image.stats();
+    return bytes
+      .subarray(-8)
+      .toString('hex')
+      .endsWith(endings[format] ?? '');
+  } catch {
+    return false;
+  }
+}
+
 /** At full size, since a diagram needs its detail. A photo of one still tells where it was taken. */
 async function withoutMetadata(bytes: Buffer): Promise<Buffer> {
   try {

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@incident/core/problems';
 import type { BaseRecord } from '@incident/core/records/kind';
 import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
@@ -15,6 +14,7 @@ import type { Services } from '../services';
 import { findClaim } from './claims';
 import { prepareAttachment, preparePhoto } from './inspect';
 import { removeFileJob } from './removal';
+import { fingerprintOf } from './storedFile';
 import type { MediaRow } from './tables';
 
 export interface Upload {
@@ -33,26 +33,29 @@ function displayName(record: BaseRecord, id: string, uploadedAs: string): string
   return (attachmentPath === mediaPathOf(id) && (attachmentName as string | undefined)) || uploadedAs || id;
 }
 
-const findMedia = (db: Db, orgId: string, id: string) =>
+export const findMedia = (db: Db, orgId: string, id: string) =>
   db.selectFrom('media').selectAll().where('id', '=', id).where('org_id', '=', orgId).executeTakeFirst();
 
 /** In any status: a coordinator who opens the investigation quickly must not cost the report its photos. */
-const mayAddFiles = (actor: Actor, record: BaseRecord) => can(actor, 'edit', record as Subject);
+export const mayAddFiles = (actor: Actor, entity: Entity, record: BaseRecord) =>
+  entity === 'message' ? (record as Subject).authorUid === actor.uid : can(actor, 'edit', record as Subject);
 
-/** Throws unless the upload may be stored. Gives its record, or nothing if it is stored already. */
+/** Throws unless the upload may be stored. Gives its record, and the file's row if it was stored before. */
 async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha256: string) {
   if (!kindOf(entity).files) throw new Refusal('invalid', { field: 'entity' });
   if (await isDeleted(db, actor.orgId, entity, recordId)) throw new Refusal('deleted');
   const record = await requireVisible(db, actor, entity, recordId);
-  allowIf(mayAddFiles(actor, record));
 
   const stored = await findMedia(db, actor.orgId, id);
   const owner = stored ?? (await findClaim(db, actor.orgId, id));
   const isAnothers = owner && (owner.entity !== entity || owner.record_id !== recordId);
-  if (isAnothers || (stored && stored.sha256 !== sha256)) throw new Refusal('file_id_taken', { field: 'id' });
-  if (stored) return undefined;
+  // Whoever sees the record may bring its file back, as it was sent or as it was served: the hash vouches for it.
+  if (stored && !isAnothers && [stored.sha256, stored.stored_sha256].includes(sha256))
+    return { record, stored };
+  allowIf(mayAddFiles(actor, entity, record));
+  if (isAnothers || stored) throw new Refusal('file_id_taken', { field: 'id' });
   const listed = filesOf(entity, record);
-  if (listed.includes(mediaPathOf(id))) return record;
+  if (listed.includes(mediaPathOf(id))) return { record };
   const others = await db
     .selectFrom('media')
     .select('id')
@@ -62,27 +65,53 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
   if (new Set([...listed, ...others.map((other) => mediaPathOf(other.id))]).size >= photoLimits.count) {
     throw new Refusal('too_many_photos', { field: 'file', params: { max: photoLimits.count } });
   }
-  return record;
+  return { record };
+}
+
+const prepare = ({ id, entity, name, bytes }: Upload, record: BaseRecord) =>
+  takesAttachments(entity) ? prepareAttachment(bytes, displayName(record, id, name)) : preparePhoto(bytes);
+
+/** Stores the bytes, and then has `writeRow` claim them under the organisation's lock. It gives whether it did. */
+async function putFile(
+  { db, files, writer, now }: Services,
+  file: { orgId: string; id: string; key: string },
+  bytes: Buffer,
+  writeRow: (db: Db) => Promise<boolean>,
+) {
+  // If the process dies, or the record is deleted, before the row is stored, this job clears the file away.
+  const jobId = `unclaimed ${file.key}`;
+  await enqueue(db, removeFileJob, file, { id: jobId, runAt: now() + HOUR });
+  await files.put(file.key, bytes);
+  await writer.transact(file.orgId, async (write) => {
+    if (await writeRow(write.db)) await write.db.deleteFrom('jobs').where('id', '=', jobId).execute();
+  });
+}
+
+async function storeAgain(services: Services, { id, org_id, file_key }: MediaRow, bytes: Buffer) {
+  await putFile(services, { orgId: org_id, id, key: file_key }, bytes, async (db) => {
+    const { numUpdatedRows } = await db
+      .updateTable('media')
+      .set({ ...fingerprintOf(bytes), lost_at: null })
+      .where('id', '=', id)
+      .where('org_id', '=', org_id)
+      .where('file_key', '=', file_key)
+      .executeTakeFirstOrThrow();
+    return numUpdatedRows > 0n;
+  });
+  await services.lostFiles.refresh();
 }
 
 /** Resolves once the file and its row are both on disk. */
 export async function storeUpload(services: Services, actor: Actor, upload: Upload): Promise<UploadReply> {
-  const { db, files, writer } = services;
   const { id, entity, recordId, name } = upload;
   const received = { bytes: upload.bytes.length, sha256: hash('sha256', upload.bytes) };
 
-  const record = await admit(db, actor, upload, received.sha256);
-  if (record) {
-    const { bytes, contentType } = takesAttachments(entity)
-      ? await prepareAttachment(upload.bytes, displayName(record, id, name))
-      : await preparePhoto(upload.bytes);
+  const { record, stored } = await admit(services.db, actor, upload, received.sha256);
+  if (!stored) {
+    const { bytes, contentType } = await prepare(upload, record);
     const file = { orgId: actor.orgId, id, key: hash('sha256', `${actor.orgId} ${id} ${received.sha256}`) };
-    // If the process dies, or the record is deleted, before the row is stored, this job clears the file away.
-    const jobId = `unclaimed ${file.key}`;
-    await enqueue(db, removeFileJob, file, { id: jobId, runAt: services.now() + HOUR });
-    await files.put(file.key, bytes);
-    await writer.transact(actor.orgId, async (write) => {
-      if (!(await admit(write.db, actor, upload, received.sha256))) return;
+    await putFile(services, file, bytes, async (db) => {
+      if ((await admit(db, actor, upload, received.sha256)).stored) return false;
       const row: MediaRow = {
         id,
         org_id: actor.orgId,
@@ -92,33 +121,37 @@ export async function storeUpload(services: Services, actor: Actor, upload: Uplo
         content_type: contentType,
         name,
         ...received,
+        ...fingerprintOf(bytes),
+        lost_at: null,
       };
-      await write.db.insertInto('media').values(row).execute();
-      await write.db.deleteFrom('jobs').where('id', '=', jobId).execute();
+      await db.insertInto('media').values(row).execute();
+      return true;
     });
+  } else if (!(await services.lostFiles.read(stored))) {
+    const isAsServed = received.sha256 === stored.stored_sha256;
+    await storeAgain(services, stored, isAsServed ? upload.bytes : (await prepare(upload, record)).bytes);
   }
   return { path: mediaPathOf(id), ...received };
 }
 
 /** A file follows the record that it was uploaded for, whichever other records list its path. */
-export async function openMedia({ db, files }: Services, actor: Actor, id: string) {
+export async function openMedia({ db, lostFiles }: Services, actor: Actor, id: string) {
   const row = await findMedia(db, actor.orgId, id);
   if (!row) throw new Refusal('not_found');
   const record = await requireVisible(db, actor, row.entity, row.record_id);
-  const stream = await files.open(row.file_key);
-  if (!stream) throw new Refusal('not_found');
+  const bytes = await lostFiles.read(row);
+  if (!bytes) throw new Refusal('file_missing');
   const downloadAs = takesAttachments(row.entity) ? displayName(record, id, row.name) : undefined;
-  return { stream, contentType: row.content_type, downloadAs };
+  return { bytes, contentType: row.content_type, downloadAs };
 }
 
-/** The bytes at a path; undefined while the file is on its way, or if it belongs to none of these records. */
+/** The bytes at a path; undefined while the file is on its way or lost, or if it belongs to none of these records. */
 export async function readMedia(
-  { db, files }: Services,
+  { db, lostFiles }: Services,
   orgId: string,
   recordIds: readonly string[],
   path: string,
 ) {
   const row = await findMedia(db, orgId, mediaIdOf(path));
-  const stream = row && recordIds.includes(row.record_id) ? await files.open(row.file_key) : undefined;
-  return stream && buffer(stream);
+  return row && recordIds.includes(row.record_id) ? lostFiles.read(row) : undefined;
 }

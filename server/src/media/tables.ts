@@ -1,4 +1,5 @@
 import type { Entity } from '@incident/core/records/kinds';
+import { sql } from 'kysely';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';
 
@@ -13,6 +14,11 @@ export interface MediaRow {
   name: string;
   bytes: number;
   sha256: string;
+  /** Of the stored file. Null for one that 0.1.0 stored, until it is first read. */
+  stored_bytes: number | null;
+  stored_sha256: string | null;
+  /** When the file was found missing or damaged, until it is back. */
+  lost_at: number | null;
 }
 
 /** The record that first listed a path, and so the only one that its file can be uploaded for. */
@@ -53,6 +59,19 @@ export const mediaMigrations: Migrations = {
         .addColumn('entity', 'text', (column) => column.notNull())
         .addColumn('record_id', 'text', (column) => column.notNull())
         .addPrimaryKeyConstraint('media_claims_key', ['id', 'org_id'])
+        .execute();
+    },
+  },
+  '042-media-fingerprints': {
+    async up({ schema }: Db) {
+      await schema.alterTable('media').addColumn('stored_bytes', 'integer').execute();
+      await schema.alterTable('media').addColumn('stored_sha256', 'text').execute();
+      await schema.alterTable('media').addColumn('lost_at', 'bigint').execute();
+      await schema
+        .createIndex('media_lost')
+        .on('media')
+        .columns(['org_id', 'lost_at'])
+        .where(sql.ref('lost_at'), 'is not', null)
         .execute();
     },
   },

@@ -4,12 +4,17 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { lockFolder } from '../db/folderLock';
 import { sqliteFile } from '../db/sqlite';
+import type { Db } from '../db/tables';
 import { flushFolder } from '../files/diskStore';
 import { openFiles } from '../files/openFiles';
+import { isCorruption } from '../integrity/damage';
+import { allMedia, noteFinding } from '../media/lostFiles';
+import { describeFile, examineFile } from '../media/storedFile';
 import { explainAs, OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
-import { writeArchive } from './archive';
-import { readFile, refusePostgres, requireEmbeddedStore, type FileCount } from './embedded';
+import { writeArchive, type AddEntry } from './archive';
+import { checkDatabase, isStillListed, notesLosses, withStoreAsItIs } from './check';
+import { refusePostgres, requireEmbeddedStore, type Outcome } from './embedded';
 
 export const backupLayout = {
   format: 1,
@@ -20,47 +25,67 @@ export const backupLayout = {
   database: 'incidents.db',
 } as const;
 
-/** It takes the store as it is, without migrating it, so that a new release can back up before it first starts. */
-async function writeBackup(settings: Settings, archive: string, snapshotFile: string): Promise<FileCount> {
-  const { format, product, label, mediaPrefix, database } = backupLayout;
-  const files = await openFiles(settings);
-  const count = { files: 0, missing: 0 };
-  const live = new Database(sqliteFile(settings.DATA_DIR), { fileMustExist: true });
-  let snapshot: Database.Database | undefined;
+/** One read transaction: a consistent copy that holds up no writer, and has no free pages with old text. */
+function takeSnapshot({ DATA_DIR }: Settings, folder: string) {
+  const live = new Database(sqliteFile(DATA_DIR), { fileMustExist: true });
   try {
-    // One read transaction: a consistent copy that holds up no writer, and has no free pages with old text.
-    live.prepare('vacuum into ?').run(snapshotFile);
-    const createdAt = new Date().toISOString();
-    const copy = (snapshot = new Database(snapshotFile));
-    const rows = copy.prepare<[], { file_key: string }>('select id, org_id, file_key from media').all();
-    const thatRow = 'from media where id = @id and org_id = @org_id and file_key = @file_key';
-
-    await writeArchive(archive, async (add) => {
-      await add(label, Buffer.from(JSON.stringify({ product, format, createdAt })));
-      for (const row of rows) {
-        const bytes = await readFile(files, row.file_key);
-        if (bytes) {
-          await add(mediaPrefix + row.file_key, bytes);
-          count.files++;
-          continue;
-        }
-        // Deleted since the snapshot, or lost. Without its row, a device that has the file can send it again.
-        copy.prepare(`delete ${thatRow}`).run(row);
-        if (live.prepare(`select 1 ${thatRow}`).get(row)) count.missing++;
-      }
-      await add(database, snapshotFile);
-    });
-    return count;
+    live.prepare('vacuum into ?').run(sqliteFile(folder));
   } finally {
-    snapshot?.close();
     live.close();
   }
 }
 
+/** Adds the sound files. For the others, the snapshot is left so that devices can send them again. */
+async function addFiles(settings: Settings, live: Db, snapshot: Db, add: AddEntry): Promise<Outcome> {
+  const files = await openFiles(settings);
+  const outcome: Outcome = { files: 0, damage: [] };
+  for await (const row of allMedia(snapshot)) {
+    const found = await examineFile(files, row);
+    if (found.bytes) {
+      await add(backupLayout.mediaPrefix + row.file_key, found.bytes);
+      outcome.files++;
+      continue;
+    }
+    const isLost = await isStillListed(live, row);
+    if (isLost) outcome.damage.push(describeFile(row, found.fault));
+    if (isLost && notesLosses(row)) {
+      for (const db of [live, snapshot]) await noteFinding(db, row, found, Date.now());
+    } else {
+      await snapshot.deleteFrom('media').where('id', '=', row.id).where('org_id', '=', row.org_id).execute();
+    }
+  }
+  return outcome;
+}
+
+/** It takes the store as it is, without migrating it, so that a new release can back up before it first starts. */
+async function writeBackup(settings: Settings, archive: string, folder: string): Promise<Outcome> {
+  const { format, product, label, database } = backupLayout;
+  const damage = await checkDatabase(settings);
+  try {
+    takeSnapshot(settings, folder);
+  } catch (error) {
+    throw damage.length > 0 && isCorruption(error) ? new Error(damage[0]) : error;
+  }
+  const createdAt = new Date().toISOString();
+  let files = 0;
+  await writeArchive(archive, async (add) => {
+    await add(label, Buffer.from(JSON.stringify({ product, format, createdAt })));
+    const media = await withStoreAsItIs(settings, (live) =>
+      withStoreAsItIs({ ...settings, DATA_DIR: folder }, (snapshot) =>
+        addFiles(settings, live, snapshot, add),
+      ),
+    );
+    files = media.files;
+    for (const line of media.damage) damage.push(line);
+    await add(database, sqliteFile(folder));
+  });
+  return { files, damage };
+}
+
 /** Safe beside a running server. The file gets its name only once it is whole. */
-export async function backUp(settings: Settings, file: string): Promise<FileCount> {
+export async function backUp(settings: Settings, file: string): Promise<Outcome> {
   refusePostgres(settings, 'use pg_dump, and then copy the media');
-  requireEmbeddedStore(settings);
+  await requireEmbeddedStore(settings);
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`);
   const fail = explainAs(`Could not write the backup ${file}`);
 
@@ -69,10 +94,10 @@ export async function backUp(settings: Settings, file: string): Promise<FileCoun
   try {
     scratch = await mkdtemp(`${file}.unfinished-`);
     const archive = path.join(scratch, 'archive');
-    const count = await writeBackup(settings, archive, path.join(scratch, 'snapshot'));
+    const outcome = await writeBackup(settings, archive, scratch);
     await rename(archive, file);
     await flushFolder(path.dirname(file));
-    return count;
+    return outcome;
   } catch (error) {
     return fail(error);
   } finally {

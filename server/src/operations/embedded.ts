@@ -1,16 +1,19 @@
 import { existsSync } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
+import { refuseLostDatabase } from '../db/lostStore';
 import { openDatabase } from '../db/open';
 import { sqliteFile } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import type { FileStore } from '../files/fileStore';
 import { createLog } from '../log';
+import { allMedia } from '../media/lostFiles';
+import { describeFile, examineFile } from '../media/storedFile';
 import { OperatorError } from '../operatorError';
 import { migrations } from '../services';
 import type { Settings } from '../settings';
 
 /** Opening would make an empty store, and a mistyped folder would pass for an empty backup. */
-export function requireEmbeddedStore({ DATA_DIR }: Settings) {
+export async function requireEmbeddedStore({ DATA_DIR }: Settings) {
+  await refuseLostDatabase(sqliteFile(DATA_DIR), DATA_DIR);
   if (!existsSync(sqliteFile(DATA_DIR))) {
     throw new OperatorError(`There is no store in ${DATA_DIR}. Set DATA_DIR as the server has it.`);
   }
@@ -34,32 +37,27 @@ export async function withDatabase<Value>(
   }
 }
 
-export async function fileKeys(db: Db): Promise<string[]> {
-  const rows = await db.selectFrom('media').select('file_key').execute();
-  return rows.map((row) => row.file_key);
-}
-
-export async function readFile(files: FileStore, key: string): Promise<Buffer | undefined> {
-  const stream = await files.open(key);
-  return stream && buffer(stream);
-}
-
-export interface FileCount {
+export interface Outcome {
+  /** The files that were copied. */
   files: number;
-  /** Files that the database names and that were not there. */
-  missing: number;
+  /** What was found missing or damaged, a line for each. */
+  damage: string[];
 }
 
-export async function copyFiles(keys: readonly string[], from: FileStore, to: FileStore): Promise<FileCount> {
-  const count = { files: 0, missing: 0 };
-  const remaining = keys.values();
+/** Copies the sound ones among the files that the database names. */
+export async function copyFiles(db: Db, from: FileStore, to: FileStore): Promise<Outcome> {
+  const outcome: Outcome = { files: 0, damage: [] };
+  const remaining = allMedia(db);
   const copyRemaining = async () => {
-    for (const key of remaining) {
-      const bytes = await readFile(from, key);
-      if (bytes) await to.put(key, bytes);
-      count[bytes ? 'files' : 'missing']++;
+    for await (const row of remaining) {
+      const { bytes, fault } = await examineFile(from, row);
+      if (fault) outcome.damage.push(describeFile(row, fault));
+      else {
+        await to.put(row.file_key, bytes);
+        outcome.files++;
+      }
     }
   };
   await Promise.all(Array.from({ length: 8 }, copyRemaining));
-  return count;
+  return outcome;
 }

@@ -5,7 +5,7 @@ import { diskStore } from '../files/diskStore';
 import { openFiles } from '../files/openFiles';
 import { explainAs, OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
-import { copyFiles, fileKeys, requireEmbeddedStore, withDatabase, type FileCount } from './embedded';
+import { copyFiles, requireEmbeddedStore, withDatabase, type Outcome } from './embedded';
 
 const rowsPerStatement = 500;
 
@@ -34,15 +34,15 @@ async function requireEmpty(db: Db) {
 }
 
 const copyMedia = async (db: Db, settings: Settings) =>
-  copyFiles(await fileKeys(db), diskStore(settings.DATA_DIR), await openFiles(settings));
+  copyFiles(db, diskStore(settings.DATA_DIR), await openFiles(settings));
 
 /**
  * Copies every table in one transaction, and the media first if S3 is set. The store keeps its secret and its
  * epochs, so sign-ins and cursors stay valid. The embedded store stays behind, whole.
  */
-export async function moveToPostgres(settings: Settings): Promise<{ rows: number; media?: FileCount }> {
+export async function moveToPostgres(settings: Settings): Promise<{ rows: number; media?: Outcome }> {
   if (!settings.DATABASE_URL) throw new OperatorError('Set DATABASE_URL to the empty database to move to.');
-  requireEmbeddedStore(settings);
+  await requireEmbeddedStore(settings);
 
   async function move(from: Db, to: Db) {
     await requireEmpty(to);
@@ -69,7 +69,7 @@ export async function moveToPostgres(settings: Settings): Promise<{ rows: number
 }
 
 /** Copies, and removes nothing, so it bears repeating and may run beside the server. */
-export async function moveToS3(settings: Settings): Promise<FileCount> {
+export async function moveToS3(settings: Settings): Promise<Outcome> {
   if (!settings.s3)
     throw new OperatorError('Set S3_ENDPOINT, S3_BUCKET and the two keys to the bucket to move to.');
   return withDatabase(settings, (db) => copyMedia(db, settings)).catch(explainAs('The move did not finish'));

@@ -3,7 +3,6 @@ import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer, json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { lockFolder } from '../db/folderLock';
 import { sqliteFile } from '../db/sqlite';
@@ -14,7 +13,8 @@ import type { Settings } from '../settings';
 import { markRestore } from '../sync/restore';
 import { readArchive } from './archive';
 import { backupLayout } from './backup';
-import { copyFiles, fileKeys, refusePostgres, withDatabase } from './embedded';
+import { checkDatabase, checkStore } from './check';
+import { copyFiles, refusePostgres, withDatabase } from './embedded';
 
 const labelSchema = z.object({
   product: z.literal(backupLayout.product),
@@ -26,7 +26,7 @@ const mediaEntry = new RegExp(`^${backupLayout.mediaPrefix}([0-9a-f]{64})$`);
 /** Makes a data folder of the archive. No name in it is ever used as a path. */
 async function unpack(file: string, folder: string) {
   const files = diskStore(folder);
-  const keys = new Set<string>();
+  let count = 0;
   let label: z.infer<typeof labelSchema> | undefined;
   await readArchive(file, async (name, content) => {
     const key = mediaEntry.exec(name)?.[1];
@@ -35,25 +35,26 @@ async function unpack(file: string, folder: string) {
       if (label && label.format > backupLayout.format) throw new Error('a newer release made it');
     } else if (label && key) {
       await files.put(key, await buffer(content));
-      keys.add(key);
+      count++;
     } else if (label && name === backupLayout.database) {
       await pipeline(content, createWriteStream(sqliteFile(folder), { mode: 0o600, flush: true }));
     } else throw new Error('it is not a backup of this product');
   });
   const databaseBytes = statSync(sqliteFile(folder), { throwIfNoEntry: false })?.size;
   if (!label || !databaseBytes) throw new Error('it holds no database');
-  return { createdAt: label.createdAt, keys };
+  return { createdAt: label.createdAt, files: count };
 }
 
-async function unpackAndCheck(settings: Settings, file: string, folder: string) {
-  const { createdAt, keys } = await unpack(file, folder);
-  await withDatabase({ ...settings, DATA_DIR: folder }, async (db) => {
-    const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db);
-    if (rows[0]?.quick_check !== 'ok') throw new Error('its database is damaged');
-    if ((await fileKeys(db)).some((key) => !keys.has(key))) throw new Error('it lacks files');
-    await markRestore(db);
-  });
-  return { createdAt, keys: [...keys] };
+/** Lost files refuse no backup, since devices can send them again. */
+async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boolean) {
+  const unpacked = await unpack(file, trial.DATA_DIR);
+  const [first, ...more] = await checkDatabase(trial);
+  if (first && !acceptDamage) {
+    const others = more.length > 0 ? ` (and ${more.length} more)` : '';
+    throw new Error(`it holds damage. ${first}${others}. Take an older backup, or add --accept-damage`);
+  }
+  await withDatabase(trial, markRestore);
+  return { ...unpacked, damage: await checkStore(trial) };
 }
 
 /**
@@ -79,7 +80,7 @@ async function swapIn(dataDir: string, unpacked: string): Promise<string | undef
 }
 
 /** Touches the store only after the whole backup has been unpacked and found sound. */
-export async function restore(settings: Settings, file: string) {
+export async function restore(settings: Settings, file: string, { acceptDamage = false } = {}) {
   refusePostgres(settings, 'use pg_restore, and then mark-restore');
   const { DATA_DIR } = settings;
   await mkdir(DATA_DIR, { recursive: true, mode: 0o700 }).catch(explainAs('Setting DATA_DIR'));
@@ -89,16 +90,18 @@ export async function restore(settings: Settings, file: string) {
   try {
     await clear(unpacked);
     await mkdir(unpacked, { mode: 0o700 });
-    const { createdAt, keys } = await unpackAndCheck(settings, file, unpacked).catch((error) => {
+    const trial = { ...settings, DATA_DIR: unpacked, s3: undefined };
+    const found = await unpackAndCheck(trial, file, acceptDamage).catch((error) => {
       const isDamage = (error as NodeJS.ErrnoException).code?.startsWith('Z_');
       const reason = isDamage ? 'it is damaged, or not a backup' : reasonOf(error);
       throw new OperatorError(`Cannot restore ${file}: ${reason}. The store is as it was.`);
     });
     if (settings.s3) {
-      await copyFiles(keys, diskStore(unpacked), await openFiles(settings));
+      const bucket = await openFiles(settings);
+      await withDatabase(trial, (db) => copyFiles(db, diskStore(unpacked), bucket));
       await clear(mediaFolder(unpacked));
     }
-    return { createdAt, files: keys.length, replaced: await swapIn(DATA_DIR, unpacked) };
+    return { ...found, replaced: await swapIn(DATA_DIR, unpacked) };
   } catch (error) {
     return explainAs('The restore did not finish. Mend this and run it again')(error);
   } finally {

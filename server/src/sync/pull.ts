@@ -1,4 +1,5 @@
 import { requireSession, type Session } from '../accounts/sessions';
+import { describeDamaged } from '../records/checksum';
 import type { Services } from '../services';
 import { firstCursor, followAccess, readCursor, writeCursor } from './cursor';
 import { readPage } from './feed';
@@ -35,13 +36,14 @@ export async function pull(
     const isEmpty = continued && rows.length === 0 && !more;
     if (!isEmpty || !waiting || !(await commits.waitForCommit(actor, next.seq, waiting))) {
       for (const { entity, id, isDamaged } of rows) {
-        if (isDamaged) services.damage.report(`The ${entity} ${id} of organisation ${orgId} is damaged`);
+        if (isDamaged) services.damage.report(describeDamaged({ entity, id, org_id: orgId }));
       }
       return pullReply(actor, rows, {
         cursor: writeCursor(secret, uid, next),
         reset: Boolean(since) && !continued,
         pulled: { epoch: head.epoch, version: next.seq },
         more,
+        filesWanted: services.lostFiles.markOf(orgId),
         remaining: next.remaining,
       });
     }

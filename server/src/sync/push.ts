@@ -21,15 +21,17 @@ function readChange(given: { id: string }): Change | ChangeResult {
 }
 
 export async function push(
-  { writer, now }: Services,
+  { writer, clock }: Services,
   actor: Actor,
   body: z.output<typeof pushSchema>,
 ): Promise<PushReply> {
   const read = body.changes.map(readChange);
+  const sentAt = Date.parse(body.sentAt);
+  const serverAhead = clock.errorSeenBy(sentAt);
   const { results, pushed } = await writer.push({
     actor,
     changes: read.filter((one) => 'op' in one),
-    sender: { deviceId: body.deviceId, clockAhead: Date.parse(body.sentAt) - now() },
+    sender: { deviceId: body.deviceId, serverAhead, clockAhead: sentAt - (clock.now() - serverAhead) },
   });
   let next = 0;
   return { results: read.map((one) => ('op' in one ? (results[next++] as ChangeResult) : one)), pushed };

@@ -166,7 +166,10 @@ test('a damaged, foreign or newer backup is refused and costs nothing', async ()
 test('a backup counts the files that were lost, and lets them be sent again after a restore', async () => {
   const { env, server, admin, report, file } = await storeWithReport();
   await rm(mediaFolder(env.DATA_DIR), { recursive: true });
-  expect(await backUp(settingsOf(env), file)).toEqual({ files: 0, missing: 1 });
+  expect(await backUp(settingsOf(env), file)).toEqual({
+    files: 0,
+    damage: [expect.stringContaining(report.path)],
+  });
   await server.stop();
   await restore(settingsOf(env), file);
   await admin.login((await serve(env)).url);
@@ -201,7 +204,7 @@ test('no server starts during a restore', async () => {
 describe.runIf(s3Settings)('with media on S3', () => {
   test('a backup holds them, and a restore fills an empty bucket', async () => {
     const { env, server, admin, report, file } = await storeWithReport(s3Settings);
-    expect(await backUp(settingsOf(env), file)).toEqual({ files: 1, missing: 0 });
+    expect(await backUp(settingsOf(env), file)).toEqual({ files: 1, damage: [] });
     await server.stop();
     const fresh = { ...env, DATA_DIR: await scratchFolder(), S3_PREFIX: `${randomUUID()}/` };
     await restore(settingsOf(fresh), file);

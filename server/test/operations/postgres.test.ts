@@ -108,7 +108,7 @@ describe.runIf(s3Settings)('S3', () => {
     const env = { DATA_DIR, ...s3Settings };
     admin.url = (await serve(env)).url;
     expect((await admin.request('GET', `/${report.path}`)).status).toBe(404);
-    expect(await moveToS3(settingsOf(env))).toEqual({ files: 1, missing: 0 });
+    expect(await moveToS3(settingsOf(env))).toEqual({ files: 1, damage: [] });
     expect(await download(admin, report.path)).toEqual(report.photo);
   });
 

@@ -54,6 +54,8 @@ export async function withStallTimeout(
 export class Connection {
   /** The last upload was still unanswered 15 s after the system had taken all of it. */
   private isTrickling = false;
+  /** As the last pull had it. */
+  filesWanted: PullReply['filesWanted'];
 
   constructor(
     private readonly transport: Transport,
@@ -80,7 +82,28 @@ export class Connection {
     );
     const body = reply.body as Partial<PullReply> | undefined;
     if (reply.status !== 200 || typeof body?.cursor !== 'string' || !body.pulled) throw refusalFor(reply);
+    this.filesWanted = body.filesWanted;
     return body as PullReply;
+  }
+
+  private post(path: string, body: object): Promise<HttpReply> {
+    const json = JSON.stringify(body);
+    return withStallTimeout((transfer) => this.transport.post(path, json, transfer), [this.closed]);
+  }
+
+  /** Those of these files that the server has lost. */
+  async wantedAmong(ids: readonly string[]): Promise<FileUpload[]> {
+    const reply = await this.post('/media/wanted', { ids });
+    const files = (reply.body as { files?: FileUpload[] } | undefined)?.files;
+    if (reply.status === 200 && Array.isArray(files)) return files;
+    if (isVerdict(refusalFor(reply))) return [];
+    throw refusalFor(reply);
+  }
+
+  /** Says that a listed file will not come, so that others stop waiting for it. An older server knows no such call. */
+  async withdraw({ id, entity, recordId }: FileUpload): Promise<void> {
+    const reply = await this.post(`/media/${id}/withdraw`, { entity, recordId });
+    if (reply.status !== 204 && !isVerdict(refusalFor(reply))) throw refusalFor(reply);
   }
 
   /** A batch that times out can shrink; a file cannot. So on a link that has proved slow it gets time to drain. */

@@ -3,11 +3,16 @@ import { filesOf } from '../../records/kinds';
 import { isVerdict } from './connection';
 import { covers } from './copy';
 import { mediaPathOf, type QueueEntry } from './entry';
+import { LostFiles } from './lostFiles';
 import type { Parts } from './parts';
 
 /** Sends the files of changes that the server has applied, one at a time. */
 export class Uploader {
-  constructor(private readonly parts: Parts) {}
+  private readonly lostFiles: LostFiles;
+
+  constructor(private readonly parts: Parts) {
+    this.lostFiles = new LostFiles(parts);
+  }
 
   private next(): [entry: QueueEntry, id: string] | undefined {
     for (const entry of this.parts.queue.entries) {
@@ -18,15 +23,25 @@ export class Uploader {
   }
 
   get hasWork(): boolean {
-    return this.next() !== undefined;
+    return this.next() !== undefined || this.lostFiles.hasWork;
   }
 
+  /** New files go before those that the server asks back. */
   async run(): Promise<void> {
-    const { queue, board } = this.parts;
+    await this.sendQueued();
+    while (this.lostFiles.hasWork) {
+      await this.lostFiles.send(() => this.next() !== undefined);
+      await this.sendQueued();
+    }
+  }
+
+  private async sendQueued(): Promise<void> {
+    const { queue, board, connection } = this.parts;
     try {
       for (let next = this.next(); next; next = this.next()) {
-        const [{ key, pushed }, id] = next;
+        const [{ key, pushed, change }, id] = next;
         const refusal = (await this.send(...next))?.problem;
+        if (refusal) await connection.withdraw({ id, entity: change.entity, recordId: change.recordId });
         const entry = queue.get(key);
         // After a restore the entry has started over, and this upload does not count.
         if (!entry || entry.pushed?.epoch !== pushed?.epoch) continue;

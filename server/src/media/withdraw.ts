@@ -1,0 +1,37 @@
+import { entities } from '@incident/core/records/kinds';
+import { id } from '@incident/core/records/values';
+import { allowIf } from '@incident/core/rules/permissions';
+import { withoutFile } from '@incident/core/sync/delivery/files';
+import { mediaPathOf } from '@incident/core/sync/device/entry';
+import { z } from 'zod';
+import type { Capability } from '../capability';
+import { requireVisible } from '../records/read';
+import { systemActor } from '../records/writer';
+import { findMedia, mayAddFiles } from './media';
+
+/** In any status, as uploads are: otherwise others would wait for a refused file for ever. */
+export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer }) => {
+  api.post(
+    '/media/:id/withdraw',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags: ['Files'],
+        summary: 'Take a file that will not come off its record',
+        description: 'A file that the server has received stays.',
+        params: z.object({ id }),
+        body: z.object({ entity: z.enum(entities), recordId: id }),
+      },
+    },
+    async ({ actor, params, body }, reply) => {
+      await writer.transact(actor.orgId, async (write) => {
+        const record = await requireVisible(write.db, actor, body.entity, body.recordId);
+        allowIf(mayAddFiles(actor, body.entity, record));
+        const edit = withoutFile(body.entity, record, mediaPathOf(params.id));
+        if (!edit || (await findMedia(write.db, actor.orgId, params.id))) return;
+        await write.save(systemActor(actor.orgId, actor.uid), { ...edit, op: 'put', isRepair: true });
+      });
+      return reply.code(204).send();
+    },
+  );
+};
