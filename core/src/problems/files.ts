@@ -26,6 +26,11 @@ export const fileProblems = {
     en: 'The server has lost this file. It returns when a device that still has it connects.',
     nl: 'De server is dit bestand kwijt. Het komt terug zodra een apparaat dat het nog heeft verbinding maakt.',
   },
+  record_damaged: {
+    status: 409,
+    en: 'This record is damaged on the server. Ask whoever runs the server to restore it.',
+    nl: 'Deze gegevens zijn op de server beschadigd. Vraag de beheerder van de server om ze te herstellen.',
+  },
   file_id_taken: {
     status: 409,
     en: 'Another file was already stored under this id.',

@@ -9,6 +9,7 @@ import { DAY } from '@incident/core/time/calendar';
 import { chunks } from '../db/chunks';
 import type { PeriodicTask } from '../jobs/job';
 import { channelsOf, holdersOf, memberChannel } from '../records/channels';
+import { recordIn } from '../records/checksum';
 import type { OrgWrite, Subscriber } from '../records/orgWrite';
 import { findRecords } from '../records/read';
 import { systemActor } from '../records/writer';
@@ -79,12 +80,12 @@ export const pruneAlerts: PeriodicTask = {
     for (const { id: orgId } of await db.selectFrom('organisations').select('id').execute()) {
       const rows = await db
         .selectFrom('records')
-        .select('data')
+        .select(['data', 'checksum'])
         .where('org_id', '=', orgId)
         .where('size', '>', 0)
         .where('entity', '=', 'alert')
         .execute();
-      const alerts = rows.flatMap(({ data }): Alert[] => (data ? [JSON.parse(data)] : []));
+      const alerts = rows.flatMap((row) => recordIn<Alert>(row) ?? []);
       // SQLite answers without yielding, and requests must get their turn between organisations.
       await setImmediate();
       for (const ids of chunks(surplusOf(alerts, clock.earliest()).map(({ id }) => id))) {

@@ -6,6 +6,7 @@ import type { Entity } from '@incident/core/records/kinds';
 import type { Site } from '@incident/core/records/site';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { recordIn } from './checksum';
 import { listRecords, readOrganisation } from './read';
 
 export type FullCaseFile = CaseFile & { analyses: readonly Analysis[] };
@@ -44,14 +45,15 @@ export async function readCaseFiles(
     // By parent alone, so that no planner prefers an index of the whole organisation.
     const rows = await db
       .selectFrom('records')
-      .select(['org_id', 'entity', 'parent_id', 'data'])
+      .select(['org_id', 'entity', 'parent_id', 'data', 'checksum'])
       .where('parent_id', 'in', ids)
       .orderBy('created_seq')
       .execute();
-    for (const { org_id, entity, parent_id, data } of rows) {
-      const list = listOf[entity];
-      if (org_id === orgId && list && parent_id && data)
-        files.get(parent_id)?.[list].push(JSON.parse(data) as never);
+    for (const row of rows) {
+      const list = listOf[row.entity];
+      if (row.org_id !== orgId || !list || !row.parent_id) continue;
+      const record = recordIn<object>(row);
+      if (record) files.get(row.parent_id)?.[list].push(record as never);
     }
   }
   return [...files.values()];

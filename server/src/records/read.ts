@@ -5,21 +5,31 @@ import { canSee, viewOf } from '@incident/core/rules/policy';
 import type { Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { isDamaged, recordIn } from './checksum';
+import type { RecordRow } from './tables';
 
 // Only `requireVisible` applies the access policy. The others return records whole.
+// A list leaves a damaged record out. Whoever needs that very record, or all of one incident, is refused.
 
 const ofKind = (db: Db, orgId: string, entity: Entity) =>
   db.selectFrom('records').where('org_id', '=', orgId).where('entity', '=', entity);
 
-function parseAll<E extends Entity>(rows: { data: string | null }[]): RecordOf[E][] {
-  return rows.flatMap(({ data }) => (data ? [JSON.parse(data) as RecordOf[E]] : []));
+type Stored = Pick<RecordRow, 'data' | 'checksum'>;
+
+function parseAll<E extends Entity>(rows: Stored[]): RecordOf[E][] {
+  return rows.flatMap((row) => recordIn<RecordOf[E]>(row) ?? []);
+}
+
+function parseWhole<E extends Entity>(rows: Stored[]): RecordOf[E][] {
+  if (rows.some(isDamaged)) throw new Refusal('record_damaged');
+  return parseAll<E>(rows);
 }
 
 /** The kind is checked afterwards: as a condition it tempts planners to scan all of that kind. */
 export async function findRows(db: Db, orgId: string, entity: Entity, ids: readonly string[]) {
   const rows = await db
     .selectFrom('records')
-    .select(['entity', 'created_seq', 'data'])
+    .select(['entity', 'created_seq', 'data', 'checksum'])
     .where('org_id', '=', orgId)
     .where('id', 'in', ids)
     .execute();
@@ -42,7 +52,7 @@ export async function findRecord<E extends Entity>(db: Db, orgId: string, entity
 }
 
 export async function requireRecord<E extends Entity>(db: Db, orgId: string, entity: E, id: string) {
-  const record = await findRecord(db, orgId, entity, id);
+  const [record] = parseWhole<E>(await findRows(db, orgId, entity, [id]));
   if (!record) throw new Refusal('not_found');
   return record;
 }
@@ -62,17 +72,17 @@ export async function requireVisible<E extends Entity>(db: Db, actor: Actor, ent
 export async function listChildren<E extends Entity>(db: Db, orgId: string, entity: E, incidentId: string) {
   const rows = await db
     .selectFrom('records')
-    .select(['entity', 'data'])
+    .select(['entity', 'data', 'checksum'])
     .where('parent_id', '=', incidentId)
     .where('org_id', '=', orgId)
     .orderBy('created_seq')
     .execute();
-  return parseAll<E>(rows.filter((row) => row.entity === entity));
+  return parseWhole<E>(rows.filter((row) => row.entity === entity));
 }
 
 /** For small collections. Use `scanRecords` for incidents and what belongs to them. */
 export async function listRecords<E extends Entity>(db: Db, orgId: string, entity: E) {
-  return parseAll<E>(await ofKind(db, orgId, entity).select('data').orderBy('seq').execute());
+  return parseAll<E>(await ofKind(db, orgId, entity).select(['data', 'checksum']).orderBy('seq').execute());
 }
 
 export interface Slice<R> {
@@ -95,7 +105,7 @@ export async function* scanRecords<E extends Entity>(
 ): AsyncGenerator<Slice<RecordOf[E]>> {
   for (let version = afterVersion; ; await setImmediate()) {
     const rows = await ofKind(db, orgId, entity)
-      .select(['id', 'seq', 'data'])
+      .select(['id', 'seq', 'data', 'checksum'])
       .where('seq', '>', version)
       .orderBy('seq')
       .limit(sliceSize)

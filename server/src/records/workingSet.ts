@@ -1,9 +1,11 @@
+import { Refusal } from '@incident/core/problems';
 import type { BaseRecord, Records } from '@incident/core/records/kind';
 import type { Entity, RecordOf } from '@incident/core/records/kinds';
 import type { Stamps } from '@incident/core/sync/conflicts';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
+import { isDamaged, recordIn } from './checksum';
 
 /** A record as the transaction has it now. */
 export interface Held {
@@ -11,15 +13,16 @@ export interface Held {
   id: string;
   parentId: string | null;
   createdSeq: number;
-  /** Undefined once deleted. */
+  /** Undefined once deleted, or when damaged. */
   record: BaseRecord | undefined;
+  isDamaged?: boolean;
   stamps: Stamps | undefined;
 }
 
 const inOrganisation = (db: Db, orgId: string) =>
   db
     .selectFrom('records')
-    .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data'])
+    .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data', 'checksum'])
     .where('org_id', '=', orgId);
 
 const findBy = (column: 'id' | 'parent_id') =>
@@ -77,8 +80,10 @@ export class WorkingSet implements Records {
     return this.held(entity, id)?.record as RecordOf[E] | undefined;
   }
 
+  /** A rule asks this of each record that it misses. A damaged one is neither gone nor free to be made anew. */
   isDeleted(entity: Entity, id: string): boolean {
     const held = this.held(entity, id);
+    if (held?.isDamaged) throw new Refusal('record_damaged');
     return held !== undefined && !held.record;
   }
 
@@ -129,18 +134,21 @@ export class WorkingSet implements Records {
   }
 
   private takeIn(rows: Awaited<ReturnType<typeof findById>>): Held[] {
-    return rows.map(
-      ({ id, entity, parent_id, created_seq, stamps, data }) =>
-        this.known(entity, id) ??
-        this.add({
-          entity,
-          id,
-          parentId: parent_id,
-          createdSeq: created_seq,
-          record: data ? JSON.parse(data) : undefined,
-          stamps: stamps ? JSON.parse(stamps) : undefined,
-        }),
-    );
+    return rows.map((row) => {
+      const { id, entity, parent_id: parentId, created_seq: createdSeq } = row;
+      const known = this.known(entity, id);
+      if (known) return known;
+      const [record, stamps] = [recordIn<BaseRecord>(row), stampsIn(row.stamps)];
+      return this.add({
+        entity,
+        id,
+        parentId,
+        createdSeq,
+        record,
+        stamps,
+        isDamaged: !record && isDamaged(row),
+      });
+    });
   }
 
   private add(held: Held): Held {
@@ -148,6 +156,15 @@ export class WorkingSet implements Records {
     if (held.parentId) append(this.byParent, held.parentId, held);
     this.lists.get(held.entity)?.push(held);
     return held;
+  }
+}
+
+/** Without its stamps a record takes the next edit as it comes, which is better than taking none. */
+function stampsIn(json: string | null): Stamps | undefined {
+  try {
+    return json ? JSON.parse(json) : undefined;
+  } catch {
+    return undefined;
   }
 }
 
