@@ -3,7 +3,7 @@ import { filesOf } from '../../records/kinds';
 import { isVerdict } from './connection';
 import { covers } from './copy';
 import { mediaPathOf, type QueueEntry } from './entry';
-import { LostFiles } from './lostFiles';
+import { LostFiles } from '../lostFiles';
 import type { Parts } from './parts';
 
 /** Sends the files of changes that the server has applied, one at a time. */

@@ -1,6 +1,6 @@
-import { mediaLimits } from '../../records/media';
-import { isVerdict } from './connection';
-import type { Parts } from './parts';
+import { mediaLimits } from '../records/media';
+import { isVerdict } from './device/connection';
+import type { Parts } from './device/parts';
 
 /** Sends back the files that the server has lost and this device still holds, its own or downloaded. */
 export class LostFiles {
