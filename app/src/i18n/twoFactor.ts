@@ -34,11 +34,10 @@ export const twoFactorText = defineText('twoFactor', {
     nl: 'Scan dit met een authenticator-app, of typ de sleutel erin over.',
   },
   qr: { en: 'QR code for the authenticator app', nl: 'QR-code voor de authenticator-app' },
-  key: { en: 'Key', nl: 'Sleutel' },
   copyKey: { en: 'Copy key', nl: 'Sleutel kopiëren' },
   othersEnd: {
-    en: 'Your other devices must then sign in again.',
-    nl: 'Op je andere apparaten moet je daarna opnieuw inloggen.',
+    en: 'Once it is set up, your other devices must sign in again.',
+    nl: 'Na het instellen moet je op je andere apparaten opnieuw inloggen.',
   },
   saveCodes: { en: 'Save your recovery codes', nl: 'Bewaar je herstelcodes' },
   codesPurpose: {

@@ -1,6 +1,7 @@
 import { DeleteCard } from '../components/Account/DeleteCard';
 import { NameCard } from '../components/Account/NameCard';
 import { PasswordCard } from '../components/Account/PasswordCard';
+import { TwoFactorCard } from '../components/Account/TwoFactorCard';
 import { Screen } from '../components/Screen';
 import { myAccountText } from '../i18n/myAccount';
 import { useText } from '../i18n/useText';
@@ -10,6 +11,7 @@ export function Account() {
   return (
     <Screen title={t('title')} width="form">
       <NameCard />
+      <TwoFactorCard />
       <PasswordCard />
       <DeleteCard />
     </Screen>

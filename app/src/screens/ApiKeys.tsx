@@ -5,6 +5,7 @@ import { api } from '../api/client';
 import { useFetched } from '../api/useFetched';
 import { ApiKeySheet } from '../components/Admin/ApiKeySheet';
 import { ListScreen } from '../components/Admin/ListScreen';
+import { MadeBy } from '../components/Admin/MadeBy';
 import { Card } from '../components/Card';
 import { PillButton } from '../components/PillButton';
 import { RevocableRow } from '../components/RevocableRow';
@@ -35,6 +36,7 @@ export function ApiKeys() {
             question={{ title: t('revokeQuestion', { label: key.label }), text: t('revokeEffect') }}
             onRevoked={list.reload}
           />
+          <MadeBy uid={key.authorUid} />
         </Card>
       )}
     >

@@ -1,29 +1,30 @@
 import type { Invite as CreatedInvite } from '@incident/core/accounts/protocol';
-import type { Role } from '@incident/core/rules/permissions';
-import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../api/client';
+import { RoleFields, useRoleChoice } from '../components/Admin/RoleFields';
 import { Card } from '../components/Card';
-import { ChoiceChips } from '../components/ChoiceChips';
 import { InviteCard } from '../components/Invite/InviteCard';
 import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { useAttempt } from '../hooks/useAttempt';
 import { inviteText } from '../i18n/invite';
-import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
+import { syncNow } from '../store/sync';
 
 export function Invite() {
   const t = useText(inviteText);
-  const format = useFormat();
-  const [role, setRole] = useState<Role>('reporter');
+  const choice = useRoleChoice();
+  const { role, siteIds } = choice;
   const [invite, setInvite] = useState<CreatedInvite>();
   const attempt = useAttempt();
 
   const create = () =>
     attempt.run(async () => {
-      const { data } = await api.post<CreatedInvite>('/invites', { role });
+      if (!choice.check()) return;
+      // A site that was just added may not have been sent yet.
+      if (siteIds.length > 0) await syncNow();
+      const { data } = await api.post<CreatedInvite>('/invites', { role, siteIds });
       setInvite(data);
     });
 
@@ -36,13 +37,7 @@ export function Invite() {
         </>
       ) : (
         <Card gap="lg">
-          <ChoiceChips
-            label={t('role')}
-            hint={t(role)}
-            options={format.options(roleLabels)}
-            value={role}
-            onChange={setRole}
-          />
+          <RoleFields choice={choice} />
           {attempt.error && <Notice tone="danger" text={attempt.error} />}
           <PillButton icon="qr-code-outline" label={t('create')} busy={attempt.busy} onPress={create} />
         </Card>

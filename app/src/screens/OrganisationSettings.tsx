@@ -1,6 +1,7 @@
 import { hasLegalRules } from '@incident/core/forms/legal/flags';
 import { industryLabels, standardProfileLabels } from '@incident/core/text/vocabulary';
 import { useMemo, useState } from 'react';
+import { RequireTwoFactorCard } from '../components/Admin/RequireTwoFactorCard';
 import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { ListRow } from '../components/ListRow';
@@ -96,6 +97,7 @@ export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSe
           onChange={(picked) => set({ timeZone: picked })}
         />
       </Card>
+      <RequireTwoFactorCard />
       <Departments />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { allowIf, can, roles, scopesOf, type Actor, type Role } from '../rules/p
 import { languages, type Language } from '../text/define';
 import { formerMemberLabel } from '../text/vocabulary';
 import { alertKinds, type AlertKind } from './alert';
-import type { BaseRecord, Kind, Step } from './kind';
+import type { BaseRecord, Kind, Records, Step } from './kind';
 import type { Organisation } from './organisation';
 import { email, id, name, text } from './values';
 
@@ -78,6 +78,13 @@ const adminFields = ['role', 'active', 'siteIds'];
 export const isActiveAdmin = (member: Member | undefined): boolean =>
   member !== undefined && member.active && can(member, 'administer');
 
+export function requireAdminRemains(before: Member | undefined, after: Member, records: Records): void {
+  if (!isActiveAdmin(before) || isActiveAdmin(after)) return;
+  const others = records.list('member').filter((member) => member.active && member.uid !== after.uid);
+  const isLastToLeave = after.former && !others.length;
+  if (!isLastToLeave && !others.some(isActiveAdmin)) throw new Refusal('last_admin');
+}
+
 export const memberKind: Kind<Member> = {
   collection: 'members',
   fields: {
@@ -113,10 +120,7 @@ export const memberKind: Kind<Member> = {
     if (!after.name && !after.former) throw new Refusal('required', { field: 'name' });
     decideSites(step);
     if (authority) markAwaitingTwoFactor(after, records.get('organisation', after.orgId));
-    if (!isActiveAdmin(before) || isActiveAdmin(after)) return;
-    const others = records.list('member').filter((member) => member.active && member.uid !== after.uid);
-    const isLastToLeave = after.former && !others.length;
-    if (!isLastToLeave && !others.some(isActiveAdmin)) throw new Refusal('last_admin');
+    requireAdminRemains(before, after, records);
   },
 
   audience: 'everyone',

@@ -1,40 +1,48 @@
-import { useAttempt } from '../../hooks/useAttempt';
+import { requireAdminRemains } from '@incident/core/records/member';
+import { useState } from 'react';
 import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
+import { currentRecords, useMe } from '../../store/records';
 import { deleteAccount } from '../../store/session';
-import { currentSyncStatus } from '../../store/sync';
+import { useUnsyncedCount } from '../../store/sync';
+import { LeaveSheet } from '../Admin/LeaveSheet';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { confirm } from '../confirm';
-import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { toast } from '../toast';
 
 export function DeleteCard() {
   const t = useText(myAccountText);
-  const { run, busy, error } = useAttempt();
+  const me = useMe();
+  const count = useUnsyncedCount();
+  const [isAsking, setIsAsking] = useState(false);
 
-  async function remove() {
-    const count = currentSyncStatus().unsynced.size;
-    const text = count ? `${t('unsent', { count })} ${t('forGood')}` : t('forGood');
-    if (
-      !(await confirm({ title: t('deleteQuestion'), text, confirmLabel: t('deleteForGood'), danger: true }))
-    )
-      return;
-    if (await run(deleteAccount)) toast(t('deleted'));
+  async function remove(revokeChosen: () => Promise<unknown>) {
+    requireAdminRemains(me, { ...me, active: false, former: true }, currentRecords());
+    await revokeChosen();
+    await deleteAccount();
+    toast(t('deleted'));
   }
 
   return (
     <Card title={t('deleteAccount')}>
       <AppText>{t('deleteEffect')}</AppText>
-      {error && <Notice tone="danger" text={error} />}
       <PillButton
         variant="dangerText"
         icon="trash-outline"
         label={t('deleteAccount')}
-        busy={busy}
-        onPress={remove}
+        onPress={() => setIsAsking(true)}
       />
+      {isAsking && (
+        <LeaveSheet
+          member={me}
+          title={t('deleteQuestion')}
+          text={count ? `${t('unsent', { count })} ${t('forGood')}` : t('forGood')}
+          confirmLabel={t('deleteForGood')}
+          onConfirm={remove}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { Member } from '@incident/core/records/member';
+import { hasSites, type Member } from '@incident/core/records/member';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -6,34 +6,33 @@ import { adminText } from '../../i18n/admin';
 import { myAccountText } from '../../i18n/myAccount';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { save } from '../../store/records';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { confirm } from '../confirm';
+import { Chip } from '../Chip';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Row';
-import { SelectField } from '../SelectField';
 import { SyncBadge } from '../SyncBadge';
+import { changeMember } from './changeMember';
+import { LeaveSheet } from './LeaveSheet';
+import { MemberTwoFactor } from './MemberTwoFactor';
 import { ResetLinkSheet } from './ResetLinkSheet';
+import { RoleSheet } from './RoleSheet';
+import { SiteNames } from './SiteNames';
 
 export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) {
   const t = useText(adminText);
   const account = useText(myAccountText);
-  const [isResetting, setIsResetting] = useState(false);
+  const [sheet, setSheet] = useState<'role' | 'reset' | 'deactivate'>();
   const format = useFormat();
   const { run, error } = useAttempt();
-  const { uid, name, email, role, active } = member;
-  const change = (fields: Partial<Member>) => run(() => save({ entity: 'member', recordId: uid, fields }));
+  const { uid, name, email, role = 'reporter', active } = member;
+  const onClose = () => setSheet(undefined);
+  const activate = () => run(() => changeMember(uid, { fields: { active: true } }));
 
-  async function toggle() {
-    const question = { title: t('deactivateQuestion', { name }), text: t('deactivateEffect') };
-    if (active && !(await confirm({ ...question, confirmLabel: t('deactivate'), danger: true }))) return;
-    await change({ active: !active });
-  }
-
+  const roleLabel = format.phrase(roleLabels[role]);
   const toggleLabel = t(active ? 'deactivate' : 'activate');
   return (
     <Card gap="xs" testID={`member-${uid}`}>
@@ -47,7 +46,7 @@ export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) 
               <RoundButton
                 icon="key-outline"
                 label={`${account('resetPassword')}: ${name}`}
-                onPress={() => setIsResetting(true)}
+                onPress={() => setSheet('reset')}
               />
             )}
           </Row>
@@ -55,12 +54,12 @@ export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) 
       />
       <Row wrap justify="space-between">
         {active ? (
-          <SelectField
-            chip
-            label={t('role')}
-            options={format.options(roleLabels)}
-            value={role}
-            onChange={(chosen) => change({ role: chosen })}
+          <Chip
+            selected
+            label={roleLabel}
+            accessibilityLabel={`${t('role')}: ${roleLabel}`}
+            trailingIcon="chevron-down"
+            onPress={() => setSheet('role')}
           />
         ) : (
           <Badge tone="neutral" label={t('deactivated')} />
@@ -70,12 +69,24 @@ export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) 
             variant={active ? 'dangerText' : 'text'}
             label={toggleLabel}
             accessibilityLabel={`${toggleLabel}: ${name}`}
-            onPress={toggle}
+            onPress={active ? () => setSheet('deactivate') : activate}
           />
         )}
       </Row>
+      {active && hasSites(role) && <SiteNames siteIds={member.siteIds} />}
+      {active && <MemberTwoFactor member={member} isMe={isMe} />}
       {error && <Notice tone="danger" text={error} />}
-      {isResetting && <ResetLinkSheet member={member} onClose={() => setIsResetting(false)} />}
+      {sheet === 'role' && <RoleSheet {...{ member, onClose }} />}
+      {sheet === 'reset' && <ResetLinkSheet {...{ member, onClose }} />}
+      {sheet === 'deactivate' && (
+        <LeaveSheet
+          {...{ member, onClose }}
+          title={t('deactivateQuestion', { name })}
+          text={t('deactivateEffect')}
+          confirmLabel={t('deactivate')}
+          onConfirm={(revokeChosen) => changeMember(uid, { fields: { active: false } }, revokeChosen)}
+        />
+      )}
     </Card>
   );
 }

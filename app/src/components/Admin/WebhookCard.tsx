@@ -5,6 +5,7 @@ import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Row } from '../Row';
+import { MadeBy } from './MadeBy';
 import { SwitchableCard } from './SwitchableCard';
 
 export function WebhookCard({ webhook, onChanged }: { webhook: Webhook; onChanged: () => Promise<void> }) {
@@ -33,6 +34,7 @@ export function WebhookCard({ webhook, onChanged }: { webhook: Webhook; onChange
       ) : (
         <AppText variant="caption">{t('neverCalled')}</AppText>
       )}
+      <MadeBy uid={webhook.authorUid} />
     </SwitchableCard>
   );
 }

@@ -7,6 +7,7 @@ import { inviteText } from '../../i18n/invite';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
+import { SiteNames } from '../Admin/SiteNames';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -16,7 +17,7 @@ import { Stack } from '../Stack';
 import { toast } from '../toast';
 import { QrCode } from './QrCode';
 
-export function InviteCard({ code, link, localOnly, role, expiresAt }: Invite) {
+export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: Invite) {
   const t = useText(inviteText);
   const common = useText(commonText);
   const format = useFormat();
@@ -42,6 +43,7 @@ export function InviteCard({ code, link, localOnly, role, expiresAt }: Invite) {
         <AppText variant="caption" align="center">
           {t('validity', { role: format.phrase(roleLabels[role]), date: format.date(expiresAt) })}
         </AppText>
+        {siteIds && <SiteNames siteIds={siteIds} align="center" />}
       </Stack>
       <Row wrap style={styles.buttons}>
         <PillButton

@@ -1,0 +1,32 @@
+import { mustUseTwoFactor } from '@incident/core/records/member';
+import { useState } from 'react';
+import { twoFactorText } from '../../i18n/twoFactor';
+import { useText } from '../../i18n/useText';
+import { useMe, useOrganisation } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { TwoFactorSheet, type Purpose } from './TwoFactorSheet';
+
+export function TwoFactorCard() {
+  const t = useText(twoFactorText);
+  const me = useMe();
+  const isRequired = mustUseTwoFactor(me, useOrganisation());
+  const [purpose, setPurpose] = useState<Purpose>();
+  return (
+    <Card title={t('title')}>
+      {me.twoFactor ? <Notice tone="success" text={t('isOn')} /> : <AppText>{t('purpose')}</AppText>}
+      {me.awaitsTwoFactor && <Notice tone="warning" text={t('awaitedEffect')} />}
+      <PillButton
+        variant={me.awaitsTwoFactor ? 'primary' : 'secondary'}
+        label={t(me.twoFactor ? 'replace' : 'setUp')}
+        onPress={() => setPurpose('setUp')}
+      />
+      {me.twoFactor && !isRequired && (
+        <PillButton variant="dangerText" label={t('turnOff')} onPress={() => setPurpose('turnOff')} />
+      )}
+      {purpose && <TwoFactorSheet purpose={purpose} onClose={() => setPurpose(undefined)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { membersText } from '../../i18n/members';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+import { Stack } from '../Stack';
+import { Toggle } from '../Toggle';
+import type { useIntegrationsOf } from './useIntegrationsOf';
+
+/** What becomes of the things that an admin made, when they stop being one. */
+export function IntegrationsLeft({ of }: { of: ReturnType<typeof useIntegrationsOf> }) {
+  const t = useText(membersText);
+  const { member, isAdmin, items, hasFailed, choose } = of;
+  if (!isAdmin) return null;
+  return (
+    <>
+      <AppText>{t('invitesEnd')}</AppText>
+      {hasFailed && <Notice tone="warning" text={t('notChecked')} />}
+      {items.length > 0 && (
+        <Stack gap="sm">
+          <AppText variant="label">{t('integrations')}</AppText>
+          {items.map(({ path, title, kind, isChosen }) => (
+            <Toggle
+              key={path}
+              label={title}
+              hint={t(kind, { name: member.name })}
+              value={isChosen}
+              onChange={(value) => choose(path, value)}
+            />
+          ))}
+          <AppText variant="caption">{t('integrationsHint')}</AppText>
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { isActiveAdmin, memberName } from '@incident/core/records/member';
+import { membersText } from '../../i18n/members';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+
+/** Who made a key or a webhook, and so may have a copy of its secret. */
+export function MadeBy({ uid }: { uid: string | undefined }) {
+  const t = useText(membersText);
+  const { language } = useFormat();
+  const maker = useRecord('member', uid);
+  if (!maker) return null;
+  const name = memberName(maker, language);
+  return isActiveAdmin(maker) ? (
+    <AppText variant="caption">{t('madeBy', { name })}</AppText>
+  ) : (
+    <Notice tone="warning" text={t('madeByFormerAdmin', { name })} />
+  );
+}

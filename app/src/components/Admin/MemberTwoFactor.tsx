@@ -1,0 +1,46 @@
+import type { Member } from '@incident/core/records/member';
+import { api } from '../../api/client';
+import { useAttempt } from '../../hooks/useAttempt';
+import { twoFactorText } from '../../i18n/twoFactor';
+import { useText } from '../../i18n/useText';
+import { syncNow } from '../../store/sync';
+import { Badge } from '../Badge';
+import { confirm } from '../confirm';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Row } from '../Row';
+
+export function MemberTwoFactor({ member, isMe }: { member: Member; isMe: boolean }) {
+  const t = useText(twoFactorText);
+  const { run, busy, error } = useAttempt();
+  const { uid, name, twoFactor, awaitsTwoFactor } = member;
+
+  async function clear() {
+    const question = { title: t('clearQuestion', { name }), text: t('clearEffect') };
+    if (await confirm({ ...question, confirmLabel: t('clear'), danger: true }))
+      await run(() => api.delete(`/members/${uid}/two-factor`).then(syncNow));
+  }
+
+  if (!twoFactor && !awaitsTwoFactor) return null;
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Badge
+          tone={twoFactor ? 'success' : 'warning'}
+          icon={twoFactor ? 'shield-checkmark-outline' : 'warning-outline'}
+          label={t(twoFactor ? 'has' : 'awaits')}
+        />
+        {twoFactor && !isMe && (
+          <PillButton
+            variant="text"
+            label={t('clearShort')}
+            accessibilityLabel={`${t('clear')}: ${name}`}
+            busy={busy}
+            onPress={clear}
+          />
+        )}
+      </Row>
+      {error && <Notice tone="danger" text={error} />}
+    </>
+  );
+}

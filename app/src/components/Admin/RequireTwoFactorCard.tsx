@@ -1,0 +1,30 @@
+import { can } from '@incident/core/rules/permissions';
+import { useAttempt } from '../../hooks/useAttempt';
+import { twoFactorText } from '../../i18n/twoFactor';
+import { useText } from '../../i18n/useText';
+import { save, useOrganisation, useRecords } from '../../store/records';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { SyncBadge } from '../SyncBadge';
+import { Toggle } from '../Toggle';
+
+export function RequireTwoFactorCard() {
+  const t = useText(twoFactorText);
+  const { id, requireTwoFactor = false } = useOrganisation();
+  const { run, error } = useAttempt();
+  const names = useRecords('member')
+    .filter((member) => member.active && can(member, 'seeInjuries') && !member.twoFactor)
+    .map(({ name }) => name)
+    .sort((a, b) => a.localeCompare(b));
+  const set = (value: boolean) =>
+    run(() => save({ entity: 'organisation', recordId: id, fields: { requireTwoFactor: value } }));
+
+  return (
+    <Card title={t('title')} trailing={<SyncBadge entity="organisation" id={id} />}>
+      <Toggle label={t('require')} hint={t('requireHint')} value={requireTwoFactor} onChange={set} />
+      {names.length > 0 && <AppText variant="caption">{t('lacking', { names: names.join(', ') })}</AppText>}
+      {error && <Notice tone="danger" text={error} />}
+    </Card>
+  );
+}

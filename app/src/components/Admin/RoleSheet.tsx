@@ -1,0 +1,49 @@
+import type { Member } from '@incident/core/records/member';
+import { can } from '@incident/core/rules/permissions';
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { membersText } from '../../i18n/members';
+import { useText } from '../../i18n/useText';
+import { FormSheet } from '../FormSheet';
+import { changeMember } from './changeMember';
+import { IntegrationsLeft } from './IntegrationsLeft';
+import { RoleFields, useRoleChoice } from './RoleFields';
+import { useIntegrationsOf } from './useIntegrationsOf';
+
+const without = (items: readonly string[], others: readonly string[]) =>
+  items.filter((item) => !others.includes(item));
+
+export function RoleSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+  const t = useText(membersText);
+  // Only what was changed here is sent, so that another admin's change meanwhile stands.
+  const [{ uid, role: firstRole, siteIds: firstSites = [] }] = useState(member);
+  const choice = useRoleChoice(firstRole, firstSites);
+  const { role, siteIds } = choice;
+  const integrations = useIntegrationsOf(member);
+  const { run, busy, error } = useAttempt();
+  const stepsDown = integrations.isAdmin && !can({ uid, role }, 'administer');
+
+  async function submit() {
+    if (!choice.check()) return;
+    const change = {
+      fields: role === firstRole ? {} : { role },
+      add: { siteIds: without(siteIds, firstSites) },
+      remove: { siteIds: without(firstSites, siteIds) },
+    };
+    if (await run(() => changeMember(uid, change, stepsDown ? integrations.revokeChosen : undefined)))
+      onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('roleOf', { name: member.name })}
+      edited={choice.isEdited}
+      busy={busy || (stepsDown && integrations.isLoading)}
+      onSave={submit}
+      {...{ error, onClose }}
+    >
+      <RoleFields choice={choice} />
+      {stepsDown && <IntegrationsLeft of={integrations} />}
+    </FormSheet>
+  );
+}
