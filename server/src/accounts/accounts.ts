@@ -44,22 +44,22 @@ export async function addMember(write: OrgWrite, { passwordHash, ...fields }: Ne
   if (!account) throw new Refusal('email_taken', { field: 'email' });
   const member = await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
   await write.flush();
-  return signIn(db, member, write.now);
+  return signIn(db, member, write.services.clock.latest());
 }
 
 export async function register(
-  { db, writer, now, settings }: Services,
+  { db, writer, clock, settings }: Services,
   registration: Registration,
 ): Promise<SignedIn> {
   const { organisation, inviteCode, password, ...person } = registration;
   if (organisation && inviteCode) throw new Refusal('invalid', { field: 'inviteCode' });
 
   if (inviteCode) {
-    const { org_id } = await requireOpenInvite(db, inviteCode, now());
+    const { org_id } = await requireOpenInvite(db, inviteCode, clock.latest());
     const passwordHash = await hashChosenPassword(password);
     return writer.transact(org_id, async (write) => {
       // Again under the lock: two people may have typed the same code.
-      const invite = await requireOpenInvite(write.db, inviteCode, write.now);
+      const invite = await requireOpenInvite(write.db, inviteCode, clock.latest());
       const rights = { role: invite.role, siteIds: sitesOf(invite) ?? [] };
       const joined = await addMember(write, { ...person, ...rights, passwordHash });
       await write.db
@@ -82,14 +82,14 @@ export async function register(
 }
 
 export async function login(services: Services, { email, password, code }: Login): Promise<SignedIn> {
-  const { db, now } = services;
+  const { db, clock } = services;
   const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
   const matches = await passwordMatches(account?.password_hash, password);
   if (!account || !matches) throw new Refusal('wrong_credentials', { field: 'password' });
   const member = await requireRecord(db, account.org_id, 'member', account.uid);
   if (!member.active) throw new Refusal('deactivated');
   if (member.twoFactor) await requireCode(services, member.uid, code);
-  return signIn(db, member, now());
+  return signIn(db, member, clock.latest());
 }
 
 /**

@@ -1,13 +1,12 @@
 import { loginSchema, memberChangeSchema, registerSchema } from '@incident/core/accounts/protocol';
 import { id } from '@incident/core/records/values';
 import { viewOf } from '@incident/core/rules/policy';
-import { DAY } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import type { Capability } from '../capability';
 import type { Api } from '../http/api';
-import type { PeriodicTask } from '../jobs/job';
 import type { Services } from '../services';
 import { accountOf, deleteAccount, login, register } from './accounts';
+import { clearExpired } from './expiry';
 import { inviteRoutes } from './invites';
 import { endWhatTheyHeld } from './leaving';
 import { passwordRoutes } from './passwords';
@@ -85,21 +84,6 @@ function accountRoutes(api: Api, services: Services) {
     },
   );
 }
-
-const clearExpired: PeriodicTask = {
-  name: 'clear expired sign-ins',
-  everySeconds: 3600,
-  async run({ db, now }) {
-    await db.deleteFrom('sessions').where('expires_at', '<=', now()).execute();
-    await db.deleteFrom('attempt_counts').where('resets_at', '<=', now()).execute();
-    await db.deleteFrom('reset_links').where('expires_at', '<=', now()).execute();
-    // Kept for a while, so that a late worker reads "expired" and not "unknown".
-    await db
-      .deleteFrom('invites')
-      .where('expires_at', '<=', now() - 90 * DAY)
-      .execute();
-  },
-};
 
 export const accounts: Capability = {
   migrations: accountMigrations,

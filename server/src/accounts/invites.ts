@@ -9,7 +9,7 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { newCode } from './secrets';
 
-const lifetime = 14 * DAY;
+export const inviteLifetime = 14 * DAY;
 
 export const isLocalOnly = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
@@ -35,7 +35,7 @@ export async function endInvitesBy(db: Db, { uid, orgId }: Member) {
     .execute();
 }
 
-export function inviteRoutes(api: Api, { db, writer, now, publicUrl }: Services) {
+export function inviteRoutes(api: Api, { db, writer, clock, publicUrl }: Services) {
   const config = { access: 'administer' } as const;
   const tags = ['Members'];
   const describe = (invite: Tables['invites']): Invite => ({
@@ -65,7 +65,7 @@ export function inviteRoutes(api: Api, { db, writer, now, publicUrl }: Services)
           role,
           site_ids: siteIds.length ? JSON.stringify([...new Set(siteIds)]) : null,
           made_by: actor.uid,
-          expires_at: write.now + lifetime,
+          expires_at: clock.latest() + inviteLifetime,
           used_by: null,
         };
         await write.db.insertInto('invites').values(invite).execute();
@@ -81,7 +81,7 @@ export function inviteRoutes(api: Api, { db, writer, now, publicUrl }: Services)
         .selectFrom('invites')
         .selectAll()
         .where('org_id', '=', actor.orgId)
-        .where('expires_at', '>', now())
+        .where('expires_at', '>', clock.latest())
         .orderBy('expires_at', 'desc')
         .execute();
       return { items: rows.map(describe) };

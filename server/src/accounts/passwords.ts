@@ -54,14 +54,14 @@ async function changePassword({ db }: Services, { actor, token }: Session, passw
   });
 }
 
-async function resetPassword({ db, now }: Services, token: string, password: string): Promise<string> {
+async function resetPassword({ db, clock }: Services, token: string, password: string): Promise<string> {
   const passwordHash = await hashChosenPassword(password);
   return db.transaction().execute(async (transaction) => {
     // Deleting is the check, so of two uses at once only one succeeds.
     const { uid } = await transaction
       .deleteFrom('reset_links')
       .where('token_hash', '=', hashToken(token))
-      .where('expires_at', '>', now())
+      .where('expires_at', '>', clock.latest())
       .returning('uid')
       .executeTakeFirstOrThrow(() => new Refusal('reset_link_invalid', { field: 'token' }));
     await endAllSessions(transaction, uid);

@@ -14,16 +14,16 @@ import { isLocalOnly } from './invites';
 import { hashToken, newToken } from './secrets';
 
 /** A link that is passed on by hand takes longer to reach its member. */
-const lifetimes = { mailed: HOUR, handed: DAY };
+export const linkLifetimes = { mailed: HOUR, handed: DAY };
 
 async function createLink(
-  { db, now, publicUrl }: Services,
+  { db, clock, publicUrl }: Services,
   uid: string,
   lifetime: number,
   madeBy: string | null = null,
 ): Promise<ResetLink> {
   const token = newToken();
-  const expiresAt = now() + lifetime;
+  const expiresAt = clock.latest() + lifetime;
   await db
     .insertInto('reset_links')
     .values({ token_hash: hashToken(token), uid, made_by: madeBy, expires_at: expiresAt })
@@ -43,7 +43,7 @@ export async function endResetLinks(db: Db, uid: string) {
 export async function handOutResetLink(services: Services, member: Member, madeBy?: string) {
   if (!member.active) throw new Refusal('unknown_member');
   await endResetLinks(services.db, member.uid);
-  return createLink(services, member.uid, lifetimes.handed, madeBy);
+  return createLink(services, member.uid, linkLifetimes.handed, madeBy);
 }
 
 export const findAccount = (db: Db, email: string) =>
@@ -78,7 +78,7 @@ export const resetMailJob: JobKind<{ account?: { uid: string; org_id: string } }
     const member = account && (await findRecord(services.db, account.org_id, 'member', account.uid));
     if (!member?.active || !member.email) return;
     const t = translator(text, member.language ?? 'en');
-    const { url } = await createLink(services, member.uid, lifetimes.mailed);
+    const { url } = await createLink(services, member.uid, linkLifetimes.mailed);
     await mailJob.run(
       services,
       { to: member.email, subject: t('subject'), text: t('body', { url }) },

@@ -14,7 +14,7 @@ import { hashToken } from './secrets';
 import { holderOf, newSessionToken } from './tokens';
 
 /** Counted from the last use, so a worker who reports twice a year is still signed in. */
-const lifetime = 365 * DAY;
+export const sessionLifetime = 365 * DAY;
 
 export interface Session {
   token: string;
@@ -28,7 +28,7 @@ export async function startSession(db: Db, { uid, orgId }: Member, now: number):
   const token = await newSessionToken(db, { uid, orgId });
   await db
     .insertInto('sessions')
-    .values({ token_hash: hashToken(token), uid, org_id: orgId, expires_at: now + lifetime })
+    .values({ token_hash: hashToken(token), uid, org_id: orgId, expires_at: now + sessionLifetime })
     .execute();
   return token;
 }
@@ -87,17 +87,18 @@ async function whyRefused(services: Services, token: string): Promise<Refusal> {
 
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
 export async function requireSession(services: Services, token: string): Promise<Session> {
-  const { db, sessions, now } = services;
+  const { db, sessions, clock } = services;
   const tokenHash = hashToken(token);
   const row = await sessions.load(tokenHash);
-  if (!row?.data || row.expires_at <= now()) throw await whyRefused(services, token);
+  if (!row?.data || row.expires_at <= clock.earliest()) throw await whyRefused(services, token);
 
   const member: Member = JSON.parse(row.data);
   if (!member.active) throw new Refusal('deactivated');
-  if (row.expires_at < now() + lifetime - 30 * DAY) {
+  const renewed = clock.latest() + sessionLifetime;
+  if (row.expires_at < renewed - 30 * DAY) {
     await db
       .updateTable('sessions')
-      .set({ expires_at: now() + lifetime })
+      .set({ expires_at: renewed })
       .where('token_hash', '=', tokenHash)
       .execute();
   }

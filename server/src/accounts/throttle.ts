@@ -32,7 +32,10 @@ export async function countAttempt({ db, now }: Services, limits: readonly Limit
       await transaction
         .deleteFrom('attempt_counts')
         .where('key', '=', hashed)
-        .where('resets_at', '<=', time)
+        // A count from a clock that was ahead would otherwise last for years.
+        .where(({ eb, or }) =>
+          or([eb('resets_at', '<=', time), eb('resets_at', '>', time + window + MINUTE)]),
+        )
         .execute();
       const { count } = await transaction
         .insertInto('attempt_counts')

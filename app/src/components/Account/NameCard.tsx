@@ -9,7 +9,7 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { PillButton } from '../PillButton';
 import { TextField } from '../TextField';
-import { toast } from '../toast';
+import { toastDelivery } from '../toastDelivery';
 
 export function NameCard() {
   const t = useText(myAccountText);
@@ -24,7 +24,7 @@ export function NameCard() {
     run(async () => {
       await save({ entity: 'member', recordId: me.uid, fields: { name } });
       setTyped(undefined);
-      toast(common('saved'));
+      void toastDelivery(common('saved'), me.uid);
     });
 
   return (
