@@ -131,6 +131,7 @@ const table: Record<string, Entry> = {
   'POST /sites': [anyAdmin, sending({ name: 'North' })],
 
   'GET /sync': [signedIn],
+  'GET /sync/gone': [signedIn, () => ({ query: `ids=${randomUUID()}&upTo=0` })],
   'POST /sync': [
     signedIn,
     () => ({ body: { deviceId: 'phone', sentAt: new Date().toISOString(), changes: [] } }),

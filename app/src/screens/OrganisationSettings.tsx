@@ -1,6 +1,6 @@
 import { hasLegalRules } from '@incident/core/forms/legal/flags';
 import { industryLabels, standardProfileLabels } from '@incident/core/text/vocabulary';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { RequireTwoFactorCard } from '../components/Admin/RequireTwoFactorCard';
 import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
@@ -10,10 +10,10 @@ import { Departments } from '../components/Organisation/Departments';
 import { countryOptions, timeZoneOptions } from '../components/Organisation/places';
 import { Screen } from '../components/Screen';
 import { SelectField } from '../components/SelectField';
-import { useSaveAfterPause } from '../components/Standard/useSaveAfterPause';
-import { TextField } from '../components/TextField';
 import { Toggle } from '../components/Toggle';
+import { TypedField } from '../components/TypedField';
 import { useAttempt } from '../hooks/useAttempt';
+import { useTypedValue } from '../hooks/useTypedValue';
 import { organisationText } from '../i18n/organisation';
 import { standardText } from '../i18n/standard';
 import { useFormat } from '../i18n/useFormat';
@@ -29,14 +29,17 @@ export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSe
   const { id, standardProfile, country, timeZone } = organisation;
   const hasCustomForm = useRecords('form').length > 0;
   const choice = useAttempt();
-  const naming = useAttempt();
-  const [typedName, setTypedName] = useState<string>();
-  const saveAfterPause = useSaveAfterPause();
   const countries = useMemo(() => countryOptions(language), [language]);
   const timeZones = useMemo(() => timeZoneOptions(timeZone), [timeZone]);
 
   const change = (fields: Record<string, unknown>) => save({ entity: 'organisation', recordId: id, fields });
   const set = (fields: Record<string, unknown>) => choice.run(() => change(fields));
+  const typedName = useTypedValue({
+    name: 'organisation/name',
+    shown: organisation.name,
+    read: (text) => ({ value: text }),
+    onValue: (name) => change({ name }),
+  });
 
   return (
     <Screen
@@ -72,16 +75,7 @@ export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSe
         />
       </Card>
       <Card title={t('organisation')} gap="lg">
-        <TextField
-          label={t('name')}
-          error={naming.error}
-          value={typedName ?? organisation.name}
-          onChangeText={(name) => {
-            setTypedName(name);
-            saveAfterPause(() => naming.run(() => change({ name })));
-          }}
-          onBlur={() => saveAfterPause.flush()}
-        />
+        <TypedField label={t('name')} typed={typedName} />
         <SelectField
           label={t('country')}
           hint={hasLegalRules(country) ? t('hasRules') : standard('noRules')}

@@ -103,7 +103,8 @@ export function passwordRoutes(api: Api, services: Services) {
         { key: `reset ${email}`, max: resetMailsPerQuarterHour },
       ]);
       // A job for an unknown address too, so that the reply takes the same steps either way.
-      await enqueue(db, resetMailJob, { account: await findAccount(db, email) });
+      const account = await findAccount(db, email);
+      await enqueue(db, resetMailJob, { account }, { orgId: account?.org_id });
       jobs.wake();
       return { canMail: true };
     },
