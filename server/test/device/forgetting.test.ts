@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { markRestore } from '../../src/sync/restore';
 import { registerTeam, type TestMember } from '../support/client';
-import { goodLink, TestDevice } from '../support/device';
+import { gate, goodLink, TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
 import { startTestServer } from '../support/server';
 import { callsOf, titlesAt } from './support';
@@ -57,6 +57,26 @@ describe('a deleted incident', () => {
     await phone.sync();
     await remove(admin, id);
     await phone.engine.listen(new AbortController().signal);
+    expect(markersIn(phone)).toEqual([]);
+  });
+
+  test('leaves the log when the answer to its last change comes after the news of the deletion', async () => {
+    const { admin, reporter } = await newTeam();
+    const id = await reporter.report({ title: 'MARK-title' });
+    const phone = await TestDevice.synced(reporter);
+    const answer = gate();
+    phone.link = async (call) => {
+      const reply = await call.send();
+      if (call.kind === 'push') await answer.pass();
+      return reply;
+    };
+    await phone.edit('incident', id, { description: 'MARK-description' });
+    const syncing = phone.sync();
+    await answer.reached;
+    await remove(admin, id);
+    await phone.engine.listen(new AbortController().signal);
+    answer.open();
+    await syncing;
     expect(markersIn(phone)).toEqual([]);
   });
 

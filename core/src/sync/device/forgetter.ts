@@ -57,6 +57,8 @@ export class Forgetter {
   private searchedAt: string | undefined;
   /** Records that the log speaks of and the member no longer sees. No pull will tell of their deletion. */
   private outOfSight: string[] = [];
+  /** The keys of the changes that were not acknowledged then. They can only be judged once they are. */
+  private undecided: string[] = [];
   private readonly listeners = new Set<(names: string[]) => void>();
 
   constructor(
@@ -80,9 +82,12 @@ export class Forgetter {
     return `${this.parts.copy.losses} ${this.viewer.role}`;
   }
 
-  /** Whether the copy has lost a record, or the member has another role, since the last run. */
+  /** Whether the copy has lost a record, the member has another role, or an undecided change has arrived. */
   get isDue(): boolean {
-    return this.searchedAt !== this.state;
+    const isOpen = (entry: QueueEntry | undefined) => entry !== undefined && !entry.pushed;
+    return (
+      this.searchedAt !== this.state || !this.undecided.every((key) => isOpen(this.parts.queue.get(key)))
+    );
   }
 
   /** Reads storage only when there is a reason to, since it runs after every save. */
@@ -91,6 +96,7 @@ export class Forgetter {
     const { state, isDue } = this;
     const upTo = copy.pulled?.version;
     if (upTo === undefined) return;
+    const undecided = queue.entries.filter(({ pushed }) => !pushed).map(({ key }) => key);
     const refused = queue.entries.filter((entry) => entry.refusal && !isEmptied(entry));
     const ids = new Set(this.missingSubjects(refused));
     if (isDue) {
@@ -102,7 +108,9 @@ export class Forgetter {
     const gone = await this.ask([...new Set([...ids, ...this.outOfSight])], upTo);
     if (isDue || gone.deleted.length) await this.forget(gone);
     this.outOfSight = this.outOfSight.filter((id) => !gone.deleted.some((record) => record.id === id));
+    if (!isDue) return;
     this.searchedAt = state;
+    this.undecided = undecided;
   }
 
   private async ask(ids: string[], upTo: number): Promise<Gone> {
