@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { DESKTOP } from './support/device';
 import { button, productUnderTest, shown } from './support/product';
+import { standardForm } from './support/standardForm';
 
 const product = productUnderTest();
 
@@ -51,6 +52,7 @@ test('a double tap adds one injured person', async () => {
     path: `/incident/${incidentId}?tab=standard`,
     context: { hasTouch: true },
   });
+  await standardForm(page, 'en').unfold('firstPerson');
   await doubleTap(page, button(page, 'Add injured person'));
   await doubleTap(page, button(page, 'Add another injured person').first());
   await page.getByRole('tab', { name: 'Messages' }).click();

@@ -275,8 +275,10 @@ export class OrgWrite {
   }
 
   private conflictsMetBy({ uid }: Actor, recordId: string) {
-    return this.conflicts
-      .filter((row) => row.uid === uid && row.subject === resultSubject(this.orgId, recordId))
+    const subject = resultSubject(this.orgId, recordId);
+    // After a restore, a note can come in the same push as its change.
+    return [...this.conflicts, ...this.results.values()]
+      .filter((row): row is ResultRow => row?.uid === uid && row.subject === subject)
       .flatMap(({ id, overwritten }) =>
         (JSON.parse(overwritten ?? '[]') as Overwritten[]).map((lost) => ({ ...lost, changeId: id })),
       );
@@ -284,10 +286,11 @@ export class OrgWrite {
 
   private remember(
     actor: Actor,
-    { recordId }: Submission,
+    { recordId, fields }: Submission,
     { id, status, number, error, dropped, overwritten }: ChangeResult,
   ) {
-    if (error && worthAnotherTry.includes(error.code)) return;
+    // A note's id follows from its change, and must stay free for the true note.
+    if (error && (worthAnotherTry.includes(error.code) || fields?.note)) return;
     const row = {
       org_id: this.orgId,
       id,

@@ -298,3 +298,13 @@ test('a true note on a form answer is stored without the answer, whatever the de
   await admin.send(note);
   expect(await notesAt(admin)).toEqual([{ kind: 'overwritten', entity: 'incident', recordId: id, field }]);
 });
+
+test('a note may travel with its change, and an untrue one does not use up its id', async () => {
+  const { admin, coordinator, id } = await incidentCase();
+  await coordinator.edit('incident', id, { title: 'Rack gave way' }, { at: ago(5) });
+  const change = changeOf({ entity: 'incident', recordId: id, fields: { title: 'Pallet slid' } });
+  const noteOf = (value) => conflictNote(change, { field: 'title', value }, id, change.at);
+  const results = await admin.push([change, noteOf('Pallet slid'), noteOf('Rack gave way')]);
+  expect(results.map(outcomeOf)).toEqual(['applied', 'forbidden', 'applied']);
+  expect(await notesAt(admin)).toMatchObject([{ value: 'Rack gave way' }]);
+});
