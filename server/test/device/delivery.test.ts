@@ -283,7 +283,7 @@ test('a long text with a photo is posted whole, and posting it twice doubles not
     text: '🪜x'.repeat(1500),
     photos: [await device.takePhoto()],
   };
-  for (const _ of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     const { copies, edits } = messagesFor(posting);
     for (const { from, to } of copies)
       device.files.files.set(mediaIdOf(to), device.files.files.get(mediaIdOf(from)));
