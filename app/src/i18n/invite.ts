@@ -9,7 +9,7 @@ export const inviteText = defineText('invite', {
   },
   supervisor: {
     en: 'Also sees what is reported at their sites, and adds and verifies actions there. No injury data.',
-    nl: 'Ziet ook wat op de eigen locaties is gemeld, en voegt daar acties toe en verifieert ze. Geen letselgegevens.',
+    nl: 'Ziet ook wat op de eigen locaties is gemeld, en voegt daar acties toe en controleert ze. Geen letselgegevens.',
   },
   coordinator: {
     en: 'Sees every incident, investigates and assigns actions.',

@@ -21,7 +21,7 @@ export function IntegrationsLeft({ of }: { of: ReturnType<typeof useIntegrations
           {items.map(({ path, title, kind, isChosen }) => (
             <Toggle
               key={path}
-              label={title}
+              label={t('revoke', { title })}
               hint={t(kind, { name: member.name })}
               value={isChosen}
               onChange={(value) => choose(path, value)}

@@ -35,7 +35,7 @@ export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) 
   const roleLabel = format.phrase(roleLabels[role]);
   const toggleLabel = t(active ? 'deactivate' : 'activate');
   return (
-    <Card gap="xs" testID={`member-${uid}`}>
+    <Card gap="sm" testID={`member-${uid}`}>
       <ListRow
         title={name}
         subtitle={email}
