@@ -77,9 +77,13 @@ export const integrationsText = defineText('integrations', {
   action: { en: 'Create an action', nl: 'Actie aanmaken' },
   webhook: { en: 'Call a webhook', nl: 'Webhook aanroepen' },
   recipient: { en: 'Member', nl: 'Gebruiker' },
-  recipientHint: {
-    en: 'A reporter only hears of incidents that they may see.',
-    nl: 'Een melder hoort alleen van incidenten die hij of zij mag zien.',
+  reach_none: {
+    en: '{{name}} cannot see these incidents, and hears only of one that they reported or that is shared with them.',
+    nl: '{{name}} kan deze incidenten niet zien, en hoort alleen van een eigen melding of een gedeeld incident.',
+  },
+  reach_sites: {
+    en: '{{name}} hears only of incidents at their own sites.',
+    nl: '{{name}} hoort alleen van incidenten op de eigen locaties.',
   },
   owner: { en: 'Action owner', nl: 'Actiehouder' },
   actionTitle: { en: 'Title of the action', nl: 'Titel van de actie' },

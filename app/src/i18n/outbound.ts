@@ -11,6 +11,11 @@ export const exportText = defineText('export', {
     en: 'This is health data. Include it only for those who need it.',
     nl: 'Dit zijn gezondheidsgegevens. Neem ze alleen op voor wie ze nodig heeft.',
   },
+  healthQuestion: { en: 'Health data', nl: 'Gezondheidsgegevens' },
+  healthQuestionHint: {
+    en: 'The answer stays out of the API, and out of exports unless injured persons are included.',
+    nl: 'Het antwoord blijft buiten de API, en buiten exports tenzij getroffenen worden opgenomen.',
+  },
   pdf: { en: 'Export PDF', nl: 'PDF exporteren' },
   docx: { en: 'Export Word', nl: 'Word exporteren' },
   failed: { en: 'The export failed', nl: 'Exporteren is mislukt' },

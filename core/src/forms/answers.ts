@@ -2,31 +2,16 @@ import type { Answer, Answers } from '../records/kind';
 import type { Edit } from '../sync/protocol';
 import type { CaseSheet } from './caseSheet';
 import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue';
-import { testsOf } from './definition';
-import { INJURY_PLACES, InjurySheet } from './injurySheet';
+import { InjurySheet } from './injurySheet';
 import { placesOfCustom } from './library';
 
-const ACCIDENT_CLASSES = ['fatal', 'lost_time', 'restricted', 'no_lost_time'];
-
-/** Whether this answer tells something about an injured person, by its value or by being asked at all. */
-export function isInjuryDerived(sheet: CaseSheet, key: string, seen = new Set<string>()): boolean {
-  if (key === 'vcaClass') return sheet.is(key, ...ACCIDENT_CLASSES);
-  // Another system may put a person's answers among the incident's.
-  if (key === 'cannotDoOwnWork' || key === 'modifiedWorkOffered' || INJURY_PLACES.has(key)) return true;
-  if (!sheet.library.versions.length || seen.has(key)) return false;
-  seen.add(key);
-  return [...(sheet.places(key) ?? []), ...sheet.origin(key)]
-    .flatMap(({ section, question }) => [...testsOf(section.when), ...testsOf(question.when)])
-    .some((test) => isInjuryDerived(sheet, test.key, seen));
-}
-
-/** The stored answers that count now: none whose question is hidden, and no health data unless asked for. */
-export function countingAnswers(sheet: CaseSheet, { injuryData = false } = {}): Record<AnswerMap, Answers> {
+/** The stored answers that count now: none whose question is hidden. */
+export function countingAnswers(sheet: CaseSheet): Record<AnswerMap, Answers> {
   const counting = (map: AnswerMap) =>
     Object.fromEntries(
       Object.keys(sheet.file.incident[map] ?? {}).flatMap((key) => {
         const value = sheet.mapValue(key);
-        return value === undefined || (!injuryData && isInjuryDerived(sheet, key)) ? [] : [[key, value]];
+        return value === undefined ? [] : [[key, value]];
       }),
     );
   return { standardFields: counting('standardFields'), industryFields: counting('industryFields') };

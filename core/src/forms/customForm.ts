@@ -37,7 +37,10 @@ export const CONDITION_SUBJECTS: Question[] = [
   fact('nearMiss', 'Near miss', 'Bijna-ongeval'),
   fact('full', 'Full investigation', 'Volledig onderzoek'),
   fact('hurt', 'Someone was hurt', 'Er is iemand gewond'),
-  fact('cannotDoOwnWork', 'Absent or on modified work', 'Verzuim of aangepast werk'),
+  {
+    ...fact('cannotDoOwnWork', 'Absent or on modified work', 'Verzuim of aangepast werk'),
+    sensitivity: 'health',
+  },
   fact('personInvolved', 'A person was involved', 'Er was een persoon betrokken'),
   fact('equipmentInvolved', 'Equipment was involved', 'Er was een arbeidsmiddel betrokken'),
   fact('environmentAffected', 'The environment was affected', 'Er zijn gevolgen voor het milieu'),

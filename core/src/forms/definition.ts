@@ -29,9 +29,12 @@ export type QuestionType = (typeof QUESTION_TYPES)[number];
 export type Test = { key: string; is?: string[] };
 export type Condition = Test | { all: Condition[] } | { any: Condition[] };
 
-export type Option = { code: string; label: Label; help?: Label; retired?: boolean };
+/** Every answer is confidential. One that tells of someone's injury says so, on its question or on its option. */
+type Sensitive = { sensitivity?: 'health' };
 
-export type Question = {
+export type Option = Sensitive & { code: string; label: Label; help?: Label; retired?: boolean };
+
+export type Question = Sensitive & {
   key: string;
   type: QuestionType;
   label: Label;

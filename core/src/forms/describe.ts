@@ -4,7 +4,6 @@ import { defineText, type Language } from '../text/define';
 import { formatDate, formatNumber } from '../text/format';
 import { translator } from '../text/translate';
 import { formerMemberLabel } from '../text/vocabulary';
-import { isInjuryDerived } from './answers';
 import { answerSchema } from './answerSchema';
 import type { CaseSheet } from './caseSheet';
 import { answerMaps, type Place } from './catalogue';
@@ -140,25 +139,10 @@ export function describePerson(person: InjurySheet, wording: Wording): Described
     .flatMap(({ question }) => describeAnswer(question.key, question, person.value(question.key), wording));
 }
 
-/** A written reason for not notifying is often about someone's injury, unless the duty concerns a release. */
-const mayTellOfInjury = ({ notifiedAt, party }: Notice) =>
-  !notifiedAt && party !== 'environment_agency' && party !== 'ilt';
-
-/** Whether an export with injury data says more than one without. */
-export function holdsInjuryData(sheet: CaseSheet): boolean {
-  const count = (injuryData: boolean) =>
-    describeSections(sheet, { language: 'en', injuryData }).flatMap(({ answers }) => answers).length;
-  return sheet.people.length > 0 || count(true) > count(false);
-}
-
 /** Everything that counts, as labelled text. Severity and "anyone hurt" are the incident's own, and left out. */
-export function describeSections(
-  sheet: CaseSheet,
-  { injuryData = false, ...given }: Wording & { injuryData?: boolean },
-): DescribedSection[] {
+export function describeSections(sheet: CaseSheet, given: Wording): DescribedSection[] {
   const wording = { timeZone: sheet.library.settings.timeZone, ...given };
   const t = translator(formText, wording.language);
-  const mayShow = ({ key }: DescribedAnswer) => injuryData || !isInjuryDerived(sheet, key);
 
   const asked = sheet.form.sections
     .filter((section) => section !== CLASSIFY)
@@ -167,27 +151,25 @@ export function describeSections(
       answers: sheet.asked(section).flatMap((place) => {
         const { key } = place.question;
         if (key === 'fullInvestigation') return [];
-        return describeAnswer(key, questionAsAnswered(sheet, place), sheet.value(key), wording).filter(
-          mayShow,
-        );
+        return describeAnswer(key, questionAsAnswered(sheet, place), sheet.value(key), wording);
       }),
     }));
-  const people = (injuryData ? sheet.people : []).map((person, index) => ({
+  const people = sheet.people.map((person, index) => ({
     title: t('person', { number: index + 1 }),
     answers: describePerson(person, wording),
   }));
-  const notices = (sheet.file.notices ?? [])
-    .filter((notice) => injuryData || !mayTellOfInjury(notice))
-    .map((notice) => ({
-      key: notice.id,
-      label: partyLabels[notice.party][wording.language],
-      value: describeNotice(notice, wording),
-    }));
+  const notices = (sheet.file.notices ?? []).map((notice) => ({
+    key: notice.id,
+    label: partyLabels[notice.party][wording.language],
+    value: describeNotice(notice, wording),
+  }));
 
   return [
     ...asked,
-    { title: t('earlier'), answers: earlierAnswers(sheet, wording).filter(mayShow) },
+    { title: t('earlier'), answers: earlierAnswers(sheet, wording) },
     ...people,
     { title: t('notices'), answers: notices },
   ].filter(({ answers }) => answers.length > 0);
 }
+
+export { holdsInjuryData } from '../rules/redaction';

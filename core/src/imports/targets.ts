@@ -1,5 +1,5 @@
 import { BUILT_IN_PLACES, isIncidentField, mapOf, type Places } from '../forms/catalogue';
-import { INJURY } from '../forms/content/injury';
+import { INJURY, isSwitchedOff } from '../forms/content/injury';
 import { optionsFrom, type Option, type Question, type QuestionType } from '../forms/definition';
 import { placesOfCustom, type FormLibrary } from '../forms/library';
 import type { Member } from '../records/member';
@@ -69,9 +69,8 @@ function incidentTargets({ sites, members }: Setting): Target[] {
 }
 
 function personTargets({ settings }: FormLibrary): Target[] {
-  const withheld = settings.injuryDetails === false ? ['injuryType', 'bodyParts'] : [];
   const questions = INJURY.questions
-    .filter(({ key }) => !withheld.includes(key))
+    .filter(({ key }) => !isSwitchedOff(key, settings))
     // Our own export lists a class for each injured person.
     .map((question): Question => (question.key === 'caseClass' ? { ...question, type: 'many' } : question));
   return [...questions, field('injured', 'int', { min: 0, max: MOST_INJURED }).question].map((question) => ({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { priorities } from '../records/action';
 import { categories, severities, type Incident } from '../records/incident';
 import { id, title } from '../records/values';
+import { can, type Viewer } from '../rules/permissions';
 import { incidentEvents, type IncidentEvent } from './webhooks';
 
 export const effectTypes = ['notify', 'action', 'webhook'] as const;
@@ -36,4 +37,11 @@ const conditions = ['category', 'severity', 'siteId'] as const;
 /** A condition that is not set holds for every incident. */
 export function ruleApplies(rule: NewRule, event: IncidentEvent, incident: Incident): boolean {
   return rule.event === event && conditions.every((field) => !rule[field] || rule[field] === incident[field]);
+}
+
+/** Which of a rule's incidents a member sees, apart from those that they report or are given. */
+export function reachOf({ siteId }: Pick<NewRule, 'siteId'>, member: Viewer): 'all' | 'sites' | 'none' {
+  const seesSite = (site: string | undefined) => can(member, 'see', { siteId: site });
+  if (seesSite(siteId)) return 'all';
+  return !siteId && member.siteIds?.some(seesSite) ? 'sites' : 'none';
 }

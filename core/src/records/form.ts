@@ -35,6 +35,7 @@ const question = z.object({
   help: wording(formLimits.help).optional(),
   options: z.array(z.object({ code, label, retired })).max(formLimits.options).optional(),
   need: z.boolean().optional(),
+  sensitivity: z.literal('health').optional(),
   unit: text(formLimits.unit).optional(),
   when,
   retired,

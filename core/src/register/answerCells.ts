@@ -28,8 +28,8 @@ function cellOf(question: Question | undefined, value: Answer, wording: Wording)
 }
 
 /** The answers that count, whichever form they were given on. One to a hidden question is left out. */
-export function answerCells(sheet: CaseSheet, wording: Wording, injuryData: boolean): AnswerCell[] {
-  const { standardFields, industryFields } = countingAnswers(sheet, { injuryData });
+export function answerCells(sheet: CaseSheet, wording: Wording): AnswerCell[] {
+  const { standardFields, industryFields } = countingAnswers(sheet);
   return Object.entries({ ...standardFields, ...industryFields }).map(([key, value]) => {
     const question = sheet.origin(key)[0]?.question;
     const heading = question ? answerHeading(question, wording.language) : key;

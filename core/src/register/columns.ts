@@ -27,7 +27,7 @@ export interface Column {
   /** In characters. */
   width: number;
   cell(row: Row): Cell;
-  /** Health data: written only on request. */
+  /** It reads the injured persons, so a sheet without them has no such column. */
   injuryData?: boolean;
 }
 

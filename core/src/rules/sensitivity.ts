@@ -1,3 +1,4 @@
+import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
 import type { Sensitivity } from '../records/kind';
 import { isEntity, kindOf } from '../records/kinds';
 import { rootOf } from '../sync/fields';
@@ -11,9 +12,18 @@ export const isSensitivity = (name: string): name is Sensitivity => Object.hasOw
 export const isClearedFor = (viewer: Viewer, sensitivity: Sensitivity | undefined): boolean =>
   sensitivity === undefined || can(viewer, clearances[sensitivity]);
 
+/** The fields that hold the answers to built-in questions which can tell of an injury. */
+const healthAnswers = new Set(
+  [...BUILT_IN_PLACES.values()]
+    .flat()
+    .filter(({ question }) => [question, ...(question.options ?? [])].some(({ sensitivity }) => sensitivity))
+    .flatMap(({ question }) => answerMaps.map((map) => `${map}.${question.key}`)),
+);
+
 /** Undefined for a field that all who see the record may read. A field is at least as sensitive as its kind. */
 export function sensitivityOf(entity: string, field: string): Sensitivity | undefined {
   if (!isEntity(entity)) return 'confidential';
+  if (entity === 'incident' && healthAnswers.has(field)) return 'health';
   const { audience, sensitiveFields = {} } = kindOf(entity);
   const root = rootOf(field);
   if (Object.hasOwn(sensitiveFields, root)) return sensitiveFields[root];

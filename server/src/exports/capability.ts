@@ -26,9 +26,9 @@ export const incidentExport: Capability = {
         },
       },
       async ({ actor, session, params, query }, reply) => {
-        const dossier = await readDossier(services, actor, params.id);
-        const { language, injuryData } = readExportOptions(query, session);
-        const model = incidentReport(dossier, language, injuryData);
+        const options = readExportOptions(query, session);
+        const dossier = await readDossier(services, actor, params.id, options);
+        const model = incidentReport(dossier, options.language);
         return sendDocument(reply, model, query.format, `incident-${dossier.sheet.file.incident.number}`);
       },
     );

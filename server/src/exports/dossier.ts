@@ -6,6 +6,7 @@ import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
 import { id } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
+import { disclosedCase } from '@incident/core/rules/redaction';
 import { dayIn } from '@incident/core/time/calendar';
 import { readMedia } from '../media/media';
 import {
@@ -33,7 +34,12 @@ export interface Dossier {
 /** An incident can have any number of actions, and a document is made in memory. */
 const MOST_PHOTOS = 50;
 
-export async function readDossier(services: Services, actor: Actor, incidentId: string): Promise<Dossier> {
+export async function readDossier(
+  services: Services,
+  actor: Actor,
+  incidentId: string,
+  options: { injuryData: boolean },
+): Promise<Dossier> {
   const { db } = services;
   const { orgId } = actor;
   const incident = await requireVisible(db, actor, 'incident', incidentId);
@@ -58,7 +64,7 @@ export async function readDossier(services: Services, actor: Actor, incidentId: 
   );
   return {
     organisation,
-    sheet: new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())),
+    sheet: disclosedCase(new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())), options),
     analyses: await listChildren(db, orgId, 'analysis', incidentId),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),

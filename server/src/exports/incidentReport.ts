@@ -1,8 +1,9 @@
-import { describeSections, holdsInjuryData } from '@incident/core/forms/describe';
+import { describeSections } from '@incident/core/forms/describe';
 import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { YesNoUnknown } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
+import { holdsInjuryData } from '@incident/core/rules/redaction';
 import { isOverdue } from '@incident/core/rules/status';
 import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
 import type { Language } from '@incident/core/text/define';
@@ -24,7 +25,7 @@ const section = (text: string, blocks: Block[]): Block[] =>
   blocks.length ? [{ type: 'heading', text }, ...blocks] : [];
 const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
 
-export function incidentReport(dossier: Dossier, language: Language, injuryData: boolean): DocumentModel {
+export function incidentReport(dossier: Dossier, language: Language): DocumentModel {
   const { organisation, sheet, analyses, members, related, photos } = dossier;
   const { incident, site } = sheet.file;
   const { address, lat, lng } = incident;
@@ -109,7 +110,6 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
   );
   const answers = describeSections(sheet, {
     language,
-    injuryData,
     memberName(uid) {
       const member = members.find((candidate) => candidate.uid === uid);
       return member && memberName(member, language);
@@ -133,7 +133,7 @@ export function incidentReport(dossier: Dossier, language: Language, injuryData:
     title: incident.title,
     subtitle: `${heading} · ${t('exported', { date: date(sheet.today) })}`,
     language,
-    footer: injuryData && holdsInjuryData(sheet) ? `${heading} · ${t('healthData')}` : heading,
+    footer: holdsInjuryData(sheet) ? `${heading} · ${t('healthData')}` : heading,
     blocks: [
       { type: 'fields', fields: [...mainFacts(subject, language), ...details] },
       ...section(

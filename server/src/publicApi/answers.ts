@@ -1,6 +1,7 @@
 import { countingAnswers } from '@incident/core/forms/answers';
 import { CaseSheet } from '@incident/core/forms/caseSheet';
 import type { Incident } from '@incident/core/records/incident';
+import { disclosedCase } from '@incident/core/rules/redaction';
 import { dayIn } from '@incident/core/time/calendar';
 import { readCaseFiles, readFormLibrary } from '../records/caseFiles';
 import { listRecords } from '../records/read';
@@ -21,7 +22,10 @@ export async function withPublicAnswers(
   const files = await readCaseFiles(db, orgId, answered, await listRecords(db, orgId, 'site'));
   const today = dayIn(library.settings.timeZone, now());
   const answers = new Map(
-    files.map((file) => [file.incident, countingAnswers(new CaseSheet(library, file, today))]),
+    files.map((file) => [
+      file.incident,
+      countingAnswers(disclosedCase(new CaseSheet(library, file, today), { injuryData: false })),
+    ]),
   );
   return incidents.map((incident) => ({ ...incident, ...answers.get(incident) }));
 }

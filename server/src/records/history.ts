@@ -1,9 +1,11 @@
 import { Refusal } from '@incident/core/problems';
 import type { AnyRecord } from '@incident/core/records/kinds';
+import type { Actor } from '@incident/core/rules/permissions';
+import { disclosedHistory } from '@incident/core/rules/redaction';
 import { valueAt } from '@incident/core/sync/fields';
 import type { FieldChange, HistoryEntry } from '@incident/core/sync/history';
 import type { Db } from '../db/tables';
-import { findRows } from './read';
+import { findRows, readOrganisation } from './read';
 
 /**
  * A creation stores only the names of its `fields`. Each first value is already kept: in the record, or as the
@@ -48,4 +50,9 @@ export async function readHistory(db: Db, orgId: string, incidentId: string): Pr
     entries.push({ ...rest, changes: firstValues ?? changes });
   }
   return entries.reverse();
+}
+
+export async function historyFor(db: Db, actor: Actor, incidentId: string): Promise<HistoryEntry[]> {
+  const entries = await readHistory(db, actor.orgId, incidentId);
+  return disclosedHistory(entries, actor, await readOrganisation(db, actor.orgId));
 }

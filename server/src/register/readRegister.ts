@@ -4,6 +4,7 @@ import type { Wording } from '@incident/core/forms/describe';
 import type { Incident } from '@incident/core/records/incident';
 import { answerCells } from '@incident/core/register/answerCells';
 import { registerColumns, type Cell } from '@incident/core/register/columns';
+import { disclosedCase } from '@incident/core/rules/redaction';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/define';
 import { dayIn } from '@incident/core/time/calendar';
@@ -60,7 +61,7 @@ export async function readRegister(
   const rows: Cell[][] = [];
   for (const incidents of chunks([...wanted.values()].sort(newestFirst))) {
     for (const file of await readCaseFiles(db, orgId, incidents, sites)) {
-      const sheet = new CaseSheet(library, file, today);
+      const sheet = disclosedCase(new CaseSheet(library, file, today), { injuryData });
       const row = {
         incident: file.incident,
         sheet,
@@ -68,7 +69,7 @@ export async function readRegister(
         reporterName: names.get(file.incident.reporterUid),
       };
       const cells = fixed.map((column) => column.cell(row));
-      for (const { key, heading, cell } of answerCells(sheet, wording, injuryData)) {
+      for (const { key, heading, cell } of answerCells(sheet, wording)) {
         const id = `${key} ${heading}`;
         const index = answerColumns.get(id) ?? columns.push({ heading, width: ANSWER_WIDTH }) - 1;
         answerColumns.set(id, index);

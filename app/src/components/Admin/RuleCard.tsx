@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
+import { RuleReach } from './RuleReach';
 import { SwitchableCard } from './SwitchableCard';
 
 type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promise<void> };
@@ -51,6 +52,7 @@ export function RuleCard({ rule, webhooks, onChanged }: Props) {
       )}
       <AppText>{describe(effect)}</AppText>
       {member?.active === false && <Notice tone="warning" text={t('memberGone')} />}
+      {effect.type === 'notify' && <RuleReach memberUid={effect.memberUid} siteId={rule.siteId} />}
     </SwitchableCard>
   );
 }

@@ -20,6 +20,7 @@ import { ChoiceChips } from '../ChoiceChips';
 import { SelectField } from '../SelectField';
 import { TextField } from '../TextField';
 import { FormSheet } from '../FormSheet';
+import { RuleReach } from './RuleReach';
 import { typedNumber } from './typedNumber';
 
 type Form = Omit<NewRule, 'effect'> & {
@@ -132,13 +133,13 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
       ) : (
         <SelectField
           label={t(form.type === 'notify' ? 'recipient' : 'owner')}
-          hint={form.type === 'notify' ? t('recipientHint') : undefined}
           error={errorFor('effect.memberUid')}
           options={members}
           value={form.memberUid}
           onChange={set('memberUid')}
         />
       )}
+      {form.type === 'notify' && <RuleReach memberUid={form.memberUid} siteId={form.siteId} />}
       {form.type === 'action' && (
         <>
           <TextField

@@ -7,6 +7,9 @@ type OptionRow = readonly [code: string, en: string, nl?: string];
 export const options = (...rows: OptionRow[]): Option[] =>
   rows.map(([code, en, nl]) => ({ code, label: label(en, nl) }));
 
+export const healthOptions: typeof options = (...rows) =>
+  options(...rows).map((option) => ({ ...option, sensitivity: 'health' }));
+
 type Details = Omit<Question, 'key' | 'type' | 'label' | 'need'>;
 
 export const optional = (

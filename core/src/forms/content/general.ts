@@ -1,4 +1,4 @@
-import { any, is, needed, optional, options, section, yes } from './build';
+import { any, healthOptions, is, needed, optional, options, section, yes } from './build';
 import { HURT } from './core';
 
 export const GENERAL = section('general', 'General', 'Algemeen', [
@@ -39,14 +39,14 @@ export const GENERAL = section('general', 'General', 'Algemeen', [
   }),
   needed('bhv', 'ynu', 'Emergency team called', 'BHV ingezet'),
   optional('services', 'many', 'Emergency services', 'Hulpdiensten', {
-    options: options(
-      ['ambulance', 'Ambulance'],
-      ['fire_brigade', 'Fire brigade', 'Brandweer'],
-      ['police', 'Police', 'Politie'],
-    ),
+    options: [
+      ...healthOptions(['ambulance', 'Ambulance']),
+      ...options(['fire_brigade', 'Fire brigade', 'Brandweer'], ['police', 'Police', 'Politie']),
+    ],
     when: any(yes('bhv'), HURT),
   }),
   needed('aftercare', 'ynu', 'Aftercare offered', 'Nazorg aangeboden', {
+    sensitivity: 'health',
     when: any(is('severity', 'serious', 'fatal'), is('hazard', 'aggression')),
   }),
 ]);

@@ -1,4 +1,5 @@
 import type { Option } from '../definition';
+import type { FormSettings } from '../library';
 import { FULL, is, label, needed, NONE, optional, options, section, yes } from './build';
 
 /** ESAW's list of body parts. */
@@ -174,3 +175,8 @@ export const INJURY = section('injury', 'Injured person', 'Getroffene', [
     when: yes('classOverridden'),
   }),
 ]);
+
+/** Whether this is a question about the injury itself, in an organisation that has switched those off. */
+export const isSwitchedOff = (key: string, { injuryDetails }: Pick<FormSettings, 'injuryDetails'>) =>
+  injuryDetails === false &&
+  INJURY.questions.some((question) => question.key === key && question.when === DETAIL);

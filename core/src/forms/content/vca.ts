@@ -1,5 +1,6 @@
 import {
   FULL,
+  healthOptions,
   is,
   needed,
   NONE,
@@ -17,16 +18,20 @@ export const PROJECT = needed('project', 'text', 'Project number', 'Projectnumme
 export const VCA_PROFILE = [
   section('work', 'Work and preparation', 'Werk en voorbereiding', [
     needed('vcaClass', 'one', 'Incident class', 'Soort incident', {
-      options: options(
-        ['fatal', 'Fatal accident', 'Dodelijk ongeval'],
-        ['lost_time', 'Lost-time accident', 'Ongeval met verzuim'],
-        ['restricted', 'Accident with modified work', 'Ongeval met aangepast werk'],
-        ['no_lost_time', 'Accident without lost time', 'Ongeval zonder verzuim'],
-        ['near_miss', 'Near miss', 'Bijna-ongeval'],
-        ['unsafe', 'Unsafe situation or act', 'Onveilige situatie of handeling'],
-        ['damage', 'Damage', 'Materiële schade'],
-        ['environment', 'Environmental incident', 'Milieu-incident'],
-      ),
+      options: [
+        ...healthOptions(
+          ['fatal', 'Fatal accident', 'Dodelijk ongeval'],
+          ['lost_time', 'Lost-time accident', 'Ongeval met verzuim'],
+          ['restricted', 'Accident with modified work', 'Ongeval met aangepast werk'],
+          ['no_lost_time', 'Accident without lost time', 'Ongeval zonder verzuim'],
+        ),
+        ...options(
+          ['near_miss', 'Near miss', 'Bijna-ongeval'],
+          ['unsafe', 'Unsafe situation or act', 'Onveilige situatie of handeling'],
+          ['damage', 'Damage', 'Materiële schade'],
+          ['environment', 'Environmental incident', 'Milieu-incident'],
+        ),
+      ],
     }),
     PROJECT,
     optional('client', 'text', 'Client', 'Opdrachtgever'),
@@ -80,6 +85,7 @@ export const VCA_PROFILE = [
         ['declined', 'Declined', 'Niet aanvaard'],
         ['not_possible', 'Not possible', 'Niet mogelijk'],
       ),
+      sensitivity: 'health',
       when: yes('cannotDoOwnWork'),
     }),
     needed('toolboxOn', 'date', 'Discussed in toolbox meeting', 'Besproken in toolbox', { when: FULL }),
