@@ -5,7 +5,7 @@ import { trimToBudget } from '@incident/core/sync/device/housekeeping';
 import { useEffect, useState } from 'react';
 import { download, type Download } from '../api/transport';
 import { newId } from '../device/ids';
-import { currentWorkspace } from './sessionState';
+import { currentWorkspace, useSession } from './sessionState';
 import type { Workspace } from './workspace';
 
 /** For downloads. What was added on this device lives elsewhere, and is never evicted. */
@@ -31,13 +31,17 @@ export async function keepFile(uri: string): Promise<string> {
 /** For a kept file that no saved record lists. */
 export const dropFile = (path: string) => currentWorkspace().ownFiles.remove(mediaIdOf(path));
 
-async function find({ ownFiles, downloads, credentials }: Workspace, path: string): Promise<Media> {
+async function find(workspace: Workspace, path: string): Promise<Media> {
+  const { ownFiles, downloads, credentials } = workspace;
   const id = mediaIdOf(path);
   let uri = (await ownFiles.uri(id)) ?? (await downloads.uri(id));
   if (!uri) {
     const reply = await withStallTimeout((progress) => download(credentials, `/${path}`, progress));
     if (reply.status !== 200)
       return { state: reply.status === 404 && problemIn(reply) ? 'onItsWay' : 'offline' };
+    // The downloads were cleared meanwhile, and must stay so.
+    if (currentWorkspace() !== workspace || useSession.getState().status !== 'signedIn')
+      return { state: 'offline' };
     const { content, type } = reply.body as Download;
     await downloads.write(id, content, type);
     await trimToBudget(downloads, CACHE_BYTES);

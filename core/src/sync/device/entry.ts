@@ -1,4 +1,5 @@
 import type { Problem } from '../../problems';
+import type { Note } from '../../records/note';
 import type { Change, Watermark } from '../protocol';
 import type { RecordKey } from './copy';
 
@@ -49,6 +50,9 @@ export const mediaPathOf = (id: string) => `media/${id}`;
 export const isRefusedChange = (entry: QueueEntry) => entry.refusal !== undefined && !entry.pushed;
 export const hasUnsentFiles = (entry: QueueEntry) => Boolean(entry.unsentFiles?.length);
 export const isUnsent = (entry: QueueEntry) => !entry.pushed || hasUnsentFiles(entry);
+
+export const isConflictNote = ({ change }: QueueEntry) =>
+  (change.fields?.note as Note | undefined)?.kind === 'overwritten';
 
 /** Bookkeeping that the user did not write: it is not counted as their work, and a refusal needs no answer. */
 export function isBookkeeping({ change, awaits }: QueueEntry): boolean {

@@ -1,8 +1,8 @@
 import { problem } from '../../problems';
-import { entities, incidentIdOf, kindOf } from '../../records/kinds';
+import { entities, incidentIdOf } from '../../records/kinds';
 import type { Member } from '../../records/member';
 import type { Viewer } from '../../rules/permissions';
-import { canSeeField, isClearedFor, isSensitivity } from '../../rules/sensitivity';
+import { canSeeField } from '../../rules/sensitivity';
 import { GONE_IDS_PER_CALL, type Gone } from '../gone';
 import { isVerdict, refusalFor, withStallTimeout } from './connection';
 import { isBookkeeping, jsonOfEntry, type QueueEntry } from './entry';
@@ -36,8 +36,6 @@ function afterDeletion(entry: QueueEntry): QueueEntry | undefined {
 function forViewer(viewer: Viewer, entry: QueueEntry): QueueEntry | undefined {
   const { change } = entry;
   if (!entry.pushed || change.op === 'delete') return entry;
-  const { audience } = kindOf(change.entity);
-  if (isSensitivity(audience) && !isClearedFor(viewer, audience)) return undefined;
   const isVisible = (field: string) => canSeeField(viewer, change.entity, field);
   if (Object.keys({ ...change.fields, ...change.add, ...change.remove }).every(isVisible)) return entry;
   const visible = <Value>(values?: Record<string, Value>) =>

@@ -1,5 +1,5 @@
 import { DAY } from '../../time/calendar';
-import { jsonOfEntry, type QueueEntry } from './entry';
+import { isConflictNote, jsonOfEntry, type QueueEntry } from './entry';
 import type { DevicePorts, StorageWrite } from './ports';
 import { takeTurns } from './turns';
 
@@ -147,14 +147,16 @@ export class Queue {
       const isLost = (entry: QueueEntry) => entry.pushed !== undefined && entry.pushed.epoch !== epoch;
       const log = [...(await this.readLog())].filter(([, entries]) => entries.some(isLost));
       const logged = log.flatMap(([, entries]) => entries).filter(({ key }) => !this.byKey.has(key));
-      const again = [...logged, ...this.entries.filter(isLost)].map(
-        ({ pushed, refusal, refusedFiles, ...entry }) => ({
+      const lost = [...logged, ...this.entries.filter(isLost)];
+      // The conflict may now end otherwise. The answer to the resent change brings the note that is true.
+      const again = lost
+        .filter((entry) => !isConflictNote(entry))
+        .map(({ pushed, refusal, refusedFiles, ...entry }) => ({
           ...entry,
           unsentFiles: entry.files,
           resent: true,
-        }),
-      );
-      if (again.length) await this.write(again, []);
+        }));
+      if (lost.length) await this.write(again, lost.filter(isConflictNote));
       if (log.length) await this.ports.storage.write(log.map(([key]) => [key, null]));
     });
   }
