@@ -1,5 +1,5 @@
-import { holdsInjuryData } from '@incident/core/forms/describe';
 import { childEntities } from '@incident/core/records/kinds';
+import { holdsInjuryData } from '@incident/core/rules/redaction';
 import { stepOf, type Delivery } from '@incident/core/sync/delivery/delivery';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
