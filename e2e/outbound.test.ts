@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import type { Page } from 'playwright-core';
-import { expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { Client } from '../server/test/support/client';
 import { readDocument } from '../server/test/support/documents';
+import { startMailServer } from '../server/test/support/mailServer';
 import { startReceiver } from '../server/test/support/receiver';
 import { DESKTOP } from './support/device';
 import { button, productUnderTest, shown } from './support/product';
@@ -46,15 +47,29 @@ test('an export downloads, and offers another try when offline', async () => {
 test('a coordinator shares with a colleague, previews a link for an outsider and revokes it', async () => {
   const admin = await product.newOrganisation();
   const colleague = await admin.invite('reporter', 'Bram Smit');
-  const id = await admin.report({ description: 'It fell beside Piet.' });
+  const id = await admin.report({
+    title: 'Piet broke a toe',
+    description: 'It fell on Piet.',
+    anyoneHurt: 'yes',
+  });
   const device = await product.open(admin, { path: `/incident/${id}?tab=share` });
   const { page } = device;
 
+  const [title, text] = [page.getByLabel('Title', { exact: true }), page.getByLabel('What happened')];
+  const words = async () => [await title.inputValue(), await text.inputValue()];
+
+  expect(await words()).toEqual(['', '']);
   await page.getByLabel('E-mail addresses').fill('client@');
   await button(page, 'Preview and share').click();
   await shown(page, 'Enter a valid e-mail address.').waitFor();
   await page.getByLabel('E-mail addresses').fill('client@example.test');
-  await page.getByLabel('What happened').fill('It fell beside a worker.');
+  await title.fill('Falling load');
+  await text.fill('It fell beside a worker.');
+  await page.getByRole('tab', { name: 'Export' }).click();
+  await page.getByRole('tab', { name: 'Share' }).click();
+  expect(await words()).toEqual(['Falling load', 'It fell beside a worker.']);
+  await page.reload();
+  await expect.poll(words).toEqual(['Falling load', 'It fell beside a worker.']);
   await button(page, 'Preview and share').click();
   await shown(page, 'Incident #1 · Kade Bouw').waitFor();
   await device.screenshot('share-preview');
@@ -70,12 +85,54 @@ test('a coordinator shares with a colleague, previews a link for an outsider and
 
   const outsider = await product.open(undefined, { path: url });
   await shown(outsider.page, 'It fell beside a worker.').waitFor();
+  expect(await outsider.page.content()).not.toContain('Piet');
   await outsider.screenshot('share-page');
   expect(await outsider.accessibilityFaults()).toEqual([]);
 
   await button(page, 'Revoke: client@example.test').click();
   await inDialog(page, 'Revoke').click();
   await expect.poll(async () => (await fetch(url)).status).toBe(404);
+});
+
+describe('with a mail server', async () => {
+  const smtp = await startMailServer();
+  afterAll(smtp.stop);
+  const mailing = productUnderTest({ SMTP_URL: smtp.url });
+
+  test('each address says what became of its mail, and Admin shows the failure', async () => {
+    const admin = await mailing.newOrganisation();
+    const { page } = await mailing.open(admin, { path: `/incident/${await admin.report()}?tab=share` });
+    await smtp.stop();
+    await page.getByLabel('E-mail addresses').fill('client@example.test, gone@example.test');
+    await button(page, 'Preview and share').click();
+    await inDialog(page, 'Share').click();
+    const sheet = page.getByRole('dialog');
+    await sheet
+      .getByText(/could not be reached.*tried again/)
+      .nth(1)
+      .waitFor();
+    expect(await sheet.getByText('E-mail waiting').count()).toBe(2);
+
+    await smtp.start();
+    await sheet.getByText('E-mail sent').waitFor({ timeout: 60_000 });
+    await sheet.getByText('E-mail failed').waitFor();
+    await page.goto('/admin');
+    await shown(page, /Last failure: .* refused the address/).waitFor();
+  });
+});
+
+test('a rule says so when the member whom it notifies cannot see its incidents', async () => {
+  const admin = await product.newOrganisation();
+  const reporter = await admin.invite('reporter', 'Bram Smit');
+  for (const memberUid of [reporter.uid, admin.uid]) {
+    await admin.call('POST', '/automation-rules', {
+      event: 'incident.reported',
+      effect: { type: 'notify', memberUid },
+    });
+  }
+  const { page } = await product.open(admin, { path: '/admin/automation' });
+  await shown(page, /Bram Smit cannot see these incidents/).waitFor();
+  expect(await page.getByText(/cannot see these incidents/).count()).toBe(1);
 });
 
 test('an overdue action logs one webhook call in Admin', async () => {
