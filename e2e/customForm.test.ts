@@ -90,6 +90,7 @@ test.each([
       .getByRole('radio', { name: say('Yes', 'Ja') })
       .click();
     await page.getByLabel(depth).fill('1,8');
+    await page.getByLabel(depth).blur();
     await form.untilComplete();
     await page.getByTestId('earlier-answers').getByText('Machine').waitFor();
 

@@ -147,7 +147,8 @@ test('weather typed while the source was down is never replaced', async () => {
   await shown(page, 'Follows by itself').waitFor();
   await button(page, /^Weather/).click();
   await page.getByLabel('Temperature').fill('1,2,3');
-  await shown(page, 'Enter a number such as').waitFor();
+  await button(page, 'Done').click();
+  await shown(page, 'Enter one number').waitFor();
   await page.getByLabel('Temperature').fill('-3,5');
   for (const name of ['Snow', '7', 'NE']) await page.getByRole('radio', { name, exact: true }).click();
   expect(await accessibilityFaults()).toEqual([]);
@@ -211,8 +212,6 @@ test('a draft is finished later, and can be edited until the investigation opens
   await titleField(page).fill('Cut left hand');
   const [{ id = '' } = {}] = await incidentsOf(admin);
   await admin.push({ entity: 'incident', recordId: id, fields: { status: 'investigating' } });
-  await page.getByText('Investigating').first().waitFor({ state: 'attached' });
-  await button(page, 'Save').click();
   await shown(page, 'The investigation has started').waitFor();
   expect(await titleField(page).inputValue()).toBe('Cut left hand');
 });

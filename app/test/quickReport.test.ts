@@ -45,6 +45,22 @@ test('two taps and a title make a report, with no network and no position', asyn
   expect(phone.watchers.size).toBe(0);
 });
 
+test('Done takes a time and a temperature that still have the cursor in them', async () => {
+  const { tap, type, incidents } = await beginReport();
+  await tap(/^Time/);
+  await type('Date', '5-1-2026');
+  await type('Time', '1430');
+  await tap('Done');
+  await tap(/^Weather/);
+  await type('Temperature', '3,5');
+  await tap('Below zero');
+  await tap('Done');
+  await tap('Report');
+  expect(incidents()).toMatchObject([
+    { occurredAt: new Date(2026, 0, 5, 14, 30).toISOString(), weather: { tempC: -3.5 } },
+  ]);
+});
+
 test('a late position replaces no typed address, and lands on no other report', async () => {
   const { tap, tapText, type, happen, incidents } = await beginReport('First');
   await tap('Report');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, jest, test } from '@jest/globals';
-import { launchSignedIn, server, settle } from './support/app';
+import { launch, launchSignedIn, server, settle, type App } from './support/app';
 import type * as Screen from './support/standardScreen';
 
 let close: (() => Promise<void>) | undefined;
@@ -16,6 +16,10 @@ async function showForm(more: Record<string, unknown>) {
     ...more,
   };
   await app.save({ entity: 'incident', recordId: randomUUID(), fields });
+  return show(app);
+}
+
+async function show(app: App) {
   const screen = jest.requireActual<typeof Screen>('./support/standardScreen');
   const { act, fireEvent, render } = screen;
   const view = render(screen.standardScreen);
@@ -48,16 +52,32 @@ test('a phone records an injured person offline, and flags the hospital admissio
   ]);
 });
 
-test('a number that is being typed is saved when the app goes to the background', async () => {
+test('a number is not saved while the app is in the background, and is when its screen closes', async () => {
   const { screen, view, tap, type, happen, records } = await showForm({ 'industryFields.atHeight': 'yes' });
+  const answers = () => records().list('incident')[0]?.industryFields;
   await tap('Construction');
-  expect(view.queryByText(/^From 2.5 m/)).toBeNull();
-  await type('Fall height', '2,8');
+  await type('Fall height', '2');
   await happen(() =>
     jest
       .mocked(screen.AppState.addEventListener)
       .mock.calls.forEach(([event, listener]) => event === 'change' && listener('background')),
   );
+  expect(answers()).toEqual({ atHeight: 'yes' });
+  await type('Fall height', '2,8');
+  await happen(() => view.unmount());
+  expect(answers()).toEqual({ atHeight: 'yes', fallHeight: 2.8 });
+});
+
+test('after a kill, a number that was being typed is back in its field, one tap from being saved', async () => {
+  const first = await showForm({ 'industryFields.atHeight': 'yes' });
+  await first.tap('Construction');
+  await first.type('Fall height', '2,8');
+
+  const { view, tap, records } = await show(await launch());
+  expect(view.getByLabelText('Fall height').props.value).toBe('2,8');
+  expect(view.queryByText('1 answer not saved')).not.toBeNull();
+  expect(records().list('incident')[0]?.industryFields).toEqual({ atHeight: 'yes' });
+  await tap('Use this');
   expect(records().list('incident')[0]?.industryFields).toEqual({ atHeight: 'yes', fallHeight: 2.8 });
   expect(view.queryByText(/^From 2.5 m/)).not.toBeNull();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseTypedDay, parseTypedTime } from '../src/time/typed';
+import { monthsUntil, parseTypedDay, parseTypedTime, yearFrom, yearUntil } from '../src/time/typed';
 
 const today = '2027-06-15';
 
@@ -32,3 +32,21 @@ test.each([
   ['9:5', undefined],
   ['', undefined],
 ])('the time "%s" reads as %s', (typed, time) => expect(parseTypedTime(typed)).toBe(time));
+
+test.each([
+  ['21-12', 'since an incident in December', { from: '2026-12-18', to: '2027-01-06' }, '2026-12-21'],
+  ['21-12', 'since an incident today', { from: '2027-01-06', to: '2027-01-06' }, '2026-12-21'],
+  ['7-1', 'since an incident today', { from: '2027-01-06', to: '2027-01-06' }, '2027-01-07'],
+  ['21-12', 'since an incident two winters ago', { from: '2025-12-18', to: '2027-01-06' }, '2025-12-21'],
+  ['3-3', 'since an incident last February', { from: '2026-02-10', to: '2027-01-06' }, '2026-03-03'],
+  ['21-12', 'as a deadline', yearFrom('2027-01-06'), '2027-12-21'],
+  ['5 jan', 'as a deadline', yearFrom('2027-01-06'), '2028-01-05'],
+  ['6-1', 'as a deadline', yearFrom('2027-01-06'), '2027-01-06'],
+  ['1-2', 'as the start of a period', yearUntil('2027-01-06'), '2026-02-01'],
+  ['1-4', 'as the day of a report', monthsUntil('2027-01-06'), '2026-04-01'],
+  ['7-1', 'as the day of a report', monthsUntil('2027-01-06'), '2027-01-07'],
+  ['29-2', 'as a deadline', yearFrom('2027-06-01'), '2028-02-29'],
+  ['21-12-2027', 'since an incident today', { from: '2027-01-06', to: '2027-01-06' }, '2027-12-21'],
+])('on 6 January 2027, %s %s', (typed, _question, likely, day) =>
+  expect(parseTypedDay(typed, '2027-01-06', likely)).toBe(day),
+);

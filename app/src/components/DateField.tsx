@@ -9,10 +9,9 @@ import { PickedField, type PickedValueProps } from './PickedField';
 
 const Calendar = lazy(async () => ({ default: (await import('./pickers')).CalendarPicker }));
 
-type Props = Omit<PickedValueProps, 'name'> & {
-  name?: string;
+type Props = PickedValueProps & {
   /** Where the answer is expected, which gives a date its year if it is typed without one. */
-  likely?: DaySpan;
+  likely: DaySpan;
   min?: Day;
   max?: Day;
 };
@@ -23,7 +22,6 @@ export function DateField({ likely, min, max, ...field }: Props) {
   const format = useFormat();
   return (
     <PickedField
-      name={field.label}
       {...field}
       parse={(typed) => parseTypedDay(typed, formatISO(Date.now(), { representation: 'date' }), likely)}
       format={(day) => format.date(day)}

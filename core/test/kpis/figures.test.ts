@@ -283,7 +283,7 @@ describe('rates', () => {
     ]);
     expect(pastedCells('Jan\t26,500\nFeb\t900').map(parseHours)).toEqual([26_500, 900]);
     expect(pastedCells('100\t200')).toEqual(['100', '200']);
-    expect(() => parseHours('1,2,3')).toThrow('not valid');
+    expect(() => parseHours('1,2,3')).toThrow('Enter one number');
   });
 });
 

@@ -4,6 +4,7 @@ import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@inciden
 import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { HealthDataToggle } from '../HealthDataToggle';
 import { SelectField } from '../SelectField';
 import { TextField } from '../TextField';
 import { Toggle } from '../Toggle';
@@ -80,6 +81,7 @@ export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
             value={question.need ?? false}
             onChange={(need) => set({ need })}
           />
+          <HealthDataToggle question={question} onChange={(sensitivity) => set({ sensitivity })} />
           <ConditionEditor
             draft={draft}
             ownKey={key}
