@@ -137,6 +137,14 @@ const table: Record<string, Entry> = {
     () => ({ body: { deviceId: 'phone', sentAt: new Date().toISOString(), changes: [] } }),
   ],
   'GET /incidents/:id/history': [ourStaff, naming(incident)],
+  'POST /media/wanted': [signedIn, () => ({ body: { ids: [randomUUID()] } })],
+  'POST /media/:id/withdraw': [
+    ourStaff,
+    async (admin) => {
+      const { id, recordId } = await photo(admin);
+      return { params: [id], body: { entity: 'incident', recordId } };
+    },
+  ],
   'POST /media': [
     ourStaff,
     async (admin) => {

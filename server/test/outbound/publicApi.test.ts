@@ -216,7 +216,9 @@ describe('the public API', () => {
     const { api, admin, numbers } = await withKey();
     await numbers('');
     const dates = { createdAt: expect.any(String), lastUsedAt: expect.any(String) };
-    expect(await admin.ok('GET', '/api-keys')).toEqual({ items: [{ id: api.id, label: 'ERP', ...dates }] });
+    expect(await admin.ok('GET', '/api-keys')).toEqual({
+      items: [{ id: api.id, label: 'ERP', authorUid: admin.uid, ...dates }],
+    });
     await admin.ok('DELETE', `/api-keys/${api.id}`);
     const { status, body } = await api.request('GET', incidents);
     expect([status, body.error?.code]).toEqual([401, 'invalid_api_key']);
