@@ -171,5 +171,3 @@ export function describeSections(sheet: CaseSheet, given: Wording): DescribedSec
     { title: t('notices'), answers: notices },
   ].filter(({ answers }) => answers.length > 0);
 }
-
-export { holdsInjuryData } from '../rules/redaction';
