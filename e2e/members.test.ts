@@ -63,7 +63,7 @@ test('deactivating or demoting an admin revokes the keys and webhooks that are c
 
   const { page, screenshot, accessibilityFaults } = await product.open(admin, { path: '/admin/members' });
   await button(page, 'Deactivate: Bram Smit').click();
-  await page.getByRole('switch', { name: 'Payroll' }).click();
+  await page.getByRole('dialog').getByRole('switch', { name: 'Revoke Payroll' }).click();
   expect(await page.getByRole('switch').count()).toBe(4);
   expect(await accessibilityFaults()).toEqual([]);
   await screenshot('deactivate-admin');

@@ -56,7 +56,7 @@ test('an admin signs in with a code and requires it, and a coordinator sets it u
   await field(page, 'Wachtwoord').fill(PASSWORD);
   await screenshot('two-factor-password-nl');
   await button(page, 'Verder').click();
-  const typedKey = await page.getByTestId('authenticator-key').innerText();
+  const typedKey = await page.getByRole('dialog').getByTestId('authenticator-key').innerText();
   expect(await accessibilityFaults()).toEqual([]);
   await screenshot('two-factor-scan-nl');
   await field(page, 'Code').fill(codeAt(typedKey, Date.now()));
