@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict';
 import { entities, filesOf, kindOf } from '@incident/core/records/kinds';
-import type { Member } from '@incident/core/records/member';
-import { can } from '@incident/core/rules/permissions';
 import { mediaIdOf, type QueueEntry } from '@incident/core/sync/device/entry';
-import type { HttpReply } from '@incident/core/sync/device/ports';
 import type { HistoryEntry } from '@incident/core/sync/history';
-import { conflictNote } from '@incident/core/sync/notes';
-import type { Overwritten, PullReply } from '@incident/core/sync/protocol';
-import { SECRET, TYPED } from './edits';
-import type { Call } from './network';
+import type { PullReply } from '@incident/core/sync/protocol';
+import { markersIn } from './markers';
+import { all, find, keyOf, type Json, type Snapshot } from './oracle/records';
+import { viewFor, viewOfRecord, withoutEmpty } from './oracle/rights';
 import type { Phone } from './phone';
-import { keyOf, viewFor, type Snapshot, type World } from './world';
+import { count, type Tally } from './tally';
+import type { World } from './world';
 
 /** An edit for which `save` resolved. */
 export interface Saved {
@@ -18,118 +16,110 @@ export interface Saved {
   entry: QueueEntry;
   /** The user saw it, or the record that it waited for, refused. */
   wasShownRefused?: boolean;
+  /** The server had acknowledged it in an epoch that a restore ended. */
+  wasLost?: boolean;
   /** Signing out cleared it from the device after the server had acknowledged it. */
   wasCleared?: boolean;
 }
 
-/** No device receives what it may not see, and nothing makes the server fail. */
-export async function checkReply(
-  world: World,
-  { uid, request }: Call,
-  { status, body }: HttpReply,
-  sender: Member,
-) {
-  assert(status < 500, `${request.method} ${request.url} answered ${status}`);
-  if (status !== 200) return;
-  const { records = {} } = body as Partial<PullReply>;
-  const received = entities.flatMap((entity) =>
-    (records[kindOf(entity).collection] ?? []).map((record) => ({ entity, record })),
-  );
-  assert(
-    can(sender, 'investigate') || !JSON.stringify(body).includes(SECRET),
-    'A reporter received a value that is for staff only',
-  );
-  if (!received.length) return;
-
-  const snapshot = await world.snapshot();
-  const allowed = viewFor(snapshot, uid);
-  for (const { entity, record } of received) {
-    assert.deepEqual(
-      record,
-      allowed.get(keyOf(entity, record.id)),
-      `A device received a ${entity} that it may not see like this`,
-    );
+/** A pull holds only what its receiver may have, as it is now. */
+export function checkPull(snapshot: Snapshot, member: Json, { records }: PullReply) {
+  for (const entity of entities) {
+    for (const record of records[kindOf(entity).collection] ?? []) {
+      const stored = find(snapshot, entity, record.id);
+      assert.deepEqual(
+        withoutEmpty(record),
+        stored && viewOfRecord(member, entity, stored, snapshot),
+        `Access: a ${member.role} received more or less of this ${entity} than is theirs`,
+      );
+    }
   }
 }
 
 export function checkEqualsServer(phone: Phone, snapshot: Snapshot) {
-  const { records, status } = phone.engine;
-  assert.deepEqual([...status.current.unsynced.values()], [], 'Work is still waiting at rest');
+  assert.deepEqual([...phone.engine.status.current.unsynced.values()], [], 'Work is still waiting at rest');
   const shown = entities.flatMap((entity) =>
-    records.list(entity).map((record) => [keyOf(entity, record.id), record] as const),
+    phone.list(entity).map((record) => [keyOf(entity, record.id), withoutEmpty(record)]),
   );
-  assert.deepEqual(Object.fromEntries(shown), Object.fromEntries(viewFor(snapshot, phone.uid)));
+  try {
+    assert.deepEqual(Object.fromEntries(shown), viewFor(snapshot, phone.uid));
+  } catch (cause) {
+    const { role } = find(snapshot, 'member', phone.uid)!;
+    throw new Error(`Access: at rest a ${role}'s phone shows more or less than is theirs`, { cause });
+  }
 }
 
 export interface Outcome {
-  snapshot: Snapshot;
   saved: readonly Saved[];
-  wasRestored: boolean;
   /** The members who were staff throughout, and so could always post to any thread. */
   alwaysStaff: ReadonlySet<string>;
+  /** Whatever was deleted, also if a restore undid that. */
+  everDeleted: ReadonlySet<string>;
 }
 
-/** Returns how many values lost a conflict. */
-export async function checkNothingLost(
-  { services: { db } }: World,
-  { snapshot, saved, wasRestored, alwaysStaff }: Outcome,
-) {
-  const results = new Map(
-    (await db.selectFrom('change_results').selectAll().execute()).map((row) => [row.id, row]),
-  );
+/** What a device rightly erased from its log is not there to be sent again after a restore. */
+function mayBeForgotten({ phone, entry, wasLost, wasCleared }: Saved, { alwaysStaff, everDeleted }: Outcome) {
+  const { entity, recordId, fields = {} } = entry.change;
+  const wasDeleted =
+    everDeleted.has(keyOf(entity, recordId)) || everDeleted.has(keyOf('incident', entry.incidentId ?? ''));
+  const isPrivate =
+    ['injury', 'notice', 'form', 'hours'].includes(entity) ||
+    Object.keys(fields).some((field) => field.includes('.'));
+  const wasWithheld = isPrivate && !alwaysStaff.has(phone.uid);
+  // A step that a colleague's step overtook meanwhile needs no card the second time.
+  const isStep = !entry.creates && 'status' in fields;
+  return wasLost && (wasCleared || wasDeleted || wasWithheld || isStep);
+}
+
+export async function checkNothingLost({ services: { db }, mirror }: World, outcome: Outcome, tally: Tally) {
+  const { records } = mirror;
   const history = (await db.selectFrom('history').select('entry').execute()).map(({ entry }) => entry).join();
   const media = new Set((await db.selectFrom('media').select('id').execute()).map(({ id }) => id));
-  let conflicts = 0;
+  const notes = all(records, 'message').flatMap(({ note }) => (note?.kind === 'overwritten' ? note : []));
 
-  for (const { phone, entry, wasShownRefused, wasCleared } of saved) {
-    if (wasShownRefused || (wasCleared && wasRestored)) continue;
+  for (const saved of outcome.saved) {
+    const { phone, entry } = saved;
     const { change, incidentId, files = [] } = entry;
+    if (saved.wasShownRefused || change.entity === 'alert' || mayBeForgotten(saved, outcome)) continue;
     const about = JSON.stringify(change);
-    const result = results.get(change.id);
-    assert(
-      result && JSON.parse(result.result).status === 'applied',
-      `A saved edit was neither applied nor shown as refused: ${about}`,
-    );
+    const result = mirror.answers.get(change.id);
+    // A deletion waits unseen for a record that a restore took away.
+    const record = find(records, change.entity, change.recordId);
+    if (change.op === 'delete') assert(!record, `A deleted record is there: ${about}`);
+    else
+      assert(result?.status === 'applied', `A saved edit was neither applied nor shown as refused: ${about}`);
 
     // Deleting a record takes its history, its notes and its files along.
-    const record = snapshot.get(keyOf(change.entity, change.recordId))?.record;
-    if (!record) continue;
-    assert(change.op !== 'delete', `A deleted record is back: ${about}`);
-    for (const value of Object.values(change.fields ?? {})) {
-      assert(
-        !TYPED.test(String(value)) || (history + JSON.stringify(record)).includes(`"${value}"`),
-        `A typed value left no trace: ${about}`,
-      );
-    }
+    if (!record || change.createOnly) continue;
+    for (const marker of markersIn(about))
+      assert((history + JSON.stringify(record)).includes(marker), `A typed value left no trace: ${about}`);
     const listed = filesOf(change.entity, record).map(mediaIdOf);
-    for (const id of files) assert(media.has(id) || !listed.includes(id), `A photo never arrived: ${about}`);
+    for (const id of files.filter((file) => listed.includes(file))) {
+      assert(media.has(id), `A photo never arrived: ${about}`);
+      count(tally, 'a photo arrived');
+    }
 
-    for (const lost of JSON.parse(result.overwritten ?? '[]') as Overwritten[]) {
-      conflicts++;
-      const isOwnWords = record.reporterUid === phone.uid && !lost.field.includes('.');
-      if (!incidentId || change.entity === 'injury' || !(alwaysStaff.has(phone.uid) || isOwnWords)) continue;
-      const { recordId } = conflictNote(change, lost, incidentId, change.at);
-      assert(
-        snapshot.has(keyOf('message', recordId)),
-        `An overwritten ${lost.field} was not noted: ${about}`,
+    for (const { field, value } of result!.overwritten ?? []) {
+      const isOwnWords = record.reporterUid === phone.uid && !field.includes('.');
+      if (!incidentId || !(outcome.alwaysStaff.has(phone.uid) || isOwnWords)) continue;
+      const isNoted = notes.some(
+        (note) =>
+          note.recordId === change.recordId && note.field === field && (note.value ?? value) === value,
       );
+      assert(isNoted, `Conflict: an overwritten ${field} was not noted: ${about}`);
+      count(tally, 'a conflict was noted');
     }
   }
-  return conflicts;
 }
 
-export async function checkNumbers({ services: { db } }: World, { snapshot }: Outcome) {
+export async function checkNumbers({ services: { db }, mirror }: World) {
   const history = (await db.selectFrom('history').select('entry').execute()).map(
     ({ entry }) => JSON.parse(entry) as HistoryEntry,
   );
-  const numbers = [
-    ...[...snapshot.values()].flatMap(({ entity, record }) =>
-      entity === 'incident' ? [record.number as number] : [],
-    ),
-    ...history.flatMap(({ entity, op, number }) =>
-      entity === 'incident' && op === 'delete' ? [number!] : [],
-    ),
-  ].sort((a, b) => a - b);
+  const deleted = history.filter(({ entity, op }) => entity === 'incident' && op === 'delete');
+  const numbers = [...all(mirror.records, 'incident'), ...deleted]
+    .map(({ number }) => number)
+    .sort((a, b) => a - b);
   assert.deepEqual(
     numbers,
     numbers.map((_, index) => index + 1),

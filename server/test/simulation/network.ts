@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Member } from '@incident/core/records/member';
 import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
 import type { InjectOptions } from 'fastify';
 import type { Dice } from '../../../bench/support/data';
@@ -33,17 +32,18 @@ export class Network {
   constructor(
     private readonly world: World,
     private readonly dice: Dice,
-    /** Sees each reply at the moment that the server gives it. */
-    private readonly inspect: (call: Call, reply: HttpReply, sender: Member) => Promise<void>,
+    /** Puts copies of a request to the server at the same moment, and gives the first one's reply. */
+    private readonly serve: (call: Call, copies: number) => Promise<HttpReply>,
   ) {}
 
   get isIdle(): boolean {
     return this.calls.length === 0;
   }
 
-  transportFor(uid: string, token: string): Transport {
+  transportFor(uid: string, token: string, isOffline: () => boolean): Transport {
     const call = (request: Call['request'], { signal }: Transfer) =>
       new Promise<HttpReply>((resolve, reject) => {
+        if (isOffline()) return reject(new Error('No network'));
         const headers = { ...request.headers, authorization: `Bearer ${token}` };
         const pending: Call = { uid, request: { ...request, headers }, caller: { resolve, reject } };
         signal.addEventListener('abort', () => this.hangUp(pending));
@@ -73,15 +73,6 @@ export class Network {
     if (!call.reply && call.request.method === 'POST') this.strays.push(call);
   }
 
-  private async serve(call: Call): Promise<HttpReply> {
-    // Read first: an admin may step down in the very request whose answer is judged.
-    const sender = await this.world.member(call.uid);
-    const response = await this.world.api.inject(call.request);
-    const reply = { status: response.statusCode, body: response.json() };
-    await this.inspect(call, reply, sender);
-    return reply;
-  }
-
   private answer(call: Call) {
     this.calls.splice(this.calls.indexOf(call), 1);
     call.caller?.resolve(call.reply!);
@@ -95,11 +86,11 @@ export class Network {
     if (!call) return;
     if (dice.chance(faultPercent)) {
       if (call.reply || dice.chance(50)) this.hangUp(call);
-      else [call.reply] = await Promise.all([this.serve(call), this.serve(call)]);
+      else call.reply = await this.serve(call, 2);
     } else if (call.reply) {
       this.answer(call);
     } else {
-      call.reply = await this.serve(call);
+      call.reply = await this.serve(call, 1);
       if (dice.chance(60)) this.answer(call);
     }
     await setImmediate();
@@ -107,7 +98,7 @@ export class Network {
 
   private async deliverStray() {
     const [stray] = this.strays.splice(this.dice.between(0, this.strays.length - 1), 1);
-    if (this.dice.chance(50)) await this.serve(stray!);
+    if (this.dice.chance(50)) await this.serve(stray!, 1);
   }
 
   /** Lets everything through, and whatever follows from it. */

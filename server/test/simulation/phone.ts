@@ -1,17 +1,25 @@
 import { Refusal } from '@incident/core/problems';
+import type { Entity } from '@incident/core/records/kinds';
 import { SyncEngine } from '@incident/core/sync/device/engine';
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import type { SignedIn } from '@incident/core/accounts/protocol';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
+import type { Author } from './edits';
+import type { Holder, Markers } from './markers';
 import type { Network } from './network';
 import type { World } from './world';
 
 /** A device that runs the real engine, and can be killed between any two writes to its storage. */
-export class Phone {
+export class Phone implements Author, Holder {
   engine!: SyncEngine;
   clockAhead = 0;
+  isOffline = false;
+  syncedAt = 0;
+  readonly typed = new Set<string>();
+  /** By media id, the incident that each photo was taken for. */
+  readonly photos = new Map<string, string | undefined>();
   readonly files = new MemoryFiles();
-  private readonly values = new Map<string, string>();
+  readonly values = new Map<string, string>();
   private signedIn!: SignedIn;
   /** How many more writes this run of the app will make. */
   private life = { writesLeft: Infinity };
@@ -20,6 +28,7 @@ export class Phone {
     readonly uid: string,
     private readonly world: World,
     private readonly network: Network,
+    private readonly markers: Markers,
     private readonly newId: () => string,
   ) {}
 
@@ -27,6 +36,23 @@ export class Phone {
 
   get entries(): QueueEntry[] {
     return [...this.engine.status.current.unsynced.values()].flatMap(({ entries }) => entries);
+  }
+
+  list(entity: Entity) {
+    return this.engine.records.list(entity);
+  }
+
+  takePhoto(): string {
+    const id = this.newId();
+    this.files.files.set(id, { content: this.world.photo, storedAt: this.now() });
+    return `media/${id}`;
+  }
+
+  async sync(): Promise<boolean> {
+    const { moment } = this.markers;
+    const succeeded = await this.engine.sync();
+    if (succeeded) this.syncedAt = Math.max(this.syncedAt, moment);
+    return succeeded;
   }
 
   async signIn() {
@@ -46,7 +72,7 @@ export class Phone {
     storage.beforeWrite = () => {
       if (--life.writesLeft < 0) throw new Error('Killed');
     };
-    const transport = this.network.transportFor(this.uid, this.signedIn.token);
+    const transport = this.network.transportFor(this.uid, this.signedIn.token, () => this.isOffline);
     this.engine = await SyncEngine.open(
       {
         storage,

@@ -1,100 +1,146 @@
+import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import type { SignedIn } from '@incident/core/accounts/protocol';
-import { incidentIdOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
-import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
-import type { Role } from '@incident/core/rules/permissions';
-import { canSee, viewOf } from '@incident/core/rules/policy';
 import { sql } from 'kysely';
 import { addMember, signIn } from '../../src/accounts/accounts';
-import { actorOf } from '@incident/core/records/member';
+import { capabilities } from '../../src/capabilities';
 import type { Tables } from '../../src/db/tables';
 import type { Api } from '../../src/http/api';
 import { buildApi } from '../../src/http/buildApi';
-import { requireRecord } from '../../src/records/read';
-import { systemActor } from '../../src/records/writer';
+import { JobRunner } from '../../src/jobs/runner';
+import type { Subscriber } from '../../src/records/orgWrite';
+import { systemActor, Writer } from '../../src/records/writer';
 import { openServices, type Services } from '../../src/services';
 import { readSettings } from '../../src/settings';
 import { markRestore } from '../../src/sync/restore';
 import { testPhoto } from '../support/photos';
 import { createStore, postgresUrl, type TestStore } from '../support/store';
+import { Mirror, type Commit } from './mirror';
+import { find, keyOf, type Json, type Snapshot } from './oracle/records';
+import { startOutside } from './outside';
 
 const START = Date.parse('2027-03-01T08:00:00Z');
 const fixedId = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
-const ROLES: Role[] = ['admin', 'coordinator', 'reporter', 'reporter'];
 
 export interface Backup {
   tables: [name: keyof Tables, rows: object[]][];
   files: Map<string, Uint8Array>;
+  mirror: Mirror;
 }
-
-/** By entity and id. */
-export type Snapshot = Map<string, { entity: Entity; record: AnyRecord }>;
-export const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
 /** The real server on a real database, with one organisation, a clock of its own and its files in memory. */
 export class World {
   readonly orgId = fixedId(0);
-  /** The first is the admin. */
+  /** Supervisors start with the first. */
+  readonly siteIds = [fixedId(1), fixedId(2)];
+  /** In the order of the roles that the world was opened with. The first is the admin. */
   readonly uids: string[] = [];
   now = START;
-  private files = new Map<string, Uint8Array>();
-  private tables: (keyof Tables)[] = [];
-  private beginning!: Backup;
+  /** Hears what happens, to find out why a seed fails. */
+  trace?: (...what: unknown[]) => void;
+  mirror = new Mirror();
+  /** What the server has stored and the mirror has yet to take. */
+  readonly commits: Commit[] = [];
   services!: Services;
   api!: Api;
   photo!: Buffer;
+  apiKey!: string;
+  private files = new Map<string, Uint8Array>();
+  private readonly tokens = new Map<string, string>();
+  private tables: (keyof Tables)[] = [];
+  private beginning!: Backup;
 
-  private constructor(private readonly store: TestStore) {}
+  private constructor(
+    private readonly store: TestStore,
+    readonly outside: Awaited<ReturnType<typeof startOutside>>,
+  ) {}
 
-  static async open(): Promise<World> {
-    const world = new World(await createStore());
+  static async open(roles = ['admin', 'coordinator', 'supervisor', 'reporter', 'reporter']): Promise<World> {
+    const world = new World(await createStore(), await startOutside());
     await world.start();
+    await world.found(roles);
     return world;
   }
 
   private async start() {
-    const { orgId } = this;
-    this.services = await openServices(
-      readSettings({ LOG_LEVEL: 'error', WEB_DIR: this.store.env.DATA_DIR, ...this.store.env }),
+    const { store, outside } = this;
+    const services = (this.services = await openServices(
+      readSettings({ LOG_LEVEL: 'error', WEB_DIR: store.env.DATA_DIR, ...store.env, ...outside.env }),
       () => this.now,
-    );
-    const { db, writer } = this.services;
+    ));
     // The server is never killed here, so waiting for the disk would prove nothing.
-    if (!postgresUrl) await sql`pragma synchronous = off`.execute(db);
-    this.services.files = {
+    if (!postgresUrl) await sql`pragma synchronous = off`.execute(services.db);
+    services.files = {
       put: async (key, bytes) => void this.files.set(key, bytes),
       open: async (key) => (this.files.has(key) ? Readable.from([this.files.get(key)]) : undefined),
       remove: async (key) => void this.files.delete(key),
     };
-    this.api = await buildApi(this.services);
+    services.writer = new Writer(services, [
+      ...capabilities.flatMap((one) => one.subscribers ?? []),
+      this.watch,
+    ]);
+    // Without the periodic tasks, whose timers would carry over from one seed to the next.
+    services.jobs = new JobRunner(
+      services,
+      capabilities.flatMap((one) => one.jobs ?? []),
+      [],
+    );
+    this.api = await buildApi(services);
     this.photo = await testPhoto({ width: 8, height: 8 });
+  }
 
+  private readonly watch: Subscriber = async (_write, applied) => {
+    for (const { actor, changeId, writes } of applied) {
+      const stored = writes.map(({ entity, id, after }) => ({ entity, id, after }));
+      this.commits.push({ uid: actor.uid, changeId, writes: JSON.parse(JSON.stringify(stored)) });
+    }
+  };
+
+  private async found(roles: string[]) {
+    const { orgId, siteIds, uids } = this;
+    const { db, writer } = this.services;
     await writer.found(orgId, async (write) => {
-      const fields = { name: 'Simulated Bouw', industry: 'construction' };
-      await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields });
-      for (const [index, role] of ROLES.entries()) {
-        const person = {
-          name: `Member ${index}`,
-          email: `member${index}@example.com`,
-          role,
-          passwordHash: 'unused',
-        };
-        this.uids.push((await addMember(write, person)).member.uid);
+      const save = (entity: string, recordId: string, fields: Json) =>
+        write.save(systemActor(orgId), { entity, recordId, fields });
+      await save('organisation', orgId, { name: 'Simulated Bouw', industry: 'construction' });
+      for (const [index, id] of siteIds.entries()) await save('site', id, { name: `Site ${index}` });
+      for (const [index, role] of roles.entries()) {
+        const person = { name: `Member ${index}`, email: `member${index}@example.com`, role };
+        const { uid } = (await addMember(write, { ...person, passwordHash: 'unused' })).member;
+        if (role === 'supervisor') await save('member', uid, { siteIds: siteIds.slice(0, 1) });
+        uids.push(uid);
       }
     });
+    this.catchUp();
+    const add = async (url: string, payload: Json) => {
+      const reply = await this.ask(uids[0]!, 'POST', url, payload);
+      assert.equal(reply.statusCode, 200, reply.body);
+      return reply.json();
+    };
+    for (const event of ['incident.reported', 'incident.closed'])
+      await add('/webhooks', { event, url: this.outside.hookUrl });
+    this.apiKey = (await add('/api-keys', { label: 'Simulated' })).key;
     this.tables = (await db.introspection.getTables()).map(({ name }) => name as keyof Tables);
     this.beginning = await this.backUp();
+  }
+
+  /** Takes into the mirror what the server did by itself, or on a call other than a push. */
+  catchUp() {
+    for (const commit of this.commits.splice(0)) {
+      assert(!this.mirror.wasApplied(commit.changeId), 'A change that was sent twice was applied twice');
+      this.mirror.take(commit, 'server', this.now);
+    }
   }
 
   async backUp(): Promise<Backup> {
     const tables: Backup['tables'] = [];
     for (const name of this.tables)
       tables.push([name, await this.services.db.selectFrom(name).selectAll().execute()]);
-    return { tables, files: new Map(this.files) };
+    return { tables, files: new Map(this.files), mirror: this.mirror.copy() };
   }
 
-  async restore({ tables, files }: Backup) {
+  async restore({ tables, files, mirror }: Backup) {
     await this.services.db.transaction().execute(async (db) => {
       for (const [name, rows] of tables) {
         await db.deleteFrom(name).execute();
@@ -102,23 +148,38 @@ export class World {
       }
     });
     this.files = new Map(files);
+    this.mirror = mirror.copy();
+    this.commits.length = 0;
+    this.trace?.('restore');
+    this.tokens.clear();
     await markRestore(this.services.db);
   }
 
   async startOver() {
     this.now = START;
+    this.outside.calls.length = this.outside.mails.length = 0;
     await this.restore(this.beginning);
   }
 
-  member(uid: string): Promise<Member> {
-    return requireRecord(this.services.db, this.orgId, 'member', uid);
+  member(uid: string): Json {
+    return find(this.mirror.records, 'member', uid)!;
   }
 
-  async signIn(uid: string): Promise<SignedIn> {
-    return signIn(this.services.db, await this.member(uid), this.now);
+  signIn(uid: string): Promise<SignedIn> {
+    return signIn(this.services.db, this.member(uid) as Member, this.now);
   }
 
-  /** Read from the table, and so apart from the feed that devices are served from. */
+  async headersOf(uid: string) {
+    if (!this.tokens.has(uid)) this.tokens.set(uid, (await this.signIn(uid)).token);
+    return { authorization: `Bearer ${this.tokens.get(uid)}` };
+  }
+
+  /** A call by a member that does not come from one of their phones. */
+  async ask(uid: string, method: 'GET' | 'POST' | 'PATCH', url: string, payload?: Json) {
+    return this.api.inject({ method, url, payload, headers: await this.headersOf(uid) });
+  }
+
+  /** Read from the table, and so apart from the mirror and from the feed that devices are served from. */
   async snapshot(): Promise<Snapshot> {
     const rows = await this.services.db
       .selectFrom('records')
@@ -133,21 +194,7 @@ export class World {
   async close() {
     await this.api.close();
     await this.services.close();
+    this.outside.close();
     await this.store.remove();
   }
-}
-
-const memberIn = (snapshot: Snapshot, uid: string) =>
-  snapshot.get(keyOf('member', uid))!.record as AnyRecord & Member;
-
-/** What the policy lets a member have, by entity and id. */
-export function viewFor(snapshot: Snapshot, uid: string): Map<string, AnyRecord> {
-  const viewer = actorOf(memberIn(snapshot, uid));
-  const view = new Map<string, AnyRecord>();
-  for (const [key, { entity, record }] of snapshot) {
-    const parent = snapshot.get(keyOf('incident', incidentIdOf(entity, record) ?? ''))?.record as
-      Incident | undefined;
-    if (canSee(viewer, entity, record, parent)) view.set(key, viewOf(viewer, entity, record));
-  }
-  return view;
 }

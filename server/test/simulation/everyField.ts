@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { hoursId } from '@incident/core/records/hours';
+import { systemActor } from '../../src/records/writer';
+import { find, type Json } from './oracle/records';
+import type { World } from './world';
+
+export const PEOPLE = {
+  admin: 'admin',
+  coordinator: 'coordinator',
+  'supervisor of the site': 'supervisor',
+  'second supervisor of the site': 'supervisor',
+  'supervisor elsewhere': 'supervisor',
+  'reporter of the incident': 'reporter',
+  'reporter it is shared with': 'reporter',
+  'owner of the action': 'reporter',
+  'other reporter': 'reporter',
+};
+
+const TIME = '2027-02-20T10:00:00.000Z';
+const photo = () => `media/${randomUUID()}`;
+const label = (text: string) => ({ en: text, nl: text });
+const sections = (text: string) => [
+  { key: 'own', title: label(text), questions: [{ key: 'ownRemark', type: 'text', label: label(text) }] },
+];
+
+/** By field, the value that is stored and another valid one to try. */
+type Values = Record<string, [stored: unknown, other: unknown]>;
+
+export interface Specimen {
+  name: string;
+  entity: string;
+  id: string;
+  /** The values to try. A field without one gets a variation of what it holds. */
+  others: Json;
+}
+
+export async function push(world: World, uid: string, change: Json, deviceId = 'script') {
+  const at = new Date(world.now).toISOString();
+  const changes = [{ id: randomUUID(), op: 'put', at, ...change }];
+  const reply = await world.ask(uid, 'POST', '/sync', { deviceId, sentAt: at, changes });
+  world.catchUp();
+  return reply.json().results[0];
+}
+
+/** Stores records of every kind in which, between them, every field is filled in. */
+// prettier-ignore
+export async function fillEveryField(world: World): Promise<Specimen[]> {
+  const { orgId, siteIds: [site, otherSite], uids } = world;
+  const [admin, coordinator, supervisor, , elsewhere, reporter, sharee, owner, other] = uids as string[];
+  const specimens: Specimen[] = [];
+
+  async function save(uid: string, entity: string, recordId: string, fields: Json) {
+    await world.services.writer.save(systemActor(orgId, uid), { entity, recordId, fields });
+    world.catchUp();
+    return recordId;
+  }
+  function specimen(name: string, author: string, values: Values, id: string = randomUUID()) {
+    const column = (index: 0 | 1) => Object.fromEntries(Object.entries(values).map(([field, pair]) => [field, pair[index]]));
+    const entity = name.split(' ').at(-1)!;
+    specimens.push({ name, entity, id, others: column(1) });
+    return save(author, entity, id, column(0));
+  }
+  /** Two devices rename it, so that it keeps a lost value. */
+  async function loseValue(entity: string, recordId: string, field: string) {
+    const base = find(world.mirror.records, entity, recordId)!.version;
+    for (const device of ['one', 'two']) await push(world, admin, { entity, recordId, base, fields: { [field]: `From ${device}` } }, device);
+  }
+
+  await save(admin, 'member', elsewhere, { siteIds: [otherSite] });
+  for (const uid of [admin, coordinator]) await save(uid, 'member', uid, { twoFactor: true });
+  await save(admin, 'member', randomUUID(), { name: 'Without an authenticator', role: 'coordinator' });
+  await save(admin, 'member', randomUUID(), { role: 'reporter', active: false, former: true });
+  await specimen('member', supervisor, {
+    language: ['en', 'nl'], pushToken: ['first', 'second'], muted: [['reply'], ['closed']], role: ['supervisor', 'coordinator'],
+    siteIds: [[site], [otherSite]], email: ['first@example.com', 'second@example.com'], twoFactor: [false, true],
+    former: [undefined, true], awaitsTwoFactor: [undefined, true],
+  }, supervisor);
+  await specimen('organisation', admin, {
+    industry: ['construction', 'chemical'], timeZone: ['Europe/Amsterdam', 'Europe/London'], country: ['NL', 'BE'],
+    standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], demo: [false, true], requireTwoFactor: [true, false],
+  }, orgId);
+  const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };
+  await specimen('site', admin, { ...place, seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
+  await loseValue('site', site!, 'name');
+  const formId = await specimen('form', admin, { revision: [1, 2], name: [label('One'), label('Two')], sections: [sections('One'), sections('Two')] });
+  await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
+
+  const incident = (name: string, status: Values[string]) => specimen(name, reporter, {
+    ...place, status, title: ['Clamp fell', 'Pipe fell'], description: ['From level 3', 'From level 4'],
+    category: ['safety', 'health'], nearMiss: [false, true], anyoneHurt: ['yes', 'no'], severity: ['serious', 'minor'],
+    occurredAt: [TIME, '2027-02-19T10:00:00.000Z'], siteId: [site, otherSite], locationOff: [false, true],
+    addressSource: ['manual', null], weather: [{ tempC: 5, source: 'manual' }, { tempC: 6, source: 'manual' }],
+    reference: ['R-1', 'R-2'], photoPaths: [[photo()], [photo()]], sharedWith: [[sharee], [other]],
+    standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
+    industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
+    formId: ['vca', 'iso45001'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
+    importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME],
+  });
+  await incident('draft incident', ['draft', 'reported']);
+  await incident('reported incident', ['reported', 'investigating']);
+  const investigated = await incident('investigated incident', ['reported', 'closed']);
+  await save(coordinator, 'incident', investigated, { status: 'investigating' });
+
+  // One that is closed, and one that an action reopened, which left a note.
+  const [closed, parent] = [randomUUID(), randomUUID()];
+  for (const id of [closed, parent]) {
+    const report = { title: 'Hose burst', category: 'safety', occurredAt: TIME, severity: 'minor', siteId: site, sharedWith: [sharee] };
+    await save(reporter, 'incident', id, report);
+    for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status });
+  }
+  const incidentId: Values[string] = [parent, investigated];
+  const action = (name: string, status: Values[string]) => specimen(name, supervisor, {
+    incidentId, status, title: ['Fit a net', 'Fit a rail'], description: ['North side', 'South side'], ownerUid: [owner, other],
+    dueDate: ['2027-04-01', '2027-05-01'], priority: ['low', 'high'], controlLevel: ['ppe', 'eliminate'],
+    evidencePaths: [[photo()], [photo()]], completedAt: [undefined, TIME],
+  });
+  const actionId = await action('open action', ['open', 'done']);
+  await action('done action', ['done', 'open']);
+  await specimen('analysis', coordinator, {
+    incidentId, method: ['tripod', 'other'], findings: ['Worn', 'Loose'], rootCauses: [['design'], ['training']],
+    attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],
+  });
+  await specimen('message', reporter, {
+    incidentId, text: ['Seen', 'Heard'], photoPaths: [[photo()], [photo()]], note: [undefined, { kind: 'renumbered', from: 9, to: 5 }],
+  });
+  await specimen('notice', coordinator, {
+    incidentId, party: ['inspectorate', 'police'], notifiedAt: [TIME, '2027-02-21T10:00:00.000Z'], notifiedBy: ['Anna', 'Bram'],
+    reference: ['A-1', 'A-2'], reason: ['Admitted', 'Died'], grounds: [['admitted'], ['fatal']],
+  });
+  await specimen('injury', coordinator, {
+    incidentId, personName: ['Cor', 'Dirk'], jobTitle: ['Rigger', 'Welder'], relation: ['agency', 'trainee'], employer: ['Flex', 'Tempo'],
+    under18: ['no', 'yes'], experience: ['1_5_years', 'over_5_years'], injuryType: ['010', '020'], bodyParts: [['11'], ['12']],
+    mechanism: ['40', '50'], agent: ['Clamp', 'Pipe'], treatment: ['doctor', 'admitted'], died: ['no', 'yes'],
+    diedOn: ['2027-02-21', '2027-02-22'], permanent: ['no', 'possibly'], absent: ['yes', 'no'], absenceFrom: ['2027-02-21', '2027-02-22'],
+    returnedOn: ['2027-02-25', '2027-02-26'], workDaysLost: [3, 4], calendarDaysLost: [4, 5], modifiedWork: ['yes', 'no'],
+    restrictedDays: [1, 2], caseClass: ['lwc', 'rwc'], caseClassReason: ['Roster', 'Doctor'],
+  });
+  const observation = await specimen('observation', reporter, {
+    ...place, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
+    photoPaths: [[photo()], [photo()]], raisedIncidentId: [closed, investigated], reference: ['O-1', 'O-2'],
+    link: ['https://example.com/1', 'https://example.com/2'], lostValues: [undefined, null],
+  });
+  await loseValue('observation', observation, 'title');
+  await specimen('alert', admin, {
+    incidentId, recipientUid: [owner, other], kind: ['assigned', 'overdue'], actionId: [actionId, randomUUID()], count: [2, 3],
+  });
+  return specimens;
+}
+
+/** For what no specimen lists: names, and the fields that the server fills in. */
+export function variationOf(value: unknown, otherUid: string): unknown {
+  if (typeof value === 'number') return value + 1;
+  if (typeof value === 'boolean') return !value;
+  if (/^\d{4}-.*Z$/.test(String(value))) return '2027-02-01T00:00:00.000Z';
+  return /^[\da-f-]{36}$/.test(String(value)) ? otherUid : `${value} too`;
+}

@@ -1,0 +1,74 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ChangeResult } from '@incident/core/sync/protocol';
+import { keyOf, valueOf, type Json, type Stored } from './oracle/records';
+import type { FieldEdit } from './oracle/winner';
+
+/** What the server stored for one change. */
+export interface Commit {
+  uid: string;
+  changeId: string;
+  writes: { entity: string; id: string; after?: Json }[];
+}
+
+const ANSWER_MAPS = ['standardFields', 'industryFields', 'answerForms'];
+
+export function fieldsThatDiffer(before: Json, after: Json): string[] {
+  const fields = Object.keys({ ...before, ...after }).flatMap((name) =>
+    ANSWER_MAPS.includes(name)
+      ? Object.keys({ ...before[name], ...after[name] }).map((key) => `${name}.${key}`)
+      : name,
+  );
+  return fields.filter((field) => !isDeepStrictEqual(valueOf(before, field), valueOf(after, field)));
+}
+
+/** The server's records, followed change by change, so that each change of a batch is judged on what it met. */
+export class Mirror {
+  constructor(
+    readonly records = new Map<string, Stored>(),
+    readonly deleted = new Set<string>(),
+    private readonly edits = new Map<string, readonly FieldEdit[]>(),
+    /** The answer that each change got, by its id. */
+    readonly answers = new Map<string, ChangeResult>(),
+  ) {}
+
+  copy(): Mirror {
+    return new Mirror(
+      new Map(this.records),
+      new Set(this.deleted),
+      new Map(this.edits),
+      new Map(this.answers),
+    );
+  }
+
+  wasApplied(changeId: string): boolean {
+    return this.answers.get(changeId)?.status === 'applied';
+  }
+
+  /** Oldest first. The value that a record was created with is no edit. */
+  editsOf(entity: string, id: string, field: string): readonly FieldEdit[] {
+    return this.edits.get(`${keyOf(entity, id)} ${field}`) ?? [];
+  }
+
+  take({ writes }: Commit, device: string, at: number) {
+    for (const { entity, id, after } of writes) {
+      const key = keyOf(entity, id);
+      const before = this.records.get(key)?.record;
+      if (!after) {
+        this.records.delete(key);
+        this.deleted.add(key);
+        continue;
+      }
+      this.records.set(key, { entity, record: after });
+      for (const field of before ? fieldsThatDiffer(before, after) : []) {
+        const edit = {
+          version: after.version,
+          device,
+          at,
+          from: valueOf(before, field),
+          to: valueOf(after, field),
+        };
+        this.edits.set(`${key} ${field}`, [...this.editsOf(entity, id, field), edit]);
+      }
+    }
+  }
+}

@@ -1,0 +1,256 @@
+import { find, type Json, type Snapshot } from './records';
+
+/** What a member is to one record. */
+export type Hat =
+  | 'anyone'
+  | 'staff'
+  | 'admin'
+  /** The member whose record or alert it is. */
+  | 'self'
+  /** Reported the incident. */
+  | 'reporter'
+  /** The same, until the investigation starts. */
+  | 'earlyReporter'
+  /** The same, until it is reported. */
+  | 'drafter'
+  | 'sharedWith'
+  /** Of the site where it was reported. */
+  | 'supervisor'
+  /** The same, who added this action. */
+  | 'addingSupervisor'
+  | 'actionOwner'
+  | 'author';
+
+const NOBODY: Hat[] = [];
+const ANYONE: Hat[] = ['anyone'];
+const STAFF: Hat[] = ['staff'];
+const ADMIN: Hat[] = ['admin'];
+const SELF: Hat[] = ['self'];
+const INVOLVED: Hat[] = ['staff', 'reporter', 'sharedWith', 'supervisor'];
+
+interface Rights {
+  see: Hat[];
+  create: Hat[];
+  delete: Hat[];
+  /** Who reads them, among those who see the record, and who changes them once it exists. */
+  fields: [names: string, read: Hat[], write: Hat[]][];
+}
+
+export const RIGHTS: Record<string, Rights> = {
+  organisation: {
+    see: ANYONE,
+    create: NOBODY,
+    delete: NOBODY,
+    fields: [
+      ['name industry timeZone country', ANYONE, ADMIN],
+      ['standardProfile departments injuryDetails requireTwoFactor', STAFF, ADMIN],
+      ['demo createdAt', ANYONE, NOBODY],
+    ],
+  },
+  member: {
+    see: ANYONE,
+    create: NOBODY,
+    delete: NOBODY,
+    fields: [
+      ['name', ANYONE, SELF],
+      ['active', ANYONE, ADMIN],
+      ['role siteIds', ['self', 'staff'], ADMIN],
+      ['email twoFactor awaitsTwoFactor', ['self', 'staff'], NOBODY],
+      ['language pushToken muted', SELF, SELF],
+      ['uid former', ANYONE, NOBODY],
+    ],
+  },
+  site: {
+    see: ANYONE,
+    create: ADMIN,
+    delete: ADMIN,
+    fields: [['name address lat lng seveso archived lostValues', ANYONE, ADMIN]],
+  },
+  form: {
+    see: STAFF,
+    create: ADMIN,
+    delete: NOBODY,
+    fields: [['revision name sections authorUid createdAt', ANYONE, NOBODY]],
+  },
+  incident: {
+    see: INVOLVED,
+    create: ANYONE,
+    delete: ['admin', 'drafter'],
+    fields: [
+      [
+        `title description category nearMiss anyoneHurt occurredAt siteId lat lng locationOff
+         address addressSource weather photoPaths`,
+        ANYONE,
+        ['staff', 'earlyReporter'],
+      ],
+      ['status', ANYONE, ['staff', 'drafter']],
+      ['severity reference sharedWith', ANYONE, STAFF],
+      ['standardFields industryFields formId answerForms', STAFF, STAFF],
+      ['number importId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
+    ],
+  },
+  injury: {
+    see: STAFF,
+    create: STAFF,
+    delete: STAFF,
+    fields: [
+      [
+        `personName jobTitle relation employer under18 experience injuryType bodyParts mechanism agent
+         treatment died diedOn permanent absent absenceFrom returnedOn workDaysLost calendarDaysLost
+         modifiedWork restrictedDays caseClass caseClassReason`,
+        ANYONE,
+        STAFF,
+      ],
+      ['incidentId createdAt', ANYONE, NOBODY],
+    ],
+  },
+  notice: {
+    see: STAFF,
+    create: STAFF,
+    delete: STAFF,
+    fields: [
+      ['party notifiedAt notifiedBy reference reason grounds', ANYONE, STAFF],
+      ['incidentId authorUid createdAt', ANYONE, NOBODY],
+    ],
+  },
+  action: {
+    see: [...INVOLVED, 'actionOwner'],
+    create: ['staff', 'supervisor'],
+    delete: STAFF,
+    fields: [
+      ['title description ownerUid dueDate priority controlLevel', ANYONE, ['staff', 'addingSupervisor']],
+      ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
+      ['evidencePaths', ANYONE, ['staff', 'actionOwner']],
+      ['incidentId incidentNumber incidentTitle authorUid createdAt updatedAt completedAt', ANYONE, NOBODY],
+    ],
+  },
+  analysis: {
+    see: INVOLVED,
+    create: STAFF,
+    delete: STAFF,
+    fields: [
+      ['method findings rootCauses attachmentPath attachmentName', ANYONE, STAFF],
+      ['incidentId authorUid createdAt', ANYONE, NOBODY],
+    ],
+  },
+  message: {
+    see: INVOLVED,
+    create: INVOLVED,
+    delete: NOBODY,
+    fields: [
+      ['photoPaths', ANYONE, ['author']],
+      ['text note incidentId authorUid createdAt', ANYONE, NOBODY],
+    ],
+  },
+  observation: {
+    see: ['staff', 'author', 'supervisor'],
+    create: ANYONE,
+    delete: ADMIN,
+    fields: [
+      ['type title description siteId lat lng address photoPaths lostValues', ANYONE, ['staff', 'author']],
+      ['raisedIncidentId', ANYONE, STAFF],
+      ['reference link authorUid createdAt updatedAt', ANYONE, NOBODY],
+    ],
+  },
+  alert: {
+    see: SELF,
+    create: NOBODY,
+    delete: SELF,
+    fields: [
+      ['read', ANYONE, SELF],
+      ['recipientUid kind incidentId actionId count createdAt', ANYONE, NOBODY],
+    ],
+  },
+  hours: {
+    see: STAFF,
+    create: STAFF,
+    delete: NOBODY,
+    fields: [
+      ['hours', ANYONE, STAFF],
+      ['month siteId', ANYONE, NOBODY],
+    ],
+  },
+};
+
+const rows = new Map(
+  Object.entries(RIGHTS).flatMap(([entity, { fields }]) =>
+    [...fields, ['id orgId version', ANYONE, NOBODY] as const].flatMap(([names, read, write]) =>
+      names.split(/\s+/).map((name) => [`${entity}.${name}`, { read, write }] as const),
+    ),
+  ),
+);
+
+export function rightsTo(entity: string, field: string) {
+  const row = rows.get(`${entity}.${field.split('.')[0]}`);
+  if (!row) throw new Error(`Say who reads and writes ${entity}.${field}, in simulation/oracle/rights.ts`);
+  return row;
+}
+
+export const isStaff = ({ role }: Json) => role === 'coordinator' || role === 'admin';
+
+export function hatsOf(member: Json, entity: string, record: Json, snapshot: Snapshot): Set<Hat> {
+  const { uid, role, siteIds } = member;
+  const incident = entity === 'incident' ? record : find(snapshot, 'incident', record.incidentId);
+  const reporter = incident?.reporterUid === uid;
+  const siteId = entity === 'observation' ? record.siteId : incident?.status !== 'draft' && incident?.siteId;
+  const supervisor = role === 'supervisor' && Boolean(siteId) && siteIds?.includes(siteId);
+  const wears: Record<Hat, boolean> = {
+    anyone: true,
+    staff: isStaff(member),
+    admin: role === 'admin',
+    self: (entity === 'member' ? record.uid : record.recipientUid) === uid,
+    reporter,
+    earlyReporter: reporter && ['draft', 'reported'].includes(incident!.status),
+    drafter: reporter && incident!.status === 'draft',
+    sharedWith: incident?.sharedWith.includes(uid),
+    supervisor,
+    addingSupervisor: supervisor && record.authorUid === uid,
+    actionOwner: record.ownerUid === uid,
+    author: record.authorUid === uid,
+  };
+  return new Set((Object.keys(wears) as Hat[]).filter((hat) => wears[hat]));
+}
+
+export const among = (hats: ReadonlySet<Hat>, allowed: readonly Hat[]) =>
+  allowed.some((hat) => hats.has(hat));
+
+export const isForStaff = (entity: string, field: string) =>
+  RIGHTS[entity]!.see === STAFF || rightsTo(entity, field).read === STAFF;
+
+export function sees(member: Json, entity: string, record: Json, snapshot: Snapshot): boolean {
+  // That a field was changed twice says that it was filled in.
+  const { note } = record;
+  if (note?.kind === 'overwritten' && isForStaff(note.entity, note.field) && !isStaff(member)) return false;
+  return among(hatsOf(member, entity, record, snapshot), RIGHTS[entity]!.see);
+}
+
+/** A hidden list or map may travel as an empty one, so empty ones count as absent. */
+export const withoutEmpty = (record: Json): Json =>
+  Object.fromEntries(
+    Object.entries(record).filter(([, value]) => typeof value !== 'object' || Object.keys(value).length > 0),
+  );
+
+/** What this member may have of a record, if anything. */
+export function viewOfRecord(member: Json, entity: string, record: Json, snapshot: Snapshot) {
+  if (!sees(member, entity, record, snapshot)) return undefined;
+  const hats = hatsOf(member, entity, record, snapshot);
+  const readable = Object.entries(record).filter(([field]) => among(hats, rightsTo(entity, field).read));
+  return withoutEmpty(Object.fromEntries(readable));
+}
+
+/** All that this member may have, by `keyOf`. */
+export function viewFor(snapshot: Snapshot, uid: string): Record<string, Json> {
+  const member = find(snapshot, 'member', uid)!;
+  const views = [...snapshot].map(([key, { entity, record }]) => [
+    key,
+    viewOfRecord(member, entity, record, snapshot),
+  ]);
+  return Object.fromEntries(views.filter(([, view]) => view));
+}
+
+export function mayWrite(member: Json, entity: string, record: Json, field: string, snapshot: Snapshot) {
+  return (
+    sees(member, entity, record, snapshot) &&
+    among(hatsOf(member, entity, record, snapshot), rightsTo(entity, field).write)
+  );
+}
