@@ -2,7 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { wordingFor } from '@incident/core/charts/wording';
 import { figureSteps } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
-import { can, type Actor } from '@incident/core/rules/permissions';
+import type { Actor } from '@incident/core/rules/permissions';
+import { disclosedFigures } from '@incident/core/rules/redaction';
 import { MINUTE } from '@incident/core/time/calendar';
 import { translator } from '@incident/core/text/translate';
 import type { Capability } from '../capability';
@@ -56,8 +57,7 @@ export const kpis: Capability = {
       },
       async ({ actor, query }) => {
         const { figures } = await figuresFor(actor, query);
-        const { rates, previousRates, ratesByYear, byBodyPart, byRisk, ...forEveryone } = figures;
-        return can(actor, 'seeInjuries') ? figures : forEveryone;
+        return disclosedFigures(figures, actor);
       },
     );
 

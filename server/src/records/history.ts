@@ -17,7 +17,8 @@ export type StoredEntry = Omit<HistoryEntry, 'changes'> & {
 };
 
 /** Of the incident and all that belongs to it, oldest first. A deleted incident has one entry. */
-export async function readHistory(db: Db, orgId: string, incidentId: string): Promise<HistoryEntry[]> {
+export async function readHistory(db: Db, actor: Actor, incidentId: string): Promise<HistoryEntry[]> {
+  const { orgId } = actor;
   const [incident] = await findRows(db, orgId, 'incident', [incidentId]);
   if (!incident) throw new Refusal('not_found');
   // Records first: an edit that lands between the reads is then in the history, which takes precedence.
@@ -49,10 +50,5 @@ export async function readHistory(db: Db, orgId: string, incidentId: string): Pr
     });
     entries.push({ ...rest, changes: firstValues ?? changes });
   }
-  return entries.reverse();
-}
-
-export async function historyFor(db: Db, actor: Actor, incidentId: string): Promise<HistoryEntry[]> {
-  const entries = await readHistory(db, actor.orgId, incidentId);
-  return disclosedHistory(entries, actor, await readOrganisation(db, actor.orgId));
+  return disclosedHistory(entries.reverse(), actor, await readOrganisation(db, orgId));
 }

@@ -81,7 +81,7 @@ export const sync: Capability = {
         schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
       },
       async ({ actor, params }): Promise<HistoryReply> => ({
-        entries: await readHistory(services.db, actor.orgId, params.id),
+        entries: await readHistory(services.db, actor, params.id),
       }),
     );
   },
