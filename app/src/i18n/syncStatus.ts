@@ -35,6 +35,10 @@ export const syncStatusText = defineText('syncStatus', {
   savePhoto_one: { en: 'Save photo', nl: 'Foto bewaren' },
   savePhoto_other: { en: 'Save photo {{number}}', nl: 'Foto {{number}} bewaren' },
   saveFile: { en: 'Save {{name}}', nl: '{{name}} bewaren' },
+  erased: {
+    en: 'What this belonged to was deleted before it arrived. Nobody has received it, and its text and files have been erased from this device too.',
+    nl: 'Waar dit bij hoorde, is verwijderd voordat het binnenkwam. Niemand heeft het ontvangen, en de tekst en bestanden zijn ook van dit apparaat gewist.',
+  },
   copy: { en: 'Copy text', nl: 'Tekst kopiëren' },
   discard: { en: 'Discard', nl: 'Weggooien' },
   discardTitle: { en: 'Discard this for good?', nl: 'Dit definitief weggooien?' },

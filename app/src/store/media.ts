@@ -13,9 +13,9 @@ const CACHE_BYTES = 200 * 1024 * 1024;
 const FIRST_RETRY = 2000;
 const LONGEST_RETRY = 15_000;
 
-/** `onItsWay`: the record lists the file, but the server does not have it yet. */
+/** `onItsWay`: the record lists the file, but the server does not have it yet. `lost`: it had it once. */
 export type Media =
-  { state: 'ready'; uri: string } | { state: 'loading' | 'onItsWay' | 'offline'; uri?: undefined };
+  { state: 'ready'; uri: string } | { state: 'loading' | 'onItsWay' | 'lost' | 'offline'; uri?: undefined };
 
 /** Copies a picked file to where it is safe. It is sent once a saved record lists the returned path. */
 export async function keepFile(uri: string): Promise<string> {
@@ -37,8 +37,9 @@ async function find(workspace: Workspace, path: string): Promise<Media> {
   let uri = (await ownFiles.uri(id)) ?? (await downloads.uri(id));
   if (!uri) {
     const reply = await withStallTimeout((progress) => download(credentials, `/${path}`, progress));
-    if (reply.status !== 200)
-      return { state: reply.status === 404 && problemIn(reply) ? 'onItsWay' : 'offline' };
+    const problem = reply.status === 404 ? problemIn(reply) : undefined;
+    if (problem) return { state: problem.code === 'file_missing' ? 'lost' : 'onItsWay' };
+    if (reply.status !== 200) return { state: 'offline' };
     // The downloads were cleared meanwhile, and must stay so.
     if (currentWorkspace() !== workspace || useSession.getState().status !== 'signedIn')
       return { state: 'offline' };
@@ -64,9 +65,10 @@ function loadMedia(path: string): Promise<Media> {
   return search;
 }
 
-/** The file's local URI. Throws a `Refusal`: `not_found` while it is on its way, or `unreachable`. */
+/** The file's local URI. Throws a `Refusal`: `not_found` while it is on its way, `file_missing` or `unreachable`. */
 export async function fetchMedia(path: string): Promise<string> {
   const { state, uri } = await loadMedia(path);
+  if (state === 'lost') throw new Refusal('file_missing');
   if (uri === undefined) throw new Refusal(state === 'onItsWay' ? 'not_found' : 'unreachable');
   return uri;
 }

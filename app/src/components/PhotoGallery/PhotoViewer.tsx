@@ -57,7 +57,7 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
           {media.state === 'loading' && (
             <ActivityIndicator aria-label={common('loading')} color={colors.onPrimary} />
           )}
-          {(media.state === 'onItsWay' || media.state === 'offline') && (
+          {media.state !== 'ready' && media.state !== 'loading' && (
             <AppText color="onPrimary" align="center">
               {t(media.state)}
             </AppText>

@@ -9,24 +9,27 @@ import { Touchable } from '../Touchable';
 
 type Props = { path: string; label: string; onPress: () => void };
 
+const icons = {
+  onItsWay: 'time-outline',
+  lost: 'alert-circle-outline',
+  offline: 'cloud-offline-outline',
+} as const;
+
 export function Thumbnail({ path, label, onPress }: Props) {
   const t = useText(photoText);
   const media = useMedia(path);
-  const absence = media.state === 'onItsWay' || media.state === 'offline' ? t(media.state) : undefined;
+  const absence = media.state === 'ready' || media.state === 'loading' ? undefined : media.state;
   return (
-    <Touchable aria-label={absence ? `${label}: ${absence}` : label} onPress={onPress} style={tile.frame}>
+    <Touchable aria-label={absence ? `${label}: ${t(absence)}` : label} onPress={onPress} style={tile.frame}>
       {media.state === 'ready' && (
         <Image aria-hidden source={{ uri: media.uri }} style={StyleSheet.absoluteFill} />
       )}
       {media.state === 'loading' && <ActivityIndicator aria-hidden color={colors.muted} />}
       {absence && (
         <>
-          <Icon
-            name={media.state === 'offline' ? 'cloud-offline-outline' : 'time-outline'}
-            color={colors.warning}
-          />
+          <Icon name={icons[absence]} color={colors.warning} />
           <AppText variant="small" color="warning" align="center">
-            {absence}
+            {t(absence)}
           </AppText>
         </>
       )}

@@ -1,13 +1,14 @@
 import { stepOf } from '@incident/core/sync/delivery/delivery';
 import { heldFiles } from '@incident/core/sync/delivery/files';
 import { canPost } from '@incident/core/sync/delivery/posting';
-import type { QueueEntry } from '@incident/core/sync/device/entry';
+import { isEmptied, type QueueEntry } from '@incident/core/sync/device/entry';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { commonText } from '../../i18n/common';
+import { deliveryText } from '../../i18n/syncDelivery';
 import { syncStatusText } from '../../i18n/syncStatus';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -34,14 +35,30 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
   const words = useEntryWords();
   const isFile = entry.pushed !== undefined;
   const t = useText(syncStatusText);
+  const Outcome = isEmptied(entry) ? ErasedWork : stepOf(entry) && !entry.awaits ? RefusedStep : RefusedWork;
   return (
     <Card testID="refused">
       <Stack gap="xxs">
         <AppText variant="strong">{words.title(entry)}</AppText>
         <AppText variant="caption">{words.summary(entry, isFile ? t('file') : undefined)}</AppText>
       </Stack>
-      {stepOf(entry) && !entry.awaits ? <RefusedStep entry={entry} /> : <RefusedWork entry={entry} />}
+      <Outcome entry={entry} />
     </Card>
+  );
+}
+
+/** Nothing is left to decide on, so this only says what happened. */
+function ErasedWork({ entry }: { entry: QueueEntry }) {
+  const t = useText(syncStatusText);
+  const delivery = useText(deliveryText);
+  const { run, error } = useAttempt();
+  const dismiss = () => run(() => discardRefused(entry.key));
+  return (
+    <Notice
+      tone="warning"
+      text={error ?? t('erased')}
+      action={{ label: delivery('understood'), onPress: dismiss }}
+    />
   );
 }
 

@@ -51,6 +51,10 @@ export const isRefusedChange = (entry: QueueEntry) => entry.refusal !== undefine
 export const hasUnsentFiles = (entry: QueueEntry) => Boolean(entry.unsentFiles?.length);
 export const isUnsent = (entry: QueueEntry) => !entry.pushed || hasUnsentFiles(entry);
 
+/** All that is left of unsent work whose record was deleted. */
+export const isEmptied = ({ change, refusal, title }: QueueEntry) =>
+  refusal?.code === 'deleted' && !(change.fields ?? change.add ?? title);
+
 export const isConflictNote = ({ change }: QueueEntry) =>
   (change.fields?.note as Note | undefined)?.kind === 'overwritten';
 

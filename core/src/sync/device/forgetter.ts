@@ -5,15 +5,13 @@ import type { Viewer } from '../../rules/permissions';
 import { canSeeField } from '../../rules/sensitivity';
 import { GONE_IDS_PER_CALL, type Gone } from '../gone';
 import { isVerdict, refusalFor, withStallTimeout } from './connection';
-import { isBookkeeping, jsonOfEntry, type QueueEntry } from './entry';
+import { isBookkeeping, isEmptied, jsonOfEntry, type QueueEntry } from './entry';
 import { idsIn, KEPT } from './housekeeping';
 import type { Parts } from './parts';
 
 type Revise = (entry: QueueEntry) => QueueEntry | undefined;
 
 const subjectsOf = ({ change, incidentId }: QueueEntry) => [change.recordId, incidentId ?? change.recordId];
-const isEmptied = ({ change, refusal, title }: QueueEntry) =>
-  refusal?.code === 'deleted' && !(change.fields ?? change.add ?? title);
 
 /** What may stay of a change to a record that was deleted. */
 function afterDeletion(entry: QueueEntry): QueueEntry | undefined {
