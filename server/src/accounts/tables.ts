@@ -30,21 +30,28 @@ declare module '../db/tables' {
   }
 }
 
-/** Nothing tells who made these, so an admin who has left may still hold one that opens every record. */
+/** Nothing tells who made these, so an admin who has left or was demoted may still hold one that opens every record. */
 async function endInvitesOfUnknownAdmins(db: Db) {
   const unused = db.selectFrom('invites').select('org_id').where('used_by', 'is', null);
   const members = await db
     .selectFrom('records')
-    .select('data')
+    .select(['org_id', 'created_seq', 'data'])
     .where('entity', '=', 'member')
     .where('org_id', 'in', unused)
     .execute();
-  for (const { data } of members) {
+  for (const { org_id, created_seq, data } of members) {
     const member: Member | undefined = data ? JSON.parse(data) : undefined;
-    if (member?.role !== 'admin' || member.active) continue;
+    const demotion = db
+      .selectFrom('history')
+      .select('seq')
+      .where('org_id', '=', org_id)
+      .where('about_seq', '=', created_seq)
+      .where('entry', 'like', '%"field":"role","from":"admin"%');
+    const steppedDown = member?.role === 'admin' ? !member.active : await demotion.executeTakeFirst();
+    if (!steppedDown) continue;
     await db
       .deleteFrom('invites')
-      .where('org_id', '=', member.orgId)
+      .where('org_id', '=', org_id)
       .where('used_by', 'is', null)
       .where('role', '!=', 'reporter')
       .execute();

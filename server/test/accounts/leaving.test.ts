@@ -158,4 +158,17 @@ describe('what release 0.1.0 stored', () => {
         where entity = 'member' and id != '${stored.admin.member.uid}'`);
     expect(await join(url, stored.inviteCode)).toBe(outcome);
   });
+
+  test('an invite for a new admin ends where an admin had been demoted before', async () => {
+    const entry = {
+      entity: 'member',
+      op: 'update',
+      changes: [{ field: 'role', from: 'admin', to: 'reporter' }],
+    };
+    const { url } = await upgrade(`
+      update invites set role = 'admin';
+      insert into history select org_id, created_seq, created_seq, seq, '${JSON.stringify(entry)}' from records
+        where entity = 'member' and id != '${stored.admin.member.uid}'`);
+    expect(await join(url, stored.inviteCode)).toBe('invite_unknown');
+  });
 });
