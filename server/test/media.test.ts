@@ -78,7 +78,7 @@ describe('photos', () => {
 
     expect((await admin.upload('incident', first, photo, { id })).status).toBe(200);
     const photosOf = async (incident: string) => [
-      ...(await readDossier(server.services, admin.actor, incident)).photos.values(),
+      ...(await readDossier(server.services, admin.actor, incident, { injuryData: false })).photos.values(),
     ];
     expect([await photosOf(first), await photosOf(second)]).toEqual([[photo], [undefined]]);
   });
