@@ -23,7 +23,7 @@ describe('a case without injury data', () => {
     const incident = openCase();
     incident.addChild('injury', { personName: 'Jan', absent: 'yes' });
     incident.answer({ modifiedWorkOffered: 'declined', lmra: 'yes', ppe: 'not_worn' });
-    expect(answers(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn', fullInvestigation: 'yes' });
+    expect(answers(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn' });
     expect(text(incident)).not.toMatch(/Jan"|Lost-time|Declined/);
     expect(text(incident, true)).toMatch(/Lost-time accident.*Declined.*"Jan"/);
   });

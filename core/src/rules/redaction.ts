@@ -82,15 +82,20 @@ class RedactedSheet extends CaseSheet {
 
 /**
  * That someone was hurt is no secret. A full investigation that the injury forced reads as one that was chosen,
- * so that its answers stay and their being asked betrays nothing.
+ * so that its answers stay. While it holds none, it reads as the short form.
  */
-function withoutPeople(sheet: CaseSheet): CaseFile {
+function withoutPeople(sheet: CaseSheet, withheld: readonly string[]): CaseSheet {
   const { incident, notices = [] } = sheet.file;
   const file = { ...sheet.file, injuries: [], notices: notices.filter((notice) => !isHealthNotice(notice)) };
-  if (sheet.people.length === 0) return file;
-  const depth = sheet.is('full', 'yes') && { fullInvestigation: 'yes' };
-  const standardFields = { ...incident.standardFields, ...depth };
-  return { ...file, incident: { ...incident, anyoneHurt: 'yes', standardFields } };
+  const redacted = (changes: Partial<Incident>) =>
+    new RedactedSheet(sheet, { ...file, incident: { ...incident, ...changes } }, withheld);
+  if (sheet.people.length === 0) return redacted({});
+  const short = redacted({ anyoneHurt: 'yes' });
+  if (!sheet.is('full', 'yes')) return short;
+  const standardFields = { ...incident.standardFields, fullInvestigation: 'yes' };
+  const full = redacted({ anyoneHurt: 'yes', standardFields });
+  const needsFull = (key: string) => short.mapValue(key) === undefined && full.mapValue(key) !== undefined;
+  return answeredKeys(short.file.incident).some(needsFull) ? full : short;
 }
 
 /** The case as it may leave the app. What is withheld is not in it, so nothing made from it can tell of that. */
@@ -98,7 +103,7 @@ export function disclosedCase(sheet: CaseSheet, { injuryData }: { injuryData: bo
   const withheld = answeredKeys(sheet.file.incident).filter((key) =>
     injuryData ? isSwitchedOff(key, sheet.library.settings) : isHealthAnswer(sheet, key),
   );
-  return new RedactedSheet(sheet, injuryData ? sheet.file : withoutPeople(sheet), withheld);
+  return injuryData ? new RedactedSheet(sheet, sheet.file, withheld) : withoutPeople(sheet, withheld);
 }
 
 /** Leaves out the fields that the viewer may not see or that are switched off, and edits of only such fields. */

@@ -56,6 +56,30 @@ test("with injuries left out, no export and no API reply changes with an injury'
   expect(before.pdf).not.toContain('contains health data');
 });
 
+test('a full investigation that lost time forced does not show while it holds no answer', async () => {
+  const { admin } = await setUp();
+  const key = await keyClient(admin);
+  const incidentId = await admin.report({ anyoneHurt: 'yes' });
+  await admin.edit('incident', incidentId, {
+    severity: 'minor',
+    'standardFields.potentialSeverity': 'minor',
+  });
+  const person = await admin.create('injury', { incidentId, personName: 'Piet', treatment: 'first_aid' });
+  const everything = async () => ({
+    spreadsheet: String((await admin.request('GET', '/exports/incidents?format=csv')).bytes),
+    pdf: (
+      await readDocument(
+        (await admin.request('GET', `/incidents/${incidentId}/export?format=pdf`)).bytes,
+        'pdf',
+      )
+    ).text,
+    api: (await key.ok('GET', `/api/v1/incidents/${incidentId}`)).standardFields,
+  });
+  const before = await everything();
+  await admin.edit('injury', person, { absent: 'yes' });
+  expect(await everything()).toEqual({ ...before, api: { potentialSeverity: 'minor' } });
+});
+
 test('switching off injury type and body part hides them in history, lost values too, and erases nothing', async () => {
   const { admin, coordinator } = await setUp();
   const incidentId = await admin.report({ 'standardFields.injuryType': 'fracture' });
