@@ -99,7 +99,7 @@ export class Inspector {
     this.markers.searchStore(phone);
     for (const [id, incidentId] of phone.photos) {
       if (!this.markers.wasDeletedBy(incidentId, phone.syncedAt)) continue;
-      assert(!phone.files.files.has(id), 'Leak: a phone holds a photo of a deleted incident');
+      assert(!phone.files.files.has(id), 'Access: a phone holds a photo of a deleted incident');
       phone.photos.delete(id);
       count(this.tally, 'a phone dropped a deleted incident');
     }

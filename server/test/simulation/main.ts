@@ -3,7 +3,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { InvalidArgumentError, program } from 'commander';
+import { program } from 'commander';
+import { positive } from './positive';
 import { simulate } from './simulate';
 import { idleIn, noTally, type Tally } from './tally';
 import { World } from './world';
@@ -29,11 +30,6 @@ interface Options {
 const FAILURES_SHOWN = 3;
 /** Fewer seeds may miss a rare move by chance. */
 const SEEDS_FOR_EVERY_MOVE = 100;
-
-function positive(text: string): number {
-  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number from 1.');
-  return Number(text);
-}
 
 function reasonOf({ cause, message }: Error): string {
   const inner = cause instanceof Error && reasonOf(cause);

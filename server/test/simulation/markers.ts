@@ -15,7 +15,8 @@ export interface Origin {
 const PATTERN = /marker\d+x/g;
 
 export const markersIn = (text: string): string[] => text.match(PATTERN) ?? [];
-export const isHealthData = ({ entity }: Origin) => entity === 'injury';
+/** The only notices that are played are those to the inspectorate, which tell of a serious injury. */
+export const isHealthData = ({ entity }: Origin) => entity === 'injury' || entity === 'notice';
 
 function mayHave(member: Json, { entity, recordId, field, incidentId }: Origin, snapshot: Snapshot): boolean {
   const record = find(snapshot, entity, recordId);
@@ -84,7 +85,7 @@ export class Markers {
 
   private require(isAllowed: boolean, marker: string, place: string) {
     if (!isAllowed)
-      assert.fail(`Leak: ${place} holds ${marker}, from ${JSON.stringify(this.origins.get(marker))}`);
+      assert.fail(`Access: ${place} holds ${marker}, from ${JSON.stringify(this.origins.get(marker))}`);
   }
 
   /** For a reply that was worked out at some moment from `since` on. */

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { Refusal } from '@incident/core/problems';
 import type { Entity } from '@incident/core/records/kinds';
 import { SyncEngine } from '@incident/core/sync/device/engine';
@@ -5,7 +6,7 @@ import type { QueueEntry } from '@incident/core/sync/device/entry';
 import type { SignedIn } from '@incident/core/accounts/protocol';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
 import type { Author } from './edits';
-import type { Holder, Markers } from './markers';
+import { markersIn, type Holder, type Markers } from './markers';
 import type { Network } from './network';
 import type { World } from './world';
 
@@ -89,6 +90,8 @@ export class Phone implements Author, Holder {
   async signOutAndIn() {
     await this.restart();
     await this.engine.closeAndClear();
+    for (const [key, value] of this.values)
+      assert(/^(queue|kept)\//.test(key) || !markersIn(value).length, `Access: ${key} outlived signing out`);
     await this.signIn();
   }
 

@@ -62,7 +62,8 @@ export const READS: Record<string, [weight: number, Read]> = {
   document: [
     3,
     async (reader) => {
-      const [injury] = all(reader.world.mirror.records, 'injury');
+      const { records } = reader.world.mirror;
+      const [injury] = [...all(records, 'notice'), ...all(records, 'injury')];
       const reply =
         injury && (await askAsStaff(reader, 'GET', `/incidents/${injury.incidentId}/export?format=docx`));
       return (
@@ -135,7 +136,7 @@ export const READS: Record<string, [weight: number, Read]> = {
         isStaff(member),
         'Access: injury rates are for coordinators and admins',
       );
-      if (!isStaff(member)) assert.deepEqual(markersIn(reply.body), [], 'Leak: figures hold typed text');
+      if (!isStaff(member)) assert.deepEqual(markersIn(reply.body), [], 'Access: figures hold typed text');
       return counted.length > 0;
     },
   ],

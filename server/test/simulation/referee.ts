@@ -89,7 +89,8 @@ export class Referee {
       try {
         this.judge({ member, editor, change, result, before, after: own ? own.after : before, writes });
         if (commit) mirror.take(commit, editor.device, editor.at);
-        assert.equal(commit && brokenPromise(this.records), undefined);
+        const broken = commit && brokenPromise(this.records);
+        assert(!broken, `Status: ${broken}`);
       } catch (cause) {
         const details = { role: member.role, change, result, before, after: own?.after };
         throw new Error(`A change was mishandled: ${JSON.stringify(details)}`, { cause });
@@ -262,7 +263,10 @@ export class Referee {
             alert.kind === kind &&
             (alert.count || alert.incidentId === incidentId),
         );
-        assert(isTold || !isDue || member.uid === doer.uid, `A ${member.role} was not told: ${kind}`);
+        assert(
+          isTold || !isDue || member.uid === doer.uid,
+          `Status: the ${member.role} was not told that it was ${kind}`,
+        );
       }
     }
     for (const { recipientUid, incidentId } of alerts)

@@ -12,6 +12,7 @@ import { Inspector } from './inspector';
 import { markersIn } from './markers';
 import { Network } from './network';
 import { all, type Json } from './oracle/records';
+import { isStaff } from './oracle/rights';
 import { Phone } from './phone';
 import { READS } from './reads';
 import type { Intent } from './referee';
@@ -218,6 +219,8 @@ class Run {
     const refused = phone.entries.find((entry) => entry.refusal);
     if (!refused) return false;
     count(this.tally, 'a refusal was answered');
+    if (!mustDiscard && refused.refusal!.code === 'incident_closed' && isStaff(this.world.member(phone.uid)))
+      return this.reopenAndRetry(phone, refused.incidentId!);
     // The app offers no second try for a step, or for work on what was deleted.
     const isFinal =
       refused.refusal!.code === 'deleted' || (!refused.creates && refused.change.fields?.status);
@@ -227,6 +230,20 @@ class Run {
       phone,
       await phone.act((engine) => (discards ? engine.discard(refused.key) : engine.retry(refused.key))),
     );
+    return true;
+  }
+
+  private async reopenAndRetry(phone: Phone, incidentId: string) {
+    const before = phone.entries;
+    for (const entry of before)
+      if (entry.refusal?.code === 'incident_closed' && entry.incidentId === incidentId)
+        this.see(phone, entry, false);
+    await phone.act((engine) => engine.reopenAndRetry(incidentId));
+    for (const entry of phone.entries) {
+      if (before.some(({ change }) => change.id === entry.change.id)) continue;
+      this.note(phone, entry);
+      count(this.tally, 'work that met a closed incident went again');
+    }
     return true;
   }
 

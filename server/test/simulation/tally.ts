@@ -20,6 +20,7 @@ const SITUATIONS = [
   'a phone signed out',
   'a form lay open',
   'a refusal was answered',
+  'work that met a closed incident went again',
   'the store was restored',
   'a supervisor received a report of their site',
   'a supervisor lost a report',

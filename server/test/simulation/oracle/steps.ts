@@ -71,10 +71,10 @@ export function brokenPromise(snapshot: Snapshot): string | undefined {
   for (const incident of all(snapshot, 'incident')) {
     const isClosed = incident.status === 'closed';
     if (isClosed && !isClosable(incident, snapshot))
-      return 'An incident is closed with an open action, or without a severity';
-    if (isClosed !== (incident.closedAt !== undefined)) return 'Only closed incidents have a closing date';
+      return 'an incident is closed with an open action, or without a severity';
+    if (isClosed !== (incident.closedAt !== undefined)) return 'only closed incidents have a closing date';
   }
   if (all(snapshot, 'action').some((action) => isOpenAction(action) === (action.completedAt !== undefined)))
-    return 'Only finished actions have a completion date';
+    return 'only finished actions have a completion date';
   return undefined;
 }
