@@ -105,6 +105,10 @@ test('a supervisor adds and verifies an action, and is asked when a colleague ha
   await expect
     .poll(async () => (await pulled(admin, 'actions')).map(({ status }) => status))
     .toEqual(['verified', 'open']);
+
+  await page.getByTestId('action-card').filter({ visible: true, hasText: 'Fit toe boards' }).click();
+  await button(page, 'Save action').waitFor();
+  expect(await button(page, 'Delete').count()).toBe(0);
 });
 
 test('an observation and a site show the value that they lost', async () => {

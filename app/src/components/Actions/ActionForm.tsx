@@ -1,5 +1,6 @@
 import type { Action } from '@incident/core/records/action';
 import type { Incident } from '@incident/core/records/incident';
+import { can } from '@incident/core/rules/permissions';
 import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
 import { yearFrom } from '@incident/core/time/typed';
 import { useToday } from '../../hooks/useDates';
@@ -10,6 +11,7 @@ import { actionText } from '../../i18n/followUp';
 import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
+import { useMe } from '../../store/records';
 import { Card } from '../Card';
 import { ChoiceChips } from '../ChoiceChips';
 import { ClosedNotice } from '../ClosedNotice';
@@ -31,6 +33,7 @@ type Props = { incident: Incident; action: Action | undefined };
 
 export function ActionForm({ incident, action }: Props) {
   const t = useText(actionText);
+  const me = useMe();
   const field = useText(fieldText);
   const format = useFormat();
   const today = useToday();
@@ -95,7 +98,7 @@ export function ActionForm({ incident, action }: Props) {
           onClear={() => set({ controlLevel: undefined })}
         />
       </Card>
-      {action && (
+      {action && can(me, 'investigate') && (
         <DeleteButton
           entity="action"
           id={action.id}
