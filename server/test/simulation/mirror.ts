@@ -49,6 +49,12 @@ export class Mirror {
     return this.edits.get(`${keyOf(entity, id)} ${field}`) ?? [];
   }
 
+  /** Puts the step as its author meant it in the place of whatever that version did to the status. */
+  noteStep(entity: string, id: string, step: FieldEdit) {
+    const others = this.editsOf(entity, id, 'status').filter(({ version }) => version !== step.version);
+    this.edits.set(`${keyOf(entity, id)} status`, [...others, step]);
+  }
+
   take({ writes }: Commit, device: string, at: number) {
     for (const { entity, id, after } of writes) {
       const key = keyOf(entity, id);

@@ -89,6 +89,15 @@ export class Referee {
       try {
         this.judge({ member, editor, change, result, before, after: own ? own.after : before, writes });
         if (commit) mirror.take(commit, editor.device, editor.at);
+        // After a restore, a reopening counts as one even if what it undid is not back yet.
+        const [from, to] = [change.from, change.fields?.status];
+        if (own?.after && !change.base && isBackwards(from, to))
+          mirror.noteStep(change.entity, change.recordId, {
+            ...editor,
+            version: own.after.version,
+            from,
+            to,
+          });
         const broken = commit && brokenPromise(this.records);
         assert(!broken, `Status: ${broken}`);
       } catch (cause) {
