@@ -9,11 +9,12 @@ import { mediaIdOf, mediaPathOf } from '@incident/core/sync/device/entry';
 import { HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../db/tables';
 import { enqueue } from '../jobs/job';
+import type { OrgWrite } from '../records/orgWrite';
 import { isDeleted, requireVisible } from '../records/read';
 import type { Services } from '../services';
 import { findClaim } from './claims';
 import { prepareAttachment, preparePhoto } from './inspect';
-import { removeFileJob } from './removal';
+import { removeFileJob, removeReplaced } from './removal';
 import { fingerprintOf } from './storedFile';
 import type { MediaRow } from './tables';
 
@@ -76,19 +77,19 @@ async function putFile(
   { db, files, writer, now }: Services,
   file: { orgId: string; id: string; key: string },
   bytes: Buffer,
-  writeRow: (db: Db) => Promise<boolean>,
+  writeRow: (write: OrgWrite) => Promise<boolean>,
 ) {
   // If the process dies, or the record is deleted, before the row is stored, this job clears the file away.
   const jobId = `unclaimed ${file.key}`;
   await enqueue(db, removeFileJob, file, { id: jobId, runAt: now() + HOUR });
   await files.put(file.key, bytes);
   await writer.transact(file.orgId, async (write) => {
-    if (await writeRow(write.db)) await write.db.deleteFrom('jobs').where('id', '=', jobId).execute();
+    if (await writeRow(write)) await write.db.deleteFrom('jobs').where('id', '=', jobId).execute();
   });
 }
 
 async function storeAgain(services: Services, { id, org_id, file_key }: MediaRow, bytes: Buffer) {
-  await putFile(services, { orgId: org_id, id, key: file_key }, bytes, async (db) => {
+  await putFile(services, { orgId: org_id, id, key: file_key }, bytes, async ({ db }) => {
     const { numUpdatedRows } = await db
       .updateTable('media')
       .set({ ...fingerprintOf(bytes), lost_at: null })
@@ -110,8 +111,11 @@ export async function storeUpload(services: Services, actor: Actor, upload: Uplo
   if (!stored) {
     const { bytes, contentType } = await prepare(upload, record);
     const file = { orgId: actor.orgId, id, key: hash('sha256', `${actor.orgId} ${id} ${received.sha256}`) };
-    await putFile(services, file, bytes, async (db) => {
-      if ((await admit(db, actor, upload, received.sha256)).stored) return false;
+    await putFile(services, file, bytes, async (write) => {
+      const latest = await admit(write.db, actor, upload, received.sha256);
+      if (latest.stored) return false;
+      if (filesOf(entity, latest.record).includes(mediaPathOf(id)) && takesAttachments(entity))
+        await removeReplaced(write, recordId);
       const row: MediaRow = {
         id,
         org_id: actor.orgId,
@@ -124,7 +128,7 @@ export async function storeUpload(services: Services, actor: Actor, upload: Uplo
         ...fingerprintOf(bytes),
         lost_at: null,
       };
-      await db.insertInto('media').values(row).execute();
+      await write.db.insertInto('media').values(row).execute();
       return true;
     });
   } else if (!(await services.lostFiles.read(stored))) {

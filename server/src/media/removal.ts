@@ -1,7 +1,10 @@
+import type { Analysis } from '@incident/core/records/analysis';
 import { filesOf, kindOf } from '@incident/core/records/kinds';
+import { mediaPathOf } from '@incident/core/sync/device/entry';
 import { chunks } from '../db/chunks';
 import type { JobKind } from '../jobs/job';
-import type { Subscriber } from '../records/orgWrite';
+import type { OrgWrite, Subscriber } from '../records/orgWrite';
+import type { MediaRow } from './tables';
 
 /** Removes a file unless a row claims it. A job, because a file store cannot roll back with a transaction. */
 export const removeFileJob: JobKind<{ orgId: string; id: string; key: string }> = {
@@ -18,43 +21,67 @@ export const removeFileJob: JobKind<{ orgId: string; id: string; key: string }> 
   },
 };
 
-/** A file goes with its record, and when its record stops listing it. */
+async function removeFiles(write: OrgWrite, rows: readonly MediaRow[]) {
+  if (rows.length === 0) return;
+  const { db, orgId } = write;
+  const ids = rows.map(({ id }) => id);
+  await db.deleteFrom('media').where('id', 'in', ids).where('org_id', '=', orgId).execute();
+  for (const { id, file_key } of rows) write.enqueue(removeFileJob, { orgId, id, key: file_key });
+}
+
+const filesOfRecords = ({ db, orgId }: OrgWrite, ids: string[]) =>
+  db.selectFrom('media').selectAll().where('record_id', 'in', ids).where('org_id', '=', orgId).execute();
+
+/** The attachment that an analysis falls back on if the one that it lists is refused. */
+export const findReplaced = async (write: OrgWrite, recordId: string) =>
+  (await filesOfRecords(write, [recordId])).find((row) => row.replaced_at);
+
+/** For when the file that an analysis lists has arrived. */
+export async function removeReplaced(write: OrgWrite, recordId: string) {
+  const row = await findReplaced(write, recordId);
+  if (row) await removeFiles(write, [row]);
+}
+
+interface Drop {
+  paths: Set<string>;
+  /** The record before these changes, and after them. */
+  first: Partial<Analysis>;
+  last: Partial<Analysis> | undefined;
+}
+
+/** A file goes with its record, and when its record stops listing it. An attachment waits for its successor. */
 export const removeDroppedFiles: Subscriber = async (write, applied) => {
-  const dropped = new Map<string, Set<string>>();
+  const drops = new Map<string, Drop>();
   const recordIds = new Set<string>();
-  const deleted = new Set<string>();
   for (const { entity, id, before, after } of applied.flatMap(({ writes }) => writes)) {
     if (!before || !kindOf(entity).files) continue;
     const key = `${entity} ${id}`;
-    const paths = new Set([...(dropped.get(key) ?? []), ...filesOf(entity, before)]);
+    const earlier = drops.get(key);
+    const paths = new Set([...(earlier?.paths ?? []), ...filesOf(entity, before)]);
     for (const path of after ? filesOf(entity, after) : []) paths.delete(path);
-    dropped.set(key, paths);
-    if (!after) deleted.add(key);
+    drops.set(key, { paths, first: earlier?.first ?? before, last: after });
     if (!after || paths.size > 0) recordIds.add(id);
   }
 
-  const { db, orgId } = write;
   for (const ids of chunks([...recordIds])) {
-    const stored = await db
-      .selectFrom('media')
-      .selectAll()
-      .where('record_id', 'in', ids)
-      .where('org_id', '=', orgId)
-      .execute();
-    const gone = stored.filter(({ id, entity, record_id }) => {
-      const key = `${entity} ${record_id}`;
-      return deleted.has(key) || dropped.get(key)?.has(`media/${id}`);
-    });
-    if (gone.length === 0) continue;
-    await db
-      .deleteFrom('media')
-      .where(
-        'id',
-        'in',
-        gone.map(({ id }) => id),
-      )
-      .where('org_id', '=', orgId)
-      .execute();
-    for (const { id, file_key } of gone) write.enqueue(removeFileJob, { orgId, id, key: file_key });
+    const stored = await filesOfRecords(write, ids);
+    const arrived = new Set(stored.map(({ id }) => mediaPathOf(id)));
+    const mark = ({ id, org_id }: MediaRow, values: Partial<MediaRow>) =>
+      write.db.updateTable('media').set(values).where('id', '=', id).where('org_id', '=', org_id).execute();
+    const gone: MediaRow[] = [];
+    for (const row of stored) {
+      const drop = drops.get(`${row.entity} ${row.record_id}`);
+      if (!drop) continue;
+      const { paths, first, last } = drop;
+      const path = mediaPathOf(row.id);
+      const listed = last?.attachmentPath;
+      if (listed === path) await mark(row, { replaced_at: null });
+      else if (last && !paths.has(path) && !row.replaced_at) continue;
+      else if (!listed || arrived.has(listed)) gone.push(row);
+      else if (first.attachmentPath === path)
+        await mark(row, { replaced_at: write.now, name: first.attachmentName ?? row.name });
+      else if (!row.replaced_at) gone.push(row);
+    }
+    await removeFiles(write, gone);
   }
 };

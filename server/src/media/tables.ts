@@ -19,6 +19,8 @@ export interface MediaRow {
   stored_sha256: string | null;
   /** When the file was found missing or damaged, until it is back. */
   lost_at: number | null;
+  /** Set on an attachment that is kept only until the file that replaces it has arrived. */
+  replaced_at?: number | null;
 }
 
 /** The record that first listed a path, and so the only one that its file can be uploaded for. */
@@ -73,6 +75,11 @@ export const mediaMigrations: Migrations = {
         .columns(['org_id', 'lost_at'])
         .where(sql.ref('lost_at'), 'is not', null)
         .execute();
+    },
+  },
+  '043-media-replaced': {
+    async up({ schema }: Db) {
+      await schema.alterTable('media').addColumn('replaced_at', 'bigint').execute();
     },
   },
 };

@@ -8,6 +8,7 @@ import type { Capability } from '../capability';
 import { requireVisible } from '../records/read';
 import { systemActor } from '../records/writer';
 import { findMedia, mayAddFiles } from './media';
+import { findReplaced } from './removal';
 
 /** In any status, as uploads are: otherwise others would wait for a refused file for ever. */
 export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer }) => {
@@ -18,7 +19,8 @@ export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer
       schema: {
         tags: ['Files'],
         summary: 'Take a file that will not come off its record',
-        description: 'A file that the server has received stays.',
+        description:
+          'A file that the server has received stays. An attachment that this one replaced comes back.',
         params: z.object({ id }),
         body: z.object({ entity: z.enum(entities), recordId: id }),
       },
@@ -29,6 +31,9 @@ export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer
         allowIf(mayAddFiles(actor, body.entity, record));
         const edit = withoutFile(body.entity, record, mediaPathOf(params.id));
         if (!edit || (await findMedia(write.db, actor.orgId, params.id))) return;
+        const replaced = await findReplaced(write, body.recordId);
+        if (replaced)
+          edit.fields = { attachmentPath: mediaPathOf(replaced.id), attachmentName: replaced.name };
         await write.save(systemActor(actor.orgId, actor.uid), { ...edit, op: 'put', isRepair: true });
       });
       return reply.code(204).send();

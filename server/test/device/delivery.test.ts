@@ -181,6 +181,58 @@ test('a refused attachment comes off at once, also of an incident closed meanwhi
   expect(await device.files.has(mediaIdOf(attachmentPath))).toBe(true);
 });
 
+/** An analysis whose attachment has arrived, and a way to replace that. */
+async function withAttachment() {
+  const team = await investigated();
+  const { device, id } = team;
+  const old = { attachmentPath: await device.takePhoto(), attachmentName: 'board.jpg' };
+  const analysis = await device.create('analysis', { incidentId: id, ...findings, ...old });
+  await device.sync();
+  const attachmentPath = await device.takePhoto();
+  await device.edit('analysis', analysis, { attachmentPath, attachmentName: 'sharper.jpg' });
+  return { ...team, analysis, old, attachmentPath };
+}
+
+test('an attachment comes back when its replacement is refused, and goes once that has arrived', async () => {
+  const { admin, device, analysis, old, attachmentPath } = await withAttachment();
+  device.link = proxyLimit;
+  await device.sync();
+  expect(await admin.find('analysis', analysis)).toMatchObject(old);
+  expect(await statusOfFile(admin, old.attachmentPath)).toBe(200);
+
+  device.link = goodLink;
+  await device.sync();
+  await device.engine.retry(device.refused[0].key);
+  await device.sync();
+  expect(await admin.find('analysis', analysis)).toMatchObject({ attachmentPath });
+  expect(await statusOfFile(admin, attachmentPath)).toBe(200);
+  expect(await statusOfFile(admin, old.attachmentPath)).toBe(404);
+});
+
+test('discarding a refused replacement before the next pull leaves the old attachment', async () => {
+  const { admin, device, analysis, old } = await withAttachment();
+  let isRefused = false;
+  device.link = (call) => {
+    if (isRefused && call.kind === 'pull') throw new Error('No network');
+    isRefused ||= call.kind === 'upload';
+    return proxyLimit(call);
+  };
+  await device.engine.sync();
+  await device.engine.discard(device.refused[0].key);
+  device.link = goodLink;
+  await device.sync();
+  expect(await admin.find('analysis', analysis)).toMatchObject(old);
+});
+
+test('an attachment that waits for its replacement goes when the analysis is left without one', async () => {
+  const { admin, device, analysis, old } = await withAttachment();
+  device.link = (call) => (call.kind === 'upload' ? Promise.reject(new Error('No network')) : call.send());
+  await device.engine.sync();
+  expect(await statusOfFile(admin, old.attachmentPath)).toBe(200);
+  await admin.edit('analysis', analysis, { attachmentPath: null, attachmentName: null });
+  expect(await statusOfFile(admin, old.attachmentPath)).toBe(404);
+});
+
 test('trying a refused attachment again does not replace one that was attached since', async () => {
   const { device, analysis } = await withRefusedAttachment();
   await device.sync();

@@ -78,6 +78,7 @@ export class Editor {
     const isFromBeforeRestore =
       copy.isUnconfirmed(write.entity, write.id) || copy.isUnconfirmed('incident', incidentId ?? '');
     const files = filesAddedBy(write);
+    const replaces = write.entity === 'analysis' ? write.before?.attachmentPath : undefined;
     const entry: QueueEntry = {
       key: queue.nextKey(change.id),
       // What a restart would read, and sharing nothing with the caller.
@@ -86,7 +87,7 @@ export class Editor {
       incidentId,
       title: (record.title ?? record.name) as string | undefined,
       epoch: isFromBeforeRestore ? undefined : copy.epoch,
-      ...(files.length && { files, unsentFiles: files }),
+      ...(files.length && { files, unsentFiles: files, replaces }),
     };
     if (jsonOfChange(entry.change).length > ENTRY_CHARACTERS) throw new Refusal('too_large');
     await orStorageFull(queue.append(entry));
@@ -205,11 +206,12 @@ export class Editor {
   /** A refused file is taken off its record, so it has to be listed again. */
   private async renewFiles(entry: QueueEntry): Promise<void> {
     const { view } = this.parts;
-    const { change, incidentId, title, refusedFiles: files = [] } = entry;
+    const { change, incidentId, title, replaces, refusedFiles: files = [] } = entry;
     const attached = change.fields?.attachmentPath && view.get('analysis', change.recordId)?.attachmentPath;
-    if (attached && attached !== change.fields?.attachmentPath) throw new Refusal('file_replaced');
+    if (attached && attached !== change.fields?.attachmentPath && attached !== replaces)
+      throw new Refusal('file_replaced');
     const again = this.entryFor(withFilesAgain(change, files.map(mediaPathOf)), incidentId);
-    await this.commit([{ ...again, title, files, unsentFiles: files }, withoutRefusedFiles(entry)]);
+    await this.commit([{ ...again, title, replaces, files, unsentFiles: files }, withoutRefusedFiles(entry)]);
   }
 
   /** For an edit that only the server is to judge. */
@@ -221,6 +223,8 @@ export class Editor {
 
   private async dropFiles(entry: QueueEntry): Promise<void> {
     await this.commit([withoutRefusedFiles(entry)]);
+    // The server has put the old attachment back, though this copy may not show that yet.
+    if (entry.replaces) return;
     // What an older app or server refused is still listed, and others wait for it.
     const { entity, recordId } = entry.change;
     for (const id of entry.refusedFiles ?? []) {

@@ -20,6 +20,8 @@ export interface QueueEntry {
   unsentFiles?: string[];
   /** Those of the unsent files that the server refused. */
   refusedFiles?: string[];
+  /** The attachment that the change replaces. It comes back if the new one is refused. */
+  replaces?: string;
   /** Set once the server has applied the change. */
   pushed?: Watermark;
   number?: number;
