@@ -223,3 +223,27 @@ test('a share or a deletion is called done only once the server has it', async (
   await remove();
   await shown(page, 'Change saved on this device, not sent yet').waitFor();
 });
+
+test.each([
+  ['en', PHONE, 'Nobody has received it'],
+  ['nl', DESKTOP, 'Niemand heeft het ontvangen'],
+])(
+  'the author of unsent text on a deleted incident learns that it is erased (%s)',
+  async (language, width, told) => {
+    const { admin, coordinator, id } = await investigated();
+    const device = await product.open(coordinator, { path: `/incident/${id}?tab=messages`, language, width });
+    const { page } = device;
+    await page.getByRole('textbox').waitFor();
+    await device.goOffline();
+    await page.getByRole('textbox').fill('Seen from above');
+    await button(page, /^(Send|Verzenden|Versturen)$/).click();
+    await expect.poll(() => page.getByRole('textbox').inputValue()).toBe('');
+    await admin.push({ entity: 'incident', recordId: id, op: 'delete' });
+    await device.goOnline();
+    await page.goto('/outbox');
+    await shown(page, told).waitFor();
+    await device.screenshot(`delivery-erased-${language}`);
+    await page.getByTestId('refused').getByRole('button').click();
+    await page.getByTestId('refused').waitFor({ state: 'detached' });
+  },
+);
