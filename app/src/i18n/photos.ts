@@ -12,7 +12,7 @@ export const photoText = defineText('photos', {
   next: { en: 'Next photo', nl: 'Volgende foto' },
   preparing: { en: 'Preparing photo', nl: 'Foto voorbereiden' },
   onItsWay: { en: 'On its way', nl: 'Onderweg' },
-  lost: { en: 'Lost on the server', nl: 'Ontbreekt op de server' },
+  lost: { en: 'Missing', nl: 'Ontbreekt' },
   offline: { en: 'Not loaded', nl: 'Niet geladen' },
   notAnImage: {
     en: 'This file is not a photo, or it is damaged. Choose a JPEG or PNG.',

@@ -40,7 +40,9 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
     <Card testID="refused">
       <Stack gap="xxs">
         <AppText variant="strong">{words.title(entry)}</AppText>
-        <AppText variant="caption">{words.summary(entry, isFile ? t('file') : undefined)}</AppText>
+        {!isEmptied(entry) && (
+          <AppText variant="caption">{words.summary(entry, isFile ? t('file') : undefined)}</AppText>
+        )}
       </Stack>
       <Outcome entry={entry} />
     </Card>
