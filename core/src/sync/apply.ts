@@ -18,7 +18,7 @@ import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from
 import { keepLostValues, passOverLostValues, type KeepsLostValues } from './lostValues';
 import { isNoteOnOwnAction, withoutHiddenValue } from './notes';
 import type { Change, Overwritten } from './protocol';
-import { judgeStep, type Verdict } from './steps';
+import { isEarlyReopening, judgeStep, type Verdict } from './steps';
 
 /** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */
 export type Write = {
@@ -28,6 +28,8 @@ export type Write = {
     before?: RecordOf[E];
     after?: RecordOf[E];
     fields: readonly string[];
+    /** Counts as a step backwards, whatever the status was. It may be all that this write is for. */
+    reopens?: boolean;
   };
 }[Entity];
 
@@ -220,6 +222,12 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   if (missing) throw new Refusal('required', { field: missing });
   kind.decide?.(step);
   writes.unshift(...store(entity, before, withoutHiddenValue(entity, step.after), step.touched));
+  if (verdict && verdict !== 'outdated' && isEarlyReopening(kind.machine!, start, change, at, context)) {
+    const as = (status: unknown) => ({ ...step.after, status });
+    kind.permit({ ...step, before: as(change.from), after: as(change.fields?.status), touched: ['status'] });
+    if (writes[0]?.id !== recordId) writes.unshift(writeOf(entity, recordId, before, step.after));
+    writes[0]!.reopens = true;
+  }
   if (verdict !== 'outdated') return { writes, overwritten };
   const dropped = problem('step_outdated', { field: 'status' });
   if (!writes.length && !overwritten.length) throw new Refusal(dropped);

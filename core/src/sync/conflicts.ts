@@ -37,8 +37,8 @@ export function withStamps(
   write: Write,
 ): Stamps {
   const next = { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
-  if (!fields.includes('status')) return next;
-  for (const key of goesBack(write) ? ['status', REOPENED] : ['status']) {
+  if (!fields.includes('status') && !write.reopens) return next;
+  for (const key of write.reopens || goesBack(write) ? ['status', REOPENED] : ['status']) {
     const last = lastByOthers(stamps?.[key], stamp.deviceId);
     next[key] = last
       ? { ...stamp, rival: { version: last.version, deviceId: last.deviceId, at: last.at } }

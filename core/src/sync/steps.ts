@@ -44,6 +44,26 @@ function missedBy(change: Change, record: AnyRecord, at: string, { authority }: 
   return { step: isMissed(step), reopening: isMissed(reopening), perhaps: !!step && !base && !from };
 }
 
+/**
+ * After a restore, a reopening may be back before the step that it undid. It changes nothing then, or looks like
+ * a step forwards, but must be remembered for that step to be dropped.
+ */
+export function isEarlyReopening(
+  machine: Machine,
+  record: AnyRecord,
+  change: Change,
+  at: string,
+  context: WriteContext,
+): boolean {
+  const { base, from = '', fields } = change;
+  const to = fields?.status as string;
+  if (base || !context.authority || !isStep(machine, from, to) || distance(machine, from, to) >= 0)
+    return false;
+  return (
+    distance(machine, record.status as string, to) >= 0 && !missedBy(change, record, at, context).reopening
+  );
+}
+
 /** A status in a change is an intention. It counts for what it meant on the view that it was taken on. */
 export function judgeStep(
   machine: Machine,

@@ -76,7 +76,7 @@ export class Ledger {
       const { before, after } = write;
       const { held, version, isPersonal } = this.store(write, parents[index], deviceId, at);
       if (!after) this.purge(held);
-      if (isPersonal) return;
+      if (isPersonal || (write.reopens && !write.fields.length)) return;
       if (after && !before) {
         note(held, version, { op: 'create', fields: write.fields });
       } else if (after) {

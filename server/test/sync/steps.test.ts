@@ -142,6 +142,43 @@ describe('without a base', () => {
     expect(results.map(outcomeOf)).toEqual(['step_outdated', 'applied']);
   });
 
+  test.each([
+    ['incident', '', 'closed', 'investigating'],
+    ['incident', 'investigating', 'closed', 'investigating'],
+    ['action', '', 'done', 'open'],
+  ])(
+    'a reopening that is back before the step it undid still stands (%s %s)',
+    async (entity, had, from, to) => {
+      const { admin, coordinator, id } = await (entity === 'action' ? actionCase() : incidentCase());
+      if (had) await walk(admin, entity, id, [had], { at: ago(60) });
+      const step = (start, status, minutes) => ({
+        entity,
+        recordId: id,
+        from: start,
+        fields: { status },
+        at: ago(minutes),
+      });
+      // Finished, reopened, finished and reopened. The last reopening must also outlast the first.
+      await admin.push([step(from, to, 10)]);
+      await (await admin.invite('coordinator')).push([step(from, to, 30)]);
+      const late = await coordinator.push([step(to, from, 40), step(to, from, 20)]);
+      expect(late.map(outcomeOf)).toEqual(['step_outdated', 'step_outdated']);
+      expect((await admin.find(entity, id)).status).toBe(to);
+      expect((await coordinator.push([step(to, from, 5)])).map(outcomeOf)).toEqual(['applied']);
+    },
+  );
+
+  test('someone who may not reopen cannot have a colleague’s closure dropped', async () => {
+    const { coordinator, reporter, id } = await incidentCase();
+    await walk(coordinator, 'incident', id, ['investigating']);
+    const { version } = await coordinator.find('incident', id);
+    await reporter.push([
+      { entity: 'incident', recordId: id, from: 'closed', fields: { status: 'investigating' } },
+    ]);
+    await coordinator.edit('incident', id, { status: 'closed' }, { base: version });
+    expect((await coordinator.find('incident', id)).status).toBe('closed');
+  });
+
   test.each(['starter', 'closer'])(
     'after a restore the incident is closed again, when the %s is back first',
     async (first) => {
