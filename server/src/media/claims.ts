@@ -15,12 +15,13 @@ const storeClaims = bulkInsert<ClaimRow>((db, rows) =>
 /** Whoever reads a record sees the paths that are still on their way, and must not get there first with another file. */
 export const claimListedFiles: Subscriber = ({ db, orgId }, applied) => {
   const claims: ClaimRow[] = [];
-  for (const { writes } of applied) {
+  for (const { actor, writes } of applied) {
     for (const { entity, id, before, after } of writes) {
       if (!after || !kindOf(entity).files) continue;
       const had = before ? filesOf(entity, before) : [];
       for (const path of filesOf(entity, after))
-        if (!had.includes(path)) claims.push({ id: mediaIdOf(path), org_id: orgId, entity, record_id: id });
+        if (!had.includes(path))
+          claims.push({ id: mediaIdOf(path), org_id: orgId, entity, record_id: id, listed_by: actor.uid });
     }
   }
   return storeClaims(db, claims);

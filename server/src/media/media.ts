@@ -16,7 +16,7 @@ import { findClaim } from './claims';
 import { prepareAttachment, preparePhoto } from './inspect';
 import { removeFileJob, removeReplaced } from './removal';
 import { fingerprintOf } from './storedFile';
-import type { MediaRow } from './tables';
+import type { ClaimRow, MediaRow } from './tables';
 
 export interface Upload {
   id: string;
@@ -37,9 +37,17 @@ function displayName(record: BaseRecord, id: string, uploadedAs: string): string
 export const findMedia = (db: Db, orgId: string, id: string) =>
   db.selectFrom('media').selectAll().where('id', '=', id).where('org_id', '=', orgId).executeTakeFirst();
 
-/** In any status: a coordinator who opens the investigation quickly must not cost the report its photos. */
-export const mayAddFiles = (actor: Actor, entity: Entity, record: BaseRecord) =>
-  entity === 'message' ? (record as Subject).authorUid === actor.uid : can(actor, 'edit', record as Subject);
+/**
+ * In any status: a coordinator who opens the investigation quickly must not cost the report its photos.
+ * A path that someone else listed is theirs to fill or give up, and the investigators'.
+ */
+export function mayAddFile(actor: Actor, entity: Entity, record: BaseRecord, claim: ClaimRow | undefined) {
+  const lister = (claim?.record_id === record.id && claim.listed_by) || actor.uid;
+  if (lister !== actor.uid && !can(actor, 'investigate')) return false;
+  return entity === 'message'
+    ? (record as Subject).authorUid === actor.uid
+    : can(actor, 'edit', record as Subject);
+}
 
 /** Throws unless the upload may be stored. Gives its record, and the file's row if it was stored before. */
 async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha256: string) {
@@ -48,12 +56,13 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
   const record = await requireVisible(db, actor, entity, recordId);
 
   const stored = await findMedia(db, actor.orgId, id);
-  const owner = stored ?? (await findClaim(db, actor.orgId, id));
+  const claim = await findClaim(db, actor.orgId, id);
+  const owner = stored ?? claim;
   const isAnothers = owner && (owner.entity !== entity || owner.record_id !== recordId);
   // Whoever sees the record may bring its file back, as it was sent or as it was served: the hash vouches for it.
   if (stored && !isAnothers && [stored.sha256, stored.stored_sha256].includes(sha256))
     return { record, stored };
-  allowIf(mayAddFiles(actor, entity, record));
+  allowIf(mayAddFile(actor, entity, record, claim));
   if (isAnothers || stored) throw new Refusal('file_id_taken', { field: 'id' });
   const listed = filesOf(entity, record);
   if (listed.includes(mediaPathOf(id))) return { record };

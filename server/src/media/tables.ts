@@ -24,7 +24,10 @@ export interface MediaRow {
 }
 
 /** The record that first listed a path, and so the only one that its file can be uploaded for. */
-export type ClaimRow = Pick<MediaRow, 'id' | 'org_id' | 'entity' | 'record_id'>;
+export type ClaimRow = Pick<MediaRow, 'id' | 'org_id' | 'entity' | 'record_id'> & {
+  /** Null for a path that was listed under 0.1.0. */
+  listed_by: string | null;
+};
 
 declare module '../db/tables' {
   interface Tables {
@@ -80,6 +83,11 @@ export const mediaMigrations: Migrations = {
   '043-media-replaced': {
     async up({ schema }: Db) {
       await schema.alterTable('media').addColumn('replaced_at', 'bigint').execute();
+    },
+  },
+  '044-media-listers': {
+    async up({ schema }: Db) {
+      await schema.alterTable('media_claims').addColumn('listed_by', 'text').execute();
     },
   },
 };

@@ -7,7 +7,8 @@ import { z } from 'zod';
 import type { Capability } from '../capability';
 import { requireVisible } from '../records/read';
 import { systemActor } from '../records/writer';
-import { findMedia, mayAddFiles } from './media';
+import { findClaim } from './claims';
+import { findMedia, mayAddFile } from './media';
 import { findReplaced } from './removal';
 
 /** In any status, as uploads are: otherwise others would wait for a refused file for ever. */
@@ -28,7 +29,7 @@ export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer
     async ({ actor, params, body }, reply) => {
       await writer.transact(actor.orgId, async (write) => {
         const record = await requireVisible(write.db, actor, body.entity, body.recordId);
-        allowIf(mayAddFiles(actor, body.entity, record));
+        allowIf(mayAddFile(actor, body.entity, record, await findClaim(write.db, actor.orgId, params.id)));
         const edit = withoutFile(body.entity, record, mediaPathOf(params.id));
         if (!edit || (await findMedia(write.db, actor.orgId, params.id))) return;
         const replaced = await findReplaced(write, body.recordId);
