@@ -148,13 +148,13 @@ test('a half-typed due date or position holds up saving, and a whole one needs n
 
   await page.goto('/admin/sites');
   await button(page, 'North').click();
-  await field(page, 'Latitude').fill('519');
+  await field(page, /^Latitude/).fill('519');
   await tap('Save');
   await shown(page, 'Enter 90 or less.').waitFor();
   await page.reload();
   await button(page, 'North').click();
-  expect(await field(page, 'Latitude').inputValue()).toBe('519');
-  await field(page, 'Latitude').fill('51,922');
+  expect(await field(page, /^Latitude/).inputValue()).toBe('519');
+  await field(page, /^Latitude/).fill('51,922');
   await tap('Save');
   await expect.poll(() => pulled(admin, 'sites')).toMatchObject([{ lat: 51.922, lng: 4.48 }]);
 });

@@ -53,7 +53,7 @@ test('Done takes a time and a temperature that still have the cursor in them', a
   await tap('Done');
   await tap(/^Weather/);
   await type('Temperature', '3,5');
-  await tap('Below zero');
+  await tap(/below zero/);
   await tap('Done');
   await tap('Report');
   expect(incidents()).toMatchObject([

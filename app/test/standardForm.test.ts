@@ -31,6 +31,7 @@ async function show(app: App) {
     view,
     happen,
     records: app.currentRecords,
+    save: app.save,
     tap: (text: string) => happen(() => fireEvent.press(view.getByText(text))),
     type: (label: string | RegExp, text: string) =>
       happen(() => fireEvent.changeText(view.getByLabelText(label), text)),
@@ -80,6 +81,23 @@ test('after a kill, a number that was being typed is back in its field, one tap 
   await tap('Use this');
   expect(records().list('incident')[0]?.industryFields).toEqual({ atHeight: 'yes', fallHeight: 2.8 });
   expect(view.queryByText(/^From 2.5 m/)).not.toBeNull();
+});
+
+test('text that is no answer waits while its question is not asked', async () => {
+  const { view, tap, type, leave, happen, records, save } = await showForm({
+    'industryFields.atHeight': 'yes',
+  });
+  const recordId = records().list('incident')[0]!.id;
+  const atHeight = (answer: string) =>
+    happen(() => save({ entity: 'incident', recordId, fields: { 'industryFields.atHeight': answer } }));
+  await tap('Construction');
+  await type('Fall height', '2 to 3');
+  await leave('Fall height');
+  await atHeight('no');
+  expect(view.queryByText('1 answer not saved')).toBeNull();
+  await atHeight('yes');
+  expect(view.getByLabelText('Fall height').props.value).toBe('2 to 3');
+  expect(view.queryByText('1 answer not saved')).not.toBeNull();
 });
 
 test('"Next open question" unfolds its section, scrolls there and moves the screen reader', async () => {

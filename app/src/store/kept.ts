@@ -26,7 +26,7 @@ export const keptNames = (prefix: string, { values } = useKeptStore.getState()) 
 
 let writing: Promise<void> = Promise.resolve();
 /** The newest value of each name that storage does not have yet. */
-let unwritten = new Map<string, { value: unknown; isQueued: boolean }>();
+let unwritten = new Map<string, { value: unknown }>();
 
 /**
  * Shows at once and stores at once, with no timer for a kill to beat. `undefined` removes the value. Keystrokes
@@ -37,23 +37,26 @@ export function keep(name: string, value: unknown): Promise<void> {
   useKeptStore.setState(({ values: { [name]: _replaced, ...others } }) => ({
     values: value === undefined ? others : { ...others, [name]: value },
   }));
+  unwritten.set(name, { value });
+  return write();
+}
+
+/** Writes all that storage lacks, so also what failed before. */
+function write(): Promise<void> {
   const { engine } = currentWorkspace();
   const pending = unwritten;
-  const wasQueued = pending.get(name)?.isQueued;
-  pending.set(name, { value, isQueued: true });
-  if (wasQueued) return writing;
-
   return (writing = writing.then(async () => {
-    const next = pending.get(name)!;
-    next.isQueued = false;
-    try {
-      await engine.keep(name, next.value);
-      if (pending.get(name) === next) pending.delete(name);
-      if (useKeptStore.getState().isFull && !pending.size) useKeptStore.setState({ isFull: false });
-    } catch (error) {
-      if (error instanceof Refusal && error.problem.code === 'storage_full')
-        useKeptStore.setState({ isFull: true });
+    let isFull = false;
+    for (const name of Array.from(pending.keys())) {
+      const entry = pending.get(name)!;
+      try {
+        await engine.keep(name, entry.value);
+        if (pending.get(name) === entry) pending.delete(name);
+      } catch (error) {
+        isFull ||= error instanceof Refusal && error.problem.code === 'storage_full';
+      }
     }
+    if (useKeptStore.getState().isFull !== isFull) useKeptStore.setState({ isFull });
   }));
 }
 

@@ -1,13 +1,17 @@
+import type { Incident } from '@incident/core/records/incident';
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { typingText } from '../../i18n/typing';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
+import { useCaseSheet } from '../../store/forms';
 import { useMe, useRecord } from '../../store/records';
 import { useUnsavedIn } from '../../store/typing';
 import { cellAt, HOURS } from '../Hours/cells';
 import { Notice } from '../Notice';
+import { partsOf } from '../Standard/parts';
 import { answerAt, ANSWERS } from '../Standard/typedAnswers';
+import { useTypedAnswers } from '../Standard/useTypedAnswers';
 
 /** Forms that save as you go have no question on leaving, so Home leads back to what they could not save. */
 export function UnsavedValues() {
@@ -20,7 +24,7 @@ export function UnsavedValues() {
   return (
     <>
       {[...incidentIds].map((id) => (
-        <UnsavedAnswer key={id} id={id} />
+        <UnsavedAnswerOf key={id} id={id} />
       ))}
       {mayEnterHours && months.size > 0 && (
         <Notice
@@ -38,18 +42,23 @@ export function UnsavedValues() {
   );
 }
 
-function UnsavedAnswer({ id }: { id: string }) {
+function UnsavedAnswerOf({ id }: { id: string }) {
+  const incident = useRecord('incident', id);
+  return incident && <UnsavedAnswer incident={incident} />;
+}
+
+function UnsavedAnswer({ incident }: { incident: Incident }) {
   const t = useText(typingText);
   const navigation = useNavigation();
-  const incident = useRecord('incident', id);
-  if (!incident) return null;
+  const typed = useTypedAnswers(partsOf(useCaseSheet(incident)));
+  if (!typed.length) return null;
   return (
     <Notice
       tone="warning"
       icon="create-outline"
       title={t('unsavedAnswer')}
       text={incident.title}
-      onPress={() => navigation.navigate('IncidentDetail', { id, tab: 'standard' })}
+      onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
     />
   );
 }

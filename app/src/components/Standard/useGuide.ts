@@ -2,10 +2,9 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { reveal } from '../../device/reveal';
 import { useKeptStore } from '../../store/kept';
-import { discardTyped, useUnsavedIn } from '../../store/typing';
 import type { Guide } from './guide';
 import type { Part } from './parts';
-import { answerAt, answerScope } from './typedAnswers';
+import { useTypedAnswers } from './useTypedAnswers';
 
 /** How many questions a wide window starts with. A phone starts with one section. */
 const FIRST_VIEW = 50;
@@ -13,16 +12,6 @@ const FIRST_VIEW = 50;
 function firstView(open: readonly Part[], wide: boolean): Part[] {
   let room = wide ? FIRST_VIEW : 0;
   return open.filter((part, index) => (room -= part.keys.length) >= 0 || index === 0);
-}
-
-/** The questions that were left with unsaved text. Text goes with its question if that is no longer asked. */
-function useTypedAnswers(parts: readonly Part[]) {
-  const asked = new Set(parts.flatMap((part) => part.keys.map((key) => `${part.id}/${key}`)));
-  const names = useUnsavedIn(answerScope(parts[0]?.incidentId ?? ''));
-  useEffect(() => {
-    for (const name of names) if (!asked.has(answerAt(name).id)) discardTyped(name);
-  });
-  return names.map(answerAt).filter(({ id }) => asked.has(id));
 }
 
 /** Which sections are unfolded, and the way to the next open question. */
