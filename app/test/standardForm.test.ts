@@ -74,7 +74,10 @@ test('after a kill, a number that was being typed is back in its field, one tap 
   await first.tap('Construction');
   await first.type('Fall height', '2,8');
 
-  const { view, tap, records } = await show(await launch());
+  // The screen goes only once the app has stopped, as in a kill.
+  const app = await launch();
+  await close?.();
+  const { view, tap, records } = await show(app);
   expect(view.getByLabelText('Fall height').props.value).toBe('2,8');
   expect(view.queryByText('1 answer not saved')).not.toBeNull();
   expect(records().list('incident')[0]?.industryFields).toEqual({ atHeight: 'yes' });

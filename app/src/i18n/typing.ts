@@ -14,7 +14,7 @@ export const typingText = defineText('typing', {
     en: 'What you typed is not used. The report keeps the time and weather that the form shows.',
     nl: 'Wat je typte is niet overgenomen. De melding houdt het tijdstip en het weer uit het formulier.',
   },
-  goOn: { en: 'Go on without it', nl: 'Zonder doorgaan' },
+  goOn: { en: 'Go on without it', nl: 'Toch doorgaan' },
   correct: { en: 'Correct it', nl: 'Verbeteren' },
   unsavedAnswer: { en: 'An answer is not saved', nl: 'Een antwoord is niet opgeslagen' },
   unsavedHours: { en: 'Hours worked are not saved', nl: 'Gewerkte uren zijn niet opgeslagen' },

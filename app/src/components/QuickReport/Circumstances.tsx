@@ -147,7 +147,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
           scope={`${scope}/time`}
           occurredAt={occurredAt}
           error={errors.occurredAt}
-          onChange={(instant, time) => change((held) => withTime(held, instant, time))}
+          onChange={(move, time) => change((held) => withTime(held, move(held.values.occurredAt), time))}
           onClose={close}
         />
       )}

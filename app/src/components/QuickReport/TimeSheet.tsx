@@ -22,32 +22,37 @@ type Props = {
   scope: string;
   occurredAt: string;
   error?: string;
-  onChange: (instant: number, time: ReportForm['time']) => void;
+  /** `move` gets the time that the form has by then, since the date and the time may be given at once. */
+  onChange: (move: (occurredAt: string) => number, time: ReportForm['time']) => void;
   onClose: () => void;
 };
 
 const MINUTES_AGO = [15, 30, 60, 120, 240];
 const dayOf = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd');
+const halvesOf = (instant: string) => ({ day: dayOf(instant), time: format(instant, 'HH:mm') });
 
 /** Days and times are those on the user's own wall: the device's zone. */
 export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props) {
   const t = useText(circumstanceText);
   const common = useText(commonText);
   const [today] = useState(() => dayOf(Date.now()));
-  const [day, time] = [dayOf(occurredAt), format(occurredAt, 'HH:mm')];
+  const { day, time } = halvesOf(occurredAt);
   const done = useAfterTyping(scope, onClose);
 
-  const pick = (pickedDay = day, pickedTime = time) =>
-    onChange(parseISO(`${pickedDay}T${pickedTime}`).getTime(), 'picked');
+  const pick = (picked: Partial<ReturnType<typeof halvesOf>>) =>
+    onChange((current) => {
+      const held = halvesOf(current);
+      return parseISO(`${picked.day ?? held.day}T${picked.time ?? held.time}`).getTime();
+    }, 'picked');
 
   function pickYesterday() {
     discardTyped(`${scope}/day`);
-    pick(dayOf(subDays(parseISO(today), 1)));
+    pick({ day: dayOf(subDays(parseISO(today), 1)) });
   }
 
   function goBack(minutes: number) {
     discardTyped(scope);
-    onChange(subMinutes(new Date(), minutes).getTime(), minutes ? 'ago' : 'now');
+    onChange(() => subMinutes(new Date(), minutes).getTime(), minutes ? 'ago' : 'now');
     onClose();
   }
 
@@ -73,7 +78,7 @@ export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props
         likely={monthsUntil(today)}
         value={day}
         max={today}
-        onChange={(picked) => pick(picked)}
+        onChange={(picked) => pick({ day: picked })}
         error={day === today ? undefined : error}
       />
       <TimeField
@@ -81,7 +86,7 @@ export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props
         name={`${scope}/time`}
         label={t('time')}
         value={time}
-        onChange={(picked) => pick(day, picked)}
+        onChange={(picked) => pick({ time: picked })}
         error={day === today ? error : undefined}
       />
     </Sheet>
