@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { markRestore } from '../../src/sync/restore';
 import { registerTeam } from '../support/client';
-import { TestDevice } from '../support/device';
+import { goodLink, noLink, TestDevice } from '../support/device';
 import { startTestServer } from '../support/server';
 import { notesAt, statusOfFile, titlesAt } from './support';
 
@@ -77,4 +77,33 @@ test('a shared phone that a colleague takes over after the restore still brings 
     ['After the backup'],
     200,
   ]);
+});
+
+test('a conflict that ends otherwise after a restore is noted, though its first note was still unsent', async () => {
+  const yesterday = await startTestServer();
+  const { coordinator, reporter } = await registerTeam(yesterday.url);
+  const id = await reporter.report();
+  const phone = await TestDevice.synced(reporter);
+  await coordinator.edit('incident', id, { description: 'First from the desk' });
+  await yesterday.stop();
+  const backup = await yesterday.store.copy();
+
+  const today = await startTestServer({ store: yesterday.store });
+  await reporter.login(today.url);
+  await phone.restart();
+  await phone.edit('incident', id, { description: 'From the phone' });
+  phone.link = (call) => (call.content.includes('"note"') ? noLink(call) : goodLink(call));
+  await phone.engine.sync();
+  await today.close();
+
+  const restored = await startTestServer({ store: backup });
+  onTestFinished(restored.close);
+  await markRestore(restored.services.db);
+  for (const member of [coordinator, reporter]) await member.login(restored.url);
+  await coordinator.edit('incident', id, { description: 'Later from the desk' });
+  phone.link = goodLink;
+  await phone.restart();
+  await phone.sync();
+  expect(phone.incident(id)?.description).toBe('Later from the desk');
+  expect(await notesAt(coordinator)).toMatchObject([{ field: 'description', value: 'From the phone' }]);
 });

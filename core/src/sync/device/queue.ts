@@ -156,7 +156,12 @@ export class Queue {
           unsentFiles: entry.files,
           resent: true,
         }));
-      if (lost.length) await this.write(again, lost.filter(isConflictNote));
+      // A kill can lose an acknowledgement and keep its note, so a change that seems unsent may have one too.
+      const going = [...again, ...this.entries.filter(({ pushed }) => !pushed)];
+      const outdatedNotes = this.entries
+        .filter(isConflictNote)
+        .filter((note) => isLost(note) || going.some(({ key }) => note.key.startsWith(`${key}.`)));
+      if (again.length || outdatedNotes.length) await this.write(again, outdatedNotes);
       if (log.length) await this.ports.storage.write(log.map(([key]) => [key, null]));
     });
   }
