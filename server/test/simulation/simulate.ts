@@ -43,6 +43,8 @@ class Run {
   private readonly saved: Saved[] = [];
   /** Edits that are typed and not saved yet. */
   private readonly openForms = new Map<Phone, { edit: Edit; intent: Intent; engine: unknown }>();
+  /** Each reopens an incident for refused work only once, so that the game ends. */
+  private readonly reopeners = new Set<Phone>();
   private readonly theme: Theme;
   private readonly faultPercent: number;
   private readonly mayRestore: boolean;
@@ -57,7 +59,7 @@ class Run {
     const inspector = (this.inspector = new Inspector(world, tally));
     this.network = new Network(world, dice, (call, copies) => inspector.serve(call, copies));
     // One member has two phones.
-    this.phones = [...world.uids, dice.pick(world.uids)].map(
+    this.phones = [...world.uids, world.uids[seed % world.uids.length]!].map(
       (uid) => new Phone(uid, world, this.network, inspector.markers, this.newId),
     );
     this.theme = THEMES[seed % THEMES.length]!;
@@ -79,7 +81,7 @@ class Run {
       [8, (phone) => this.kill(phone)],
       [8, (phone) => this.answerRefusal(phone)],
       [6, (phone) => this.switchNetwork(phone)],
-      [6, (phone) => this.read(phone.uid)],
+      [9, (phone) => this.read(phone.uid)],
       [4, (phone) => (phone.clockAhead = dice.pick([0, 0, 2 * DAY, -2 * DAY, 5 * MINUTE]))],
       [4, () => this.backUpOrRestore()],
       [4, (phone) => this.keepInput(phone)],
@@ -219,7 +221,8 @@ class Run {
     const refused = phone.entries.find((entry) => entry.refusal);
     if (!refused) return false;
     count(this.tally, 'a refusal was answered');
-    if (!mustDiscard && refused.refusal!.code === 'incident_closed' && isStaff(this.world.member(phone.uid)))
+    const mayReopen = isStaff(this.world.member(phone.uid)) && !this.reopeners.has(phone);
+    if (mayReopen && refused.refusal!.code === 'incident_closed')
       return this.reopenAndRetry(phone, refused.incidentId!);
     // The app offers no second try for a step, or for work on what was deleted.
     const isFinal =
@@ -235,6 +238,7 @@ class Run {
 
   private async reopenAndRetry(phone: Phone, incidentId: string) {
     const before = phone.entries;
+    this.reopeners.add(phone);
     for (const entry of before)
       if (entry.refusal?.code === 'incident_closed' && entry.incidentId === incidentId)
         this.see(phone, entry, false);
