@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './src/components/confirm';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -15,10 +15,14 @@ import { restoreSession } from './src/store/session';
 export function App() {
   const fontsReady = useFontsReady();
   const language = useLanguage();
+  const [wordsReady, setWordsReady] = useState(false);
 
   useEffect(() => {
     host.keepOffline();
-    void restoreLanguage().then(restoreSession);
+    void restoreLanguage().then(() => {
+      setWordsReady(true);
+      return restoreSession();
+    });
   }, []);
   useEffect(() => keepRemindersCurrent(), []);
   useEffect(() => host.setLanguage(language), [language]);
@@ -26,7 +30,7 @@ export function App() {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <ErrorBoundary>{fontsReady && <SessionGate />}</ErrorBoundary>
+      <ErrorBoundary>{fontsReady && wordsReady && <SessionGate />}</ErrorBoundary>
       <ConfirmHost />
       <ToastHost />
     </SafeAreaProvider>

@@ -1,22 +1,20 @@
+const { existsSync, readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const PRIMARY = '#07519C';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.incidents.mobile';
 const BUILD_NUMBER = process.env.APP_BUILD_NUMBER ?? '1';
 const servedOverPlainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ?? false;
 
-const reasons = {
-  en: {
-    NSCameraUsageDescription: 'To take photos for your report.',
-    NSPhotoLibraryUsageDescription: 'To add photos to your report.',
-    NSLocationWhenInUseUsageDescription: 'To fill in the address and the weather of your report.',
-    NSLocalNetworkUsageDescription: "To reach your organisation's server on this network.",
-  },
-  nl: {
-    NSCameraUsageDescription: "Om foto's te maken voor je melding.",
-    NSPhotoLibraryUsageDescription: "Om foto's aan je melding toe te voegen.",
-    NSLocationWhenInUseUsageDescription: 'Om het adres en het weer van je melding in te vullen.',
-    NSLocalNetworkUsageDescription: 'Om de server van je organisatie op dit netwerk te bereiken.',
-  },
-};
+/** Why iOS asks for each permission, in every language that has that catalogue. */
+const LOCALES = path.join(__dirname, '../core/src/locales');
+const locales = Object.fromEntries(
+  readdirSync(LOCALES)
+    .map((language) => [language, path.join(LOCALES, language, 'permissions.json')])
+    .filter(([, file]) => existsSync(file))
+    .map(([language, file]) => [language, { ios: require(file) }]),
+);
+const reasons = locales.en.ios;
 
 /** expo-notifications brings libraries for remote push and for a count on the launcher icon. We use neither. */
 const unusedByNotifications = [
@@ -47,13 +45,13 @@ module.exports = {
   version: require('./package.json').version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  locales: { en: { ios: reasons.en }, nl: { ios: reasons.nl } },
+  locales,
   ios: {
     bundleIdentifier: IDENTIFIER,
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: {
-      NSLocalNetworkUsageDescription: reasons.en.NSLocalNetworkUsageDescription,
+      NSLocalNetworkUsageDescription: reasons.NSLocalNetworkUsageDescription,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -74,22 +72,22 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: reasons.en.NSCameraUsageDescription,
-        photosPermission: reasons.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: reasons.NSCameraUsageDescription,
+        photosPermission: reasons.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: reasons.en.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-localization', { supportedLocales: ['en', 'nl'] }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     'expo-background-task',
     './plugins/withLocalNotificationsOnly',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],

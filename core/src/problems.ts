@@ -1,14 +1,12 @@
-import { catalogue } from './problems/catalogue';
-import type { ProblemEntry } from './problems/entry';
-import { defineText, type Language } from './text/define';
-import { translator, type TextKey } from './text/translate';
+import { httpStatuses } from './problems/statuses';
+import type { Language } from './text/languages';
+import { hasText, translator, type TextKey } from './text/translate';
 
-export const problemText = defineText('problems', catalogue);
-export type ProblemCode = TextKey<keyof typeof catalogue>;
+export type ProblemCode = TextKey<'problems'>;
 
 export interface Problem {
   code: ProblemCode;
-  /** In English. The app shows `describeProblem` instead. */
+  /** In English on the server. The app shows `describeProblem` instead. */
   message: string;
   field?: string;
   params?: Record<string, string | number>;
@@ -18,19 +16,14 @@ export interface Problem {
 
 type Details = Omit<Problem, 'code' | 'message'>;
 
-function entryOf(code: string): ProblemEntry | undefined {
-  const entries: Record<string, ProblemEntry> = catalogue;
-  return entries[code] ?? entries[`${code}_other`];
-}
-
 export function describeProblem(
   found: Omit<Problem, 'message'> & { message?: string },
   language: Language,
 ): string {
   // A newer server may know a code that this app does not.
-  if (!entryOf(found.code)) return found.message ?? found.code;
+  if (!hasText('problems', found.code as string)) return found.message ?? found.code;
   const further = (found.also ?? []).map((reason) => describeProblem(reason, language));
-  return [translator(problemText, language)(found.code, found.params), ...further].join('. ');
+  return [translator('problems', language)(found.code, found.params), ...further].join('. ');
 }
 
 export function problem(code: ProblemCode, details: Details = {}): Problem {
@@ -38,7 +31,7 @@ export function problem(code: ProblemCode, details: Details = {}): Problem {
 }
 
 export function httpStatusOf(code: ProblemCode): number {
-  return entryOf(code)?.status ?? 400;
+  return httpStatuses[code] ?? 400;
 }
 
 export class Refusal extends Error {

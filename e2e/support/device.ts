@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import type { Language } from '@incident/core/text/define';
+import type { Language } from '@incident/core/text/languages';
 import type axeCore from 'axe-core';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { PASSWORD, type Account } from './accounts';

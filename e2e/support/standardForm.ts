@@ -1,7 +1,7 @@
 import { BUILT_IN_PLACES } from '@incident/core/forms/catalogue';
 import { INJURY } from '@incident/core/forms/content/injury';
-import { optionsOf } from '@incident/core/forms/definition';
-import type { Language } from '@incident/core/text/define';
+import { labelIn, optionsOf } from '@incident/core/forms/definition';
+import type { Language } from '@incident/core/text/languages';
 import type { Page } from 'playwright-core';
 import { button } from './product';
 
@@ -34,11 +34,11 @@ export function standardForm(page: Page, language: Language) {
         await field(key).getByRole('button').click();
         await page
           .getByRole('dialog')
-          .getByRole('radio', { name: option?.label[language] ?? value, exact: true })
+          .getByRole('radio', { name: option ? labelIn(option.label, language) : value, exact: true })
           .click();
       } else if (option) {
         const role = question.type === 'many' ? 'checkbox' : 'radio';
-        const choice = { name: option.label[language], exact: !option.help };
+        const choice = { name: labelIn(option.label, language), exact: !option.help };
         const isChosen = field(key).getByRole(role, { ...choice, checked: true });
         await field(key).getByRole(role, choice).click();
         await isChosen.waitFor();

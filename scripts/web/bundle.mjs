@@ -27,6 +27,26 @@ const withoutLibraryIcons = {
   load: { filter: { id: /^\0no-icons$/ }, handler: () => 'export default undefined' },
 };
 
+/** Puts each language's catalogues in a chunk of their own, and a loader in their place. */
+const lazyLanguages = {
+  name: 'lazy-languages',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^\.\/words$/ },
+    handler(_name, importer) {
+      const language = /core\/src\/locales\/([\w-]+)\/index\.ts$/.exec(importer)?.[1];
+      return language && `\0language:${language}`;
+    },
+  },
+  load: {
+    filter: { id: /^\0language:/ },
+    handler(id) {
+      const words = fromRoot(`core/src/locales/${id.split(':')[1]}/words.ts`);
+      return `export const load = () => import(${JSON.stringify(words)});`;
+    },
+  },
+};
+
 /** Writes the scripts and the files of app/public, and returns the HTML that starts the app. */
 export async function writeBundle(outDir, { minify }) {
   // Vite would follow a test runner's setting, and bundle React's slow development build.
@@ -36,7 +56,7 @@ export async function writeBundle(outDir, { minify }) {
     envFile: false,
     root: fromRoot('app'),
     logLevel: 'warn',
-    plugins: [jsxInLibraries, withoutLibraryIcons],
+    plugins: [jsxInLibraries, withoutLibraryIcons, lazyLanguages],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

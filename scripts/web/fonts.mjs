@@ -52,6 +52,7 @@ async function iconsInUse() {
   const glyphs = require(`${ICONS}/glyphmaps/Ionicons.json`);
   const used = new Set();
   for (const file of ['app/src', 'core/src'].flatMap((folder) => filesUnder(fromRoot(folder)))) {
+    if (file.endsWith('.json')) continue;
     for (const [, word] of (await readFile(file, 'utf8')).matchAll(/['"]([a-z\d-]+)(?=['"])/g)) {
       if (Object.hasOwn(glyphs, word)) used.add(glyphs[word]);
     }

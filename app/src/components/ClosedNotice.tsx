@@ -1,13 +1,12 @@
 import { stepEdit } from '@incident/core/sync/steps';
 import { useAttempt } from '../hooks/useAttempt';
-import { formText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
 import { save, useRecord } from '../store/records';
 import { Notice } from './Notice';
 
 /** For a form whose incident a colleague has closed under it: the way to save without leaving the form. */
 export function ClosedNotice({ incidentId }: { incidentId: string }) {
-  const t = useText(formText);
+  const t = useText('recordForm');
   const { run, error } = useAttempt();
   const incident = useRecord('incident', incidentId);
   if (incident?.status !== 'closed') return null;

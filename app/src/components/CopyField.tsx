@@ -1,15 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
-import { commonText } from '../i18n/common';
+import { useState } from 'react';
 import { useText } from '../i18n/useText';
 import { RoundButton } from './RoundButton';
 import { TextField } from './TextField';
-import { useState } from 'react';
-import { shareText } from '../i18n/outbound';
 
 /** A value to take elsewhere. It confirms in place, since a toast would lie behind an open sheet. */
 export function CopyField({ label, value }: { label: string; value: string }) {
-  const common = useText(commonText);
-  const t = useText(shareText);
+  const common = useText('common');
+  const t = useText('share');
   const [copied, setCopied] = useState(false);
   return (
     <TextField

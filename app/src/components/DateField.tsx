@@ -2,7 +2,6 @@ import type { Day } from '@incident/core/time/calendar';
 import { parseTypedDay, type DaySpan } from '@incident/core/time/typed';
 import { formatISO } from 'date-fns/formatISO';
 import { lazy } from 'react';
-import { commonText } from '../i18n/common';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import { PickedField, type PickedValueProps } from './PickedField';
@@ -18,7 +17,7 @@ type Props = PickedValueProps & {
 
 /** Holds a plain date, `2027-01-07`. `min` and `max` bound the calendar only; the record's rules judge the value. */
 export function DateField({ likely, min, max, ...field }: Props) {
-  const t = useText(commonText);
+  const t = useText('common');
   const format = useFormat();
   return (
     <PickedField

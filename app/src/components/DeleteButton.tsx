@@ -1,7 +1,6 @@
 import type { Entity } from '@incident/core/records/kinds';
 import { useAttempt } from '../hooks/useAttempt';
 import { useGoBack } from '../hooks/useGoBack';
-import { detailText } from '../i18n/incidentDetail';
 import { useText } from '../i18n/useText';
 import { save } from '../store/records';
 import { confirm } from './confirm';
@@ -18,7 +17,7 @@ type Props = {
 
 /** Asks, deletes the screen's record, and closes the screen. */
 export function DeleteButton({ entity, id, question, consequence }: Props) {
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const goBack = useGoBack();
   const { run, error } = useAttempt();
 

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors } from '../theme';
 import { EmptyState } from './EmptyState';
 
 /** Takes the place of a screen that can't be shown. */
 export function Failure({ text, onRetry }: { text?: string; onRetry: () => void }) {
-  const t = useText(commonText);
+  const t = useText('common');
   return (
     <View role="alert" style={styles.page}>
       <EmptyState

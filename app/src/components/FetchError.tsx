@@ -1,10 +1,9 @@
 import type { Fetched } from '../api/useFetched';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { Notice } from './Notice';
 
 export function FetchError({ of: { error, reload } }: { of: Fetched<unknown> }) {
-  const t = useText(commonText);
+  const t = useText('common');
   return error ? (
     <Notice tone="warning" text={error} action={{ label: t('retry'), onPress: reload }} />
   ) : null;

@@ -1,10 +1,9 @@
-import { listText } from '../i18n/incidents';
 import { useText } from '../i18n/useText';
 import { Chip } from './Chip';
 
 /** A filter that is in force; a tap takes it off. */
 export function FilterChip({ label, onRemove }: { label: string; onRemove: () => void }) {
-  const t = useText(listText);
+  const t = useText('list');
   return (
     <Chip
       selected

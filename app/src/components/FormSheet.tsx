@@ -1,7 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { commonText } from '../i18n/common';
-import { formText } from '../i18n/followUp';
-import { integrationsText } from '../i18n/integrations';
 import { useText } from '../i18n/useText';
 import { CopyField } from './CopyField';
 import { Notice } from './Notice';
@@ -23,9 +20,9 @@ type Props = {
 };
 
 export function FormSheet({ title, edited, busy, error, secret, onSave, onClose, children }: Props) {
-  const t = useText(integrationsText);
-  const common = useText(commonText);
-  const form = useText(formText);
+  const t = useText('integrations');
+  const common = useText('common');
+  const form = useText('recordForm');
   const [leaving, setLeaving] = useState(false);
   if (secret?.value) {
     return (

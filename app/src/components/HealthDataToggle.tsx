@@ -1,6 +1,5 @@
 import { BUILT_IN_PLACES } from '@incident/core/forms/catalogue';
 import type { Question } from '@incident/core/forms/definition';
-import { exportText } from '../i18n/outbound';
 import { useText } from '../i18n/useText';
 import { Toggle } from './Toggle';
 
@@ -8,7 +7,7 @@ type Props = { question: Question; onChange: (sensitivity: Question['sensitivity
 
 /** For an organisation's own questions. One that was copied from a profile keeps the profile's sensitivity. */
 export function HealthDataToggle({ question, onChange }: Props) {
-  const t = useText(exportText);
+  const t = useText('export');
   if (BUILT_IN_PLACES.has(question.key)) return null;
   return (
     <Toggle

@@ -1,9 +1,11 @@
 import type { Incident, IncidentStatus, Severity } from '@incident/core/records/incident';
+import { phrase } from '@incident/core/text/translate';
 import { incidentStatusLabels, nearMissLabel, severityLabels } from '@incident/core/text/vocabulary';
-import { incidentListText } from '../i18n/incidents';
 import { useLanguage } from '../i18n/language';
 import type { Tone } from '../theme';
 import { Badge } from './Badge';
+
+const IMPORTED = phrase('incidentList', 'imported');
 
 const statusTones: Record<IncidentStatus, Tone> = {
   draft: 'neutral',
@@ -28,7 +30,7 @@ export function IncidentBadges({ incident: { status, severity, nearMiss, importI
       <Badge label={incidentStatusLabels[status][language]} tone={statusTones[status]} />
       {severity && <Badge label={severityLabels[severity][language]} tone={severityTones[severity]} />}
       {nearMiss && <Badge label={nearMissLabel[language]} tone="neutral" />}
-      {!!importId && <Badge label={incidentListText.phrases.imported[language]} tone="neutral" />}
+      {!!importId && <Badge label={IMPORTED[language]} tone="neutral" />}
     </>
   );
 }

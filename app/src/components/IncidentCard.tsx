@@ -4,7 +4,6 @@ import { shortCategoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDates } from '../hooks/useDates';
-import { listText } from '../i18n/incidents';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { useMe, useRecord } from '../store/records';
@@ -22,7 +21,7 @@ type Props = {
 
 export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Props) {
   const { id, number, category, occurredAt } = incident;
-  const t = useText(listText);
+  const t = useText('list');
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { sessionText } from '../i18n/session';
 import { useText } from '../i18n/useText';
 import { checkEndedSignIns, useSession } from '../store/session';
 import { useUnsyncedCount } from '../store/sync';
@@ -10,7 +9,7 @@ const RECHECK_MS = 30_000;
 
 /** On Sign in, after the server has ended a sign-in: what waits, and a way to report all the same. */
 export function LapsedNotice() {
-  const t = useText(sessionText);
+  const t = useText('session');
   const navigation = useNavigation();
   const lapsed = useSession((session) => session.lapsed);
   const unsigned = useUnsyncedCount();

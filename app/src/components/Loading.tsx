@@ -1,10 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, space } from '../theme';
 
 export function Loading() {
-  const t = useText(commonText);
+  const t = useText('common');
   return (
     <ActivityIndicator aria-label={t('loading')} size="large" color={colors.primary} style={styles.spinner} />
   );

@@ -1,4 +1,3 @@
-import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import { BAR_TEXT_GROWTH, colors } from '../theme';
 import { AppText } from './AppText';
@@ -6,7 +5,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 
 export function Logo({ color = 'primary' }: { color?: 'primary' | 'onPrimary' }) {
-  const t = useText(navigationText);
+  const t = useText('navigation');
   return (
     <Row>
       <Icon name="shield-checkmark" size="xl" color={colors[color]} />

@@ -1,8 +1,6 @@
 import type { KeepsLostValues } from '@incident/core/sync/lostValues';
 import { useAttempt } from '../hooks/useAttempt';
 import { useFieldWords } from '../hooks/useFieldWords';
-import { formText } from '../i18n/followUp';
-import { messageText } from '../i18n/messages';
 import { useText } from '../i18n/useText';
 import { check, save } from '../store/records';
 import { Notice } from './Notice';
@@ -11,8 +9,8 @@ type Props = { entity: 'site' | 'observation'; record: KeepsLostValues & { id: s
 
 /** What a thread would have noted, for the records that have none. */
 export function LostValues({ entity, record, title }: Props) {
-  const t = useText(messageText);
-  const form = useText(formText);
+  const t = useText('messages');
+  const form = useText('recordForm');
   const words = useFieldWords();
   const { run, error } = useAttempt();
   if (!record.lostValues?.length) return null;

@@ -1,7 +1,6 @@
 import { formatNumber } from '@incident/core/text/format';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { detailText } from '../i18n/incidentDetail';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { colors, opacity, radius, space } from '../theme';
@@ -27,7 +26,7 @@ function graticule(lat: number, lng: number): string {
 }
 
 export function MapPin({ lat, lng }: { lat: number; lng: number }) {
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const language = useLanguage();
   const degrees = (value: number) => `${formatNumber(Math.abs(value), language, 5)}°`;
   const position = `${degrees(lat)} ${lat < 0 ? t('south') : 'N'} · ${degrees(lng)} ${lng < 0 ? 'W' : t('east')}`;

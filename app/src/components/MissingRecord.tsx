@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { detailText } from '../i18n/incidentDetail';
 import { useText } from '../i18n/useText';
 import { EmptyState } from './EmptyState';
 import { OnceSynced } from './OnceSynced';
@@ -7,7 +6,7 @@ import { Screen } from './Screen';
 
 /** The whole screen, for a link to a record that this device does not hold. */
 export function MissingRecord({ title }: { title: string }) {
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const navigation = useNavigation();
   return (
     <Screen title={title}>

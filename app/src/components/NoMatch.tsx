@@ -1,9 +1,8 @@
-import { listText } from '../i18n/incidents';
 import { useText } from '../i18n/useText';
 import { EmptyState } from './EmptyState';
 
 export function NoMatch({ onClear }: { onClear: () => void }) {
-  const t = useText(listText);
+  const t = useText('list');
   return (
     <EmptyState
       icon="search-outline"

@@ -1,7 +1,6 @@
 import { fold } from '@incident/core/text/fold';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
 import { AppText } from './AppText';
@@ -33,7 +32,7 @@ export function OptionSheet<Value extends string>({
   onClear,
   onClose,
 }: Props<Value>) {
-  const t = useText(commonText);
+  const t = useText('common');
   const [search, setSearch] = useState('');
   const wanted = fold(search.trim());
   const matches = options.filter((option) => fold(option.label).includes(wanted));

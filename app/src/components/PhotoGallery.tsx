@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { photoText } from '../i18n/photos';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
 import { Icon } from './Icon';
@@ -20,7 +19,7 @@ type Props = {
 
 /** Thumbnails that open full screen. */
 export function PhotoGallery({ paths, onRemove, leading, trailing, justify }: Props) {
-  const t = useText(photoText);
+  const t = useText('photos');
   const [opened, setOpened] = useState<string>();
   return (
     <Row wrap role="group" aria-label={t('photos')} align="stretch" justify={justify}>

@@ -5,7 +5,6 @@ import { ActivityIndicator, Linking, Platform, View } from 'react-native';
 import { choosePhotos } from '../device/photos';
 import type { PhotoSource } from '../device/pickedPhoto';
 import { useLanguage } from '../i18n/language';
-import { photoText } from '../i18n/photos';
 import { useText } from '../i18n/useText';
 import { keepPhotos, type PhotoFault } from '../store/photos';
 import { colors } from '../theme';
@@ -43,7 +42,7 @@ export function PhotoPicker({
   label,
   error,
 }: Props) {
-  const t = useText(photoText);
+  const t = useText('photos');
   const language = useLanguage();
   const [faults, setFaults] = useState<PhotoFault[]>([]);
   const [denied, setDenied] = useState(false);

@@ -1,10 +1,9 @@
-import { formText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
 import { Notice } from './Notice';
 
 /** Says why a form that was just opened is not empty. */
 export function RestoredNotice({ form }: { form: { isRestored: boolean; startOver: () => void } }) {
-  const t = useText(formText);
+  const t = useText('recordForm');
   if (!form.isRestored) return null;
   return (
     <Notice

@@ -1,12 +1,11 @@
 import { formatNumber } from '@incident/core/text/format';
-import { listText } from '../i18n/incidents';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { BAR_TEXT_GROWTH } from '../theme';
 import { AppText } from './AppText';
 
 export function ResultCount({ count }: { count: number }) {
-  const t = useText(listText);
+  const t = useText('list');
   const language = useLanguage();
   return (
     <AppText variant="caption" role="status" testID="result-count" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>

@@ -1,6 +1,5 @@
 import { api } from '../api/client';
 import { useAttempt } from '../hooks/useAttempt';
-import { shareText } from '../i18n/outbound';
 import { useText } from '../i18n/useText';
 import { confirm } from './confirm';
 import { ListRow } from './ListRow';
@@ -18,7 +17,7 @@ type Props = {
 
 /** Something that gives outsiders access: a link or a key. */
 export function RevocableRow({ title, subtitle, path, question, onRevoked }: Props) {
-  const label = useText(shareText)('revoke');
+  const label = useText('share')('revoke');
   const { run, busy, error } = useAttempt();
 
   async function revoke() {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../hooks/useGoBack';
 import { useWide } from '../hooks/useWide';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { BAR_TEXT_GROWTH, size, space } from '../theme';
 import { AppText } from './AppText';
@@ -12,7 +11,7 @@ import { Row } from './Row';
 type Props = { title: string; heading?: ReactNode; back: boolean; onBack?: () => void; actions?: ReactNode };
 
 export function ScreenHeader({ title, heading, back, onBack, actions }: Props) {
-  const t = useText(commonText);
+  const t = useText('common');
 
   const wide = useWide();
   const centred = back && !wide;

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
 import { AppText } from './AppText';
@@ -30,7 +29,7 @@ export function Segments<Value extends string>({
   disabled,
   testID,
 }: Props<Value>) {
-  const t = useText(commonText);
+  const t = useText('common');
   const scroller = useRef<ScrollView>(null);
   const places = useRef(new Map<Value, LayoutRectangle>());
   const [width, setWidth] = useState(0);

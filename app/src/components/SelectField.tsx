@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, space } from '../theme';
 import { AppText } from './AppText';
@@ -33,7 +32,7 @@ export function SelectField<Value extends string>({
   disabled,
   ...field
 }: Props<Value>) {
-  const t = useText(commonText);
+  const t = useText('common');
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('choose');

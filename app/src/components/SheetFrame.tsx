@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../hooks/useWide';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, radius, shadow, size, space } from '../theme';
 import { AppText } from './AppText';
@@ -21,7 +20,7 @@ export type SheetProps = {
 
 /** `above` is for a modal that opens over this one. Screens use `Sheet`. */
 export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
-  const t = useText(commonText);
+  const t = useText('common');
   const wide = useWide();
   const insets = useSafeAreaInsets();
   return (

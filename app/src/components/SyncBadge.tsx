@@ -1,12 +1,11 @@
 import type { Entity } from '@incident/core/records/kinds';
-import { listText } from '../i18n/incidents';
 import { useText } from '../i18n/useText';
 import { useSyncState } from '../store/records';
 import { Badge } from './Badge';
 
 /** Shows only while the server lacks something of the record. */
 export function SyncBadge({ entity, id }: { entity: Entity; id: string }) {
-  const t = useText(listText);
+  const t = useText('list');
   const state = useSyncState(entity, id);
   if (state === 'synced') return null;
   return state === 'error' ? (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { syncText } from '../i18n/sync';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import { useOnline, useSyncStatus, useUnsyncedCount } from '../store/sync';
@@ -9,7 +8,7 @@ import { Stack } from './Stack';
 
 /** Says what has not reached the server, and why. It shows nothing when all is well. */
 export function SyncBanner() {
-  const t = useText(syncText);
+  const t = useText('sync');
   const format = useFormat();
   const navigation = useNavigation();
   const online = useOnline();

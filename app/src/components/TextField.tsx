@@ -1,7 +1,6 @@
 import { withLineBreaks } from '@incident/core/records/values';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { colors, size, space, typography } from '../theme';
 import { AppText } from './AppText';
@@ -41,7 +40,7 @@ export function TextField({
   onChangeText,
   ...input
 }: Props) {
-  const t = useText(commonText);
+  const t = useText('common');
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (

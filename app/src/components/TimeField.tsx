@@ -1,6 +1,5 @@
 import { parseTypedTime } from '@incident/core/time/typed';
 import { lazy } from 'react';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { PickedField, type PickedValueProps } from './PickedField';
 
@@ -8,7 +7,7 @@ const Clock = lazy(async () => ({ default: (await import('./pickers')).ClockPick
 
 /** Holds a time of day as `HH:mm`. */
 export function TimeField(field: PickedValueProps) {
-  const t = useText(commonText);
+  const t = useText('common');
   return (
     <PickedField
       {...field}

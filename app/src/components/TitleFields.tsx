@@ -1,4 +1,3 @@
-import { fieldText } from '../i18n/incidents';
 import { useText } from '../i18n/useText';
 import { TextField } from './TextField';
 
@@ -9,7 +8,7 @@ type Props = {
 };
 
 export function TitleFields({ form: { values, set, errorFor } }: Props) {
-  const field = useText(fieldText);
+  const field = useText('fields');
   return (['title', 'description'] as const).map((name) => (
     <TextField
       key={name}

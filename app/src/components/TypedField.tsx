@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TypedValue } from '../hooks/useTypedValue';
-import { typingText } from '../i18n/typing';
 import { useText } from '../i18n/useText';
 import { space } from '../theme';
 import { AppText } from './AppText';
@@ -47,7 +46,7 @@ export function TypedField({ typed, error, onChangeText = typed.type, ...field }
 type WaysOutProps = { stands: string; onUse?: () => void; onDiscard: () => void };
 
 export function WaysOut({ stands, onUse, onDiscard }: WaysOutProps) {
-  const t = useText(typingText);
+  const t = useText('typing');
   return (
     <Row wrap justify="space-between" style={styles.waysOut}>
       {!!stands && <AppText variant="caption">{t('stands', { value: stands })}</AppText>}

@@ -1,8 +1,6 @@
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { useEffect, useState } from 'react';
 import { useAttempt } from '../hooks/useAttempt';
-import { reportText } from '../i18n/report';
-import { sessionText } from '../i18n/session';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import { useMe } from '../store/records';
@@ -23,8 +21,8 @@ const warn = (error: unknown) => console.warn('The unsigned reports are not avai
 
 /** Asks the member whether the reports that were written while nobody was signed in are theirs. */
 export function UnsignedReports() {
-  const t = useText(sessionText);
-  const report = useText(reportText);
+  const t = useText('session');
+  const report = useText('report');
   const format = useFormat();
   const { name } = useMe();
   const attempt = useAttempt();

@@ -1,6 +1,5 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import { AppText } from './AppText';
 import { PillButton } from './PillButton';
@@ -32,7 +31,7 @@ export function confirm(question: Question): Promise<boolean> {
 
 /** iOS shows a modal only from within the topmost one, so each sheet has a host and the newest one asks. */
 export function ConfirmHost() {
-  const t = useText(commonText);
+  const t = useText('common');
   const id = useId();
   useEffect(() => {
     useQuestion.setState(({ hosts }) => ({ hosts: [...hosts, id] }));

@@ -1,3 +1,5 @@
+import { locales } from '@incident/core/text/languages';
+import { wordsOf } from '@incident/core/text/translate';
 import type { Day } from '@incident/core/time/calendar';
 import { clockTime } from '@incident/core/time/typed';
 import { formatISO } from 'date-fns/formatISO';
@@ -5,17 +7,20 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { DatePickerModal, TimePickerModal, enGB, nl, registerTranslation } from 'react-native-paper-dates';
-import { commonText } from '../i18n/common';
+import { DatePickerModal, enGB, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { paperTheme } from '../theme/paper';
 import { Icon, type IconName } from './Icon';
 import type { PickerProps } from './PickedField';
 
-const locales = { en: 'en-GB', nl: 'nl' };
-registerTranslation(locales.en, enGB);
-registerTranslation(locales.nl, nl);
+/** Hands the pickers our words, and returns the locale under which they find them. */
+function usePickerLocale(): string {
+  const language = useLanguage();
+  const { code } = locales[language].dates;
+  registerTranslation(code, { ...enGB, ...wordsOf('pickers', language) });
+  return code;
+}
 
 /** The pickers ask for Material icons, whose font we don't ship. */
 const ownIcons: Record<string, IconName> = {
@@ -53,8 +58,8 @@ export function CalendarPicker({
   onPick,
   onDismiss,
 }: PickerProps & { min?: Day; max?: Day }) {
-  const t = useText(commonText);
-  const language = useLanguage();
+  const t = useText('common');
+  const locale = usePickerLocale();
   const choose = ({ date }: { date: Date | undefined }) =>
     date ? onPick(formatISO(date, { representation: 'date' })) : onDismiss();
   return (
@@ -62,7 +67,7 @@ export function CalendarPicker({
       <DatePickerModal
         visible
         mode="single"
-        locale={locales[language]}
+        locale={locale}
         label={label}
         saveLabel={t('done')}
         date={toDate(value)}
@@ -78,15 +83,15 @@ export function CalendarPicker({
 }
 
 export function ClockPicker({ label, value, onPick, onDismiss }: PickerProps) {
-  const t = useText(commonText);
-  const language = useLanguage();
+  const t = useText('common');
+  const locale = usePickerLocale();
   const [hours, minutes] = value?.split(':').map(Number) ?? [];
   return (
     <Themed>
       <TimePickerModal
         visible
         use24HourClock
-        locale={locales[language]}
+        locale={locale}
         {...{ label, hours, minutes, onDismiss }}
         cancelLabel={t('cancel')}
         confirmLabel={t('done')}

@@ -1,7 +1,6 @@
 import { deliveryOf } from '@incident/core/sync/delivery/delivery';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../i18n/language';
-import { deliveryText } from '../i18n/syncDelivery';
 import { deliver } from '../store/delivery';
 import { currentSyncStatus } from '../store/sync';
 import { toast } from './toast';
@@ -15,7 +14,7 @@ export async function toastDelivery(claim: string, ...ids: string[]): Promise<vo
     const timer = setTimeout(resolve, PATIENCE);
     void Promise.allSettled(ids.map((id) => deliver(id))).then(() => resolve(clearTimeout(timer)));
   });
-  const t = translator(deliveryText, currentLanguage());
+  const t = translator('delivery', currentLanguage());
   const states = ids.map((id) => deliveryOf(currentSyncStatus(), id).state);
   if (states.includes('error')) toast(t('refused'), 'error');
   else if (states.every((state) => state === 'synced')) toast(claim);

@@ -7,7 +7,6 @@ import { translator } from '@incident/core/text/translate';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { currentLanguage } from '../i18n/language';
-import { notificationText } from '../i18n/notifications';
 import type { DevicePush } from './devicePush';
 
 const CHANNEL = 'reminders';
@@ -15,7 +14,7 @@ const CHANNEL = 'reminders';
 const LEAST_LEAD_MS = 2000;
 
 const times = new Map<string, number>();
-const words = () => translator(notificationText, currentLanguage());
+const words = () => translator('notifications', currentLanguage());
 
 // Without a handler, a reminder that falls due while the app is open is not shown.
 Notifications.setNotificationHandler({

@@ -1,7 +1,6 @@
 import { formatDate } from '@incident/core/text/format';
 import { addDays, dayIn, type Day } from '@incident/core/time/calendar';
 import { useMemo, useSyncExternalStore } from 'react';
-import { listText } from '../i18n/incidents';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { useOrganisation } from '../store/records';
@@ -15,7 +14,7 @@ export function useToday(): Day {
 
 /** Words for instants and days, in the reader's language and the organisation's zone. */
 export function useDates() {
-  const t = useText(listText);
+  const t = useText('list');
   const language = useLanguage();
   const { timeZone } = useOrganisation();
   const today = useToday();

@@ -5,15 +5,13 @@ import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/kind';
 import { memberName } from '@incident/core/records/member';
 import { day, instant } from '@incident/core/records/values';
-import type { Phrase } from '@incident/core/text/define';
+import type { Phrase } from '@incident/core/text/languages';
+import { hasText, phrase } from '@incident/core/text/translate';
 import * as vocabulary from '@incident/core/text/vocabulary';
 import { describeWeather } from '@incident/core/weather/describe';
 import { rootCauseName } from '../components/Analysis/rootCauses';
-import { adminText } from '../i18n/admin';
-import { fieldText } from '../i18n/incidents';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-
 import { useFormLibrary } from '../store/forms';
 import { currentRecords } from '../store/records';
 import { useDates } from './useDates';
@@ -29,18 +27,19 @@ const codeLabels: Record<string, Record<string, Phrase>> = {
   'analysis.method': vocabulary.analysisMethodLabels,
   'notice.party': partyLabels,
   'observation.type': vocabulary.observationTypeLabels,
-  'site.seveso': adminText.phrases,
+  'site.seveso': {
+    no: phrase('admin', 'no'),
+    lower: phrase('admin', 'lower'),
+    upper: phrase('admin', 'upper'),
+  },
 };
 const memberFields = ['reporterUid', 'ownerUid', 'sharedWith'];
 const fileLists = ['photoPaths', 'evidencePaths'];
 const COORDINATE_DECIMALS = 5;
 
-const isNamedField = (field: string): field is keyof typeof fieldText.phrases =>
-  Object.hasOwn(fieldText.phrases, field);
-
 /** Readable names and values for stored fields. A note's value comes from another device, so any shape must do. */
 export function useFieldWords() {
-  const t = useText(fieldText);
+  const t = useText('fields');
   const format = useFormat();
   const dates = useDates();
   const library = useFormLibrary();
@@ -87,7 +86,7 @@ export function useFieldWords() {
   function name(entity: string, field: string): string {
     const question = questionOfField(library, entity, field);
     if (question) return labelIn(question.label, language);
-    return isNamedField(field) ? t(field) : field;
+    return hasText('fields', field) ? t(field) : field;
   }
 
   return { name, value };

@@ -3,7 +3,6 @@ import { fieldProblems } from '@incident/core/sync/formEdits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { confirm } from '../components/confirm';
-import { formText } from '../i18n/followUp';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import { save } from '../store/records';
@@ -14,7 +13,7 @@ import { useRecordInput } from './useRecordInput';
 
 /** Asks before the screen closes on unsaved input. Call the result once there is nothing left to lose. */
 function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
-  const t = useText(formText);
+  const t = useText('recordForm');
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
@@ -33,7 +32,7 @@ export function useRecordForm<E extends Entity>(
   initial: Partial<RecordOf[E]>,
 ) {
   type Values = Partial<RecordOf[E]>;
-  const t = useText(formText);
+  const t = useText('recordForm');
   const describe = useProblemText();
   const attempt = useAttempt();
   const { id, values, set, ...kept } = useRecordInput(entity, record, initial);

@@ -1,5 +1,4 @@
 import { confirm } from '../components/confirm';
-import { sessionText } from '../i18n/session';
 import { useText } from '../i18n/useText';
 import { unfinishedForms } from '../store/reportForms';
 import { signOut } from '../store/session';
@@ -7,7 +6,7 @@ import { currentSyncStatus } from '../store/sync';
 
 /** Signs out, after a warning if work has not been sent or a report is unfinished. */
 export function useSignOut(): () => Promise<void> {
-  const t = useText(sessionText);
+  const t = useText('session');
   return async () => {
     const unsent = currentSyncStatus().unsynced.size;
     const unfinished = unfinishedForms().length;

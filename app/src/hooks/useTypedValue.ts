@@ -1,7 +1,6 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, Platform, type BlurEvent } from 'react-native';
-import { typingText } from '../i18n/typing';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import {
@@ -44,7 +43,7 @@ const keepsCursor = (event?: BlurEvent) =>
  */
 export function useTypedValue<Value>(options: Options<Value>) {
   const { name, shown, read, isProse } = options;
-  const t = useText(typingText);
+  const t = useText('typing');
   const describe = useProblemText();
   const text = useTyped(name);
   const typing = useIsTyping(name);

@@ -1,14 +1,15 @@
-import type { Language } from '@incident/core/text/define';
+import { Refusal } from '@incident/core/problems';
+import type { Language } from '@incident/core/text/languages';
 import { readPreference, writePreference } from '../store/preferences';
-import { asLanguage, showLanguage } from './language';
+import { asLanguage, currentLanguage, showLanguage } from './language';
 
 /** Until someone chooses, the app follows the device. */
 export async function restoreLanguage(): Promise<void> {
   const chosen = asLanguage(await readPreference('language'));
-  if (chosen) showLanguage(chosen);
+  await showLanguage(chosen ?? currentLanguage()).catch(() => showLanguage('en'));
 }
 
-export function chooseLanguage(language: Language): void {
-  showLanguage(language);
-  void writePreference('language', language);
+export async function chooseLanguage(language: Language): Promise<void> {
+  await showLanguage(language).catch(() => Promise.reject(new Refusal('unreachable')));
+  void writePreference('language', currentLanguage());
 }

@@ -1,6 +1,8 @@
-import { languages, type Language } from '@incident/core/text/define';
+import '../device/pluralRules';
+import { languages, type Language } from '@incident/core/text/languages';
+import { i18n, loadLanguage } from '@incident/core/text/translate';
 import { getLocales } from 'expo-localization';
-import { create } from 'zustand';
+import { setI18n, useTranslation } from 'react-i18next';
 
 export const asLanguage = (code: string | null | undefined) =>
   languages.find((language) => language === code);
@@ -10,10 +12,20 @@ const deviceLanguage = () =>
     .map((locale) => asLanguage(locale.languageCode))
     .find(Boolean) ?? 'en';
 
-const useLanguageStore = create<Language>(deviceLanguage);
+let wanted = deviceLanguage();
+setI18n(i18n);
+void i18n.changeLanguage(wanted);
 
-export const useLanguage = (): Language => useLanguageStore();
-export const currentLanguage = (): Language => useLanguageStore.getState();
-export const showLanguage = (language: Language) => useLanguageStore.setState(language, true);
+export const currentLanguage = (): Language => asLanguage(i18n.language) ?? 'en';
 
-export const languageNames: Record<Language, string> = { en: 'English', nl: 'Nederlands' };
+export function useLanguage(): Language {
+  return asLanguage(useTranslation().i18n.language) ?? 'en';
+}
+
+/** Fails, and changes nothing, when the web app cannot fetch the words. */
+export async function showLanguage(language: Language): Promise<void> {
+  wanted = language;
+  await loadLanguage(language);
+  // A later choice may have overtaken this one.
+  if (wanted === language) await i18n.changeLanguage(language);
+}

@@ -1,5 +1,6 @@
-import type { Phrase } from '@incident/core/text/define';
+import { labelIn, type Label } from '@incident/core/forms/definition';
 import { formatDate, formatNumber, formatPercent, type DateStyle } from '@incident/core/text/format';
+import type { Phrase } from '@incident/core/text/languages';
 import { useMemo } from 'react';
 import type { Option } from '../components/option';
 import { useLanguage } from './language';
@@ -15,7 +16,7 @@ export function useFormat() {
       number: (value: number, maximumFractionDigits?: number) =>
         formatNumber(value, language, maximumFractionDigits),
       percent: (ratio: number) => formatPercent(ratio, language),
-      phrase: (phrase: Phrase) => phrase[language],
+      phrase: (label: Label) => labelIn(label, language),
       /** A table of labels, such as `categoryLabels`, as the options of a control. */
       options: <Value extends string>(labels: Record<Value, Phrase>): Option<Value>[] =>
         (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value][language] })),

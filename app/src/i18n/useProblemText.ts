@@ -1,7 +1,6 @@
 import { describeProblem, Refusal, type Problem } from '@incident/core/problems';
 import { translator } from '@incident/core/text/translate';
 import { useCallback } from 'react';
-import { commonText } from './common';
 import { useLanguage } from './language';
 
 const isProblem = (value: unknown): value is Problem =>
@@ -18,7 +17,7 @@ export function useProblemText() {
   return useCallback(
     (failure: unknown): string => {
       const problem = problemIn(failure);
-      return problem ? describeProblem(problem, language) : translator(commonText, language)('unexpected');
+      return problem ? describeProblem(problem, language) : translator('common', language)('unexpected');
     },
     [language],
   );

@@ -1,9 +1,10 @@
-import type { Text } from '@incident/core/text/define';
-import { translator, type Translate } from '@incident/core/text/translate';
+import './language';
+import { withPlainValues, type Namespace, type Translate } from '@incident/core/text/translate';
 import { useMemo } from 'react';
-import { useLanguage } from './language';
+import { useTranslation } from 'react-i18next';
 
-export function useText<Key extends string>(text: Text<Key>): Translate<Key> {
-  const language = useLanguage();
-  return useMemo(() => translator(text, language), [text, language]);
+/** One catalogue in the user's language, with typed keys. */
+export function useText<Name extends Namespace>(namespace: Name): Translate<Name> {
+  const { t } = useTranslation<string>(namespace);
+  return useMemo(() => withPlainValues<Name>(t), [t]);
 }

@@ -4,7 +4,6 @@ import { AppText } from '../components/AppText';
 import { Gradient } from '../components/Gradient';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import { colors, radius, shadow, size, space } from '../theme';
 import { tabs, type Destination } from './destinations';
@@ -13,7 +12,7 @@ import { tabs, type Destination } from './destinations';
 const LABEL_GROWTH = 1.15;
 
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
-  const t = useText(navigationText);
+  const t = useText('navigation');
   const label = (text: string, active = false) => (
     <AppText
       variant="small"

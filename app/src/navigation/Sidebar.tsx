@@ -11,7 +11,6 @@ import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { PillButton } from '../components/PillButton';
 import { Touchable } from '../components/Touchable';
-import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
 import { destinationOf, isTab, sidebarDestinations, type Destination } from './destinations';
@@ -24,7 +23,7 @@ type Props = {
 };
 
 export function Sidebar({ state, navigation, available }: Props) {
-  const t = useText(navigationText);
+  const t = useText('navigation');
   const insets = useSafeAreaInsets();
   const current = state.routes
     .map((route) => (route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name))

@@ -10,9 +10,6 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SelectField } from '../components/SelectField';
 import { useToday } from '../hooks/useDates';
-import { accidentRegisterText } from '../i18n/accidentRegister';
-import { formStatusText } from '../i18n/formStatus';
-import { standardText } from '../i18n/standard';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useFormLibrary } from '../store/forms';
@@ -21,9 +18,9 @@ import { currentRecords, useRecords } from '../store/records';
 const renderCard = (entry: RegisterEntry) => <RegisterCard entry={entry} />;
 
 export function AccidentRegister({ route, navigation }: ScreenProps<'AccidentRegister'>) {
-  const t = useText(accidentRegisterText);
-  const status = useText(formStatusText);
-  const standard = useText(standardText);
+  const t = useText('accidentRegister');
+  const status = useText('formStatus');
+  const standard = useText('standard');
   const library = useFormLibrary();
   const today = useToday();
   const injuries = useRecords('injury');

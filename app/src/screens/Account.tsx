@@ -3,11 +3,10 @@ import { NameCard } from '../components/Account/NameCard';
 import { PasswordCard } from '../components/Account/PasswordCard';
 import { TwoFactorCard } from '../components/Account/TwoFactorCard';
 import { Screen } from '../components/Screen';
-import { myAccountText } from '../i18n/myAccount';
 import { useText } from '../i18n/useText';
 
 export function Account() {
-  const t = useText(myAccountText);
+  const t = useText('myAccount');
   return (
     <Screen title={t('title')} width="form">
       <NameCard />

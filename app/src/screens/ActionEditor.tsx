@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { ActionForm } from '../components/Actions/ActionForm';
 import { ActionSummary } from '../components/Actions/ActionSummary';
 import { MissingRecord } from '../components/MissingRecord';
-import { actionText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
 
 export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
   const { id, incidentId } = route.params ?? {};
-  const t = useText(actionText);
+  const t = useText('actions');
   const me = useMe();
   const action = useRecord('action', id);
   const incident = useRecord('incident', id ? action?.incidentId : incidentId);

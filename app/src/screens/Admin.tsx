@@ -3,18 +3,17 @@ import { SourcesCard } from '../components/Admin/SourcesCard';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
-import { adminText } from '../i18n/admin';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 
 export function Admin({ navigation }: ScreenProps<'Admin'>) {
-  const t = useText(adminText);
+  const t = useText('admin');
   const { phrase } = useFormat();
   return (
     <Screen title={t('title')} side={<SourcesCard />}>
       {adminGroups.map(({ title, rows }) => (
-        <Card key={title.en} title={phrase(title)} gap="xs">
+        <Card key={phrase(title)} title={phrase(title)} gap="xs">
           {rows.map(({ screen, icon, title: name }) => (
             <ListRow
               key={screen}

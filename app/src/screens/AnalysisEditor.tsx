@@ -1,13 +1,12 @@
 import { AnalysisForm } from '../components/Analysis/AnalysisForm';
 import { MissingRecord } from '../components/MissingRecord';
-import { detailText } from '../i18n/incidentDetail';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';
 
 export function AnalysisEditor({ route }: ScreenProps<'AnalysisEditor'>) {
   const { id, incidentId } = route.params;
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const incident = useRecord('incident', incidentId);
   const analysis = useRecord('analysis', id);
   if (!incident || (id && !analysis)) return <MissingRecord title={t('analysis')} />;

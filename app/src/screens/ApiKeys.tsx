@@ -9,12 +9,11 @@ import { MadeBy } from '../components/Admin/MadeBy';
 import { Card } from '../components/Card';
 import { PillButton } from '../components/PillButton';
 import { RevocableRow } from '../components/RevocableRow';
-import { integrationsText } from '../i18n/integrations';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 
 export function ApiKeys() {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const format = useFormat();
   const list = useFetched<{ items: ApiKey[] }>('/api-keys');
   const [adding, setAdding] = useState(false);

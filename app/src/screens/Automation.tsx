@@ -5,11 +5,10 @@ import { useFetched } from '../api/useFetched';
 import { ListScreen } from '../components/Admin/ListScreen';
 import { RuleCard } from '../components/Admin/RuleCard';
 import { RuleSheet } from '../components/Admin/RuleSheet';
-import { integrationsText } from '../i18n/integrations';
 import { useText } from '../i18n/useText';
 
 export function Automation() {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const list = useFetched<{ items: Rule[] }>('/automation-rules');
   const hooks = useFetched<{ items: Webhook[] }>('/webhooks');
   const webhooks = hooks.data?.items ?? [];

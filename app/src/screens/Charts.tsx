@@ -14,14 +14,13 @@ import { OnceSynced } from '../components/OnceSynced';
 import { RoundButton } from '../components/RoundButton';
 import { Screen } from '../components/Screen';
 import { useWide } from '../hooks/useWide';
-import { chartScreenText } from '../i18n/charts';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useFacts } from '../store/facts';
 import { useMe } from '../store/records';
 
 export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const wide = useWide();
   const me = useMe();
   const countsSites = scopesOf(me, 'count').includes('site');

@@ -9,15 +9,13 @@ import { emailInput } from '../components/SignIn/inputs';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
 import { TextField } from '../components/TextField';
 import { useAttempt } from '../hooks/useAttempt';
-import { accountText } from '../i18n/account';
-import { myAccountText } from '../i18n/myAccount';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { setServerUrl, useSession } from '../store/session';
 
 export function ForgotPassword({ navigation }: ScreenProps<'ForgotPassword'>) {
-  const t = useText(myAccountText);
-  const account = useText(accountText);
+  const t = useText('myAccount');
+  const account = useText('account');
   const [server, setServer] = useState(useSession.getState().serverUrl);
   const [email, setEmail] = useState('');
   const [answer, setAnswer] = useState<ForgotReply & { email: string }>();

@@ -18,7 +18,6 @@ import { toastDelivery } from '../components/toastDelivery';
 import { newId } from '../device/ids';
 import { useAttempt } from '../hooks/useAttempt';
 import { useWide } from '../hooks/useWide';
-import { formEditorText } from '../i18n/formEditor';
 import { useFormat } from '../i18n/useFormat';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
@@ -29,7 +28,7 @@ import { space } from '../theme';
 const MOST_PROBLEMS_SHOWN = 2;
 
 export function FormEditor() {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const { language, date } = useFormat();
   const describe = useProblemText();
   const wide = useWide();

@@ -5,14 +5,13 @@ import { Logo } from '../components/Logo';
 import { RoundButton } from '../components/RoundButton';
 import { Screen } from '../components/Screen';
 import { useWide } from '../hooks/useWide';
-import { navigationText } from '../i18n/navigation';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 
 const draw = (sections: ComponentType[]) => sections.map((Section, index) => <Section key={index} />);
 
 export function Home({ navigation }: ScreenProps<'Home'>) {
-  const t = useText(navigationText);
+  const t = useText('navigation');
   const wide = useWide();
   const { buttons, banners, summary, attention, recent, side } = homeSections;
   return (

@@ -8,7 +8,6 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SelectField } from '../components/SelectField';
 import { useToday } from '../hooks/useDates';
-import { hoursText } from '../i18n/charts';
 import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';
 import { typedIn } from '../store/typing';
@@ -16,7 +15,7 @@ import { typedIn } from '../store/typing';
 const ORGANISATION = 'organisation';
 
 export function Hours() {
-  const t = useText(hoursText);
+  const t = useText('hours');
   const today = useToday();
   const thisYear = Number(today.slice(0, 4));
   // It opens where hours were left unsaved, or else on last month: in January that is last year's December.

@@ -9,13 +9,12 @@ import { MissingRecord } from '../components/MissingRecord';
 import { Screen } from '../components/Screen';
 import { Segments } from '../components/Segments';
 import { useWide } from '../hooks/useWide';
-import { detailText } from '../i18n/incidentDetail';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
 
 export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetail'>) {
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const me = useMe();
   const wide = useWide();
   const incident = useRecord('incident', route.params.id);

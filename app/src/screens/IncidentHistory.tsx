@@ -7,9 +7,6 @@ import { HistoryCard } from '../components/History/HistoryCard';
 import { historyLines, type HistoryLine } from '../components/History/lines';
 import { Loading } from '../components/Loading';
 import { Screen } from '../components/Screen';
-import { commonText } from '../i18n/common';
-import { historyText } from '../i18n/history';
-import { detailText } from '../i18n/incidentDetail';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';
@@ -18,9 +15,9 @@ const renderCard = (line: HistoryLine) => <HistoryCard line={line} />;
 
 export function IncidentHistory({ route }: ScreenProps<'IncidentHistory'>) {
   const { id } = route.params;
-  const t = useText(historyText);
-  const detail = useText(detailText);
-  const common = useText(commonText);
+  const t = useText('history');
+  const detail = useText('incidentDetail');
+  const common = useText('common');
   const number = useRecord('incident', id)?.number;
   const { data, error, reload } = useFetched<HistoryReply>(`/incidents/${encodeURIComponent(id)}/history`);
   const lines = useMemo(() => historyLines(data?.entries ?? []), [data]);

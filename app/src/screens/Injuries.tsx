@@ -9,7 +9,6 @@ import { incidentName } from '../components/incidentName';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { useDates } from '../hooks/useDates';
-import { chartScreenText } from '../i18n/charts';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -18,7 +17,7 @@ import { space } from '../theme';
 
 /** The people behind an injury rate, one row each: an incident can have hurt several. */
 export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const { phrase } = useFormat();
   const dates = useDates();
   const selection = useDrillDown(route.params?.drill);

@@ -8,12 +8,11 @@ import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { useAttempt } from '../hooks/useAttempt';
-import { inviteText } from '../i18n/invite';
 import { useText } from '../i18n/useText';
 import { syncNow } from '../store/sync';
 
 export function Invite() {
-  const t = useText(inviteText);
+  const t = useText('invite');
   const choice = useRoleChoice();
   const { role, siteIds } = choice;
   const [invite, setInvite] = useState<CreatedInvite>();

@@ -5,8 +5,6 @@ import { AppText } from '../components/AppText';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
-import { adminText } from '../i18n/admin';
-import { commonText } from '../i18n/common';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecords } from '../store/records';
@@ -14,8 +12,8 @@ import { useMe, useRecords } from '../store/records';
 const MOST_SHOWN = 50;
 
 export function Members({ navigation }: ScreenProps<'Members'>) {
-  const t = useText(adminText);
-  const common = useText(commonText);
+  const t = useText('admin');
+  const common = useText('common');
   const me = useMe();
   const [query, setQuery] = useState('');
   const found = useRecords('member')

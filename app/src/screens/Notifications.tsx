@@ -16,10 +16,7 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
 import { useAttempt } from '../hooks/useAttempt';
-import { commonText } from '../i18n/common';
 import { useLanguage } from '../i18n/language';
-import { navigationText } from '../i18n/navigation';
-import { notificationText } from '../i18n/notifications';
 import { useText } from '../i18n/useText';
 import { currentRecords, save, useRecords } from '../store/records';
 
@@ -27,9 +24,9 @@ const renderCard = (alert: Alert) => <AlertCard alert={alert} />;
 const remove = ({ id }: Alert) => save({ entity: 'alert', recordId: id, op: 'delete' });
 
 export function Notifications() {
-  const t = useText(notificationText);
-  const common = useText(commonText);
-  const menu = useText(navigationText);
+  const t = useText('notifications');
+  const common = useText('common');
+  const menu = useText('navigation');
   const language = useLanguage();
   const alerts = useRecords('alert');
   const [query, setQuery] = useState('');

@@ -1,12 +1,11 @@
 import { MissingRecord } from '../components/MissingRecord';
 import { ObservationView } from '../components/Observations/ObservationView';
-import { observationText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';
 
 export function ObservationDetail({ route }: ScreenProps<'ObservationDetail'>) {
-  const t = useText(observationText);
+  const t = useText('observations');
   const observation = useRecord('observation', route.params.id);
   return observation ? (
     <ObservationView observation={observation} />

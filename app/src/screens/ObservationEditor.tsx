@@ -1,14 +1,13 @@
 import { MissingRecord } from '../components/MissingRecord';
 import { ObservationForm } from '../components/Observations/ObservationForm';
 import { recordedTypes } from '../components/Observations/types';
-import { observationText } from '../i18n/followUp';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';
 
 export function ObservationEditor({ route }: ScreenProps<'ObservationEditor'>) {
   const { id, type } = route.params ?? {};
-  const t = useText(observationText);
+  const t = useText('observations');
   const observation = useRecord('observation', id);
   if (id && !observation) return <MissingRecord title={t('observation')} />;
   const asked = recordedTypes.find((recorded) => recorded === type);

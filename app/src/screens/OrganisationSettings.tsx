@@ -14,16 +14,14 @@ import { Toggle } from '../components/Toggle';
 import { TypedField } from '../components/TypedField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useTypedValue } from '../hooks/useTypedValue';
-import { organisationText } from '../i18n/organisation';
-import { standardText } from '../i18n/standard';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { save, useOrganisation, useRecords } from '../store/records';
 
 export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSettings'>) {
-  const t = useText(organisationText);
-  const standard = useText(standardText);
+  const t = useText('organisation');
+  const standard = useText('standard');
   const { language, options } = useFormat();
   const organisation = useOrganisation();
   const { id, standardProfile, country, timeZone } = organisation;

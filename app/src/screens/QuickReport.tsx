@@ -11,8 +11,6 @@ import { Screen } from '../components/Screen';
 import { toast } from '../components/toast';
 import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
-import { reportText } from '../i18n/report';
-import { sessionText } from '../i18n/session';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -24,7 +22,7 @@ type Props = ScreenProps<'QuickReport'>;
 
 /** A new report, an unfinished one (`unfinished`), or an edit of a saved one (`incidentId`). */
 export function QuickReport(props: Props) {
-  const t = useText(reportText);
+  const t = useText('report');
   const describe = useProblemText();
   const me = useMe();
   const lapsed = useSession((session) => session.lapsed);
@@ -86,11 +84,11 @@ function whyLocked(incident: Incident | undefined, uid: string): ProblemCode {
 type OpenProps = Props & { first: ReportForm; isReported: boolean; onIdle: () => void };
 
 function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
-  const t = useText(reportText);
+  const t = useText('report');
   const goBack = useGoBack();
   const id = first.incidentId;
   const form = useOpenForm(first);
-  const session = useText(sessionText);
+  const session = useText('session');
   const [isUnsigned] = useState(() => useSession.getState().lapsed !== false);
   const keptForLater = isUnsigned ? session('keptForSignIn') : t('keptForLater');
 

@@ -17,7 +17,6 @@ import { asksForServer, ServerField } from '../components/SignIn/ServerField';
 import { TextField } from '../components/TextField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useWide } from '../hooks/useWide';
-import { accountText } from '../i18n/account';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -36,7 +35,7 @@ export function Register(props: ScreenProps<'Register'>) {
 }
 
 function RegisterForm({ navigation, route: { params } }: ScreenProps<'Register'>) {
-  const t = useText(accountText);
+  const t = useText('account');
   const format = useFormat();
   const wide = useWide();
   const serverUrl = useSession((session) => session.serverUrl);

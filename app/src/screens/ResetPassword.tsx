@@ -8,15 +8,13 @@ import { Notice } from '../components/Notice';
 import { PillButton } from '../components/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
 import { useAttempt } from '../hooks/useAttempt';
-import { commonText } from '../i18n/common';
-import { myAccountText } from '../i18n/myAccount';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { syncNow } from '../store/sync';
 
 export function ResetPassword({ route, navigation }: ScreenProps<'ResetPassword'>) {
-  const t = useText(myAccountText);
-  const common = useText(commonText);
+  const t = useText('myAccount');
+  const common = useText('common');
   const [password, setPassword] = useState('');
   const [isDone, setIsDone] = useState(false);
   const { run, busy, errorFor, errorBesides } = useAttempt();

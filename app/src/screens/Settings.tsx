@@ -8,9 +8,6 @@ import { LanguageCard } from '../components/Settings/LanguageCard';
 import { NotificationsCard } from '../components/Settings/NotificationsCard';
 import { host } from '../device/host';
 import { useSignOut } from '../hooks/useSignOut';
-import { navigationText } from '../i18n/navigation';
-import { settingsText } from '../i18n/settings';
-import { syncStatusText } from '../i18n/syncStatus';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -18,9 +15,9 @@ import { useMe, useOrganisation } from '../store/records';
 import { useSession } from '../store/session';
 
 export function Settings({ navigation }: ScreenProps<'Settings'>) {
-  const t = useText(settingsText);
-  const menu = useText(navigationText);
-  const sync = useText(syncStatusText);
+  const t = useText('settings');
+  const menu = useText('navigation');
+  const sync = useText('syncStatus');
   const format = useFormat();
   const me = useMe();
   const organisation = useOrganisation();

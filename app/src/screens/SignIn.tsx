@@ -12,13 +12,12 @@ import { OtherWay } from '../components/SignIn/OtherWay';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
 import { TextField } from '../components/TextField';
 import { useAttempt } from '../hooks/useAttempt';
-import { accountText } from '../i18n/account';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { setServerUrl, signIn, useSession } from '../store/session';
 
 export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
-  const t = useText(accountText);
+  const t = useText('account');
   const { serverUrl, lapsed } = useSession();
   const [server, setServer] = useState(serverUrl);
   const [email, setEmail] = useState((lapsed && lapsed.email) || '');

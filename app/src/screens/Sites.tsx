@@ -7,7 +7,6 @@ import { ListRow } from '../components/ListRow';
 import { LostValues } from '../components/LostValues';
 import { PillButton } from '../components/PillButton';
 import { Screen } from '../components/Screen';
-import { adminText } from '../i18n/admin';
 import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';
 
@@ -15,7 +14,7 @@ const inUseFirst = (a: Site, b: Site) =>
   Number(!!a.archived) - Number(!!b.archived) || a.name.localeCompare(b.name);
 
 export function Sites() {
-  const t = useText(adminText);
+  const t = useText('admin');
   const sites = [...useRecords('site')].sort(inUseFirst);
   const [editing, setEditing] = useState<{ site?: Site }>();
   const details = ({ archived, address, seveso = 'no' }: Site) =>

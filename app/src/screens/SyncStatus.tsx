@@ -5,7 +5,6 @@ import { SectionHeading } from '../components/SectionHeading';
 import { RefusedCard } from '../components/SyncStatus/RefusedCard';
 import { Summary } from '../components/SyncStatus/Summary';
 import { WaitingRow } from '../components/SyncStatus/WaitingRow';
-import { syncStatusText } from '../i18n/syncStatus';
 import { useText } from '../i18n/useText';
 import { useSyncStatus } from '../store/sync';
 
@@ -13,7 +12,7 @@ import { useSyncStatus } from '../store/sync';
 const SHOWN = 50;
 
 export function SyncStatus() {
-  const t = useText(syncStatusText);
+  const t = useText('syncStatus');
   const records = [...useSyncStatus((status) => status.unsynced).values()];
   const refused = records.flatMap(({ entries }) => entries.filter((entry) => entry.refusal));
   const waiting = records.flatMap(({ recordId, entries }) => {

@@ -4,13 +4,12 @@ import { useFetched } from '../api/useFetched';
 import { ListScreen } from '../components/Admin/ListScreen';
 import { WebhookCard } from '../components/Admin/WebhookCard';
 import { WebhookSheet } from '../components/Admin/WebhookSheet';
-import { integrationsText } from '../i18n/integrations';
 import { useText } from '../i18n/useText';
 
 const STATUS_REFRESH_MS = 5000;
 
 export function Webhooks() {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const list = useFetched<{ items: Webhook[] }>('/webhooks', STATUS_REFRESH_MS);
   const [adding, setAdding] = useState(false);
   return (

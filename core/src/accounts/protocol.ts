@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { maxSites, type Member } from '../records/member';
-import { roles, type Role } from '../rules/permissions';
 import { industries, type Organisation } from '../records/organisation';
 import { codePointCount, email, failWith, id, name, timeZone } from '../records/values';
-import { languages } from '../text/define';
+import { roles, type Role } from '../rules/permissions';
+import { languages } from '../text/languages';
 
 export const passwordLimits = { min: 8, max: 200 } as const;
 

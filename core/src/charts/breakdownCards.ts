@@ -1,4 +1,5 @@
 import { LIKELIHOOD_OPTIONS } from '../forms/content/core';
+import { labelIn } from '../forms/definition';
 import { RISK_ROWS } from '../forms/risk';
 import { actionAgeNames, riskCell, UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
@@ -124,7 +125,7 @@ export function riskCard({ figures: { byRisk }, filter, words }: CardInput): Car
     note: t('riskNote'),
     chart: { kind: 'risk', cells: cellsOf(words, byRisk, base) },
     table: {
-      columns: [t('outcome'), ...LIKELIHOOD_OPTIONS.map(({ label }) => label[language])],
+      columns: [t('outcome'), ...LIKELIHOOD_OPTIONS.map(({ label }) => labelIn(label, language))],
       rows: RISK_ROWS.map((severity) => ({
         label: severityLabels[severity][language],
         cells: LIKELIHOOD_OPTIONS.map(({ code }) => riskCell(severity, code)).map((is) =>

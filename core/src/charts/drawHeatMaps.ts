@@ -1,5 +1,6 @@
 import { BODY_CAPTIONS, BODY_SHAPES, BODY_SIZE } from '../forms/bodyShapes';
 import { LIKELIHOOD_OPTIONS } from '../forms/content/core';
+import { labelIn } from '../forms/definition';
 import { RISK_ROWS, riskLevel } from '../forms/risk';
 import { riskCell } from '../kpis/dimensions';
 import type { Datum } from './card';
@@ -19,7 +20,7 @@ export function drawRiskMatrix(cells: Record<string, Datum>, width: number, word
   const bottom = RISK_ROWS.length * ROW;
   const shapes: Shape[] = [];
   const labels: Label[] = LIKELIHOOD_OPTIONS.map(({ label }, column) =>
-    axisLabel(label[words.language], centre(column), bottom + LABEL_SIZE),
+    axisLabel(labelIn(label, words.language), centre(column), bottom + LABEL_SIZE),
   );
   RISK_ROWS.forEach((severity, row) => {
     const baseline = (row + 0.5) * ROW + 2;

@@ -1,44 +1,7 @@
 import type { Drill } from '../kpis/drill';
-import { defineText } from '../text/define';
 import { translator } from '../text/translate';
 import { datumOf, type CardInput, type Datum } from './card';
 import { casesDrill, intervalText, missingHoursText } from './rateCards';
-
-export const tileText = defineText('tiles', {
-  nearMissRatio: { en: 'Near-miss ratio', nl: 'Bijna-ongevallen' },
-  nearMissRatioFormula: {
-    en: 'Near misses ÷ all incidents that occurred in the period. Drafts and observations do not count. A higher ratio is usually good news: people report what could have gone wrong.',
-    nl: 'Bijna-ongevallen ÷ alle incidenten die in de periode plaatsvonden. Concepten en observaties tellen niet mee. Een hoger aandeel is meestal goed nieuws: mensen melden wat mis had kunnen gaan.',
-  },
-  openActions: { en: 'Open actions', nl: 'Open acties' },
-  openActionsFormula: {
-    en: 'Actions that are open or in progress now, whatever the period. Overdue means that the due date lies before today.',
-    nl: 'Acties die nu open of in uitvoering zijn, ongeacht de periode. Te laat betekent dat de uiterste datum voor vandaag ligt.',
-  },
-  onTime: { en: 'Closed on time', nl: 'Op tijd gereed' },
-  onTimeFormula: {
-    en: 'Actions completed on or before their due date ÷ all actions completed in the period. Verified actions count as completed.',
-    nl: 'Acties afgerond op of voor de uiterste datum ÷ alle acties die in de periode zijn afgerond. Gecontroleerde acties tellen als afgerond.',
-  },
-  daysToClose: { en: 'Days to close', nl: 'Dagen tot afsluiten' },
-  daysToCloseFormula: {
-    en: 'The time from creating a report to closing it, averaged over the incidents closed in the period.',
-    nl: 'De tijd van het aanmaken van een melding tot het afsluiten, gemiddeld over de incidenten die in de periode zijn afgesloten.',
-  },
-  injuryFrequencyFormula: {
-    en: '(Deaths + lost-time cases) × 1,000,000 ÷ hours worked, over whole months. It counts people, not incidents.',
-    nl: '(Dodelijke ongevallen + gevallen met verzuim) × 1.000.000 ÷ gewerkte uren, over hele maanden. Het telt mensen, geen incidenten.',
-  },
-  partOf: { en: '{{part}} of {{whole}}', nl: '{{part}} van {{whole}}' },
-  ofActions_one: { en: '{{part}} of {{whole}} action', nl: '{{part}} van {{whole}} actie' },
-  ofActions_other: { en: '{{part}} of {{whole}} actions', nl: '{{part}} van {{whole}} acties' },
-  overdue: { en: '{{number}} overdue', nl: '{{number}} te laat' },
-  averageOf: { en: 'average of {{number}}', nl: 'gemiddelde van {{number}}' },
-  noIncidents: { en: 'No incidents', nl: 'Geen incidenten' },
-  noneCompleted: { en: 'No actions completed', nl: 'Geen acties afgerond' },
-  noneClosed: { en: 'No incidents closed', nl: 'Niets afgesloten' },
-  previous: { en: 'Previous: {{value}}', nl: 'Vorige: {{value}}' },
-});
 
 export interface Tile {
   id: string;
@@ -53,7 +16,7 @@ export interface Tile {
 }
 
 export function headlineTiles({ figures, filter, words }: CardInput): Tile[] {
-  const t = translator(tileText, words.language);
+  const t = translator('tiles', words.language);
   const { number, percent } = words;
   const { previous, incidents, nearMisses, actionsDone, actionsOnTime, closedIncidents } = figures;
   const all = (of: Drill['of'], count: number): Datum => ({
@@ -114,7 +77,7 @@ export function headlineTiles({ figures, filter, words }: CardInput): Tile[] {
 export function injuryFrequencyTile({ figures: { rates, previousRates }, words }: CardInput): Tile {
   const { rate, number } = words;
   const count = rates.cases.lostTime;
-  const formula = translator(tileText, words.language)('injuryFrequencyFormula');
+  const formula = translator('tiles', words.language)('injuryFrequencyFormula');
   const interval = `${rate('interval')}: ${intervalText(words, rates.injuryFrequency)}.`;
   return {
     id: 'injuryFrequency',

@@ -1,24 +1,22 @@
 import { LIKELIHOOD_OPTIONS, ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { BODY_PARTS } from '../forms/content/injury';
-import { labelIn, optionsOf, type Option } from '../forms/definition';
+import { labelIn, optionName, optionsOf, type Option } from '../forms/definition';
 import { UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
 import type { Facts } from '../kpis/facts';
 import { monthOf, wholeMonths, type Period } from '../kpis/period';
 import { questionOf } from '../kpis/questions';
-import type { Language, Phrase } from '../text/define';
 import { formatDate, formatNumber, formatPercent } from '../text/format';
-import { translator } from '../text/translate';
+import type { Language, Phrase } from '../text/languages';
+import { hasText, translator } from '../text/translate';
 import { categoryLabels, observationTypeLabels, severityLabels } from '../text/vocabulary';
-import { rateText } from './rateText';
-import { chartText } from './text';
 
 export const DASH = '–';
 
 /** Names the things that the figures count, in one language. */
 export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: Language) {
-  const t = translator(chartText, language);
-  const rate = translator(rateText, language);
+  const t = translator('charts', language);
+  const rate = translator('rates', language);
   const number = (value: number | null, digits = 1) =>
     value === null ? DASH : formatNumber(value, language, digits);
   function percent(ratio: number | null): string {
@@ -29,10 +27,7 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
   }
   const phrase = (labels: Partial<Record<string, Phrase>>, code: string) =>
     labels[code]?.[language] ?? t('notSet');
-  const option = (options: readonly Option[], code: string) => {
-    const found = options.find((candidate) => candidate.code === code);
-    return found ? labelIn(found.label, language) : code;
-  };
+  const option = (options: readonly Option[], code: string) => optionName(options, code, language) ?? code;
   const siteNames = new Map(facts.sites.map(({ id, name }) => [id, name]));
   const site = (id: string) => (id === UNSET ? t('noSite') : (siteNames.get(id) ?? t('removedSite')));
 
@@ -71,11 +66,12 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
         return is === UNSET ? t('unanswered') : option(asked ? optionsOf(asked) : [], is);
       }
       case 'age':
-        return phrase({ ...chartText.phrases, month: chartText.phrases.monthOld }, is);
+        if (is === 'month') return t('monthOld');
+        return t(hasText('charts', is) ? is : 'notSet');
       case 'caseSet':
-        return is === UNSET
-          ? rate('noClass')
-          : phrase({ ...rateText.phrases, dart: rateText.phrases.dartCases }, is);
+        if (is === UNSET) return rate('noClass');
+        if (is === 'dart') return rate('dartCases');
+        return hasText('rates', is) ? rate(is) : t('notSet');
       default:
         return t('total');
     }

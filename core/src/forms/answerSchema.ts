@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Answer } from '../records/kind';
 import { day, failWith, instant, text, textLimits } from '../records/values';
+import { spellingsOf } from '../text/languages';
 import { parseNumber } from '../text/parseNumber';
 import { optionsOf, type Option, type Question } from './definition';
 
@@ -30,7 +31,7 @@ function asCode(options: readonly Option[], value: unknown): unknown {
   const wanted = simplified(given);
   const meant =
     options.find(({ code }) => simplified(code) === wanted) ??
-    options.find(({ label }) => simplified(label.en) === wanted || simplified(label.nl) === wanted);
+    options.find(({ label }) => spellingsOf(label).map(simplified).includes(wanted));
   return meant?.code ?? given;
 }
 

@@ -1,10 +1,12 @@
 import { problem, type Problem } from '../problems';
-import type { Language } from '../text/define';
+import type { Language } from '../text/languages';
+import type { TextKey } from '../text/translate';
+import { categoryLabels } from '../text/vocabulary';
 import { BUILT_IN_PLACES, BUILT_IN_PROFILES, composeSections, INDUSTRY_SETS, placesOf } from './catalogue';
 import { needed } from './content/build';
 import { CLASSIFY, EVENT, RISK } from './content/core';
-import { categoryLabels } from '../text/vocabulary';
 import {
+  isBlank,
   isPickList,
   labelIn,
   optionsFrom,
@@ -26,33 +28,29 @@ export const formLimits = {
   tests: 10,
 } as const;
 
-const fact = (key: string, en: string, nl: string): Question => ({
-  ...needed(key, 'one', en, nl),
-  options: optionsOf(needed(key, 'ynu', en, nl)).slice(0, 2),
+const fact = (key: TextKey<'questions'>): Question => ({
+  ...needed(key, 'one'),
+  options: optionsOf(needed(key, 'ynu')).slice(0, 2),
 });
 
 /** What a custom condition can test beside the form's own questions. None of it depends on the profile. */
 export const CONDITION_SUBJECTS: Question[] = [
-  { ...needed('category', 'one', 'Category', 'Categorie'), options: optionsFrom(categoryLabels) },
-  fact('nearMiss', 'Near miss', 'Bijna-ongeval'),
-  fact('full', 'Full investigation', 'Volledig onderzoek'),
-  fact('hurt', 'Someone was hurt', 'Er is iemand gewond'),
+  { ...needed('category', 'one'), options: optionsFrom(categoryLabels) },
+  fact('nearMiss'),
+  fact('full'),
+  fact('hurt'),
   {
-    ...fact('cannotDoOwnWork', 'Absent or on modified work', 'Verzuim of aangepast werk'),
+    ...fact('cannotDoOwnWork'),
     sensitivity: 'health',
   },
-  fact('personInvolved', 'A person was involved', 'Er was een persoon betrokken'),
-  fact('equipmentInvolved', 'Equipment was involved', 'Er was een arbeidsmiddel betrokken'),
-  fact('environmentAffected', 'The environment was affected', 'Er zijn gevolgen voor het milieu'),
-  fact('damaged', 'There is damage', 'Er is schade'),
-  fact('hasActions', 'There are actions', 'Er zijn acties'),
-  fact('actionsDone', 'All actions are done', 'Alle acties zijn gereed'),
-  fact(
-    'onlyWeakControls',
-    'Only administrative or PPE measures',
-    'Alleen organisatorische maatregelen of PBM',
-  ),
-  fact('sevesoSite', 'Seveso site', 'Seveso-inrichting'),
+  fact('personInvolved'),
+  fact('equipmentInvolved'),
+  fact('environmentAffected'),
+  fact('damaged'),
+  fact('hasActions'),
+  fact('actionsDone'),
+  fact('onlyWeakControls'),
+  fact('sevesoSite'),
   ...[CLASSIFY, EVENT, RISK]
     .flatMap(({ questions }) => questions)
     .filter(({ key }) => ['severity', 'workRelation', 'potentialSeverity', 'likelihood'].includes(key)),
@@ -60,8 +58,6 @@ export const CONDITION_SUBJECTS: Question[] = [
 
 const FIXED_SECTIONS = composeSections(Object.values(INDUSTRY_SETS), []);
 const PROFILE_PLACES = placesOf(Object.values(BUILT_IN_PROFILES).flat());
-
-const isBlank = ({ en, nl }: Label) => !en.trim() && !nl.trim();
 
 /** A profile's own keys may be reused, with their type, so that a copy keeps feeding the same charts. */
 function clashes({ key, type }: Question): boolean {

@@ -1,8 +1,20 @@
 import type { Answer } from '../records/kind';
-import type { Language, Phrase } from '../text/define';
+import { spellingsOf, type Language, type Phrase } from '../text/languages';
 import { yesNoUnknownLabels } from '../text/vocabulary';
 
-export type Label = Phrase;
+/** The languages in which a custom form stores its own words. */
+export const labelLanguages = ['en', 'nl'] as const;
+export type LabelLanguage = (typeof labelLanguages)[number];
+
+/** A custom form's own words, or a built-in phrase, which reads the same way. */
+export type Label = Record<LabelLanguage, string> & Partial<Phrase>;
+
+/** A value for each language of a stored label. */
+export const perLabelLanguage = <Value>(value: (language: LabelLanguage) => Value) =>
+  Object.fromEntries(labelLanguages.map((language) => [language, value(language)])) as Record<
+    LabelLanguage,
+    Value
+  >;
 
 export const QUESTION_TYPES = [
   'ynu',
@@ -71,8 +83,16 @@ export const isNumeric = ({ type }: Question) => type === 'number' || type === '
 export const optionsOf = (question: Question): Option[] =>
   question.type === 'ynu' ? YES_NO_UNKNOWN : (question.options ?? []);
 
-/** A custom form need not be translated: the other language stands in. */
-export const labelIn = (label: Label, language: Language) => label[language] || label.en || label.nl;
+/** A custom form need not be translated: another language stands in. */
+export const labelIn = (label: Label, language: Language): string =>
+  label[language] || label.en || (spellingsOf(label)[0] ?? '');
+
+export const isBlank = (label: Label) => spellingsOf(label).every((words) => !words.trim());
+
+export function optionName(options: readonly Option[], code: string | undefined, language: Language) {
+  const option = options.find((found) => found.code === code);
+  return option && labelIn(option.label, language);
+}
 
 export const helpFor = ({ help, helpFrom }: Question, value: Answer | undefined) =>
   helpFrom === undefined || (typeof value === 'number' && value >= helpFrom) ? help : undefined;

@@ -1,7 +1,7 @@
 import type { Answer } from '../records/kind';
 import type { Notice } from '../records/notice';
-import { defineText, type Language } from '../text/define';
 import { formatDate, formatNumber } from '../text/format';
+import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
 import { formerMemberLabel } from '../text/vocabulary';
 import { answerSchema } from './answerSchema';
@@ -13,16 +13,6 @@ import { partyLabels } from './content/parties';
 import { labelIn, optionsOf, type Question } from './definition';
 import type { InjurySheet } from './injurySheet';
 import type { FormLibrary } from './library';
-
-export const formText = defineText('forms', {
-  earlier: { en: 'Answers from an earlier form', nl: 'Antwoorden uit een eerder formulier' },
-  notices: { en: 'Parties informed', nl: 'Gemeld aan' },
-  notified: { en: '{{when}}, by {{by}}', nl: '{{when}}, door {{by}}' },
-  reference: { en: 'reference {{reference}}', nl: 'kenmerk {{reference}}' },
-  notNotified: { en: 'Not notified: {{reason}}', nl: 'Niet gemeld: {{reason}}' },
-  person: { en: 'Injured person {{number}}', nl: 'Getroffene {{number}}' },
-  unavailable: { en: 'Deleted incident', nl: 'Verwijderd incident' },
-});
 
 export interface Wording {
   language: Language;
@@ -47,7 +37,7 @@ const UID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 function formatMoney(cents: number, language: Language): string {
   const euros = formatNumber(Math.floor(cents / 100), language, 0);
   const rest = String(cents % 100).padStart(2, '0');
-  return language === 'nl' ? `€ ${euros},${rest}` : `€${euros}.${rest}`;
+  return translator('formats', language)('money', { euros, cents: rest });
 }
 
 function describeItem(
@@ -70,7 +60,7 @@ function describeItem(
     case 'person':
       return UID.test(code) ? (wording.memberName?.(code) ?? formerMemberLabel[language]) : code;
     case 'incidents':
-      return wording.incidentName?.(code) ?? translator(formText, language)('unavailable');
+      return wording.incidentName?.(code) ?? translator('forms', language)('unavailable');
     default: {
       const option = question && optionsOf(question).find((found) => found.code === code);
       return option ? labelIn(option.label, language) : code;
@@ -123,7 +113,7 @@ export function earlierAnswers(sheet: CaseSheet, wording: Wording): DescribedAns
 }
 
 export function describeNotice(notice: Notice, { language, timeZone }: Wording): string {
-  const t = translator(formText, language);
+  const t = translator('forms', language);
   const { notifiedAt, notifiedBy, reference, reason } = notice;
   if (!notifiedAt) return t('notNotified', { reason });
   const made = t('notified', {
@@ -142,7 +132,7 @@ export function describePerson(person: InjurySheet, wording: Wording): Described
 /** Everything that counts, as labelled text. Severity and "anyone hurt" are the incident's own, and left out. */
 export function describeSections(sheet: CaseSheet, given: Wording): DescribedSection[] {
   const wording = { timeZone: sheet.library.settings.timeZone, ...given };
-  const t = translator(formText, wording.language);
+  const t = translator('forms', wording.language);
 
   const asked = sheet.form.sections
     .filter((section) => section !== CLASSIFY)

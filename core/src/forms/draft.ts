@@ -1,25 +1,52 @@
 import type { CustomForm } from '../records/form';
+import { loadLanguage, translator } from '../text/translate';
 import { standardProfileLabels } from '../text/vocabulary';
 import { BUILT_IN_PLACES, BUILT_IN_PROFILES, type BuiltInProfile } from './catalogue';
-import { testsOf, type Condition, type Question, type Section, type Test } from './definition';
+import {
+  labelLanguages,
+  perLabelLanguage,
+  testsOf,
+  type Condition,
+  type Label,
+  type Option,
+  type Question,
+  type Section,
+  type Test,
+} from './definition';
 
 /** A custom form that is being edited. Every function here returns a new draft. */
 export type FormDraft = Pick<CustomForm, 'name' | 'sections'>;
 
-export const blankLabel = () => ({ en: '', nl: '' });
+export const blankLabel = () => perLabelLanguage(() => '');
+
+const stored = (label: Label) => perLabelLanguage((language) => label[language]);
+const withStoredWords = <Item extends Option | Question>(item: Item): Item => ({
+  ...item,
+  label: stored(item.label),
+  ...(item.help && { help: stored(item.help) }),
+  ...('options' in item && { options: item.options?.map(withStoredWords) }),
+});
 
 /** Keys and codes are never shown, and stay the same when their wording changes. */
 export const freshKey = (prefix: string, uuid: string) =>
   `${prefix}_${uuid.replaceAll('-', '').slice(0, 12)}`;
 
-export const emptyDraft = (): FormDraft => ({ name: standardProfileLabels.custom, sections: [] });
+export const emptyDraft = (): FormDraft => ({ name: stored(standardProfileLabels.custom), sections: [] });
 
-/** A copy keeps the keys, so that earlier answers, charts and derived answers carry over. */
+/** A copy holds its words in two languages, and the web app may have loaded only one. */
+export const prepareCopy = () => Promise.all(labelLanguages.map(loadLanguage));
+
+/** After `prepareCopy`. A copy keeps the keys, so that earlier answers, charts and derived answers carry over. */
 export function copyOfProfile(profile: BuiltInProfile): FormDraft {
-  const { en, nl } = standardProfileLabels[profile];
   return {
-    name: { en: `${en} (our own)`, nl: `${nl} (eigen versie)` },
-    sections: BUILT_IN_PROFILES[profile],
+    name: perLabelLanguage((language) =>
+      translator('forms', language)('ownCopy', { profile: standardProfileLabels[profile][language] }),
+    ),
+    sections: BUILT_IN_PROFILES[profile].map((section) => ({
+      ...section,
+      title: stored(section.title),
+      questions: section.questions.map(withStoredWords),
+    })),
   };
 }
 

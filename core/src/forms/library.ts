@@ -1,5 +1,6 @@
 import type { CustomForm } from '../records/form';
 import type { Industry, Organisation } from '../records/organisation';
+import { inEveryLanguage, phraseFrom, type Phrase } from '../text/languages';
 import { industryLabels, standardProfileLabels } from '../text/vocabulary';
 import {
   BUILT_IN_PLACES,
@@ -11,13 +12,13 @@ import {
   type Place,
   type Places,
 } from './catalogue';
-import { isPickList, labelIn, type Label, type Question, type Section } from './definition';
+import { isPickList, labelIn, type Question, type Section } from './definition';
 
 /** One profile with one industry set. */
 export interface Form {
   /** `vca/construction`, or `<id of a custom form>/construction`. */
   id: string;
-  title: Label;
+  title: Phrase;
   sections: readonly Section[];
   places: Places;
   custom?: CustomForm;
@@ -37,7 +38,7 @@ export function newestFirst(forms: readonly CustomForm[]): CustomForm[] {
 
 function withDepartments(section: Section, departments: readonly string[]): Section {
   if (section.key !== 'general' || !departments.length) return section;
-  const options = departments.map((name) => ({ code: name, label: { en: name, nl: name } }));
+  const options = departments.map((name) => ({ code: name, label: inEveryLanguage(name) }));
   const questions = section.questions.map((question): Question =>
     question.key === 'department' ? { ...question, type: 'one', options } : question,
   );
@@ -78,8 +79,9 @@ export class FormLibrary {
       builtIn ? BUILT_IN_PROFILES[builtIn] : (custom?.sections ?? []),
     );
     const name = custom?.name ?? standardProfileLabels[builtIn ?? 'custom'];
-    const { en, nl } = industryLabels[industry];
-    const title = { en: `${labelIn(name, 'en')} · ${en}`, nl: `${labelIn(name, 'nl')} · ${nl}` };
+    const title = phraseFrom(
+      (language) => `${labelIn(name, language)} · ${industryLabels[industry][language]}`,
+    );
     return { id: `${profile}/${industry}`, title, sections, places: placesOf(sections), custom };
   }
 

@@ -1,13 +1,9 @@
 import type { Severity } from '../records/incident';
-import { label } from './content/build';
+import { labelsFor } from '../text/vocabulary';
 
 export type RiskLevel = 'low' | 'medium' | 'high';
 
-export const riskLevelLabels = {
-  low: label('Low risk', 'Laag risico'),
-  medium: label('Medium risk', 'Gemiddeld risico'),
-  high: label('High risk', 'Hoog risico'),
-};
+export const riskLevelLabels = labelsFor('riskLevel');
 
 /** Per worst credible outcome, the level for likelihood 1 to 5. */
 const MATRIX: Record<Severity, readonly RiskLevel[]> = {

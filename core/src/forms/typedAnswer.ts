@@ -1,7 +1,8 @@
-import { problemFromIssue } from '../records/values';
 import { problem, type Problem } from '../problems';
 import type { Answer } from '../records/kind';
-import type { Language } from '../text/define';
+import { problemFromIssue } from '../records/values';
+import { withDecimalMark } from '../text/format';
+import type { Language } from '../text/languages';
 import { parseNumber, type ParsedNumber } from '../text/parseNumber';
 import type { Day } from '../time/calendar';
 import { yearFrom, type DaySpan } from '../time/typed';
@@ -80,7 +81,7 @@ export function readTyped(question: Question, text: string): Reading {
 /** Without thousands marks, so that the text reads back as the same number. */
 export function plainNumber(value: number, language: Language): string {
   const digits = Math.abs(value) < 1e-6 ? value.toFixed(20).replace(/\.?0+$/, '') : String(value);
-  return language === 'nl' ? digits.replace('.', ',') : digits;
+  return withDecimalMark(digits, language);
 }
 
 /** An answer as it stands in its field. */

@@ -1,9 +1,9 @@
-import { isNumeric, isPickList } from '../forms/definition';
+import { isNumeric, isPickList, labelIn } from '../forms/definition';
 import { Refusal } from '../problems';
 import { answerHeading } from '../register/answerCells';
 import { registerColumns } from '../register/columns';
-import { languages } from '../text/define';
 import { fold } from '../text/fold';
+import { languages } from '../text/languages';
 import type { Day } from '../time/calendar';
 import {
   listed,
@@ -39,7 +39,10 @@ const labelsOf = ({ key, question }: Target): string[] =>
   VAGUE_LABELS.includes(key)
     ? []
     : [
-        ...languages.flatMap((language) => [answerHeading(question, language), question.label[language]]),
+        ...languages.flatMap((language) => [
+          answerHeading(question, language),
+          labelIn(question.label, language),
+        ]),
         key,
       ];
 

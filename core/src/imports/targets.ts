@@ -5,15 +5,19 @@ import { placesOfCustom, type FormLibrary } from '../forms/library';
 import type { Member } from '../records/member';
 import type { Site } from '../records/site';
 import { registerColumns, type RegisterField } from '../register/columns';
-import { categoryLabels, incidentStatusLabels, nearMissLabel, severityLabels } from '../text/vocabulary';
+import { inEveryLanguage } from '../text/languages';
+import { phrase } from '../text/translate';
+import {
+  categoryLabels,
+  incidentStatusLabels,
+  labelsFor,
+  nearMissLabel,
+  severityLabels,
+} from '../text/vocabulary';
 
 export const NEAR_MISS = 'near_miss';
 /** Many registers say in their category how bad an accident was. The rates need that as an injured person's class. */
-export const ACCIDENT_CLASSES = {
-  rwc: { en: 'Accident with modified work', nl: 'Ongeval met aangepast werk' },
-  lwc: { en: 'Lost-time accident', nl: 'Ongeval met verzuim' },
-  fat: { en: 'Fatal accident', nl: 'Dodelijk ongeval' },
-};
+export const ACCIDENT_CLASSES = labelsFor('accidentClass');
 const MOST_INJURED = 50;
 
 /** Somewhere a column can go. Each is described as a question, so that one reader serves them all. */
@@ -33,14 +37,14 @@ export interface Setting {
 }
 
 export const namedOptions = (records: readonly { id: string; name: string }[]): Option[] =>
-  records.map(({ id, name }) => ({ code: id, label: { en: name, nl: name } }));
+  records.map(({ id, name }) => ({ code: id, label: inEveryLanguage(name) }));
 
 function field(key: RegisterField, type: QuestionType, details?: Partial<Question>): Target {
   return { key, group: 'incident', question: { key, type, label: registerColumns[key].heading, ...details } };
 }
 
 function incidentTargets({ sites, members }: Setting): Target[] {
-  const time: Question = { key: 'time', type: 'text', label: { en: 'Time of day', nl: 'Tijdstip' } };
+  const time: Question = { key: 'time', type: 'text', label: phrase('register', 'time') };
   return [
     field('occurredAt', 'datetime'),
     { key: 'time', group: 'incident', question: time },

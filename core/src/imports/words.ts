@@ -1,6 +1,7 @@
 import { optionsOf } from '../forms/definition';
 import { Refusal } from '../problems';
 import { fold } from '../text/fold';
+import { spellingsOf } from '../text/languages';
 import { meansNothing, withoutBrackets, wordKey } from './cells';
 import { importLimits, LEAVE_EMPTY, NEW_SITE, type WordView } from './protocol';
 import { listOf, wordSynonyms, yesNoSynonyms } from './synonyms';
@@ -27,11 +28,11 @@ export class Words {
       const key = this.keyOf(word);
       if (key && !this.known.has(key)) this.known.set(key, code);
     };
-    for (const { code, label } of options) for (const word of [label.en, label.nl]) learn(word, code);
+    for (const { code, label } of options) for (const word of spellingsOf(label)) learn(word, code);
     for (const { code, label } of options) {
       learn(code, code);
       if (isNameList(target)) continue;
-      for (const word of [label.en, label.nl]) learn(withoutBrackets(word), code);
+      for (const word of spellingsOf(label)) learn(withoutBrackets(word), code);
       for (const word of synonyms && Object.hasOwn(synonyms, code) ? listOf(synonyms[code]) : [])
         learn(word, code);
     }

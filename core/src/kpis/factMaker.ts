@@ -10,6 +10,7 @@ import type { Incident } from '../records/incident';
 import type { Observation } from '../records/observation';
 import { can, type Viewer } from '../rules/permissions';
 import { fold } from '../text/fold';
+import { spellingsOf } from '../text/languages';
 import { DAY, dayIn, type Day } from '../time/calendar';
 import type { ActionFact, IncidentFact, InjuryFact, ObservationFact } from './facts';
 import { monthOf } from './period';
@@ -41,10 +42,10 @@ function injuryFact(person: InjurySheet): InjuryFact {
 export class FactMaker {
   readonly library: FormLibrary;
   readonly today: Day;
-  /** An analysis may name a factor in either language. Other wording keeps the spelling first met. */
+  /** An analysis may name a factor in any language. Other wording keeps the spelling first met. */
   private readonly causes = new Map(
     ROOT_CAUSE_OPTIONS.flatMap(({ code, label }) =>
-      [code, label.en, label.nl].map((name) => [fold(name), code] as const),
+      [code, ...spellingsOf(label)].map((name) => [fold(name), code] as const),
     ),
   );
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formLimits, publishProblems } from '../forms/customForm';
-import { QUESTION_TYPES, type Label, type Section } from '../forms/definition';
+import { isBlank, perLabelLanguage, QUESTION_TYPES, type Label, type Section } from '../forms/definition';
 import { Refusal } from '../problems';
 import { allowIf, can } from '../rules/permissions';
 import type { BaseRecord, Kind } from './kind';
@@ -20,7 +20,7 @@ const key = z
   .regex(/^[A-Za-z]\w{0,59}$/)
   .refine((name) => !(name in Object.prototype));
 const code = z.string().regex(/^\w{1,60}$/);
-const wording = (max: number) => z.object({ en: text(max), nl: text(max) });
+const wording = (max: number) => z.object(perLabelLanguage(() => text(max)));
 const label = wording(formLimits.label);
 const retired = z.boolean().optional();
 
@@ -63,7 +63,7 @@ export const formKind: Kind<CustomForm> = {
     if (before && touched.length) throw new Refusal('fixed_field', { field: touched[0] });
   },
   decide({ after }) {
-    if (!after.name.en && !after.name.nl) throw new Refusal('required', { field: 'name' });
+    if (isBlank(after.name)) throw new Refusal('required', { field: 'name' });
     const [first] = publishProblems(after.sections);
     if (first) throw new Refusal(first);
   },

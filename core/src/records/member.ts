@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
 import { allowIf, can, roles, scopesOf, type Actor, type Role } from '../rules/permissions';
-import { languages, type Language } from '../text/define';
+import { languages, type Language } from '../text/languages';
 import { formerMemberLabel } from '../text/vocabulary';
 import { alertKinds, type AlertKind } from './alert';
 import type { BaseRecord, Kind, Records, Step } from './kind';

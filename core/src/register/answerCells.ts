@@ -3,7 +3,7 @@ import type { CaseSheet } from '../forms/caseSheet';
 import { labelIn, type Question } from '../forms/definition';
 import { describeValue, type Wording } from '../forms/describe';
 import type { Answer } from '../records/kind';
-import type { Language } from '../text/define';
+import type { Language } from '../text/languages';
 import type { Cell } from './columns';
 
 export interface AnswerCell {

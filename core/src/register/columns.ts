@@ -1,13 +1,14 @@
 import type { CaseSheet } from '../forms/caseSheet';
 import { CASE_CLASS_OPTIONS, RELATION_OPTIONS } from '../forms/content/injury';
+import { optionName } from '../forms/definition';
 import type { Incident } from '../records/incident';
 import { isOpenAction } from '../rules/status';
-import type { Language, Phrase } from '../text/define';
+import type { Language, Phrase } from '../text/languages';
+import { phrase, type TextKey } from '../text/translate';
 import {
   categoryLabels,
   formerMemberLabel,
   incidentStatusLabels,
-  nearMissLabel,
   severityLabels,
   yesNoUnknownLabels,
 } from '../text/vocabulary';
@@ -31,8 +32,8 @@ export interface Column {
   injuryData?: boolean;
 }
 
-const column = (en: string, nl: string, width: number, cell: Column['cell']): Column => ({
-  heading: { en, nl },
+const column = (key: TextKey<'register'>, width: number, cell: Column['cell']): Column => ({
+  heading: phrase('register', key),
   width,
   cell,
 });
@@ -45,93 +46,69 @@ const ofInjured = (plain: Column): Column => ({
 
 /**
  * The fixed columns of an incident spreadsheet, by the field that each holds. Headings and values are
- * in the reader's language; whatever reads such a file back should know both.
+ * in the reader's language; whatever reads such a file back should know them all.
  */
 export const registerColumns = {
-  number: column('Number', 'Nummer', 9, ({ incident }) => incident.number),
-  occurredAt: column('Occurred at', 'Datum en tijd', 17, ({ incident }) => time(incident.occurredAt)),
-  title: column('Title', 'Titel', 40, ({ incident }) => incident.title),
-  description: column('Description', 'Omschrijving', 50, ({ incident }) => incident.description),
+  number: column('number', 9, ({ incident }) => incident.number),
+  occurredAt: column('occurredAt', 17, ({ incident }) => time(incident.occurredAt)),
+  title: column('title', 40, ({ incident }) => incident.title),
+  description: column('description', 50, ({ incident }) => incident.description),
   category: column(
-    'Category',
-    'Categorie',
+    'category',
     22,
     ({ incident: { category }, language }) => category && categoryLabels[category][language],
   ),
   nearMiss: column(
-    nearMissLabel.en,
-    nearMissLabel.nl,
+    'nearMiss',
     14,
     ({ incident, language }) => yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language],
   ),
   anyoneHurt: column(
-    'Anyone hurt',
-    'Iemand gewond',
+    'anyoneHurt',
     15,
     ({ incident: { anyoneHurt }, language }) => anyoneHurt && yesNoUnknownLabels[anyoneHurt][language],
   ),
   severity: column(
-    'Severity',
-    'Ernst',
+    'severity',
     11,
     ({ incident: { severity }, language }) => severity && severityLabels[severity][language],
   ),
-  status: column(
-    'Status',
-    'Status',
-    14,
-    ({ incident, language }) => incidentStatusLabels[incident.status][language],
-  ),
-  site: column('Site', 'Locatie', 22, ({ sheet }) => sheet.file.site?.name),
-  address: column('Address', 'Adres', 28, ({ incident }) => incident.address),
-  lat: column('Latitude', 'Breedtegraad', 13, ({ incident }) => incident.lat),
-  lng: column('Longitude', 'Lengtegraad', 13, ({ incident }) => incident.lng),
-  tempC: column('Temperature (°C)', 'Temperatuur (°C)', 17, ({ incident }) => incident.weather?.tempC),
-  windKmh: column('Wind (km/h)', 'Wind (km/u)', 13, ({ incident }) => incident.weather?.windKmh),
-  windDirDeg: column(
-    'Wind direction (°)',
-    'Windrichting (°)',
-    17,
-    ({ incident }) => incident.weather?.windDirDeg,
-  ),
-  weatherCode: column('Weather code (WMO)', 'Weercode (WMO)', 19, ({ incident }) => incident.weather?.code),
+  status: column('status', 14, ({ incident, language }) => incidentStatusLabels[incident.status][language]),
+  site: column('site', 22, ({ sheet }) => sheet.file.site?.name),
+  address: column('address', 28, ({ incident }) => incident.address),
+  lat: column('lat', 13, ({ incident }) => incident.lat),
+  lng: column('lng', 13, ({ incident }) => incident.lng),
+  tempC: column('tempC', 17, ({ incident }) => incident.weather?.tempC),
+  windKmh: column('windKmh', 13, ({ incident }) => incident.weather?.windKmh),
+  windDirDeg: column('windDirDeg', 17, ({ incident }) => incident.weather?.windDirDeg),
+  weatherCode: column('weatherCode', 19, ({ incident }) => incident.weather?.code),
   reporter: column(
-    'Reporter',
-    'Melder',
+    'reporter',
     20,
     ({ reporterName, language }) => reporterName ?? formerMemberLabel[language],
   ),
-  reference: column('Reference', 'Kenmerk', 14, ({ incident }) => incident.reference),
-  createdAt: column('Reported at', 'Gemeld op', 17, ({ incident }) => time(incident.createdAt)),
-  closedAt: column('Closed at', 'Afgesloten op', 17, ({ incident }) => time(incident.closedAt)),
-  actions: column('Actions', 'Acties', 9, ({ sheet }) => sheet.actions.length),
-  openActions: column(
-    'Open actions',
-    'Open acties',
-    13,
-    ({ sheet }) => sheet.actions.filter(isOpenAction).length,
-  ),
-  injured: ofInjured(column('Injured people', 'Getroffenen', 14, ({ sheet }) => sheet.people.length)),
+  reference: column('reference', 14, ({ incident }) => incident.reference),
+  createdAt: column('createdAt', 17, ({ incident }) => time(incident.createdAt)),
+  closedAt: column('closedAt', 17, ({ incident }) => time(incident.closedAt)),
+  actions: column('actions', 9, ({ sheet }) => sheet.actions.length),
+  openActions: column('openActions', 13, ({ sheet }) => sheet.actions.filter(isOpenAction).length),
+  injured: ofInjured(column('injured', 14, ({ sheet }) => sheet.people.length)),
   caseClass: ofInjured(
-    column('Case class', 'Letselklasse', 26, ({ sheet, language }) =>
+    column('caseClass', 26, ({ sheet, language }) =>
       sheet.people
-        .flatMap(
-          ({ caseClass }) => CASE_CLASS_OPTIONS.find(({ code }) => code === caseClass)?.label[language] ?? [],
-        )
+        .flatMap(({ caseClass }) => optionName(CASE_CLASS_OPTIONS, caseClass, language) ?? [])
         .join(', '),
     ),
   ),
   // It decides who counts for the rates.
   relation: ofInjured(
-    column('Relation to us', 'Arbeidsrelatie', 22, ({ sheet, language }) => {
+    column('relation', 22, ({ sheet, language }) => {
       const [relation, ...others] = new Set(sheet.people.map((person) => person.text('relation')));
-      return others.length > 0
-        ? undefined
-        : RELATION_OPTIONS.find(({ code }) => code === relation)?.label[language];
+      return others.length > 0 ? undefined : optionName(RELATION_OPTIONS, relation, language);
     }),
   ),
   workDaysLost: ofInjured(
-    column('Working days lost', 'Verzuimde werkdagen', 20, ({ sheet }) =>
+    column('workDaysLost', 20, ({ sheet }) =>
       sheet.people.reduce((sum, person) => sum + (person.workDaysLost ?? 0), 0),
     ),
   ),

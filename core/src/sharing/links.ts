@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MailOutcome } from '../mail/outcome';
 import type { Incident } from '../records/incident';
 import { description, email, id, text, textLimits } from '../records/values';
-import { languages } from '../text/define';
+import { languages } from '../text/languages';
 
 export const linkLifetimeDays = 30;
 

@@ -4,8 +4,8 @@ import type { Incident } from '../records/incident';
 import type { Organisation } from '../records/organisation';
 import type { Site } from '../records/site';
 import { isOpenAction } from '../rules/status';
-import { defineText, type Language } from '../text/define';
 import { formatDate } from '../text/format';
+import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
 import {
   categoryLabels,
@@ -15,18 +15,6 @@ import {
   yesNoUnknownLabels,
 } from '../text/vocabulary';
 import { describeWeather } from '../weather/describe';
-
-const summaryText = defineText('summary', {
-  incident: { en: 'Incident #{{number}}', nl: 'Incident #{{number}}' },
-  occurredAt: { en: 'Date and time', nl: 'Datum en tijd' },
-  category: { en: 'Category', nl: 'Categorie' },
-  severity: { en: 'Severity', nl: 'Ernst' },
-  status: { en: 'Status', nl: 'Status' },
-  site: { en: 'Site', nl: 'Locatie' },
-  weather: { en: 'Weather', nl: 'Weer' },
-  actions: { en: 'Actions', nl: 'Acties' },
-  actionsDone: { en: '{{done}} of {{total}} done', nl: '{{done}} van {{total}} gereed' },
-});
 
 export interface Fact {
   label: string;
@@ -59,13 +47,13 @@ interface Subject {
 }
 
 const numberOf = ({ number }: Incident, language: Language) =>
-  translator(summaryText, language)('incident', { number });
+  translator('summary', language)('incident', { number });
 
 export const headingOf = ({ incident, organisation }: Subject, language: Language) =>
   `${numberOf(incident, language)} · ${organisation.name}`;
 
 export function mainFacts({ incident, organisation, site, actions }: Subject, language: Language): Fact[] {
-  const t = translator(summaryText, language);
+  const t = translator('summary', language);
   const { category, severity, weather } = incident;
   const done = actions.filter((action) => !isOpenAction(action)).length;
   return factsOf(

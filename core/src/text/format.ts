@@ -1,11 +1,10 @@
 import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { nl } from 'date-fns/locale/nl';
 import { parseISO } from 'date-fns/parseISO';
 import { wallClock } from '../time/calendar';
-import type { Language } from './define';
+import { locales, type Language } from './languages';
+import { phrase } from './translate';
 
-const dateLocales = { en: enGB, nl };
+const DECIMAL_MARK = phrase('formats', 'decimalMark');
 
 const patterns = {
   date: 'd MMM yyyy',
@@ -39,7 +38,7 @@ export function formatDate(
     date = parseISO(wall.slice(0, 10));
     pattern = pattern.replace(patterns.time, wall.slice(11, 16));
   }
-  const text = format(date, pattern, { locale: dateLocales[language] });
+  const text = format(date, pattern, { locale: locales[language].dates });
   // date-fns ends Dutch short months with a point; Dutch forms leave it out.
   return text.replace('.', '');
 }
@@ -50,11 +49,15 @@ export function formatNumber(value: number, language: Language, maximumFractionD
   const key = `${language}${maximumFractionDigits}`;
   let numberFormat = numberFormats.get(key);
   if (!numberFormat) {
-    numberFormat = new Intl.NumberFormat(dateLocales[language].code, { maximumFractionDigits });
+    numberFormat = new Intl.NumberFormat(locales[language].dates.code, { maximumFractionDigits });
     numberFormats.set(key, numberFormat);
   }
   return numberFormat.format(value);
 }
+
+/** Puts the language's decimal mark in a number that has no thousands marks. */
+export const withDecimalMark = (digits: string, language: Language) =>
+  digits.replace('.', DECIMAL_MARK[language]);
 
 export function formatPercent(ratio: number, language: Language): string {
   return `${formatNumber(ratio * 100, language, 0)}%`;

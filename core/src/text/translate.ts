@@ -1,10 +1,30 @@
-import { createInstance } from 'i18next';
-import { languages, type Language, type Text } from './define';
+import { createInstance, type ResourceLanguage, type TFunction } from 'i18next';
+import type { en } from '../locales';
+import { languageCodes, languages, locales, phraseFrom, type LanguageCode, type Phrase } from './languages';
+
+type Catalogues = (typeof en)['words'] & (typeof en)['recognised'];
+type WithoutPlural<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
+
+export type Namespace = keyof Catalogues;
+export type TextKey<Name extends Namespace> = WithoutPlural<keyof Catalogues[Name] & string>;
+export type TextValues = Record<string, string | number | undefined>;
+export type Translate<Name extends Namespace> = (key: TextKey<Name>, values?: TextValues) => string;
+
+type Loader = { load(): Promise<ResourceLanguage> };
+const isLoader = (words: object): words is Loader => 'load' in words;
+
+function bundled(code: LanguageCode): ResourceLanguage {
+  const { recognised, words } = locales[code];
+  return { ...recognised, ...(!isLoader(words) && words) };
+}
+
+/** English first. The web app may hold only another language, which then stands in. */
+const fallbacks = [...new Set<LanguageCode>(['en', ...languages])];
 
 export const i18n = createInstance({
   lng: 'en',
-  supportedLngs: languages,
-  resources: {},
+  fallbackLng: fallbacks,
+  resources: Object.fromEntries(languageCodes.map((code) => [code, bundled(code)])),
   initAsync: false,
   keySeparator: false,
   nsSeparator: false,
@@ -13,31 +33,48 @@ export const i18n = createInstance({
 });
 void i18n.init();
 
-export type TextKey<Key extends string> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
-export type TextValues = Record<string, string | number | undefined>;
-export type Translate<Key extends string> = (key: TextKey<Key>, values?: TextValues) => string;
-
-const namespaces = new Map<Text, string>();
-
-/** Tables register on first use, so a lazily loaded screen brings its own words. */
-function namespaceOf(text: Text): string {
-  let namespace = namespaces.get(text);
-  if (!namespace) {
-    namespace = `${text.name}-${namespaces.size}`;
-    namespaces.set(text, namespace);
-    for (const language of languages) {
-      const entries = Object.entries(text.phrases).map(([key, phrase]) => [key, phrase[language]]);
-      i18n.addResourceBundle(language, namespace, Object.fromEntries(entries));
-    }
-  }
-  return namespace;
+/** Only the web app has anything to fetch. The server and the phones carry every language. */
+export async function loadLanguage(code: LanguageCode): Promise<void> {
+  const { complete, words } = locales[code];
+  const [catalogues] = await Promise.all([
+    isLoader(words) ? words.load() : {},
+    complete || loadLanguage('en'),
+  ]);
+  for (const [namespace, catalogue] of Object.entries(catalogues))
+    i18n.addResourceBundle(code, namespace, catalogue);
 }
 
-export function translator<Key extends string>(text: Text<Key>, language: Language): Translate<Key> {
-  const ns = namespaceOf(text);
-  return (key, values) => {
-    const count = typeof values?.count === 'number' ? values.count : undefined;
-    // Under `replace`, a value named `lng` or `context` is not taken for an option.
-    return i18n.t(key as string, { lng: language, ns, count, replace: values });
-  };
+/** Under `replace`, a value named `lng` or `context` is not taken for an option. */
+export function withPlainValues<Name extends Namespace>(t: TFunction<string>): Translate<Name> {
+  return (key, values) =>
+    t(key as string, {
+      count: typeof values?.count === 'number' ? values.count : undefined,
+      replace: values,
+    });
+}
+
+export const translator = <Name extends Namespace>(namespace: Name, language: LanguageCode) =>
+  withPlainValues<Name>(i18n.getFixedT<string>(language, namespace));
+
+const catalogueOf = (namespace: Namespace, code: LanguageCode) =>
+  (i18n.store.data[code]?.[namespace] ?? {}) as Record<string, string>;
+
+/** A whole catalogue, for lists such as the countries. */
+export const wordsOf = (namespace: Namespace, language: LanguageCode): Record<string, string> => ({
+  ...catalogueOf(namespace, 'en'),
+  ...catalogueOf(namespace, language),
+});
+
+/** For a key that comes from data. */
+export function hasText<Name extends Namespace>(namespace: Name, key: string): key is TextKey<Name> {
+  return fallbacks.some((code) =>
+    [key, `${key}_other`].some((form) => Object.hasOwn(catalogueOf(namespace, code), form)),
+  );
+}
+
+/** An entry without placeholders, for data that is declared before any language is known. */
+export function phrase<Name extends Namespace>(namespace: Name, key: TextKey<Name>): Phrase {
+  return phraseFrom(
+    (language) => catalogueOf(namespace, language)[key] ?? translator(namespace, language)(key),
+  );
 }

@@ -1,21 +1,12 @@
 import { fold } from '../text/fold';
+import { spellingsOf } from '../text/languages';
+import { labelsFor } from '../text/vocabulary';
 import { addDays, type Day } from './calendar';
 
-/** English and Dutch, so that either is understood whichever language the app is in. */
-const monthNames = [
-  'january januari',
-  'february februari',
-  'march maart mrt',
-  'april',
-  'may mei',
-  'june juni',
-  'july juli',
-  'august augustus',
-  'september',
-  'october oktober',
-  'november',
-  'december',
-].map((names) => names.split(' '));
+/** In every language, whichever the app is in. An entry may list several spellings. */
+const monthNames = Object.values(labelsFor('typedMonth')).map((month) =>
+  spellingsOf(month).flatMap((names) => names.split(' ')),
+);
 
 const YEAR_FIRST = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})$/;
 const DAY_FIRST = /^(\d{1,2})[-/. ]+(\d{1,2}|[a-z]{3,9})(?:[-/., ]+(\d{4}|\d{2}))?$/;

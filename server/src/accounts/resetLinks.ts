@@ -1,7 +1,6 @@
 import type { ResetLink } from '@incident/core/accounts/passwords';
 import { Refusal } from '@incident/core/problems';
 import type { Member } from '@incident/core/records/member';
-import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../db/tables';
@@ -62,14 +61,6 @@ export async function resetLinkForEmail(services: Services, email: string): Prom
   return handOutResetLink(services, await memberWithEmail(services.db, email));
 }
 
-const text = defineText('resetMail', {
-  subject: { en: 'Choose a new password', nl: 'Kies een nieuw wachtwoord' },
-  body: {
-    en: 'Choose a new password for incident reporting here:\n{{url}}\n\nThe link works once, for one hour. If you did not ask for it, do nothing: your password stays as it is.',
-    nl: 'Kies hier een nieuw wachtwoord voor het melden van incidenten:\n{{url}}\n\nDe link werkt één keer, een uur lang. Heb je er niet om gevraagd? Doe dan niets: je wachtwoord blijft hetzelfde.',
-  },
-});
-
 /** The link is made as the mail leaves, so that the store never holds it and an outage does not use up its hour. */
 export const resetMailJob: JobKind<{ account?: { uid: string; org_id: string } }> = {
   ...mailJob,
@@ -77,7 +68,7 @@ export const resetMailJob: JobKind<{ account?: { uid: string; org_id: string } }
   async run(services, { account }, attempt) {
     const member = account && (await findRecord(services.db, account.org_id, 'member', account.uid));
     if (!member?.active || !member.email) return;
-    const t = translator(text, member.language ?? 'en');
+    const t = translator('resetMail', member.language ?? 'en');
     const { url } = await createLink(services, member.uid, linkLifetimes.mailed);
     await mailJob.run(
       services,

@@ -6,8 +6,8 @@ import { memberName } from '@incident/core/records/member';
 import { holdsInjuryData } from '@incident/core/rules/redaction';
 import { isOverdue } from '@incident/core/rules/status';
 import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
-import type { Language } from '@incident/core/text/define';
 import { formatDate } from '@incident/core/text/format';
+import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import {
   actionStatusLabels,
@@ -18,7 +18,6 @@ import {
 } from '@incident/core/text/vocabulary';
 import type { Block, DocumentModel } from '../documents/model';
 import type { Dossier } from './dossier';
-import { reportText } from './text';
 
 /** A heading with nothing under it is left out. */
 const section = (text: string, blocks: Block[]): Block[] =>
@@ -29,7 +28,7 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
   const { organisation, sheet, analyses, members, related, photos } = dossier;
   const { incident, site } = sheet.file;
   const { address, lat, lng } = incident;
-  const t = translator(reportText, language);
+  const t = translator('incidentReport', language);
   const nameOf = (uid: string) =>
     memberName(
       members.find((member) => member.uid === uid),

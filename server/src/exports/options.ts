@@ -1,5 +1,5 @@
 import { flagParam } from '@incident/core/search/params';
-import { languages, type Language } from '@incident/core/text/define';
+import { languages, type Language } from '@incident/core/text/languages';
 import { z } from 'zod';
 import type { Session } from '../accounts/sessions';
 

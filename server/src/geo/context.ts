@@ -2,7 +2,6 @@ import type { GeoContext, GeoSources } from '@incident/core/geo/context';
 import { siteAt, type Position } from '@incident/core/geo/distance';
 import { textLimits } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
-import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import { findRecord, listRecords } from '../records/read';
 import type { Services } from '../services';
@@ -17,8 +16,6 @@ type WeatherPart = Omit<GeoContext, keyof AddressPart>;
 const SOURCE_TIMEOUT_MS = 4000;
 /** Any place will do to see whether a source answers: "nothing here" is an answer too. */
 const PROBE: Position = { lat: 52.1, lng: 5.18 };
-
-const geoText = defineText('geo', { near: { en: 'Near {{town}}', nl: 'In de buurt van {{town}}' } });
 
 export function createGeo({ settings, db, log, now }: Services) {
   const geocoder = settings.GEOCODER_URL ? createGeocoder(settings.GEOCODER_URL) : undefined;
@@ -40,7 +37,7 @@ export function createGeo({ settings, db, log, now }: Services) {
     if (site) return site.address || site.name;
     const town = await nearestTown(position);
     const member = await findRecord(db, orgId, 'member', uid);
-    return town && translator(geoText, member?.language ?? 'en')('near', { town });
+    return town && translator('geo', member?.language ?? 'en')('near', { town });
   }
 
   async function addressAt(actor: Actor, position: Position): Promise<AddressPart> {

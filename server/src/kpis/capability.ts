@@ -4,14 +4,14 @@ import { figureSteps } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
 import type { Actor } from '@incident/core/rules/permissions';
 import { disclosedFigures } from '@incident/core/rules/redaction';
-import { MINUTE } from '@incident/core/time/calendar';
 import { translator } from '@incident/core/text/translate';
+import { MINUTE } from '@incident/core/time/calendar';
 import type { Capability } from '../capability';
 import { sendDocument } from '../documents/send';
 import { exportOptions, readExportOptions } from '../exports/options';
 import { readOrganisation } from '../records/read';
 import { OrganisationFacts } from './organisationFacts';
-import { reviewDocument, reviewText } from './review';
+import { reviewDocument } from './review';
 
 const tags = ['KPIs'];
 /** An organisation whose figures nobody asks for gives its memory back. */
@@ -81,7 +81,7 @@ export const kpis: Capability = {
           name,
           injuryData,
         );
-        const fileName = `${translator(reviewText, language)('fileName')}-${input.filter.from}-${input.filter.to}`;
+        const fileName = `${translator('review', language)('fileName')}-${input.filter.from}-${input.filter.to}`;
         return sendDocument(reply, model, 'pdf', fileName);
       },
     );

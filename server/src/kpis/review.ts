@@ -7,28 +7,15 @@ import {
   siteCard,
 } from '@incident/core/charts/breakdownCards';
 import type { Card, CardInput, Table } from '@incident/core/charts/card';
-import { describeInsight, insightText } from '@incident/core/charts/insightText';
+import { describeInsight } from '@incident/core/charts/insightText';
 import { auditCard, rateCard } from '@incident/core/charts/rateCards';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { controlCard, pieCard, trendCard } from '@incident/core/charts/trendCards';
 import type { Wording } from '@incident/core/charts/wording';
-import { defineText } from '@incident/core/text/define';
 import { formatDate } from '@incident/core/text/format';
 import { translator } from '@incident/core/text/translate';
 import type { Block, DocumentModel } from '../documents/model';
 import { chartPicture } from './chartPicture';
-
-export const reviewText = defineText('review', {
-  title: { en: 'Incidents: management review', nl: 'Incidenten: directiebeoordeling' },
-  fileName: { en: 'management-review', nl: 'directiebeoordeling' },
-  footer: { en: '{{organisation}} · as of {{date}}', nl: '{{organisation}} · stand van {{date}}' },
-  figures: { en: 'Key figures', nl: 'Kerncijfers' },
-  base: { en: 'Based on', nl: 'Gebaseerd op' },
-  previous: { en: 'Previous period', nl: 'Vorige periode' },
-  previousIs: { en: 'The previous period is {{period}}.', nl: 'De vorige periode is {{period}}.' },
-  insights: { en: 'What stands out', nl: 'Wat opvalt' },
-  formulas: { en: 'How the figures are worked out', nl: 'Zo zijn de cijfers berekend' },
-});
 
 /** The other pictures print every number that their table has. */
 const withTable = new Set(['trend', 'sites']);
@@ -71,11 +58,11 @@ function cardBlocks({ id, title, note, chart, table, asides = [] }: Card, words:
 export function reviewDocument(input: CardInput, organisation: string, injuryData: boolean): DocumentModel {
   const { facts, figures, filter, words } = input;
   const { language } = words;
-  const t = translator(reviewText, language);
+  const t = translator('review', language);
   const tiles = [...headlineTiles(input), ...(injuryData ? [injuryFrequencyTile(input)] : [])];
   const sentences = figures.insights.map((insight) => describeInsight(insight, words));
   if (figures.incidents === 0) sentences.push(words.t('notEnoughData'));
-  if (sentences.length === 0) sentences.push(translator(insightText, language)('nothing'));
+  if (sentences.length === 0) sentences.push(translator('insights', language)('nothing'));
 
   const cards = [
     ...(figures.incidents > 0

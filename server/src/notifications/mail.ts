@@ -1,21 +1,12 @@
 import { isWanted, type AddressedPush } from '@incident/core/notifications/audience';
 import { pathOf } from '@incident/core/notifications/pushService';
 import { headlineOf } from '@incident/core/notifications/text';
-import { defineText } from '@incident/core/text/define';
 import { translator } from '@incident/core/text/translate';
 import type { JobKind } from '../jobs/job';
 import { mailJob, type Mail } from '../mail/mail';
 import type { OrgWrite } from '../records/orgWrite';
 import { WorkingSet } from '../records/workingSet';
 import type { Services } from '../services';
-
-const text = defineText('notificationMail', {
-  subject: { en: '{{headline}}: incident #{{number}}', nl: '{{headline}}: incident #{{number}}' },
-  body: {
-    en: '{{subject}}\n\nOpen it here:\n{{url}}\n\nChoose what you are told of in Settings:\n{{settingsUrl}}',
-    nl: '{{subject}}\n\nBekijk het hier:\n{{url}}\n\nKies bij Instellingen waarover je bericht krijgt:\n{{settingsUrl}}',
-  },
-});
 
 type Waiting = AddressedPush & { orgId: string };
 
@@ -24,7 +15,7 @@ function compose({ db, publicUrl }: Services, push: Waiting): Promise<Mail | und
   return new WorkingSet(db, push.orgId).settle((records) => {
     const { email, language = 'en' } = records.get('member', push.recipientUid) ?? {};
     if (!email || !isWanted(push, records)) return undefined;
-    const t = translator(text, language);
+    const t = translator('notificationMail', language);
     const headline = headlineOf(push, language);
     const number = push.incidentId && records.get('incident', push.incidentId)?.number;
     const subject = number ? t('subject', { headline, number }) : headline;

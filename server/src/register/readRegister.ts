@@ -6,7 +6,7 @@ import { answerCells } from '@incident/core/register/answerCells';
 import { registerColumns, type Cell } from '@incident/core/register/columns';
 import { disclosedCase } from '@incident/core/rules/redaction';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
-import type { Language } from '@incident/core/text/define';
+import type { Language } from '@incident/core/text/languages';
 import { dayIn } from '@incident/core/time/calendar';
 import { chunks } from '../db/chunks';
 import { readCaseFiles, readFormLibrary } from '../records/caseFiles';

@@ -1,6 +1,8 @@
 import { PassThrough, Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { Cell } from '@incident/core/register/columns';
+import { withDecimalMark } from '@incident/core/text/format';
+import { translator } from '@incident/core/text/translate';
 import { wallClock } from '@incident/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { chunks } from '../db/chunks';
@@ -12,15 +14,15 @@ const plain = (cell: Cell, timeZone: string) =>
 
 /** Excel reads a CSV by its own locale: in Dutch that means semicolons and decimal commas. */
 async function* csvParts({ language, timeZone, columns, rows }: Register) {
-  const dutch = language === 'nl';
+  const delimiter = translator('formats', language)('csvSeparator');
   const write = (lines: unknown[][]) =>
     stringify(lines, {
-      delimiter: dutch ? ';' : ',',
+      delimiter,
       record_delimiter: 'windows',
       quoted_match: /[\r\n]/,
       escape_formulas: true,
       cast: {
-        number: (value) => (dutch ? String(value).replace('.', ',') : String(value)),
+        number: (value) => withDecimalMark(String(value), language),
         date: (value) => value.toISOString().slice(0, 19).replace('T', ' '),
       },
     });
@@ -35,7 +37,7 @@ async function* csvParts({ language, timeZone, columns, rows }: Register) {
 async function writeWorkbook({ language, timeZone, columns, rows }: Register, stream: PassThrough) {
   const { default: excel } = await import('exceljs');
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
-  const sheet = workbook.addWorksheet(language === 'nl' ? 'Incidenten' : 'Incidents', {
+  const sheet = workbook.addWorksheet(translator('register', language)('worksheet'), {
     views: [{ state: 'frozen', ySplit: 1 }],
   });
   sheet.columns = columns.map(({ width }) => ({ width }));

@@ -8,8 +8,8 @@ import {
   type ShareReply,
 } from '@incident/core/sharing/links';
 import { summarise, type OwnWords } from '@incident/core/sharing/summary';
-import type { Language } from '@incident/core/text/define';
 import { formatDate } from '@incident/core/text/format';
+import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import { DAY } from '@incident/core/time/calendar';
 import { hashToken, newToken } from '../accounts/secrets';
@@ -20,7 +20,6 @@ import type { OrgWrite, Subscriber } from '../records/orgWrite';
 import { listChildren, readOrganisation } from '../records/read';
 import { linkMailJob } from './mail';
 import type { SharedPage } from './page';
-import { sharingText } from './text';
 
 const lifetime = linkLifetimeDays * DAY;
 
@@ -58,7 +57,7 @@ export async function createLinks(
   if (emails.length === 0) return { links: [], mailed: false };
   if (!canShareOutside(incident)) throw new Refusal('draft_stays_inside');
   const { db, orgId, now, services } = write;
-  const t = translator(sharingText, language);
+  const t = translator('sharing', language);
   const organisation = await readOrganisation(db, orgId);
   const actions = await listChildren(db, orgId, 'action', incident.id);
   const expiresAt = services.clock.latest() + lifetime;

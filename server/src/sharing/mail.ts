@@ -1,10 +1,9 @@
-import type { Language } from '@incident/core/text/define';
 import { formatDate } from '@incident/core/text/format';
+import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import type { JobKind } from '../jobs/job';
 import { attemptMail, mailJob } from '../mail/mail';
 import { findRecord, readOrganisation } from '../records/read';
-import { sharingText } from './text';
 
 /**
  * Has the id of its link, and is worded as it leaves, so nothing goes for a link that has ended. It holds a
@@ -24,7 +23,7 @@ export const linkMailJob: JobKind<{ url: string; language: Language }> = {
     const incident = link && (await findRecord(db, link.org_id, 'incident', link.incident_id));
     if (!link || !incident) return;
     const { name, timeZone } = await readOrganisation(db, link.org_id);
-    const t = translator(sharingText, language);
+    const t = translator('sharing', language);
     const subject = t('mailSubject', { sender: name, number: incident.number });
     const until = formatDate(link.expires_at, 'date', language, timeZone);
     const mail = { to: link.email, subject, text: t('mailBody', { subject, url, until }) };

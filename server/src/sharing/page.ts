@@ -1,9 +1,8 @@
 import type { Summary } from '@incident/core/sharing/summary';
-import { languages, type Language } from '@incident/core/text/define';
+import { languages, type Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import escape from 'escape-html';
 import { colours } from '../documents/colours';
-import { sharingText } from './text';
 
 /** What a link shows. It is fixed when the link is made, so later edits reach no outsider unseen. */
 export interface SharedPage extends Summary {
@@ -59,8 +58,8 @@ ${text && `<p>${escape(text)}</p>`}
 /** In every language, since nothing is known of a link that is gone. */
 export function gonePage(): string {
   const sections = languages.map((language) => {
-    const t = translator(sharingText, language);
+    const t = translator('sharing', language);
     return `<section lang="${language}"><h1>${t('goneTitle')}</h1><p>${t('goneText')}</p></section>`;
   });
-  return page('en', translator(sharingText, 'en')('goneTitle'), sections.join(''));
+  return page('en', translator('sharing', 'en')('goneTitle'), sections.join(''));
 }

@@ -3,7 +3,6 @@ import { registerGrounds } from '@incident/core/forms/legal/flags';
 import type { RegisterEntry } from '@incident/core/forms/legal/register';
 import { capitalise } from '@incident/core/text/capitalise';
 import { useNavigation } from '@react-navigation/native';
-import { accidentRegisterText } from '../../i18n/accidentRegister';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
@@ -14,7 +13,7 @@ import { incidentName } from '../incidentName';
 const NATURE = ['injuryType', 'bodyParts', 'mechanism'];
 
 export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry }) {
-  const t = useText(accidentRegisterText);
+  const t = useText('accidentRegister');
   const { language, date, phrase } = useFormat();
   const navigation = useNavigation();
   const { incident } = person.incident.file;

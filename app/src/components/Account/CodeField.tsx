@@ -1,5 +1,4 @@
 import { useState, type ComponentProps } from 'react';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { PillButton } from '../PillButton';
 import { Stack } from '../Stack';
@@ -9,7 +8,7 @@ type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { orRecovery?: bo
 
 /** A phone's number pad has no letters, so a recovery code gets a field of its own. */
 export function CodeField({ orRecovery, ...input }: Props) {
-  const t = useText(twoFactorText);
+  const t = useText('twoFactor');
   const [isRecovery, setIsRecovery] = useState(false);
   const shared = { autoCorrect: false, enterKeyHint: 'go', ...input } as const;
 

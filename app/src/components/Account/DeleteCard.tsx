@@ -1,6 +1,5 @@
 import { requireAdminRemains } from '@incident/core/records/member';
 import { useState } from 'react';
-import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
 import { currentRecords, useMe } from '../../store/records';
 import { deleteAccount } from '../../store/session';
@@ -12,7 +11,7 @@ import { PillButton } from '../PillButton';
 import { toast } from '../toast';
 
 export function DeleteCard() {
-  const t = useText(myAccountText);
+  const t = useText('myAccount');
   const me = useMe();
   const count = useUnsyncedCount();
   const [isAsking, setIsAsking] = useState(false);

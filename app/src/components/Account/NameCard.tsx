@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { accountText } from '../../i18n/account';
-import { commonText } from '../../i18n/common';
-import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
 import { Card } from '../Card';
@@ -12,9 +9,9 @@ import { TextField } from '../TextField';
 import { toastDelivery } from '../toastDelivery';
 
 export function NameCard() {
-  const t = useText(myAccountText);
-  const account = useText(accountText);
-  const common = useText(commonText);
+  const t = useText('myAccount');
+  const account = useText('account');
+  const common = useText('common');
   const me = useMe();
   const [typed, setTyped] = useState<string>();
   const { run, error } = useAttempt();

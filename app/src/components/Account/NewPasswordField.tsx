@@ -1,13 +1,11 @@
 import { passwordLimits } from '@incident/core/accounts/protocol';
 import type { ComponentProps } from 'react';
-import { accountText } from '../../i18n/account';
-import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
 import { TextField } from '../TextField';
 
 export function NewPasswordField(props: Omit<ComponentProps<typeof TextField>, 'label'>) {
-  const t = useText(myAccountText);
-  const account = useText(accountText);
+  const t = useText('myAccount');
+  const account = useText('account');
   return (
     <TextField
       secret

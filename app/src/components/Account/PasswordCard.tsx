@@ -3,8 +3,6 @@ import { parseOrRefuse } from '@incident/core/records/values';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { accountText } from '../../i18n/account';
-import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -13,8 +11,8 @@ import { TextField } from '../TextField';
 import { NewPasswordField } from './NewPasswordField';
 
 export function PasswordCard() {
-  const t = useText(myAccountText);
-  const account = useText(accountText);
+  const t = useText('myAccount');
+  const account = useText('account');
   const [currentPassword, setCurrentPassword] = useState('');
   const [password, setPassword] = useState('');
   const [changed, setChanged] = useState(false);

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
@@ -10,7 +9,7 @@ type Props = { text: string; copied?: string; copyLabel: string; testID: string 
 
 /** Shown whole, to type over or write down, which a field of one line would not do. */
 export function Secrets({ text, copied = text, copyLabel, testID }: Props) {
-  const common = useText(commonText);
+  const common = useText('common');
   const [isCopied, setIsCopied] = useState(false);
   return (
     <Row align="flex-start" style={{ alignSelf: 'stretch' }}>

@@ -1,6 +1,5 @@
 import { mustUseTwoFactor } from '@incident/core/records/member';
 import { useState } from 'react';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { useMe, useOrganisation } from '../../store/records';
 import { AppText } from '../AppText';
@@ -10,7 +9,7 @@ import { PillButton } from '../PillButton';
 import { TwoFactorSheet, type Purpose } from './TwoFactorSheet';
 
 export function TwoFactorCard() {
-  const t = useText(twoFactorText);
+  const t = useText('twoFactor');
   const me = useMe();
   const isRequired = mustUseTwoFactor(me, useOrganisation());
   const [purpose, setPurpose] = useState<Purpose>();

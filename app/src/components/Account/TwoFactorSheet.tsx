@@ -3,8 +3,6 @@ import { parseOrRefuse } from '@incident/core/records/values';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { accountText } from '../../i18n/account';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { syncNow } from '../../store/sync';
@@ -25,8 +23,8 @@ const inFours = (key: string) => key.match(/.{1,4}/g) ?? [];
 
 /** The steps share one sheet, as iOS opens none while one closes. */
 export function TwoFactorSheet({ purpose, onClose }: { purpose: Purpose; onClose: () => void }) {
-  const t = useText(twoFactorText);
-  const account = useText(accountText);
+  const t = useText('twoFactor');
+  const account = useText('account');
   const { twoFactor } = useMe();
   const [password, setPassword] = useState('');
   const [code, setCode] = useState('');

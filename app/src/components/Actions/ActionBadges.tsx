@@ -3,7 +3,6 @@ import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { needsOwner } from '@incident/core/search/actionFilter';
 import { actionStatusLabels } from '@incident/core/text/vocabulary';
 import { useToday } from '../../hooks/useDates';
-import { actionText } from '../../i18n/followUp';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
@@ -11,7 +10,7 @@ import { Badge } from '../Badge';
 import { SyncBadge } from '../SyncBadge';
 
 export function ActionBadges({ action }: { action: Action }) {
-  const t = useText(actionText);
+  const t = useText('actions');
   const language = useLanguage();
   const today = useToday();
   const owner = useRecord('member', action.ownerUid);

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { actionText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
 import { AccentCard } from '../AccentCard';
@@ -18,7 +17,7 @@ type Props = {
 };
 
 export const ActionCard = memo(function ActionCard({ action, withinIncident }: Props) {
-  const t = useText(actionText);
+  const t = useText('actions');
   const dates = useDates();
   const navigation = useNavigation();
   const owner = useMemberName(action.ownerUid);

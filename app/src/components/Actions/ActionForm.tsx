@@ -7,8 +7,6 @@ import { useToday } from '../../hooks/useDates';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { actionText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
@@ -32,9 +30,9 @@ import { ProgressCard } from './ProgressCard';
 type Props = { incident: Incident; action: Action | undefined };
 
 export function ActionForm({ incident, action }: Props) {
-  const t = useText(actionText);
+  const t = useText('actions');
   const me = useMe();
-  const field = useText(fieldText);
+  const field = useText('fields');
   const format = useFormat();
   const today = useToday();
   const goBack = useGoBack();

@@ -11,8 +11,6 @@ import { actionStatusLabels } from '@incident/core/text/vocabulary';
 import { useMemo } from 'react';
 import { useToday } from '../../hooks/useDates';
 import { useMemberOptions } from '../../hooks/useMembers';
-import { actionText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/params';
@@ -40,8 +38,8 @@ type Props = ScreenProps<'Actions'> & { selection?: Selection };
  * `status` also takes `all`. A selection from Charts starts from everyone's, in any status.
  */
 export function ActionList({ route, navigation, selection }: Props) {
-  const t = useText(actionText);
-  const field = useText(fieldText);
+  const t = useText('actions');
+  const field = useText('fields');
   const format = useFormat();
   const me = useMe();
   const today = useToday();

@@ -2,8 +2,6 @@ import type { Action } from '@incident/core/records/action';
 import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { actionText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -15,8 +13,8 @@ import { ProgressCard } from './ProgressCard';
 
 /** The action for those who may not change what it asks. */
 export function ActionSummary({ action }: { action: Action }) {
-  const t = useText(actionText);
-  const field = useText(fieldText);
+  const t = useText('actions');
+  const field = useText('fields');
   const language = useLanguage();
   const dates = useDates();
   const owner = useMemberName(action.ownerUid);

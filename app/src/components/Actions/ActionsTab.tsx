@@ -1,7 +1,6 @@
 import { isOpenAction } from '@incident/core/rules/status';
 import { mostUrgentFirst } from '@incident/core/search/actionFilter';
 import { useNavigation } from '@react-navigation/native';
-import { actionText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { useChildren } from '../../store/records';
 import { AppText } from '../AppText';
@@ -14,7 +13,7 @@ import { ProgressBar } from '../ProgressBar';
 import { ActionCard } from './ActionCard';
 
 export default function ActionsTab({ incident }: TabProps) {
-  const t = useText(actionText);
+  const t = useText('actions');
   const navigation = useNavigation();
   const actions = [...useChildren('action', incident.id)].sort(mostUrgentFirst);
   const done = actions.filter((action) => !isOpenAction(action)).length;

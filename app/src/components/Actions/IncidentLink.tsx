@@ -1,6 +1,5 @@
 import type { Action } from '@incident/core/records/action';
 import { useNavigation } from '@react-navigation/native';
-import { detailText } from '../../i18n/incidentDetail';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { incidentName } from '../incidentName';
@@ -12,7 +11,7 @@ export function IncidentLink({
 }: {
   action: Pick<Action, 'incidentId' | 'incidentNumber' | 'incidentTitle'>;
 }) {
-  const t = useText(detailText);
+  const t = useText('incidentDetail');
   const navigation = useNavigation();
   const incident = useRecord('incident', action.incidentId);
   return (

@@ -5,8 +5,6 @@ import { canMoveAction } from '@incident/core/rules/status';
 import type { Edit } from '@incident/core/sync/protocol';
 import { stepEdit } from '@incident/core/sync/steps';
 import { useAttempt } from '../../hooks/useAttempt';
-import { actionText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import { save, useMe, useRecord } from '../../store/records';
 import { Card } from '../Card';
@@ -21,8 +19,8 @@ import { ActionBadges } from './ActionBadges';
 
 /** Status and evidence, which the owner may change too. Each change is saved at once. */
 export function ProgressCard({ action }: { action: Action }) {
-  const t = useText(actionText);
-  const field = useText(fieldText);
+  const t = useText('actions');
+  const field = useText('fields');
   const me = useMe();
   const incident = useRecord('incident', action.incidentId);
   const { run, error } = useAttempt();

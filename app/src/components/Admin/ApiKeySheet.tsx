@@ -3,13 +3,12 @@ import { parseOrRefuse } from '@incident/core/records/values';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { integrationsText } from '../../i18n/integrations';
 import { useText } from '../../i18n/useText';
-import { TextField } from '../TextField';
 import { FormSheet } from '../FormSheet';
+import { TextField } from '../TextField';
 
 export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const [label, setLabel] = useState('');
   const [key, setKey] = useState<string>();

@@ -1,4 +1,3 @@
-import { membersText } from '../../i18n/members';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -8,7 +7,7 @@ import type { useIntegrationsOf } from './useIntegrationsOf';
 
 /** What becomes of the things that an admin made, when they stop being one. */
 export function IntegrationsLeft({ of }: { of: ReturnType<typeof useIntegrationsOf> }) {
-  const t = useText(membersText);
+  const t = useText('members');
   const { member, isAdmin, items, hasFailed, choose } = of;
   if (!isAdmin) return null;
   return (

@@ -1,6 +1,5 @@
 import type { Member } from '@incident/core/records/member';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -21,7 +20,7 @@ type Props = {
 
 /** Asks before a member is deactivated, or deletes their account. */
 export function LeaveSheet({ member, title, text, confirmLabel, onConfirm, onClose }: Props) {
-  const common = useText(commonText);
+  const common = useText('common');
   const integrations = useIntegrationsOf(member);
   const { run, busy, error } = useAttempt();
   const footer = (

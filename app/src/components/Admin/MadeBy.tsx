@@ -1,5 +1,4 @@
 import { isActiveAdmin, memberName } from '@incident/core/records/member';
-import { membersText } from '../../i18n/members';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
@@ -8,7 +7,7 @@ import { Notice } from '../Notice';
 
 /** Who made a key or a webhook, and so may have a copy of its secret. */
 export function MadeBy({ uid }: { uid: string | undefined }) {
-  const t = useText(membersText);
+  const t = useText('members');
   const { language } = useFormat();
   const maker = useRecord('member', uid);
   if (!maker) return null;

@@ -2,8 +2,6 @@ import { hasSites, type Member } from '@incident/core/records/member';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { adminText } from '../../i18n/admin';
-import { myAccountText } from '../../i18n/myAccount';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Badge } from '../Badge';
@@ -23,8 +21,8 @@ import { RoleSheet } from './RoleSheet';
 import { SiteNames } from './SiteNames';
 
 export function MemberCard({ member, isMe }: { member: Member; isMe: boolean }) {
-  const t = useText(adminText);
-  const account = useText(myAccountText);
+  const t = useText('admin');
+  const account = useText('myAccount');
   const [sheet, setSheet] = useState<'role' | 'reset' | 'deactivate'>();
   const format = useFormat();
   const { run, error } = useAttempt();

@@ -1,7 +1,6 @@
 import type { Member } from '@incident/core/records/member';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { syncNow } from '../../store/sync';
 import { Badge } from '../Badge';
@@ -11,7 +10,7 @@ import { PillButton } from '../PillButton';
 import { Row } from '../Row';
 
 export function MemberTwoFactor({ member, isMe }: { member: Member; isMe: boolean }) {
-  const t = useText(twoFactorText);
+  const t = useText('twoFactor');
   const { run, busy, error } = useAttempt();
   const { uid, name, twoFactor, awaitsTwoFactor } = member;
 

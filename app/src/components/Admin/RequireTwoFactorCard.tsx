@@ -1,6 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
 import { useAttempt } from '../../hooks/useAttempt';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { save, useOrganisation, useRecords } from '../../store/records';
 import { AppText } from '../AppText';
@@ -10,7 +9,7 @@ import { SyncBadge } from '../SyncBadge';
 import { Toggle } from '../Toggle';
 
 export function RequireTwoFactorCard() {
-  const t = useText(twoFactorText);
+  const t = useText('twoFactor');
   const { id, requireTwoFactor = false } = useOrganisation();
   const { run, error } = useAttempt();
   const names = useRecords('member')

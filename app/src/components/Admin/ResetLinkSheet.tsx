@@ -4,9 +4,6 @@ import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDates } from '../../hooks/useDates';
-import { commonText } from '../../i18n/common';
-import { inviteText } from '../../i18n/invite';
-import { myAccountText } from '../../i18n/myAccount';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { CopyField } from '../CopyField';
@@ -15,9 +12,9 @@ import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
 
 export function ResetLinkSheet({ member: { uid, name }, onClose }: { member: Member; onClose: () => void }) {
-  const t = useText(myAccountText);
-  const common = useText(commonText);
-  const invite = useText(inviteText);
+  const t = useText('myAccount');
+  const common = useText('common');
+  const invite = useText('invite');
   const dates = useDates();
   const [link, setLink] = useState<ResetLink>();
   const { run, busy, error } = useAttempt();

@@ -2,8 +2,6 @@ import { hasSites } from '@incident/core/records/member';
 import type { Role } from '@incident/core/rules/permissions';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
-import { inviteText } from '../../i18n/invite';
-import { membersText } from '../../i18n/members';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -37,8 +35,8 @@ export function useRoleChoice(initialRole: Role = 'reporter', initialSiteIds: re
 }
 
 export function RoleFields({ choice }: { choice: ReturnType<typeof useRoleChoice> }) {
-  const t = useText(membersText);
-  const invite = useText(inviteText);
+  const t = useText('members');
+  const invite = useText('invite');
   const format = useFormat();
   const { role, setRole, sites, siteIds, setPicked, showsLack } = choice;
   return (

@@ -2,7 +2,6 @@ import type { Member } from '@incident/core/records/member';
 import { can } from '@incident/core/rules/permissions';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { membersText } from '../../i18n/members';
 import { useText } from '../../i18n/useText';
 import { FormSheet } from '../FormSheet';
 import { changeMember } from './changeMember';
@@ -14,7 +13,7 @@ const without = (items: readonly string[], others: readonly string[]) =>
   items.filter((item) => !others.includes(item));
 
 export function RoleSheet({ member, onClose }: { member: Member; onClose: () => void }) {
-  const t = useText(membersText);
+  const t = useText('members');
   // Only what was changed here is sent, so that another admin's change meanwhile stands.
   const [{ uid, role: firstRole, siteIds: firstSites = [] }] = useState(member);
   const choice = useRoleChoice(firstRole, firstSites);

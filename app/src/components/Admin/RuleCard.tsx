@@ -1,8 +1,7 @@
 import type { Effect, Rule } from '@incident/core/integrations/automation';
 import type { Webhook } from '@incident/core/integrations/webhooks';
 import { memberName } from '@incident/core/records/member';
-import { categoryLabels, severityLabels } from '@incident/core/text/vocabulary';
-import { integrationsText, triggerLabels } from '../../i18n/integrations';
+import { categoryLabels, severityLabels, triggerLabels } from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -16,7 +15,7 @@ import { SwitchableCard } from './SwitchableCard';
 type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promise<void> };
 
 export function RuleCard({ rule, webhooks, onChanged }: Props) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const format = useFormat();
   const { effect, category, severity } = rule;
   const site = useRecords('site').find(({ id }) => id === rule.siteId);

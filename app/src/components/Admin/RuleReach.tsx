@@ -1,5 +1,4 @@
 import { reachOf } from '@incident/core/integrations/automation';
-import { integrationsText } from '../../i18n/integrations';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { Notice } from '../Notice';
@@ -8,7 +7,7 @@ type Props = { memberUid: string | undefined; siteId: string | undefined };
 
 /** Says so when the member whom a rule notifies will not hear of all its incidents. */
 export function RuleReach({ memberUid, siteId }: Props) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const member = useRecord('member', memberUid);
   const reach = member?.active ? reachOf({ siteId }, member) : undefined;
   if (!member || !reach || reach === 'all') return null;

@@ -7,19 +7,23 @@ import {
 import { incidentEvents, type Webhook } from '@incident/core/integrations/webhooks';
 import type { Priority } from '@incident/core/records/action';
 import { parseOrRefuse } from '@incident/core/records/values';
-import { categoryLabels, priorityLabels, severityLabels } from '@incident/core/text/vocabulary';
+import {
+  categoryLabels,
+  priorityLabels,
+  severityLabels,
+  triggerLabels,
+} from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMemberOptions } from '../../hooks/useMembers';
-import { integrationsText, triggerLabels } from '../../i18n/integrations';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
+import { FormSheet } from '../FormSheet';
 import { SelectField } from '../SelectField';
 import { TextField } from '../TextField';
-import { FormSheet } from '../FormSheet';
 import { RuleReach } from './RuleReach';
 import { typedNumber } from './typedNumber';
 
@@ -53,7 +57,7 @@ function ruleOf({ type, memberUid, webhookId, title, dueInDays, priority, ...tri
 type Props = { webhooks: readonly Webhook[]; onSaved: () => Promise<void>; onClose: () => void };
 
 export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const format = useFormat();
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const [form, setForm] = useState(blank);

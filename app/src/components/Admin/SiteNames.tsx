@@ -1,11 +1,10 @@
-import { membersText } from '../../i18n/members';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { AppText } from '../AppText';
 
 /** A supervisor's sites. */
 export function SiteNames({ siteIds, align }: { siteIds: readonly string[] | undefined; align?: 'center' }) {
-  const t = useText(membersText);
+  const t = useText('members');
   const names = useRecords('site')
     .filter(({ id }) => siteIds?.includes(id))
     .map(({ name }) => name)

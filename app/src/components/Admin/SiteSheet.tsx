@@ -5,7 +5,6 @@ import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useRecordInput } from '../../hooks/useRecordInput';
 import { useSmallNumber } from '../../hooks/useSmallNumber';
-import { adminText } from '../../i18n/admin';
 import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';
 import { ChoiceChips } from '../ChoiceChips';
@@ -16,7 +15,7 @@ import { Toggle } from '../Toggle';
 import { TypedField } from '../TypedField';
 
 export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () => void }) {
-  const t = useText(adminText);
+  const t = useText('admin');
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const site = useRecord('site', opened?.id) ?? opened;
   const form = useRecordInput('site', site, { name: '', seveso: 'no', archived: false });

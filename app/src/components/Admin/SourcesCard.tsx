@@ -2,8 +2,6 @@ import type { GeoSources } from '@incident/core/geo/context';
 import type { MailSource } from '@incident/core/mail/outcome';
 import { useFetched } from '../../api/useFetched';
 import { useDates } from '../../hooks/useDates';
-import { adminText } from '../../i18n/admin';
-import { mailText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -17,13 +15,13 @@ const tones = { connected: 'success', not_set: 'neutral', failing: 'danger' } as
 const sources = ['weather', 'geocoder', 'mail'] as const;
 
 function LastFailure({ at, fault }: NonNullable<MailSource['lastFailure']>) {
-  const t = useText(mailText);
+  const t = useText('mail');
   const dates = useDates();
   return <AppText variant="caption">{t('lastFailure', { when: dates.full(at), fault: t(fault) })}</AppText>;
 }
 
 export function SourcesCard() {
-  const t = useText(adminText);
+  const t = useText('admin');
   const geo = useFetched<GeoSources>('/geo/sources');
   const mail = useFetched<MailSource>('/mail/source');
   const states = geo.data && mail.data && { ...geo.data, ...mail.data };

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
-import { integrationsText } from '../../i18n/integrations';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { confirm } from '../confirm';
@@ -33,8 +31,8 @@ export function SwitchableCard({
   onChanged,
   children,
 }: Props) {
-  const t = useText(integrationsText);
-  const common = useText(commonText);
+  const t = useText('integrations');
+  const common = useText('common');
   const { run, busy, error } = useAttempt();
   const change = (call: () => Promise<unknown>) => run(() => call().then(onChanged));
 

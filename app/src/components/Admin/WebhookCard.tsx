@@ -1,5 +1,5 @@
 import { isDelivered, type Webhook } from '@incident/core/integrations/webhooks';
-import { integrationsText, triggerLabels } from '../../i18n/integrations';
+import { triggerLabels } from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -9,7 +9,7 @@ import { MadeBy } from './MadeBy';
 import { SwitchableCard } from './SwitchableCard';
 
 export function WebhookCard({ webhook, onChanged }: { webhook: Webhook; onChanged: () => Promise<void> }) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const format = useFormat();
   const { id, event, url, active, lastCalledAt, lastStatus: status, lastFailure } = webhook;
   const delivered = isDelivered(status);

@@ -1,17 +1,17 @@
 import { newWebhookSchema, type WebhookTrigger } from '@incident/core/integrations/webhooks';
 import { parseOrRefuse } from '@incident/core/records/values';
+import { triggerLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { integrationsText, triggerLabels } from '../../i18n/integrations';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { ChoiceChips } from '../ChoiceChips';
-import { TextField } from '../TextField';
 import { FormSheet } from '../FormSheet';
+import { TextField } from '../TextField';
 
 export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
-  const t = useText(integrationsText);
+  const t = useText('integrations');
   const format = useFormat();
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const [event, setEvent] = useState<WebhookTrigger>('incident.reported');

@@ -1,7 +1,5 @@
-import type { Phrase } from '@incident/core/text/define';
-import { adminText } from '../../i18n/admin';
-import { incidentListText } from '../../i18n/incidents';
-import { integrationsText } from '../../i18n/integrations';
+import type { Phrase } from '@incident/core/text/languages';
+import { phrase } from '@incident/core/text/translate';
 import type { ScreenName } from '../../navigation/params';
 import type { IconName } from '../Icon';
 
@@ -10,31 +8,28 @@ interface AdminGroup {
   rows: { screen: ScreenName; icon: IconName; title: Phrase }[];
 }
 
-const admin = adminText.phrases;
-const integrations = integrationsText.phrases;
-
 export const adminGroups = [
   {
-    title: admin.people,
+    title: phrase('admin', 'people'),
     rows: [
-      { screen: 'Members', icon: 'people-outline', title: admin.members },
-      { screen: 'Invite', icon: 'person-add-outline', title: admin.invites },
-      { screen: 'Sites', icon: 'location-outline', title: admin.sites },
+      { screen: 'Members', icon: 'people-outline', title: phrase('admin', 'members') },
+      { screen: 'Invite', icon: 'person-add-outline', title: phrase('admin', 'invites') },
+      { screen: 'Sites', icon: 'location-outline', title: phrase('admin', 'sites') },
     ],
   },
   {
-    title: admin.records,
+    title: phrase('admin', 'records'),
     rows: [
-      { screen: 'OrganisationSettings', icon: 'business-outline', title: admin.profile },
-      { screen: 'Import', icon: 'document-attach-outline', title: incidentListText.phrases.import },
+      { screen: 'OrganisationSettings', icon: 'business-outline', title: phrase('admin', 'profile') },
+      { screen: 'Import', icon: 'document-attach-outline', title: phrase('incidentList', 'import') },
     ],
   },
   {
-    title: admin.integrations,
+    title: phrase('admin', 'integrations'),
     rows: [
-      { screen: 'Automation', icon: 'flash-outline', title: integrations.rules },
-      { screen: 'Webhooks', icon: 'git-network-outline', title: integrations.webhooks },
-      { screen: 'ApiKeys', icon: 'key-outline', title: integrations.keys },
+      { screen: 'Automation', icon: 'flash-outline', title: phrase('integrations', 'rules') },
+      { screen: 'Webhooks', icon: 'git-network-outline', title: phrase('integrations', 'webhooks') },
+      { screen: 'ApiKeys', icon: 'key-outline', title: phrase('integrations', 'keys') },
     ],
   },
 ] satisfies AdminGroup[];

@@ -2,8 +2,6 @@ import type { Analysis } from '@incident/core/records/analysis';
 import { analysisMethodLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { analysisText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -19,8 +17,8 @@ import { rootCauseName } from './rootCauses';
 type Props = { analysis: Analysis; onEdit: (() => void) | undefined };
 
 export function AnalysisCard({ analysis, onEdit }: Props) {
-  const t = useText(analysisText);
-  const field = useText(fieldText);
+  const t = useText('analysis');
+  const field = useText('fields');
   const language = useLanguage();
   const dates = useDates();
   const author = useMemberName(analysis.authorUid);

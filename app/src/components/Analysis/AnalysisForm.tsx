@@ -2,8 +2,6 @@ import type { Analysis } from '@incident/core/records/analysis';
 import { analysisMethodLabels } from '@incident/core/text/vocabulary';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { analysisText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
@@ -20,8 +18,8 @@ import { rootCauseOptions } from './rootCauses';
 type Props = { incidentId: string; analysis: Analysis | undefined };
 
 export function AnalysisForm({ incidentId, analysis }: Props) {
-  const t = useText(analysisText);
-  const field = useText(fieldText);
+  const t = useText('analysis');
+  const field = useText('fields');
   const format = useFormat();
   const goBack = useGoBack();
   const form = useRecordForm('analysis', analysis, { incidentId });

@@ -1,7 +1,6 @@
 import { can } from '@incident/core/rules/permissions';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useNavigation } from '@react-navigation/native';
-import { analysisText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { useChildren, useMe } from '../../store/records';
 import { EmptyState } from '../EmptyState';
@@ -11,7 +10,7 @@ import type { TabProps } from '../IncidentDetail/tabs';
 import { AnalysisCard } from './AnalysisCard';
 
 export default function AnalysisTab({ incident }: TabProps) {
-  const t = useText(analysisText);
+  const t = useText('analysis');
   const navigation = useNavigation();
   const analyses = [...useChildren('analysis', incident.id)].sort(latestMadeFirst);
   const mayEdit = can(useMe(), 'investigate') && incident.status !== 'closed';

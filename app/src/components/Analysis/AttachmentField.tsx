@@ -1,8 +1,6 @@
 import { attachmentLimits, attachmentTypes, requireAttachable } from '@incident/core/records/attachments';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useAttempt } from '../../hooks/useAttempt';
-import { analysisText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import { keepFile } from '../../store/media';
 import { Field } from '../Field';
@@ -19,8 +17,8 @@ type Props = {
 };
 
 export function AttachmentField({ name, error, onChange }: Props) {
-  const t = useText(analysisText);
-  const field = useText(fieldText);
+  const t = useText('analysis');
+  const field = useText('fields');
   const attempt = useAttempt();
 
   // Outside `attempt`: some browsers never say that the picker was dismissed.

@@ -1,7 +1,6 @@
 import { attachmentTypeOf } from '@incident/core/records/attachments';
 import { offerLocalFile } from '../../device/download';
 import { useAttempt } from '../../hooks/useAttempt';
-import { analysisText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { fetchMedia } from '../../store/media';
 import { Notice } from '../Notice';
@@ -11,7 +10,7 @@ type Props = { path: string; name: string; label?: string };
 
 /** Fetches the file on a tap, not before, and hands it to the share sheet or the browser's downloads. */
 export function AttachmentLink({ path, name, label }: Props) {
-  const t = useText(analysisText);
+  const t = useText('analysis');
   const { run, busy, error, problem } = useAttempt();
   const open = () => run(async () => offerLocalFile(await fetchMedia(path), name, attachmentTypeOf(name)));
   return (

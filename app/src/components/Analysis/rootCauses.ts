@@ -1,9 +1,10 @@
 import { ROOT_CAUSE_OPTIONS } from '@incident/core/forms/content/core';
-import type { Language } from '@incident/core/text/define';
+import { optionName } from '@incident/core/forms/definition';
+import type { Language } from '@incident/core/text/languages';
 
 /** A cause that is not on the form's list, such as one that an integration sent, reads as it was written. */
 export function rootCauseName(code: string, language: Language): string {
-  return ROOT_CAUSE_OPTIONS.find((option) => option.code === code)?.label[language] ?? code;
+  return optionName(ROOT_CAUSE_OPTIONS, code, language) ?? code;
 }
 
 export function rootCauseOptions(chosen: readonly string[], language: Language) {

@@ -16,7 +16,6 @@ import { firstQuestion, offeredQuestions } from '@incident/core/kpis/questions';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useWide } from '../../hooks/useWide';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { PillButton } from '../PillButton';
 import { Row } from '../Row';
@@ -37,7 +36,7 @@ type Props = { input: CardInput; showsRates: boolean };
 
 /** The cards below the main charts. One without data is left out. */
 export const Analysis = memo(function Analysis({ input, showsRates }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const navigation = useNavigation();
   const wide = useWide();
   const [chosen, choose] = useState<string>();

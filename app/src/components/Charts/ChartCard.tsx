@@ -3,7 +3,6 @@ import { legendOf } from '@incident/core/charts/legend';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenReader } from '../../device/useScreenReader';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
 import { AppText } from '../AppText';
@@ -49,7 +48,7 @@ function ChartBody({ chart }: { chart: Chart }) {
 }
 
 export function ChartCard({ card: { id, title, note, chart, table, asides }, control, footer }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const screenReader = useScreenReader();
   const [chosen, choose] = useState<boolean>();
   const asTable = !chart || (chosen ?? screenReader);

@@ -2,7 +2,6 @@ import type { Filter } from '@incident/core/kpis/filter';
 import { periodPresets, type Period, type PeriodPreset } from '@incident/core/kpis/period';
 import type { Site } from '@incident/core/records/site';
 import { useState } from 'react';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { Chip } from '../Chip';
 import { OptionSheet } from '../OptionSheet';
@@ -23,7 +22,7 @@ type Props = {
 const ALL = 'all';
 
 export function ChartFilters({ filter, preset, sites, onPeriod, onSite }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const { words } = useChartTools();
   const [asking, setAsking] = useState<'preset' | 'dates'>();
   const close = () => setAsking(undefined);

@@ -1,11 +1,9 @@
 import type { CardInput } from '@incident/core/charts/card';
-import { insightText } from '@incident/core/charts/insightText';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { pieCard, trendCard, type PieSplit } from '@incident/core/charts/trendCards';
 import { memo, useState } from 'react';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useWide } from '../../hooks/useWide';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -22,8 +20,8 @@ type Props = { input: CardInput };
 
 /** What the screen leads with: the tiles, the insights and the two main charts. */
 export const Dashboard = memo(function Dashboard({ input }: Props) {
-  const t = useText(chartScreenText);
-  const insights = useText(insightText);
+  const t = useText('chartScreen');
+  const insights = useText('insights');
   const tools = useChartTools();
   const wide = useWide();
   const narrow = useLargeText() ? [1] : [1, 1];

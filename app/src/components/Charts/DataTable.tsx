@@ -1,6 +1,5 @@
 import type { Table } from '@incident/core/charts/card';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { colors, size, space, typography } from '../../theme';
 import { AppText } from '../AppText';
@@ -28,7 +27,7 @@ function columnWidths({ columns, rows }: Table, fontScale: number): number[] {
 
 /** Where it does not fit, each row's name moves above its cells. If that is not enough, it scrolls sideways. */
 export function DataTable({ table, label, width }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const { open } = useChartTools();
   const { fontScale } = useWindowDimensions();
   const widths = columnWidths(table, fontScale);

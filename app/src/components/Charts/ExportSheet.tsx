@@ -2,7 +2,6 @@ import type { Filter } from '@incident/core/kpis/filter';
 import { useState } from 'react';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -18,7 +17,7 @@ type Format = (typeof formats)[number];
 type Props = { filter: Filter; onClose: () => void };
 
 export function ExportSheet({ filter, onClose }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const { words } = useChartTools();
   const [injuries, setInjuries] = useState(false);
   const [asked, setAsked] = useState<Format>();

@@ -1,7 +1,6 @@
-import { tileText, type Tile } from '@incident/core/charts/tiles';
+import type { Tile } from '@incident/core/charts/tiles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { colors, size, space } from '../../theme';
 import { AppText } from '../AppText';
@@ -16,8 +15,8 @@ import { DatumRow } from './DatumRow';
 type Props = { tile: Tile };
 
 export function KpiTile({ tile: { id, title, value, base, formula, previous, parts } }: Props) {
-  const t = useText(chartScreenText);
-  const tiles = useText(tileText);
+  const t = useText('chartScreen');
+  const tiles = useText('tiles');
   const { open } = useChartTools();
   const [explaining, setExplaining] = useState(false);
   const explain = () => setExplaining(true);

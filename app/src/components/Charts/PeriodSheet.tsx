@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useDates';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { DateField } from '../DateField';
 import { PillButton } from '../PillButton';
@@ -17,7 +16,7 @@ const SCOPE = 'chartPeriod';
 type Props = { period: Period; onChange: (period: Period) => void; onClose: () => void };
 
 export function PeriodSheet({ period, onChange, onClose }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const [from, setFrom] = useState<string | undefined>(period.from);
   const [to, setTo] = useState<string | undefined>(period.to);
   const { run, errorFor } = useAttempt();

@@ -3,7 +3,6 @@ import { drawColumns } from '@incident/core/charts/drawColumns';
 import { drawControl } from '@incident/core/charts/drawControl';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chartScreenText } from '../../i18n/charts';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space, typography } from '../../theme';
 import { AppText } from '../AppText';
@@ -15,7 +14,7 @@ type Props = { chart: Chart; width: number };
 
 /** Each column is a button. Hovering, touching or focusing it reads out its values below the chart. */
 export function TimeChart({ chart, width }: Props) {
-  const t = useText(chartScreenText);
+  const t = useText('chartScreen');
   const { words, open } = useChartTools();
   const [active, setActive] = useState<number>();
   const readings = chart.kind === 'columns' ? chart.stacks : chart.marks;

@@ -5,10 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
-import { exportText } from '../../i18n/outbound';
-import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
 import { deliver, useDelivery } from '../../store/delivery';
 import { useCaseSheet } from '../../store/forms';
@@ -30,14 +27,14 @@ type Format = (typeof formats)[number];
 const exportedKinds = ['incident' as const, ...childEntities.filter((entity) => entity !== 'message')];
 
 export default function ExportTab({ incident }: TabProps) {
-  const t = useText(exportText);
-  const common = useText(commonText);
+  const t = useText('export');
+  const common = useText('common');
   const language = useLanguage();
   const { run, busy, error } = useAttempt();
   const [chosen, setChosen] = useState<Format>('pdf');
   const [injuries, setInjuries] = useState(false);
   const hasInjuries = holdsInjuryData(useCaseSheet(incident));
-  const say = useText(deliveryText);
+  const say = useText('delivery');
   const words = useEntryWords();
   const { waiting } = useDelivery(incident.id, exportedKinds);
   const { id, number } = incident;

@@ -2,7 +2,6 @@ import { CONDITION_SUBJECTS, formLimits } from '@incident/core/forms/customForm'
 import { labelIn, optionsOf, type Condition, type Test } from '@incident/core/forms/definition';
 import { conditionFrom, conditionParts, type FormDraft } from '@incident/core/forms/draft';
 import { useState } from 'react';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -24,7 +23,7 @@ type Props = {
 };
 
 export function ConditionEditor({ draft, ownKey, when, onChange }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const language = useLanguage();
   const [adding, setAdding] = useState(false);
   const { match, tests } = conditionParts(when);

@@ -2,7 +2,6 @@ import { formLimits } from '@incident/core/forms/customForm';
 import { blankLabel, freshKey, keysInUse, type FormDraft } from '@incident/core/forms/draft';
 import { useMemo, useState } from 'react';
 import { newId } from '../../device/ids';
-import { formEditorText } from '../../i18n/formEditor';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { AppText } from '../AppText';
@@ -19,7 +18,7 @@ type Props = {
 };
 
 export function DraftEditor({ draft, status, errorFor, onChange }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const published = useRecords('form');
   const inUse = useMemo(() => keysInUse(published), [published]);
   const [openItem, setOpenItem] = useState<string>();

@@ -1,4 +1,3 @@
-import { formEditorText } from '../../i18n/formEditor';
 import { useText } from '../../i18n/useText';
 import { PillButton } from '../PillButton';
 import { RoundButton } from '../RoundButton';
@@ -18,7 +17,7 @@ type Props = {
 
 /** Orders and retires a section, a question or an option. */
 export function ItemActions({ name, retired, inUse, isFirst, isLast, onMove, onRetire, onRemove }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const action = t(retired ? 'restore' : inUse ? 'retire' : 'remove');
   return (
     <Row wrap justify="space-between">

@@ -1,7 +1,5 @@
-import type { Label } from '@incident/core/forms/definition';
-import { languages } from '@incident/core/text/define';
+import { labelIn, labelLanguages, type Label } from '@incident/core/forms/definition';
 import { StyleSheet, View } from 'react-native';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { size } from '../../theme';
@@ -18,16 +16,17 @@ type Props = {
 
 /** One wording in both languages, the admin's own first. */
 export function LabelFields({ label, value, maxLength, autoFocus, onChange }: Props) {
-  const t = useText(formEditorText);
-  const own = useLanguage();
+  const t = useText('formEditor');
+  const shown = useLanguage();
+  const own = labelLanguages.find((language) => language === shown) ?? 'en';
   return (
     <Row wrap gap="md" align="flex-start">
-      {[own, ...languages.filter((language) => language !== own)].map((language) => (
+      {[own, ...labelLanguages.filter((language) => language !== own)].map((language) => (
         <View key={language} style={styles.field}>
           <TextField
-            label={t(language === 'en' ? 'inEnglish' : 'inDutch', { label })}
+            label={t(`inLanguage.${language}`, { label })}
             value={value[language]}
-            placeholder={value.en || value.nl}
+            placeholder={labelIn(value, 'en')}
             maxLength={maxLength}
             autoFocus={autoFocus && language === own}
             onChangeText={(text) => onChange({ ...value, [language]: text })}

@@ -2,7 +2,6 @@ import { formLimits } from '@incident/core/forms/customForm';
 import { labelIn, type Option, type Question } from '@incident/core/forms/definition';
 import { blankLabel, freshKey, moved } from '@incident/core/forms/draft';
 import { newId } from '../../device/ids';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -17,7 +16,7 @@ export const newOption = (): Option => ({ code: freshKey('o', newId()), label: b
 type Props = { question: Question; inUse: ReadonlySet<string>; onChange: (options: Option[]) => void };
 
 export function OptionsEditor({ question: { key, options = [] }, inUse, onChange }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const language = useLanguage();
   const replace = (option: Option, ...others: Option[]) =>
     onChange(options.flatMap((found) => (found === option ? others : found)));

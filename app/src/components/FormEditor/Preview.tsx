@@ -4,7 +4,6 @@ import { circumstancesOf, PreviewSheet } from '@incident/core/forms/preview';
 import type { Answer, Answers } from '@incident/core/records/kind';
 import { memo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useOrganisation } from '../../store/records';
@@ -23,7 +22,7 @@ function withAnswer(answers: Answers, key: string, value: Answer | null): Answer
 
 /** The draft in the fields of the Standard tab, so that conditions can be tried before publishing. */
 export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const language = useLanguage();
   const [answers, setAnswers] = useState<Answers>({});
   const [circumstances, setCircumstances] = useState<Answers>({ full: 'yes' });

@@ -1,7 +1,12 @@
 import { formLimits } from '@incident/core/forms/customForm';
-import { labelIn, QUESTION_TYPES, type Question, type QuestionType } from '@incident/core/forms/definition';
+import {
+  isBlank,
+  labelIn,
+  QUESTION_TYPES,
+  type Question,
+  type QuestionType,
+} from '@incident/core/forms/definition';
 import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@incident/core/forms/draft';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { HealthDataToggle } from '../HealthDataToggle';
@@ -24,7 +29,7 @@ const hasOptions = (type: QuestionType) => type === 'one' || type === 'many';
 const hasUnit = (type: QuestionType) => type === 'number' || type === 'int';
 
 export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const language = useLanguage();
   const { key, type, label, help, retired } = question;
   const isInUse = inUse.has(key);
@@ -45,7 +50,7 @@ export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
             label={t('question')}
             value={label}
             maxLength={formLimits.label}
-            autoFocus={!label.en && !label.nl}
+            autoFocus={isBlank(label)}
             onChange={(wording) => set({ label: wording })}
           />
           <SelectField

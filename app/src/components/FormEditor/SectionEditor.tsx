@@ -1,8 +1,7 @@
 import { formLimits } from '@incident/core/forms/customForm';
-import { labelIn, type Label, type Section } from '@incident/core/forms/definition';
+import { isBlank, labelIn, labelLanguages, type Label, type Section } from '@incident/core/forms/definition';
 import { blankLabel, freshKey, moved, withSection, type FormDraft } from '@incident/core/forms/draft';
 import { newId } from '../../device/ids';
-import { formEditorText } from '../../i18n/formEditor';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
@@ -27,7 +26,7 @@ type Props = {
 export const sectionItem = (key: string) => `section:${key}`;
 
 export function SectionEditor({ draft, section, inUse, openItem, onOpen, errorFor, onChange }: Props) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
   const language = useLanguage();
   const { key, title, questions, retired } = section;
   const name = labelIn(title, language) || t('newSection');
@@ -37,7 +36,8 @@ export function SectionEditor({ draft, section, inUse, openItem, onOpen, errorFo
     open: openItem === item,
     onToggle: () => onOpen(openItem === item ? undefined : item),
   });
-  const untranslated = ({ en, nl }: Label) => !en !== !nl && t('untranslated');
+  const untranslated = (label: Label) =>
+    !isBlank(label) && labelLanguages.some((code) => !label[code]) && t('untranslated');
 
   function addQuestion(): void {
     const question = { key: freshKey('q', newId()), type: 'ynu', label: blankLabel(), need: true } as const;
@@ -61,7 +61,7 @@ export function SectionEditor({ draft, section, inUse, openItem, onOpen, errorFo
               label={t('sectionTitle')}
               value={title}
               maxLength={formLimits.label}
-              autoFocus={!title.en && !title.nl}
+              autoFocus={isBlank(title)}
               onChange={(wording) => set({ title: wording })}
             />
             <ConditionEditor draft={draft} when={section.when} onChange={(when) => set({ when })} />

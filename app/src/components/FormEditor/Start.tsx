@@ -1,14 +1,15 @@
-import { copyOfProfile, emptyDraft, type FormDraft } from '@incident/core/forms/draft';
+import { copyOfProfile, emptyDraft, prepareCopy, type FormDraft } from '@incident/core/forms/draft';
 import { standardProfileLabels } from '@incident/core/text/vocabulary';
-import { formEditorText } from '../../i18n/formEditor';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
+import { toast } from '../toast';
 
 export function Start({ onStart }: { onStart: (draft: FormDraft) => void }) {
-  const t = useText(formEditorText);
+  const t = useText('formEditor');
+  const problems = useText('problems');
   const { phrase } = useFormat();
   return (
     <Card title={t('startTitle')} gap="sm">
@@ -18,7 +19,12 @@ export function Start({ onStart }: { onStart: (draft: FormDraft) => void }) {
           key={profile}
           icon="copy-outline"
           title={t('startCopy', { profile: phrase(standardProfileLabels[profile]) })}
-          onPress={() => onStart(copyOfProfile(profile))}
+          onPress={() =>
+            prepareCopy().then(
+              () => onStart(copyOfProfile(profile)),
+              () => toast(problems('unreachable'), 'error'),
+            )
+          }
         />
       ))}
       <ListRow icon="document-outline" title={t('startEmpty')} onPress={() => onStart(emptyDraft())} />

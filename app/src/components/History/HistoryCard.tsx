@@ -1,7 +1,6 @@
 import { useDates } from '../../hooks/useDates';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { useMemberName } from '../../hooks/useMembers';
-import { historyText } from '../../i18n/history';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { AppText } from '../AppText';
@@ -14,7 +13,7 @@ export function HistoryCard({
 }: {
   line: HistoryLine;
 }) {
-  const t = useText(historyText);
+  const t = useText('history');
   const words = useFieldWords();
   const dates = useDates();
   const name = useMemberName(uid);

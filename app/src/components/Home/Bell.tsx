@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { navigationText } from '../../i18n/navigation';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { RoundButton } from '../RoundButton';
 
 export function Bell() {
-  const t = useText(navigationText);
+  const t = useText('navigation');
   const navigation = useNavigation();
   const count = useRecords('alert').filter(({ read }) => !read).length;
   return (

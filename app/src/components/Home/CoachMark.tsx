@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
 import { readPreference, writePreference } from '../../store/preferences';
 import { colors, radius, shadow, size, space } from '../../theme';
@@ -10,7 +9,7 @@ const SHOWN_FOR_MS = 7000;
 
 /** Points at the "+" once per device. Touches pass through it, so it never stands in the way of a report. */
 export function CoachMark() {
-  const t = useText(homeText);
+  const t = useText('home');
   const [visible, setVisible] = useState(false);
 
   useEffect(() => {

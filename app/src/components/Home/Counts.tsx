@@ -5,7 +5,6 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useLargeText } from '../../hooks/useLargeText';
-import { homeText } from '../../i18n/home';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecords } from '../../store/records';
@@ -15,7 +14,7 @@ import { Card } from '../Card';
 import { Row } from '../Row';
 
 export function Counts() {
-  const t = useText(homeText);
+  const t = useText('home');
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();

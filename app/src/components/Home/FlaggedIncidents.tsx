@@ -1,6 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
-import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
 import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe } from '../../store/records';
@@ -11,7 +10,7 @@ const MOST_SHOWN = 3;
 
 /** Stays on Home until someone records the notification, or why none is needed. */
 export function FlaggedIncidents() {
-  const t = useText(formStatusText);
+  const t = useText('formStatus');
   const navigation = useNavigation();
   const seesFlags = can(useMe(), 'seeInjuries');
   const flagged = useAllWithFormStatus(seesFlags ? 'flagged' : undefined);

@@ -1,6 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
-import { formStatusText } from '../../i18n/formStatus';
 import { useText } from '../../i18n/useText';
 import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe, useRecords } from '../../store/records';
@@ -9,7 +8,7 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 
 export function FormFollowUp() {
-  const t = useText(formStatusText);
+  const t = useText('formStatus');
   const navigation = useNavigation();
   const investigates = can(useMe(), 'investigate');
   const incidents = useRecords('incident');

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useWide } from '../../hooks/useWide';
-import { homeText } from '../../i18n/home';
-import { navigationText } from '../../i18n/navigation';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
@@ -20,8 +18,8 @@ function partOfDay(hour: number) {
 }
 
 export function Greeting() {
-  const t = useText(homeText);
-  const menu = useText(navigationText);
+  const t = useText('home');
+  const menu = useText('navigation');
   const format = useFormat();
   const navigation = useNavigation();
   const wide = useWide();

@@ -1,7 +1,6 @@
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
@@ -12,7 +11,7 @@ import { ListRow } from '../ListRow';
 export const InviteFirstColleague = () => <InviteColleagues whileAlone />;
 
 export function InviteColleagues({ whileAlone = false }: { whileAlone?: boolean }) {
-  const t = useText(homeText);
+  const t = useText('home');
   const navigation = useNavigation();
   const me = useMe();
   const alone = useRecords('member').length < 2;

@@ -3,8 +3,6 @@ import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
-import { commonText } from '../../i18n/common';
-import { actionText } from '../../i18n/followUp';
 import { useText } from '../../i18n/useText';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
@@ -26,8 +24,8 @@ function mostUrgentOf(uid: string, actions: readonly Action[]): Action[] {
 }
 
 export function MyActions() {
-  const t = useText(actionText);
-  const common = useText(commonText);
+  const t = useText('actions');
+  const common = useText('common');
   const dates = useDates();
   const navigation = useNavigation();
   const actions = useActionsByUrgency();

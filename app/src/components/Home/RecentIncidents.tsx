@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { commonText } from '../../i18n/common';
-import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
 import { useNewestIncidents } from '../../store/ordered';
 import { Card } from '../Card';
@@ -12,8 +10,8 @@ import { SectionHeading } from '../SectionHeading';
 const SHOWN = 4;
 
 export function RecentIncidents() {
-  const t = useText(homeText);
-  const common = useText(commonText);
+  const t = useText('home');
+  const common = useText('common');
   const navigation = useNavigation();
   const recent = useNewestIncidents().slice(0, SHOWN);
 

@@ -1,7 +1,6 @@
 import { isOpenAction } from '@incident/core/rules/status';
 import { useEffect, useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { notificationText } from '../../i18n/notifications';
 import { useText } from '../../i18n/useText';
 import { readPreference, writePreference } from '../../store/preferences';
 import { useMe, useRecords } from '../../store/records';
@@ -14,7 +13,7 @@ import { Row } from '../Row';
 
 /** Asks once there is an action to be reminded of. iOS asks only once, and it must not get in the way of a report. */
 export function ReminderOffer() {
-  const t = useText(notificationText);
+  const t = useText('notifications');
   const { uid, muted } = useMe();
   const actions = useRecords('action');
   const permission = usePushPermission();

@@ -2,7 +2,6 @@ import { observationTypes } from '@incident/core/records/observation';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { observationText } from '../../i18n/followUp';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -33,7 +32,7 @@ function Tile({ name, icon, count, onPress }: TileProps) {
 }
 
 export function Shortcuts() {
-  const t = useText(observationText);
+  const t = useText('observations');
   const navigation = useNavigation();
   const observations = useRecords('observation');
   const incidents = useRecords('incident');

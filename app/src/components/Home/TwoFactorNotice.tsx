@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { twoFactorText } from '../../i18n/twoFactor';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { Notice } from '../Notice';
 
 export function TwoFactorNotice() {
-  const t = useText(twoFactorText);
+  const t = useText('twoFactor');
   const navigation = useNavigation();
   if (!useMe().awaitsTwoFactor) return null;
   return (

@@ -2,7 +2,6 @@ import type { Observation } from '@incident/core/records/observation';
 import type { RecordInput } from '@incident/core/sync/formEdits';
 import { useNavigation } from '@react-navigation/native';
 import { recordInputName } from '../../hooks/useRecordInput';
-import { homeText } from '../../i18n/home';
 import { useText } from '../../i18n/useText';
 import { useKept } from '../../store/kept';
 import { useRecord } from '../../store/records';
@@ -10,7 +9,7 @@ import { Notice } from '../Notice';
 
 /** Offers the observation that a closed app cut short. */
 export function UnfinishedObservation() {
-  const t = useText(homeText);
+  const t = useText('home');
   const navigation = useNavigation();
   const [input] = useKept<RecordInput<Partial<Observation>>>(recordInputName('observation'));
   const saved = useRecord('observation', input?.id);

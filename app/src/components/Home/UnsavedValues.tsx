@@ -1,7 +1,6 @@
 import type { Incident } from '@incident/core/records/incident';
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
-import { typingText } from '../../i18n/typing';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
@@ -15,7 +14,7 @@ import { useTypedAnswers } from '../Standard/useTypedAnswers';
 
 /** Forms that save as you go have no question on leaving, so Home leads back to what they could not save. */
 export function UnsavedValues() {
-  const t = useText(typingText);
+  const t = useText('typing');
   const format = useFormat();
   const navigation = useNavigation();
   const incidentIds = new Set(useUnsavedIn(ANSWERS).map((name) => answerAt(name).incidentId));
@@ -48,7 +47,7 @@ function UnsavedAnswerOf({ id }: { id: string }) {
 }
 
 function UnsavedAnswer({ incident }: { incident: Incident }) {
-  const t = useText(typingText);
+  const t = useText('typing');
   const navigation = useNavigation();
   const typed = useTypedAnswers(partsOf(useCaseSheet(incident)));
   if (!typed.length) return null;

@@ -1,7 +1,6 @@
 import { parseHours, pastedCells } from '@incident/core/kpis/typedHours';
 import type { ComponentProps } from 'react';
 import { useTypedValue, type Reading } from '../../hooks/useTypedValue';
-import { hoursText } from '../../i18n/charts';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -20,7 +19,7 @@ type Props = Pick<ComponentProps<typeof TextField>, 'ref' | 'placeholder'> & {
 };
 
 export function HoursField({ cell, saved, onPaste, onNext, ...field }: Props) {
-  const t = useText(hoursText);
+  const t = useText('hours');
   const format = useFormat();
   const describe = useProblemText();
 

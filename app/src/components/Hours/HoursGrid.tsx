@@ -3,7 +3,6 @@ import { parseHours } from '@incident/core/kpis/typedHours';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useToday } from '../../hooks/useDates';
-import { hoursText } from '../../i18n/charts';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -19,7 +18,7 @@ import { HoursField } from './HoursField';
 type Props = { year: number; siteId: string | undefined };
 
 export function HoursGrid({ year, siteId }: Props) {
-  const t = useText(hoursText);
+  const t = useText('hours');
   const format = useFormat();
   const now = monthOf(useToday());
   const entries = useRecords('hours');

@@ -3,8 +3,6 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
 import { sendRegister } from '../../api/imports';
 import { useAttempt } from '../../hooks/useAttempt';
-import { importText } from '../../i18n/imports';
-import { incidentListText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Loading } from '../Loading';
@@ -27,8 +25,8 @@ import { WordsCard } from './WordsCard';
 type Props = { file: DocumentPickerAsset; onImported: (reply: ImportReply) => void; onCancel: () => void };
 
 export function CheckStep({ file, onImported, onCancel }: Props) {
-  const t = useText(importText);
-  const list = useText(incidentListText);
+  const t = useText('imports');
+  const list = useText('incidentList');
   const counted = useCounted();
   const targets = useTargets();
   const attempt = useAttempt();

@@ -1,5 +1,4 @@
 import { categoryLabels } from '@incident/core/text/vocabulary';
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -11,7 +10,7 @@ import { Pair } from './Pair';
 import type { NamedTarget } from './useTargets';
 
 export function ColumnsCard({ reply, options, onChange, targets }: Choices & { targets: NamedTarget[] }) {
-  const t = useText(importText);
+  const t = useText('imports');
   const format = useFormat();
   const choices = targets.map(({ key, label }) => ({ value: key, label }));
   const mapping = options.columns

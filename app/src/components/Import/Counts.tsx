@@ -1,5 +1,4 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -9,7 +8,7 @@ import { Stack } from '../Stack';
 type Props = { reply: ImportReply; stored?: boolean };
 
 export function Counts({ reply: { created, duplicates, failed }, stored }: Props) {
-  const t = useText(importText);
+  const t = useText('imports');
   const format = useFormat();
   const counts = [
     [stored ? 'added' : 'toAdd', created],

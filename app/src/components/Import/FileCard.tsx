@@ -1,6 +1,4 @@
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
-import { commonText } from '../../i18n/common';
-import { importText } from '../../i18n/imports';
 import { problemIn, useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
@@ -30,8 +28,8 @@ type Props = {
 };
 
 export function FileCard({ name, reply, failure, options, onReplace, onRemove }: Props) {
-  const t = useText(importText);
-  const common = useText(commonText);
+  const t = useText('imports');
+  const common = useText('common');
   const describe = useProblemText();
   const counted = useCounted();
   const problem = problemIn(failure);

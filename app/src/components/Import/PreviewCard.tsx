@@ -1,7 +1,6 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -14,7 +13,7 @@ import { Stack } from '../Stack';
 import { Counts } from './Counts';
 
 export function PreviewCard({ reply }: { reply: ImportReply }) {
-  const t = useText(importText);
+  const t = useText('imports');
   const describe = useProblemText();
   const dates = useDates();
   const { phrase } = useFormat();

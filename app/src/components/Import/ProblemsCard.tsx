@@ -1,7 +1,5 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
 import { useState, type ReactNode } from 'react';
-import { commonText } from '../../i18n/common';
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -18,8 +16,8 @@ const NEXT_PAGE = 100;
 type Props = { reply: ImportReply; children?: ReactNode };
 
 export function ProblemsCard({ reply: { problems, problemCount, failed }, children }: Props) {
-  const t = useText(importText);
-  const common = useText(commonText);
+  const t = useText('imports');
+  const common = useText('common');
   const describe = useProblemText();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_PAGE);

@@ -1,5 +1,4 @@
 import { dateOrders } from '@incident/core/imports/protocol';
-import { importText } from '../../i18n/imports';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
@@ -9,7 +8,7 @@ import type { Choices } from './choices';
 
 /** What the file leaves open, and the answers so far. */
 export function QuestionCard({ reply: { question, columns }, options, onChange }: Choices) {
-  const t = useText(importText);
+  const t = useText('imports');
   const describe = useProblemText();
   const asked = question?.field === 'dateOrder' ? question.params?.target : undefined;
   const dated = columns.filter(({ target }) => target && (target === asked || options.dateOrders?.[target]));

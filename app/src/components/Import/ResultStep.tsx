@@ -1,7 +1,5 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
 import { useNavigation } from '@react-navigation/native';
-import { importText } from '../../i18n/imports';
-import { incidentListText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
 import { PillButton } from '../PillButton';
@@ -11,8 +9,8 @@ import { ProblemsCard } from './ProblemsCard';
 import { useCounted } from './useCounted';
 
 export function ResultStep({ reply, onDone }: { reply: ImportReply; onDone: () => void }) {
-  const t = useText(importText);
-  const list = useText(incidentListText);
+  const t = useText('imports');
+  const list = useText('incidentList');
   const counted = useCounted();
   const navigation = useNavigation();
   return (

@@ -2,7 +2,6 @@ import type { ImportRun } from '@incident/core/imports/protocol';
 import { undoImport } from '../../api/imports';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDates } from '../../hooks/useDates';
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { problemIn, useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -23,7 +22,7 @@ type Props = { run: ImportRun; onChanged: () => Promise<void> };
 
 export function RunCard({ run, onChanged }: Props) {
   const { id, fileName: name, status, created, total } = run;
-  const t = useText(importText);
+  const t = useText('imports');
   const describe = useProblemText();
   const dates = useDates();
   const format = useFormat();

@@ -1,4 +1,3 @@
-import { importText } from '../../i18n/imports';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -6,7 +5,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Stack } from '../Stack';
 
 export function RunProgress({ created, total }: { created: number; total: number }) {
-  const t = useText(importText);
+  const t = useText('imports');
   const format = useFormat();
   const label = t('progress', { done: format.number(created), total: format.number(total) });
   return (

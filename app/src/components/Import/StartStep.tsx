@@ -1,8 +1,6 @@
 import { importLimits, inMegabytes } from '@incident/core/imports/protocol';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { useAttempt } from '../../hooks/useAttempt';
-import { importText } from '../../i18n/imports';
-import { incidentListText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -16,8 +14,8 @@ import { RunCard } from './RunCard';
 import { useRuns } from './useRuns';
 
 export function StartStep({ onPicked }: { onPicked: (file: DocumentPickerAsset) => void }) {
-  const t = useText(importText);
-  const list = useText(incidentListText);
+  const t = useText('imports');
+  const list = useText('incidentList');
   const format = useFormat();
   const attempt = useAttempt();
   const runs = useRuns(false);

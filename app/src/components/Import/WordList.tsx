@@ -3,8 +3,6 @@ import { LEAVE_EMPTY, NEW_SITE, type WordView } from '@incident/core/imports/pro
 import { can } from '@incident/core/rules/permissions';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { commonText } from '../../i18n/common';
-import { importText } from '../../i18n/imports';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
@@ -33,8 +31,8 @@ type Props = {
 
 /** One column's words. It starts open when one of them is not understood. */
 export function WordList({ target, words, chosen, onChange }: Props) {
-  const t = useText(importText);
-  const common = useText(commonText);
+  const t = useText('imports');
+  const common = useText('common');
   const language = useLanguage();
   const counted = useCounted();
   const me = useMe();

@@ -1,4 +1,3 @@
-import { importText } from '../../i18n/imports';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -7,7 +6,7 @@ import type { NamedTarget } from './useTargets';
 import { WordList } from './WordList';
 
 export function WordsCard({ reply, options, onChange, targets }: Choices & { targets: NamedTarget[] }) {
-  const t = useText(importText);
+  const t = useText('imports');
   const worded = targets.filter(({ key }) => reply.words[key]?.length);
   if (worded.length === 0) return null;
   return (

@@ -1,7 +1,6 @@
 import { labelIn } from '@incident/core/forms/definition';
 import { importTargets, type Target } from '@incident/core/imports/targets';
 import { useMemo } from 'react';
-import { importText } from '../../i18n/imports';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useFormLibrary } from '../../store/forms';
@@ -11,7 +10,7 @@ export type NamedTarget = Target & { label: string };
 
 /** Everything that a column can go to, named in the user's language. */
 export function useTargets(): NamedTarget[] {
-  const t = useText(importText);
+  const t = useText('imports');
   const language = useLanguage();
   const library = useFormLibrary();
   const sites = useRecords('site');

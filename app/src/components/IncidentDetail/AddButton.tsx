@@ -1,4 +1,3 @@
-import { problemText } from '@incident/core/problems';
 import { can, type Verb } from '@incident/core/rules/permissions';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
@@ -11,7 +10,7 @@ type Props = TabProps & { verb: Verb; label: string; onPress: () => void };
 
 /** Lets those who have the verb add follow-up to an open incident, and otherwise says why not. */
 export function AddButton({ incident, verb, label, onPress }: Props) {
-  const reason = useText(problemText);
+  const reason = useText('problems');
   const wide = useWide();
   const { status } = incident;
   if (!can(useMe(), verb, incident)) return null;

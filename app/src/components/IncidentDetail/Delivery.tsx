@@ -1,6 +1,5 @@
 import { receiptOf } from '@incident/core/sync/delivery/delivery';
 import { Platform } from 'react-native';
-import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { useMe } from '../../store/records';
@@ -10,7 +9,7 @@ import type { TabProps } from './tabs';
 /** Tells the reporter whether anyone has the report, and anyone else whether their work on it has gone out. */
 export function Delivery({ incident }: TabProps) {
   const { id, number, status, reporterUid } = incident;
-  const t = useText(deliveryText);
+  const t = useText('delivery');
   const delivery = useDelivery(id);
   const mine = useMe().uid === reporterUid;
   const { state, waiting } = delivery;

@@ -3,12 +3,9 @@ import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status'
 import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
-
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useWide } from '../../hooks/useWide';
-import { detailText } from '../../i18n/incidentDetail';
-import { fieldText, listText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
@@ -31,9 +28,9 @@ import type { TabProps } from './tabs';
 
 export default function OverviewTab({ incident }: TabProps) {
   const { id, number, category, anyoneHurt, closedAt } = incident;
-  const t = useText(detailText);
-  const field = useText(fieldText);
-  const list = useText(listText);
+  const t = useText('incidentDetail');
+  const field = useText('fields');
+  const list = useText('list');
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();

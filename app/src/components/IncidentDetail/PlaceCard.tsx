@@ -1,6 +1,4 @@
 import { describeWeather } from '@incident/core/weather/describe';
-import { detailText } from '../../i18n/incidentDetail';
-import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { Card } from '../Card';
@@ -14,8 +12,8 @@ const sources = { auto: 'automatic', approximate: 'approximate', manual: 'typed'
 export function PlaceCard({
   incident: { lat, lng, locationOff, address, addressSource, weather },
 }: TabProps) {
-  const t = useText(detailText);
-  const field = useText(fieldText);
+  const t = useText('incidentDetail');
+  const field = useText('fields');
   const language = useLanguage();
   const captured = (name: 'address' | 'weather', value: string | undefined, source?: keyof typeof sources) =>
     value

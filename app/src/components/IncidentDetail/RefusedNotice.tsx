@@ -3,7 +3,6 @@ import { metClosedIncident, stepOf } from '@incident/core/sync/delivery/delivery
 import { useNavigation } from '@react-navigation/native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLargeText } from '../../hooks/useLargeText';
-import { deliveryText } from '../../i18n/syncDelivery';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { useMe } from '../../store/records';
@@ -14,7 +13,7 @@ import type { TabProps } from './tabs';
 
 /** Stays in sight above the tabs' content, where refused work has just vanished from. It says one thing at a time. */
 export function RefusedNotice({ incident }: TabProps) {
-  const t = useText(deliveryText);
+  const t = useText('delivery');
   const navigation = useNavigation();
   const { run, error } = useAttempt();
   const { refused } = useDelivery(incident.id);

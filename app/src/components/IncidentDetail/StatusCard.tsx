@@ -8,8 +8,6 @@ import { severityLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { detailText } from '../../i18n/incidentDetail';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
@@ -25,8 +23,8 @@ import type { TabProps } from './tabs';
 /** A coordinator's controls: the severity and the next step in the status flow. */
 export function StatusCard({ incident }: TabProps) {
   const { id, status } = incident;
-  const t = useText(detailText);
-  const field = useText(fieldText);
+  const t = useText('incidentDetail');
+  const field = useText('fields');
   const format = useFormat();
   const navigation = useNavigation();
   const { run, error } = useAttempt();

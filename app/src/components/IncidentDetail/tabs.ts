@@ -1,7 +1,7 @@
 import type { Incident } from '@incident/core/records/incident';
 import type { Verb } from '@incident/core/rules/permissions';
+import type { TextKey } from '@incident/core/text/translate';
 import type { ComponentType } from 'react';
-import type { detailText } from '../../i18n/incidentDetail';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import OverviewTab from './OverviewTab';
 
@@ -9,7 +9,7 @@ export type TabProps = { incident: Incident };
 
 type Tab = {
   /** In the URL, and the key of its label. */
-  name: keyof typeof detailText.phrases;
+  name: TextKey<'incidentDetail'>;
   Content: ComponentType<TabProps>;
   /** Who gets it, if not all who see the incident. */
   verb?: Verb;

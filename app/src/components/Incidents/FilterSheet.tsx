@@ -7,8 +7,6 @@ import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useToday } from '../../hooks/useDates';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
-import { formStatusText } from '../../i18n/formStatus';
-import { fieldText, incidentListText, listText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { formStatuses } from '../../store/formStatus';
@@ -31,10 +29,10 @@ type Props = {
 };
 
 export default function FilterSheet({ filter, count, onChange, onClose }: Props) {
-  const t = useText(incidentListText);
-  const list = useText(listText);
-  const field = useText(fieldText);
-  const form = useText(formStatusText);
+  const t = useText('incidentList');
+  const list = useText('list');
+  const field = useText('fields');
+  const form = useText('formStatus');
   const investigates = can(useMe(), 'investigate');
   const format = useFormat();
   const today = useToday();

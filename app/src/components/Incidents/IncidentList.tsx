@@ -3,7 +3,6 @@ import { can } from '@incident/core/rules/permissions';
 import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useDates } from '../../hooks/useDates';
-import { fieldText, incidentListText, listText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/params';
 import { useMe } from '../../store/records';
@@ -29,9 +28,9 @@ const FilterSheet = lazy(() => import('./FilterSheet'));
 type Props = ScreenProps<'Incidents'> & { selection?: Selection };
 
 export function IncidentList({ route, navigation, selection }: Props) {
-  const t = useText(incidentListText);
-  const list = useText(listText);
-  const field = useText(fieldText);
+  const t = useText('incidentList');
+  const list = useText('list');
+  const field = useText('fields');
   const dates = useDates();
   const me = useMe();
   const [filtering, setFiltering] = useState(false);

@@ -1,7 +1,6 @@
 import { MAX_QUERY_LENGTH } from '@incident/core/search/incidentFilter';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { incidentListText } from '../../i18n/incidents';
 import { useText } from '../../i18n/useText';
 import { RoundButton } from '../RoundButton';
 import { TextField } from '../TextField';
@@ -11,7 +10,7 @@ const PAUSE_MS = 200;
 type Props = { query: string; onSearch: (query: string) => void };
 
 export function SearchBox({ query, onSearch }: Props) {
-  const t = useText(incidentListText);
+  const t = useText('incidentList');
   // Typed text stands in for the query until it has been searched for.
   const [typed, setTyped] = useState<string>();
   const search = useMemo(

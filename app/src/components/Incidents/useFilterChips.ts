@@ -1,11 +1,10 @@
 import { memberName } from '@incident/core/records/member';
 import { statusesOf } from '@incident/core/search/incidentFilter';
 import { splitList } from '@incident/core/search/params';
-import type { Phrase } from '@incident/core/text/define';
+import type { Phrase } from '@incident/core/text/languages';
+import { phrase } from '@incident/core/text/translate';
 import { categoryLabels, incidentStatusLabels, severityLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
-import { formStatusText } from '../../i18n/formStatus';
-import { fieldText, incidentListText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
@@ -15,9 +14,9 @@ export const statusSegments = { all: 'all', open: 'open', closed: 'closed', draf
 
 /** The filters in force that neither the search box nor the segments show. */
 export function useFilterChips(filter: ListFilter): { name: string; label: string }[] {
-  const t = useText(incidentListText);
-  const field = useText(fieldText);
-  const form = useText(formStatusText);
+  const t = useText('incidentList');
+  const field = useText('fields');
+  const form = useText('formStatus');
   const language = useLanguage();
   const dates = useDates();
   const site = useRecord('site', filter.site);
@@ -31,7 +30,7 @@ export function useFilterChips(filter: ListFilter): { name: string; label: strin
     category: words(splitList(filter.category), categoryLabels),
     severity: words(splitList(filter.severity), {
       ...severityLabels,
-      none: incidentListText.phrases.noSeverityChip,
+      none: phrase('incidentList', 'noSeverityChip'),
     }),
     nearMiss: nearMiss && t(nearMiss === 'true' ? 'onlyNearMisses' : 'noNearMisses'),
     form: filter.form && form(filter.form),

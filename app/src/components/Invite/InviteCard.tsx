@@ -2,8 +2,6 @@ import type { Invite } from '@incident/core/accounts/protocol';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
-import { commonText } from '../../i18n/common';
-import { inviteText } from '../../i18n/invite';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
@@ -18,8 +16,8 @@ import { toast } from '../toast';
 import { QrCode } from './QrCode';
 
 export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: Invite) {
-  const t = useText(inviteText);
-  const common = useText(commonText);
+  const t = useText('invite');
+  const common = useText('common');
   const format = useFormat();
 
   async function copy(text: string) {

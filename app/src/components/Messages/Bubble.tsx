@@ -2,7 +2,6 @@ import type { Message } from '@incident/core/records/message';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
 import { useMe, useSyncState } from '../../store/records';
 import { colors, radius, size, space } from '../../theme';
@@ -12,7 +11,7 @@ import { Stack } from '../Stack';
 import { SyncBadge } from '../SyncBadge';
 
 export function Bubble({ message }: { message: Message }) {
-  const t = useText(messageText);
+  const t = useText('messages');
   const dates = useDates();
   const author = useMemberName(message.authorUid);
   const mine = useMe().uid === message.authorUid;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
-import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
 import { keep, readKept, useKept } from '../../store/kept';
 import { dropFile } from '../../store/media';
@@ -21,7 +20,7 @@ const blank: Unsent = { text: '', photoPaths: [] };
 const ONE_LINE = 20;
 
 export function Composer({ incidentId }: { incidentId: string }) {
-  const t = useText(messageText);
+  const t = useText('messages');
   const name = `message/${incidentId}`;
   const [{ text, photoPaths } = blank] = useKept<Unsent>(name);
   const [isPicking, setPicking] = useState(false);

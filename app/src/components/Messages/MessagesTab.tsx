@@ -1,7 +1,6 @@
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
 import { useChildren } from '../../store/records';
 import { EmptyState } from '../EmptyState';
@@ -16,7 +15,7 @@ import { ThreadNote } from './ThreadNote';
 const PAGE = 50;
 
 export default function MessagesTab({ incident }: TabProps) {
-  const t = useText(messageText);
+  const t = useText('messages');
   const messages = useChildren('message', incident.id);
   const [reach, setReach] = useState(PAGE);
   const thread = useMemo(

@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { useMemberName } from '../../hooks/useMembers';
-import { noteText } from '../../i18n/followUp';
-import { messageText } from '../../i18n/messages';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { radius, size, space, tones } from '../../theme';
@@ -13,11 +11,11 @@ import { Stack } from '../Stack';
 
 /** What the product itself noted in the thread, worded for this reader. */
 export function ThreadNote({ note, at, by }: { note: Note; at: string; by: string }) {
-  const t = useText(messageText);
+  const t = useText('messages');
   const words = useFieldWords();
   const dates = useDates();
   // The server cannot vouch for a number that it lost, so that note names its source.
-  const source = useText(noteText)('source', { name: useMemberName(by) });
+  const source = useText('notes')('source', { name: useMemberName(by) });
   const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
 
   function wording(): string {

@@ -6,7 +6,6 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
-import { notificationText } from '../../i18n/notifications';
 import { useText } from '../../i18n/useText';
 import { currentRecords, save, subscribeToRecords } from '../../store/records';
 import { colors, radius, size, space, tones } from '../../theme';
@@ -30,7 +29,7 @@ const icons: Record<AlertKind, IconName> = {
 export const markRead = ({ id }: Alert) => save({ entity: 'alert', recordId: id, fields: { read: true } });
 
 export function AlertCard({ alert }: { alert: Alert }) {
-  const t = useText(notificationText);
+  const t = useText('notifications');
   const linkTo = useLinkTo();
   const headline = headlineOf(alert, useLanguage());
   const subject = useSyncExternalStore(subscribeToRecords, () => subjectOf(alert, currentRecords()));

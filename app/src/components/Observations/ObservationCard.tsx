@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { observationText } from '../../i18n/followUp';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
@@ -15,7 +14,7 @@ import { observationIcons } from './types';
 
 export const ObservationCard = memo(function ObservationCard({ observation }: { observation: Observation }) {
   const { id, type } = observation;
-  const t = useText(observationText);
+  const t = useText('observations');
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();

@@ -6,8 +6,6 @@ import { usePosition } from '../../device/usePosition';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
-import { observationText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -25,8 +23,8 @@ import { observationIcons, recordedTypes } from './types';
 type Props = { observation: Observation | undefined; type: ObservationType };
 
 export function ObservationForm({ observation, type }: Props) {
-  const t = useText(observationText);
-  const field = useText(fieldText);
+  const t = useText('observations');
+  const field = useText('fields');
   const language = useLanguage();
   const navigation = useNavigation();
   const goBack = useGoBack();

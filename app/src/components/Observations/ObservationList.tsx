@@ -1,8 +1,6 @@
 import type { Observation } from '@incident/core/records/observation';
 import { observationTypeLabels } from '@incident/core/text/vocabulary';
 import { useMemo } from 'react';
-import { observationText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/params';
@@ -23,8 +21,8 @@ const renderCard = (observation: Observation) => <ObservationCard observation={o
 type Props = ScreenProps<'Observations'> & { selection?: Selection };
 
 export function ObservationList({ route, navigation, selection }: Props) {
-  const t = useText(observationText);
-  const field = useText(fieldText);
+  const t = useText('observations');
+  const field = useText('fields');
   const types = useFormat().options(observationTypeLabels);
   const type = types.find(({ value }) => value === route.params?.type)?.value;
   const observations = useNewestObservations();

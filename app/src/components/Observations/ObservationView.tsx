@@ -6,9 +6,6 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { commonText } from '../../i18n/common';
-import { observationText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
@@ -28,9 +25,9 @@ import { RaiseSheet } from './RaiseSheet';
 
 export function ObservationView({ observation }: { observation: Observation }) {
   const { id, lat, lng, link, raisedIncidentId } = observation;
-  const t = useText(observationText);
-  const field = useText(fieldText);
-  const common = useText(commonText);
+  const t = useText('observations');
+  const field = useText('fields');
+  const common = useText('common');
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();

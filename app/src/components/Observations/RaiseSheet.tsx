@@ -4,8 +4,6 @@ import { categoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { observationText } from '../../i18n/followUp';
-import { fieldText } from '../../i18n/incidents';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { fetchMedia, keepFile } from '../../store/media';
@@ -24,8 +22,8 @@ async function copyPhotos(paths: readonly string[]): Promise<string[]> {
 }
 
 export function RaiseSheet({ observation, onClose }: { observation: Observation; onClose: () => void }) {
-  const t = useText(observationText);
-  const field = useText(fieldText);
+  const t = useText('observations');
+  const field = useText('fields');
   const format = useFormat();
   const navigation = useNavigation();
   const { run, busy, error } = useAttempt();

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { organisationText } from '../../i18n/organisation';
 import { useText } from '../../i18n/useText';
 import { save, useOrganisation } from '../../store/records';
 import { Card } from '../Card';
@@ -10,7 +9,7 @@ import { Row } from '../Row';
 import { TextField } from '../TextField';
 
 export function Departments() {
-  const t = useText(organisationText);
+  const t = useText('organisation');
   const { id, departments } = useOrganisation();
   const { run, error } = useAttempt();
   const [typed, setTyped] = useState('');

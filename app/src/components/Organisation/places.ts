@@ -1,7 +1,6 @@
-import type { Language } from '@incident/core/text/define';
+import type { Language } from '@incident/core/text/languages';
+import { wordsOf } from '@incident/core/text/translate';
 import { getAllCountries } from 'countries-and-timezones';
-import en from 'i18n-iso-countries/langs/en.json';
-import nl from 'i18n-iso-countries/langs/nl.json';
 import type { Option } from '../option';
 
 // These lists ship as data because Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf.
@@ -11,10 +10,8 @@ const IN_A_REGION = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|
 const byLabel = (a: Option, b: Option) => a.label.localeCompare(b.label);
 
 export function countryOptions(language: Language): Option[] {
-  // The English list has a country's everyday name first, the Dutch list last.
-  const everyday = language === 'en' ? 0 : -1;
-  return Object.entries({ en, nl }[language].countries)
-    .map(([value, names]) => ({ value, label: [names].flat().at(everyday) ?? value }))
+  return Object.entries(wordsOf('countries', language))
+    .map(([value, label]) => ({ value, label }))
     .sort(byLabel);
 }
 

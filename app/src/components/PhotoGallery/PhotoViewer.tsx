@@ -1,8 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import { ActivityIndicator, Image, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonText } from '../../i18n/common';
-import { photoText } from '../../i18n/photos';
 import { useText } from '../../i18n/useText';
 import { useMedia } from '../../store/media';
 import { colors, space } from '../../theme';
@@ -24,8 +22,8 @@ type Props = {
 };
 
 export function PhotoViewer({ paths, first, onClose }: Props) {
-  const t = useText(photoText);
-  const common = useText(commonText);
+  const t = useText('photos');
+  const common = useText('common');
   const insets = useSafeAreaInsets();
   const [path, setPath] = useState(first);
   const media = useMedia(path);

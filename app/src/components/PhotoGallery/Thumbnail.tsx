@@ -1,5 +1,4 @@
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
-import { photoText } from '../../i18n/photos';
 import { useText } from '../../i18n/useText';
 import { useMedia } from '../../store/media';
 import { colors, radius, size, space } from '../../theme';
@@ -16,7 +15,7 @@ const icons = {
 } as const;
 
 export function Thumbnail({ path, label, onPress }: Props) {
-  const t = useText(photoText);
+  const t = useText('photos');
   const media = useMedia(path);
   const absence = media.state === 'ready' || media.state === 'loading' ? undefined : media.state;
   return (

@@ -1,7 +1,6 @@
 import type { YesNoUnknown } from '@incident/core/records/incident';
 import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { Linking } from 'react-native';
-import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { ChoiceChips } from '../ChoiceChips';
@@ -11,7 +10,7 @@ import { toast } from '../toast';
 type Props = { value: YesNoUnknown | undefined; onChange: (value: YesNoUnknown | undefined) => void };
 
 export function AnyoneHurt({ value, onChange }: Props) {
-  const t = useText(reportText);
+  const t = useText('report');
   const format = useFormat();
   const call = () => void Linking.openURL('tel:112').catch(() => toast(t('cannotCall'), 'error'));
   return (

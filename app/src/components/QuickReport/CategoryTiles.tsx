@@ -2,7 +2,6 @@ import { categories, type Category } from '@incident/core/records/incident';
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
-import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
@@ -23,7 +22,7 @@ const icons: Record<Category, IconName> = {
 };
 
 export function CategoryTiles({ value, onChange, error }: Props) {
-  const label = useText(reportText)('category');
+  const label = useText('report')('category');
   const format = useFormat();
   const stacked = useLargeText();
   return (

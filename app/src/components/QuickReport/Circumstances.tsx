@@ -13,8 +13,6 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { circumstanceText } from '../../i18n/report';
-import { typingText } from '../../i18n/typing';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -40,7 +38,7 @@ type Props = {
 
 /** Time, place, weather and site: filled in by themselves, each one tap from being corrected. */
 export function Circumstances({ form, errors, boxed }: Props) {
-  const t = useText(circumstanceText);
+  const t = useText('circumstances');
   const format = useFormat();
   const sites = useRecords('site');
   const lastSiteId = useLastSiteId();
@@ -51,7 +49,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
   const { position, lookup, locate } = useAutomaticPlace(form, sheet === 'place' || sheet === 'weather');
   const { occurredAt, address, addressSource, lat, weather, locationOff } = form.values;
 
-  const typing = useText(typingText);
+  const typing = useText('typing');
   const scope = reportScope(form.incidentId);
   const isLeft = useUnsavedIn(scope).length > 0;
   function notUsed(row: 'time' | 'weather') {

@@ -1,12 +1,11 @@
 import { Linking, Platform } from 'react-native';
 import { host } from '../../device/host';
-import { circumstanceText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
 import { Notice } from '../Notice';
 
 /** Explains, and points to the switch. A page cannot open its browser's settings. */
 export function LocationOff() {
-  const t = useText(circumstanceText);
+  const t = useText('circumstances');
   const inBrowser = Platform.OS === 'web';
   const remedy = inBrowser ? ` ${t(host.needsHttps ? 'needsHttps' : 'allowInBrowser')}` : '';
   return (

@@ -1,6 +1,4 @@
 import type { ReportValues } from '@incident/core/report/form';
-import { commonText } from '../../i18n/common';
-import { circumstanceText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
@@ -18,8 +16,8 @@ type Props = {
 };
 
 export function PlaceSheet({ values, error, onAddress, onHere, onClose }: Props) {
-  const t = useText(circumstanceText);
-  const common = useText(commonText);
+  const t = useText('circumstances');
+  const common = useText('common');
   const { address = '', addressSource, lat, lng } = values;
   const placed = lat !== undefined && lng !== undefined;
   return (

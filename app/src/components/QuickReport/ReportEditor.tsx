@@ -2,8 +2,6 @@ import { hasWork, type ReportForm } from '@incident/core/report/form';
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, type ScrollView, type TextInput, type View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { commonText } from '../../i18n/common';
-import { reportText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
 import { useKeptStore } from '../../store/kept';
 import { discardForm } from '../../store/reportForms';
@@ -30,8 +28,8 @@ type Props = {
 };
 
 export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) {
-  const t = useText(reportText);
-  const common = useText(commonText);
+  const t = useText('report');
+  const common = useText('common');
   const wide = useWide();
   const notKept = useKeptStore((state) => state.isFull);
 

@@ -4,7 +4,6 @@ import { dequal } from 'dequal';
 import { memo, useRef, type RefObject } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { addPhoto, changeForm, markPicking, removePhotos } from '../../store/reportForms';
@@ -44,7 +43,7 @@ export const ReportFields = memo(function ReportFields({
   title,
   description,
 }: Props) {
-  const t = useText(reportText);
+  const t = useText('report');
   const format = useFormat();
   const wide = useWide();
   const hurt = useRef<View>(null);

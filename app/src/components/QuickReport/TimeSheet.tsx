@@ -6,8 +6,6 @@ import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useState } from 'react';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
-import { commonText } from '../../i18n/common';
-import { circumstanceText } from '../../i18n/report';
 import { useText } from '../../i18n/useText';
 import { discardTyped } from '../../store/typing';
 import { Chip } from '../Chip';
@@ -33,8 +31,8 @@ const halvesOf = (instant: string) => ({ day: dayOf(instant), time: format(insta
 
 /** Days and times are those on the user's own wall: the device's zone. */
 export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props) {
-  const t = useText(circumstanceText);
-  const common = useText(commonText);
+  const t = useText('circumstances');
+  const common = useText('common');
   const [today] = useState(() => dayOf(Date.now()));
   const { day, time } = halvesOf(occurredAt);
   const done = useAfterTyping(scope, onClose);

@@ -2,7 +2,6 @@ import type { ReportForm } from '@incident/core/report/form';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { reportText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { attachPendingPhotos, discardForm, useUnfinishedForms } from '../../store/reportForms';
@@ -24,7 +23,7 @@ export function UnfinishedReports() {
 }
 
 function UnfinishedReport({ form }: { form: ReportForm }) {
-  const t = useText(reportText);
+  const t = useText('report');
   const format = useFormat();
   const navigation = useNavigation();
   const isStranded = useIsStranded(form);

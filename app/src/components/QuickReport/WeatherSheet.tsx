@@ -17,8 +17,6 @@ import {
 } from '@incident/core/weather/wind';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useSmallNumber } from '../../hooks/useSmallNumber';
-import { commonText } from '../../i18n/common';
-import { circumstanceText } from '../../i18n/report';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
@@ -42,8 +40,8 @@ const FORCES = Array.from({ length: MAX_BEAUFORT + 1 }, (_, force) => ({
 }));
 
 export function WeatherSheet({ scope, weather, onChange, onClose }: Props) {
-  const t = useText(circumstanceText);
-  const common = useText(commonText);
+  const t = useText('circumstances');
+  const common = useText('common');
   const { language } = useFormat();
   const { source, ...reading } = weather ?? { source: undefined };
   const { tempC, code, windKmh, windDirDeg }: WeatherReading = reading;

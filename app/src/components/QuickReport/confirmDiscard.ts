@@ -1,13 +1,12 @@
 import type { ReportForm } from '@incident/core/report/form';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../../i18n/language';
-import { reportText } from '../../i18n/report';
 import { discardForm } from '../../store/reportForms';
 import { confirm } from '../confirm';
 
 /** Resolves to whether the user went through with it. */
 export async function confirmDiscard(form: ReportForm): Promise<boolean> {
-  const t = translator(reportText, currentLanguage());
+  const t = translator('report', currentLanguage());
   const confirmed = await confirm({
     title: t(form.original ? 'discardEditQuestion' : 'discardQuestion'),
     text: t('discardWhy'),

@@ -3,7 +3,6 @@ import type { ReportForm } from '@incident/core/report/form';
 import { problemsIn, type ReportProblems } from '@incident/core/report/submit';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { typingText } from '../../i18n/typing';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { removePhotos, reportScope, submitForm } from '../../store/reportForms';
@@ -26,7 +25,7 @@ export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], stri
 /** Saves the form, and says beside which field a refusal belongs. */
 export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
   const describe = useProblemText();
-  const t = useText(typingText);
+  const t = useText('typing');
   const attempt = useAttempt();
   const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportForm['values'] }>();
   // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment

@@ -1,7 +1,6 @@
-import { languages, type Language } from '@incident/core/text/define';
+import { languages, locales, type Language } from '@incident/core/text/languages';
 import { chooseLanguage } from '../../i18n/chosenLanguage';
-import { languageNames, useLanguage } from '../../i18n/language';
-import { settingsText } from '../../i18n/settings';
+import { useLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
@@ -9,19 +8,18 @@ import { Card } from '../Card';
 import { Segments } from '../Segments';
 import { toast } from '../toast';
 
-const options = languages.map((value) => ({ value, label: languageNames[value] }));
+const options = languages.map((value) => ({ value, label: locales[value].name }));
 
 export function LanguageCard() {
-  const t = useText(settingsText);
+  const t = useText('settings');
   const describe = useProblemText();
   const me = useMe();
 
   function choose(language: Language) {
-    chooseLanguage(language);
-    // The server writes its e-mails in the member's language.
-    save({ entity: 'member', recordId: me.id, fields: { language } }).catch((failure) =>
-      toast(describe(failure), 'error'),
-    );
+    chooseLanguage(language)
+      // The server writes its e-mails in the member's language.
+      .then(() => save({ entity: 'member', recordId: me.id, fields: { language } }))
+      .catch((failure) => toast(describe(failure), 'error'));
   }
 
   return (

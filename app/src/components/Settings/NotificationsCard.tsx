@@ -2,8 +2,6 @@ import { mayHearOf } from '@incident/core/notifications/audience';
 import { alertKinds, type AlertKind } from '@incident/core/records/alert';
 import { Linking } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import { navigationText } from '../../i18n/navigation';
-import { notificationText } from '../../i18n/notifications';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
 import { switchOnReminders, usePushPermission } from '../../store/reminders';
@@ -13,8 +11,8 @@ import { Notice } from '../Notice';
 import { Toggle } from '../Toggle';
 
 export function NotificationsCard() {
-  const t = useText(notificationText);
-  const menu = useText(navigationText);
+  const t = useText('notifications');
+  const menu = useText('navigation');
   const me = useMe();
   const permission = usePushPermission();
   const { run, error } = useAttempt();

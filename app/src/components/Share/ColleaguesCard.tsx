@@ -2,7 +2,6 @@ import { memberName } from '@incident/core/records/member';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
-import { shareText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
 import { save, useMe, useRecords } from '../../store/records';
 import { AppText } from '../AppText';
@@ -14,7 +13,7 @@ import { SelectField } from '../SelectField';
 import { SharingUnsent } from '../SharingUnsent';
 
 export function ColleaguesCard({ incident }: TabProps) {
-  const t = useText(shareText);
+  const t = useText('share');
   const language = useLanguage();
   const { run, error } = useAttempt();
   const members = useRecords('member');

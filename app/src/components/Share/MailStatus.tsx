@@ -1,5 +1,4 @@
 import type { MailOutcome } from '@incident/core/mail/outcome';
-import { mailText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -13,7 +12,7 @@ const looks = {
 
 /** What became of the mail with one link. Nothing for a link that the sharer passes on. */
 export function MailStatus({ mail }: { mail: MailOutcome | undefined }) {
-  const t = useText(mailText);
+  const t = useText('mail');
   if (!mail) return null;
   const { state, fault } = mail;
   return (

@@ -4,7 +4,6 @@ import { canShareOutside, shareRequestSchema } from '@incident/core/sharing/link
 import { startingWords } from '@incident/core/sharing/summary';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { shareText } from '../../i18n/outbound';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -26,7 +25,7 @@ import { useLinks } from './useLinks';
 type Typed = Partial<Record<'addresses' | 'title' | 'text', string>>;
 
 function LinksCard({ incident }: TabProps) {
-  const t = useText(shareText);
+  const t = useText('share');
   const format = useFormat();
   const { run, errorFor, errorBesides } = useAttempt();
   const links = useLinks(incident.id);
@@ -109,7 +108,7 @@ function LinksCard({ incident }: TabProps) {
 }
 
 export function OutsidersCard({ incident }: TabProps) {
-  const t = useText(shareText);
+  const t = useText('share');
   const describe = useProblemText();
   if (canShareOutside(incident)) return <LinksCard key={incident.id} incident={incident} />;
   return (

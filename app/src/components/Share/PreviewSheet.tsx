@@ -4,9 +4,7 @@ import { summarise, type OwnWords } from '@incident/core/sharing/summary';
 import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
-import { shareText } from '../../i18n/outbound';
 import { useText } from '../../i18n/useText';
 import { useChildren, useOrganisation } from '../../store/records';
 import { AppText } from '../AppText';
@@ -32,8 +30,8 @@ type Props = {
 
 /** Shows what outsiders will read, and then their links. */
 export function PreviewSheet({ incident, draft, links, onShared, onClose }: Props) {
-  const t = useText(shareText);
-  const common = useText(commonText);
+  const t = useText('share');
+  const common = useText('common');
   const language = useLanguage();
   const { run, busy, error } = useAttempt();
   const [reply, setReply] = useState<ShareReply>();

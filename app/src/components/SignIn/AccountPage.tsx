@@ -1,12 +1,13 @@
+import { languages, locales } from '@incident/core/text/languages';
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
-import { accountText } from '../../i18n/account';
 import { chooseLanguage } from '../../i18n/chosenLanguage';
-import { languageNames, useLanguage } from '../../i18n/language';
+import { useLanguage } from '../../i18n/language';
+import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { colors, opacity, radius, size, space } from '../../theme';
 import { AppText } from '../AppText';
@@ -14,27 +15,29 @@ import { Gradient } from '../Gradient';
 import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { Stack } from '../Stack';
+import { toast } from '../toast';
 import { Touchable } from '../Touchable';
 
 type Props = { title: string; children: ReactNode };
 
 /** The gradient backdrop and white sheet of the screens that come before signing in. */
 export function AccountPage({ title, children }: Props) {
-  const t = useText(accountText);
+  const t = useText('account');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const wide = useWide();
-  const otherLanguage = useLanguage() === 'en' ? 'nl' : 'en';
+  const describe = useProblemText();
+  const nextLanguage = languages[languages.indexOf(useLanguage()) + 1] ?? languages[0] ?? 'en';
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const languageButton = (
     <Touchable
-      onPress={() => chooseLanguage(otherLanguage)}
+      onPress={() => chooseLanguage(nextLanguage).catch((failure) => toast(describe(failure), 'error'))}
       style={[styles.language, wide && styles.wideLanguage]}
     >
       <Icon name="globe-outline" color={colors.onPrimary} />
       <AppText variant="label" color="onPrimary">
-        {languageNames[otherLanguage]}
+        {locales[nextLanguage].name}
       </AppText>
     </Touchable>
   );

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { accountText } from '../../i18n/account';
 import { useText } from '../../i18n/useText';
 import { TextField } from '../TextField';
 
@@ -9,7 +8,7 @@ export const asksForServer = Platform.OS !== 'web';
 type Props = { value: string; onChange: (address: string) => void; error?: string };
 
 export function ServerField({ value, onChange, error }: Props) {
-  const t = useText(accountText);
+  const t = useText('account');
   if (!asksForServer) return null;
   return (
     <TextField

@@ -2,7 +2,6 @@ import type { Incident } from '@incident/core/records/incident';
 import { describeWeather } from '@incident/core/weather/describe';
 import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { AppText } from '../AppText';
@@ -11,7 +10,7 @@ import { PhotoGallery } from '../PhotoGallery';
 import { Stack } from '../Stack';
 
 export function AsReported({ incident }: { incident: Incident }) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const language = useLanguage();
   const dates = useDates();
   const site = useRecord('site', incident.siteId);

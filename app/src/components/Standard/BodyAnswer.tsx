@@ -1,7 +1,6 @@
 import { BODY_PARTS, bodyPartOf, hasSides, SIDES } from '@incident/core/forms/content/injury';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
@@ -13,7 +12,7 @@ import { codesOf, type ControlProps } from './control';
 
 /** The body map and its list give the same answers. */
 export function BodyAnswer({ value, onAnswer, label, hint, error }: ControlProps) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const { phrase } = useFormat();
   const wide = useWide();
   const codes = codesOf(value);

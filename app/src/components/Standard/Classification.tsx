@@ -2,8 +2,6 @@ import type { Incident } from '@incident/core/records/incident';
 import { categoryLabels, nearMissLabel } from '@incident/core/text/vocabulary';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
-import { fieldText } from '../../i18n/incidents';
-import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { save } from '../../store/records';
@@ -15,8 +13,8 @@ import { SelectField } from '../SelectField';
 
 /** What the reporter chose, for the coordinator to correct. */
 export function Classification({ incident }: { incident: Incident }) {
-  const t = useText(standardText);
-  const field = useText(fieldText);
+  const t = useText('standard');
+  const field = useText('fields');
   const { options, phrase } = useFormat();
   const attempt = useAttempt();
   const sites = useSiteOptions(incident.siteId);

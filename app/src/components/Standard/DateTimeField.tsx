@@ -3,7 +3,6 @@ import { dayIn, instantIn } from '@incident/core/time/calendar';
 import type { DaySpan } from '@incident/core/time/typed';
 import { useRef } from 'react';
 import { useDates } from '../../hooks/useDates';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useOrganisation } from '../../store/records';
 import { discardTyped, keepTyped, readTyped, useTyped } from '../../store/typing';
@@ -20,7 +19,7 @@ type Props = PickedValueProps & { likely: DaySpan };
 
 /** An instant, entered as a date and a time in the organisation's zone. One without the other is half-typed. */
 export function DateTimeField({ name, value, onChange, likely, label, hint, error }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const { timeZone } = useOrganisation();
   const dates = useDates();
   const half = useTyped<Halves>(name);

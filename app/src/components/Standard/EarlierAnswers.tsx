@@ -1,6 +1,5 @@
 import type { CaseSheet } from '@incident/core/forms/caseSheet';
-import { earlierAnswers, formText } from '@incident/core/forms/describe';
-import { standardText } from '../../i18n/standard';
+import { earlierAnswers } from '@incident/core/forms/describe';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -8,8 +7,8 @@ import { Field } from '../Field';
 import { useWording } from './useWording';
 
 export function EarlierAnswers({ sheet }: { sheet: CaseSheet }) {
-  const t = useText(standardText);
-  const form = useText(formText);
+  const t = useText('standard');
+  const form = useText('forms');
   const answers = earlierAnswers(sheet, useWording());
   if (!answers.length) return null;
   return (

@@ -2,7 +2,6 @@ import { completeness, expectsForm, isReviewDue } from '@incident/core/forms/com
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { openFlags } from '@incident/core/forms/legal/flags';
 import type { Incident } from '@incident/core/records/incident';
-import { formStatusText } from '../../i18n/formStatus';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
@@ -10,7 +9,7 @@ import { Badge } from '../Badge';
 
 /** The most urgent flag and how far the form is. For coordinators and admins. */
 export function FormBadges({ incident }: { incident: Incident }) {
-  const t = useText(formStatusText);
+  const t = useText('formStatus');
   const language = useLanguage();
   const sheet = useCaseSheet(incident);
   if (!expectsForm(sheet)) return null;

@@ -1,13 +1,12 @@
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useNewestIncidents } from '../../store/ordered';
-import { OptionSheet } from '../OptionSheet';
 import { incidentName } from '../incidentName';
+import { OptionSheet } from '../OptionSheet';
 
 type Props = { except: readonly (string | undefined)[]; onPick: (id: string) => void; onClose: () => void };
 
 export function IncidentPicker({ except, onPick, onClose }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const options = useNewestIncidents()
     .filter(({ id, status }) => status !== 'draft' && !except.includes(id))
     .map((incident) => ({ value: incident.id, label: incidentName(incident.number, incident.title) }));

@@ -2,7 +2,6 @@ import { describeFlag, openFlags } from '@incident/core/forms/legal/flags';
 import type { Incident } from '@incident/core/records/incident';
 import type { Party } from '@incident/core/records/notice';
 import { lazy, Suspense, useState } from 'react';
-import { formStatusText } from '../../i18n/formStatus';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
@@ -12,7 +11,7 @@ const NoticeSheet = lazy(() => import('./NoticeSheet'));
 
 /** The duties that nobody has recorded a notification or a reason for. For coordinators and admins. */
 export function LegalFlags({ incident }: { incident: Incident }) {
-  const t = useText(formStatusText);
+  const t = useText('formStatus');
   const language = useLanguage();
   const sheet = useCaseSheet(incident);
   const [party, setParty] = useState<Party>();

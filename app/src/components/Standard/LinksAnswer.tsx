@@ -1,18 +1,17 @@
 import { describeValue } from '@incident/core/forms/describe';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { Chip } from '../Chip';
 import { Field } from '../Field';
-import { Row } from '../Row';
 import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
 import { codesOf, type ControlProps } from './control';
 import { IncidentPicker } from './IncidentPicker';
 import { useWording } from './useWording';
 
 export function LinksAnswer({ question, value, onAnswer, label, hint, error }: ControlProps) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const wording = useWording();
   const navigation = useNavigation();
   const ownId = (useRoute().params as { id?: string } | undefined)?.id;

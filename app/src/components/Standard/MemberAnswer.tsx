@@ -1,7 +1,6 @@
 import { describeValue } from '@incident/core/forms/describe';
 import { useState } from 'react';
 import { useMemberOptions } from '../../hooks/useMembers';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { discardTyped, endTyping } from '../../store/typing';
 import { OptionSheet } from '../OptionSheet';
@@ -14,7 +13,7 @@ import { useWording } from './useWording';
 /** A member; for a `person` question also a typed name, since a supervisor may have no account. */
 export function MemberAnswer(props: ControlProps) {
   const { question, value, onAnswer, label, hint, error } = props;
-  const t = useText(standardText);
+  const t = useText('standard');
   const wording = useWording();
   const [picking, setPicking] = useState(false);
   const uid = textOf(value);

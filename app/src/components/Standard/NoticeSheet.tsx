@@ -8,8 +8,6 @@ import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useDates';
 import { useRecordInput } from '../../hooks/useRecordInput';
-import { formStatusText } from '../../i18n/formStatus';
-import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
@@ -25,8 +23,8 @@ type Props = { sheet: CaseSheet; party?: Party; onClose: () => void };
 
 /** Records that a party was told, or why it was not. */
 export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
-  const t = useText(standardText);
-  const status = useText(formStatusText);
+  const t = useText('standard');
+  const status = useText('formStatus');
   const { options } = useFormat();
   const me = useMe();
   const attempt = useAttempt();

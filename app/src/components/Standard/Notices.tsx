@@ -3,8 +3,6 @@ import { partyLabels } from '@incident/core/forms/content/parties';
 import { describeNotice } from '@incident/core/forms/describe';
 import { hasLegalRules } from '@incident/core/forms/legal/flags';
 import { useState } from 'react';
-import { formStatusText } from '../../i18n/formStatus';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
@@ -18,8 +16,8 @@ import { useRemoval } from './useRemoval';
 import { useWording } from './useWording';
 
 export function Notices({ partId, sheet }: { partId: string; sheet: CaseSheet }) {
-  const t = useText(standardText);
-  const status = useText(formStatusText);
+  const t = useText('standard');
+  const status = useText('formStatus');
   const wording = useWording();
   const [adding, setAdding] = useState(false);
   const { remove, error } = useRemoval('notice', t('removeNoticeQuestion'), t('removeNoticeHint'));

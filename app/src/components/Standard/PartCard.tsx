@@ -3,12 +3,10 @@ import type { CaseSheet } from '@incident/core/forms/caseSheet';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import { labelIn } from '@incident/core/forms/definition';
-import { formText } from '@incident/core/forms/describe';
 import type { Answer } from '@incident/core/records/kind';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -33,8 +31,8 @@ type Props = {
 };
 
 export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }: Props) {
-  const t = useText(standardText);
-  const form = useText(formText);
+  const t = useText('standard');
+  const form = useText('forms');
   const language = useLanguage();
   const questions = {
     partId: part.id,
@@ -49,7 +47,7 @@ export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }
     if (part.kind === 'notices') return form('notices');
     return part.kind === 'person' && sheet.people.length > 1
       ? form('person', { number: part.number })
-      : INJURY.title[language];
+      : labelIn(INJURY.title, language);
   }
 
   function badge() {

@@ -1,6 +1,5 @@
 import type { InjurySheet } from '@incident/core/forms/injurySheet';
 import { registerGrounds } from '@incident/core/forms/legal/flags';
-import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Notice } from '../Notice';
@@ -10,7 +9,7 @@ import { AddPerson } from './AddPerson';
 import { useRemoval } from './useRemoval';
 
 export function PersonFooter({ person }: { person: InjurySheet }) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const { phrase } = useFormat();
   const { remove, error } = useRemoval('injury', t('removePersonQuestion'), t('removePersonHint'));
   const grounds = registerGrounds(person).map(({ label }) => phrase(label));

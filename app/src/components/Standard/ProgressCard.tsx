@@ -2,10 +2,7 @@ import type { Progress } from '@incident/core/forms/completeness';
 import { stepOf } from '@incident/core/sync/delivery/delivery';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
-import { commonText } from '../../i18n/common';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
-import { deliveryText } from '../../i18n/syncDelivery';
 import { useDelivery } from '../../store/delivery';
 import { colors, size, space } from '../../theme';
 import { AppText } from '../AppText';
@@ -30,9 +27,9 @@ const looks = {
 
 /** "Saved" only once the server has every answer. */
 function useSaving({ incidentId, unsavedCount, hasSaved }: Saving): [tone: keyof typeof looks, text: string] {
-  const t = useText(standardText);
-  const common = useText(commonText);
-  const say = useText(deliveryText);
+  const t = useText('standard');
+  const common = useText('common');
+  const say = useText('delivery');
   const { state, waiting, refused } = useDelivery(incidentId, formKinds);
   const count = refused.filter((entry) => !stepOf(entry)).length;
   if (unsavedCount) return ['danger', t('unsaved', { count: unsavedCount })];
@@ -42,7 +39,7 @@ function useSaving({ incidentId, unsavedCount, hasSaved }: Saving): [tone: keyof
 }
 
 export function ProgressCard({ title, answered, total, onNextOpen, ...saving }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const [tone, status] = useSaving(saving);
   const stacked = useLargeText();
   const count = t('answered', { answered, total });

@@ -2,7 +2,6 @@ import { helpFor, labelIn, type Question } from '@incident/core/forms/definition
 import { describeValue } from '@incident/core/forms/describe';
 import type { Answer } from '@incident/core/records/kind';
 import { use, useEffect, useState, type ComponentType } from 'react';
-import { standardText } from '../../i18n/standard';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useHasTyped } from '../../store/typing';
@@ -65,7 +64,7 @@ export function QuestionField({
   readOnly,
   onAnswer,
 }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const wording = useWording();
   const describe = useProblemText();
   const guide = use(GuideContext);

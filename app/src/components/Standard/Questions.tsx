@@ -9,7 +9,6 @@ import { staysOpenAfterClosing } from '@incident/core/rules/incidentEdits';
 import { describeWind } from '@incident/core/weather/describe';
 import { memo, useCallback, useLayoutEffect, useRef, type ComponentProps } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
 import { ActionControls } from './ActionControls';
@@ -54,7 +53,7 @@ const AnchoredField = memo(function AnchoredField({
 
 /** The questions that one section asks now. */
 export function Questions({ partId, sheet, section, columns, onAnswer: give }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const wording = useWording();
   const { language } = wording;
   // A handler that never changes lets the fields skip a redraw.

@@ -2,7 +2,6 @@ import { LIKELIHOOD_OPTIONS } from '@incident/core/forms/content/core';
 import { RISK_ROWS, riskLevel, riskLevelLabels } from '@incident/core/forms/risk';
 import { severityLabels } from '@incident/core/text/vocabulary';
 import { useAttempt } from '../../hooks/useAttempt';
-import { standardText } from '../../i18n/standard';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { Field } from '../Field';
@@ -16,7 +15,7 @@ type Props = {
 };
 
 export function RiskAnswer({ severity, likelihood, readOnly, onAnswer }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const { phrase } = useFormat();
   const attempt = useAttempt();
   const row = RISK_ROWS.find((code) => code === severity);

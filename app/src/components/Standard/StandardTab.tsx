@@ -4,7 +4,6 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
-import { standardText } from '../../i18n/standard';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
 import { save } from '../../store/records';
@@ -22,7 +21,7 @@ import { ProgressCard } from './ProgressCard';
 import { useGuide } from './useGuide';
 
 export default function StandardTab({ incident }: TabProps) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const language = useLanguage();
   const wide = useWide();
   const sheet = useCaseSheet(incident);

@@ -5,7 +5,6 @@ import { use, type ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useTypedValue, type Reading } from '../../hooks/useTypedValue';
 import { useLanguage } from '../../i18n/language';
-import { standardText } from '../../i18n/standard';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { TypedField } from '../TypedField';
@@ -23,7 +22,7 @@ type Props = ControlProps & { trailing?: ReactNode };
 
 /** Text and numbers. */
 export function TypedAnswer({ question, value, name, save, label, hint, error, trailing }: Props) {
-  const t = useText(standardText);
+  const t = useText('standard');
   const language = useLanguage();
   const describe = useProblemText();
   const guide = use(GuideContext);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useText } from '../../i18n/useText';
 import { retryRefused } from '../../store/sync';
 import { Notice } from '../Notice';
@@ -15,7 +14,7 @@ const oneLineFields = ['title', 'name', 'address'];
 
 /** Stays mounted while closed, so that closing it loses nothing typed. */
 export function CorrectionSheet({ entryKey, lines, visible, onClose }: Props) {
-  const t = useText(syncStatusText);
+  const t = useText('syncStatus');
   const attempt = useAttempt();
   const [corrections, setCorrections] = useState<Record<string, string>>({});
   const otherError = attempt.errorBesides(...lines.map(({ field }) => field));

@@ -1,6 +1,4 @@
 import type { HeldFiles } from '@incident/core/sync/delivery/files';
-import { fieldText } from '../../i18n/incidents';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useText } from '../../i18n/useText';
 import { AttachmentLink } from '../Analysis/AttachmentLink';
 import { PhotoGallery } from '../PhotoGallery';
@@ -8,8 +6,8 @@ import { Row } from '../Row';
 
 /** Files that only this device has: a photo from the camera exists nowhere else. */
 export function HeldFileList({ photos, attachment }: HeldFiles) {
-  const t = useText(syncStatusText);
-  const field = useText(fieldText);
+  const t = useText('syncStatus');
+  const field = useText('fields');
   const name = attachment?.name ?? field('attachmentName');
   return (
     <>

@@ -4,7 +4,6 @@ import { editOf } from '@incident/core/report/submit';
 import { canEditIncident } from '@incident/core/rules/status';
 import { derivedId } from '@incident/core/sync/ids';
 import { useAttempt } from '../../hooks/useAttempt';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
@@ -26,7 +25,7 @@ type Props = { form: ReportForm; onPosted: () => unknown };
 
 /** Says why the edit cannot be saved, and moves its text and photos to the thread. */
 export function PostEdit({ form, onPosted }: Props) {
-  const t = useText(syncStatusText);
+  const t = useText('syncStatus');
   const describe = useProblemText();
   const words = useEntryWords();
   const { run, busy, error } = useAttempt();

@@ -7,9 +7,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
-import { commonText } from '../../i18n/common';
-import { deliveryText } from '../../i18n/syncDelivery';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
@@ -34,7 +31,7 @@ import { asText, useEntryWords } from './useEntryWords';
 export function RefusedCard({ entry }: { entry: QueueEntry }) {
   const words = useEntryWords();
   const isFile = entry.pushed !== undefined;
-  const t = useText(syncStatusText);
+  const t = useText('syncStatus');
   const Outcome = isEmptied(entry) ? ErasedWork : stepOf(entry) && !entry.awaits ? RefusedStep : RefusedWork;
   return (
     <Card testID="refused">
@@ -51,8 +48,8 @@ export function RefusedCard({ entry }: { entry: QueueEntry }) {
 
 /** Nothing is left to decide on, so this only says what happened. */
 function ErasedWork({ entry }: { entry: QueueEntry }) {
-  const t = useText(syncStatusText);
-  const delivery = useText(deliveryText);
+  const t = useText('syncStatus');
+  const delivery = useText('delivery');
   const { run, error } = useAttempt();
   const dismiss = () => run(() => discardRefused(entry.key));
   return (
@@ -65,8 +62,8 @@ function ErasedWork({ entry }: { entry: QueueEntry }) {
 }
 
 function RefusedWork({ entry }: { entry: QueueEntry }) {
-  const t = useText(syncStatusText);
-  const common = useText(commonText);
+  const t = useText('syncStatus');
+  const common = useText('common');
   const describe = useProblemText();
   const words = useEntryWords();
   const navigation = useNavigation();

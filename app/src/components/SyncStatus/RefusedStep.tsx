@@ -2,7 +2,6 @@ import { stepOf } from '@incident/core/sync/delivery/delivery';
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFieldWords } from '../../hooks/useFieldWords';
-import { deliveryText } from '../../i18n/syncDelivery';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { discardRefused } from '../../store/sync';
@@ -10,7 +9,7 @@ import { Notice } from '../Notice';
 
 /** A status step holds no work, and is not offered again blindly: its button is on the record, as that now stands. */
 export function RefusedStep({ entry }: { entry: QueueEntry }) {
-  const t = useText(deliveryText);
+  const t = useText('delivery');
   const describe = useProblemText();
   const words = useFieldWords();
   const { run, error } = useAttempt();

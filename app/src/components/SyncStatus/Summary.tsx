@@ -1,5 +1,3 @@
-import { syncText } from '../../i18n/sync';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -15,8 +13,8 @@ import { Row } from '../Row';
 import { Stack } from '../Stack';
 
 export function Summary() {
-  const t = useText(syncStatusText);
-  const banner = useText(syncText);
+  const t = useText('syncStatus');
+  const banner = useText('sync');
   const format = useFormat();
   const describe = useProblemText();
   const online = useOnline();

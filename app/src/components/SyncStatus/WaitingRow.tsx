@@ -1,5 +1,4 @@
 import type { QueueEntry } from '@incident/core/sync/device/entry';
-import { syncStatusText } from '../../i18n/syncStatus';
 import { useText } from '../../i18n/useText';
 import { useSyncStatus } from '../../store/sync';
 import { ListRow } from '../ListRow';
@@ -11,7 +10,7 @@ type Props = { entries: readonly [QueueEntry, ...QueueEntry[]] };
 
 /** One record's unsent changes and files. */
 export function WaitingRow({ entries }: Props) {
-  const t = useText(syncStatusText);
+  const t = useText('syncStatus');
   const words = useEntryWords();
   const [first] = entries;
   const fraction = useSyncStatus(({ upload }) =>

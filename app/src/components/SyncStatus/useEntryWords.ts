@@ -1,8 +1,7 @@
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import type { Edit } from '@incident/core/sync/protocol';
+import { hasText } from '@incident/core/text/translate';
 import { useFieldWords } from '../../hooks/useFieldWords';
-import { historyText } from '../../i18n/history';
-import { kindText, syncStatusText } from '../../i18n/syncStatus';
 import { useText } from '../../i18n/useText';
 import { currentRecords } from '../../store/records';
 
@@ -22,20 +21,17 @@ const fileFields = ['photoPaths', 'evidencePaths', 'attachmentPath', 'attachment
 export const asText = (lines: readonly FieldLine[]) =>
   lines.map(({ label, value }) => `${label}: ${value}`).join('\n');
 
-const isIn = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table =>
-  Object.hasOwn(table, key);
-
 /** Words a queued change: what it is about, and what it holds. */
 export function useEntryWords() {
-  const t = useText(syncStatusText);
-  const kinds = useText(kindText);
-  const history = useText(historyText);
+  const t = useText('syncStatus');
+  const kinds = useText('kinds');
+  const history = useText('history');
   const fields = useFieldWords();
 
   function kind({ change }: QueueEntry): string {
     const entity: string = change.entity;
-    if (isIn(historyText.phrases, entity)) return history(entity);
-    return kinds(isIn(kindText.phrases, entity) ? entity : 'record');
+    if (hasText('history', entity)) return history(entity);
+    return kinds(hasText('kinds', entity) ? entity : 'record');
   }
 
   function step({ change, creates }: QueueEntry): string {

@@ -1,41 +1,48 @@
-import type { Condition, Label, Option, Question, QuestionType, Section } from '../definition';
+import { phrase, type TextKey } from '../../text/translate';
+import type { Condition, Option, Question, QuestionType, Section } from '../definition';
 
-/** Shorthand that keeps the content files as readable as a table. */
-export const label = (en: string, nl = en): Label => ({ en, nl });
+// Shorthand that keeps the content files as readable as a table. Their words are found by key:
+// `<key>`, `<key>.help` and `section.<key>` in questions.json, and `<key>.<code>` in options.json.
 
-type OptionRow = readonly [code: string, en: string, nl?: string];
-export const options = (...rows: OptionRow[]): Option[] =>
-  rows.map(([code, en, nl]) => ({ code, label: label(en, nl) }));
+type After<Key, Start extends string> = Key extends `${Start}.${infer Rest}` ? Rest : never;
+type CodeOf<List extends string> = After<TextKey<'options'>, List>;
+type QuestionKey = TextKey<'questions'>;
 
-export const healthOptions: typeof options = (...rows) =>
-  options(...rows).map((option) => ({ ...option, sensitivity: 'health' }));
+export const options = <List extends string>(list: List, ...codes: CodeOf<List>[]): Option[] =>
+  codes.map((code) => ({ code, label: phrase('options', `${list}.${code}` as TextKey<'options'>) }));
 
-type Details = Omit<Question, 'key' | 'type' | 'label' | 'need'>;
+export const healthOptions: typeof options = (list, ...codes) =>
+  options(list, ...codes).map((option) => ({ ...option, sensitivity: 'health' }));
 
-export const optional = (
-  key: string,
+type Details<Key extends string> = Omit<Question, 'key' | 'type' | 'label' | 'need' | 'help' | 'options'> & {
+  help?: `${Key}.help` extends QuestionKey ? true : never;
+  options?: (CodeOf<Key> | Option)[];
+};
+
+export const optional = <Key extends QuestionKey>(
+  key: Key,
   type: QuestionType,
-  en: string,
-  nl: string,
-  details?: Details,
+  { help, options: choices, ...details }: Details<NoInfer<Key>> = {},
 ): Question => ({
   key,
   type,
-  label: label(en, nl),
+  label: phrase('questions', key),
+  ...(help && { help: phrase('questions', `${key}.help` as QuestionKey) }),
+  ...(choices && {
+    options: choices.flatMap((choice) => (typeof choice === 'string' ? options<Key>(key, choice) : choice)),
+  }),
   ...details,
 });
 
 export const needed: typeof optional = (...parts) => ({ ...optional(...parts), need: true });
 
 export const section = (
-  key: string,
-  en: string,
-  nl: string,
+  key: After<QuestionKey, 'section'>,
   questions: Question[],
   when?: Condition,
 ): Section => ({
   key,
-  title: label(en, nl),
+  title: phrase('questions', `section.${key}`),
   questions,
   ...(when && { when }),
 });
@@ -46,11 +53,3 @@ export const all = (...parts: Condition[]): Condition => ({ all: parts });
 export const any = (...parts: Condition[]): Condition => ({ any: parts });
 
 export const FULL = yes('full');
-export const NONE: OptionRow = ['none', 'None', 'Geen'];
-export const NOT_APPLICABLE: OptionRow = ['not_applicable', 'Not applicable', 'N.v.t.'];
-export const NOT_REQUIRED: OptionRow = ['not_required', 'Not required', 'Niet vereist'];
-export const YES_PARTLY_NO: OptionRow[] = [
-  ['yes', 'Yes', 'Ja'],
-  ['partly', 'Partly', 'Deels'],
-  ['no', 'No', 'Nee'],
-];

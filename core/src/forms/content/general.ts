@@ -1,51 +1,27 @@
-import { any, healthOptions, is, needed, optional, options, section, yes } from './build';
+import { any, healthOptions, is, needed, optional, section, yes } from './build';
 import { HURT } from './core';
 
-export const GENERAL = section('general', 'General', 'Algemeen', [
+export const GENERAL = section('general', [
   // Becomes a pick list once the organisation has listed its departments.
-  needed('department', 'text', 'Department', 'Afdeling'),
-  needed('placeType', 'one', 'Kind of place', 'Soort plek', {
-    options: options(
-      ['office', 'Office', 'Kantoor'],
-      ['workshop', 'Workshop', 'Werkplaats'],
-      ['store', 'Store', 'Magazijn'],
-      ['stairs', 'Stairs', 'Trap'],
-      ['outside', 'Outside', 'Buiten'],
-      ['on_the_road', 'On the road', 'Onderweg'],
-      ['customer', 'At a customer', 'Bij klant'],
-      ['home', 'Home office', 'Thuiswerkplek'],
-    ),
+  needed('department', 'text'),
+  needed('placeType', 'one', {
+    options: ['office', 'workshop', 'store', 'stairs', 'outside', 'on_the_road', 'customer', 'home'],
   }),
-  optional('shift', 'one', 'Shift', 'Dienst', {
-    options: options(
-      ['day', 'Day', 'Dag'],
-      ['evening', 'Evening', 'Avond'],
-      ['night', 'Night', 'Nacht'],
-      ['on_call', 'On call', 'Storingsdienst'],
-    ),
+  optional('shift', 'one', {
+    options: ['day', 'evening', 'night', 'on_call'],
   }),
-  needed('routine', 'ynu', 'Routine task', 'Gebruikelijke taak'),
-  optional('alone', 'ynu', 'Working alone', 'Alleen aan het werk'),
-  optional('equipment', 'text', 'Equipment involved', 'Betrokken arbeidsmiddel'),
-  optional('conditions', 'many', 'Conditions', 'Omstandigheden', {
-    options: options(
-      ['slippery', 'Slippery', 'Glad'],
-      ['dark', 'Dark', 'Donker'],
-      ['noisy', 'Noisy', 'Lawaai'],
-      ['hot_or_cold', 'Hot or cold', 'Hitte of kou'],
-      ['cluttered', 'Cluttered', 'Rommelig'],
-      ['time_pressure', 'Time pressure', 'Tijdsdruk'],
-    ),
+  needed('routine', 'ynu'),
+  optional('alone', 'ynu'),
+  optional('equipment', 'text'),
+  optional('conditions', 'many', {
+    options: ['slippery', 'dark', 'noisy', 'hot_or_cold', 'cluttered', 'time_pressure'],
   }),
-  needed('bhv', 'ynu', 'Emergency team called', 'BHV ingezet'),
-  optional('services', 'many', 'Emergency services', 'Hulpdiensten', {
-    options: [
-      ...healthOptions(['ambulance', 'Ambulance']),
-      ...options(['fire_brigade', 'Fire brigade', 'Brandweer'], ['police', 'Police', 'Politie']),
-    ],
+  needed('bhv', 'ynu'),
+  optional('services', 'many', {
+    options: [...healthOptions('services', 'ambulance'), 'fire_brigade', 'police'],
     when: any(yes('bhv'), HURT),
   }),
-  needed('aftercare', 'ynu', 'Aftercare offered', 'Nazorg aangeboden', {
+  needed('aftercare', 'ynu', {
     sensitivity: 'health',
     when: any(is('severity', 'serious', 'fatal'), is('hazard', 'aggression')),
   }),

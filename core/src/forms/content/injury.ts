@@ -1,43 +1,46 @@
-import type { Option } from '../definition';
+import { phraseFrom } from '../../text/languages';
+import { labelIn, type Option } from '../definition';
 import type { FormSettings } from '../library';
-import { FULL, is, label, needed, NONE, optional, options, section, yes } from './build';
+import { FULL, is, needed, optional, options, section, yes } from './build';
 
 /** ESAW's list of body parts. */
 export const BODY_PARTS = options(
-  ['11', 'Head', 'Hoofd'],
-  ['12', 'Face', 'Gezicht'],
-  ['13', 'Eye', 'Oog'],
-  ['14', 'Ear', 'Oor'],
-  ['15', 'Teeth', 'Gebit'],
-  ['21', 'Neck', 'Nek'],
-  ['31', 'Back', 'Rug'],
-  ['41', 'Ribs', 'Ribben'],
-  ['42', 'Chest', 'Borst'],
-  ['43', 'Abdomen, pelvis', 'Buik, bekken'],
-  ['51', 'Shoulder', 'Schouder'],
-  ['52', 'Arm, elbow', 'Arm, elleboog'],
-  ['53', 'Hand'],
-  ['54', 'Finger', 'Vinger'],
-  ['55', 'Wrist', 'Pols'],
-  ['61', 'Hip', 'Heup'],
-  ['62', 'Leg, knee', 'Been, knie'],
-  ['63', 'Ankle', 'Enkel'],
-  ['64', 'Foot', 'Voet'],
-  ['65', 'Toe', 'Teen'],
-  ['71', 'Whole body', 'Hele lichaam'],
-  ['78', 'Several parts', 'Meerdere delen'],
+  'bodyParts',
+  '11',
+  '12',
+  '13',
+  '14',
+  '15',
+  '21',
+  '31',
+  '41',
+  '42',
+  '43',
+  '51',
+  '52',
+  '53',
+  '54',
+  '55',
+  '61',
+  '62',
+  '63',
+  '64',
+  '65',
+  '71',
+  '78',
 );
 
 export const RELATION_OPTIONS = options(
-  ['employee', 'Employee', 'Eigen medewerker'],
-  ['agency', 'Agency worker', 'Uitzend- of inleenkracht'],
-  ['self_employed', 'Self-employed under our direction', "Zzp'er onder gezag"],
-  ['subcontractor', 'Subcontractor', 'Onderaannemer'],
-  ['trainee', 'Trainee', 'Stagiair'],
-  ['third_party', 'Third party', 'Derde'],
+  'relation',
+  'employee',
+  'agency',
+  'self_employed',
+  'subcontractor',
+  'trainee',
+  'third_party',
 );
 
-export const SIDES = options(['left', 'left', 'links'], ['right', 'right', 'rechts']);
+export const SIDES = options('side', 'left', 'right');
 
 export const hasSides = (part: string) => part === '13' || part === '14' || /^[56]/.test(part);
 
@@ -48,130 +51,95 @@ export const BODY_PART_OPTIONS: Option[] = BODY_PARTS.flatMap((part) => [
   part,
   ...(hasSides(part.code) ? SIDES : []).map((side) => ({
     code: `${part.code}_${side.code}`,
-    label: label(`${part.label.en} (${side.label.en})`, `${part.label.nl} (${side.label.nl})`),
+    label: phraseFrom((language) => `${labelIn(part.label, language)} (${labelIn(side.label, language)})`),
   })),
 ]);
 
-export const CASE_CLASS_OPTIONS = options(
-  ['fat', 'Fatal (FAT)', 'Dodelijk (FAT)'],
-  ['lwc', 'Lost time (LWC)', 'Verzuim (LWC)'],
-  ['rwc', 'Modified work (RWC)', 'Aangepast werk (RWC)'],
-  ['mtc', 'Medical treatment (MTC)', 'Medische behandeling (MTC)'],
-  ['fac', 'First aid (FAC)', 'EHBO (FAC)'],
-);
+export const CASE_CLASS_OPTIONS = options('caseClass', 'fat', 'lwc', 'rwc', 'mtc', 'fac');
 
 const DETAIL = yes('injuryDetail');
 const ABSENT = yes('absent');
 const DAYS = { min: 0, max: 9999 };
 
-export const INJURY = section('injury', 'Injured person', 'Getroffene', [
-  needed('personName', 'text', 'Name', 'Naam', {
-    help: label('No citizen service number and no diagnosis.', 'Geen BSN en geen diagnose.'),
+export const INJURY = section('injury', [
+  needed('personName', 'text', {
+    help: true,
   }),
-  optional('jobTitle', 'text', 'Job', 'Functie'),
-  needed('relation', 'one', 'Relation to us', 'Arbeidsrelatie', {
+  optional('jobTitle', 'text'),
+  needed('relation', 'one', {
     options: RELATION_OPTIONS,
   }),
-  needed('employer', 'text', 'Employer', 'Werkgever of uitlener', {
+  needed('employer', 'text', {
     when: is('relation', 'agency', 'self_employed', 'subcontractor', 'trainee', 'third_party'),
   }),
-  needed('under18', 'ynu', 'Under 18', 'Jonger dan 18'),
-  optional('experience', 'one', 'Time in this job', 'Ervaring in functie', {
-    options: options(
-      ['under_1_month', 'Under a month', 'Korter dan een maand'],
-      ['1_12_months', '1 to 12 months', '1 tot 12 maanden'],
-      ['1_5_years', '1 to 5 years', '1 tot 5 jaar'],
-      ['over_5_years', 'Over 5 years', 'Langer dan 5 jaar'],
-    ),
+  needed('under18', 'ynu'),
+  optional('experience', 'one', {
+    options: ['under_1_month', '1_12_months', '1_5_years', 'over_5_years'],
     when: FULL,
   }),
-  needed('injuryType', 'one', 'Type of injury', 'Aard van het letsel', {
-    options: options(
-      ['010', 'Wound or superficial injury', 'Wond of oppervlakkig letsel'],
-      ['020', 'Fracture', 'Botbreuk'],
-      ['030', 'Dislocation, sprain', 'Ontwrichting, verstuiking'],
-      ['040', 'Amputation', 'Amputatie'],
-      ['050', 'Concussion, internal injury', 'Hersenschudding, inwendig letsel'],
-      ['060', 'Burn, frostbite', 'Brandwond, bevriezing'],
-      ['070', 'Poisoning, infection', 'Vergiftiging, infectie'],
-      ['080', 'Drowning, asphyxia', 'Verdrinking, verstikking'],
-      ['090', 'Noise, vibration, pressure', 'Geluid, trilling, druk'],
-      ['100', 'Heat, cold, radiation', 'Hitte, kou, straling'],
-      ['110', 'Shock'],
-      ['120', 'Multiple injuries', 'Meervoudig letsel'],
-      ['000', 'Not known', 'Niet bekend'],
-      ['999', 'Other', 'Anders'],
-    ),
+  needed('injuryType', 'one', {
+    options: [
+      '010',
+      '020',
+      '030',
+      '040',
+      '050',
+      '060',
+      '070',
+      '080',
+      '090',
+      '100',
+      '110',
+      '120',
+      '000',
+      '999',
+    ],
     when: DETAIL,
   }),
-  needed('bodyParts', 'many', 'Body part and side', 'Lichaamsdeel', {
+  needed('bodyParts', 'many', {
     options: BODY_PART_OPTIONS,
     when: DETAIL,
   }),
-  needed('mechanism', 'one', 'How it happened', 'Wijze van verwonding', {
-    options: options(
-      ['30_height', 'Fall from height', 'Val van hoogte'],
-      ['30_level', 'Fall on the same level', 'Val op gelijke hoogte'],
-      ['30_bump', 'Bumped into something', 'Gestoten'],
-      ['40', 'Struck or run into', 'Geraakt of aangereden'],
-      ['50', 'Sharp object', 'Gesneden of gestoken'],
-      ['60', 'Trapped', 'Bekneld'],
-      ['70', 'Strain', 'Overbelasting'],
-      ['10', 'Electricity, heat, substance', 'Elektriciteit, hitte, stof'],
-      ['20', 'Drowned, buried', 'Verdronken, bedolven'],
-      ['80', 'Bite, blow', 'Beet, slag'],
-      ['99', 'Other', 'Anders'],
-    ),
+  needed('mechanism', 'one', {
+    options: ['30_height', '30_level', '30_bump', '40', '50', '60', '70', '10', '20', '80', '99'],
   }),
-  optional('agent', 'text', 'Object or substance', 'Betrokken voorwerp of stof'),
-  needed('treatment', 'one', 'Treatment', 'Behandeling', {
-    options: options(
-      NONE,
-      ['first_aid', 'First aid', 'EHBO'],
-      ['doctor', 'Doctor', 'Huisarts'],
-      ['outpatient', 'Emergency room or outpatient', 'SEH of polikliniek'],
-      ['admitted', 'Admitted to hospital (day admission too)', 'Ziekenhuisopname (ook dagopname)'],
-    ),
+  optional('agent', 'text'),
+  needed('treatment', 'one', {
+    options: ['none', 'first_aid', 'doctor', 'outpatient', 'admitted'],
   }),
-  needed('died', 'ynu', 'Died of the injury', 'Overleden aan het letsel'),
-  needed('diedOn', 'date', 'Date of death', 'Datum overlijden', { when: yes('died') }),
-  needed('permanent', 'one', 'Permanent injury', 'Blijvend letsel', {
-    options: options(['no', 'No', 'Nee'], ['possibly', 'Possibly', 'Mogelijk'], ['yes', 'Yes', 'Ja']),
+  needed('died', 'ynu'),
+  needed('diedOn', 'date', { when: yes('died') }),
+  needed('permanent', 'one', {
+    options: ['no', 'possibly', 'yes'],
     when: yes('survived'),
   }),
-  needed('absent', 'ynu', 'Absent after the day of the accident', 'Verzuim na de dag van het ongeval', {
+  needed('absent', 'ynu', {
     when: yes('survived'),
   }),
-  needed('absenceFrom', 'date', 'First day absent', 'Eerste verzuimdag', { when: ABSENT }),
-  optional('returnedOn', 'date', 'Back at work on', 'Werk hervat op', {
-    help: label('Leave empty while the absence lasts.', 'Laat leeg zolang het verzuim duurt.'),
+  needed('absenceFrom', 'date', { when: ABSENT }),
+  optional('returnedOn', 'date', {
+    help: true,
     when: ABSENT,
   }),
-  needed('workDaysLost', 'int', 'Working days lost', 'Verzuimde werkdagen', {
+  needed('workDaysLost', 'int', {
     ...DAYS,
-    help: label(
-      'Counted Monday to Friday. Change it for another roster.',
-      'Geteld van maandag tot en met vrijdag. Pas het aan bij een ander rooster.',
-    ),
+    help: true,
     when: ABSENT,
   }),
-  optional('calendarDaysLost', 'int', 'Calendar days lost', 'Verzuim in kalenderdagen', {
+  optional('calendarDaysLost', 'int', {
     ...DAYS,
     when: ABSENT,
   }),
-  needed('modifiedWork', 'ynu', 'Modified work', 'Aangepast werk', { when: yes('survived') }),
-  needed('restrictedDays', 'int', 'Days on modified work', 'Dagen aangepast werk', {
+  needed('modifiedWork', 'ynu', { when: yes('survived') }),
+  needed('restrictedDays', 'int', {
     ...DAYS,
     when: yes('modifiedWork'),
   }),
-  optional('caseClass', 'one', 'Case class', 'Letselklasse', {
+  optional('caseClass', 'one', {
     options: CASE_CLASS_OPTIONS,
-    help: label(
-      'Follows from the answers above. Another class needs a reason.',
-      'Volgt uit de antwoorden hierboven. Voor een andere klasse is een reden nodig.',
-    ),
+    help: true,
   }),
-  needed('caseClassReason', 'text', 'Reason for this class', 'Reden voor deze klasse', {
+  needed('caseClassReason', 'text', {
     when: yes('classOverridden'),
   }),
 ]);

@@ -1,6 +1,6 @@
 import type { Party } from '../../records/notice';
+import type { Phrase } from '../../text/languages';
 import type { CaseSheet } from '../caseSheet';
-import type { Label } from '../definition';
 import type { InjurySheet } from '../injurySheet';
 
 /** `probable`: the answers point to a duty. `check`: an answer is missing or uncertain. There is no "not reportable". */
@@ -9,7 +9,7 @@ export type FlagLevel = 'probable' | 'check';
 export interface Ground<S> {
   code: string;
   level: FlagLevel;
-  label: Label;
+  label: Phrase;
   applies(sheet: S): boolean;
 }
 
@@ -18,7 +18,7 @@ export interface Duty {
   party: Party;
   /** A duty towards an authority, which also calls for the full investigation. */
   reportable: boolean;
-  instruction: Label;
+  instruction: Phrase;
   source?: string;
   grounds: Ground<CaseSheet>[];
 }

@@ -1,5 +1,5 @@
 import type { Notice } from '../../records/notice';
-import { defineText, type Language } from '../../text/define';
+import type { Language } from '../../text/languages';
 import { translator } from '../../text/translate';
 import type { CaseSheet } from '../caseSheet';
 import type { InjurySheet } from '../injurySheet';
@@ -57,20 +57,8 @@ export function registerGrounds(person: InjurySheet): Ground<InjurySheet>[] {
   );
 }
 
-const flagText = defineText('flags', {
-  probable: {
-    en: 'Probably reportable: {{grounds}}. {{instruction}}',
-    nl: 'Waarschijnlijk meldingsplichtig: {{grounds}}. {{instruction}}',
-  },
-  check: {
-    en: 'Check now whether this is reportable: {{grounds}}.',
-    nl: 'Controleer nu of dit meldingsplichtig is: {{grounds}}.',
-  },
-  inform: { en: 'Note: {{grounds}}. {{instruction}}', nl: 'Let op: {{grounds}}. {{instruction}}' },
-});
-
 export function describeFlag({ duty, level, grounds }: Flag, language: Language): string {
-  return translator(flagText, language)(duty.reportable ? level : 'inform', {
+  return translator('flags', language)(duty.reportable ? level : 'inform', {
     grounds: grounds.map(({ label }) => label[language]).join(', '),
     instruction: duty.instruction[language],
   });

@@ -1,0 +1,3 @@
+// One line per language.
+export { en } from './en';
+export { nl } from './nl';
