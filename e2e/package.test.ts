@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { packagePath } from '../server/src/packagePath';
+import { packagePath } from '../server/src/foundation/packagePath';
 import { reportWithPhoto, scratchFolder, serveInProcess } from '../server/test/operations/support';
 import { registerAdmin } from '../server/test/support/client';
 import { runCommand } from '../server/test/support/process';

@@ -1,22 +1,22 @@
-import { accounts } from './accounts/capability';
-import { automation } from './automation/capability';
-import type { Capability } from './capability';
-import { incidentExport } from './exports/capability';
-import { geo } from './geo/capability';
-import { imports } from './imports/capability';
-import { jobMigrations } from './jobs/tables';
-import { kpis } from './kpis/capability';
-import { mailJob } from './mail/mail';
-import { media } from './media/capability';
-import { notifications } from './notifications/capability';
-import { overdue } from './overdue/capability';
-import { publicApi } from './publicApi/capability';
-import { recordMigrations } from './records/tables';
-import { register } from './register/capability';
-import { sharing } from './sharing/capability';
-import { sites } from './sites/capability';
-import { sync } from './sync/capability';
-import { webhooks } from './webhooks/capability';
+import { accounts } from './features/accounts/capability';
+import { automation } from './features/automation/capability';
+import type { Capability } from './foundation/capability';
+import { incidentExport } from './features/exports/capability';
+import { geo } from './features/geo/capability';
+import { imports } from './features/imports/capability';
+import { jobMigrations } from './foundation/jobs/tables';
+import { kpis } from './features/kpis/capability';
+import { mailJob } from './foundation/mail/mail';
+import { media } from './features/media/capability';
+import { notifications } from './features/notifications/capability';
+import { overdue } from './features/overdue/capability';
+import { publicApi } from './features/publicApi/capability';
+import { recordMigrations } from './foundation/records/tables';
+import { register } from './features/register/capability';
+import { sharing } from './features/sharing/capability';
+import { sites } from './features/sites/capability';
+import { sync } from './features/sync/capability';
+import { webhooks } from './features/webhooks/capability';
 
 export const capabilities: readonly Capability[] = [
   { migrations: { ...recordMigrations, ...jobMigrations }, jobs: [mailJob] },

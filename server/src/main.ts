@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { addStoreCommands } from './operations/commands';
-import { OperatorError } from './operatorError';
-import { readVersion } from './packagePath';
+import { addStoreCommands } from './commands/storeCommands';
+import { OperatorError } from './foundation/operatorError';
+import { readVersion } from './foundation/packagePath';
 import { startServer } from './server';
-import { readSettings, settingsHelp } from './settings';
+import { readSettings, settingsHelp } from './foundation/settings';
 
 async function serve() {
   const server = await startServer(readSettings(process.env));

@@ -1,12 +1,12 @@
 import type { AddressInfo } from 'node:net';
-import { watchClock } from './clock/storedClock';
-import type { TimeSource } from './clock/timeSource';
-import type { Api } from './http/api';
-import { buildApi } from './http/buildApi';
-import { watchStore } from './integrity/watch';
-import { explainAs, OperatorError } from './operatorError';
-import { openServices, urlOf, type Services } from './services';
-import type { Settings } from './settings';
+import { watchClock } from './foundation/clock/storedClock';
+import type { TimeSource } from './foundation/clock/timeSource';
+import type { Api } from './foundation/http/api';
+import { buildApi } from './foundation/http/buildApi';
+import { watchStore } from './foundation/integrity/watch';
+import { explainAs, OperatorError } from './foundation/operatorError';
+import { openServices, urlOf, type Services } from './foundation/services';
+import type { Settings } from './foundation/settings';
 
 export interface RunningServer {
   url: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { enqueue } from '../src/jobs/job';
-import { JobRunner } from '../src/jobs/runner';
+import { enqueue } from '../src/foundation/jobs/job';
+import { JobRunner } from '../src/foundation/jobs/runner';
 import { registerTeam } from './support/client';
 import { TestDevice } from './support/device';
 import { startTestServer, type TestServerOptions } from './support/server';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { GeoContext } from '@incident/core/geo/context';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { GAZETTEER_FILE } from '../src/geo/gazetteer';
+import { GAZETTEER_FILE } from '../src/features/geo/gazetteer';
 import { Client, registerAdmin, type TestMember } from './support/client';
 import { startGeoStandIn, type GeoStandIn } from './support/geoStandIn';
 import { startTestServer, type TestServer } from './support/server';

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { readAddress } from '../src/geo/geocoder';
-import { readWeather } from '../src/geo/openMeteo';
+import { readAddress } from '../src/features/geo/geocoder';
+import { readWeather } from '../src/features/geo/openMeteo';
 
 const hourly = (values: object, units = {}) => ({
   utc_offset_seconds: 3600,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { enqueue, type JobKind, type PeriodicTask } from '../src/jobs/job';
-import { JobRunner } from '../src/jobs/runner';
-import type { Subscriber } from '../src/records/orgWrite';
-import { Writer } from '../src/records/writer';
+import { enqueue, type JobKind, type PeriodicTask } from '../src/foundation/jobs/job';
+import { JobRunner } from '../src/foundation/jobs/runner';
+import type { Subscriber } from '../src/foundation/records/orgWrite';
+import { Writer } from '../src/foundation/records/writer';
 import { changeOf, incidentFields, registerAdmin } from './support/client';
 import { sharedTestServer } from './support/fixture';
 

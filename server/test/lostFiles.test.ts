@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { readMedia } from '../src/media/media';
-import { checkStore } from '../src/operations/check';
+import { readMedia } from '../src/features/media/media';
+import { checkStore } from '../src/commands/check';
 import { registerTeam } from './support/client';
 import { TestDevice } from './support/device';
 import { testPhoto } from './support/photos';

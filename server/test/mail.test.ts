@@ -3,8 +3,8 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { enqueue } from '../src/jobs/job';
-import { mailJob } from '../src/mail/mail';
+import { enqueue } from '../src/foundation/jobs/job';
+import { mailJob } from '../src/foundation/mail/mail';
 import { startTestServer } from './support/server';
 
 test('mail outlasts an outage, is not retried for an unknown address, and a subject stays one header', async () => {

@@ -5,7 +5,7 @@ import axios from 'axios';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { readDossier } from '../src/exports/dossier';
+import { readDossier } from '../src/features/exports/dossier';
 import { registerAdmin, registerTeam, type TestMember } from './support/client';
 import { sharedTestServer } from './support/fixture';
 import { testPhoto } from './support/photos';

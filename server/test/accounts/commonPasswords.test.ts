@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { hashPassword } from '../../src/accounts/secrets';
+import { hashPassword } from '../../src/foundation/auth/secrets';
 import { Client, registerAdmin, testPassword } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 

@@ -1,7 +1,7 @@
 import type { ResetLink } from '@incident/core/accounts/passwords';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import { afterAll, describe, expect, test } from 'vitest';
-import { resetLinkForEmail } from '../../src/accounts/resetLinks';
+import { resetLinkForEmail } from '../../src/features/accounts/resetLinks';
 import { Client, registerAdmin, registerTeam, testPassword, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 import { firstLinkIn, startMailServer } from '../support/mailServer';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { markRestore } from '../../src/sync/restore';
+import { markRestore } from '../../src/features/sync/restore';
 import { registerTeam, type TestMember } from '../support/client';
 import { gate, goodLink, TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { markRestore } from '../../src/sync/restore';
+import { markRestore } from '../../src/features/sync/restore';
 import { registerTeam } from '../support/client';
 import { goodLink, noLink, TestDevice } from '../support/device';
 import { startTestServer } from '../support/server';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { documentFormats, type Block, type DocumentFormat } from '../../src/documents/model';
-import renderDocument from '../../src/documents/render.worker';
+import { documentFormats, type Block, type DocumentFormat } from '../../src/foundation/documents/model';
+import renderDocument from '../../src/foundation/documents/render.worker';
 import { readDocument } from '../support/documents';
 
 async function roundTrip(format: DocumentFormat, ...blocks: Block[]) {

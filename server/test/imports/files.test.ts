@@ -4,7 +4,7 @@ import { importLimits } from '@incident/core/imports/protocol';
 import { stringify } from 'csv-stringify/sync';
 import iconv from 'iconv-lite';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { packagePath } from '../../src/packagePath';
+import { packagePath } from '../../src/foundation/packagePath';
 import { registerAdmin, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 import { contentOf, importFile, lines, manyRows, sendFile, workbookOf } from './support';

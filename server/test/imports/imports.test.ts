@@ -1,7 +1,7 @@
 import type { ImportRun } from '@incident/core/imports/protocol';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { OrgWrite } from '../../src/records/orgWrite';
+import { OrgWrite } from '../../src/foundation/records/orgWrite';
 import { registerAdmin, registerTeam, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 import { startServerProcess } from '../support/process';

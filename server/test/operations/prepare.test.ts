@@ -2,7 +2,7 @@ import { tmpdir } from 'node:os';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { packagePath } from '../../src/packagePath';
+import { packagePath } from '../../src/foundation/packagePath';
 import { runCommand } from '../support/process';
 import { scratchFolder } from './support';
 

@@ -1,8 +1,8 @@
 import { readdir, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { describeError } from '../../src/log';
-import { readSettings } from '../../src/settings';
+import { describeError } from '../../src/foundation/log';
+import { readSettings } from '../../src/foundation/settings';
 import { addWebhook, allowLoopback, keyClient } from '../outbound/setUp';
 import { Client, registerAdmin, registerTeam, testPassword } from '../support/client';
 import { runCommand } from '../support/process';

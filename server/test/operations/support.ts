@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { onTestFinished } from 'vitest';
 import { startServer } from '../../src/server';
-import { readSettings, type Environment } from '../../src/settings';
+import { readSettings, type Environment } from '../../src/foundation/settings';
 import { testPhoto } from '../support/photos';
 import type { TestMember } from '../support/client';
 import { startServerProcess } from '../support/process';

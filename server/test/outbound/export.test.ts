@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { documentContentTypes, documentFormats } from '../../src/documents/model';
+import { documentContentTypes, documentFormats } from '../../src/foundation/documents/model';
 import { registerAdmin, type TestMember } from '../support/client';
 import { readDocument } from '../support/documents';
 import { sharedTestServer } from '../support/fixture';

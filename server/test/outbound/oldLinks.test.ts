@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@incident/core/time/calendar';
 import { expect, onTestFinished, test } from 'vitest';
-import { hashToken, newToken } from '../../src/accounts/secrets';
-import { cleanOldLinks } from '../../src/sharing/cleanOldLinks';
+import { hashToken, newToken } from '../../src/foundation/auth/secrets';
+import { cleanOldLinks } from '../../src/features/sharing/cleanOldLinks';
 import { startMailServer } from '../support/mailServer';
 import { setUp } from './setUp';
 

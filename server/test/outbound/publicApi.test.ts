@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Incident } from '@incident/core/records/incident';
 import { DAY } from '@incident/core/time/calendar';
 import { describe, expect, it } from 'vitest';
-import { callsPerMinute } from '../../src/publicApi/capability';
+import { callsPerMinute } from '../../src/features/publicApi/capability';
 import { Client, incidentFields, registerAdmin } from '../support/client';
 import { startReceiver } from '../support/receiver';
 import { addAction, addWebhook, closeIncident, customForm, daysFromToday, keyClient, setUp } from './setUp';

@@ -1,6 +1,6 @@
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import { onTestFinished } from 'vitest';
-import { findOverdueActions } from '../../src/overdue/capability';
+import { findOverdueActions } from '../../src/features/overdue/capability';
 import { Client, registerTeam, type TestMember } from '../support/client';
 import { startTestServer, type TestServerOptions } from '../support/server';
 

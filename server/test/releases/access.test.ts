@@ -3,8 +3,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { moveToPostgres } from '../../src/operations/move';
-import { packagePath } from '../../src/packagePath';
+import { moveToPostgres } from '../../src/commands/move';
+import { packagePath } from '../../src/foundation/packagePath';
 import { emptyStore, serve, settingsOf } from '../operations/support';
 import { TestMember } from '../support/client';
 import { Replica } from '../support/replica';

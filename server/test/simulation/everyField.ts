@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hoursId } from '@incident/core/records/hours';
-import { systemActor } from '../../src/records/writer';
+import { systemActor } from '../../src/foundation/records/writer';
 import { find, type Json } from './oracle/records';
 import type { World } from './world';
 

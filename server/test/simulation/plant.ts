@@ -5,7 +5,7 @@ import { cp, mkdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { program } from 'commander';
-import { packagePath } from '../../src/packagePath';
+import { packagePath } from '../../src/foundation/packagePath';
 import { temporaryFolder } from '../support/store';
 import { FAULTS, type Fault } from './faults';
 import type { Failure } from './main';

@@ -5,7 +5,7 @@ import type { Edit } from '@incident/core/sync/protocol';
 import { DAY, MINUTE } from '@incident/core/time/calendar';
 import { v4 } from 'uuid';
 import { seededDice, type Dice } from '../../../bench/support/data';
-import { pageLimits } from '../../src/sync/feed';
+import { pageLimits } from '../../src/features/sync/feed';
 import { checkEqualsServer, checkNothingLost, checkNumbers, type Saved } from './checks';
 import { editMaker, THEMES, type Theme } from './edits';
 import { Inspector } from './inspector';

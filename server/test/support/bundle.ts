@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
-import { packagePath } from '../../src/packagePath';
+import { packagePath } from '../../src/foundation/packagePath';
 
 /** A bundle of its own, which starts far quicker than the source and leaves `dist/server` alone. */
 export async function buildBundle() {

@@ -1,6 +1,6 @@
 import mammoth from 'mammoth';
 import { extractText, getDocumentProxy } from 'unpdf';
-import type { DocumentFormat } from '../../src/documents/model';
+import type { DocumentFormat } from '../../src/foundation/documents/model';
 
 export interface ReadDocument {
   /** With every run of white space as one space. */

@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { packagePath } from '../../src/packagePath';
-import type { Environment } from '../../src/settings';
+import { packagePath } from '../../src/foundation/packagePath';
+import type { Environment } from '../../src/foundation/settings';
 
 export interface ServerProcess {
   url: string;

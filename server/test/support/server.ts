@@ -1,5 +1,5 @@
 import { startServer, type RunningServer } from '../../src/server';
-import { readSettings, type Environment } from '../../src/settings';
+import { readSettings, type Environment } from '../../src/foundation/settings';
 import { createStore, type TestStore } from './store';
 
 export interface TestServer extends RunningServer {

@@ -3,7 +3,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import type { Environment } from '../../src/settings';
+import type { Environment } from '../../src/foundation/settings';
 
 /** An empty store: embedded, or a database of its own on the PostgreSQL server at `TEST_DATABASE_URL`. */
 export interface TestStore {

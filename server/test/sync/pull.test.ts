@@ -3,7 +3,7 @@ import type { HistoryReply } from '@incident/core/sync/history';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { pageLimits } from '../../src/sync/feed';
+import { pageLimits } from '../../src/features/sync/feed';
 import { startTestServer } from '../support/server';
 import { incidentFields, registerAdmin, registerTeam, TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';

@@ -3,7 +3,7 @@ import { idForRaising } from '@incident/core/records/observation';
 import { conflictNote } from '@incident/core/sync/notes';
 import { stepEdit } from '@incident/core/sync/steps';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { markRestore } from '../../src/sync/restore';
+import { markRestore } from '../../src/features/sync/restore';
 import { notesAt, statusOfFile } from '../device/support';
 import { changeOf, incidentFields, registerTeam } from '../support/client';
 import { goodLink, TestDevice } from '../support/device';

@@ -1,0 +1,116 @@
+import path from 'node:path';
+import type { Command } from 'commander';
+import { resetLinkForEmail } from '../features/accounts/resetLinks';
+import { clearTwoFactorForEmail } from '../features/accounts/twoFactor';
+import { openServices } from '../foundation/services';
+import { readSettings } from '../foundation/settings';
+import { markRestore } from '../features/sync/restore';
+import { backUp } from './backup';
+import { checkStore } from './check';
+import { requireEmbeddedStore, withDatabase } from './embedded';
+import { moveToPostgres, moveToS3 } from './move';
+import { restore } from './restore';
+
+const afterRestore = `Everyone signs in again, and devices send back what the backup lacks.
+Recheck members, two-factor sign-in, invites, API keys, webhooks and share links: a revocation may have been undone.`;
+
+/** The work is done, but a scheduler should still draw attention to it. */
+function warnOf(damage: readonly string[]) {
+  if (damage.length === 0) return;
+  for (const line of damage) console.error(`${line}.`);
+  console.error(`Found missing or damaged: ${damage.length}. See "Damage" in docs/operating.md.`);
+  process.exitCode = 2;
+}
+
+/** For a command that makes no sense on a store that is not there yet. */
+async function settingsOfExistingStore() {
+  const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL) await requireEmbeddedStore(settings);
+  return settings;
+}
+
+export function addStoreCommands(program: Command) {
+  program
+    .command('check')
+    .description('read the whole store, and name what is missing or damaged; the server may be running')
+    .action(async () => {
+      const damage = await checkStore(readSettings(process.env));
+      if (damage.length === 0) console.log('The database, its records and the files are sound.');
+      warnOf(damage);
+    });
+
+  program
+    .command('backup <file>')
+    .description('write the embedded database and the media to one .tar.gz; the server may be running')
+    .action(async (file: string) => {
+      const count = await backUp(readSettings(process.env), path.resolve(file));
+      console.log(`Backed up the database and the media to ${file}. Files: ${count.files}.`);
+      warnOf(count.damage);
+    });
+
+  program
+    .command('restore <file>')
+    .description('put a backup in place of the embedded store; stop the server first')
+    .option('--accept-damage', 'restore it even if some of its records are damaged')
+    .action(async (file: string, options: { acceptDamage?: boolean }) => {
+      const { createdAt, files, replaced, damage } = await restore(
+        readSettings(process.env),
+        path.resolve(file),
+        options,
+      );
+      console.log(`Restored the backup of ${createdAt}. Files: ${files}.`);
+      if (replaced)
+        console.log(`The store that it replaced is in ${replaced}. Delete that once all is well.`);
+      console.log(afterRestore);
+      warnOf(damage);
+    });
+
+  program
+    .command('mark-restore')
+    .description('after a restore by other means, such as pg_restore: have devices send back what was lost')
+    .action(async () => {
+      await withDatabase(await settingsOfExistingStore(), markRestore);
+      console.log(`Restore marked. ${afterRestore}`);
+    });
+
+  program
+    .command('reset-password <email>')
+    .description('print a link with which that member chooses a new password')
+    .action(async (email: string) => {
+      const services = await openServices(await settingsOfExistingStore());
+      const { url, expiresAt, localOnly } = await resetLinkForEmail(services, email).finally(services.close);
+      console.log(`${url}\nThis link works once, until ${expiresAt}.`);
+      if (localOnly)
+        console.log('It opens on this machine only. For others, set PUBLIC_URL as the server has it.');
+    });
+
+  program
+    .command('clear-two-factor <email>')
+    .description('let that member sign in with their password alone, and end their sign-ins')
+    .action(async (email: string) => {
+      const services = await openServices(await settingsOfExistingStore());
+      await clearTwoFactorForEmail(services, email).finally(services.close);
+      console.log(
+        `Two-factor sign-in is cleared for ${email}. They can sign in with their password, and set it up again.`,
+      );
+    });
+
+  program
+    .command('move-to-postgres')
+    .description('copy the embedded store to DATABASE_URL, and its media to S3 if set; stop the server first')
+    .action(async () => {
+      const { rows, media } = await moveToPostgres(readSettings(process.env));
+      console.log(`Copied ${rows} rows to PostgreSQL. Start the server with these settings.`);
+      console.log(media ? `Files copied to S3: ${media.files}.` : 'The media stay in DATA_DIR.');
+      if (media) warnOf(media.damage);
+    });
+
+  program
+    .command('move-to-s3')
+    .description('copy the media in DATA_DIR to the bucket')
+    .action(async () => {
+      const count = await moveToS3(await settingsOfExistingStore());
+      console.log(`Files copied to S3: ${count.files}.`);
+      warnOf(count.damage);
+    });
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import type { Login, Registration, SignedIn } from '@incident/core/accounts/protocol';
+import { Refusal } from '@incident/core/problems';
+import { actorOf, type Member } from '@incident/core/records/member';
+import type { Actor, Role } from '@incident/core/rules/permissions';
+import { viewOf } from '@incident/core/rules/policy';
+import type { Db } from '../../foundation/db/tables';
+import type { OrgWrite } from '../../foundation/records/orgWrite';
+import { readOrganisation, requireRecord } from '../../foundation/records/read';
+import { systemActor } from '../../foundation/records/writer';
+import type { Services } from '../../foundation/services';
+import { removeAuthenticator, requireCode } from './authenticators';
+import { requireOpenInvite, sitesOf } from './invites';
+import { hashChosenPassword, passwordMatches } from '../../foundation/auth/secrets';
+import { startSession } from '../../foundation/auth/sessions';
+
+export async function accountOf(db: Db, member: Member): Promise<Omit<SignedIn, 'token'>> {
+  const actor = actorOf(member);
+  return {
+    member: viewOf(actor, 'member', member),
+    organisation: viewOf(actor, 'organisation', await readOrganisation(db, member.orgId)),
+  };
+}
+
+export async function signIn(db: Db, member: Member, now: number): Promise<SignedIn> {
+  return { token: await startSession(db, member, now), ...(await accountOf(db, member)) };
+}
+
+export type NewMember = Pick<Registration, 'email' | 'name' | 'language'> & {
+  role: Role;
+  siteIds?: string[];
+  passwordHash: string;
+};
+
+export async function addMember(write: OrgWrite, { passwordHash, ...fields }: NewMember): Promise<SignedIn> {
+  const { db, orgId } = write;
+  const uid = randomUUID();
+  const account = await db
+    .insertInto('accounts')
+    .values({ uid, org_id: orgId, email: fields.email, password_hash: passwordHash })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('uid')
+    .executeTakeFirst();
+  if (!account) throw new Refusal('email_taken', { field: 'email' });
+  const member = await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
+  await write.flush();
+  return signIn(db, member, write.services.clock.latest());
+}
+
+export async function register(
+  { db, writer, clock, settings }: Services,
+  registration: Registration,
+): Promise<SignedIn> {
+  const { organisation, inviteCode, password, ...person } = registration;
+  if (organisation && inviteCode) throw new Refusal('invalid', { field: 'inviteCode' });
+
+  if (inviteCode) {
+    const { org_id } = await requireOpenInvite(db, inviteCode, clock.latest());
+    const passwordHash = await hashChosenPassword(password);
+    return writer.transact(org_id, async (write) => {
+      // Again under the lock: two people may have typed the same code.
+      const invite = await requireOpenInvite(write.db, inviteCode, clock.latest());
+      const rights = { role: invite.role, siteIds: sitesOf(invite) ?? [] };
+      const joined = await addMember(write, { ...person, ...rights, passwordHash });
+      await write.db
+        .updateTable('invites')
+        .set({ used_by: joined.member.uid })
+        .where('code', '=', inviteCode)
+        .execute();
+      return joined;
+    });
+  }
+
+  if (!organisation) throw new Refusal('required', { field: 'organisation' });
+  if (settings.NEW_ORGANISATIONS === 'closed') throw new Refusal('registration_closed');
+  const passwordHash = await hashChosenPassword(password);
+  const orgId = randomUUID();
+  return writer.found(orgId, async (write) => {
+    await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
+    return addMember(write, { ...person, role: 'admin', passwordHash });
+  });
+}
+
+export async function login(services: Services, { email, password, code }: Login): Promise<SignedIn> {
+  const { db, clock } = services;
+  const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+  const matches = await passwordMatches(account?.password_hash, password);
+  if (!account || !matches) throw new Refusal('wrong_credentials', { field: 'password' });
+  const member = await requireRecord(db, account.org_id, 'member', account.uid);
+  if (!member.active) throw new Refusal('deactivated');
+  if (member.twoFactor) await requireCode(services, member.uid, code);
+  return signIn(db, member, clock.latest());
+}
+
+/**
+ * The member's records stay with the organisation; their name and address go, from the history too.
+ * Their other devices are answered `deactivated` from now on, which makes them clear their copy.
+ */
+export function deleteAccount({ writer }: Services, { uid, orgId }: Actor): Promise<void> {
+  return writer.transact(orgId, async (write) => {
+    const fields = { former: true, active: false, name: null, email: null, pushToken: null, twoFactor: null };
+    await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
+    await write.forgetHistory('member', uid);
+    await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
+    await removeAuthenticator(write.db, uid);
+  });
+}

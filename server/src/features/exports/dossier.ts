@@ -1,0 +1,73 @@
+import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { FormLibrary } from '@incident/core/forms/library';
+import type { Analysis } from '@incident/core/records/analysis';
+import type { Incident } from '@incident/core/records/incident';
+import type { Member } from '@incident/core/records/member';
+import type { Organisation } from '@incident/core/records/organisation';
+import { id } from '@incident/core/records/values';
+import type { Actor } from '@incident/core/rules/permissions';
+import { disclosedCase } from '@incident/core/rules/redaction';
+import { dayIn } from '@incident/core/time/calendar';
+import { readMedia } from '../media/media';
+import {
+  findRecord,
+  findRecords,
+  listChildren,
+  listRecords,
+  readOrganisation,
+  requireVisible,
+} from '../../foundation/records/read';
+import type { Services } from '../../foundation/services';
+
+/** All that an incident's report is made from. */
+export interface Dossier {
+  organisation: Organisation;
+  sheet: CaseSheet;
+  analyses: Analysis[];
+  members: Member[];
+  /** The incidents that its answers point to. */
+  related: Incident[];
+  /** The incident's photos and its actions' evidence, by path; `undefined` for one that is on its way, or lost. */
+  photos: ReadonlyMap<string, Uint8Array | undefined>;
+}
+
+/** An incident can have any number of actions, and a document is made in memory. */
+const MOST_PHOTOS = 50;
+
+export async function readDossier(
+  services: Services,
+  actor: Actor,
+  incidentId: string,
+  options: { injuryData: boolean },
+): Promise<Dossier> {
+  const { db } = services;
+  const { orgId } = actor;
+  const incident = await requireVisible(db, actor, 'incident', incidentId);
+  const organisation = await readOrganisation(db, orgId);
+  const file = {
+    incident,
+    injuries: await listChildren(db, orgId, 'injury', incidentId),
+    actions: await listChildren(db, orgId, 'action', incidentId),
+    notices: await listChildren(db, orgId, 'notice', incidentId),
+    site: incident.siteId ? await findRecord(db, orgId, 'site', incident.siteId) : undefined,
+  };
+  const library = new FormLibrary(organisation, await listRecords(db, orgId, 'form'));
+  const answeredIds = Object.values(incident.standardFields)
+    .flat()
+    .flatMap((answer) => id.safeParse(answer).data ?? []);
+  const paths = [...incident.photoPaths, ...file.actions.flatMap(({ evidencePaths }) => evidencePaths)];
+  const owners = [incidentId, ...file.actions.map((action) => action.id)];
+  const photos = await Promise.all(
+    paths
+      .slice(0, MOST_PHOTOS)
+      .map(async (path) => [path, await readMedia(services, orgId, owners, path)] as const),
+  );
+  return {
+    organisation,
+    sheet: disclosedCase(new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())), options),
+    analyses: await listChildren(db, orgId, 'analysis', incidentId),
+    members: await listRecords(db, orgId, 'member'),
+    related: await findRecords(db, orgId, 'incident', answeredIds),
+    photos: new Map(photos),
+  };
+}

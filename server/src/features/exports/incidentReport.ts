@@ -1,0 +1,149 @@
+import { describeSections } from '@incident/core/forms/describe';
+import type { Action } from '@incident/core/records/action';
+import type { Analysis } from '@incident/core/records/analysis';
+import type { YesNoUnknown } from '@incident/core/records/incident';
+import { memberName } from '@incident/core/records/member';
+import { holdsInjuryData } from '@incident/core/rules/redaction';
+import { isOverdue } from '@incident/core/rules/status';
+import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
+import { formatDate } from '@incident/core/text/format';
+import type { Language } from '@incident/core/text/languages';
+import { translator } from '@incident/core/text/translate';
+import {
+  actionStatusLabels,
+  analysisMethodLabels,
+  controlLevelLabels,
+  priorityLabels,
+  yesNoUnknownLabels,
+} from '@incident/core/text/vocabulary';
+import type { Block, DocumentModel } from '../../foundation/documents/model';
+import type { Dossier } from './dossier';
+
+/** A heading with nothing under it is left out. */
+const section = (text: string, blocks: Block[]): Block[] =>
+  blocks.length ? [{ type: 'heading', text }, ...blocks] : [];
+const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
+
+export function incidentReport(dossier: Dossier, language: Language): DocumentModel {
+  const { organisation, sheet, analyses, members, related, photos } = dossier;
+  const { incident, site } = sheet.file;
+  const { address, lat, lng } = incident;
+  const t = translator('incidentReport', language);
+  const nameOf = (uid: string) =>
+    memberName(
+      members.find((member) => member.uid === uid),
+      language,
+    );
+  const date = (value: string) => formatDate(value, 'date', language, organisation.timeZone);
+  const dateTime = (value: string) => formatDate(value, 'dateTime', language, organisation.timeZone);
+
+  function describeAnalysis({
+    method,
+    authorUid,
+    createdAt,
+    findings,
+    rootCauses,
+    attachmentName,
+  }: Analysis): Block[] {
+    return [
+      { type: 'heading', level: 2, text: analysisMethodLabels[method][language] },
+      { type: 'paragraph', muted: true, text: `${nameOf(authorUid)} · ${date(createdAt)}` },
+      { type: 'paragraph', text: findings },
+      {
+        type: 'fields',
+        fields: factsOf([t('rootCauses'), lines(...rootCauses)], [t('attachment'), attachmentName]),
+      },
+    ];
+  }
+
+  function pictures(paths: readonly string[]): Block[] {
+    const read = paths.filter((path) => photos.has(path));
+    const images = read
+      .flatMap((path) => photos.get(path) ?? [])
+      .map((bytes, index) => ({ bytes, description: t('photo', { number: index + 1 }) }));
+    const note = (key: 'photosMissing' | 'photosLeftOut', count: number): Block[] =>
+      count ? [{ type: 'paragraph', muted: true, text: t(key, { count }) }] : [];
+    return [
+      ...(images.length ? [{ type: 'images', images } as const] : []),
+      ...note('photosMissing', read.length - images.length),
+      ...note('photosLeftOut', paths.length - read.length),
+    ];
+  }
+
+  const evidenceOf = ({ title, evidencePaths }: Action): Block[] =>
+    evidencePaths.length ? [{ type: 'heading', level: 2, text: title }, ...pictures(evidencePaths)] : [];
+
+  function actionRow(action: Action): string[] {
+    const { controlLevel, completedAt } = action;
+    const level = controlLevel && t('controlLevel', { level: controlLevelLabels[controlLevel][language] });
+    return [
+      lines(action.title, action.description, level),
+      nameOf(action.ownerUid),
+      lines(date(action.dueDate), isOverdue(action, sheet.today) && t('overdue')),
+      priorityLabels[action.priority][language],
+      lines(actionStatusLabels[action.status][language], completedAt && date(completedAt)),
+    ];
+  }
+
+  const subject = { incident, organisation, site, actions: sheet.actions };
+  const heading = headingOf(subject, language);
+  const hurt = sheet.text('anyoneHurt') as YesNoUnknown | undefined;
+  const details = factsOf(
+    [t('anyoneHurt'), hurt && yesNoUnknownLabels[hurt][language]],
+    [
+      t('address'),
+      address && incident.addressSource === 'approximate' ? t('approximate', { address }) : address,
+    ],
+    [
+      t('position'),
+      lat !== undefined && lng !== undefined
+        ? `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+        : incident.locationOff
+          ? t('locationOff')
+          : undefined,
+    ],
+    [t('reporter'), nameOf(incident.reporterUid)],
+    [t('createdAt'), dateTime(incident.createdAt)],
+    [t('closedAt'), incident.closedAt && dateTime(incident.closedAt)],
+    [t('reference'), incident.reference],
+  );
+  const answers = describeSections(sheet, {
+    language,
+    memberName(uid) {
+      const member = members.find((candidate) => candidate.uid === uid);
+      return member && memberName(member, language);
+    },
+    incidentName(id) {
+      const other = related.find((candidate) => candidate.id === id);
+      return other && `#${other.number} ${other.title}`;
+    },
+  });
+
+  const columns = [
+    { label: t('action'), weight: 3 },
+    { label: t('owner'), weight: 1.5 },
+    { label: t('dueDate'), weight: 1.4 },
+    { label: t('priority'), weight: 1.1 },
+    { label: t('status'), weight: 1.4 },
+  ];
+  const rows = sheet.actions.map(actionRow);
+
+  return {
+    title: incident.title,
+    subtitle: `${heading} · ${t('exported', { date: date(sheet.today) })}`,
+    language,
+    footer: holdsInjuryData(sheet) ? `${heading} · ${t('healthData')}` : heading,
+    blocks: [
+      { type: 'fields', fields: [...mainFacts(subject, language), ...details] },
+      ...section(
+        t('description'),
+        incident.description ? [{ type: 'paragraph', text: incident.description }] : [],
+      ),
+      ...section(t('photos'), pictures(incident.photoPaths)),
+      ...answers.flatMap(({ title, answers: fields }) => section(title, [{ type: 'fields', fields }])),
+      ...section(t('analyses'), analyses.flatMap(describeAnalysis)),
+      ...section(t('actions'), rows.length ? [{ type: 'table', columns, rows }] : []),
+      ...section(t('evidence'), sheet.actions.flatMap(evidenceOf)),
+    ],
+  };
+}

@@ -1,0 +1,94 @@
+import { Refusal } from '@incident/core/problems';
+import type { Actor } from '@incident/core/rules/permissions';
+import type { Db } from '../../foundation/db/tables';
+import type { OrgWrite } from '../../foundation/records/orgWrite';
+import { scanRecords } from '../../foundation/records/read';
+import { systemActor } from '../../foundation/records/writer';
+import type { Services } from '../../foundation/services';
+import { importedRows, inTurn, requireRun } from './runs';
+import type { ImportedRow } from './tables';
+
+const ROWS_PER_COMMIT = 200;
+
+/** The incidents that were changed since they came in, or that got an action, a message or anything else. */
+async function countEdited(db: Db, orgId: string, importId: string): Promise<number> {
+  let count = 0;
+  for await (const rows of importedRows(db, importId, ROWS_PER_COMMIT)) {
+    const ids = rows.map(({ incident_id }) => incident_id);
+    const records = db
+      .selectFrom('records')
+      .select(['id', 'parent_id', 'seq', 'size'])
+      .where('org_id', '=', orgId);
+    const latest = new Map<string, number>();
+    for (const { id, seq, size } of await records.where('id', 'in', ids).execute())
+      if (size > 0) latest.set(id, seq);
+    const children = await records.where('parent_id', 'in', ids).where('entity', '!=', 'alert').execute();
+    for (const { parent_id: parent, seq } of children) {
+      if (parent && seq > (latest.get(parent) ?? Infinity)) latest.set(parent, seq);
+    }
+    count += rows.filter(({ incident_id, version }) => (latest.get(incident_id) ?? 0) > version).length;
+  }
+  return count;
+}
+
+async function removeRows(write: OrgWrite, actor: Actor, importId: string, rows: ImportedRow[]) {
+  const ids = rows.map(({ incident_id }) => incident_id);
+  const results = await write.apply(
+    actor,
+    ids.map((recordId) => ({ entity: 'incident', recordId, op: 'delete' })),
+  );
+  const refused = results.find(({ error }) => error)?.error;
+  if (refused) throw new Refusal(refused);
+  await write.db
+    .deleteFrom('imported_rows')
+    .where('import_id', '=', importId)
+    .where('incident_id', 'in', ids)
+    .execute();
+  return -ids.length;
+}
+
+async function unusedSites(db: Db, orgId: string, siteIds: string[]): Promise<string[]> {
+  const unused = new Set<string | undefined>(siteIds);
+  for (const entity of unused.size > 0 ? (['hours', 'observation', 'incident'] as const) : []) {
+    for await (const { records } of scanRecords(db, orgId, entity)) {
+      for (const { siteId } of records) unused.delete(siteId);
+    }
+  }
+  return siteIds.filter((id) => unused.has(id));
+}
+
+/** Removes an import's incidents, and the sites that it added and that nothing else has come to use. */
+export async function undoImport(
+  services: Services,
+  actor: Actor,
+  id: string,
+  force: boolean,
+  signal: AbortSignal,
+) {
+  const { db } = services;
+  const { orgId } = actor;
+  if ((await requireRun(db, orgId, id)).status === 'undone') return;
+  const count = force ? 0 : await countEdited(db, orgId, id);
+  if (count > 0) throw new Refusal('import_edited', { params: { count } });
+
+  const begin = (transaction: Db) =>
+    transaction
+      .updateTable('imports')
+      .set({ status: 'undoing', alive_at: services.now() })
+      .where('id', '=', id)
+      .execute();
+  await inTurn(services, { id, orgId, begin, signal }, async (step) => {
+    for await (const rows of importedRows(db, id, ROWS_PER_COMMIT)) {
+      await step((write) => removeRows(write, actor, id, rows));
+    }
+    const sites = await unusedSites(db, orgId, JSON.parse((await requireRun(db, orgId, id)).site_ids));
+    await step(async (write) => {
+      await write.apply(
+        systemActor(orgId, actor.uid),
+        sites.map((recordId) => ({ entity: 'site', recordId, op: 'delete' })),
+      );
+      return 0;
+    });
+    return 'undone';
+  });
+}

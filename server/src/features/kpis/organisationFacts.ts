@@ -1,0 +1,180 @@
+import { setImmediate } from 'node:timers/promises';
+import type { FormLibrary } from '@incident/core/forms/library';
+import { countsFor, FactMaker } from '@incident/core/kpis/factMaker';
+import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
+import type { Hours } from '@incident/core/records/hours';
+import type { Incident } from '@incident/core/records/incident';
+import type { Site } from '@incident/core/records/site';
+import { can, type Viewer } from '@incident/core/rules/permissions';
+import { isClearedFor, sensitivities } from '@incident/core/rules/sensitivity';
+import { dayIn } from '@incident/core/time/calendar';
+import { chunks } from '../../foundation/db/chunks';
+import {
+  caseFileParts,
+  readCaseFiles,
+  readFormLibrary,
+  type FullCaseFile,
+} from '../../foundation/records/caseFiles';
+import { findRecords, listRecords, scanRecords } from '../../foundation/records/read';
+import type { Services } from '../../foundation/services';
+
+interface Entry extends Pick<Incident, 'status' | 'reporterUid' | 'sharedWith' | 'siteId'> {
+  fact: IncidentFact;
+  /** The causes that all who see the incident may read: those of the analyses, not those in the form. */
+  analysedCauses: readonly string[];
+  /** In the order of `fact.actions`. */
+  ownerUids: readonly string[];
+}
+
+/** What a device makes of it that has neither the form nor the injured people. */
+function openFact({ fact, analysedCauses }: Entry): IncidentFact {
+  const { id, day, month, siteId, category, severity, nearMiss, closed, actions } = fact;
+  const hidden = { rootCauses: analysedCauses, bodyParts: [], injuries: [] };
+  return { id, day, month, siteId, category, severity, nearMiss, closed, actions, ...hidden };
+}
+
+const isClearedForAll = (viewer: Viewer) => sensitivities.every((level) => isClearedFor(viewer, level));
+
+/** One organisation's facts, kept in memory and caught up from the store in slices. */
+export class OrganisationFacts {
+  private readonly entries = new Map<string, Entry>();
+  private readonly observations = new Map<string, ObservationFact & { authorUid: string }>();
+  private hours: Hours[] = [];
+  private sites: Site[] = [];
+  private maker?: FactMaker;
+  private allFacts?: Facts;
+  /** All that the facts depend on besides their own records. When it changes they are made anew. */
+  private context = '';
+  private read = { epoch: '', seq: 0 };
+  private turn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly services: Services,
+    private readonly orgId: string,
+  ) {}
+
+  /** Holds every write that was committed before the call. */
+  factsFor(viewer: Viewer): Promise<Facts> {
+    const facts = this.turn.then(async () => {
+      const maker = await this.catchUp();
+      return can(viewer, 'count') && isClearedForAll(viewer)
+        ? (this.allFacts ??= this.gather(maker, viewer))
+        : this.gather(maker, viewer);
+    });
+    this.turn = facts.catch(() => {});
+    return facts;
+  }
+
+  private todayIn({ settings }: FormLibrary) {
+    return dayIn(settings.timeZone, this.services.now());
+  }
+
+  private async catchUp(): Promise<FactMaker> {
+    const {
+      services: { db },
+      orgId,
+    } = this;
+    const head = await db
+      .selectFrom('organisations')
+      .select(['epoch', 'seq'])
+      .where('id', '=', orgId)
+      .executeTakeFirstOrThrow();
+    const unchanged = head.epoch === this.read.epoch && head.seq === this.read.seq;
+    if (unchanged && this.maker && this.maker.today === this.todayIn(this.maker.library)) return this.maker;
+
+    const library = await readFormLibrary(db, orgId);
+    const today = this.todayIn(library);
+    this.sites = await listRecords(db, orgId, 'site');
+    this.hours = await listRecords(db, orgId, 'hours');
+    this.allFacts = undefined;
+    const seveso = this.sites.flatMap((site) => (site.seveso ? `${site.id} ${site.seveso}` : [])).sort();
+    const context = JSON.stringify([head.epoch, today, library.settings, library.versions.length, seveso]);
+    if (!this.maker || context !== this.context) {
+      this.maker = new FactMaker(library, today);
+      this.context = context;
+      this.read = { epoch: head.epoch, seq: 0 };
+      this.entries.clear();
+      this.observations.clear();
+    }
+    await this.readChanges(this.maker, this.read.seq);
+    this.read = head;
+    return this.maker;
+  }
+
+  private async readChanges(maker: FactMaker, since: number): Promise<void> {
+    const {
+      services: { db },
+      orgId,
+    } = this;
+    const enter = async (incidents: readonly Incident[]) => {
+      for (const file of await readCaseFiles(db, orgId, incidents, this.sites)) this.enter(maker, file);
+      await setImmediate();
+    };
+    for await (const { records, deletedIds } of scanRecords(db, orgId, 'incident', since)) {
+      for (const id of deletedIds) this.entries.delete(id);
+      for (const part of chunks(records)) await enter(part);
+    }
+    for (const ids of chunks(since > 0 ? await this.parentsOfChanged(since) : [])) {
+      await enter(await findRecords(db, orgId, 'incident', ids));
+    }
+    for await (const { records, deletedIds } of scanRecords(db, orgId, 'observation', since)) {
+      for (const id of deletedIds) this.observations.delete(id);
+      for (const record of records) {
+        this.observations.set(record.id, { ...maker.observation(record), authorUid: record.authorUid });
+      }
+    }
+  }
+
+  /** A deleted record keeps its row and its parent, so it is found too. */
+  private async parentsOfChanged(since: number): Promise<string[]> {
+    const rows = await this.services.db
+      .selectFrom('records')
+      .select('parent_id')
+      .where('org_id', '=', this.orgId)
+      .where('entity', 'in', caseFileParts)
+      .where('seq', '>', since)
+      .execute();
+    return [...new Set(rows.flatMap((row) => row.parent_id ?? []))];
+  }
+
+  private enter(maker: FactMaker, file: FullCaseFile): void {
+    const { id, status, reporterUid, sharedWith, siteId } = file.incident;
+    this.entries.set(id, {
+      status,
+      reporterUid,
+      sharedWith,
+      siteId,
+      fact: { ...maker.incident(file, file.analyses), sheet: undefined },
+      analysedCauses: maker.rootCauses([], file.analyses),
+      ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
+    });
+  }
+
+  private gather({ today, library }: FactMaker, viewer: Viewer): Facts {
+    const isCleared = isClearedForAll(viewer);
+    const incidents: IncidentFact[] = [];
+    const actions: ActionFact[] = [];
+    for (const entry of this.entries.values()) {
+      if (countsFor(viewer, entry)) {
+        incidents.push(isCleared ? entry.fact : openFact(entry));
+        actions.push(...entry.fact.actions);
+      } else if (entry.ownerUids.includes(viewer.uid)) {
+        const siteId = can(viewer, 'see', entry) ? entry.siteId : undefined;
+        const owned = entry.fact.actions.filter((_, index) => entry.ownerUids[index] === viewer.uid);
+        actions.push(...owned.map((action) => ({ ...action, siteId })));
+      }
+    }
+    const observations = [...this.observations.values()].filter((observation) =>
+      can(viewer, 'count', observation),
+    );
+    return {
+      today,
+      library,
+      incidents,
+      actions,
+      observations,
+      sites: this.sites,
+      hours: isCleared ? this.hours : [],
+    };
+  }
+}

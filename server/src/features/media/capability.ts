@@ -1,0 +1,81 @@
+import { attachmentLimits } from '@incident/core/records/attachments';
+import { entities } from '@incident/core/records/kinds';
+import { mediaLimits } from '@incident/core/records/media';
+import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/values';
+import contentDisposition from 'content-disposition';
+import { z } from 'zod';
+import type { Capability } from '../../foundation/capability';
+import { fileTooLarge, readForm } from '../../foundation/http/readForm';
+import { claimListedFiles } from './claims';
+import { openMedia, storeUpload, takesAttachments } from './media';
+import { removeDroppedFiles, removeFileJob } from './removal';
+import { mediaMigrations } from '../../foundation/files/tables';
+import { wantedAmong } from './wanted';
+import { withdrawalRoute } from './withdraw';
+
+const tags = ['Files'];
+const uploadFields = z.object({ id, entity: z.enum(entities), recordId: id });
+const fileName = text(1000);
+
+export const media: Capability = {
+  migrations: mediaMigrations,
+  subscribers: [claimListedFiles, removeDroppedFiles],
+  jobs: [removeFileJob],
+
+  routes(api, services) {
+    const config = { access: 'member' } as const;
+    withdrawalRoute(api, services);
+
+    api.post(
+      '/media',
+      {
+        config,
+        schema: {
+          tags,
+          summary: 'Upload a photo or an attachment for a record that the server has',
+          description:
+            'Multipart, with `id`, `entity`, `recordId` and `file`. Gives `{path, bytes, sha256}`.',
+          consumes: ['multipart/form-data'],
+        },
+      },
+      async (request) => {
+        const { fields, file } = await readForm(request, Math.max(photoLimits.bytes, attachmentLimits.bytes));
+        const target = parseOrRefuse(uploadFields, fields);
+        const limit = takesAttachments(target.entity) ? attachmentLimits.bytes : photoLimits.bytes;
+        if (file.bytes.length > limit) throw fileTooLarge(limit);
+        return storeUpload(services, request.actor, {
+          ...target,
+          name: parseOrRefuse(fileName, file.name, 'file'),
+          bytes: file.bytes,
+        });
+      },
+    );
+
+    api.post(
+      '/media/wanted',
+      {
+        config,
+        schema: {
+          tags,
+          summary: 'Ask which of these files the server has lost',
+          description: 'Gives `{files: [{id, entity, recordId}]}`. Upload those again.',
+          body: z.object({ ids: z.array(id).max(mediaLimits.offeredAtOnce) }),
+        },
+      },
+      async ({ actor, body }) => ({ files: await wantedAmong(services.db, actor, body.ids) }),
+    );
+
+    api.get(
+      '/media/:id',
+      { config, compress: false, schema: { tags, summary: 'Download a file', params: z.object({ id }) } },
+      async ({ actor, params }, reply) => {
+        const { bytes, contentType, downloadAs } = await openMedia(services, actor, params.id);
+        if (downloadAs) {
+          const fallback = downloadAs.replace(/[^ -~]/g, '_');
+          reply.header('content-disposition', contentDisposition(downloadAs, { fallback }));
+        }
+        return reply.type(contentType).send(bytes);
+      },
+    );
+  },
+};

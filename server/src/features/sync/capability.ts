@@ -1,0 +1,88 @@
+import { id } from '@incident/core/records/values';
+import type { HistoryReply } from '@incident/core/sync/history';
+import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { explainAwaiting } from './awaitingTwoFactor';
+import type { Capability } from '../../foundation/capability';
+import { readHistory } from '../../foundation/records/history';
+import { goneRoute } from './gone';
+import { pull } from './pull';
+import { push } from './push';
+
+const tags = ['Sync'];
+const maxWaitSeconds = 60;
+
+const pullQuery = z.object({
+  since: z
+    .string()
+    .max(8000)
+    .optional()
+    .describe('The cursor of the last reply. Without it, the pull starts at the beginning.'),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .max(maxWaitSeconds)
+    .optional()
+    .describe('Seconds to wait for news when there is none.'),
+});
+
+/** Aborts after that many seconds, or when the device hangs up. */
+function patience(reply: FastifyReply, seconds: number): AbortSignal {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), seconds * 1000);
+  reply.raw.once('close', () => {
+    clearTimeout(timer);
+    controller.abort();
+  });
+  return controller.signal;
+}
+
+export const sync: Capability = {
+  routes(api, services) {
+    const config = { access: 'member' } as const;
+    goneRoute(api, services);
+
+    api.post(
+      '/sync',
+      {
+        config,
+        bodyLimit: syncLimits.bodyBytes,
+        schema: {
+          tags,
+          summary: 'Push changes',
+          description:
+            'A change is `{id, entity, recordId, op, at, base?, fields?, add?, remove?}`. ' +
+            'Each applies whole or not at all, and once however often it is sent.',
+          body: pushSchema,
+        },
+      },
+      async ({ actor, session, body }) => explainAwaiting(session.member, await push(services, actor, body)),
+    );
+
+    api.get(
+      '/sync',
+      { config, schema: { tags, summary: 'Pull what changed, for this role', querystring: pullQuery } },
+      async ({ session, query }, reply) => {
+        const json = await pull(
+          services,
+          session,
+          query.since,
+          query.wait ? patience(reply, query.wait) : undefined,
+        );
+        return reply.type('application/json; charset=utf-8').send(json);
+      },
+    );
+
+    api.get(
+      '/incidents/:id/history',
+      {
+        config: { access: 'seeConfidential' },
+        schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
+      },
+      async ({ actor, params }): Promise<HistoryReply> => ({
+        entries: await readHistory(services.db, actor, params.id),
+      }),
+    );
+  },
+};

@@ -1,0 +1,55 @@
+import path from 'node:path';
+import type { Piscina } from 'piscina';
+import { packagePath, runsFromSource } from './packagePath';
+
+interface PoolOptions {
+  maxThreads?: number;
+  /** A thread whose heap outgrows this is ended, and its task fails. */
+  maxMegabytes?: number;
+  idleMilliseconds?: number;
+}
+
+export interface WorkerPool<Task, Result> {
+  run(task: Task, options?: Parameters<Piscina['run']>[1]): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/**
+ * Runs the default export of a `*.worker.ts` file, named from `server/src`, off the event loop.
+ * Threads start at the first task and stop when idle, so they cost an idle server nothing.
+ */
+export function workerPool<Task, Result>(
+  file: `${string}.worker.ts`,
+  { maxThreads = 1, maxMegabytes, idleMilliseconds = 30_000 }: PoolOptions = {},
+): WorkerPool<Task, Result> {
+  const entry = runsFromSource
+    ? {
+        filename: packagePath('server/src/foundation/sourceWorker.mjs'),
+        workerData: packagePath(`server/src/${file}`),
+      }
+    : { filename: packagePath(`dist/server/${path.basename(file, '.ts')}.js`) };
+  let pool: Promise<Piscina<Task, Result>> | undefined;
+
+  return {
+    async run(task, options) {
+      pool ??= import('piscina').then(
+        ({ Piscina }) =>
+          new Piscina({
+            ...entry,
+            minThreads: 0,
+            maxThreads,
+            // Where cores are scarce, requests go before background work.
+            niceIncrement: 10,
+            idleTimeout: idleMilliseconds,
+            resourceLimits: { maxOldGenerationSizeMb: maxMegabytes },
+          }),
+      );
+      return (await pool).run(task, options);
+    },
+    async close() {
+      const closing = pool;
+      pool = undefined;
+      await (await closing)?.destroy();
+    },
+  };
+}
