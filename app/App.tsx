@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmHost } from './src/components/confirm';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { ToastHost } from './src/components/toast';
+import { ConfirmHost } from './src/components/kit/confirm';
+import { ErrorBoundary } from './src/components/kit/ErrorBoundary';
+import { ToastHost } from './src/components/kit/toast';
 import { useFontsReady } from './src/device/fonts';
 import { host } from './src/device/host';
 import { restoreLanguage } from './src/i18n/chosenLanguage';

@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { Touchable } from '../src/components/Touchable';
+import { Touchable } from '../src/components/kit/Touchable';
 
 function control(repeats = false) {
   const onPress = jest.fn();

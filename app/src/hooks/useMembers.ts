@@ -1,6 +1,6 @@
 import { memberName } from '@incident/core/records/member';
 import { useMemo } from 'react';
-import type { Option } from '../components/option';
+import type { Option } from '../components/kit/option';
 import { useLanguage } from '../i18n/language';
 import { useRecord, useRecords } from '../store/records';
 

@@ -1,6 +1,6 @@
-import { confirm } from '../components/confirm';
+import { confirm } from '../components/kit/confirm';
 import { useText } from '../i18n/useText';
-import { unfinishedForms } from '../store/reportForms';
+import { unfinishedForms } from '../store/unfinishedReports';
 import { signOut } from '../store/session';
 import { currentSyncStatus } from '../store/sync';
 

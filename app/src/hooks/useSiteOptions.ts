@@ -1,4 +1,4 @@
-import type { Option } from '../components/option';
+import type { Option } from '../components/kit/option';
 import { useRecords } from '../store/records';
 
 /** The sites in use by name, and `chosen` even if it was archived. Filters ask for the archived ones too. */

@@ -2,7 +2,7 @@ import { labelIn, type Label } from '@incident/core/forms/definition';
 import { formatDate, formatNumber, formatPercent, type DateStyle } from '@incident/core/text/format';
 import type { Phrase } from '@incident/core/text/languages';
 import { useMemo } from 'react';
-import type { Option } from '../components/option';
+import type { Option } from '../components/kit/option';
 import { useLanguage } from './language';
 
 /** Dates, numbers and the shared vocabulary in the user's language. */

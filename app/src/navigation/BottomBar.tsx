@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Gradient } from '../components/Gradient';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { AppText } from '../components/kit/AppText';
+import { Gradient } from '../components/kit/Gradient';
+import { Icon } from '../components/kit/Icon';
+import { Touchable } from '../components/kit/Touchable';
 import { useText } from '../i18n/useText';
 import { colors, radius, shadow, size, space } from '../theme';
 import { tabs, type Destination } from './destinations';

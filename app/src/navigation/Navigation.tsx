@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UnsignedReports } from '../components/UnsignedReports';
+import { UnsignedReports } from '../components/shared/UnsignedReports';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
 import { isTab } from './destinations';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Loading } from '../components/Loading';
+import { ErrorBoundary } from '../components/kit/ErrorBoundary';
+import { Loading } from '../components/kit/Loading';
 import { InFront, useVisit, Visit } from '../store/inFront';
 
 function ScreenLayout({ children }: { children: ReactNode }) {

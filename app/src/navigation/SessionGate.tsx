@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { Failure } from '../components/Failure';
-import { Loading } from '../components/Loading';
+import { Failure } from '../components/kit/Failure';
+import { Loading } from '../components/kit/Loading';
 import { useProblemText } from '../i18n/useProblemText';
 import { currentMe, subscribeToRecords } from '../store/records';
 import { restoreSession, useSession } from '../store/session';

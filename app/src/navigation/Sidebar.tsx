@@ -6,11 +6,11 @@ import {
 } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Logo } from '../components/Logo';
-import { PillButton } from '../components/PillButton';
-import { Touchable } from '../components/Touchable';
+import { AppText } from '../components/kit/AppText';
+import { Icon } from '../components/kit/Icon';
+import { Logo } from '../components/shared/Logo';
+import { PillButton } from '../components/kit/PillButton';
+import { Touchable } from '../components/kit/Touchable';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
 import { destinationOf, isTab, sidebarDestinations, type Destination } from './destinations';

@@ -1,4 +1,4 @@
-import type { IconName } from '../components/Icon';
+import type { IconName } from '../components/kit/Icon';
 import type { ScreenName } from './params';
 
 type Entry = { name: ScreenName; icon: IconName; activeIcon: IconName };

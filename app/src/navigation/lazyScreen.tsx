@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { Loading } from '../components/Loading';
+import { Loading } from '../components/kit/Loading';
 
 /** Like `React.lazy`, which however holds its spinner for 300 ms even when the code is at hand. */
 export function lazyScreen<Props extends object>(

@@ -63,7 +63,7 @@ export type Params = {
   ForgotPassword: undefined;
   ResetPassword: { token?: string } | undefined;
   SignIn: undefined;
-  Register: { code?: string; server?: string } | undefined;
+  SignUp: { code?: string; server?: string } | undefined;
 };
 
 export type ScreenName = keyof Params;

@@ -3,7 +3,7 @@ import { Home } from '../screens/Home';
 import { IncidentDetail } from '../screens/IncidentDetail';
 import { Incidents } from '../screens/Incidents';
 import { QuickReport } from '../screens/QuickReport';
-import { Register } from '../screens/Register';
+import { SignUp } from '../screens/SignUp';
 import { SignIn } from '../screens/SignIn';
 import { screen } from './screenEntry';
 
@@ -14,7 +14,7 @@ import { screen } from './screenEntry';
 export const screens = [
   // Accounts
   screen('SignIn', { path: 'sign-in', component: SignIn, access: 'signedOut' }),
-  screen('Register', { path: 'join', component: Register, access: 'signedOut' }),
+  screen('SignUp', { path: 'join', component: SignUp, access: 'signedOut' }),
   screen('ForgotPassword', {
     path: 'forgot-password',
     load: () => import('../screens/ForgotPassword'),

@@ -1,9 +1,9 @@
 import { can } from '@incident/core/rules/permissions';
 import { canEditAction } from '@incident/core/rules/status';
 import { useState } from 'react';
-import { ActionForm } from '../components/Actions/ActionForm';
+import { EditAction } from '../components/Actions/EditAction';
 import { ActionSummary } from '../components/Actions/ActionSummary';
-import { MissingRecord } from '../components/MissingRecord';
+import { MissingRecord } from '../components/shared/MissingRecord';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
@@ -19,7 +19,7 @@ export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
   if (incident && incident.status !== 'closed' && editedId !== id) setEditedId(id);
   const mayEdit = action ? canEditAction(me, action, incident) : can(me, 'addAction', incident);
   if (incident && mayEdit && (!id || editedId === id)) {
-    return <ActionForm key={id ?? incidentId} incident={incident} action={action} />;
+    return <EditAction key={id ?? incidentId} incident={incident} action={action} />;
   }
   return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;
 }

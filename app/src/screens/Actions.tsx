@@ -1,5 +1,5 @@
 import { ActionList } from '../components/Actions/ActionList';
-import { WithSelection } from '../components/WithSelection';
+import { WithSelection } from '../components/shared/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Actions(props: ScreenProps<'Actions'>) {

@@ -1,8 +1,8 @@
 import { adminGroups } from '../components/Admin/rows';
 import { SourcesCard } from '../components/Admin/SourcesCard';
-import { Card } from '../components/Card';
-import { ListRow } from '../components/ListRow';
-import { Screen } from '../components/Screen';
+import { Card } from '../components/kit/Card';
+import { ListRow } from '../components/kit/ListRow';
+import { Screen } from '../components/shared/Screen';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';

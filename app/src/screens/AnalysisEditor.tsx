@@ -1,5 +1,5 @@
-import { AnalysisForm } from '../components/Analysis/AnalysisForm';
-import { MissingRecord } from '../components/MissingRecord';
+import { EditAnalysis } from '../components/Analysis/EditAnalysis';
+import { MissingRecord } from '../components/shared/MissingRecord';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';
@@ -10,5 +10,5 @@ export function AnalysisEditor({ route }: ScreenProps<'AnalysisEditor'>) {
   const incident = useRecord('incident', incidentId);
   const analysis = useRecord('analysis', id);
   if (!incident || (id && !analysis)) return <MissingRecord title={t('analysis')} />;
-  return <AnalysisForm key={id ?? incidentId} incidentId={incidentId} analysis={analysis} />;
+  return <EditAnalysis key={id ?? incidentId} incidentId={incidentId} analysis={analysis} />;
 }

@@ -6,9 +6,9 @@ import { useFetched } from '../api/useFetched';
 import { ApiKeySheet } from '../components/Admin/ApiKeySheet';
 import { ListScreen } from '../components/Admin/ListScreen';
 import { MadeBy } from '../components/Admin/MadeBy';
-import { Card } from '../components/Card';
-import { PillButton } from '../components/PillButton';
-import { RevocableRow } from '../components/RevocableRow';
+import { Card } from '../components/kit/Card';
+import { PillButton } from '../components/kit/PillButton';
+import { RevocableRow } from '../components/shared/RevocableRow';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 

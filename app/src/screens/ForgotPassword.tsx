@@ -2,12 +2,12 @@ import { forgotPasswordSchema, type ForgotReply } from '@incident/core/accounts/
 import { parseOrRefuse } from '@incident/core/records/values';
 import { useState } from 'react';
 import { api } from '../api/client';
-import { Notice } from '../components/Notice';
-import { PillButton } from '../components/PillButton';
+import { Notice } from '../components/kit/Notice';
+import { PillButton } from '../components/kit/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
 import { emailInput } from '../components/SignIn/inputs';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
-import { TextField } from '../components/TextField';
+import { TextField } from '../components/kit/TextField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { CoachMark } from '../components/Home/CoachMark';
 import { homeSections } from '../components/Home/sections';
-import { Logo } from '../components/Logo';
-import { RoundButton } from '../components/RoundButton';
-import { Screen } from '../components/Screen';
+import { Logo } from '../components/shared/Logo';
+import { RoundButton } from '../components/kit/RoundButton';
+import { Screen } from '../components/shared/Screen';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';

@@ -1,12 +1,12 @@
 import { addMonths, monthOf } from '@incident/core/kpis/period';
 import { useState } from 'react';
-import { AppText } from '../components/AppText';
+import { AppText } from '../components/kit/AppText';
 import { cellAt, HOURS } from '../components/Hours/cells';
 import { HoursGrid } from '../components/Hours/HoursGrid';
-import { RoundButton } from '../components/RoundButton';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { SelectField } from '../components/SelectField';
+import { RoundButton } from '../components/kit/RoundButton';
+import { Row } from '../components/kit/Row';
+import { Screen } from '../components/shared/Screen';
+import { SelectField } from '../components/kit/SelectField';
 import { useToday } from '../hooks/useDates';
 import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';

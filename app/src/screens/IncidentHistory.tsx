@@ -1,12 +1,12 @@
 import type { HistoryReply } from '@incident/core/sync/history';
 import { useMemo } from 'react';
 import { useFetched } from '../api/useFetched';
-import { CardList } from '../components/CardList';
-import { EmptyState } from '../components/EmptyState';
+import { CardList } from '../components/shared/CardList';
+import { EmptyState } from '../components/kit/EmptyState';
 import { HistoryCard } from '../components/History/HistoryCard';
 import { historyLines, type HistoryLine } from '../components/History/lines';
-import { Loading } from '../components/Loading';
-import { Screen } from '../components/Screen';
+import { Loading } from '../components/kit/Loading';
+import { Screen } from '../components/shared/Screen';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useRecord } from '../store/records';

@@ -1,5 +1,5 @@
 import { IncidentList } from '../components/Incidents/IncidentList';
-import { WithSelection } from '../components/WithSelection';
+import { WithSelection } from '../components/shared/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Incidents(props: ScreenProps<'Incidents'>) {

@@ -1,10 +1,10 @@
 import { fold } from '@incident/core/text/fold';
 import { useState } from 'react';
 import { MemberCard } from '../components/Admin/MemberCard';
-import { AppText } from '../components/AppText';
-import { PillButton } from '../components/PillButton';
-import { Screen } from '../components/Screen';
-import { TextField } from '../components/TextField';
+import { AppText } from '../components/kit/AppText';
+import { PillButton } from '../components/kit/PillButton';
+import { Screen } from '../components/shared/Screen';
+import { TextField } from '../components/kit/TextField';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecords } from '../store/records';

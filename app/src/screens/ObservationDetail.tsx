@@ -1,4 +1,4 @@
-import { MissingRecord } from '../components/MissingRecord';
+import { MissingRecord } from '../components/shared/MissingRecord';
 import { ObservationView } from '../components/Observations/ObservationView';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';

@@ -1,5 +1,5 @@
-import { MissingRecord } from '../components/MissingRecord';
-import { ObservationForm } from '../components/Observations/ObservationForm';
+import { MissingRecord } from '../components/shared/MissingRecord';
+import { EditObservation } from '../components/Observations/EditObservation';
 import { recordedTypes } from '../components/Observations/types';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -12,7 +12,7 @@ export function ObservationEditor({ route }: ScreenProps<'ObservationEditor'>) {
   if (id && !observation) return <MissingRecord title={t('observation')} />;
   const asked = recordedTypes.find((recorded) => recorded === type);
   return (
-    <ObservationForm
+    <EditObservation
       key={id}
       observation={observation}
       type={observation?.type ?? asked ?? 'unsafe_situation'}

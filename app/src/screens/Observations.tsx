@@ -1,5 +1,5 @@
 import { ObservationList } from '../components/Observations/ObservationList';
-import { WithSelection } from '../components/WithSelection';
+import { WithSelection } from '../components/shared/WithSelection';
 import type { ScreenProps } from '../navigation/params';
 
 export function Observations(props: ScreenProps<'Observations'>) {

@@ -4,18 +4,18 @@ import { blankForm, formOf, hasLainIdle, hasWork, type ReportForm } from '@incid
 import { canEditIncident } from '@incident/core/rules/status';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { EmptyState } from '../components/EmptyState';
-import { Loading } from '../components/Loading';
+import { EmptyState } from '../components/kit/EmptyState';
+import { Loading } from '../components/kit/Loading';
 import { ReportEditor } from '../components/QuickReport/ReportEditor';
-import { Screen } from '../components/Screen';
-import { toast } from '../components/toast';
+import { Screen } from '../components/shared/Screen';
+import { toast } from '../components/kit/toast';
 import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
 import { useMe, useRecord } from '../store/records';
-import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/reportForms';
+import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/unfinishedReports';
 import { useSession } from '../store/sessionState';
 
 type Props = ScreenProps<'QuickReport'>;

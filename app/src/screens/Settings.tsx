@@ -1,9 +1,9 @@
 import { roleLabels } from '@incident/core/text/vocabulary';
-import { Card } from '../components/Card';
-import { ListRow } from '../components/ListRow';
-import { Notice } from '../components/Notice';
-import { PillButton } from '../components/PillButton';
-import { Screen } from '../components/Screen';
+import { Card } from '../components/kit/Card';
+import { ListRow } from '../components/kit/ListRow';
+import { Notice } from '../components/kit/Notice';
+import { PillButton } from '../components/kit/PillButton';
+import { Screen } from '../components/shared/Screen';
 import { LanguageCard } from '../components/Settings/LanguageCard';
 import { NotificationsCard } from '../components/Settings/NotificationsCard';
 import { host } from '../device/host';

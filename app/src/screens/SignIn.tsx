@@ -2,15 +2,15 @@ import { loginSchema } from '@incident/core/accounts/protocol';
 import { parseOrRefuse } from '@incident/core/records/values';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { LapsedNotice } from '../components/LapsedNotice';
-import { Notice } from '../components/Notice';
-import { PillButton } from '../components/PillButton';
+import { LapsedNotice } from '../components/shared/LapsedNotice';
+import { Notice } from '../components/kit/Notice';
+import { PillButton } from '../components/kit/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
-import { CodeStep } from '../components/SignIn/CodeStep';
+import { CodePrompt } from '../components/SignIn/CodePrompt';
 import { emailInput } from '../components/SignIn/inputs';
 import { OtherWay } from '../components/SignIn/OtherWay';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
-import { TextField } from '../components/TextField';
+import { TextField } from '../components/kit/TextField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/params';
@@ -58,14 +58,14 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <CodeStep attempt={attempt} value={code} onChange={setCode} onSubmit={submit} />
+      <CodePrompt attempt={attempt} value={code} onChange={setCode} onSubmit={submit} />
       {otherError && <Notice tone="danger" text={otherError} />}
       <PillButton label={t('signIn')} busy={attempt.busy} onPress={submit} />
       <PillButton variant="text" label={t('forgot')} onPress={() => navigation.navigate('ForgotPassword')} />
       <OtherWay
         question={t('noAccount')}
         label={t('register')}
-        onPress={() => navigation.navigate('Register')}
+        onPress={() => navigation.navigate('SignUp')}
       />
     </AccountPage>
   );

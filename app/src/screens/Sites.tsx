@@ -1,12 +1,12 @@
 import type { Site } from '@incident/core/records/site';
 import { useState } from 'react';
 import { SiteSheet } from '../components/Admin/SiteSheet';
-import { Card } from '../components/Card';
-import { EmptyState } from '../components/EmptyState';
-import { ListRow } from '../components/ListRow';
-import { LostValues } from '../components/LostValues';
-import { PillButton } from '../components/PillButton';
-import { Screen } from '../components/Screen';
+import { Card } from '../components/kit/Card';
+import { EmptyState } from '../components/kit/EmptyState';
+import { ListRow } from '../components/kit/ListRow';
+import { LostValues } from '../components/shared/LostValues';
+import { PillButton } from '../components/kit/PillButton';
+import { Screen } from '../components/shared/Screen';
 import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';
 

@@ -1,7 +1,7 @@
-import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
-import { Screen } from '../components/Screen';
-import { SectionHeading } from '../components/SectionHeading';
+import { AppText } from '../components/kit/AppText';
+import { Card } from '../components/kit/Card';
+import { Screen } from '../components/shared/Screen';
+import { SectionHeading } from '../components/kit/SectionHeading';
 import { RefusedCard } from '../components/SyncStatus/RefusedCard';
 import { Summary } from '../components/SyncStatus/Summary';
 import { WaitingRow } from '../components/SyncStatus/WaitingRow';

@@ -5,7 +5,7 @@ import { hasWork } from '@incident/core/report/form';
 import { mediaIdOf } from '@incident/core/sync/device/entry';
 import { takeTurns } from '@incident/core/sync/device/turns';
 import { openStorage } from '../device/storage';
-import { adoptForm, reportFormsIn } from './reportForms';
+import { adoptForm, reportFormsIn } from './unfinishedReports';
 import { currentWorkspace } from './sessionState';
 import { sessionValues } from './signIns';
 import { syncNow } from './sync';

@@ -100,7 +100,7 @@ export async function launch() {
     ...load<typeof import('../../src/store/reminders')>('store/reminders'),
     ...load<typeof import('../../src/store/media')>('store/media'),
     ...load<typeof import('../../src/store/photos')>('store/photos'),
-    ...load<typeof import('../../src/store/reportForms')>('store/reportForms'),
+    ...load<typeof import('../../src/store/unfinishedReports')>('store/unfinishedReports'),
     ...load<typeof import('../../src/store/unsignedReports')>('store/unsignedReports'),
     ...load<typeof import('../../src/device/photos')>('device/photos'),
   };

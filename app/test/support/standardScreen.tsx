@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import StandardTab from '../../src/components/Standard/StandardTab';
+import StandardFormTab from '../../src/components/StandardForm/StandardFormTab';
 import { useRecords } from '../../src/store/records';
 
 // Loaded anew with each launch, so that the screen, React and these helpers are of the same run.
@@ -10,7 +10,7 @@ export { space } from '../../src/theme';
 
 function OnlyIncident() {
   const [incident] = useRecords('incident');
-  return incident && <StandardTab incident={incident} />;
+  return incident && <StandardFormTab incident={incident} />;
 }
 
 export const standardScreen = (

@@ -6,9 +6,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
-import { AccentCard } from '../AccentCard';
-import { Badge } from '../Badge';
-import { incidentName } from '../incidentName';
+import { AccentCard } from '../kit/AccentCard';
+import { Badge } from '../kit/Badge';
+import { incidentName } from '../shared/incidentName';
 
 const NATURE = ['injuryType', 'bodyParts', 'mechanism'];
 

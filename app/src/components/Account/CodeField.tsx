@@ -1,8 +1,8 @@
 import { useState, type ComponentProps } from 'react';
 import { useText } from '../../i18n/useText';
-import { PillButton } from '../PillButton';
-import { Stack } from '../Stack';
-import { TextField } from '../TextField';
+import { PillButton } from '../kit/PillButton';
+import { Stack } from '../kit/Stack';
+import { TextField } from '../kit/TextField';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { orRecovery?: boolean };
 

@@ -5,10 +5,10 @@ import { currentRecords, useMe } from '../../store/records';
 import { deleteAccount } from '../../store/session';
 import { useUnsyncedCount } from '../../store/sync';
 import { LeaveSheet } from '../Admin/LeaveSheet';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { PillButton } from '../PillButton';
-import { toast } from '../toast';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { PillButton } from '../kit/PillButton';
+import { toast } from '../kit/toast';
 
 export function DeleteCard() {
   const t = useText('myAccount');

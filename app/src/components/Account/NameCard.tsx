@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { PillButton } from '../PillButton';
-import { TextField } from '../TextField';
-import { toastDelivery } from '../toastDelivery';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { PillButton } from '../kit/PillButton';
+import { TextField } from '../kit/TextField';
+import { toastDelivery } from '../shared/toastDelivery';
 
 export function NameCard() {
   const t = useText('myAccount');

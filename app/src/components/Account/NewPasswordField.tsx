@@ -1,7 +1,7 @@
 import { passwordLimits } from '@incident/core/accounts/protocol';
 import type { ComponentProps } from 'react';
 import { useText } from '../../i18n/useText';
-import { TextField } from '../TextField';
+import { TextField } from '../kit/TextField';
 
 export function NewPasswordField(props: Omit<ComponentProps<typeof TextField>, 'label'>) {
   const t = useText('myAccount');

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { TextField } from '../TextField';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { TextField } from '../kit/TextField';
 import { NewPasswordField } from './NewPasswordField';
 
 export function PasswordCard() {

@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
 
 type Props = { text: string; copied?: string; copyLabel: string; testID: string };
 

@@ -2,10 +2,10 @@ import { mustUseTwoFactor } from '@incident/core/records/member';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { useMe, useOrganisation } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
 import { TwoFactorSheet, type Purpose } from './TwoFactorSheet';
 
 export function TwoFactorCard() {

@@ -6,8 +6,8 @@ import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
-import { Badge } from '../Badge';
-import { SyncBadge } from '../SyncBadge';
+import { Badge } from '../kit/Badge';
+import { SyncBadge } from '../shared/SyncBadge';
 
 export function ActionBadges({ action }: { action: Action }) {
   const t = useText('actions');

@@ -6,8 +6,8 @@ import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
-import { AccentCard } from '../AccentCard';
-import { incidentName } from '../incidentName';
+import { AccentCard } from '../kit/AccentCard';
+import { incidentName } from '../shared/incidentName';
 import { ActionBadges } from './ActionBadges';
 
 type Props = {

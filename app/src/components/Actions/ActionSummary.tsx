@@ -4,10 +4,10 @@ import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Facts } from '../Facts';
-import { Screen } from '../Screen';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Details } from '../kit/Details';
+import { Screen } from '../shared/Screen';
 import { IncidentLink } from './IncidentLink';
 import { ProgressCard } from './ProgressCard';
 
@@ -23,8 +23,8 @@ export function ActionSummary({ action }: { action: Action }) {
     <Screen title={t('action')} width="form">
       <Card title={action.title}>
         {!!action.description && <AppText selectable>{action.description}</AppText>}
-        <Facts
-          facts={[
+        <Details
+          details={[
             [field('ownerUid'), owner],
             [field('dueDate'), dates.date(action.dueDate)],
             [field('priority'), priorityLabels[action.priority][language]],

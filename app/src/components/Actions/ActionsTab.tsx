@@ -3,13 +3,13 @@ import { mostUrgentFirst } from '@incident/core/search/actionFilter';
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useChildren } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { EmptyState } from '../kit/EmptyState';
 import { AddButton } from '../IncidentDetail/AddButton';
 import { TabPage } from '../IncidentDetail/TabPage';
 import type { TabProps } from '../IncidentDetail/tabs';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressBar } from '../kit/ProgressBar';
 import { ActionCard } from './ActionCard';
 
 export default function ActionsTab({ incident }: TabProps) {

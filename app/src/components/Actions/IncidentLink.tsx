@@ -2,8 +2,8 @@ import type { Action } from '@incident/core/records/action';
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
-import { incidentName } from '../incidentName';
-import { ListRow } from '../ListRow';
+import { incidentName } from '../shared/incidentName';
+import { ListRow } from '../kit/ListRow';
 
 /** Names the action's incident, and opens it for those who may see it. */
 export function IncidentLink({

@@ -7,14 +7,14 @@ import { stepEdit } from '@incident/core/sync/steps';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useMe, useRecord } from '../../store/records';
-import { Card } from '../Card';
-import { confirm } from '../confirm';
-import { Field } from '../Field';
-import { Notice } from '../Notice';
-import { PhotoGallery } from '../PhotoGallery';
-import { PhotoPicker } from '../PhotoPicker';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
+import { Card } from '../kit/Card';
+import { confirm } from '../kit/confirm';
+import { Field } from '../kit/Field';
+import { Notice } from '../kit/Notice';
+import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { PhotoPicker } from '../shared/photos/PhotoPicker';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
 import { ActionBadges } from './ActionBadges';
 
 /** Status and evidence, which the owner may change too. Each change is saved at once. */

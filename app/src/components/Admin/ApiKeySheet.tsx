@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { FormSheet } from '../FormSheet';
-import { TextField } from '../TextField';
+import { EditorSheet } from '../kit/EditorSheet';
+import { TextField } from '../kit/TextField';
 
 export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
   const t = useText('integrations');
@@ -21,7 +21,7 @@ export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('addKey')}
       edited={label !== ''}
       busy={busy}
@@ -37,6 +37,6 @@ export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose
         onChangeText={setLabel}
         error={errorFor('label')}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Notice } from '../Notice';
-import { Stack } from '../Stack';
-import { Toggle } from '../Toggle';
+import { AppText } from '../kit/AppText';
+import { Notice } from '../kit/Notice';
+import { Stack } from '../kit/Stack';
+import { Toggle } from '../kit/Toggle';
 import type { useIntegrationsOf } from './useIntegrationsOf';
 
 /** What becomes of the things that an admin made, when they stop being one. */

@@ -1,10 +1,10 @@
 import type { Member } from '@incident/core/records/member';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
+import { AppText } from '../kit/AppText';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
 import { IntegrationsLeft } from './IntegrationsLeft';
 import { useIntegrationsOf } from './useIntegrationsOf';
 

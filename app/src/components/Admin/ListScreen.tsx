@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Fetched } from '../../api/useFetched';
-import { EmptyState } from '../EmptyState';
-import { FetchError } from '../FetchError';
-import type { IconName } from '../Icon';
-import { Loading } from '../Loading';
-import { PillButton } from '../PillButton';
-import { Screen } from '../Screen';
+import { EmptyState } from '../kit/EmptyState';
+import { FetchError } from '../shared/FetchError';
+import type { IconName } from '../kit/Icon';
+import { Loading } from '../kit/Loading';
+import { PillButton } from '../kit/PillButton';
+import { Screen } from '../shared/Screen';
 
 type Props<Item> = {
   title: string;

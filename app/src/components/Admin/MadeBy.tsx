@@ -2,8 +2,8 @@ import { isActiveAdmin, memberName } from '@incident/core/records/member';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
-import { AppText } from '../AppText';
-import { Notice } from '../Notice';
+import { AppText } from '../kit/AppText';
+import { Notice } from '../kit/Notice';
 
 /** Who made a key or a webhook, and so may have a copy of its secret. */
 export function MadeBy({ uid }: { uid: string | undefined }) {

@@ -3,11 +3,11 @@ import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { syncNow } from '../../store/sync';
-import { Badge } from '../Badge';
-import { confirm } from '../confirm';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
+import { Badge } from '../kit/Badge';
+import { confirm } from '../kit/confirm';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
 
 export function MemberTwoFactor({ member, isMe }: { member: Member; isMe: boolean }) {
   const t = useText('twoFactor');

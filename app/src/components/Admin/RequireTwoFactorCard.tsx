@@ -2,11 +2,11 @@ import { can } from '@incident/core/rules/permissions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useOrganisation, useRecords } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { SyncBadge } from '../SyncBadge';
-import { Toggle } from '../Toggle';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { SyncBadge } from '../shared/SyncBadge';
+import { Toggle } from '../kit/Toggle';
 
 export function RequireTwoFactorCard() {
   const t = useText('twoFactor');

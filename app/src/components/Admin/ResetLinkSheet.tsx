@@ -5,11 +5,11 @@ import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDates } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { CopyField } from '../CopyField';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
+import { AppText } from '../kit/AppText';
+import { CopyField } from '../kit/CopyField';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
 
 export function ResetLinkSheet({ member: { uid, name }, onClose }: { member: Member; onClose: () => void }) {
   const t = useText('myAccount');

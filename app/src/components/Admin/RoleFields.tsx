@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { ChoiceChips } from '../ChoiceChips';
-import { Notice } from '../Notice';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { Notice } from '../kit/Notice';
 
 /** A role, with the sites that go with it. */
 export function useRoleChoice(initialRole: Role = 'reporter', initialSiteIds: readonly string[] = []) {

@@ -3,7 +3,7 @@ import { can } from '@incident/core/rules/permissions';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { FormSheet } from '../FormSheet';
+import { EditorSheet } from '../kit/EditorSheet';
 import { changeMember } from './changeMember';
 import { IntegrationsLeft } from './IntegrationsLeft';
 import { RoleFields, useRoleChoice } from './RoleFields';
@@ -34,7 +34,7 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('roleOf', { name: member.name })}
       edited={choice.isEdited}
       busy={busy || (stepsDown && integrations.isLoading)}
@@ -43,6 +43,6 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
     >
       <RoleFields choice={choice} />
       {stepsDown && <IntegrationsLeft of={integrations} />}
-    </FormSheet>
+    </EditorSheet>
   );
 }

@@ -5,11 +5,11 @@ import { categoryLabels, severityLabels, triggerLabels } from '@incident/core/te
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
-import { RuleReach } from './RuleReach';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Notice } from '../kit/Notice';
+import { Row } from '../kit/Row';
+import { RuleVisibilityNotice } from './RuleVisibilityNotice';
 import { SwitchableCard } from './SwitchableCard';
 
 type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promise<void> };
@@ -51,7 +51,7 @@ export function RuleCard({ rule, webhooks, onChanged }: Props) {
       )}
       <AppText>{describe(effect)}</AppText>
       {member?.active === false && <Notice tone="warning" text={t('memberGone')} />}
-      {effect.type === 'notify' && <RuleReach memberUid={effect.memberUid} siteId={rule.siteId} />}
+      {effect.type === 'notify' && <RuleVisibilityNotice memberUid={effect.memberUid} siteId={rule.siteId} />}
     </SwitchableCard>
   );
 }

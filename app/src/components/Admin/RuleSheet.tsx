@@ -20,11 +20,11 @@ import { useMemberOptions } from '../../hooks/useMembers';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { ChoiceChips } from '../ChoiceChips';
-import { FormSheet } from '../FormSheet';
-import { SelectField } from '../SelectField';
-import { TextField } from '../TextField';
-import { RuleReach } from './RuleReach';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { EditorSheet } from '../kit/EditorSheet';
+import { SelectField } from '../kit/SelectField';
+import { TextField } from '../kit/TextField';
+import { RuleVisibilityNotice } from './RuleVisibilityNotice';
 import { typedNumber } from './typedNumber';
 
 type Form = Omit<NewRule, 'effect'> & {
@@ -80,7 +80,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('addRule')}
       edited={form !== blank}
       busy={busy}
@@ -143,7 +143,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
           onChange={set('memberUid')}
         />
       )}
-      {form.type === 'notify' && <RuleReach memberUid={form.memberUid} siteId={form.siteId} />}
+      {form.type === 'notify' && <RuleVisibilityNotice memberUid={form.memberUid} siteId={form.siteId} />}
       {form.type === 'action' && (
         <>
           <TextField
@@ -167,6 +167,6 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
           />
         </>
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { AppText } from '../AppText';
+import { AppText } from '../kit/AppText';
 
 /** A supervisor's sites. */
 export function SiteNames({ siteIds, align }: { siteIds: readonly string[] | undefined; align?: 'center' }) {

@@ -7,12 +7,12 @@ import { useRecordInput } from '../../hooks/useRecordInput';
 import { useSmallNumber } from '../../hooks/useSmallNumber';
 import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';
-import { ChoiceChips } from '../ChoiceChips';
-import { FormSheet } from '../FormSheet';
-import { RestoredNotice } from '../RestoredNotice';
-import { TextField } from '../TextField';
-import { Toggle } from '../Toggle';
-import { TypedField } from '../TypedField';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { EditorSheet } from '../kit/EditorSheet';
+import { RestoredNotice } from '../shared/typing/RestoredNotice';
+import { TextField } from '../kit/TextField';
+import { Toggle } from '../kit/Toggle';
+import { TypedField } from '../shared/typing/TypedField';
 
 export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () => void }) {
   const t = useText('admin');
@@ -43,7 +43,7 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
   const submit = useAfterTyping(form.name, () => run(store));
 
   return (
-    <FormSheet
+    <EditorSheet
       title={site?.name ?? t('addSite')}
       edited={form.isUnsaved}
       busy={busy}
@@ -79,6 +79,6 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
           onChange={(archived) => set({ archived })}
         />
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { confirm } from '../confirm';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
-import { Toggle } from '../Toggle';
+import { Card } from '../kit/Card';
+import { confirm } from '../kit/confirm';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
+import { Toggle } from '../kit/Toggle';
 
 type Props = {
   title: string;

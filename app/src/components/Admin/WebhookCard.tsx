@@ -2,9 +2,9 @@ import { isDelivered, type Webhook } from '@incident/core/integrations/webhooks'
 import { triggerLabels } from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Row } from '../kit/Row';
 import { MadeBy } from './MadeBy';
 import { SwitchableCard } from './SwitchableCard';
 

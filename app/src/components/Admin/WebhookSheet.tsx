@@ -6,9 +6,9 @@ import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { ChoiceChips } from '../ChoiceChips';
-import { FormSheet } from '../FormSheet';
-import { TextField } from '../TextField';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { EditorSheet } from '../kit/EditorSheet';
+import { TextField } from '../kit/TextField';
 
 export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClose: () => void }) {
   const t = useText('integrations');
@@ -25,7 +25,7 @@ export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClos
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('addWebhook')}
       edited={url !== ''}
       busy={busy}
@@ -50,6 +50,6 @@ export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClos
         autoCapitalize="none"
         autoCorrect={false}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 }

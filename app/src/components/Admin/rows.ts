@@ -1,7 +1,7 @@
 import type { Phrase } from '@incident/core/text/languages';
 import { phrase } from '@incident/core/text/translate';
 import type { ScreenName } from '../../navigation/params';
-import type { IconName } from '../Icon';
+import type { IconName } from '../kit/Icon';
 
 interface AdminGroup {
   title: Phrase;

@@ -3,7 +3,7 @@ import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useChildren, useMe } from '../../store/records';
-import { EmptyState } from '../EmptyState';
+import { EmptyState } from '../kit/EmptyState';
 import { AddButton } from '../IncidentDetail/AddButton';
 import { TabPage } from '../IncidentDetail/TabPage';
 import type { TabProps } from '../IncidentDetail/tabs';

@@ -3,10 +3,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { keepFile } from '../../store/media';
-import { Field } from '../Field';
-import { ListRow } from '../ListRow';
-import { PillButton } from '../PillButton';
-import { RoundButton } from '../RoundButton';
+import { Field } from '../kit/Field';
+import { ListRow } from '../kit/ListRow';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
 
 type Attachment = { attachmentPath: string | undefined; attachmentName: string | undefined };
 

@@ -3,8 +3,8 @@ import { offerLocalFile } from '../../device/download';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { fetchMedia } from '../../store/media';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
 
 type Props = { path: string; name: string; label?: string };
 

@@ -17,10 +17,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
-import { SelectField } from '../SelectField';
-import { Stack } from '../Stack';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
+import { SelectField } from '../kit/SelectField';
+import { Stack } from '../kit/Stack';
 import { ChartCard } from './ChartCard';
 import { KpiTile } from './KpiTile';
 

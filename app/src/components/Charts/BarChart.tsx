@@ -2,8 +2,8 @@ import type { Bar } from '@incident/core/charts/card';
 import { drawBar } from '@incident/core/charts/drawing';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
 import { Picture } from './Picture';
 

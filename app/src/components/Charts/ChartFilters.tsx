@@ -3,10 +3,10 @@ import { periodPresets, type Period, type PeriodPreset } from '@incident/core/kp
 import type { Site } from '@incident/core/records/site';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
-import { Chip } from '../Chip';
-import { OptionSheet } from '../OptionSheet';
-import { Row } from '../Row';
-import { SelectField } from '../SelectField';
+import { Chip } from '../kit/Chip';
+import { OptionSheet } from '../kit/OptionSheet';
+import { Row } from '../kit/Row';
+import { SelectField } from '../kit/SelectField';
 import { useChartTools } from './chartContext';
 import { PeriodSheet } from './PeriodSheet';
 

@@ -2,9 +2,9 @@ import type { Table } from '@incident/core/charts/card';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, size, space, typography } from '../../theme';
-import { AppText } from '../AppText';
-import { Stack } from '../Stack';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Stack } from '../kit/Stack';
+import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
 
 type Props = { table: Table; label: string; width: number };

@@ -1,9 +1,9 @@
 import type { Datum } from '@incident/core/charts/card';
 import { colors } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Icon } from '../kit/Icon';
+import { ListRow } from '../kit/ListRow';
+import { Row } from '../kit/Row';
 import { useChartTools } from './chartContext';
 
 type Props = { datum: Datum; beforeOpening?: () => void };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Selection } from '../selection';
+import type { Selection } from '../shared/selection';
 import { useDrillDown } from './useDrillDown';
 
 type Props = { drill: string; children: (selection?: Selection) => ReactNode };

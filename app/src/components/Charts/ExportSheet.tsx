@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
-import { Stack } from '../Stack';
-import { Toggle } from '../Toggle';
+import { AppText } from '../kit/AppText';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
+import { Stack } from '../kit/Stack';
+import { Toggle } from '../kit/Toggle';
 import { useChartTools } from './chartContext';
 
 const formats = ['pdf', 'xlsx', 'csv'] as const;

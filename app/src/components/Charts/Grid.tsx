@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 
 type Props = {
   /** The share of the width that each column takes. */

@@ -2,8 +2,8 @@ import type { Chart } from '@incident/core/charts/card';
 import { riskCell } from '@incident/core/kpis/dimensions';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
-import { BodyMap } from '../BodyMap';
-import { RiskMatrix } from '../RiskMatrix';
+import { BodyMap } from '../shared/BodyMap';
+import { RiskMatrix } from '../shared/RiskMatrix';
 import { useChartTools } from './chartContext';
 import { DatumRow } from './DatumRow';
 

@@ -1,7 +1,7 @@
 import { describeInsight } from '@incident/core/charts/insightText';
 import type { Insight } from '@incident/core/kpis/insights';
-import type { IconName } from '../Icon';
-import { Notice } from '../Notice';
+import type { IconName } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
 import type { ChartTools } from './chartContext';
 
 const icons: Record<Insight['rule'], IconName> = {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Icon } from '../kit/Icon';
+import { ListRow } from '../kit/ListRow';
+import { Sheet } from '../kit/Sheet';
+import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
 import { DatumRow } from './DatumRow';
 

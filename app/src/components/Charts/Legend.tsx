@@ -1,8 +1,8 @@
 import type { LegendEntry } from '@incident/core/charts/legend';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { AppText } from '../AppText';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Row } from '../kit/Row';
 import { Picture } from './Picture';
 
 type Props = { entries: readonly LegendEntry[] };

@@ -7,9 +7,9 @@ import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
-import { DateField } from '../DateField';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
+import { DateField } from '../shared/typing/DateField';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
 
 const SCOPE = 'chartPeriod';
 

@@ -5,8 +5,8 @@ import { drawPie, sliceAt } from '@incident/core/charts/drawPie';
 import { useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
 import { Picture } from './Picture';
 

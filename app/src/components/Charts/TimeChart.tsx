@@ -5,8 +5,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space, typography } from '../../theme';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
 import { Picture } from './Picture';
 

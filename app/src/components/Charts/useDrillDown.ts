@@ -3,7 +3,7 @@ import { readDrill, recordsBehind } from '@incident/core/kpis/drill';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { useFacts } from '../../store/facts';
-import type { Selection } from '../selection';
+import type { Selection } from '../shared/selection';
 
 /** The records that a list's `drill` parameter selects. */
 export function useDrillDown(text: string | undefined): Selection | undefined {

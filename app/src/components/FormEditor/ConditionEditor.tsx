@@ -4,15 +4,15 @@ import { conditionFrom, conditionParts, type FormDraft } from '@incident/core/fo
 import { useState } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { ChoiceChips } from '../ChoiceChips';
-import { Field } from '../Field';
-import { OptionSheet } from '../OptionSheet';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { Segments } from '../Segments';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Chip } from '../kit/Chip';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { Field } from '../kit/Field';
+import { OptionSheet } from '../kit/OptionSheet';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
+import { Segments } from '../kit/Segments';
+import { Stack } from '../kit/Stack';
 
 type Props = {
   draft: FormDraft;

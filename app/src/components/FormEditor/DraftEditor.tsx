@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 import { newId } from '../../device/ids';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { PillButton } from '../PillButton';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { PillButton } from '../kit/PillButton';
 import { LabelFields } from './LabelFields';
 import { SectionEditor, sectionItem } from './SectionEditor';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space, type TextVariant } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Stack } from '../Stack';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Icon } from '../kit/Icon';
+import { Stack } from '../kit/Stack';
+import { Touchable } from '../kit/Touchable';
 
 type Props = {
   title: string;

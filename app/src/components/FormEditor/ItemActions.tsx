@@ -1,7 +1,7 @@
 import { useText } from '../../i18n/useText';
-import { PillButton } from '../PillButton';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
 
 type Props = {
   name: string;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { size } from '../../theme';
-import { Row } from '../Row';
-import { TextField } from '../TextField';
+import { Row } from '../kit/Row';
+import { TextField } from '../kit/TextField';
 
 type Props = {
   label: string;

@@ -4,10 +4,10 @@ import { blankLabel, freshKey, moved } from '@incident/core/forms/draft';
 import { newId } from '../../device/ids';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Chip } from '../kit/Chip';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 import { ItemActions } from './ItemActions';
 import { LabelFields } from './LabelFields';
 

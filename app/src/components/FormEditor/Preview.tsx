@@ -7,13 +7,13 @@ import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useOrganisation } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Chip } from '../Chip';
-import { Row } from '../Row';
-import { SelectField } from '../SelectField';
-import { Stack } from '../Stack';
-import { Questions } from '../Standard/Questions';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Chip } from '../kit/Chip';
+import { Row } from '../kit/Row';
+import { SelectField } from '../kit/SelectField';
+import { Stack } from '../kit/Stack';
+import { Questions } from '../StandardForm/Questions';
 
 function withAnswer(answers: Answers, key: string, value: Answer | null): Answers {
   const { [key]: _replaced, ...others } = answers;

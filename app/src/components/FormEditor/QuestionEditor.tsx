@@ -9,10 +9,10 @@ import {
 import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@incident/core/forms/draft';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { HealthDataToggle } from '../HealthDataToggle';
-import { SelectField } from '../SelectField';
-import { TextField } from '../TextField';
-import { Toggle } from '../Toggle';
+import { HealthDataToggle } from './HealthDataToggle';
+import { SelectField } from '../kit/SelectField';
+import { TextField } from '../kit/TextField';
+import { Toggle } from '../kit/Toggle';
 import { ConditionEditor } from './ConditionEditor';
 import { ItemActions } from './ItemActions';
 import { LabelFields } from './LabelFields';

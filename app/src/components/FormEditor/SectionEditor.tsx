@@ -4,8 +4,8 @@ import { blankLabel, freshKey, moved, withSection, type FormDraft } from '@incid
 import { newId } from '../../device/ids';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { PillButton } from '../PillButton';
+import { Card } from '../kit/Card';
+import { PillButton } from '../kit/PillButton';
 import { ConditionEditor } from './ConditionEditor';
 import { EditorRow } from './EditorRow';
 import { ItemActions } from './ItemActions';

@@ -2,10 +2,10 @@ import { copyOfProfile, emptyDraft, prepareCopy, type FormDraft } from '@inciden
 import { standardProfileLabels } from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { toast } from '../toast';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { toast } from '../kit/toast';
 
 export function Start({ onStart }: { onStart: (draft: FormDraft) => void }) {
   const t = useText('formEditor');

@@ -3,9 +3,9 @@ import { useFieldWords } from '../../hooks/useFieldWords';
 import { useMemberName } from '../../hooks/useMembers';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Stack } from '../kit/Stack';
 import type { HistoryLine } from './lines';
 
 export function HistoryCard({

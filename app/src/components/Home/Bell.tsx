@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { RoundButton } from '../RoundButton';
+import { RoundButton } from '../kit/RoundButton';
 
 export function Bell() {
   const t = useText('navigation');

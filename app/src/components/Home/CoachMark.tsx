@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { readPreference, writePreference } from '../../store/preferences';
 import { colors, radius, shadow, size, space } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText } from '../kit/AppText';
 
 const SHOWN_FOR_MS = 7000;
 

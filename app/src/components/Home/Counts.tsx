@@ -9,9 +9,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Row } from '../kit/Row';
 
 export function Counts() {
   const t = useText('home');

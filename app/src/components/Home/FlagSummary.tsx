@@ -3,8 +3,8 @@ import type { Incident } from '@incident/core/records/incident';
 import { useNavigation } from '@react-navigation/native';
 import { useLanguage } from '../../i18n/language';
 import { useCaseSheet } from '../../store/forms';
-import { Notice } from '../Notice';
-import { incidentName } from '../incidentName';
+import { Notice } from '../kit/Notice';
+import { incidentName } from '../shared/incidentName';
 
 export function FlagSummary({ incident }: { incident: Incident }) {
   const language = useLanguage();

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe } from '../../store/records';
-import { PillButton } from '../PillButton';
+import { PillButton } from '../kit/PillButton';
 import { FlagSummary } from './FlagSummary';
 
 const MOST_SHOWN = 3;

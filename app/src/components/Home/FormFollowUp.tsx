@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useAllWithFormStatus } from '../../store/formStatus';
 import { useMe, useRecords } from '../../store/records';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
+import { Badge } from '../kit/Badge';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
 
 export function FormFollowUp() {
   const t = useText('formStatus');

@@ -6,10 +6,10 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Gradient } from '../Gradient';
-import { PillButton } from '../PillButton';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Gradient } from '../kit/Gradient';
+import { PillButton } from '../kit/PillButton';
+import { Stack } from '../kit/Stack';
 
 function partOfDay(hour: number) {
   if (hour < 6) return 'night';

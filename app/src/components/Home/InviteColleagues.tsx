@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
 
 /** Inviting is an admin's first job, so it is shown high on Home until someone has joined. */
 export const InviteFirstColleague = () => <InviteColleagues whileAlone />;

@@ -7,10 +7,10 @@ import { useText } from '../../i18n/useText';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { SectionHeading } from '../SectionHeading';
+import { Badge } from '../kit/Badge';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { SectionHeading } from '../kit/SectionHeading';
 
 const SHOWN = 3;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useNewestIncidents } from '../../store/ordered';
-import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
-import { IncidentCard } from '../IncidentCard';
-import { OnceSynced } from '../OnceSynced';
-import { SectionHeading } from '../SectionHeading';
+import { Card } from '../kit/Card';
+import { EmptyState } from '../kit/EmptyState';
+import { IncidentCard } from '../shared/IncidentCard';
+import { OnceSynced } from '../shared/OnceSynced';
+import { SectionHeading } from '../kit/SectionHeading';
 
 const SHOWN = 4;
 

@@ -5,11 +5,11 @@ import { useText } from '../../i18n/useText';
 import { readPreference, writePreference } from '../../store/preferences';
 import { useMe, useRecords } from '../../store/records';
 import { switchOnReminders, usePushPermission } from '../../store/reminders';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
 
 /** Asks once there is an action to be reminded of. iOS asks only once, and it must not get in the way of a report. */
 export function ReminderOffer() {

@@ -6,11 +6,11 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { colors, radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { AppText } from '../kit/AppText';
+import { Icon, type IconName } from '../kit/Icon';
 import { observationIcons, recordedTypes } from '../Observations/types';
-import { Row } from '../Row';
-import { Touchable } from '../Touchable';
+import { Row } from '../kit/Row';
+import { Touchable } from '../kit/Touchable';
 
 type TileProps = { name: string; icon: IconName; count: number; onPress: () => void };
 

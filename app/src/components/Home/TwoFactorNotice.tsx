@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 
 export function TwoFactorNotice() {
   const t = useText('twoFactor');

@@ -5,7 +5,7 @@ import { recordInputName } from '../../hooks/useRecordInput';
 import { useText } from '../../i18n/useText';
 import { useKept } from '../../store/kept';
 import { useRecord } from '../../store/records';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 
 /** Offers the observation that a closed app cut short. */
 export function UnfinishedObservation() {

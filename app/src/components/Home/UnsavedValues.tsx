@@ -7,10 +7,10 @@ import { useCaseSheet } from '../../store/forms';
 import { useMe, useRecord } from '../../store/records';
 import { useUnsavedIn } from '../../store/typing';
 import { cellAt, HOURS } from '../Hours/cells';
-import { Notice } from '../Notice';
-import { partsOf } from '../Standard/parts';
-import { answerAt, ANSWERS } from '../Standard/typedAnswers';
-import { useTypedAnswers } from '../Standard/useTypedAnswers';
+import { Notice } from '../kit/Notice';
+import { partsOf } from '../StandardForm/parts';
+import { answerAt, ANSWERS } from '../StandardForm/typedAnswers';
+import { useTypedAnswers } from '../StandardForm/useTypedAnswers';
 
 /** Forms that save as you go have no question on leaving, so Home leads back to what they could not save. */
 export function UnsavedValues() {

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
-import { SyncBanner } from '../SyncBanner';
+import { SyncBanner } from '../shared/SyncBanner';
 import { Bell } from './Bell';
 import { Counts } from './Counts';
 import { FlaggedIncidents } from './FlaggedIncidents';

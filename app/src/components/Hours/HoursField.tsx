@@ -4,8 +4,8 @@ import { useTypedValue, type Reading } from '../../hooks/useTypedValue';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import type { TextField } from '../TextField';
-import { TypedField } from '../TypedField';
+import type { TextField } from '../kit/TextField';
+import { TypedField } from '../shared/typing/TypedField';
 import { cellName, saveHours, type Cell } from './cells';
 
 /** Two, so that a saved value never reads as thousands when it is edited again. */

@@ -8,10 +8,10 @@ import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { keepTyped } from '../../store/typing';
 import { size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { Row } from '../kit/Row';
 import { cellName, saveHours, type Cell } from './cells';
 import { HoursField } from './HoursField';
 

@@ -1,10 +1,10 @@
 import { categoryLabels } from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { SelectField } from '../SelectField';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Card } from '../kit/Card';
+import { SelectField } from '../kit/SelectField';
 import type { Choices } from './choices';
 import { Pair } from './Pair';
 import type { NamedTarget } from './useTargets';

@@ -1,9 +1,9 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 
 type Props = { reply: ImportReply; stored?: boolean };
 

@@ -1,11 +1,11 @@
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
 import { problemIn, useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { Notice } from '../Notice';
-import { RoundButton } from '../RoundButton';
-import { SelectField } from '../SelectField';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { Notice } from '../kit/Notice';
+import { RoundButton } from '../kit/RoundButton';
+import { SelectField } from '../kit/SelectField';
 import { useCounted } from './useCounted';
 
 const ENCODINGS = [

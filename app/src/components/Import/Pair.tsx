@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size } from '../../theme';
-import { AppText } from '../AppText';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Row } from '../kit/Row';
 
 type Props = { name: string; detail?: string; children: ReactNode };
 

@@ -4,12 +4,12 @@ import { useDates } from '../../hooks/useDates';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IncidentBadges } from '../IncidentBadges';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { IncidentBadges } from '../shared/IncidentBadges';
+import { Notice } from '../kit/Notice';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 import { Counts } from './Counts';
 
 export function PreviewCard({ reply }: { reply: ImportReply }) {

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Card } from '../kit/Card';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 
 const FIRST_PAGE = 10;
 const NEXT_PAGE = 100;

@@ -1,9 +1,9 @@
 import { dateOrders } from '@incident/core/imports/protocol';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { ChoiceChips } from '../ChoiceChips';
-import { Notice } from '../Notice';
+import { Card } from '../kit/Card';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { Notice } from '../kit/Notice';
 import type { Choices } from './choices';
 
 /** What the file leaves open, and the answers so far. */

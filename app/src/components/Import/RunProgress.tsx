@@ -1,8 +1,8 @@
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { ProgressBar } from '../ProgressBar';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Stack } from '../kit/Stack';
 
 export function RunProgress({ created, total }: { created: number; total: number }) {
   const t = useText('imports');

@@ -1,6 +1,6 @@
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
 import type { Choices } from './choices';
 import type { NamedTarget } from './useTargets';
 import { WordList } from './WordList';

@@ -2,8 +2,8 @@ import { can, type Verb } from '@incident/core/rules/permissions';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
 import type { TabProps } from './tabs';
 
 type Props = TabProps & { verb: Verb; label: string; onPress: () => void };

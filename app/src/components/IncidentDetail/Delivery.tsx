@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { useMe } from '../../store/records';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 import type { TabProps } from './tabs';
 
 /** Tells the reporter whether anyone has the report, and anyone else whether their work on it has gone out. */

@@ -9,17 +9,17 @@ import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { DeleteButton } from '../DeleteButton';
-import { Facts } from '../Facts';
-import { IncidentBadges } from '../IncidentBadges';
-import { Notice } from '../Notice';
-import { PhotoGallery } from '../PhotoGallery';
-import { PillButton } from '../PillButton';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { LegalFlags } from '../Standard/LegalFlags';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { DeleteButton } from '../shared/DeleteButton';
+import { Details } from '../kit/Details';
+import { IncidentBadges } from '../shared/IncidentBadges';
+import { Notice } from '../kit/Notice';
+import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
+import { LegalFlags } from '../StandardForm/LegalFlags';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
@@ -93,8 +93,8 @@ export default function OverviewTab({ incident }: TabProps) {
         )}
         {!!incident.description && <AppText selectable>{incident.description}</AppText>}
         {incident.photoPaths.length > 0 && <PhotoGallery paths={incident.photoPaths} />}
-        <Facts
-          facts={[
+        <Details
+          details={[
             [field('number'), number ? `#${number}` : list('pending')],
             [field('category'), category && categoryLabels[category][language]],
             [field('occurredAt'), dates.full(incident.occurredAt)],

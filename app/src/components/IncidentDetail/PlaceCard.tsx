@@ -1,10 +1,10 @@
 import { describeWeather } from '@incident/core/weather/describe';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { MapPin } from '../MapPin';
-import { Notice } from '../Notice';
+import { Card } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { MapPin } from '../shared/MapPin';
+import { Notice } from '../kit/Notice';
 import type { TabProps } from './tabs';
 
 const sources = { auto: 'automatic', approximate: 'approximate', manual: 'typed' } as const;

@@ -7,7 +7,7 @@ import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { useMe } from '../../store/records';
 import { reopenAndRetry } from '../../store/refused';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 import { RefusedStep } from '../SyncStatus/RefusedStep';
 import type { TabProps } from './tabs';
 

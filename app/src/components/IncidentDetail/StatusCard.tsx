@@ -12,12 +12,12 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useCaseSheet } from '../../store/forms';
 import { save, useChildren } from '../../store/records';
-import { Card } from '../Card';
-import { confirm } from '../confirm';
-import { Field } from '../Field';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Segments } from '../Segments';
+import { Card } from '../kit/Card';
+import { confirm } from '../kit/confirm';
+import { Field } from '../kit/Field';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Segments } from '../kit/Segments';
 import type { TabProps } from './tabs';
 
 /** A coordinator's controls: the severity and the next step in the status flow. */

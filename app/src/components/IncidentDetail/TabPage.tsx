@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
 import { size, space } from '../../theme';
-import { Stack } from '../Stack';
+import { Stack } from '../kit/Stack';
 
 type Props = {
   /** Beside the content on wide windows, below it on phones. */

@@ -21,7 +21,11 @@ const lazyTab = (load: () => Promise<{ default: ComponentType<TabProps> }>) =>
 /** Overview is not lazy: a save leads straight to it. */
 export const tabs = [
   { name: 'overview', Content: OverviewTab },
-  { name: 'standard', Content: lazyTab(() => import('../Standard/StandardTab')), verb: 'investigate' },
+  {
+    name: 'standard',
+    Content: lazyTab(() => import('../StandardForm/StandardFormTab')),
+    verb: 'investigate',
+  },
 
   { name: 'analysis', Content: lazyTab(() => import('../Analysis/AnalysisTab')) },
   { name: 'actions', Content: lazyTab(() => import('../Actions/ActionsTab')) },

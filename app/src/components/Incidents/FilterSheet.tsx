@@ -12,11 +12,11 @@ import { useText } from '../../i18n/useText';
 import { formStatuses } from '../../store/formStatus';
 import { useMe } from '../../store/records';
 import { discardTyped } from '../../store/typing';
-import { ChoiceChips } from '../ChoiceChips';
-import { DateField } from '../DateField';
-import { PillButton } from '../PillButton';
-import { SelectField } from '../SelectField';
-import { Sheet } from '../Sheet';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { DateField } from '../shared/typing/DateField';
+import { PillButton } from '../kit/PillButton';
+import { SelectField } from '../kit/SelectField';
+import { Sheet } from '../kit/Sheet';
 import { noFilter, type ListFilter } from './listFilter';
 
 const SCOPE = 'incidentFilter';

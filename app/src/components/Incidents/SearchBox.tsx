@@ -2,8 +2,8 @@ import { MAX_QUERY_LENGTH } from '@incident/core/search/incidentFilter';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useText } from '../../i18n/useText';
-import { RoundButton } from '../RoundButton';
-import { TextField } from '../TextField';
+import { RoundButton } from '../kit/RoundButton';
+import { TextField } from '../kit/TextField';
 
 const PAUSE_MS = 200;
 

@@ -6,13 +6,13 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { space } from '../../theme';
 import { SiteNames } from '../Admin/SiteNames';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
-import { toast } from '../toast';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
+import { toast } from '../kit/toast';
 import { QrCode } from './QrCode';
 
 export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: Invite) {

@@ -5,10 +5,10 @@ import { useMemberName } from '../../hooks/useMembers';
 import { useText } from '../../i18n/useText';
 import { useMe, useSyncState } from '../../store/records';
 import { colors, radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { PhotoGallery } from '../PhotoGallery';
-import { Stack } from '../Stack';
-import { SyncBadge } from '../SyncBadge';
+import { AppText } from '../kit/AppText';
+import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { Stack } from '../kit/Stack';
+import { SyncBadge } from '../shared/SyncBadge';
 
 export function Bubble({ message }: { message: Message }) {
   const t = useText('messages');

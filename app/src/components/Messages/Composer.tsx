@@ -6,11 +6,11 @@ import { keep, readKept, useKept } from '../../store/kept';
 import { dropFile } from '../../store/media';
 import { photosSettled } from '../../store/photos';
 import { save } from '../../store/records';
-import { PhotoPicker } from '../PhotoPicker';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
-import { TextField } from '../TextField';
+import { PhotoPicker } from '../shared/photos/PhotoPicker';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
+import { TextField } from '../kit/TextField';
 
 type Unsent = { text: string; photoPaths: string[] };
 

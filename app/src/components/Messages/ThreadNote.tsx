@@ -6,8 +6,8 @@ import { useMemberName } from '../../hooks/useMembers';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { radius, size, space, tones } from '../../theme';
-import { AppText } from '../AppText';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Stack } from '../kit/Stack';
 
 /** What the product itself noted in the thread, worded for this reader. */
 export function ThreadNote({ note, at, by }: { note: Note; at: string; by: string }) {

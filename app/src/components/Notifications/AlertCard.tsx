@@ -9,10 +9,10 @@ import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { currentRecords, save, subscribeToRecords } from '../../store/records';
 import { colors, radius, size, space, tones } from '../../theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon, type IconName } from '../Icon';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Icon, type IconName } from '../kit/Icon';
+import { Stack } from '../kit/Stack';
 import { subjectOf } from './subject';
 
 const icons: Record<AlertKind, IconName> = {

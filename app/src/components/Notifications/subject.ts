@@ -1,6 +1,6 @@
 import type { Alert } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/kind';
-import { incidentName } from '../incidentName';
+import { incidentName } from '../shared/incidentName';
 
 /** What an alert is about, from the records that this member holds. */
 export function subjectOf({ incidentId, actionId }: Alert, records: Records): string | undefined {

@@ -7,9 +7,9 @@ import { useMemberName } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
-import { AccentCard } from '../AccentCard';
-import { Badge } from '../Badge';
-import { SyncBadge } from '../SyncBadge';
+import { AccentCard } from '../kit/AccentCard';
+import { Badge } from '../kit/Badge';
+import { SyncBadge } from '../shared/SyncBadge';
 import { observationIcons } from './types';
 
 export const ObservationCard = memo(function ObservationCard({ observation }: { observation: Observation }) {

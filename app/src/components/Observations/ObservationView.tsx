@@ -9,18 +9,18 @@ import { useMemberName } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { DeleteButton } from '../DeleteButton';
-import { Facts } from '../Facts';
-import { incidentName } from '../incidentName';
-import { LostValues } from '../LostValues';
-import { MapPin } from '../MapPin';
-import { Notice } from '../Notice';
-import { PhotoGallery } from '../PhotoGallery';
-import { PillButton } from '../PillButton';
-import { Screen } from '../Screen';
-import { SyncBadge } from '../SyncBadge';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { DeleteButton } from '../shared/DeleteButton';
+import { Details } from '../kit/Details';
+import { incidentName } from '../shared/incidentName';
+import { LostValues } from '../shared/LostValues';
+import { MapPin } from '../shared/MapPin';
+import { Notice } from '../kit/Notice';
+import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { PillButton } from '../kit/PillButton';
+import { Screen } from '../shared/Screen';
+import { SyncBadge } from '../shared/SyncBadge';
 import { RaiseSheet } from './RaiseSheet';
 
 export function ObservationView({ observation }: { observation: Observation }) {
@@ -52,8 +52,8 @@ export function ObservationView({ observation }: { observation: Observation }) {
       <Card title={observation.title} trailing={<SyncBadge entity="observation" id={id} />}>
         {!!observation.description && <AppText selectable>{observation.description}</AppText>}
         {observation.photoPaths.length > 0 && <PhotoGallery paths={observation.photoPaths} />}
-        <Facts
-          facts={[
+        <Details
+          details={[
             [field('createdAt'), dates.full(observation.createdAt)],
             [t('author'), author],
             [field('siteId'), site?.name],

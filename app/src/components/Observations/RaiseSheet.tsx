@@ -8,12 +8,12 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { fetchMedia, keepFile } from '../../store/media';
 import { currentRecords, save } from '../../store/records';
-import { AppText } from '../AppText';
-import { ChoiceChips } from '../ChoiceChips';
-import { SaveBar } from '../SaveBar';
-import { Sheet } from '../Sheet';
-import { toast } from '../toast';
-import { Toggle } from '../Toggle';
+import { AppText } from '../kit/AppText';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { SaveBar } from '../kit/SaveBar';
+import { Sheet } from '../kit/Sheet';
+import { toast } from '../kit/toast';
+import { Toggle } from '../kit/Toggle';
 
 /** A file belongs to one record, so the incident gets copies: of those photos that this device can get at. */
 async function copyPhotos(paths: readonly string[]): Promise<string[]> {

@@ -1,5 +1,5 @@
 import type { ObservationType } from '@incident/core/records/observation';
-import type { IconName } from '../Icon';
+import type { IconName } from '../kit/Icon';
 
 /** The types that people record in the app. The others arrive through the API. */
 export const recordedTypes = ['behaviour', 'inspection', 'unsafe_situation'] as const;

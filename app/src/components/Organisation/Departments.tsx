@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useOrganisation } from '../../store/records';
-import { Card } from '../Card';
-import { Chip } from '../Chip';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { TextField } from '../TextField';
+import { Card } from '../kit/Card';
+import { Chip } from '../kit/Chip';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
+import { TextField } from '../kit/TextField';
 
 export function Departments() {
   const t = useText('organisation');

@@ -1,7 +1,7 @@
 import type { Language } from '@incident/core/text/languages';
 import { wordsOf } from '@incident/core/text/translate';
 import { getAllCountries } from 'countries-and-timezones';
-import type { Option } from '../option';
+import type { Option } from '../kit/option';
 
 // These lists ship as data because Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf.
 

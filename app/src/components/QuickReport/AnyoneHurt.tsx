@@ -3,9 +3,9 @@ import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { Linking } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { ChoiceChips } from '../ChoiceChips';
-import { Notice } from '../Notice';
-import { toast } from '../toast';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { Notice } from '../kit/Notice';
+import { toast } from '../kit/toast';
 
 type Props = { value: YesNoUnknown | undefined; onChange: (value: YesNoUnknown | undefined) => void };
 

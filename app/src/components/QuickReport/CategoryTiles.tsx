@@ -5,11 +5,11 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Field } from '../Field';
-import { Icon, type IconName } from '../Icon';
-import { Row } from '../Row';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Field } from '../kit/Field';
+import { Icon, type IconName } from '../kit/Icon';
+import { Row } from '../kit/Row';
+import { Touchable } from '../kit/Touchable';
 
 type Props = { value: Category | undefined; onChange: (category: Category) => void; error?: string };
 

@@ -16,12 +16,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { changeForm, reportScope, useLastSiteId } from '../../store/reportForms';
+import { changeForm, reportScope, useLastSiteId } from '../../store/unfinishedReports';
 import { firstTypedIn, useUnsavedIn } from '../../store/typing';
 import { colors, radius, size, space } from '../../theme';
-import { ChoiceChips } from '../ChoiceChips';
-import { OptionSheet } from '../OptionSheet';
-import { FactRow } from './FactRow';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { OptionSheet } from '../kit/OptionSheet';
+import { DetailRow } from './DetailRow';
 import { LocationOff } from './LocationOff';
 import { PlaceSheet } from './PlaceSheet';
 import { TimeSheet } from './TimeSheet';
@@ -92,7 +92,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
   return (
     <>
       <View style={boxed && styles.box}>
-        <FactRow
+        <DetailRow
           icon="time-outline"
           label={t('time')}
           value={describeTime()}
@@ -109,7 +109,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
             />
           </View>
         )}
-        <FactRow
+        <DetailRow
           icon="location-outline"
           label={t('place')}
           value={address || (lat === undefined ? undefined : t('positionSaved'))}
@@ -118,7 +118,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
           error={errors.address}
           onPress={open('place')}
         />
-        <FactRow
+        <DetailRow
           icon="partly-sunny-outline"
           label={t('weather')}
           value={weather && describeWeather(weather, format.language)}
@@ -128,7 +128,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
           onPress={open('weather')}
         />
         {offered.length > 0 && (
-          <FactRow
+          <DetailRow
             icon="flag-outline"
             label={t('site')}
             value={offered.find((site) => site.id === siteId)?.name}

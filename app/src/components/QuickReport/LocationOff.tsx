@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import { host } from '../../device/host';
 import { useText } from '../../i18n/useText';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 
 /** Explains, and points to the switch. A page cannot open its browser's settings. */
 export function LocationOff() {

@@ -1,10 +1,10 @@
 import type { ReportValues } from '@incident/core/report/form';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
-import { TextField } from '../TextField';
+import { AppText } from '../kit/AppText';
+import { ListRow } from '../kit/ListRow';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
+import { TextField } from '../kit/TextField';
 
 type Props = {
   values: ReportValues;

@@ -8,12 +8,12 @@ import { useState } from 'react';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useText } from '../../i18n/useText';
 import { discardTyped } from '../../store/typing';
-import { Chip } from '../Chip';
-import { DateField } from '../DateField';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { TimeField } from '../TimeField';
+import { Chip } from '../kit/Chip';
+import { DateField } from '../shared/typing/DateField';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
+import { Sheet } from '../kit/Sheet';
+import { TimeField } from '../shared/typing/TimeField';
 
 type Props = {
   /** What typed text is kept under. */

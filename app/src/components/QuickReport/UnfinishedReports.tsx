@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { attachPendingPhotos, discardForm, useUnfinishedForms } from '../../store/reportForms';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
+import { attachPendingPhotos, discardForm, useUnfinishedForms } from '../../store/unfinishedReports';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Card } from '../kit/Card';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
 import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
 import { confirmDiscard } from './confirmDiscard';
 

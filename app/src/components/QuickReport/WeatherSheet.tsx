@@ -19,12 +19,12 @@ import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useSmallNumber } from '../../hooks/useSmallNumber';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { ChoiceChips } from '../ChoiceChips';
-import { PillButton } from '../PillButton';
-import { RoundButton } from '../RoundButton';
-import { Sheet } from '../Sheet';
-import { TypedField } from '../TypedField';
+import { AppText } from '../kit/AppText';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
+import { Sheet } from '../kit/Sheet';
+import { TypedField } from '../shared/typing/TypedField';
 
 type Props = {
   /** What typed text is kept under. */

@@ -1,8 +1,8 @@
 import type { ReportForm } from '@incident/core/report/form';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../../i18n/language';
-import { discardForm } from '../../store/reportForms';
-import { confirm } from '../confirm';
+import { discardForm } from '../../store/unfinishedReports';
+import { confirm } from '../kit/confirm';
 
 /** Resolves to whether the user went through with it. */
 export async function confirmDiscard(form: ReportForm): Promise<boolean> {

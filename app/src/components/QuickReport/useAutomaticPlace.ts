@@ -5,7 +5,7 @@ import { MINUTE } from '@incident/core/time/calendar';
 import { useEffect, useState } from 'react';
 import { fetchGeoContext } from '../../api/geo';
 import { usePosition } from '../../device/usePosition';
-import { changeForm } from '../../store/reportForms';
+import { changeForm } from '../../store/unfinishedReports';
 import { useOnline } from '../../store/sync';
 
 /** `later`: it will be fetched on sync. `done`: there is nothing more to expect. */

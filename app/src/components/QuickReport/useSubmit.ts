@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { removePhotos, reportScope, submitForm } from '../../store/reportForms';
+import { removePhotos, reportScope, submitForm } from '../../store/unfinishedReports';
 import { firstTypedIn } from '../../store/typing';
-import { confirm } from '../confirm';
+import { confirm } from '../kit/confirm';
 
 const FIELDS_ON_SCREEN = [
   'title',

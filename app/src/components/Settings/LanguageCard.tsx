@@ -4,9 +4,9 @@ import { useLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
-import { Card } from '../Card';
-import { Segments } from '../Segments';
-import { toast } from '../toast';
+import { Card } from '../kit/Card';
+import { Segments } from '../kit/Segments';
+import { toast } from '../kit/toast';
 
 const options = languages.map((value) => ({ value, label: locales[value].name }));
 

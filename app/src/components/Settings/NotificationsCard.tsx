@@ -5,10 +5,10 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useMe } from '../../store/records';
 import { switchOnReminders, usePushPermission } from '../../store/reminders';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { Toggle } from '../Toggle';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { Toggle } from '../kit/Toggle';
 
 export function NotificationsCard() {
   const t = useText('notifications');

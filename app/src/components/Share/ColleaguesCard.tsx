@@ -4,13 +4,13 @@ import { useMemberOptions } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { save, useMe, useRecords } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
 import type { TabProps } from '../IncidentDetail/tabs';
-import { ListRow } from '../ListRow';
-import { RoundButton } from '../RoundButton';
-import { SelectField } from '../SelectField';
-import { SharingUnsent } from '../SharingUnsent';
+import { ListRow } from '../kit/ListRow';
+import { RoundButton } from '../kit/RoundButton';
+import { SelectField } from '../kit/SelectField';
+import { SharingUnsent } from './SharingUnsent';
 
 export function ColleaguesCard({ incident }: TabProps) {
   const t = useText('share');

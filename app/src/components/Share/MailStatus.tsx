@@ -1,8 +1,8 @@
 import type { MailOutcome } from '@incident/core/mail/outcome';
 import { useText } from '../../i18n/useText';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { Row } from '../kit/Row';
 
 const looks = {
   waiting: { tone: 'warning', icon: 'time-outline' },

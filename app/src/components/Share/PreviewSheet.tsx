@@ -7,14 +7,14 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useChildren, useOrganisation } from '../../store/records';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { CopyField } from '../CopyField';
-import { Facts } from '../Facts';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { CopyField } from '../kit/CopyField';
+import { Details } from '../kit/Details';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
+import { Stack } from '../kit/Stack';
 import { MailStatus } from './MailStatus';
 
 export type Draft = OwnWords & { emails: string[] };
@@ -74,7 +74,7 @@ export function PreviewSheet({ incident, draft, links, onShared, onClose }: Prop
         <AppText variant="caption">{heading}</AppText>
         <AppText variant="heading">{title}</AppText>
         {!!text && <AppText>{text}</AppText>}
-        <Facts facts={facts.map(({ label, value }) => [label, value])} />
+        <Details details={facts.map(({ label, value }) => [label, value])} />
       </Card>
       <AppText variant="strong">{draft.emails.join(', ')}</AppText>
       <AppText variant="caption">{t('lifetime', { days: linkLifetimeDays })}</AppText>

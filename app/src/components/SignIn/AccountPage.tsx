@@ -10,13 +10,13 @@ import { useLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { colors, opacity, radius, size, space } from '../../theme';
-import { AppText } from '../AppText';
-import { Gradient } from '../Gradient';
-import { Icon } from '../Icon';
-import { Logo } from '../Logo';
-import { Stack } from '../Stack';
-import { toast } from '../toast';
-import { Touchable } from '../Touchable';
+import { AppText } from '../kit/AppText';
+import { Gradient } from '../kit/Gradient';
+import { Icon } from '../kit/Icon';
+import { Logo } from '../shared/Logo';
+import { Stack } from '../kit/Stack';
+import { toast } from '../kit/toast';
+import { Touchable } from '../kit/Touchable';
 
 type Props = { title: string; children: ReactNode };
 

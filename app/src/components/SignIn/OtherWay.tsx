@@ -1,6 +1,6 @@
-import { AppText } from '../AppText';
-import { PillButton } from '../PillButton';
-import { Row } from '../Row';
+import { AppText } from '../kit/AppText';
+import { PillButton } from '../kit/PillButton';
+import { Row } from '../kit/Row';
 
 type Props = { question: string; label: string; onPress: () => void };
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { useText } from '../../i18n/useText';
-import { TextField } from '../TextField';
+import { TextField } from '../kit/TextField';
 
 /** The web app talks to the server that it came from. */
 export const asksForServer = Platform.OS !== 'web';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { retryRefused } from '../../store/sync';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
-import { TextField } from '../TextField';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Sheet } from '../kit/Sheet';
+import { TextField } from '../kit/TextField';
 import type { FieldLine } from './useEntryWords';
 
 type Props = { entryKey: string; lines: readonly FieldLine[]; visible: boolean; onClose: () => void };

@@ -1,8 +1,8 @@
 import type { HeldFiles } from '@incident/core/sync/delivery/files';
 import { useText } from '../../i18n/useText';
 import { AttachmentLink } from '../Analysis/AttachmentLink';
-import { PhotoGallery } from '../PhotoGallery';
-import { Row } from '../Row';
+import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { Row } from '../kit/Row';
 
 /** Files that only this device has: a photo from the camera exists nowhere else. */
 export function HeldFileList({ photos, attachment }: HeldFiles) {

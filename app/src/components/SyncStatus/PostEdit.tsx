@@ -8,10 +8,10 @@ import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
 import { postToThread } from '../../store/refused';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { Stack } from '../Stack';
-import { toastDelivery } from '../toastDelivery';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { Stack } from '../kit/Stack';
+import { toastDelivery } from '../shared/toastDelivery';
 import { asText, useEntryWords } from './useEntryWords';
 
 /** Whether this is an unsaved edit of a report that its writer may no longer change. */

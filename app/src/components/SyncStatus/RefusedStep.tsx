@@ -5,7 +5,7 @@ import { useFieldWords } from '../../hooks/useFieldWords';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { discardRefused } from '../../store/sync';
-import { Notice } from '../Notice';
+import { Notice } from '../kit/Notice';
 
 /** A status step holds no work, and is not offered again blindly: its button is on the record, as that now stands. */
 export function RefusedStep({ entry }: { entry: QueueEntry }) {

@@ -3,14 +3,14 @@ import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { syncNow, useOnline, useSyncStatus, useUnsyncedCount } from '../../store/sync';
 import { colors } from '../../theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
-import { ProgressBar } from '../ProgressBar';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
+import { AppText } from '../kit/AppText';
+import { Card } from '../kit/Card';
+import { Icon } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Row } from '../kit/Row';
+import { Stack } from '../kit/Stack';
 
 export function Summary() {
   const t = useText('syncStatus');

@@ -1,9 +1,9 @@
 import type { QueueEntry } from '@incident/core/sync/device/entry';
 import { useText } from '../../i18n/useText';
 import { useSyncStatus } from '../../store/sync';
-import { ListRow } from '../ListRow';
-import { ProgressBar } from '../ProgressBar';
-import { Stack } from '../Stack';
+import { ListRow } from '../kit/ListRow';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Stack } from '../kit/Stack';
 import { useEntryWords } from './useEntryWords';
 
 type Props = { entries: readonly [QueueEntry, ...QueueEntry[]] };

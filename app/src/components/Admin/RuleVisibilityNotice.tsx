@@ -1,0 +1,17 @@
+import { reachOf } from '@incident/core/integrations/automation';
+import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
+import { Notice } from '../kit/Notice';
+
+type Props = { memberUid: string | undefined; siteId: string | undefined };
+
+/** Says so when the member whom a rule notifies will not hear of all its incidents. */
+export function RuleVisibilityNotice({ memberUid, siteId }: Props) {
+  const t = useText('integrations');
+  const member = useRecord('member', memberUid);
+  const reach = member?.active ? reachOf({ siteId }, member) : undefined;
+  if (!member || !reach || reach === 'all') return null;
+  return (
+    <Notice tone={reach === 'none' ? 'warning' : 'info'} text={t(`reach_${reach}`, { name: member.name })} />
+  );
+}

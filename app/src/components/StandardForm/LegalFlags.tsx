@@ -1,0 +1,36 @@
+import { describeFlag, openFlags } from '@incident/core/forms/legal/flags';
+import type { Incident } from '@incident/core/records/incident';
+import type { Party } from '@incident/core/records/notice';
+import { lazy, Suspense, useState } from 'react';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useCaseSheet } from '../../store/forms';
+import { Notice } from '../kit/Notice';
+
+const NoticeSheet = lazy(() => import('./NoticeSheet'));
+
+/** The duties that nobody has recorded a notification or a reason for. For coordinators and admins. */
+export function LegalFlags({ incident }: { incident: Incident }) {
+  const t = useText('formStatus');
+  const language = useLanguage();
+  const sheet = useCaseSheet(incident);
+  const [party, setParty] = useState<Party>();
+  return (
+    <>
+      {openFlags(sheet).map((flag) => (
+        <Notice
+          key={flag.duty.party}
+          testID={`flag-${flag.duty.party}`}
+          tone={flag.duty.reportable ? 'danger' : 'warning'}
+          text={describeFlag(flag, language)}
+          action={{ label: t('recordNotice'), onPress: () => setParty(flag.duty.party) }}
+        />
+      ))}
+      {party && (
+        <Suspense>
+          <NoticeSheet sheet={sheet} party={party} onClose={() => setParty(undefined)} />
+        </Suspense>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { partyLabels } from '@incident/core/forms/content/parties';
+import { dutiesOf, openFlags } from '@incident/core/forms/legal/flags';
+import { Refusal } from '@incident/core/problems';
+import type { Party } from '@incident/core/records/notice';
+import { useState } from 'react';
+import { useAfterTyping } from '../../hooks/useAfterTyping';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useDates';
+import { useRecordInput } from '../../hooks/useRecordInput';
+import { useFormat } from '../../i18n/useFormat';
+import { useText } from '../../i18n/useText';
+import { save, useMe } from '../../store/records';
+import { discardTyped } from '../../store/typing';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { EditorSheet } from '../kit/EditorSheet';
+import { RestoredNotice } from '../shared/typing/RestoredNotice';
+import { Segments } from '../kit/Segments';
+import { TextField } from '../kit/TextField';
+import { DateTimeField } from './DateTimeField';
+
+type Props = { sheet: CaseSheet; party?: Party; onClose: () => void };
+
+/** Records that a party was told, or why it was not. */
+export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
+  const t = useText('standard');
+  const status = useText('formStatus');
+  const { options } = useFormat();
+  const me = useMe();
+  const attempt = useAttempt();
+  const today = useToday();
+  const incidentId = sheet.file.incident.id;
+  const [initial] = useState(() => ({
+    party: flagged ?? openFlags(sheet)[0]?.duty.party,
+    notifiedAt: new Date().toISOString(),
+    notifiedBy: me.name,
+  }));
+  const form = useRecordInput('notice', undefined, initial, `${incidentId}/${flagged ?? 'any'}`);
+  const { party, notifiedAt, notifiedBy = '', reference = '', reason = '' } = form.values;
+  const [kind, setKind] = useState<'wasNotified' | 'wasNotNotified'>(
+    reason ? 'wasNotNotified' : 'wasNotified',
+  );
+  const flag = dutiesOf(sheet).find(({ duty }) => duty.party === party);
+
+  async function record(): Promise<void> {
+    const field = 'notifiedAt';
+    if (kind === 'wasNotified' && !notifiedAt) throw new Refusal('required', { field });
+    if (kind === 'wasNotified' && Date.parse(notifiedAt ?? '') > Date.now())
+      throw new Refusal('in_future', { field });
+    const details =
+      kind === 'wasNotified'
+        ? { notifiedAt, notifiedBy, reference }
+        : { reason, grounds: flag?.grounds.map(({ code }) => code) };
+    await save({ entity: 'notice', recordId: form.id, fields: { incidentId, party, ...details } });
+    close();
+  }
+  const submit = useAfterTyping(form.name, () => attempt.run(record));
+
+  function close(): void {
+    form.end();
+    onClose();
+  }
+
+  return (
+    <EditorSheet
+      title={status('recordNotice')}
+      edited={
+        reference !== '' ||
+        reason !== '' ||
+        notifiedBy !== me.name ||
+        notifiedAt !== initial.notifiedAt ||
+        form.hasTyped
+      }
+      busy={attempt.busy}
+      error={attempt.errorBesides('party', 'notifiedAt', 'notifiedBy', 'reference', 'reason')}
+      onSave={submit}
+      onClose={close}
+    >
+      <RestoredNotice form={form} />
+      <ChoiceChips
+        label={t('party')}
+        options={options(partyLabels).filter(({ value }) => !flagged || value === flagged)}
+        value={party}
+        hint={flag?.duty.source && t('basis', { source: flag.duty.source })}
+        error={attempt.errorFor('party')}
+        onChange={(chosen) => form.set({ party: chosen })}
+      />
+      <Segments
+        label={t('noticeKind')}
+        options={(['wasNotified', 'wasNotNotified'] as const).map((value) => ({ value, label: t(value) }))}
+        value={kind}
+        onChange={(chosen) => {
+          if (chosen !== kind) discardTyped(form.name);
+          setKind(chosen);
+        }}
+      />
+      {kind === 'wasNotified' ? (
+        <>
+          <DateTimeField
+            label={t('notifiedAt')}
+            name={`${form.name}/notifiedAt`}
+            likely={{ from: sheet.day, to: today }}
+            value={notifiedAt}
+            error={attempt.errorFor('notifiedAt')}
+            onChange={(instant) => form.set({ notifiedAt: instant })}
+          />
+          <TextField
+            label={t('notifiedBy')}
+            value={notifiedBy}
+            error={attempt.errorFor('notifiedBy')}
+            onChangeText={(text) => form.set({ notifiedBy: text })}
+          />
+          <TextField
+            label={t('reference')}
+            hint={t('referenceHint')}
+            value={reference}
+            error={attempt.errorFor('reference')}
+            onChangeText={(text) => form.set({ reference: text })}
+          />
+        </>
+      ) : (
+        <TextField
+          multiline
+          label={t('reason')}
+          hint={t('reasonHint')}
+          value={reason}
+          error={attempt.errorFor('reason')}
+          onChangeText={(text) => {
+            form.set({ reason: text });
+            attempt.clear();
+          }}
+        />
+      )}
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { partyLabels } from '@incident/core/forms/content/parties';
+import { describeNotice } from '@incident/core/forms/describe';
+import { hasLegalRules } from '@incident/core/forms/legal/flags';
+import { useState } from 'react';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../kit/AppText';
+import { ListRow } from '../kit/ListRow';
+import { Notice } from '../kit/Notice';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
+import { Anchor } from './Anchor';
+import NoticeSheet from './NoticeSheet';
+import { ADD } from './parts';
+import { useRemoval } from './useRemoval';
+import { useWording } from './useWording';
+
+export function Notices({ partId, sheet }: { partId: string; sheet: CaseSheet }) {
+  const t = useText('standard');
+  const status = useText('formStatus');
+  const wording = useWording();
+  const [adding, setAdding] = useState(false);
+  const { remove, error } = useRemoval('notice', t('removeNoticeQuestion'), t('removeNoticeHint'));
+  const notices = [...(sheet.file.notices ?? [])].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+
+  return (
+    <>
+      {!hasLegalRules(sheet.library.settings.country) && <Notice tone="warning" text={t('noRules')} />}
+      <AppText variant="caption">{t('noticeHint')}</AppText>
+      {notices.map((notice) => {
+        const party = partyLabels[notice.party][wording.language];
+        return (
+          <ListRow
+            key={notice.id}
+            icon={notice.notifiedAt ? 'checkmark-circle-outline' : 'document-text-outline'}
+            title={party}
+            subtitle={describeNotice(notice, wording)}
+            trailing={
+              <RoundButton
+                variant="plain"
+                icon="trash-outline"
+                label={t('removeNotice', { party })}
+                onPress={() => remove(notice.id)}
+              />
+            }
+          />
+        );
+      })}
+      {error && <Notice tone="danger" text={error} />}
+      <Anchor id={`${partId}/${ADD}`}>
+        <PillButton
+          variant="secondary"
+          icon="add"
+          label={status('recordNotice')}
+          onPress={() => setAdding(true)}
+        />
+      </Anchor>
+      {adding && <NoticeSheet sheet={sheet} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { answerEdit } from '@incident/core/forms/answers';
+import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { CLASSIFY } from '@incident/core/forms/content/core';
+import { INJURY } from '@incident/core/forms/content/injury';
+import { labelIn } from '@incident/core/forms/definition';
+import type { Answer } from '@incident/core/records/kind';
+import type { Edit } from '@incident/core/sync/protocol';
+import { useWide } from '../../hooks/useWide';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { AppText } from '../kit/AppText';
+import { Badge } from '../kit/Badge';
+import { PillButton } from '../kit/PillButton';
+import { AddPerson } from './AddPerson';
+import { Anchor } from './Anchor';
+import { Classification } from './Classification';
+import { FoldingCard } from './FoldingCard';
+import { Notices } from './Notices';
+import { ADD, type Part } from './parts';
+import { PersonFooter } from './PersonFooter';
+import { Questions } from './Questions';
+
+type Props = {
+  part: Part;
+  sheet: CaseSheet;
+  unfolded: boolean;
+  onToggle: () => void;
+  onEdit: (edit: Edit) => Promise<unknown>;
+  /** Offered at the end of the card, where the progress card has scrolled out of sight. */
+  onNextOpen?: () => void;
+};
+
+export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }: Props) {
+  const t = useText('standard');
+  const form = useText('forms');
+  const language = useLanguage();
+  const questions = {
+    partId: part.id,
+    columns: useWide(),
+    onAnswer: (key: string, value: Answer | null) =>
+      onEdit(answerEdit(part.kind === 'person' ? part.person : sheet, key, value)),
+  };
+  const { incident } = sheet.file;
+
+  function title(): string {
+    if (part.kind === 'section') return labelIn(part.section.title, language);
+    if (part.kind === 'notices') return form('notices');
+    return part.kind === 'person' && sheet.people.length > 1
+      ? form('person', { number: part.number })
+      : labelIn(INJURY.title, language);
+  }
+
+  function badge() {
+    const count = part.total - part.answered;
+    if (count) return <Badge tone="warning" label={t('open', { count })} />;
+    return part.total ? (
+      <Badge tone="success" label={t('complete')} />
+    ) : (
+      <Badge tone="neutral" label={t('optional')} />
+    );
+  }
+
+  return (
+    <FoldingCard
+      {...{ unfolded, onToggle }}
+      title={title()}
+      subtitle={part.kind === 'person' ? part.person.text('personName') : undefined}
+      badge={badge()}
+      testID={part.kind === 'section' ? part.id : `section-${part.kind}`}
+    >
+      {part.kind === 'section' && part.section === CLASSIFY && <Classification incident={incident} />}
+      {part.kind === 'section' && <Questions {...questions} sheet={sheet} section={part.section} />}
+      {part.kind === 'person' && (
+        <>
+          <Questions {...questions} sheet={part.person} section={INJURY} />
+          <PersonFooter person={part.person} />
+        </>
+      )}
+      {part.kind === 'firstPerson' && (
+        <>
+          <AppText variant="caption">{t('personHint')}</AppText>
+          <Anchor id={`${part.id}/${ADD}`}>
+            <AddPerson incidentId={incident.id} label={t('addPerson')} />
+          </Anchor>
+        </>
+      )}
+      {part.kind === 'notices' && <Notices partId={part.id} sheet={sheet} />}
+      {onNextOpen && (
+        <PillButton variant="text" icon="arrow-down" label={t('continue')} onPress={onNextOpen} />
+      )}
+    </FoldingCard>
+  );
+}

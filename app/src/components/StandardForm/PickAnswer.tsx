@@ -1,0 +1,50 @@
+import { labelIn, optionsOf } from '@incident/core/forms/definition';
+import { useWide } from '../../hooks/useWide';
+import { useLanguage } from '../../i18n/language';
+import { ChoiceChips } from '../kit/ChoiceChips';
+import { Field } from '../kit/Field';
+import { Segments } from '../kit/Segments';
+import { SelectField } from '../kit/SelectField';
+import { codesOf, textOf, type ControlProps } from './control';
+
+/** A longer list opens in a sheet, or one question would fill the screen. */
+const MOST_CHIPS = { phone: 9, wide: 16 };
+
+export function PickAnswer({ question, value, onAnswer, label, hint, error }: ControlProps) {
+  const language = useLanguage();
+  const mostChips = MOST_CHIPS[useWide() ? 'wide' : 'phone'];
+  const field = { label, hint, error };
+  const chosen = codesOf(value);
+  const known = optionsOf(question);
+  const options = [
+    ...known
+      .filter(({ code, retired }) => !retired || chosen.includes(code))
+      .map((option) => ({ value: option.code, label: labelIn(option.label, language) })),
+    // Such as a department that has since been taken off the list.
+    ...chosen
+      .filter((code) => !known.some((option) => option.code === code))
+      .map((code) => ({ value: code, label: code })),
+  ];
+
+  if (question.type === 'many') {
+    // "None" excludes the others, and any other choice excludes "none".
+    const pick = (codes: string[]) =>
+      onAnswer(
+        codes.at(-1) === 'none' && !chosen.includes('none')
+          ? ['none']
+          : codes.filter((code) => codes.length === 1 || code !== 'none'),
+      );
+    return <ChoiceChips {...field} many options={options} value={chosen} onChange={pick} />;
+  }
+
+  const single = { options, value: textOf(value) };
+  if (question.type === 'ynu') {
+    return (
+      <Field {...field}>
+        <Segments {...single} label={label} onChange={(code) => onAnswer(code === value ? null : code)} />
+      </Field>
+    );
+  }
+  const Control = options.length > mostChips ? SelectField : ChoiceChips;
+  return <Control {...field} {...single} onChange={onAnswer} onClear={() => onAnswer(null)} />;
+}

@@ -1,0 +1,89 @@
+import { completeness } from '@incident/core/forms/completeness';
+import type { Edit } from '@incident/core/sync/protocol';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWide } from '../../hooks/useWide';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useCaseSheet } from '../../store/forms';
+import { save } from '../../store/records';
+import { size, space } from '../../theme';
+import { TabPage } from '../IncidentDetail/TabPage';
+import type { TabProps } from '../IncidentDetail/tabs';
+import { Notice } from '../kit/Notice';
+import { AsReported } from './AsReported';
+import { EarlierAnswers } from './EarlierAnswers';
+import { GuideContext } from './guide';
+import { LegalFlags } from './LegalFlags';
+import { PartCard } from './PartCard';
+import { partsOf } from './parts';
+import { ProgressCard } from './ProgressCard';
+import { useGuide } from './useGuide';
+
+export default function StandardFormTab({ incident }: TabProps) {
+  const t = useText('standard');
+  const language = useLanguage();
+  const wide = useWide();
+  const sheet = useCaseSheet(incident);
+  const parts = useMemo(() => partsOf(sheet), [sheet]);
+  const { guide, scroller, content, unfolded, fold, unsavedCount, goToNextOpen } = useGuide(parts, wide);
+  const [hasSaved, setHasSaved] = useState(false);
+
+  async function saveEdit(edit: Edit): Promise<void> {
+    await save(edit);
+    setHasSaved(true);
+  }
+
+  const progress = (
+    <ProgressCard
+      {...completeness(sheet)}
+      {...{ unsavedCount, hasSaved }}
+      incidentId={incident.id}
+      title={sheet.form.title[language]}
+      onNextOpen={() => goToNextOpen()}
+    />
+  );
+
+  return (
+    <GuideContext value={guide}>
+      <View style={styles.columns}>
+        <TabPage scrollRef={scroller}>
+          <View ref={content} collapsable={false} style={styles.stack}>
+            <LegalFlags incident={incident} />
+            {!wide && progress}
+            {incident.status === 'closed' && (
+              <Notice tone="neutral" icon="lock-closed-outline" text={t('closed')} />
+            )}
+            {parts.map((part) => (
+              <PartCard
+                key={part.id}
+                {...{ part, sheet }}
+                unfolded={unfolded[part.id] ?? false}
+                onToggle={() => fold(part.id, !unfolded[part.id])}
+                onEdit={saveEdit}
+                onNextOpen={
+                  !wide && parts.some((other) => other !== part && other.open.length)
+                    ? () => goToNextOpen(part)
+                    : undefined
+                }
+              />
+            ))}
+            <EarlierAnswers sheet={sheet} />
+          </View>
+        </TabPage>
+        {wide && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.stack} tabIndex={0}>
+            {progress}
+            <AsReported incident={incident} />
+          </ScrollView>
+        )}
+      </View>
+    </GuideContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg },
+  stack: { gap: space.md },
+  side: { flexGrow: 0, flexShrink: 0, width: size.sidePanel },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { colors, size, space } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  accessibilityLabel?: string;
+  disabled?: boolean;
+  testID?: string;
+};
+
+export function Chip({
+  label,
+  selected = false,
+  icon,
+  trailingIcon,
+  role = 'button',
+  accessibilityLabel,
+  ...rest
+}: Props) {
+  const ink = selected ? 'primary' : 'heading';
+  const leadingIcon = selected && role !== 'button' ? 'checkmark' : icon;
+  return (
+    <Touchable
+      {...rest}
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {leadingIcon && <Icon name={leadingIcon} size="sm" color={colors[ink]} />}
+      <AppText variant="label" color={ink} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size="sm" color={colors[ink]} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + space.xxs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: size.touch / 2,
+    borderWidth: size.hairline,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  label: { flexShrink: 1 },
+});

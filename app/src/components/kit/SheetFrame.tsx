@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../hooks/useWide';
+import { useText } from '../../i18n/useText';
+import { colors, radius, shadow, size, space } from '../../theme';
+import { AppText } from './AppText';
+import { countsAsTap } from './doubleTap';
+import { RoundButton } from './RoundButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+
+export type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay in view below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** `above` is for a modal that opens over this one. Screens use `Sheet`. */
+export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
+  const t = useText('common');
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, wide && styles.wideStage, { marginTop: insets.top + space.xl }]}>
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => countsAsTap(event) && onClose()}
+          />
+          <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: insets.bottom + space.lg }]}>
+            <Row style={styles.header}>
+              <AppText variant="heading" role="heading" aria-level={2} grow>
+                {title}
+              </AppText>
+              <RoundButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer && (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideStage: { justifyContent: 'center', marginBottom: space.xl },
+  sheet: {
+    ...shadow.raised,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.form,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { maxWidth: size.dialog, borderRadius: radius.sheet },
+  header: { paddingTop: space.md, paddingLeft: space.lg + space.xs, paddingRight: space.sm },
+  content: { gap: space.lg, paddingHorizontal: space.lg + space.xs, paddingVertical: space.xs },
+  footer: { paddingHorizontal: space.lg + space.xs, paddingTop: space.lg },
+});

@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Activity, useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { InFront } from '../../store/inFront';
+import { space } from '../../theme';
+import { OnceSynced } from './OnceSynced';
+
+/** FlashList lays out every row that it is given, so it gets them a page at a time. */
+const PAGE = 100;
+const STAY_AT_TOP = { disabled: true };
+
+type Props<R> = {
+  records: readonly R[];
+  /** Keep it stable. `previous` is the row above, for group headings. */
+  renderCard: (record: R, previous: R | undefined) => ReactElement;
+  /** When this changes, the list starts from the top. */
+  query: string;
+  header?: ReactElement;
+  empty: ReactElement;
+};
+
+const keyOf = ({ record }: { record: { id: string } }) => record.id;
+
+export function CardList<R extends { id: string }>({ records, renderCard, query, header, empty }: Props<R>) {
+  const list = useRef<FlashListRef<{ record: R; previous: R | undefined }>>(null);
+  // A browser collapses a screen in the background. FlashList would measure its rows as empty, and draw them all.
+  const collapsed = !useContext(InFront) && Platform.OS === 'web';
+  const [reach, setReach] = useState({ query, rows: PAGE });
+  const shown = reach.query === query ? reach.rows : PAGE;
+  const rows = useMemo(
+    () => records.slice(0, shown).map((record, index) => ({ record, previous: records[index - 1] })),
+    [records, shown],
+  );
+  // A hidden FlashList stops tracking which rows it shows, and throws if it then gets fewer: start a new one.
+  const [last, setLast] = useState({ length: rows.length, collapsed, generation: 0 });
+  if (last.length !== rows.length || last.collapsed !== collapsed) {
+    const shrankWhileHidden = (collapsed || last.collapsed) && rows.length < last.length;
+    setLast({ length: rows.length, collapsed, generation: last.generation + Number(shrankWhileHidden) });
+  }
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  return (
+    <View style={styles.frame}>
+      <Activity mode={collapsed ? 'hidden' : 'visible'}>
+        <FlashList
+          key={last.generation}
+          ref={list}
+          testID="card-list"
+          tabIndex={0}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
+          ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+          ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
+          onEndReached={() => shown < records.length && setReach({ query, rows: shown + PAGE })}
+          onEndReachedThreshold={4}
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+      </Activity>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list reaches into the gutters, so that it cuts off no shadow or focus ring.
+  frame: { flex: 1, marginHorizontal: -space.lg },
+  row: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: space.sm + space.xxs },
+  content: { paddingBottom: space.xxl },
+});

@@ -1,0 +1,42 @@
+import { completeness, expectsForm, isReviewDue } from '@incident/core/forms/completeness';
+import { partyLabels } from '@incident/core/forms/content/parties';
+import { openFlags } from '@incident/core/forms/legal/flags';
+import type { Incident } from '@incident/core/records/incident';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useCaseSheet } from '../../store/forms';
+import { Badge } from '../kit/Badge';
+
+/** The most urgent flag and how far the form is. For coordinators and admins. */
+export function FormBadges({ incident }: { incident: Incident }) {
+  const t = useText('formStatus');
+  const language = useLanguage();
+  const sheet = useCaseSheet(incident);
+  if (!expectsForm(sheet)) return null;
+
+  const flags = openFlags(sheet);
+  const duties = flags.filter(({ duty }) => duty.reportable);
+  const flag = duties.find(({ level }) => level === 'probable') ?? duties[0] ?? flags[0];
+  const { answered, total } = completeness(sheet);
+  return (
+    <>
+      {flag && (
+        <Badge
+          icon="alert-circle-outline"
+          tone={flag.duty.reportable ? 'danger' : 'warning'}
+          label={
+            flag.duty.reportable
+              ? t(flag.level)
+              : t('inform', { party: partyLabels[flag.duty.party][language] })
+          }
+        />
+      )}
+      {isReviewDue(sheet) && <Badge tone="warning" label={t('reviewDue')} />}
+      {answered < total ? (
+        <Badge tone="neutral" label={t('progress', { answered, total })} />
+      ) : (
+        <Badge tone="success" label={t('complete')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Incident } from '@incident/core/records/incident';
+import { can } from '@incident/core/rules/permissions';
+import { shortCategoryLabels } from '@incident/core/text/vocabulary';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useDates } from '../../hooks/useDates';
+import { useLanguage } from '../../i18n/language';
+import { useText } from '../../i18n/useText';
+import { useMe, useRecord } from '../../store/records';
+import { categoryColors, colors } from '../../theme';
+import { AccentCard } from '../kit/AccentCard';
+import { IncidentBadges } from './IncidentBadges';
+import { FormBadges } from './FormBadges';
+import { SyncBadge } from './SyncBadge';
+
+type Props = {
+  incident: Incident;
+  /** Under a day heading: shows the description, and the time alone. */
+  grouped?: boolean;
+};
+
+export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Props) {
+  const { id, number, category, occurredAt } = incident;
+  const t = useText('list');
+  const language = useLanguage();
+  const dates = useDates();
+  const navigation = useNavigation();
+  const investigates = can(useMe(), 'investigate');
+  const site = useRecord('site', incident.siteId);
+  return (
+    <AccentCard
+      testID="incident-card"
+      accent={category ? categoryColors[category] : colors.fieldBorder}
+      title={incident.title}
+      excerpt={grouped ? incident.description : undefined}
+      meta={[
+        number ? `#${number}` : t('pending'),
+        category && shortCategoryLabels[category][language],
+        grouped ? dates.time(occurredAt) : dates.brief(occurredAt),
+        site?.name,
+      ]}
+      onPress={() => navigation.navigate('IncidentDetail', { id })}
+    >
+      <SyncBadge entity="incident" id={id} />
+      <IncidentBadges incident={incident} />
+      {investigates && <FormBadges incident={incident} />}
+    </AccentCard>
+  );
+});

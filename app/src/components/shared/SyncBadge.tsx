@@ -1,0 +1,16 @@
+import type { Entity } from '@incident/core/records/kinds';
+import { useText } from '../../i18n/useText';
+import { useSyncState } from '../../store/records';
+import { Badge } from '../kit/Badge';
+
+/** Shows only while the server lacks something of the record. */
+export function SyncBadge({ entity, id }: { entity: Entity; id: string }) {
+  const t = useText('list');
+  const state = useSyncState(entity, id);
+  if (state === 'synced') return null;
+  return state === 'error' ? (
+    <Badge tone="danger" icon="alert-circle-outline" label={t('refused')} />
+  ) : (
+    <Badge tone="warning" icon="cloud-upload-outline" label={t('notSent')} />
+  );
+}

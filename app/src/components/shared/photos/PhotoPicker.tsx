@@ -1,0 +1,124 @@
+import { describeProblem } from '@incident/core/problems';
+import { photoLimits } from '@incident/core/records/values';
+import { useState } from 'react';
+import { ActivityIndicator, Linking, Platform, View } from 'react-native';
+import { choosePhotos } from '../../../device/photos';
+import type { PhotoSource } from '../../../device/pickedPhoto';
+import { useLanguage } from '../../../i18n/language';
+import { useText } from '../../../i18n/useText';
+import { keepPhotos, type PhotoFault } from '../../../store/photos';
+import { colors } from '../../../theme';
+import { AppText } from '../../kit/AppText';
+import { confirm } from '../../kit/confirm';
+import { Field } from '../../kit/Field';
+import { Icon, type IconName } from '../../kit/Icon';
+import { Notice } from '../../kit/Notice';
+import { PhotoGallery } from './PhotoGallery';
+import { tile } from './Thumbnail';
+import { Touchable } from '../../kit/Touchable';
+
+type Props = {
+  paths: readonly string[];
+  /** Called for each photo once it is safely stored, possibly several times between two renders. */
+  onAdd: (path: string) => unknown;
+  onRemove: (path: string) => void;
+  /** Runs before the camera or library opens: Android may kill the app behind either. */
+  beforePick?: () => Promise<void>;
+  afterPick?: () => void;
+  max?: number;
+  label?: string;
+  error?: string;
+};
+
+const MEGABYTE = 1024 * 1024;
+
+export function PhotoPicker({
+  paths,
+  onAdd,
+  onRemove,
+  beforePick,
+  afterPick,
+  max = photoLimits.count,
+  label,
+  error,
+}: Props) {
+  const t = useText('photos');
+  const language = useLanguage();
+  const [faults, setFaults] = useState<PhotoFault[]>([]);
+  const [denied, setDenied] = useState(false);
+  const [preparing, setPreparing] = useState(false);
+
+  async function pick(source: PhotoSource) {
+    if (preparing) return;
+    const room = max - paths.length;
+    setFaults(room > 0 ? [] : ['tooMany']);
+    if (room <= 0) return;
+    try {
+      const prepared = beforePick?.();
+      // A browser opens its picker only straight from the tap.
+      if (Platform.OS !== 'web') await prepared;
+      const picked = await choosePhotos(source, room);
+      setDenied(picked === 'denied');
+      if (picked === 'denied') return;
+      setPreparing(true);
+      setFaults(await keepPhotos(picked, room, onAdd));
+    } catch (cause) {
+      console.warn('The photo picker failed', cause);
+      setFaults(['failed']);
+    } finally {
+      setPreparing(false);
+      afterPick?.();
+    }
+  }
+
+  // A photo from the camera exists nowhere else, and a glove is not precise.
+  async function remove(path: string) {
+    if (!(await confirm({ title: t('removeQuestion'), confirmLabel: t('confirmRemove'), danger: true })))
+      return;
+    setFaults([]);
+    onRemove(path);
+  }
+
+  const describe = (fault: PhotoFault) =>
+    fault === 'tooMany'
+      ? describeProblem({ code: 'too_many_photos', params: { max } }, language)
+      : t(fault, { megabytes: photoLimits.bytes / MEGABYTE });
+
+  const button = (source: PhotoSource, icon: IconName) => (
+    <Touchable aria-label={t(source)} onPress={() => void pick(source)} style={tile.frame}>
+      <Icon name={icon} size="lg" />
+      <AppText variant="label" color="primary">
+        {t(source)}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Field label={label ?? t('photos')} hideLabel={!label} error={faults.map(describe).join(' ') || error}>
+      <PhotoGallery
+        paths={paths}
+        onRemove={(path) => void remove(path)}
+        leading={
+          <>
+            {button('camera', 'camera-outline')}
+            {button('library', 'images-outline')}
+          </>
+        }
+        trailing={
+          preparing && (
+            <View style={tile.frame}>
+              <ActivityIndicator aria-label={t('preparing')} color={colors.primary} />
+            </View>
+          )
+        }
+      />
+      {denied && (
+        <Notice
+          tone="warning"
+          text={t('cameraDenied')}
+          action={{ label: t('openSettings'), onPress: () => void Linking.openSettings() }}
+        />
+      )}
+    </Field>
+  );
+}

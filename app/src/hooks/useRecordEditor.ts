@@ -1,0 +1,72 @@
+import type { Entity, RecordOf } from '@incident/core/records/kinds';
+import { fieldProblems } from '@incident/core/sync/formEdits';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { confirm } from '../components/kit/confirm';
+import { useProblemText } from '../i18n/useProblemText';
+import { useText } from '../i18n/useText';
+import { save } from '../store/records';
+import { useUnsavedIn } from '../store/typing';
+import { useAfterTyping } from './useAfterTyping';
+import { useAttempt } from './useAttempt';
+import { useRecordInput } from './useRecordInput';
+
+/** Asks before the screen closes on unsaved input. Call the result once there is nothing left to lose. */
+function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
+  const t = useText('recordForm');
+  const navigation = useNavigation();
+  const released = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    const question = { title: t('leave'), confirmLabel: t('discard'), cancelLabel: t('stay'), danger: true };
+    if (!released.current && !(await confirm(question))) return;
+    onLeave();
+    navigation.dispatch(data.action);
+  });
+  return () => (released.current = true);
+}
+
+/** A form for one record. Without `record` it makes a new one, starting from `initial`. */
+export function useRecordEditor<E extends Entity>(
+  entity: E,
+  record: RecordOf[E] | undefined,
+  initial: Partial<RecordOf[E]>,
+) {
+  type Values = Partial<RecordOf[E]>;
+  const t = useText('recordForm');
+  const describe = useProblemText();
+  const attempt = useAttempt();
+  const { id, values, set, ...kept } = useRecordInput(entity, record, initial);
+  const [submitted, setSubmitted] = useState(false);
+  const isLeft = useUnsavedIn(kept.name).length > 0;
+  const release = useLeaveQuestion(kept.isUnsaved, kept.end);
+
+  const problems = submitted ? fieldProblems(entity, values) : [];
+
+  async function store(onSaved: (id: string) => void) {
+    setSubmitted(true);
+    if (fieldProblems(entity, values).length) return;
+    if (!(await attempt.run(() => save(kept.edit())))) return;
+    kept.end();
+    release();
+    onSaved(id);
+  }
+
+  const submit = useAfterTyping(kept.name, store, () => setSubmitted(true));
+
+  return {
+    values,
+    /** The `name` for a date or number field. */
+    nameOf: (field: keyof Values & string) => `${kept.name}/${field}`,
+    set,
+    submit,
+    isRestored: kept.isRestored,
+    startOver: kept.startOver,
+    busy: attempt.busy,
+    /** Belongs beside the save button, where it is seen even if the field has scrolled away. */
+    error: problems.length || (submitted && isLeft) ? t('checkFields') : attempt.error,
+    errorFor(field: keyof Values & string) {
+      const problem = problems.find((candidate) => candidate.field === field);
+      return problem && describe(problem);
+    },
+  };
+}
