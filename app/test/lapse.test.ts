@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { blankForm, withValues } from '@incident/core/report/form';
+import { blankForm, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
 import { Paths } from 'expo-file-system';
 import { filesIn, launch, launchSignedIn, orgId, server, settle, uid, type App } from './support/app';

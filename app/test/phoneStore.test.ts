@@ -1,4 +1,4 @@
-import { blankForm, withValues } from '@incident/core/report/form';
+import { blankForm, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
 import { empty, filesIn, launch, launchSignedIn, server, settle, TOKEN, type App } from './support/app';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { answerEdit, countingAnswers } from '../src/forms/answers';
+import { answerEdit, countingAnswers } from '../src/forms/answerEdits';
 import { completeness, isIncomplete, isReviewDue } from '../src/forms/completeness';
 import { contradictionAt } from '../src/forms/contradictions';
 import { helpFor, type Question } from '../src/forms/definition';

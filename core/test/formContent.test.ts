@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { BODY_SHAPES } from '../src/forms/bodyShapes';
-import { CaseSheet } from '../src/forms/caseSheet';
+import { CaseSheet } from '../src/forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../src/forms/catalogue';
 import { completeness } from '../src/forms/completeness';
 import { BODY_PART_OPTIONS, INJURY } from '../src/forms/content/injury';
 import { optionsOf, testsOf, type Question } from '../src/forms/definition';
 import { FormLibrary } from '../src/forms/library';
 import { categories } from '../src/records/incident';
-import type { Answer } from '../src/records/kind';
+import type { Answer } from '../src/kinds/kind';
 import { industries } from '../src/records/organisation';
 import { defaultSettings, openCase } from './support/forms';
 

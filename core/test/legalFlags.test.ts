@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { CaseSheet } from '../src/forms/caseSheet';
+import { CaseSheet } from '../src/forms/caseAnswers';
 import { describeFlag, openFlags, registerGrounds } from '../src/forms/legal/flags';
 import { openCase } from './support/forms';
 

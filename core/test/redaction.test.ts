@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { countingAnswers } from '../src/forms/answers';
+import { countingAnswers } from '../src/forms/answerEdits';
 import { describeSections } from '../src/forms/describe';
 import { copyOfProfile } from '../src/forms/draft';
-import { disclosedCase, holdsInjuryData } from '../src/rules/redaction';
-import { sensitivityOf } from '../src/rules/sensitivity';
+import { disclosedCase, holdsInjuryData } from '../src/access/redaction';
+import { sensitivityOf } from '../src/access/sensitivity';
 import { startingWords } from '../src/sharing/summary';
 import { openCase, question, sectionOf } from './support/forms';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { describeProblem } from '../src/problems';
 import { eventsOf } from '../src/rules/events';
-import { viewOf } from '../src/rules/policy';
+import { viewOf } from '../src/access/policy';
 import { memoryOrganisation, minutesFromNow, NOW } from './support/organisation';
 
 let org, admin, coordinator, reporter, colleague;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { answerEdit } from '@incident/core/forms/answers';
-import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { answerEdit } from '@incident/core/forms/answerEdits';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { Incident } from '@incident/core/records/incident';
 import type { Organisation } from '@incident/core/records/organisation';

@@ -1,4 +1,4 @@
-import { needsSignIn } from '@incident/core/sync/device/connection';
+import { needsSignIn } from '@incident/core/device/connection';
 import { useSession } from '../store/sessionState';
 import { createHttp, type Credentials } from './http';
 

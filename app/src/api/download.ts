@@ -1,5 +1,5 @@
 import { Refusal } from '@incident/core/problems';
-import { CALL_TIMEOUT } from '@incident/core/sync/device/connection';
+import { CALL_TIMEOUT } from '@incident/core/device/connection';
 import axios from 'axios';
 import debounce from 'lodash.debounce';
 import { offerContent } from '../device/download';

@@ -1,5 +1,5 @@
 import { Refusal } from '@incident/core/problems';
-import { CALL_TIMEOUT, refusalFor } from '@incident/core/sync/device/connection';
+import { CALL_TIMEOUT, refusalFor } from '@incident/core/device/connection';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 
 export interface Credentials {

@@ -1,4 +1,4 @@
-import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
+import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 import { openFolder } from '../device/files';
 import { uploadFile } from '../device/upload';

@@ -1,4 +1,4 @@
-import type { FileFolder } from '@incident/core/sync/device/ports';
+import type { FileFolder } from '@incident/core/device/ports';
 
 /** `own` holds what was added on this device and is never emptied by the system; `cache` holds downloads. */
 export type Shelf = 'own' | 'cache';

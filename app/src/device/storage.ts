@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '@incident/core/sync/device/ports';
+import type { DeviceStorage } from '@incident/core/device/ports';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Key-value storage whose keys are apart from those of every other `scope`. */

@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '@incident/core/sync/device/ports';
+import type { DeviceStorage } from '@incident/core/device/ports';
 import { browserDatabase, startingWith } from './browserDatabase';
 
 /** Each call is one transaction, so a second tab never sees or makes half a write. */

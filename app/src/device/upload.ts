@@ -1,4 +1,4 @@
-import type { HttpReply } from '@incident/core/sync/device/ports';
+import type { HttpReply } from '@incident/core/device/ports';
 import { UploadType } from 'expo-file-system';
 import { authorization, parseBody } from '../api/http';
 import { mediaFile } from './files';

@@ -1,4 +1,4 @@
-import type { HttpReply } from '@incident/core/sync/device/ports';
+import type { HttpReply } from '@incident/core/device/ports';
 import { readBlob } from './files.web';
 import type { UploadRequest } from './uploadRequest';
 

@@ -1,4 +1,4 @@
-import type { FileUpload, HttpReply, Transfer } from '@incident/core/sync/device/ports';
+import type { FileUpload, HttpReply, Transfer } from '@incident/core/device/ports';
 import type { AxiosRequestConfig } from 'axios';
 import type { Credentials } from '../api/http';
 

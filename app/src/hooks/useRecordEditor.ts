@@ -1,5 +1,5 @@
-import type { Entity, RecordOf } from '@incident/core/records/kinds';
-import { fieldProblems } from '@incident/core/sync/formEdits';
+import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
+import { fieldProblems } from '@incident/core/changes/inputEdits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { confirm } from '../components/kit/confirm';

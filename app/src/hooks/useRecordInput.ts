@@ -1,5 +1,5 @@
-import type { Entity, RecordOf } from '@incident/core/records/kinds';
-import { editOfInput, enteredIn, withEntered, type RecordInput } from '@incident/core/sync/formEdits';
+import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
+import { editOfInput, enteredIn, withEntered, type RecordInput } from '@incident/core/changes/inputEdits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { newId } from '../device/ids';
 import { useKept } from '../store/kept';

@@ -1,6 +1,6 @@
 import { problem, type ProblemCode } from '@incident/core/problems';
 import type { Incident } from '@incident/core/records/incident';
-import { blankForm, formOf, hasLainIdle, hasWork, type ReportForm } from '@incident/core/report/form';
+import { blankForm, formOf, hasLainIdle, hasWork, type ReportForm } from '@incident/core/report/input';
 import { canEditIncident } from '@incident/core/rules/status';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';

@@ -1,5 +1,5 @@
-import type { Entity } from '@incident/core/records/kinds';
-import { deliveryOf, type Delivery } from '@incident/core/sync/delivery/delivery';
+import type { Entity } from '@incident/core/kinds/kinds';
+import { deliveryOf, type Delivery } from '@incident/core/device/delivery/delivery';
 import { currentSyncStatus, isOnline, syncNow, useSyncStatus } from './sync';
 
 /** What the server lacks of a record and of all that belongs to it, or of some `kinds` of that. */

@@ -1,4 +1,4 @@
-import { caseFileOf, CaseSheet, type CaseFile } from '@incident/core/forms/caseSheet';
+import { caseFileOf, CaseSheet, type CaseFile } from '@incident/core/forms/caseAnswers';
 import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
 import type { FormLibrary } from '@incident/core/forms/library';

@@ -1,4 +1,4 @@
-import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { CustomForm } from '@incident/core/records/form';
 import type { Incident } from '@incident/core/records/incident';

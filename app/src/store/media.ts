@@ -1,7 +1,7 @@
 import { Refusal } from '@incident/core/problems';
-import { problemIn, withStallTimeout } from '@incident/core/sync/device/connection';
-import { mediaIdOf, mediaPathOf } from '@incident/core/sync/device/entry';
-import { trimToBudget } from '@incident/core/sync/device/housekeeping';
+import { problemIn, withStallTimeout } from '@incident/core/device/connection';
+import { mediaIdOf, mediaPathOf } from '@incident/core/device/entry';
+import { trimToBudget } from '@incident/core/device/housekeeping';
 import { useEffect, useState } from 'react';
 import { download, type Download } from '../api/transport';
 import { newId } from '../device/ids';

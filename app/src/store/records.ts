@@ -1,12 +1,12 @@
 import type { Problem } from '@incident/core/problems';
-import type { Records } from '@incident/core/records/kind';
-import { entities, type Entity, type RecordOf } from '@incident/core/records/kinds';
+import type { Records } from '@incident/core/kinds/kind';
+import { entities, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
 import type { Member } from '@incident/core/records/member';
 import type { Role } from '@incident/core/rules/permissions';
 import type { Organisation } from '@incident/core/records/organisation';
-import { deliveryOf } from '@incident/core/sync/delivery/delivery';
-import type { SyncState } from '@incident/core/sync/device/status';
-import type { ViewChange } from '@incident/core/sync/device/view';
+import { deliveryOf } from '@incident/core/device/delivery/delivery';
+import type { SyncState } from '@incident/core/device/status';
+import type { ViewChange } from '@incident/core/device/view';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useSyncExternalStore } from 'react';
 import { useStoreInFront } from './inFront';

@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
-import { messagesFor, type Posting } from '@incident/core/sync/delivery/posting';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
+import { messagesFor, type Posting } from '@incident/core/device/delivery/posting';
+import { mediaIdOf } from '@incident/core/device/entry';
 import { save } from './records';
 import { currentWorkspace } from './sessionState';
 import { syncNow } from './sync';

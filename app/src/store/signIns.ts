@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
-import type { Account } from '@incident/core/sync/device/engine';
-import { KEEP_SENT } from '@incident/core/sync/device/queue';
+import type { Account } from '@incident/core/device/engine';
+import { KEEP_SENT } from '@incident/core/device/queue';
 import { createHttp } from '../api/http';
 import { readSecret, removeSecret, writeSecret } from '../device/secrets';
 import { openStorage } from '../device/storage';

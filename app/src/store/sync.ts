@@ -1,4 +1,4 @@
-import { initialStatus, type SyncStatus } from '@incident/core/sync/device/status';
+import { initialStatus, type SyncStatus } from '@incident/core/device/status';
 import type { Edit } from '@incident/core/sync/protocol';
 import { AppState } from 'react-native';
 import { create } from 'zustand';

@@ -8,9 +8,9 @@ import {
   withClock,
   withValues,
   type ReportForm,
-} from '@incident/core/report/form';
+} from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
-import { coalesce } from '@incident/core/sync/device/turns';
+import { coalesce } from '@incident/core/device/turns';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { takePendingPhotos } from '../device/photos';

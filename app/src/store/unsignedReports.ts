@@ -1,9 +1,9 @@
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
-import { hasWork } from '@incident/core/report/form';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
-import { takeTurns } from '@incident/core/sync/device/turns';
+import { hasWork } from '@incident/core/report/input';
+import { mediaIdOf } from '@incident/core/device/entry';
+import { takeTurns } from '@incident/core/device/turns';
 import { openStorage } from '../device/storage';
 import { adoptForm, reportFormsIn } from './unfinishedReports';
 import { currentWorkspace } from './sessionState';

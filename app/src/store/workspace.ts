@@ -1,8 +1,8 @@
-import { entities, type Entity } from '@incident/core/records/kinds';
-import { removeUnlisted } from '@incident/core/sync/device/housekeeping';
-import { SyncEngine, type Account } from '@incident/core/sync/device/engine';
-import { Scheduler } from '@incident/core/sync/device/scheduler';
-import { derivedId } from '@incident/core/sync/ids';
+import { entities, type Entity } from '@incident/core/kinds/kinds';
+import { removeUnlisted } from '@incident/core/device/housekeeping';
+import { SyncEngine, type Account } from '@incident/core/device/engine';
+import { Scheduler } from '@incident/core/device/scheduler';
+import { derivedId } from '@incident/core/records/ids';
 import type { Credentials } from '../api/http';
 import { createTransport } from '../api/transport';
 import { removeOffered } from '../device/download';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Answer } from '../records/kind';
+import type { Answer } from '../kinds/kind';
 import { day, failWith, instant, text, textLimits } from '../records/values';
 import { spellingsOf } from '../text/languages';
 import { parseNumber } from '../text/parseNumber';

@@ -1,7 +1,7 @@
-import type { CaseSheet } from './caseSheet';
+import type { CaseSheet } from './caseAnswers';
 import { contradictionAt } from './contradictions';
 import type { Section } from './definition';
-import type { InjurySheet } from './injurySheet';
+import type { InjurySheet } from './injuryAnswers';
 import { flaggedDuties, openFlags } from './legal/flags';
 
 export interface Progress {

@@ -1,8 +1,8 @@
 import type { Phrase } from '../text/languages';
 import { phrase } from '../text/translate';
 import { dayIn } from '../time/calendar';
-import type { CaseSheet } from './caseSheet';
-import { InjurySheet } from './injurySheet';
+import type { CaseSheet } from './caseAnswers';
+import { InjurySheet } from './injuryAnswers';
 
 type Checks<S> = ReadonlyMap<string, (sheet: S) => Phrase | false | undefined>;
 

@@ -1,4 +1,4 @@
-import type { Answer } from '../records/kind';
+import type { Answer } from '../kinds/kind';
 import { spellingsOf, type Language, type Phrase } from '../text/languages';
 import { yesNoUnknownLabels } from '../text/vocabulary';
 

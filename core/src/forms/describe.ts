@@ -1,17 +1,17 @@
-import type { Answer } from '../records/kind';
+import type { Answer } from '../kinds/kind';
 import type { Notice } from '../records/notice';
 import { formatDate, formatNumber } from '../text/format';
 import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
 import { formerMemberLabel } from '../text/vocabulary';
 import { answerSchema } from './answerSchema';
-import type { CaseSheet } from './caseSheet';
+import type { CaseSheet } from './caseAnswers';
 import { answerMaps, type Place } from './catalogue';
 import { CLASSIFY } from './content/core';
 import { INJURY } from './content/injury';
 import { partyLabels } from './content/parties';
 import { labelIn, optionsOf, type Question } from './definition';
-import type { InjurySheet } from './injurySheet';
+import type { InjurySheet } from './injuryAnswers';
 import type { FormLibrary } from './library';
 
 export interface Wording {

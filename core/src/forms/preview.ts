@@ -1,7 +1,7 @@
 import type { Incident } from '../records/incident';
-import type { Answer, Answers } from '../records/kind';
+import type { Answer, Answers } from '../kinds/kind';
 import type { Day } from '../time/calendar';
-import { CaseSheet } from './caseSheet';
+import { CaseSheet } from './caseAnswers';
 import { CONDITION_SUBJECTS } from './customForm';
 import { testsOf, type Question } from './definition';
 import type { FormDraft } from './draft';

@@ -1,5 +1,5 @@
 import { problem, type Problem } from '../problems';
-import type { Answer } from '../records/kind';
+import type { Answer } from '../kinds/kind';
 import { problemFromIssue } from '../records/values';
 import { withDecimalMark } from '../text/format';
 import type { Language } from '../text/languages';

@@ -1,7 +1,7 @@
 import { isNumeric, isPickList, labelIn } from '../forms/definition';
 import { Refusal } from '../problems';
-import { answerHeading } from '../register/answerCells';
-import { registerColumns } from '../register/columns';
+import { answerHeading } from '../spreadsheet/answerCells';
+import { registerColumns } from '../spreadsheet/columns';
 import { fold } from '../text/fold';
 import { languages } from '../text/languages';
 import type { Day } from '../time/calendar';

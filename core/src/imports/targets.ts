@@ -4,7 +4,7 @@ import { optionsFrom, type Option, type Question, type QuestionType } from '../f
 import { placesOfCustom, type FormLibrary } from '../forms/library';
 import type { Member } from '../records/member';
 import type { Site } from '../records/site';
-import { registerColumns, type RegisterField } from '../register/columns';
+import { registerColumns, type RegisterField } from '../spreadsheet/columns';
 import { inEveryLanguage } from '../text/languages';
 import { phrase } from '../text/translate';
 import {

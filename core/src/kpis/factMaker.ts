@@ -1,8 +1,8 @@
-import { CaseSheet, type CaseFile } from '../forms/caseSheet';
+import { CaseSheet, type CaseFile } from '../forms/caseAnswers';
 import { lacksInjuredPerson } from '../forms/completeness';
 import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { bodyPartOf } from '../forms/content/injury';
-import type { InjurySheet } from '../forms/injurySheet';
+import type { InjurySheet } from '../forms/injuryAnswers';
 import type { FormLibrary } from '../forms/library';
 import type { Action } from '../records/action';
 import type { Analysis } from '../records/analysis';

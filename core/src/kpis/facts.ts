@@ -1,4 +1,4 @@
-import type { CaseSheet } from '../forms/caseSheet';
+import type { CaseSheet } from '../forms/caseAnswers';
 import type { FormLibrary } from '../forms/library';
 import type { Hours } from '../records/hours';
 import type { Category, Severity } from '../records/incident';

@@ -1,6 +1,6 @@
 import type { Alert, AlertKind } from '../records/alert';
-import type { Records } from '../records/kind';
-import { canSee } from '../rules/policy';
+import type { Records } from '../kinds/kind';
+import { canSee } from '../access/policy';
 import { can, canSomewhere, type Verb, type Viewer } from '../rules/permissions';
 import type { Push } from './pushService';
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
 import { actionMachine } from '../rules/machines';
-import { requireMembers } from '../rules/references';
+import { requireMembers } from '../kinds/references';
 import { allowIf, can, type Verb } from '../rules/permissions';
 import { canEditAction, canMoveAction, isOpenAction, requireNotClosed } from '../rules/status';
-import { derivedId } from '../sync/ids';
-import type { BaseRecord, Kind, Step } from './kind';
+import { derivedId } from './ids';
+import type { BaseRecord, Kind, Step } from '../kinds/kind';
 import { day, description, id, photoList, title } from './values';
 
 export const actionStatuses = ['open', 'in_progress', 'done', 'verified'] as const;

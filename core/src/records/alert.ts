@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allowIf } from '../rules/permissions';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { id } from './values';
 
 export const alertKinds = [

@@ -3,7 +3,7 @@ import { allowIf, can, type Actor } from '../rules/permissions';
 import { requireNotClosed } from '../rules/status';
 import { fold } from '../text/fold';
 import type { Incident } from './incident';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { id, mediaPath, text, textLimits } from './values';
 
 export const analysisMethods = ['what_if', 'tripod', 'storybuilder', 'five_why', 'other'] as const;

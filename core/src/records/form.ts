@@ -3,7 +3,7 @@ import { formLimits, publishProblems } from '../forms/customForm';
 import { isBlank, perLabelLanguage, QUESTION_TYPES, type Label, type Section } from '../forms/definition';
 import { Refusal } from '../problems';
 import { allowIf, can } from '../rules/permissions';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { text } from './values';
 
 /** One published version of the custom profile. It never changes, so old answers keep their labels. */

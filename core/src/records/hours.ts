@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
 import { allowIf, can } from '../rules/permissions';
-import { derivedId } from '../sync/ids';
-import type { BaseRecord, Kind } from './kind';
+import { derivedId } from './ids';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { id } from './values';
 
 export const MAX_HOURS = 100_000_000;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { checkAnswers } from '../forms/checkAnswers';
+import { checkAnswers } from '../kinds/checkAnswers';
 import { Refusal } from '../problems';
-import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../rules/incidentEdits';
+import { isAutomatic, keepTypedPlace, permitIncidentEdit } from '../kinds/incidentEdits';
 import { incidentMachine } from '../rules/machines';
-import { requireMembers, requireSite } from '../rules/references';
+import { requireMembers, requireSite } from '../kinds/references';
 import { allowIf, can } from '../rules/permissions';
 import { canDeleteIncident, requireClosable } from '../rules/status';
-import { correctOccurredAt, instantAt } from '../sync/clock';
-import type { Answers, BaseRecord, Kind, Step } from './kind';
+import { correctOccurredAt, instantAt } from '../kinds/clock';
+import type { Answers, BaseRecord, Kind, Step } from '../kinds/kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
 
 export const categories = ['safety', 'health', 'environment', 'equipment_damage', 'property_damage'] as const;

@@ -2,7 +2,7 @@ import { answerSchema, optionSchema } from '../forms/answerSchema';
 import { BODY_PART_OPTIONS, INJURY } from '../forms/content/injury';
 import { allowIf, can } from '../rules/permissions';
 import type { YesNoUnknown } from './incident';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { id } from './values';
 
 /** One injured person. Health data: read it through an `InjurySheet`, which hides and derives answers. */

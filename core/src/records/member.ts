@@ -4,7 +4,7 @@ import { allowIf, can, roles, scopesOf, type Actor, type Role } from '../rules/p
 import { languages, type Language } from '../text/languages';
 import { formerMemberLabel } from '../text/vocabulary';
 import { alertKinds, type AlertKind } from './alert';
-import type { BaseRecord, Kind, Records, Step } from './kind';
+import type { BaseRecord, Kind, Records, Step } from '../kinds/kind';
 import type { Organisation } from './organisation';
 import { email, id, name, text } from './values';
 

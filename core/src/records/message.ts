@@ -1,7 +1,7 @@
 import { Refusal } from '../problems';
-import { isTrueNote } from '../rules/notes';
+import { isTrueNote } from '../kinds/trueNotes';
 import { allowIf } from '../rules/permissions';
-import type { BaseRecord, Kind, Step } from './kind';
+import type { BaseRecord, Kind, Step } from '../kinds/kind';
 import { noteSchema, type Note } from './note';
 import { id, photoList, text, textLimits } from './values';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { requireSite } from '../rules/references';
+import { requireSite } from '../kinds/references';
 import { allowIf, can } from '../rules/permissions';
-import { derivedId } from '../sync/ids';
-import { lostValuesSchema, type KeepsLostValues } from '../sync/lostValues';
-import type { BaseRecord, Kind } from './kind';
+import { derivedId } from './ids';
+import { lostValuesSchema, type KeepsLostValues } from '../changes/lostValues';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
 
 /** The last two arrive from companion modules, through the API. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
 import { allowIf, can } from '../rules/permissions';
-import type { BaseRecord, Kind } from './kind';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { markAwaitingTwoFactor } from './member';
 import { name, timeZone } from './values';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { allowIf, can } from '../rules/permissions';
-import { lostValuesSchema, type KeepsLostValues } from '../sync/lostValues';
-import type { BaseRecord, Kind } from './kind';
+import { lostValuesSchema, type KeepsLostValues } from '../changes/lostValues';
+import type { BaseRecord, Kind } from '../kinds/kind';
 import { latitude, longitude, name, text, textLimits } from './values';
 
 export const sevesoStatuses = ['no', 'lower', 'upper'] as const;

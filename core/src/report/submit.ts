@@ -3,7 +3,7 @@ import { problem, Refusal, type Problem } from '../problems';
 import { incidentKind, type IncidentStatus } from '../records/incident';
 import { parseOrRefuse } from '../records/values';
 import type { Edit } from '../sync/protocol';
-import { reportFields, type ReportForm } from './form';
+import { reportFields, type ReportForm } from './input';
 
 type Field = (typeof reportFields)[number];
 export type ReportProblems = Partial<Record<Field, Problem>>;

@@ -1,7 +1,7 @@
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { Message } from '../records/message';
-import type { Write } from '../sync/apply';
+import type { Write } from '../changes/apply';
 import type { Actor } from './permissions';
 
 /** What the outside world may want to hear of: webhooks, automation and notifications subscribe to these. */

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '../forms/caseSheet';
+import type { CaseSheet } from '../forms/caseAnswers';
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { Organisation } from '../records/organisation';

@@ -1,4 +1,4 @@
-import type { Entity } from '../records/kinds';
+import type { Entity } from '../kinds/kinds';
 
 /** As many as fit an address that every proxy takes. */
 export const GONE_IDS_PER_CALL = 50;

@@ -1,4 +1,4 @@
-import type { Entity } from '../records/kinds';
+import type { Entity } from '../kinds/kinds';
 import type { Actor } from '../rules/permissions';
 import type { Overwritten } from './protocol';
 

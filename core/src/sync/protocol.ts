@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Problem } from '../problems';
-import type { BaseRecord } from '../records/kind';
-import type { Entity } from '../records/kinds';
+import type { BaseRecord } from '../kinds/kind';
+import type { Entity } from '../kinds/kinds';
 import { id, instant, text } from '../records/values';
 
 export const syncLimits = {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { answerEdit } from '../../src/forms/answers';
-import { caseFileOf, CaseSheet } from '../../src/forms/caseSheet';
+import { answerEdit } from '../../src/forms/answerEdits';
+import { caseFileOf, CaseSheet } from '../../src/forms/caseAnswers';
 import type { Question, Section } from '../../src/forms/definition';
-import type { InjurySheet } from '../../src/forms/injurySheet';
+import type { InjurySheet } from '../../src/forms/injuryAnswers';
 import { FormLibrary, type FormSettings } from '../../src/forms/library';
-import type { Answer } from '../../src/records/kind';
+import type { Answer } from '../../src/kinds/kind';
 import type { Edit } from '../../src/sync/protocol';
 import { memoryOrganisation } from './organisation';
 

@@ -1,4 +1,4 @@
-import type { DeviceStorage, FileFolder, StorageGuard, StorageWrite } from '../../src/sync/device/ports';
+import type { DeviceStorage, FileFolder, StorageGuard, StorageWrite } from '../../src/device/ports';
 
 /** Storage that, like AsyncStorage, writes entry by entry and can fail between any two. */
 export class MemoryStorage implements DeviceStorage {

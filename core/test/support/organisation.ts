@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { incidentIdOf } from '../../src/records/kinds';
-import { applyChange } from '../../src/sync/apply';
-import { withStamps } from '../../src/sync/conflicts';
+import { incidentIdOf } from '../../src/kinds/kinds';
+import { applyChange } from '../../src/changes/apply';
+import { withStamps } from '../../src/changes/conflicts';
 
 export const NOW = '2027-01-07T12:00:00.000Z';
 export const minutesFromNow = (minutes) => new Date(Date.parse(NOW) + minutes * 60_000).toISOString();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
-import { Scheduler } from '@incident/core/sync/device/scheduler';
+import { mediaIdOf } from '@incident/core/device/entry';
+import { Scheduler } from '@incident/core/device/scheduler';
 import { afterEach, expect, test, vi } from 'vitest';
 import { registerTeam } from '../support/client';
 import { gate, goodLink, noLink, TestDevice, type Call } from '../support/device';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { deliveryOf, isSharingUnsent, receiptOf, stepOf } from '@incident/core/sync/delivery/delivery';
-import { heldFiles } from '@incident/core/sync/delivery/files';
-import { canPost, messagesFor } from '@incident/core/sync/delivery/posting';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
-import { stepEdit } from '@incident/core/sync/steps';
+import { deliveryOf, isSharingUnsent, receiptOf, stepOf } from '@incident/core/device/delivery/delivery';
+import { heldFiles } from '@incident/core/device/delivery/files';
+import { canPost, messagesFor } from '@incident/core/device/delivery/posting';
+import { mediaIdOf } from '@incident/core/device/entry';
+import { stepEdit } from '@incident/core/changes/steps';
 import { expect, test } from 'vitest';
 import { registerTeam } from '../support/client';
 import { goodLink, TestDevice } from '../support/device';

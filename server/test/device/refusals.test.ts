@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
+import { mediaIdOf } from '@incident/core/device/entry';
 import { DAY } from '@incident/core/time/calendar';
 import { expect, test } from 'vitest';
 import { registerTeam } from '../support/client';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
-import { trimToBudget } from '@incident/core/sync/device/housekeeping';
+import { mediaIdOf } from '@incident/core/device/entry';
+import { trimToBudget } from '@incident/core/device/housekeeping';
 import { DAY } from '@incident/core/time/calendar';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
-import { blankForm, withValues } from '@incident/core/report/form';
+import { blankForm, withValues } from '@incident/core/report/input';
 import { hoursId } from '@incident/core/records/hours';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import { addAction, customForm, daysFromToday } from '../outbound/setUp';
 import type { TestMember } from '../support/client';
 import { TestDevice } from '../support/device';

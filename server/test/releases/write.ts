@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { entities } from '@incident/core/records/kinds';
+import { entities } from '@incident/core/kinds/kinds';
 import { backUp } from '../../src/commands/backup';
 import { findOverdueActions } from '../../src/features/overdue/capability';
 import { packagePath, readVersion } from '../../src/foundation/packagePath';

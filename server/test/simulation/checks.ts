@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { entities, filesOf, kindOf } from '@incident/core/records/kinds';
-import { mediaIdOf, type QueueEntry } from '@incident/core/sync/device/entry';
+import { entities, filesOf, kindOf } from '@incident/core/kinds/kinds';
+import { mediaIdOf, type QueueEntry } from '@incident/core/device/entry';
 import type { HistoryEntry } from '@incident/core/sync/history';
 import type { PullReply } from '@incident/core/sync/protocol';
 import { markersIn } from './markers';

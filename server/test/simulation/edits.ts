@@ -1,7 +1,7 @@
 import { hoursId } from '@incident/core/records/hours';
 import { idForRaising } from '@incident/core/records/observation';
 import type { Edit } from '@incident/core/sync/protocol';
-import { stepEdit } from '@incident/core/sync/steps';
+import { stepEdit } from '@incident/core/changes/steps';
 import type { Dice } from '../../../bench/support/data';
 import type { Markers } from './markers';
 import type { Json } from './oracle/records';

@@ -10,8 +10,8 @@ export interface Fault {
 type Row = [name: string, file: string, anchor: string, planted: string];
 
 const permissions = 'core/src/rules/permissions.ts';
-const conflicts = 'core/src/sync/conflicts.ts';
-const steps = 'core/src/sync/steps.ts';
+const conflicts = 'core/src/changes/conflicts.ts';
+const steps = 'core/src/changes/steps.ts';
 const status = 'core/src/rules/status.ts';
 
 // prettier-ignore
@@ -34,9 +34,9 @@ const ACCESS: Row[] = [
   ['a webhook holds the description', 'server/src/features/webhooks/delivery.ts', 'event: happening.event,', 'event: happening.event, description: happening.incident.description,'],
   ['a mail holds the title', 'server/src/features/notifications/mail.ts', 'to: email, subject,', "to: email, subject: subject + records.get('incident', push.incidentId ?? '')?.title,"],
   ["an outsider's page holds the report's title", 'core/src/sharing/summary.ts', 'title: title ||', 'title: title || incident.title ||'],
-  ["a deleted incident stays in a phone's log", 'core/src/sync/device/forgetter.ts', 'entry.resent || isBookkeeping(entry)) return undefined;', 'entry.resent || isBookkeeping(entry)) return entry;'],
-  ["a deleted incident's photos stay on a phone", 'core/src/sync/device/forgetter.ts', 'await ports.files.remove(id);', ';'],
-  ["injuries stay in a demoted coordinator's log", 'core/src/sync/device/forgetter.ts', ': forViewer(viewer, entry)', ': entry'],
+  ["a deleted incident stays in a phone's log", 'core/src/device/forgetter.ts', 'entry.resent || isBookkeeping(entry)) return undefined;', 'entry.resent || isBookkeeping(entry)) return entry;'],
+  ["a deleted incident's photos stay on a phone", 'core/src/device/forgetter.ts', 'await ports.files.remove(id);', ';'],
+  ["injuries stay in a demoted coordinator's log", 'core/src/device/forgetter.ts', ': forViewer(viewer, entry)', ': entry'],
 ];
 
 // prettier-ignore
@@ -45,10 +45,10 @@ const CONFLICTS: Row[] = [
   ['the edit that arrives last wins', conflicts, 'editor.at >= stamp.at', 'true'],
   ['a value that the editor saw conflicts', conflicts, ' && stamp.version > (editor.base ?? 0)', ''],
   ['a device conflicts with itself', conflicts, 'stamp.deviceId !== editor.deviceId && ', ''],
-  ["a phone's wrong clock is believed", 'core/src/sync/clock.ts', '<= TRAVEL_TIME ? 0 :', '<= Infinity ? 0 :'],
-  ['a form takes its base on saving', 'core/src/sync/device/editor.ts', 'edit.base ?? seen.version', 'seen.version'],
-  ['a lost value is not noted', 'core/src/sync/device/pusher.ts', 'notes.push(...this.notesOn(entry, result));', ''],
-  ['adding to a list replaces it', 'core/src/sync/fields.ts', '[...itemsAt(field), ...items]', 'items'],
+  ["a phone's wrong clock is believed", 'core/src/kinds/clock.ts', '<= TRAVEL_TIME ? 0 :', '<= Infinity ? 0 :'],
+  ['a form takes its base on saving', 'core/src/device/editor.ts', 'edit.base ?? seen.version', 'seen.version'],
+  ['a lost value is not noted', 'core/src/device/pusher.ts', 'notes.push(...this.notesOn(entry, result));', ''],
+  ['adding to a list replaces it', 'core/src/changes/fields.ts', '[...itemsAt(field), ...items]', 'items'],
 ];
 
 // prettier-ignore
@@ -56,7 +56,7 @@ const STATUS: Row[] = [
   ['a late step moves a record backwards', steps, 'if (missed.step || distance(machine, from, status) > 0 ||', 'if (false &&'],
   ['a late step overrules a reopening', steps, 'missed.reopening || ', ''],
   ['a step that is already true raises an alarm', steps, "isPassed ? 'alreadyTrue' : 'outdated'", "'outdated'"],
-  ['a step is dropped without a word', 'core/src/sync/apply.ts', 'if (!writes.length && !overwritten.length) throw new Refusal(dropped);', ''],
+  ['a step is dropped without a word', 'core/src/changes/apply.ts', 'if (!writes.length && !overwritten.length) throw new Refusal(dropped);', ''],
   ["a device's own step hides a colleague's", conflicts, '? stamp.rival :', '? undefined :'],
   ['an incident closes with an open action', status, 'actions.filter(isOpenAction).length', '0'],
   ['reopening keeps the closing date', 'core/src/records/incident.ts', 'else delete after.closedAt;', ''],

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { HttpReply } from '@incident/core/sync/device/ports';
+import type { HttpReply } from '@incident/core/device/ports';
 import type { PullReply } from '@incident/core/sync/protocol';
 import { checkPull } from './checks';
 import { Markers, markersIn } from './markers';

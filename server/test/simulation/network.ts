@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
+import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import type { InjectOptions } from 'fastify';
 import type { Dice } from '../../../bench/support/data';
 import type { World } from './world';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { Refusal } from '@incident/core/problems';
-import type { Entity } from '@incident/core/records/kinds';
-import { SyncEngine } from '@incident/core/sync/device/engine';
-import type { QueueEntry } from '@incident/core/sync/device/entry';
+import type { Entity } from '@incident/core/kinds/kinds';
+import { SyncEngine } from '@incident/core/device/engine';
+import type { QueueEntry } from '@incident/core/device/entry';
 import type { SignedIn } from '@incident/core/accounts/protocol';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
 import type { Author } from './edits';

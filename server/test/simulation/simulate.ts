@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { belongsTo, type QueueEntry } from '@incident/core/sync/device/entry';
+import { belongsTo, type QueueEntry } from '@incident/core/device/entry';
 import type { Edit } from '@incident/core/sync/protocol';
 import { DAY, MINUTE } from '@incident/core/time/calendar';
 import { v4 } from 'uuid';

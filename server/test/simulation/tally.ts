@@ -1,4 +1,4 @@
-import { entities } from '@incident/core/records/kinds';
+import { entities } from '@incident/core/kinds/kinds';
 import { EDIT_NAMES } from './edits';
 import { BUTTONS } from './oracle/steps';
 import { READ_NAMES } from './reads';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Invite, SignedIn } from '@incident/core/accounts/protocol';
 import type { Problem } from '@incident/core/problems';
-import { kindOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
-import type { UploadReply } from '@incident/core/records/media';
+import { kindOf, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import type { UploadReply } from '@incident/core/sync/media';
 import type { Actor, Role } from '@incident/core/rules/permissions';
 import type { Change, ChangeResult, Edit, PullReply, PushReply } from '@incident/core/sync/protocol';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import type { Entity } from '@incident/core/records/kinds';
-import { SyncEngine } from '@incident/core/sync/device/engine';
-import type { QueueEntry } from '@incident/core/sync/device/entry';
-import type { HttpReply, Transfer } from '@incident/core/sync/device/ports';
+import type { Entity } from '@incident/core/kinds/kinds';
+import { SyncEngine } from '@incident/core/device/engine';
+import type { QueueEntry } from '@incident/core/device/entry';
+import type { HttpReply, Transfer } from '@incident/core/device/ports';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
 import { incidentFields, type TestMember } from './client';
 import { testPhoto } from './photos';

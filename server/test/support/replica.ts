@@ -1,5 +1,5 @@
-import type { BaseRecord } from '@incident/core/records/kind';
-import { kindOf } from '@incident/core/records/kinds';
+import type { BaseRecord } from '@incident/core/kinds/kind';
+import { kindOf } from '@incident/core/kinds/kinds';
 import type { PullReply } from '@incident/core/sync/protocol';
 import type { TestMember } from './client';
 

@@ -1,4 +1,4 @@
-import type { HttpReply, Transfer, Transport } from '@incident/core/sync/device/ports';
+import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import axios from 'axios';
 import type { MemoryFiles } from '../../../core/test/support/memoryPorts';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { BaseRecord } from '@incident/core/records/kind';
-import { entities, incidentIdOf, kindOf } from '@incident/core/records/kinds';
+import type { BaseRecord } from '@incident/core/kinds/kind';
+import { entities, incidentIdOf, kindOf } from '@incident/core/kinds/kinds';
 import { roles } from '@incident/core/rules/permissions';
-import { canSee, viewOf } from '@incident/core/rules/policy';
+import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Edit } from '@incident/core/sync/protocol';
 import { randomLcg } from 'd3-random';
 import { expect, test } from 'vitest';

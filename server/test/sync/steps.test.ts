@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { idForRaising } from '@incident/core/records/observation';
-import { conflictNote } from '@incident/core/sync/notes';
-import { stepEdit } from '@incident/core/sync/steps';
+import { conflictNote } from '@incident/core/changes/conflictNotes';
+import { stepEdit } from '@incident/core/changes/steps';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { markRestore } from '../../src/features/sync/restore';
 import { notesAt, statusOfFile } from '../device/support';

@@ -3,7 +3,7 @@ import { actionMachine, stepsFrom } from '@incident/core/rules/machines';
 import { can } from '@incident/core/rules/permissions';
 import { canMoveAction } from '@incident/core/rules/status';
 import type { Edit } from '@incident/core/sync/protocol';
-import { stepEdit } from '@incident/core/sync/steps';
+import { stepEdit } from '@incident/core/changes/steps';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useMe, useRecord } from '../../store/records';

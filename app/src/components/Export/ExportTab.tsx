@@ -1,6 +1,6 @@
-import { childEntities } from '@incident/core/records/kinds';
-import { holdsInjuryData } from '@incident/core/rules/redaction';
-import { stepOf, type Delivery } from '@incident/core/sync/delivery/delivery';
+import { childEntities } from '@incident/core/kinds/kinds';
+import { holdsInjuryData } from '@incident/core/access/redaction';
+import { stepOf, type Delivery } from '@incident/core/device/delivery/delivery';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';

@@ -1,7 +1,7 @@
 import { isAnswered, labelIn, optionsOf, type Question } from '@incident/core/forms/definition';
 import type { FormDraft } from '@incident/core/forms/draft';
 import { circumstancesOf, PreviewSheet } from '@incident/core/forms/preview';
-import type { Answer, Answers } from '@incident/core/records/kind';
+import type { Answer, Answers } from '@incident/core/kinds/kind';
 import { memo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';

@@ -1,4 +1,4 @@
-import { isFormStamp } from '@incident/core/forms/checkAnswers';
+import { isFormStamp } from '@incident/core/kinds/checkAnswers';
 import type { HistoryEntry } from '@incident/core/sync/history';
 
 /** Messages have the thread; the rest of what hangs on an incident is bookkeeping. */

@@ -1,5 +1,5 @@
 import type { Observation } from '@incident/core/records/observation';
-import type { RecordInput } from '@incident/core/sync/formEdits';
+import type { RecordInput } from '@incident/core/changes/inputEdits';
 import { useNavigation } from '@react-navigation/native';
 import { recordInputName } from '../../hooks/useRecordInput';
 import { useText } from '../../i18n/useText';

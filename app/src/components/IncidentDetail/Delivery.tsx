@@ -1,4 +1,4 @@
-import { receiptOf } from '@incident/core/sync/delivery/delivery';
+import { receiptOf } from '@incident/core/device/delivery/delivery';
 import { Platform } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';

@@ -1,5 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
-import { metClosedIncident, stepOf } from '@incident/core/sync/delivery/delivery';
+import { metClosedIncident, stepOf } from '@incident/core/device/delivery/delivery';
 import { useNavigation } from '@react-navigation/native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLargeText } from '../../hooks/useLargeText';

@@ -3,7 +3,7 @@ import { describeProblem } from '@incident/core/problems';
 import type { IncidentStatus, Severity } from '@incident/core/records/incident';
 import { incidentMachine, stepsFrom } from '@incident/core/rules/machines';
 import { closingBlockers } from '@incident/core/rules/status';
-import { stepEdit } from '@incident/core/sync/steps';
+import { stepEdit } from '@incident/core/changes/steps';
 import { severityLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

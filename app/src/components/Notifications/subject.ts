@@ -1,5 +1,5 @@
 import type { Alert } from '@incident/core/records/alert';
-import type { Records } from '@incident/core/records/kind';
+import type { Records } from '@incident/core/kinds/kind';
 import { incidentName } from '../shared/incidentName';
 
 /** What an alert is about, from the records that this member holds. */

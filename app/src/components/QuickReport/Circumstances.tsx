@@ -7,7 +7,7 @@ import {
   withTypedAddress,
   withValues,
   type ReportForm,
-} from '@incident/core/report/form';
+} from '@incident/core/report/input';
 import { describeWeather } from '@incident/core/weather/describe';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';

@@ -1,4 +1,4 @@
-import type { ReportValues } from '@incident/core/report/form';
+import type { ReportValues } from '@incident/core/report/input';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';
 import { ListRow } from '../kit/ListRow';

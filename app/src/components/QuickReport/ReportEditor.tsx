@@ -1,4 +1,4 @@
-import { hasWork, type ReportForm } from '@incident/core/report/form';
+import { hasWork, type ReportForm } from '@incident/core/report/input';
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, type ScrollView, type TextInput, type View } from 'react-native';
 import { useWide } from '../../hooks/useWide';

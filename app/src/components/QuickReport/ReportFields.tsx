@@ -1,4 +1,4 @@
-import { withValues, type ReportForm, type ReportValues } from '@incident/core/report/form';
+import { withValues, type ReportForm, type ReportValues } from '@incident/core/report/input';
 import { nearMissLabel } from '@incident/core/text/vocabulary';
 import { dequal } from 'dequal';
 import { memo, useRef, type RefObject } from 'react';

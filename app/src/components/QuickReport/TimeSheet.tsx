@@ -1,4 +1,4 @@
-import type { ReportForm } from '@incident/core/report/form';
+import type { ReportForm } from '@incident/core/report/input';
 import { monthsUntil } from '@incident/core/time/typed';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';

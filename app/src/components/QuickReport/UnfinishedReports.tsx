@@ -1,4 +1,4 @@
-import type { ReportForm } from '@incident/core/report/form';
+import type { ReportForm } from '@incident/core/report/input';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';

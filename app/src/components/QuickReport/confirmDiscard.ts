@@ -1,4 +1,4 @@
-import type { ReportForm } from '@incident/core/report/form';
+import type { ReportForm } from '@incident/core/report/input';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../../i18n/language';
 import { discardForm } from '../../store/unfinishedReports';

@@ -1,5 +1,5 @@
 import type { GeoContext } from '@incident/core/geo/context';
-import { withFix, withLocationOff, withLookup, type ReportForm } from '@incident/core/report/form';
+import { withFix, withLocationOff, withLookup, type ReportForm } from '@incident/core/report/input';
 import { needsLookup } from '@incident/core/report/place';
 import { MINUTE } from '@incident/core/time/calendar';
 import { useEffect, useState } from 'react';

@@ -1,5 +1,5 @@
 import type { IncidentStatus } from '@incident/core/records/incident';
-import type { ReportForm } from '@incident/core/report/form';
+import type { ReportForm } from '@incident/core/report/input';
 import { problemsIn, type ReportProblems } from '@incident/core/report/submit';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';

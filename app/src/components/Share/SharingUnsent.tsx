@@ -1,4 +1,4 @@
-import { isSharingUnsent } from '@incident/core/sync/delivery/delivery';
+import { isSharingUnsent } from '@incident/core/device/delivery/delivery';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { Notice } from '../kit/Notice';

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { earlierAnswers } from '@incident/core/forms/describe';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';

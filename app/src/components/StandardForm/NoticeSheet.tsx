@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { dutiesOf, openFlags } from '@incident/core/forms/legal/flags';
 import { Refusal } from '@incident/core/problems';

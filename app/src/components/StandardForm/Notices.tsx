@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { describeNotice } from '@incident/core/forms/describe';
 import { hasLegalRules } from '@incident/core/forms/legal/flags';

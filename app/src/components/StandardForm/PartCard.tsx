@@ -1,9 +1,9 @@
-import { answerEdit } from '@incident/core/forms/answers';
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import { answerEdit } from '@incident/core/forms/answerEdits';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import { labelIn } from '@incident/core/forms/definition';
-import type { Answer } from '@incident/core/records/kind';
+import type { Answer } from '@incident/core/kinds/kind';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';

@@ -1,4 +1,4 @@
-import type { InjurySheet } from '@incident/core/forms/injurySheet';
+import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
 import { registerGrounds } from '@incident/core/forms/legal/flags';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';

@@ -1,5 +1,5 @@
 import type { Progress } from '@incident/core/forms/completeness';
-import { stepOf } from '@incident/core/sync/delivery/delivery';
+import { stepOf } from '@incident/core/device/delivery/delivery';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useText } from '../../i18n/useText';

@@ -1,6 +1,6 @@
 import { helpFor, labelIn, type Question } from '@incident/core/forms/definition';
 import { describeValue } from '@incident/core/forms/describe';
-import type { Answer } from '@incident/core/records/kind';
+import type { Answer } from '@incident/core/kinds/kind';
 import { use, useEffect, useState, type ComponentType } from 'react';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import {
   lacksInjuredPerson,
   noticeProgress,
@@ -8,7 +8,7 @@ import {
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import type { Section } from '@incident/core/forms/definition';
-import type { InjurySheet } from '@incident/core/forms/injurySheet';
+import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
 
 /** One folding card of the form. */
 export type Part = Card & { incidentId: string };

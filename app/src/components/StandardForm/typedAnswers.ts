@@ -1,6 +1,6 @@
-import type { CaseSheet } from '@incident/core/forms/caseSheet';
+import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { mapOf, type Place } from '@incident/core/forms/catalogue';
-import { InjurySheet } from '@incident/core/forms/injurySheet';
+import { InjurySheet } from '@incident/core/forms/injuryAnswers';
 
 /** The scope of all text that was typed in standard forms and is no answer yet. */
 export const ANSWERS = 'answer';

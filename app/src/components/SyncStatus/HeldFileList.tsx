@@ -1,4 +1,4 @@
-import type { HeldFiles } from '@incident/core/sync/delivery/files';
+import type { HeldFiles } from '@incident/core/device/delivery/files';
 import { useText } from '../../i18n/useText';
 import { AttachmentLink } from '../Analysis/AttachmentLink';
 import { PhotoGallery } from '../shared/photos/PhotoGallery';

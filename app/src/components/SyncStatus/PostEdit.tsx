@@ -1,8 +1,8 @@
 import { problem } from '@incident/core/problems';
-import type { ReportForm } from '@incident/core/report/form';
+import type { ReportForm } from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
 import { canEditIncident } from '@incident/core/rules/status';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';

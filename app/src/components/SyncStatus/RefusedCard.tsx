@@ -1,7 +1,7 @@
-import { stepOf } from '@incident/core/sync/delivery/delivery';
-import { heldFiles } from '@incident/core/sync/delivery/files';
-import { canPost } from '@incident/core/sync/delivery/posting';
-import { isEmptied, type QueueEntry } from '@incident/core/sync/device/entry';
+import { stepOf } from '@incident/core/device/delivery/delivery';
+import { heldFiles } from '@incident/core/device/delivery/files';
+import { canPost } from '@incident/core/device/delivery/posting';
+import { isEmptied, type QueueEntry } from '@incident/core/device/entry';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';

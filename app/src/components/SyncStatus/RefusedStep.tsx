@@ -1,5 +1,5 @@
-import { stepOf } from '@incident/core/sync/delivery/delivery';
-import type { QueueEntry } from '@incident/core/sync/device/entry';
+import { stepOf } from '@incident/core/device/delivery/delivery';
+import type { QueueEntry } from '@incident/core/device/entry';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { useProblemText } from '../../i18n/useProblemText';

@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@incident/core/sync/device/entry';
+import type { QueueEntry } from '@incident/core/device/entry';
 import { useText } from '../../i18n/useText';
 import { useSyncStatus } from '../../store/sync';
 import { ListRow } from '../kit/ListRow';

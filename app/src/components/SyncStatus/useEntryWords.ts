@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@incident/core/sync/device/entry';
+import type { QueueEntry } from '@incident/core/device/entry';
 import type { Edit } from '@incident/core/sync/protocol';
 import { hasText } from '@incident/core/text/translate';
 import { useFieldWords } from '../../hooks/useFieldWords';

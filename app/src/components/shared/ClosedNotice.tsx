@@ -1,4 +1,4 @@
-import { stepEdit } from '@incident/core/sync/steps';
+import { stepEdit } from '@incident/core/changes/steps';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';

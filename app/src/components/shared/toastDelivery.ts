@@ -1,4 +1,4 @@
-import { deliveryOf } from '@incident/core/sync/delivery/delivery';
+import { deliveryOf } from '@incident/core/device/delivery/delivery';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../../i18n/language';
 import { deliver } from '../../store/delivery';

@@ -1,7 +1,7 @@
 import type { Party } from '../../records/notice';
 import type { Phrase } from '../../text/languages';
-import type { CaseSheet } from '../caseSheet';
-import type { InjurySheet } from '../injurySheet';
+import type { CaseSheet } from '../caseAnswers';
+import type { InjurySheet } from '../injuryAnswers';
 
 /** `probable`: the answers point to a duty. `check`: an answer is missing or uncertain. There is no "not reportable". */
 export type FlagLevel = 'probable' | 'check';

@@ -1,8 +1,8 @@
 import type { Notice } from '../../records/notice';
 import type { Language } from '../../text/languages';
 import { translator } from '../../text/translate';
-import type { CaseSheet } from '../caseSheet';
-import type { InjurySheet } from '../injurySheet';
+import type { CaseSheet } from '../caseAnswers';
+import type { InjurySheet } from '../injuryAnswers';
 import type { Duty, FlagLevel, Ground, LegalRules } from './duty';
 import { NETHERLANDS } from './netherlands';
 

@@ -1,6 +1,6 @@
 import { phrase, type TextKey } from '../../text/translate';
-import type { CaseSheet } from '../caseSheet';
-import type { InjurySheet } from '../injurySheet';
+import type { CaseSheet } from '../caseAnswers';
+import type { InjurySheet } from '../injuryAnswers';
 import type { FlagLevel, Ground, LegalRules } from './duty';
 
 const ground = <S = CaseSheet>(

@@ -1,8 +1,8 @@
 import type { Injury } from '../../records/injury';
-import type { Records } from '../../records/kind';
+import type { Records } from '../../kinds/kind';
 import type { Day } from '../../time/calendar';
-import { caseFileOf, CaseSheet } from '../caseSheet';
-import type { InjurySheet } from '../injurySheet';
+import { caseFileOf, CaseSheet } from '../caseAnswers';
+import type { InjurySheet } from '../injuryAnswers';
 import type { FormLibrary } from '../library';
 import { registerGrounds } from './flags';
 

@@ -3,7 +3,7 @@ import type { Login, Registration, SignedIn } from '@incident/core/accounts/prot
 import { Refusal } from '@incident/core/problems';
 import { actorOf, type Member } from '@incident/core/records/member';
 import type { Actor, Role } from '@incident/core/rules/permissions';
-import { viewOf } from '@incident/core/rules/policy';
+import { viewOf } from '@incident/core/access/policy';
 import type { Db } from '../../foundation/db/tables';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { readOrganisation, requireRecord } from '../../foundation/records/read';

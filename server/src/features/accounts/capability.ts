@@ -1,6 +1,6 @@
 import { loginSchema, memberChangeSchema, registerSchema } from '@incident/core/accounts/protocol';
 import { id } from '@incident/core/records/values';
-import { viewOf } from '@incident/core/rules/policy';
+import { viewOf } from '@incident/core/access/policy';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import type { Api } from '../../foundation/http/api';

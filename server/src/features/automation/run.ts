@@ -1,5 +1,5 @@
 import { ruleApplies, type Rule } from '@incident/core/integrations/automation';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import { notify } from '../notifications/notify';
 import type { Notification } from '../notifications/sender';

@@ -1,4 +1,4 @@
-import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { Incident } from '@incident/core/records/incident';
@@ -6,7 +6,7 @@ import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
 import { id } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
-import { disclosedCase } from '@incident/core/rules/redaction';
+import { disclosedCase } from '@incident/core/access/redaction';
 import { dayIn } from '@incident/core/time/calendar';
 import { readMedia } from '../media/media';
 import {

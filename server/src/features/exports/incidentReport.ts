@@ -3,7 +3,7 @@ import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { YesNoUnknown } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
-import { holdsInjuryData } from '@incident/core/rules/redaction';
+import { holdsInjuryData } from '@incident/core/access/redaction';
 import { isOverdue } from '@incident/core/rules/status';
 import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
 import { formatDate } from '@incident/core/text/format';

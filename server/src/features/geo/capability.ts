@@ -1,7 +1,7 @@
 import { geoContextSchema, geoSourcesSchema } from '@incident/core/geo/context';
 import { Refusal } from '@incident/core/problems';
 import { instant, latitude, longitude } from '@incident/core/records/values';
-import { correctClock } from '@incident/core/sync/clock';
+import { correctClock } from '@incident/core/kinds/clock';
 import { MINUTE } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';

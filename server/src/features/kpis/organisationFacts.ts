@@ -6,7 +6,7 @@ import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
 import type { Site } from '@incident/core/records/site';
 import { can, type Viewer } from '@incident/core/rules/permissions';
-import { isClearedFor, sensitivities } from '@incident/core/rules/sensitivity';
+import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';
 import { dayIn } from '@incident/core/time/calendar';
 import { chunks } from '../../foundation/db/chunks';
 import {

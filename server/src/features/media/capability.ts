@@ -1,6 +1,6 @@
 import { attachmentLimits } from '@incident/core/records/attachments';
-import { entities } from '@incident/core/records/kinds';
-import { mediaLimits } from '@incident/core/records/media';
+import { entities } from '@incident/core/kinds/kinds';
+import { mediaLimits } from '@incident/core/sync/media';
 import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/values';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
-import { filesOf, kindOf } from '@incident/core/records/kinds';
-import { mediaIdOf } from '@incident/core/sync/device/entry';
+import { filesOf, kindOf } from '@incident/core/kinds/kinds';
+import { mediaIdOf } from '@incident/core/device/entry';
 import { bulkInsert } from '../../foundation/db/bulkInsert';
 import type { Db } from '../../foundation/db/tables';
 import type { Subscriber } from '../../foundation/records/orgWrite';

@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import type { BaseRecord } from '@incident/core/records/kind';
-import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
-import type { UploadReply } from '@incident/core/records/media';
+import type { BaseRecord } from '@incident/core/kinds/kind';
+import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/kinds/kinds';
+import type { UploadReply } from '@incident/core/sync/media';
 import { photoLimits } from '@incident/core/records/values';
 import { allowIf, can, type Actor, type Subject } from '@incident/core/rules/permissions';
-import { mediaIdOf, mediaPathOf } from '@incident/core/sync/device/entry';
+import { mediaIdOf, mediaPathOf } from '@incident/core/device/entry';
 import { HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../../foundation/db/tables';
 import { enqueue } from '../../foundation/jobs/job';

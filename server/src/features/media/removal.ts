@@ -1,6 +1,6 @@
 import type { Analysis } from '@incident/core/records/analysis';
-import { filesOf, kindOf } from '@incident/core/records/kinds';
-import { mediaPathOf } from '@incident/core/sync/device/entry';
+import { filesOf, kindOf } from '@incident/core/kinds/kinds';
+import { mediaPathOf } from '@incident/core/device/entry';
 import { chunks } from '../../foundation/db/chunks';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';

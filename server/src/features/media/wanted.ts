@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
 import type { Actor } from '@incident/core/rules/permissions';
-import type { FileUpload } from '@incident/core/sync/device/ports';
+import type { FileUpload } from '@incident/core/device/ports';
 import { isAmong } from '../../foundation/db/dialects';
 import type { Db } from '../../foundation/db/tables';
 import { requireVisible } from '../../foundation/records/read';

@@ -1,8 +1,8 @@
-import { entities } from '@incident/core/records/kinds';
+import { entities } from '@incident/core/kinds/kinds';
 import { id } from '@incident/core/records/values';
 import { allowIf } from '@incident/core/rules/permissions';
-import { withoutFile } from '@incident/core/sync/delivery/files';
-import { mediaPathOf } from '@incident/core/sync/device/entry';
+import { withoutFile } from '@incident/core/device/delivery/files';
+import { mediaPathOf } from '@incident/core/device/entry';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { requireVisible } from '../../foundation/records/read';

@@ -1,9 +1,9 @@
 import { mayHearOf } from '@incident/core/notifications/audience';
 import { morningOf } from '@incident/core/notifications/reminders';
 import type { AlertKind } from '@incident/core/records/alert';
-import type { Records } from '@incident/core/records/kind';
+import type { Records } from '@incident/core/kinds/kind';
 import type { DomainEvent } from '@incident/core/rules/events';
-import type { Write } from '@incident/core/sync/apply';
+import type { Write } from '@incident/core/changes/apply';
 import { dayIn } from '@incident/core/time/calendar';
 import type { Subscriber } from '../../foundation/records/orgWrite';
 import { readOrganisation } from '../../foundation/records/read';

@@ -1,7 +1,7 @@
 import { isWanted, type AddressedPush } from '@incident/core/notifications/audience';
 import type { PushService } from '@incident/core/notifications/pushService';
 import { byMorning } from '@incident/core/notifications/reminders';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import { chunks } from '../../foundation/db/chunks';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite } from '../../foundation/records/orgWrite';

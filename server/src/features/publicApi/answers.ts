@@ -1,7 +1,7 @@
-import { countingAnswers } from '@incident/core/forms/answers';
-import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { countingAnswers } from '@incident/core/forms/answerEdits';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import type { Incident } from '@incident/core/records/incident';
-import { disclosedCase } from '@incident/core/rules/redaction';
+import { disclosedCase } from '@incident/core/access/redaction';
 import { dayIn } from '@incident/core/time/calendar';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
 import { listRecords } from '../../foundation/records/read';

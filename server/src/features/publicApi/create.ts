@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import { kindOf, type RecordOf } from '@incident/core/records/kinds';
+import { kindOf, type RecordOf } from '@incident/core/kinds/kinds';
 import type { Actor } from '@incident/core/rules/permissions';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import { hashToken } from '../../foundation/auth/secrets';
 import { findRecord } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { CaseSheet } from '@incident/core/forms/caseSheet';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import type { Wording } from '@incident/core/forms/describe';
 import type { Incident } from '@incident/core/records/incident';
-import { answerCells } from '@incident/core/register/answerCells';
-import { registerColumns, type Cell } from '@incident/core/register/columns';
-import { disclosedCase } from '@incident/core/rules/redaction';
+import { answerCells } from '@incident/core/spreadsheet/answerCells';
+import { registerColumns, type Cell } from '@incident/core/spreadsheet/columns';
+import { disclosedCase } from '@incident/core/access/redaction';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/languages';
 import { dayIn } from '@incident/core/time/calendar';

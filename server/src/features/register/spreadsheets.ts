@@ -1,6 +1,6 @@
 import { PassThrough, Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import type { Cell } from '@incident/core/register/columns';
+import type { Cell } from '@incident/core/spreadsheet/columns';
 import { withDecimalMark } from '@incident/core/text/format';
 import { translator } from '@incident/core/text/translate';
 import { wallClock } from '@incident/core/time/calendar';

@@ -1,6 +1,6 @@
-import { entities, kindOf } from '@incident/core/records/kinds';
+import { entities, kindOf } from '@incident/core/kinds/kinds';
 import type { Actor } from '@incident/core/rules/permissions';
-import { needsRedaction, viewOf } from '@incident/core/rules/policy';
+import { needsRedaction, viewOf } from '@incident/core/access/policy';
 import type { PullReply } from '@incident/core/sync/protocol';
 import type { FeedRow } from './feed';
 

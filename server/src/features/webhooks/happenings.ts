@@ -1,6 +1,6 @@
 import type { IncidentEvent } from '@incident/core/integrations/webhooks';
 import type { Incident } from '@incident/core/records/incident';
-import { derivedId } from '@incident/core/sync/ids';
+import { derivedId } from '@incident/core/records/ids';
 import type { Applied, OrgWrite } from '../../foundation/records/orgWrite';
 
 /** One occurrence of an event that webhooks and rules can listen to. */

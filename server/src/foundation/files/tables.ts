@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/records/kinds';
+import type { Entity } from '@incident/core/kinds/kinds';
 import { sql } from 'kysely';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';

@@ -1,8 +1,8 @@
-import type { Audience, BaseRecord } from '@incident/core/records/kind';
-import type { Entity } from '@incident/core/records/kinds';
+import type { Audience, BaseRecord } from '@incident/core/kinds/kind';
+import type { Entity } from '@incident/core/kinds/kinds';
 import { can, ownerOf, scopesOf, siteOf, type Subject, type Viewer } from '@incident/core/rules/permissions';
-import { audienceOf } from '@incident/core/rules/policy';
-import { isClearedFor, sensitivities } from '@incident/core/rules/sensitivity';
+import { audienceOf } from '@incident/core/access/policy';
+import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';
 
 // The policy in a form that an index can answer. Each record is filed under one channel. A member reads some
 // channels whole, and of `involved` otherwise what is granted to them or to one of their sites.

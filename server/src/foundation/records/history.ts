@@ -1,8 +1,8 @@
 import { Refusal } from '@incident/core/problems';
-import type { AnyRecord } from '@incident/core/records/kinds';
+import type { AnyRecord } from '@incident/core/kinds/kinds';
 import type { Actor } from '@incident/core/rules/permissions';
-import { disclosedHistory } from '@incident/core/rules/redaction';
-import { valueAt } from '@incident/core/sync/fields';
+import { disclosedHistory } from '@incident/core/access/redaction';
+import { valueAt } from '@incident/core/changes/fields';
 import type { FieldChange, HistoryEntry } from '@incident/core/sync/history';
 import type { Db } from '../db/tables';
 import { findRows, readOrganisation } from './read';

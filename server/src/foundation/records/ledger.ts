@@ -1,10 +1,10 @@
 import type { Incident } from '@incident/core/records/incident';
-import type { BaseRecord } from '@incident/core/records/kind';
-import { incidentIdOf, kindOf, type AnyRecord, type Entity } from '@incident/core/records/kinds';
+import type { BaseRecord } from '@incident/core/kinds/kind';
+import { incidentIdOf, kindOf, type AnyRecord, type Entity } from '@incident/core/kinds/kinds';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
-import type { Outcome, Write } from '@incident/core/sync/apply';
-import { withStamps } from '@incident/core/sync/conflicts';
-import { valueAt } from '@incident/core/sync/fields';
+import type { Outcome, Write } from '@incident/core/changes/apply';
+import { withStamps } from '@incident/core/changes/conflicts';
+import { valueAt } from '@incident/core/changes/fields';
 import type { Change } from '@incident/core/sync/protocol';
 import { channelOf, channelsOf, holdersOf, type Channel, type Holder } from './channels';
 import { checksumOf } from './checksum';

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
-import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/records/kinds';
-import { canSee, viewOf } from '@incident/core/rules/policy';
+import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';

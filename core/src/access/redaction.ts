@@ -1,0 +1,141 @@
+import { CaseSheet, type CaseFile } from '../forms/caseAnswers';
+import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
+import { isSwitchedOff } from '../forms/content/injury';
+import { partySensitivity } from '../forms/content/parties';
+import { CONDITION_SUBJECTS } from '../forms/customForm';
+import { testsOf, type Question } from '../forms/definition';
+import { INJURY_PLACES } from '../forms/injuryAnswers';
+import type { FormSettings } from '../forms/library';
+import type { Figures } from '../kpis/figures';
+import type { Incident } from '../records/incident';
+import type { Notice } from '../records/notice';
+import type { HistoryEntry } from '../sync/history';
+import type { Viewer } from '../rules/permissions';
+import { canSeeField } from './sensitivity';
+
+// The one place that takes health data out of what is derived from records: documents, spreadsheets, the public
+// API, history and figures. What counts as health data is declared on the kinds, questions and parties.
+
+/** Wherever the key is or was declared: a copy of a profile cannot make a question less sensitive. */
+function declarationsOf(sheet: CaseSheet, key: string): Question[] {
+  const { library } = sheet;
+  const places = [...(BUILT_IN_PLACES.get(key) ?? []), ...library.origin(key), ...sheet.origin(key)];
+  return [
+    ...places.map(({ question }) => question),
+    ...CONDITION_SUBJECTS.filter((fact) => fact.key === key),
+  ];
+}
+
+/** By its question, by the option that was picked, or because only a health answer brings the question up. */
+function isHealthAnswer(sheet: CaseSheet, key: string, seen = new Set<string>()): boolean {
+  if (seen.has(key)) return false;
+  seen.add(key);
+  // Another system may put a person's answers among the incident's.
+  if (INJURY_PLACES.has(key)) return true;
+  const isPicked = (code: string) => [sheet.stored(key), sheet.value(key)].flat().includes(code);
+  const isDeclared = declarationsOf(sheet, key).some(
+    ({ sensitivity, options }) =>
+      sensitivity === 'health' ||
+      options?.some((option) => option.sensitivity === 'health' && isPicked(option.code)),
+  );
+  return (
+    isDeclared ||
+    [...(sheet.places(key) ?? []), ...sheet.origin(key)]
+      .flatMap(({ section, question }) => [...testsOf(section.when), ...testsOf(question.when)])
+      .some((test) => isHealthAnswer(sheet, test.key, seen))
+  );
+}
+
+const isHealthNotice = ({ party }: Notice) => partySensitivity(party) === 'health';
+
+const answeredKeys = (incident: Incident) => answerMaps.flatMap((map) => Object.keys(incident[map] ?? {}));
+
+/** Whether an export with injury data says more than one without. */
+export function holdsInjuryData(sheet: CaseSheet): boolean {
+  const { incident, notices = [] } = sheet.file;
+  return (
+    sheet.people.length > 0 ||
+    notices.some(isHealthNotice) ||
+    answeredKeys(incident).some((key) => sheet.mapValue(key) !== undefined && isHealthAnswer(sheet, key))
+  );
+}
+
+/** Its withheld answers stay empty, where an ordinary sheet would propose another. */
+class RedactedSheet extends CaseSheet {
+  private readonly withheld: readonly string[];
+
+  constructor({ library, today }: CaseSheet, file: CaseFile, withheld: readonly string[]) {
+    const incident = { ...file.incident };
+    for (const map of answerMaps) {
+      incident[map] = Object.fromEntries(
+        Object.entries(incident[map]).filter(([key]) => !withheld.includes(key)),
+      );
+    }
+    super(library, { ...file, incident }, today);
+    this.withheld = withheld;
+  }
+
+  override value(key: string) {
+    return this.withheld.includes(key) ? undefined : super.value(key);
+  }
+}
+
+/**
+ * That someone was hurt is no secret. A full investigation that the injury forced reads as one that was chosen,
+ * so that its answers stay. While it holds none, it reads as the short form.
+ */
+function withoutPeople(sheet: CaseSheet, withheld: readonly string[]): CaseSheet {
+  const { incident, notices = [] } = sheet.file;
+  const file = { ...sheet.file, injuries: [], notices: notices.filter((notice) => !isHealthNotice(notice)) };
+  const redacted = (changes: Partial<Incident>) =>
+    new RedactedSheet(sheet, { ...file, incident: { ...incident, ...changes } }, withheld);
+  if (sheet.people.length === 0) return redacted({});
+  const short = redacted({ anyoneHurt: 'yes' });
+  if (!sheet.is('full', 'yes')) return short;
+  const standardFields = { ...incident.standardFields, fullInvestigation: 'yes' };
+  const full = redacted({ anyoneHurt: 'yes', standardFields });
+  const needsFull = (key: string) => short.mapValue(key) === undefined && full.mapValue(key) !== undefined;
+  return answeredKeys(short.file.incident).some(needsFull) ? full : short;
+}
+
+/** The case as it may leave the app. What is withheld is not in it, so nothing made from it can tell of that. */
+export function disclosedCase(sheet: CaseSheet, { injuryData }: { injuryData: boolean }): CaseSheet {
+  const withheld = answeredKeys(sheet.file.incident).filter((key) =>
+    injuryData ? isSwitchedOff(key, sheet.library.settings) : isHealthAnswer(sheet, key),
+  );
+  return injuryData ? new RedactedSheet(sheet, sheet.file, withheld) : withoutPeople(sheet, withheld);
+}
+
+/** Leaves out the fields that the viewer may not see or that are switched off, and edits of only such fields. */
+export function disclosedHistory(
+  entries: readonly HistoryEntry[],
+  viewer: Viewer,
+  settings: Pick<FormSettings, 'injuryDetails'>,
+): HistoryEntry[] {
+  return entries.flatMap(({ overwritten: allLost = [], ...entry }) => {
+    const isShown = ({ field }: { field: string }) =>
+      canSeeField(viewer, entry.entity, field) &&
+      !isSwitchedOff(field.slice(field.indexOf('.') + 1), settings);
+    const [changes, overwritten] = [entry.changes.filter(isShown), allLost.filter(isShown)];
+    const isEmptied = changes.length + overwritten.length === 0 && entry.changes.length + allLost.length > 0;
+    if (isEmptied && entry.op === 'update') return [];
+    return { ...entry, changes, ...(overwritten.length > 0 && { overwritten }) };
+  });
+}
+
+/** The figures that are worked out from a sensitive field, with that field. */
+const sensitiveFigures: [figure: keyof Figures, entity: string, field: string][] = [
+  ['rates', 'injury', 'caseClass'],
+  ['previousRates', 'injury', 'caseClass'],
+  ['ratesByYear', 'injury', 'caseClass'],
+  ['byBodyPart', 'injury', 'bodyParts'],
+  ['byRisk', 'incident', 'standardFields.potentialSeverity'],
+];
+
+export function disclosedFigures(figures: Figures, viewer: Viewer): Partial<Figures> {
+  const disclosed: Partial<Figures> = { ...figures };
+  for (const [figure, entity, field] of sensitiveFigures) {
+    if (!canSeeField(viewer, entity, field)) delete disclosed[figure];
+  }
+  return disclosed;
+}

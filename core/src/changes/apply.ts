@@ -1,0 +1,228 @@
+import { problem, Refusal, type Problem } from '../problems';
+import type { Incident } from '../records/incident';
+import type { BaseRecord, Step, WriteContext } from '../kinds/kind';
+import { childEntities, isEntity, kindOf, type AnyRecord, type Entity, type RecordOf } from '../kinds/kinds';
+import { allowIf, can, type Subject } from '../rules/permissions';
+import { canSee } from '../access/policy';
+import { canSeeField } from '../access/sensitivity';
+import { correctClock, instantAt } from '../kinds/clock';
+import { settleConflicts } from './conflicts';
+import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
+import { keepLostValues, passOverLostValues, type KeepsLostValues } from './lostValues';
+import { isNoteOnOwnAction, withoutHiddenValue } from './conflictNotes';
+import type { Change, Overwritten } from '../sync/protocol';
+import { isEarlyReopening, judgeStep, type Verdict } from './steps';
+
+/** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */
+export type Write = {
+  [E in Entity]: {
+    entity: E;
+    id: string;
+    before?: RecordOf[E];
+    after?: RecordOf[E];
+    fields: readonly string[];
+    /** Counts as a step backwards, whatever the status was. It may be all that this write is for. */
+    reopens?: boolean;
+  };
+}[Entity];
+
+interface Effect {
+  writes: Write[];
+  overwritten: Overwritten[];
+  /** Why the status step was left out of a change that held more. */
+  dropped?: Problem;
+}
+
+export type Outcome = ({ applied: true; at: string } & Effect) | { applied: false; error: Problem };
+
+/**
+ * The one way to change a record. The device runs it to show the result at once, the server to decide.
+ * It stores nothing itself: the caller stores all of `writes`, or none.
+ */
+export function applyChange(change: Change, context: WriteContext): Outcome {
+  try {
+    if (!isEntity(change.entity)) throw new Refusal('invalid', { field: 'entity' });
+    const at = correctClock(change.at, context.authority);
+    if (change.op === 'delete')
+      return { applied: true, at, writes: remove(change, context), overwritten: [] };
+    return { applied: true, at, ...put(change, context, at) };
+  } catch (error) {
+    if (error instanceof Refusal) return { applied: false, error: error.problem };
+    throw error;
+  }
+}
+
+function writeOf(
+  entity: Entity,
+  id: string,
+  before?: BaseRecord,
+  after?: BaseRecord,
+  fields: readonly string[] = [],
+) {
+  return { entity, id, before, after, fields } as Write;
+}
+
+function parentOf(entity: Entity, record: AnyRecord, { records }: WriteContext): Incident | undefined {
+  const { incidentId } = record;
+  return kindOf(entity).parent && typeof incidentId === 'string'
+    ? records.get('incident', incidentId)
+    : undefined;
+}
+
+/** A record that the actor may not see is refused as if it did not exist. */
+function findVisible({ entity, recordId }: Change, context: WriteContext): AnyRecord | undefined {
+  const record = context.records.get(entity, recordId) as AnyRecord | undefined;
+  if (!record || context.actor.via === 'system') return record;
+  if (!canSee(context.actor, entity, record, parentOf(entity, record, context)))
+    throw new Refusal('not_found');
+  return record;
+}
+
+function remove(change: Change, context: WriteContext): Write[] {
+  const { entity, recordId } = change;
+  const record = findVisible(change, context);
+  if (!record) {
+    if (context.authority?.isDeleted(entity, recordId)) return [];
+    throw new Refusal('not_found');
+  }
+  const kind = kindOf(entity);
+  if (!kind.permitDelete) throw new Refusal('forbidden');
+  kind.permitDelete(record, context, parentOf(entity, record, context));
+  const children = (entity === 'incident' ? childEntities : []).flatMap((child) =>
+    context.records.children(child, recordId).map((found) => writeOf(child, found.id, found)),
+  );
+  return [writeOf(entity, recordId, record), ...children];
+}
+
+function requireAccessToFields(
+  entity: Entity,
+  { values, add, remove }: FieldEdits,
+  { actor }: WriteContext,
+): void {
+  if (!kindOf(entity).sensitiveFields) return;
+  allowIf([...values, ...add, ...remove].every(([field]) => canSeeField(actor, entity, field)));
+}
+
+function requireVerbsOfFields(entity: Entity, { actor, after, touched, incident }: Step<AnyRecord>): void {
+  for (const field of touched) {
+    const verb = kindOf(entity).guardedFields?.[field];
+    if (verb) allowIf(can(actor, verb, after as Subject, incident));
+  }
+}
+
+function requireParent(entity: Entity, step: Step<AnyRecord>): void {
+  const { actor, authority, before, after, incident, touched } = step;
+  const { parent } = kindOf(entity);
+  const field = 'incidentId';
+  if (parent && before && touched.includes(field)) throw new Refusal('fixed_field', { field });
+  if (!parent || before) return;
+  if (typeof after.incidentId !== 'string') {
+    if (parent === 'required') throw new Refusal('required', { field });
+    return;
+  }
+  if (authority?.isDeleted('incident', after.incidentId)) throw new Refusal('deleted', { field });
+  if (incident && (actor.via === 'system' || canSee(actor, 'incident', incident, undefined))) return;
+  if (!isNoteOnOwnAction(entity, after, step)) throw new Refusal('not_found', { field });
+}
+
+/** Takes a status step that is not to be taken out of `values`. */
+function settleStep(
+  change: Change,
+  before: AnyRecord | undefined,
+  values: FieldEdits['values'],
+  at: string,
+  context: WriteContext,
+): Verdict | undefined {
+  const { machine, defaults } = kindOf(change.entity);
+  if (!machine || !before || !values.has('status')) return undefined;
+  const to = (values.get('status') ?? defaults?.status) as string;
+  const verdict = judgeStep(machine, before, to, change, at, context);
+  if (verdict === 'alreadyTrue' || verdict === 'outdated') values.delete('status');
+  return verdict;
+}
+
+function put(change: Change, context: WriteContext, at: string): Effect {
+  const { entity, recordId } = change;
+  const { actor, records, authority } = context;
+  const kind = kindOf(entity);
+  const before = findVisible(change, context);
+  if (!before && authority?.isDeleted(entity, recordId)) throw new Refusal('deleted');
+  if (!before && (change.base || change.mustExist)) throw new Refusal('not_found');
+  if (before && change.createOnly) return { writes: [], overwritten: [] };
+
+  const edits = readEdit(kind, change, actor);
+  requireAccessToFields(entity, edits, context);
+  kind.prepare?.(edits.values, before, change, context);
+  passOverLostValues(edits.values, change, context);
+  const verdict = settleStep(change, before, edits.values, at, context);
+
+  const writes: Write[] = [];
+  const store = (
+    target: Entity,
+    old: AnyRecord | undefined,
+    record: AnyRecord,
+    created: readonly string[] = [],
+  ) => {
+    const fields = old ? changedFields(kindOf(target), old, record) : created;
+    if (old && !fields.length) return [];
+    // On the server's clock, so that a client that asks "what changed since?" misses nothing.
+    if ('updatedAt' in record) record.updatedAt = authority ? instantAt(authority.now) : at;
+    return [writeOf(target, record.id, old, record, fields)];
+  };
+  const start =
+    before ?? Object.assign(blankRecord(kind, recordId, actor.orgId), kind.create?.(context, at, recordId));
+  const propose = (): Step<AnyRecord> => {
+    const after = withEdits(kind, start, edits);
+    return {
+      actor,
+      records,
+      authority,
+      change,
+      at,
+      before,
+      after,
+      touched: changedFields(kind, start, after),
+      incident: parentOf(entity, before ?? after, context),
+      alsoWrite(other, record) {
+        const old = records.get(other, record.id) as AnyRecord | undefined;
+        writes.push(...store(other, old, record as BaseRecord as AnyRecord));
+      },
+    };
+  };
+
+  let step = propose();
+  requireParent(entity, step);
+  requireVerbsOfFields(entity, step);
+  if (!(change.isRepair && actor.via === 'system')) kind.permit(step);
+  if (verdict === 'invalid') throw new Refusal('invalid_status', { field: 'status' });
+
+  let overwritten: Overwritten[] = [];
+  if (before && authority) {
+    const editor = { deviceId: authority.deviceId, at, base: change.base };
+    overwritten = settleConflicts(
+      kind,
+      before,
+      authority.stampsOf(entity, recordId),
+      edits.values,
+      step.touched,
+      editor,
+    );
+    if (overwritten.length) step = propose();
+    if (kind.fields.lostValues) keepLostValues(step.after as KeepsLostValues, overwritten);
+  }
+
+  const missing = kind.required?.find((field) => step.after[field] === undefined);
+  if (missing) throw new Refusal('required', { field: missing });
+  kind.decide?.(step);
+  writes.unshift(...store(entity, before, withoutHiddenValue(entity, step.after), step.touched));
+  if (verdict && verdict !== 'outdated' && isEarlyReopening(kind.machine!, start, change, at, context)) {
+    const as = (status: unknown) => ({ ...step.after, status });
+    kind.permit({ ...step, before: as(change.from), after: as(change.fields?.status), touched: ['status'] });
+    if (writes[0]?.id !== recordId) writes.unshift(writeOf(entity, recordId, before, step.after));
+    writes[0]!.reopens = true;
+  }
+  if (verdict !== 'outdated') return { writes, overwritten };
+  const dropped = problem('step_outdated', { field: 'status' });
+  if (!writes.length && !overwritten.length) throw new Refusal(dropped);
+  return { writes, overwritten, dropped };
+}

@@ -1,0 +1,82 @@
+import type { Kind } from '../kinds/kind';
+import { kindOf, type AnyRecord } from '../kinds/kinds';
+import { distance } from '../rules/machines';
+import type { Write } from './apply';
+import { valueAt } from './fields';
+import type { Overwritten } from '../sync/protocol';
+
+/** Who last changed a field. `at` is on the corrected clock. */
+export interface Stamp {
+  version: number;
+  deviceId: string;
+  at: string;
+  /** For a status: the last step by any other device, which this device's later steps must not hide. */
+  rival?: Stamp;
+}
+
+/** By field. A field that still has the value it was created with has none. */
+export type Stamps = Record<string, Stamp>;
+
+/** The key under which the last step backwards is stamped. */
+export const REOPENED = 'status.back';
+
+export function lastByOthers(stamp: Stamp | undefined, deviceId: string): Stamp | undefined {
+  return stamp?.deviceId === deviceId ? stamp.rival : stamp;
+}
+
+function goesBack({ entity, before, after }: Write): boolean {
+  const { machine } = kindOf(entity);
+  const statusOf = (record: unknown) => (record as { status: string }).status;
+  return machine !== undefined && distance(machine, statusOf(before), statusOf(after)) < 0;
+}
+
+export function withStamps(
+  stamps: Stamps | undefined,
+  fields: readonly string[],
+  stamp: Stamp,
+  write: Write,
+): Stamps {
+  const next = { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
+  if (!fields.includes('status') && !write.reopens) return next;
+  for (const key of write.reopens || goesBack(write) ? ['status', REOPENED] : ['status']) {
+    const last = lastByOthers(stamps?.[key], stamp.deviceId);
+    next[key] = last
+      ? { ...stamp, rival: { version: last.version, deviceId: last.deviceId, at: last.at } }
+      : stamp;
+  }
+  return next;
+}
+
+interface Editor {
+  deviceId: string;
+  at: string;
+  base: number | undefined;
+}
+
+/**
+ * Last write wins, per field. Takes the fields that lose out of `values`, and returns every value that lost.
+ * Only an edit that the editor had not seen is a conflict, so an edit made after seeing a value always beats it.
+ */
+export function settleConflicts(
+  kind: Kind<AnyRecord>,
+  stored: AnyRecord,
+  stamps: Stamps | undefined,
+  values: Map<string, unknown>,
+  touched: readonly string[],
+  editor: Editor,
+): Overwritten[] {
+  const overwritten: Overwritten[] = [];
+  for (const field of touched) {
+    if (field === 'status' && kind.machine) continue;
+    const stamp = stamps?.[field];
+    const unseen = stamp && stamp.deviceId !== editor.deviceId && stamp.version > (editor.base ?? 0);
+    if (!unseen || !values.has(field) || kind.isAutomatic?.(stored, field)) continue;
+    if (editor.at >= stamp.at) {
+      overwritten.push({ field, value: valueAt(stored, field) ?? null });
+    } else {
+      overwritten.push({ field, value: values.get(field) });
+      values.delete(field);
+    }
+  }
+  return overwritten;
+}

@@ -1,0 +1,97 @@
+import type { PullReply } from '../sync/protocol';
+import { covers } from './copy';
+import { hasUnsentFiles } from './entry';
+import type { Parts } from './parts';
+import { takeTurns } from './turns';
+
+/** Keeps the copy up to date, and takes out of the queue what the copy has come to contain. */
+export class Puller {
+  /** Whether the server has said, since sign-in, which epoch it is in. */
+  knowsEpoch = false;
+  private readonly inTurn = takeTurns();
+
+  constructor(private readonly parts: Parts) {}
+
+  run(): Promise<void> {
+    return this.inTurn(() => this.pullFrom(this.parts.connection.pull(this.parts.copy.cursor)));
+  }
+
+  /** Waits for news from the server, and resolves to whether there was any. */
+  async listen(signal: AbortSignal): Promise<boolean> {
+    const { connection, copy } = this.parts;
+    const since = copy.cursor;
+    const page = await connection.pull(since, signal);
+    await this.inTurn(async () => {
+      // A pull that ran meanwhile has overtaken this answer.
+      if (copy.cursor === since) await this.pullFrom(Promise.resolve(page));
+    });
+    return page.removed.length > 0 || Object.values(page.records).some((records) => records.length > 0);
+  }
+
+  /** Takes over what another tab has stored. */
+  adoptStored(): Promise<void> {
+    return this.inTurn(async () => {
+      // The queue is read first: what has left it by then is in the copy that is read after.
+      await this.parts.queue.load();
+      if (await this.parts.copy.isOutdated()) await this.reload();
+      else this.parts.view.rebase([], this.parts.queue.entries);
+      this.parts.board.post();
+    });
+  }
+
+  private async reload(): Promise<void> {
+    const { copy, queue, view } = this.parts;
+    await copy.load();
+    view.rebuild(queue.entries);
+  }
+
+  private async pullFrom(first: Promise<PullReply>): Promise<void> {
+    const { connection, copy, queue, view, board } = this.parts;
+    let received = 0;
+    for (let next: Promise<PullReply> | undefined = first; next;) {
+      const page: PullReply = await next;
+      // The next page travels while this one is stored.
+      next = page.more ? connection.pull(page.cursor) : undefined;
+      next?.catch(() => undefined);
+      if (next) await this.parts.ports.letOthersRun();
+
+      const { epoch } = page.pulled;
+      const isLost = queue.entries.some(({ pushed }) => pushed && pushed.epoch !== epoch);
+      if (isLost || epoch !== copy.epoch) await queue.resendAllBut(epoch);
+      const touched = copy.receive(page);
+      this.knowsEpoch = true;
+      view.rebase(touched, queue.entries);
+      received += touched.length;
+      const download = page.more ? { received, total: received + page.remaining } : undefined;
+      board.post({ download, failure: undefined, ...(!page.more && { complete: true }) });
+
+      if (!(await copy.store())) {
+        await this.reload();
+        next = connection.pull(copy.cursor);
+      }
+    }
+    await this.resumeAwaiting();
+    await this.retire();
+  }
+
+  /** With the current epoch, a second refusal is final. */
+  private async resumeAwaiting(): Promise<void> {
+    const { copy, queue, view } = this.parts;
+    const resumed = queue.entries
+      .filter(({ awaits }) => awaits && copy.confirms(...awaits))
+      .map(({ awaits, refusal, ...entry }) => ({
+        ...entry,
+        epoch: copy.epoch,
+        change: { ...entry.change, base: undefined },
+      }));
+    if (!resumed.length) return;
+    await queue.update(resumed);
+    view.rebase([], queue.entries);
+  }
+
+  async retire(): Promise<void> {
+    const { copy, queue } = this.parts;
+    const reached = copy.isStored ? copy.stored : copy.pulled;
+    await queue.retire((entry) => covers(reached, entry.pushed) && !hasUnsentFiles(entry));
+  }
+}

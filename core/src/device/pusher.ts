@@ -1,0 +1,145 @@
+import { Refusal, type Problem } from '../problems';
+import { derivedId } from '../records/ids';
+import { conflictNote } from '../changes/conflictNotes';
+import { syncLimits, type Change, type ChangeResult, type PushReply } from '../sync/protocol';
+import { isVerdict } from './connection';
+import type { RecordKey } from './copy';
+import { hasUnsentFiles, isBookkeeping, jsonOfChange, sendable, type QueueEntry } from './entry';
+import { instantNow, type Parts } from './parts';
+
+/** Under the 1 MB that many proxies accept. */
+const LARGEST_BATCH = 750_000;
+/** What even a poor link carries. A single change may be larger. */
+const SMALLEST_BATCH = 16_000;
+
+/** No less than its size in UTF-8, found without encoding it. */
+const bytesOf = (text: string) => text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
+
+/** Sends the queue's changes, and records what the server made of them. */
+export class Pusher {
+  /** Lowered for good when something on the way refuses a batch. */
+  private acceptedBytes = LARGEST_BATCH;
+  /** Halves when a batch does not get through, and grows back slowly. */
+  private carriedBytes = LARGEST_BATCH;
+
+  constructor(private readonly parts: Parts) {}
+
+  get hasWork(): boolean {
+    return !sendable(this.parts.queue.entries).next().done;
+  }
+
+  async run(): Promise<void> {
+    for (let batch = this.nextBatch(); batch.entries.length; batch = this.nextBatch()) {
+      const { entries, json, bytes } = batch;
+      try {
+        const changeIds = entries.map(({ change }) => change.id);
+        await this.record(entries, await this.parts.connection.push(json, changeIds));
+        this.carriedBytes = Math.min(this.carriedBytes * 1.25, LARGEST_BATCH);
+      } catch (error) {
+        if (!isVerdict(error)) {
+          this.carriedBytes = Math.max(bytes / 2, SMALLEST_BATCH);
+          throw error;
+        }
+        if (entries.length > 1) this.acceptedBytes = bytes / 2;
+        else await this.refuse([[entries[0]!, error.problem]]);
+      }
+    }
+  }
+
+  private nextBatch(): { entries: QueueEntry[]; json: string; bytes: number } {
+    const { queue, copy, ports, deviceId } = this.parts;
+    const entries: QueueEntry[] = [];
+    const changes: string[] = [];
+    const limit = Math.min(this.acceptedBytes, this.carriedBytes);
+    let bytes = 0;
+    for (const entry of sendable(queue.entries)) {
+      const { change, epoch } = entry;
+      const json = jsonOfChange(
+        change.base && epoch !== copy.epoch ? { ...change, base: undefined } : change,
+      );
+      const total = bytes + bytesOf(json);
+      if (entries.length && (total > limit || entries.length === syncLimits.changes)) break;
+      bytes = total;
+      entries.push(entry);
+      changes.push(json);
+    }
+    const json = `{"deviceId":"${deviceId}","sentAt":"${instantNow(ports)}","changes":[${changes.join(',')}]}`;
+    return { entries, json, bytes };
+  }
+
+  private async record(entries: QueueEntry[], { results, pushed }: PushReply): Promise<void> {
+    const { queue, view, board } = this.parts;
+    const applied: QueueEntry[] = [];
+    const notes: QueueEntry[] = [];
+    const refused: [QueueEntry, Problem][] = [];
+    entries.forEach((entry, index) => {
+      const result = results[index]!;
+      // Another tab, or the user, may have dealt with it meanwhile.
+      if (queue.get(entry.key)?.change.id !== result.id) return;
+      if (result.status === 'applied') {
+        applied.push(Object.assign({}, entry, { pushed, number: result.number }));
+        notes.push(...this.notesOn(entry, result));
+      } else refused.push([entry, result.error ?? new Refusal('invalid').problem]);
+    });
+
+    // Notes first: once their change counts as sent, nothing would bring them back.
+    await queue.update([...notes, ...applied.filter(hasUnsentFiles)]);
+    applied.forEach((entry) => queue.remember(entry));
+    view.showNumbers(applied);
+    await this.refuse(refused);
+    board.post({ failure: undefined });
+  }
+
+  private notesOn(entry: QueueEntry, { overwritten = [], number }: ChangeResult): QueueEntry[] {
+    const { key, change, incidentId } = entry;
+    const isRenumbered = entry.creates && entry.number && number && entry.number !== number;
+    if (!incidentId || (!overwritten.length && !isRenumbered)) return [];
+    const at = instantNow(this.parts.ports);
+    const notes: Change[] = overwritten.map((lost) => conflictNote(change, lost, incidentId, at));
+    if (isRenumbered && change.entity === 'incident') {
+      const note = { kind: 'renumbered', from: entry.number, to: number };
+      const recordId = derivedId(incidentId, entry.number!, number);
+      const id = derivedId(recordId, 'change');
+      notes.push({ id, entity: 'message', recordId, op: 'put', at, fields: { incidentId, note } });
+    }
+    const { epoch } = this.parts.copy;
+    return notes.map((note) => ({
+      key: `${key}.${note.id}`,
+      change: note,
+      creates: true,
+      incidentId,
+      epoch,
+    }));
+  }
+
+  private async refuse(refused: [QueueEntry, Problem][]): Promise<void> {
+    if (!refused.length) return;
+    const { queue, view, board } = this.parts;
+    const entries = refused.map(([entry, refusal]) => ({
+      ...entry,
+      refusal,
+      awaits: this.lostRecord(entry, refusal),
+    }));
+    // A step that counted before a restore has merely been overtaken.
+    const isOvertaken = ({ resent, refusal }: QueueEntry) => resent && refusal?.code === 'step_outdated';
+    const isKept = (entry: QueueEntry) =>
+      entry.awaits !== undefined || !(isBookkeeping(entry) || isOvertaken(entry));
+    await queue.update(
+      entries.filter(isKept),
+      entries.filter((entry) => !isKept(entry)),
+    );
+    view.rebase([], queue.entries);
+    board.post();
+  }
+
+  /** What the server misses, if the change was made before a restore. */
+  private lostRecord(
+    { change, creates, epoch, incidentId }: QueueEntry,
+    { code }: Problem,
+  ): RecordKey | undefined {
+    if (epoch === this.parts.copy.epoch) return undefined;
+    if (code === 'unknown_site') return ['site', String(change.fields?.siteId)];
+    if (code !== 'not_found') return undefined;
+    return creates && incidentId ? ['incident', incidentId] : [change.entity, change.recordId];
+  }
+}

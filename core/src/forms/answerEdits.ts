@@ -1,0 +1,64 @@
+import type { Answer, Answers } from '../kinds/kind';
+import type { Edit } from '../sync/protocol';
+import type { CaseSheet } from './caseAnswers';
+import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue';
+import { InjurySheet } from './injuryAnswers';
+import { placesOfCustom } from './library';
+
+/** The stored answers that count now: none whose question is hidden. */
+export function countingAnswers(sheet: CaseSheet): Record<AnswerMap, Answers> {
+  const counting = (map: AnswerMap) =>
+    Object.fromEntries(
+      Object.keys(sheet.file.incident[map] ?? {}).flatMap((key) => {
+        const value = sheet.mapValue(key);
+        return value === undefined ? [] : [[key, value]];
+      }),
+    );
+  return { standardFields: counting('standardFields'), industryFields: counting('industryFields') };
+}
+
+function editOf(
+  field: string,
+  stored: Answer | undefined,
+  value: Answer | null,
+): Pick<Edit, 'fields' | 'add' | 'remove'> {
+  if (!Array.isArray(value)) return { fields: { [field]: value } };
+  // Picks go in and out one by one, so that two people's picks both survive.
+  const before = Array.isArray(stored) ? stored : [];
+  const [add, remove] = [
+    value.filter((code) => !before.includes(code)),
+    before.filter((code) => !value.includes(code)),
+  ];
+  return {
+    ...(add.length > 0 && { add: { [field]: add } }),
+    ...(remove.length > 0 && { remove: { [field]: remove } }),
+  };
+}
+
+/** The edit that gives (or with `null` clears) one answer, and notes which form it was given on. */
+export function answerEdit(sheet: CaseSheet | InjurySheet, key: string, value: Answer | null): Edit {
+  const stored = sheet.stored(key);
+  if (sheet instanceof InjurySheet)
+    return { entity: 'injury', recordId: sheet.injury.id, ...editOf(key, stored, value) };
+
+  const { form, file } = sheet;
+  const { incident } = file;
+  const target = { entity: 'incident', recordId: incident.id } as const;
+  if (isIncidentField(key)) return { ...target, fields: { [key]: value } };
+
+  const place = sheet.placeOf(key) ?? sheet.origin(key)[0];
+  const [held, heldTwice] = answerMaps.filter((map) => Object.hasOwn(incident[map], key));
+  const edit = editOf(`${held ?? (place ? mapOf(place) : 'standardFields')}.${key}`, stored, value);
+  const version =
+    value !== null && form.custom && placesOfCustom(form.custom).has(key) ? form.custom.id : undefined;
+  return {
+    ...target,
+    ...edit,
+    fields: {
+      ...edit.fields,
+      ...(heldTwice && { [`${heldTwice}.${key}`]: null }),
+      ...(incident.formId !== form.id && { formId: form.id }),
+      ...(incident.answerForms?.[key] !== version && { [`answerForms.${key}`]: version ?? null }),
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import type { Action } from '../records/action';
+import type { Incident } from '../records/incident';
+import type { Injury } from '../records/injury';
+import type { Answer, Records } from '../kinds/kind';
+import type { Notice } from '../records/notice';
+import type { Site } from '../records/site';
+import { dayIn, type Day } from '../time/calendar';
+import { isIncidentField, type Place } from './catalogue';
+import { CASE_RULES } from './derived';
+import { InjurySheet } from './injuryAnswers';
+import type { Form, FormLibrary } from './library';
+import { Sheet } from './answerSet';
+
+/** An incident with the records that its form looks at. */
+export interface CaseFile {
+  incident: Incident;
+  injuries?: readonly Injury[];
+  actions?: readonly Action[];
+  notices?: readonly Notice[];
+  site?: Site;
+}
+
+export function caseFileOf(records: Pick<Records, 'get' | 'children'>, incident: Incident): CaseFile {
+  return {
+    incident,
+    injuries: records.children('injury', incident.id),
+    actions: records.children('action', incident.id),
+    notices: records.children('notice', incident.id),
+    site: incident.siteId ? records.get('site', incident.siteId) : undefined,
+  };
+}
+
+const own = (answers: Readonly<Record<string, Answer>> | undefined, key: string) =>
+  answers && Object.hasOwn(answers, key) ? answers[key] : undefined;
+
+/** An incident seen through its form. Make a new one after each change. */
+export class CaseSheet extends Sheet {
+  readonly library: FormLibrary;
+  readonly file: CaseFile;
+  /** In the organisation's zone. */
+  readonly today: Day;
+  /** An open incident follows the organisation's form; a closed one keeps the form it was filled in on. */
+  readonly form: Form;
+  readonly people: readonly InjurySheet[];
+  readonly actions: readonly Action[];
+
+  constructor(library: FormLibrary, file: CaseFile, today: Day) {
+    super();
+    const { incident, injuries = [], actions = [] } = file;
+    this.library = library;
+    this.file = file;
+    this.today = today;
+    this.form = incident.status === 'closed' ? library.form(incident.formId) : library.current;
+    this.actions = actions;
+    this.people = [...injuries]
+      .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+      .map((injury) => new InjurySheet(injury, this));
+  }
+
+  /** The day of the incident, in the organisation's zone. */
+  get day(): Day {
+    return dayIn(this.library.settings.timeZone, this.file.incident.occurredAt);
+  }
+
+  protected rules() {
+    return CASE_RULES;
+  }
+
+  sections() {
+    return this.form.sections;
+  }
+
+  places(key: string) {
+    return this.form.places.get(key);
+  }
+
+  stored(key: string): Answer | undefined {
+    return isIncidentField(key) ? this.file.incident[key] : this.inMaps(key);
+  }
+
+  /** The answer that counts for a key in the maps. Another system's key may share its name with a fact. */
+  mapValue(key: string): Answer | undefined {
+    return CASE_RULES.facts.has(key) || isIncidentField(key) ? this.inMaps(key) : this.value(key);
+  }
+
+  private inMaps(key: string): Answer | undefined {
+    const { incident } = this.file;
+    return own(incident.standardFields, key) ?? own(incident.industryFields, key);
+  }
+
+  /** Where the stored answer's question stood when it was given. */
+  origin(key: string): readonly Place[] {
+    return this.library.origin(key, own(this.file.incident.answerForms, key));
+  }
+
+  /** An answer to another form counts under that form's conditions; one that no form knows always does. */
+  protected override countsUnasked(key: string): boolean {
+    const places = this.origin(key);
+    return places.length === 0 || places.some((place) => this.isShown(place));
+  }
+}

@@ -1,0 +1,127 @@
+import type { Injury } from '../records/injury';
+import type { Answer } from '../kinds/kind';
+import { addDays, daysBetween, type Day } from '../time/calendar';
+import type { CaseSheet } from './caseAnswers';
+import { placesOf } from './catalogue';
+import { INJURY } from './content/injury';
+import { formulas, Sheet, yesIf, type Rules } from './answerSet';
+
+export type CaseClass = 'fat' | 'lwc' | 'rwc' | 'mtc' | 'fac';
+/** Worst first. */
+export const CASE_CLASSES: readonly CaseClass[] = ['fat', 'lwc', 'rwc', 'mtc', 'fac'];
+
+export const INJURY_PLACES = placesOf([INJURY]);
+
+function weekdaysFrom(first: Day, days: number): number {
+  const weekday = new Date(first).getUTCDay();
+  let count = Math.floor(days / 7) * 5;
+  for (let offset = 0; offset < days % 7; offset++) if (((weekday + offset) % 7) % 6 !== 0) count++;
+  return count;
+}
+
+/** The day of the accident is no day away. */
+function firstDayAway(person: InjurySheet): Day | undefined {
+  const from = person.text('absenceFrom');
+  const dayAfter = addDays(person.incident.day, 1);
+  return from && (from > dayAfter ? from : dayAfter);
+}
+
+/** An absence that still lasts counts up to yesterday, but not one from an old register. */
+function daysAway(person: InjurySheet): number | undefined {
+  const [first, end] = [firstDayAway(person), person.text('returnedOn')];
+  if (!first || (end ? end < person.incident.day : person.incident.file.incident.importId)) return undefined;
+  return Math.max(0, daysBetween(first, end ?? person.incident.today));
+}
+
+function derivedClass(person: InjurySheet): CaseClass | undefined {
+  if (person.is('died', 'yes')) return 'fat';
+  const backNextDay = person.value('returnedOn') && person.calendarDaysLost === 0 && !person.workDaysLost;
+  if (person.is('absent', 'yes') && !backNextDay) return 'lwc';
+  if (person.is('modifiedWork', 'yes')) return 'rwc';
+  if (person.is('treatment', 'doctor', 'outpatient', 'admitted')) return 'mtc';
+  return person.is('treatment', 'first_aid') ? 'fac' : undefined;
+}
+
+const yesIfAnyStored =
+  (...keys: string[]) =>
+  (person: InjurySheet) =>
+    keys.some((key) => person.stored(key)) ? 'yes' : undefined;
+
+const RULES: Rules<InjurySheet> = {
+  facts: formulas({
+    full: ({ incident }) => incident.value('full'),
+    injuryDetail: ({ incident }) => yesIf(incident.library.settings.injuryDetails !== false),
+    survived: (person) => yesIf(!person.is('died', 'yes')),
+    classOverridden: (person) => yesIf(person.caseClass !== derivedClass(person)),
+  }),
+  fixed: formulas({
+    calendarDaysLost: daysAway,
+    // A class that was picked while the person lived must not hide a later death.
+    caseClass: (person) => (person.is('died', 'yes') ? 'fat' : undefined),
+  }),
+  proposed: formulas({
+    died(person) {
+      if (person.stored('diedOn')) return 'yes';
+      const { severity } = person.incident.file.incident;
+      if (severity !== 'fatal') return severity && 'no';
+      return person.incident.people.length === 1 ? 'yes' : undefined;
+    },
+    absent: yesIfAnyStored('absenceFrom', 'returnedOn', 'workDaysLost', 'calendarDaysLost'),
+    modifiedWork: yesIfAnyStored('restrictedDays'),
+    absenceFrom: ({ incident }) => addDays(incident.day, 1),
+    workDaysLost(person) {
+      const [first, days] = [firstDayAway(person), person.calendarDaysLost];
+      return first && days !== undefined ? weekdaysFrom(first, days) : undefined;
+    },
+    caseClass: derivedClass,
+  }),
+};
+
+/** One injured person. All of it is health data. */
+export class InjurySheet extends Sheet {
+  readonly injury: Injury;
+  readonly incident: CaseSheet;
+
+  constructor(injury: Injury, incident: CaseSheet) {
+    super();
+    this.injury = injury;
+    this.incident = incident;
+  }
+
+  protected rules() {
+    return RULES;
+  }
+
+  sections() {
+    return [INJURY];
+  }
+
+  places(key: string) {
+    return INJURY_PLACES.get(key);
+  }
+
+  stored(key: string) {
+    return this.injury[key as keyof Injury] as Answer | undefined;
+  }
+
+  /** None for someone who needed no treatment and lost no time. */
+  get caseClass(): CaseClass | undefined {
+    return this.text('caseClass') as CaseClass | undefined;
+  }
+
+  get workDaysLost(): number | undefined {
+    return this.number('workDaysLost');
+  }
+
+  get calendarDaysLost(): number | undefined {
+    return this.number('calendarDaysLost');
+  }
+
+  /** Hurt at work, under our direction. What is not filled in yet is taken to be so. */
+  get countsForRates(): boolean {
+    return (
+      !this.is('relation', 'subcontractor', 'third_party') &&
+      !this.incident.is('workRelation', 'commute', 'none')
+    );
+  }
+}

@@ -1,0 +1,123 @@
+import type { z } from 'zod';
+import type { ProblemCode } from '../problems';
+import type { Machine } from '../rules/machines';
+import type { Actor, Verb, Viewer } from '../rules/permissions';
+import type { Stamps } from '../changes/conflicts';
+import type { Change, Overwritten } from '../sync/protocol';
+import type { Incident } from '../records/incident';
+import type { Entity, RecordOf } from './kinds';
+
+export interface BaseRecord {
+  id: string;
+  orgId: string;
+  /** The organisation's sequence number at the last write; 0 until the server has the record. */
+  version: number;
+}
+
+export type Answer = string | number | boolean | string[];
+export type Answers = Record<string, Answer>;
+
+/** One organisation's records, as far as the holder knows them. */
+export interface Records {
+  get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined;
+  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][];
+  /** The write path asks this only of the small collections: members, sites and forms. */
+  list<E extends Entity>(entity: E): readonly RecordOf[E][];
+}
+
+/** What only the server knows. Without it, the write path gives the device's preview. */
+export interface Authority {
+  now: number;
+  /** The device's clock when it sent the change. Absent for changes made on the server. */
+  sentAt?: number;
+  deviceId: string;
+  /** The number for the next new incident. It is used up only if the change is applied. */
+  nextNumber: number;
+  isDeleted(entity: Entity, id: string): boolean;
+  stampsOf(entity: Entity, id: string): Stamps | undefined;
+  /** The conflicts that the actor's own changes to this record have met. */
+  conflictsMetOn(recordId: string): (Overwritten & { changeId: string })[];
+}
+
+export interface WriteContext {
+  actor: Actor;
+  records: Records;
+  authority?: Authority;
+}
+
+/** A change in progress, as a kind's rules see it. */
+export interface Step<R> extends WriteContext {
+  change: Change;
+  /** When the change was made, on the corrected clock. */
+  at: string;
+  before: R | undefined;
+  /** The record as it will be stored. `decide` may set derived fields on it. */
+  after: R;
+  /** The fields whose value differs; an answer in a map is `map.key`. */
+  touched: readonly string[];
+  /** The parent. A device may lack it, when its user only owns an action on the incident. */
+  incident: Incident | undefined;
+  /** Stores another record as a consequence, in the same transaction. */
+  alsoWrite<E extends Entity>(entity: E, record: RecordOf[E]): void;
+}
+
+/** `health` is what tells of someone's injury. */
+export type Sensitivity = 'confidential' | 'health';
+
+/**
+ * Who receives a record: the whole organisation, those whose verb `see` reaches it, only its owner,
+ * or those who are cleared for its sensitivity.
+ */
+export type Audience = 'everyone' | 'involved' | 'owner' | Sensitivity;
+
+export interface ListRule {
+  item: z.ZodType<string>;
+  max: number;
+  whenFull?: ProblemCode;
+}
+
+type Field<R> = keyof R & string;
+type Schemas<R> = { [F in Field<R>]?: z.ZodType<NonNullable<R[F]>> };
+
+/** All that sync needs to know about one kind of record. Rules refuse by throwing a `Refusal`. */
+export interface Kind<R extends BaseRecord> {
+  /** Its name in a pull. */
+  collection: string;
+  /** Belongs to the incident in `incidentId`, and is deleted with it. */
+  parent?: 'required' | 'optional';
+  fields: Schemas<R>;
+  /** Fields that only the server's own writers may set: accounts, imports, the API. */
+  trustedFields?: Schemas<R>;
+  /** Lists merge through `add` and `remove`. */
+  lists?: { [F in Field<R>]?: ListRule };
+  /** Maps of answers, in which each key is a field of its own. */
+  maps?: readonly Field<R>[];
+  /** What a new record starts with, and what clearing the field gives. */
+  defaults?: Partial<R>;
+  required?: readonly Field<R>[];
+  /** Fields that only those who are cleared for them see and write. */
+  sensitiveFields?: { [F in Field<R>]?: Sensitivity };
+  /** Fields that take a verb of their own to change. */
+  guardedFields?: { [F in Field<R>]?: Verb };
+  /** How `status` moves. It is then no value that the last writer sets, but a step that is judged. */
+  machine?: Machine;
+  /** The fields that the server fills in on a new record. */
+  create?(context: WriteContext, at: string, id: string): Partial<R>;
+  /** Adjusts the incoming values (`null` clears) before they are compared with the record. */
+  prepare?(values: Map<string, unknown>, before: R | undefined, change: Change, context: WriteContext): void;
+  /** Whether the stored value was filled in by a machine, and so gives way without a conflict. */
+  isAutomatic?(record: R, field: string): boolean;
+  /** May this actor make this change? Sees the whole change, also the fields that go on to lose a conflict. */
+  permit(step: Step<R>): void;
+  /** Checks the outcome, derives fields and writes consequences. */
+  decide?(step: Step<R>): void;
+  /** Absent: records of this kind cannot be deleted. */
+  permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
+  audience: Audience;
+  /** The field of another record that this one gives away, and whose sensitivity it inherits. */
+  tellsOf?(record: R): { entity: string; field: string } | undefined;
+  /** Narrows the record for one viewer, beyond `sensitiveFields`. */
+  redact?(record: R, viewer: Viewer): R;
+  /** The media paths that the record lists. */
+  files?(record: R): readonly string[];
+}
