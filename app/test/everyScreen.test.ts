@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { organisationKind } from '@incident/core/records/organisation';
+import { organisationKind } from '@incident/core/kinds/organisation';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { launch, launchSignedIn, orgId, server, settle, uid } from './support/app';
 import type * as WholeApp from './support/wholeApp';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { completeness } from '../src/forms/completeness';
 import { publishProblems } from '../src/forms/customForm';
-import type { Section } from '../src/forms/definition';
+import type { Section } from '../src/records/question';
 import { copyOfProfile, emptyDraft, moveQuestion } from '../src/forms/draft';
 import { openCase, question, sectionOf } from './support/forms';
 

@@ -4,10 +4,11 @@ import { CaseSheet } from '../src/forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../src/forms/catalogue';
 import { completeness } from '../src/forms/completeness';
 import { BODY_PART_OPTIONS, INJURY } from '../src/forms/content/injury';
-import { optionsOf, testsOf, type Question } from '../src/forms/definition';
+import { optionsOf, testsOf } from '../src/forms/definition';
+import type { Question } from '../src/records/question';
 import { FormLibrary } from '../src/forms/library';
 import { categories } from '../src/records/incident';
-import type { Answer } from '../src/kinds/kind';
+import type { Answer } from '../src/records/base';
 import { industries } from '../src/records/organisation';
 import { defaultSettings, openCase } from './support/forms';
 

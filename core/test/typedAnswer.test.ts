@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Question } from '../src/forms/definition';
+import type { Question } from '../src/records/question';
 import { likelyDays, readTyped } from '../src/forms/typedAnswer';
 import { description } from '../src/records/values';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Role } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Industry } from '@incident/core/records/organisation';
 import { syncLimits, type Edit } from '@incident/core/sync/protocol';
 

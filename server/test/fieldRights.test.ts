@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { hoursId } from '@incident/core/records/hours';
 import { entities, kindOf } from '@incident/core/kinds/kinds';
-import { roles } from '@incident/core/rules/permissions';
+import { roles } from '@incident/core/records/role';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fillEveryField, PEOPLE, push, variationOf } from './simulation/everyField';
 import { all, find, keyOf } from './simulation/oracle/records';

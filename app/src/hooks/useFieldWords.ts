@@ -2,7 +2,7 @@ import { partyLabels } from '@incident/core/forms/content/parties';
 import { labelIn } from '@incident/core/forms/definition';
 import { describeValue, questionOfField } from '@incident/core/forms/describe';
 import { weatherSchema } from '@incident/core/records/incident';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Answer } from '@incident/core/records/base';
 import { memberName } from '@incident/core/records/member';
 import { day, instant } from '@incident/core/records/values';
 import type { Phrase } from '@incident/core/text/languages';

@@ -1,4 +1,4 @@
-import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
+import type { Entity, RecordOf } from '@incident/core/records/entities';
 import { fieldProblems } from '@incident/core/changes/inputEdits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';

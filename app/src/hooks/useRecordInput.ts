@@ -1,4 +1,4 @@
-import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
+import type { Entity, RecordOf } from '@incident/core/records/entities';
 import { editOfInput, enteredIn, withEntered, type RecordInput } from '@incident/core/changes/inputEdits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { newId } from '../device/ids';

@@ -1,4 +1,5 @@
-import { labelIn, type Label } from '@incident/core/forms/definition';
+import { labelIn } from '@incident/core/forms/definition';
+import type { Label } from '@incident/core/records/question';
 import { formatDate, formatNumber, formatPercent, type DateStyle } from '@incident/core/text/format';
 import type { Phrase } from '@incident/core/text/languages';
 import { useMemo } from 'react';

@@ -1,4 +1,4 @@
-import type { Role } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';

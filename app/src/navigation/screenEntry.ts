@@ -1,4 +1,5 @@
-import { canSomewhere, type Role, type Verb } from '@incident/core/rules/permissions';
+import { canSomewhere, type Verb } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { ComponentType } from 'react';
 import { lazyScreen } from './lazyScreen';
 import type { ScreenName, ScreenProps } from './params';

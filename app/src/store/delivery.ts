@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { deliveryOf, type Delivery } from '@incident/core/device/delivery/delivery';
 import { currentSyncStatus, isOnline, syncNow, useSyncStatus } from './sync';
 

@@ -1,4 +1,5 @@
-import { caseFileOf, CaseSheet, type CaseFile } from '@incident/core/forms/caseAnswers';
+import { caseFileOf, type CaseFile } from '@incident/core/forms/caseFile';
+import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
 import type { FormLibrary } from '@incident/core/forms/library';

@@ -1,8 +1,8 @@
 import type { Problem } from '@incident/core/problems';
-import type { Records } from '@incident/core/kinds/kind';
-import { entities, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
+import { entities } from '@incident/core/kinds/kinds';
 import type { Member } from '@incident/core/records/member';
-import type { Role } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Organisation } from '@incident/core/records/organisation';
 import { deliveryOf } from '@incident/core/device/delivery/delivery';
 import type { SyncState } from '@incident/core/device/status';

@@ -1,4 +1,5 @@
-import { entities, type Entity } from '@incident/core/kinds/kinds';
+import { entities } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { removeUnlisted } from '@incident/core/device/housekeeping';
 import { SyncEngine, type Account } from '@incident/core/device/engine';
 import { Scheduler } from '@incident/core/device/scheduler';

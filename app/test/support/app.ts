@@ -1,4 +1,4 @@
-import type { Role } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Change } from '@incident/core/sync/protocol';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import type { AxiosStatic, InternalAxiosRequestConfig } from 'axios';

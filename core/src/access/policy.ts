@@ -1,6 +1,8 @@
 import type { Incident } from '../records/incident';
-import type { Audience, BaseRecord } from '../kinds/kind';
-import { kindOf, type AnyRecord, type Entity } from '../kinds/kinds';
+import type { Audience } from '../kinds/kind';
+import type { BaseRecord } from '../records/base';
+import { kindOf } from '../kinds/kinds';
+import type { AnyRecord, Entity } from '../records/entities';
 import { can, ownerOf, type Subject, type Viewer } from '../rules/permissions';
 import { isClearedFor, sensitivityOf } from './sensitivity';
 

@@ -1,11 +1,13 @@
-import { CaseSheet, type CaseFile } from '../forms/caseAnswers';
+import { CaseSheet } from '../forms/caseAnswers';
+import type { CaseFile } from '../forms/caseFile';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
 import { isSwitchedOff } from '../forms/content/injury';
 import { partySensitivity } from '../forms/content/parties';
 import { CONDITION_SUBJECTS } from '../forms/customForm';
-import { testsOf, type Question } from '../forms/definition';
+import { testsOf } from '../forms/definition';
+import type { Question } from '../records/question';
 import { INJURY_PLACES } from '../forms/injuryAnswers';
-import type { FormSettings } from '../forms/library';
+import type { FormSettings } from '../records/organisation';
 import type { Figures } from '../kpis/figures';
 import type { Incident } from '../records/incident';
 import type { Notice } from '../records/notice';

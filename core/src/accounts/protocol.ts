@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { maxSites, type Member } from '../records/member';
 import { industries, type Organisation } from '../records/organisation';
 import { codePointCount, email, failWith, id, name, timeZone } from '../records/values';
-import { roles, type Role } from '../rules/permissions';
+import { roles, type Role } from '../records/role';
 import { languages } from '../text/languages';
 
 export const passwordLimits = { min: 8, max: 200 } as const;

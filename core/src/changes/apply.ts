@@ -1,16 +1,19 @@
 import { problem, Refusal, type Problem } from '../problems';
 import type { Incident } from '../records/incident';
-import type { BaseRecord, Step, WriteContext } from '../kinds/kind';
-import { childEntities, isEntity, kindOf, type AnyRecord, type Entity, type RecordOf } from '../kinds/kinds';
+import type { BaseRecord } from '../records/base';
+import type { Step, WriteContext } from '../kinds/kind';
+import { childEntities, isEntity, kindOf } from '../kinds/kinds';
+import type { AnyRecord, Entity, RecordOf } from '../records/entities';
 import { allowIf, can, type Subject } from '../rules/permissions';
 import { canSee } from '../access/policy';
 import { canSeeField } from '../access/sensitivity';
 import { correctClock, instantAt } from '../kinds/clock';
 import { settleConflicts } from './conflicts';
 import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
-import { keepLostValues, passOverLostValues, type KeepsLostValues } from './lostValues';
+import { keepLostValues, passOverLostValues } from './lostValues';
+import type { KeepsLostValues, Overwritten } from '../records/lostValues';
 import { isNoteOnOwnAction, withoutHiddenValue } from './conflictNotes';
-import type { Change, Overwritten } from '../sync/protocol';
+import type { Change } from '../sync/protocol';
 import { isEarlyReopening, judgeStep, type Verdict } from './steps';
 
 /** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */

@@ -1,10 +1,11 @@
 import type { WriteContext } from '../kinds/kind';
-import type { AnyRecord, Entity } from '../kinds/kinds';
+import type { AnyRecord, Entity } from '../records/entities';
 import type { Note } from '../records/note';
 import { conflictNoteId } from '../kinds/trueNotes';
 import { sensitivityOf } from '../access/sensitivity';
 import { derivedId } from '../records/ids';
-import type { Change, Overwritten } from '../sync/protocol';
+import type { Change } from '../sync/protocol';
+import type { Overwritten } from '../records/lostValues';
 
 function overwrittenNoteOf(entity: Entity, record: AnyRecord) {
   const note = entity === 'message' ? (record.note as Note | undefined) : undefined;

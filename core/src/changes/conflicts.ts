@@ -1,21 +1,11 @@
 import type { Kind } from '../kinds/kind';
-import { kindOf, type AnyRecord } from '../kinds/kinds';
+import { kindOf } from '../kinds/kinds';
+import type { AnyRecord } from '../records/entities';
+import type { Overwritten } from '../records/lostValues';
+import type { Stamp, Stamps } from '../records/stamps';
 import { distance } from '../rules/machines';
 import type { Write } from './apply';
 import { valueAt } from './fields';
-import type { Overwritten } from '../sync/protocol';
-
-/** Who last changed a field. `at` is on the corrected clock. */
-export interface Stamp {
-  version: number;
-  deviceId: string;
-  at: string;
-  /** For a status: the last step by any other device, which this device's later steps must not hide. */
-  rival?: Stamp;
-}
-
-/** By field. A field that still has the value it was created with has none. */
-export type Stamps = Record<string, Stamp>;
 
 /** The key under which the last step backwards is stamped. */
 export const REOPENED = 'status.back';

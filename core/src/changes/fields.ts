@@ -1,8 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import type { Answers, Kind, ListRule } from '../kinds/kind';
-import type { AnyRecord } from '../kinds/kinds';
+import type { Answers } from '../records/base';
+import type { Kind, ListRule } from '../kinds/kind';
+import type { AnyRecord } from '../records/entities';
 import { parseOrRefuse, text, textLimits } from '../records/values';
 import type { Actor } from '../rules/permissions';
 import { syncLimits, type Edit } from '../sync/protocol';

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 import { Refusal, problem, type Problem } from '../problems';
-import type { BaseRecord } from '../kinds/kind';
-import { kindOf, type AnyRecord, type Entity } from '../kinds/kinds';
+import type { BaseRecord } from '../records/base';
+import { kindOf } from '../kinds/kinds';
+import type { AnyRecord, Entity } from '../records/entities';
 import { parseOrRefuse } from '../records/values';
 import type { Edit } from '../sync/protocol';
 

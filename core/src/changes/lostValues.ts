@@ -1,16 +1,8 @@
-import { z } from 'zod';
 import type { WriteContext } from '../kinds/kind';
-import type { Change, Overwritten } from '../sync/protocol';
-
-/** A record that has no thread keeps the values that lost a conflict itself, until an editor clears them. */
-export interface KeepsLostValues {
-  lostValues?: Overwritten[];
-}
+import type { KeepsLostValues, Overwritten } from '../records/lostValues';
+import type { Change } from '../sync/protocol';
 
 const MOST_KEPT = 10;
-
-/** Only the server writes them. Whatever a client sends is passed over, except `null`, which clears them. */
-export const lostValuesSchema = z.custom<Overwritten[]>();
 
 /** Nobody clears a value that they have not been shown. */
 export function passOverLostValues(

@@ -1,7 +1,7 @@
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { WriteContext } from '../kinds/kind';
-import type { AnyRecord } from '../kinds/kinds';
+import type { AnyRecord } from '../records/entities';
 import { distance, isMilestone, isStep, type Machine } from '../rules/machines';
 import { lastByOthers, REOPENED } from './conflicts';
 import type { Change, Edit } from '../sync/protocol';

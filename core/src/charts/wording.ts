@@ -1,6 +1,7 @@
 import { LIKELIHOOD_OPTIONS, ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { BODY_PARTS } from '../forms/content/injury';
-import { labelIn, optionName, optionsOf, type Option } from '../forms/definition';
+import { labelIn, optionName, optionsOf } from '../forms/definition';
+import type { Option } from '../records/question';
 import { UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
 import type { Facts } from '../kpis/facts';

@@ -1,4 +1,5 @@
-import { entities, kinds, type AnyRecord, type Entity } from '../kinds/kinds';
+import { entities, kinds } from '../kinds/kinds';
+import type { AnyRecord, Entity } from '../records/entities';
 import type { PullReply, Watermark } from '../sync/protocol';
 import type { DeviceStorage, StorageWrite } from './ports';
 import { takeTurns } from './turns';

@@ -1,7 +1,8 @@
 import { problem, Refusal, type Problem } from '../problems';
 import type { Incident } from '../records/incident';
-import type { BaseRecord } from '../kinds/kind';
-import { filesOf, incidentIdOf, isEntity, type AnyRecord } from '../kinds/kinds';
+import type { BaseRecord } from '../records/base';
+import { filesOf, incidentIdOf, isEntity } from '../kinds/kinds';
+import type { AnyRecord } from '../records/entities';
 import { parseOrRefuse } from '../records/values';
 import type { Write } from '../changes/apply';
 import { metClosedIncident, needsDecision, stepOf } from './delivery/delivery';

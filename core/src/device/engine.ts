@@ -1,5 +1,5 @@
 import { problem, Refusal, type Problem } from '../problems';
-import type { AnyRecord } from '../kinds/kinds';
+import type { AnyRecord } from '../records/entities';
 import type { Member } from '../records/member';
 import type { Organisation } from '../records/organisation';
 import { DAY } from '../time/calendar';

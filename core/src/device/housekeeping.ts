@@ -1,4 +1,4 @@
-import type { Records } from '../kinds/kind';
+import type { Records } from '../records/entities';
 import { entities, filesOf } from '../kinds/kinds';
 import type { ServerCopy } from './copy';
 import { mediaPathOf } from './entry';

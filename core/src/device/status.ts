@@ -1,5 +1,5 @@
 import type { Problem } from '../problems';
-import type { Entity } from '../kinds/kinds';
+import type { Entity } from '../records/entities';
 import { isBookkeeping, isUnsent, type QueueEntry } from './entry';
 import type { Queue } from './queue';
 

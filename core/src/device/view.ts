@@ -1,7 +1,8 @@
 import { dequal } from 'dequal/lite';
-import type { Records } from '../kinds/kind';
-import { entities, incidentIdOf, kinds, type AnyRecord, type Entity, type RecordOf } from '../kinds/kinds';
-import { actorOf, type Member } from '../records/member';
+import type { Records, AnyRecord, Entity, RecordOf } from '../records/entities';
+import { entities, incidentIdOf, kinds } from '../kinds/kinds';
+import { actorOf } from '../rules/members';
+import type { Member } from '../records/member';
 import { applyChange, type Outcome, type Write } from '../changes/apply';
 import type { Change } from '../sync/protocol';
 import { covers, perEntity, type RecordKey, type ServerCopy } from './copy';

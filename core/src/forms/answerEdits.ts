@@ -1,4 +1,4 @@
-import type { Answer, Answers } from '../kinds/kind';
+import type { Answer, Answers } from '../records/base';
 import type { Edit } from '../sync/protocol';
 import type { CaseSheet } from './caseAnswers';
 import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue';

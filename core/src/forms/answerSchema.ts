@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import { day, failWith, instant, text, textLimits } from '../records/values';
 import { spellingsOf } from '../text/languages';
 import { parseNumber } from '../text/parseNumber';
-import { optionsOf, type Option, type Question } from './definition';
+import { optionsOf } from './definition';
+import type { Option, Question } from '../records/question';
 
 const SHORT_ANSWER_LIMIT = 500;
 const LARGEST_NUMBER = 1e12;

@@ -1,6 +1,7 @@
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import type { Place } from './catalogue';
-import { holds, isAnswered, type Section } from './definition';
+import { holds, isAnswered } from './definition';
+import type { Section } from '../records/question';
 
 export type Formulas<S> = ReadonlyMap<string, (sheet: S) => Answer | undefined>;
 

@@ -1,34 +1,12 @@
 import type { Action } from '../records/action';
-import type { Incident } from '../records/incident';
-import type { Injury } from '../records/injury';
-import type { Answer, Records } from '../kinds/kind';
-import type { Notice } from '../records/notice';
-import type { Site } from '../records/site';
+import type { Answer } from '../records/base';
 import { dayIn, type Day } from '../time/calendar';
+import { Sheet } from './answerSet';
+import type { CaseFile } from './caseFile';
 import { isIncidentField, type Place } from './catalogue';
 import { CASE_RULES } from './derived';
 import { InjurySheet } from './injuryAnswers';
-import type { Form, FormLibrary } from './library';
-import { Sheet } from './answerSet';
-
-/** An incident with the records that its form looks at. */
-export interface CaseFile {
-  incident: Incident;
-  injuries?: readonly Injury[];
-  actions?: readonly Action[];
-  notices?: readonly Notice[];
-  site?: Site;
-}
-
-export function caseFileOf(records: Pick<Records, 'get' | 'children'>, incident: Incident): CaseFile {
-  return {
-    incident,
-    injuries: records.children('injury', incident.id),
-    actions: records.children('action', incident.id),
-    notices: records.children('notice', incident.id),
-    site: incident.siteId ? records.get('site', incident.siteId) : undefined,
-  };
-}
+import type { FormLibrary, Form } from './library';
 
 const own = (answers: Readonly<Record<string, Answer>> | undefined, key: string) =>
   answers && Object.hasOwn(answers, key) ? answers[key] : undefined;

@@ -7,7 +7,7 @@ import { GENERAL } from './content/general';
 import { ISO_PROFILE } from './content/iso';
 import { LOGISTICS } from './content/logistics';
 import { VCA_PROFILE } from './content/vca';
-import type { Question, Section } from './definition';
+import type { Question, Section } from '../records/question';
 
 export const BUILT_IN_PROFILES = { iso45001: ISO_PROFILE, vca: VCA_PROFILE };
 export type BuiltInProfile = keyof typeof BUILT_IN_PROFILES;

@@ -1,6 +1,6 @@
 import type { CaseSheet } from './caseAnswers';
 import { contradictionAt } from './contradictions';
-import type { Section } from './definition';
+import type { Section } from '../records/question';
 import type { InjurySheet } from './injuryAnswers';
 import { flaggedDuties, openFlags } from './legal/flags';
 

@@ -5,18 +5,8 @@ import { categoryLabels } from '../text/vocabulary';
 import { BUILT_IN_PLACES, BUILT_IN_PROFILES, composeSections, INDUSTRY_SETS, placesOf } from './catalogue';
 import { needed } from './content/build';
 import { CLASSIFY, EVENT, RISK } from './content/core';
-import {
-  isBlank,
-  isPickList,
-  labelIn,
-  optionsFrom,
-  optionsOf,
-  testsOf,
-  type Condition,
-  type Label,
-  type Question,
-  type Section,
-} from './definition';
+import { isBlank, isPickList, labelIn, optionsFrom, optionsOf, testsOf } from './definition';
+import type { Condition, Label, Question, Section } from '../records/question';
 
 export const formLimits = {
   sections: 50,

@@ -1,13 +1,15 @@
-import type { Answer } from '../kinds/kind';
-import { spellingsOf, type Language, type Phrase } from '../text/languages';
+import type { Answer } from '../records/base';
+import {
+  labelLanguages,
+  type LabelLanguage,
+  type Option,
+  type Label,
+  type Question,
+  type Condition,
+  type Test,
+} from '../records/question';
+import { spellingsOf, type Language } from '../text/languages';
 import { yesNoUnknownLabels } from '../text/vocabulary';
-
-/** The languages in which a custom form stores its own words. */
-export const labelLanguages = ['en', 'nl'] as const;
-export type LabelLanguage = (typeof labelLanguages)[number];
-
-/** A custom form's own words, or a built-in phrase, which reads the same way. */
-export type Label = Record<LabelLanguage, string> & Partial<Phrase>;
 
 /** A value for each language of a stored label. */
 export const perLabelLanguage = <Value>(value: (language: LabelLanguage) => Value) =>
@@ -15,62 +17,6 @@ export const perLabelLanguage = <Value>(value: (language: LabelLanguage) => Valu
     LabelLanguage,
     Value
   >;
-
-export const QUESTION_TYPES = [
-  'ynu',
-  'one',
-  'many',
-  'text',
-  'long',
-  'number',
-  'int',
-  'money',
-  'date',
-  'datetime',
-  'member',
-  /** A member's uid, or a name typed in. */
-  'person',
-  /** Ids of other incidents. */
-  'incidents',
-  /** Answered on each of the incident's actions. */
-  'controls',
-] as const;
-export type QuestionType = (typeof QUESTION_TYPES)[number];
-
-/** `key` names a question or a fact (see facts.ts). Without `is`, any answer will do. */
-export type Test = { key: string; is?: string[] };
-export type Condition = Test | { all: Condition[] } | { any: Condition[] };
-
-/** Every answer is confidential. One that tells of someone's injury says so, on its question or on its option. */
-type Sensitive = { sensitivity?: 'health' };
-
-export type Option = Sensitive & { code: string; label: Label; help?: Label; retired?: boolean };
-
-export type Question = Sensitive & {
-  key: string;
-  type: QuestionType;
-  label: Label;
-  help?: Label;
-  /** The help concerns only answers of this size or more. */
-  helpFrom?: number;
-  options?: Option[];
-  /** Counts for completeness while it is shown. */
-  need?: boolean;
-  when?: Condition;
-  unit?: string;
-  min?: number;
-  max?: number;
-  format?: 'cas' | 'un';
-  retired?: boolean;
-};
-
-export type Section = {
-  key: string;
-  title: Label;
-  questions: Question[];
-  when?: Condition;
-  retired?: boolean;
-};
 
 export const optionsFrom = (labels: Record<string, Label>): Option[] =>
   Object.entries(labels).map(([code, label]) => ({ code, label }));

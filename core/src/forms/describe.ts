@@ -1,4 +1,4 @@
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import type { Notice } from '../records/notice';
 import { formatDate, formatNumber } from '../text/format';
 import type { Language } from '../text/languages';
@@ -10,7 +10,8 @@ import { answerMaps, type Place } from './catalogue';
 import { CLASSIFY } from './content/core';
 import { INJURY } from './content/injury';
 import { partyLabels } from './content/parties';
-import { labelIn, optionsOf, type Question } from './definition';
+import { labelIn, optionsOf } from './definition';
+import type { Question } from '../records/question';
 import type { InjurySheet } from './injuryAnswers';
 import type { FormLibrary } from './library';
 

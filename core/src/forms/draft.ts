@@ -4,15 +4,14 @@ import { standardProfileLabels } from '../text/vocabulary';
 import { BUILT_IN_PLACES, BUILT_IN_PROFILES, type BuiltInProfile } from './catalogue';
 import {
   labelLanguages,
-  perLabelLanguage,
-  testsOf,
   type Condition,
   type Label,
   type Option,
   type Question,
   type Section,
   type Test,
-} from './definition';
+} from '../records/question';
+import { perLabelLanguage, testsOf } from './definition';
 
 /** A custom form that is being edited. Every function here returns a new draft. */
 export type FormDraft = Pick<CustomForm, 'name' | 'sections'>;

@@ -1,5 +1,5 @@
 import type { Injury } from '../records/injury';
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import { addDays, daysBetween, type Day } from '../time/calendar';
 import type { CaseSheet } from './caseAnswers';
 import { placesOf } from './catalogue';

@@ -1,18 +1,19 @@
 import type { CustomForm } from '../records/form';
-import type { Industry, Organisation } from '../records/organisation';
+import type { FormSettings, Industry } from '../records/organisation';
+import type { Section, Question } from '../records/question';
 import { inEveryLanguage, phraseFrom, type Phrase } from '../text/languages';
-import { industryLabels, standardProfileLabels } from '../text/vocabulary';
+import { standardProfileLabels, industryLabels } from '../text/vocabulary';
 import {
-  BUILT_IN_PLACES,
-  BUILT_IN_PROFILES,
+  placesOf,
   composeSections,
   INDUSTRY_SETS,
+  BUILT_IN_PROFILES,
+  BUILT_IN_PLACES,
   isIncidentField,
-  placesOf,
-  type Place,
   type Places,
+  type Place,
 } from './catalogue';
-import { isPickList, labelIn, type Question, type Section } from './definition';
+import { labelIn, isPickList } from './definition';
 
 /** One profile with one industry set. */
 export interface Form {
@@ -23,11 +24,6 @@ export interface Form {
   places: Places;
   custom?: CustomForm;
 }
-
-export type FormSettings = Pick<
-  Organisation,
-  'industry' | 'standardProfile' | 'departments' | 'injuryDetails' | 'country' | 'timeZone'
->;
 
 /** Newest first. Two admins who publish the same revision offline are ordered by time. */
 export function newestFirst(forms: readonly CustomForm[]): CustomForm[] {

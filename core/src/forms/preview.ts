@@ -1,11 +1,13 @@
 import type { Incident } from '../records/incident';
-import type { Answer, Answers } from '../kinds/kind';
+import type { Answer, Answers } from '../records/base';
 import type { Day } from '../time/calendar';
 import { CaseSheet } from './caseAnswers';
 import { CONDITION_SUBJECTS } from './customForm';
-import { testsOf, type Question } from './definition';
+import { testsOf } from './definition';
+import type { Question } from '../records/question';
 import type { FormDraft } from './draft';
-import { FormLibrary, type FormSettings } from './library';
+import { FormLibrary } from './library';
+import type { FormSettings } from '../records/organisation';
 
 const NO_RECORD = { id: 'preview', orgId: '', version: 0 };
 

@@ -1,5 +1,5 @@
 import { problem, type Problem } from '../problems';
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import { problemFromIssue } from '../records/values';
 import { withDecimalMark } from '../text/format';
 import type { Language } from '../text/languages';
@@ -7,7 +7,8 @@ import { parseNumber, type ParsedNumber } from '../text/parseNumber';
 import type { Day } from '../time/calendar';
 import { yearFrom, type DaySpan } from '../time/typed';
 import { answerSchema } from './answerSchema';
-import { isNumeric, type Question } from './definition';
+import { isNumeric } from './definition';
+import type { Question } from '../records/question';
 
 export type Reading =
   | { kind: 'answer'; value: Answer | null }

@@ -1,8 +1,9 @@
 import { answerSchema } from '../forms/answerSchema';
 import { isNumeric, isPickList } from '../forms/definition';
 import { Refusal } from '../problems';
-import { incidentKind, weatherSchema } from '../records/incident';
-import type { Answer } from '../kinds/kind';
+import { incidentKind } from '../kinds/incident';
+import { weatherSchema } from '../records/incident';
+import type { Answer } from '../records/base';
 import { problemFromIssue } from '../records/values';
 import { fold } from '../text/fold';
 import type { Day } from '../time/calendar';

@@ -1,4 +1,5 @@
-import { isNumeric, type Question } from '../forms/definition';
+import { isNumeric } from '../forms/definition';
+import type { Question } from '../records/question';
 import { withoutUnit } from '../forms/typedAnswer';
 import { parseNumber, type ParsedNumber } from '../text/parseNumber';
 import { textOf, type Cell } from './cells';

@@ -3,7 +3,7 @@ import { BUILT_IN_PLACES } from '../forms/catalogue';
 import type { FormLibrary } from '../forms/library';
 import type { Incident } from '../records/incident';
 import type { Injury } from '../records/injury';
-import type { Answer, Answers } from '../kinds/kind';
+import type { Answer, Answers } from '../records/base';
 import { codePointCount, textLimits } from '../records/values';
 import { dayIn, type Day } from '../time/calendar';
 import { Fault, meansNothing, shorten, type Cell, type SheetRow } from './cells';

@@ -1,6 +1,7 @@
 import { BUILT_IN_PLACES, isIncidentField, mapOf, type Places } from '../forms/catalogue';
 import { INJURY, isSwitchedOff } from '../forms/content/injury';
-import { optionsFrom, type Option, type Question, type QuestionType } from '../forms/definition';
+import { optionsFrom } from '../forms/definition';
+import type { Option, Question, QuestionType } from '../records/question';
 import { placesOfCustom, type FormLibrary } from '../forms/library';
 import type { Member } from '../records/member';
 import type { Site } from '../records/site';

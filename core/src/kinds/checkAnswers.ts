@@ -4,7 +4,7 @@ import type { Step } from './kind';
 import { parseOrRefuse } from '../records/values';
 import { answerSchema } from '../forms/answerSchema';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
-import type { Question } from '../forms/definition';
+import type { Question } from '../records/question';
 
 /** `formId` and `answerForms` only say which form an answer was given on. */
 export const isFormStamp = (field: string) => field === 'formId' || field.startsWith('answerForms.');

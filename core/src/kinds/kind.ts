@@ -1,29 +1,13 @@
 import type { z } from 'zod';
 import type { ProblemCode } from '../problems';
+import type { BaseRecord } from '../records/base';
+import type { Entity, Records, RecordOf } from '../records/entities';
+import type { Incident } from '../records/incident';
+import type { Overwritten } from '../records/lostValues';
+import type { Stamps } from '../records/stamps';
 import type { Machine } from '../rules/machines';
 import type { Actor, Verb, Viewer } from '../rules/permissions';
-import type { Stamps } from '../changes/conflicts';
-import type { Change, Overwritten } from '../sync/protocol';
-import type { Incident } from '../records/incident';
-import type { Entity, RecordOf } from './kinds';
-
-export interface BaseRecord {
-  id: string;
-  orgId: string;
-  /** The organisation's sequence number at the last write; 0 until the server has the record. */
-  version: number;
-}
-
-export type Answer = string | number | boolean | string[];
-export type Answers = Record<string, Answer>;
-
-/** One organisation's records, as far as the holder knows them. */
-export interface Records {
-  get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined;
-  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][];
-  /** The write path asks this only of the small collections: members, sites and forms. */
-  list<E extends Entity>(entity: E): readonly RecordOf[E][];
-}
+import type { Change } from '../sync/protocol';
 
 /** What only the server knows. Without it, the write path gives the device's preview. */
 export interface Authority {

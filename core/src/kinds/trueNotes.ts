@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import type { Step } from './kind';
-import type { Entity } from './kinds';
+import type { Entity } from '../records/entities';
 import type { Message } from '../records/message';
 import { derivedId } from '../records/ids';
 

@@ -1,4 +1,5 @@
-import { CaseSheet, type CaseFile } from '../forms/caseAnswers';
+import { CaseSheet } from '../forms/caseAnswers';
+import type { CaseFile } from '../forms/caseFile';
 import { lacksInjuredPerson } from '../forms/completeness';
 import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { bodyPartOf } from '../forms/content/injury';

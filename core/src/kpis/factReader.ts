@@ -1,8 +1,8 @@
-import { caseFileOf, type CaseFile } from '../forms/caseAnswers';
+import { caseFileOf, type CaseFile } from '../forms/caseFile';
 import type { FormLibrary } from '../forms/library';
 import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
-import type { Records } from '../kinds/kind';
+import type { Records } from '../records/entities';
 import type { Observation } from '../records/observation';
 import { can, type Viewer } from '../rules/permissions';
 import type { Day } from '../time/calendar';

@@ -1,5 +1,6 @@
 import { INJURY } from '../forms/content/injury';
-import { isPickList, type Question } from '../forms/definition';
+import { isPickList } from '../forms/definition';
+import type { Question } from '../records/question';
 import type { FormLibrary } from '../forms/library';
 import type { Dimension } from './dimensions';
 import { remembered, type Facts, type IncidentFact } from './facts';

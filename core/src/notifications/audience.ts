@@ -1,5 +1,5 @@
 import type { Alert, AlertKind } from '../records/alert';
-import type { Records } from '../kinds/kind';
+import type { Records } from '../records/entities';
 import { canSee } from '../access/policy';
 import { can, canSomewhere, type Verb, type Viewer } from '../rules/permissions';
 import type { Push } from './pushService';

@@ -1,7 +1,4 @@
-import { z } from 'zod';
-import { allowIf } from '../rules/permissions';
-import type { BaseRecord, Kind } from '../kinds/kind';
-import { id } from './values';
+import type { BaseRecord } from './base';
 
 export const alertKinds = [
   'reported',
@@ -29,22 +26,3 @@ export interface Alert extends BaseRecord {
   read: boolean;
   createdAt: string;
 }
-
-export const alertKind: Kind<Alert> = {
-  collection: 'alerts',
-  parent: 'optional',
-  fields: { read: z.boolean() },
-  trustedFields: {
-    recipientUid: id,
-    kind: z.enum(alertKinds),
-    incidentId: id,
-    actionId: id,
-    count: z.int().min(2),
-  },
-  defaults: { read: false },
-  required: ['recipientUid', 'kind'],
-  create: (_context, at) => ({ createdAt: at }),
-  permit: ({ actor, before }) => allowIf(before !== undefined || actor.via === 'system'),
-  permitDelete: (alert, { actor }) => allowIf(alert.recipientUid === actor.uid || actor.via === 'system'),
-  audience: 'owner',
-};

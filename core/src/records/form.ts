@@ -1,10 +1,5 @@
-import { z } from 'zod';
-import { formLimits, publishProblems } from '../forms/customForm';
-import { isBlank, perLabelLanguage, QUESTION_TYPES, type Label, type Section } from '../forms/definition';
-import { Refusal } from '../problems';
-import { allowIf, can } from '../rules/permissions';
-import type { BaseRecord, Kind } from '../kinds/kind';
-import { text } from './values';
+import type { BaseRecord } from './base';
+import type { Label, Section } from './question';
 
 /** One published version of the custom profile. It never changes, so old answers keep their labels. */
 export interface CustomForm extends BaseRecord {
@@ -14,58 +9,3 @@ export interface CustomForm extends BaseRecord {
   authorUid: string;
   createdAt: string;
 }
-
-const key = z
-  .string()
-  .regex(/^[A-Za-z]\w{0,59}$/)
-  .refine((name) => !(name in Object.prototype));
-const code = z.string().regex(/^\w{1,60}$/);
-const wording = (max: number) => z.object(perLabelLanguage(() => text(max)));
-const label = wording(formLimits.label);
-const retired = z.boolean().optional();
-
-const test = z.object({ key, is: z.array(code).max(formLimits.options).optional() });
-const tests = z.array(test).min(1).max(formLimits.tests);
-const when = z.union([test, z.object({ all: tests }), z.object({ any: tests })]).optional();
-
-const question = z.object({
-  key,
-  type: z.enum(QUESTION_TYPES),
-  label,
-  help: wording(formLimits.help).optional(),
-  options: z.array(z.object({ code, label, retired })).max(formLimits.options).optional(),
-  need: z.boolean().optional(),
-  sensitivity: z.literal('health').optional(),
-  unit: text(formLimits.unit).optional(),
-  when,
-  retired,
-});
-
-const section = z.object({
-  key,
-  title: label,
-  questions: z.array(question).max(formLimits.questions),
-  when,
-  retired,
-});
-
-export const formKind: Kind<CustomForm> = {
-  collection: 'forms',
-  fields: {
-    revision: z.int().min(1).max(1_000_000),
-    name: label,
-    sections: z.array(section).max(formLimits.sections),
-  },
-  required: ['revision', 'name', 'sections'],
-  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
-  permit({ actor, before, touched }) {
-    allowIf(can(actor, 'administer'));
-    if (before && touched.length) throw new Refusal('fixed_field', { field: touched[0] });
-  },
-  decide({ after }) {
-    if (isBlank(after.name)) throw new Refusal('required', { field: 'name' });
-    const [first] = publishProblems(after.sections);
-    if (first) throw new Refusal(first);
-  },
-  audience: 'confidential',
-};

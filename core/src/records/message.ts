@@ -1,9 +1,5 @@
-import { Refusal } from '../problems';
-import { isTrueNote } from '../kinds/trueNotes';
-import { allowIf } from '../rules/permissions';
-import type { BaseRecord, Kind, Step } from '../kinds/kind';
-import { noteSchema, type Note } from './note';
-import { id, photoList, text, textLimits } from './values';
+import type { BaseRecord } from './base';
+import type { Note } from './note';
 
 export interface Message extends BaseRecord {
   incidentId: string;
@@ -15,29 +11,3 @@ export interface Message extends BaseRecord {
   authorUid: string;
   createdAt: string;
 }
-
-/** What was said stands. Its author can only add photos, which is how a refused one is offered again. */
-function permitMessage(step: Step<Message>): void {
-  const { actor, before, after, touched } = step;
-  if (!before) return allowIf(isTrueNote(step));
-  if (!touched.length) return;
-  const keepsPhotos = (before.photoPaths ?? []).every((path) => after.photoPaths?.includes(path));
-  allowIf(before.authorUid === actor.uid && keepsPhotos && touched.every((field) => field === 'photoPaths'));
-}
-
-export const messageKind: Kind<Message> = {
-  collection: 'messages',
-  parent: 'required',
-  fields: { incidentId: id, text: text(textLimits.message), note: noteSchema },
-  lists: { photoPaths: photoList },
-  defaults: { text: '' },
-  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
-  permit: permitMessage,
-  decide({ before, after }) {
-    const isEmpty = !after.text && !after.note && !after.photoPaths?.length;
-    if (!before && isEmpty) throw new Refusal('required', { field: 'text' });
-  },
-  files: ({ photoPaths = [] }) => photoPaths,
-  audience: 'involved',
-  tellsOf: ({ note }) => (note?.kind === 'overwritten' ? note : undefined),
-};

@@ -1,10 +1,6 @@
-import { z } from 'zod';
-import { requireSite } from '../kinds/references';
-import { allowIf, can } from '../rules/permissions';
+import type { BaseRecord } from './base';
 import { derivedId } from './ids';
-import { lostValuesSchema, type KeepsLostValues } from '../changes/lostValues';
-import type { BaseRecord, Kind } from '../kinds/kind';
-import { description, id, instant, latitude, longitude, photoList, text, textLimits, title } from './values';
+import type { KeepsLostValues } from './lostValues';
 
 /** The last two arrive from companion modules, through the API. */
 export const observationTypes = ['behaviour', 'inspection', 'unsafe_situation', 'deviation', 'lmra'] as const;
@@ -32,33 +28,3 @@ export interface Observation extends BaseRecord, KeepsLostValues {
 /** The same on every device, so that raising it twice gives one incident. It is another once that one is deleted. */
 export const idForRaising = ({ id, raisedIncidentId = '' }: Observation) =>
   derivedId('raised', id, raisedIncidentId);
-
-export const observationKind: Kind<Observation> = {
-  collection: 'observations',
-  fields: {
-    type: z.enum(observationTypes),
-    title,
-    description,
-    siteId: id,
-    lat: latitude,
-    lng: longitude,
-    address: text(textLimits.address),
-    raisedIncidentId: id,
-    lostValues: lostValuesSchema,
-  },
-  trustedFields: {
-    reference: text(textLimits.name),
-    link: z.url({ protocol: /^https?$/ }).max(2000),
-    createdAt: instant,
-  },
-  lists: { photoPaths: photoList },
-  defaults: { description: '' },
-  required: ['type', 'title'],
-  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
-  guardedFields: { raisedIncidentId: 'investigate' },
-  permit: ({ actor, after }) => allowIf(can(actor, 'edit', after)),
-  decide: requireSite,
-  permitDelete: (_observation, { actor }) => allowIf(can(actor, 'delete')),
-  audience: 'involved',
-  files: (observation) => observation.photoPaths,
-};

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { problem, Refusal, type Problem } from '../problems';
-import { incidentKind, type IncidentStatus } from '../records/incident';
+import { incidentKind } from '../kinds/incident';
+import type { IncidentStatus } from '../records/incident';
 import { parseOrRefuse } from '../records/values';
 import type { Edit } from '../sync/protocol';
 import { reportFields, type ReportForm } from './input';

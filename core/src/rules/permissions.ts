@@ -1,7 +1,5 @@
 import { Refusal } from '../problems';
-
-export const roles = ['reporter', 'supervisor', 'coordinator', 'admin'] as const;
-export type Role = (typeof roles)[number];
+import type { Role } from '../records/role';
 
 export interface Viewer {
   uid: string;

@@ -1,8 +1,9 @@
 import { countingAnswers } from '../forms/answerEdits';
 import type { CaseSheet } from '../forms/caseAnswers';
-import { labelIn, type Question } from '../forms/definition';
+import { labelIn } from '../forms/definition';
+import type { Question } from '../records/question';
 import { describeValue, type Wording } from '../forms/describe';
-import type { Answer } from '../kinds/kind';
+import type { Answer } from '../records/base';
 import type { Language } from '../text/languages';
 import type { Cell } from './columns';
 

@@ -1,4 +1,4 @@
-import type { Entity } from '../kinds/kinds';
+import type { Entity } from '../records/entities';
 
 /** As many as fit an address that every proxy takes. */
 export const GONE_IDS_PER_CALL = 50;

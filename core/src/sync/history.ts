@@ -1,6 +1,6 @@
-import type { Entity } from '../kinds/kinds';
+import type { Entity } from '../records/entities';
 import type { Actor } from '../rules/permissions';
-import type { Overwritten } from './protocol';
+import type { Overwritten } from '../records/lostValues';
 
 /** An absent `from` or `to` is an empty field. An answer in a map is `map.key`. */
 export interface FieldChange {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Problem } from '../problems';
-import type { BaseRecord } from '../kinds/kind';
-import type { Entity } from '../kinds/kinds';
+import type { BaseRecord } from '../records/base';
+import type { Entity } from '../records/entities';
+import type { Overwritten } from '../records/lostValues';
 import { id, instant, text } from '../records/values';
 
 export const syncLimits = {
@@ -67,12 +68,6 @@ export const pushSchema = z.object({
   sentAt: instant,
   changes: z.array(z.looseObject({ id: z.string().max(100) })).max(syncLimits.changes),
 });
-
-export interface Overwritten {
-  field: string;
-  /** The value that lost, whichever side it came from. `null` is an empty field. */
-  value: unknown;
-}
 
 export interface ChangeResult {
   id: string;

@@ -1,8 +1,7 @@
 import { FormLibrary } from '../../src/forms/library';
 import { factReader } from '../../src/kpis/factReader';
 import type { Facts } from '../../src/kpis/facts';
-import type { Records } from '../../src/kinds/kind';
-import type { Entity } from '../../src/kinds/kinds';
+import type { Records, Entity } from '../../src/records/entities';
 import type { Viewer } from '../../src/rules/permissions';
 
 export const TODAY = '2027-01-07';

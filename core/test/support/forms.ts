@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { answerEdit } from '../../src/forms/answerEdits';
-import { caseFileOf, CaseSheet } from '../../src/forms/caseAnswers';
-import type { Question, Section } from '../../src/forms/definition';
+import { caseFileOf } from '../../src/forms/caseFile';
+import { CaseSheet } from '../../src/forms/caseAnswers';
+import type { Question, Section } from '../../src/records/question';
 import type { InjurySheet } from '../../src/forms/injuryAnswers';
-import { FormLibrary, type FormSettings } from '../../src/forms/library';
-import type { Answer } from '../../src/kinds/kind';
+import { FormLibrary } from '../../src/forms/library';
+import type { FormSettings } from '../../src/records/organisation';
+import type { Answer } from '../../src/records/base';
 import type { Edit } from '../../src/sync/protocol';
 import { memoryOrganisation } from './organisation';
 

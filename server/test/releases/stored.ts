@@ -1,5 +1,5 @@
 import type { SignedIn } from '@incident/core/accounts/protocol';
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 
 /** `expected.json`: how to get into a release's server store, and what it answered when it was written. */
 export interface Expected {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { Refusal } from '@incident/core/problems';
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { SyncEngine } from '@incident/core/device/engine';
 import type { QueueEntry } from '@incident/core/device/entry';
 import type { SignedIn } from '@incident/core/accounts/protocol';

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Invite, SignedIn } from '@incident/core/accounts/protocol';
 import type { Problem } from '@incident/core/problems';
-import { kindOf, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import { kindOf } from '@incident/core/kinds/kinds';
+import type { Entity, RecordOf } from '@incident/core/records/entities';
 import type { UploadReply } from '@incident/core/sync/media';
-import type { Actor, Role } from '@incident/core/rules/permissions';
+import type { Actor } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Change, ChangeResult, Edit, PullReply, PushReply } from '@incident/core/sync/protocol';
 
 export interface Reply<Body> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { SyncEngine } from '@incident/core/device/engine';
 import type { QueueEntry } from '@incident/core/device/entry';
 import type { HttpReply, Transfer } from '@incident/core/device/ports';

@@ -1,4 +1,4 @@
-import type { BaseRecord } from '@incident/core/kinds/kind';
+import type { BaseRecord } from '@incident/core/records/base';
 import { kindOf } from '@incident/core/kinds/kinds';
 import type { PullReply } from '@incident/core/sync/protocol';
 import type { TestMember } from './client';

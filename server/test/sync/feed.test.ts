@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { BaseRecord } from '@incident/core/kinds/kind';
+import type { BaseRecord } from '@incident/core/records/base';
 import { entities, incidentIdOf, kindOf } from '@incident/core/kinds/kinds';
-import { roles } from '@incident/core/rules/permissions';
+import { roles } from '@incident/core/records/role';
 import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Edit } from '@incident/core/sync/protocol';
 import { randomLcg } from 'd3-random';
 import { expect, test } from 'vitest';
-import { actorOf } from '@incident/core/records/member';
+import { actorOf } from '@incident/core/rules/members';
 import { listRecords, requireRecord } from '../../src/foundation/records/read';
 import { pageLimits } from '../../src/features/sync/feed';
 import { incidentFields, registerTeam, type TestMember } from '../support/client';

@@ -1,4 +1,4 @@
-import { requireAdminRemains } from '@incident/core/records/member';
+import { requireAdminRemains } from '@incident/core/rules/members';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { currentRecords, useMe } from '../../store/records';

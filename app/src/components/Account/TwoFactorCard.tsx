@@ -1,4 +1,4 @@
-import { mustUseTwoFactor } from '@incident/core/records/member';
+import { mustUseTwoFactor } from '@incident/core/rules/members';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { useMe, useOrganisation } from '../../store/records';

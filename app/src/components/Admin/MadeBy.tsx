@@ -1,4 +1,5 @@
-import { isActiveAdmin, memberName } from '@incident/core/records/member';
+import { isActiveAdmin } from '@incident/core/rules/members';
+import { memberName } from '@incident/core/records/member';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';

@@ -1,4 +1,5 @@
-import { hasSites, type Member } from '@incident/core/records/member';
+import { hasSites } from '@incident/core/rules/members';
+import type { Member } from '@incident/core/records/member';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';

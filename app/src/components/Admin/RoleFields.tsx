@@ -1,5 +1,5 @@
-import { hasSites } from '@incident/core/records/member';
-import type { Role } from '@incident/core/rules/permissions';
+import { hasSites } from '@incident/core/rules/members';
+import type { Role } from '@incident/core/records/role';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';

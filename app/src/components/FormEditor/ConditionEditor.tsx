@@ -1,5 +1,6 @@
 import { CONDITION_SUBJECTS, formLimits } from '@incident/core/forms/customForm';
-import { labelIn, optionsOf, type Condition, type Test } from '@incident/core/forms/definition';
+import { labelIn, optionsOf } from '@incident/core/forms/definition';
+import type { Condition, Test } from '@incident/core/records/question';
 import { conditionFrom, conditionParts, type FormDraft } from '@incident/core/forms/draft';
 import { useState } from 'react';
 import { useLanguage } from '../../i18n/language';

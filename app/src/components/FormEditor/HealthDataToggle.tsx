@@ -1,5 +1,5 @@
 import { BUILT_IN_PLACES } from '@incident/core/forms/catalogue';
-import type { Question } from '@incident/core/forms/definition';
+import type { Question } from '@incident/core/records/question';
 import { useText } from '../../i18n/useText';
 import { Toggle } from '../kit/Toggle';
 

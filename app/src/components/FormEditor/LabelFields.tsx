@@ -1,4 +1,5 @@
-import { labelIn, labelLanguages, type Label } from '@incident/core/forms/definition';
+import { labelIn } from '@incident/core/forms/definition';
+import { labelLanguages, type Label } from '@incident/core/records/question';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';

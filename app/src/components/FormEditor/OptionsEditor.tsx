@@ -1,5 +1,6 @@
 import { formLimits } from '@incident/core/forms/customForm';
-import { labelIn, type Option, type Question } from '@incident/core/forms/definition';
+import { labelIn } from '@incident/core/forms/definition';
+import type { Option, Question } from '@incident/core/records/question';
 import { blankLabel, freshKey, moved } from '@incident/core/forms/draft';
 import { newId } from '../../device/ids';
 import { useLanguage } from '../../i18n/language';

@@ -1,7 +1,8 @@
-import { isAnswered, labelIn, optionsOf, type Question } from '@incident/core/forms/definition';
+import { isAnswered, labelIn, optionsOf } from '@incident/core/forms/definition';
+import type { Question } from '@incident/core/records/question';
 import type { FormDraft } from '@incident/core/forms/draft';
 import { circumstancesOf, PreviewSheet } from '@incident/core/forms/preview';
-import type { Answer, Answers } from '@incident/core/kinds/kind';
+import type { Answer, Answers } from '@incident/core/records/base';
 import { memo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';

@@ -1,11 +1,6 @@
 import { formLimits } from '@incident/core/forms/customForm';
-import {
-  isBlank,
-  labelIn,
-  QUESTION_TYPES,
-  type Question,
-  type QuestionType,
-} from '@incident/core/forms/definition';
+import { isBlank, labelIn } from '@incident/core/forms/definition';
+import { QUESTION_TYPES, type Question, type QuestionType } from '@incident/core/records/question';
 import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@incident/core/forms/draft';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';

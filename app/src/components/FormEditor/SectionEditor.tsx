@@ -1,5 +1,6 @@
 import { formLimits } from '@incident/core/forms/customForm';
-import { isBlank, labelIn, labelLanguages, type Label, type Section } from '@incident/core/forms/definition';
+import { isBlank, labelIn } from '@incident/core/forms/definition';
+import { labelLanguages, type Label, type Section } from '@incident/core/records/question';
 import { blankLabel, freshKey, moved, withSection, type FormDraft } from '@incident/core/forms/draft';
 import { newId } from '../../device/ids';
 import { useLanguage } from '../../i18n/language';

@@ -1,5 +1,5 @@
 import type { Alert } from '@incident/core/records/alert';
-import type { Records } from '@incident/core/kinds/kind';
+import type { Records } from '@incident/core/records/entities';
 import { incidentName } from '../shared/incidentName';
 
 /** What an alert is about, from the records that this member holds. */

@@ -1,4 +1,5 @@
-import { labelIn, type Question } from '@incident/core/forms/definition';
+import { labelIn } from '@incident/core/forms/definition';
+import type { Question } from '@incident/core/records/question';
 import type { Action } from '@incident/core/records/action';
 import { controlLevelLabels } from '@incident/core/text/vocabulary';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -3,7 +3,7 @@ import type { CaseSheet } from '@incident/core/forms/caseAnswers';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import { labelIn } from '@incident/core/forms/definition';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Answer } from '@incident/core/records/base';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';

@@ -1,6 +1,7 @@
-import { helpFor, labelIn, type Question } from '@incident/core/forms/definition';
+import { helpFor, labelIn } from '@incident/core/forms/definition';
+import type { Question } from '@incident/core/records/question';
 import { describeValue } from '@incident/core/forms/describe';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Answer } from '@incident/core/records/base';
 import { use, useEffect, useState, type ComponentType } from 'react';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';

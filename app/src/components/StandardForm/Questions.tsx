@@ -1,10 +1,11 @@
 import { CaseSheet } from '@incident/core/forms/caseAnswers';
 import type { Place } from '@incident/core/forms/catalogue';
 import { contradictionAt } from '@incident/core/forms/contradictions';
-import { labelIn, type Question, type Section } from '@incident/core/forms/definition';
+import { labelIn } from '@incident/core/forms/definition';
+import type { Question, Section } from '@incident/core/records/question';
 import { describeValue, questionAsAnswered } from '@incident/core/forms/describe';
 import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Answer } from '@incident/core/records/base';
 import { staysOpenAfterClosing } from '@incident/core/kinds/incidentEdits';
 import { describeWind } from '@incident/core/weather/describe';
 import { memo, useCallback, useLayoutEffect, useRef, type ComponentProps } from 'react';

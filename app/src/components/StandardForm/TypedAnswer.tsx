@@ -1,6 +1,6 @@
 import { isNumeric } from '@incident/core/forms/definition';
 import { asTyped, plainNumber, readTyped } from '@incident/core/forms/typedAnswer';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Answer } from '@incident/core/records/base';
 import { use, type ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useTypedValue, type Reading } from '../../hooks/useTypedValue';

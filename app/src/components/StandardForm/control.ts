@@ -1,5 +1,5 @@
-import type { Question } from '@incident/core/forms/definition';
-import type { Answer } from '@incident/core/kinds/kind';
+import type { Question } from '@incident/core/records/question';
+import type { Answer } from '@incident/core/records/base';
 import type { Day } from '@incident/core/time/calendar';
 import type { FieldProps } from '../kit/Field';
 

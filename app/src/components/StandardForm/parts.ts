@@ -7,7 +7,7 @@ import {
 } from '@incident/core/forms/completeness';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
-import type { Section } from '@incident/core/forms/definition';
+import type { Section } from '@incident/core/records/question';
 import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
 
 /** One folding card of the form. */

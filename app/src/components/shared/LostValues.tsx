@@ -1,4 +1,4 @@
-import type { KeepsLostValues } from '@incident/core/changes/lostValues';
+import type { KeepsLostValues } from '@incident/core/records/lostValues';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { useText } from '../../i18n/useText';

@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { useText } from '../../i18n/useText';
 import { useSyncState } from '../../store/records';
 import { Badge } from '../kit/Badge';

@@ -1,5 +1,5 @@
 import type { Incident } from '../../records/incident';
-import type { Entity } from '../../kinds/kinds';
+import type { Entity } from '../../records/entities';
 import type { QueueEntry } from '../entry';
 import type { SyncState, SyncStatus } from '../status';
 

@@ -1,5 +1,6 @@
-import type { BaseRecord } from '../../kinds/kind';
-import { kindOf, type AnyRecord, type Entity } from '../../kinds/kinds';
+import type { BaseRecord } from '../../records/base';
+import { kindOf } from '../../kinds/kinds';
+import type { AnyRecord, Entity } from '../../records/entities';
 import { mediaPathOf, type QueueEntry } from '../entry';
 import type { Change, Edit } from '../../sync/protocol';
 

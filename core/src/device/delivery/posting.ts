@@ -1,5 +1,4 @@
-import type { Records } from '../../kinds/kind';
-import type { Entity } from '../../kinds/kinds';
+import type { Records, Entity } from '../../records/entities';
 import { textLimits } from '../../records/values';
 import { sensitivityOf } from '../../access/sensitivity';
 import { mediaPathOf, type QueueEntry } from '../entry';

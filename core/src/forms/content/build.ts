@@ -1,5 +1,5 @@
 import { phrase, type TextKey } from '../../text/translate';
-import type { Condition, Option, Question, QuestionType, Section } from '../definition';
+import type { Condition, Option, Question, QuestionType, Section } from '../../records/question';
 
 // Shorthand that keeps the content files as readable as a table. Their words are found by key:
 // `<key>`, `<key>.help` and `section.<key>` in questions.json, and `<key>.<code>` in options.json.

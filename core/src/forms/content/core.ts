@@ -1,6 +1,7 @@
 import { phrase } from '../../text/translate';
 import { severityLabels } from '../../text/vocabulary';
-import { optionsFrom, type Option } from '../definition';
+import { optionsFrom } from '../definition';
+import type { Option } from '../../records/question';
 import { FULL, needed, optional, options, section, yes } from './build';
 
 const SEVERITY_OPTIONS: Option[] = [

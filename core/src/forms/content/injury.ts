@@ -1,6 +1,7 @@
 import { phraseFrom } from '../../text/languages';
-import { labelIn, type Option } from '../definition';
-import type { FormSettings } from '../library';
+import { labelIn } from '../definition';
+import type { Option } from '../../records/question';
+import type { FormSettings } from '../../records/organisation';
 import { FULL, is, needed, optional, options, section, yes } from './build';
 
 /** ESAW's list of body parts. */

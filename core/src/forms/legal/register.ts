@@ -1,7 +1,8 @@
 import type { Injury } from '../../records/injury';
-import type { Records } from '../../kinds/kind';
+import type { Records } from '../../records/entities';
 import type { Day } from '../../time/calendar';
-import { caseFileOf, CaseSheet } from '../caseAnswers';
+import { caseFileOf } from '../caseFile';
+import { CaseSheet } from '../caseAnswers';
 import type { InjurySheet } from '../injuryAnswers';
 import type { FormLibrary } from '../library';
 import { registerGrounds } from './flags';

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Login, Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
-import { actorOf, type Member } from '@incident/core/records/member';
-import type { Actor, Role } from '@incident/core/rules/permissions';
+import { actorOf } from '@incident/core/rules/members';
+import type { Member } from '@incident/core/records/member';
+import type { Actor } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import { viewOf } from '@incident/core/access/policy';
 import type { Db } from '../../foundation/db/tables';
 import type { OrgWrite } from '../../foundation/records/orgWrite';

@@ -1,6 +1,7 @@
 import { inviteCode, inviteCodeLength, newInviteSchema, type Invite } from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
-import { hasSites, isActiveAdmin, type Member } from '@incident/core/records/member';
+import { hasSites, isActiveAdmin } from '@incident/core/rules/members';
+import type { Member } from '@incident/core/records/member';
 import { allowIf } from '@incident/core/rules/permissions';
 import { DAY } from '@incident/core/time/calendar';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { isActiveAdmin } from '@incident/core/records/member';
+import { isActiveAdmin } from '@incident/core/rules/members';
 import type { Subscriber } from '../../foundation/records/orgWrite';
 import { endInvitesBy } from './invites';
 import { endResetLinks, endResetLinksBy } from './resetLinks';

@@ -1,5 +1,5 @@
 import type { Member } from '@incident/core/records/member';
-import type { Role } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Migrations } from '../../foundation/db/open';
 import type { Db } from '../../foundation/db/tables';
 

@@ -5,7 +5,8 @@ import {
   type RecoveryCodes,
 } from '@incident/core/accounts/twoFactor';
 import { Refusal } from '@incident/core/problems';
-import { mustUseTwoFactor, type Member } from '@incident/core/records/member';
+import { mustUseTwoFactor } from '@incident/core/rules/members';
+import type { Member } from '@incident/core/records/member';
 import { id } from '@incident/core/records/values';
 import { allowIf } from '@incident/core/rules/permissions';
 import { z } from 'zod';

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
-import { FormLibrary, type FormSettings } from '@incident/core/forms/library';
+import { FormLibrary } from '@incident/core/forms/library';
+import type { FormSettings } from '@incident/core/records/organisation';
 import { likenessOf } from '@incident/core/imports/identity';
 import { planImport } from '@incident/core/imports/plan';
 import type { ImportOptions, Reading } from '@incident/core/imports/protocol';

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import type { BaseRecord } from '@incident/core/kinds/kind';
-import { filesOf, kindOf, type AnyRecord, type Entity } from '@incident/core/kinds/kinds';
+import type { BaseRecord } from '@incident/core/records/base';
+import { filesOf, kindOf } from '@incident/core/kinds/kinds';
+import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import type { UploadReply } from '@incident/core/sync/media';
 import { photoLimits } from '@incident/core/records/values';
 import { allowIf, can, type Actor, type Subject } from '@incident/core/rules/permissions';

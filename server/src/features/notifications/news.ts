@@ -1,7 +1,7 @@
 import { mayHearOf } from '@incident/core/notifications/audience';
 import { morningOf } from '@incident/core/notifications/reminders';
 import type { AlertKind } from '@incident/core/records/alert';
-import type { Records } from '@incident/core/kinds/kind';
+import type { Records } from '@incident/core/records/entities';
 import type { DomainEvent } from '@incident/core/rules/events';
 import type { Write } from '@incident/core/changes/apply';
 import { dayIn } from '@incident/core/time/calendar';

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { concerns } from '@incident/core/notifications/audience';
 import { alertLimits, type Alert } from '@incident/core/records/alert';
 import { incidentIdOf } from '@incident/core/kinds/kinds';
-import { actorOf } from '@incident/core/records/member';
+import { actorOf } from '@incident/core/rules/members';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import type { Write } from '@incident/core/changes/apply';
 import { DAY } from '@incident/core/time/calendar';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import { kindOf, type RecordOf } from '@incident/core/kinds/kinds';
+import { kindOf } from '@incident/core/kinds/kinds';
+import type { RecordOf } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import { derivedId } from '@incident/core/records/ids';
 import { hashToken } from '../../foundation/auth/secrets';

@@ -1,4 +1,4 @@
-import type { RecordOf } from '@incident/core/kinds/kinds';
+import type { RecordOf } from '@incident/core/records/entities';
 import { instant } from '@incident/core/records/values';
 import type { Test } from '@incident/core/search/params';
 import { HOUR } from '@incident/core/time/calendar';

@@ -1,5 +1,5 @@
 import type { Organisation } from '@incident/core/records/organisation';
-import type { RecordOf } from '@incident/core/kinds/kinds';
+import type { RecordOf } from '@incident/core/records/entities';
 import { id } from '@incident/core/records/values';
 import type { Test } from '@incident/core/search/params';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
-import { actionKind } from '@incident/core/records/action';
-import { incidentKind } from '@incident/core/records/incident';
-import { observationKind } from '@incident/core/records/observation';
-import { siteKind } from '@incident/core/records/site';
+import { actionKind } from '@incident/core/kinds/action';
+import { incidentKind } from '@incident/core/kinds/incident';
+import { observationKind } from '@incident/core/kinds/observation';
+import { siteKind } from '@incident/core/kinds/site';
 import { id, instant } from '@incident/core/records/values';
 import { z } from 'zod';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { siteKind } from '@incident/core/records/site';
+import { siteKind } from '@incident/core/kinds/site';
 import { name } from '@incident/core/records/values';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';

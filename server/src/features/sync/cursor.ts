@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
-import type { Actor, Role } from '@incident/core/rules/permissions';
+import type { Actor } from '@incident/core/rules/permissions';
+import type { Role } from '@incident/core/records/role';
 import type { Watermark } from '@incident/core/sync/protocol';
 import { channelsOf, sitesOf } from '../../foundation/records/channels';
 

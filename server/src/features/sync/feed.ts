@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import { sql, type RawBuilder } from 'kysely';
 import { undecoded } from '../../foundation/db/dialects';

@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { id } from '@incident/core/records/values';
 import { GONE_IDS_PER_CALL, type Gone } from '@incident/core/sync/gone';
 import { z } from 'zod';

@@ -1,5 +1,6 @@
 import { Refusal } from '@incident/core/problems';
-import { actorOf, type Member } from '@incident/core/records/member';
+import { actorOf } from '@incident/core/rules/members';
+import type { Member } from '@incident/core/records/member';
 import type { Actor } from '@incident/core/rules/permissions';
 import type { Watermark } from '@incident/core/sync/protocol';
 import { DAY } from '@incident/core/time/calendar';

@@ -1,4 +1,4 @@
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import { sql } from 'kysely';
 import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';

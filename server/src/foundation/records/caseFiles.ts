@@ -1,8 +1,8 @@
-import type { CaseFile } from '@incident/core/forms/caseAnswers';
+import type { CaseFile } from '@incident/core/forms/caseFile';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { Incident } from '@incident/core/records/incident';
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Entity } from '@incident/core/records/entities';
 import type { Site } from '@incident/core/records/site';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';

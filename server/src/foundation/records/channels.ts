@@ -1,5 +1,6 @@
-import type { Audience, BaseRecord } from '@incident/core/kinds/kind';
-import type { Entity } from '@incident/core/kinds/kinds';
+import type { Audience } from '@incident/core/kinds/kind';
+import type { BaseRecord } from '@incident/core/records/base';
+import type { Entity } from '@incident/core/records/entities';
 import { can, ownerOf, scopesOf, siteOf, type Subject, type Viewer } from '@incident/core/rules/permissions';
 import { audienceOf } from '@incident/core/access/policy';
 import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';

@@ -1,5 +1,5 @@
 import { Refusal } from '@incident/core/problems';
-import type { AnyRecord } from '@incident/core/kinds/kinds';
+import type { AnyRecord } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import { disclosedHistory } from '@incident/core/access/redaction';
 import { valueAt } from '@incident/core/changes/fields';

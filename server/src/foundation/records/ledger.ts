@@ -1,6 +1,7 @@
 import type { Incident } from '@incident/core/records/incident';
-import type { BaseRecord } from '@incident/core/kinds/kind';
-import { incidentIdOf, kindOf, type AnyRecord, type Entity } from '@incident/core/kinds/kinds';
+import type { BaseRecord } from '@incident/core/records/base';
+import { incidentIdOf, kindOf } from '@incident/core/kinds/kinds';
+import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import type { Outcome, Write } from '@incident/core/changes/apply';
 import { withStamps } from '@incident/core/changes/conflicts';

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, type ProblemCode } from '@incident/core/problems';
-import type { Records } from '@incident/core/kinds/kind';
-import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
+import { incidentIdOf } from '@incident/core/kinds/kinds';
 import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from '@incident/core/rules/events';
 import { canSee } from '@incident/core/access/policy';
 import { canSeeField } from '@incident/core/access/sensitivity';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import { applyChange, type Write } from '@incident/core/changes/apply';
-import type { Change, ChangeResult, Edit, Overwritten, Watermark } from '@incident/core/sync/protocol';
+import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
+import type { Overwritten } from '@incident/core/records/lostValues';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
-import { incidentIdOf, type Entity, type RecordOf } from '@incident/core/kinds/kinds';
+import { incidentIdOf } from '@incident/core/kinds/kinds';
+import type { Entity, RecordOf } from '@incident/core/records/entities';
 import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../db/chunks';

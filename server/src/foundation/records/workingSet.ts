@@ -1,7 +1,7 @@
 import { Refusal } from '@incident/core/problems';
-import type { BaseRecord, Records } from '@incident/core/kinds/kind';
-import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
-import type { Stamps } from '@incident/core/changes/conflicts';
+import type { BaseRecord } from '@incident/core/records/base';
+import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
+import type { Stamps } from '@incident/core/records/stamps';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
-import type { Entity, RecordOf } from '@incident/core/kinds/kinds';
+import type { Entity, RecordOf } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import type { PushReply } from '@incident/core/sync/protocol';
 import { statement } from '../db/statement';

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { Refusal } from '../problems';
+import { priorities, controlLevels, actionStatuses, type Action } from '../records/action';
+import { derivedId } from '../records/ids';
+import { id, title, description, day, photoList } from '../records/values';
+import { actionMachine } from '../rules/machines';
+import { can, allowIf, type Verb } from '../rules/permissions';
+import { isOpenAction, canEditAction, canMoveAction, requireNotClosed } from '../rules/status';
+import type { Step, Kind } from './kind';
+import { requireMembers } from './references';
+
+const progressFields = ['status', 'evidencePaths'];
+
+/** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
+function moveIncident({ actor, at, change, before, after, incident, alsoWrite }: Step<Action>): void {
+  if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
+  if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
+  const { closedAt, ...open } = incident;
+  alsoWrite('incident', { ...open, status: 'actions_open' });
+  if (incident.status !== 'closed') return;
+  alsoWrite('message', {
+    id: derivedId(change.id, 'reopened'),
+    orgId: incident.orgId,
+    version: 0,
+    incidentId: incident.id,
+    authorUid: actor.uid,
+    createdAt: at,
+    text: '',
+    note: { kind: 'reopened', actionTitle: after.title },
+  });
+}
+
+export const actionKind: Kind<Action> = {
+  collection: 'actions',
+  parent: 'required',
+  fields: {
+    incidentId: id,
+    title,
+    description,
+    ownerUid: id,
+    dueDate: day,
+    priority: z.enum(priorities),
+    controlLevel: z.enum(controlLevels),
+    status: z.enum(actionStatuses),
+  },
+  lists: { evidencePaths: photoList },
+  defaults: { description: '', priority: 'medium', status: 'open' },
+  required: ['title', 'ownerUid', 'dueDate'],
+  machine: actionMachine,
+  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
+
+  permit({ actor, before, after, touched, incident }) {
+    const onlyProgress = touched.every((field) => progressFields.includes(field));
+    const may = (verb: Verb) => can(actor, verb, before ?? after, incident);
+    if (!before || !onlyProgress) allowIf(canEditAction(actor, before ?? after, incident));
+    if (touched.includes('evidencePaths')) allowIf(may('workOnAction'));
+    if (touched.includes('status')) allowIf(canMoveAction(actor, before ?? after, after.status, incident));
+    if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
+    // Evidence may still arrive late, but removing it destroys the file that a verification or closure rests on.
+    const dropsEvidence = before?.evidencePaths.some((path) => !after.evidencePaths.includes(path));
+    if (dropsEvidence) allowIf(may('investigate') || before?.status !== 'verified');
+    if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
+  },
+
+  decide(step) {
+    const { at, before, after, touched, incident } = step;
+    if (touched.includes('ownerUid')) requireMembers(step, 'ownerUid', [after.ownerUid]);
+    if (!before && incident) {
+      after.incidentTitle = incident.title;
+      if (incident.number) after.incidentNumber = incident.number;
+    }
+    if (isOpenAction(after)) delete after.completedAt;
+    else after.completedAt ??= at;
+    moveIncident(step);
+  },
+
+  permitDelete(_action, { actor }, incident) {
+    allowIf(can(actor, 'investigate'));
+    requireNotClosed(incident);
+  },
+
+  audience: 'involved',
+  files: (action) => action.evidencePaths,
+};

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { alertKinds, type Alert } from '../records/alert';
+import { id } from '../records/values';
+import { allowIf } from '../rules/permissions';
+import type { Kind } from './kind';
+
+export const alertKind: Kind<Alert> = {
+  collection: 'alerts',
+  parent: 'optional',
+  fields: { read: z.boolean() },
+  trustedFields: {
+    recipientUid: id,
+    kind: z.enum(alertKinds),
+    incidentId: id,
+    actionId: id,
+    count: z.int().min(2),
+  },
+  defaults: { read: false },
+  required: ['recipientUid', 'kind'],
+  create: (_context, at) => ({ createdAt: at }),
+  permit: ({ actor, before }) => allowIf(before !== undefined || actor.via === 'system'),
+  permitDelete: (alert, { actor }) => allowIf(alert.recipientUid === actor.uid || actor.via === 'system'),
+  audience: 'owner',
+};

@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import { Refusal } from '../problems';
+import {
+  categories,
+  yesNoUnknown,
+  severities,
+  incidentStatuses,
+  addressSources,
+  weatherSchema,
+  type Incident,
+} from '../records/incident';
+import {
+  title,
+  description,
+  instant,
+  id,
+  latitude,
+  longitude,
+  text,
+  textLimits,
+  photoList,
+} from '../records/values';
+import { incidentMachine } from '../rules/machines';
+import { can, allowIf } from '../rules/permissions';
+import { requireClosable, canDeleteIncident } from '../rules/status';
+import { checkAnswers } from './checkAnswers';
+import { instantAt, correctOccurredAt } from './clock';
+import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
+import type { Step, Kind } from './kind';
+import { requireSite, requireMembers } from './references';
+
+function decideStatus({ actor, at, before, after, records }: Step<Incident>): void {
+  // History comes in as it stood: the status flow does not apply to it.
+  if (!before && actor.via === 'import') return;
+  if (!before && after.status !== 'draft' && after.status !== 'reported') {
+    throw new Refusal('invalid_status', { field: 'status' });
+  }
+  if (after.status === before?.status) return;
+  if (after.status === 'closed') {
+    requireClosable(after, records.children('action', after.id));
+    after.closedAt = at;
+  } else delete after.closedAt;
+}
+
+export const incidentKind: Kind<Incident> = {
+  collection: 'incidents',
+  fields: {
+    title,
+    description,
+    category: z.enum(categories),
+    nearMiss: z.boolean(),
+    anyoneHurt: z.enum(yesNoUnknown),
+    severity: z.enum(severities),
+    status: z.enum(incidentStatuses),
+    occurredAt: instant,
+    siteId: id,
+    lat: latitude,
+    lng: longitude,
+    locationOff: z.boolean(),
+    address: text(textLimits.address),
+    addressSource: z.enum(addressSources),
+    weather: weatherSchema,
+    reference: text(textLimits.name),
+    formId: text(textLimits.name),
+  },
+  trustedFields: { importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
+  lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
+  maps: ['standardFields', 'industryFields', 'answerForms'],
+  sensitiveFields: {
+    standardFields: 'confidential',
+    industryFields: 'confidential',
+    formId: 'confidential',
+    answerForms: 'confidential',
+  },
+  guardedFields: { severity: 'investigate', reference: 'investigate', sharedWith: 'share' },
+  defaults: { description: '', nearMiss: false, status: 'reported' },
+  required: ['title', 'occurredAt'],
+  machine: incidentMachine,
+
+  create: ({ actor, authority }, at) => ({
+    reporterUid: actor.uid,
+    createdAt: at,
+    updatedAt: at,
+    ...(authority && { number: authority.nextNumber, receivedAt: instantAt(authority.now) }),
+  }),
+
+  prepare(values, before, change, { authority }) {
+    const occurredAt = values.get('occurredAt');
+    if (typeof occurredAt === 'string' && occurredAt !== before?.occurredAt) {
+      values.set('occurredAt', correctOccurredAt(occurredAt, change, authority));
+    } else if (!before && values.get('status') === 'draft') {
+      values.set('occurredAt', correctOccurredAt(change.at, change, authority));
+    }
+    keepTypedPlace(values, before);
+  },
+
+  isAutomatic,
+  permit: permitIncidentEdit,
+
+  decide(step) {
+    const { before, after, touched, records, change } = step;
+    if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
+    decideStatus(step);
+    requireSite(step);
+    checkAnswers(step);
+    if (touched.includes('sharedWith')) requireMembers(step, 'sharedWith', after.sharedWith);
+    if (!before) return;
+
+    // Looked-up weather belongs to the old time; the device looks it up again.
+    if (touched.includes('occurredAt') && isAutomatic(after, 'weather') && !change.fields?.weather) {
+      delete after.weather;
+    }
+    if (touched.includes('title')) {
+      for (const action of records.children('action', after.id)) {
+        step.alsoWrite('action', { ...action, incidentTitle: after.title });
+      }
+    }
+  },
+
+  permitDelete(incident, { actor }) {
+    const undoesImport = actor.via === 'import' && can(actor, 'import') && incident.importId !== undefined;
+    allowIf(undoesImport || canDeleteIncident(actor, incident));
+  },
+
+  audience: 'involved',
+  files: (incident) => incident.photoPaths,
+};

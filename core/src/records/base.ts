@@ -1,0 +1,9 @@
+export interface BaseRecord {
+  id: string;
+  orgId: string;
+  /** The organisation's sequence number at the last write; 0 until the server has the record. */
+  version: number;
+}
+
+export type Answer = string | number | boolean | string[];
+export type Answers = Record<string, Answer>;

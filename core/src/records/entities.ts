@@ -1,0 +1,43 @@
+import type { Action } from './action';
+import type { Alert } from './alert';
+import type { Analysis } from './analysis';
+import type { BaseRecord } from './base';
+import type { CustomForm } from './form';
+import type { Hours } from './hours';
+import type { Incident } from './incident';
+import type { Injury } from './injury';
+import type { Member } from './member';
+import type { Message } from './message';
+import type { Notice } from './notice';
+import type { Observation } from './observation';
+import type { Organisation } from './organisation';
+import type { Site } from './site';
+
+export interface RecordOf {
+  organisation: Organisation;
+  member: Member;
+  site: Site;
+  form: CustomForm;
+  incident: Incident;
+  injury: Injury;
+  notice: Notice;
+  action: Action;
+  analysis: Analysis;
+  message: Message;
+  observation: Observation;
+  alert: Alert;
+  hours: Hours;
+}
+
+export type Entity = keyof RecordOf;
+
+/** A record of any kind, for code that treats them all alike. */
+export type AnyRecord = BaseRecord & Record<string, unknown>;
+
+/** One organisation's records, as far as the holder knows them. */
+export interface Records {
+  get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined;
+  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][];
+  /** The write path asks this only of the small collections: members, sites and forms. */
+  list<E extends Entity>(entity: E): readonly RecordOf[E][];
+}
