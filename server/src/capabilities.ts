@@ -4,6 +4,7 @@ import type { Capability } from './foundation/capability';
 import { incidentExport } from './features/exports/capability';
 import { geo } from './features/geo/capability';
 import { imports } from './features/imports/capability';
+import type { Migrations } from './foundation/db/open';
 import { jobMigrations } from './foundation/jobs/tables';
 import { kpis } from './features/kpis/capability';
 import { mailJob } from './foundation/mail/mail';
@@ -36,3 +37,5 @@ export const capabilities: readonly Capability[] = [
   register,
   imports,
 ];
+
+export const migrations: Migrations = Object.assign({}, ...capabilities.map((one) => one.migrations));

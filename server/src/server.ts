@@ -1,11 +1,13 @@
 import type { AddressInfo } from 'node:net';
+import { capabilities } from './capabilities';
 import { watchClock } from './foundation/clock/storedClock';
 import type { TimeSource } from './foundation/clock/timeSource';
 import type { Api } from './foundation/http/api';
 import { buildApi } from './foundation/http/buildApi';
 import { watchStore } from './foundation/integrity/watch';
 import { explainAs, OperatorError } from './foundation/operatorError';
-import { openServices, urlOf, type Services } from './foundation/services';
+import type { Services } from './foundation/services';
+import { openServices, urlOf } from './openServices';
 import type { Settings } from './foundation/settings';
 
 export interface RunningServer {
@@ -46,7 +48,7 @@ export async function startServer(
   const watches = [await watchClock(services), await watchStore(services)];
   const stopWatching = () => Promise.all(watches.map((stop) => stop()));
   try {
-    const api = await buildApi(services);
+    const api = await buildApi(services, capabilities);
     await listen(api, settings);
     services.port = (api.server.address() as AddressInfo).port;
     services.jobs.start();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { enqueue } from '../src/foundation/jobs/job';
+import { enqueue } from '../src/foundation/jobs/queue';
 import { JobRunner } from '../src/foundation/jobs/runner';
 import { registerTeam } from './support/client';
 import { TestDevice } from './support/device';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { enqueue, type JobKind, type PeriodicTask } from '../src/foundation/jobs/job';
+import type { JobKind, PeriodicTask } from '../src/foundation/jobs/job';
+import { enqueue } from '../src/foundation/jobs/queue';
 import { JobRunner } from '../src/foundation/jobs/runner';
 import type { Subscriber } from '../src/foundation/records/orgWrite';
 import { Writer } from '../src/foundation/records/writer';

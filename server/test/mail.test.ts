@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { enqueue } from '../src/foundation/jobs/job';
+import { enqueue } from '../src/foundation/jobs/queue';
 import { mailJob } from '../src/foundation/mail/mail';
 import { startTestServer } from './support/server';
 

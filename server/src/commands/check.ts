@@ -10,7 +10,7 @@ import { allMedia, noteFinding } from '../foundation/files/lostFiles';
 import { describeFile, examineFile } from '../foundation/files/storedFile';
 import type { MediaRow } from '../foundation/files/tables';
 import { explainAs, reasonOf } from '../foundation/operatorError';
-import { migrations } from '../foundation/services';
+import { migrations } from '../capabilities';
 import type { Settings } from '../foundation/settings';
 import { requireEmbeddedStore } from './embedded';
 

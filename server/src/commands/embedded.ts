@@ -8,7 +8,7 @@ import { createLog } from '../foundation/log';
 import { allMedia } from '../foundation/files/lostFiles';
 import { describeFile, examineFile } from '../foundation/files/storedFile';
 import { OperatorError } from '../foundation/operatorError';
-import { migrations } from '../foundation/services';
+import { migrations } from '../capabilities';
 import type { Settings } from '../foundation/settings';
 
 /** Opening would make an empty store, and a mistyped folder would pass for an empty backup. */

@@ -2,7 +2,7 @@ import path from 'node:path';
 import type { Command } from 'commander';
 import { resetLinkForEmail } from '../features/accounts/resetLinks';
 import { clearTwoFactorForEmail } from '../features/accounts/twoFactor';
-import { openServices } from '../foundation/services';
+import { openServices } from '../openServices';
 import { readSettings } from '../foundation/settings';
 import { markRestore } from '../features/sync/restore';
 import { backUp } from './backup';

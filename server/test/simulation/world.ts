@@ -11,7 +11,8 @@ import { buildApi } from '../../src/foundation/http/buildApi';
 import { JobRunner } from '../../src/foundation/jobs/runner';
 import type { Subscriber } from '../../src/foundation/records/orgWrite';
 import { systemActor, Writer } from '../../src/foundation/records/writer';
-import { openServices, type Services } from '../../src/foundation/services';
+import type { Services } from '../../src/foundation/services';
+import { openServices } from '../../src/openServices';
 import { readSettings } from '../../src/foundation/settings';
 import { markRestore } from '../../src/features/sync/restore';
 import { testPhoto } from '../support/photos';
@@ -86,7 +87,7 @@ export class World {
       capabilities.flatMap((one) => one.jobs ?? []),
       [],
     );
-    this.api = await buildApi(services);
+    this.api = await buildApi(services, capabilities);
     this.photo = await testPhoto({ width: 8, height: 8 });
   }
 

@@ -46,7 +46,7 @@ export async function addMember(write: OrgWrite, { passwordHash, ...fields }: Ne
   if (!account) throw new Refusal('email_taken', { field: 'email' });
   const member = await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
   await write.flush();
-  return signIn(db, member, write.services.clock.latest());
+  return signIn(db, member, write.context.clock.latest());
 }
 
 export async function register(

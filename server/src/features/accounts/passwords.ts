@@ -10,7 +10,7 @@ import { allowIf } from '@incident/core/rules/permissions';
 import { z } from 'zod';
 import type { Db } from '../../foundation/db/tables';
 import type { Api } from '../../foundation/http/api';
-import { enqueue } from '../../foundation/jobs/job';
+import { enqueue } from '../../foundation/jobs/queue';
 import { requireRecord } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { endResetLinks, findAccount, handOutResetLink, resetMailJob } from './resetLinks';

@@ -9,7 +9,7 @@ import { allowIf, can, type Actor, type Subject } from '@incident/core/rules/per
 import { mediaIdOf, mediaPathOf } from '@incident/core/device/entry';
 import { HOUR } from '@incident/core/time/calendar';
 import type { Db } from '../../foundation/db/tables';
-import { enqueue } from '../../foundation/jobs/job';
+import { enqueue } from '../../foundation/jobs/queue';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { isDeleted, requireVisible } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';

@@ -9,7 +9,7 @@ import { Sender, type Notification, type Reminder } from './sender';
 /** What reaches a bell is also mailed, where the operator set a mail server. */
 export function senderFor(write: OrgWrite): Sender {
   const sender = new Sender(write, reminderJob);
-  if (write.services.settings.SMTP_URL) sender.onReceive((push) => queueMail(write, push));
+  if (write.context.settings.SMTP_URL) sender.onReceive((push) => queueMail(write, push));
   return sender;
 }
 

@@ -56,23 +56,23 @@ export async function createLinks(
 ): Promise<ShareReply> {
   if (emails.length === 0) return { links: [], mailed: false };
   if (!canShareOutside(incident)) throw new Refusal('draft_stays_inside');
-  const { db, orgId, now, services } = write;
+  const { db, orgId, now, context } = write;
   const t = translator('sharing', language);
   const organisation = await readOrganisation(db, orgId);
   const actions = await listChildren(db, orgId, 'action', incident.id);
-  const expiresAt = services.clock.latest() + lifetime;
+  const expiresAt = context.clock.latest() + lifetime;
   const [from, until] = [now, expiresAt].map((time) =>
     formatDate(time, 'date', language, organisation.timeZone),
   );
   const summary = summarise({ incident, organisation, actions }, { title, text }, language);
   const page: SharedPage = { ...summary, validity: t('validity', { from, until }) };
-  const mailed = Boolean(services.settings.SMTP_URL);
+  const mailed = Boolean(context.settings.SMTP_URL);
 
   const links: ShareReply['links'] = [];
   for (const email of new Set(emails)) {
     const recipient = { org_id: orgId, incident_id: incident.id, email };
     const token = newToken();
-    const url = `${services.publicUrl()}/shared/${token}`;
+    const url = `${context.publicUrl()}/shared/${token}`;
     const row: LinkRow = {
       ...recipient,
       id: randomUUID(),

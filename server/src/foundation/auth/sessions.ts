@@ -10,7 +10,7 @@ import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import { findRecord } from '../records/read';
-import type { Services } from '../services';
+import type { Context } from '../context';
 import { hashToken } from './secrets';
 import { holderOf, newSessionToken } from './tokens';
 
@@ -79,15 +79,20 @@ export function sessionFinder(db: Db) {
   );
 }
 
+export type SessionFinder = ReturnType<typeof sessionFinder>;
+
 /** A device clears itself on `deactivated`, so it must hear that however its sign-in ended. */
-async function whyRefused(services: Services, token: string): Promise<Refusal> {
+async function whyRefused(services: Context, token: string): Promise<Refusal> {
   const holder = await holderOf(services, token);
   const member = holder && (await findRecord(services.db, holder.orgId, 'member', holder.uid));
   return new Refusal(member && !member.active ? 'deactivated' : 'unauthorized');
 }
 
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */
-export async function requireSession(services: Services, token: string): Promise<Session> {
+export async function requireSession(
+  services: Context & { sessions: SessionFinder },
+  token: string,
+): Promise<Session> {
   const { db, sessions, clock } = services;
   const tokenHash = hashToken(token);
   const row = await sessions.load(tokenHash);

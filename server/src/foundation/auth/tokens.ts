@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { readStoreInfo } from '../db/open';
 import type { Db } from '../db/tables';
-import type { Services } from '../services';
+import type { Context } from '../context';
 import { hashToken, newToken } from './secrets';
 
 // A token names its member, so that it is recognised after its session has gone, or in a backup from before it.
@@ -22,7 +22,7 @@ export async function newSessionToken(db: Db, holder: Holder): Promise<string> {
 }
 
 /** Whom this store once gave the token. */
-export async function holderOf({ db, secret }: Services, token: string): Promise<Holder | undefined> {
+export async function holderOf({ db, secret }: Context, token: string): Promise<Holder | undefined> {
   const tokenHash = hashToken(token);
   const [orgId, uid, random] = token.split('.');
   if (orgId && uid && random) {

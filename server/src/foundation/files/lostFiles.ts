@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
-import type { Services } from '../services';
+import type { Context } from '../context';
 import { describeFile, examineFile, fingerprintOf, type Examined } from './storedFile';
 import type { MediaRow } from './tables';
 
@@ -43,7 +43,7 @@ export class LostFiles {
   /** Set when a file turned out lost, since one seldom goes alone. */
   needsSurvey = false;
 
-  constructor(private readonly services: Services) {}
+  constructor(private readonly context: Context) {}
 
   /** For a pull: present while the organisation has lost files, and different when they change. */
   markOf(orgId: string): string | undefined {
@@ -56,7 +56,7 @@ export class LostFiles {
 
   /** Also takes in what other processes have found. */
   async refresh() {
-    const rows = await this.services.db
+    const rows = await this.context.db
       .selectFrom('media')
       .select(({ fn }) => ['org_id', fn.countAll().as('count'), fn.max('lost_at').as('latest')])
       .where('lost_at', 'is not', null)
@@ -76,8 +76,8 @@ export class LostFiles {
   /** Compares the list of stored files with the rows, and reads only the files that give cause. */
   async survey(signal?: AbortSignal) {
     this.needsSurvey = false;
-    const sizes = await this.services.files.sizes();
-    for await (const row of allMedia(this.services.db)) {
+    const sizes = await this.context.files.sizes();
+    for await (const row of allMedia(this.context.db)) {
       if (signal?.aborted) return;
       const size = sizes.get(row.file_key);
       const isAsNoted = row.lost_at === null ? size === (row.stored_bytes ?? row.bytes) : size === undefined;
@@ -87,7 +87,7 @@ export class LostFiles {
   }
 
   private async examine(row: MediaRow) {
-    const { db, files, log, now } = this.services;
+    const { db, files, log, now } = this.context;
     const found = await examineFile(files, row);
     const isNews = await noteFinding(db, row, found, now());
     if (isNews && found.fault) {

@@ -2,7 +2,7 @@ import { Refusal } from '@incident/core/problems';
 import { can, type Actor, type Verb } from '@incident/core/rules/permissions';
 import type { FastifyRequest } from 'fastify';
 import { requireSession, type Session } from '../auth/sessions';
-import { capabilities } from '../../capabilities';
+import type { Capability } from '../capability';
 import { requireVisible } from '../records/read';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -43,8 +43,7 @@ const bearerToken = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** The one check of who may call what. It runs before the body is read. */
-export function enforceAccess(api: Api, services: Services) {
-  const actorForKey = capabilities.find((one) => one.actorForKey)?.actorForKey;
+export function enforceAccess(api: Api, services: Services, actorForKey: Capability['actorForKey']) {
   api.decorate('routeTable', []);
   api.decorateRequest('actor');
   api.decorateRequest('session');

@@ -8,7 +8,7 @@ import { MINUTE } from '@incident/core/time/calendar';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { capabilities } from '../../capabilities';
+import type { Capability } from '../capability';
 import type { Services } from '../services';
 import { acceptConnectionsFirst } from './acceptFirst';
 import { enforceAccess } from './access';
@@ -58,7 +58,7 @@ function securityHeaders(overHttps: boolean) {
   };
 }
 
-export async function buildApi(services: Services): Promise<Api> {
+export async function buildApi(services: Services, capabilities: readonly Capability[]): Promise<Api> {
   const { settings } = services;
   const api: Api = Fastify({
     // Fastify's own info lines quote addresses, which hold tokens and search words.
@@ -91,7 +91,7 @@ export async function buildApi(services: Services): Promise<Api> {
   });
   // A route that takes more passes its own limits to `request.parts`.
   await api.register(multipart, { limits: { fileSize: photoLimits.bytes, files: 1, fields: 10, parts: 12 } });
-  enforceAccess(api, services);
+  enforceAccess(api, services, capabilities.find((one) => one.actorForKey)?.actorForKey);
   await serveOpenApi(api);
   await serveWebApp(api, settings.WEB_DIR);
 

@@ -1,67 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { bulkInsert } from '../db/bulkInsert';
-import type { Db } from '../db/tables';
 import type { Services } from '../services';
-import type { JobRow } from './tables';
+import type { JobType, Periodic } from './queue';
 
-export interface Attempt {
-  /** The same for every attempt at one job. */
-  jobId: string;
-  /** Counts from 1. */
-  number: number;
-  /** Aborts when the server stops. The job then runs again at the next start. */
-  signal: AbortSignal;
-}
+// A job is given all `Services`, and so lies above them. The queue and the runner are among them.
 
-/** Outgoing work. It runs at least once, and again after a crash, so `run` must bear repeating. */
-export interface JobKind<Payload> {
-  name: string;
-  /** The wait after each failure (a throw). When the list runs out the job is logged and dropped. */
-  retryAfterSeconds: readonly number[];
-  /** How many of this kind one process runs at once. Kinds never wait for each other. */
-  concurrency?: number;
-  run(services: Services, payload: Payload, attempt: Attempt): Promise<void>;
-}
-
-/** Runs once per interval, in whichever process comes first. */
-export interface PeriodicTask {
-  name: string;
-  everySeconds: number;
-  run(services: Services): Promise<void>;
-}
-
-export interface JobOptions {
-  /** A second job with this id is ignored while the first still waits. */
-  id?: string;
-  orgId?: string;
-  /** The incident or other record that the payload tells of. Deleting that record drops the job. */
-  aboutId?: string;
-  /** Only a few jobs of one lane run at once, so a slow lane holds up no other. */
-  lane?: string;
-  runAt?: number;
-}
-
-export function jobRow<Payload>(kind: JobKind<Payload>, payload: Payload, options: JobOptions = {}): JobRow {
-  return {
-    id: options.id ?? randomUUID(),
-    kind: kind.name,
-    payload: JSON.stringify(payload),
-    org_id: options.orgId ?? null,
-    about_id: options.aboutId ?? null,
-    lane: options.lane ?? '',
-    run_at: options.runAt ?? 0,
-    attempts: 0,
-  };
-}
-
-export const insertJobs = bulkInsert<JobRow>((db, rows) =>
-  db
-    .insertInto('jobs')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing()),
-);
-
-/** Stores a job outside a write. Inside one use `write.enqueue`, which also starts it on commit. */
-export function enqueue<Payload>(db: Db, kind: JobKind<Payload>, payload: Payload, options?: JobOptions) {
-  return insertJobs(db, [jobRow(kind, payload, options)]);
-}
+export type JobKind<Payload> = JobType<Payload, Services>;
+export type PeriodicTask = Periodic<Services>;

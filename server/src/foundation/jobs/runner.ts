@@ -2,8 +2,8 @@ import { setMaxListeners } from 'node:events';
 import { DAY } from '@incident/core/time/calendar';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
-import type { Services } from '../services';
-import type { JobKind, PeriodicTask } from './job';
+import type { Context } from '../context';
+import type { JobType, Periodic } from './queue';
 import type { JobRow } from './tables';
 
 const pollMilliseconds = 1000;
@@ -27,7 +27,7 @@ const findDue = statement((given: { kind: string; now: number; fullLanes: string
 );
 
 /** Runs stored jobs and periodic tasks. Any number of processes may share one database. */
-export class JobRunner {
+export class JobRunner<Given extends Context> {
   private readonly running = new Map<string, Place & { done: Promise<void> }>();
   private readonly stopping = new AbortController();
   private readonly periodicDue = new Map<string, number>();
@@ -37,9 +37,9 @@ export class JobRunner {
   private recalledAt = -Infinity;
 
   constructor(
-    private readonly services: Services,
-    private readonly kinds: readonly JobKind<never>[],
-    private readonly tasks: readonly PeriodicTask[],
+    private readonly services: Given,
+    private readonly kinds: readonly JobType<never, Given>[],
+    private readonly tasks: readonly Periodic<Given>[],
   ) {
     setMaxListeners(0, this.stopping.signal);
   }
@@ -119,7 +119,7 @@ export class JobRunner {
   }
 
   /** Looks again while it had to pass over jobs, since those may have hidden the jobs of other lanes. */
-  private async startDueJobs(kind: JobKind<never>): Promise<void> {
+  private async startDueJobs(kind: JobType<never, Given>): Promise<void> {
     const { db } = this.services;
     const busy = [...this.running.values()].filter((job) => job.kind === kind.name);
     const room = (kind.concurrency ?? defaultConcurrency) - busy.length;
@@ -147,7 +147,7 @@ export class JobRunner {
     if (due.length === room && ids.length < room) await this.startDueJobs(kind);
   }
 
-  private async attempt(kind: JobKind<never>, job: JobRow) {
+  private async attempt(kind: JobType<never, Given>, job: JobRow) {
     const { db, log } = this.services;
     const { signal } = this.stopping;
     const reschedule = (values: Partial<JobRow>) =>
@@ -180,7 +180,7 @@ export class JobRunner {
       .execute();
   }
 
-  private async startIfDue(task: PeriodicTask) {
+  private async startIfDue(task: Periodic<Given>) {
     const id = `periodic:${task.name}`;
     const now = this.services.now();
     const next = now + task.everySeconds * 1000;

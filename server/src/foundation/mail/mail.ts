@@ -1,5 +1,6 @@
 import type { MailFault, MailOutcome } from '@incident/core/mail/outcome';
-import type { Attempt, JobKind } from '../jobs/job';
+import type { JobKind } from '../jobs/job';
+import type { Attempt } from '../jobs/queue';
 import type { Services } from '../services';
 import { noteAttempt } from './failures';
 

@@ -13,8 +13,8 @@ import type { Overwritten } from '@incident/core/records/lostValues';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
-import { jobRow, type JobKind, type JobOptions } from '../jobs/job';
-import type { Services } from '../services';
+import { jobRow, type JobOptions, type JobType } from '../jobs/queue';
+import type { Context } from '../context';
 import { Ledger, type Counters } from './ledger';
 import { PendingRows, resultSubject } from './pendingRows';
 import type { ResultRow } from './tables';
@@ -87,14 +87,14 @@ export class OrgWrite {
   private unannounced: Applied[] = [];
 
   constructor(
-    readonly services: Services,
+    readonly context: Context,
     /** The transaction. Records that were applied show in it only after `flush`; `read` sees them at once. */
     readonly db: Db,
     readonly orgId: string,
     private readonly epoch: string,
     counters: Counters,
   ) {
-    this.now = services.now();
+    this.now = context.now();
     this.receivedAt = new Date(this.now).toISOString();
     this.records = new WorkingSet(db, orgId);
     this.ledger = new Ledger(orgId, this.records, counters);
@@ -141,7 +141,7 @@ export class OrgWrite {
   }
 
   /** Stores a job with this transaction's changes, and starts it once they are committed. */
-  enqueue<Payload>(kind: JobKind<Payload>, payload: Payload, options?: JobOptions) {
+  enqueue<Payload>(kind: JobType<Payload>, payload: Payload, options?: JobOptions) {
     this.ledger.rows.jobs.push(jobRow(kind, payload, { orgId: this.orgId, ...options }));
     this.hasJobs = true;
   }

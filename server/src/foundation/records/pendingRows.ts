@@ -1,7 +1,7 @@
 import { bulkInsert } from '../db/bulkInsert';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
-import { insertJobs } from '../jobs/job';
+import { insertJobs } from '../jobs/queue';
 import type { JobRow } from '../jobs/tables';
 import type { GrantRow, HistoryRow, RecordRow, ResultRow } from './tables';
 

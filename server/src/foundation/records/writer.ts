@@ -6,7 +6,8 @@ import type { Actor } from '@incident/core/rules/permissions';
 import type { PushReply } from '@incident/core/sync/protocol';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
-import type { Services } from '../services';
+import type { Context } from '../context';
+import type { CommitWatcher } from './commitWatcher';
 import type { Counters } from './ledger';
 import { OrgWrite, type Batch, type Submission, type Subscriber } from './orgWrite';
 
@@ -65,7 +66,7 @@ export class Writer {
   private readonly lanes = new Map<string, WaitingPush[]>();
 
   constructor(
-    private readonly services: Services,
+    private readonly services: Context & { commits: CommitWatcher; jobs: { wake(): void } },
     private readonly subscribers: readonly Subscriber[],
   ) {}
 
