@@ -6,7 +6,9 @@ import { Icon } from '../components/kit/Icon';
 import { Touchable } from '../components/kit/Touchable';
 import { useText } from '../i18n/useText';
 import { colors, radius, shadow, size, space } from '../theme';
-import { tabs, type Destination } from './destinations';
+import { menuItems } from './screens';
+
+const tabs = menuItems.filter(({ placement }) => placement === 'tab');
 
 /** Five labels share the width, so they follow the system's text size only this far. */
 const LABEL_GROWTH = 1.15;
@@ -24,7 +26,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
     </AppText>
   );
 
-  function tab({ name, icon, activeIcon }: Destination) {
+  function tab({ name, icon, activeIcon }: (typeof tabs)[number]) {
     if (!state.routeNames.includes(name)) return null;
     const active = state.routes[state.index]?.name === name;
     return (

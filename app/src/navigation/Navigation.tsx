@@ -6,12 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { UnsignedReports } from '../components/shared/UnsignedReports';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
-import { isTab } from './destinations';
 import { linking } from './linking';
 import { OpenOnTap } from './OpenOnTap';
 import { isOpenTo } from './screenEntry';
 import { screenLayout } from './ScreenLayout';
-import { screens } from './screens';
+import { isTab, screens } from './screens';
 import { Sidebar } from './Sidebar';
 import { Tabs } from './Tabs';
 

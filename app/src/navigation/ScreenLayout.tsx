@@ -4,6 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/kit/ErrorBoundary';
 import { Loading } from '../components/kit/Loading';
 import { InFront, useVisit, Visit } from '../store/inFront';
+import { PlacementContext } from './placement';
+import { entryOf } from './screens';
 
 function ScreenLayout({ children }: { children: ReactNode }) {
   const inFront = useIsFocused();
@@ -23,8 +25,10 @@ function ScreenLayout({ children }: { children: ReactNode }) {
   );
 }
 
-export const screenLayout = ({ children }: { children: ReactNode }) => (
-  <ScreenLayout>{children}</ScreenLayout>
+export const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <PlacementContext value={entryOf(route.name)?.menu?.placement}>
+    <ScreenLayout>{children}</ScreenLayout>
+  </PlacementContext>
 );
 
 const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

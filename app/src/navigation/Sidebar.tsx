@@ -13,13 +13,12 @@ import { PillButton } from '../components/kit/PillButton';
 import { Touchable } from '../components/kit/Touchable';
 import { useText } from '../i18n/useText';
 import { colors, radius, size, space } from '../theme';
-import { destinationOf, isTab, sidebarDestinations, type Destination } from './destinations';
-import type { ScreenName } from './params';
+import { entryOf, isTab, menuItems } from './screens';
 
 type Props = {
   state: NavigationState;
   navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
-  available: ScreenName[];
+  available: string[];
 };
 
 export function Sidebar({ state, navigation, available }: Props) {
@@ -27,10 +26,10 @@ export function Sidebar({ state, navigation, available }: Props) {
   const insets = useSafeAreaInsets();
   const current = state.routes
     .map((route) => (route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name))
-    .flatMap((screen) => destinationOf(screen)?.name ?? [])
+    .flatMap((name) => (entryOf(name)?.menu ? name : (entryOf(name)?.under ?? [])))
     .pop();
 
-  function open(name: Destination['name'] | 'QuickReport') {
+  function open(name: string) {
     if (isTab(name)) navigation.navigate('Tabs', { screen: name }, { pop: true });
     else navigation.navigate(name, undefined, { pop: true });
   }
@@ -54,7 +53,7 @@ export function Sidebar({ state, navigation, available }: Props) {
           onPress={() => open('QuickReport')}
           style={styles.report}
         />
-        {sidebarDestinations
+        {menuItems
           .filter(({ name }) => available.includes(name))
           .map(({ name, icon, activeIcon }) => {
             const active = name === current;

@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWide } from '../hooks/useWide';
 import { BottomBar } from './BottomBar';
-import { isTab } from './destinations';
 import { screenLayout } from './ScreenLayout';
-import { screens } from './screens';
+import { isTab, screens } from './screens';
 
 const Tab = createBottomTabNavigator();
 

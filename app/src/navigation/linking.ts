@@ -1,6 +1,5 @@
 import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
-import { isTab } from './destinations';
-import { screens } from './screens';
+import { isTab, screens } from './screens';
 
 const pathsOf = (entries: typeof screens) =>
   Object.fromEntries(entries.map(({ name, path }) => [name, path]));

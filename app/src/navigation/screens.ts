@@ -5,11 +5,11 @@ import { Incidents } from '../screens/Incidents';
 import { QuickReport } from '../screens/QuickReport';
 import { SignUp } from '../screens/SignUp';
 import { SignIn } from '../screens/SignIn';
-import { screen } from './screenEntry';
+import { screen, type MenuName, type ParamsOf } from './screenEntry';
 
 /**
- * Every screen of the app. A path must not be one of the API's. Only the daily lists and what lies on
- * the way to a saved report are loaded up front.
+ * Every screen of the app, in the order of the menus. A path must not be one of the API's. Only the
+ * daily lists and what lies on the way to a saved report are loaded up front.
  */
 export const screens = [
   // Accounts
@@ -25,90 +25,173 @@ export const screens = [
     load: () => import('../screens/ResetPassword'),
     access: 'anyone',
   }),
-  screen('Home', { path: '', component: Home }),
-  screen('Invite', { path: 'invite', load: () => import('../screens/Invite'), access: 'administer' }),
-  screen('Settings', { path: 'settings', load: () => import('../screens/Settings') }),
-  screen('Account', { path: 'settings/account', load: () => import('../screens/Account') }),
+  screen('Home', {
+    path: '',
+    component: Home,
+    menu: { placement: 'tab', icon: 'home-outline', activeIcon: 'home' },
+  }),
   screen('Notifications', { path: 'notifications', load: () => import('../screens/Notifications') }),
 
   // Reporting
   screen('QuickReport', { path: 'report', component: QuickReport, access: 'lapsedToo' }),
 
   // Incidents and follow-up
-  screen('Incidents', { path: 'incidents', component: Incidents }),
-  screen('IncidentDetail', { path: 'incident/:id', component: IncidentDetail }),
+  screen('Incidents', {
+    path: 'incidents',
+    component: Incidents,
+    menu: { placement: 'tab', icon: 'documents-outline', activeIcon: 'documents' },
+  }),
+  screen('IncidentDetail', { path: 'incident/:id', component: IncidentDetail, under: 'Incidents' }),
   screen('IncidentHistory', {
     path: 'incident/:id/history',
     load: () => import('../screens/IncidentHistory'),
     access: 'seeConfidential',
+    under: 'Incidents',
   }),
   screen('AccidentRegister', {
     path: 'accident-register',
     load: () => import('../screens/AccidentRegister'),
     access: 'seeInjuries',
+    under: 'Incidents',
   }),
   screen('Import', {
     path: 'import',
     load: () => import('../screens/Import'),
     access: 'import',
+    under: 'Incidents',
   }),
   screen('AnalysisEditor', {
     path: 'incident/:incidentId/analysis',
     load: () => import('../screens/AnalysisEditor'),
     access: 'investigate',
+    under: 'Incidents',
   }),
-  screen('Actions', { path: 'actions', component: Actions }),
-  screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor') }),
-  screen('Observations', { path: 'observations', load: () => import('../screens/Observations') }),
-  screen('ObservationDetail', {
-    path: 'observation/:id',
-    load: () => import('../screens/ObservationDetail'),
+  screen('Actions', {
+    path: 'actions',
+    component: Actions,
+    menu: { placement: 'tab', icon: 'checkbox-outline', activeIcon: 'checkbox' },
   }),
-  screen('ObservationEditor', { path: 'observe', load: () => import('../screens/ObservationEditor') }),
+  screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor'), under: 'Actions' }),
 
   // Insight
-  screen('Charts', { path: 'charts', load: () => import('../screens/Charts') }),
+  screen('Charts', {
+    path: 'charts',
+    load: () => import('../screens/Charts'),
+    menu: { placement: 'tab', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+  }),
   screen('Hours', {
     path: 'hours',
     load: () => import('../screens/Hours'),
     access: 'enterHours',
+    under: 'Charts',
   }),
   screen('Injuries', {
     path: 'injuries',
     load: () => import('../screens/Injuries'),
     access: 'seeInjuries',
+    under: 'Charts',
   }),
 
-  // Sync
-  screen('SyncStatus', { path: 'outbox', load: () => import('../screens/SyncStatus') }),
+  // Observations
+  screen('Observations', {
+    path: 'observations',
+    load: () => import('../screens/Observations'),
+    menu: { placement: 'sidebar', icon: 'eye-outline', activeIcon: 'eye' },
+  }),
+  screen('ObservationDetail', {
+    path: 'observation/:id',
+    load: () => import('../screens/ObservationDetail'),
+    under: 'Observations',
+  }),
+  screen('ObservationEditor', {
+    path: 'observe',
+    load: () => import('../screens/ObservationEditor'),
+    under: 'Observations',
+  }),
 
   // Administration
-  screen('Admin', { path: 'admin', load: () => import('../screens/Admin'), access: 'administer' }),
+  screen('Admin', {
+    path: 'admin',
+    load: () => import('../screens/Admin'),
+    access: 'administer',
+    menu: { placement: 'sidebar', icon: 'people-outline', activeIcon: 'people' },
+  }),
   screen('Members', {
     path: 'admin/members',
     load: () => import('../screens/Members'),
     access: 'administer',
+    under: 'Admin',
   }),
-  screen('Sites', { path: 'admin/sites', load: () => import('../screens/Sites'), access: 'administer' }),
+  screen('Invite', {
+    path: 'invite',
+    load: () => import('../screens/Invite'),
+    access: 'administer',
+    under: 'Admin',
+  }),
+  screen('Sites', {
+    path: 'admin/sites',
+    load: () => import('../screens/Sites'),
+    access: 'administer',
+    under: 'Admin',
+  }),
   screen('Automation', {
     path: 'admin/automation',
     load: () => import('../screens/Automation'),
     access: 'administer',
+    under: 'Admin',
   }),
   screen('Webhooks', {
     path: 'admin/webhooks',
     load: () => import('../screens/Webhooks'),
     access: 'administer',
+    under: 'Admin',
   }),
-  screen('ApiKeys', { path: 'admin/keys', load: () => import('../screens/ApiKeys'), access: 'administer' }),
+  screen('ApiKeys', {
+    path: 'admin/keys',
+    load: () => import('../screens/ApiKeys'),
+    access: 'administer',
+    under: 'Admin',
+  }),
   screen('OrganisationSettings', {
     path: 'admin/organisation',
     load: () => import('../screens/OrganisationSettings'),
     access: 'administer',
+    under: 'Admin',
   }),
   screen('FormEditor', {
     path: 'admin/custom-profile',
     load: () => import('../screens/FormEditor'),
     access: 'administer',
+    under: 'Admin',
   }),
+
+  // Settings
+  screen('Settings', {
+    path: 'settings',
+    load: () => import('../screens/Settings'),
+    menu: { placement: 'sidebar', icon: 'settings-outline', activeIcon: 'settings' },
+  }),
+  screen('Account', {
+    path: 'settings/account',
+    load: () => import('../screens/Account'),
+    under: 'Settings',
+  }),
+  screen('SyncStatus', { path: 'outbox', load: () => import('../screens/SyncStatus'), under: 'Settings' }),
 ];
+
+type Declared = (typeof screens)[number];
+type AllParams = { [Entry in Declared as Entry['name']]: ParamsOf<NonNullable<Entry['Screen']>> };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AllParams {}
+  }
+}
+
+export const entryOf = (name: string) => screens.find((entry) => entry.name === name);
+
+export const isTab = (name: string) => entryOf(name)?.menu?.placement === 'tab';
+
+export const menuItems = screens.flatMap(({ name, menu }) =>
+  menu ? { ...menu, name: name as MenuName } : [],
+);

@@ -11,13 +11,13 @@ import { Screen } from '../components/shared/Screen';
 import { SelectField } from '../components/kit/SelectField';
 import { useToday } from '../hooks/useDates';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useFormLibrary } from '../store/forms';
 import { currentRecords, useRecords } from '../store/records';
 
 const renderCard = (entry: RegisterEntry) => <RegisterCard entry={entry} />;
 
-export function AccidentRegister({ route, navigation }: ScreenProps<'AccidentRegister'>) {
+export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: string } | undefined>) {
   const t = useText('accidentRegister');
   const status = useText('formStatus');
   const standard = useText('standard');

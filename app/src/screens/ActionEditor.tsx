@@ -5,10 +5,10 @@ import { EditAction } from '../components/Actions/EditAction';
 import { ActionSummary } from '../components/Actions/ActionSummary';
 import { MissingRecord } from '../components/shared/MissingRecord';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecord } from '../store/records';
 
-export function ActionEditor({ route }: ScreenProps<'ActionEditor'>) {
+export function ActionEditor({ route }: ScreenProps<{ id?: string; incidentId?: string } | undefined>) {
   const { id, incidentId } = route.params ?? {};
   const t = useText('actions');
   const me = useMe();

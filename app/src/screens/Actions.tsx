@@ -1,8 +1,7 @@
-import { ActionList } from '../components/Actions/ActionList';
+import { ActionList, type ActionsProps } from '../components/Actions/ActionList';
 import { WithSelection } from '../components/shared/WithSelection';
-import type { ScreenProps } from '../navigation/params';
 
-export function Actions(props: ScreenProps<'Actions'>) {
+export function Actions(props: ActionsProps) {
   return (
     <WithSelection drill={props.route.params?.drill}>
       {(selection) => <ActionList {...props} selection={selection} />}

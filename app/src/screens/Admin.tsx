@@ -5,9 +5,9 @@ import { ListRow } from '../components/kit/ListRow';
 import { Screen } from '../components/shared/Screen';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 
-export function Admin({ navigation }: ScreenProps<'Admin'>) {
+export function Admin({ navigation }: ScreenProps) {
   const t = useText('admin');
   const { phrase } = useFormat();
   return (

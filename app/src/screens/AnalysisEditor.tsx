@@ -1,10 +1,10 @@
 import { EditAnalysis } from '../components/Analysis/EditAnalysis';
 import { MissingRecord } from '../components/shared/MissingRecord';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useRecord } from '../store/records';
 
-export function AnalysisEditor({ route }: ScreenProps<'AnalysisEditor'>) {
+export function AnalysisEditor({ route }: ScreenProps<{ incidentId: string; id?: string }>) {
   const { id, incidentId } = route.params;
   const t = useText('incidentDetail');
   const incident = useRecord('incident', incidentId);

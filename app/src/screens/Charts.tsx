@@ -8,18 +8,18 @@ import { ChartContext } from '../components/Charts/chartContext';
 import { ChartFilters } from '../components/Charts/ChartFilters';
 import { Dashboard } from '../components/Charts/Dashboard';
 import { ExportSheet } from '../components/Charts/ExportSheet';
-import { useChartFilter } from '../components/Charts/useChartFilter';
+import { useChartFilter, type ChartParams } from '../components/Charts/useChartFilter';
 import { useTools } from '../components/Charts/useTools';
 import { OnceSynced } from '../components/shared/OnceSynced';
 import { RoundButton } from '../components/kit/RoundButton';
 import { Screen } from '../components/shared/Screen';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useFacts } from '../store/facts';
 import { useMe } from '../store/records';
 
-export function Charts({ route, navigation }: ScreenProps<'Charts'>) {
+export function Charts({ route, navigation }: ScreenProps<ChartParams | undefined>) {
   const t = useText('chartScreen');
   const wide = useWide();
   const me = useMe();

@@ -10,10 +10,10 @@ import { asksForServer, ServerField } from '../components/SignIn/ServerField';
 import { TextField } from '../components/kit/TextField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { setServerUrl, useSession } from '../store/session';
 
-export function ForgotPassword({ navigation }: ScreenProps<'ForgotPassword'>) {
+export function ForgotPassword({ navigation }: ScreenProps) {
   const t = useText('myAccount');
   const account = useText('account');
   const [server, setServer] = useState(useSession.getState().serverUrl);

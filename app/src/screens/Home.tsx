@@ -6,11 +6,11 @@ import { RoundButton } from '../components/kit/RoundButton';
 import { Screen } from '../components/shared/Screen';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 
 const draw = (sections: ComponentType[]) => sections.map((Section, index) => <Section key={index} />);
 
-export function Home({ navigation }: ScreenProps<'Home'>) {
+export function Home({ navigation }: ScreenProps) {
   const t = useText('navigation');
   const wide = useWide();
   const { buttons, banners, summary, attention, recent, side } = homeSections;

@@ -10,10 +10,10 @@ import { Screen } from '../components/shared/Screen';
 import { Segments } from '../components/kit/Segments';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecord } from '../store/records';
 
-export function IncidentDetail({ route, navigation }: ScreenProps<'IncidentDetail'>) {
+export function IncidentDetail({ route, navigation }: ScreenProps<{ id: string; tab?: string }>) {
   const t = useText('incidentDetail');
   const me = useMe();
   const wide = useWide();

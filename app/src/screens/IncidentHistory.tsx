@@ -8,12 +8,12 @@ import { historyLines, type HistoryLine } from '../components/History/lines';
 import { Loading } from '../components/kit/Loading';
 import { Screen } from '../components/shared/Screen';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useRecord } from '../store/records';
 
 const renderCard = (line: HistoryLine) => <HistoryCard line={line} />;
 
-export function IncidentHistory({ route }: ScreenProps<'IncidentHistory'>) {
+export function IncidentHistory({ route }: ScreenProps<{ id: string }>) {
   const { id } = route.params;
   const t = useText('history');
   const detail = useText('incidentDetail');

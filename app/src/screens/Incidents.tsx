@@ -1,8 +1,7 @@
-import { IncidentList } from '../components/Incidents/IncidentList';
+import { IncidentList, type IncidentsProps } from '../components/Incidents/IncidentList';
 import { WithSelection } from '../components/shared/WithSelection';
-import type { ScreenProps } from '../navigation/params';
 
-export function Incidents(props: ScreenProps<'Incidents'>) {
+export function Incidents(props: IncidentsProps) {
   return (
     <WithSelection drill={props.route.params?.drill}>
       {(selection) => <IncidentList {...props} selection={selection} />}

@@ -11,12 +11,12 @@ import { Screen } from '../components/shared/Screen';
 import { useDates } from '../hooks/useDates';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useFacts } from '../store/facts';
 import { space } from '../theme';
 
 /** The people behind an injury rate, one row each: an incident can have hurt several. */
-export function Injuries({ route, navigation }: ScreenProps<'Injuries'>) {
+export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } | undefined>) {
   const t = useText('chartScreen');
   const { phrase } = useFormat();
   const dates = useDates();

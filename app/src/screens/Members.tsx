@@ -6,12 +6,12 @@ import { PillButton } from '../components/kit/PillButton';
 import { Screen } from '../components/shared/Screen';
 import { TextField } from '../components/kit/TextField';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecords } from '../store/records';
 
 const MOST_SHOWN = 50;
 
-export function Members({ navigation }: ScreenProps<'Members'>) {
+export function Members({ navigation }: ScreenProps) {
   const t = useText('admin');
   const common = useText('common');
   const me = useMe();

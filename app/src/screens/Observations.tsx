@@ -1,8 +1,7 @@
-import { ObservationList } from '../components/Observations/ObservationList';
+import { ObservationList, type ObservationsProps } from '../components/Observations/ObservationList';
 import { WithSelection } from '../components/shared/WithSelection';
-import type { ScreenProps } from '../navigation/params';
 
-export function Observations(props: ScreenProps<'Observations'>) {
+export function Observations(props: ObservationsProps) {
   return (
     <WithSelection drill={props.route.params?.drill}>
       {(selection) => <ObservationList {...props} selection={selection} />}

@@ -16,10 +16,10 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useTypedValue } from '../hooks/useTypedValue';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { save, useOrganisation, useRecords } from '../store/records';
 
-export function OrganisationSettings({ navigation }: ScreenProps<'OrganisationSettings'>) {
+export function OrganisationSettings({ navigation }: ScreenProps) {
   const t = useText('organisation');
   const standard = useText('standard');
   const { language, options } = useFormat();

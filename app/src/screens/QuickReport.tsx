@@ -13,12 +13,12 @@ import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecord } from '../store/records';
 import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/unfinishedReports';
 import { useSession } from '../store/sessionState';
 
-type Props = ScreenProps<'QuickReport'>;
+type Props = ScreenProps<{ incidentId?: string; unfinished?: string } | undefined>;
 
 /** A new report, an unfinished one (`unfinished`), or an edit of a saved one (`incidentId`). */
 export function QuickReport(props: Props) {

@@ -9,10 +9,10 @@ import { PillButton } from '../components/kit/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
 import { useAttempt } from '../hooks/useAttempt';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { syncNow } from '../store/sync';
 
-export function ResetPassword({ route, navigation }: ScreenProps<'ResetPassword'>) {
+export function ResetPassword({ route, navigation }: ScreenProps<{ token?: string } | undefined>) {
   const t = useText('myAccount');
   const common = useText('common');
   const [password, setPassword] = useState('');

@@ -10,11 +10,11 @@ import { host } from '../device/host';
 import { useSignOut } from '../hooks/useSignOut';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useOrganisation } from '../store/records';
 import { useSession } from '../store/session';
 
-export function Settings({ navigation }: ScreenProps<'Settings'>) {
+export function Settings({ navigation }: ScreenProps) {
   const t = useText('settings');
   const menu = useText('navigation');
   const sync = useText('syncStatus');

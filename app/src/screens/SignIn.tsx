@@ -13,10 +13,10 @@ import { asksForServer, ServerField } from '../components/SignIn/ServerField';
 import { TextField } from '../components/kit/TextField';
 import { useAttempt } from '../hooks/useAttempt';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { setServerUrl, signIn, useSession } from '../store/session';
 
-export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
+export function SignIn({ navigation }: ScreenProps) {
   const t = useText('account');
   const { serverUrl, lapsed } = useSession();
   const [server, setServer] = useState(serverUrl);

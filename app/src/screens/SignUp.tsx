@@ -19,7 +19,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useWide } from '../hooks/useWide';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
-import type { ScreenProps } from '../navigation/params';
+import type { ScreenProps } from '../navigation/screenProps';
 import { register, setServerUrl, useSession } from '../store/session';
 
 const ways = ['join', 'found'] as const;
@@ -29,12 +29,14 @@ type TypedField = (typeof typedFields)[number];
 /** The form is taller than a small phone, so a refused field may be out of sight. */
 const bringIntoView = (input: TextInput | null) => input?.focus();
 
-export function SignUp(props: ScreenProps<'SignUp'>) {
+type Props = ScreenProps<{ code?: string; server?: string } | undefined>;
+
+export function SignUp(props: Props) {
   // Another invite link, opened while this screen is up, starts the form afresh.
   return <SignUpPage key={props.route.params?.code} {...props} />;
 }
 
-function SignUpPage({ navigation, route: { params } }: ScreenProps<'SignUp'>) {
+function SignUpPage({ navigation, route: { params } }: Props) {
   const t = useText('account');
   const format = useFormat();
   const wide = useWide();

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { Params } from '../../src/navigation/params';
+import type { Params } from '../../src/navigation/screenProps';
 import { Charts } from '../../src/screens/Charts';
 
 // Loaded anew with each launch, so that the screen, React and these helpers are of the same run.

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Button, Text } from 'react-native';
 import { UnfinishedReports } from '../../src/components/QuickReport/UnfinishedReports';
-import type { Params, ScreenProps } from '../../src/navigation/params';
+import type { Params, ScreenProps } from '../../src/navigation/screenProps';
 import { QuickReport } from '../../src/screens/QuickReport';
 
 // Loaded anew with each launch, so that the screen, React and these helpers are of the same run.
@@ -11,7 +11,7 @@ export { AppState, Linking } from 'react-native';
 
 const Stack = createNativeStackNavigator<Params>();
 
-const Home = ({ navigation }: ScreenProps<'Home'>) => (
+const Home = ({ navigation }: ScreenProps) => (
   <>
     <UnfinishedReports />
     <Button
@@ -22,9 +22,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>) => (
   </>
 );
 
-const Saved = ({ navigation }: ScreenProps<'IncidentDetail'>) => (
-  <Text onPress={navigation.goBack}>The saved incident</Text>
-);
+const Saved = ({ navigation }: ScreenProps) => <Text onPress={navigation.goBack}>The saved incident</Text>;
 
 /** The real report screen, between the least that leads to it and from it. */
 export const reportScreen = (

@@ -13,7 +13,7 @@ import { useToday } from '../../hooks/useDates';
 import { useMemberOptions } from '../../hooks/useMembers';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import type { ScreenProps } from '../../navigation/params';
+import type { ScreenProps } from '../../navigation/screenProps';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
 import { CardList } from '../shared/CardList';
@@ -31,7 +31,10 @@ import { ActionCard } from './ActionCard';
 
 const renderCard = (action: Action) => <ActionCard action={action} />;
 
-type Props = ScreenProps<'Actions'> & { selection?: Selection };
+export type ActionsProps = ScreenProps<
+  { owner?: string; status?: string; overdue?: string; drill?: string } | undefined
+>;
+type Props = ActionsProps & { selection?: Selection };
 
 /**
  * Without parameters: my open actions. `owner` also takes `all`, and `none` for those that need an owner;

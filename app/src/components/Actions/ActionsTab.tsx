@@ -6,9 +6,9 @@ import { useChildren } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
-import { AddButton } from '../IncidentDetail/AddButton';
-import { TabPage } from '../IncidentDetail/TabPage';
-import type { TabProps } from '../IncidentDetail/tabs';
+import { AddButton } from '../shared/AddButton';
+import { TabPage } from '../shared/TabPage';
+import type { TabProps } from '../shared/tabProps';
 import { ProgressBar } from '../kit/ProgressBar';
 import { ActionCard } from './ActionCard';
 

@@ -1,6 +1,6 @@
 import type { Phrase } from '@incident/core/text/languages';
 import { phrase } from '@incident/core/text/translate';
-import type { ScreenName } from '../../navigation/params';
+import type { ScreenName } from '../../navigation/screenProps';
 import type { IconName } from '../kit/Icon';
 
 interface AdminGroup {

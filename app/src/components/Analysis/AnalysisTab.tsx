@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useText } from '../../i18n/useText';
 import { useChildren, useMe } from '../../store/records';
 import { EmptyState } from '../kit/EmptyState';
-import { AddButton } from '../IncidentDetail/AddButton';
-import { TabPage } from '../IncidentDetail/TabPage';
-import type { TabProps } from '../IncidentDetail/tabs';
+import { AddButton } from '../shared/AddButton';
+import { TabPage } from '../shared/TabPage';
+import type { TabProps } from '../shared/tabProps';
 import { AnalysisCard } from './AnalysisCard';
 
 export default function AnalysisTab({ incident }: TabProps) {

@@ -3,10 +3,11 @@ import { periodPresets, presetPeriod, type PeriodPreset } from '@incident/core/k
 import { readParams } from '@incident/core/search/params';
 import type { Day } from '@incident/core/time/calendar';
 import { useMemo } from 'react';
-import type { Params } from '../../navigation/params';
+
+export type ChartParams = { period?: string; from?: string; to?: string; siteId?: string };
 
 /** The filter in the URL. One that cannot be read falls back to the last twelve months. */
-export function useChartFilter({ period, from, to, siteId }: Params['Charts'] = {}, today: Day) {
+export function useChartFilter({ period, from, to, siteId }: ChartParams = {}, today: Day) {
   return useMemo((): { filter: Filter; preset?: PeriodPreset } => {
     const asked = readParams(filterQuerySchema, { from, to, siteId });
     const preset = periodPresets.find((name) => name === period) ?? 'last12';

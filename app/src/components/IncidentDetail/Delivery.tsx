@@ -4,7 +4,7 @@ import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
 import { useMe } from '../../store/records';
 import { Notice } from '../kit/Notice';
-import type { TabProps } from './tabs';
+import type { TabProps } from '../shared/tabProps';
 
 /** Tells the reporter whether anyone has the report, and anyone else whether their work on it has gone out. */
 export function Delivery({ incident }: TabProps) {

@@ -23,8 +23,8 @@ import { LegalFlags } from '../StandardForm/LegalFlags';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
-import { TabPage } from './TabPage';
-import type { TabProps } from './tabs';
+import { TabPage } from '../shared/TabPage';
+import type { TabProps } from '../shared/tabProps';
 
 export default function OverviewTab({ incident }: TabProps) {
   const { id, number, category, anyoneHurt, closedAt } = incident;

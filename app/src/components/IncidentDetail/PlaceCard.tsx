@@ -5,7 +5,7 @@ import { Card } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { MapPin } from '../shared/MapPin';
 import { Notice } from '../kit/Notice';
-import type { TabProps } from './tabs';
+import type { TabProps } from '../shared/tabProps';
 
 const sources = { auto: 'automatic', approximate: 'approximate', manual: 'typed' } as const;
 

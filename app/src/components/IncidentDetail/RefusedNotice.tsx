@@ -9,7 +9,7 @@ import { useMe } from '../../store/records';
 import { reopenAndRetry } from '../../store/refused';
 import { Notice } from '../kit/Notice';
 import { RefusedStep } from '../SyncStatus/RefusedStep';
-import type { TabProps } from './tabs';
+import type { TabProps } from '../shared/tabProps';
 
 /** Stays in sight above the tabs' content, where refused work has just vanished from. It says one thing at a time. */
 export function RefusedNotice({ incident }: TabProps) {

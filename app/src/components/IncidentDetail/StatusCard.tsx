@@ -18,7 +18,7 @@ import { Field } from '../kit/Field';
 import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { Segments } from '../kit/Segments';
-import type { TabProps } from './tabs';
+import type { TabProps } from '../shared/tabProps';
 
 /** A coordinator's controls: the severity and the next step in the status flow. */
 export function StatusCard({ incident }: TabProps) {

@@ -1,11 +1,9 @@
-import type { Incident } from '@incident/core/records/incident';
 import type { Verb } from '@incident/core/rules/permissions';
 import type { TextKey } from '@incident/core/text/translate';
 import type { ComponentType } from 'react';
-import { lazyScreen } from '../../navigation/lazyScreen';
+import { lazyComponent } from '../kit/lazyComponent';
 import OverviewTab from './OverviewTab';
-
-export type TabProps = { incident: Incident };
+import type { TabProps } from '../shared/tabProps';
 
 type Tab = {
   /** In the URL, and the key of its label. */
@@ -16,7 +14,7 @@ type Tab = {
 };
 
 const lazyTab = (load: () => Promise<{ default: ComponentType<TabProps> }>) =>
-  lazyScreen(async () => (await load()).default);
+  lazyComponent(async () => (await load()).default);
 
 /** Overview is not lazy: a save leads straight to it. */
 export const tabs = [

@@ -4,7 +4,7 @@ import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useDates } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
-import type { ScreenProps } from '../../navigation/params';
+import type { ScreenProps } from '../../navigation/screenProps';
 import { useMe } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { CardList } from '../shared/CardList';
@@ -19,13 +19,14 @@ import { Screen } from '../shared/Screen';
 import { Segments } from '../kit/Segments';
 import type { Selection } from '../shared/selection';
 import { Stack } from '../kit/Stack';
-import { listFilterSchema, noFilter, useMatches } from './listFilter';
+import { listFilterSchema, noFilter, useMatches, type ListFilter } from './listFilter';
 import { SearchBox } from './SearchBox';
 import { statusSegments, useFilterChips } from './useFilterChips';
 
 const FilterSheet = lazy(() => import('./FilterSheet'));
 
-type Props = ScreenProps<'Incidents'> & { selection?: Selection };
+export type IncidentsProps = ScreenProps<Partial<Record<keyof ListFilter | 'drill', string>> | undefined>;
+type Props = IncidentsProps & { selection?: Selection };
 
 export function IncidentList({ route, navigation, selection }: Props) {
   const t = useText('incidentList');

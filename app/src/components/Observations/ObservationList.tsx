@@ -3,7 +3,7 @@ import { observationTypeLabels } from '@incident/core/text/vocabulary';
 import { useMemo } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import type { ScreenProps } from '../../navigation/params';
+import type { ScreenProps } from '../../navigation/screenProps';
 import { useNewestObservations } from '../../store/ordered';
 import { CardList } from '../shared/CardList';
 import { EmptyState } from '../kit/EmptyState';
@@ -18,7 +18,8 @@ import { ObservationCard } from './ObservationCard';
 
 const renderCard = (observation: Observation) => <ObservationCard observation={observation} />;
 
-type Props = ScreenProps<'Observations'> & { selection?: Selection };
+export type ObservationsProps = ScreenProps<{ type?: string; drill?: string } | undefined>;
+type Props = ObservationsProps & { selection?: Selection };
 
 export function ObservationList({ route, navigation, selection }: Props) {
   const t = useText('observations');

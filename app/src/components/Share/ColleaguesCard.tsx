@@ -6,7 +6,7 @@ import { useText } from '../../i18n/useText';
 import { save, useMe, useRecords } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
-import type { TabProps } from '../IncidentDetail/tabs';
+import type { TabProps } from '../shared/tabProps';
 import { ListRow } from '../kit/ListRow';
 import { RoundButton } from '../kit/RoundButton';
 import { SelectField } from '../kit/SelectField';

@@ -12,7 +12,7 @@ import { useCaseSheet } from '../../store/forms';
 import { useKept } from '../../store/kept';
 import { Card } from '../kit/Card';
 import { FetchError } from '../shared/FetchError';
-import type { TabProps } from '../IncidentDetail/tabs';
+import type { TabProps } from '../shared/tabProps';
 import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { RevocableRow } from '../shared/RevocableRow';

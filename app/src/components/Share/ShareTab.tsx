@@ -1,5 +1,5 @@
-import { TabPage } from '../IncidentDetail/TabPage';
-import type { TabProps } from '../IncidentDetail/tabs';
+import { TabPage } from '../shared/TabPage';
+import type { TabProps } from '../shared/tabProps';
 import { ColleaguesCard } from './ColleaguesCard';
 import { OutsidersCard } from './OutsidersCard';
 

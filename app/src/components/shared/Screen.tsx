@@ -1,9 +1,9 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactNode, type Ref } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
-import { isSidebarDestination, isTab } from '../../navigation/destinations';
+import { PlacementContext } from '../../navigation/placement';
 import { colors, size, space } from '../../theme';
 import { DemoStrip } from './DemoStrip';
 import { ScreenHeader } from './ScreenHeader';
@@ -45,12 +45,12 @@ export function Screen({
   children,
 }: Props) {
   const navigation = useNavigation();
-  const { name } = useRoute();
+  const placement = use(PlacementContext);
   const insets = useSafeAreaInsets();
   const wide = useWide();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const aboveBottomBar = isTab(name) && !wide;
+  const aboveBottomBar = placement === 'tab' && !wide;
   const bottomInset = aboveBottomBar ? space.xxl : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn, { maxWidth: size[width] }];
   const body = (
@@ -72,7 +72,7 @@ export function Screen({
       <Stack gap="sm" style={[column, styles.top, wide && styles.wideTop]}>
         <ScreenHeader
           {...{ title, heading, onBack, actions }}
-          back={!(wide ? isSidebarDestination(name) : isTab(name))}
+          back={wide ? !placement : placement !== 'tab'}
         />
         {pinned}
       </Stack>

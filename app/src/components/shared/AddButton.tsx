@@ -4,7 +4,7 @@ import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
-import type { TabProps } from './tabs';
+import type { TabProps } from './tabProps';
 
 type Props = TabProps & { verb: Verb; label: string; onPress: () => void };
 
