@@ -11,12 +11,12 @@ const titlesSent = () => server.changes.map(({ fields }) => fields?.title);
 
 async function write(app: App, title: string, { finish = true, photo = '' } = {}) {
   const id = randomUUID();
-  app.openForm(blankForm(id, Date.now()));
-  app.changeForm(id, (form) => withValues(form, { title }));
+  app.openReport(blankForm(id, Date.now()));
+  app.changeReport(id, (report) => withValues(report, { title }));
   phone.toPick = photo ? [photo] : [];
   const picked = await app.choosePhotos('library', 10);
   if (picked !== 'denied') await app.keepPhotos(picked, 10, (path) => app.addPhoto(id, path));
-  if (finish) await app.submitForm(id, 'reported');
+  if (finish) await app.submitReport(id, 'reported');
   await settle();
   return id;
 }
@@ -50,7 +50,7 @@ describe('after a sign-in has ended', () => {
     const expectLocked = (app: App) => {
       expect(app.useSession.getState()).toMatchObject({ status: 'signedOut', lapsed: { waiting: 1 } });
       const records = app.currentRecords();
-      expect([records.list('site'), records.list('incident'), app.unfinishedForms()]).toEqual([[], [], []]);
+      expect([records.list('site'), records.list('incident'), app.unfinishedReports()]).toEqual([[], [], []]);
       expect(markers()).toEqual(['MARK-sent', 'MARK-unfinished', 'MARK-unsent']);
     };
     expectLocked(await afterRefusal());
@@ -61,11 +61,11 @@ describe('after a sign-in has ended', () => {
   test('the work waits for its owner, whoever signs in first', async () => {
     const app = await afterRefusal();
     await signInAs(app, COLLEAGUE);
-    expect([titlesSent(), app.unfinishedForms()]).toEqual([['MARK-sent'], []]);
+    expect([titlesSent(), app.unfinishedReports()]).toEqual([['MARK-sent'], []]);
     await app.signOut();
     expect(markers()).toContain('MARK-sent');
     await signInAs(app, uid);
-    expect([titlesSent(), app.unfinishedForms().length]).toEqual([['MARK-sent', 'MARK-unsent'], 1]);
+    expect([titlesSent(), app.unfinishedReports().length]).toEqual([['MARK-sent', 'MARK-unsent'], 1]);
   });
 
   test('a new report goes, with its photo, only when someone says that it is theirs', async () => {
@@ -97,7 +97,7 @@ describe('after a sign-in has ended', () => {
     await expect(app.claimReport(id)).rejects.toMatchObject({ problem: { code: 'storage_full' } });
     phone.storageIsFull = () => false;
     await app.claimReport(id);
-    const { title, photoPaths = [] } = app.unfinishedForm(id)?.values ?? {};
+    const { title, photoPaths = [] } = app.unfinishedReport(id)?.values ?? {};
     expect([title, await app.fetchMedia(photoPaths[0]!)]).toEqual(['MARK-left', expect.any(String)]);
     expect(await app.listUnsignedReports()).toEqual([]);
   });

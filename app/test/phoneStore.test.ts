@@ -16,8 +16,8 @@ async function attach(app: App, contents: string[], room = 10) {
 
 async function beginReport(...photos: string[]) {
   const app = await launchSignedIn();
-  app.openForm(blankForm(ID, Date.now()));
-  app.changeForm(ID, (form) => withValues(form, { title: 'Clamp fell' }));
+  app.openReport(blankForm(ID, Date.now()));
+  app.changeReport(ID, (report) => withValues(report, { title: 'Clamp fell' }));
   await attach(app, photos);
   await settle();
   return app;
@@ -48,12 +48,12 @@ describe('photos', () => {
     phone.toPick = ['4000x3000'];
     const picked = await app.choosePhotos('camera', 10);
     if (picked !== 'denied') void app.keepPhotos(picked, 10, (path) => app.addPhoto(ID, path));
-    await app.submitForm(ID, 'reported');
+    await app.submitReport(ID, 'reported');
     expect(app.currentRecords().get('incident', ID)?.photoPaths).toHaveLength(1);
   });
 
   test('upload after the system has emptied the cache', async () => {
-    await (await beginReport('4000x3000')).submitForm(ID, 'reported');
+    await (await beginReport('4000x3000')).submitReport(ID, 'reported');
     empty(Paths.cache);
     server.reachable = true;
     await (await launch()).syncNow();
@@ -61,7 +61,7 @@ describe('photos', () => {
   });
 
   test('upload after an update has moved the documents folder', async () => {
-    await (await beginReport('4000x3000')).submitForm(ID, 'reported');
+    await (await beginReport('4000x3000')).submitReport(ID, 'reported');
     expect(stored()).not.toContain('file:');
     const moved = new Directory('file:///mock/after-update/');
     moved.create({ intermediates: true });
@@ -78,29 +78,29 @@ describe('the form', () => {
   test('comes back after a kill with its text and photos, and discarding removes both', async () => {
     await beginReport('4000x3000');
     const app = await launch();
-    const { title, photoPaths = [] } = app.unfinishedForm(ID)?.values ?? {};
+    const { title, photoPaths = [] } = app.unfinishedReport(ID)?.values ?? {};
     expect([title, photoPaths.length]).toEqual(['Clamp fell', 1]);
-    await app.discardForm(ID);
+    await app.discardReport(ID);
     expect([stored().includes('Clamp'), ownPhotos()]).toEqual([false, []]);
   });
 
   test('saved twice with an autosave pending is one incident, and is not offered again', async () => {
     const app = await beginReport();
-    app.changeForm(ID, (form) => withValues(form, { description: 'Level 3' }));
-    await Promise.all([app.submitForm(ID, 'reported'), app.submitForm(ID, 'reported')]);
+    app.changeReport(ID, (report) => withValues(report, { description: 'Level 3' }));
+    await Promise.all([app.submitReport(ID, 'reported'), app.submitReport(ID, 'reported')]);
     await settle();
     const next = await launch();
     expect(next.currentRecords().list('incident')).toMatchObject([{ id: ID, description: 'Level 3' }]);
-    expect(next.unfinishedForm(ID)).toBeUndefined();
+    expect(next.unfinishedReport(ID)).toBeUndefined();
   });
 
   test('is not offered again after a kill between saving and clearing up', async () => {
     const app = await beginReport();
     const beforeSaving = [...phone.storage];
-    await app.submitForm(ID, 'reported');
+    await app.submitReport(ID, 'reported');
     await settle();
     phone.storage = new Map([...beforeSaving, ...phone.storage]);
-    expect((await launch()).unfinishedForm(ID)).toBeUndefined();
+    expect((await launch()).unfinishedReport(ID)).toBeUndefined();
   });
 });
 
@@ -115,7 +115,7 @@ describe('the token', () => {
   });
 
   test('that cannot be read leads to Sign in, and the queue survives', async () => {
-    await (await beginReport()).submitForm(ID, 'reported');
+    await (await beginReport()).submitReport(ID, 'reported');
     phone.keychainIsReadable = false;
     const app = await launch();
     expect(app.useSession.getState().status).toBe('signedOut');

@@ -33,7 +33,7 @@ describe.each(releases)('a phone that ran release %s', (release) => {
       number: 4,
       description: 'Edited offline',
     });
-    expect(app.unfinishedForm(unfinished)?.values).toMatchObject({
+    expect(app.unfinishedReport(unfinished)?.values).toMatchObject({
       title: 'Still being typed',
       photoPaths: [expect.any(String)],
     });

@@ -8,7 +8,7 @@ import { Refusal } from '@incident/core/problems';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { api } from './client';
 
-/** The server answers when it has finished, which for a large register takes minutes. */
+/** The server answers when it has finished, which for a large file takes minutes. */
 const UNTIL_FINISHED = { timeout: 0 };
 
 export async function sendRegister(
@@ -19,12 +19,12 @@ export async function sendRegister(
   if ((picked.size ?? 0) > importLimits.bytes) {
     throw new Refusal('file_too_large', { field: 'file', params: { max: inMegabytes(importLimits.bytes) } });
   }
-  const form = new FormData();
-  form.append('options', JSON.stringify(options));
+  const body = new FormData();
+  body.append('options', JSON.stringify(options));
   // A browser has the file itself. React Native streams the one that such a description points at.
   const onDisk = { uri: picked.uri, name: picked.name, type: 'application/octet-stream' };
-  form.append('file', picked.file ?? (onDisk as unknown as Blob));
-  return (await api.postForm<ImportReply>('/imports', form, { ...UNTIL_FINISHED, signal })).data;
+  body.append('file', picked.file ?? (onDisk as unknown as Blob));
+  return (await api.postForm<ImportReply>('/imports', body, { ...UNTIL_FINISHED, signal })).data;
 }
 
 export const undoImport = (id: string, force: boolean) =>

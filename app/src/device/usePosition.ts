@@ -7,7 +7,7 @@ export type PositionState = LocationUpdate | { status: 'searching' };
 
 /** Sharp enough to stop the GPS. */
 const GOOD_ENOUGH_M = 25;
-/** After this the form offers typing instead, though a later fix is still taken. */
+/** After this the report offers typing instead, though a later fix is still taken. */
 const PATIENCE_MS = 20_000;
 
 /**

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { endTyping, typedIn } from '../store/typing';
 
 /**
- * For the button that finishes a form. It ends the typing, and runs `action` in the render that has the value
+ * For the button that finishes an editor. It ends the typing, and runs `action` in the render that has the value
  * of it. While a field within `scope` holds text that is no value, `onUnsaved` runs in its place.
  */
 export function useAfterTyping<Args extends unknown[]>(

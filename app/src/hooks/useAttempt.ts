@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { problemIn, useProblemText } from '../i18n/useProblemText';
 
-/** Runs one action at a time, and keeps why it failed for the form to show. */
+/** Runs one action at a time, and keeps why it failed for the editor to show. */
 export function useAttempt() {
   const describe = useProblemText();
   const running = useRef(false);

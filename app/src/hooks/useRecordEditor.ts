@@ -13,7 +13,7 @@ import { useRecordInput } from './useRecordInput';
 
 /** Asks before the screen closes on unsaved input. Call the result once there is nothing left to lose. */
 function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
-  const t = useText('recordForm');
+  const t = useText('editor');
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
@@ -25,14 +25,14 @@ function useLeaveQuestion(unsaved: boolean, onLeave: () => void): () => void {
   return () => (released.current = true);
 }
 
-/** A form for one record. Without `record` it makes a new one, starting from `initial`. */
+/** An editor for one record. Without `record` it makes a new one, starting from `initial`. */
 export function useRecordEditor<E extends Entity>(
   entity: E,
   record: RecordOf[E] | undefined,
   initial: Partial<RecordOf[E]>,
 ) {
   type Values = Partial<RecordOf[E]>;
-  const t = useText('recordForm');
+  const t = useText('editor');
   const describe = useProblemText();
   const attempt = useAttempt();
   const { id, values, set, ...kept } = useRecordInput(entity, record, initial);

@@ -10,7 +10,7 @@ import { discardTyped, useHasTyped } from '../store/typing';
 export const recordInputName = (entity: Entity, subject = 'new') => `recordForm/${entity}/${subject}`;
 
 /**
- * What is entered in the form of one record and not saved yet. Without `record` it is for a new one, which starts
+ * What is entered in the editor of one record and not saved yet. Without `record` it is for a new one, which starts
  * from `initial`. That is kept too, so a continued observation has the position where it was begun.
  */
 export function useRecordInput<E extends Entity>(
@@ -27,7 +27,7 @@ export function useRecordInput<E extends Entity>(
   const open = () => ({ id: record?.id ?? newId(), base: record?.version });
   const [opened, setOpened] = useState(open);
   const [isOwn, setIsOwn] = useState(false);
-  // What a form that is on its way out goes on showing.
+  // What an editor that is on its way out goes on showing.
   const [ended, setEnded] = useState<Input>();
 
   // A kill between saving and clearing up leaves the input of a record that exists.
@@ -49,7 +49,7 @@ export function useRecordInput<E extends Entity>(
     });
   }
 
-  // Half a date is input too, so the version that the form opened on is kept with it.
+  // Half a date is input too, so the version that the editor opened on is kept with it.
   const begin = useEffectEvent(() => set({}));
   useEffect(() => {
     if (hasTyped) begin();
@@ -64,7 +64,7 @@ export function useRecordInput<E extends Entity>(
 
   return {
     id: input.id,
-    /** The scope of the form's typed fields. */
+    /** The scope of the editor's typed fields. */
     name,
     hasTyped,
     values: valuesOf(input),

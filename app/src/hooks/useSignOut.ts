@@ -1,6 +1,6 @@
 import { confirm } from '../components/kit/confirm';
 import { useText } from '../i18n/useText';
-import { unfinishedForms } from '../store/unfinishedReports';
+import { unfinishedReports } from '../store/unfinishedReports';
 import { signOut } from '../store/session';
 import { currentSyncStatus } from '../store/sync';
 
@@ -9,7 +9,7 @@ export function useSignOut(): () => Promise<void> {
   const t = useText('session');
   return async () => {
     const unsent = currentSyncStatus().unsynced.size;
-    const unfinished = unfinishedForms().length;
+    const unfinished = unfinishedReports().length;
     const question = {
       title: unsent ? t('signOutTitle', { count: unsent }) : t('unfinishedTitle', { count: unfinished }),
       text: [

@@ -60,7 +60,7 @@ export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: b
               key={name}
               name={name}
               component={component}
-              // A member's open form must not stay on screen when their sign-in ends.
+              // A member's open report must not stay on screen when their sign-in ends.
               navigationKey={access === 'lapsedToo' && lapsed ? 'lapsed' : undefined}
             />
           ))}

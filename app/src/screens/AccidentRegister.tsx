@@ -38,7 +38,7 @@ export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: str
   return (
     <Screen
       title={status('register')}
-      width="form"
+      width="narrow"
       scroll={false}
       pinned={
         <Row justify="space-between">

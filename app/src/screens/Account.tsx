@@ -8,7 +8,7 @@ import { useText } from '../i18n/useText';
 export function Account() {
   const t = useText('myAccount');
   return (
-    <Screen title={t('title')} width="form">
+    <Screen title={t('title')} width="narrow">
       <NameCard />
       <TwoFactorCard />
       <PasswordCard />

@@ -14,7 +14,7 @@ export function ActionEditor({ route }: ScreenProps<{ id?: string; incidentId?: 
   const me = useMe();
   const action = useRecord('action', id);
   const incident = useRecord('incident', id ? action?.incidentId : incidentId);
-  // A form that is open stays, with its input, when a colleague closes the incident.
+  // An editor that is open stays, with its input, when a colleague closes the incident.
   const [editedId, setEditedId] = useState<string>();
   if (incident && incident.status !== 'closed' && editedId !== id) setEditedId(id);
   const mayEdit = action ? canEditAction(me, action, incident) : can(me, 'addAction', incident);

@@ -42,7 +42,7 @@ export function FormEditor() {
 
   if (loading || !draft) {
     return (
-      <Screen title={t('title')} width="form">
+      <Screen title={t('title')} width="narrow">
         {loading ? (
           <Loading />
         ) : (

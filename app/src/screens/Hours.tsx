@@ -29,7 +29,7 @@ export function Hours() {
     .sort((a, b) => a.label.localeCompare(b.label));
 
   return (
-    <Screen title={t('title')} width="form">
+    <Screen title={t('title')} width="narrow">
       <AppText>{t('intro')}</AppText>
       {sites.length > 0 && (
         <SelectField

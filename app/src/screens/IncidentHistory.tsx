@@ -24,7 +24,7 @@ export function IncidentHistory({ route }: ScreenProps<{ id: string }>) {
   return (
     <Screen
       title={number ? `${detail('history')} #${number}` : detail('history')}
-      width="form"
+      width="narrow"
       scroll={false}
     >
       {error ? (

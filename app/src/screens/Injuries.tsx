@@ -32,7 +32,7 @@ export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } |
     .sort((a, b) => b.day.localeCompare(a.day));
 
   return (
-    <Screen title={t('injured', { count: rows.length })} width="form" scroll={false}>
+    <Screen title={t('injured', { count: rows.length })} width="narrow" scroll={false}>
       {selection && <AppText>{selection.label}</AppText>}
       <CardList
         records={rows}

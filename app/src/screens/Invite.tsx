@@ -28,7 +28,7 @@ export function Invite() {
     });
 
   return (
-    <Screen title={t('title')} width="form">
+    <Screen title={t('title')} width="narrow">
       {invite ? (
         <>
           <InviteCard {...invite} />

@@ -23,7 +23,7 @@ export function Members({ navigation }: ScreenProps) {
   return (
     <Screen
       title={t('members')}
-      width="form"
+      width="narrow"
       pinned={
         <TextField
           pill

@@ -75,7 +75,7 @@ export function Notifications() {
   return (
     <Screen
       title={menu('Notifications')}
-      width="form"
+      width="narrow"
       scroll={false}
       pinned={hasAny && tools}
       actions={hasAny && <RoundButton icon="trash-outline" label={t('clearAll')} onPress={clearAll} />}

@@ -42,7 +42,7 @@ export function OrganisationSettings({ navigation }: ScreenProps) {
   return (
     <Screen
       title={t('title')}
-      width="form"
+      width="narrow"
       pinned={choice.error && <Notice tone="danger" text={choice.error} />}
     >
       <Card title={t('form')} gap="lg">

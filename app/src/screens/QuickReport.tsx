@@ -15,7 +15,13 @@ import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecord } from '../store/records';
-import { leaveForm, openForm, unfinishedForm, useOpenForm, useReportForms } from '../store/unfinishedReports';
+import {
+  leaveReport,
+  openReport,
+  unfinishedReport,
+  useOpenReport,
+  useOpenReports,
+} from '../store/unfinishedReports';
 import { useSession } from '../store/sessionState';
 
 type Props = ScreenProps<{ incidentId?: string; unfinished?: string } | undefined>;
@@ -30,7 +36,7 @@ export function QuickReport(props: Props) {
   // Without a sign-in, a saved report may be someone else's.
   const incidentId = lapsed ? undefined : params.incidentId;
   const incident = useRecord('incident', incidentId);
-  const loaded = useReportForms((state) => state.loaded);
+  const loaded = useOpenReports((state) => state.loaded);
   const asked = incidentId ?? unfinished;
   const [opened, setOpened] = useState<{ first: ReportForm; asked: string | undefined }>();
   const startAfresh = useCallback(() => setOpened(undefined), []);
@@ -55,7 +61,7 @@ export function QuickReport(props: Props) {
 
   const editable = incident && canEditIncident(me, incident) ? formOf(incident) : undefined;
   const waiting = asked !== undefined && !loaded;
-  const start = !waiting && (unfinishedForm(asked) ?? (incidentId ? editable : freshForm()));
+  const start = !waiting && (unfinishedReport(asked) ?? (incidentId ? editable : freshForm()));
   if (start) setOpened({ first: start, asked });
 
   return (
@@ -87,42 +93,42 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const t = useText('report');
   const goBack = useGoBack();
   const id = first.incidentId;
-  const form = useOpenForm(first);
+  const report = useOpenReport(first);
   const session = useText('session');
   const [isUnsigned] = useState(() => useSession.getState().lapsed !== false);
   const keptForLater = isUnsigned ? session('keptForSignIn') : t('keptForLater');
 
   useEffect(() => {
-    openForm(first);
-    return () => leaveForm(first.incidentId);
+    openReport(first);
+    return () => leaveReport(first.incidentId);
   }, [first]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => unfinishedForm(id) && toast(keptForLater, 'info')),
+    () => navigation.addListener('beforeRemove', () => unfinishedReport(id) && toast(keptForLater, 'info')),
     [navigation, id, keptForLater],
   );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      const held = useReportForms.getState().forms[id];
+      const held = useOpenReports.getState().reports[id];
       if (state === 'active' && held && hasLainIdle(held, Date.now())) onIdle();
     });
     return () => subscription.remove();
   }, [id, onIdle]);
 
-  // With the form's id in the address, a reloaded page comes back to it.
-  const isWorthResuming = !form.original && hasWork(form);
+  // With the report's id in the address, a reloaded page comes back to it.
+  const isWorthResuming = !report.original && hasWork(report);
   useEffect(() => {
     if (isWorthResuming) navigation.setParams({ unfinished: id });
   }, [navigation, isWorthResuming, id]);
 
   return (
     <ReportEditor
-      form={form}
+      report={report}
       isReported={isReported}
       onSaved={() => {
         if (isUnsigned) navigation.popTo('SignIn');
-        else if (form.original) navigation.popTo('IncidentDetail', { id });
+        else if (report.original) navigation.popTo('IncidentDetail', { id });
         else navigation.replace('IncidentDetail', { id });
       }}
       onDiscarded={goBack}

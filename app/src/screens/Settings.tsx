@@ -25,7 +25,7 @@ export function Settings({ navigation }: ScreenProps) {
   const signOut = useSignOut();
 
   return (
-    <Screen title={menu('Settings')} width="form">
+    <Screen title={menu('Settings')} width="narrow">
       <Card gap="xs">
         <ListRow
           icon="person-circle-outline"

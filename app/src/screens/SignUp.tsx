@@ -20,19 +20,19 @@ import { useWide } from '../hooks/useWide';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
-import { register, setServerUrl, useSession } from '../store/session';
+import { setServerUrl, signUp, useSession } from '../store/session';
 
 const ways = ['join', 'found'] as const;
 const typedFields = ['inviteCode', 'organisation.name', 'name', 'email', 'password'] as const;
 type TypedField = (typeof typedFields)[number];
 
-/** The form is taller than a small phone, so a refused field may be out of sight. */
+/** The page is taller than a small phone, so a refused field may be out of sight. */
 const bringIntoView = (input: TextInput | null) => input?.focus();
 
 type Props = ScreenProps<{ code?: string; server?: string } | undefined>;
 
 export function SignUp(props: Props) {
-  // Another invite link, opened while this screen is up, starts the form afresh.
+  // Another invite link, opened while this screen is up, starts the page afresh.
   return <SignUpPage key={props.route.params?.code} {...props} />;
 }
 
@@ -76,7 +76,7 @@ function SignUpPage({ navigation, route: { params } }: Props) {
           : { organisation: { name: valueOf('organisation.name'), industry, timeZone } }),
       };
       parseOrRefuse(registerSchema, registration);
-      await register(registration);
+      await signUp(registration);
     });
 
   const appLink =

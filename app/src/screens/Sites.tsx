@@ -25,7 +25,7 @@ export function Sites() {
   return (
     <Screen
       title={t('sites')}
-      width="form"
+      width="narrow"
       footer={<PillButton icon="add" label={t('addSite')} onPress={() => setEditing({})} />}
     >
       {sites.map(

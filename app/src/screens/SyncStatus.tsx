@@ -23,7 +23,7 @@ export function SyncStatus() {
     total > SHOWN && <AppText variant="caption">{t('more', { count: total - SHOWN })}</AppText>;
 
   return (
-    <Screen title={t('title')} width="form">
+    <Screen title={t('title')} width="narrow">
       <Summary />
       {refused.length > 0 && <SectionHeading title={t('refusedHeading')} />}
       {refused.slice(0, SHOWN).map((entry) => (

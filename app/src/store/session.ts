@@ -163,7 +163,7 @@ async function authenticate(path: string, body: object): Promise<void> {
 
 export const signIn = (email: string, password: string, code?: string) =>
   inTurn(() => authenticate('/auth/login', { email, password, code }));
-export const register = (registration: Registration) =>
+export const signUp = (registration: Registration) =>
   inTurn(() => authenticate('/auth/register', registration));
 
 /** Keeps unsent work for this account, and clears the rest from the device. Works offline. */

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { keep, keptNames, readKept, useKept, useKeptStore } from './kept';
 
 // Text that was typed for a number, date or time and has not become its value. A field's name is a path, and a
-// scope is any beginning of one, such as a form.
+// scope is any beginning of one, such as an editor.
 
 const TYPED = 'typed/';
 

@@ -5,7 +5,7 @@ import { hasWork } from '@incident/core/report/input';
 import { mediaIdOf } from '@incident/core/device/entry';
 import { takeTurns } from '@incident/core/device/turns';
 import { openStorage } from '../device/storage';
-import { adoptForm, reportFormsIn } from './unfinishedReports';
+import { adoptReport, unfinishedReportsIn } from './unfinishedReports';
 import { currentWorkspace } from './sessionState';
 import { sessionValues } from './signIns';
 import { syncNow } from './sync';
@@ -38,7 +38,7 @@ export async function openUnsignedWorkspace(): Promise<Workspace> {
 
 /** Enough for its writer to know it by, and nothing that they typed. */
 export interface UnsignedReport extends Pick<Incident, 'id' | 'category' | 'occurredAt' | 'photoPaths'> {
-  /** False for a form that was left unfinished, or saved as a draft. */
+  /** False for a report that was left unfinished, or saved as a draft. */
   isReported: boolean;
 }
 
@@ -51,8 +51,8 @@ const withUnsigned = <Result>(task: (workspace: Workspace) => Promise<Result>) =
   });
 
 async function reportsIn({ engine }: Workspace): Promise<UnsignedReport[]> {
-  const unfinished = (await reportFormsIn(engine))
-    .filter((form) => hasWork(form) && !engine.records.get('incident', form.incidentId))
+  const unfinished = (await unfinishedReportsIn(engine))
+    .filter((unfinished) => hasWork(unfinished) && !engine.records.get('incident', unfinished.incidentId))
     .map(({ incidentId, values }) => ({ ...values, id: incidentId, status: 'draft' }));
   return [...engine.records.list('incident'), ...unfinished]
     .map(({ id, category, occurredAt, photoPaths, status }) => ({
@@ -91,9 +91,11 @@ export async function claimReport(id: string): Promise<void> {
       if (uri) await mine.ownFiles.copyFrom(file, uri);
     }
     const entries = unsigned.engine.status.current.unsynced.get(id)?.entries;
-    const form = (await reportFormsIn(unsigned.engine)).find(({ incidentId }) => incidentId === id);
+    const unfinished = (await unfinishedReportsIn(unsigned.engine)).find(
+      ({ incidentId }) => incidentId === id,
+    );
     if (entries) await mine.engine.adopt(entries);
-    else if (form) await adoptForm(form);
+    else if (unfinished) await adoptReport(unfinished);
 
     const keys = [...(await storage.read(''))].filter((stored) => stored.join().includes(id));
     await storage.write(keys.map(([key]) => [key, null]));

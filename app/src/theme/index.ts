@@ -65,7 +65,7 @@ export const size = {
   sidebar: 232,
   sidePanel: 330,
   dialog: 480,
-  form: 720,
+  narrow: 720,
   page: 1180,
   /** From this window width the app is laid out as the web companion. */
   wide: 900,

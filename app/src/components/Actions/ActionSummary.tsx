@@ -20,7 +20,7 @@ export function ActionSummary({ action }: { action: Action }) {
   const owner = useMemberName(action.ownerUid);
   const { controlLevel, completedAt } = action;
   return (
-    <Screen title={t('action')} width="form">
+    <Screen title={t('action')} width="narrow">
       <Card title={action.title}>
         {!!action.description && <AppText selectable>{action.description}</AppText>}
         <Details

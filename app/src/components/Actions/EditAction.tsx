@@ -36,8 +36,8 @@ export function EditAction({ incident, action }: Props) {
   const format = useFormat();
   const today = useToday();
   const goBack = useGoBack();
-  const form = useRecordEditor('action', action, { incidentId: incident.id, priority: 'medium' });
-  const { values, set, errorFor } = form;
+  const editor = useRecordEditor('action', action, { incidentId: incident.id, priority: 'medium' });
+  const { values, set, errorFor } = editor;
   const owners = useMemberOptions(values.ownerUid);
   const reopens = !action && incident.status === 'closed';
 
@@ -48,22 +48,22 @@ export function EditAction({ incident, action }: Props) {
       confirmLabel: t('addToClosed'),
     };
     if (reopens && !(await confirm(question))) return;
-    await form.submit(goBack);
+    await editor.submit(goBack);
   }
 
   return (
     <Screen
       title={action?.title ?? t('new')}
-      width="form"
-      footer={<SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={submit} />}
+      width="narrow"
+      footer={<SaveBar label={t('save')} error={editor.error} busy={editor.busy} onSave={submit} />}
     >
-      <RestoredNotice form={form} />
+      <RestoredNotice editor={editor} />
       {action && <ClosedNotice incidentId={incident.id} />}
       {reopens && <Notice tone="warning" icon="lock-closed-outline" text={t('addToClosedHint')} />}
       {action && <ProgressCard action={action} />}
       <Card gap="lg">
         <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
-        <TitleFields form={form} />
+        <TitleFields editor={editor} />
         <SelectField
           label={field('ownerUid')}
           options={owners}
@@ -73,7 +73,7 @@ export function EditAction({ incident, action }: Props) {
         />
         <DateField
           label={field('dueDate')}
-          name={form.nameOf('dueDate')}
+          name={editor.nameOf('dueDate')}
           likely={yearFrom(today)}
           value={values.dueDate}
           error={errorFor('dueDate')}

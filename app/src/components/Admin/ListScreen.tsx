@@ -19,7 +19,7 @@ type Props<Item> = {
 /** A list that the server keeps, with its loading, failed and empty states. */
 export function ListScreen<Item>({ title, list, empty, add, renderItem, children }: Props<Item>) {
   return (
-    <Screen title={title} width="form" footer={<PillButton icon="add" {...add} />}>
+    <Screen title={title} width="narrow" footer={<PillButton icon="add" {...add} />}>
       <FetchError of={list} />
       {!list.data && !list.error && <Loading />}
       {list.data?.items.length === 0 && <EmptyState {...empty} />}

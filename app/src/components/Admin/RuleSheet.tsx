@@ -27,7 +27,7 @@ import { TextField } from '../kit/TextField';
 import { RuleVisibilityNotice } from './RuleVisibilityNotice';
 import { typedNumber } from './typedNumber';
 
-type Form = Omit<NewRule, 'effect'> & {
+type RuleInput = Omit<NewRule, 'effect'> & {
   type: Effect['type'];
   memberUid?: string;
   webhookId?: string;
@@ -36,7 +36,7 @@ type Form = Omit<NewRule, 'effect'> & {
   priority: Priority;
 };
 
-const blank: Form = {
+const blank: RuleInput = {
   event: 'incident.reported',
   type: 'notify',
   title: '',
@@ -45,7 +45,7 @@ const blank: Form = {
 };
 const effectFields = ['effect.memberUid', 'effect.webhookId', 'effect.title', 'effect.dueInDays'];
 
-function ruleOf({ type, memberUid, webhookId, title, dueInDays, priority, ...trigger }: Form): NewRule {
+function ruleOf({ type, memberUid, webhookId, title, dueInDays, priority, ...trigger }: RuleInput): NewRule {
   const details = {
     notify: () => ({ memberUid }),
     action: () => ({ memberUid, title, priority, dueInDays: typedNumber(dueInDays, 'effect.dueInDays') }),
@@ -60,21 +60,21 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
   const t = useText('integrations');
   const format = useFormat();
   const { run, busy, errorFor, errorBesides } = useAttempt();
-  const [form, setForm] = useState(blank);
+  const [input, setInput] = useState(blank);
   const members = useMemberOptions(undefined);
   const sites = useRecords('site').filter(({ archived }) => !archived);
 
   const set =
-    <Key extends keyof Form>(key: Key) =>
-    (value: Form[Key]) =>
-      setForm((before) => ({ ...before, [key]: value }));
+    <Key extends keyof RuleInput>(key: Key) =>
+    (value: RuleInput[Key]) =>
+      setInput((before) => ({ ...before, [key]: value }));
   const condition = (key: 'category' | 'severity' | 'siteId') => ({
     placeholder: t('any'),
     onClear: () => set(key)(undefined),
   });
 
   async function create() {
-    await api.post('/automation-rules', ruleOf(form));
+    await api.post('/automation-rules', ruleOf(input));
     await onSaved();
     onClose();
   }
@@ -82,7 +82,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
   return (
     <EditorSheet
       title={t('addRule')}
-      edited={form !== blank}
+      edited={input !== blank}
       busy={busy}
       error={errorBesides(...effectFields)}
       onSave={() => run(create)}
@@ -91,21 +91,21 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
       <SelectField
         label={t('when')}
         options={incidentEvents.map((value) => ({ value, label: format.phrase(triggerLabels[value]) }))}
-        value={form.event}
+        value={input.event}
         onChange={set('event')}
       />
       <SelectField
         label={t('category')}
         options={format.options(categoryLabels)}
-        value={form.category}
+        value={input.category}
         onChange={set('category')}
         {...condition('category')}
       />
       <SelectField
         label={t('severity')}
-        hint={form.severity && form.event === 'incident.reported' ? t('severityHint') : undefined}
+        hint={input.severity && input.event === 'incident.reported' ? t('severityHint') : undefined}
         options={format.options(severityLabels)}
-        value={form.severity}
+        value={input.severity}
         onChange={set('severity')}
         {...condition('severity')}
       />
@@ -113,56 +113,56 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
         <SelectField
           label={t('site')}
           options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          value={form.siteId}
+          value={input.siteId}
           onChange={set('siteId')}
           {...condition('siteId')}
         />
       )}
       <ChoiceChips
         label={t('effect')}
-        hint={form.type === 'action' && form.event === 'incident.closed' ? t('reopens') : undefined}
+        hint={input.type === 'action' && input.event === 'incident.closed' ? t('reopens') : undefined}
         options={effectTypes.map((value) => ({ value, label: t(value) }))}
-        value={form.type}
+        value={input.type}
         onChange={set('type')}
       />
-      {form.type === 'webhook' ? (
+      {input.type === 'webhook' ? (
         <SelectField
           label={t('whichWebhook')}
           hint={webhooks.length ? undefined : t('addWebhookFirst')}
           error={errorFor('effect.webhookId')}
           options={webhooks.map(({ id, url }) => ({ value: id, label: url }))}
-          value={form.webhookId}
+          value={input.webhookId}
           onChange={set('webhookId')}
         />
       ) : (
         <SelectField
-          label={t(form.type === 'notify' ? 'recipient' : 'owner')}
+          label={t(input.type === 'notify' ? 'recipient' : 'owner')}
           error={errorFor('effect.memberUid')}
           options={members}
-          value={form.memberUid}
+          value={input.memberUid}
           onChange={set('memberUid')}
         />
       )}
-      {form.type === 'notify' && <RuleVisibilityNotice memberUid={form.memberUid} siteId={form.siteId} />}
-      {form.type === 'action' && (
+      {input.type === 'notify' && <RuleVisibilityNotice memberUid={input.memberUid} siteId={input.siteId} />}
+      {input.type === 'action' && (
         <>
           <TextField
             label={t('actionTitle')}
-            value={form.title}
+            value={input.title}
             onChangeText={set('title')}
             error={errorFor('effect.title')}
           />
           <TextField
             label={t('dueInDays')}
             inputMode="numeric"
-            value={form.dueInDays}
+            value={input.dueInDays}
             onChangeText={set('dueInDays')}
             error={errorFor('effect.dueInDays')}
           />
           <ChoiceChips
             label={t('priority')}
             options={format.options(priorityLabels)}
-            value={form.priority}
+            value={input.priority}
             onChange={set('priority')}
           />
         </>

@@ -18,10 +18,10 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
   const t = useText('admin');
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const site = useRecord('site', opened?.id) ?? opened;
-  const form = useRecordInput('site', site, { name: '', seveso: 'no', archived: false });
-  const { values, set } = form;
+  const editor = useRecordInput('site', site, { name: '', seveso: 'no', archived: false });
+  const { values, set } = editor;
   const degrees = (field: 'lat' | 'lng') => ({
-    name: `${form.name}/${field}`,
+    name: `${editor.name}/${field}`,
     value: values[field],
     schema: field === 'lat' ? latitude : longitude,
     onValue: (value: number | undefined) => set({ [field]: value }),
@@ -30,28 +30,28 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
   const field = (name: 'name' | 'address' | 'lat' | 'lng') => ({ label: t(name), error: errorFor(name) });
 
   function close() {
-    form.end();
+    editor.end();
     onClose();
   }
 
   async function store() {
     if ((values.lat === undefined) !== (values.lng === undefined))
       throw new Refusal('required', { field: values.lat === undefined ? 'lat' : 'lng' });
-    await save(form.edit());
+    await save(editor.edit());
     close();
   }
-  const submit = useAfterTyping(form.name, () => run(store));
+  const submit = useAfterTyping(editor.name, () => run(store));
 
   return (
     <EditorSheet
       title={site?.name ?? t('addSite')}
-      edited={form.isUnsaved}
+      edited={editor.isUnsaved}
       busy={busy}
       error={errorBesides('name', 'address', 'lat', 'lng')}
       onSave={submit}
       onClose={close}
     >
-      <RestoredNotice form={form} />
+      <RestoredNotice editor={editor} />
       <TextField {...field('name')} value={values.name} onChangeText={(name) => set({ name })} />
       <TextField
         {...field('address')}

@@ -22,17 +22,22 @@ export function EditAnalysis({ incidentId, analysis }: Props) {
   const field = useText('fields');
   const format = useFormat();
   const goBack = useGoBack();
-  const form = useRecordEditor('analysis', analysis, { incidentId });
-  const { values, set, errorFor } = form;
+  const editor = useRecordEditor('analysis', analysis, { incidentId });
+  const { values, set, errorFor } = editor;
   return (
     <Screen
       title={t(analysis ? 'edit' : 'new')}
-      width="form"
+      width="narrow"
       footer={
-        <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(goBack)} />
+        <SaveBar
+          label={t('save')}
+          error={editor.error}
+          busy={editor.busy}
+          onSave={() => editor.submit(goBack)}
+        />
       }
     >
-      <RestoredNotice form={form} />
+      <RestoredNotice editor={editor} />
       <ClosedNotice incidentId={incidentId} />
       <Card gap="lg">
         <ChoiceChips

@@ -10,7 +10,7 @@ type Props = {
   inUse: boolean;
   isFirst: boolean;
   isLast: boolean;
-  onMove: (step: -1 | 1) => void;
+  onMove: (by: -1 | 1) => void;
   onRetire: (retired: boolean) => void;
   onRemove: () => void;
 };

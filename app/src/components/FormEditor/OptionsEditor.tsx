@@ -44,7 +44,7 @@ export function OptionsEditor({ question: { key, options = [] }, inUse, onChange
               inUse={inUse.has(`${key}.${option.code}`)}
               isFirst={index === 0}
               isLast={index === options.length - 1}
-              onMove={(step) => onChange(moved(options, index, step))}
+              onMove={(by) => onChange(moved(options, index, by))}
               onRetire={(retired) => replace(option, { ...option, retired })}
               onRemove={() => replace(option)}
             />

@@ -96,7 +96,7 @@ export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
         inUse={isInUse}
         isFirst={draft.sections[0]?.questions[0] === question}
         isLast={draft.sections.at(-1)?.questions.at(-1) === question}
-        onMove={(step) => onChange(moveQuestion(draft, key, step))}
+        onMove={(by) => onChange(moveQuestion(draft, key, by))}
         onRetire={(isRetired) => set({ retired: isRetired })}
         onRemove={() => onChange(withQuestion(draft, key, undefined))}
       />

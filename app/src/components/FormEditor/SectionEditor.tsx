@@ -74,7 +74,7 @@ export function SectionEditor({ draft, section, inUse, openItem, onOpen, errorFo
           inUse={inUse.has(sectionItem(key)) || questions.length > 0}
           isFirst={index === 0}
           isLast={index === draft.sections.length - 1}
-          onMove={(step) => onChange({ ...draft, sections: moved(draft.sections, index, step) })}
+          onMove={(by) => onChange({ ...draft, sections: moved(draft.sections, index, by) })}
           onRetire={(isRetired) => set({ retired: isRetired })}
           onRemove={() => onChange(withSection(draft, key, undefined))}
         />

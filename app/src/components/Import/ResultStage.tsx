@@ -14,7 +14,7 @@ export function ResultStage({ reply, onDone }: { reply: ImportReply; onDone: () 
   const counted = useCounted();
   const navigation = useNavigation();
   return (
-    <Screen title={list('import')} width="form" onBack={onDone}>
+    <Screen title={list('import')} width="narrow" onBack={onDone}>
       <Card title={t('finished', counted(reply.created))}>
         <Counts reply={reply} stored />
         <PillButton label={t('seeCharts')} onPress={() => navigation.navigate('Charts', reply.period)} />

@@ -29,7 +29,7 @@ export function StartStage({ onPicked }: { onPicked: (file: DocumentPickerAsset)
     );
 
   return (
-    <Screen title={list('import')} width="form">
+    <Screen title={list('import')} width="narrow">
       <Card title={t('intro')}>
         <AppText>{t('purpose')}</AppText>
         <PillButton icon="cloud-upload-outline" label={t('chooseFile')} onPress={choose} />

@@ -1,6 +1,6 @@
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
 
-/** What each step of the import shows and changes. */
+/** What each stage of the import shows and changes. */
 export type Choices = {
   reply: ImportReply;
   options: ImportOptions;

@@ -26,9 +26,9 @@ export function Composer({ incidentId }: { incidentId: string }) {
   const [isPicking, setPicking] = useState(false);
   const { run, error, clear } = useAttempt();
 
-  function change(step: (unsent: Unsent) => Partial<Unsent>): Promise<void> {
+  function change(edit: (unsent: Unsent) => Partial<Unsent>): Promise<void> {
     const before = readKept<Unsent>(name) ?? blank;
-    const after = { ...before, ...step(before) };
+    const after = { ...before, ...edit(before) };
     return keep(name, after.text || after.photoPaths.length ? after : undefined);
   }
 

@@ -31,12 +31,12 @@ export function EditObservation({ observation, type }: Props) {
   const position = usePosition(!observation);
   const inUse = useRecords('site').filter((site) => !site.archived);
   const here = position.status === 'found' ? position.position : undefined;
-  const form = useRecordEditor('observation', observation, {
+  const editor = useRecordEditor('observation', observation, {
     type,
     ...here,
     siteId: here && siteAt(here, inUse)?.id,
   });
-  const { values, set, errorFor } = form;
+  const { values, set, errorFor } = editor;
   const sites = useSiteOptions(values.siteId);
   const types = [...new Set([...recordedTypes, type])].map((value) => ({
     value,
@@ -49,12 +49,17 @@ export function EditObservation({ observation, type }: Props) {
   return (
     <Screen
       title={t(observation ? 'edit' : 'new')}
-      width="form"
+      width="narrow"
       footer={
-        <SaveBar label={t('save')} error={form.error} busy={form.busy} onSave={() => form.submit(leave)} />
+        <SaveBar
+          label={t('save')}
+          error={editor.error}
+          busy={editor.busy}
+          onSave={() => editor.submit(leave)}
+        />
       }
     >
-      <RestoredNotice form={form} />
+      <RestoredNotice editor={editor} />
       <Card gap="lg">
         <ChoiceChips
           label={field('type')}
@@ -62,7 +67,7 @@ export function EditObservation({ observation, type }: Props) {
           value={values.type}
           onChange={(chosen) => set({ type: chosen })}
         />
-        <TitleFields form={form} />
+        <TitleFields editor={editor} />
         <PhotoPicker
           label={field('photoPaths')}
           paths={values.photoPaths ?? []}
@@ -83,7 +88,7 @@ export function EditObservation({ observation, type }: Props) {
         )}
         <TextField
           label={field('address')}
-          hint={observation || form.isRestored ? undefined : t(position.status)}
+          hint={observation || editor.isRestored ? undefined : t(position.status)}
           value={values.address ?? ''}
           error={errorFor('address')}
           onChangeText={(address) => set({ address })}

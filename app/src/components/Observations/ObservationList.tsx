@@ -52,7 +52,7 @@ export function ObservationList({ route, navigation, selection }: Props) {
     <Screen
       title={t('title')}
       actions={<ResultCount count={matches.length} />}
-      width="form"
+      width="narrow"
       scroll={false}
       footer={
         <PillButton

@@ -38,7 +38,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
   const [raising, setRaising] = useState(false);
 
   return (
-    <Screen title={observationTypeLabels[observation.type][language]} width="form">
+    <Screen title={observationTypeLabels[observation.type][language]} width="narrow">
       {incident ? (
         <Notice
           title={t('raised')}

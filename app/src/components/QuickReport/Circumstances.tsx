@@ -16,7 +16,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { changeForm, reportScope, useLastSiteId } from '../../store/unfinishedReports';
+import { changeReport, reportScope, useLastSiteId } from '../../store/unfinishedReports';
 import { firstTypedIn, useUnsavedIn } from '../../store/typing';
 import { colors, radius, size, space } from '../../theme';
 import { ChoiceChips } from '../kit/ChoiceChips';
@@ -30,34 +30,34 @@ import type { FieldErrors } from './useSubmit';
 import { WeatherSheet } from './WeatherSheet';
 
 type Props = {
-  form: ReportForm;
+  report: ReportForm;
   /** Set apart from the fields that share its card. */
   boxed: boolean;
   errors: FieldErrors;
 };
 
 /** Time, place, weather and site: filled in by themselves, each one tap from being corrected. */
-export function Circumstances({ form, errors, boxed }: Props) {
+export function Circumstances({ report, errors, boxed }: Props) {
   const t = useText('circumstances');
   const format = useFormat();
   const sites = useRecords('site');
   const lastSiteId = useLastSiteId();
-  const siteId = siteIdOf(form, sites, lastSiteId);
+  const siteId = siteIdOf(report, sites, lastSiteId);
   const [openedAt] = useState(Date.now);
   const [sheet, setSheet] = useState<'time' | 'place' | 'site' | 'weather'>();
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
-  const { position, lookup, locate } = useAutomaticPlace(form, sheet === 'place' || sheet === 'weather');
-  const { occurredAt, address, addressSource, lat, weather, locationOff } = form.values;
+  const { position, lookup, locate } = useAutomaticPlace(report, sheet === 'place' || sheet === 'weather');
+  const { occurredAt, address, addressSource, lat, weather, locationOff } = report.values;
 
   const typing = useText('typing');
-  const scope = reportScope(form.incidentId);
+  const scope = reportScope(report.incidentId);
   const isLeft = useUnsavedIn(scope).length > 0;
   function notUsed(row: 'time' | 'weather') {
     const text = isLeft ? firstTypedIn(`${scope}/${row}`) : undefined;
     return text && typing('notUsed', { text });
   }
 
-  const change = (step: (form: ReportForm) => ReportForm) => changeForm(form.incidentId, step);
+  const change = (edit: (report: ReportForm) => ReportForm) => changeReport(report.incidentId, edit);
   const chooseSite = (id?: string) =>
     change((held) => ({ ...withValues(held, { siteId: id }), siteChosen: true }));
   const close = () => setSheet(undefined);
@@ -73,7 +73,7 @@ export function Circumstances({ form, errors, boxed }: Props) {
 
   function describeTime() {
     const time = format.date(occurredAt, 'time');
-    if (isStillNow(form, openedAt)) return t('nowAt', { time });
+    if (isStillNow(report, openedAt)) return t('nowAt', { time });
     if (isToday(occurredAt)) return t('todayAt', { time });
     return isYesterday(occurredAt) ? t('yesterdayAt', { time }) : format.date(occurredAt, 'dateTime');
   }
@@ -99,12 +99,14 @@ export function Circumstances({ form, errors, boxed }: Props) {
           error={notUsed('time') ?? errors.occurredAt}
           onPress={open('time')}
         />
-        {isDatedBack(form) && !form.original && (
+        {isDatedBack(report) && !report.original && (
           <View style={styles.question}>
             <ChoiceChips
               label={t('happenedHere')}
               options={(['here', 'elsewhere'] as const).map((value) => ({ value, label: t(value) }))}
-              value={form.happenedHere === undefined ? undefined : form.happenedHere ? 'here' : 'elsewhere'}
+              value={
+                report.happenedHere === undefined ? undefined : report.happenedHere ? 'here' : 'elsewhere'
+              }
               onChange={(answer) => answerHere(answer === 'here')}
             />
           </View>
@@ -151,10 +153,10 @@ export function Circumstances({ form, errors, boxed }: Props) {
       )}
       {sheet === 'place' && (
         <PlaceSheet
-          values={form.values}
+          values={report.values}
           error={errors.address}
           onAddress={(typed) => change((held) => withTypedAddress(held, typed))}
-          onHere={form.fix || position === 'unasked' ? answerHere : undefined}
+          onHere={report.fix || position === 'unasked' ? answerHere : undefined}
           onClose={close}
         />
       )}

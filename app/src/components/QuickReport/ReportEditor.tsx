@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, type ScrollView, type TextInput, type View } from
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { useKeptStore } from '../../store/kept';
-import { discardForm } from '../../store/unfinishedReports';
+import { discardReport } from '../../store/unfinishedReports';
 import { size } from '../../theme';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
@@ -20,14 +20,14 @@ import { reveal, useRevealOverKeyboard } from './reveal';
 import { useSubmit } from './useSubmit';
 
 type Props = {
-  form: ReportForm;
+  report: ReportForm;
   /** An incident that is past its draft can only be saved, not reported again. */
   isReported: boolean;
   onSaved: () => void;
   onDiscarded: () => void;
 };
 
-export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) {
+export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props) {
   const t = useText('report');
   const common = useText('common');
   const wide = useWide();
@@ -39,7 +39,7 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
   const description = useRef<TextInput>(null);
   useRevealOverKeyboard(title, description, { scroller, content });
 
-  const { submit, submitWithoutPhotos, isSaving, errors, failure } = useSubmit(form, onSaved, (field) => {
+  const { submit, submitWithoutPhotos, isSaving, errors, failure } = useSubmit(report, onSaved, (field) => {
     const input = { title, description }[field]?.current;
     if (input) {
       input.focus();
@@ -51,10 +51,10 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
   });
 
   const mainStatus = isReported ? undefined : 'reported';
-  const draftStatus = form.original ? undefined : 'draft';
+  const draftStatus = report.original ? undefined : 'draft';
 
-  const footer = useIsStranded(form) ? (
-    <PostEdit form={form} onPosted={() => discardForm(form.incidentId).then(onDiscarded)} />
+  const footer = useIsStranded(report) ? (
+    <PostEdit report={report} onPosted={() => discardReport(report.incidentId).then(onDiscarded)} />
   ) : (
     <>
       {failure && (
@@ -87,29 +87,29 @@ export function ReportEditor({ form, isReported, onSaved, onDiscarded }: Props) 
 
   return (
     <Screen
-      title={t(form.original ? 'editTitle' : 'title')}
+      title={t(report.original ? 'editTitle' : 'title')}
       scrollRef={scroller}
       footer={footer}
       side={
         wide && (
           <Card title={t('circumstances')} gap="xs">
-            <Circumstances boxed={false} form={form} errors={errors} />
+            <Circumstances boxed={false} report={report} errors={errors} />
           </Card>
         )
       }
       actions={
-        hasWork(form) && (
+        hasWork(report) && (
           <RoundButton
             variant="plain"
             icon="trash-outline"
             label={t('discard')}
-            onPress={() => void confirmDiscard(form).then((discarded) => discarded && onDiscarded())}
+            onPress={() => void confirmDiscard(report).then((discarded) => discarded && onDiscarded())}
           />
         )
       }
     >
       <ReportFields
-        {...{ form, errors, scroller, content, title, description }}
+        {...{ report, errors, scroller, content, title, description }}
         notKept={notKept && !failure}
       />
     </Screen>

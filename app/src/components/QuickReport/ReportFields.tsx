@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View, type ScrollView, type TextInput } from 'rea
 import { useWide } from '../../hooks/useWide';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { addPhoto, changeForm, markPicking, removePhotos } from '../../store/unfinishedReports';
+import { addPhoto, changeReport, markPicking, removePhotos } from '../../store/unfinishedReports';
 import { space } from '../../theme';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
@@ -20,9 +20,9 @@ import { reveal } from './reveal';
 import type { FieldErrors } from './useSubmit';
 
 type Props = {
-  form: ReportForm;
+  report: ReportForm;
   errors: FieldErrors;
-  /** Warns that the form would not survive the app being closed. */
+  /** Warns that the report would not survive the app being closed. */
   notKept: boolean;
   scroller: RefObject<ScrollView | null>;
   content: RefObject<View | null>;
@@ -35,7 +35,7 @@ const LONGEST_PASTE = 100_000;
 
 /** Drawn again only when a value or an error changes, so that saving does not wait for it. */
 export const ReportFields = memo(function ReportFields({
-  form,
+  report,
   errors,
   notKept,
   scroller,
@@ -47,8 +47,9 @@ export const ReportFields = memo(function ReportFields({
   const format = useFormat();
   const wide = useWide();
   const hurt = useRef<View>(null);
-  const { incidentId, values } = form;
-  const set = (changed: Partial<ReportValues>) => changeForm(incidentId, (held) => withValues(held, changed));
+  const { incidentId, values } = report;
+  const set = (changed: Partial<ReportValues>) =>
+    changeReport(incidentId, (held) => withValues(held, changed));
 
   function answerHurt(anyoneHurt: ReportValues['anyoneHurt']) {
     set({ anyoneHurt });
@@ -83,7 +84,7 @@ export const ReportFields = memo(function ReportFields({
           value={values.title}
           onChangeText={(typed) => set({ title: typed })}
           error={errors.title}
-          autoFocus={!form.original && !values.title}
+          autoFocus={!report.original && !values.title}
           autoComplete="off"
           returnKeyType="done"
           maxLength={LONGEST_PASTE}
@@ -108,7 +109,7 @@ export const ReportFields = memo(function ReportFields({
           afterPick={() => void markPicking(incidentId, false)}
           error={errors.photoPaths}
         />
-        {!wide && <Circumstances boxed form={form} errors={errors} />}
+        {!wide && <Circumstances boxed report={report} errors={errors} />}
         <View ref={hurt} collapsable={false} style={styles.content}>
           <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt} />
         </View>

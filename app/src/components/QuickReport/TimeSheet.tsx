@@ -20,7 +20,7 @@ type Props = {
   scope: string;
   occurredAt: string;
   error?: string;
-  /** `move` gets the time that the form has by then, since the date and the time may be given at once. */
+  /** `move` gets the time that the report has by then, since the date and the time may be given at once. */
   onChange: (move: (occurredAt: string) => number, time: ReportForm['time']) => void;
   onClose: () => void;
 };

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { attachPendingPhotos, discardForm, useUnfinishedForms } from '../../store/unfinishedReports';
+import { attachPendingPhotos, discardReport, useUnfinishedReports } from '../../store/unfinishedReports';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
 import { Card } from '../kit/Card';
@@ -13,21 +13,21 @@ import { Row } from '../kit/Row';
 import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
 import { confirmDiscard } from './confirmDiscard';
 
-/** Offers the forms that were left, or cut short by a closed app. */
+/** Offers the reports that were left, or cut short by a closed app. */
 export function UnfinishedReports() {
   useEffect(() => {
     attachPendingPhotos().catch((error) => console.warn('Could not recover the photo', error));
   }, []);
 
-  return useUnfinishedForms().map((form) => <UnfinishedReport key={form.incidentId} form={form} />);
+  return useUnfinishedReports().map((report) => <UnfinishedReport key={report.incidentId} report={report} />);
 }
 
-function UnfinishedReport({ form }: { form: ReportForm }) {
+function UnfinishedReport({ report }: { report: ReportForm }) {
   const t = useText('report');
   const format = useFormat();
   const navigation = useNavigation();
-  const isStranded = useIsStranded(form);
-  const { incidentId, original, values } = form;
+  const isStranded = useIsStranded(report);
+  const { incidentId, original, values } = report;
   const photos = values.photoPaths.length > 0 && t('photos', { count: values.photoPaths.length });
   return (
     <Card gap="sm" testID="unfinished-report">
@@ -40,12 +40,12 @@ function UnfinishedReport({ form }: { form: ReportForm }) {
       <AppText variant="caption">
         {[format.date(values.occurredAt, 'dateTime'), photos, t('onlyHere')].filter(Boolean).join(' · ')}
       </AppText>
-      {isStranded && <PostEdit form={form} onPosted={() => discardForm(incidentId)} />}
+      {isStranded && <PostEdit report={report} onPosted={() => discardReport(incidentId)} />}
       <Row wrap>
         <PillButton
           variant="secondary"
           label={t('discard')}
-          onPress={() => void confirmDiscard(form)}
+          onPress={() => void confirmDiscard(report)}
           style={styles.button}
         />
         {!isStranded && (

@@ -1,18 +1,18 @@
 import type { ReportForm } from '@incident/core/report/input';
 import { translator } from '@incident/core/text/translate';
 import { currentLanguage } from '../../i18n/language';
-import { discardForm } from '../../store/unfinishedReports';
+import { discardReport } from '../../store/unfinishedReports';
 import { confirm } from '../kit/confirm';
 
 /** Resolves to whether the user went through with it. */
-export async function confirmDiscard(form: ReportForm): Promise<boolean> {
+export async function confirmDiscard(report: ReportForm): Promise<boolean> {
   const t = translator('report', currentLanguage());
   const confirmed = await confirm({
-    title: t(form.original ? 'discardEditQuestion' : 'discardQuestion'),
+    title: t(report.original ? 'discardEditQuestion' : 'discardQuestion'),
     text: t('discardWhy'),
     confirmLabel: t('discard'),
     danger: true,
   });
-  if (confirmed) await discardForm(form.incidentId);
+  if (confirmed) await discardReport(report.incidentId);
   return confirmed;
 }

@@ -4,7 +4,7 @@ import { space } from '../../theme';
 
 type Frame = { scroller: RefObject<ScrollView | null>; content: RefObject<View | null> };
 
-/** Scrolls a part of the form to the top, leaving room for its label. */
+/** Scrolls a part of the report to the top, leaving room for its label. */
 export function reveal(part: Pick<View, 'measureLayout'> | null | undefined, { scroller, content }: Frame) {
   if (!content.current) return;
   part?.measureLayout(content.current, (_x, y) =>

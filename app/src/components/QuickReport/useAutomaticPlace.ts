@@ -5,7 +5,7 @@ import { MINUTE } from '@incident/core/time/calendar';
 import { useEffect, useState } from 'react';
 import { fetchGeoContext } from '../../api/geo';
 import { usePosition } from '../../device/usePosition';
-import { changeForm } from '../../store/unfinishedReports';
+import { changeReport } from '../../store/unfinishedReports';
 import { useOnline } from '../../store/sync';
 
 /** `later`: it will be fetched on sync. `done`: there is nothing more to expect. */
@@ -15,27 +15,27 @@ type Progress = 'asking' | 'later' | 'done';
 const TIME_STEP = 5 * MINUTE;
 
 /**
- * Fills the form's position, then its address and weather. All of it stops with the screen and goes to
- * this form's id only, so nothing late can land on another report.
+ * Fills the report's position, then its address and weather. All of it stops with the screen and goes to
+ * this report's id only, so nothing late can land on another report.
  */
-export function useAutomaticPlace(form: ReportForm, paused: boolean) {
-  const { incidentId, values } = form;
+export function useAutomaticPlace(report: ReportForm, paused: boolean) {
+  const { incidentId, values } = report;
   // A continued report keeps the place where it was begun; an edit asks only when told to.
-  const [locating, setLocating] = useState(!form.fix && !form.original);
+  const [locating, setLocating] = useState(!report.fix && !report.original);
   const position = usePosition(locating);
 
   useEffect(() => {
     if (position.status === 'found')
-      changeForm(incidentId, (held) =>
+      changeReport(incidentId, (held) =>
         withFix(held, { ...position.position, accuracyM: position.accuracyM }, Date.now()),
       );
-    if (position.status === 'off') changeForm(incidentId, withLocationOff);
+    if (position.status === 'off') changeReport(incidentId, withLocationOff);
   }, [incidentId, position]);
 
   const online = useOnline();
   const { lat, lng } = values;
   const at = Math.floor(Date.parse(values.occurredAt) / TIME_STEP) * TIME_STEP;
-  const fromClock = form.time !== 'picked';
+  const fromClock = report.time !== 'picked';
   const wanted = needsLookup(values) && !paused && online;
   const question = [lat, lng, at].join();
   const [answer, setAnswer] = useState<{ question: string; context?: GeoContext }>();
@@ -46,7 +46,7 @@ export function useAutomaticPlace(form: ReportForm, paused: boolean) {
     const settle = (context?: GeoContext) => {
       if (abort.signal.aborted) return;
       setAnswer({ question, context });
-      if (context) changeForm(incidentId, (held) => withLookup(held, context));
+      if (context) changeReport(incidentId, (held) => withLookup(held, context));
     };
     fetchGeoContext({ lat, lng }, new Date(at).toISOString(), { fromClock, signal: abort.signal }).then(
       settle,
@@ -67,6 +67,6 @@ export function useAutomaticPlace(form: ReportForm, paused: boolean) {
       address: progressOf(values.address, 'addressStatus'),
       weather: progressOf(values.weather, 'weatherStatus'),
     },
-    locate: () => setLocating((already) => already || !form.fix),
+    locate: () => setLocating((already) => already || !report.fix),
   };
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { removePhotos, reportScope, submitForm } from '../../store/unfinishedReports';
+import { removePhotos, reportScope, submitReport } from '../../store/unfinishedReports';
 import { firstTypedIn } from '../../store/typing';
 import { confirm } from '../kit/confirm';
 
@@ -22,18 +22,18 @@ const FIELDS_ON_SCREEN = [
 
 export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], string>>;
 
-/** Saves the form, and says beside which field a refusal belongs. */
-export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
+/** Saves the report, and says beside which field a refusal belongs. */
+export function useSubmit(report: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
   const describe = useProblemText();
   const t = useText('typing');
   const attempt = useAttempt();
   const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportForm['values'] }>();
   // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment
-  const problems = problemsIn(form, Date.now());
+  const problems = problemsIn(report, Date.now());
 
   /** A report is never held up by a typo in its time or weather, nor sent as if there were none. */
   async function goesOnWithoutTyped(): Promise<boolean> {
-    const text = firstTypedIn(reportScope(form.incidentId));
+    const text = firstTypedIn(reportScope(report.incidentId));
     if (!text) return true;
     return confirm({
       title: t('goOnWithout', { text }),
@@ -44,11 +44,11 @@ export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (fie
   }
 
   async function submit(status?: IncidentStatus) {
-    setTried({ status, values: form.values });
-    const [invalid] = Object.keys(problemsIn(form, Date.now()));
+    setTried({ status, values: report.values });
+    const [invalid] = Object.keys(problemsIn(report, Date.now()));
     if (invalid) onInvalid(invalid);
     else if (!(await goesOnWithoutTyped())) onInvalid('occurredAt');
-    else if (await attempt.run(() => submitForm(form.incidentId, status))) onSaved();
+    else if (await attempt.run(() => submitReport(report.incidentId, status))) onSaved();
   }
 
   function errorFor(field: string): string | undefined {
@@ -56,10 +56,10 @@ export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (fie
     // A title is not too short while it is still being typed.
     const isPremature = !tried && (problem?.code === 'required' || problem?.code === 'too_short');
     if (problem) return isPremature ? undefined : describe(problem);
-    return tried?.values === form.values ? attempt.errorFor(field) : undefined;
+    return tried?.values === report.values ? attempt.errorFor(field) : undefined;
   }
 
-  const addedPhotos = form.values.photoPaths.filter((path) => !form.original?.photoPaths.includes(path));
+  const addedPhotos = report.values.photoPaths.filter((path) => !report.original?.photoPaths.includes(path));
   return {
     submit,
     errors: Object.fromEntries(FIELDS_ON_SCREEN.map((field) => [field, errorFor(field)])) as FieldErrors,
@@ -69,7 +69,7 @@ export function useSubmit(form: ReportForm, onSaved: () => void, onInvalid: (fie
     /** Offered when the storage is full and the photos take up some of it. */
     submitWithoutPhotos:
       attempt.problem?.code === 'storage_full' && addedPhotos.length > 0
-        ? () => removePhotos(form.incidentId, addedPhotos).then(() => submit(tried?.status))
+        ? () => removePhotos(report.incidentId, addedPhotos).then(() => submit(tried?.status))
         : undefined,
   };
 }

@@ -7,7 +7,7 @@ const style: CSSProperties = {
   gap: 'inherit',
   // The browser passes over the sections that are out of view when it lays out and paints a keystroke.
   contentVisibility: 'auto',
-  containIntrinsicHeight: `auto ${size.form}px`,
+  containIntrinsicHeight: `auto ${size.narrow}px`,
   // That also clips, so focus rings get room.
   padding: space.sm,
   margin: -space.sm,

@@ -35,8 +35,8 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
     notifiedAt: new Date().toISOString(),
     notifiedBy: me.name,
   }));
-  const form = useRecordInput('notice', undefined, initial, `${incidentId}/${flagged ?? 'any'}`);
-  const { party, notifiedAt, notifiedBy = '', reference = '', reason = '' } = form.values;
+  const editor = useRecordInput('notice', undefined, initial, `${incidentId}/${flagged ?? 'any'}`);
+  const { party, notifiedAt, notifiedBy = '', reference = '', reason = '' } = editor.values;
   const [kind, setKind] = useState<'wasNotified' | 'wasNotNotified'>(
     reason ? 'wasNotNotified' : 'wasNotified',
   );
@@ -51,13 +51,13 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
       kind === 'wasNotified'
         ? { notifiedAt, notifiedBy, reference }
         : { reason, grounds: flag?.grounds.map(({ code }) => code) };
-    await save({ entity: 'notice', recordId: form.id, fields: { incidentId, party, ...details } });
+    await save({ entity: 'notice', recordId: editor.id, fields: { incidentId, party, ...details } });
     close();
   }
-  const submit = useAfterTyping(form.name, () => attempt.run(record));
+  const submit = useAfterTyping(editor.name, () => attempt.run(record));
 
   function close(): void {
-    form.end();
+    editor.end();
     onClose();
   }
 
@@ -69,28 +69,28 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
         reason !== '' ||
         notifiedBy !== me.name ||
         notifiedAt !== initial.notifiedAt ||
-        form.hasTyped
+        editor.hasTyped
       }
       busy={attempt.busy}
       error={attempt.errorBesides('party', 'notifiedAt', 'notifiedBy', 'reference', 'reason')}
       onSave={submit}
       onClose={close}
     >
-      <RestoredNotice form={form} />
+      <RestoredNotice editor={editor} />
       <ChoiceChips
         label={t('party')}
         options={options(partyLabels).filter(({ value }) => !flagged || value === flagged)}
         value={party}
         hint={flag?.duty.source && t('basis', { source: flag.duty.source })}
         error={attempt.errorFor('party')}
-        onChange={(chosen) => form.set({ party: chosen })}
+        onChange={(chosen) => editor.set({ party: chosen })}
       />
       <Segments
         label={t('noticeKind')}
         options={(['wasNotified', 'wasNotNotified'] as const).map((value) => ({ value, label: t(value) }))}
         value={kind}
         onChange={(chosen) => {
-          if (chosen !== kind) discardTyped(form.name);
+          if (chosen !== kind) discardTyped(editor.name);
           setKind(chosen);
         }}
       />
@@ -98,24 +98,24 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
         <>
           <DateTimeField
             label={t('notifiedAt')}
-            name={`${form.name}/notifiedAt`}
+            name={`${editor.name}/notifiedAt`}
             likely={{ from: sheet.day, to: today }}
             value={notifiedAt}
             error={attempt.errorFor('notifiedAt')}
-            onChange={(instant) => form.set({ notifiedAt: instant })}
+            onChange={(instant) => editor.set({ notifiedAt: instant })}
           />
           <TextField
             label={t('notifiedBy')}
             value={notifiedBy}
             error={attempt.errorFor('notifiedBy')}
-            onChangeText={(text) => form.set({ notifiedBy: text })}
+            onChangeText={(text) => editor.set({ notifiedBy: text })}
           />
           <TextField
             label={t('reference')}
             hint={t('referenceHint')}
             value={reference}
             error={attempt.errorFor('reference')}
-            onChangeText={(text) => form.set({ reference: text })}
+            onChangeText={(text) => editor.set({ reference: text })}
           />
         </>
       ) : (
@@ -126,7 +126,7 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
           value={reason}
           error={attempt.errorFor('reason')}
           onChangeText={(text) => {
-            form.set({ reason: text });
+            editor.set({ reason: text });
             attempt.clear();
           }}
         />

@@ -21,22 +21,22 @@ export function useIsStranded({ incidentId, original }: ReportForm): boolean {
   return !!original && !!incident && !canEditIncident(me, incident);
 }
 
-type Props = { form: ReportForm; onPosted: () => unknown };
+type Props = { report: ReportForm; onPosted: () => unknown };
 
 /** Says why the edit cannot be saved, and moves its text and photos to the thread. */
-export function PostEdit({ form, onPosted }: Props) {
+export function PostEdit({ report, onPosted }: Props) {
   const t = useText('syncStatus');
   const describe = useProblemText();
   const words = useEntryWords();
   const { run, busy, error } = useAttempt();
-  const { incidentId } = form;
+  const { incidentId } = report;
   const isClosed = useRecord('incident', incidentId)?.status === 'closed';
-  const edit = editOf(form);
+  const edit = editOf(report);
   const text = asText(words.lines(edit));
   const photos = edit.add?.photoPaths ?? [];
 
   async function post() {
-    const source = derivedId(incidentId, form.base ?? 0, text, ...photos);
+    const source = derivedId(incidentId, report.base ?? 0, text, ...photos);
     const ids = await postToThread({ source, incidentId, text, photos });
     await onPosted();
     void toastDelivery(t('posted'), ...ids);

@@ -34,7 +34,7 @@ export function useEntryWords() {
     return kinds(hasText('kinds', entity) ? entity : 'record');
   }
 
-  function step({ change, creates }: QueueEntry): string {
+  function gist({ change, creates }: QueueEntry): string {
     if (change.op === 'delete') return t('deleted');
     return t(creates ? 'created' : 'changed');
   }
@@ -43,7 +43,7 @@ export function useEntryWords() {
     kind,
     title: (entry: QueueEntry) =>
       entry.title ?? currentRecords().get('incident', entry.incidentId ?? '')?.title ?? kind(entry),
-    summary: (entry: QueueEntry, detail = step(entry)) => `${kind(entry)} · ${detail}`,
+    summary: (entry: QueueEntry, detail = gist(entry)) => `${kind(entry)} · ${detail}`,
     lines: ({ entity, fields: values, add }: Edit): FieldLine[] =>
       Object.entries({ ...values, ...add })
         .filter(([field]) => !internalFields.includes(field) && !fileFields.includes(field))

@@ -12,7 +12,7 @@ type Props = {
   busy: boolean;
   /** A failure that no field shows. */
   error: string | undefined;
-  /** Takes the form's place once there is a value. It is the same sheet, as iOS opens none while one closes. */
+  /** Takes the editor's place once there is a value. It is the same sheet, as iOS opens none while one closes. */
   secret?: { label: string; value: string | undefined };
   onSave: () => void;
   onClose: () => void;
@@ -22,7 +22,7 @@ type Props = {
 export function EditorSheet({ title, edited, busy, error, secret, onSave, onClose, children }: Props) {
   const t = useText('integrations');
   const common = useText('common');
-  const form = useText('recordForm');
+  const editorText = useText('editor');
   const [leaving, setLeaving] = useState(false);
   if (secret?.value) {
     return (
@@ -35,9 +35,9 @@ export function EditorSheet({ title, edited, busy, error, secret, onSave, onClos
   // Asked in the sheet itself: iOS shows no second modal beside it.
   const footer = leaving ? (
     <>
-      <Notice tone="warning" text={form('leave')} />
-      <PillButton variant="danger" label={form('discard')} onPress={onClose} />
-      <PillButton variant="text" label={form('stay')} onPress={() => setLeaving(false)} />
+      <Notice tone="warning" text={editorText('leave')} />
+      <PillButton variant="danger" label={editorText('discard')} onPress={onClose} />
+      <PillButton variant="text" label={editorText('stay')} onPress={() => setLeaving(false)} />
     </>
   ) : (
     <>

@@ -3,7 +3,7 @@ import { PillButton } from './PillButton';
 
 type Props = { label: string; error: string | undefined; busy: boolean; onSave: () => void };
 
-/** The footer of a form. */
+/** The footer of an editor. */
 export function SaveBar({ label, error, busy, onSave }: Props) {
   return (
     <>

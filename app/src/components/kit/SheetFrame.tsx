@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     ...shadow.raised,
     flexShrink: 1,
     width: '100%',
-    maxWidth: size.form,
+    maxWidth: size.narrow,
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

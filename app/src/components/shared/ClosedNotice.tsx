@@ -4,9 +4,9 @@ import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';
 import { Notice } from '../kit/Notice';
 
-/** For a form whose incident a colleague has closed under it: the way to save without leaving the form. */
+/** For an editor whose incident a colleague has closed under it: the way to save without leaving the editor. */
 export function ClosedNotice({ incidentId }: { incidentId: string }) {
-  const t = useText('recordForm');
+  const t = useText('editor');
   const { run, error } = useAttempt();
   const incident = useRecord('incident', incidentId);
   if (incident?.status !== 'closed') return null;

@@ -10,7 +10,7 @@ type Props = { entity: 'site' | 'observation'; record: KeepsLostValues & { id: s
 /** What a thread would have noted, for the records that have none. */
 export function LostValues({ entity, record, title }: Props) {
   const t = useText('messages');
-  const form = useText('recordForm');
+  const editorText = useText('editor');
   const words = useFieldWords();
   const { run, error } = useAttempt();
   if (!record.lostValues?.length) return null;
@@ -19,7 +19,7 @@ export function LostValues({ entity, record, title }: Props) {
     return t(value ? 'overwritten' : 'overwrittenEmpty', { field: words.name(entity, lost.field), value });
   });
   const clearing = { entity, recordId: record.id, fields: { lostValues: null } };
-  const clear = { label: form('clearNote'), onPress: () => run(() => save(clearing)) };
+  const clear = { label: editorText('clearNote'), onPress: () => run(() => save(clearing)) };
   return (
     <Notice
       tone="warning"

@@ -26,8 +26,8 @@ type Props = {
   /** Turn off for content that scrolls by itself, such as a virtualised list. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** `form` keeps lines short on wide windows. */
-  width?: 'form' | 'page';
+  /** `narrow` keeps lines short on wide windows. */
+  width?: 'narrow' | 'page';
   children?: ReactNode;
 };
 

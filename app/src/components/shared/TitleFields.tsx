@@ -4,10 +4,10 @@ import { TextField } from '../kit/TextField';
 type Words = { title?: string; description?: string };
 
 type Props = {
-  form: { values: Words; set(change: Words): void; errorFor(field: keyof Words): string | undefined };
+  editor: { values: Words; set(change: Words): void; errorFor(field: keyof Words): string | undefined };
 };
 
-export function TitleFields({ form: { values, set, errorFor } }: Props) {
+export function TitleFields({ editor: { values, set, errorFor } }: Props) {
   const field = useText('fields');
   return (['title', 'description'] as const).map((name) => (
     <TextField

@@ -48,7 +48,7 @@ export { default as pickers } from './pickers.json';
 export { default as problems } from './problems.json';
 export { default as questions } from './questions.json';
 export { default as rates } from './rates.json';
-export { default as recordForm } from './recordForm.json';
+export { default as editor } from './editor.json';
 export { default as register } from './register.json';
 export { default as report } from './report.json';
 export { default as resetMail } from './resetMail.json';

@@ -29,7 +29,7 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
   const media = useMedia(path);
   const index = Math.max(0, paths.indexOf(path));
   const label = t('photo', { number: index + 1, total: paths.length });
-  const step = (by: number) => setPath(paths[(index + by + paths.length) % paths.length] ?? path);
+  const turn = (by: number) => setPath(paths[(index + by + paths.length) % paths.length] ?? path);
 
   return (
     <Modal
@@ -49,7 +49,7 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
         <View style={styles.stage}>
           {media.state === 'ready' && (
             <Suspense fallback={<PlainImage uri={media.uri} label={label} />}>
-              <ZoomableImage key={path} uri={media.uri} label={label} onSwipe={step} />
+              <ZoomableImage key={path} uri={media.uri} label={label} onSwipe={turn} />
             </Suspense>
           )}
           {media.state === 'loading' && (
@@ -63,8 +63,8 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
         </View>
         {paths.length > 1 && (
           <Row justify="center" gap="xl" style={styles.bar}>
-            <RoundButton repeats icon="chevron-back" label={t('previous')} onPress={() => step(-1)} />
-            <RoundButton repeats icon="chevron-forward" label={t('next')} onPress={() => step(1)} />
+            <RoundButton repeats icon="chevron-back" label={t('previous')} onPress={() => turn(-1)} />
+            <RoundButton repeats icon="chevron-forward" label={t('next')} onPress={() => turn(1)} />
           </Row>
         )}
       </View>

@@ -6,7 +6,7 @@ type Props = {
   uri: string;
   label: string;
   /** A sideways swipe on the unzoomed photo: 1 for the next one, -1 for the one before. */
-  onSwipe: (step: number) => void;
+  onSwipe: (by: number) => void;
 };
 
 const MAX_SCALE = 5;

@@ -1,16 +1,16 @@
 import { useText } from '../../../i18n/useText';
 import { Notice } from '../../kit/Notice';
 
-/** Says why a form that was just opened is not empty. */
-export function RestoredNotice({ form }: { form: { isRestored: boolean; startOver: () => void } }) {
-  const t = useText('recordForm');
-  if (!form.isRestored) return null;
+/** Says why an editor that was just opened is not empty. */
+export function RestoredNotice({ editor }: { editor: { isRestored: boolean; startOver: () => void } }) {
+  const t = useText('editor');
+  if (!editor.isRestored) return null;
   return (
     <Notice
       tone="warning"
       icon="create-outline"
       text={t('restored')}
-      action={{ label: t('startOver'), onPress: form.startOver }}
+      action={{ label: t('startOver'), onPress: editor.startOver }}
     />
   );
 }
