@@ -101,6 +101,7 @@ const NEW_RECORDS = {
   organisation: 'name industry',
   member: 'name role',
   site: 'name',
+  contact: 'role phone',
   form: 'revision name sections',
   incident: 'title category occurredAt',
   injury: 'incidentId',

@@ -3,6 +3,7 @@ import type { Entity, RecordOf, AnyRecord } from '../records/entities';
 import { actionKind } from './action';
 import { alertKind } from './alert';
 import { analysisKind } from './analysis';
+import { contactKind } from './contact';
 import { formKind } from './form';
 import { hoursKind } from './hours';
 import { incidentKind } from './incident';
@@ -20,6 +21,7 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
   organisation: organisationKind,
   member: memberKind,
   site: siteKind,
+  contact: contactKind,
   form: formKind,
   incident: incidentKind,
   injury: injuryKind,

@@ -2,6 +2,7 @@ import type { Action } from './action';
 import type { Alert } from './alert';
 import type { Analysis } from './analysis';
 import type { BaseRecord } from './base';
+import type { Contact } from './contact';
 import type { CustomForm } from './form';
 import type { Hours } from './hours';
 import type { Incident } from './incident';
@@ -17,6 +18,7 @@ export interface RecordOf {
   organisation: Organisation;
   member: Member;
   site: Site;
+  contact: Contact;
   form: CustomForm;
   incident: Incident;
   injury: Injury;

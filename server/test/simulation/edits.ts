@@ -134,6 +134,8 @@ const EDITS: Record<string, Maker> = {
   'add a site': [2, undefined, (h) => h.create('site', { name: h.name() })],
   'rename a site': [2, 'conflicts', (h) => h.set('site', { name: h.name() })],
   'delete a site': [2, undefined, (h) => h.remove('site')],
+  'add a contact': [1, undefined, (h) => h.create('contact', { role: 'gate', phone: '010 1234567' })],
+  'rename a contact': [1, 'conflicts', (h) => h.set('contact', { name: h.name() })],
   'rename the organisation': [1, undefined, (h) => h.set('organisation', { name: h.name() })],
   'publish a form': [2, undefined, (h) => h.create('form', {
     revision: 1,

@@ -82,6 +82,10 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };
   await specimen('site', admin, { ...place, seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
   await loseValue('site', site!, 'name');
+  const contact = await specimen('contact', admin, {
+    siteId: [site, otherSite], role: ['gate', 'first_aider'], name: ['Eva', 'Fen'], phone: ['010 1', '010 2'], lostValues: [undefined, null],
+  });
+  await loseValue('contact', contact, 'name');
   const formId = await specimen('form', admin, { revision: [1, 2], name: [label('One'), label('Two')], sections: [sections('One'), sections('Two')] });
   await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
 

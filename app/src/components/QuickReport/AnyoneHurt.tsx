@@ -1,18 +1,21 @@
 import type { YesNoUnknown } from '@incident/core/records/incident';
 import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
-import { Linking } from 'react-native';
+import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
+import { CallFirst } from '../Emergency/CallFirst';
 import { ChoiceChips } from '../kit/ChoiceChips';
-import { Notice } from '../kit/Notice';
-import { toast } from '../kit/toast';
 
-type Props = { value: YesNoUnknown | undefined; onChange: (value: YesNoUnknown | undefined) => void };
+type Props = {
+  value: YesNoUnknown | undefined;
+  onChange: (value: YesNoUnknown | undefined) => void;
+  /** Whom else to call. Shown under 112 once someone is hurt. */
+  children?: ReactNode;
+};
 
-export function AnyoneHurt({ value, onChange }: Props) {
+export function AnyoneHurt({ value, onChange, children }: Props) {
   const t = useText('report');
   const format = useFormat();
-  const call = () => void Linking.openURL('tel:112').catch(() => toast(t('cannotCall'), 'error'));
   return (
     <>
       <ChoiceChips
@@ -23,13 +26,10 @@ export function AnyoneHurt({ value, onChange }: Props) {
         onClear={() => onChange(undefined)}
       />
       {value === 'yes' && (
-        <Notice
-          tone="danger"
-          icon="call-outline"
-          title={t('callFirst')}
-          text={t('callFirstWhy')}
-          action={{ label: t('call'), onPress: call }}
-        />
+        <>
+          <CallFirst />
+          {children}
+        </>
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { addPhoto, changeReport, markPicking, removePhotos } from '../../store/unfinishedReports';
 import { space } from '../../theme';
+import { SiteCalls } from '../Emergency/SiteCalls';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
 import { PhotoPicker } from '../shared/photos/PhotoPicker';
@@ -111,7 +112,9 @@ export const ReportFields = memo(function ReportFields({
         />
         {!wide && <Circumstances boxed report={report} errors={errors} />}
         <View ref={hurt} collapsable={false} style={styles.content}>
-          <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt} />
+          <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt}>
+            <SiteCalls siteId={values.siteId} />
+          </AnyoneHurt>
         </View>
       </Card>
     </View>

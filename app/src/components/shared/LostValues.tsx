@@ -5,7 +5,11 @@ import { useText } from '../../i18n/useText';
 import { check, save } from '../../store/records';
 import { Notice } from '../kit/Notice';
 
-type Props = { entity: 'site' | 'observation'; record: KeepsLostValues & { id: string }; title?: string };
+type Props = {
+  entity: 'site' | 'contact' | 'observation';
+  record: KeepsLostValues & { id: string };
+  title?: string;
+};
 
 /** What a thread would have noted, for the records that have none. */
 export function LostValues({ entity, record, title }: Props) {

@@ -66,6 +66,12 @@ export const RIGHTS: Record<string, Rights> = {
     delete: ADMIN,
     fields: [['name address lat lng seveso archived lostValues', ANYONE, ADMIN]],
   },
+  contact: {
+    see: ANYONE,
+    create: ADMIN,
+    delete: ADMIN,
+    fields: [['siteId role name phone lostValues', ANYONE, ADMIN]],
+  },
   form: {
     see: STAFF,
     create: ADMIN,
