@@ -35,7 +35,7 @@ test('the packed server serves the app, names places, exports and backs up, with
   expect(dependencies.filter((name) => /^(expo|metro|react|@expo\/|@incident\/)/.test(name))).toEqual([]);
   expect(await readdir(path.join(root, 'dist'))).toEqual(['gazetteer.bin', 'server', 'web']);
   expect((await runCommand(['--help'], {}, entry)).output).toMatch(
-    /backup <file>[^]*restore <file>[^]*DATA_DIR/,
+    /backup <file>[^]*restore \[options\] <file>[^]*DATA_DIR/,
   );
 
   const env = { DATA_DIR: path.join(folder, 'data') };

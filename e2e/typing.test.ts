@@ -16,6 +16,8 @@ const year = new Date().getFullYear();
 
 /** Key by key, and with a rest halfway that is longer than any pause after which text is saved. */
 async function typeSlowly(page: Page, first: string, rest: string) {
+  // A field that selects its text on focus does so from a timer, which a script can outrun.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type(first);
   await page.waitForTimeout(900);
