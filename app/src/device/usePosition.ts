@@ -8,7 +8,7 @@ export type PositionState = LocationUpdate | { status: 'searching' };
 /** Sharp enough to stop the GPS. */
 const GOOD_ENOUGH_M = 25;
 /** After this the report offers typing instead, though a later fix is still taken. */
-const PATIENCE_MS = 20_000;
+const OFFER_TYPING_AFTER_MS = 20_000;
 
 /**
  * Where the device is, for as long as the caller is mounted and `enabled`. Never wait for it. A found
@@ -30,13 +30,13 @@ export function usePosition(enabled = true): PositionState {
       );
     // Android's permission dialog itself sends the app to the background, so a retry must not ask again.
     const stop = watchLocation(take, { ask: retries === 0 });
-    const patience = setTimeout(
+    const timer = setTimeout(
       () => setState((held) => (held.status === 'searching' ? { status: 'unavailable' } : held)),
-      PATIENCE_MS,
+      OFFER_TYPING_AFTER_MS,
     );
     return () => {
       stop();
-      clearTimeout(patience);
+      clearTimeout(timer);
     };
   }, [enabled, settled, retries]);
 

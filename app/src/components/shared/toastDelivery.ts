@@ -6,12 +6,12 @@ import { currentSyncStatus } from '../../store/sync';
 import { toast } from '../kit/toast';
 
 /** After this, a confirmation would no longer be seen to belong to the tap. */
-const PATIENCE = 3000;
+const LONGEST_WAIT_MS = 3000;
 
 /** Makes the claim only if the server has acknowledged these records. Otherwise says how they stand. */
 export async function toastDelivery(claim: string, ...ids: string[]): Promise<void> {
   await new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE);
+    const timer = setTimeout(resolve, LONGEST_WAIT_MS);
     void Promise.allSettled(ids.map((id) => deliver(id))).then(() => resolve(clearTimeout(timer)));
   });
   const t = translator('delivery', currentLanguage());
