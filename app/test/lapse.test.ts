@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { blankForm, withValues } from '@incident/core/report/input';
+import { blankReport, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
 import { Paths } from 'expo-file-system';
 import { filesIn, launch, launchSignedIn, orgId, server, settle, uid, type App } from './support/app';
@@ -11,7 +11,7 @@ const titlesSent = () => server.changes.map(({ fields }) => fields?.title);
 
 async function write(app: App, title: string, { finish = true, photo = '' } = {}) {
   const id = randomUUID();
-  app.openReport(blankForm(id, Date.now()));
+  app.openReport(blankReport(id, Date.now()));
   app.changeReport(id, (report) => withValues(report, { title }));
   phone.toPick = photo ? [photo] : [];
   const picked = await app.choosePhotos('library', 10);

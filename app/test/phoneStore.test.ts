@@ -1,4 +1,4 @@
-import { blankForm, withValues } from '@incident/core/report/input';
+import { blankReport, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
 import { empty, filesIn, launch, launchSignedIn, server, settle, TOKEN, type App } from './support/app';
@@ -16,7 +16,7 @@ async function attach(app: App, contents: string[], room = 10) {
 
 async function beginReport(...photos: string[]) {
   const app = await launchSignedIn();
-  app.openReport(blankForm(ID, Date.now()));
+  app.openReport(blankReport(ID, Date.now()));
   app.changeReport(ID, (report) => withValues(report, { title: 'Clamp fell' }));
   await attach(app, photos);
   await settle();

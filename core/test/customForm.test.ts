@@ -13,10 +13,10 @@ test.each(['iso45001', 'vca'] as const)(
   (standardProfile) => {
     const incident = openCase({ severity: 'serious' }, { standardProfile });
     incident.answer({ directCause: 'Wet plate', rootCauses: ['training'] });
-    const before = completeness(incident.sheet());
+    const before = completeness(incident.answers());
     incident.publish(...copyOfProfile(standardProfile).sections);
-    expect(completeness(incident.sheet())).toEqual(before);
-    expect(incident.sheet().codes('rootCauses')).toEqual(['training']);
+    expect(completeness(incident.answers())).toEqual(before);
+    expect(incident.answers().codes('rootCauses')).toEqual(['training']);
   },
 );
 

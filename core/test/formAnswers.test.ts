@@ -15,11 +15,11 @@ describe('hidden answers', () => {
     const incident = openCase();
     incident.answer({ atHeight: 'yes', fallHeight: 2.8, access: 'scaffold', scaffoldTag: 'no' });
     incident.answer({ atHeight: 'no' });
-    expect(countingAnswers(incident.sheet()).industryFields).toEqual({ atHeight: 'no' });
-    expect(JSON.stringify(describeSections(incident.sheet(), english))).not.toContain('2.8');
+    expect(countingAnswers(incident.answers()).industryFields).toEqual({ atHeight: 'no' });
+    expect(JSON.stringify(describeSections(incident.answers(), english))).not.toContain('2.8');
 
     incident.answer({ atHeight: 'yes' });
-    expect(countingAnswers(incident.sheet()).industryFields).toEqual({
+    expect(countingAnswers(incident.answers()).industryFields).toEqual({
       atHeight: 'yes',
       fallHeight: 2.8,
       access: 'scaffold',
@@ -32,7 +32,7 @@ describe('hidden answers', () => {
     incident.answer({ atHeight: 'yes', fallHeight: 2.8 });
     incident.answer({ atHeight: 'no' });
     incident.settings.industry = 'logistics';
-    expect(earlierAnswers(incident.sheet(), english)).toEqual([
+    expect(earlierAnswers(incident.answers(), english)).toEqual([
       { key: 'atHeight', label: 'Work at height', value: 'No' },
     ]);
   });
@@ -52,10 +52,10 @@ describe('hidden answers', () => {
 describe('answers outlive forms', () => {
   test('an answer made offline under VCA arrives after the switch to ISO, under its own label', () => {
     const incident = openCase();
-    const offline = answerEdit(incident.sheet(), 'lmra', 'no');
+    const offline = answerEdit(incident.answers(), 'lmra', 'no');
     incident.settings.standardProfile = 'iso45001';
     incident.write(offline);
-    expect(earlierAnswers(incident.sheet(), { language: 'nl' })).toEqual([
+    expect(earlierAnswers(incident.answers(), { language: 'nl' })).toEqual([
       { key: 'lmra', label: 'LMRA uitgevoerd', value: 'Nee' },
     ]);
   });
@@ -74,8 +74,8 @@ describe('answers outlive forms', () => {
       ),
     );
     const offline = [
-      answerEdit(incident.sheet(), 'tool', 'saw'),
-      answerEdit(incident.sheet(), 'rain', 'yes'),
+      answerEdit(incident.answers(), 'tool', 'saw'),
+      answerEdit(incident.answers(), 'rain', 'yes'),
     ];
     const options = [option('saw', 'Chainsaw', true), option('drill', 'Drill')];
     incident.publish(
@@ -86,12 +86,12 @@ describe('answers outlive forms', () => {
     );
     offline.forEach(incident.write);
 
-    expect(describeSections(incident.sheet(), english)).toEqual([
+    expect(describeSections(incident.answers(), english)).toEqual([
       { title: 'Own', answers: [{ key: 'tool', label: 'Tool used', value: 'Saw' }] },
       { title: 'Answers from an earlier form', answers: [{ key: 'rain', label: 'Raining?', value: 'Yes' }] },
     ]);
     incident.answer({ tool: 'drill' });
-    expect(describeSections(incident.sheet(), english)[0]?.answers).toEqual([
+    expect(describeSections(incident.answers(), english)[0]?.answers).toEqual([
       { key: 'tool', label: 'Power tool', value: 'Drill' },
     ]);
   });
@@ -101,10 +101,10 @@ describe('answers outlive forms', () => {
     incident.answer({ lmra: 'yes' });
     incident.set({ status: 'investigating' });
     incident.set({ status: 'closed' });
-    const before = completeness(incident.sheet());
+    const before = completeness(incident.answers());
     Object.assign(incident.settings, { standardProfile: 'iso45001', industry: 'chemical' });
-    expect(incident.sheet().form.title.en).toBe('VCA · Construction');
-    expect(completeness(incident.sheet())).toEqual(before);
+    expect(incident.answers().form.title.en).toBe('VCA · Construction');
+    expect(completeness(incident.answers())).toEqual(before);
   });
 });
 
@@ -112,12 +112,12 @@ describe('nothing known is asked twice', () => {
   test('the substance is asked once, and the amount carries over', () => {
     const incident = openCase({ category: 'environment' }, { industry: 'chemical' });
     incident.answer({ envType: 'spill', substance: 'Acetone', quantity: 40, quantityUnit: 'kg' });
-    const sheet = incident.sheet();
-    const asked = sheet.form.sections
-      .flatMap((section) => sheet.asked(section))
+    const answers = incident.answers();
+    const asked = answers.form.sections
+      .flatMap((section) => answers.asked(section))
       .map((place) => place.question.key);
     expect(asked.filter((key) => key === 'substance')).toHaveLength(1);
-    expect([sheet.value('lopc'), sheet.value('quantityKg'), sheet.value('vcaClass')]).toEqual([
+    expect([answers.value('lopc'), answers.value('quantityKg'), answers.value('vcaClass')]).toEqual([
       'yes',
       40,
       'environment',
@@ -126,7 +126,7 @@ describe('nothing known is asked twice', () => {
 
   test('a serious potential outcome, or the coordinator, opens the full investigation', () => {
     const incident = openCase({ nearMiss: true });
-    const isFull = () => incident.sheet().placeOf('rootCauses') !== undefined;
+    const isFull = () => incident.answers().placeOf('rootCauses') !== undefined;
     expect(isFull()).toBe(false);
     incident.answer({ fullInvestigation: 'yes' });
     expect(isFull()).toBe(true);
@@ -143,35 +143,35 @@ describe('nothing known is asked twice', () => {
       controlLevel: 'ppe',
     };
     const recordId = incident.addChild('action', action);
-    expect(incident.sheet().placeOf('whyNotHigher')).toBeDefined();
+    expect(incident.answers().placeOf('whyNotHigher')).toBeDefined();
     incident.write({ entity: 'action', recordId, fields: { status: 'done' } });
     incident.set({ status: 'closed' });
 
-    expect(incident.sheet().value('effectivenessDue')).toBe('2027-04-07');
-    expect([isReviewDue(incident.sheet('2027-04-06')), isReviewDue(incident.sheet('2027-04-07'))]).toEqual([
-      false,
-      true,
-    ]);
-    expect(completeness(incident.sheet('2027-04-07')).total).toBe(
-      completeness(incident.sheet('2027-04-06')).total + 1,
+    expect(incident.answers().value('effectivenessDue')).toBe('2027-04-07');
+    expect([
+      isReviewDue(incident.answers('2027-04-06')),
+      isReviewDue(incident.answers('2027-04-07')),
+    ]).toEqual([false, true]);
+    expect(completeness(incident.answers('2027-04-07')).total).toBe(
+      completeness(incident.answers('2027-04-06')).total + 1,
     );
     incident.answer({ effectiveness: 'yes' });
-    expect(isReviewDue(incident.sheet('2027-04-07'))).toBe(false);
-    expect(incident.attempt(answerEdit(incident.sheet(), 'directCause', 'Late')).error.code).toBe(
+    expect(isReviewDue(incident.answers('2027-04-07'))).toBe(false);
+    expect(incident.attempt(answerEdit(incident.answers(), 'directCause', 'Late')).error.code).toBe(
       'incident_closed',
     );
   });
 
   test('drafts are never incomplete', () => {
-    expect([isIncomplete(openCase({ status: 'draft' }).sheet()), isIncomplete(openCase().sheet())]).toEqual([
-      false,
-      true,
-    ]);
+    expect([
+      isIncomplete(openCase({ status: 'draft' }).answers()),
+      isIncomplete(openCase().answers()),
+    ]).toEqual([false, true]);
   });
 });
 
 describe('bad input', () => {
-  const asked = (key: string) => openCase().sheet().library.question(key) as Question;
+  const asked = (key: string) => openCase().answers().library.question(key) as Question;
   const read = (subject: Question, text: string) => {
     const reading = readTyped(subject, text);
     return reading.kind === 'problem'
@@ -234,16 +234,16 @@ describe('bad input', () => {
   test('answers that contradict each other are stored, flagged at the field and count as open', () => {
     const incident = openCase({ category: 'environment' });
     incident.answer({ envType: 'spill', quantity: 10, recovered: 8 });
-    const before = completeness(incident.sheet());
+    const before = completeness(incident.answers());
     incident.answer({ quantity: 5 });
-    expect(contradictionAt(incident.sheet(), 'recovered')?.en).toMatch(/more than was released/);
-    expect(completeness(incident.sheet())).toEqual({ ...before, total: before.total + 1 });
+    expect(contradictionAt(incident.answers(), 'recovered')?.en).toMatch(/more than was released/);
+    expect(completeness(incident.answers())).toEqual({ ...before, total: before.total + 1 });
   });
 
   test('a near miss with an injury, and a return before the accident, are flagged', () => {
     const incident = openCase({ nearMiss: true });
     const id = incident.addChild('injury', { absent: 'yes', returnedOn: '2027-01-05' });
-    expect(contradictionAt(incident.sheet(), 'anyoneHurt')?.nl).toMatch(/bijna-ongeval is er geen letsel/);
+    expect(contradictionAt(incident.answers(), 'anyoneHurt')?.nl).toMatch(/bijna-ongeval is er geen letsel/);
     expect(contradictionAt(incident.person(id), 'returnedOn')?.en).toMatch(/before the incident/);
     expect(incident.person(id).workDaysLost).toBeUndefined();
   });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { BODY_SHAPES } from '../src/forms/bodyShapes';
-import { CaseSheet } from '../src/forms/caseAnswers';
+import { CaseAnswers } from '../src/forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../src/forms/catalogue';
 import { completeness } from '../src/forms/completeness';
 import { BODY_PART_OPTIONS, INJURY } from '../src/forms/content/injury';
@@ -62,7 +62,7 @@ describe.each(combinations)('$standardProfile with $industry', (settings) => {
     const start = openCase();
     start.addChild('injury');
     start.addChild('action', { title: 'Fit a rail', ownerUid: start.admin.uid, dueDate: '2027-02-01' });
-    const { file } = start.sheet();
+    const { file } = start.answers();
 
     for (let run = 0; run < 400 && unreached.size; run++) {
       const incident = { ...file.incident, category: pick(categories), standardFields: {} };
@@ -74,8 +74,8 @@ describe.each(combinations)('$standardProfile with $industry', (settings) => {
       const actions = file.actions?.map((found) => ({ ...found, ...action }));
       const site = { id: '', orgId: '', version: 1, name: 'Plant', seveso: pick(['no', 'upper'] as const) };
       for (let round = 0; round < 4; round++) {
-        const sheet = new CaseSheet(library, { incident, injuries, actions, site }, '2027-01-20');
-        for (const part of [sheet, ...sheet.people]) {
+        const answers = new CaseAnswers(library, { incident, injuries, actions, site }, '2027-01-20');
+        for (const part of [answers, ...answers.people]) {
           for (const { question: asked, section } of part.sections().flatMap((found) => part.asked(found))) {
             unreached.delete(`${section.key}.${asked.key}`);
             const record =
@@ -96,7 +96,7 @@ describe.each(combinations)('$standardProfile with $industry', (settings) => {
   });
 
   test('a simple near miss leaves at most 14 questions to answer', () => {
-    const { answered, total } = completeness(openCase({ nearMiss: true }, settings).sheet());
+    const { answered, total } = completeness(openCase({ nearMiss: true }, settings).answers());
     expect(answered).toBe(2);
     expect(total - answered).toBeLessThanOrEqual(14);
   });

@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { CaseSheet } from '../src/forms/caseAnswers';
+import { CaseAnswers } from '../src/forms/caseAnswers';
 import { describeFlag, openFlags, registerGrounds } from '../src/forms/legal/flags';
 import { openCase } from './support/forms';
 
 type Case = ReturnType<typeof openCase>;
 const flagsOf = (incident: Case) =>
-  openFlags(incident.sheet()).map(({ duty, level }) => `${duty.party} ${level}`);
+  openFlags(incident.answers()).map(({ duty, level }) => `${duty.party} ${level}`);
 
 describe('absence after an accident on Thursday 7 January 2027', () => {
   test.each([
@@ -57,7 +57,7 @@ test.each([
 ])('%j is case class %s', (fields, caseClass, vcaClass) => {
   const incident = openCase();
   const person = incident.person(incident.addChild('injury', fields));
-  expect([person.caseClass, incident.sheet().value('vcaClass')]).toEqual([caseClass, vcaClass]);
+  expect([person.caseClass, incident.answers().value('vcaClass')]).toEqual([caseClass, vcaClass]);
   expect(person.placeOf('caseClassReason') !== undefined).toBe('caseClass' in fields);
 });
 
@@ -72,16 +72,16 @@ describe('flags in the Netherlands', () => {
     const incident = openCase({ severity: 'fatal' });
     incident.addChild('injury', { treatment: 'first_aid' });
     incident.addChild('injury', { treatment: 'outpatient' });
-    expect(openFlags(incident.sheet()).map((flag) => describeFlag(flag, 'en'))).toEqual([
+    expect(openFlags(incident.answers()).map((flag) => describeFlag(flag, 'en'))).toEqual([
       'Probably reportable: classed as fatal. Tell the Arbeidsinspectie at once.',
     ]);
   });
 
   test('an imported incident is flagged once someone works on its form', () => {
-    const { library, file, today } = openCase({ anyoneHurt: 'yes' }).sheet();
+    const { library, file, today } = openCase({ anyoneHurt: 'yes' }).answers();
     const flags = (formId?: string) =>
       openFlags(
-        new CaseSheet(library, { incident: { ...file.incident, importId: 'import', formId } }, today),
+        new CaseAnswers(library, { incident: { ...file.incident, importId: 'import', formId } }, today),
       );
     expect([flags().length, flags(library.current.id).length]).toEqual([0, 1]);
   });
@@ -105,7 +105,7 @@ describe('flags in the Netherlands', () => {
     const incident = openCase({ anyoneHurt: 'yes' });
     expect(flagsOf(incident)).toEqual(['inspectorate check']);
     incident.addChild('injury', { treatment: 'admitted' });
-    expect(openFlags(incident.sheet()).map((flag) => describeFlag(flag, 'en'))).toEqual([
+    expect(openFlags(incident.answers()).map((flag) => describeFlag(flag, 'en'))).toEqual([
       'Probably reportable: hospital admission. Tell the Arbeidsinspectie at once.',
     ]);
     incident.answer({ workRelation: 'commute' });

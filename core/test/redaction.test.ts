@@ -9,8 +9,8 @@ import { openCase, question, sectionOf } from './support/forms';
 
 type Case = ReturnType<typeof openCase>;
 
-const disclosed = (incident: Case, injuryData = false) => disclosedCase(incident.sheet(), { injuryData });
-const answers = (incident: Case, injuryData = false) => {
+const disclosed = (incident: Case, injuryData = false) => disclosedCase(incident.answers(), { injuryData });
+const disclosed = (incident: Case, injuryData = false) => {
   const { standardFields, industryFields } = countingAnswers(disclosed(incident, injuryData));
   return { ...standardFields, ...industryFields };
 };
@@ -23,7 +23,7 @@ describe('a case without injury data', () => {
     const incident = openCase();
     incident.addChild('injury', { personName: 'Jan', absent: 'yes' });
     incident.answer({ modifiedWorkOffered: 'declined', lmra: 'yes', ppe: 'not_worn' });
-    expect(answers(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn' });
+    expect(disclosed(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn' });
     expect(text(incident)).not.toMatch(/Jan"|Lost-time|Declined/);
     expect(text(incident, true)).toMatch(/Lost-time accident.*Declined.*"Jan"/);
   });
@@ -41,18 +41,18 @@ describe('a case without injury data', () => {
     for (const party of ['inspectorate', 'agency', 'insurer']) worse.addChild('notice', { party, ...told });
     for (const incident of [scratch, worse]) incident.answer({ rootCauses: ['training'] });
     expect(text(worse)).toContain('Training');
-    expect([text(worse), answers(worse)]).toEqual([text(scratch), answers(scratch)]);
+    expect([text(worse), disclosed(worse)]).toEqual([text(scratch), disclosed(scratch)]);
   });
 
   test('keeps only the notifications that concern a release', () => {
     const incident = openCase();
     incident.addChild('notice', { party: 'environment_agency', reason: 'Only rainwater' });
-    expect([text(incident).includes('Only rainwater'), holdsInjuryData(incident.sheet())]).toEqual([
+    expect([text(incident).includes('Only rainwater'), holdsInjuryData(incident.answers())]).toEqual([
       true,
       false,
     ]);
     incident.addChild('notice', { party: 'inspectorate', reason: 'Only a bruise' });
-    expect([text(incident).includes('Only a bruise'), holdsInjuryData(incident.sheet())]).toEqual([
+    expect([text(incident).includes('Only a bruise'), holdsInjuryData(incident.answers())]).toEqual([
       false,
       true,
     ]);
@@ -62,9 +62,9 @@ describe('a case without injury data', () => {
     const incident = openCase({ category: 'equipment_damage' }, { industry: 'general' });
     incident.answer({ bhv: 'yes' });
     incident.answer({ vcaClass: 'unsafe', services: ['police'] });
-    expect(answers(incident)).toEqual({ bhv: 'yes', vcaClass: 'unsafe', services: ['police'] });
+    expect(disclosed(incident)).toEqual({ bhv: 'yes', vcaClass: 'unsafe', services: ['police'] });
     incident.answer({ vcaClass: 'lost_time', services: ['police', 'ambulance'] });
-    expect([answers(incident), holdsInjuryData(incident.sheet())]).toEqual([{ bhv: 'yes' }, true]);
+    expect([disclosed(incident), holdsInjuryData(incident.answers())]).toEqual([{ bhv: 'yes' }, true]);
     expect(text(incident)).not.toContain('Incident class');
   });
 
@@ -72,7 +72,7 @@ describe('a case without injury data', () => {
     const incident = openCase({ anyoneHurt: 'yes' });
     incident.publish(...copyOfProfile('vca').sections);
     incident.answer({ vcaClass: 'lost_time', lmra: 'no' });
-    expect(answers(incident)).toEqual({ lmra: 'no' });
+    expect(disclosed(incident)).toEqual({ lmra: 'no' });
   });
 
   test('leaves out custom questions that only an absence brings up', () => {
@@ -88,8 +88,8 @@ describe('a case without injury data', () => {
     incident.answer({ atWork: 'yes' });
     incident.addChild('injury', { modifiedWork: 'yes' });
     incident.answer({ visited: 'yes', flowers: 'yes', rain: 'no' });
-    expect(answers(incident)).toEqual({ rain: 'no' });
-    expect(answers(incident, true)).toEqual({ visited: 'yes', flowers: 'yes', rain: 'no' });
+    expect(disclosed(incident)).toEqual({ rain: 'no' });
+    expect(disclosed(incident, true)).toEqual({ visited: 'yes', flowers: 'yes', rain: 'no' });
   });
 
   test('leaves out a custom question that is marked as health data, with earlier answers and follow-ups', () => {
@@ -97,20 +97,20 @@ describe('a case without injury data', () => {
     const followUp = question('cast', 'In a cast', { when: { key: 'xray' } });
     incident.publish(sectionOf(question('xray', 'X-ray taken'), followUp));
     incident.answer({ xray: 'yes', cast: 'yes' });
-    expect(answers(incident)).toEqual({ xray: 'yes', cast: 'yes' });
+    expect(disclosed(incident)).toEqual({ xray: 'yes', cast: 'yes' });
     incident.publish(sectionOf(question('xray', 'X-ray taken', { sensitivity: 'health' }), followUp));
-    expect([answers(incident), answers(incident, true)]).toEqual([{}, { xray: 'yes', cast: 'yes' }]);
+    expect([disclosed(incident), disclosed(incident, true)]).toEqual([{}, { xray: 'yes', cast: 'yes' }]);
   });
 });
 
 test('a switched-off answer that another system put among the standard fields is in no export', () => {
   const incident = openCase({ 'standardFields.injuryType': 'fracture', 'standardFields.treatment': 'cast' });
-  expect([answers(incident), answers(incident, true)]).toEqual([
+  expect([disclosed(incident), disclosed(incident, true)]).toEqual([
     {},
     { injuryType: 'fracture', treatment: 'cast' },
   ]);
   incident.settings.injuryDetails = false;
-  expect(answers(incident, true)).toEqual({ treatment: 'cast' });
+  expect(disclosed(incident, true)).toEqual({ treatment: 'cast' });
 });
 
 test.each([
@@ -127,7 +127,7 @@ describe("a share starts from the report's own words", () => {
   const none = { title: '', text: '' };
 
   test.each([{ anyoneHurt: 'no' }, { nearMiss: true }])('with %j', (fields) => {
-    expect(startingWords(openCase({ ...words, ...fields }).sheet())).toEqual({
+    expect(startingWords(openCase({ ...words, ...fields }).answers())).toEqual({
       title: words.title,
       text: words.description,
     });
@@ -140,12 +140,12 @@ describe("a share starts from the report's own words", () => {
     { anyoneHurt: 'no', category: 'health' },
     { anyoneHurt: 'no', severity: 'fatal' },
   ])('not with %j', (fields) => {
-    expect(startingWords(openCase({ ...words, ...fields }).sheet())).toEqual(none);
+    expect(startingWords(openCase({ ...words, ...fields }).answers())).toEqual(none);
   });
 
   test('not with an injured person, whatever the reporter said', () => {
     const incident = openCase({ ...words, anyoneHurt: 'no' });
     incident.addChild('injury');
-    expect(startingWords(incident.sheet())).toEqual(none);
+    expect(startingWords(incident.answers())).toEqual(none);
   });
 });

@@ -10,8 +10,8 @@ import { DAY, HOUR, MINUTE } from '../src/time/calendar';
 const NOW = Date.parse('2027-01-06T08:00:00Z');
 const quay = { lat: 51.9, lng: 4.48 };
 const found: GeoContext = { address: 'Kade 1', tempC: 12, addressStatus: 'found', weatherStatus: 'found' };
-const blank = form.blankForm('r1', NOW);
-const lookedUp = (report: form.ReportForm) => form.withLookup(report, found);
+const blank = form.blankReport('r1', NOW);
+const lookedUp = (report: form.ReportInput) => form.withLookup(report, found);
 const atQuay = lookedUp(form.withFix(blank, quay, NOW));
 
 const incident = (fields: Partial<Incident> = {}): Incident => ({
@@ -113,7 +113,7 @@ describe('saving', () => {
   });
 
   test('an edit sends only what changed', () => {
-    const opened = form.formOf(incident({ photoPaths: ['media/a', 'media/b'], anyoneHurt: 'no' }));
+    const opened = form.reportOf(incident({ photoPaths: ['media/a', 'media/b'], anyoneHurt: 'no' }));
     const edited = form.withValues(opened, {
       title: 'Clamp',
       anyoneHurt: undefined,

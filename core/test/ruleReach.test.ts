@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { reachOf } from '../src/integrations/automation';
+import { incidentsSeenBy } from '../src/integrations/automation';
 
 test.each([
   ['coordinator', [], undefined, 'all'],
@@ -14,6 +14,6 @@ test.each([
 ] as const)(
   'a %s with sites %j, notified by a rule for site %s, is reached: %s',
   (role, siteIds, siteId, reach) => {
-    expect(reachOf({ siteId }, { uid: 'bram', role, siteIds })).toBe(reach);
+    expect(incidentsSeenBy({ siteId }, { uid: 'bram', role, siteIds })).toBe(reach);
   },
 );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { describeProblem } from '../src/problems';
-import { eventsOf } from '../src/rules/events';
+import { eventsOf } from '../../server/src/foundation/records/events';
 import { viewOf } from '../src/access/policy';
 import { memoryOrganisation, minutesFromNow, NOW } from './support/organisation';
 

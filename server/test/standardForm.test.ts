@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { answerEdit } from '@incident/core/forms/answerEdits';
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { Incident } from '@incident/core/records/incident';
 import type { Organisation } from '@incident/core/records/organisation';
@@ -14,13 +14,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function sheetOf(member: TestMember): Promise<CaseSheet> {
+async function answersOf(member: TestMember): Promise<CaseAnswers> {
   const [[organisation], [incident], forms] = await Promise.all([
     member.all('organisation'),
     member.all('incident'),
     member.all('form'),
   ]);
-  return new CaseSheet(
+  return new CaseAnswers(
     new FormLibrary(organisation as Organisation, forms),
     { incident: incident as Incident },
     '2027-01-20',
@@ -112,15 +112,15 @@ test('the server checks answers as the device does', async () => {
 test('two people who fill in different questions offline both keep their work, also across a change of form', async () => {
   const { admin, coordinator } = await registerTeam(server.url);
   await admin.report({ severity: 'serious', category: 'environment', 'standardFields.envType': 'spill' });
-  const theirs = await sheetOf(coordinator);
+  const theirs = await answersOf(coordinator);
   await admin.create('form', customForm('Depth', 1));
   await admin.edit('organisation', admin.orgId, { standardProfile: 'custom' });
-  const ours = await sheetOf(admin);
+  const ours = await answersOf(admin);
 
-  const offline = (sheet: CaseSheet, answers: Record<string, string | number | string[]>) =>
-    Object.entries(answers).map(([key, value]) => ({
-      ...answerEdit(sheet, key, value),
-      base: sheet.file.incident.version,
+  const offline = (answers: CaseAnswers, given: Record<string, string | number | string[]>) =>
+    Object.entries(given).map(([key, value]) => ({
+      ...answerEdit(answers, key, value),
+      base: answers.file.incident.version,
     }));
   const results = [
     ...(await admin.push(offline(ours, { depth: 1.5, quantity: 5, medium: ['soil'] }))),
@@ -128,7 +128,7 @@ test('two people who fill in different questions offline both keep their work, a
   ];
 
   expect(results.flatMap(({ error, overwritten }) => error ?? overwritten ?? [])).toEqual([]);
-  expect((await sheetOf(admin)).file.incident.standardFields).toEqual({
+  expect((await answersOf(admin)).file.incident.standardFields).toEqual({
     envType: 'spill',
     depth: 1.5,
     quantity: 5,

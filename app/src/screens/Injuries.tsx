@@ -22,10 +22,10 @@ export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } |
   const dates = useDates();
   const selection = useDrillDown(route.params?.drill);
   const rows = useFacts()
-    .incidents.flatMap(({ injuries, day, sheet }) =>
+    .incidents.flatMap(({ injuries, day, answers }) =>
       injuries.flatMap((injury) =>
-        sheet && (!route.params?.drill || selection?.ids.has(injury.id))
-          ? { id: injury.id, injury, day, incident: sheet.file.incident }
+        answers && (!route.params?.drill || selection?.ids.has(injury.id))
+          ? { id: injury.id, injury, day, incident: answers.file.incident }
           : [],
       ),
     )

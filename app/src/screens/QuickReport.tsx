@@ -1,6 +1,6 @@
 import { problem, type ProblemCode } from '@incident/core/problems';
 import type { Incident } from '@incident/core/records/incident';
-import { blankForm, formOf, hasLainIdle, hasWork, type ReportForm } from '@incident/core/report/input';
+import { blankReport, reportOf, hasLainIdle, hasWork, type ReportInput } from '@incident/core/report/input';
 import { canEditIncident } from '@incident/core/rules/status';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -38,7 +38,7 @@ export function QuickReport(props: Props) {
   const incident = useRecord('incident', incidentId);
   const loaded = useOpenReports((state) => state.loaded);
   const asked = incidentId ?? unfinished;
-  const [opened, setOpened] = useState<{ first: ReportForm; asked: string | undefined }>();
+  const [opened, setOpened] = useState<{ first: ReportInput; asked: string | undefined }>();
   const startAfresh = useCallback(() => setOpened(undefined), []);
 
   // A new report stays open while its id comes into the address, or goes from it.
@@ -59,7 +59,7 @@ export function QuickReport(props: Props) {
     );
   }
 
-  const editable = incident && canEditIncident(me, incident) ? formOf(incident) : undefined;
+  const editable = incident && canEditIncident(me, incident) ? reportOf(incident) : undefined;
   const waiting = asked !== undefined && !loaded;
   const start = !waiting && (unfinishedReport(asked) ?? (incidentId ? editable : freshForm()));
   if (start) setOpened({ first: start, asked });
@@ -79,7 +79,7 @@ export function QuickReport(props: Props) {
   );
 }
 
-const freshForm = () => blankForm(newId(), Date.now());
+const freshForm = () => blankReport(newId(), Date.now());
 
 function whyLocked(incident: Incident | undefined, uid: string): ProblemCode {
   if (!incident) return 'not_found';
@@ -87,7 +87,7 @@ function whyLocked(incident: Incident | undefined, uid: string): ProblemCode {
   return incident.reporterUid === uid ? 'incident_locked' : 'forbidden';
 }
 
-type OpenProps = Props & { first: ReportForm; isReported: boolean; onIdle: () => void };
+type OpenProps = Props & { first: ReportInput; isReported: boolean; onIdle: () => void };
 
 function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   const t = useText('report');

@@ -1,5 +1,5 @@
 import { inviteAppUrl, parseInviteUrl } from '@incident/core/accounts/inviteLink';
-import { passwordLimits, registerSchema } from '@incident/core/accounts/protocol';
+import { passwordLimits, signUpSchema } from '@incident/core/accounts/protocol';
 import type { Industry } from '@incident/core/records/organisation';
 import { parseOrRefuse } from '@incident/core/records/values';
 import { industryLabels } from '@incident/core/text/vocabulary';
@@ -75,7 +75,7 @@ function SignUpPage({ navigation, route: { params } }: Props) {
           ? { inviteCode: valueOf('inviteCode') }
           : { organisation: { name: valueOf('organisation.name'), industry, timeZone } }),
       };
-      parseOrRefuse(registerSchema, registration);
+      parseOrRefuse(signUpSchema, registration);
       await signUp(registration);
     });
 

@@ -1,5 +1,5 @@
 import { caseFileOf, type CaseFile } from '@incident/core/forms/caseFile';
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
 import type { FormLibrary } from '@incident/core/forms/library';
@@ -14,7 +14,7 @@ import { currentRecords, useRecords } from './records';
 
 const tests = {
   incomplete: isIncomplete,
-  flagged: (sheet: CaseSheet) => openFlags(sheet).length > 0,
+  flagged: (answers: CaseAnswers) => openFlags(answers).length > 0,
   reviewDue: isReviewDue,
 };
 export type FormStatus = keyof typeof tests;
@@ -34,7 +34,7 @@ function hasStatus(incident: Incident, status: FormStatus, library: FormLibrary,
   if (known?.library !== library || known.today !== today || !isSameFile(known.file, file)) {
     verdicts.set(incident, (known = { library, today, file }));
   }
-  return (known[status] ??= tests[status](new CaseSheet(library, file, today)));
+  return (known[status] ??= tests[status](new CaseAnswers(library, file, today)));
 }
 
 /** Those of `incidents` whose form has this status; all of them without one. */

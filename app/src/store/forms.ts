@@ -1,4 +1,4 @@
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { CustomForm } from '@incident/core/records/form';
 import type { Incident } from '@incident/core/records/incident';
@@ -18,7 +18,7 @@ export function useFormLibrary(): FormLibrary {
   return library;
 }
 
-export function useCaseSheet(incident: Incident): CaseSheet {
+export function useCaseAnswers(incident: Incident): CaseAnswers {
   const library = useFormLibrary();
   const today = useToday();
   const injuries = useChildren('injury', incident.id);
@@ -26,7 +26,7 @@ export function useCaseSheet(incident: Incident): CaseSheet {
   const notices = useChildren('notice', incident.id);
   const site = useRecord('site', incident.siteId);
   return useMemo(
-    () => new CaseSheet(library, { incident, injuries, actions, notices, site }, today),
+    () => new CaseAnswers(library, { incident, injuries, actions, notices, site }, today),
     [library, incident, injuries, actions, notices, site, today],
   );
 }

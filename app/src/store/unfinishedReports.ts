@@ -2,12 +2,12 @@ import { Refusal } from '@incident/core/problems';
 import type { IncidentStatus } from '@incident/core/records/incident';
 import { photoLimits } from '@incident/core/records/values';
 import {
-  formOf,
+  reportOf,
   hasWork,
   siteIdOf,
   withClock,
   withValues,
-  type ReportForm,
+  type ReportInput,
 } from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
 import { coalesce } from '@incident/core/device/turns';
@@ -23,7 +23,7 @@ import { discardTyped } from './typing';
 import type { Workspace } from './workspace';
 
 /** `ended`: saved or discarded. It stays in memory only for the screen that is on its way out. */
-type HeldReport = ReportForm & { ended?: boolean };
+type HeldReport = ReportInput & { ended?: boolean };
 
 interface OpenReports {
   /** The reports whose screen is open, by incident id. Those with work in them are in the kept store too. */
@@ -41,7 +41,7 @@ export const useOpenReports = create<OpenReports>(() => empty);
 export const reportScope = (id: string) => REPORT + id;
 export const useLastSiteId = () => useKept<string>(LAST_SITE)[0];
 
-const keptReports = () => keptNames(REPORT).map((name) => readKept<ReportForm>(name)!);
+const keptReports = () => keptNames(REPORT).map((name) => readKept<ReportInput>(name)!);
 const held = (id: string): HeldReport | undefined =>
   useOpenReports.getState().reports[id] ?? readKept(REPORT + id);
 const hold = (report: HeldReport) =>
@@ -53,23 +53,23 @@ function isUnfinished(report: HeldReport): boolean {
   if (report.ended || !hasWork(report)) return false;
   const incident = currentRecords().get('incident', report.incidentId);
   if (!report.original) return !incident;
-  return !!incident && hasWork({ ...report, original: formOf(incident).values });
+  return !!incident && hasWork({ ...report, original: reportOf(incident).values });
 }
 
-export function unfinishedReport(id: string | undefined): ReportForm | undefined {
+export function unfinishedReport(id: string | undefined): ReportInput | undefined {
   const report = id === undefined ? undefined : held(id);
   return report && isUnfinished(report) ? report : undefined;
 }
 
-export const unfinishedReports = (): ReportForm[] => keptReports().filter(isUnfinished);
+export const unfinishedReports = (): ReportInput[] => keptReports().filter(isUnfinished);
 
-export function useUnfinishedReports(): ReportForm[] {
+export function useUnfinishedReports(): ReportInput[] {
   useRecords('incident');
   return useKeptStore(useShallow(unfinishedReports));
 }
 
 /** The report as its screen shows it. Its end changes nothing there, and so draws nothing. */
-export function useOpenReport(first: ReportForm): ReportForm {
+export function useOpenReport(first: ReportInput): ReportInput {
   return useOpenReports(
     useShallow(({ reports }) => {
       const { ended, ...report }: HeldReport = reports[first.incidentId] ?? first;
@@ -86,15 +86,15 @@ function update(id: string, change: (report: HeldReport) => HeldReport): Promise
   return keep(REPORT + id, isWorthStoring(after) ? after : undefined);
 }
 
-export const openReport = (report: ReportForm) => hold(unfinishedReport(report.incidentId) ?? report);
+export const openReport = (report: ReportInput) => hold(unfinishedReport(report.incidentId) ?? report);
 
 /** The reports that another workspace has stored. */
-export const unfinishedReportsIn = async (engine: Workspace['engine']): Promise<ReportForm[]> => [
-  ...(await engine.listKept<ReportForm>(REPORT)).values(),
+export const unfinishedReportsIn = async (engine: Workspace['engine']): Promise<ReportInput[]> => [
+  ...(await engine.listKept<ReportInput>(REPORT)).values(),
 ];
 
 /** Takes over a report from another workspace. Throws a `Refusal` if it could not be stored. */
-export async function adoptReport(report: ReportForm): Promise<void> {
+export async function adoptReport(report: ReportInput): Promise<void> {
   await currentWorkspace().engine.keep(REPORT + report.incidentId, report);
   await reloadKept();
 }
@@ -106,7 +106,7 @@ export function leaveReport(id: string): void {
 }
 
 /** Does nothing once the report is saved, discarded or left empty. */
-export const changeReport = (id: string, change: (report: ReportForm) => ReportForm) =>
+export const changeReport = (id: string, change: (report: ReportInput) => ReportInput) =>
   void update(id, change);
 
 export const markPicking = (id: string, picking: boolean) => update(id, (report) => ({ ...report, picking }));

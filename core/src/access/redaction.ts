@@ -1,4 +1,4 @@
-import { CaseSheet } from '../forms/caseAnswers';
+import { CaseAnswers } from '../forms/caseAnswers';
 import type { CaseFile } from '../forms/caseFile';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
 import { isSwitchedOff } from '../forms/content/injury';
@@ -19,32 +19,32 @@ import { canSeeField } from './sensitivity';
 // API, history and figures. What counts as health data is declared on the kinds, questions and parties.
 
 /** Wherever the key is or was declared: a copy of a profile cannot make a question less sensitive. */
-function declarationsOf(sheet: CaseSheet, key: string): Question[] {
-  const { library } = sheet;
-  const places = [...(BUILT_IN_PLACES.get(key) ?? []), ...library.origin(key), ...sheet.origin(key)];
+function declarationsOf(answers: CaseAnswers, key: string): Question[] {
+  const { library } = answers;
+  const places = [...(BUILT_IN_PLACES.get(key) ?? []), ...library.origin(key), ...answers.origin(key)];
   return [
     ...places.map(({ question }) => question),
-    ...CONDITION_SUBJECTS.filter((fact) => fact.key === key),
+    ...CONDITION_SUBJECTS.filter((subject) => subject.key === key),
   ];
 }
 
 /** By its question, by the option that was picked, or because only a health answer brings the question up. */
-function isHealthAnswer(sheet: CaseSheet, key: string, seen = new Set<string>()): boolean {
+function isHealthAnswer(answers: CaseAnswers, key: string, seen = new Set<string>()): boolean {
   if (seen.has(key)) return false;
   seen.add(key);
   // Another system may put a person's answers among the incident's.
   if (INJURY_PLACES.has(key)) return true;
-  const isPicked = (code: string) => [sheet.stored(key), sheet.value(key)].flat().includes(code);
-  const isDeclared = declarationsOf(sheet, key).some(
+  const isPicked = (code: string) => [answers.stored(key), answers.value(key)].flat().includes(code);
+  const isDeclared = declarationsOf(answers, key).some(
     ({ sensitivity, options }) =>
       sensitivity === 'health' ||
       options?.some((option) => option.sensitivity === 'health' && isPicked(option.code)),
   );
   return (
     isDeclared ||
-    [...(sheet.places(key) ?? []), ...sheet.origin(key)]
+    [...(answers.places(key) ?? []), ...answers.origin(key)]
       .flatMap(({ section, question }) => [...testsOf(section.when), ...testsOf(question.when)])
-      .some((test) => isHealthAnswer(sheet, test.key, seen))
+      .some((test) => isHealthAnswer(answers, test.key, seen))
   );
 }
 
@@ -53,20 +53,20 @@ const isHealthNotice = ({ party }: Notice) => partySensitivity(party) === 'healt
 const answeredKeys = (incident: Incident) => answerMaps.flatMap((map) => Object.keys(incident[map] ?? {}));
 
 /** Whether an export with injury data says more than one without. */
-export function holdsInjuryData(sheet: CaseSheet): boolean {
-  const { incident, notices = [] } = sheet.file;
+export function holdsInjuryData(answers: CaseAnswers): boolean {
+  const { incident, notices = [] } = answers.file;
   return (
-    sheet.people.length > 0 ||
+    answers.people.length > 0 ||
     notices.some(isHealthNotice) ||
-    answeredKeys(incident).some((key) => sheet.mapValue(key) !== undefined && isHealthAnswer(sheet, key))
+    answeredKeys(incident).some((key) => answers.mapValue(key) !== undefined && isHealthAnswer(answers, key))
   );
 }
 
-/** Its withheld answers stay empty, where an ordinary sheet would propose another. */
-class RedactedSheet extends CaseSheet {
+/** Its withheld answers stay empty, where the form would propose another. */
+class RedactedAnswers extends CaseAnswers {
   private readonly withheld: readonly string[];
 
-  constructor({ library, today }: CaseSheet, file: CaseFile, withheld: readonly string[]) {
+  constructor({ library, today }: CaseAnswers, file: CaseFile, withheld: readonly string[]) {
     const incident = { ...file.incident };
     for (const map of answerMaps) {
       incident[map] = Object.fromEntries(
@@ -86,14 +86,18 @@ class RedactedSheet extends CaseSheet {
  * That someone was hurt is no secret. A full investigation that the injury forced reads as one that was chosen,
  * so that its answers stay. While it holds none, it reads as the short form.
  */
-function withoutPeople(sheet: CaseSheet, withheld: readonly string[]): CaseSheet {
-  const { incident, notices = [] } = sheet.file;
-  const file = { ...sheet.file, injuries: [], notices: notices.filter((notice) => !isHealthNotice(notice)) };
+function withoutPeople(answers: CaseAnswers, withheld: readonly string[]): CaseAnswers {
+  const { incident, notices = [] } = answers.file;
+  const file = {
+    ...answers.file,
+    injuries: [],
+    notices: notices.filter((notice) => !isHealthNotice(notice)),
+  };
   const redacted = (changes: Partial<Incident>) =>
-    new RedactedSheet(sheet, { ...file, incident: { ...incident, ...changes } }, withheld);
-  if (sheet.people.length === 0) return redacted({});
+    new RedactedAnswers(answers, { ...file, incident: { ...incident, ...changes } }, withheld);
+  if (answers.people.length === 0) return redacted({});
   const short = redacted({ anyoneHurt: 'yes' });
-  if (!sheet.is('full', 'yes')) return short;
+  if (!answers.is('full', 'yes')) return short;
   const standardFields = { ...incident.standardFields, fullInvestigation: 'yes' };
   const full = redacted({ anyoneHurt: 'yes', standardFields });
   const needsFull = (key: string) => short.mapValue(key) === undefined && full.mapValue(key) !== undefined;
@@ -101,11 +105,11 @@ function withoutPeople(sheet: CaseSheet, withheld: readonly string[]): CaseSheet
 }
 
 /** The case as it may leave the app. What is withheld is not in it, so nothing made from it can tell of that. */
-export function disclosedCase(sheet: CaseSheet, { injuryData }: { injuryData: boolean }): CaseSheet {
-  const withheld = answeredKeys(sheet.file.incident).filter((key) =>
-    injuryData ? isSwitchedOff(key, sheet.library.settings) : isHealthAnswer(sheet, key),
+export function disclosedCase(answers: CaseAnswers, { injuryData }: { injuryData: boolean }): CaseAnswers {
+  const withheld = answeredKeys(answers.file.incident).filter((key) =>
+    injuryData ? isSwitchedOff(key, answers.library.settings) : isHealthAnswer(answers, key),
   );
-  return injuryData ? new RedactedSheet(sheet, sheet.file, withheld) : withoutPeople(sheet, withheld);
+  return injuryData ? new RedactedAnswers(answers, answers.file, withheld) : withoutPeople(answers, withheld);
 }
 
 /** Leaves out the fields that the viewer may not see or that are switched off, and edits of only such fields. */

@@ -1,7 +1,7 @@
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
-import type { Sensitivity } from '../kinds/kind';
+import type { Sensitivity } from '../records/base';
 import { isEntity, kindOf } from '../kinds/kinds';
-import { rootOf } from '../changes/fields';
+import { rootOf } from '../records/fieldNames';
 import { can, type Verb, type Viewer } from '../rules/permissions';
 
 const clearances: Record<Sensitivity, Verb> = { confidential: 'seeConfidential', health: 'seeInjuries' };

@@ -45,7 +45,7 @@ export const newOrganisationSchema = z.object({
 });
 
 /** Give `organisation` to start one, or `inviteCode` to join one. */
-export const registerSchema = z.object({
+export const signUpSchema = z.object({
   // In the order of the form, since the first problem is the one that is shown.
   inviteCode: inviteCode.optional(),
   organisation: newOrganisationSchema.optional(),
@@ -54,7 +54,7 @@ export const registerSchema = z.object({
   password: newPassword,
   language: z.enum(languages).optional(),
 });
-export type Registration = z.output<typeof registerSchema>;
+export type Registration = z.output<typeof signUpSchema>;
 
 export interface SignedIn {
   token: string;

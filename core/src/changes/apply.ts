@@ -1,33 +1,21 @@
-import { problem, Refusal, type Problem } from '../problems';
-import type { Incident } from '../records/incident';
-import type { BaseRecord } from '../records/base';
-import type { Step, WriteContext } from '../kinds/kind';
-import { childEntities, isEntity, kindOf } from '../kinds/kinds';
-import type { AnyRecord, Entity, RecordOf } from '../records/entities';
-import { allowIf, can, type Subject } from '../rules/permissions';
 import { canSee } from '../access/policy';
 import { canSeeField } from '../access/sensitivity';
 import { correctClock, instantAt } from '../kinds/clock';
-import { settleConflicts } from './conflicts';
-import { blankRecord, changedFields, readEdit, withEdits, type FieldEdits } from './fields';
-import { keepLostValues, passOverLostValues } from './lostValues';
-import type { KeepsLostValues, Overwritten } from '../records/lostValues';
-import { isNoteOnOwnAction, withoutHiddenValue } from './conflictNotes';
+import type { WriteContext, Proposal } from '../kinds/kind';
+import { isEntity, kindOf, childEntities } from '../kinds/kinds';
+import { Refusal, problem, type Problem } from '../problems';
+import type { BaseRecord } from '../records/base';
+import type { Entity, AnyRecord } from '../records/entities';
+import type { Incident } from '../records/incident';
+import type { Overwritten, KeepsLostValues } from '../records/lostValues';
+import { allowIf, can, type Subject } from '../rules/permissions';
 import type { Change } from '../sync/protocol';
-import { isEarlyReopening, judgeStep, type Verdict } from './steps';
-
-/** One record to store. No `before`: it is new. No `after`: it is deleted. The server sets `version`. */
-export type Write = {
-  [E in Entity]: {
-    entity: E;
-    id: string;
-    before?: RecordOf[E];
-    after?: RecordOf[E];
-    fields: readonly string[];
-    /** Counts as a step backwards, whatever the status was. It may be all that this write is for. */
-    reopens?: boolean;
-  };
-}[Entity];
+import { isNoteOnOwnAction, withoutHiddenValue } from './conflictNotes';
+import { settleConflicts } from './conflicts';
+import { readEdit, changedFields, blankRecord, withEdits, type FieldEdits } from './fields';
+import { passOverLostValues, keepLostValues } from './lostValues';
+import { judgeStep, isEarlyReopening, type Verdict } from './steps';
+import type { Write } from './write';
 
 interface Effect {
   writes: Write[];
@@ -106,15 +94,18 @@ function requireAccessToFields(
   allowIf([...values, ...add, ...remove].every(([field]) => canSeeField(actor, entity, field)));
 }
 
-function requireVerbsOfFields(entity: Entity, { actor, after, touched, incident }: Step<AnyRecord>): void {
+function requireVerbsOfFields(
+  entity: Entity,
+  { actor, after, touched, incident }: Proposal<AnyRecord>,
+): void {
   for (const field of touched) {
     const verb = kindOf(entity).guardedFields?.[field];
     if (verb) allowIf(can(actor, verb, after as Subject, incident));
   }
 }
 
-function requireParent(entity: Entity, step: Step<AnyRecord>): void {
-  const { actor, authority, before, after, incident, touched } = step;
+function requireParent(entity: Entity, proposal: Proposal<AnyRecord>): void {
+  const { actor, authority, before, after, incident, touched } = proposal;
   const { parent } = kindOf(entity);
   const field = 'incidentId';
   if (parent && before && touched.includes(field)) throw new Refusal('fixed_field', { field });
@@ -125,7 +116,7 @@ function requireParent(entity: Entity, step: Step<AnyRecord>): void {
   }
   if (authority?.isDeleted('incident', after.incidentId)) throw new Refusal('deleted', { field });
   if (incident && (actor.via === 'system' || canSee(actor, 'incident', incident, undefined))) return;
-  if (!isNoteOnOwnAction(entity, after, step)) throw new Refusal('not_found', { field });
+  if (!isNoteOnOwnAction(entity, after, proposal)) throw new Refusal('not_found', { field });
 }
 
 /** Takes a status step that is not to be taken out of `values`. */
@@ -174,7 +165,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   };
   const start =
     before ?? Object.assign(blankRecord(kind, recordId, actor.orgId), kind.create?.(context, at, recordId));
-  const propose = (): Step<AnyRecord> => {
+  const propose = (): Proposal<AnyRecord> => {
     const after = withEdits(kind, start, edits);
     return {
       actor,
@@ -193,10 +184,10 @@ function put(change: Change, context: WriteContext, at: string): Effect {
     };
   };
 
-  let step = propose();
-  requireParent(entity, step);
-  requireVerbsOfFields(entity, step);
-  if (!(change.isRepair && actor.via === 'system')) kind.permit(step);
+  let proposal = propose();
+  requireParent(entity, proposal);
+  requireVerbsOfFields(entity, proposal);
+  if (!(change.isRepair && actor.via === 'system')) kind.permit(proposal);
   if (verdict === 'invalid') throw new Refusal('invalid_status', { field: 'status' });
 
   let overwritten: Overwritten[] = [];
@@ -207,21 +198,26 @@ function put(change: Change, context: WriteContext, at: string): Effect {
       before,
       authority.stampsOf(entity, recordId),
       edits.values,
-      step.touched,
+      proposal.touched,
       editor,
     );
-    if (overwritten.length) step = propose();
-    if (kind.fields.lostValues) keepLostValues(step.after as KeepsLostValues, overwritten);
+    if (overwritten.length) proposal = propose();
+    if (kind.fields.lostValues) keepLostValues(proposal.after as KeepsLostValues, overwritten);
   }
 
-  const missing = kind.required?.find((field) => step.after[field] === undefined);
+  const missing = kind.required?.find((field) => proposal.after[field] === undefined);
   if (missing) throw new Refusal('required', { field: missing });
-  kind.decide?.(step);
-  writes.unshift(...store(entity, before, withoutHiddenValue(entity, step.after), step.touched));
+  kind.decide?.(proposal);
+  writes.unshift(...store(entity, before, withoutHiddenValue(entity, proposal.after), proposal.touched));
   if (verdict && verdict !== 'outdated' && isEarlyReopening(kind.machine!, start, change, at, context)) {
-    const as = (status: unknown) => ({ ...step.after, status });
-    kind.permit({ ...step, before: as(change.from), after: as(change.fields?.status), touched: ['status'] });
-    if (writes[0]?.id !== recordId) writes.unshift(writeOf(entity, recordId, before, step.after));
+    const as = (status: unknown) => ({ ...proposal.after, status });
+    kind.permit({
+      ...proposal,
+      before: as(change.from),
+      after: as(change.fields?.status),
+      touched: ['status'],
+    });
+    if (writes[0]?.id !== recordId) writes.unshift(writeOf(entity, recordId, before, proposal.after));
     writes[0]!.reopens = true;
   }
   if (verdict !== 'outdated') return { writes, overwritten };

@@ -4,7 +4,7 @@ import type { AnyRecord } from '../records/entities';
 import type { Overwritten } from '../records/lostValues';
 import type { Stamp, Stamps } from '../records/stamps';
 import { distance } from '../rules/machines';
-import type { Write } from './apply';
+import type { Write } from './write';
 import { valueAt } from './fields';
 
 /** The key under which the last step backwards is stamped. */

@@ -1,10 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
+import type { Kind, ListRule } from '../kinds/kind';
 import { Refusal } from '../problems';
 import type { Answers } from '../records/base';
-import type { Kind, ListRule } from '../kinds/kind';
 import type { AnyRecord } from '../records/entities';
-import { parseOrRefuse, text, textLimits } from '../records/values';
+import { rootOf } from '../records/fieldNames';
+import { text, textLimits, parseOrRefuse } from '../records/values';
 import type { Actor } from '../rules/permissions';
 import { syncLimits, type Edit } from '../sync/protocol';
 
@@ -29,11 +30,6 @@ const answerKey = /^[A-Za-z][\w-]{0,79}$/;
 const pickList: ListRule = { item: text(textLimits.name, 1), max: 200 };
 const answer = z.union([z.number(), z.boolean(), z.array(pickList.item).max(pickList.max)]);
 const answerText = text(textLimits.description);
-
-export function rootOf(field: string): string {
-  const dot = field.indexOf('.');
-  return dot < 0 ? field : field.slice(0, dot);
-}
 
 function own<Value>(table: Partial<Record<string, Value>> | undefined, key: string): Value | undefined {
   return table && Object.hasOwn(table, key) ? table[key] : undefined;

@@ -6,11 +6,11 @@ import type { AnyRecord, Entity } from '../records/entities';
 import { parseOrRefuse } from '../records/values';
 import type { Edit } from '../sync/protocol';
 
-/** What a form holds. `undefined` is an emptied field. */
-export type FormValues = Record<string, unknown>;
+/** What an editor holds. `undefined` is an emptied field. */
+export type InputValues = Record<string, unknown>;
 
 /** Every field's problem at once: the write path stops at the first, which would cost a tap per mistake. */
-export function fieldProblems(entity: Entity, values: FormValues): Problem[] {
+export function fieldProblems(entity: Entity, values: InputValues): Problem[] {
   const kind = kindOf(entity);
   return Object.entries(kind.fields).flatMap(([field, schema]) => {
     const value = values[field];
@@ -26,10 +26,10 @@ export function fieldProblems(entity: Entity, values: FormValues): Problem[] {
 }
 
 /**
- * The edit that takes a record from how the form found it to what was entered. It names nothing else,
+ * The edit that takes a record from how the editor found it to what was entered. It names nothing else,
  * and lists go as additions and removals, so that what others changed meanwhile survives.
  */
-function editFrom(entity: Entity, recordId: string, found: Partial<BaseRecord>, entered: FormValues): Edit {
+function editFrom(entity: Entity, recordId: string, found: Partial<BaseRecord>, entered: InputValues): Edit {
   const edit: Edit = { entity, recordId };
   for (const [field, value] of Object.entries(entered)) {
     const old = (found as AnyRecord)[field];
@@ -44,17 +44,17 @@ function editFrom(entity: Entity, recordId: string, found: Partial<BaseRecord>, 
   return edit;
 }
 
-/** What was entered in the form of a record and is not saved yet. It is stored as JSON. */
+/** What was entered in the editor of a record and is not saved yet. It is stored as JSON. */
 export interface RecordInput<Values> {
   id: string;
-  /** The version that the form opened on. Input that release 0.1.0 kept has none. */
+  /** The version that the editor opened on. Input that release 0.1.0 kept has none. */
   base?: number;
   /** What a new record has before anything is entered. */
   start: Values;
   /** Each entered field as it was when the user first touched it. */
   found: Values;
   entered: Values;
-  /** JSON has no `undefined`, which is how a form empties a field. */
+  /** JSON has no `undefined`, which is how an editor empties a field. */
   emptied: string[];
 }
 
@@ -80,18 +80,18 @@ export function withEntered<Values extends object>(
 }
 
 /** Without a version to go by, a field that no longer is as it was found shows that someone came between. */
-function baseOf(input: RecordInput<FormValues>, record: AnyRecord): number {
+function baseOf(input: RecordInput<InputValues>, record: AnyRecord): number {
   // A restore from backup can leave a record at a lower version.
   if (input.base !== undefined) return Math.min(input.base, record.version);
   const isAsFound = Object.keys(enteredIn(input)).every((field) => dequal(input.found[field], record[field]));
   return isAsFound ? record.version : 0;
 }
 
-/** The edit that saves the form. Whatever others changed since it opened is a conflict, and so is noted. */
+/** The edit that saves the input. Whatever others changed since it opened is a conflict, and so is noted. */
 export function editOfInput(
   entity: Entity,
   record: BaseRecord | undefined,
-  input: RecordInput<FormValues>,
+  input: RecordInput<InputValues>,
 ): Edit {
   const entered = enteredIn(input);
   if (record)

@@ -22,19 +22,19 @@ export function refusalFor(reply: HttpReply): Refusal {
   return new Refusal(problemIn(reply) ?? problem(reply.status === 413 ? 'too_large' : 'unreachable'));
 }
 
-/** Runs a transfer, and aborts it when it makes no progress for `patience` ms or when a signal aborts. */
+/** Runs a transfer, and aborts it when it makes no progress for `stallLimit` ms or when a signal aborts. */
 export async function withStallTimeout(
   start: (transfer: Transfer) => Promise<HttpReply>,
   signals: readonly AbortSignal[] = [],
-  patience: (done: number, total: number | undefined) => number = () => CALL_TIMEOUT,
+  stallLimit: (done: number, total: number | undefined) => number = () => CALL_TIMEOUT,
 ): Promise<HttpReply> {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, patience(0, undefined));
+  let timer = setTimeout(abort, stallLimit(0, undefined));
   const onProgress: Transfer['onProgress'] = (done, total) => {
     if (controller.signal.aborted) return;
     clearTimeout(timer);
-    timer = setTimeout(abort, patience(done, total));
+    timer = setTimeout(abort, stallLimit(done, total));
   };
   signals.forEach((signal) => signal.addEventListener('abort', abort));
   try {
@@ -109,7 +109,7 @@ export class Connection {
   /** A batch that times out can shrink; a file cannot. So on a link that has proved slow it gets time to drain. */
   async upload(file: FileUpload, onProgress: (fraction: number) => void): Promise<void> {
     const mayTrickle = this.isTrickling;
-    const patience = (done: number, total: number | undefined) =>
+    const stallLimit = (done: number, total: number | undefined) =>
       CALL_TIMEOUT +
       (mayTrickle && done === total ? Math.min(done, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS : 0);
     let tail: ReturnType<typeof setTimeout> | undefined;
@@ -125,7 +125,7 @@ export class Connection {
           if (total) onProgress(done / total);
         },
       });
-    const reply = await withStallTimeout(send, [this.closed], patience).finally(() => clearTimeout(tail));
+    const reply = await withStallTimeout(send, [this.closed], stallLimit).finally(() => clearTimeout(tail));
     const body = reply.body as { path?: string } | undefined;
     if (reply.status >= 300 || !body?.path?.endsWith(file.id)) throw refusalFor(reply);
   }

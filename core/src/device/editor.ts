@@ -4,7 +4,7 @@ import type { BaseRecord } from '../records/base';
 import { filesOf, incidentIdOf, isEntity } from '../kinds/kinds';
 import type { AnyRecord } from '../records/entities';
 import { parseOrRefuse } from '../records/values';
-import type { Write } from '../changes/apply';
+import type { Write } from '../changes/write';
 import { metClosedIncident, needsDecision, stepOf } from './delivery/delivery';
 import { withFilesAgain, withoutFile } from './delivery/files';
 import { changeSchema, type Change, type Edit } from '../sync/protocol';

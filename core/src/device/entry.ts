@@ -83,16 +83,16 @@ function mentionsAny({ change }: QueueEntry, ids: ReadonlySet<unknown>): boolean
  * the server has accepted that record, and all that follows it on the same incident waits with it.
  */
 export function* sendable(entries: Iterable<QueueEntry>): Generator<QueueEntry> {
-  const unborn = new Set<string>();
+  const notOnServer = new Set<string>();
   const heldThreads = new Set<string>();
   for (const entry of entries) {
     if (entry.pushed) continue;
     const { recordId } = entry.change;
     const thread = entry.incidentId ?? recordId;
     if (!entry.refusal) {
-      if (heldThreads.has(thread) || mentionsAny(entry, unborn)) heldThreads.add(thread);
+      if (heldThreads.has(thread) || mentionsAny(entry, notOnServer)) heldThreads.add(thread);
       else yield entry;
     }
-    if (entry.creates || entry.awaits) unborn.add(recordId);
+    if (entry.creates || entry.awaits) notOnServer.add(recordId);
   }
 }

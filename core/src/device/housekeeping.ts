@@ -6,7 +6,7 @@ import type { Parts } from './parts';
 import type { DeviceStorage, FileFolder } from './ports';
 import { KEEP_SENT } from './queue';
 
-/** Where screens keep their small values, such as an unfinished form. */
+/** Where screens keep their small values, such as an unfinished report. */
 export const KEPT = 'kept/';
 
 /** The copy can be pulled again, so it gives way when storage has no room for anything else. */
@@ -24,7 +24,7 @@ export function makingRoom(storage: DeviceStorage, copy: ServerCopy): DeviceStor
 export const idsIn = (text: string): string[] =>
   text.match(/[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi) ?? [];
 
-/** Removes these of the device's own files, unless a change or an unfinished form holds them. */
+/** Removes these of the device's own files, unless a change or an unfinished report holds them. */
 export async function removeUnheld(ids: readonly string[], { ports, queue }: Parts): Promise<void> {
   if (!ids.length) return;
   // Read in the order in which a file moves on, so that it is not missed on its way. Storage, not memory,

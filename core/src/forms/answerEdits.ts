@@ -1,16 +1,16 @@
 import type { Answer, Answers } from '../records/base';
 import type { Edit } from '../sync/protocol';
-import type { CaseSheet } from './caseAnswers';
+import type { CaseAnswers } from './caseAnswers';
 import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue';
-import { InjurySheet } from './injuryAnswers';
+import { InjuryAnswers } from './injuryAnswers';
 import { placesOfCustom } from './library';
 
 /** The stored answers that count now: none whose question is hidden. */
-export function countingAnswers(sheet: CaseSheet): Record<AnswerMap, Answers> {
+export function countingAnswers(answers: CaseAnswers): Record<AnswerMap, Answers> {
   const counting = (map: AnswerMap) =>
     Object.fromEntries(
-      Object.keys(sheet.file.incident[map] ?? {}).flatMap((key) => {
-        const value = sheet.mapValue(key);
+      Object.keys(answers.file.incident[map] ?? {}).flatMap((key) => {
+        const value = answers.mapValue(key);
         return value === undefined ? [] : [[key, value]];
       }),
     );
@@ -36,17 +36,17 @@ function editOf(
 }
 
 /** The edit that gives (or with `null` clears) one answer, and notes which form it was given on. */
-export function answerEdit(sheet: CaseSheet | InjurySheet, key: string, value: Answer | null): Edit {
-  const stored = sheet.stored(key);
-  if (sheet instanceof InjurySheet)
-    return { entity: 'injury', recordId: sheet.injury.id, ...editOf(key, stored, value) };
+export function answerEdit(answers: CaseAnswers | InjuryAnswers, key: string, value: Answer | null): Edit {
+  const stored = answers.stored(key);
+  if (answers instanceof InjuryAnswers)
+    return { entity: 'injury', recordId: answers.injury.id, ...editOf(key, stored, value) };
 
-  const { form, file } = sheet;
+  const { form, file } = answers;
   const { incident } = file;
   const target = { entity: 'incident', recordId: incident.id } as const;
   if (isIncidentField(key)) return { ...target, fields: { [key]: value } };
 
-  const place = sheet.placeOf(key) ?? sheet.origin(key)[0];
+  const place = answers.placeOf(key) ?? answers.origin(key)[0];
   const [held, heldTwice] = answerMaps.filter((map) => Object.hasOwn(incident[map], key));
   const edit = editOf(`${held ?? (place ? mapOf(place) : 'standardFields')}.${key}`, stored, value);
   const version =

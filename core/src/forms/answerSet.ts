@@ -3,16 +3,16 @@ import type { Place } from './catalogue';
 import { holds, isAnswered } from './definition';
 import type { Section } from '../records/question';
 
-export type Formulas<S> = ReadonlyMap<string, (sheet: S) => Answer | undefined>;
+export type Formulas<S> = ReadonlyMap<string, (answers: S) => Answer | undefined>;
 
-export const formulas = <S>(table: Record<string, (sheet: S) => Answer | undefined>): Formulas<S> =>
+export const formulas = <S>(table: Record<string, (answers: S) => Answer | undefined>): Formulas<S> =>
   new Map(Object.entries(table));
 
 export const yesIf = (isSo: boolean) => (isSo ? 'yes' : 'no');
 
 export interface Rules<S> {
   /** What conditions can test beside answers. */
-  facts: Formulas<S>;
+  derived: Formulas<S>;
   /** Answers that follow from others, and cannot be overruled. */
   fixed: Formulas<S>;
   /** Answers that stand until someone gives another. */
@@ -23,7 +23,7 @@ export interface Rules<S> {
  * The answers of one record, seen through a form. Like a spreadsheet it works a value out when it is first
  * asked for, so a chart that needs one answer does not pay for the whole form.
  */
-export abstract class Sheet {
+export abstract class AnswerSet {
   private readonly values = new Map<string, Answer | undefined>();
 
   protected abstract rules(): Rules<this>;
@@ -44,9 +44,9 @@ export abstract class Sheet {
   }
 
   private workOut(key: string): Answer | undefined {
-    const { facts, fixed, proposed } = this.rules();
-    const fact = facts.get(key);
-    if (fact) return fact(this);
+    const { derived, fixed, proposed } = this.rules();
+    const derive = derived.get(key);
+    if (derive) return derive(this);
     const stored = this.stored(key);
     const given = isAnswered(stored) ? stored : undefined;
     if (given === undefined && !fixed.has(key) && !proposed.has(key)) return undefined;

@@ -1,25 +1,25 @@
 import type { Action } from '../records/action';
 import type { Answer } from '../records/base';
 import { dayIn, type Day } from '../time/calendar';
-import { Sheet } from './answerSet';
+import { AnswerSet } from './answerSet';
 import type { CaseFile } from './caseFile';
 import { isIncidentField, type Place } from './catalogue';
 import { CASE_RULES } from './derived';
-import { InjurySheet } from './injuryAnswers';
+import { InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary, Form } from './library';
 
 const own = (answers: Readonly<Record<string, Answer>> | undefined, key: string) =>
   answers && Object.hasOwn(answers, key) ? answers[key] : undefined;
 
 /** An incident seen through its form. Make a new one after each change. */
-export class CaseSheet extends Sheet {
+export class CaseAnswers extends AnswerSet {
   readonly library: FormLibrary;
   readonly file: CaseFile;
   /** In the organisation's zone. */
   readonly today: Day;
   /** An open incident follows the organisation's form; a closed one keeps the form it was filled in on. */
   readonly form: Form;
-  readonly people: readonly InjurySheet[];
+  readonly people: readonly InjuryAnswers[];
   readonly actions: readonly Action[];
 
   constructor(library: FormLibrary, file: CaseFile, today: Day) {
@@ -32,7 +32,7 @@ export class CaseSheet extends Sheet {
     this.actions = actions;
     this.people = [...injuries]
       .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
-      .map((injury) => new InjurySheet(injury, this));
+      .map((injury) => new InjuryAnswers(injury, this));
   }
 
   /** The day of the incident, in the organisation's zone. */
@@ -56,9 +56,9 @@ export class CaseSheet extends Sheet {
     return isIncidentField(key) ? this.file.incident[key] : this.inMaps(key);
   }
 
-  /** The answer that counts for a key in the maps. Another system's key may share its name with a fact. */
+  /** The answer that counts for a key in the maps. Another system's key may share its name with a derived value. */
   mapValue(key: string): Answer | undefined {
-    return CASE_RULES.facts.has(key) || isIncidentField(key) ? this.inMaps(key) : this.value(key);
+    return CASE_RULES.derived.has(key) || isIncidentField(key) ? this.inMaps(key) : this.value(key);
   }
 
   private inMaps(key: string): Answer | undefined {

@@ -1,7 +1,7 @@
-import type { CaseSheet } from './caseAnswers';
+import type { CaseAnswers } from './caseAnswers';
 import { contradictionAt } from './contradictions';
 import type { Section } from '../records/question';
-import type { InjurySheet } from './injuryAnswers';
+import type { InjuryAnswers } from './injuryAnswers';
 import { flaggedDuties, openFlags } from './legal/flags';
 
 export interface Progress {
@@ -15,21 +15,21 @@ export interface SectionProgress extends Progress {
 }
 
 /** The day for the effectiveness check has come, the actions are done, and nobody has recorded it. */
-export function isReviewDue(sheet: CaseSheet): boolean {
-  if (sheet.stored('effectiveness') !== undefined || !sheet.placeOf('effectiveness')) return false;
-  const due = sheet.text('effectivenessDue');
-  return due !== undefined && due <= sheet.today;
+export function isReviewDue(answers: CaseAnswers): boolean {
+  if (answers.stored('effectiveness') !== undefined || !answers.placeOf('effectiveness')) return false;
+  const due = answers.text('effectivenessDue');
+  return due !== undefined && due <= answers.today;
 }
 
-export function sectionProgress(sheet: CaseSheet | InjurySheet, section: Section): SectionProgress {
+export function sectionProgress(answers: CaseAnswers | InjuryAnswers, section: Section): SectionProgress {
   let total = 0;
   const open: string[] = [];
-  for (const { question } of sheet.asked(section)) {
+  for (const { question } of answers.asked(section)) {
     const { key, need } = question;
-    const missing = sheet.value(key) === undefined;
-    const contradicts = !missing && contradictionAt(sheet, key) !== undefined;
+    const missing = answers.value(key) === undefined;
+    const contradicts = !missing && contradictionAt(answers, key) !== undefined;
     // The effectiveness review may follow closure, so it is missed only once it is due.
-    const notYet = key === 'effectiveness' && missing && !('form' in sheet && isReviewDue(sheet));
+    const notYet = key === 'effectiveness' && missing && !('form' in answers && isReviewDue(answers));
     if (!contradicts && (!need || notYet)) continue;
     total++;
     if (missing || contradicts) open.push(key);
@@ -37,19 +37,20 @@ export function sectionProgress(sheet: CaseSheet | InjurySheet, section: Section
   return { answered: total - open.length, total, open };
 }
 
-export const lacksInjuredPerson = (sheet: CaseSheet) => !sheet.people.length && sheet.is('anyoneHurt', 'yes');
+export const lacksInjuredPerson = (answers: CaseAnswers) =>
+  !answers.people.length && answers.is('anyoneHurt', 'yes');
 
-export function noticeProgress(sheet: CaseSheet): Progress {
-  const total = flaggedDuties(sheet).length;
-  return { total, answered: total && total - openFlags(sheet).length };
+export function noticeProgress(answers: CaseAnswers): Progress {
+  const total = flaggedDuties(answers).length;
+  return { total, answered: total && total - openFlags(answers).length };
 }
 
 /** Needed questions that are shown, of the form and of each injured person, and each flagged duty. */
-export function completeness(sheet: CaseSheet): Progress {
-  const parts = [sheet, ...sheet.people].flatMap((part) =>
+export function completeness(answers: CaseAnswers): Progress {
+  const parts = [answers, ...answers.people].flatMap((part) =>
     part.sections().map((section): Progress => sectionProgress(part, section)),
   );
-  parts.push(noticeProgress(sheet), { answered: 0, total: lacksInjuredPerson(sheet) ? 1 : 0 });
+  parts.push(noticeProgress(answers), { answered: 0, total: lacksInjuredPerson(answers) ? 1 : 0 });
   return {
     answered: parts.reduce((sum, { answered }) => sum + answered, 0),
     total: parts.reduce((sum, { total }) => sum + total, 0),
@@ -57,17 +58,17 @@ export function completeness(sheet: CaseSheet): Progress {
 }
 
 /** Drafts and imported history are not expected to have a completed form. */
-export function expectsForm({ file: { incident } }: CaseSheet): boolean {
+export function expectsForm({ file: { incident } }: CaseAnswers): boolean {
   return incident.status !== 'draft' && !(incident.importId && incident.status === 'closed');
 }
 
-export function isIncomplete(sheet: CaseSheet): boolean {
-  if (!expectsForm(sheet)) return false;
+export function isIncomplete(answers: CaseAnswers): boolean {
+  if (!expectsForm(answers)) return false;
   return (
-    [sheet, ...sheet.people].some((part) =>
+    [answers, ...answers.people].some((part) =>
       part.sections().some((section) => sectionProgress(part, section).open.length > 0),
     ) ||
-    lacksInjuredPerson(sheet) ||
-    openFlags(sheet).length > 0
+    lacksInjuredPerson(answers) ||
+    openFlags(answers).length > 0
   );
 }

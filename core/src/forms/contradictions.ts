@@ -1,10 +1,10 @@
 import type { Phrase } from '../text/languages';
 import { phrase } from '../text/translate';
 import { dayIn } from '../time/calendar';
-import type { CaseSheet } from './caseAnswers';
-import { InjurySheet } from './injuryAnswers';
+import type { CaseAnswers } from './caseAnswers';
+import { type Case, InjuryAnswers } from './injuryAnswers';
 
-type Checks<S> = ReadonlyMap<string, (sheet: S) => Phrase | false | undefined>;
+type Checks<S> = ReadonlyMap<string, (answers: S) => Phrase | false | undefined>;
 
 const exceeds = (a: number | string | undefined, b: number | string | undefined) =>
   a !== undefined && b !== undefined && a > b;
@@ -12,60 +12,64 @@ const exceeds = (a: number | string | undefined, b: number | string | undefined)
 const BEFORE_INCIDENT = phrase('contradictions', 'beforeIncident');
 const IN_FUTURE = phrase('contradictions', 'inFuture');
 
-function outsideCase(sheet: CaseSheet, day: string | undefined) {
-  return (exceeds(sheet.day, day) && BEFORE_INCIDENT) || (exceeds(day, sheet.today) && IN_FUTURE);
+function outsideCase(answers: Case, day: string | undefined) {
+  return (exceeds(answers.day, day) && BEFORE_INCIDENT) || (exceeds(day, answers.today) && IN_FUTURE);
 }
 
 const PAST_DATES = ['communicatedOn', 'toolboxOn', 'managementSignoffOn', 'effectivenessOn', 'releasedOn'];
 const LISTS_WITH_NONE = ['fallProtection', 'workersInvolved', 'hazardClass', 'consequences', 'barriers'];
 
-const CASE_CHECKS: Checks<CaseSheet> = new Map([
+const CASE_CHECKS: Checks<CaseAnswers> = new Map([
   ...Object.entries({
-    anyoneHurt(sheet: CaseSheet) {
-      if (sheet.file.incident.nearMiss && sheet.is('hurt', 'yes')) {
+    anyoneHurt(answers: CaseAnswers) {
+      if (answers.file.incident.nearMiss && answers.is('hurt', 'yes')) {
         return phrase('contradictions', 'nearMissWithInjury');
       }
       return (
-        sheet.people.length > 0 &&
-        !sheet.is('anyoneHurt', 'yes') &&
+        answers.people.length > 0 &&
+        !answers.is('anyoneHurt', 'yes') &&
         phrase('contradictions', 'personWithoutInjury')
       );
     },
-    recovered: (sheet: CaseSheet) =>
-      exceeds(sheet.number('recovered'), sheet.number('quantity')) &&
+    recovered: (answers: CaseAnswers) =>
+      exceeds(answers.number('recovered'), answers.number('quantity')) &&
       phrase('contradictions', 'moreThanReleased'),
-    maxHourKg: (sheet: CaseSheet) =>
-      exceeds(sheet.number('maxHourKg'), sheet.number('quantityKg')) &&
+    maxHourKg: (answers: CaseAnswers) =>
+      exceeds(answers.number('maxHourKg'), answers.number('quantityKg')) &&
       phrase('contradictions', 'moreThanTotal'),
-    sourceStoppedAt(sheet: CaseSheet) {
-      const stoppedAt = sheet.text('sourceStoppedAt');
-      return outsideCase(sheet, stoppedAt && dayIn(sheet.library.settings.timeZone, stoppedAt));
+    sourceStoppedAt(answers: CaseAnswers) {
+      const stoppedAt = answers.text('sourceStoppedAt');
+      return outsideCase(answers, stoppedAt && dayIn(answers.library.settings.timeZone, stoppedAt));
     },
   }),
-  ...PAST_DATES.map((key) => [key, (sheet: CaseSheet) => outsideCase(sheet, sheet.text(key))] as const),
+  ...PAST_DATES.map(
+    (key) => [key, (answers: CaseAnswers) => outsideCase(answers, answers.text(key))] as const,
+  ),
   ...LISTS_WITH_NONE.map(
     (key) =>
       [
         key,
-        (sheet: CaseSheet) =>
-          sheet.is(key, 'none') && sheet.codes(key).length > 1 && phrase('contradictions', 'noneWithOthers'),
+        (answers: CaseAnswers) =>
+          answers.is(key, 'none') &&
+          answers.codes(key).length > 1 &&
+          phrase('contradictions', 'noneWithOthers'),
       ] as const,
   ),
 ]);
 
-const INJURY_CHECKS: Checks<InjurySheet> = new Map(
+const INJURY_CHECKS: Checks<InjuryAnswers> = new Map(
   Object.entries({
-    diedOn: (person: InjurySheet) => outsideCase(person.incident, person.text('diedOn')),
-    absenceFrom: (person: InjurySheet) =>
+    diedOn: (person: InjuryAnswers) => outsideCase(person.incident, person.text('diedOn')),
+    absenceFrom: (person: InjuryAnswers) =>
       exceeds(person.incident.day, person.text('absenceFrom')) && BEFORE_INCIDENT,
-    returnedOn(person: InjurySheet) {
+    returnedOn(person: InjuryAnswers) {
       const returnedOn = person.text('returnedOn');
       return (
         outsideCase(person.incident, returnedOn) ||
         (exceeds(person.text('absenceFrom'), returnedOn) && phrase('contradictions', 'beforeAbsence'))
       );
     },
-    workDaysLost: (person: InjurySheet) =>
+    workDaysLost: (person: InjuryAnswers) =>
       person.value('returnedOn') !== undefined &&
       exceeds(person.workDaysLost, person.calendarDaysLost) &&
       phrase('contradictions', 'moreThanCalendarDays'),
@@ -76,9 +80,10 @@ const INJURY_CHECKS: Checks<InjurySheet> = new Map(
  * Why an answer does not fit the others. It is stored all the same: two people can each give a sound
  * answer offline, and either of the two may be the one to correct.
  */
-export function contradictionAt(sheet: CaseSheet | InjurySheet, key: string): Phrase | undefined {
+export function contradictionAt(answers: CaseAnswers | InjuryAnswers, key: string): Phrase | undefined {
   return (
-    (sheet instanceof InjurySheet ? INJURY_CHECKS.get(key)?.(sheet) : CASE_CHECKS.get(key)?.(sheet)) ||
-    undefined
+    (answers instanceof InjuryAnswers
+      ? INJURY_CHECKS.get(key)?.(answers)
+      : CASE_CHECKS.get(key)?.(answers)) || undefined
   );
 }

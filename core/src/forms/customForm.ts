@@ -18,7 +18,7 @@ export const formLimits = {
   tests: 10,
 } as const;
 
-const fact = (key: TextKey<'questions'>): Question => ({
+const derived = (key: TextKey<'questions'>): Question => ({
   ...needed(key, 'one'),
   options: optionsOf(needed(key, 'ynu')).slice(0, 2),
 });
@@ -26,21 +26,21 @@ const fact = (key: TextKey<'questions'>): Question => ({
 /** What a custom condition can test beside the form's own questions. None of it depends on the profile. */
 export const CONDITION_SUBJECTS: Question[] = [
   { ...needed('category', 'one'), options: optionsFrom(categoryLabels) },
-  fact('nearMiss'),
-  fact('full'),
-  fact('hurt'),
+  derived('nearMiss'),
+  derived('full'),
+  derived('hurt'),
   {
-    ...fact('cannotDoOwnWork'),
+    ...derived('cannotDoOwnWork'),
     sensitivity: 'health',
   },
-  fact('personInvolved'),
-  fact('equipmentInvolved'),
-  fact('environmentAffected'),
-  fact('damaged'),
-  fact('hasActions'),
-  fact('actionsDone'),
-  fact('onlyWeakControls'),
-  fact('sevesoSite'),
+  derived('personInvolved'),
+  derived('equipmentInvolved'),
+  derived('environmentAffected'),
+  derived('damaged'),
+  derived('hasActions'),
+  derived('actionsDone'),
+  derived('onlyWeakControls'),
+  derived('sevesoSite'),
   ...[CLASSIFY, EVENT, RISK]
     .flatMap(({ questions }) => questions)
     .filter(({ key }) => ['severity', 'workRelation', 'potentialSeverity', 'likelihood'].includes(key)),

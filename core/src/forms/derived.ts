@@ -1,7 +1,6 @@
 import { isOpenAction } from '../rules/status';
 import { addDays, dayIn } from '../time/calendar';
-import type { CaseSheet } from './caseAnswers';
-import { CASE_CLASSES } from './injuryAnswers';
+import { CASE_CLASSES, type Case } from './injuryAnswers';
 import { dutiesOf } from './legal/flags';
 import { formulas, yesIf, type Rules } from './answerSet';
 
@@ -14,46 +13,46 @@ const VCA_CLASS_OF_CASE = {
   fac: 'no_lost_time',
 };
 
-const worstClass = ({ people }: CaseSheet) =>
+const worstClass = ({ people }: Case) =>
   CASE_CLASSES.find((caseClass) => people.some((person) => person.caseClass === caseClass));
 
-function needsFullInvestigation(sheet: CaseSheet): boolean {
-  const worst = worstClass(sheet);
+function needsFullInvestigation(answers: Case): boolean {
+  const worst = worstClass(answers);
   return (
     worst === 'fat' ||
     worst === 'lwc' ||
-    sheet.is('severity', 'serious', 'fatal') ||
-    sheet.is('potentialSeverity', 'serious', 'fatal') ||
-    dutiesOf(sheet).some(({ duty, level }) => duty.reportable && level === 'probable')
+    answers.is('severity', 'serious', 'fatal') ||
+    answers.is('potentialSeverity', 'serious', 'fatal') ||
+    dutiesOf(answers).some(({ duty, level }) => duty.reportable && level === 'probable')
   );
 }
 
-const happened = (sheet: CaseSheet, ...categories: string[]) =>
-  !sheet.file.incident.nearMiss && sheet.is('category', ...categories);
+const happened = (answers: Case, ...categories: string[]) =>
+  !answers.file.incident.nearMiss && answers.is('category', ...categories);
 
-const isDamage = (sheet: CaseSheet) => happened(sheet, 'equipment_damage', 'property_damage');
+const isDamage = (answers: Case) => happened(answers, 'equipment_damage', 'property_damage');
 
-const usedEquipment = (sheet: CaseSheet) =>
-  sheet.is('category', 'equipment_damage') ||
-  sheet.value('equipment') !== undefined ||
-  sheet.is('access', 'ladder', 'scaffold', 'tower', 'mewp') ||
-  sheet.codes('vehicle').some((code) => code !== 'none');
+const usedEquipment = (answers: Case) =>
+  answers.is('category', 'equipment_damage') ||
+  answers.value('equipment') !== undefined ||
+  answers.is('access', 'ladder', 'scaffold', 'tower', 'mewp') ||
+  answers.codes('vehicle').some((code) => code !== 'none');
 
-const amountIn = (sheet: CaseSheet, ...units: string[]) =>
-  sheet.is('quantityUnit', ...units) ? sheet.number('quantity') : undefined;
+const amountIn = (answers: Case, ...units: string[]) =>
+  answers.is('quantityUnit', ...units) ? answers.number('quantity') : undefined;
 
 /** The formulas behind the form's "shown when" words, and the answers that need not be asked. */
-export const CASE_RULES: Rules<CaseSheet> = {
-  facts: formulas({
+export const CASE_RULES: Rules<Case> = {
+  derived: formulas({
     category: ({ file }) => file.incident.category,
     nearMiss: ({ file }) => yesIf(file.incident.nearMiss),
-    hurt: (sheet) => yesIf(sheet.people.length > 0 || sheet.is('anyoneHurt', 'yes')),
-    full: (sheet) => sheet.value('fullInvestigation'),
-    personInvolved: (sheet) => yesIf(sheet.is('hurt', 'yes') || sheet.is('involved', 'person')),
-    equipmentInvolved: (sheet) => yesIf(usedEquipment(sheet) || sheet.is('involved', 'equipment')),
-    environmentAffected: (sheet) =>
-      yesIf(happened(sheet, 'environment') || sheet.is('alsoAffected', 'environment')),
-    damaged: (sheet) => yesIf(isDamage(sheet) || sheet.is('alsoAffected', 'damage')),
+    hurt: (answers) => yesIf(answers.people.length > 0 || answers.is('anyoneHurt', 'yes')),
+    full: (answers) => answers.value('fullInvestigation'),
+    personInvolved: (answers) => yesIf(answers.is('hurt', 'yes') || answers.is('involved', 'person')),
+    equipmentInvolved: (answers) => yesIf(usedEquipment(answers) || answers.is('involved', 'equipment')),
+    environmentAffected: (answers) =>
+      yesIf(happened(answers, 'environment') || answers.is('alsoAffected', 'environment')),
+    damaged: (answers) => yesIf(isDamage(answers) || answers.is('alsoAffected', 'damage')),
     cannotDoOwnWork: ({ people }) =>
       yesIf(people.some((person) => person.is('absent', 'yes') || person.is('modifiedWork', 'yes'))),
     hasActions: ({ actions }) => yesIf(actions.length > 0),
@@ -67,9 +66,9 @@ export const CASE_RULES: Rules<CaseSheet> = {
   }),
 
   fixed: formulas({
-    fullInvestigation: (sheet) => (needsFullInvestigation(sheet) ? 'yes' : undefined),
-    vcaClass(sheet) {
-      const worst = worstClass(sheet);
+    fullInvestigation: (answers) => (needsFullInvestigation(answers) ? 'yes' : undefined),
+    vcaClass(answers) {
+      const worst = worstClass(answers);
       return worst && VCA_CLASS_OF_CASE[worst];
     },
     controlLevel({ actions }) {
@@ -84,27 +83,28 @@ export const CASE_RULES: Rules<CaseSheet> = {
       return file.incident.nearMiss ? 'no' : undefined;
     },
     fullInvestigation: () => 'no',
-    involved(sheet) {
+    involved(answers) {
       const known = [
-        ...(sheet.is('hurt', 'yes') ? ['person'] : []),
-        ...(usedEquipment(sheet) ? ['equipment'] : []),
+        ...(answers.is('hurt', 'yes') ? ['person'] : []),
+        ...(usedEquipment(answers) ? ['equipment'] : []),
       ];
       return known.length ? known : undefined;
     },
-    eventKind(sheet) {
-      if (sheet.file.incident.nearMiss) return 'near_miss';
-      if (sheet.is('category', 'health')) return 'ill_health';
-      return sheet.is('hurt', 'yes') ? 'injury' : undefined;
+    eventKind(answers) {
+      if (answers.file.incident.nearMiss) return 'near_miss';
+      if (answers.is('category', 'health')) return 'ill_health';
+      return answers.is('hurt', 'yes') ? 'injury' : undefined;
     },
-    vcaClass(sheet) {
-      if (sheet.is('hurt', 'yes')) return sheet.people.length ? 'no_lost_time' : undefined;
-      if (sheet.file.incident.nearMiss) return 'near_miss';
-      if (isDamage(sheet)) return 'damage';
-      return happened(sheet, 'environment') ? 'environment' : undefined;
+    vcaClass(answers) {
+      if (answers.is('hurt', 'yes')) return answers.people.length ? 'no_lost_time' : undefined;
+      if (answers.file.incident.nearMiss) return 'near_miss';
+      if (isDamage(answers)) return 'damage';
+      return happened(answers, 'environment') ? 'environment' : undefined;
     },
-    lopc: (sheet) => (sheet.is('envType', 'spill', 'emission', 'discharge') ? 'yes' : undefined),
-    quantityKg: (sheet) => amountIn(sheet, 'kg'),
-    quantityLost: (sheet) => amountIn(sheet, 'kg', 'l') ?? (sheet.file.incident.nearMiss ? 0 : undefined),
+    lopc: (answers) => (answers.is('envType', 'spill', 'emission', 'discharge') ? 'yes' : undefined),
+    quantityKg: (answers) => amountIn(answers, 'kg'),
+    quantityLost: (answers) =>
+      amountIn(answers, 'kg', 'l') ?? (answers.file.incident.nearMiss ? 0 : undefined),
     effectivenessDue({ actions, library }) {
       const days = actions.map(({ completedAt, dueDate }) =>
         completedAt ? dayIn(library.settings.timeZone, completedAt) : dueDate,

@@ -5,14 +5,14 @@ import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
 import { formerMemberLabel } from '../text/vocabulary';
 import { answerSchema } from './answerSchema';
-import type { CaseSheet } from './caseAnswers';
+import type { CaseAnswers } from './caseAnswers';
 import { answerMaps, type Place } from './catalogue';
 import { CLASSIFY } from './content/core';
 import { INJURY } from './content/injury';
 import { partyLabels } from './content/parties';
 import { labelIn, optionsOf } from './definition';
 import type { Question } from '../records/question';
-import type { InjurySheet } from './injuryAnswers';
+import type { InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary } from './library';
 
 export interface Wording {
@@ -82,14 +82,14 @@ export function questionOfField(library: FormLibrary, entity: string, field: str
 }
 
 /** The question as it read when the stored answer was given. */
-export function questionAsAnswered(sheet: CaseSheet, { question }: Place): Question {
+export function questionAsAnswered(answers: CaseAnswers, { question }: Place): Question {
   if (
-    sheet.stored(question.key) === undefined ||
-    (!sheet.form.custom && !sheet.file.incident.answerForms?.[question.key])
+    answers.stored(question.key) === undefined ||
+    (!answers.form.custom && !answers.file.incident.answerForms?.[question.key])
   ) {
     return question;
   }
-  return sheet.isFixed(question.key) ? question : (sheet.origin(question.key)[0]?.question ?? question);
+  return answers.isFixed(question.key) ? question : (answers.origin(question.key)[0]?.question ?? question);
 }
 
 function describeAnswer(
@@ -104,12 +104,12 @@ function describeAnswer(
 }
 
 /** Answers that count but that today's form does not ask for, under the labels they were given to. */
-export function earlierAnswers(sheet: CaseSheet, wording: Wording): DescribedAnswer[] {
-  const keys = new Set(answerMaps.flatMap((map) => Object.keys(sheet.file.incident[map] ?? {})));
+export function earlierAnswers(answers: CaseAnswers, wording: Wording): DescribedAnswer[] {
+  const keys = new Set(answerMaps.flatMap((map) => Object.keys(answers.file.incident[map] ?? {})));
   return [...keys].flatMap((key) =>
-    sheet.placeOf(key)
+    answers.placeOf(key)
       ? []
-      : describeAnswer(key, sheet.origin(key)[0]?.question, sheet.mapValue(key), wording),
+      : describeAnswer(key, answers.origin(key)[0]?.question, answers.mapValue(key), wording),
   );
 }
 
@@ -124,32 +124,32 @@ export function describeNotice(notice: Notice, { language, timeZone }: Wording):
   return reference ? `${made}, ${t('reference', { reference })}` : made;
 }
 
-export function describePerson(person: InjurySheet, wording: Wording): DescribedAnswer[] {
+export function describePerson(person: InjuryAnswers, wording: Wording): DescribedAnswer[] {
   return person
     .asked(INJURY)
     .flatMap(({ question }) => describeAnswer(question.key, question, person.value(question.key), wording));
 }
 
 /** Everything that counts, as labelled text. Severity and "anyone hurt" are the incident's own, and left out. */
-export function describeSections(sheet: CaseSheet, given: Wording): DescribedSection[] {
-  const wording = { timeZone: sheet.library.settings.timeZone, ...given };
+export function describeSections(answers: CaseAnswers, given: Wording): DescribedSection[] {
+  const wording = { timeZone: answers.library.settings.timeZone, ...given };
   const t = translator('forms', wording.language);
 
-  const asked = sheet.form.sections
+  const asked = answers.form.sections
     .filter((section) => section !== CLASSIFY)
     .map((section) => ({
       title: labelIn(section.title, wording.language),
-      answers: sheet.asked(section).flatMap((place) => {
+      answers: answers.asked(section).flatMap((place) => {
         const { key } = place.question;
         if (key === 'fullInvestigation') return [];
-        return describeAnswer(key, questionAsAnswered(sheet, place), sheet.value(key), wording);
+        return describeAnswer(key, questionAsAnswered(answers, place), answers.value(key), wording);
       }),
     }));
-  const people = sheet.people.map((person, index) => ({
+  const people = answers.people.map((person, index) => ({
     title: t('person', { number: index + 1 }),
     answers: describePerson(person, wording),
   }));
-  const notices = (sheet.file.notices ?? []).map((notice) => ({
+  const notices = (answers.file.notices ?? []).map((notice) => ({
     key: notice.id,
     label: partyLabels[notice.party][wording.language],
     value: describeNotice(notice, wording),
@@ -157,7 +157,7 @@ export function describeSections(sheet: CaseSheet, given: Wording): DescribedSec
 
   return [
     ...asked,
-    { title: t('earlier'), answers: earlierAnswers(sheet, wording) },
+    { title: t('earlier'), answers: earlierAnswers(answers, wording) },
     ...people,
     { title: t('notices'), answers: notices },
   ].filter(({ answers }) => answers.length > 0);

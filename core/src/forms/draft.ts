@@ -49,9 +49,9 @@ export function copyOfProfile(profile: BuiltInProfile): FormDraft {
   };
 }
 
-export function moved<Item>(items: readonly Item[], index: number, step: -1 | 1): Item[] {
+export function moved<Item>(items: readonly Item[], index: number, offset: -1 | 1): Item[] {
   const result = [...items];
-  result.splice(Math.max(0, index + step), 0, ...result.splice(index, 1));
+  result.splice(Math.max(0, index + offset), 0, ...result.splice(index, 1));
   return result;
 }
 
@@ -77,18 +77,21 @@ export function withQuestion(draft: FormDraft, key: string, question: Question |
 }
 
 /** Past the end of its section, a question moves into the next one. */
-export function moveQuestion(draft: FormDraft, key: string, step: -1 | 1): FormDraft {
+export function moveQuestion(draft: FormDraft, key: string, offset: -1 | 1): FormDraft {
   const at = draft.sections.findIndex(({ questions }) => questions.some((found) => found.key === key));
   const section = draft.sections[at];
   const question = section?.questions.find((found) => found.key === key);
   if (!section || !question) return draft;
   const index = section.questions.indexOf(question);
-  if (section.questions[index + step]) {
-    return withSection(draft, section.key, { ...section, questions: moved(section.questions, index, step) });
+  if (section.questions[index + offset]) {
+    return withSection(draft, section.key, {
+      ...section,
+      questions: moved(section.questions, index, offset),
+    });
   }
-  const neighbour = draft.sections[at + step];
+  const neighbour = draft.sections[at + offset];
   if (!neighbour) return draft;
-  const questions = step < 0 ? [...neighbour.questions, question] : [question, ...neighbour.questions];
+  const questions = offset < 0 ? [...neighbour.questions, question] : [question, ...neighbour.questions];
   return withSection(withQuestion(draft, key, undefined), neighbour.key, { ...neighbour, questions });
 }
 

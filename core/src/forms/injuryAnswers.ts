@@ -1,10 +1,22 @@
+import type { Action } from '../records/action';
 import type { Injury } from '../records/injury';
 import type { Answer } from '../records/base';
 import { addDays, daysBetween, type Day } from '../time/calendar';
-import type { CaseSheet } from './caseAnswers';
+import type { CaseFile } from './caseFile';
 import { placesOf } from './catalogue';
+import type { FormLibrary } from './library';
 import { INJURY } from './content/injury';
-import { formulas, Sheet, yesIf, type Rules } from './answerSet';
+import { formulas, AnswerSet, yesIf, type Rules } from './answerSet';
+
+/** What a person, a formula or a legal rule reads of the whole incident. */
+export interface Case extends AnswerSet {
+  readonly library: FormLibrary;
+  readonly file: CaseFile;
+  readonly today: Day;
+  readonly day: Day;
+  readonly people: readonly InjuryAnswers[];
+  readonly actions: readonly Action[];
+}
 
 export type CaseClass = 'fat' | 'lwc' | 'rwc' | 'mtc' | 'fac';
 /** Worst first. */
@@ -20,20 +32,20 @@ function weekdaysFrom(first: Day, days: number): number {
 }
 
 /** The day of the accident is no day away. */
-function firstDayAway(person: InjurySheet): Day | undefined {
+function firstDayAway(person: InjuryAnswers): Day | undefined {
   const from = person.text('absenceFrom');
   const dayAfter = addDays(person.incident.day, 1);
   return from && (from > dayAfter ? from : dayAfter);
 }
 
 /** An absence that still lasts counts up to yesterday, but not one from an old register. */
-function daysAway(person: InjurySheet): number | undefined {
+function daysAway(person: InjuryAnswers): number | undefined {
   const [first, end] = [firstDayAway(person), person.text('returnedOn')];
   if (!first || (end ? end < person.incident.day : person.incident.file.incident.importId)) return undefined;
   return Math.max(0, daysBetween(first, end ?? person.incident.today));
 }
 
-function derivedClass(person: InjurySheet): CaseClass | undefined {
+function derivedClass(person: InjuryAnswers): CaseClass | undefined {
   if (person.is('died', 'yes')) return 'fat';
   const backNextDay = person.value('returnedOn') && person.calendarDaysLost === 0 && !person.workDaysLost;
   if (person.is('absent', 'yes') && !backNextDay) return 'lwc';
@@ -44,11 +56,11 @@ function derivedClass(person: InjurySheet): CaseClass | undefined {
 
 const yesIfAnyStored =
   (...keys: string[]) =>
-  (person: InjurySheet) =>
+  (person: InjuryAnswers) =>
     keys.some((key) => person.stored(key)) ? 'yes' : undefined;
 
-const RULES: Rules<InjurySheet> = {
-  facts: formulas({
+const RULES: Rules<InjuryAnswers> = {
+  derived: formulas({
     full: ({ incident }) => incident.value('full'),
     injuryDetail: ({ incident }) => yesIf(incident.library.settings.injuryDetails !== false),
     survived: (person) => yesIf(!person.is('died', 'yes')),
@@ -78,11 +90,11 @@ const RULES: Rules<InjurySheet> = {
 };
 
 /** One injured person. All of it is health data. */
-export class InjurySheet extends Sheet {
+export class InjuryAnswers extends AnswerSet {
   readonly injury: Injury;
-  readonly incident: CaseSheet;
+  readonly incident: Case;
 
-  constructor(injury: Injury, incident: CaseSheet) {
+  constructor(injury: Injury, incident: Case) {
     super();
     this.injury = injury;
     this.incident = incident;

@@ -1,7 +1,7 @@
 import type { Incident } from '../records/incident';
 import type { Answer, Answers } from '../records/base';
 import type { Day } from '../time/calendar';
-import { CaseSheet } from './caseAnswers';
+import { CaseAnswers } from './caseAnswers';
 import { CONDITION_SUBJECTS } from './customForm';
 import { testsOf } from './definition';
 import type { Question } from '../records/question';
@@ -12,7 +12,7 @@ import type { FormSettings } from '../records/organisation';
 const NO_RECORD = { id: 'preview', orgId: '', version: 0 };
 
 /** A draft form on an incident that is stored nowhere, whose circumstances the admin sets by hand. */
-export class PreviewSheet extends CaseSheet {
+export class PreviewAnswers extends CaseAnswers {
   private readonly circumstances: Answers;
 
   constructor(

@@ -4,7 +4,7 @@ import { fold } from '../text/fold';
 /** A number only where a workbook holds one. A date cell comes as ISO text without a zone. */
 export type Cell = string | number;
 
-export interface SheetRow {
+export interface SourceRow {
   number: number;
   cells: readonly Cell[];
 }

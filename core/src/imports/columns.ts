@@ -8,7 +8,7 @@ import { problemFromIssue } from '../records/values';
 import { fold } from '../text/fold';
 import type { Day } from '../time/calendar';
 import type { z } from 'zod';
-import { Fault, meansNothing, quoted, textOf, type Cell, type SheetRow } from './cells';
+import { Fault, meansNothing, quoted, textOf, type Cell, type SourceRow } from './cells';
 import { parseMoment, parseTimeCell } from './dates';
 import { decimalMarkShown, lastMark, parseNumberCell } from './numbers';
 import { dateOrders, LEAVE_EMPTY, type DateOrder, type DecimalMark } from './protocol';
@@ -28,8 +28,8 @@ export type Value = Answer | Dated;
 export interface ColumnSource {
   target: Target;
   heading: string | undefined;
-  rows: readonly SheetRow[];
-  cellOf(row: SheetRow): Cell;
+  rows: readonly SourceRow[];
+  cellOf(row: SourceRow): Cell;
   members: Setting['members'];
   today: Day;
   dateOrder?: DateOrder;
@@ -76,7 +76,7 @@ function remembered<Result>(work: (cell: Cell) => Result): (cell: Cell) => Resul
 const unless = (cell: Cell, code: Fault['code']) =>
   meansNothing(textOf(cell)) ? undefined : new Fault(code, { value: quoted(cell) });
 
-function ask(code: Fault['code'], field: string, source: ColumnSource, row: SheetRow, more = {}): Refusal {
+function ask(code: Fault['code'], field: string, source: ColumnSource, row: SourceRow, more = {}): Refusal {
   const { heading = '', target, cellOf } = source;
   const params = {
     row: row.number,
@@ -91,8 +91,8 @@ function ask(code: Fault['code'], field: string, source: ColumnSource, row: Shee
 function dateReader(source: ColumnSource): ColumnReader {
   const { rows, cellOf, today } = source;
   const parse = remembered((cell) => parseMoment(cell, today));
-  const proof: Partial<Record<DateOrder, SheetRow>> = {};
-  let doubtful: SheetRow | undefined;
+  const proof: Partial<Record<DateOrder, SourceRow>> = {};
+  let doubtful: SourceRow | undefined;
   const converted: Day[] = [];
   for (const row of rows) {
     const days = parse(cellOf(row))?.days;
@@ -139,7 +139,7 @@ function numberReader(source: ColumnSource): ColumnReader {
       : (isMoney ? [asThousands] : [asDecimal, asThousands]).filter((one) => !(settle(one) instanceof Fault));
 
   const shown = new Set<DecimalMark | undefined>();
-  let doubtful: SheetRow | undefined;
+  let doubtful: SourceRow | undefined;
   for (const row of rows) {
     const cell = cellOf(row);
     if (typeof cell === 'number' || !lastMark(cell)) continue;

@@ -1,7 +1,7 @@
 import { isNumeric, isPickList, labelIn } from '../forms/definition';
 import { Refusal } from '../problems';
 import { answerHeading } from '../spreadsheet/answerCells';
-import { registerColumns } from '../spreadsheet/columns';
+import { spreadsheetColumns } from '../spreadsheet/columns';
 import { fold } from '../text/fold';
 import { languages } from '../text/languages';
 import type { Day } from '../time/calendar';
@@ -13,7 +13,7 @@ import {
   textOf,
   withoutBrackets,
   type Cell,
-  type SheetRow,
+  type SourceRow,
 } from './cells';
 import { parseMoment, parseTimeCell } from './dates';
 import { parseNumberCell } from './numbers';
@@ -56,7 +56,7 @@ export function headerFinder(targets: readonly Target[], given: readonly string[
   );
   const wanted = new Set(given.map(squash));
   const worth = (name: string) => (!name ? 0 : wanted.has(name) ? 1e6 : known.has(name) ? 1e3 : 1);
-  return (rows: readonly SheetRow[]): { index: number; score: number } => {
+  return (rows: readonly SourceRow[]): { index: number; score: number } => {
     let best = { index: 0, score: 0 };
     rows.slice(0, HEADER_SEARCH).forEach(({ cells }, index) => {
       const names = [...new Set(cells.map((cell) => squash(headingText(cell))))];
@@ -90,7 +90,7 @@ export function uniqueHeadings(cells: readonly Cell[]): string[] {
 
 export function isOwnExport(headings: readonly string[]): boolean {
   const present = new Set(headings.map(squash));
-  const fixed = Object.values(registerColumns).filter(({ injuryData }) => !injuryData);
+  const fixed = Object.values(spreadsheetColumns).filter(({ injuryData }) => !injuryData);
   return languages.some(
     (language) =>
       fixed.filter(({ heading }) => present.has(squash(heading[language]))).length > fixed.length * 0.75,
@@ -135,7 +135,7 @@ function fitsCell(target: Target, today: Day): (cell: Cell) => boolean {
 }
 
 /** A heading alone can mislead: "Letsel" may hold yes and no, or "snijwond". */
-function suits(target: Target, index: number, rows: readonly SheetRow[], today: Day): boolean {
+function suits(target: Target, index: number, rows: readonly SourceRow[], today: Day): boolean {
   const sample = rows
     .slice(0, SAMPLE_SIZE)
     .map(({ cells }) => cells[index] ?? '')
@@ -155,7 +155,7 @@ function hasOurUnit({ question }: Target, heading: string): boolean {
 export function proposeMapping(
   targets: readonly Target[],
   header: readonly Cell[],
-  rows: readonly SheetRow[],
+  rows: readonly SourceRow[],
   today: Day,
 ): Mapping {
   const headings = header.map(headingText);

@@ -1,6 +1,6 @@
 import { describeProblem, problem, Refusal, type Problem } from '../problems';
 import { dayIn } from '../time/calendar';
-import { Fault, listed, quoted, textOf, type Cell, type SheetRow } from './cells';
+import { Fault, listed, quoted, textOf, type Cell, type SourceRow } from './cells';
 import { columnReader } from './columns';
 import {
   givenMapping,
@@ -17,8 +17,8 @@ import type { Setting, Target } from './targets';
 
 /** One sheet of a file, without its empty rows. */
 export interface Table {
-  header: SheetRow;
-  rows: readonly SheetRow[];
+  header: SourceRow;
+  rows: readonly SourceRow[];
   format: 'csv' | 'xlsx';
   sheet?: string;
   /** All sheets that hold anything. */
@@ -58,7 +58,7 @@ function makeColumns(
   return targets.flatMap((target): Column[] => {
     const [index, given] = [mapping.get(target), defaults.get(target)];
     if (index === undefined && given === undefined) return [];
-    const cellOf = ({ cells }: SheetRow): Cell => {
+    const cellOf = ({ cells }: SourceRow): Cell => {
       const cell = cells[index ?? -1] ?? '';
       return ownExport && typeof cell === 'string' ? cell.replace(FORMULA_GUARD, '') : cell;
     };
@@ -126,16 +126,16 @@ function show(reading: Reading, row: number, { incident, siteName }: RowRecords)
 /** A printed register repeats its header on each page. */
 function withoutRepeatedHeader(table: Table): Table {
   const names = table.header.cells.map(textOf);
-  const repeats = ({ cells }: SheetRow) => names.every((name, index) => textOf(cells[index] ?? '') === name);
+  const repeats = ({ cells }: SourceRow) => names.every((name, index) => textOf(cells[index] ?? '') === name);
   return { ...table, rows: table.rows.filter((row) => !repeats(row)) };
 }
 
 /** A separator in unquoted text shifts every cell after it. */
-const overflows = ({ cells }: SheetRow, width: number) =>
+const overflows = ({ cells }: SourceRow, width: number) =>
   cells.length > width && cells.slice(width).some((cell) => textOf(cell) !== '');
 
 /** A quotation mark that is left open takes in all up to the next one: lines with a date and a row's separators. */
-const holdsRows = ({ cells }: SheetRow, width: number) =>
+const holdsRows = ({ cells }: SourceRow, width: number) =>
   cells.some(
     (cell) =>
       typeof cell === 'string' &&

@@ -1,4 +1,4 @@
-import { CaseSheet } from '../forms/caseAnswers';
+import { CaseAnswers } from '../forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../forms/catalogue';
 import type { FormLibrary } from '../forms/library';
 import type { Incident } from '../records/incident';
@@ -6,7 +6,7 @@ import type { Injury } from '../records/injury';
 import type { Answer, Answers } from '../records/base';
 import { codePointCount, textLimits } from '../records/values';
 import { dayIn, type Day } from '../time/calendar';
-import { Fault, meansNothing, shorten, type Cell, type SheetRow } from './cells';
+import { Fault, meansNothing, shorten, type Cell, type SourceRow } from './cells';
 import { check, type ColumnReader, type Dated, type Value } from './columns';
 import { clockIn } from './dates';
 import type { Identified } from './identity';
@@ -17,7 +17,7 @@ export interface Column extends ColumnReader {
   target: Target;
   /** Absent for a target that has only a default. */
   heading: string | undefined;
-  cellOf(row: SheetRow): Cell;
+  cellOf(row: SourceRow): Cell;
   fallback?: Value;
 }
 
@@ -90,7 +90,7 @@ export class RowReader {
     this.personal = columns.filter(({ target }) => target.group === 'person');
   }
 
-  read(row: SheetRow): { records?: RowRecords; findings: Finding[] } {
+  read(row: SourceRow): { records?: RowRecords; findings: Finding[] } {
     this.values = new Map();
     this.findings = [];
     for (const { target, read, cellOf, fallback } of this.columns) {
@@ -179,16 +179,16 @@ export class RowReader {
       const isBlank = target.question.type === 'text' && meansNothing(String(value));
       if (value !== undefined && !isBlank) first[target.question.key] = value;
     }
-    const { injured = 0, caseClass, ...answers } = first;
+    const { injured = 0, caseClass, ...injury } = first;
     const classes = Array.isArray(caseClass) ? caseClass : accidentClass ? [accidentClass] : [];
     const someoneHurt = this.text('anyoneHurt') === 'yes';
-    const hasPerson = Object.values(answers).some((value) => someoneHurt || !NO_INJURY.includes(value));
+    const hasPerson = Object.values(injury).some((value) => someoneHurt || !NO_INJURY.includes(value));
     const count = Math.max(Number(injured), classes.length, Number(hasPerson));
     // The days of a row are its total, so they go to someone who lost time.
     const holder = Math.max(classes.indexOf('lwc'), 0);
     return Array.from({ length: count }, (_, index) => ({
-      ...(answers.relation && { relation: answers.relation }),
-      ...(index === holder && answers),
+      ...(injury.relation && { relation: injury.relation }),
+      ...(index === holder && injury),
       ...(classes[index] && { caseClass: classes[index] }),
     }));
   }
@@ -213,8 +213,8 @@ export class RowReader {
       (person) => ({ bodyParts: [], createdAt: '', ...person }) as unknown as Injury,
     );
     const hidden = () => {
-      const sheet = new CaseSheet(library, { incident: incident as Incident, injuries }, today);
-      return conditional.filter(({ question }) => sheet.value(question.key) === undefined);
+      const answers = new CaseAnswers(library, { incident: incident as Incident, injuries }, today);
+      return conditional.filter(({ question }) => answers.value(question.key) === undefined);
     };
     let lost = hidden();
     // Whoever answered the questions of a full investigation held one.

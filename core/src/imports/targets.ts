@@ -5,7 +5,7 @@ import type { Option, Question, QuestionType } from '../records/question';
 import { placesOfCustom, type FormLibrary } from '../forms/library';
 import type { Member } from '../records/member';
 import type { Site } from '../records/site';
-import { registerColumns, type RegisterField } from '../spreadsheet/columns';
+import { spreadsheetColumns, type SpreadsheetField } from '../spreadsheet/columns';
 import { inEveryLanguage } from '../text/languages';
 import { phrase } from '../text/translate';
 import {
@@ -40,8 +40,12 @@ export interface Setting {
 export const namedOptions = (records: readonly { id: string; name: string }[]): Option[] =>
   records.map(({ id, name }) => ({ code: id, label: inEveryLanguage(name) }));
 
-function field(key: RegisterField, type: QuestionType, details?: Partial<Question>): Target {
-  return { key, group: 'incident', question: { key, type, label: registerColumns[key].heading, ...details } };
+function field(key: SpreadsheetField, type: QuestionType, details?: Partial<Question>): Target {
+  return {
+    key,
+    group: 'incident',
+    question: { key, type, label: spreadsheetColumns[key].heading, ...details },
+  };
 }
 
 function incidentTargets({ sites, members }: Setting): Target[] {

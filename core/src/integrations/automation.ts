@@ -40,7 +40,10 @@ export function ruleApplies(rule: NewRule, event: IncidentEvent, incident: Incid
 }
 
 /** Which of a rule's incidents a member sees, apart from those that they report or are given. */
-export function reachOf({ siteId }: Pick<NewRule, 'siteId'>, member: Viewer): 'all' | 'sites' | 'none' {
+export function incidentsSeenBy(
+  { siteId }: Pick<NewRule, 'siteId'>,
+  member: Viewer,
+): 'all' | 'sites' | 'none' {
   const seesSite = (site: string | undefined) => can(member, 'see', { siteId: site });
   if (seesSite(siteId)) return 'all';
   return !siteId && member.siteIds?.some(seesSite) ? 'sites' : 'none';

@@ -6,13 +6,13 @@ import { id, title, description, day, photoList } from '../records/values';
 import { actionMachine } from '../rules/machines';
 import { can, allowIf, type Verb } from '../rules/permissions';
 import { isOpenAction, canEditAction, canMoveAction, requireNotClosed } from '../rules/status';
-import type { Step, Kind } from './kind';
+import type { Proposal, Kind } from './kind';
 import { requireMembers } from './references';
 
 const progressFields = ['status', 'evidencePaths'];
 
 /** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
-function moveIncident({ actor, at, change, before, after, incident, alsoWrite }: Step<Action>): void {
+function moveIncident({ actor, at, change, before, after, incident, alsoWrite }: Proposal<Action>): void {
   if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
   if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
   const { closedAt, ...open } = incident;
@@ -62,16 +62,16 @@ export const actionKind: Kind<Action> = {
     if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
   },
 
-  decide(step) {
-    const { at, before, after, touched, incident } = step;
-    if (touched.includes('ownerUid')) requireMembers(step, 'ownerUid', [after.ownerUid]);
+  decide(proposal) {
+    const { at, before, after, touched, incident } = proposal;
+    if (touched.includes('ownerUid')) requireMembers(proposal, 'ownerUid', [after.ownerUid]);
     if (!before && incident) {
       after.incidentTitle = incident.title;
       if (incident.number) after.incidentNumber = incident.number;
     }
     if (isOpenAction(after)) delete after.completedAt;
     else after.completedAt ??= at;
-    moveIncident(step);
+    moveIncident(proposal);
   },
 
   permitDelete(_action, { actor }, incident) {

@@ -1,6 +1,6 @@
 import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
-import type { Step } from './kind';
+import type { Proposal } from './kind';
 import { parseOrRefuse } from '../records/values';
 import { answerSchema } from '../forms/answerSchema';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
@@ -13,7 +13,7 @@ export const isFormStamp = (field: string) => field === 'formId' || field.starts
  * An answer must fit its question in any form that the organisation has had, not just today's: it may have
  * been given offline, before the admin's edit. A key that no form knows is kept as it came.
  */
-export function checkAnswers({ after, touched, records }: Step<Incident>): void {
+export function checkAnswers({ after, touched, records }: Proposal<Incident>): void {
   for (const field of touched) {
     if (!field.includes('.')) continue;
     const [root, key = ''] = field.split('.');

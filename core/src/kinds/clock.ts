@@ -1,6 +1,6 @@
 import { Refusal } from '../problems';
 import type { Authority } from './kind';
-import { isInStoredForm } from '../records/values';
+import { isInStoredFormat } from '../records/values';
 import { MINUTE } from '../time/calendar';
 import type { Change } from '../sync/protocol';
 
@@ -28,7 +28,7 @@ export function correctClock(reading: string, clocks: Clocks | undefined): strin
   if (!clocks) return reading;
   const time = Date.parse(reading);
   const corrected = Math.min(time + offsetOf(clocks), clocks.now);
-  return corrected === time && isInStoredForm(reading) ? reading : instantAt(corrected);
+  return corrected === time && isInStoredFormat(reading) ? reading : instantAt(corrected);
 }
 
 /**

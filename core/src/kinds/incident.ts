@@ -26,10 +26,10 @@ import { requireClosable, canDeleteIncident } from '../rules/status';
 import { checkAnswers } from './checkAnswers';
 import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
-import type { Step, Kind } from './kind';
+import type { Proposal, Kind } from './kind';
 import { requireSite, requireMembers } from './references';
 
-function decideStatus({ actor, at, before, after, records }: Step<Incident>): void {
+function decideStatus({ actor, at, before, after, records }: Proposal<Incident>): void {
   // History comes in as it stood: the status flow does not apply to it.
   if (!before && actor.via === 'import') return;
   if (!before && after.status !== 'draft' && after.status !== 'reported') {
@@ -97,13 +97,13 @@ export const incidentKind: Kind<Incident> = {
   isAutomatic,
   permit: permitIncidentEdit,
 
-  decide(step) {
-    const { before, after, touched, records, change } = step;
+  decide(proposal) {
+    const { before, after, touched, records, change } = proposal;
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
-    decideStatus(step);
-    requireSite(step);
-    checkAnswers(step);
-    if (touched.includes('sharedWith')) requireMembers(step, 'sharedWith', after.sharedWith);
+    decideStatus(proposal);
+    requireSite(proposal);
+    checkAnswers(proposal);
+    if (touched.includes('sharedWith')) requireMembers(proposal, 'sharedWith', after.sharedWith);
     if (!before) return;
 
     // Looked-up weather belongs to the old time; the device looks it up again.
@@ -112,7 +112,7 @@ export const incidentKind: Kind<Incident> = {
     }
     if (touched.includes('title')) {
       for (const action of records.children('action', after.id)) {
-        step.alsoWrite('action', { ...action, incidentTitle: after.title });
+        proposal.alsoWrite('action', { ...action, incidentTitle: after.title });
       }
     }
   },

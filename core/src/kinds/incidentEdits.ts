@@ -1,7 +1,7 @@
 import { isFormStamp } from './checkAnswers';
 import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
-import type { Step } from './kind';
+import type { Proposal } from './kind';
 import { allowIf, can } from '../rules/permissions';
 import { canEditIncident } from '../rules/status';
 
@@ -35,7 +35,7 @@ export function staysOpenAfterClosing(field: string): boolean {
   return field === 'sharedWith' || field.startsWith('standardFields.effectiveness');
 }
 
-export function permitIncidentEdit({ actor, before, after, touched }: Step<Incident>): void {
+export function permitIncidentEdit({ actor, before, after, touched }: Proposal<Incident>): void {
   const investigates = can(actor, 'investigate', after);
   allowIf(can(actor, 'edit', after));
   if (touched.includes('status'))

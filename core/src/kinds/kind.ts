@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { ProblemCode } from '../problems';
-import type { BaseRecord } from '../records/base';
+import type { Sensitivity, BaseRecord } from '../records/base';
 import type { Entity, Records, RecordOf } from '../records/entities';
 import type { Incident } from '../records/incident';
 import type { Overwritten } from '../records/lostValues';
@@ -30,7 +30,7 @@ export interface WriteContext {
 }
 
 /** A change in progress, as a kind's rules see it. */
-export interface Step<R> extends WriteContext {
+export interface Proposal<R> extends WriteContext {
   change: Change;
   /** When the change was made, on the corrected clock. */
   at: string;
@@ -44,9 +44,6 @@ export interface Step<R> extends WriteContext {
   /** Stores another record as a consequence, in the same transaction. */
   alsoWrite<E extends Entity>(entity: E, record: RecordOf[E]): void;
 }
-
-/** `health` is what tells of someone's injury. */
-export type Sensitivity = 'confidential' | 'health';
 
 /**
  * Who receives a record: the whole organisation, those whose verb `see` reaches it, only its owner,
@@ -92,9 +89,9 @@ export interface Kind<R extends BaseRecord> {
   /** Whether the stored value was filled in by a machine, and so gives way without a conflict. */
   isAutomatic?(record: R, field: string): boolean;
   /** May this actor make this change? Sees the whole change, also the fields that go on to lose a conflict. */
-  permit(step: Step<R>): void;
+  permit(proposal: Proposal<R>): void;
   /** Checks the outcome, derives fields and writes consequences. */
-  decide?(step: Step<R>): void;
+  decide?(proposal: Proposal<R>): void;
   /** Absent: records of this kind cannot be deleted. */
   permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
   audience: Audience;

@@ -7,10 +7,10 @@ import { name, text, email, id } from '../records/values';
 import { hasSites, markAwaitingTwoFactor, requireAdminRemains, actingRole } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
 import { languages } from '../text/languages';
-import type { Step, Kind } from './kind';
+import type { Proposal, Kind } from './kind';
 
 /** Sites end with the role, so that they do not come back unnoticed with it. */
-function decideSites({ authority, records, before, after }: Step<Member>): void {
+function decideSites({ authority, records, before, after }: Proposal<Member>): void {
   const field = 'siteIds';
   const added = after.siteIds?.filter((siteId) => !before?.siteIds?.includes(siteId)) ?? [];
   if (!hasSites(after.role)) {
@@ -57,10 +57,10 @@ export const memberKind: Kind<Member> = {
     );
   },
 
-  decide(step) {
-    const { authority, before, after, records } = step;
+  decide(proposal) {
+    const { authority, before, after, records } = proposal;
     if (!after.name && !after.former) throw new Refusal('required', { field: 'name' });
-    decideSites(step);
+    decideSites(proposal);
     if (authority) markAwaitingTwoFactor(after, records.get('organisation', after.orgId));
     requireAdminRemains(before, after, records);
   },

@@ -3,13 +3,13 @@ import type { Message } from '../records/message';
 import { noteSchema } from '../records/note';
 import { id, text, textLimits, photoList } from '../records/values';
 import { allowIf } from '../rules/permissions';
-import type { Step, Kind } from './kind';
+import type { Proposal, Kind } from './kind';
 import { isTrueNote } from './trueNotes';
 
 /** What was said stands. Its author can only add photos, which is how a refused one is offered again. */
-function permitMessage(step: Step<Message>): void {
-  const { actor, before, after, touched } = step;
-  if (!before) return allowIf(isTrueNote(step));
+function permitMessage(proposal: Proposal<Message>): void {
+  const { actor, before, after, touched } = proposal;
+  if (!before) return allowIf(isTrueNote(proposal));
   if (!touched.length) return;
   const keepsPhotos = (before.photoPaths ?? []).every((path) => after.photoPaths?.includes(path));
   allowIf(before.authorUid === actor.uid && keepsPhotos && touched.every((field) => field === 'photoPaths'));

@@ -1,10 +1,10 @@
 import { Refusal } from '../problems';
-import type { Step } from './kind';
+import type { Proposal } from './kind';
 
 // Only the server checks references: a device may not have pulled the member or site yet.
 
 export function requireMembers(
-  { authority, records }: Step<unknown>,
+  { authority, records }: Proposal<unknown>,
   field: string,
   uids: readonly string[],
 ): void {
@@ -13,7 +13,7 @@ export function requireMembers(
 }
 
 /** A site that was deleted while the phone was offline is dropped, so that the report still arrives. */
-export function requireSite({ authority, records, after, touched }: Step<{ siteId?: string }>): void {
+export function requireSite({ authority, records, after, touched }: Proposal<{ siteId?: string }>): void {
   if (!authority || !after.siteId || !touched.includes('siteId') || records.get('site', after.siteId)) return;
   if (!authority.isDeleted('site', after.siteId)) throw new Refusal('unknown_site', { field: 'siteId' });
   delete after.siteId;

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import type { Step } from './kind';
+import type { Proposal } from './kind';
 import type { Entity } from '../records/entities';
 import type { Message } from '../records/message';
 import { derivedId } from '../records/ids';
@@ -10,7 +10,7 @@ export const conflictNoteId = (changeId: string, field: string) => derivedId(cha
  * The thread words a note as the product's own, so the server takes from a device only what it can vouch for.
  * A note of a reopening never comes from a device.
  */
-export function isTrueNote({ actor, authority, records, after, incident }: Step<Message>): boolean {
+export function isTrueNote({ actor, authority, records, after, incident }: Proposal<Message>): boolean {
   const { note } = after;
   if (!note || !authority) return true;
   if (after.text || !incident || note.kind === 'reopened') return false;

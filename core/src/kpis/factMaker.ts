@@ -1,9 +1,9 @@
-import { CaseSheet } from '../forms/caseAnswers';
+import { CaseAnswers } from '../forms/caseAnswers';
 import type { CaseFile } from '../forms/caseFile';
 import { lacksInjuredPerson } from '../forms/completeness';
 import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { bodyPartOf } from '../forms/content/injury';
-import type { InjurySheet } from '../forms/injuryAnswers';
+import type { InjuryAnswers } from '../forms/injuryAnswers';
 import type { FormLibrary } from '../forms/library';
 import type { Action } from '../records/action';
 import type { Analysis } from '../records/analysis';
@@ -27,7 +27,7 @@ export function countsFor(
   return incident.status !== 'draft' && can(viewer, 'count', incident);
 }
 
-function injuryFact(person: InjurySheet): InjuryFact {
+function injuryFact(person: InjuryAnswers): InjuryFact {
   const { caseClass } = person;
   const unharmed = !caseClass && person.is('treatment', 'none');
   return {
@@ -72,7 +72,7 @@ export class FactMaker {
 
   incident(file: CaseFile, analyses: readonly Analysis[]): IncidentFact {
     const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
-    const sheet = new CaseSheet(this.library, file, this.today);
+    const answers = new CaseAnswers(this.library, file, this.today);
     const day = this.dayOf(occurredAt);
     return {
       id,
@@ -89,14 +89,15 @@ export class FactMaker {
               afterDays: Math.max(0, Date.parse(closedAt) - Date.parse(createdAt)) / DAY,
             }
           : undefined,
-      rootCauses: this.rootCauses(sheet.codes('rootCauses'), analyses),
-      potentialSeverity: sheet.text('potentialSeverity'),
-      likelihood: sheet.codes('likelihood')[0],
-      bodyParts: distinct(sheet.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
-      injuries: sheet.people.map(injuryFact),
-      unrecorded: lacksInjuredPerson(sheet) || (severity === 'fatal' && !nearMiss && !sheet.people.length),
-      actions: sheet.actions.map((action) => this.action(action, siteId)),
-      sheet,
+      rootCauses: this.rootCauses(answers.codes('rootCauses'), analyses),
+      potentialSeverity: answers.text('potentialSeverity'),
+      likelihood: answers.codes('likelihood')[0],
+      bodyParts: distinct(answers.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
+      injuries: answers.people.map(injuryFact),
+      unrecorded:
+        lacksInjuredPerson(answers) || (severity === 'fatal' && !nearMiss && !answers.people.length),
+      actions: answers.actions.map((action) => this.action(action, siteId)),
+      answers,
     };
   }
 

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '../forms/caseAnswers';
+import type { CaseAnswers } from '../forms/caseAnswers';
 import type { FormLibrary } from '../forms/library';
 import type { Hours } from '../records/hours';
 import type { Category, Severity } from '../records/incident';
@@ -47,7 +47,7 @@ export interface IncidentFact {
   unrecorded?: boolean;
   actions: readonly ActionFact[];
   /** Works out any other answer when a breakdown asks for it. The server lets go of it, to save memory. */
-  sheet?: CaseSheet;
+  answers?: CaseAnswers;
 }
 
 export interface ObservationFact {

@@ -92,7 +92,7 @@ function bySite(facts: Facts, incidents: readonly IncidentFact[], filter: Filter
 }
 
 /** Works out every figure, and pauses between passes over the records so that a server can serve others. */
-export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figures> {
+export function* figuresInSlices(facts: Facts, filter: Filter): Generator<void, Figures> {
   const incidents = incidentsIn(facts, filter);
   const headline = headlineOf(facts, filter, incidents);
   yield;
@@ -150,8 +150,8 @@ export function* figureSteps(facts: Facts, filter: Filter): Generator<void, Figu
 }
 
 export function computeFigures(facts: Facts, filter: Filter): Figures {
-  const steps = figureSteps(facts, filter);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  const slices = figuresInSlices(facts, filter);
+  let slice = slices.next();
+  while (!slice.done) slice = slices.next();
+  return slice.value;
 }

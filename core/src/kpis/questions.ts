@@ -16,8 +16,8 @@ export function questionOf(library: FormLibrary, id: string): Question | undefin
 /** Groups incidents by the answer that counts. The answer to a hidden question counts as none. */
 export function answerDimension(id: string): Dimension<IncidentFact> {
   const key = injuryKey(id);
-  if (!key) return ({ sheet }) => sheet?.codes(id);
-  return ({ sheet }) => sheet && [...new Set(sheet.people.flatMap((person) => person.codes(key)))];
+  if (!key) return ({ answers }) => answers?.codes(id);
+  return ({ answers }) => answers && [...new Set(answers.people.flatMap((person) => person.codes(key)))];
 }
 
 export interface OfferedQuestion {
@@ -31,9 +31,9 @@ export interface OfferedQuestion {
 /** The pick lists of today's form, those of earlier forms that hold answers, and those about injured people. */
 export const offeredQuestions = remembered(({ incidents, library }: Facts): OfferedQuestion[] => {
   const used = new Set<string>();
-  for (const { sheet } of incidents) {
-    for (const key in sheet?.file.incident.standardFields) used.add(key);
-    for (const key in sheet?.file.incident.industryFields) used.add(key);
+  for (const { answers } of incidents) {
+    for (const key in answers?.file.incident.standardFields) used.add(key);
+    for (const key in answers?.file.incident.industryFields) used.add(key);
   }
   const current = library.pickLists().map(({ key }) => key);
   const anyInjured = incidents.some(({ injuries }) => injuries.length > 0);

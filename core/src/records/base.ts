@@ -7,3 +7,6 @@ export interface BaseRecord {
 
 export type Answer = string | number | boolean | string[];
 export type Answers = Record<string, Answer>;
+
+/** `health` is what tells of someone's injury. */
+export type Sensitivity = 'confidential' | 'health';

@@ -1,7 +1,7 @@
 import type { BaseRecord } from './base';
 import type { YesNoUnknown } from './incident';
 
-/** One injured person. Health data: read it through an `InjurySheet`, which hides and derives answers. */
+/** One injured person. Health data: read it through an `InjuryAnswers`, which hides and derives answers. */
 export interface Injury extends BaseRecord {
   incidentId: string;
   personName?: string;

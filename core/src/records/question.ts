@@ -28,7 +28,7 @@ export const QUESTION_TYPES = [
 ] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 
-/** `key` names a question or a fact (see facts.ts). Without `is`, any answer will do. */
+/** `key` names a question or a derived value (see forms/derived.ts). Without `is`, any answer will do. */
 export type Test = { key: string; is?: string[] };
 export type Condition = Test | { all: Condition[] } | { any: Condition[] };
 

@@ -4,14 +4,14 @@ import { incidentKind } from '../kinds/incident';
 import type { IncidentStatus } from '../records/incident';
 import { parseOrRefuse } from '../records/values';
 import type { Edit } from '../sync/protocol';
-import { reportFields, type ReportForm } from './input';
+import { reportFields, type ReportInput } from './input';
 
 type Field = (typeof reportFields)[number];
 export type ReportProblems = Partial<Record<Field, Problem>>;
 
-/** The change that saves the form. Without a `status`, an edit leaves it as it is. */
+/** The change that saves the report. Without a `status`, an edit leaves it as it is. */
 export function editOf(
-  { incidentId, values, original, base, time }: ReportForm,
+  { incidentId, values, original, base, time }: ReportInput,
   status?: IncidentStatus,
 ): Edit {
   const fields: Record<string, unknown> = status ? { status } : {};
@@ -37,7 +37,7 @@ export function editOf(
 }
 
 /** Every field's problem at once, by the record's own schemas; the write path stops at the first. */
-export function problemsIn({ values, original, time }: ReportForm, now: number): ReportProblems {
+export function problemsIn({ values, original, time }: ReportInput, now: number): ReportProblems {
   const problems: ReportProblems = {};
   for (const field of reportFields) {
     const schema = incidentKind.fields[field];

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '../forms/caseAnswers';
+import type { CaseAnswers } from '../forms/caseAnswers';
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { Organisation } from '../records/organisation';
@@ -16,7 +16,7 @@ import {
 } from '../text/vocabulary';
 import { describeWeather } from '../weather/describe';
 
-export interface Fact {
+export interface Detail {
   label: string;
   value: string;
 }
@@ -31,11 +31,11 @@ export interface OwnWords {
 export interface Summary extends OwnWords {
   language: Language;
   heading: string;
-  facts: Fact[];
+  facts: Detail[];
 }
 
 /** The facts that have a value. */
-export function factsOf(...candidates: [label: string, value: string | undefined][]): Fact[] {
+export function detailsOf(...candidates: [label: string, value: string | undefined][]): Detail[] {
   return candidates.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
@@ -52,11 +52,14 @@ const numberOf = ({ number }: Incident, language: Language) =>
 export const headingOf = ({ incident, organisation }: Subject, language: Language) =>
   `${numberOf(incident, language)} · ${organisation.name}`;
 
-export function mainFacts({ incident, organisation, site, actions }: Subject, language: Language): Fact[] {
+export function mainDetails(
+  { incident, organisation, site, actions }: Subject,
+  language: Language,
+): Detail[] {
   const t = translator('summary', language);
   const { category, severity, weather } = incident;
   const done = actions.filter((action) => !isOpenAction(action)).length;
-  return factsOf(
+  return detailsOf(
     [t('occurredAt'), formatDate(incident.occurredAt, 'dateTime', language, organisation.timeZone)],
     [t('category'), category && categoryLabels[category][language]],
     [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
@@ -84,13 +87,13 @@ export function summarise(
     heading: title ? headingOf(subject, language) : organisation.name,
     title: title || [numberOf(incident, language), ...category].join(' · '),
     text,
-    facts: mainFacts(subject, language),
+    facts: mainDetails(subject, language),
   };
 }
 
 /** The report's own words are offered only when it is known that nobody's health is involved. */
-export function startingWords(sheet: CaseSheet): OwnWords {
-  const { title, description, category, severity } = sheet.file.incident;
-  const nobodyHurt = sheet.is('anyoneHurt', 'no') && sheet.people.length === 0 && severity !== 'fatal';
+export function startingWords(answers: CaseAnswers): OwnWords {
+  const { title, description, category, severity } = answers.file.incident;
+  const nobodyHurt = answers.is('anyoneHurt', 'no') && answers.people.length === 0 && severity !== 'fatal';
   return nobodyHurt && category !== 'health' ? { title, text: description } : { title: '', text: '' };
 }

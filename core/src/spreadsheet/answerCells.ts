@@ -1,5 +1,5 @@
 import { countingAnswers } from '../forms/answerEdits';
-import type { CaseSheet } from '../forms/caseAnswers';
+import type { CaseAnswers } from '../forms/caseAnswers';
 import { labelIn } from '../forms/definition';
 import type { Question } from '../records/question';
 import { describeValue, type Wording } from '../forms/describe';
@@ -29,10 +29,10 @@ function cellOf(question: Question | undefined, value: Answer, wording: Wording)
 }
 
 /** The answers that count, whichever form they were given on. One to a hidden question is left out. */
-export function answerCells(sheet: CaseSheet, wording: Wording): AnswerCell[] {
-  const { standardFields, industryFields } = countingAnswers(sheet);
+export function answerCells(answers: CaseAnswers, wording: Wording): AnswerCell[] {
+  const { standardFields, industryFields } = countingAnswers(answers);
   return Object.entries({ ...standardFields, ...industryFields }).map(([key, value]) => {
-    const question = sheet.origin(key)[0]?.question;
+    const question = answers.origin(key)[0]?.question;
     const heading = question ? answerHeading(question, wording.language) : key;
     return { key, heading, cell: cellOf(question, value, wording) };
   });

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '../forms/caseAnswers';
+import type { CaseAnswers } from '../forms/caseAnswers';
 import { CASE_CLASS_OPTIONS, RELATION_OPTIONS } from '../forms/content/injury';
 import { optionName } from '../forms/definition';
 import type { Incident } from '../records/incident';
@@ -18,7 +18,7 @@ export type Cell = string | number | { instant: string } | undefined;
 
 export interface Row {
   incident: Incident;
-  sheet: CaseSheet;
+  answers: CaseAnswers;
   language: Language;
   reporterName: string | undefined;
 }
@@ -41,14 +41,14 @@ const time = (instant: string | undefined) => (instant ? { instant } : undefined
 const ofInjured = (plain: Column): Column => ({
   ...plain,
   injuryData: true,
-  cell: (row) => (row.sheet.people.length > 0 ? plain.cell(row) : undefined),
+  cell: (row) => (row.answers.people.length > 0 ? plain.cell(row) : undefined),
 });
 
 /**
  * The fixed columns of an incident spreadsheet, by the field that each holds. Headings and values are
  * in the reader's language; whatever reads such a file back should know them all.
  */
-export const registerColumns = {
+export const spreadsheetColumns = {
   number: column('number', 9, ({ incident }) => incident.number),
   occurredAt: column('occurredAt', 17, ({ incident }) => time(incident.occurredAt)),
   title: column('title', 40, ({ incident }) => incident.title),
@@ -74,7 +74,7 @@ export const registerColumns = {
     ({ incident: { severity }, language }) => severity && severityLabels[severity][language],
   ),
   status: column('status', 14, ({ incident, language }) => incidentStatusLabels[incident.status][language]),
-  site: column('site', 22, ({ sheet }) => sheet.file.site?.name),
+  site: column('site', 22, ({ answers }) => answers.file.site?.name),
   address: column('address', 28, ({ incident }) => incident.address),
   lat: column('lat', 13, ({ incident }) => incident.lat),
   lng: column('lng', 13, ({ incident }) => incident.lng),
@@ -90,27 +90,27 @@ export const registerColumns = {
   reference: column('reference', 14, ({ incident }) => incident.reference),
   createdAt: column('createdAt', 17, ({ incident }) => time(incident.createdAt)),
   closedAt: column('closedAt', 17, ({ incident }) => time(incident.closedAt)),
-  actions: column('actions', 9, ({ sheet }) => sheet.actions.length),
-  openActions: column('openActions', 13, ({ sheet }) => sheet.actions.filter(isOpenAction).length),
-  injured: ofInjured(column('injured', 14, ({ sheet }) => sheet.people.length)),
+  actions: column('actions', 9, ({ answers }) => answers.actions.length),
+  openActions: column('openActions', 13, ({ answers }) => answers.actions.filter(isOpenAction).length),
+  injured: ofInjured(column('injured', 14, ({ answers }) => answers.people.length)),
   caseClass: ofInjured(
-    column('caseClass', 26, ({ sheet, language }) =>
-      sheet.people
+    column('caseClass', 26, ({ answers, language }) =>
+      answers.people
         .flatMap(({ caseClass }) => optionName(CASE_CLASS_OPTIONS, caseClass, language) ?? [])
         .join(', '),
     ),
   ),
   // It decides who counts for the rates.
   relation: ofInjured(
-    column('relation', 22, ({ sheet, language }) => {
-      const [relation, ...others] = new Set(sheet.people.map((person) => person.text('relation')));
+    column('relation', 22, ({ answers, language }) => {
+      const [relation, ...others] = new Set(answers.people.map((person) => person.text('relation')));
       return others.length > 0 ? undefined : optionName(RELATION_OPTIONS, relation, language);
     }),
   ),
   workDaysLost: ofInjured(
-    column('workDaysLost', 20, ({ sheet }) =>
-      sheet.people.reduce((sum, person) => sum + (person.workDaysLost ?? 0), 0),
+    column('workDaysLost', 20, ({ answers }) =>
+      answers.people.reduce((sum, person) => sum + (person.workDaysLost ?? 0), 0),
     ),
   ),
 };
-export type RegisterField = keyof typeof registerColumns;
+export type SpreadsheetField = keyof typeof spreadsheetColumns;

@@ -24,7 +24,7 @@ export interface Edit {
   remove?: Record<string, string[]>;
   /** `occurredAt` was read from the device's clock (true), or picked by the user (false). */
   fromClock?: boolean;
-  /** The version that the editor saw. A device takes the one it holds, unless a form that lay open states it. */
+  /** The version that the editor saw. A device takes the one it holds, unless an editor that lay open states it. */
   base?: number;
   /** With a new `status`: the one that the editor saw. It tells starting an investigation from reopening it. */
   from?: string;

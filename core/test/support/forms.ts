@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { answerEdit } from '../../src/forms/answerEdits';
 import { caseFileOf } from '../../src/forms/caseFile';
-import { CaseSheet } from '../../src/forms/caseAnswers';
+import { CaseAnswers } from '../../src/forms/caseAnswers';
 import type { Question, Section } from '../../src/records/question';
-import type { InjurySheet } from '../../src/forms/injuryAnswers';
+import type { InjuryAnswers } from '../../src/forms/injuryAnswers';
 import { FormLibrary } from '../../src/forms/library';
 import type { FormSettings } from '../../src/records/organisation';
 import type { Answer } from '../../src/records/base';
@@ -50,14 +50,14 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
     write({ entity, recordId, fields: values });
     return recordId;
   }
-  const sheet = (today = '2027-01-20') =>
-    new CaseSheet(
+  const answers = (today = '2027-01-20') =>
+    new CaseAnswers(
       new FormLibrary(settings, records.list('form')),
       caseFileOf(records, records.get('incident', incidentId)),
       today,
     );
   const person = (id: string, today?: string) =>
-    sheet(today).people.find(({ injury }) => injury.id === id) as InjurySheet;
+    answers(today).people.find(({ injury }) => injury.id === id) as InjuryAnswers;
 
   return {
     settings,
@@ -65,12 +65,12 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
     incidentId,
     attempt,
     write,
-    sheet,
+    answers,
     person,
     set: (values: Edit['fields']) => write({ entity: 'incident', recordId: incidentId, fields: values }),
     addChild: (entity: Edit['entity'], values: Edit['fields'] = {}) => add(entity, { incidentId, ...values }),
-    answer(answers: Record<string, Answer | null>) {
-      for (const [key, value] of Object.entries(answers)) write(answerEdit(sheet(), key, value));
+    answer(given: Record<string, Answer | null>) {
+      for (const [key, value] of Object.entries(given)) write(answerEdit(answers(), key, value));
     },
     publish(...sections: Section[]) {
       settings.standardProfile = 'custom';

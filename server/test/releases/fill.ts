@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { blankForm, withValues } from '@incident/core/report/input';
+import { blankReport, withValues } from '@incident/core/report/input';
 import { hoursId } from '@incident/core/records/hours';
 import { derivedId } from '@incident/core/records/ids';
 import { addAction, customForm, daysFromToday } from '../outbound/setUp';
@@ -71,7 +71,7 @@ export async function fillDevice(reporter: TestMember): Promise<StoredDevice> {
   await phone.edit('incident', synced, { description: 'Edited offline' });
   const queued = await phone.report({ title: 'In the queue', photoPaths: [await phone.takePhoto()] });
   const unfinished = randomUUID();
-  const form = withValues(blankForm(unfinished, Date.now()), {
+  const form = withValues(blankReport(unfinished, Date.now()), {
     title: 'Still being typed',
     photoPaths: [await phone.takePhoto()],
   });

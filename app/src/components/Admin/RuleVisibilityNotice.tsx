@@ -1,4 +1,4 @@
-import { reachOf } from '@incident/core/integrations/automation';
+import { incidentsSeenBy } from '@incident/core/integrations/automation';
 import { useText } from '../../i18n/useText';
 import { useRecord } from '../../store/records';
 import { Notice } from '../kit/Notice';
@@ -9,7 +9,7 @@ type Props = { memberUid: string | undefined; siteId: string | undefined };
 export function RuleVisibilityNotice({ memberUid, siteId }: Props) {
   const t = useText('integrations');
   const member = useRecord('member', memberUid);
-  const reach = member?.active ? reachOf({ siteId }, member) : undefined;
+  const reach = member?.active ? incidentsSeenBy({ siteId }, member) : undefined;
   if (!member || !reach || reach === 'all') return null;
   return (
     <Notice tone={reach === 'none' ? 'warning' : 'info'} text={t(`reach_${reach}`, { name: member.name })} />

@@ -8,7 +8,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { deliver, useDelivery } from '../../store/delivery';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { confirm } from '../kit/confirm';
@@ -33,7 +33,7 @@ export default function ExportTab({ incident }: TabProps) {
   const { run, busy, error } = useAttempt();
   const [chosen, setChosen] = useState<Format>('pdf');
   const [injuries, setInjuries] = useState(false);
-  const hasInjuries = holdsInjuryData(useCaseSheet(incident));
+  const hasInjuries = holdsInjuryData(useCaseAnswers(incident));
   const say = useText('delivery');
   const words = useEntryWords();
   const { waiting } = useDelivery(incident.id, exportedKinds);

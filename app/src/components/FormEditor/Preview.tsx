@@ -1,7 +1,7 @@
 import { isAnswered, labelIn, optionsOf } from '@incident/core/forms/definition';
 import type { Question } from '@incident/core/records/question';
 import type { FormDraft } from '@incident/core/forms/draft';
-import { circumstancesOf, PreviewSheet } from '@incident/core/forms/preview';
+import { circumstancesOf, PreviewAnswers } from '@incident/core/forms/preview';
 import type { Answer, Answers } from '@incident/core/records/base';
 import { memo, useState } from 'react';
 import { useToday } from '../../hooks/useDates';
@@ -16,8 +16,8 @@ import { SelectField } from '../kit/SelectField';
 import { Stack } from '../kit/Stack';
 import { Questions } from '../StandardForm/Questions';
 
-function withAnswer(answers: Answers, key: string, value: Answer | null): Answers {
-  const { [key]: _replaced, ...others } = answers;
+function withAnswer(given: Answers, key: string, value: Answer | null): Answers {
+  const { [key]: _replaced, ...others } = given;
   return value !== null && isAnswered(value) ? { ...others, [key]: value } : others;
 }
 
@@ -25,10 +25,10 @@ function withAnswer(answers: Answers, key: string, value: Answer | null): Answer
 export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
   const t = useText('formEditor');
   const language = useLanguage();
-  const [answers, setAnswers] = useState<Answers>({});
+  const [given, setGiven] = useState<Answers>({});
   const [circumstances, setCircumstances] = useState<Answers>({ full: 'yes' });
-  const sheet = new PreviewSheet(draft, useOrganisation(), answers, circumstances, useToday());
-  const shown = draft.sections.filter((section) => sheet.asked(section).length > 0);
+  const answers = new PreviewAnswers(draft, useOrganisation(), given, circumstances, useToday());
+  const shown = draft.sections.filter((section) => answers.asked(section).length > 0);
   const tested = circumstancesOf(draft);
 
   function control(question: Question) {
@@ -36,7 +36,7 @@ export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
     const label = labelIn(question.label, language);
     const set = (value: string | null) => setCircumstances(withAnswer(circumstances, key, value));
     if (optionsOf(question)[0]?.code === 'yes') {
-      const isSo = sheet.is(key, 'yes');
+      const isSo = answers.is(key, 'yes');
       return (
         <Chip
           key={key}
@@ -57,7 +57,7 @@ export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
           value: option.code,
           label: labelIn(option.label, language),
         }))}
-        value={sheet.text(key)}
+        value={answers.text(key)}
         onChange={set}
         onClear={() => set(null)}
       />
@@ -72,10 +72,10 @@ export const Preview = memo(function Preview({ draft }: { draft: FormDraft }) {
         <Card key={section.key} gap="lg" title={labelIn(section.title, language) || t('newSection')}>
           <Questions
             partId={section.key}
-            sheet={sheet}
+            answers={answers}
             section={section}
             columns={false}
-            onAnswer={async (key, value) => setAnswers((before) => withAnswer(before, key, value))}
+            onAnswer={async (key, value) => setGiven((before) => withAnswer(before, key, value))}
           />
         </Card>
       ))}

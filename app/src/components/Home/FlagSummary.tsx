@@ -2,14 +2,14 @@ import { describeFlag, openFlags } from '@incident/core/forms/legal/flags';
 import type { Incident } from '@incident/core/records/incident';
 import { useNavigation } from '@react-navigation/native';
 import { useLanguage } from '../../i18n/language';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { Notice } from '../kit/Notice';
 import { incidentName } from '../shared/incidentName';
 
 export function FlagSummary({ incident }: { incident: Incident }) {
   const language = useLanguage();
   const navigation = useNavigation();
-  const flags = openFlags(useCaseSheet(incident));
+  const flags = openFlags(useCaseAnswers(incident));
   return (
     <Notice
       testID="home-flag"

@@ -3,7 +3,7 @@ import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { useMe, useRecord } from '../../store/records';
 import { useUnsavedIn } from '../../store/typing';
 import { cellAt, HOURS } from '../Hours/cells';
@@ -49,7 +49,7 @@ function UnsavedAnswerOf({ id }: { id: string }) {
 function UnsavedAnswer({ incident }: { incident: Incident }) {
   const t = useText('typing');
   const navigation = useNavigation();
-  const typed = useTypedAnswers(partsOf(useCaseSheet(incident)));
+  const typed = useTypedAnswers(partsOf(useCaseAnswers(incident)));
   if (!typed.length) return null;
   return (
     <Notice

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { save, useChildren } from '../../store/records';
 import { Card } from '../kit/Card';
 import { confirm } from '../kit/confirm';
@@ -30,7 +30,7 @@ export function StatusCard({ incident }: TabProps) {
   const { run, error } = useAttempt();
   const [triedClosing, setTriedClosing] = useState(false);
   const blockers = closingBlockers(incident, useChildren('action', id));
-  const sheet = useCaseSheet(incident);
+  const answers = useCaseAnswers(incident);
   const setSeverity = (severity: Severity) =>
     run(() => save({ entity: 'incident', recordId: id, fields: { severity } }));
   const moveTo = (to: IncidentStatus) => run(() => save(stepEdit(incident, to)));
@@ -38,7 +38,7 @@ export function StatusCard({ incident }: TabProps) {
   async function close() {
     setTriedClosing(blockers.length > 0);
     if (blockers.length) return;
-    const { answered, total } = completeness(sheet);
+    const { answered, total } = completeness(answers);
     const question = {
       title: t('closeIncomplete'),
       text: t('closeIncompleteHint', { count: total - answered }),

@@ -6,7 +6,7 @@ import {
   withTime,
   withTypedAddress,
   withValues,
-  type ReportForm,
+  type ReportInput,
 } from '@incident/core/report/input';
 import { describeWeather } from '@incident/core/weather/describe';
 import { isToday } from 'date-fns/isToday';
@@ -30,7 +30,7 @@ import type { FieldErrors } from './useSubmit';
 import { WeatherSheet } from './WeatherSheet';
 
 type Props = {
-  report: ReportForm;
+  report: ReportInput;
   /** Set apart from the fields that share its card. */
   boxed: boolean;
   errors: FieldErrors;
@@ -57,7 +57,7 @@ export function Circumstances({ report, errors, boxed }: Props) {
     return text && typing('notUsed', { text });
   }
 
-  const change = (edit: (report: ReportForm) => ReportForm) => changeReport(report.incidentId, edit);
+  const change = (edit: (report: ReportInput) => ReportInput) => changeReport(report.incidentId, edit);
   const chooseSite = (id?: string) =>
     change((held) => ({ ...withValues(held, { siteId: id }), siteChosen: true }));
   const close = () => setSheet(undefined);

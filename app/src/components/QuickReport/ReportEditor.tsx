@@ -1,4 +1,4 @@
-import { hasWork, type ReportForm } from '@incident/core/report/input';
+import { hasWork, type ReportInput } from '@incident/core/report/input';
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, type ScrollView, type TextInput, type View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
@@ -20,7 +20,7 @@ import { reveal, useRevealOverKeyboard } from './reveal';
 import { useSubmit } from './useSubmit';
 
 type Props = {
-  report: ReportForm;
+  report: ReportInput;
   /** An incident that is past its draft can only be saved, not reported again. */
   isReported: boolean;
   onSaved: () => void;

@@ -1,4 +1,4 @@
-import { withValues, type ReportForm, type ReportValues } from '@incident/core/report/input';
+import { withValues, type ReportInput, type ReportValues } from '@incident/core/report/input';
 import { nearMissLabel } from '@incident/core/text/vocabulary';
 import { dequal } from 'dequal';
 import { memo, useRef, type RefObject } from 'react';
@@ -21,7 +21,7 @@ import { reveal } from './reveal';
 import type { FieldErrors } from './useSubmit';
 
 type Props = {
-  report: ReportForm;
+  report: ReportInput;
   errors: FieldErrors;
   /** Warns that the report would not survive the app being closed. */
   notKept: boolean;

@@ -1,4 +1,4 @@
-import type { ReportForm } from '@incident/core/report/input';
+import type { ReportInput } from '@incident/core/report/input';
 import { monthsUntil } from '@incident/core/time/typed';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -21,7 +21,7 @@ type Props = {
   occurredAt: string;
   error?: string;
   /** `move` gets the time that the report has by then, since the date and the time may be given at once. */
-  onChange: (move: (occurredAt: string) => number, time: ReportForm['time']) => void;
+  onChange: (move: (occurredAt: string) => number, time: ReportInput['time']) => void;
   onClose: () => void;
 };
 

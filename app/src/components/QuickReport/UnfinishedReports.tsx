@@ -1,4 +1,4 @@
-import type { ReportForm } from '@incident/core/report/input';
+import type { ReportInput } from '@incident/core/report/input';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,7 +22,7 @@ export function UnfinishedReports() {
   return useUnfinishedReports().map((report) => <UnfinishedReport key={report.incidentId} report={report} />);
 }
 
-function UnfinishedReport({ report }: { report: ReportForm }) {
+function UnfinishedReport({ report }: { report: ReportInput }) {
   const t = useText('report');
   const format = useFormat();
   const navigation = useNavigation();

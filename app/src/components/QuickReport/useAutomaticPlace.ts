@@ -1,5 +1,5 @@
 import type { GeoContext } from '@incident/core/geo/context';
-import { withFix, withLocationOff, withLookup, type ReportForm } from '@incident/core/report/input';
+import { withFix, withLocationOff, withLookup, type ReportInput } from '@incident/core/report/input';
 import { needsLookup } from '@incident/core/report/place';
 import { MINUTE } from '@incident/core/time/calendar';
 import { useEffect, useState } from 'react';
@@ -18,7 +18,7 @@ const TIME_STEP = 5 * MINUTE;
  * Fills the report's position, then its address and weather. All of it stops with the screen and goes to
  * this report's id only, so nothing late can land on another report.
  */
-export function useAutomaticPlace(report: ReportForm, paused: boolean) {
+export function useAutomaticPlace(report: ReportInput, paused: boolean) {
   const { incidentId, values } = report;
   // A continued report keeps the place where it was begun; an edit asks only when told to.
   const [locating, setLocating] = useState(!report.fix && !report.original);

@@ -1,5 +1,5 @@
 import type { IncidentStatus } from '@incident/core/records/incident';
-import type { ReportForm } from '@incident/core/report/input';
+import type { ReportInput } from '@incident/core/report/input';
 import { problemsIn, type ReportProblems } from '@incident/core/report/submit';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -23,11 +23,11 @@ const FIELDS_ON_SCREEN = [
 export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], string>>;
 
 /** Saves the report, and says beside which field a refusal belongs. */
-export function useSubmit(report: ReportForm, onSaved: () => void, onInvalid: (field: string) => void) {
+export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (field: string) => void) {
   const describe = useProblemText();
   const t = useText('typing');
   const attempt = useAttempt();
-  const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportForm['values'] }>();
+  const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportInput['values'] }>();
   // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment
   const problems = problemsIn(report, Date.now());
 

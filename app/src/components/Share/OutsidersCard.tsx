@@ -8,7 +8,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useDelivery } from '../../store/delivery';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { useKept } from '../../store/kept';
 import { Card } from '../kit/Card';
 import { FetchError } from '../shared/FetchError';
@@ -32,7 +32,7 @@ function LinksCard({ incident }: TabProps) {
   // The server summarises its own copy, which must be the one that is previewed.
   const synced = useDelivery(incident.id, ['incident', 'action']).state === 'synced';
   const [typed, setTyped] = useKept<Typed>(`share/${incident.id}`);
-  const { addresses = '', title, text } = { ...startingWords(useCaseSheet(incident)), ...typed };
+  const { addresses = '', title, text } = { ...startingWords(useCaseAnswers(incident)), ...typed };
   const [draft, setDraft] = useState<Draft>();
   const set = (field: keyof Typed) => (value: string) =>
     setTyped((before) => ({ ...before, [field]: value }));

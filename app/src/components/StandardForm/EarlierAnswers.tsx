@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { earlierAnswers } from '@incident/core/forms/describe';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';
@@ -6,15 +6,15 @@ import { Card } from '../kit/Card';
 import { Field } from '../kit/Field';
 import { useWording } from './useWording';
 
-export function EarlierAnswers({ sheet }: { sheet: CaseSheet }) {
+export function EarlierAnswers({ answers }: { answers: CaseAnswers }) {
   const t = useText('standard');
   const form = useText('forms');
-  const answers = earlierAnswers(sheet, useWording());
-  if (!answers.length) return null;
+  const earlier = earlierAnswers(answers, useWording());
+  if (!earlier.length) return null;
   return (
-    <Card title={form('earlier')} testID="earlier-answers">
+    <Card title={form('earlier')} testID="earlier-earlier">
       <AppText variant="caption">{t('earlierHint')}</AppText>
-      {answers.map(({ key, label, value }) => (
+      {earlier.map(({ key, label, value }) => (
         <Field key={key} label={label}>
           <AppText selectable>{value}</AppText>
         </Field>

@@ -4,7 +4,7 @@ import type { Party } from '@incident/core/records/notice';
 import { lazy, Suspense, useState } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { Notice } from '../kit/Notice';
 
 const NoticeSheet = lazy(() => import('./NoticeSheet'));
@@ -13,11 +13,11 @@ const NoticeSheet = lazy(() => import('./NoticeSheet'));
 export function LegalFlags({ incident }: { incident: Incident }) {
   const t = useText('formStatus');
   const language = useLanguage();
-  const sheet = useCaseSheet(incident);
+  const answers = useCaseAnswers(incident);
   const [party, setParty] = useState<Party>();
   return (
     <>
-      {openFlags(sheet).map((flag) => (
+      {openFlags(answers).map((flag) => (
         <Notice
           key={flag.duty.party}
           testID={`flag-${flag.duty.party}`}
@@ -28,7 +28,7 @@ export function LegalFlags({ incident }: { incident: Incident }) {
       ))}
       {party && (
         <Suspense>
-          <NoticeSheet sheet={sheet} party={party} onClose={() => setParty(undefined)} />
+          <NoticeSheet answers={answers} party={party} onClose={() => setParty(undefined)} />
         </Suspense>
       )}
     </>

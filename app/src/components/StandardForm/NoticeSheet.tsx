@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { dutiesOf, openFlags } from '@incident/core/forms/legal/flags';
 import { Refusal } from '@incident/core/problems';
@@ -19,19 +19,19 @@ import { Segments } from '../kit/Segments';
 import { TextField } from '../kit/TextField';
 import { DateTimeField } from './DateTimeField';
 
-type Props = { sheet: CaseSheet; party?: Party; onClose: () => void };
+type Props = { answers: CaseAnswers; party?: Party; onClose: () => void };
 
 /** Records that a party was told, or why it was not. */
-export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
+export default function NoticeSheet({ answers, party: flagged, onClose }: Props) {
   const t = useText('standard');
   const status = useText('formStatus');
   const { options } = useFormat();
   const me = useMe();
   const attempt = useAttempt();
   const today = useToday();
-  const incidentId = sheet.file.incident.id;
+  const incidentId = answers.file.incident.id;
   const [initial] = useState(() => ({
-    party: flagged ?? openFlags(sheet)[0]?.duty.party,
+    party: flagged ?? openFlags(answers)[0]?.duty.party,
     notifiedAt: new Date().toISOString(),
     notifiedBy: me.name,
   }));
@@ -40,7 +40,7 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
   const [kind, setKind] = useState<'wasNotified' | 'wasNotNotified'>(
     reason ? 'wasNotNotified' : 'wasNotified',
   );
-  const flag = dutiesOf(sheet).find(({ duty }) => duty.party === party);
+  const flag = dutiesOf(answers).find(({ duty }) => duty.party === party);
 
   async function record(): Promise<void> {
     const field = 'notifiedAt';
@@ -99,7 +99,7 @@ export default function NoticeSheet({ sheet, party: flagged, onClose }: Props) {
           <DateTimeField
             label={t('notifiedAt')}
             name={`${editor.name}/notifiedAt`}
-            likely={{ from: sheet.day, to: today }}
+            likely={{ from: answers.day, to: today }}
             value={notifiedAt}
             error={attempt.errorFor('notifiedAt')}
             onChange={(instant) => editor.set({ notifiedAt: instant })}

@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { describeNotice } from '@incident/core/forms/describe';
 import { hasLegalRules } from '@incident/core/forms/legal/flags';
@@ -15,17 +15,17 @@ import { ADD } from './parts';
 import { useRemoval } from './useRemoval';
 import { useWording } from './useWording';
 
-export function Notices({ partId, sheet }: { partId: string; sheet: CaseSheet }) {
+export function Notices({ partId, answers }: { partId: string; answers: CaseAnswers }) {
   const t = useText('standard');
   const status = useText('formStatus');
   const wording = useWording();
   const [adding, setAdding] = useState(false);
   const { remove, error } = useRemoval('notice', t('removeNoticeQuestion'), t('removeNoticeHint'));
-  const notices = [...(sheet.file.notices ?? [])].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  const notices = [...(answers.file.notices ?? [])].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 
   return (
     <>
-      {!hasLegalRules(sheet.library.settings.country) && <Notice tone="warning" text={t('noRules')} />}
+      {!hasLegalRules(answers.library.settings.country) && <Notice tone="warning" text={t('noRules')} />}
       <AppText variant="caption">{t('noticeHint')}</AppText>
       {notices.map((notice) => {
         const party = partyLabels[notice.party][wording.language];
@@ -55,7 +55,7 @@ export function Notices({ partId, sheet }: { partId: string; sheet: CaseSheet })
           onPress={() => setAdding(true)}
         />
       </Anchor>
-      {adding && <NoticeSheet sheet={sheet} onClose={() => setAdding(false)} />}
+      {adding && <NoticeSheet answers={answers} onClose={() => setAdding(false)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { answerEdit } from '@incident/core/forms/answerEdits';
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import { labelIn } from '@incident/core/forms/definition';
@@ -22,7 +22,7 @@ import { Questions } from './Questions';
 
 type Props = {
   part: Part;
-  sheet: CaseSheet;
+  answers: CaseAnswers;
   unfolded: boolean;
   onToggle: () => void;
   onEdit: (edit: Edit) => Promise<unknown>;
@@ -30,7 +30,7 @@ type Props = {
   onNextOpen?: () => void;
 };
 
-export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }: Props) {
+export function PartCard({ part, answers, unfolded, onToggle, onEdit, onNextOpen }: Props) {
   const t = useText('standard');
   const form = useText('forms');
   const language = useLanguage();
@@ -38,14 +38,14 @@ export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }
     partId: part.id,
     columns: useWide(),
     onAnswer: (key: string, value: Answer | null) =>
-      onEdit(answerEdit(part.kind === 'person' ? part.person : sheet, key, value)),
+      onEdit(answerEdit(part.kind === 'person' ? part.person : answers, key, value)),
   };
-  const { incident } = sheet.file;
+  const { incident } = answers.file;
 
   function title(): string {
     if (part.kind === 'section') return labelIn(part.section.title, language);
     if (part.kind === 'notices') return form('notices');
-    return part.kind === 'person' && sheet.people.length > 1
+    return part.kind === 'person' && answers.people.length > 1
       ? form('person', { number: part.number })
       : labelIn(INJURY.title, language);
   }
@@ -69,10 +69,10 @@ export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }
       testID={part.kind === 'section' ? part.id : `section-${part.kind}`}
     >
       {part.kind === 'section' && part.section === CLASSIFY && <Classification incident={incident} />}
-      {part.kind === 'section' && <Questions {...questions} sheet={sheet} section={part.section} />}
+      {part.kind === 'section' && <Questions {...questions} answers={answers} section={part.section} />}
       {part.kind === 'person' && (
         <>
-          <Questions {...questions} sheet={part.person} section={INJURY} />
+          <Questions {...questions} answers={part.person} section={INJURY} />
           <PersonFooter person={part.person} />
         </>
       )}
@@ -84,7 +84,7 @@ export function PartCard({ part, sheet, unfolded, onToggle, onEdit, onNextOpen }
           </Anchor>
         </>
       )}
-      {part.kind === 'notices' && <Notices partId={part.id} sheet={sheet} />}
+      {part.kind === 'notices' && <Notices partId={part.id} answers={answers} />}
       {onNextOpen && (
         <PillButton variant="text" icon="arrow-down" label={t('continue')} onPress={onNextOpen} />
       )}

@@ -1,4 +1,4 @@
-import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
+import type { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
 import { registerGrounds } from '@incident/core/forms/legal/flags';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
@@ -8,7 +8,7 @@ import { Row } from '../kit/Row';
 import { AddPerson } from './AddPerson';
 import { useRemoval } from './useRemoval';
 
-export function PersonFooter({ person }: { person: InjurySheet }) {
+export function PersonFooter({ person }: { person: InjuryAnswers }) {
   const t = useText('standard');
   const { phrase } = useFormat();
   const { remove, error } = useRemoval('injury', t('removePersonQuestion'), t('removePersonHint'));

@@ -1,10 +1,10 @@
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Place } from '@incident/core/forms/catalogue';
 import { contradictionAt } from '@incident/core/forms/contradictions';
 import { labelIn } from '@incident/core/forms/definition';
 import type { Question, Section } from '@incident/core/records/question';
 import { describeValue, questionAsAnswered } from '@incident/core/forms/describe';
-import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
+import type { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
 import type { Answer } from '@incident/core/records/base';
 import { staysOpenAfterClosing } from '@incident/core/kinds/incidentEdits';
 import { describeWind } from '@incident/core/weather/describe';
@@ -32,7 +32,7 @@ const NARROW_TYPES: Question['type'][] = [
 
 type Props = {
   partId: string;
-  sheet: CaseSheet | InjurySheet;
+  answers: CaseAnswers | InjuryAnswers;
   section: Section;
   /** Puts short fields two to a line. */
   columns: boolean;
@@ -53,7 +53,7 @@ const AnchoredField = memo(function AnchoredField({
 });
 
 /** The questions that one section asks now. */
-export function Questions({ partId, sheet, section, columns, onAnswer: give }: Props) {
+export function Questions({ partId, answers, section, columns, onAnswer: give }: Props) {
   const t = useText('standard');
   const wording = useWording();
   const { language } = wording;
@@ -64,21 +64,21 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
   });
   const onAnswer = useCallback((key: string, value: Answer | null) => latest.current(key, value), []);
 
-  const incidentSheet = sheet instanceof CaseSheet ? sheet : undefined;
+  const caseAnswers = answers instanceof CaseAnswers ? answers : undefined;
   const isLocked = (key: string) =>
-    incidentSheet?.file.incident.status === 'closed' && !staysOpenAfterClosing(`standardFields.${key}`);
+    caseAnswers?.file.incident.status === 'closed' && !staysOpenAfterClosing(`standardFields.${key}`);
 
   function noteFor(place: Place): string | undefined {
     const { question } = place;
     const { key, help } = question;
-    const value = sheet.value(key);
-    if (sheet.isFixed(key)) return help ? labelIn(help, language) : t('derived');
-    if (value !== undefined && sheet.stored(key) === undefined) return help ? undefined : t('proposed');
-    const weather = incidentSheet?.file.incident.weather;
+    const value = answers.value(key);
+    if (answers.isFixed(key)) return help ? labelIn(help, language) : t('derived');
+    if (value !== undefined && answers.stored(key) === undefined) return help ? undefined : t('proposed');
+    const weather = caseAnswers?.file.incident.weather;
     if (key === 'loadKg' && weather?.windKmh !== undefined)
       return t('wind', { wind: describeWind(weather, language) });
 
-    const asAnswered = incidentSheet ? questionAsAnswered(incidentSheet, place) : question;
+    const asAnswered = caseAnswers ? questionAsAnswered(caseAnswers, place) : question;
     if (asAnswered === question || value === undefined) return undefined;
     const [then, now] = [asAnswered, question].map((version) => ({
       label: labelIn(version.label, language),
@@ -99,8 +99,8 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
         <Anchor key={key} {...slot}>
           <Anchor id={`${partId}/likelihood`}>
             <RiskAnswer
-              severity={sheet.text(key)}
-              likelihood={sheet.text('likelihood')}
+              severity={answers.text(key)}
+              likelihood={answers.text('likelihood')}
               readOnly={isLocked(key)}
               onAnswer={onAnswer}
             />
@@ -111,11 +111,7 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
     if (type === 'controls') {
       return (
         <Anchor key={key} {...slot}>
-          <ActionControls
-            question={question}
-            actions={incidentSheet?.actions ?? []}
-            readOnly={isLocked(key)}
-          />
+          <ActionControls question={question} actions={caseAnswers?.actions ?? []} readOnly={isLocked(key)} />
         </Anchor>
       );
     }
@@ -124,18 +120,18 @@ export function Questions({ partId, sheet, section, columns, onAnswer: give }: P
         key={key}
         {...{ ...slot, question, onAnswer }}
         style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
-        name={answerName(sheet, partId, place)}
-        incidentDay={(sheet instanceof CaseSheet ? sheet : sheet.incident).day}
-        value={sheet.value(key)}
-        stored={sheet.stored(key)}
+        name={answerName(answers, partId, place)}
+        incidentDay={(answers instanceof CaseAnswers ? answers : answers.incident).day}
+        value={answers.value(key)}
+        stored={answers.stored(key)}
         note={noteFor(place)}
-        contradiction={contradictionAt(sheet, key)?.[language]}
-        readOnly={isLocked(key) || sheet.isFixed(key)}
+        contradiction={contradictionAt(answers, key)?.[language]}
+        readOnly={isLocked(key) || answers.isFixed(key)}
       />
     );
   }
 
-  return <View style={styles.grid}>{sheet.asked(section).map(control)}</View>;
+  return <View style={styles.grid}>{answers.asked(section).map(control)}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { save } from '../../store/records';
 import { size, space } from '../../theme';
 import { TabPage } from '../shared/TabPage';
@@ -24,8 +24,8 @@ export default function StandardFormTab({ incident }: TabProps) {
   const t = useText('standard');
   const language = useLanguage();
   const wide = useWide();
-  const sheet = useCaseSheet(incident);
-  const parts = useMemo(() => partsOf(sheet), [sheet]);
+  const answers = useCaseAnswers(incident);
+  const parts = useMemo(() => partsOf(answers), [answers]);
   const { guide, scroller, content, unfolded, fold, unsavedCount, goToNextOpen } = useGuide(parts, wide);
   const [hasSaved, setHasSaved] = useState(false);
 
@@ -36,10 +36,10 @@ export default function StandardFormTab({ incident }: TabProps) {
 
   const progress = (
     <ProgressCard
-      {...completeness(sheet)}
+      {...completeness(answers)}
       {...{ unsavedCount, hasSaved }}
       incidentId={incident.id}
-      title={sheet.form.title[language]}
+      title={answers.form.title[language]}
       onNextOpen={() => goToNextOpen()}
     />
   );
@@ -57,7 +57,7 @@ export default function StandardFormTab({ incident }: TabProps) {
             {parts.map((part) => (
               <PartCard
                 key={part.id}
-                {...{ part, sheet }}
+                {...{ part, answers }}
                 unfolded={unfolded[part.id] ?? false}
                 onToggle={() => fold(part.id, !unfolded[part.id])}
                 onEdit={saveEdit}
@@ -68,7 +68,7 @@ export default function StandardFormTab({ incident }: TabProps) {
                 }
               />
             ))}
-            <EarlierAnswers sheet={sheet} />
+            <EarlierAnswers answers={answers} />
           </View>
         </TabPage>
         {wide && (

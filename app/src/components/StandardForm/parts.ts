@@ -1,4 +1,4 @@
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import {
   lacksInjuredPerson,
   noticeProgress,
@@ -8,32 +8,32 @@ import {
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
 import type { Section } from '@incident/core/records/question';
-import type { InjurySheet } from '@incident/core/forms/injuryAnswers';
+import type { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
 
 /** One folding card of the form. */
 export type Part = Card & { incidentId: string };
 
 type Card = SectionProgress & { id: string; keys: string[] } & (
     | { kind: 'section'; section: Section }
-    | { kind: 'person'; person: InjurySheet; number: number }
+    | { kind: 'person'; person: InjuryAnswers; number: number }
     | { kind: 'firstPerson' | 'notices' }
   );
 
 /** The key of the one button that completes a card without questions. */
 export const ADD = 'add';
 
-function questionsOf(sheet: CaseSheet | InjurySheet, section: Section) {
+function questionsOf(answers: CaseAnswers | InjuryAnswers, section: Section) {
   return {
-    ...sectionProgress(sheet, section),
-    keys: sheet.asked(section).map(({ question }) => question.key),
+    ...sectionProgress(answers, section),
+    keys: answers.asked(section).map(({ question }) => question.key),
   };
 }
 
-function peopleOf(sheet: CaseSheet): Card[] {
-  if (lacksInjuredPerson(sheet)) {
+function peopleOf(answers: CaseAnswers): Card[] {
+  if (lacksInjuredPerson(answers)) {
     return [{ kind: 'firstPerson', id: 'firstPerson', keys: [ADD], open: [ADD], answered: 0, total: 1 }];
   }
-  return sheet.people.map((person, index) => ({
+  return answers.people.map((person, index) => ({
     kind: 'person',
     id: person.injury.id,
     person,
@@ -42,19 +42,19 @@ function peopleOf(sheet: CaseSheet): Card[] {
   }));
 }
 
-export function partsOf(sheet: CaseSheet): Part[] {
-  const parts = sheet.form.sections.flatMap((section): Card[] => {
+export function partsOf(answers: CaseAnswers): Part[] {
+  const parts = answers.form.sections.flatMap((section): Card[] => {
     const part: Card = {
       kind: 'section',
       id: `section-${section.key}`,
       section,
-      ...questionsOf(sheet, section),
+      ...questionsOf(answers, section),
     };
-    if (section === CLASSIFY) return [part, ...peopleOf(sheet)];
+    if (section === CLASSIFY) return [part, ...peopleOf(answers)];
     return part.keys.length ? [part] : [];
   });
-  const notices = noticeProgress(sheet);
+  const notices = noticeProgress(answers);
   const open = notices.answered < notices.total ? [ADD] : [];
   parts.push({ kind: 'notices', id: 'notices', keys: [ADD], open, ...notices });
-  return parts.map((part) => ({ ...part, incidentId: sheet.file.incident.id }));
+  return parts.map((part) => ({ ...part, incidentId: answers.file.incident.id }));
 }

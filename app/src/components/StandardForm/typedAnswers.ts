@@ -1,17 +1,17 @@
-import type { CaseSheet } from '@incident/core/forms/caseAnswers';
+import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { mapOf, type Place } from '@incident/core/forms/catalogue';
-import { InjurySheet } from '@incident/core/forms/injuryAnswers';
+import { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
 
 /** The scope of all text that was typed in standard forms and is no answer yet. */
 export const ANSWERS = 'answer';
 
 export const answerScope = (incidentId: string) => `${ANSWERS}/${incidentId}`;
 
-export function answerName(sheet: CaseSheet | InjurySheet, partId: string, place: Place): string {
+export function answerName(answers: CaseAnswers | InjuryAnswers, partId: string, place: Place): string {
   const { key } = place.question;
-  return sheet instanceof InjurySheet
-    ? `${answerScope(sheet.incident.file.incident.id)}/${partId}/${key}`
-    : `${answerScope(sheet.file.incident.id)}/${partId}/${mapOf(place)}.${key}`;
+  return answers instanceof InjuryAnswers
+    ? `${answerScope(answers.incident.file.incident.id)}/${partId}/${key}`
+    : `${answerScope(answers.file.incident.id)}/${partId}/${mapOf(place)}.${key}`;
 }
 
 /** `id` is the question's id in the `Guide`. */

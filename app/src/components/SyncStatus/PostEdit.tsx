@@ -1,5 +1,5 @@
 import { problem } from '@incident/core/problems';
-import type { ReportForm } from '@incident/core/report/input';
+import type { ReportInput } from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
 import { canEditIncident } from '@incident/core/rules/status';
 import { derivedId } from '@incident/core/records/ids';
@@ -15,13 +15,13 @@ import { toastDelivery } from '../shared/toastDelivery';
 import { asText, useEntryWords } from './useEntryWords';
 
 /** Whether this is an unsaved edit of a report that its writer may no longer change. */
-export function useIsStranded({ incidentId, original }: ReportForm): boolean {
+export function useIsStranded({ incidentId, original }: ReportInput): boolean {
   const me = useMe();
   const incident = useRecord('incident', incidentId);
   return !!original && !!incident && !canEditIncident(me, incident);
 }
 
-type Props = { report: ReportForm; onPosted: () => unknown };
+type Props = { report: ReportInput; onPosted: () => unknown };
 
 /** Says why the edit cannot be saved, and moves its text and photos to the thread. */
 export function PostEdit({ report, onPosted }: Props) {

@@ -4,20 +4,20 @@ import { openFlags } from '@incident/core/forms/legal/flags';
 import type { Incident } from '@incident/core/records/incident';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { useCaseSheet } from '../../store/forms';
+import { useCaseAnswers } from '../../store/forms';
 import { Badge } from '../kit/Badge';
 
 /** The most urgent flag and how far the form is. For coordinators and admins. */
 export function FormBadges({ incident }: { incident: Incident }) {
   const t = useText('formStatus');
   const language = useLanguage();
-  const sheet = useCaseSheet(incident);
-  if (!expectsForm(sheet)) return null;
+  const answers = useCaseAnswers(incident);
+  if (!expectsForm(answers)) return null;
 
-  const flags = openFlags(sheet);
+  const flags = openFlags(answers);
   const duties = flags.filter(({ duty }) => duty.reportable);
   const flag = duties.find(({ level }) => level === 'probable') ?? duties[0] ?? flags[0];
-  const { answered, total } = completeness(sheet);
+  const { answered, total } = completeness(answers);
   return (
     <>
       {flag && (
@@ -31,7 +31,7 @@ export function FormBadges({ incident }: { incident: Incident }) {
           }
         />
       )}
-      {isReviewDue(sheet) && <Badge tone="warning" label={t('reviewDue')} />}
+      {isReviewDue(answers) && <Badge tone="warning" label={t('reviewDue')} />}
       {answered < total ? (
         <Badge tone="neutral" label={t('progress', { answered, total })} />
       ) : (

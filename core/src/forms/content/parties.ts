@@ -1,4 +1,4 @@
-import type { Sensitivity } from '../../kinds/kind';
+import type { Sensitivity } from '../../records/base';
 import type { Party } from '../../records/notice';
 import type { Phrase } from '../../text/languages';
 import { labelsFor } from '../../text/vocabulary';

@@ -1,7 +1,6 @@
 import type { Party } from '../../records/notice';
 import type { Phrase } from '../../text/languages';
-import type { CaseSheet } from '../caseAnswers';
-import type { InjurySheet } from '../injuryAnswers';
+import type { Case, InjuryAnswers } from '../injuryAnswers';
 
 /** `probable`: the answers point to a duty. `check`: an answer is missing or uncertain. There is no "not reportable". */
 export type FlagLevel = 'probable' | 'check';
@@ -10,7 +9,7 @@ export interface Ground<S> {
   code: string;
   level: FlagLevel;
   label: Phrase;
-  applies(sheet: S): boolean;
+  applies(answers: S): boolean;
 }
 
 /** Someone who has to be told, and the grounds for it. */
@@ -20,11 +19,11 @@ export interface Duty {
   reportable: boolean;
   instruction: Phrase;
   source?: string;
-  grounds: Ground<CaseSheet>[];
+  grounds: Ground<Case>[];
 }
 
 export interface LegalRules {
   duties: Duty[];
   /** Why an injured person goes on the accident register. */
-  register: Ground<InjurySheet>[];
+  register: Ground<InjuryAnswers>[];
 }

@@ -1,8 +1,7 @@
 import type { Notice } from '../../records/notice';
 import type { Language } from '../../text/languages';
 import { translator } from '../../text/translate';
-import type { CaseSheet } from '../caseAnswers';
-import type { InjurySheet } from '../injuryAnswers';
+import type { Case, InjuryAnswers } from '../injuryAnswers';
 import type { Duty, FlagLevel, Ground, LegalRules } from './duty';
 import { NETHERLANDS } from './netherlands';
 
@@ -13,14 +12,14 @@ export const hasLegalRules = (country: string) => RULES_BY_COUNTRY[country] !== 
 export interface Flag {
   duty: Duty;
   level: FlagLevel;
-  grounds: Ground<CaseSheet>[];
+  grounds: Ground<Case>[];
 }
 
 /** The duties that the answers point to, whether or not anyone has acted on them. */
-export function dutiesOf(sheet: CaseSheet): Flag[] {
+export function dutiesOf(answers: Case): Flag[] {
   const flags: Flag[] = [];
-  for (const duty of RULES_BY_COUNTRY[sheet.library.settings.country]?.duties ?? []) {
-    const found = duty.grounds.filter((ground) => ground.applies(sheet));
+  for (const duty of RULES_BY_COUNTRY[answers.library.settings.country]?.duties ?? []) {
+    const found = duty.grounds.filter((ground) => ground.applies(answers));
     if (!found.length) continue;
     const level = found.some((ground) => ground.level === 'probable') ? 'probable' : 'check';
     flags.push({ duty, level, grounds: found.filter((ground) => ground.level === level) });
@@ -38,18 +37,18 @@ function isSettled({ duty, grounds }: Flag, notices: readonly Notice[]): boolean
 }
 
 /** Drafts raise no flags, nor does imported history until someone works on its form. */
-export function flaggedDuties(sheet: CaseSheet): Flag[] {
-  const { status, importId, formId } = sheet.file.incident;
-  return status === 'draft' || (importId && !formId) ? [] : dutiesOf(sheet);
+export function flaggedDuties(answers: Case): Flag[] {
+  const { status, importId, formId } = answers.file.incident;
+  return status === 'draft' || (importId && !formId) ? [] : dutiesOf(answers);
 }
 
 /** The flags that still need a notification or a written reason. */
-export function openFlags(sheet: CaseSheet): Flag[] {
-  return flaggedDuties(sheet).filter((flag) => !isSettled(flag, sheet.file.notices ?? []));
+export function openFlags(answers: Case): Flag[] {
+  return flaggedDuties(answers).filter((flag) => !isSettled(flag, answers.file.notices ?? []));
 }
 
 /** Why this person goes on the accident register; empty if nothing says so. */
-export function registerGrounds(person: InjurySheet): Ground<InjurySheet>[] {
+export function registerGrounds(person: InjuryAnswers): Ground<InjuryAnswers>[] {
   const { library, file } = person.incident;
   if (file.incident.status === 'draft' || !person.countsForRates) return [];
   return (RULES_BY_COUNTRY[library.settings.country]?.register ?? []).filter((ground) =>

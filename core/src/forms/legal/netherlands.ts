@@ -1,27 +1,26 @@
 import { phrase, type TextKey } from '../../text/translate';
-import type { CaseSheet } from '../caseAnswers';
-import type { InjurySheet } from '../injuryAnswers';
+import type { Case, InjuryAnswers } from '../injuryAnswers';
 import type { FlagLevel, Ground, LegalRules } from './duty';
 
-const ground = <S = CaseSheet>(
+const ground = <S = Case>(
   code: TextKey<'grounds'>,
   level: FlagLevel,
-  applies: (sheet: S) => boolean,
+  applies: (answers: S) => boolean,
 ): Ground<S> => ({ code, level, label: phrase('grounds', code), applies });
 
-const ofOurPeople = ({ applies, ...rest }: Ground<InjurySheet>): Ground<CaseSheet> => ({
+const ofOurPeople = ({ applies, ...rest }: Ground<InjuryAnswers>): Ground<Case> => ({
   ...rest,
   applies: ({ people }) => people.some((person) => person.countsForRates && applies(person)),
 });
 
 /** Arbowet art. 9(1). A day admission counts; outpatient care does not. */
-const SERIOUS_OUTCOMES: Ground<InjurySheet>[] = [
+const SERIOUS_OUTCOMES: Ground<InjuryAnswers>[] = [
   ground('death', 'probable', (person) => person.is('died', 'yes')),
   ground('permanent', 'probable', (person) => person.is('permanent', 'yes')),
   ground('admitted', 'probable', (person) => person.is('treatment', 'admitted')),
 ];
 
-const UNCERTAIN_OUTCOMES: Ground<InjurySheet>[] = [
+const UNCERTAIN_OUTCOMES: Ground<InjuryAnswers>[] = [
   ground('possibly_permanent', 'check', (person) => person.is('permanent', 'possibly')),
   ground(
     'outcome_unknown',
@@ -30,10 +29,10 @@ const UNCERTAIN_OUTCOMES: Ground<InjurySheet>[] = [
   ),
 ];
 
-const isWorkRelated = (sheet: CaseSheet) => !sheet.is('workRelation', 'commute', 'none');
-const nobodyRecorded = (sheet: CaseSheet) => !sheet.people.length && isWorkRelated(sheet);
-const inTransport = (sheet: CaseSheet) => !sheet.is('operation', 'picking');
-const amountLost = (sheet: CaseSheet) => sheet.number('quantityLost');
+const isWorkRelated = (answers: Case) => !answers.is('workRelation', 'commute', 'none');
+const nobodyRecorded = (answers: Case) => !answers.people.length && isWorkRelated(answers);
+const inTransport = (answers: Case) => !answers.is('operation', 'picking');
+const amountLost = (answers: Case) => answers.number('quantityLost');
 
 export const NETHERLANDS: LegalRules = {
   duties: [
@@ -47,17 +46,21 @@ export const NETHERLANDS: LegalRules = {
         ground(
           'fatal',
           'probable',
-          (sheet) =>
-            sheet.is('severity', 'fatal') &&
-            !sheet.file.incident.nearMiss &&
-            isWorkRelated(sheet) &&
-            !sheet.people.some((person) => person.is('died', 'yes')),
+          (answers) =>
+            answers.is('severity', 'fatal') &&
+            !answers.file.incident.nearMiss &&
+            isWorkRelated(answers) &&
+            !answers.people.some((person) => person.is('died', 'yes')),
         ),
-        ground('nobody_recorded', 'check', (sheet) => nobodyRecorded(sheet) && sheet.is('anyoneHurt', 'yes')),
+        ground(
+          'nobody_recorded',
+          'check',
+          (answers) => nobodyRecorded(answers) && answers.is('anyoneHurt', 'yes'),
+        ),
         ground(
           'hurt_unknown',
           'check',
-          (sheet) => nobodyRecorded(sheet) && sheet.is('anyoneHurt', 'unknown'),
+          (answers) => nobodyRecorded(answers) && answers.is('anyoneHurt', 'unknown'),
         ),
       ],
     },
@@ -77,15 +80,15 @@ export const NETHERLANDS: LegalRules = {
       instruction: phrase('flags', 'instruction.environment_agency'),
       source: 'Omgevingswet, ongewoon voorval',
       grounds: [
-        ground('offsite', 'probable', (sheet) => sheet.is('offsite', 'yes')),
-        ground('soil_or_water', 'probable', (sheet) =>
-          sheet.is('medium', 'soil', 'groundwater', 'surface_water', 'sewer'),
+        ground('offsite', 'probable', (answers) => answers.is('offsite', 'yes')),
+        ground('soil_or_water', 'probable', (answers) =>
+          answers.is('medium', 'soil', 'groundwater', 'surface_water', 'sewer'),
         ),
-        ground('unusual_event', 'probable', (sheet) => sheet.is('unusualEvent', 'yes')),
+        ground('unusual_event', 'probable', (answers) => answers.is('unusualEvent', 'yes')),
         ground(
           'effect_unknown',
           'check',
-          (sheet) => sheet.is('offsite', 'unknown') || sheet.is('unusualEvent', 'unknown'),
+          (answers) => answers.is('offsite', 'unknown') || answers.is('unusualEvent', 'unknown'),
         ),
       ],
     },
@@ -95,15 +98,19 @@ export const NETHERLANDS: LegalRules = {
       instruction: phrase('flags', 'instruction.ilt'),
       source: 'Wvgs art. 47',
       grounds: [
-        ground('goods_released', 'probable', (sheet) => (amountLost(sheet) ?? 0) > 0 && inTransport(sheet)),
+        ground(
+          'goods_released',
+          'probable',
+          (answers) => (amountLost(answers) ?? 0) > 0 && inTransport(answers),
+        ),
         ground(
           'goods_unknown',
           'check',
-          (sheet) =>
-            sheet.is('adr', 'yes', 'unknown') &&
-            amountLost(sheet) === undefined &&
-            !sheet.file.incident.nearMiss &&
-            inTransport(sheet),
+          (answers) =>
+            answers.is('adr', 'yes', 'unknown') &&
+            amountLost(answers) === undefined &&
+            !answers.file.incident.nearMiss &&
+            inTransport(answers),
         ),
       ],
     },

@@ -2,8 +2,8 @@ import type { Injury } from '../../records/injury';
 import type { Records } from '../../records/entities';
 import type { Day } from '../../time/calendar';
 import { caseFileOf } from '../caseFile';
-import { CaseSheet } from '../caseAnswers';
-import type { InjurySheet } from '../injuryAnswers';
+import { CaseAnswers } from '../caseAnswers';
+import type { InjuryAnswers } from '../injuryAnswers';
 import type { FormLibrary } from '../library';
 import { registerGrounds } from './flags';
 
@@ -11,7 +11,7 @@ export interface RegisterEntry {
   id: string;
   /** The day of the accident, in the organisation's zone. */
   day: Day;
-  person: InjurySheet;
+  person: InjuryAnswers;
 }
 
 /** One entry per injured person who belongs on the accident register, newest first. */
@@ -23,7 +23,7 @@ export function accidentRegister(
 ): RegisterEntry[] {
   return [...new Set(injuries.map(({ incidentId }) => incidentId))]
     .flatMap((id) => records.get('incident', id) ?? [])
-    .flatMap((incident) => new CaseSheet(library, caseFileOf(records, incident), today).people)
+    .flatMap((incident) => new CaseAnswers(library, caseFileOf(records, incident), today).people)
     .filter((person) => registerGrounds(person).length > 0)
     .map((person) => ({ id: person.injury.id, day: person.incident.day, person }))
     .sort((a, b) => (a.day < b.day ? 1 : a.day > b.day ? -1 : 0));

@@ -1,4 +1,4 @@
-import { loginSchema, memberChangeSchema, registerSchema } from '@incident/core/accounts/protocol';
+import { loginSchema, memberChangeSchema, signUpSchema } from '@incident/core/accounts/protocol';
 import { id } from '@incident/core/records/values';
 import { viewOf } from '@incident/core/access/policy';
 import { z } from 'zod';
@@ -25,7 +25,7 @@ function accountRoutes(api: Api, services: Services) {
     '/auth/register',
     {
       ...open,
-      schema: { tags, summary: 'Start an organisation, or join one by invite', body: registerSchema },
+      schema: { tags, summary: 'Start an organisation, or join one by invite', body: signUpSchema },
     },
     async ({ body, ip }) => {
       await countAttempt(services, [addressLimit(ip)]);

@@ -29,7 +29,7 @@ export const incidentExport: Capability = {
         const options = readExportOptions(query, session);
         const dossier = await readDossier(services, actor, params.id, options);
         const model = incidentReport(dossier, options.language);
-        return sendDocument(reply, model, query.format, `incident-${dossier.sheet.file.incident.number}`);
+        return sendDocument(reply, model, query.format, `incident-${dossier.answers.file.incident.number}`);
       },
     );
   },

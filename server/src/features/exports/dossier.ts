@@ -1,4 +1,4 @@
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { Incident } from '@incident/core/records/incident';
@@ -22,7 +22,7 @@ import type { Services } from '../../foundation/services';
 /** All that an incident's report is made from. */
 export interface Dossier {
   organisation: Organisation;
-  sheet: CaseSheet;
+  answers: CaseAnswers;
   analyses: Analysis[];
   members: Member[];
   /** The incidents that its answers point to. */
@@ -64,7 +64,10 @@ export async function readDossier(
   );
   return {
     organisation,
-    sheet: disclosedCase(new CaseSheet(library, file, dayIn(organisation.timeZone, services.now())), options),
+    answers: disclosedCase(
+      new CaseAnswers(library, file, dayIn(organisation.timeZone, services.now())),
+      options,
+    ),
     analyses: await listChildren(db, orgId, 'analysis', incidentId),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),

@@ -5,7 +5,7 @@ import type { YesNoUnknown } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
 import { holdsInjuryData } from '@incident/core/access/redaction';
 import { isOverdue } from '@incident/core/rules/status';
-import { factsOf, headingOf, mainFacts } from '@incident/core/sharing/summary';
+import { detailsOf, headingOf, mainDetails } from '@incident/core/sharing/summary';
 import { formatDate } from '@incident/core/text/format';
 import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
@@ -25,8 +25,8 @@ const section = (text: string, blocks: Block[]): Block[] =>
 const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
 
 export function incidentReport(dossier: Dossier, language: Language): DocumentModel {
-  const { organisation, sheet, analyses, members, related, photos } = dossier;
-  const { incident, site } = sheet.file;
+  const { organisation, answers, analyses, members, related, photos } = dossier;
+  const { incident, site } = answers.file;
   const { address, lat, lng } = incident;
   const t = translator('incidentReport', language);
   const nameOf = (uid: string) =>
@@ -51,7 +51,7 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
       { type: 'paragraph', text: findings },
       {
         type: 'fields',
-        fields: factsOf([t('rootCauses'), lines(...rootCauses)], [t('attachment'), attachmentName]),
+        fields: detailsOf([t('rootCauses'), lines(...rootCauses)], [t('attachment'), attachmentName]),
       },
     ];
   }
@@ -79,16 +79,16 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
     return [
       lines(action.title, action.description, level),
       nameOf(action.ownerUid),
-      lines(date(action.dueDate), isOverdue(action, sheet.today) && t('overdue')),
+      lines(date(action.dueDate), isOverdue(action, answers.today) && t('overdue')),
       priorityLabels[action.priority][language],
       lines(actionStatusLabels[action.status][language], completedAt && date(completedAt)),
     ];
   }
 
-  const subject = { incident, organisation, site, actions: sheet.actions };
+  const subject = { incident, organisation, site, actions: answers.actions };
   const heading = headingOf(subject, language);
-  const hurt = sheet.text('anyoneHurt') as YesNoUnknown | undefined;
-  const details = factsOf(
+  const hurt = answers.text('anyoneHurt') as YesNoUnknown | undefined;
+  const details = detailsOf(
     [t('anyoneHurt'), hurt && yesNoUnknownLabels[hurt][language]],
     [
       t('address'),
@@ -107,7 +107,7 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
     [t('closedAt'), incident.closedAt && dateTime(incident.closedAt)],
     [t('reference'), incident.reference],
   );
-  const answers = describeSections(sheet, {
+  const formSections = describeSections(answers, {
     language,
     memberName(uid) {
       const member = members.find((candidate) => candidate.uid === uid);
@@ -126,24 +126,24 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
     { label: t('priority'), weight: 1.1 },
     { label: t('status'), weight: 1.4 },
   ];
-  const rows = sheet.actions.map(actionRow);
+  const rows = answers.actions.map(actionRow);
 
   return {
     title: incident.title,
-    subtitle: `${heading} · ${t('exported', { date: date(sheet.today) })}`,
+    subtitle: `${heading} · ${t('exported', { date: date(answers.today) })}`,
     language,
-    footer: holdsInjuryData(sheet) ? `${heading} · ${t('healthData')}` : heading,
+    footer: holdsInjuryData(answers) ? `${heading} · ${t('healthData')}` : heading,
     blocks: [
-      { type: 'fields', fields: [...mainFacts(subject, language), ...details] },
+      { type: 'fields', fields: [...mainDetails(subject, language), ...details] },
       ...section(
         t('description'),
         incident.description ? [{ type: 'paragraph', text: incident.description }] : [],
       ),
       ...section(t('photos'), pictures(incident.photoPaths)),
-      ...answers.flatMap(({ title, answers: fields }) => section(title, [{ type: 'fields', fields }])),
+      ...formSections.flatMap(({ title, answers: fields }) => section(title, [{ type: 'fields', fields }])),
       ...section(t('analyses'), analyses.flatMap(describeAnalysis)),
       ...section(t('actions'), rows.length ? [{ type: 'table', columns, rows }] : []),
-      ...section(t('evidence'), sheet.actions.flatMap(evidenceOf)),
+      ...section(t('evidence'), answers.actions.flatMap(evidenceOf)),
     ],
   };
 }

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import type { SheetRow } from '@incident/core/imports/cells';
+import type { SourceRow } from '@incident/core/imports/cells';
 import { HEADER_SEARCH } from '@incident/core/imports/headings';
 import { importLimits } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
@@ -41,8 +41,8 @@ function requireLines(text: string) {
   }
 }
 
-function rowsOf(text: string, options: Options): SheetRow[] {
-  const rows: SheetRow[] = [];
+function rowsOf(text: string, options: Options): SourceRow[] {
+  const rows: SourceRow[] = [];
   let number = 0;
   try {
     parse(text, {
@@ -62,7 +62,11 @@ function rowsOf(text: string, options: Options): SheetRow[] {
 }
 
 /** The separator is the one that gives the best header. */
-export function readCsv(bytes: Buffer, encoding: string, scoreOf: (rows: SheetRow[]) => number): SheetRow[] {
+export function readCsv(
+  bytes: Buffer,
+  encoding: string,
+  scoreOf: (rows: SourceRow[]) => number,
+): SourceRow[] {
   const text = decode(bytes, encoding);
   requireLines(text);
   const sample = text.slice(0, SAMPLE_LENGTH);

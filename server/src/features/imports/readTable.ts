@@ -7,7 +7,7 @@ import { fold } from '@incident/core/text/fold';
 import { fileTypeFromBuffer } from 'file-type';
 import { tooManyColumns, tooManyRows } from './limits';
 import { readCsv } from './readCsv';
-import { readWorkbook, type NamedSheet } from './readWorkbook';
+import { readWorkbook, type Worksheet } from './readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 /** What people pick by mistake. `cfb` is the old .xls, and a workbook with a password. */
@@ -24,7 +24,7 @@ export async function readTable(
   if (format === 'csv' && NOT_A_TABLE.includes((await fileTypeFromBuffer(bytes))?.ext ?? '')) {
     throw new Refusal('import_unreadable', { field: 'file' });
   }
-  const all: NamedSheet[] =
+  const all: Worksheet[] =
     format === 'xlsx'
       ? await readWorkbook(bytes)
       : [{ rows: readCsv(bytes, options.encoding ?? 'utf-8', (rows) => findHeader(rows).score) }];

@@ -1,14 +1,14 @@
 import { finished } from 'node:stream/promises';
-import type { Cell, SheetRow } from '@incident/core/imports/cells';
+import type { Cell, SourceRow } from '@incident/core/imports/cells';
 import { importLimits } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
 import readXlsxFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { isFilled, unpacksTooLarge } from './limits';
 
-export interface NamedSheet {
+export interface Worksheet {
   name?: string;
-  rows: SheetRow[];
+  rows: SourceRow[];
 }
 
 /** A cell that holds only a time lies on day zero of either of Excel's calendars. */
@@ -37,7 +37,7 @@ function cellOf(value: unknown): Cell {
   return time === '00:00:00' ? day : `${day} ${time}`;
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<NamedSheet[]> {
+export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   const unreadable = () => {
     throw new Refusal('import_unreadable', { field: 'file' });
   };

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { wordingFor } from '@incident/core/charts/wording';
-import { figureSteps } from '@incident/core/kpis/figures';
+import { figuresInSlices } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
 import type { Actor } from '@incident/core/rules/permissions';
 import { disclosedFigures } from '@incident/core/access/redaction';
@@ -35,7 +35,7 @@ export const kpis: Capability = {
     async function figuresFor(actor: Actor, { from, to, siteId }: Partial<Filter>) {
       const facts = await factsOf(actor.orgId).factsFor(actor);
       const filter = resolveFilter({ from, to, siteId }, facts.today);
-      const steps = figureSteps(facts, filter);
+      const steps = figuresInSlices(facts, filter);
       for (;;) {
         await setImmediate();
         const { done, value: figures } = steps.next();

@@ -144,7 +144,7 @@ export class OrganisationFacts {
       reporterUid,
       sharedWith,
       siteId,
-      fact: { ...maker.incident(file, file.analyses), sheet: undefined },
+      fact: { ...maker.incident(file, file.analyses), answers: undefined },
       analysedCauses: maker.rootCauses([], file.analyses),
       ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
     });

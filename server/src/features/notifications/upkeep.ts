@@ -4,7 +4,7 @@ import { alertLimits, type Alert } from '@incident/core/records/alert';
 import { incidentIdOf } from '@incident/core/kinds/kinds';
 import { actorOf } from '@incident/core/rules/members';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
-import type { Write } from '@incident/core/changes/apply';
+import type { Write } from '@incident/core/changes/write';
 import { DAY } from '@incident/core/time/calendar';
 import { chunks } from '../../foundation/db/chunks';
 import type { PeriodicTask } from '../../foundation/jobs/job';

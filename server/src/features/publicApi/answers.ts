@@ -1,5 +1,5 @@
 import { countingAnswers } from '@incident/core/forms/answerEdits';
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Incident } from '@incident/core/records/incident';
 import { disclosedCase } from '@incident/core/access/redaction';
 import { dayIn } from '@incident/core/time/calendar';
@@ -24,7 +24,7 @@ export async function withPublicAnswers(
   const answers = new Map(
     files.map((file) => [
       file.incident,
-      countingAnswers(disclosedCase(new CaseSheet(library, file, today), { injuryData: false })),
+      countingAnswers(disclosedCase(new CaseAnswers(library, file, today), { injuryData: false })),
     ]),
   );
   return incidents.map((incident) => ({ ...incident, ...answers.get(incident) }));

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { CaseSheet } from '@incident/core/forms/caseAnswers';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Wording } from '@incident/core/forms/describe';
 import type { Incident } from '@incident/core/records/incident';
 import { answerCells } from '@incident/core/spreadsheet/answerCells';
-import { registerColumns, type Cell } from '@incident/core/spreadsheet/columns';
+import { spreadsheetColumns, type Cell } from '@incident/core/spreadsheet/columns';
 import { disclosedCase } from '@incident/core/access/redaction';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/languages';
@@ -36,7 +36,7 @@ export async function readRegister(
   const sites = await listRecords(db, orgId, 'site');
   const names = new Map((await listRecords(db, orgId, 'member')).map(({ id, name }) => [id, name]));
   const matches = incidentMatcher(filter, timeZone);
-  const fixed = Object.values(registerColumns).filter((column) => injuryData || !column.injuryData);
+  const fixed = Object.values(spreadsheetColumns).filter((column) => injuryData || !column.injuryData);
   const columns = fixed.map(({ heading, width }) => ({ heading: heading[language], width }));
 
   const numbers = new Map<string, number | undefined>();
@@ -61,15 +61,15 @@ export async function readRegister(
   const rows: Cell[][] = [];
   for (const incidents of chunks([...wanted.values()].sort(newestFirst))) {
     for (const file of await readCaseFiles(db, orgId, incidents, sites)) {
-      const sheet = disclosedCase(new CaseSheet(library, file, today), { injuryData });
+      const answers = disclosedCase(new CaseAnswers(library, file, today), { injuryData });
       const row = {
         incident: file.incident,
-        sheet,
+        answers,
         language,
         reporterName: names.get(file.incident.reporterUid),
       };
       const cells = fixed.map((column) => column.cell(row));
-      for (const { key, heading, cell } of answerCells(sheet, wording)) {
+      for (const { key, heading, cell } of answerCells(answers, wording)) {
         const id = `${key} ${heading}`;
         const index = answerColumns.get(id) ?? columns.push({ heading, width: ANSWER_WIDTH }) - 1;
         answerColumns.set(id, index);

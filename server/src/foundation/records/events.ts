@@ -1,8 +1,8 @@
-import type { Action } from '../records/action';
-import type { Incident } from '../records/incident';
-import type { Message } from '../records/message';
-import type { Write } from '../changes/apply';
-import type { Actor } from './permissions';
+import type { Action } from '@incident/core/records/action';
+import type { Incident } from '@incident/core/records/incident';
+import type { Message } from '@incident/core/records/message';
+import type { Write } from '@incident/core/changes/write';
+import type { Actor } from '@incident/core/rules/permissions';
 
 /** What the outside world may want to hear of: webhooks, automation and notifications subscribe to these. */
 export type DomainEvent =
