@@ -39,7 +39,7 @@ describe.each([
     await form.unfold('firstPerson');
     await button(page, say('Add injured person', 'Getroffene toevoegen')).click();
     await fill('person', { personName: 'Jan Smit', relation: 'employee', under18: 'no', injuryType: '020' });
-    await page.getByTestId('body-55_left').click();
+    await page.getByTestId('body-front-55_left').click();
     await form
       .field('bodyParts')
       .getByRole('checkbox', { name: say('left', 'links'), checked: true })

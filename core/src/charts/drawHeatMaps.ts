@@ -1,7 +1,7 @@
 import { BODY_CAPTIONS, BODY_SHAPES, BODY_SIZE } from '../forms/bodyShapes';
 import { LIKELIHOOD_OPTIONS } from '../forms/content/core';
 import { labelIn } from '../forms/definition';
-import { RISK_ROWS, riskLevel } from '../forms/risk';
+import { RISK_ROWS, riskBandLabels, riskLevel } from '../forms/risk';
 import { riskCell } from '../kpis/dimensions';
 import type { Datum } from './card';
 import { boxPath, LABEL_SIZE, type Drawing, type Label, type Shape } from './drawing';
@@ -27,11 +27,13 @@ export function drawRiskMatrix(cells: Record<string, Datum>, width: number, word
     labels.push(axisLabel(words.group({ by: 'severity', is: severity }), 0, baseline, 'start'));
     LIKELIHOOD_OPTIONS.forEach(({ code }, column) => {
       const box = { x: NAMES + column * step, y: row * ROW, width: step - GAP, height: ROW - GAP };
-      shapes.push({ path: boxPath(box, 6), fill: riskLevel(severity, code) });
+      const level = riskLevel(severity, code) ?? 'low';
+      shapes.push({ path: boxPath(box, 6), fill: level });
+      labels.push(axisLabel(riskBandLabels[level][words.language], box.x + 2 * GAP, baseline, 'start'));
       const count = cells[riskCell(severity, code)]?.count;
       if (count)
         labels.push({
-          ...axisLabel(words.number(count), centre(column), baseline),
+          ...axisLabel(words.number(count), box.x + box.width - 2 * GAP, baseline, 'end'),
           ink: 'heading',
           strong: true,
         });
@@ -45,13 +47,11 @@ export function drawBodyMap(cells: Record<string, Datum>, words: Wording): Drawi
   const shapes = BODY_SHAPES.map((shape): Shape => {
     const count = cells[shape.part]?.count ?? 0;
     return {
-      path: boxPath(shape, shape.radius),
+      path: shape.path,
       fill: count === 0 ? 'band' : count > most / 2 ? 'primary' : 'faint',
       stroke: 'paper',
     };
   });
-  const labels = BODY_CAPTIONS.map(({ part, x, y }) =>
-    axisLabel(words.group({ by: 'bodyPart', is: part }), x, y),
-  );
+  const labels = BODY_CAPTIONS.map(({ text, x, y }) => axisLabel(text[words.language], x, y));
   return { ...BODY_SIZE, shapes, labels };
 }

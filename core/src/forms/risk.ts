@@ -4,6 +4,8 @@ import { labelsFor } from '../text/vocabulary';
 export type RiskLevel = 'low' | 'medium' | 'high';
 
 export const riskLevelLabels = labelsFor('riskLevel');
+/** Short enough for a cell of the matrix. */
+export const riskBandLabels = labelsFor('riskBand');
 
 /** Per worst credible outcome, the level for likelihood 1 to 5. */
 const MATRIX: Record<Severity, readonly RiskLevel[]> = {

@@ -1,14 +1,11 @@
 import { BODY_CAPTIONS, BODY_SHAPES, BODY_SIZE, type BodyShape } from '@incident/core/forms/bodyShapes';
-import { BODY_PARTS, SIDES } from '@incident/core/forms/content/injury';
 import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Path, Text } from 'react-native-svg';
 import { useFormat } from '../../i18n/useFormat';
-import { colors, opacity, size } from '../../theme';
-import { AppText } from '../kit/AppText';
+import { colors, fonts, opacity, radius, typography } from '../../theme';
 import { countsAsTap } from '../kit/doubleTap';
 
 const PALEST_HEAT = 0.2;
-const CAPTION_WIDTH = 80;
-const SIDE_CENTRES = { right: 40, left: 160 };
 
 type Props = {
   /** Makes it a heat map. By ESAW part number, both sides together. */
@@ -20,6 +17,12 @@ type Props = {
 
 const across = (units: number) => `${(units / BODY_SIZE.width) * 100}%` as const;
 const down = (units: number) => `${(units / BODY_SIZE.height) * 100}%` as const;
+const placeOf = ({ box }: BodyShape) => ({
+  left: across(box.x),
+  top: down(box.y),
+  width: across(box.width),
+  height: down(box.height),
+});
 
 /** A shortcut for fingers and mice. Keyboards and screen readers use the list that must stand beside it. */
 export function BodyMap({ counts, selected = [], onPress }: Props) {
@@ -32,48 +35,40 @@ export function BodyMap({ counts, selected = [], onPress }: Props) {
     return selected.includes(code) || selected.includes(part) ? 1 : 0;
   }
 
-  const captions = [
-    ...BODY_CAPTIONS.map(({ part, x, y }) => ({
-      x,
-      y,
-      option: BODY_PARTS.find(({ code }) => code === part),
-    })),
-    ...SIDES.map((option) => ({ x: SIDE_CENTRES[option.code === 'left' ? 'left' : 'right'], y: 28, option })),
-  ];
-
   return (
     <View aria-hidden style={styles.figure} testID="body-map">
-      {captions.map(({ x, y, option }) => (
-        <AppText
-          key={option?.code}
-          variant="small"
-          align="center"
-          allowFontScaling={false}
-          style={[styles.caption, { left: across(x - CAPTION_WIDTH / 2), top: down(y) }]}
-        >
-          {option && phrase(option.label)}
-        </AppText>
-      ))}
+      <Svg width="100%" height="100%" viewBox={`0 0 ${BODY_SIZE.width} ${BODY_SIZE.height}`}>
+        {BODY_SHAPES.map((shape) => (
+          <Path
+            key={shape.id}
+            d={shape.path}
+            fill={heatOf(shape) ? colors.primary : colors.page}
+            fillOpacity={heatOf(shape) || 1}
+            stroke={colors.off}
+            strokeLinejoin="round"
+          />
+        ))}
+        {BODY_CAPTIONS.map(({ text, x, y }) => (
+          <Text
+            key={`${x} ${y}`}
+            {...{ x, y }}
+            textAnchor="middle"
+            fill={colors.muted}
+            fontFamily={fonts.semibold}
+            fontSize={typography.small.fontSize}
+          >
+            {phrase(text)}
+          </Text>
+        ))}
+      </Svg>
       {BODY_SHAPES.map((shape) => (
         <Pressable
-          key={shape.code}
+          key={shape.id}
           tabIndex={-1}
-          testID={`body-${shape.code}`}
+          testID={`body-${shape.id}`}
           onPress={(event) => countsAsTap(event) && onPress(shape)}
-          style={({ pressed }) => [
-            styles.shape,
-            pressed && styles.pressed,
-            {
-              left: across(shape.x),
-              top: down(shape.y),
-              width: across(shape.width),
-              height: down(shape.height),
-              borderRadius: shape.radius,
-            },
-          ]}
-        >
-          <View style={[styles.heat, { opacity: heatOf(shape) }]} />
-        </Pressable>
+          style={({ pressed }) => [styles.target, pressed && styles.pressed, placeOf(shape)]}
+        />
       ))}
     </View>
   );
@@ -86,14 +81,6 @@ const styles = StyleSheet.create({
     aspectRatio: BODY_SIZE.width / BODY_SIZE.height,
     alignSelf: 'center',
   },
-  shape: {
-    position: 'absolute',
-    overflow: 'hidden',
-    backgroundColor: colors.page,
-    borderWidth: size.hairline,
-    borderColor: colors.off,
-  },
-  pressed: { opacity: opacity.pressed },
-  heat: { flex: 1, backgroundColor: colors.primary },
-  caption: { position: 'absolute', width: across(CAPTION_WIDTH) },
+  target: { position: 'absolute', borderRadius: radius.sm },
+  pressed: { backgroundColor: colors.primarySoft, opacity: opacity.pressed },
 });

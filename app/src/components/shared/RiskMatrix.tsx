@@ -1,9 +1,10 @@
 import { LIKELIHOOD_OPTIONS } from '@incident/core/forms/content/core';
-import { RISK_ROWS, riskLevel, riskLevelLabels } from '@incident/core/forms/risk';
+import { RISK_ROWS, riskBandLabels, riskLevel, riskLevelLabels } from '@incident/core/forms/risk';
 import type { Severity } from '@incident/core/records/incident';
 import { severityLabels } from '@incident/core/text/vocabulary';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWide } from '../../hooks/useWide';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useFormat } from '../../i18n/useFormat';
 import { colors, radius, riskColors, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
@@ -11,6 +12,9 @@ import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
 import { Touchable } from '../kit/Touchable';
+
+/** From this width the longest name of a column fits above it. */
+const ROOM_FOR_NAMES = 640;
 
 type Props = {
   /** The matrix's name for screen readers. */
@@ -24,12 +28,24 @@ type Props = {
 
 export function RiskMatrix({ label, counts, selected, disabled, onPress }: Props) {
   const { phrase, number } = useFormat();
-  // On a phone the row's name goes above it, so that five cells stay wide enough for a thumb.
-  const wide = useWide();
-  const ends = [LIKELIHOOD_OPTIONS[0], LIKELIHOOD_OPTIONS.at(-1)].flatMap((option) => option ?? []);
+  const [width, setWidth] = useState(0);
+  // With less room a row's name goes above it and the columns are numbered, so that cells stay wide enough for a thumb.
+  const wide = !useLargeText() && width >= ROOM_FOR_NAMES;
 
   return (
-    <Stack gap="xs" role={counts ? 'group' : 'radiogroup'} aria-label={label}>
+    <Stack
+      gap="xs"
+      role={counts ? 'group' : 'radiogroup'}
+      aria-label={label}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <Row aria-hidden gap="xs" align="flex-end" style={wide && styles.wideAxis}>
+        {LIKELIHOOD_OPTIONS.map(({ code, label: chance }) => (
+          <AppText key={code} variant="small" color="heading" align="center" style={styles.column}>
+            {wide ? phrase(chance) : code}
+          </AppText>
+        ))}
+      </Row>
       {RISK_ROWS.map((severity) => (
         <View key={severity} style={wide ? styles.wideRow : styles.row}>
           <AppText variant="small" aria-hidden style={wide && styles.rowName}>
@@ -42,7 +58,23 @@ export function RiskMatrix({ label, counts, selected, disabled, onPress }: Props
               const chosen = selected?.severity === severity && selected.likelihood === code;
               const name = `${phrase(severityLabels[severity])}, ${phrase(chance)}: ${phrase(riskLevelLabels[level])}`;
               const style = [styles.cell, { backgroundColor: riskColors[level] }, chosen && styles.chosen];
-              if (count === 0 || (disabled && !chosen)) return <View key={code} style={style} />;
+              const band = (
+                <AppText
+                  aria-hidden
+                  variant="small"
+                  color="heading"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1}
+                >
+                  {phrase(riskBandLabels[level])}
+                </AppText>
+              );
+              if (count === 0 || (disabled && !chosen))
+                return (
+                  <View key={code} style={style}>
+                    {band}
+                  </View>
+                );
               return (
                 <Touchable
                   key={code}
@@ -54,19 +86,20 @@ export function RiskMatrix({ label, counts, selected, disabled, onPress }: Props
                 >
                   {count !== undefined && <AppText variant="strong">{number(count)}</AppText>}
                   {chosen && <Icon name="checkmark" color={colors.heading} />}
+                  {band}
                 </Touchable>
               );
             })}
           </Row>
         </View>
       ))}
-      <Row aria-hidden justify="space-between" align="flex-start" style={wide && styles.wideAxis}>
-        {ends.map(({ code, label: chance }, index) => (
-          <AppText key={code} variant="small" align={index ? 'right' : undefined} grow>
-            {phrase(chance)}
-          </AppText>
-        ))}
-      </Row>
+      {!wide && (
+        <Row aria-hidden wrap style={styles.key}>
+          {LIKELIHOOD_OPTIONS.map(({ code, label: chance }) => (
+            <AppText key={code} variant="caption">{`${code} = ${phrase(chance)}`}</AppText>
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }
@@ -74,6 +107,8 @@ export function RiskMatrix({ label, counts, selected, disabled, onPress }: Props
 const styles = StyleSheet.create({
   row: { gap: space.xxs },
   wideRow: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  key: { columnGap: space.md, rowGap: space.xxs },
   rowName: { width: size.thumbnail },
   wideAxis: { paddingLeft: size.thumbnail },
   cell: {
