@@ -12,7 +12,7 @@ import { Logo } from '../components/shared/Logo';
 import { PillButton } from '../components/kit/PillButton';
 import { Touchable } from '../components/kit/Touchable';
 import { useText } from '../i18n/useText';
-import { colors, radius, size, space } from '../theme';
+import { colors, radius, size, space, touchRow } from '../theme';
 import { entryOf, isTab, menuItems } from './screens';
 
 type Props = {
@@ -85,13 +85,6 @@ const styles = StyleSheet.create({
   content: { gap: space.xs, padding: space.lg },
   logo: { minHeight: size.touch, justifyContent: 'center', paddingLeft: space.sm },
   report: { marginVertical: space.sm },
-  item: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
-  },
+  item: { ...touchRow, paddingHorizontal: space.md, borderRadius: radius.field },
   active: { backgroundColor: colors.primarySoft },
 });

@@ -71,6 +71,14 @@ export const size = {
   wide: 900,
 } as const;
 
+/** The layout of a row that is one target for a thumb. */
+export const touchRow = {
+  minHeight: size.touch,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+} as const;
+
 export const iconSize = { sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;

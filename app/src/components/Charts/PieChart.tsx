@@ -4,7 +4,7 @@ import { SYMBOL_SIZE } from '@incident/core/charts/legend';
 import { drawPie, sliceAt } from '@incident/core/charts/drawPie';
 import { useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space, touchRow } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Touchable } from '../kit/Touchable';
 import { useChartTools } from './chartContext';
@@ -75,13 +75,6 @@ const styles = StyleSheet.create({
   },
   ring: { position: 'absolute', width: size.pie, height: size.pie, borderRadius: radius.pill },
   legend: { flexGrow: 1, flexBasis: size.pie + space.xl },
-  entry: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.field,
-  },
+  entry: { ...touchRow, gap: space.sm, paddingHorizontal: space.sm, borderRadius: radius.field },
   active: { backgroundColor: colors.primarySoft },
 });

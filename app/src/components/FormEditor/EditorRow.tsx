@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space, type TextVariant } from '../../theme';
+import { colors, radius, size, space, type TextVariant, touchRow } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
 import { Stack } from '../kit/Stack';
@@ -50,12 +50,6 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   open: { gap: space.sm, paddingBottom: space.sm, borderColor: colors.fieldBorder },
-  row: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
-  },
+  row: { ...touchRow, paddingVertical: space.xs },
   retired: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../../theme';
+import { colors, space, touchRow } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Field } from '../kit/Field';
 import { Icon, type IconName } from '../kit/Icon';
@@ -20,7 +20,7 @@ type Props = {
 const keepBracketsWhole = (text: string) =>
   text.replace(/\(\S+ \S+\)/g, (pair) => pair.replace(' ', '\u00A0'));
 
-/** One fact that fills itself in, and opens for correction on a tap. */
+/** One detail that fills itself in, and opens for correction on a tap. */
 export function DetailRow({ icon, label, value, prompt, note, error, onPress }: Props) {
   const shown = value || prompt;
   return (
@@ -44,11 +44,5 @@ export function DetailRow({ icon, label, value, prompt, note, error, onPress }: 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
-  },
+  row: { ...touchRow, paddingVertical: space.xs },
 });

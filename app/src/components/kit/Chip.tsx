@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../../theme';
+import { colors, size, space, touchRow } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -46,11 +46,9 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: size.touch,
+    ...touchRow,
     minWidth: size.touch,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs + space.xxs,
     paddingHorizontal: space.lg,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, size, space } from '../../theme';
+import { colors, space, touchRow } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -40,12 +40,6 @@ export function ListRow({ title, subtitle, icon, trailing, onPress, testID }: Pr
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
-  },
+  row: { ...touchRow, paddingVertical: space.xs },
   twoLines: { paddingVertical: space.sm },
 });

@@ -2,7 +2,7 @@ import { fold } from '@incident/core/text/fold';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, space, touchRow } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { Option } from './option';
@@ -87,13 +87,6 @@ export function OptionSheet<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  option: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.field,
-  },
+  option: { ...touchRow, padding: space.md, borderRadius: radius.field },
   chosen: { backgroundColor: colors.primarySoft },
 });

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space, touchRow } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -64,11 +64,9 @@ export function PillButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: size.touch,
+    ...touchRow,
     minWidth: size.touch,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg + space.xs,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space, touchRow } from '../../theme';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
@@ -35,7 +35,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: touchRow,
   track: { width: size.button, padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.off },
   on: { backgroundColor: colors.primary, alignItems: 'flex-end' },
   thumb: { width: space.xl, height: space.xl, borderRadius: radius.pill, backgroundColor: colors.card },
