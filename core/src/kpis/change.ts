@@ -2,9 +2,9 @@ import { addDays } from '../time/calendar';
 import type { Facts } from './facts';
 import type { Filter } from './filter';
 import { alternativesTo, historyOf } from './history';
+import { sum } from './pattern';
 import { monthOf, monthsApart, previousPeriod, wholeMonths, type Period } from './period';
-import { sum, type MonthCount } from './signals';
-import { comparePeriods } from './statistics';
+import { compareMonths, type MonthCount, type Verdict } from './signals';
 
 export interface Compared extends Period {
   incidents: number;
@@ -18,13 +18,9 @@ export interface Change {
   byHours: boolean;
   /** Of the exact binomial test that incidents came equally often. */
   pValue: number;
-  verdict: 'real' | 'unsure' | 'chance';
+  /** Also allows for the spread and the seasons of the history. */
+  verdict: Verdict;
 }
-
-/** A reader tries several periods each month, so a difference at 5% turns up by chance every year or two. */
-const ALPHA = { real: 0.001, unsure: 0.05 };
-
-type Measure = (month: MonthCount) => number;
 
 const compared = (months: readonly MonthCount[]): Compared => ({
   ...wholeMonths(months[0]?.month ?? '', months[months.length - 1]?.month),
@@ -45,18 +41,9 @@ export function changeIn(facts: Facts, filter: Filter): Change | null {
   const [first, end] = [start === back ? start + 1 : start, start + length];
   if (start < back || first >= end) return null;
 
-  const [now, before] = [history.slice(first, end), history.slice(first - back, end - back)];
-  const byHours = [now, before].every(
-    (months) => months.every(({ hours }) => hours !== undefined) && months.some(({ hours }) => hours),
-  );
-  // Without hours, it must hold whether incidents come by the month or by the day.
-  const exposures: Measure[] = byHours ? [({ hours = 0 }) => hours] : [() => 1, (month) => month.length ?? 1];
-  const tally = (months: readonly MonthCount[], exposure: Measure) => ({
-    count: sum(months, ({ count }) => count),
-    exposure: sum(months, exposure),
-  });
-  const pValue = Math.max(...exposures.map((each) => comparePeriods(tally(now, each), tally(before, each))));
-  const isReal = pValue <= ALPHA.real / alternativesTo(facts, filter.siteId);
-  const verdict = isReal ? 'real' : pValue < ALPHA.unsure ? 'unsure' : 'chance';
-  return { now: compared(now), before: compared(before), byHours, pValue, verdict };
+  return {
+    now: compared(history.slice(first, end)),
+    before: compared(history.slice(first - back, end - back)),
+    ...compareMonths(history, first, end, back, alternativesTo(facts, filter.siteId)),
+  };
 }

@@ -1,6 +1,6 @@
 import { UNSET } from './dimensions';
 import { remembered, type Facts } from './facts';
-import { addMonths, monthLength, monthOf, monthsFrom, type Month } from './period';
+import { addMonths, monthOf, monthsFrom, type Month } from './period';
 import type { MonthCount } from './signals';
 
 /** Values by month, then by site. `UNSET` is "no site". */
@@ -75,7 +75,6 @@ function countMonths(facts: Facts, siteId?: string): MonthCount[] {
     month,
     count: incidentCount(facts, month, siteId),
     hours: hoursWorked(facts, month, siteId),
-    length: monthLength(month),
     running: month === now,
   }));
 }

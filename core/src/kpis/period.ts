@@ -34,12 +34,6 @@ export function wholeMonths(first: Month, last = first): Period {
   return { from: `${first}-01`, to: addDays(`${addMonths(last, 1)}-01`, -1) };
 }
 
-const AVERAGE_MONTH_DAYS = 365.25 / 12;
-
-/** A month's days as a share of an average month's. */
-export const monthLength = (month: Month) =>
-  daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`) / AVERAGE_MONTH_DAYS;
-
 export const wholeYear = (year: number) => wholeMonths(`${year}-01`, `${year}-12`);
 
 export function overlap(one: Period, other: Period): Period {

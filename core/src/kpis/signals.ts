@@ -1,90 +1,161 @@
-import { chanceOfAtMost, expectedCount, usualRange, type Range, type Tally } from './statistics';
+import { remembered } from './facts';
+import { chanceOf, patternOf, tallyOf, withoutSpike, type Pattern, type Sample, type Side } from './pattern';
+import { chanceOfAtLeast, comparePeriods, expectedCount, firstCount, type Range } from './statistics';
 
 /** One month of a history. A history has no gaps and starts in the month of its first incident. */
 export interface MonthCount {
   month: string;
   count: number;
   hours?: number;
-  /** Its days as a share of an average month's. 1 when absent. */
-  length?: number;
   /** The month is not over yet. */
   running?: boolean;
 }
+
+type History = readonly MonthCount[];
 
 export interface Limits extends Range {
   expected: number;
   /** The limits follow the hours worked, so a busy month may have more incidents. */
   byHours: boolean;
-  signal: 'high' | 'low' | null;
+  signal: Side | null;
 }
 
-export const BASELINE_MONTHS = { least: 12, most: 24 };
+/** The usual level comes from `least` to `most` months, the spread and the seasons from up to `pattern`. */
+export const BASELINE_MONTHS = { least: 12, most: 24, pattern: 48 };
 export const QUIET_MONTHS = 3;
+export const SHIFT_MONTHS = 6;
 
-/** The one-sided tail beyond three sigma. Twelve months of both tails spend 3.2% of the yearly 5%. */
-const MONTH_ALPHA = 0.00135;
-/** Per month, for all sites together. Twelve months spend another 1.2%. */
-const QUIET_ALPHA = 0.001;
+/**
+ * The chance of a false alarm that each look may take. Together they stay within 5% a year, which
+ * bench/insights.ts measures. A rise gets the larger part, as it is the one that must not be missed.
+ */
+export const ALPHA = {
+  month: { high: 0.002, low: 0.0003 },
+  shift: { high: 0.001, low: 0.0002 },
+  quiet: 0.0005,
+  change: { real: 0.0003, unsure: 0.05 },
+};
+/** The one-sided tail beyond three sigma: no limit is narrower than the exact one at this chance. */
+const THREE_SIGMA = 0.00135;
 /** A large site can fall significantly and still report plenty. Dried up means far below usual. */
 const QUIET_SHARE = 0.25;
 
-export const sum = (months: readonly MonthCount[], value: (month: MonthCount) => number) =>
-  months.reduce((total, month) => total + value(month), 0);
+function samplesOf(history: History, start: number, end: number, byHours: boolean): Sample[] {
+  return history
+    .slice(start, end)
+    .map(({ count, hours = 0 }, at) => ({ index: start + at, count, exposure: byHours ? hours : 1 }));
+}
 
-/** Sets the months from `start` up to `end` against the 12 to 24 months before them. */
-function againstBaseline(history: readonly MonthCount[], start: number, end: number) {
+const worked = (samples: Sample[]) => samples.filter(({ exposure }) => exposure > 0);
+
+interface Baseline {
+  usual: readonly Sample[];
+  pattern: Pattern;
+  byHours: boolean;
+}
+
+/** What the months before `start` show, or null with too few of them. */
+function baselineBy(byHours: boolean, history: History, start: number): Baseline | null {
   // Reporting seldom begins on the 1st, so the first month is left out as soon as it can be spared.
-  const first = start > BASELINE_MONTHS.least ? Math.max(1, start - BASELINE_MONTHS.most) : 0;
-  const earlier = history.slice(first, Math.max(0, start));
-  if (earlier.length < BASELINE_MONTHS.least) return null;
+  const back = (months: number) => (start > BASELINE_MONTHS.least ? Math.max(1, start - months) : 0);
+  const first = back(BASELINE_MONTHS.most);
+  const recent = worked(samplesOf(history, first, Math.max(0, start), byHours));
+  if (recent.length < BASELINE_MONTHS.least || tallyOf(recent).count === 0) return null;
+  const older = worked(samplesOf(history, back(BASELINE_MONTHS.pattern), first, byHours));
+  return { usual: withoutSpike(recent), pattern: patternOf(recent, older), byHours };
+}
 
-  const tested = history.slice(start, end);
-  const earlierWithHours = earlier.filter((month) => month.hours);
-  const byHours =
-    earlierWithHours.length >= BASELINE_MONTHS.least &&
-    tested.every((month) => month.hours !== undefined || month.running);
-  const compared = byHours ? earlierWithHours : earlier;
+const baselines = remembered((_history: History) => new Map<string, Baseline | null>());
+
+function baselineOf(history: History, start: number, hasHours: boolean): Baseline | null {
+  const [known, key] = [baselines(history), `${start} ${hasHours}`];
+  if (!known.has(key)) known.set(key, (hasHours && baselineBy(true, history, start)) || baselineBy(false, history, start));
+  return known.get(key) ?? null;
+}
+
+/** Sets the months from `start` up to `end` against their baseline, by the hours where both have them. */
+function againstBaseline(history: History, start: number, end: number) {
+  const hasHours = history.slice(start, end).every(({ hours, running }) => hours !== undefined || running);
+  const baseline = baselineOf(history, start, hasHours);
+  if (!baseline) return null;
   // The running month's hours are not known yet, so it may be as busy as any before it.
-  const hoursOf = ({ hours = 0, running }: MonthCount) =>
-    running ? Math.max(hours, ...compared.map((month) => month.hours ?? 0)) : hours;
-  const tally = (months: readonly MonthCount[]): Tally => ({
-    count: sum(months, (month) => month.count),
-    exposure: byHours ? sum(months, hoursOf) : months.length,
-  });
-  const [seen, baseline] = [tally(tested), tally(compared)];
-  return baseline.count === 0 || seen.exposure === 0 ? null : { seen, baseline, byHours };
+  const busiest = Math.max(...baseline.usual.map(({ exposure }) => exposure));
+  const seen = samplesOf(history, start, end, baseline.byHours).map((sample) =>
+    history[sample.index]?.running ? { ...sample, exposure: Math.max(sample.exposure, busiest) } : sample,
+  );
+  const { count, exposure } = tallyOf(seen);
+  const expected = expectedCount(tallyOf(baseline.usual), exposure);
+  return exposure > 0 ? { ...baseline, seen, count, expected } : null;
 }
 
 /**
- * The control limits of one month, or null with too little history. `alternatives` is the number of
+ * Judges any count for one month, or is null with too little history. `alternatives` is the number of
  * like histories that a reader can leaf through, such as sites: they share one false-alarm budget.
  */
-export function monthLimits(history: readonly MonthCount[], index: number, alternatives = 1): Limits | null {
+export function monthJudge(history: History, index: number, alternatives = 1) {
   const comparison = againstBaseline(history, index, index + 1);
   if (!comparison) return null;
-  const { seen, baseline, byHours } = comparison;
-  const rangeAt = (exposure: number) => usualRange(baseline, exposure, MONTH_ALPHA / alternatives);
-  // At hundreds a month, February's missing days would pass for a change. The band holds whether
-  // incidents come by the month or by the day.
-  const byMonth = rangeAt(seen.exposure);
-  const byDay = byHours ? byMonth : rangeAt(history[index]?.length ?? 1);
-  const low = history[index]?.running ? 0 : Math.min(byMonth.low, byDay.low);
-  const high = Math.max(byMonth.high, byDay.high);
+  const { seen, usual, pattern, expected } = comparison;
+  function signalAt(count: number): Side | null {
+    const side = count > expected ? 'high' : 'low';
+    const months = seen.map((month) => ({ ...month, count }));
+    const possible =
+      side === 'high'
+        ? chanceOfAtLeast(tallyOf(months), tallyOf(usual)) <= THREE_SIGMA / alternatives
+        : !history[index]?.running;
+    return possible && chanceOf(side, months, usual, pattern) <= ALPHA.month[side] / alternatives ? side : null;
+  }
+  return { ...comparison, signalAt };
+}
+
+export function monthLimits(history: History, index: number, alternatives = 1): Limits | null {
+  const judge = monthJudge(history, index, alternatives);
+  if (!judge) return null;
+  const { count, expected, byHours, signalAt } = judge;
+  const reach = 3 * Math.sqrt(expected);
   return {
-    low,
-    high,
-    expected: expectedCount(baseline, seen.exposure),
+    low: firstCount(expected - reach, (other) => signalAt(other) !== 'low'),
+    high: firstCount(expected + reach, (other) => signalAt(other) === 'high') - 1,
+    expected,
     byHours,
-    signal: seen.count > high ? 'high' : seen.count < low ? 'low' : null,
+    signal: signalAt(count),
   };
 }
 
 /** Whether reporting at one of `sites` sites dried up in the three complete months that end at `index`. */
-export function driedUp(history: readonly MonthCount[], index: number, sites: number) {
+export function driedUp(history: History, index: number, sites: number) {
   const comparison = againstBaseline(history, index + 1 - QUIET_MONTHS, index + 1);
   if (!comparison) return null;
-  const { seen, baseline } = comparison;
-  const expected = expectedCount(baseline, seen.exposure);
-  const quiet = seen.count <= expected * QUIET_SHARE && chanceOfAtMost(seen, baseline) <= QUIET_ALPHA / sites;
-  return quiet ? { count: seen.count, expected } : null;
+  const { seen, usual, pattern, count, expected } = comparison;
+  const quiet = count <= expected * QUIET_SHARE && chanceOf('low', seen, usual, pattern) <= ALPHA.quiet / sites;
+  return quiet ? { count, expected } : null;
+}
+
+/** Whether the six complete months that end at `index` lie on another level than those before. */
+export function lastingShift(history: History, index: number, alternatives = 1) {
+  const comparison = againstBaseline(history, index + 1 - SHIFT_MONTHS, index + 1);
+  if (!comparison || history[index]?.running) return null;
+  const { seen, usual, pattern, count, expected } = comparison;
+  const side = count > expected ? 'high' : 'low';
+  const chance = chanceOf(side, seen, usual, pattern);
+  return chance <= ALPHA.shift[side] / alternatives ? { count, expected, chance } : null;
+}
+
+export type Verdict = 'real' | 'unsure' | 'chance';
+
+/** Sets the months from `start` up to `end` against those that lie `back` months earlier. */
+export function compareMonths(history: History, start: number, end: number, back: number, alternatives = 1) {
+  const byHours = [0, back].every((shift) => {
+    const months = history.slice(start - shift, end - shift);
+    return months.every(({ hours }) => hours !== undefined) && months.some(({ hours }) => hours);
+  });
+  const [now, before] = [samplesOf(history, start, end, byHours), samplesOf(history, start - back, end - back, byHours)];
+  const pValue = comparePeriods(tallyOf(now), tallyOf(before));
+  const baseline = baselineOf(history, start, byHours);
+  const side = tallyOf(now).count > expectedCount(tallyOf(before), tallyOf(now).exposure) ? 'high' : 'low';
+  const chance = baseline ? 2 * chanceOf(side, now, before, baseline.pattern) : pValue;
+  // Before a year has passed, nothing tells a change from a season or a bunch.
+  const isReal = baseline && chance <= ALPHA.change.real / alternatives;
+  const verdict: Verdict = isReal ? 'real' : chance < ALPHA.change.unsure ? 'unsure' : 'chance';
+  return { byHours, pValue, verdict };
 }

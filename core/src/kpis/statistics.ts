@@ -1,5 +1,6 @@
 import betainc from '@stdlib/math-base-special-betainc';
 import gammaincinv from '@stdlib/math-base-special-gammaincinv';
+import hypergeometricCdf from '@stdlib/stats-base-dists-hypergeometric-cdf';
 
 /** Events counted over an exposure: months, or hours worked. */
 export interface Tally {
@@ -41,20 +42,25 @@ export function expectedCount(baseline: Tally, exposure: number): number {
   return (baseline.count / baseline.exposure) * exposure;
 }
 
-/** The counts that raise no alarm, when each side may raise a false one with chance `alpha`. */
-export function usualRange(baseline: Tally, exposure: number, alpha: number): Range {
-  const expected = expectedCount(baseline, exposure);
-  const reach = 3 * Math.sqrt(expected);
-  const low = firstCount(expected - reach, (count) => chanceOfAtMost({ count, exposure }, baseline) > alpha);
-  const alarm = firstCount(
-    expected + reach,
-    (count) => chanceOfAtLeast({ count, exposure }, baseline) <= alpha,
-  );
-  return { low, high: alarm - 1 };
+/** Student's t: the chance of a value this high or higher. */
+export function tailOfT(t: number, freedom: number): number {
+  const beyond = betainc(freedom / (freedom + t * t), freedom / 2, 0.5) / 2;
+  return t > 0 ? beyond : 1 - beyond;
+}
+
+export interface Share {
+  part: number;
+  whole: number;
+}
+
+/** Fisher's exact test: the chance of a share this large or larger if it is really the usual one. */
+export function chanceOfShare(seen: Share, usual: Share): number {
+  const rest = ({ part, whole }: Share) => whole - part;
+  return hypergeometricCdf(rest(seen), seen.whole + usual.whole, rest(seen) + rest(usual), seen.whole);
 }
 
 /** The smallest count that passes a test which every larger count passes too. It searches outward from a guess. */
-function firstCount(guess: number, passes: (count: number) => boolean): number {
+export function firstCount(guess: number, passes: (count: number) => boolean): number {
   let passing = Math.max(0, Math.round(guess));
   let failing = passing - 1;
   for (let step = 1; !passes(passing); step *= 2) [failing, passing] = [passing, passing + step];

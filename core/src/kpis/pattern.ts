@@ -1,0 +1,110 @@
+import { chanceOfAtLeast, chanceOfAtMost, tailOfT, type Tally } from './statistics';
+
+// Real reports come in bunches and follow the seasons, so they vary more than Poisson counts. As in
+// Laney's u′ chart the spread is measured from the history. As in Farrington's method that is done on
+// a scale that evens it out (here the square root), without an earlier spike, and with an eye on the
+// same time of earlier years.
+
+/** A month by its place in its history. */
+export interface Sample extends Tally {
+  index: number;
+}
+
+/** How much a history moves when nothing changes. Both are on the scale of a count's square root. */
+export interface Pattern {
+  squares: number;
+  freedom: number;
+  /** How far the months within `reach` of this time of year lay above their level, in the years before. */
+  season(index: number, reach: number): number;
+}
+
+export type Side = 'high' | 'low';
+
+const YEAR = 12;
+/** The variance of the square root of a Poisson count. */
+const POISSON_VARIANCE = 0.25;
+const SPIKE_ALPHA = 0.0005;
+/** Years at another level, such as a thin import, say little about today's spread. */
+const LIKE_LEVEL = 1.5;
+
+export const sum = <Item>(items: readonly Item[], value: (item: Item) => number) =>
+  items.reduce((total, item) => total + value(item), 0);
+
+export const tallyOf = (samples: readonly Tally[]): Tally => ({
+  count: sum(samples, ({ count }) => count),
+  exposure: sum(samples, ({ exposure }) => exposure),
+});
+
+/** The least-squares fit of a value to the square root of the exposure. */
+const levelOf = (samples: readonly Sample[], value = ({ count }: Sample) => Math.sqrt(count)) =>
+  sum(samples, (sample) => value(sample) * Math.sqrt(sample.exposure)) / tallyOf(samples).exposure;
+
+function deviations(samples: readonly Sample[]): number[] {
+  const level = levelOf(samples);
+  return samples.map(({ count, exposure }) => Math.sqrt(count) - level * Math.sqrt(exposure));
+}
+
+/** Each stretch counts around its own level. */
+const spreadOf = (...stretches: (readonly Sample[])[]) => ({
+  squares: sum(stretches, (stretch) => sum(deviations(stretch), (deviation) => deviation ** 2)),
+  freedom: sum(stretches, (stretch) => Math.max(0, stretch.length - 1)),
+});
+
+/** One bad month would otherwise hide the next for two years. */
+export function withoutSpike(samples: readonly Sample[]): readonly Sample[] {
+  if (samples.length < YEAR) return samples;
+  const above = deviations(samples);
+  const highest = above.indexOf(Math.max(...above));
+  const rest = samples.filter((_, at) => at !== highest);
+  const chance = chanceOf('high', samples.slice(highest, highest + 1), rest, { ...spreadOf(rest), season: () => 0 });
+  return chance <= SPIKE_ALPHA && rest.some(({ count }) => count > 0) ? rest : samples;
+}
+
+export function patternOf(recent: readonly Sample[], older: readonly Sample[]): Pattern {
+  const ratio = levelOf(older) ** 2 / levelOf(recent) ** 2;
+  const stretches = ratio <= LIKE_LEVEL && ratio >= 1 / LIKE_LEVEL ? [recent, older] : [recent];
+  const above = new Map<number, number>();
+  for (const stretch of stretches) {
+    deviations(stretch).forEach((deviation, at) => above.set(stretch[at]?.index ?? -1, deviation));
+  }
+  const { squares, freedom } = spreadOf(...stretches);
+  const beyondChance = Math.max(0, squares / freedom - POISSON_VARIANCE);
+  const first = Math.min(...above.keys());
+
+  function season(index: number, reach: number): number {
+    const alike: number[] = [];
+    for (let then = index - YEAR; then + reach >= first; then -= YEAR) {
+      for (let month = then - reach; month <= then + reach; month++) {
+        if (above.has(month)) alike.push(above.get(month) ?? 0);
+      }
+    }
+    // Their mean, shrunk by as much as chance alone can account for it.
+    return (sum(alike, (deviation) => deviation) * beyondChance) / (alike.length * beyondChance + POISSON_VARIANCE);
+  }
+  return { ...spreadOf(...stretches.map(withoutSpike)), season };
+}
+
+/** Bunched counts have a longer tail than their spread says, so the part beyond Poisson weighs more. */
+const widened = (variance: number) => variance + (globalThis as any).W * Math.max(0, variance - (globalThis as any).K * POISSON_VARIANCE);
+
+/** The season is read from the month itself, and from the three months around it. */
+const REACHES = [0, 1];
+
+/**
+ * The chance of counts this far to one side if nothing changed. They have to pass every test, so the largest counts: the exact test on Poisson counts,
+ * and a t test on the history's own spread, both without the season and with it.
+ */
+export function chanceOf(side: Side, seen: readonly Sample[], usual: readonly Sample[], pattern: Pattern): number {
+  const [now, before] = [tallyOf(seen), tallyOf(usual)];
+  const own = spreadOf(seen);
+  const freedom = pattern.freedom + own.freedom;
+  const variance = (pattern.squares + own.squares) / freedom;
+  const error = Math.sqrt(widened(variance) * (1 / now.exposure + 1 / before.exposure)) || Number.EPSILON;
+  const seasonOf = (samples: readonly Sample[], reach: number) =>
+    samples.length < YEAR ? levelOf(samples, ({ index }) => pattern.season(index, reach)) : 0;
+  const sign = side === 'high' ? 1 : -1;
+  const seasons = REACHES.map((reach) => sign * (seasonOf(seen, reach) - seasonOf(usual, reach)));
+  const difference = sign * (levelOf(seen) - levelOf(usual)) - Math.max(0, ...seasons);
+  const exact = side === 'high' ? chanceOfAtLeast(now, before) : chanceOfAtMost(now, before);
+  return Math.max(exact, tailOfT(difference / error, freedom));
+}
