@@ -9,18 +9,22 @@ import { Screen } from '../components/shared/Screen';
 import { SelectField } from '../components/kit/SelectField';
 import { useToday } from '../hooks/useDates';
 import { useText } from '../i18n/useText';
+import type { ScreenProps } from '../navigation/screenProps';
 import { useRecords } from '../store/records';
 import { typedIn } from '../store/typing';
 
 const ORGANISATION = 'organisation';
 
-export function Hours() {
+function HoursOf({ asked }: { asked: string | undefined }) {
   const t = useText('hours');
   const today = useToday();
   const thisYear = Number(today.slice(0, 4));
   // It opens where hours were left unsaved, or else on last month: in January that is last year's December.
   const [first] = useState(
-    () => typedIn(HOURS).map(cellAt)[0] ?? { month: addMonths(monthOf(today), -1), siteId: undefined },
+    () =>
+      typedIn(HOURS)
+        .map(cellAt)
+        .find(({ siteId }) => !asked || siteId === asked) ?? { month: addMonths(monthOf(today), -1), siteId: asked },
   );
   const [year, setYear] = useState(Number(first.month.slice(0, 4)));
   const [scope, setScope] = useState(first.siteId ?? ORGANISATION);
@@ -52,7 +56,12 @@ export function Hours() {
           onPress={() => setYear(year + 1)}
         />
       </Row>
-      <HoursGrid year={year} siteId={scope === ORGANISATION ? undefined : scope} />
+      <HoursGrid key={scope} year={year} siteId={scope === ORGANISATION ? undefined : scope} />
     </Screen>
   );
+}
+
+export function Hours({ route }: ScreenProps<{ siteId?: string } | undefined>) {
+  const asked = useRecords('site').find(({ id }) => id === route.params?.siteId)?.id;
+  return <HoursOf key={asked} asked={asked} />;
 }

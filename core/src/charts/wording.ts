@@ -4,7 +4,7 @@ import { labelIn, optionName, optionsOf } from '../forms/definition';
 import type { Option } from '../records/question';
 import { UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
-import type { Facts } from '../kpis/facts';
+import { WORK_QUESTIONS, type Facts } from '../kpis/facts';
 import { monthOf, wholeMonths, type Period } from '../kpis/period';
 import { questionOf } from '../kpis/questions';
 import { formatDate, formatNumber, formatPercent } from '../text/format';
@@ -29,6 +29,10 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
   const phrase = (labels: Partial<Record<string, Phrase>>, code: string) =>
     labels[code]?.[language] ?? t('notSet');
   const option = (options: readonly Option[], code: string) => optionName(options, code, language) ?? code;
+  function optionsFor(id: string) {
+    const asked = questionOf(facts.library, id);
+    return asked ? optionsOf(asked) : [];
+  }
   const siteNames = new Map(facts.sites.map(({ id, name }) => [id, name]));
   const site = (id: string) => (id === UNSET ? t('noSite') : (siteNames.get(id) ?? t('removedSite')));
 
@@ -50,6 +54,10 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
         return phrase(observationTypeLabels, is);
       case 'site':
         return site(is);
+      case 'company':
+        return is || t('notSet');
+      case 'workType':
+        return option(WORK_QUESTIONS.flatMap((key) => optionsFor(key)), is);
       case 'overdue':
         return t('overdueActions');
       case 'onTime':
@@ -62,10 +70,8 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
         const [severity = '', likelihood = ''] = is.split(':');
         return `${phrase(severityLabels, severity)}, ${option(LIKELIHOOD_OPTIONS, likelihood).toLowerCase()}`;
       }
-      case 'answer': {
-        const asked = questionOf(facts.library, question ?? '');
-        return is === UNSET ? t('unanswered') : option(asked ? optionsOf(asked) : [], is);
-      }
+      case 'answer':
+        return is === UNSET ? t('unanswered') : option(optionsFor(question ?? ''), is);
       case 'age':
         if (is === 'month') return t('monthOld');
         return t(hasText('charts', is) ? is : 'notSet');

@@ -37,6 +37,8 @@ export const incidentDimensions = {
   category: (incident) => incident.category,
   severity: (incident) => incident.severity,
   site: (incident) => incident.siteId,
+  workType: (incident) => incident.workType,
+  company: (incident) => incident.company,
   rootCause: (incident) => incident.rootCauses,
   risk: ({ potentialSeverity, likelihood }) =>
     potentialSeverity && likelihood && riskCell(potentialSeverity, likelihood),

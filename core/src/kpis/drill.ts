@@ -13,6 +13,7 @@ import {
   casesIn,
   closedIn,
   doneActionsIn,
+  followedUpIn,
   incidentsIn,
   observationsIn,
   openActionsIn,
@@ -30,6 +31,7 @@ export const drillTargets = {
   unaddressed: 'incident',
   unrecorded: 'incident',
   repeats: 'incident',
+  followedUp: 'incident',
   openActions: 'action',
   doneActions: 'action',
   observations: 'observation',
@@ -44,6 +46,8 @@ const drillSchema = filterQuerySchema.required({ from: true, to: true }).extend(
       'category',
       'severity',
       'site',
+      'workType',
+      'company',
       'rootCause',
       'risk',
       'bodyPart',
@@ -105,6 +109,8 @@ export function recordsBehind(facts: Facts, drill: Drill): readonly { id: string
       return incidents(unrecordedIn(facts, drill));
     case 'repeats':
       return incidents(repeatsIn(facts, drill));
+    case 'followedUp':
+      return incidents(followedUpIn(facts, drill));
     case 'openActions':
       return narrow(openActionsIn(facts, drill), actionDimensions(facts.today), drill);
     case 'doneActions':

@@ -9,11 +9,11 @@ import type { Action } from '../records/action';
 import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Observation } from '../records/observation';
-import { can, type Viewer } from '../rules/permissions';
+import { can, scopesOf, type Viewer } from '../rules/permissions';
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
 import { DAY, dayIn, type Day } from '../time/calendar';
-import type { ActionFact, IncidentFact, InjuryFact, ObservationFact } from './facts';
+import { WORK_QUESTIONS, type ActionFact, type IncidentFact, type InjuryFact, type ObservationFact } from './facts';
 import { monthOf } from './period';
 
 const NONE: readonly never[] = [];
@@ -27,7 +27,17 @@ export function countsFor(
   return incident.status !== 'draft' && can(viewer, 'count', incident);
 }
 
-function injuryFact(person: InjuryAnswers): InjuryFact {
+export const countsOwnOnly = (viewer: Viewer) =>
+  !can(viewer, 'count') && !(scopesOf(viewer, 'count').includes('site') && viewer.siteIds?.length);
+
+/** Words that differ only in case, accents or spacing keep the spelling first met. */
+function spelledOnce(spellings: Map<string, string>, words: string): string {
+  const key = fold(words);
+  if (!spellings.has(key)) spellings.set(key, words);
+  return spellings.get(key) ?? words;
+}
+
+export function injuryFact(person: InjuryAnswers): InjuryFact {
   const { caseClass } = person;
   const unharmed = !caseClass && person.is('treatment', 'none');
   return {
@@ -43,12 +53,13 @@ function injuryFact(person: InjuryAnswers): InjuryFact {
 export class FactMaker {
   readonly library: FormLibrary;
   readonly today: Day;
-  /** An analysis may name a factor in any language. Other wording keeps the spelling first met. */
+  /** An analysis may name a factor in any language. */
   private readonly causes = new Map(
     ROOT_CAUSE_OPTIONS.flatMap(({ code, label }) =>
       [code, ...spellingsOf(label)].map((name) => [fold(name), code] as const),
     ),
   );
+  private readonly companies = new Map<string, string>();
 
   constructor(library: FormLibrary, today: Day) {
     this.library = library;
@@ -59,21 +70,16 @@ export class FactMaker {
     return dayIn(this.library.settings.timeZone, instant);
   }
 
-  private causeOf(words: string): string {
-    const key = fold(words);
-    if (!this.causes.has(key)) this.causes.set(key, words);
-    return this.causes.get(key) ?? words;
-  }
-
   rootCauses(inForm: readonly string[], analyses: readonly Analysis[]): readonly string[] {
     const causes = [...inForm, ...analyses.flatMap((analysis) => analysis.rootCauses)];
-    return distinct(causes.map((cause) => this.causeOf(cause)));
+    return distinct(causes.map((cause) => spelledOnce(this.causes, cause)));
   }
 
   incident(file: CaseFile, analyses: readonly Analysis[]): IncidentFact {
     const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
     const answers = new CaseAnswers(this.library, file, this.today);
     const day = this.dayOf(occurredAt);
+    const company = answers.text('companyInvolved');
     return {
       id,
       day,
@@ -90,12 +96,13 @@ export class FactMaker {
             }
           : undefined,
       rootCauses: this.rootCauses(answers.codes('rootCauses'), analyses),
+      workType: WORK_QUESTIONS.flatMap((key) => answers.codes(key))[0],
+      company: company && spelledOnce(this.companies, company),
       potentialSeverity: answers.text('potentialSeverity'),
       likelihood: answers.codes('likelihood')[0],
       bodyParts: distinct(answers.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
       injuries: answers.people.map(injuryFact),
-      unrecorded:
-        lacksInjuredPerson(answers) || (severity === 'fatal' && !nearMiss && !answers.people.length),
+      unrecorded: lacksInjuredPerson(answers) || (severity === 'fatal' && !nearMiss && !answers.people.length),
       actions: answers.actions.map((action) => this.action(action, siteId)),
       answers,
     };

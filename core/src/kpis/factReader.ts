@@ -6,7 +6,7 @@ import type { Records } from '../records/entities';
 import type { Observation } from '../records/observation';
 import { can, type Viewer } from '../rules/permissions';
 import type { Day } from '../time/calendar';
-import { countsFor, FactMaker } from './factMaker';
+import { countsFor, countsOwnOnly, FactMaker } from './factMaker';
 import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
 
 const sameRecords = (a: readonly object[] = [], b: readonly object[] = []) =>
@@ -55,6 +55,7 @@ export function factReader(library: FormLibrary, today: Day) {
     const actions = incidents.flatMap((incident) => incident.actions);
     return {
       today,
+      ownReports: countsOwnOnly(viewer),
       library,
       incidents,
       actions: can(viewer, 'count') ? actions : [...actions, ...ownedElsewhere(records, viewer)],

@@ -10,6 +10,9 @@ import type { Month } from './period';
 // Facts are what the figures need of each record, with every date already in the organisation's zone.
 // Working them out is the costly part, so they are kept until their record changes.
 
+/** Where an industry's form asks for the kind of work. */
+export const WORK_QUESTIONS = ['workType', 'operation'];
+
 export interface InjuryFact {
   id: string;
   incidentId: string;
@@ -39,6 +42,9 @@ export interface IncidentFact {
   closed?: { on: Day; afterDays: number };
   /** Each once: the code of a basic risk factor, or an analysis's own words. */
   rootCauses: readonly string[];
+  /** The code of an answer to one of `WORK_QUESTIONS`. */
+  workType?: string;
+  company?: string;
   potentialSeverity?: string;
   likelihood?: string;
   bodyParts: readonly string[];
@@ -60,6 +66,8 @@ export interface ObservationFact {
 /** Everything that one viewer's figures are made of. Treat it as immutable: results are cached on it. */
 export interface Facts {
   today: Day;
+  /** The incidents are all the viewer's own reports. Calling those unusual would teach people to report less. */
+  ownReports?: boolean;
   /** Without drafts. */
   incidents: readonly IncidentFact[];
   actions: readonly ActionFact[];

@@ -61,8 +61,9 @@ export function incidentCount(facts: Facts, month: Month, siteId?: string): numb
 
 const histories = remembered((_facts: Facts) => new Map<string | undefined, readonly MonthCount[]>());
 
-/** Incidents per month, from the first incident until now. */
+/** Incidents per month, from the first incident until now. All statistics rest on it, so a reporter has none. */
 export function historyOf(facts: Facts, siteId?: string): readonly MonthCount[] {
+  if (facts.ownReports) return [];
   const history = histories(facts).get(siteId) ?? countMonths(facts, siteId);
   if (history.length > 0) histories(facts).set(siteId, history);
   return history;

@@ -2,18 +2,25 @@ import { addDays } from '../time/calendar';
 import { controlPoints, type ControlPoint } from './control';
 import { countBy, incidentDimensions, overdueCount } from './dimensions';
 import type { Drill } from './drill';
+import { sourceOf, type Source } from './excess';
 import type { Facts } from './facts';
 import type { Filter } from './filter';
-import { historyOf } from './history';
-import { addMonths, monthOf, monthsApart, overlap, wholeMonths, type Month } from './period';
-import { incidentsIn, openActionsIn, openActionsOn, repeatsIn, unaddressedIn } from './populations';
-import { largestFirst, type Group } from './ranking';
-import { driedUp, QUIET_MONTHS } from './signals';
+import { alternativesTo, historyOf } from './history';
+import { addMonths, monthOf, monthsApart, overlap, wholeMonths, type Month, type Period } from './period';
+import { followedUpIn, incidentsIn, openActionsIn, openActionsOn, repeatsIn, unaddressedIn } from './populations';
+import { largestFirst } from './ranking';
+import { BASELINE_MONTHS, driedUp, lastingShift, QUIET_MONTHS, SHIFT_MONTHS } from './signals';
 
-/** `count` is the number of records that `drill` selects. */
-export type Insight = { count: number; drill: Drill } & (
-  | { rule: 'highMonth'; month: Month; running: boolean; expected: number; mainCategory?: Group }
+type Counted = { count: number; expected: number };
+type Unusual = Counted & { source?: Source; drill: Drill };
+
+/** `drill` selects `count` records, or those of the source where there is one. */
+export type Insight = { count: number; drill: Drill; source?: Source } & (
+  | { rule: 'highMonth'; month: Month; running: boolean; expected: number }
   | { rule: 'lowMonth'; month: Month; expected: number }
+  | { rule: 'lastingRise' | 'lastingFall'; /** The last of them. */ month: Month; expected: number }
+  | { rule: 'outcome'; closed: number; actions: number; doneActions: number }
+  | { rule: 'noOutcome' }
   | { rule: 'quietSite'; siteId: string; expected: number }
   | { rule: 'unaddressed' }
   | { rule: 'overduePile'; before: number }
@@ -26,17 +33,59 @@ export const REPEAT_DAYS = 90;
 /** An unusual month longer ago than this ranks below everything that can still be acted on. */
 const RECENT_MONTHS = 3;
 
-function unusualMonth(
-  facts: Facts,
-  filter: Filter,
-  { month, count, running, limits }: ControlPoint,
-): Insight[] {
+/** Where one group accounts for a rise, the insight opens that group's incidents. */
+function unusual(facts: Facts, filter: Filter, period: Period, { count, expected }: Counted): Unusual {
+  const drill: Drill = { ...filter, ...period, of: 'incidents' };
+  const first = monthOf(period.from);
+  const baseline = wholeMonths(addMonths(first, -BASELINE_MONTHS.most), addMonths(first, -1));
+  const source =
+    count > expected
+      ? sourceOf(incidentsIn(facts, drill), incidentsIn(facts, { ...filter, ...baseline }), expected)
+      : undefined;
+  return { count, expected, source, drill: source ? { ...drill, by: source.by, is: source.is } : drill };
+}
+
+function unusualMonth(facts: Facts, filter: Filter, { month, count, running, limits }: ControlPoint): Insight[] {
   if (!limits?.signal) return [];
-  const drill: Drill = { ...filter, ...wholeMonths(month), of: 'incidents' };
-  const shared = { month, count, expected: limits.expected, drill };
-  if (limits.signal === 'low') return [{ rule: 'lowMonth', ...shared }];
-  const [mainCategory] = largestFirst(countBy(incidentsIn(facts, drill), incidentDimensions.category));
-  return [{ rule: 'highMonth', running, mainCategory, ...shared }];
+  const shared = { month, ...unusual(facts, filter, wholeMonths(month), { count, expected: limits.expected }) };
+  return [limits.signal === 'low' ? { rule: 'lowMonth', ...shared } : { rule: 'highMonth', running, ...shared }];
+}
+
+/** Neighbouring half years tell of the same shift, so only the clearest that ends in the period is named. */
+function clearestShift(facts: Facts, filter: Filter, points: readonly ControlPoint[]): Insight[] {
+  const history = historyOf(facts, filter.siteId);
+  const alternatives = alternativesTo(facts, filter.siteId);
+  return points
+    .flatMap(({ month }) => {
+      const shift = lastingShift(history, history.findIndex((entry) => entry.month === month), alternatives);
+      return shift ? [{ month, ...shift }] : [];
+    })
+    .sort((a, b) => a.chance - b.chance)
+    .slice(0, 1)
+    .map(({ month, ...shift }) => ({
+      rule: shift.count > shift.expected ? 'lastingRise' : 'lastingFall',
+      month,
+      ...unusual(facts, filter, wholeMonths(addMonths(month, 1 - SHIFT_MONTHS), month), shift),
+    }));
+}
+
+/** What came of a reporter's reports. */
+function outcome(facts: Facts, filter: Filter): Insight[] {
+  const followed = followedUpIn(facts, filter);
+  const reports = incidentsIn(facts, filter).length;
+  if (reports === 0) return [];
+  if (followed.length === 0) return [{ rule: 'noOutcome', count: reports, drill: { ...filter, of: 'incidents' } }];
+  const actions = followed.flatMap((incident) => incident.actions);
+  return [
+    {
+      rule: 'outcome',
+      count: followed.length,
+      closed: followed.filter(({ closed }) => closed).length,
+      actions: actions.length,
+      doneActions: actions.filter(({ completedOn }) => completedOn).length,
+      drill: { ...filter, of: 'followedUp' },
+    },
+  ];
 }
 
 function quietSites(facts: Facts, filter: Filter): Insight[] {
@@ -87,17 +136,20 @@ function repeatedCause(facts: Facts, filter: Filter): Insight[] {
 
 /** Everything that stands out, most pressing first. */
 export function findInsights(facts: Facts, filter: Filter, points = controlPoints(facts, filter)): Insight[] {
+  if (facts.ownReports) return [...outcome(facts, filter), ...overduePile(facts, filter)];
   const latestFirst = [...points].reverse();
-  const isRecent = ({ month }: ControlPoint) =>
-    monthsApart(month, latestFirst[0]?.month ?? month) <= RECENT_MONTHS;
-  const months = (wanted: (point: ControlPoint) => boolean) =>
-    latestFirst.filter(wanted).flatMap((point) => unusualMonth(facts, filter, point));
+  const changes = [
+    ...latestFirst.flatMap((point) => unusualMonth(facts, filter, point)),
+    ...clearestShift(facts, filter, latestFirst),
+  ];
+  const isRecent = (insight: Insight) =>
+    'month' in insight && monthsApart(insight.month, latestFirst[0]?.month ?? insight.month) <= RECENT_MONTHS;
   return [
     ...unaddressed(facts, filter),
-    ...months(isRecent),
+    ...changes.filter(isRecent),
     ...quietSites(facts, filter),
     ...overduePile(facts, filter),
     ...repeatedCause(facts, filter),
-    ...months((point) => !isRecent(point)),
+    ...changes.filter((insight) => !isRecent(insight)),
   ];
 }

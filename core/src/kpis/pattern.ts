@@ -84,8 +84,8 @@ export function patternOf(recent: readonly Sample[], older: readonly Sample[]): 
   return { ...spreadOf(...stretches.map(withoutSpike)), season };
 }
 
-/** Bunched counts have a longer tail than their spread says, so the part beyond Poisson weighs more. */
-const widened = (variance: number) => variance + (globalThis as any).W * Math.max(0, variance - (globalThis as any).K * POISSON_VARIANCE);
+/** Bunched counts have a longer tail than their spread says, so the part beyond Poisson counts double. */
+const widened = (variance: number) => variance + Math.max(0, variance - POISSON_VARIANCE);
 
 /** The season is read from the month itself, and from the three months around it. */
 const REACHES = [0, 1];

@@ -60,6 +60,9 @@ export const unaddressedIn = (facts: Facts, filter: Filter) =>
       atSite(incident, filter),
   );
 
+export const followedUpIn = (facts: Facts, filter: Filter) =>
+  incidentsIn(facts, filter).filter(({ closed, actions }) => closed || actions.length > 0);
+
 const REPEAT_WITHIN_DAYS = 365;
 
 /** The day on which the last action was completed, if there were any and all are. */

@@ -4,6 +4,8 @@ import type { Question } from '../records/question';
 import type { FormLibrary } from '../forms/library';
 import type { Dimension } from './dimensions';
 import { remembered, type Facts, type IncidentFact } from './facts';
+import type { Filter } from './filter';
+import { incidentsIn } from './populations';
 
 // A question is named by its key; one about injured people by `injury.` and its key.
 const OF_INJURY = 'injury.';
@@ -50,10 +52,14 @@ export const offeredQuestions = remembered(({ incidents, library }: Facts): Offe
 /** What a breakdown starts on: the kind of danger or work, where the form asks for it. */
 const TELLING = ['hazard', 'workType', 'zone', 'mode', 'placeType'];
 
-/** None when no pick list has an answer. */
-export function firstQuestion(facts: Facts): string | undefined {
+/** One that has an answer among the incidents in view, or none. */
+export function firstQuestion(facts: Facts, filter: Filter): string | undefined {
+  const incidents = incidentsIn(facts, filter);
   const used = offeredQuestions(facts)
     .filter((offered) => offered.used)
     .map(({ id }) => id);
-  return TELLING.find((id) => used.includes(id)) ?? used[0];
+  return [...TELLING.filter((id) => used.includes(id)), ...used].find((id) => {
+    const answersOf = answerDimension(id);
+    return incidents.some((incident) => answersOf(incident)?.length);
+  });
 }

@@ -26,14 +26,14 @@ export const QUIET_MONTHS = 3;
 export const SHIFT_MONTHS = 6;
 
 /**
- * The chance of a false alarm that each look may take. Together they stay within 5% a year, which
- * bench/insights.ts measures. A rise gets the larger part, as it is the one that must not be missed.
+ * The level of each test. As a count has to pass several, these were settled by simulation: together
+ * they stay within 5% of false alarms a year (bench/insights.ts). A rise gets the larger part, as it is the one that must not be missed.
  */
-export const ALPHA = {
-  month: { high: 0.002, low: 0.0003 },
-  shift: { high: 0.001, low: 0.0002 },
-  quiet: 0.0005,
-  change: { real: 0.0003, unsure: 0.05 },
+const ALPHA = {
+  month: { high: 0.009, low: 0.0005 },
+  shift: { high: 0.004, low: 0.0005 },
+  quiet: 0.001,
+  change: { real: 0.0005, unsure: 0.05 },
 };
 /** The one-sided tail beyond three sigma: no limit is narrower than the exact one at this chance. */
 const THREE_SIGMA = 0.00135;

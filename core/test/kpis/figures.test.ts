@@ -302,7 +302,8 @@ describe('one period against the one before', () => {
   it.each([
     [6, 0.51, 'chance'],
     [12, 0.035, 'unsure'],
-    [24, 0.00005, 'real'],
+    // Without a year of history, nothing tells a change from a season.
+    [24, 0.00005, 'unsure'],
   ])('judges 3 against %i on equal hours', (now, pValue, verdict) => {
     expect(figuresOf({ incident: counts(3, now), hours: hoursOf(900, 900) }, june).change).toMatchObject({
       pValue: expect.closeTo(pValue, 2),
@@ -311,8 +312,9 @@ describe('one period against the one before', () => {
   });
 
   it('sees no change when the hours rose as much as the incidents', () => {
-    expect(figuresOf({ incident: counts(30, 90) }, june).change?.verdict).toBe('real');
-    expect(figuresOf({ incident: counts(30, 90), hours: hoursOf(900, 2700) }, june).change).toMatchObject({
+    const incident = [...monthsFrom('2025-01', '2026-05').flatMap((month) => inMonth(month, 30)), ...inMonth('2026-06', 90)];
+    expect(figuresOf({ incident }, june).change?.verdict).toBe('real');
+    expect(figuresOf({ incident, hours: hoursOf(900, 2700) }, june).change).toMatchObject({
       byHours: true,
       verdict: 'chance',
     });
@@ -392,11 +394,18 @@ describe('where and why', () => {
     ]);
     const records = recordsOf({ incident: [{ standardFields: { crew: 'night' } }, {}] });
     const facts = factReader(library, TODAY).read(records, coordinator);
-    expect(firstQuestion(facts)).toBe('crew');
+    expect(firstQuestion(facts, YEAR)).toBe('crew');
     expect(answerCard(inputOf(facts, 'nl'), 'crew')).toMatchObject({
       chart: { bars: [{ label: 'Night shift', count: 1 }] },
       asides: [{ count: 1 }],
     });
+  });
+
+  it('opens on a question that has answers in view', () => {
+    const earlier = { occurredAt: '2024-06-15T10:00:00.000Z', industryFields: { workType: 'lifting' } };
+    const hidden = { industryFields: { atHeight: 'no', access: 'ladder' } };
+    expect(firstQuestion(factsOf({ incident: [earlier, hidden] }), YEAR)).toBe('atHeight');
+    expect(firstQuestion(factsOf({ incident: [earlier] }), YEAR)).toBeUndefined();
   });
 
   it('carries a drill-down through a URL, and ignores a damaged one', () => {
@@ -409,7 +418,7 @@ describe('where and why', () => {
 describe('insights', () => {
   function sentences(rows: Rows, language: 'en' | 'nl' = 'en') {
     const { facts, figures, words } = inputOf(factsOf(rows), language);
-    for (const { count, drill } of figures.insights) expect(recordsBehind(facts, drill)).toHaveLength(count);
+    for (const { count, source, drill } of figures.insights) expect(recordsBehind(facts, drill)).toHaveLength(source?.count ?? count);
     return figures.insights.map((insight) => describeInsight(insight, words));
   }
   const usual = (first: string, last: string, count: number, row?: Row) =>
@@ -424,11 +433,53 @@ describe('insights', () => {
 
   it('names a month beyond its limit', () => {
     expect(sentences({ incident: spike })).toEqual([
-      'November 2026 had 22 incidents; about 8 is usual. 14 were safety.',
+      'November 2026 had 22 incidents; about 8 is usual. 14 fell under “Safety”, where less than 1 is usual.',
     ]);
     expect(sentences({ incident: spike }, 'nl')[0]).toContain(
       'November 2026 telde 22 incidenten; ongeveer 8 is gebruikelijk.',
     );
+  });
+
+  const twoSites = { site: [{ id: 'a', name: 'North' }, { id: 'b', name: 'Harbour' }] };
+  const atBoth = [...usual('2024-01', '2026-12', 6, { siteId: 'a' }), ...usual('2024-01', '2026-12', 2, { siteId: 'b' })];
+
+  it('names the site behind a rise, but not the largest where all rose alike', () => {
+    expect(sentences({ ...twoSites, incident: [...atBoth, ...inMonth('2026-11', 17, { siteId: 'b' })] })).toEqual([
+      'November 2026 had 25 incidents; about 8 is usual. 19 were at Harbour, where about 2 is usual.',
+    ]);
+    const alike = [...inMonth('2026-11', 12, { siteId: 'a' }), ...inMonth('2026-11', 4, { siteId: 'b' })];
+    expect(sentences({ ...twoSites, incident: [...atBoth, ...alike] })).toEqual([
+      'November 2026 had 24 incidents; about 8 is usual.',
+    ]);
+  });
+
+  it('names a company in any spelling and a kind of work, unless earlier incidents were not asked', () => {
+    const answered = (industryFields: Row) => ({ industryFields });
+    const before = usual('2024-01', '2026-12', 8, answered({ companyInvolved: 'Own staff', workType: 'earthworks' }));
+    const company = ['Steiger BV', 'steiger  bv'].flatMap((name) => inMonth('2026-11', 8, answered({ companyInvolved: name })));
+    expect(sentences({ incident: [...before, ...company] })[0]).toContain('16 involved Steiger BV');
+    const lifting = inMonth('2026-11', 16, answered({ workType: 'lifting' }));
+    expect(sentences({ incident: [...before, ...lifting] })[0]).toContain('16 happened during “Lifting');
+    expect(sentences({ incident: [...usual('2024-01', '2026-12', 8), ...lifting] })).toEqual([
+      'November 2026 had 24 incidents; about 8 is usual.',
+    ]);
+  });
+
+  it('names a lasting rise that no single month shows', () => {
+    expect(sentences({ incident: [...usual('2024-01', '2026-12', 8), ...usual('2026-07', '2026-12', 4)] })).toEqual([
+      'A lasting rise: July 2026 – December 2026 had 72 incidents; about 48 is usual for six months.',
+    ]);
+  });
+
+  it('tells a reporter what came of their reports, and nothing statistical', () => {
+    const closed = { status: 'closed', closedAt: '2026-07-01T10:00:00.000Z' };
+    const done = { incidentId: 'incident-1', status: 'done', completedAt: '2026-07-01T10:00:00.000Z' };
+    const rows = { incident: [closed, {}, ...spike], action: [done, { incidentId: 'incident-1' }] };
+    const { facts, figures, words } = inputOf(factsOf(rows, { viewer: { uid: 'reporter', role: 'reporter' } }));
+    expect(figures).toMatchObject({ control: [], change: null });
+    expect(figures.insights.map((insight) => [describeInsight(insight, words), recordsBehind(facts, insight.drill).length])).toEqual([
+      ['2 of your reports have been followed up. 1 is closed. That led to 2 actions (1 done).', 2],
+    ]);
   });
 
   it('names a site whose reporting dried up, unless it is archived', () => {

@@ -45,7 +45,7 @@ export const Analysis = memo(function Analysis({ input, showsRates }: Props) {
     const label = labelIn(question.label, words.language);
     return { value: id, label: ofInjury ? t('ofInjury', { label }) : label };
   });
-  const question = chosen ?? firstQuestion(facts);
+  const question = chosen ?? firstQuestion(facts, input.filter);
 
   const answers = question !== undefined && figures.incidents > 0 && (
     <ChartCard
@@ -68,14 +68,14 @@ export const Analysis = memo(function Analysis({ input, showsRates }: Props) {
           variant="secondary"
           icon="time-outline"
           label={t('enterHours')}
-          onPress={() => navigation.navigate('Hours')}
+          onPress={() => navigation.navigate('Hours', { siteId: input.filter.siteId })}
         />
       }
     />
   );
 
   const cards = {
-    control: figures.incidents > 0 && show(controlCard(input)),
+    control: figures.incidents > 0 && !facts.ownReports && show(controlCard(input)),
     rootCauses: show(rootCauseCard(input)),
     sites: show(siteCard(input)),
     answers,

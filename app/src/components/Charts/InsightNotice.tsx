@@ -7,6 +7,10 @@ import type { ChartTools } from './chartContext';
 const icons: Record<Insight['rule'], IconName> = {
   highMonth: 'trending-up-outline',
   lowMonth: 'trending-down-outline',
+  lastingRise: 'trending-up-outline',
+  lastingFall: 'trending-down-outline',
+  outcome: 'checkmark-done-outline',
+  noOutcome: 'hourglass-outline',
   quietSite: 'volume-mute-outline',
   unaddressed: 'alert-circle-outline',
   overduePile: 'time-outline',

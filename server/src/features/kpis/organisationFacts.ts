@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
-import { countsFor, FactMaker } from '@incident/core/kpis/factMaker';
+import { countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
 import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
@@ -169,6 +169,7 @@ export class OrganisationFacts {
     );
     return {
       today,
+      ownReports: countsOwnOnly(viewer),
       library,
       incidents,
       actions,
