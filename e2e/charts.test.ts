@@ -182,7 +182,14 @@ it('turns a pasted column of hours into rates, and exports the period', async ()
   const field = (month: string) =>
     page.getByRole('textbox', { name: formatDate(`${lastYear}-${month}`, 'monthYear', 'en') });
   await field('01').focus();
+  await page.keyboard.insertText(`${lastYear}\n${'1000\n'.repeat(12)}`);
+  await button(page, 'Fill in 12 months').click();
+  await textOf(page.getByTestId('hours-total')).toBe('12,000 h');
+  await page.getByText('Undo').click();
+  await textOf(page.getByTestId('hours-total')).toBe('0 h');
+  await field('01').focus();
   await page.keyboard.insertText(`Hours\n${'26.500\n'.repeat(11)}lots\n`);
+  await button(page, 'Fill in 11 months').click();
   await shown(page, `11 months filled in. Not saved: December ${lastYear}.`).waitFor();
   expect(await field('12').inputValue()).toBe('lots');
   await field('12').fill('28500');

@@ -45,6 +45,8 @@ export interface Cell {
 }
 
 export interface Table {
+  /** It is long and its columns look alike, so on a phone each cell names its own. */
+  repeatsHeadings?: boolean;
   columns: string[];
   rows: { label: string; cells: Cell[] }[];
 }

@@ -3,6 +3,7 @@ import { Refusal } from '../problems';
 import { hoursWorked } from '../records/hours';
 import { parseOrRefuse } from '../records/values';
 import { parseNumber } from '../text/parseNumber';
+import { addMonths, type Month } from './period';
 
 /** Null for an empty cell. Nobody counts hours to three decimals, so `26.500` and `26,500` are thousands. */
 export function parseHours(text: string): number | null {
@@ -10,6 +11,15 @@ export function parseHours(text: string): number | null {
   if (parsed.kind === 'empty') return null;
   if (parsed.kind === 'invalid') throw new Refusal('not_a_number', { field: 'hours' });
   return parseOrRefuse(hoursWorked, parsed.kind === 'ambiguous' ? parsed.asThousands : parsed.value, 'hours');
+}
+
+/** NaN for what is no number of hours. */
+function readHours(text: string): number {
+  try {
+    return parseHours(text) ?? NaN;
+  } catch {
+    return NaN;
+  }
 }
 
 const LEAST_MONTHS_IN_SUM = 3;
@@ -28,6 +38,18 @@ function endsInItsSum(cells: readonly string[]): boolean {
   } catch {
     return false;
   }
+}
+
+const withoutSum = (cells: string[]) => (endsInItsSum(cells) ? cells.slice(0, -1) : cells);
+
+/** A dozen people also work about 2025 hours a month. It is a year above whole years, or above hours of another size. */
+function isYearAbove(text: string, below: readonly string[]): boolean {
+  const year = Number(/^\s*((?:19|20)\d\d)(?:\s+\p{L}.*)?\s*$/u.exec(text)?.[1]);
+  const isAlike = (cell: string) => {
+    const ratio = readHours(cell) / year;
+    return ratio > 0.5 && ratio < 2;
+  };
+  return Boolean(year) && (below.length % 12 === 0 || !below.some(isAlike));
 }
 
 /**
@@ -50,6 +72,24 @@ export function pastedCells(text: string): string[] {
   const cells = months
     .filter((month) => !isTotalLabel(month[0] ?? ''))
     .map((month) => month[month.length - 1] ?? '');
-  const values = isHeading(cells[0] ?? '') ? cells.slice(1) : cells;
-  return endsInItsSum(values) ? values.slice(0, -1) : values;
+  const [first = '', rest] = [cells[0], withoutSum(cells.slice(1))];
+  return isHeading(first) || isYearAbove(first, rest) ? rest : withoutSum(cells);
 }
+
+export interface PastedMonth {
+  month: Month;
+  text: string;
+  /** Absent where the text is no number of hours. */
+  hours?: number;
+}
+
+/** Where pasted cells go. An empty cell changes nothing, and nobody has worked in a month to come. */
+export function planPaste(first: Month, cells: readonly string[], now: Month) {
+  const filled = cells.flatMap((text, index): PastedMonth[] => {
+    const hours = readHours(text);
+    return text.trim() ? [{ month: addMonths(first, index), text, ...(hours >= 0 && { hours }) }] : [];
+  });
+  const months = filled.filter(({ month }) => month <= now);
+  return { months, inFuture: filled.length - months.length };
+}
+export type Paste = ReturnType<typeof planPaste>;

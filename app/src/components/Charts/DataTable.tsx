@@ -32,16 +32,19 @@ export function DataTable({ table, label, width }: Props) {
   const { fontScale } = useWindowDimensions();
   const widths = columnWidths(table, fontScale);
   const cellsWidth = widths.slice(1).reduce((sum, column) => sum + column, 0);
-  const stacked = cellsWidth <= width && cellsWidth + (widths[0] ?? 0) > width;
-  const cell = (column: number) =>
-    column === 0 && stacked
-      ? styles.above
-      : [styles.cell, { width: widths[column] }, column === 0 && styles.first];
+  const fits = cellsWidth + (widths[0] ?? 0) <= width;
+  const labelled = !fits && table.repeatsHeadings;
+  const stacked = labelled || (!fits && cellsWidth <= width);
+  function cell(column: number) {
+    if (column === 0 && stacked) return labelled ? styles.title : styles.above;
+    if (labelled) return [styles.labelled, { flexBasis: size.thumbnail * fontScale }];
+    return [styles.cell, { width: widths[column] }, column === 0 && styles.first];
+  }
   const row = [styles.row, stacked && { flexWrap: 'wrap' as const, width }];
   const grid = (
     <ScrollView horizontal tabIndex={0} persistentScrollbar contentContainerStyle={styles.fill}>
       <View role="table" aria-label={label} style={styles.fill}>
-        <View role="row" style={row}>
+        <View role="row" style={labelled ? styles.unseen : row}>
           {table.columns.map((heading, column) => (
             <View key={column} role="columnheader" style={[cell(column), styles.heading]}>
               <AppText variant="small" align={column > 0 ? 'right' : undefined}>
@@ -59,11 +62,14 @@ export function DataTable({ table, label, width }: Props) {
             </View>
             {cells.map(({ text, drill }, column) => (
               <View key={column} role="cell" style={cell(column + 1)}>
+                {labelled && (
+<AppText aria-hidden variant="small" align="right">{table.columns[column + 1]}</AppText>
+)}
                 {drill ? (
                   <Touchable
                     aria-label={`${name}, ${table.columns[column + 1]}: ${text}`}
                     onPress={() => open(drill)}
-                    style={styles.link}
+                    style={[styles.link, labelled && styles.underHeading]}
                   >
                     <AppText variant="label" color="primary" align="right" style={styles.underlined}>
                       {text}
@@ -83,7 +89,7 @@ export function DataTable({ table, label, width }: Props) {
   );
   return (
     <Stack gap="sm">
-      {cellsWidth > width && (
+      {!fits && !stacked && (
         <AppText aria-hidden variant="caption" align="right">
           {t('scrollSideways')}
         </AppText>
@@ -98,6 +104,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: size.hairline, borderColor: colors.border },
   cell: { flexGrow: 1, paddingLeft: space.md, minHeight: size.touch, justifyContent: 'center' },
   above: { width: '100%', paddingTop: space.sm, marginBottom: -space.sm },
+  title: { width: '100%', paddingVertical: space.sm },
+  labelled: { flexGrow: 1, paddingLeft: space.xs, minHeight: size.touch },
+  // The heading above it is part of the target.
+  underHeading: { marginTop: -space.lg, paddingTop: space.lg, justifyContent: 'flex-start' },
+  unseen: { height: size.hairline, overflow: 'hidden', opacity: 0 },
   first: { flexGrow: 2, paddingLeft: 0 },
   heading: { minHeight: 0, justifyContent: 'flex-end', paddingBottom: space.sm },
   link: { minHeight: size.touch, justifyContent: 'center' },

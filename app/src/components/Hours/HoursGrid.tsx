@@ -1,19 +1,19 @@
 import { addMonths, monthOf, monthsIn, wholeYear, type Month } from '@incident/core/kpis/period';
-import { parseHours } from '@incident/core/kpis/typedHours';
+import { planPaste, type Paste } from '@incident/core/kpis/typedHours';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
-import { keepTyped } from '../../store/typing';
 import { size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
 import { Row } from '../kit/Row';
-import { cellName, saveHours, type Cell } from './cells';
 import { HoursField } from './HoursField';
+import { PasteSheet } from './PasteSheet';
+import { usePaste } from './usePaste';
 
 type Props = { year: number; siteId: string | undefined };
 
@@ -22,7 +22,8 @@ export function HoursGrid({ year, siteId }: Props) {
   const format = useFormat();
   const now = monthOf(useToday());
   const entries = useRecords('hours');
-  const [pasted, setPasted] = useState<{ text: string; complete: boolean }>();
+  const [proposed, propose] = useState<Paste>();
+  const { apply, notice } = usePaste(siteId);
   const inputs = useRef(new Map<Month, TextInput | null>());
 
   const months = monthsIn(wholeYear(year)).filter((month) => month <= now);
@@ -31,39 +32,10 @@ export function HoursGrid({ year, siteId }: Props) {
   const atSitesIn = (month: Month) =>
     entries.reduce((sum, entry) => sum + (entry.month === month && entry.siteId ? (entry.hours ?? 0) : 0), 0);
 
-  async function paste(first: Month, cells: string[]) {
-    const values = cells
-      .map((text, index) => ({ text, month: addMonths(first, index) }))
-      .filter(({ text }) => text.trim());
-    const past = values.filter(({ month }) => month <= now);
-    const refused: string[] = [];
-    for (const { month, text } of past)
-      if (!(await savePasted({ month, siteId }, text))) refused.push(format.date(month, 'monthYear'));
-    const problems = [
-      ...(refused.length > 0 ? [t('unsaved', { months: refused.join(', ') })] : []),
-      ...(past.length < values.length ? [t('inFuture', { count: values.length - past.length })] : []),
-    ];
-    setPasted({
-      text: [t('pasted', { count: past.length - refused.length }), ...problems].join(' '),
-      complete: problems.length === 0,
-    });
-  }
-
-  /** Resolves to whether it was saved. Text that was not stays in its field. */
-  async function savePasted(cell: Cell, text: string): Promise<boolean> {
-    try {
-      await saveHours(cell, parseHours(text));
-      keepTyped(cellName(cell), undefined);
-      return true;
-    } catch {
-      keepTyped(cellName(cell), text);
-      return false;
-    }
-  }
-
   return (
     <Card gap="sm">
-      {pasted && <Notice tone={pasted.complete ? 'success' : 'warning'} text={pasted.text} />}
+      {notice && <Notice {...notice} />}
+      {proposed && <PasteSheet paste={proposed} savedIn={savedIn} onApply={apply} onClose={() => propose(undefined)} />}
       {months.map((month) => {
         const atSites = siteId ? 0 : atSitesIn(month);
         return (
@@ -73,12 +45,11 @@ export function HoursGrid({ year, siteId }: Props) {
             </AppText>
             <View style={styles.field}>
               <HoursField
-                key={siteId}
                 ref={(input) => void inputs.current.set(month, input)}
                 cell={{ month, siteId }}
                 saved={savedIn(month)}
                 placeholder={atSites > 0 ? t('fromSites', { hours: format.number(atSites) }) : undefined}
-                onPaste={(cells) => void paste(month, cells)}
+                onPaste={(cells) => propose(planPaste(month, cells, now))}
                 onNext={() => inputs.current.get(addMonths(month, 1))?.focus()}
               />
             </View>

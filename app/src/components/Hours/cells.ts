@@ -17,8 +17,12 @@ export function cellAt(name: string): Cell {
   return { month, siteId };
 }
 
-export async function saveHours({ month, siteId }: Cell, hours: number | null): Promise<void> {
-  const recordId = hoursId(currentOrganisation().id, month, siteId);
-  if (hours === (currentRecords().get('hours', recordId)?.hours ?? null)) return;
-  await save({ entity: 'hours', recordId, fields: { month, hours, ...(siteId && { siteId }) } });
+const idOf = ({ month, siteId }: Cell) => hoursId(currentOrganisation().id, month, siteId);
+
+export const savedHours = (cell: Cell) => currentRecords().get('hours', idOf(cell))?.hours ?? null;
+
+export async function saveHours(cell: Cell, hours: number | null): Promise<void> {
+  if (hours === savedHours(cell)) return;
+  const { month, siteId } = cell;
+  await save({ entity: 'hours', recordId: idOf(cell), fields: { month, hours, ...(siteId && { siteId }) } });
 }
