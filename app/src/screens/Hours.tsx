@@ -24,7 +24,10 @@ function HoursOf({ asked }: { asked: string | undefined }) {
     () =>
       typedIn(HOURS)
         .map(cellAt)
-        .find(({ siteId }) => !asked || siteId === asked) ?? { month: addMonths(monthOf(today), -1), siteId: asked },
+        .find(({ siteId }) => !asked || siteId === asked) ?? {
+        month: addMonths(monthOf(today), -1),
+        siteId: asked,
+      },
   );
   const [year, setYear] = useState(Number(first.month.slice(0, 4)));
   const [scope, setScope] = useState(first.siteId ?? ORGANISATION);

@@ -4,7 +4,12 @@ import { formatDate } from '../text/format';
 import { translator } from '../text/translate';
 import type { Wording } from './wording';
 
-const sourceSentences = { site: 'atSite', company: 'withCompany', workType: 'duringWork', category: 'inCategory' } as const;
+const sourceSentences = {
+  site: 'atSite',
+  company: 'withCompany',
+  workType: 'duringWork',
+  category: 'inCategory',
+} as const;
 
 export function describeInsight(insight: Insight, words: Wording): string {
   const t = translator('insights', words.language);
@@ -14,7 +19,13 @@ export function describeInsight(insight: Insight, words: Wording): string {
     expected < 1 ? t('belowOne') : t('about', { number: words.number(expected, 0) });
   const sentences = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' ');
   const { source } = insight;
-  const named = source && t(sourceSentences[source.by], { number: words.number(source.count), name: words.group(source), usual: usual(source.expected) });
+  const named =
+    source &&
+    t(sourceSentences[source.by], {
+      number: words.number(source.count),
+      name: words.group(source),
+      usual: usual(source.expected),
+    });
   switch (insight.rule) {
     case 'highMonth':
     case 'lowMonth': {
@@ -34,7 +45,12 @@ export function describeInsight(insight: Insight, words: Wording): string {
       return sentences(
         t('outcome', values),
         closed > 0 && t('outcomeClosed', { count: closed, number: words.number(closed) }),
-        actions > 0 && t('outcomeActions', { count: actions, number: words.number(actions), done: words.number(doneActions) }),
+        actions > 0 &&
+          t('outcomeActions', {
+            count: actions,
+            number: words.number(actions),
+            done: words.number(doneActions),
+          }),
       );
     }
     case 'noOutcome':

@@ -57,7 +57,10 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
       case 'company':
         return is || t('notSet');
       case 'workType':
-        return option(WORK_QUESTIONS.flatMap((key) => optionsFor(key)), is);
+        return option(
+          WORK_QUESTIONS.flatMap((key) => optionsFor(key)),
+          is,
+        );
       case 'overdue':
         return t('overdueActions');
       case 'onTime':

@@ -21,11 +21,18 @@ const MOST = 0.5;
  * A group is named only if it holds most of the excess and its share grew by more than chance: where
  * everything tripled, the largest site holds most of the excess and yet explains nothing.
  */
-export function sourceOf(seen: readonly IncidentFact[], usual: readonly IncidentFact[], expected: number): Source | undefined {
+export function sourceOf(
+  seen: readonly IncidentFact[],
+  usual: readonly IncidentFact[],
+  expected: number,
+): Source | undefined {
   const groups = SOURCES.flatMap((by) => {
     // Shares are of the incidents with an answer, since older ones may never have been asked.
     const [now, before] = [countBy(seen, incidentDimensions[by]), countBy(usual, incidentDimensions[by])];
-    const answered = { now: seen.length - (now.get(UNSET) ?? 0), before: usual.length - (before.get(UNSET) ?? 0) };
+    const answered = {
+      now: seen.length - (now.get(UNSET) ?? 0),
+      before: usual.length - (before.get(UNSET) ?? 0),
+    };
     now.delete(UNSET);
     return [...now].map(([is, count]) => ({
       by,

@@ -13,7 +13,13 @@ import { can, scopesOf, type Viewer } from '../rules/permissions';
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
 import { DAY, dayIn, type Day } from '../time/calendar';
-import { WORK_QUESTIONS, type ActionFact, type IncidentFact, type InjuryFact, type ObservationFact } from './facts';
+import {
+  WORK_QUESTIONS,
+  type ActionFact,
+  type IncidentFact,
+  type InjuryFact,
+  type ObservationFact,
+} from './facts';
 import { monthOf } from './period';
 
 const NONE: readonly never[] = [];

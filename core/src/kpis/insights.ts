@@ -7,7 +7,14 @@ import type { Facts } from './facts';
 import type { Filter } from './filter';
 import { alternativesTo, historyOf } from './history';
 import { addMonths, monthOf, monthsApart, overlap, wholeMonths, type Month, type Period } from './period';
-import { followedUpIn, incidentsIn, openActionsIn, openActionsOn, repeatsIn, unaddressedIn } from './populations';
+import {
+  followedUpIn,
+  incidentsIn,
+  openActionsIn,
+  openActionsOn,
+  repeatsIn,
+  unaddressedIn,
+} from './populations';
 import { largestFirst } from './ranking';
 import { BASELINE_MONTHS, driedUp, lastingShift, QUIET_MONTHS, SHIFT_MONTHS } from './signals';
 
@@ -45,10 +52,19 @@ function unusual(facts: Facts, filter: Filter, period: Period, { count, expected
   return { count, expected, source, drill: source ? { ...drill, by: source.by, is: source.is } : drill };
 }
 
-function unusualMonth(facts: Facts, filter: Filter, { month, count, running, limits }: ControlPoint): Insight[] {
+function unusualMonth(
+  facts: Facts,
+  filter: Filter,
+  { month, count, running, limits }: ControlPoint,
+): Insight[] {
   if (!limits?.signal) return [];
-  const shared = { month, ...unusual(facts, filter, wholeMonths(month), { count, expected: limits.expected }) };
-  return [limits.signal === 'low' ? { rule: 'lowMonth', ...shared } : { rule: 'highMonth', running, ...shared }];
+  const shared = {
+    month,
+    ...unusual(facts, filter, wholeMonths(month), { count, expected: limits.expected }),
+  };
+  return [
+    limits.signal === 'low' ? { rule: 'lowMonth', ...shared } : { rule: 'highMonth', running, ...shared },
+  ];
 }
 
 /** Neighbouring half years tell of the same shift, so only the clearest that ends in the period is named. */
@@ -57,7 +73,11 @@ function clearestShift(facts: Facts, filter: Filter, points: readonly ControlPoi
   const alternatives = alternativesTo(facts, filter.siteId);
   return points
     .flatMap(({ month }) => {
-      const shift = lastingShift(history, history.findIndex((entry) => entry.month === month), alternatives);
+      const shift = lastingShift(
+        history,
+        history.findIndex((entry) => entry.month === month),
+        alternatives,
+      );
       return shift ? [{ month, ...shift }] : [];
     })
     .sort((a, b) => a.chance - b.chance)
@@ -74,7 +94,8 @@ function outcome(facts: Facts, filter: Filter): Insight[] {
   const followed = followedUpIn(facts, filter);
   const reports = incidentsIn(facts, filter).length;
   if (reports === 0) return [];
-  if (followed.length === 0) return [{ rule: 'noOutcome', count: reports, drill: { ...filter, of: 'incidents' } }];
+  if (followed.length === 0)
+    return [{ rule: 'noOutcome', count: reports, drill: { ...filter, of: 'incidents' } }];
   const actions = followed.flatMap((incident) => incident.actions);
   return [
     {

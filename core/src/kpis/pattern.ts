@@ -56,7 +56,10 @@ export function withoutSpike(samples: readonly Sample[]): readonly Sample[] {
   const above = deviations(samples);
   const highest = above.indexOf(Math.max(...above));
   const rest = samples.filter((_, at) => at !== highest);
-  const chance = chanceOf('high', samples.slice(highest, highest + 1), rest, { ...spreadOf(rest), season: () => 0 });
+  const chance = chanceOf('high', samples.slice(highest, highest + 1), rest, {
+    ...spreadOf(rest),
+    season: () => 0,
+  });
   return chance <= SPIKE_ALPHA && rest.some(({ count }) => count > 0) ? rest : samples;
 }
 
@@ -79,7 +82,9 @@ export function patternOf(recent: readonly Sample[], older: readonly Sample[]): 
       }
     }
     // Their mean, shrunk by as much as chance alone can account for it.
-    return (sum(alike, (deviation) => deviation) * beyondChance) / (alike.length * beyondChance + POISSON_VARIANCE);
+    return (
+      (sum(alike, (deviation) => deviation) * beyondChance) / (alike.length * beyondChance + POISSON_VARIANCE)
+    );
   }
   return { ...spreadOf(...stretches.map(withoutSpike)), season };
 }
@@ -94,7 +99,12 @@ const REACHES = [0, 1];
  * The chance of counts this far to one side if nothing changed. They have to pass every test, so the largest counts: the exact test on Poisson counts,
  * and a t test on the history's own spread, both without the season and with it.
  */
-export function chanceOf(side: Side, seen: readonly Sample[], usual: readonly Sample[], pattern: Pattern): number {
+export function chanceOf(
+  side: Side,
+  seen: readonly Sample[],
+  usual: readonly Sample[],
+  pattern: Pattern,
+): number {
   const [now, before] = [tallyOf(seen), tallyOf(usual)];
   const own = spreadOf(seen);
   const freedom = pattern.freedom + own.freedom;

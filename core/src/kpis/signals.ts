@@ -69,7 +69,8 @@ const baselines = remembered((_history: History) => new Map<string, Baseline | n
 
 function baselineOf(history: History, start: number, hasHours: boolean): Baseline | null {
   const [known, key] = [baselines(history), `${start} ${hasHours}`];
-  if (!known.has(key)) known.set(key, (hasHours && baselineBy(true, history, start)) || baselineBy(false, history, start));
+  if (!known.has(key))
+    known.set(key, (hasHours && baselineBy(true, history, start)) || baselineBy(false, history, start));
   return known.get(key) ?? null;
 }
 
@@ -103,7 +104,9 @@ export function monthJudge(history: History, index: number, alternatives = 1) {
       side === 'high'
         ? chanceOfAtLeast(tallyOf(months), tallyOf(usual)) <= THREE_SIGMA / alternatives
         : !history[index]?.running;
-    return possible && chanceOf(side, months, usual, pattern) <= ALPHA.month[side] / alternatives ? side : null;
+    return possible && chanceOf(side, months, usual, pattern) <= ALPHA.month[side] / alternatives
+      ? side
+      : null;
   }
   return { ...comparison, signalAt };
 }
@@ -127,7 +130,8 @@ export function driedUp(history: History, index: number, sites: number) {
   const comparison = againstBaseline(history, index + 1 - QUIET_MONTHS, index + 1);
   if (!comparison) return null;
   const { seen, usual, pattern, count, expected } = comparison;
-  const quiet = count <= expected * QUIET_SHARE && chanceOf('low', seen, usual, pattern) <= ALPHA.quiet / sites;
+  const quiet =
+    count <= expected * QUIET_SHARE && chanceOf('low', seen, usual, pattern) <= ALPHA.quiet / sites;
   return quiet ? { count, expected } : null;
 }
 
@@ -149,7 +153,10 @@ export function compareMonths(history: History, start: number, end: number, back
     const months = history.slice(start - shift, end - shift);
     return months.every(({ hours }) => hours !== undefined) && months.some(({ hours }) => hours);
   });
-  const [now, before] = [samplesOf(history, start, end, byHours), samplesOf(history, start - back, end - back, byHours)];
+  const [now, before] = [
+    samplesOf(history, start, end, byHours),
+    samplesOf(history, start - back, end - back, byHours),
+  ];
   const pValue = comparePeriods(tallyOf(now), tallyOf(before));
   const baseline = baselineOf(history, start, byHours);
   const side = tallyOf(now).count > expectedCount(tallyOf(before), tallyOf(now).exposure) ? 'high' : 'low';

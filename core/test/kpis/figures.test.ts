@@ -316,7 +316,10 @@ describe('one period against the one before', () => {
   });
 
   it('sees no change when the hours rose as much as the incidents', () => {
-    const incident = [...monthsFrom('2025-01', '2026-05').flatMap((month) => inMonth(month, 30)), ...inMonth('2026-06', 90)];
+    const incident = [
+      ...monthsFrom('2025-01', '2026-05').flatMap((month) => inMonth(month, 30)),
+      ...inMonth('2026-06', 90),
+    ];
     expect(figuresOf({ incident }, june).change?.verdict).toBe('real');
     expect(figuresOf({ incident, hours: hoursOf(900, 2700) }, june).change).toMatchObject({
       byHours: true,
@@ -422,7 +425,8 @@ describe('where and why', () => {
 describe('insights', () => {
   function sentences(rows: Rows, language: 'en' | 'nl' = 'en') {
     const { facts, figures, words } = inputOf(factsOf(rows), language);
-    for (const { count, source, drill } of figures.insights) expect(recordsBehind(facts, drill)).toHaveLength(source?.count ?? count);
+    for (const { count, source, drill } of figures.insights)
+      expect(recordsBehind(facts, drill)).toHaveLength(source?.count ?? count);
     return figures.insights.map((insight) => describeInsight(insight, words));
   }
   const usual = (first: string, last: string, count: number, row?: Row) =>
@@ -444,11 +448,21 @@ describe('insights', () => {
     );
   });
 
-  const twoSites = { site: [{ id: 'a', name: 'North' }, { id: 'b', name: 'Harbour' }] };
-  const atBoth = [...usual('2024-01', '2026-12', 6, { siteId: 'a' }), ...usual('2024-01', '2026-12', 2, { siteId: 'b' })];
+  const twoSites = {
+    site: [
+      { id: 'a', name: 'North' },
+      { id: 'b', name: 'Harbour' },
+    ],
+  };
+  const atBoth = [
+    ...usual('2024-01', '2026-12', 6, { siteId: 'a' }),
+    ...usual('2024-01', '2026-12', 2, { siteId: 'b' }),
+  ];
 
   it('names the site behind a rise, but not the largest where all rose alike', () => {
-    expect(sentences({ ...twoSites, incident: [...atBoth, ...inMonth('2026-11', 17, { siteId: 'b' })] })).toEqual([
+    expect(
+      sentences({ ...twoSites, incident: [...atBoth, ...inMonth('2026-11', 17, { siteId: 'b' })] }),
+    ).toEqual([
       'November 2026 had 25 incidents; about 8 is usual. 19 were at Harbour, where about 2 is usual.',
     ]);
     const alike = [...inMonth('2026-11', 12, { siteId: 'a' }), ...inMonth('2026-11', 4, { siteId: 'b' })];
@@ -459,8 +473,15 @@ describe('insights', () => {
 
   it('names a company in any spelling and a kind of work, unless earlier incidents were not asked', () => {
     const answered = (industryFields: Row) => ({ industryFields });
-    const before = usual('2024-01', '2026-12', 8, answered({ companyInvolved: 'Own staff', workType: 'earthworks' }));
-    const company = ['Steiger BV', 'steiger  bv'].flatMap((name) => inMonth('2026-11', 8, answered({ companyInvolved: name })));
+    const before = usual(
+      '2024-01',
+      '2026-12',
+      8,
+      answered({ companyInvolved: 'Own staff', workType: 'earthworks' }),
+    );
+    const company = ['Steiger BV', 'steiger  bv'].flatMap((name) =>
+      inMonth('2026-11', 8, answered({ companyInvolved: name })),
+    );
     expect(sentences({ incident: [...before, ...company] })[0]).toContain('16 involved Steiger BV');
     const lifting = inMonth('2026-11', 16, answered({ workType: 'lifting' }));
     expect(sentences({ incident: [...before, ...lifting] })[0]).toContain('16 happened during “Lifting');
@@ -470,7 +491,9 @@ describe('insights', () => {
   });
 
   it('names a lasting rise that no single month shows', () => {
-    expect(sentences({ incident: [...usual('2024-01', '2026-12', 8), ...usual('2026-07', '2026-12', 4)] })).toEqual([
+    expect(
+      sentences({ incident: [...usual('2024-01', '2026-12', 8), ...usual('2026-07', '2026-12', 4)] }),
+    ).toEqual([
       'A lasting rise: July 2026 – December 2026 had 72 incidents; about 48 is usual for six months.',
     ]);
   });
@@ -479,11 +502,16 @@ describe('insights', () => {
     const closed = { status: 'closed', closedAt: '2026-07-01T10:00:00.000Z' };
     const done = { incidentId: 'incident-1', status: 'done', completedAt: '2026-07-01T10:00:00.000Z' };
     const rows = { incident: [closed, {}, ...spike], action: [done, { incidentId: 'incident-1' }] };
-    const { facts, figures, words } = inputOf(factsOf(rows, { viewer: { uid: 'reporter', role: 'reporter' } }));
+    const { facts, figures, words } = inputOf(
+      factsOf(rows, { viewer: { uid: 'reporter', role: 'reporter' } }),
+    );
     expect(figures).toMatchObject({ control: [], change: null });
-    expect(figures.insights.map((insight) => [describeInsight(insight, words), recordsBehind(facts, insight.drill).length])).toEqual([
-      ['2 of your reports have been followed up. 1 is closed. That led to 2 actions (1 done).', 2],
-    ]);
+    expect(
+      figures.insights.map((insight) => [
+        describeInsight(insight, words),
+        recordsBehind(facts, insight.drill).length,
+      ]),
+    ).toEqual([['2 of your reports have been followed up. 1 is closed. That led to 2 actions (1 done).', 2]]);
   });
 
   it('names a site whose reporting dried up, unless it is archived', () => {

@@ -177,7 +177,10 @@ it('opens exactly as many records as each number says', () => {
       const numbers = [
         ...cards.flatMap((card) => (card ? numbersOn(card) : [])),
         ...tiles.flatMap(({ parts }) => parts),
-        ...input.figures.insights.map(({ count, source, drill }) => ({ count: source?.count ?? count, drill })),
+        ...input.figures.insights.map(({ count, source, drill }) => ({
+          count: source?.count ?? count,
+          drill,
+        })),
       ];
       for (const { count, drill } of numbers) {
         const fromUrl = readDrill(writeDrill(drill));

@@ -59,7 +59,11 @@ export function organisations(seed: number) {
       }),
     );
     const whole = busy.map((_, index) =>
-      monthOf(index, sites.reduce((sum, site) => sum + (site[index]?.count ?? 0), 0), 1),
+      monthOf(
+        index,
+        sites.reduce((sum, site) => sum + (site[index]?.count ?? 0), 0),
+        1,
+      ),
     );
     return { whole, sites, start: months };
   };
@@ -80,8 +84,7 @@ export function rulesFired(organisation: Organisation) {
     whole.map((month, at) => (at === index ? { ...month, hours: undefined, running: true } : month));
   return {
     month: inAnyMonth(
-      (index) =>
-        signalOf(whole, index) || (whole[index]?.hours && signalOf(lastEvening(index), index)),
+      (index) => signalOf(whole, index) || (whole[index]?.hours && signalOf(lastEvening(index), index)),
     ),
     shift: inAnyMonth((index) => lastingShift(whole, index)),
     quiet: inAnyMonth((index) => sites.some((site) => driedUp(site, index, sites.length))),
@@ -95,12 +98,22 @@ export function rulesFired(organisation: Organisation) {
   };
 }
 
-export const getsInsight = (organisation: Organisation) => Object.values(rulesFired(organisation)).some(Boolean);
+export const getsInsight = (organisation: Organisation) =>
+  Object.values(rulesFired(organisation)).some(Boolean);
 
-export const TRIPLED: Plan = { variance: 1, mean: 8, withHours: false, rise: (month) => (month === 0 ? 3 : 1) };
+export const TRIPLED: Plan = {
+  variance: 1,
+  mean: 8,
+  withHours: false,
+  rise: (month) => (month === 0 ? 3 : 1),
+};
 export const catchesMonth = ({ whole, start }: Organisation) => signalOf(whole, start) === 'high';
 
-export const HALF_MORE: Plan = { variance: 1, withHours: false, rise: (month) => (month >= 0 && month < 6 ? 1.5 : 1) };
+export const HALF_MORE: Plan = {
+  variance: 1,
+  withHours: false,
+  rise: (month) => (month >= 0 && month < 6 ? 1.5 : 1),
+};
 /** By the end of the sixth month. */
 export const catchesShift = (organisation: Organisation) =>
   yearOf(organisation)

@@ -63,8 +63,10 @@ export function DataTable({ table, label, width }: Props) {
             {cells.map(({ text, drill }, column) => (
               <View key={column} role="cell" style={cell(column + 1)}>
                 {labelled && (
-<AppText aria-hidden variant="small" align="right">{table.columns[column + 1]}</AppText>
-)}
+                  <AppText aria-hidden variant="small" align="right">
+                    {table.columns[column + 1]}
+                  </AppText>
+                )}
                 {drill ? (
                   <Touchable
                     aria-label={`${name}, ${table.columns[column + 1]}: ${text}`}

@@ -35,7 +35,9 @@ export function HoursGrid({ year, siteId }: Props) {
   return (
     <Card gap="sm">
       {notice && <Notice {...notice} />}
-      {proposed && <PasteSheet paste={proposed} savedIn={savedIn} onApply={apply} onClose={() => propose(undefined)} />}
+      {proposed && (
+        <PasteSheet paste={proposed} savedIn={savedIn} onApply={apply} onClose={() => propose(undefined)} />
+      )}
       {months.map((month) => {
         const atSites = siteId ? 0 : atSitesIn(month);
         return (

@@ -43,12 +43,19 @@ export function usePaste(siteId: string | undefined) {
     for (const { month, text, hours } of months) {
       const cell = { month, siteId };
       replaced.push({ cell, was: savedHours(cell), text, hours });
-      const saved = hours !== undefined && (await saveHours(cell, hours).then(() => true, () => false));
+      const saved =
+        hours !== undefined &&
+        (await saveHours(cell, hours).then(
+          () => true,
+          () => false,
+        ));
       keepTyped(cellName(cell), saved ? undefined : text);
       if (!saved) refused.push(month);
     }
     const filled = t('pasted', { count: months.length - refused.length });
-    const unsaved = t('unsaved', { months: refused.map((month) => format.date(month, 'monthYear')).join(', ') });
+    const unsaved = t('unsaved', {
+      months: refused.map((month) => format.date(month, 'monthYear')).join(', '),
+    });
     setNotice({
       tone: refused.length > 0 ? 'warning' : 'success',
       text: refused.length > 0 ? `${filled} ${unsaved}` : filled,
