@@ -294,6 +294,8 @@ test.skipIf(!existsSync(osha))(
       expect(await countIn(`${year}-01-01`, `${year}-12-31`)).toBe(count);
     }
     expect(await countIn('2016-08-01', '2016-08-31')).toBe(1072);
+    // The summer of 2016 was high, but so was the one before.
+    expect((await admin.ok('GET', '/kpis?from=2016-01-01&to=2016-12-31')).insights).toEqual([]);
   },
   180_000,
 );

@@ -88,7 +88,13 @@ describe('GET /kpis', () => {
     });
     expect(await kpis(coordinator)).toMatchObject({ incidents: 2, insights: [{ rule: 'unaddressed' }] });
     const figures = await kpis(reporter);
-    expect(figures).toMatchObject({ incidents: 1, insights: [], rootCauses: { groups: [] } });
+    expect(figures).toMatchObject({
+      incidents: 1,
+      insights: [{ rule: 'noOutcome' }],
+      control: [],
+      change: null,
+      rootCauses: { groups: [] },
+    });
     expect(figures).not.toHaveProperty('rates');
     for (const path of ['/kpis/export', '/exports/incidents'])
       expect((await reporter.request('GET', path)).status).toBe(403);
