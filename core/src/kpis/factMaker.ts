@@ -108,7 +108,8 @@ export class FactMaker {
       likelihood: answers.codes('likelihood')[0],
       bodyParts: distinct(answers.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),
       injuries: answers.people.map(injuryFact),
-      unrecorded: lacksInjuredPerson(answers) || (severity === 'fatal' && !nearMiss && !answers.people.length),
+      unrecorded:
+        lacksInjuredPerson(answers) || (severity === 'fatal' && !nearMiss && !answers.people.length),
       actions: answers.actions.map((action) => this.action(action, siteId)),
       answers,
     };
