@@ -11,6 +11,7 @@ import { mailJob } from './foundation/mail/mail';
 import { media } from './features/media/capability';
 import { notifications } from './features/notifications/capability';
 import { overdue } from './features/overdue/capability';
+import { posters } from './features/posters/capability';
 import { publicApi } from './features/publicApi/capability';
 import { recordMigrations } from './foundation/records/tables';
 import { register } from './features/register/capability';
@@ -25,6 +26,7 @@ export const capabilities: readonly Capability[] = [
   sites,
   sync,
   media,
+  posters,
   geo,
   incidentExport,
   sharing,

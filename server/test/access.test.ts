@@ -10,6 +10,7 @@ import {
   testPassword,
   type TestMember,
 } from './support/client';
+import { guestReport, hangPoster } from './support/guest';
 import { testPhoto } from './support/photos';
 import { startReceiver } from './support/receiver';
 import { startTestServer, type TestServer } from './support/server';
@@ -27,6 +28,8 @@ const anyKey = ['key', 'otherKey'] as const;
 const ourStaff = ['coordinator', 'admin'] as const;
 const ourAdmin = ['admin'] as const;
 const ourKey = ['key'] as const;
+/** None of these callers holds a guest's receipt. */
+const onlyReceipt = [] as const;
 
 /** The values of the route's parameters in order, and the rest of the request. */
 type Request = { params?: string[]; query?: string; body?: unknown };
@@ -68,6 +71,8 @@ async function photo(admin: TestMember) {
   await admin.edit('incident', recordId, {}, { add: { photoPaths: [`media/${id}`] } });
   return { id, recordId, bytes: await testPhoto() };
 }
+
+const poster = (key: 'id' | 'token') => async (admin: TestMember) => (await hangPoster(admin))[key];
 
 function register() {
   const form = new FormData();
@@ -129,6 +134,19 @@ const table: Record<string, Entry> = {
   ],
   'GET /sites': [signedIn],
   'POST /sites': [anyAdmin, sending({ name: 'North' })],
+
+  'GET /posters': [anyAdmin],
+  'POST /posters': [ourAdmin, async (admin) => ({ body: { siteId: (await hangPoster(admin)).siteId } })],
+  'DELETE /posters/:id': [ourAdmin, naming(poster('id'))],
+  'GET /posters/:id/pdf': [ourAdmin, naming(poster('id'))],
+  'GET /guest/:token/place': [everyone, naming(poster('token'))],
+  'POST /guest/:token/reports': [
+    everyone,
+    (admin) => naming(poster('token'), { body: guestReport() })(admin, admin),
+  ],
+  'GET /guest/receipt/status': [onlyReceipt],
+  'POST /guest/receipt/answers': [onlyReceipt, sending({ id: randomUUID(), text: 'Yes' })],
+  'POST /guest/receipt/photos': [onlyReceipt, sending({})],
 
   'GET /sync': [signedIn],
   'GET /sync/gone': [signedIn, () => ({ query: `ids=${randomUUID()}&upTo=0` })],
@@ -225,7 +243,8 @@ const table: Record<string, Entry> = {
 /** These end a sign-in or an account, so they get a cast of their own. */
 const usesUpCaller = ['POST /auth/logout', 'DELETE /me', 'POST /me/two-factor/confirm'];
 /** The files of the web app and of the API's reference, which are the same for everyone. */
-const isStatic = (url: string) => url === '/*' || /^\/docs(\/|$)/.test(url);
+const isStatic = (url: string) =>
+  ['/*', '/guest/:token', '/guest/receipt'].includes(url) || /^\/docs(\/|$)/.test(url);
 
 let server: TestServer;
 let sharedCast: Awaited<ReturnType<typeof newCast>>;
@@ -258,7 +277,8 @@ describe('access', () => {
       const path = pattern.replace(/:\w+/g, () => params.shift()!);
       const { status } = await cast[caller].request(method, `${path}?${query}`, body);
       const isKnown = caller !== 'nobody' && takesKey === anyKey.some((key) => key === caller);
-      const refusals = isKnown ? (caller.startsWith('other') ? [400, 404] : [403, 404]) : [401];
+      const byRole = isKnown ? (caller.startsWith('other') ? [400, 404] : [403, 404]) : [401];
+      const refusals = allowed === onlyReceipt ? [404] : byRole;
       expect(allowed.includes(caller) ? [200, 201, 204] : refusals, caller).toContain(status);
     }
   });

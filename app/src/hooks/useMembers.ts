@@ -1,11 +1,11 @@
-import { memberName } from '@incident/core/records/member';
+import { memberName, writerName } from '@incident/core/records/member';
 import { useMemo } from 'react';
 import type { Option } from '../components/kit/option';
 import { useLanguage } from '../i18n/language';
 import { useRecord, useRecords } from '../store/records';
 
 export function useMemberName(uid: string): string {
-  return memberName(useRecord('member', uid), useLanguage());
+  return writerName(uid, useRecord('member', uid), useLanguage());
 }
 
 /** The active members by name, and `chosen` even if they left. Filters ask for the deactivated ones too. */

@@ -64,7 +64,16 @@ export interface SignedIn {
 
 const siteIds = z.array(id).max(maxSites).describe("A supervisor's sites.");
 
-export const newInviteSchema = z.object({ role: z.enum(roles), siteIds: siteIds.optional() });
+export const inviteUses = z.int().min(1).max(1000);
+
+/** A code that a whole crew has seen must open nobody else's records. */
+export const joinsAsCrew = (role: Role) => role === 'reporter';
+
+export const newInviteSchema = z.object({
+  role: z.enum(roles),
+  siteIds: siteIds.optional(),
+  uses: inviteUses.default(1).describe('More than 1 only for reporters.'),
+});
 
 export const memberChangeSchema = z
   .strictObject({ role: z.enum(roles), active: z.boolean(), siteIds })
@@ -79,5 +88,8 @@ export interface Invite {
   link: string;
   /** The link's address is reachable only from the machine that runs the server. */
   localOnly: boolean;
+  uses: number;
+  joined: number;
+  /** Who took the last use. */
   usedBy?: string;
 }

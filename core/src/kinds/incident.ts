@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
+import { byPosterFields } from '../records/guest';
 import {
   categories,
   yesNoUnknown,
@@ -63,7 +64,7 @@ export const incidentKind: Kind<Incident> = {
     reference: text(textLimits.name),
     formId: text(textLimits.name),
   },
-  trustedFields: { importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
+  trustedFields: { ...byPosterFields, importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
   maps: ['standardFields', 'industryFields', 'answerForms'],
   sensitiveFields: {
@@ -71,6 +72,7 @@ export const incidentKind: Kind<Incident> = {
     industryFields: 'confidential',
     formId: 'confidential',
     answerForms: 'confidential',
+    contactDetails: 'confidential',
   },
   guardedFields: { severity: 'investigate', reference: 'investigate', sharedWith: 'share' },
   defaults: { description: '', nearMiss: false, status: 'reported' },

@@ -18,7 +18,8 @@ function permitMessage(proposal: Proposal<Message>): void {
 export const messageKind: Kind<Message> = {
   collection: 'messages',
   parent: 'required',
-  fields: { incidentId: id, text: text(textLimits.message), note: noteSchema },
+  fields: { incidentId: id, text: text(textLimits.message), note: noteSchema, guestReportId: id },
+  guardedFields: { guestReportId: 'share' },
   lists: { photoPaths: photoList },
   defaults: { text: '' },
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { byPosterFields } from '../records/guest';
 import { lostValuesSchema } from '../records/lostValues';
 import { observationTypes, type Observation } from '../records/observation';
 import {
@@ -30,6 +31,7 @@ export const observationKind: Kind<Observation> = {
     lostValues: lostValuesSchema,
   },
   trustedFields: {
+    ...byPosterFields,
     reference: text(textLimits.name),
     link: z.url({ protocol: /^https?$/ }).max(2000),
     createdAt: instant,
@@ -38,6 +40,7 @@ export const observationKind: Kind<Observation> = {
   defaults: { description: '' },
   required: ['type', 'title'],
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
+  sensitiveFields: { contactDetails: 'confidential' },
   guardedFields: { raisedIncidentId: 'investigate' },
   permit: ({ actor, after }) => allowIf(can(actor, 'edit', after)),
   decide: requireSite,

@@ -20,6 +20,8 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   email_taken: 409,
   record_damaged: 409,
   file_id_taken: 409,
+  report_id_taken: 409,
+  no_question: 409,
   import_edited: 409,
   import_interrupted: 409,
   draft_stays_inside: 409,
@@ -43,5 +45,6 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   import_unreadable: 415,
   idempotency_key_reused: 422,
   too_many_requests: 429,
+  poster_full: 429,
   server_error: 500,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { BaseRecord, Answers } from './base';
+import type { ByPoster } from './guest';
 
 export const categories = ['safety', 'health', 'environment', 'equipment_damage', 'property_damage'] as const;
 export const severities = ['minor', 'moderate', 'serious', 'fatal'] as const;
@@ -23,7 +24,7 @@ export const weatherSchema = z.object({
 });
 export type Weather = z.infer<typeof weatherSchema>;
 
-export interface Incident extends BaseRecord {
+export interface Incident extends BaseRecord, ByPoster {
   /** Absent until the server has the incident. */
   number?: number;
   title: string;

@@ -1,7 +1,8 @@
 import type { Language } from '../text/languages';
-import { formerMemberLabel } from '../text/vocabulary';
+import { formerMemberLabel, guestLabel } from '../text/vocabulary';
 import type { AlertKind } from './alert';
 import type { BaseRecord } from './base';
+import { guestUid } from './guest';
 import type { Role } from './role';
 
 /** A sync cursor names them, and travels in a URL. */
@@ -31,3 +32,7 @@ export interface Member extends BaseRecord {
 export function memberName(member: Member | undefined, language: Language): string {
   return member && !member.former ? member.name : formerMemberLabel[language];
 }
+
+/** Of whoever wrote something, who may also be a guest. */
+export const writerName = (uid: string, member: Member | undefined, language: Language): string =>
+  uid === guestUid ? guestLabel[language] : memberName(member, language);

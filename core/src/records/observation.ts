@@ -1,4 +1,5 @@
 import type { BaseRecord } from './base';
+import type { ByPoster } from './guest';
 import { derivedId } from './ids';
 import type { KeepsLostValues } from './lostValues';
 
@@ -6,7 +7,7 @@ import type { KeepsLostValues } from './lostValues';
 export const observationTypes = ['behaviour', 'inspection', 'unsafe_situation', 'deviation', 'lmra'] as const;
 export type ObservationType = (typeof observationTypes)[number];
 
-export interface Observation extends BaseRecord, KeepsLostValues {
+export interface Observation extends BaseRecord, KeepsLostValues, ByPoster {
   type: ObservationType;
   title: string;
   description: string;

@@ -13,7 +13,7 @@ export interface Actor extends Viewer {
   orgId: string;
   role: Role;
   /** `app` is a member's device. The others are the server's own writers, which may set trusted fields. */
-  via: 'app' | 'api' | 'import' | 'system';
+  via: 'app' | 'api' | 'import' | 'poster' | 'system';
 }
 
 /**

@@ -9,7 +9,7 @@ export type Language = {
   [Code in LanguageCode]: (typeof registered)[Code]['complete'] extends true ? Code : never;
 }[LanguageCode];
 
-export const locales: Record<LanguageCode, Locale> = { ...registered };
+export const locales: Record<LanguageCode, Locale> & Record<Language, Required<Locale>> = { ...registered };
 export const languageCodes = Object.keys(locales) as LanguageCode[];
 export const languages = languageCodes.filter((code): code is Language => locales[code].complete);
 

@@ -30,3 +30,4 @@ export const triggerLabels = labelsFor('trigger');
 
 export const nearMissLabel = phrase('vocabulary', 'nearMiss');
 export const formerMemberLabel = phrase('vocabulary', 'formerMember');
+export const guestLabel = phrase('vocabulary', 'guest');

@@ -89,8 +89,9 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   const formId = await specimen('form', admin, { revision: [1, 2], name: [label('One'), label('Two')], sections: [sections('One'), sections('Two')] });
   await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
 
+  const byPoster: Values = { posterId: [randomUUID(), randomUUID()], contactDetails: [{ name: 'Piotr' }, { name: 'Jan' }] };
   const incident = (name: string, status: Values[string]) => specimen(name, reporter, {
-    ...place, status, title: ['Clamp fell', 'Pipe fell'], description: ['From level 3', 'From level 4'],
+    ...place, ...byPoster, status, title: ['Clamp fell', 'Pipe fell'], description: ['From level 3', 'From level 4'],
     category: ['safety', 'health'], nearMiss: [false, true], anyoneHurt: ['yes', 'no'], severity: ['serious', 'minor'],
     occurredAt: [TIME, '2027-02-19T10:00:00.000Z'], siteId: [site, otherSite], locationOff: [false, true],
     addressSource: ['manual', null], weather: [{ tempC: 5, source: 'manual' }, { tempC: 6, source: 'manual' }],
@@ -125,7 +126,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],
   });
   await specimen('message', reporter, {
-    incidentId, text: ['Seen', 'Heard'], photoPaths: [[photo()], [photo()]], note: [undefined, { kind: 'renumbered', from: 9, to: 5 }],
+    incidentId, guestReportId: incidentId, text: ['Seen', 'Heard'], photoPaths: [[photo()], [photo()]], note: [undefined, { kind: 'renumbered', from: 9, to: 5 }],
   });
   await specimen('notice', coordinator, {
     incidentId, party: ['inspectorate', 'police'], notifiedAt: [TIME, '2027-02-21T10:00:00.000Z'], notifiedBy: ['Anna', 'Bram'],
@@ -140,7 +141,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     restrictedDays: [1, 2], caseClass: ['lwc', 'rwc'], caseClassReason: ['Roster', 'Doctor'],
   });
   const observation = await specimen('observation', reporter, {
-    ...place, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
+    ...place, ...byPoster, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
     photoPaths: [[photo()], [photo()]], raisedIncidentId: [closed, investigated], reference: ['O-1', 'O-2'],
     link: ['https://example.com/1', 'https://example.com/2'], lostValues: [undefined, null],
   });

@@ -9,6 +9,8 @@ const bookkeeping = [
   'incidentTitle',
   'addressSource',
   'importId',
+  'posterId',
+  'contactDetails',
   'receivedAt',
   'attachmentPath',
   'grounds',

@@ -12,7 +12,7 @@ import { readOrganisation, requireRecord } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
 import { removeAuthenticator, requireCode } from './authenticators';
-import { requireOpenInvite, sitesOf } from './invites';
+import { countUse, requireOpenInvite, sitesOf } from './invites';
 import { hashChosenPassword, passwordMatches } from '../../foundation/auth/secrets';
 import { startSession } from '../../foundation/auth/sessions';
 
@@ -64,11 +64,7 @@ export async function register(
       const invite = await requireOpenInvite(write.db, inviteCode, clock.latest());
       const rights = { role: invite.role, siteIds: sitesOf(invite) ?? [] };
       const joined = await addMember(write, { ...person, ...rights, passwordHash });
-      await write.db
-        .updateTable('invites')
-        .set({ used_by: joined.member.uid })
-        .where('code', '=', inviteCode)
-        .execute();
+      await countUse(write.db, invite, joined.member.uid);
       return joined;
     });
   }

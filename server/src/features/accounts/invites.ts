@@ -1,4 +1,10 @@
-import { inviteCode, inviteCodeLength, newInviteSchema, type Invite } from '@incident/core/accounts/protocol';
+import {
+  inviteCode,
+  inviteCodeLength,
+  joinsAsCrew,
+  newInviteSchema,
+  type Invite,
+} from '@incident/core/accounts/protocol';
 import { Refusal } from '@incident/core/problems';
 import { hasSites, isActiveAdmin } from '@incident/core/rules/members';
 import type { Member } from '@incident/core/records/member';
@@ -7,12 +13,11 @@ import { DAY } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import type { Db, Tables } from '../../foundation/db/tables';
 import type { Api } from '../../foundation/http/api';
+import { isLocalOnly } from '../../foundation/http/localOnly';
 import type { Services } from '../../foundation/services';
 import { newCode } from '../../foundation/auth/secrets';
 
 export const inviteLifetime = 14 * DAY;
-
-export const isLocalOnly = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
 export async function requireOpenInvite(db: Db, code: string, now: number): Promise<Tables['invites']> {
   const invite = await db.selectFrom('invites').selectAll().where('code', '=', code).executeTakeFirst();
@@ -21,6 +26,14 @@ export async function requireOpenInvite(db: Db, code: string, now: number): Prom
   if (invite.used_by) throw new Refusal('invite_used', { field });
   if (invite.expires_at <= now) throw new Refusal('invite_expired', { field });
   return invite;
+}
+
+export async function countUse(db: Db, { code, uses, joined }: Tables['invites'], uid: string) {
+  await db
+    .updateTable('invites')
+    .set({ joined: joined + 1, used_by: joined + 1 < uses ? null : uid })
+    .where('code', '=', code)
+    .execute();
 }
 
 export const sitesOf = ({ site_ids }: Tables['invites']): string[] | undefined =>
@@ -46,16 +59,26 @@ export function inviteRoutes(api: Api, { db, writer, clock, publicUrl }: Service
     expiresAt: new Date(invite.expires_at).toISOString(),
     link: `${publicUrl()}/join?code=${invite.code}`,
     localOnly: isLocalOnly(publicUrl()),
+    uses: invite.uses,
+    joined: invite.joined,
     usedBy: invite.used_by ?? undefined,
   });
 
   api.post(
     '/invites',
-    { config, schema: { tags, summary: 'Make an invite code for one person', body: newInviteSchema } },
-    ({ actor, body: { role, siteIds = [] } }) =>
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Make an invite code for one person, or for a crew of reporters',
+        body: newInviteSchema,
+      },
+    },
+    ({ actor, body: { role, siteIds = [], uses } }) =>
       writer.transact(actor.orgId, async (write) => {
         // Again under the lock, or an invite could outlive a deactivation that it raced.
         allowIf(await write.read((records) => isActiveAdmin(records.get('member', actor.uid))));
+        if (uses > 1 && !joinsAsCrew(role)) throw new Refusal('uses_need_reporter', { field: 'uses' });
         const field = 'siteIds';
         if (siteIds.length && !hasSites(role)) throw new Refusal('sites_need_supervisor', { field });
         if (await write.read((records) => siteIds.some((siteId) => !records.get('site', siteId))))
@@ -67,6 +90,8 @@ export function inviteRoutes(api: Api, { db, writer, clock, publicUrl }: Service
           site_ids: siteIds.length ? JSON.stringify([...new Set(siteIds)]) : null,
           made_by: actor.uid,
           expires_at: clock.latest() + inviteLifetime,
+          uses,
+          joined: 0,
           used_by: null,
         };
         await write.db.insertInto('invites').values(invite).execute();

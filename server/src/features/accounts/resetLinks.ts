@@ -9,7 +9,7 @@ import { mailJob } from '../../foundation/mail/mail';
 import { OperatorError } from '../../foundation/operatorError';
 import { findRecord } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
-import { isLocalOnly } from './invites';
+import { isLocalOnly } from '../../foundation/http/localOnly';
 import { hashToken, newToken } from '../../foundation/auth/secrets';
 
 /** A link that is passed on by hand takes longer to reach its member. */

@@ -19,6 +19,9 @@ declare module '../../foundation/db/tables' {
       /** Null for an invite that release 0.1.0 stored. */
       made_by: string | null;
       expires_at: number;
+      uses: number;
+      joined: number;
+      /** Who took the last use. */
       used_by: string | null;
     };
     /** The secrets are in the clear, since codes are worked out from them. `last_step` is that of the last code used. */
@@ -125,6 +128,14 @@ export const accountMigrations: Migrations = {
       await db.schema.alterTable('invites').addColumn('made_by', 'text').execute();
       await db.schema.alterTable('invites').addColumn('site_ids', 'text').execute();
       await endInvitesOfUnknownAdmins(db);
+    },
+  },
+  '023-invite-uses': {
+    async up(db: Db) {
+      const invites = db.schema.alterTable('invites');
+      await invites.addColumn('uses', 'integer', (column) => column.notNull().defaultTo(1)).execute();
+      await invites.addColumn('joined', 'integer', (column) => column.notNull().defaultTo(0)).execute();
+      await db.updateTable('invites').set({ joined: 1 }).where('used_by', 'is not', null).execute();
     },
   },
   '024-two-factor': {

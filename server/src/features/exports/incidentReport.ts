@@ -2,7 +2,7 @@ import { describeSections } from '@incident/core/forms/describe';
 import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { YesNoUnknown } from '@incident/core/records/incident';
-import { memberName } from '@incident/core/records/member';
+import { memberName, writerName } from '@incident/core/records/member';
 import { holdsInjuryData } from '@incident/core/access/redaction';
 import { isOverdue } from '@incident/core/rules/status';
 import { detailsOf, headingOf, mainDetails } from '@incident/core/sharing/summary';
@@ -30,7 +30,8 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
   const { address, lat, lng } = incident;
   const t = translator('incidentReport', language);
   const nameOf = (uid: string) =>
-    memberName(
+    writerName(
+      uid,
       members.find((member) => member.uid === uid),
       language,
     );

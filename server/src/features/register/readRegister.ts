@@ -1,3 +1,5 @@
+import { guestUid } from '@incident/core/records/guest';
+import { guestLabel } from '@incident/core/text/vocabulary';
 import { setImmediate } from 'node:timers/promises';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Wording } from '@incident/core/forms/describe';
@@ -35,6 +37,7 @@ export async function readRegister(
   const today = dayIn(timeZone, now());
   const sites = await listRecords(db, orgId, 'site');
   const names = new Map((await listRecords(db, orgId, 'member')).map(({ id, name }) => [id, name]));
+  names.set(guestUid, guestLabel[language]);
   const matches = incidentMatcher(filter, timeZone);
   const fixed = Object.values(spreadsheetColumns).filter((column) => injuryData || !column.injuryData);
   const columns = fixed.map(({ heading, width }) => ({ heading: heading[language], width }));

@@ -1,7 +1,6 @@
-import pdfmake from 'pdfmake';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
 import { colours } from './colours';
-import { drawable, fontFiles, wrappable } from './font';
+import { drawable, wrappable } from './font';
 import {
   CELL_PADDING,
   MARGIN,
@@ -14,10 +13,7 @@ import {
   photoRows,
 } from './layout';
 import type { Block, Column, DocumentModel } from './model';
-
-pdfmake.setFonts({ Inter: { ...fontFiles, italics: fontFiles.normal, bolditalics: fontFiles.bold } });
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fontFiles).includes(path));
+import { pdfmake } from './pdfmake';
 
 const ruled: CustomTableLayout = {
   hLineWidth: (line) => (line === 0 ? 0 : 0.5),

@@ -39,7 +39,7 @@ function accessOf(url: string | undefined, declared: Access | undefined): Access
   return declared ?? (url === docsPrefix || url?.startsWith(`${docsPrefix}/`) ? 'public' : undefined);
 }
 
-const bearerToken = ({ headers }: FastifyRequest) =>
+export const bearerToken = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** The one check of who may call what. It runs before the body is read. */

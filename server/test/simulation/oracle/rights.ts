@@ -92,7 +92,8 @@ export const RIGHTS: Record<string, Rights> = {
       ['status', ANYONE, ['staff', 'drafter']],
       ['severity reference sharedWith', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms', STAFF, STAFF],
-      ['number importId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
+      ['contactDetails', STAFF, NOBODY],
+      ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
     ],
   },
   injury: {
@@ -145,7 +146,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: NOBODY,
     fields: [
       ['photoPaths', ANYONE, ['author']],
-      ['text note incidentId authorUid createdAt', ANYONE, NOBODY],
+      ['text note guestReportId incidentId authorUid createdAt', ANYONE, NOBODY],
     ],
   },
   observation: {
@@ -155,7 +156,8 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['type title description siteId lat lng address photoPaths lostValues', ANYONE, ['staff', 'author']],
       ['raisedIncidentId', ANYONE, STAFF],
-      ['reference link authorUid createdAt updatedAt', ANYONE, NOBODY],
+      ['contactDetails', STAFF, NOBODY],
+      ['reference link posterId authorUid createdAt updatedAt', ANYONE, NOBODY],
     ],
   },
   alert: {
