@@ -1,5 +1,7 @@
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
-import excel from 'exceljs';
+import { DAY } from '@incident/core/time/calendar';
+import writeExcelFile from 'write-excel-file/node';
+import { getCellAddress } from 'write-excel-file/utility';
 import type { Client, TestMember } from '../support/client';
 
 export function sendFile(client: Client, content: string | Uint8Array, options?: ImportOptions | string) {
@@ -15,14 +17,36 @@ export async function importFile(client: Client, content: string | Uint8Array, o
   return body;
 }
 
-export async function workbookOf(
-  sheets: Record<string, excel.CellValue[][]>,
-  date1904 = false,
-): Promise<Buffer> {
-  const workbook = new excel.Workbook();
-  workbook.properties.date1904 = date1904;
-  for (const [name, rows] of Object.entries(sheets)) workbook.addWorksheet(name).addRows(rows);
-  return Buffer.from(await workbook.xlsx.writeBuffer());
+/** Besides a plain value, a cell may be `{ formula, result }` or `{ richText }`, as Excel stores them. */
+export function workbookOf(worksheets: Record<string, unknown[][]>, date1904 = false): Promise<Buffer> {
+  const special = new Map();
+  const contents = Object.entries(worksheets).map(([sheet, rows], index) => ({
+    sheet,
+    dateFormat: 'yyyy-mm-dd hh:mm',
+    data: rows.map((cells, row) =>
+      cells.map((cell, column) => {
+        if (cell?.formula || cell?.richText) special.set(`${index} ${getCellAddress(row, column)}`, cell);
+        const value = cell?.richText ? 'rich' : (cell?.result ?? cell);
+        return value instanceof Date && date1904 ? new Date(value.getTime() - 1462 * DAY) : value;
+      }),
+    ),
+  }));
+  const run = ({ text, font }) =>
+    `<r>${font ? '<rPr><b/></rPr>' : ''}<t xml:space="preserve">${text}</t></r>`;
+  const addSpecial = (xml, _options, { sheetIndex }) =>
+    xml.replace(/<c r="(\w+)"[^>]*><v>[^<]*<\/v><\/c>/g, (whole, address) => {
+      const { formula, richText } = special.get(`${sheetIndex} ${address}`) ?? {};
+      if (richText) return `<c r="${address}" t="inlineStr"><is>${richText.map(run).join('')}</is></c>`;
+      return formula ? whole.replace('<v>', `<f>${formula}</f><v>`) : whole;
+    });
+  const transform = {
+    'xl/worksheets/sheet{id}.xml': { transform: addSpecial },
+    'xl/workbook.xml': {
+      transformElementAttributes: (tag, given) =>
+        tag === 'workbookPr' && date1904 ? { date1904: 1 } : given,
+    },
+  };
+  return writeExcelFile(contents, { features: [{ files: { transform } }] }).toBuffer();
 }
 
 export const lines = (...rows: string[]) => rows.join('\n');

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import excel from 'exceljs';
+import readXlsxFile from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { registerAdmin, type TestMember } from '../support/client';
 import { startTestServer, type TestServer } from '../support/server';
@@ -16,12 +16,11 @@ async function csv(member: TestMember, query = '', delimiter = ','): Promise<Rec
 }
 
 async function xlsx(member: TestMember) {
-  const workbook = await new excel.Workbook().xlsx.load(
-    new Uint8Array(await download(member, 'format=xlsx')).buffer,
-  );
-  const [headings = [], ...rows] = (workbook.worksheets[0]?.getSheetValues() ?? []).filter(
-    Boolean,
-  ) as unknown[][];
+  const [{ data }] = await readXlsxFile(await download(member, 'format=xlsx'));
+  // A time is stored as a fraction of a day, which the reader may put a millisecond short.
+  const toSecond = (cell) =>
+    cell instanceof Date ? new Date(Math.round(cell.getTime() / 1000) * 1000) : cell;
+  const [headings, ...rows] = data.map((row) => row.map(toSecond));
   return rows.map((row) => Object.fromEntries(headings.flatMap((heading, index) => [[heading, row[index]]])));
 }
 
@@ -62,6 +61,12 @@ it('keeps text as text and numbers as numbers', async () => {
     Categorie: 'Veiligheid',
     'Temperatuur (°C)': '-3,5',
   });
+});
+
+it('keeps the words that JavaScript objects use themselves', async () => {
+  const admin = await registerAdmin(server.url);
+  await admin.report({ title: 'constructor', description: '__proto__' });
+  expect(await xlsx(admin)).toMatchObject([{ Title: 'constructor', Description: '__proto__' }]);
 });
 
 it("holds the filtered incidents of the caller's own organisation", async () => {

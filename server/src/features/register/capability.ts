@@ -24,7 +24,7 @@ export const register: Capability = {
       async ({ actor, session, query }, reply) => {
         const options = readExportOptions(query, session);
         const { contentType, write } = spreadsheets[query.format];
-        const content = write(await readRegister(services, actor.orgId, query, options));
+        const content = await write(await readRegister(services, actor.orgId, query, options));
         return reply
           .type(contentType)
           .header('content-disposition', contentDisposition(`incidents.${query.format}`))

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { statementNames } from './statement';
 
-export const connectionsPerProcess = 10;
+const connectionsPerProcess = 10;
 
 /** Kysely sends every query without a name, and PostgreSQL would parse and plan each one anew. */
 function keepPlans(client: pg.PoolClient) {
