@@ -98,6 +98,46 @@ describe('scheduling', () => {
   });
 });
 
+test('a background sync warns of an injury once, again if nobody answers, and not after an answer', async () => {
+  const [incidentId, createdAt] = [idOf(999), '2027-03-20T11:50:00.000Z'];
+  const base = { orgId, version: 2, createdAt };
+  const incident = {
+    ...base,
+    id: incidentId,
+    title: 'Broken wrist',
+    status: 'reported',
+    urgentAt: createdAt,
+  };
+  const report = { ...incident, reporterUid: idOf(500), sharedWith: [], photoPaths: [] };
+  const alert = (index: number, kind: string) => ({
+    ...base,
+    id: idOf(index),
+    recipientUid: uid,
+    kind,
+    incidentId,
+  });
+  async function shownAfter(news: object) {
+    Object.assign(server, { reachable: true, news });
+    await launch();
+    await phone.backgroundTask?.();
+    return [...phone.shown.values()].map(({ content }) => content.title);
+  }
+  phone.notificationPermission = 'granted';
+  await launchSignedIn();
+
+  const members = [{ ...sam, version: 2, role: 'coordinator' }];
+  const alerts = [alert(1, 'urgent'), alert(2, 'reported')];
+  expect(await shownAfter({ members, incidents: [report], alerts })).toEqual(['Urgent: someone is hurt']);
+  expect(JSON.stringify([...phone.shown.values()])).not.toMatch(/wrist/);
+  expect([...phone.notificationChannels]).toEqual(Platform.OS === 'android' ? ['urgent'] : []);
+  phone.shown.clear();
+  expect(await shownAfter({})).toEqual([]);
+  expect(await shownAfter({ alerts: [alert(3, 'unanswered')] })).toEqual([
+    'Still no answer: someone is hurt',
+  ]);
+  expect(await shownAfter({ incidents: [{ ...report, version: 3, acknowledged: true }] })).toEqual([]);
+});
+
 describe('on screen', () => {
   async function show() {
     const app = await launch();

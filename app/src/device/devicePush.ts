@@ -1,4 +1,4 @@
-import type { PushService } from '@incident/core/notifications/pushService';
+import type { Push, PushService } from '@incident/core/notifications/pushService';
 
 /** `undecided`: the system will still ask. `unavailable`: this platform has no reminders. */
 export type PushPermission = 'granted' | 'undecided' | 'denied' | 'unavailable';
@@ -8,4 +8,8 @@ export interface DevicePush extends PushService {
   permission(): Promise<PushPermission>;
   /** Drops every reminder, except those that are scheduled again in the same turn. */
   cancelAll(): Promise<void>;
+  /** Warns at once, with sound. */
+  raise(id: string, push: Push): Promise<void>;
+  /** Takes a warning off the lock screen. */
+  withdraw(id: string): Promise<void>;
 }

@@ -10,6 +10,8 @@ import { currentLanguage } from '../i18n/language';
 import type { DevicePush } from './devicePush';
 
 const CHANNEL = 'reminders';
+/** Android sets importance per channel, and a user may silence the reminders alone. */
+const URGENT_CHANNEL = 'urgent';
 /** iOS refuses a time that has passed, and takes it in whole seconds. */
 const LEAST_LEAD_MS = 2000;
 
@@ -18,10 +20,11 @@ const words = () => translator('notifications', currentLanguage());
 
 // Without a handler, a reminder that falls due while the app is open is not shown.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
+  handleNotification: async ({ request }) => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent one.
+    shouldPlaySound: request.content.data?.isUrgent === true,
     shouldSetBadge: false,
   }),
 });
@@ -31,6 +34,14 @@ async function ensureChannel() {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: words()('channel'),
     importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+async function ensureUrgentChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(URGENT_CHANNEL, {
+    name: words()('urgentChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
@@ -67,7 +78,10 @@ const matchSystem = coalesce(async () => {
 });
 
 function pushIn({ notification }: Notifications.NotificationResponse): Push {
-  return { kind: 'overdue', actionId: id.safeParse(notification.request.content.data?.actionId).data };
+  const { isUrgent, incidentId, actionId } = notification.request.content.data ?? {};
+  return isUrgent
+    ? { kind: 'urgent', incidentId: id.safeParse(incidentId).data }
+    : { kind: 'overdue', actionId: id.safeParse(actionId).data };
 }
 
 export const pushService: DevicePush = {
@@ -93,6 +107,23 @@ export const pushService: DevicePush = {
     times.clear();
     return matchSystem();
   },
+
+  async raise(identifier, push) {
+    await ensureUrgentChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: {
+        title: headlineOf(push, currentLanguage()),
+        body: words()('tapToAnswer'),
+        sound: true,
+        data: { isUrgent: true, ...(push.incidentId && { incidentId: push.incidentId }) },
+      },
+      // A channel alone means now, on iOS too.
+      trigger: { channelId: URGENT_CHANNEL },
+    });
+  },
+
+  withdraw: (identifier) => Notifications.dismissNotificationAsync(identifier),
 
   onReceive(handler) {
     function deliver(response: Notifications.NotificationResponse | null) {

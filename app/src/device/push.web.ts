@@ -6,5 +6,7 @@ export const pushService: DevicePush = {
   register: async () => '',
   schedule: async () => undefined,
   cancelAll: async () => undefined,
+  raise: async () => undefined,
+  withdraw: async () => undefined,
   onReceive: () => () => undefined,
 };

@@ -1,6 +1,7 @@
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { labelIn } from '@incident/core/forms/definition';
 import { describeValue, questionOfField } from '@incident/core/forms/describe';
+import { contactRoles } from '@incident/core/records/contact';
 import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/base';
 import { memberName } from '@incident/core/records/member';
@@ -27,13 +28,14 @@ const codeLabels: Record<string, Record<string, Phrase>> = {
   'analysis.method': vocabulary.analysisMethodLabels,
   'notice.party': partyLabels,
   'observation.type': vocabulary.observationTypeLabels,
+  'contact.role': Object.fromEntries(contactRoles.map((role) => [role, phrase('emergency', role)])),
   'site.seveso': {
     no: phrase('admin', 'no'),
     lower: phrase('admin', 'lower'),
     upper: phrase('admin', 'upper'),
   },
 };
-const memberFields = ['reporterUid', 'ownerUid', 'sharedWith'];
+const memberFields = ['reporterUid', 'ownerUid', 'acknowledgedBy', 'sharedWith'];
 const fileLists = ['photoPaths', 'evidencePaths'];
 const COORDINATE_DECIMALS = 5;
 

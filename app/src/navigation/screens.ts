@@ -34,6 +34,7 @@ export const screens = [
 
   // Reporting
   screen('QuickReport', { path: 'report', component: QuickReport, access: 'lapsedToo' }),
+  screen('Emergency', { path: 'emergency', load: () => import('../screens/Emergency') }),
 
   // Incidents and follow-up
   screen('Incidents', {
@@ -131,6 +132,12 @@ export const screens = [
   screen('Sites', {
     path: 'admin/sites',
     load: () => import('../screens/Sites'),
+    access: 'administer',
+    under: 'Admin',
+  }),
+  screen('Contacts', {
+    path: 'admin/contacts',
+    load: () => import('../screens/Contacts'),
     access: 'administer',
     under: 'Admin',
   }),

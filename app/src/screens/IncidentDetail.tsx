@@ -11,6 +11,7 @@ import { Segments } from '../components/kit/Segments';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
+import { useUnreadMessages } from '../store/alerts';
 import { useMe, useRecord } from '../store/records';
 
 export function IncidentDetail({ route, navigation }: ScreenProps<{ id: string; tab?: string }>) {
@@ -18,6 +19,7 @@ export function IncidentDetail({ route, navigation }: ScreenProps<{ id: string; 
   const me = useMe();
   const wide = useWide();
   const incident = useRecord('incident', route.params.id);
+  const unread = useUnreadMessages(route.params.id);
   if (!incident) return <MissingRecord title={t('incident')} />;
 
   const offered = tabs.filter((tab) => !('verb' in tab) || can(me, tab.verb, incident));
@@ -32,7 +34,11 @@ export function IncidentDetail({ route, navigation }: ScreenProps<{ id: string; 
           <Segments
             kind="tabs"
             label={t('sections')}
-            options={offered.map((tab) => ({ value: tab.name, label: t(tab.name) }))}
+            options={offered.map((tab) => ({
+              value: tab.name,
+              label: t(tab.name),
+              count: tab.name === 'messages' ? unread : 0,
+            }))}
             value={name}
             onChange={(tab) => navigation.setParams({ tab })}
           />

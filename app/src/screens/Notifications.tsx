@@ -8,17 +8,20 @@ import { CardList } from '../components/shared/CardList';
 import { confirm } from '../components/kit/confirm';
 import { EmptyState } from '../components/kit/EmptyState';
 import { Notice } from '../components/kit/Notice';
-import { AlertCard, markRead } from '../components/Notifications/AlertCard';
+import { AlertCard } from '../components/Notifications/AlertCard';
 import { subjectOf } from '../components/Notifications/subject';
 import { PillButton } from '../components/kit/PillButton';
 import { RoundButton } from '../components/kit/RoundButton';
 import { Row } from '../components/kit/Row';
 import { Screen } from '../components/shared/Screen';
 import { TextField } from '../components/kit/TextField';
+import { UrgentReports } from '../components/Urgent/UrgentReports';
 import { useAttempt } from '../hooks/useAttempt';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
-import { currentRecords, save, useRecords } from '../store/records';
+import { markRead } from '../store/alerts';
+import { currentRecords, save } from '../store/records';
+import { useBell } from '../store/urgent';
 
 const renderCard = (alert: Alert) => <AlertCard alert={alert} />;
 const remove = ({ id }: Alert) => save({ entity: 'alert', recordId: id, op: 'delete' });
@@ -28,7 +31,7 @@ export function Notifications() {
   const common = useText('common');
   const menu = useText('navigation');
   const language = useLanguage();
-  const alerts = useRecords('alert');
+  const { waiting, alerts } = useBell();
   const [query, setQuery] = useState('');
   const { run, error } = useAttempt();
   const unread = alerts.filter(({ read }) => !read);
@@ -72,6 +75,11 @@ export function Notifications() {
   );
 
   const hasAny = alerts.length > 0;
+  const none = waiting.length ? (
+    <></>
+  ) : (
+    <EmptyState icon="notifications-outline" title={t('none')} text={t('noneHint')} />
+  );
   return (
     <Screen
       title={menu('Notifications')}
@@ -84,13 +92,8 @@ export function Notifications() {
         records={found}
         renderCard={renderCard}
         query={query}
-        empty={
-          hasAny ? (
-            <AppText align="center">{common('nothingFound')}</AppText>
-          ) : (
-            <EmptyState icon="notifications-outline" title={t('none')} text={t('noneHint')} />
-          )
-        }
+        header={waiting.length ? <UrgentReports /> : undefined}
+        empty={hasAny ? <AppText align="center">{common('nothingFound')}</AppText> : none}
       />
     </Screen>
   );

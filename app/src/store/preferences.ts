@@ -1,6 +1,6 @@
 import { openStorage } from '../device/storage';
 
-type Preference = 'language' | 'coachMarkSeen' | 'remindersOffered';
+type Preference = 'language' | 'coachMarkSeen' | 'remindersOffered' | 'warningsOffered' | 'warningsRaised';
 
 /** These belong to the device, not to an account. None is worth stopping the app for. */
 const storage = openStorage('preferences');

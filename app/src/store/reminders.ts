@@ -8,6 +8,7 @@ import { pushService } from '../device/push';
 import { currentMe, currentOrganisation, currentRecords, save, subscribeToRecords } from './records';
 import { useSession } from './sessionState';
 import { onSynced } from './sync';
+import { matchWarnings, pressingAlerts } from './warnings';
 
 export const usePushPermission = create<PushPermission>(() => 'unavailable');
 
@@ -26,11 +27,16 @@ async function rebuild(): Promise<void> {
   const { status } = useSession.getState();
   // Until the records are open it is not known what is due, and the reminders stay as they are.
   if (status === 'loading' || status === 'unreadable') return;
-  const times = permission === 'granted' && status === 'signedIn' ? [...wantedTimes()] : [];
-  await Promise.all([pushService.cancelAll(), ...times.map(([id, at]) => pushService.schedule(id, at))]);
+  const isOn = permission === 'granted' && status === 'signedIn';
+  const times = isOn ? [...wantedTimes()] : [];
+  await Promise.all([
+    matchWarnings(isOn ? pressingAlerts() : []),
+    pushService.cancelAll(),
+    ...times.map(([id, at]) => pushService.schedule(id, at)),
+  ]);
 }
 
-/** Brings the device's 08:00 reminders in line with the member's open actions. */
+/** Brings the device's notifications in line with the member's open actions and the urgent reports. */
 export const rebuildReminders = coalesce(() =>
   rebuild().catch((error) => console.warn('No reminders', error)),
 );

@@ -107,7 +107,7 @@ jest.mock('expo-localization', () => ({
 }));
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler() {},
   setNotificationChannelAsync: async (id: string) => void mockPhone.notificationChannels.add(id),
@@ -123,9 +123,12 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: async (id: string) => void mockPhone.scheduled.delete(id),
   // As strict as iOS: it refuses a time in the past, and keeps 64.
   async scheduleNotificationAsync(request: NotificationRequestInput & { identifier: string }) {
+    if (!request.trigger || !('type' in request.trigger))
+      return void mockPhone.shown.set(request.identifier, request);
     if (Number((request.trigger as DateTriggerInput).date) <= Date.now()) throw new Error('Time has passed');
     if (mockPhone.scheduled.size < 64) mockPhone.scheduled.set(request.identifier, request);
   },
+  dismissNotificationAsync: async (id: string) => void mockPhone.shown.delete(id),
   getLastNotificationResponse: () => mockPhone.lastTap,
   clearLastNotificationResponse: () => void (mockPhone.lastTap = null),
   addNotificationResponseReceivedListener(listener: () => void) {

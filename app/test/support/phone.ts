@@ -28,6 +28,7 @@ function newPhone() {
     notificationPrompts: 0,
     notificationChannels: new Set<string>(),
     scheduled: new Map<string, NotificationRequestInput>(),
+    shown: new Map<string, NotificationRequestInput>(),
     lastTap: null as Tap | null,
     tapListeners: new Set<(tap: Tap) => void>(),
 

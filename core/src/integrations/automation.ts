@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { priorities } from '../records/action';
-import { categories, severities, type Incident } from '../records/incident';
+import { categories, severities, yesNoUnknown, type Incident } from '../records/incident';
 import { id, title } from '../records/values';
 import { can, type Viewer } from '../rules/permissions';
 import { incidentEvents, type IncidentEvent } from './webhooks';
@@ -24,6 +24,7 @@ export const newRuleSchema = z.strictObject({
   event: z.enum(incidentEvents),
   category: z.enum(categories).optional(),
   severity: z.enum(severities).optional(),
+  anyoneHurt: z.enum(yesNoUnknown).optional(),
   siteId: id.optional(),
   effect: effectSchema,
 });
@@ -32,7 +33,7 @@ export type Effect = z.output<typeof effectSchema>;
 export type NewRule = z.output<typeof newRuleSchema>;
 export type Rule = NewRule & { id: string; active: boolean; authorUid: string };
 
-const conditions = ['category', 'severity', 'siteId'] as const;
+const conditions = ['category', 'severity', 'anyoneHurt', 'siteId'] as const;
 
 /** A condition that is not set holds for every incident. */
 export function ruleApplies(rule: NewRule, event: IncidentEvent, incident: Incident): boolean {

@@ -8,14 +8,17 @@ import { can, allowIf, type Verb } from '../rules/permissions';
 import { isOpenAction, canEditAction, canMoveAction, requireNotClosed } from '../rules/status';
 import type { Proposal, Kind } from './kind';
 import { requireMembers } from './references';
+import { acknowledge, isUnhandled } from './urgency';
 
 const progressFields = ['status', 'evidencePaths'];
 
 /** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
-function moveIncident({ actor, at, change, before, after, incident, alsoWrite }: Proposal<Action>): void {
+function moveIncident(proposal: Proposal<Action>): void {
+  const { actor, at, change, before, after, incident, alsoWrite } = proposal;
   if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
   if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
   const { closedAt, ...open } = incident;
+  if (isUnhandled(incident)) acknowledge(open, proposal);
   alsoWrite('incident', { ...open, status: 'actions_open' });
   if (incident.status !== 'closed') return;
   alsoWrite('message', {
@@ -63,12 +66,13 @@ export const actionKind: Kind<Action> = {
   },
 
   decide(proposal) {
-    const { at, before, after, touched, incident } = proposal;
+    const { actor, at, before, after, touched, incident } = proposal;
     if (touched.includes('ownerUid')) requireMembers(proposal, 'ownerUid', [after.ownerUid]);
     if (!before && incident) {
       after.incidentTitle = incident.title;
       if (incident.number) after.incidentNumber = incident.number;
     }
+    if (before && touched.includes('ownerUid')) after.assignedBy = actor.uid;
     if (isOpenAction(after)) delete after.completedAt;
     else after.completedAt ??= at;
     moveIncident(proposal);

@@ -29,6 +29,7 @@ import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
 import type { Proposal, Kind } from './kind';
 import { requireSite, requireMembers } from './references';
+import { decideUrgency } from './urgency';
 
 function decideStatus({ actor, at, before, after, records }: Proposal<Incident>): void {
   // History comes in as it stood: the status flow does not apply to it.
@@ -63,6 +64,7 @@ export const incidentKind: Kind<Incident> = {
     weather: weatherSchema,
     reference: text(textLimits.name),
     formId: text(textLimits.name),
+    acknowledged: z.literal(true),
   },
   trustedFields: { ...byPosterFields, importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
@@ -74,7 +76,12 @@ export const incidentKind: Kind<Incident> = {
     answerForms: 'confidential',
     contactDetails: 'confidential',
   },
-  guardedFields: { severity: 'investigate', reference: 'investigate', sharedWith: 'share' },
+  guardedFields: {
+    severity: 'investigate',
+    reference: 'investigate',
+    sharedWith: 'share',
+    acknowledged: 'hearOfReports',
+  },
   defaults: { description: '', nearMiss: false, status: 'reported' },
   required: ['title', 'occurredAt'],
   machine: incidentMachine,
@@ -94,6 +101,8 @@ export const incidentKind: Kind<Incident> = {
       values.set('occurredAt', correctOccurredAt(change.at, change, authority));
     }
     keepTypedPlace(values, before);
+    // The reporter may have read the answer already, so it cannot be taken back.
+    if (values.get('acknowledged') === null) values.delete('acknowledged');
   },
 
   isAutomatic,
@@ -103,6 +112,7 @@ export const incidentKind: Kind<Incident> = {
     const { before, after, touched, records, change } = proposal;
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
     decideStatus(proposal);
+    decideUrgency(proposal);
     requireSite(proposal);
     checkAnswers(proposal);
     if (touched.includes('sharedWith')) requireMembers(proposal, 'sharedWith', after.sharedWith);

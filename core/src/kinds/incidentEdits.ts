@@ -3,7 +3,8 @@ import { Refusal } from '../problems';
 import type { Incident } from '../records/incident';
 import type { Proposal } from './kind';
 import { allowIf, can } from '../rules/permissions';
-import { canEditIncident } from '../rules/status';
+import { canEditIncident, requireNotClosed } from '../rules/status';
+import { onlyAcknowledges } from './urgency';
 
 const placeFields = ['address', 'addressSource', 'weather'];
 
@@ -35,7 +36,9 @@ export function staysOpenAfterClosing(field: string): boolean {
   return field === 'sharedWith' || field.startsWith('standardFields.effectiveness');
 }
 
-export function permitIncidentEdit({ actor, before, after, touched }: Proposal<Incident>): void {
+export function permitIncidentEdit(proposal: Proposal<Incident>): void {
+  const { actor, before, after, touched } = proposal;
+  if (onlyAcknowledges(proposal)) return touched.length ? requireNotClosed(before) : undefined;
   const investigates = can(actor, 'investigate', after);
   allowIf(can(actor, 'edit', after));
   if (touched.includes('status'))

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { alertKinds } from '../records/alert';
+import { switchableKinds } from '../records/alert';
 import { maxSites, type Member } from '../records/member';
 import { roles } from '../records/role';
 import { name, text, email, id } from '../records/values';
@@ -39,7 +39,7 @@ export const memberKind: Kind<Member> = {
   trustedFields: { email, former: z.boolean(), twoFactor: z.boolean() },
   lists: {
     siteIds: { item: id, max: maxSites },
-    muted: { item: z.enum(alertKinds), max: alertKinds.length },
+    muted: { item: z.enum(switchableKinds), max: switchableKinds.length },
   },
   defaults: { name: '', active: true, language: 'en' },
   required: ['role'],

@@ -1,17 +1,34 @@
 import type { Alert, AlertKind } from '../records/alert';
 import type { Records } from '../records/entities';
-import { canSee } from '../access/policy';
+import { actorOf } from '../rules/members';
 import { can, canSomewhere, type Verb, type Viewer } from '../rules/permissions';
+import { isUrgent } from '../rules/urgency';
 import type { Push } from './pushService';
 
 export type AddressedPush = Push & Pick<Alert, 'recipientUid'>;
 
-/** The kinds that go to everyone with a verb, and not to one person that a record names. */
-const verbs: Partial<Record<AlertKind, Verb>> = { reported: 'hearOfReports', reopened: 'investigate' };
+/** What it takes to be told: a verb on the record, or to be the action's owner. */
+const takes: Record<AlertKind, Verb | 'owner'> = {
+  urgent: 'hearOfReports',
+  unanswered: 'hearOfReports',
+  reported: 'hearOfReports',
+  reply: 'see',
+  acknowledged: 'see',
+  closed: 'see',
+  reopened: 'investigate',
+  shared: 'see',
+  assigned: 'owner',
+  dueSoon: 'owner',
+  overdue: 'owner',
+  actionReopened: 'owner',
+  toVerify: 'verifyAction',
+  stillOverdue: 'verifyAction',
+  rule: 'see',
+};
 
 export function mayHearOf(viewer: Viewer, kind: AlertKind): boolean {
-  const verb = verbs[kind];
-  return !verb || canSomewhere(viewer, verb);
+  const verb = takes[kind];
+  return verb === 'owner' || canSomewhere(viewer, verb);
 }
 
 /** Whether the member may know of this: they are active, see the record, and still own what it calls theirs. */
@@ -21,18 +38,19 @@ export function concerns(
 ): boolean {
   const member = records.get('member', recipientUid);
   if (!member?.active) return false;
-  if (!incidentId) return mayHearOf(member, kind);
+  const viewer = actorOf(member);
+  if (!incidentId) return mayHearOf(viewer, kind);
 
   const incident = records.get('incident', incidentId);
-  const verb = verbs[kind];
-  if (!incident || (verb && !can(member, verb, incident))) return false;
-  if (!actionId) return canSee(member, 'incident', incident, undefined);
-  const action = records.get('action', actionId);
-  if (!action) return false;
-  return kind === 'rule' ? canSee(member, 'action', action, incident) : action.ownerUid === member.uid;
+  const action = actionId ? records.get('action', actionId) : undefined;
+  if (!incident || (actionId && !action)) return false;
+  const verb = takes[kind];
+  return verb === 'owner' ? action?.ownerUid === viewer.uid : can(viewer, verb, action ?? incident, incident);
 }
 
-/** Whether to tell the member now: it concerns them, and they did not switch this kind off. */
+/** Whether to tell the member now: it concerns them, it is still true, and they did not switch this kind off. */
 export function isWanted(push: AddressedPush, records: Records): boolean {
-  return concerns(push, records) && !records.get('member', push.recipientUid)?.muted?.includes(push.kind);
+  const { recipientUid, kind, incidentId } = push;
+  if (kind === 'unanswered' && incidentId && !isUrgent(records.get('incident', incidentId))) return false;
+  return concerns(push, records) && !records.get('member', recipientUid)?.muted?.includes(kind);
 }

@@ -7,16 +7,27 @@ export type Push = Pick<Alert, 'kind' | 'incidentId' | 'actionId' | 'count'>;
 export interface PushService<Received extends Push = Push> {
   /** Gets ready to deliver, and gives the push token: empty, as nothing is sent from outside. */
   register(): Promise<string>;
-  /** Tells the action's owner at `at` (milliseconds) that it is overdue. Calls made together are grouped. */
+  /** Tells the action's owner at `at` (milliseconds) that it is due or overdue. Calls made together are grouped. */
   schedule(actionId: string, at: number): Promise<void>;
   /** Hears of each notification that reached its member. Gives the function that stops listening. */
   onReceive(handler: (push: Received) => void): () => void;
 }
 
+/** Where a line leads that stands for many records. */
+const lists: Partial<Record<Push['kind'], string>> = {
+  urgent: '/',
+  unanswered: '/',
+  assigned: '/actions',
+  dueSoon: '/actions',
+  actionReopened: '/actions',
+  toVerify: '/actions',
+  overdue: '/actions?overdue=true',
+  stillOverdue: '/actions?owner=all&overdue=true',
+};
+
 /** The screen that a notification opens, from the bell, a tap or a mail. */
 export function pathOf({ kind, incidentId, actionId }: Push): string {
   if (actionId) return `/action?id=${actionId}`;
   if (incidentId) return `/incident/${incidentId}${kind === 'reply' ? '?tab=messages' : ''}`;
-  if (kind === 'overdue') return '/actions?overdue=true';
-  return kind === 'assigned' ? '/actions' : '/incidents';
+  return lists[kind] ?? '/incidents';
 }

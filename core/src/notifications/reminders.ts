@@ -1,6 +1,6 @@
 import type { Action } from '../records/action';
 import { isOpenAction } from '../rules/status';
-import { addDays, dayIn, instantIn, type Day } from '../time/calendar';
+import { addDays, dayIn, daysBetween, instantIn, type Day } from '../time/calendar';
 
 const REMINDER_HOUR = 8;
 
@@ -8,6 +8,16 @@ const REMINDER_HOUR = 8;
 export const MOST_MORNINGS = 60;
 
 export const morningOf = (timeZone: string, day: Day) => instantIn(timeZone, day, REMINDER_HOUR);
+
+const DAYS_OF_NOTICE = 2;
+const WEEK = 7;
+
+/** `soon` on the last days up to the due date, and after it the number of whole weeks that the action is late. */
+export function stageOf(action: Pick<Action, 'status' | 'dueDate'>, today: Day): 'soon' | number | undefined {
+  const late = daysBetween(action.dueDate, today);
+  if (!isOpenAction(action) || late < -DAYS_OF_NOTICE) return undefined;
+  return late > 0 ? Math.floor(late / WEEK) : 'soon';
+}
 
 /** When to remind of each open action: the morning after it is due, or else the next morning to come. */
 export function reminderTimes(

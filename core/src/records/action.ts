@@ -23,6 +23,8 @@ export interface Action extends BaseRecord {
   status: ActionStatus;
   evidencePaths: string[];
   authorUid: string;
+  /** Who last gave it to another owner. Until then its author is the one who assigned it. */
+  assignedBy?: string;
   createdAt: string;
   updatedAt: string;
   completedAt?: string;

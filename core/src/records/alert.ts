@@ -1,16 +1,28 @@
 import type { BaseRecord } from './base';
 
-export const alertKinds = [
+/** Of an injury. Nobody can switch these off. */
+export const pressingKinds = ['urgent', 'unanswered'] as const;
+
+export const switchableKinds = [
   'reported',
-  'assigned',
-  'overdue',
   'reply',
+  'acknowledged',
   'closed',
   'reopened',
   'shared',
+  'assigned',
+  'dueSoon',
+  'overdue',
+  'actionReopened',
+  'toVerify',
+  'stillOverdue',
   'rule',
 ] as const;
+
+export const alertKinds = [...pressingKinds, ...switchableKinds] as const;
 export type AlertKind = (typeof alertKinds)[number];
+
+export const isPressing = ({ kind }: Pick<Alert, 'kind'>) => pressingKinds.some((one) => one === kind);
 
 /** What the bell keeps. */
 export const alertLimits = { perMember: 100, days: 90 } as const;
@@ -21,8 +33,9 @@ export interface Alert extends BaseRecord {
   kind: AlertKind;
   incidentId?: string;
   actionId?: string;
-  /** Stands for this many of its kind, and then points to no record. */
+  /** Stands for this many: the unread messages of its thread, or else news of its kind that points to no record. */
   count?: number;
   read: boolean;
+  /** Of its latest news. */
   createdAt: string;
 }

@@ -24,7 +24,7 @@ export const dialLink = (phone: string) => `tel:${dialledIn(phone)}`;
 
 /** Kept as it was typed. An internal number of two digits will do. */
 export const phoneNumber: z.ZodType<string> = text(30, 1).check((payload) => {
-  if (payload.value && !/^\+?\d{2,17}$/.test(dialledIn(payload.value))) failWith(payload, 'invalid');
+  if (payload.value && !/^\+?\d{2,17}$/.test(dialledIn(payload.value))) failWith(payload, 'invalid_phone');
 });
 
 export const firstToCall = (a: Contact, b: Contact): number =>

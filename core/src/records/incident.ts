@@ -61,4 +61,11 @@ export interface Incident extends BaseRecord, ByPoster {
   /** When the server first had it, on the server's clock. */
   receivedAt?: string;
   closedAt?: string;
+  /** When the server heard that someone is hurt. Absent where that was no news, as in an import. */
+  urgentAt?: string;
+  /** Someone said "I'm on it", or started the investigation. The first to arrive stays. */
+  acknowledged?: true;
+  acknowledgedBy?: string;
+  /** Absent until the server has the answer. */
+  acknowledgedAt?: string;
 }

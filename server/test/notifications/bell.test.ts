@@ -31,7 +31,7 @@ describe('who is told', () => {
     await coordinator.edit('incident', incidentId, { severity: 'minor', status: 'closed' });
 
     expect(await kindsFor(admin)).toEqual(['reported']);
-    expect(await kindsFor(coordinator)).toEqual(['reported']);
+    expect(await kindsFor(coordinator)).toEqual(['reported', 'toVerify']);
     expect(await kindsFor(reporter)).toEqual(['reply', 'closed']);
     expect(await owner.all('alert')).toMatchObject([{ kind: 'assigned', incidentId, actionId, read: false }]);
   });

@@ -28,7 +28,7 @@ test("mail has a number and a link in the recipient's language, and nothing that
   const mails = [coordinator, reporter, admin].flatMap(smtp.mailTo);
   expect(mails.map((mail) => [mail.subject, firstLinkIn(mail).href])).toEqual([
     ['Nieuwe melding: incident #1', `https://incidents.test/incident/${incidentId}`],
-    ['Reply to your report: incident #1', `https://incidents.test/incident/${incidentId}?tab=messages`],
+    ['New message: incident #1', `https://incidents.test/incident/${incidentId}?tab=messages`],
     ['New action for you: incident #1', `https://incidents.test/action?id=${actionId}`],
   ]);
   expect(JSON.stringify(smtp.received)).not.toMatch(/wrist|Test (reporter|coordinator)/i);

@@ -77,6 +77,7 @@ class Hand {
       status,
       occurredAt: new Date(this.author.now()).toISOString(),
       siteId: this.siteId(),
+      anyoneHurt: this.dice.pick(['yes', 'no']),
       photoPaths: this.dice.chance(20) ? [...this.photos(), ...this.photos()] : [],
     });
   }
@@ -109,6 +110,7 @@ const EDITS: Record<string, Maker> = {
   'save a draft': [1, 'access', (h) => h.report('draft')],
   'reword a report': [7, 'conflicts', (h) => h.set('incident', { [h.dice.pick(['title', 'description'])]: h.marker() })],
   'set the severity': [3, 'conflicts', (h) => h.set('incident', { severity: h.dice.pick(['minor', 'moderate', 'serious']) })],
+  'be on it': [2, 'status', (h) => h.set('incident', { acknowledged: true })],
   'answer the form': [4, 'conflicts', (h) => h.set('incident', { [h.dice.pick(['standardFields.directCause', 'industryFields.companyInvolved'])]: h.marker() })],
   'move to another site': [3, 'access', (h) => h.set('incident', { siteId: h.siteId() })],
   'share': [3, 'access', (h) => h.change('incident', () => ({ add: { sharedWith: [h.anyone()] } }))],

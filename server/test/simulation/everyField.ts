@@ -99,7 +99,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
     industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
     formId: ['vca', 'iso45001'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
-    importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME],
+    importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME], acknowledged: [undefined, true],
   });
   await incident('draft incident', ['draft', 'reported']);
   await incident('reported incident', ['reported', 'investigating']);
@@ -109,7 +109,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   // One that is closed, and one that an action reopened, which left a note.
   const [closed, parent] = [randomUUID(), randomUUID()];
   for (const id of [closed, parent]) {
-    const report = { title: 'Hose burst', category: 'safety', occurredAt: TIME, severity: 'minor', siteId: site, sharedWith: [sharee] };
+    const report = { title: 'Hose burst', category: 'safety', occurredAt: new Date(world.now).toISOString(), anyoneHurt: 'yes', severity: 'minor', siteId: site, sharedWith: [sharee] };
     await save(reporter, 'incident', id, report);
     for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status });
   }
@@ -120,7 +120,8 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     evidencePaths: [[photo()], [photo()]], completedAt: [undefined, TIME],
   });
   const actionId = await action('open action', ['open', 'done']);
-  await action('done action', ['done', 'open']);
+  await save(coordinator, 'action', await action('done action', ['done', 'open']), { ownerUid: sharee });
+  await push(world, supervisor, { entity: 'incident', recordId: parent, fields: { acknowledged: true } });
   await specimen('analysis', coordinator, {
     incidentId, method: ['tripod', 'other'], findings: ['Worn', 'Loose'], rootCauses: [['design'], ['training']],
     attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],

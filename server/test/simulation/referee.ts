@@ -155,6 +155,9 @@ export class Referee {
 
   private checkValues({ editor, change, result, before, after }: Case) {
     const { entity, recordId, fields = {}, add = {}, remove = {} } = change;
+    // Nobody has read what came after they looked.
+    if (entity === 'alert' && change.base && change.base < before!.version)
+      return assert.equal(after!.read, before!.read, 'Conflict: unseen news was marked as read');
     const lost = [];
     for (const [field, given] of Object.entries(fields)) {
       // Steps have rules of their own, and lists merge.
@@ -225,7 +228,12 @@ export class Referee {
     const is = written ? written.after : was;
     if (!is) return;
     if (is.status === 'reported' && was?.status !== 'reported')
-      this.news.push({ kind: 'reported', incidentId: id });
+      this.news.push({
+        kind: is.anyoneHurt === 'yes' && !is.acknowledged ? 'urgent' : 'reported',
+        incidentId: id,
+      });
+    if (was?.acknowledgedBy)
+      assert.equal(is.acknowledgedBy, was.acknowledgedBy, 'Status: another member was on it first');
     if (!was) return;
 
     const opensWork =
@@ -265,7 +273,7 @@ export class Referee {
       const incident = find(records, 'incident', incidentId);
       for (const member of incident ? all(records, 'member') : []) {
         const hats = hatsOf(member, 'incident', incident!, records);
-        const isDue = hats.has('staff') || (kind === 'reported' && hats.has('supervisor'));
+        const isDue = hats.has('staff') || (kind !== 'reopened' && hats.has('supervisor'));
         const isTold = alerts.some(
           (alert) =>
             alert.recipientUid === member.uid &&

@@ -1,7 +1,12 @@
 import type { Effect, Rule } from '@incident/core/integrations/automation';
 import type { Webhook } from '@incident/core/integrations/webhooks';
 import { memberName } from '@incident/core/records/member';
-import { categoryLabels, severityLabels, triggerLabels } from '@incident/core/text/vocabulary';
+import {
+  categoryLabels,
+  severityLabels,
+  triggerLabels,
+  yesNoUnknownLabels,
+} from '@incident/core/text/vocabulary';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
@@ -17,12 +22,14 @@ type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promis
 export function RuleCard({ rule, webhooks, onChanged }: Props) {
   const t = useText('integrations');
   const format = useFormat();
-  const { effect, category, severity } = rule;
+  const { effect, category, severity, anyoneHurt } = rule;
+  const field = useText('fields');
   const site = useRecords('site').find(({ id }) => id === rule.siteId);
   const member = useRecords('member').find(({ uid }) => 'memberUid' in effect && uid === effect.memberUid);
   const conditions = [
     category && format.phrase(categoryLabels[category]),
     severity && format.phrase(severityLabels[severity]),
+    anyoneHurt && `${field('anyoneHurt')}: ${format.phrase(yesNoUnknownLabels[anyoneHurt])}`,
     site?.name,
   ].filter((label) => label !== undefined);
 

@@ -12,6 +12,7 @@ import {
   priorityLabels,
   severityLabels,
   triggerLabels,
+  yesNoUnknownLabels,
 } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { api } from '../../api/client';
@@ -68,7 +69,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
     <Key extends keyof RuleInput>(key: Key) =>
     (value: RuleInput[Key]) =>
       setInput((before) => ({ ...before, [key]: value }));
-  const condition = (key: 'category' | 'severity' | 'siteId') => ({
+  const condition = (key: 'category' | 'severity' | 'anyoneHurt' | 'siteId') => ({
     placeholder: t('any'),
     onClear: () => set(key)(undefined),
   });
@@ -108,6 +109,13 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
         value={input.severity}
         onChange={set('severity')}
         {...condition('severity')}
+      />
+      <SelectField
+        label={t('anyoneHurt')}
+        options={format.options(yesNoUnknownLabels)}
+        value={input.anyoneHurt}
+        onChange={set('anyoneHurt')}
+        {...condition('anyoneHurt')}
       />
       {sites.length > 0 && (
         <SelectField

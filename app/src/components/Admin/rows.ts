@@ -15,6 +15,7 @@ export const adminGroups = [
       { screen: 'Members', icon: 'people-outline', title: phrase('admin', 'members') },
       { screen: 'Invite', icon: 'person-add-outline', title: phrase('admin', 'invites') },
       { screen: 'Sites', icon: 'location-outline', title: phrase('admin', 'sites') },
+      { screen: 'Contacts', icon: 'call-outline', title: phrase('contacts', 'title') },
     ],
   },
   {

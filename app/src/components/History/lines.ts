@@ -14,6 +14,10 @@ const bookkeeping = [
   'receivedAt',
   'attachmentPath',
   'grounds',
+  'urgentAt',
+  'acknowledged',
+  'acknowledgedAt',
+  'assignedBy',
 ];
 
 export type HistoryLine = HistoryEntry & { id: string; entity: (typeof toldEntities)[number] };

@@ -1,3 +1,4 @@
+import { mayHearOf } from '@incident/core/notifications/audience';
 import { isOpenAction } from '@incident/core/rules/status';
 import { useEffect, useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -11,32 +12,35 @@ import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { Row } from '../kit/Row';
 
-/** Asks once there is an action to be reminded of. iOS asks only once, and it must not get in the way of a report. */
+/** Asks those who answer reports, and others once they own an action. iOS asks only once, and it must not get in the way of a report. */
 export function ReminderOffer() {
   const t = useText('notifications');
-  const { uid, muted } = useMe();
+  const me = useMe();
+  const answersReports = mayHearOf(me, 'urgent');
+  const offer = answersReports ? 'warningsOffered' : 'remindersOffered';
   const actions = useRecords('action');
   const permission = usePushPermission();
   const { run, error } = useAttempt();
   const [answered, setAnswered] = useState(true);
-  useEffect(() => void readPreference('remindersOffered').then((seen) => setAnswered(Boolean(seen))), []);
+  useEffect(() => void readPreference(offer).then((seen) => setAnswered(Boolean(seen))), [offer]);
 
-  if (answered || permission !== 'undecided' || muted?.includes('overdue')) return null;
-  if (!actions.some((action) => action.ownerUid === uid && isOpenAction(action))) return null;
+  if (answered || permission !== 'undecided') return null;
+  const ownsAction = actions.some((action) => action.ownerUid === me.uid && isOpenAction(action));
+  if (!answersReports && (!ownsAction || me.muted?.includes('overdue'))) return null;
 
   function close() {
     setAnswered(true);
-    void writePreference('remindersOffered', 'yes');
+    void writePreference(offer, 'yes');
   }
 
   return (
     <Card>
-      <AppText>{t('offer')}</AppText>
+      <AppText>{t(answersReports ? 'offerUrgent' : 'offer')}</AppText>
       {error && <Notice tone="danger" text={error} />}
       <Row wrap>
         <PillButton
           icon="alarm-outline"
-          label={t('switchOn')}
+          label={t(answersReports ? 'switchOnUrgent' : 'switchOn')}
           onPress={() => run(() => switchOnReminders().then(close))}
         />
         <PillButton variant="text" label={t('notNow')} onPress={close} />

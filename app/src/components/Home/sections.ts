@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 import { UnfinishedReports } from '../QuickReport/UnfinishedReports';
 import { SyncBanner } from '../shared/SyncBanner';
+import { UrgentReports } from '../Urgent/UrgentReports';
 import { Bell } from './Bell';
 import { Counts } from './Counts';
+import { EmergencyShortcut } from './EmergencyShortcut';
 import { FlaggedIncidents } from './FlaggedIncidents';
 import { FormFollowUp } from './FormFollowUp';
 import { Greeting } from './Greeting';
@@ -23,6 +25,7 @@ export const homeSections = {
 
   /** What waits for the user: unsent work, an unfinished report. */
   banners: [
+    UrgentReports,
     TwoFactorNotice,
     SyncBanner,
     UnfinishedReports,
@@ -38,5 +41,5 @@ export const homeSections = {
   recent: [RecentIncidents] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
-  side: [Shortcuts, FormFollowUp, InviteColleagues] as ComponentType[],
+  side: [Shortcuts, EmergencyShortcut, FormFollowUp, InviteColleagues] as ComponentType[],
 };

@@ -20,6 +20,7 @@ import { PillButton } from '../kit/PillButton';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { LegalFlags } from '../StandardForm/LegalFlags';
+import { UrgentAnswer } from '../Urgent/UrgentAnswer';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
@@ -80,8 +81,9 @@ export default function OverviewTab({ incident }: TabProps) {
           action={mayEdit ? { label: t('finishDraft'), onPress: edit } : undefined}
         />
       )}
-      {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
       <Delivery incident={incident} />
+      <UrgentAnswer incident={incident} />
+      {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
       <Card
         title={incident.title}
         trailing={mayEdit && <RoundButton icon="create-outline" label={t('edit')} onPress={edit} />}

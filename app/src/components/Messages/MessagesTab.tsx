@@ -2,6 +2,7 @@ import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useText } from '../../i18n/useText';
+import { useReadingThread } from '../../store/alerts';
 import { useChildren } from '../../store/records';
 import { EmptyState } from '../kit/EmptyState';
 import { TabPage } from '../shared/TabPage';
@@ -17,6 +18,7 @@ const PAGE = 50;
 export default function MessagesTab({ incident }: TabProps) {
   const t = useText('messages');
   const messages = useChildren('message', incident.id);
+  useReadingThread(incident.id);
   const [reach, setReach] = useState(PAGE);
   const thread = useMemo(
     () => [...messages].sort(latestMadeFirst).slice(0, reach).reverse(),

@@ -1,13 +1,15 @@
 import { pathOf } from '@incident/core/notifications/pushService';
 import { headlineOf } from '@incident/core/notifications/text';
-import type { Alert, AlertKind } from '@incident/core/records/alert';
+import { isPressing, type Alert, type AlertKind } from '@incident/core/records/alert';
+import { memberName } from '@incident/core/records/member';
 import { useLinkTo } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { currentRecords, save, subscribeToRecords } from '../../store/records';
+import { markReadQuietly } from '../../store/alerts';
+import { currentRecords, subscribeToRecords, useRecord } from '../../store/records';
 import { colors, radius, size, space, tones } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
@@ -16,6 +18,13 @@ import { Stack } from '../kit/Stack';
 import { subjectOf } from './subject';
 
 const icons: Record<AlertKind, IconName> = {
+  urgent: 'medkit-outline',
+  unanswered: 'medkit-outline',
+  acknowledged: 'hand-left-outline',
+  dueSoon: 'calendar-outline',
+  actionReopened: 'refresh-outline',
+  toVerify: 'shield-checkmark-outline',
+  stillOverdue: 'alarm-outline',
   reported: 'document-text-outline',
   assigned: 'checkbox-outline',
   overdue: 'alarm-outline',
@@ -26,22 +35,26 @@ const icons: Record<AlertKind, IconName> = {
   rule: 'flash-outline',
 };
 
-export const markRead = ({ id }: Alert) => save({ entity: 'alert', recordId: id, fields: { read: true } });
-
 export function AlertCard({ alert }: { alert: Alert }) {
   const t = useText('notifications');
   const linkTo = useLinkTo();
-  const headline = headlineOf(alert, useLanguage());
+  const language = useLanguage();
+  const headline = headlineOf(alert, language);
   const subject = useSyncExternalStore(subscribeToRecords, () => subjectOf(alert, currentRecords()));
   const time = useDates().recent(alert.createdAt);
-  const tone = alert.kind === 'overdue' ? tones.danger : tones.info;
+  const urgent = useText('urgent');
+  const isAboutInjury = isPressing(alert) || alert.kind === 'acknowledged';
+  const helperUid = useRecord('incident', isAboutInjury ? alert.incidentId : undefined)?.acknowledgedBy;
+  const helper = useRecord('member', helperUid);
+  const answer = helper && urgent('isOnIt', { name: memberName(helper, language) });
+  const tone = isPressing(alert) || alert.kind === 'overdue' ? tones.danger : tones.info;
 
   function open() {
     linkTo(pathOf(alert));
-    markRead(alert).catch((error) => console.warn('The notification stays unread', error));
+    markReadQuietly(alert);
   }
 
-  const label = [!alert.read && t('unread'), headline, subject, time].filter(Boolean).join(', ');
+  const label = [!alert.read && t('unread'), headline, subject, answer, time].filter(Boolean).join(', ');
   return (
     <Card onPress={open} label={label} testID="alert-card" style={styles.card}>
       <View style={[styles.tile, { backgroundColor: tone.fill }]}>
@@ -52,6 +65,11 @@ export function AlertCard({ alert }: { alert: Alert }) {
           {headline}
         </AppText>
         {!!subject && <AppText numberOfLines={2}>{subject}</AppText>}
+        {answer && (
+          <AppText variant="caption" color="success">
+            {answer}
+          </AppText>
+        )}
         <AppText variant="caption">{time}</AppText>
       </Stack>
       {!alert.read && <View style={styles.dot} />}

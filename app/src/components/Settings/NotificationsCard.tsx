@@ -1,5 +1,5 @@
 import { mayHearOf } from '@incident/core/notifications/audience';
-import { alertKinds, type AlertKind } from '@incident/core/records/alert';
+import { switchableKinds, type AlertKind } from '@incident/core/records/alert';
 import { Linking } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
@@ -17,6 +17,8 @@ export function NotificationsCard() {
   const permission = usePushPermission();
   const { run, error } = useAttempt();
   const isOn = (kind: AlertKind) => !me.muted?.includes(kind);
+  const answersReports = mayHearOf(me, 'urgent');
+  const needsPermission = answersReports || isOn('overdue');
 
   function toggle(kind: AlertKind, on: boolean) {
     const muted = { muted: [kind] };
@@ -28,18 +30,25 @@ export function NotificationsCard() {
   return (
     <Card title={menu('Notifications')} gap="xs">
       <AppText variant="caption">{t('togglesHint')}</AppText>
-      {alertKinds
+      {answersReports && <AppText variant="caption">{t('alwaysUrgent')}</AppText>}
+      {switchableKinds
         .filter((kind) => mayHearOf(me, kind))
         .map((kind) => (
           <Toggle key={kind} label={t(kind)} value={isOn(kind)} onChange={(on) => toggle(kind, on)} />
         ))}
-      {isOn('overdue') && permission === 'undecided' && (
-        <Notice text={t('offer')} action={{ label: t('switchOn'), onPress: () => run(switchOnReminders) }} />
+      {needsPermission && permission === 'undecided' && (
+        <Notice
+          text={t(answersReports ? 'offerUrgent' : 'offer')}
+          action={{
+            label: t(answersReports ? 'switchOnUrgent' : 'switchOn'),
+            onPress: () => run(switchOnReminders),
+          }}
+        />
       )}
-      {isOn('overdue') && permission === 'denied' && (
+      {needsPermission && permission === 'denied' && (
         <Notice
           tone="warning"
-          text={t('blocked')}
+          text={t(answersReports ? 'blockedUrgent' : 'blocked')}
           action={{ label: t('openSettings'), onPress: () => run(() => Linking.openSettings()) }}
         />
       )}

@@ -9,6 +9,8 @@ import { Stack } from './Stack';
 
 type Props = {
   accent: string;
+  /** Outlined in red. Say why in a badge. */
+  urgent?: boolean;
   title: string;
   excerpt?: string;
   /** The bottom line. Parts that are missing are left out. */
@@ -23,9 +25,9 @@ type Props = {
 const EXCERPT_LENGTH = 200;
 
 /** A record in a list. */
-export function AccentCard({ accent, title, excerpt, meta, onPress, testID, children }: Props) {
+export function AccentCard({ accent, urgent, title, excerpt, meta, onPress, testID, children }: Props) {
   return (
-    <Card onPress={onPress} testID={testID} style={styles.card}>
+    <Card onPress={onPress} testID={testID} style={[styles.card, urgent && styles.urgent]}>
       <View style={[styles.accent, { backgroundColor: accent }]} />
       <Stack gap="sm" grow>
         <Stack gap="xxs">
@@ -48,5 +50,6 @@ export function AccentCard({ accent, title, excerpt, meta, onPress, testID, chil
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: space.md + space.xxs },
+  urgent: { borderColor: colors.danger, borderWidth: size.outline },
   accent: { width: size.accent, borderRadius: radius.pill },
 });

@@ -1,16 +1,15 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
-import { AppText } from './AppText';
+import { StyleSheet } from 'react-native';
+import { colors, radius, size, space, tones } from '../../theme';
+import { Counter } from './Counter';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const looks = {
   outline: { fill: colors.card, border: colors.border, icon: colors.heading },
   primary: { fill: colors.primary, border: colors.primary, icon: colors.onPrimary },
+  danger: { fill: tones.danger.fill, border: colors.danger, icon: colors.danger },
   plain: { fill: colors.transparent, border: colors.transparent, icon: colors.primary },
 } as const;
-
-const HIGHEST_COUNT_SHOWN = 99;
 
 type Props = {
   icon: IconName;
@@ -26,7 +25,7 @@ type Props = {
   testID?: string;
 };
 
-export function RoundButton({ icon, label, variant = 'outline', count = 0, ...rest }: Props) {
+export function RoundButton({ icon, label, variant = 'outline', count, ...rest }: Props) {
   const look = looks[variant];
   return (
     <Touchable
@@ -35,13 +34,7 @@ export function RoundButton({ icon, label, variant = 'outline', count = 0, ...re
       style={[styles.button, { backgroundColor: look.fill, borderColor: look.border }]}
     >
       <Icon name={icon} size="lg" color={look.icon} />
-      {count > 0 && (
-        <View style={styles.counter}>
-          <AppText variant="small" color="onPrimary" allowFontScaling={false}>
-            {count > HIGHEST_COUNT_SHOWN ? `${HIGHEST_COUNT_SHOWN}+` : count}
-          </AppText>
-        </View>
-      )}
+      <Counter count={count} style={styles.counter} />
     </Touchable>
   );
 }
@@ -55,16 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: size.hairline,
   },
-  counter: {
-    position: 'absolute',
-    top: -space.xs,
-    right: -space.xs,
-    minWidth: size.counter,
-    height: size.counter,
-    paddingHorizontal: space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.danger,
-  },
+  counter: { position: 'absolute', top: -space.xs, right: -space.xs },
 });

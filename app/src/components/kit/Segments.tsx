@@ -4,6 +4,7 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
+import { Counter } from './Counter';
 import { Icon } from './Icon';
 import type { Option } from './option';
 import { Touchable } from './Touchable';
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable';
 type Props<Value extends string> = {
   /** The group's name for screen readers. */
   label: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { count?: number })[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   /** `tabs` switches between views; `choice` answers a question. */
@@ -94,6 +95,7 @@ export function Segments<Value extends string>({
                   <AppText variant="label" color={chosen ? 'onPrimary' : 'body'} numberOfLines={1}>
                     {option.label}
                   </AppText>
+                  <Counter count={option.count} />
                 </View>
               </Touchable>
             );

@@ -1,5 +1,6 @@
 import type { Incident } from '@incident/core/records/incident';
 import { can } from '@incident/core/rules/permissions';
+import { awaitsAnswerFrom } from '@incident/core/rules/urgency';
 import { shortCategoryLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -9,6 +10,8 @@ import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
 import { categoryColors, colors } from '../../theme';
 import { AccentCard } from '../kit/AccentCard';
+import { UnreadBadge } from '../Messages/UnreadBadge';
+import { UrgentBadge } from '../Urgent/UrgentBadge';
 import { IncidentBadges } from './IncidentBadges';
 import { FormBadges } from './FormBadges';
 import { SyncBadge } from './SyncBadge';
@@ -25,12 +28,14 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();
-  const investigates = can(useMe(), 'investigate');
+  const me = useMe();
+  const investigates = can(me, 'investigate');
   const site = useRecord('site', incident.siteId);
   return (
     <AccentCard
       testID="incident-card"
       accent={category ? categoryColors[category] : colors.fieldBorder}
+      urgent={awaitsAnswerFrom(me, incident)}
       title={incident.title}
       excerpt={grouped ? incident.description : undefined}
       meta={[
@@ -41,6 +46,8 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
       ]}
       onPress={() => navigation.navigate('IncidentDetail', { id })}
     >
+      <UrgentBadge incident={incident} />
+      <UnreadBadge incidentId={id} />
       <SyncBadge entity="incident" id={id} />
       <IncidentBadges incident={incident} />
       {investigates && <FormBadges incident={incident} />}

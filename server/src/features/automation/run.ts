@@ -2,7 +2,7 @@ import { ruleApplies, type Rule } from '@incident/core/integrations/automation';
 import { derivedId } from '@incident/core/records/ids';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import { notify } from '../notifications/notify';
-import type { Notification } from '../notifications/sender';
+import type { Notification } from '../notifications/lines';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
 import { systemActor } from '../../foundation/records/writer';
 import { queueCall } from '../webhooks/delivery';

@@ -1,11 +1,11 @@
 import type { Capability } from '../../foundation/capability';
-import { notificationMailJob } from './mail';
-import { remindOwners, tellMembers } from './news';
-import { reminderJob } from './notify';
+import { notificationMailJob, urgentMailJob } from './mail';
+import { reminderJob, repeatJob } from './notify';
+import { awaitAnswers, remindOwners, tellMembers } from './subscribers';
 import { pruneAlerts, withdrawAlerts } from './upkeep';
 
 export const notifications: Capability = {
-  subscribers: [tellMembers, remindOwners, withdrawAlerts],
-  jobs: [reminderJob, notificationMailJob],
+  subscribers: [tellMembers, awaitAnswers, remindOwners, withdrawAlerts],
+  jobs: [reminderJob, repeatJob, notificationMailJob, urgentMailJob],
   periodic: [pruneAlerts],
 };

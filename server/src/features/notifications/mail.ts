@@ -1,6 +1,7 @@
 import { isWanted, type AddressedPush } from '@incident/core/notifications/audience';
 import { pathOf } from '@incident/core/notifications/pushService';
 import { headlineOf } from '@incident/core/notifications/text';
+import { isPressing } from '@incident/core/records/alert';
 import { translator } from '@incident/core/text/translate';
 import type { JobKind } from '../../foundation/jobs/job';
 import { mailJob, type Mail } from '../../foundation/mail/mail';
@@ -20,7 +21,7 @@ function compose({ db, publicUrl }: Services, push: Waiting): Promise<Mail | und
     const number = push.incidentId && records.get('incident', push.incidentId)?.number;
     const subject = number ? t('subject', { headline, number }) : headline;
     const links = { url: publicUrl() + pathOf(push), settingsUrl: `${publicUrl()}/settings` };
-    return { to: email, subject, text: t('body', { subject, ...links }) };
+    return { to: email, subject, text: t(isPressing(push) ? 'urgentBody' : 'body', { subject, ...links }) };
   });
 }
 
@@ -34,10 +35,13 @@ export const notificationMailJob: JobKind<Waiting> = {
   },
 };
 
+/** A kind of its own, so that it waits behind no other mail. */
+export const urgentMailJob: JobKind<Waiting> = { ...notificationMailJob, name: 'urgent mail' };
+
 export function queueMail(
   write: OrgWrite,
   { recipientUid, kind, incidentId, actionId, count }: AddressedPush,
 ) {
   const waiting = { orgId: write.orgId, recipientUid, kind, incidentId, actionId, count };
-  write.enqueue(notificationMailJob, waiting, { aboutId: incidentId });
+  write.enqueue(isPressing(waiting) ? urgentMailJob : notificationMailJob, waiting, { aboutId: incidentId });
 }

@@ -1,88 +1,103 @@
+import type { Write } from '@incident/core/changes/write';
 import { mayHearOf } from '@incident/core/notifications/audience';
-import { morningOf } from '@incident/core/notifications/reminders';
+import { followersOf } from '@incident/core/notifications/thread';
+import type { Action } from '@incident/core/records/action';
 import type { AlertKind } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/entities';
+import type { Incident } from '@incident/core/records/incident';
+import { overseerOf } from '@incident/core/rules/oversight';
+import { isOpenAction } from '@incident/core/rules/status';
+import { isUrgent } from '@incident/core/rules/urgency';
 import type { DomainEvent } from '../../foundation/records/events';
-import type { Write } from '@incident/core/changes/write';
-import { dayIn } from '@incident/core/time/calendar';
-import type { Subscriber } from '../../foundation/records/orgWrite';
-import { readOrganisation } from '../../foundation/records/read';
-import { senderFor } from './notify';
-import type { Notification } from './sender';
+import type { Notification } from './lines';
 
-/** Without `to`, it goes to all whom its kind concerns. */
-type News = Omit<Notification, 'recipientUid' | 'count'> & { to?: readonly string[] };
+// What is news, and to whom. The sender leaves out those who may not hear it or chose not to.
 
-function newsOf(event: DomainEvent, changeId: string, records: Records): News[] {
+export interface News extends Omit<Notification, 'recipientUid' | 'count'> {
+  /** Absent: all who may hear of its kind. */
+  to?: readonly string[];
+  except?: readonly string[];
+}
+
+const newsOfAction = (kind: AlertKind, { id, incidentId }: Action, cause: string): News => ({
+  kind,
+  incidentId,
+  actionId: id,
+  cause,
+});
+
+export const toOwner = (kind: AlertKind, action: Action, cause: string): News => ({
+  ...newsOfAction(kind, action, cause),
+  to: [action.ownerUid],
+});
+
+export function toOverseer(kind: AlertKind, action: Action, cause: string, records: Records): News {
+  const uid = overseerOf(action, records);
+  return { ...newsOfAction(kind, action, cause), to: uid ? [uid] : undefined, except: [action.ownerUid] };
+}
+
+export const newsOfInjury = (kind: AlertKind, { id, urgentAt }: Incident): News => ({
+  kind,
+  incidentId: id,
+  cause: `${id} ${urgentAt}`,
+});
+
+export function newsOfEvent(event: DomainEvent, cause: string, records: Records): News[] {
   switch (event.type) {
-    case 'incident.reported':
-      return [{ kind: 'reported', incidentId: event.incident.id, cause: event.incident.id }];
-    case 'incident.closed':
-      return [
-        { to: [event.incident.reporterUid], kind: 'closed', incidentId: event.incident.id, cause: changeId },
-      ];
-    case 'action.assigned': {
-      const { id, incidentId, ownerUid } = event.action;
-      return [{ to: [ownerUid], kind: 'assigned', incidentId, actionId: id, cause: changeId }];
+    case 'incident.reported': {
+      const { id } = event.incident;
+      return isUrgent(event.incident) ? [] : [{ kind: 'reported', incidentId: id, cause: id }];
     }
+    case 'incident.closed':
+      return [{ to: [event.incident.reporterUid], kind: 'closed', incidentId: event.incident.id, cause }];
+    case 'action.assigned':
+      return [toOwner('assigned', event.action, cause)];
     case 'message.posted': {
-      const { id, incidentId } = event.message;
+      const { id, incidentId, authorUid } = event.message;
       const incident = records.get('incident', incidentId);
-      return incident ? [{ to: [incident.reporterUid], kind: 'reply', incidentId, cause: id }] : [];
+      const to = incident ? followersOf(incident, records) : [];
+      return [{ to, except: [authorUid], kind: 'reply', incidentId, cause: id }];
     }
     default:
       return [];
   }
 }
 
-function sharingIn(write: Write, changeId: string): News[] {
-  if (write.entity !== 'incident' || !write.after?.sharedWith.length) return [];
-  const to = write.after.sharedWith.filter((uid) => !write.before?.sharedWith.includes(uid));
-  return [{ to, kind: 'shared', incidentId: write.id, cause: changeId }];
+function newsOfIncident(before: Incident | undefined, after: Incident, cause: string): News[] {
+  const about = { incidentId: after.id, cause };
+  const news: News[] = [];
+  // A report that moves to another site is news to the supervisors there.
+  if (isUrgent(after) && (!isUrgent(before) || before?.siteId !== after.siteId))
+    news.push(newsOfInjury('urgent', after));
+  if (isUrgent(before) && after.acknowledged)
+    news.push({ ...about, kind: 'acknowledged', to: [after.reporterUid] });
+  if (before?.status === 'closed' && after.status !== 'closed') news.push({ ...about, kind: 'reopened' });
+  const to = after.sharedWith.filter((uid) => !before?.sharedWith.includes(uid));
+  if (to.length > 0) news.push({ ...about, kind: 'shared', to });
+  return news;
 }
 
-function reopeningIn(write: Write, changeId: string): News[] {
-  if (write.entity !== 'incident' || write.before?.status !== 'closed') return [];
-  if (!write.after || write.after.status === 'closed') return [];
-  return [{ kind: 'reopened', incidentId: write.id, cause: changeId }];
+function newsOfStep(before: Action, after: Action, cause: string, records: Records): News[] {
+  if (isOpenAction(before))
+    return after.status === 'done' ? [toOverseer('toVerify', after, cause, records)] : [];
+  return isOpenAction(after) ? [toOwner('actionReopened', after, cause)] : [];
 }
 
-/** Tells members of a commit's changes, all at once and in that same commit. */
-export const tellMembers: Subscriber = async (write, applied) => {
-  const notifications = await write.read((records) => {
-    const listeners: Partial<Record<AlertKind, string[]>> = {};
-    const listenersFor = (kind: AlertKind) =>
-      (listeners[kind] ??= records
-        .list('member')
-        .flatMap((member) => (mayHearOf(member, kind) ? member.uid : [])));
-    const found: Notification[] = [];
-    for (const { actor, changeId, events, writes } of applied) {
-      if (actor.via === 'import') continue;
-      // A rule or an API key only borrows a member's name, so that member does want to hear of it.
-      const doer = actor.via === 'app' ? actor.uid : undefined;
-      const news = [
-        ...events.flatMap((event) => newsOf(event, changeId, records)),
-        ...writes.flatMap((one) => [...sharingIn(one, changeId), ...reopeningIn(one, changeId)]),
-      ];
-      for (const { to, kind, incidentId, actionId, cause } of news) {
-        for (const recipientUid of to ?? listenersFor(kind)) {
-          if (recipientUid !== doer) found.push({ recipientUid, kind, incidentId, actionId, cause });
-        }
-      }
-    }
-    return found;
-  });
-  await senderFor(write).send(notifications);
-};
+export function newsOfWrite({ entity, before, after }: Write, cause: string, records: Records): News[] {
+  if (entity === 'incident' && after) return newsOfIncident(before, after, cause);
+  if (entity === 'action' && before && after) return newsOfStep(before, after, cause, records);
+  return [];
+}
 
-/** An action falls overdue at midnight, and its owner hears of it at 08:00 in the organisation's zone. */
-export const remindOwners: Subscriber = async (write, applied) => {
-  const actionIds = applied
-    .flatMap(({ events }) => events)
-    .flatMap((event) => (event.type === 'action.overdue' ? event.action.id : []));
-  if (actionIds.length === 0) return;
-  const { timeZone } = await readOrganisation(write.db, write.orgId);
-  const at = morningOf(timeZone, dayIn(timeZone, write.now));
-  const sender = senderFor(write);
-  await Promise.all(actionIds.map((id) => sender.schedule(id, at)));
-};
+export function addressed(news: readonly News[], records: Records): Notification[] {
+  const listeners: Partial<Record<AlertKind, string[]>> = {};
+  const listenersFor = (kind: AlertKind) =>
+    (listeners[kind] ??= records
+      .list('member')
+      .flatMap((member) => (mayHearOf(member, kind) ? member.uid : [])));
+  return news.flatMap(({ to, except, ...about }) =>
+    (to ?? listenersFor(about.kind)).flatMap((uid) =>
+      except?.includes(uid) ? [] : { recipientUid: uid, ...about },
+    ),
+  );
+}

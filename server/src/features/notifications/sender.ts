@@ -1,38 +1,15 @@
 import { isWanted, type AddressedPush } from '@incident/core/notifications/audience';
 import type { PushService } from '@incident/core/notifications/pushService';
 import { byMorning } from '@incident/core/notifications/reminders';
-import { derivedId } from '@incident/core/records/ids';
 import { chunks } from '../../foundation/db/chunks';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { systemActor } from '../../foundation/records/writer';
-
-export interface Notification extends AddressedPush {
-  /** Names what happened. One cause tells a member once. */
-  cause: string;
-}
+import { editOf, linesOf, type Notification } from './lines';
 
 export interface Reminder {
   orgId: string;
   actionIds: string[];
-}
-
-/** More of one kind for one member in one commit become a single line with a count. */
-export const MOST_SEPARATE = 5;
-
-function condense(notifications: readonly Notification[]): Notification[] {
-  const groups = new Map<string, Map<string, Notification>>();
-  for (const notification of notifications) {
-    const key = `${notification.recipientUid} ${notification.kind}`;
-    groups.set(key, (groups.get(key) ?? new Map()).set(notification.cause, notification));
-  }
-  return [...groups.values()].flatMap((byCause) => {
-    const group = [...byCause.values()];
-    const [first] = group;
-    if (!first || group.length <= MOST_SEPARATE) return group;
-    const { recipientUid, kind, cause } = first;
-    return { recipientUid, kind, count: group.length, cause: `${cause} and ${group.length - 1} more` };
-  });
 }
 
 /** The server's `PushService`. It delivers to the bell, within the transaction that it is made for. */
@@ -70,16 +47,17 @@ export class Sender implements PushService<AddressedPush> {
       wanted.push(...(await write.read((records) => part.filter((one) => isWanted(one, records)))));
     }
     if (wanted.length === 0) return;
-    const edits = condense(wanted).map(({ cause, ...push }) => ({
-      entity: 'alert' as const,
-      recordId: derivedId('alert', cause, push.kind, push.recipientUid),
-      fields: Object.fromEntries(Object.entries(push).filter(([, value]) => value !== undefined)),
-    }));
+    const lines = await write.read((records) =>
+      linesOf(wanted).map((line) => editOf(line, records, write.now)),
+    );
     const { version } = write.watermark;
-    await write.apply(systemActor(write.orgId), edits);
+    await write.apply(
+      systemActor(write.orgId),
+      lines.map(({ edit }) => edit),
+    );
 
-    const alerts = await write.read((records) => edits.map(({ recordId }) => records.get('alert', recordId)));
-    for (const alert of alerts) {
+    const ringing = lines.flatMap(({ edit, rings }) => (rings ? edit.recordId : []));
+    for (const alert of await write.read((records) => ringing.map((id) => records.get('alert', id)))) {
       if (alert && alert.version > version) this.handlers.forEach((handler) => handler(alert));
     }
   }

@@ -1,3 +1,5 @@
+import { stageOf } from '@incident/core/notifications/reminders';
+import type { Action } from '@incident/core/records/action';
 import { isOverdue } from '@incident/core/rules/status';
 import { addDays, DAY, dayIn, instantIn, type Day } from '@incident/core/time/calendar';
 import type { Capability } from '../../foundation/capability';
@@ -7,6 +9,7 @@ import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { findRecords, readOrganisation, scanRecords } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
+import { remindOf } from '../notifications/notify';
 import { overdueMigrations } from './tables';
 
 /** Reads the actions again under the lock, since one may have been finished after the scan saw it. */
@@ -34,6 +37,12 @@ interface Backlog {
   checkedDay: Day | null;
 }
 
+/** The first day of being overdue is left out: that is announced, once, whenever it is found. */
+function entersStage(action: Action, since: Day, today: Day): boolean {
+  const stage = stageOf(action, today);
+  return since < today && stage !== undefined && stage !== 0 && stage !== stageOf(action, since);
+}
+
 /** Looks at every action once a day, and in between only at those that were written since. */
 async function check({ db, writer, clock }: Services, { orgId, seq, checkedSeq, checkedDay }: Backlog) {
   const { timeZone } = await readOrganisation(db, orgId);
@@ -54,6 +63,10 @@ async function check({ db, writer, clock }: Services, { orgId, seq, checkedSeq, 
   )) {
     const late = records.filter((action) => isOverdue(action, today)).map(({ id }) => id);
     for (const ids of chunks(late)) await writer.transact(orgId, (write) => announce(write, ids, today));
+    const due = records
+      .filter((action) => entersStage(action, checkedDay ?? today, today))
+      .map(({ id }) => id);
+    if (due.length > 0) await writer.transact(orgId, (write) => remindOf(write, due));
   }
   const progress = { seq, day: today, day_ends_at: instantIn(timeZone, addDays(today, 1)) };
   await db

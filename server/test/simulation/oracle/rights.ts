@@ -90,6 +90,8 @@ export const RIGHTS: Record<string, Rights> = {
         ['staff', 'earlyReporter'],
       ],
       ['status', ANYONE, ['staff', 'drafter']],
+      ['acknowledged', ANYONE, ['staff', 'supervisor']],
+      ['urgentAt acknowledgedBy acknowledgedAt', ANYONE, NOBODY],
       ['severity reference sharedWith', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms', STAFF, STAFF],
       ['contactDetails', STAFF, NOBODY],
@@ -128,7 +130,11 @@ export const RIGHTS: Record<string, Rights> = {
       ['title description ownerUid dueDate priority controlLevel', ANYONE, ['staff', 'addingSupervisor']],
       ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
       ['evidencePaths', ANYONE, ['staff', 'actionOwner']],
-      ['incidentId incidentNumber incidentTitle authorUid createdAt updatedAt completedAt', ANYONE, NOBODY],
+      [
+        'incidentId incidentNumber incidentTitle authorUid assignedBy createdAt updatedAt completedAt',
+        ANYONE,
+        NOBODY,
+      ],
     ],
   },
   analysis: {

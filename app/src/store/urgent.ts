@@ -1,0 +1,29 @@
+import type { Incident } from '@incident/core/records/incident';
+import { isPressing, type Alert } from '@incident/core/records/alert';
+import { awaitsAnswerFrom } from '@incident/core/rules/urgency';
+import { compareText } from '@incident/core/search/keepSorted';
+import { useMemo } from 'react';
+import { useMe, useRecords } from './records';
+
+/** The urgent reports that this member can answer, the one that has waited longest first. */
+export function useAwaitingAnswer(): readonly Incident[] {
+  const me = useMe();
+  const incidents = useRecords('incident');
+  return useMemo(
+    () =>
+      incidents
+        .filter((incident) => awaitsAnswerFrom(me, incident))
+        .sort((a, b) => compareText(a.urgentAt ?? '', b.urgentAt ?? '')),
+    [incidents, me],
+  );
+}
+
+/** What is under the bell. An urgent report stands in for its alerts until it is answered, so clearing cannot hide it. */
+export function useBell(): { waiting: readonly Incident[]; alerts: Alert[] } {
+  const waiting = useAwaitingAnswer();
+  const all = useRecords('alert');
+  return useMemo(() => {
+    const ids = new Set<string | undefined>(waiting.map(({ id }) => id));
+    return { waiting, alerts: all.filter((alert) => !isPressing(alert) || !ids.has(alert.incidentId)) };
+  }, [all, waiting]);
+}
