@@ -69,6 +69,8 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: PRIMARY },
   plugins: [
+    // iOS 27 stops an app without scenes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {
@@ -83,7 +85,8 @@ module.exports = {
         locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never asked, but expo-location links CoreMotion, and the App Store refuses that without a reason.
+        motionUsagePermission: reasons.NSMotionUsageDescription,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -94,6 +97,6 @@ module.exports = {
     './plugins/withStorageForOldCameras',
     './plugins/withMediaOutOfBackup',
     ['./plugins/withStorageSize', { megabytes: 512 }],
-    ['./plugins/withCleartext', { allowed: servedOverPlainHttp }],
+    ['./plugins/withNetworkSecurity', { plainHttp: servedOverPlainHttp }],
   ],
 };
