@@ -18,11 +18,14 @@ export function App() {
   const [wordsReady, setWordsReady] = useState(false);
 
   useEffect(() => {
-    host.keepOffline();
-    void restoreLanguage().then(() => {
-      setWordsReady(true);
-      return restoreSession();
-    });
+    void restoreLanguage().then(
+      () => {
+        setWordsReady(true);
+        host.hasStarted();
+        return restoreSession();
+      },
+      (error) => console.warn('No words to start with', error),
+    );
   }, []);
   useEffect(() => keepRemindersCurrent(), []);
   useEffect(() => host.setLanguage(language), [language]);

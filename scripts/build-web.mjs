@@ -6,6 +6,7 @@ import zlib from 'node:zlib';
 import { filesUnder, fromRoot } from './paths.mjs';
 import { writeBundle } from './web/bundle.mjs';
 import { writeFonts } from './web/fonts.mjs';
+import { notLoadedMessage } from './web/notLoaded.mjs';
 import { writeServiceWorker } from './web/offline.mjs';
 
 const quick = process.argv.includes('--quick');
@@ -24,7 +25,12 @@ async function compress(file) {
 console.log('Building the web app');
 const tags = (await writeBundle(staging, { minify: !quick })) + (await writeFonts(staging));
 const page = path.join(staging, 'index.html');
-await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
+await writeFile(
+  page,
+  (await readFile(page, 'utf8'))
+    .replace('</head>', `${tags}</head>`)
+    .replace('</body>', `${notLoadedMessage()}</body>`),
+);
 await writeServiceWorker(staging, { minify: !quick });
 if (!quick)
   await Promise.all(

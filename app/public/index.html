@@ -26,6 +26,41 @@
       #root {
         display: flex;
       }
+      /* Stays hidden for as long as an ordinary start takes. */
+      #not-loaded {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: safe center;
+        gap: 40px;
+        padding: 24px;
+        overflow: auto;
+        font:
+          16px/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+        color: #0b2b45;
+        animation: wait 4s;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
+      #not-loaded p {
+        max-width: 360px;
+        margin: 0 0 16px;
+      }
+      #not-loaded a {
+        display: inline-block;
+        padding: 12px 28px;
+        border-radius: 24px;
+        background: #07519c;
+        color: #fff;
+        font-weight: 600;
+        text-decoration: none;
+      }
       /* Grows with its text, as it does on a phone. */
       textarea:not([rows]) {
         field-sizing: content;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { organisationKind } from '@incident/core/kinds/organisation';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { launch, launchSignedIn, orgId, server, settle, uid } from './support/app';
+import { phone } from './support/phone';
 import type * as WholeApp from './support/wholeApp';
 
 let close: (() => Promise<void>) | undefined;
@@ -134,4 +135,25 @@ test('a question opens within an open sheet, since iOS shows no modal beside ano
   ]);
   await tap('Quite sure');
   expect(await answer).toBe(true);
+});
+
+test.each([
+  ['an observation', 'observe?type=inspection', 'Your photo is in the observation'],
+  ['an edited observation', `observe?id=${ids.observation}`, 'Your photo is in the observation'],
+  ['an action', `action?id=${ids.action}`, 'Your photo was added to the action'],
+  ['a message', `incident/${ids.incident}?tab=messages`, 'Your photo is in the message'],
+])('the photo for %s comes back when Android ends the app behind the camera', async (_what, path, told) => {
+  await prepare();
+  const before = await start();
+  await before.open(path);
+  const addPhotos = before.view.queryByLabelText('Add photos');
+  if (addPhotos) await before.happen(() => before.whole.fireEvent.press(addPhotos));
+  Object.assign(phone, { killsBehindPicker: true, toPick: ['4000x3000'] });
+  await before.tap('Camera');
+  await close?.();
+
+  const { view, open } = await start();
+  expect(await view.findByText(told, { exact: false })).toBeTruthy();
+  await open(path);
+  expect(view.queryByLabelText('Remove photo 1')).not.toBeNull();
 });

@@ -1,12 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { blankReport, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
-import { Paths } from 'expo-file-system';
-import { filesIn, launch, launchSignedIn, orgId, server, settle, uid, type App } from './support/app';
+import {
+  launch,
+  launchSignedIn,
+  orgId,
+  ownFiles,
+  server,
+  settle,
+  spareFiles,
+  uid,
+  type App,
+} from './support/app';
 import { phone } from './support/phone';
 
 const COLLEAGUE = '00000000-0000-4000-8000-000000000003';
-const markers = () => [...new Set([...phone.storage.values()].join().match(/MARK-\w+/g))].sort();
+const stored = () => [...phone.storage.values(), ...spareFiles().map((file) => file.textSync())];
+const markers = () =>
+  [
+    ...new Set(
+      stored()
+        .join()
+        .match(/MARK-\w+/g),
+    ),
+  ].sort();
 const titlesSent = () => server.changes.map(({ fields }) => fields?.title);
 
 async function write(app: App, title: string, { finish = true, photo = '' } = {}) {
@@ -86,7 +103,7 @@ describe('after a sign-in has ended', () => {
     expect(titlesSent()).toEqual(['MARK-sent', 'MARK-unsent', 'MARK-unsigned']);
     expect(server.uploads.map(({ content }) => content)).toEqual(['20x20']);
     await app.signOut();
-    expect([markers(), filesIn(Paths.document)]).toEqual([['MARK-unfinished'], []]);
+    expect([markers(), ownFiles()]).toEqual([['MARK-unfinished'], []]);
   });
 
   test('a form that was left unfinished is offered too, and a full storage loses nothing', async () => {
@@ -112,7 +129,7 @@ describe('after a sign-in has ended', () => {
 });
 
 describe('a deactivated member’s device keeps only what was saved and never sent', () => {
-  const left = () => [markers(), filesIn(Paths.document)];
+  const left = () => [markers(), ownFiles()];
 
   test('when it hears so at once', async () => {
     const app = await afterRefusal('deactivated');

@@ -1,12 +1,22 @@
 import { blankReport, withValues } from '@incident/core/report/input';
 import { describe, expect, jest, test } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
-import { empty, filesIn, launch, launchSignedIn, server, settle, TOKEN, type App } from './support/app';
+import {
+  empty,
+  filesIn,
+  launch,
+  launchSignedIn,
+  ownFiles,
+  server,
+  settle,
+  TOKEN,
+  type App,
+} from './support/app';
 import { phone } from './support/phone';
 
 const ID = '00000000-0000-4000-8000-00000000000a';
 const stored = () => [...phone.storage.values()].join();
-const ownPhotos = () => filesIn(Paths.document).map((file) => file.textSync());
+const ownPhotos = () => ownFiles().map((file) => file.textSync());
 
 async function attach(app: App, contents: string[], room = 10) {
   phone.toPick = contents;

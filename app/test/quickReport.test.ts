@@ -1,6 +1,5 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
-import { Paths } from 'expo-file-system';
-import { filesIn, launch, launchSignedIn, settle, type App } from './support/app';
+import { launch, launchSignedIn, ownFiles, settle, type App } from './support/app';
 import { phone, sendFix } from './support/phone';
 import type * as Screen from './support/reportScreen';
 
@@ -46,12 +45,13 @@ test('two taps and a title make a report, with no network and no position', asyn
 });
 
 test('Done takes a time and a temperature that still have the cursor in them', async () => {
-  const { tap, type, incidents } = await beginReport();
+  const { tap, type, view, incidents } = await beginReport();
   await tap(/^Time/);
   await type('Date', '5-1-2026');
   await type('Time', '1430');
   await tap('Done');
   await tap(/^Weather/);
+  await view.findByLabelText('Temperature', {}, { timeout: 20_000 });
   await type('Temperature', '3,5');
   await tap(/below zero/);
   await tap('Done');
@@ -138,7 +138,7 @@ test('with the storage full nothing is "saved", the form stays, and it can go wi
   const { tap, view, incidents } = await beginReport();
   phone.toPick = ['4000x3000'];
   await tap('Library');
-  phone.storageIsFull = () => filesIn(Paths.document).length > 0;
+  phone.storageIsFull = () => ownFiles().length > 0;
   await tap('Report');
   expect(view.queryByText(/Not saved: the storage on this device is full/)).not.toBeNull();
   expect([view.getByLabelText('What happened?').props.value, incidents()]).toEqual(['Clamp fell', []]);

@@ -62,7 +62,10 @@ export async function openDevice(
   context.on('weberror', (failure) => errors.push(failure.error().stack ?? failure.error().message));
   context.on('console', (message) => {
     // A refused or cut request is logged by the browser itself, and is no fault of the page.
-    if (message.type() === 'error' && !/Failed to load resource|net::ERR_/.test(message.text()))
+    if (
+      message.type() === 'error' &&
+      !/Failed to load resource|net::ERR_|when fetching the script/.test(message.text())
+    )
       errors.push(message.text());
   });
 
@@ -73,6 +76,7 @@ export async function openDevice(
   return {
     page,
     context,
+    cable,
     /** Uncaught errors and `console.error` lines so far. */
     errors,
 

@@ -29,6 +29,12 @@ export async function errorBodyOf({ data }: AxiosResponse<unknown>): Promise<unk
 export const isWebPage = ({ headers }: AxiosResponse) =>
   String(headers['content-type']).startsWith('text/html');
 
+/** React Native leaves the system's reason for a failure in the request. A browser gives none. */
+function isAboutCertificate(error: unknown): boolean {
+  const request = axios.isAxiosError(error) ? (error.request as XMLHttpRequest | undefined) : undefined;
+  return typeof request?.response === 'string' && /certifica|chain validation/i.test(request.response);
+}
+
 /** An axios instance whose every failure, but a cancellation, is a `Refusal`. */
 export function createHttp(
   credentials: () => Credentials,
@@ -48,7 +54,7 @@ export function createHttp(
     async (error: unknown) => {
       if (axios.isCancel(error)) throw error;
       const response = axios.isAxiosError(error) ? error.response : undefined;
-      if (!response) throw new Refusal('unreachable');
+      if (!response) throw new Refusal(isAboutCertificate(error) ? 'untrusted_certificate' : 'unreachable');
       const refusal = refusalFor({ status: response.status, body: await errorBodyOf(response) });
       onRefusal?.(refusal);
       throw refusal;

@@ -1,3 +1,4 @@
+import { photoLimits } from '@incident/core/records/values';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaFolder, Shelf } from './mediaFolder';
 
@@ -10,6 +11,10 @@ const directoryOf = (scope: string, shelf: Shelf) =>
 
 export const mediaFile = (scope: string, shelf: Shelf, id: string) =>
   new File(directoryOf(scope, shelf), id + EXTENSION);
+
+/** Android names the cause. iOS words it in the user's language, so there the free space must tell. */
+export const isOutOfSpace = (error: unknown) =>
+  String(error).includes('ENOSPC') || Paths.availableDiskSpace < photoLimits.bytes;
 
 export function openFolder(scope: string, shelf: Shelf): MediaFolder {
   const fileOf = (id: string) => mediaFile(scope, shelf, id);

@@ -9,6 +9,9 @@ export async function readBlob(scope: string, shelf: Shelf, id: string): Promise
   return file && new Blob([file.content], { type: file.type });
 }
 
+export const isOutOfSpace = (error: unknown) =>
+  error instanceof DOMException && error.name === 'QuotaExceededError';
+
 export function openFolder(scope: string, shelf: Shelf): MediaFolder {
   const key = (id: string) => keyOf(scope, shelf, id);
   const change = async () =>

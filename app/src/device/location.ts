@@ -23,7 +23,8 @@ export function watchLocation(listener: LocationListener, { ask }: { ask: boolea
     if (recent) tellFix(recent);
     if (stopped) return;
     subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false },
+      // By default Android tells a new position only after 50 m, so the first rough one would stay.
+      { accuracy: Location.Accuracy.High, distanceInterval: 0, mayShowUserSettingsDialog: false },
       tellFix,
       () => tell({ status: 'unavailable' }),
     );

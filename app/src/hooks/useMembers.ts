@@ -1,4 +1,5 @@
 import { memberName, writerName } from '@incident/core/records/member';
+import { compareText } from '@incident/core/text/order';
 import { useMemo } from 'react';
 import type { Option } from '../components/kit/option';
 import { useLanguage } from '../i18n/language';
@@ -17,7 +18,7 @@ export function useMemberOptions(chosen: string | undefined, { inactive = false 
       members
         .filter(({ uid, active, former }) => uid === chosen || (!former && (active || inactive)))
         .map((member) => ({ value: member.uid, label: memberName(member, language) }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
+        .sort((a, b) => compareText(a.label, b.label)),
     [members, language, chosen, inactive],
   );
 }

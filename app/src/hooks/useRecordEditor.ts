@@ -57,6 +57,8 @@ export function useRecordEditor<E extends Entity>(
     values,
     /** The `name` for a date or number field. */
     nameOf: (field: keyof Values & string) => `${kept.name}/${field}`,
+    /** The input, and the name that it is kept under. */
+    kept: { name: kept.name, input: kept.input },
     set,
     submit,
     isRestored: kept.isRestored,

@@ -66,6 +66,7 @@ export function useRecordInput<E extends Entity>(
     id: input.id,
     /** The scope of the editor's typed fields. */
     name,
+    input,
     hasTyped,
     values: valuesOf(input),
     isUnsaved: hasTyped || unsaved(kept) !== undefined,

@@ -1,3 +1,4 @@
+import { compareText } from '@incident/core/text/order';
 import type { Option } from '../components/kit/option';
 import { useRecords } from '../store/records';
 
@@ -6,5 +7,5 @@ export function useSiteOptions(chosen: string | undefined, { archived = false } 
   return useRecords('site')
     .filter((site) => archived || !site.archived || site.id === chosen)
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareText(a.label, b.label));
 }

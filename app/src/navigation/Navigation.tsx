@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnsignedReports } from '../components/shared/UnsignedReports';
+import { useRecoveredPhotos } from '../hooks/useRecoveredPhotos';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
 import { linking } from './linking';
@@ -25,6 +26,7 @@ const theme: Theme = {
 export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: boolean }) {
   const wide = useWide();
   const [isReady, setIsReady] = useState(false);
+  useRecoveredPhotos();
   const open = screens.filter((entry) => isOpenTo(entry, role, lapsed));
   return (
     // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.

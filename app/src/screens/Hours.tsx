@@ -1,4 +1,5 @@
 import { addMonths, monthOf } from '@incident/core/kpis/period';
+import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { AppText } from '../components/kit/AppText';
 import { cellAt, HOURS } from '../components/Hours/cells';
@@ -33,7 +34,7 @@ function HoursOf({ asked }: { asked: string | undefined }) {
   const [scope, setScope] = useState(first.siteId ?? ORGANISATION);
   const sites = useRecords('site')
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareText(a.label, b.label));
 
   return (
     <Screen title={t('title')} width="narrow">

@@ -1,4 +1,5 @@
 import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
+import { compareText } from '@incident/core/text/order';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/kit/AppText';
 import { Card } from '../components/kit/Card';
@@ -29,7 +30,7 @@ export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } |
           : [],
       ),
     )
-    .sort((a, b) => b.day.localeCompare(a.day));
+    .sort((a, b) => compareText(b.day, a.day));
 
   return (
     <Screen title={t('injured', { count: rows.length })} width="narrow" scroll={false}>

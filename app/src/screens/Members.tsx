@@ -1,4 +1,5 @@
 import { fold } from '@incident/core/text/fold';
+import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { MemberCard } from '../components/Admin/MemberCard';
 import { AppText } from '../components/kit/AppText';
@@ -18,7 +19,7 @@ export function Members({ navigation }: ScreenProps) {
   const [query, setQuery] = useState('');
   const found = useRecords('member')
     .filter(({ former, name, email }) => !former && fold(`${name} ${email}`).includes(fold(query)))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareText(a.name, b.name));
 
   return (
     <Screen

@@ -6,7 +6,7 @@ import { PillButton } from '../components/kit/PillButton';
 import { Screen } from '../components/shared/Screen';
 import { LanguageCard } from '../components/Settings/LanguageCard';
 import { NotificationsCard } from '../components/Settings/NotificationsCard';
-import { host } from '../device/host';
+import { host, useWorksOffline } from '../device/host';
 import { useSignOut } from '../hooks/useSignOut';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
@@ -16,6 +16,7 @@ import { useSession } from '../store/session';
 
 export function Settings({ navigation }: ScreenProps) {
   const t = useText('settings');
+  const worksOffline = useWorksOffline();
   const menu = useText('navigation');
   const sync = useText('syncStatus');
   const format = useFormat();
@@ -56,7 +57,7 @@ export function Settings({ navigation }: ScreenProps) {
           title={sync('title')}
           onPress={() => navigation.navigate('SyncStatus')}
         />
-        {host.needsHttps && <Notice tone="warning" text={t('needsHttps')} />}
+        {!worksOffline && <Notice tone="warning" text={t(host.needsHttps ? 'needsHttps' : 'notStored')} />}
       </Card>
       <PillButton variant="secondary" icon="log-out-outline" label={t('signOut')} onPress={signOut} />
     </Screen>

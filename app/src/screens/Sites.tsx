@@ -1,4 +1,5 @@
 import type { Site } from '@incident/core/records/site';
+import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { SiteSheet } from '../components/Admin/SiteSheet';
 import { Card } from '../components/kit/Card';
@@ -11,7 +12,7 @@ import { useText } from '../i18n/useText';
 import { useRecords } from '../store/records';
 
 const inUseFirst = (a: Site, b: Site) =>
-  Number(!!a.archived) - Number(!!b.archived) || a.name.localeCompare(b.name);
+  Number(!!a.archived) - Number(!!b.archived) || compareText(a.name, b.name);
 
 export function Sites() {
   const t = useText('admin');

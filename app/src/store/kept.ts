@@ -87,6 +87,9 @@ export function reloadKept(): Promise<void> {
 /** Resolves when all that was asked of the store so far is done, its first reading included. */
 export const keptSettled = () => writing;
 
+/** Whether a restart would lose none of it, once the writes under way are done. */
+export const inputIsStored = () => keptSettled().then(() => unwritten.size === 0);
+
 followWorkspace(({ engine }) => {
   void reloadKept();
   // The record that they belong to is gone, or out of this member's sight.

@@ -4,6 +4,7 @@ import { mediaIdOf, mediaPathOf } from '@incident/core/device/entry';
 import { trimToBudget } from '@incident/core/device/housekeeping';
 import { useEffect, useState } from 'react';
 import { download, type Download } from '../api/transport';
+import { isOutOfSpace } from '../device/files';
 import { newId } from '../device/ids';
 import { currentWorkspace, useSession } from './sessionState';
 import type { Workspace } from './workspace';
@@ -22,8 +23,8 @@ export async function keepFile(uri: string): Promise<string> {
   const id = newId();
   try {
     await currentWorkspace().ownFiles.copyFrom(id, uri);
-  } catch {
-    throw new Refusal('storage_full');
+  } catch (error) {
+    throw new Refusal(isOutOfSpace(error) ? 'storage_full' : 'file_not_copied');
   }
   return mediaPathOf(id);
 }

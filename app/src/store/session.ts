@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { api } from '../api/client';
 import { createHttp } from '../api/http';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../device/background';
+import { host } from '../device/host';
 import { keptSettled } from './kept';
 import { rebuildReminders } from './reminders';
 import { currentWorkspace, useSession } from './sessionState';
@@ -53,6 +54,7 @@ async function enter(signIn: SignIn, token: string | undefined): Promise<void> {
   stopDriving = driveSync(workspace, (code) => {
     inTurn(() => beSignedOut(workspace, code)).catch((error) => console.warn('Could not clear up', error));
   });
+  host.keepStorage();
   scheduleBackgroundSync().catch((error) => console.warn('No background sync', error));
 }
 

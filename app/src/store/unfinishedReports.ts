@@ -1,6 +1,5 @@
 import { Refusal } from '@incident/core/problems';
 import type { IncidentStatus } from '@incident/core/records/incident';
-import { photoLimits } from '@incident/core/records/values';
 import {
   reportOf,
   hasWork,
@@ -10,13 +9,11 @@ import {
   type ReportInput,
 } from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
-import { coalesce } from '@incident/core/device/turns';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { takePendingPhotos } from '../device/photos';
 import { keep, keptNames, keptSettled, readKept, reloadKept, useKept, useKeptStore } from './kept';
 import { dropFile } from './media';
-import { keepPhotos, photosSettled } from './photos';
+import { photosSettled } from './photos';
 import { currentRecords, save, useRecords } from './records';
 import { currentWorkspace, followWorkspace } from './sessionState';
 import { discardTyped } from './typing';
@@ -155,30 +152,16 @@ export async function submitReport(id: string, status?: IncidentStatus): Promise
   if (!report.original && siteId) void keep(LAST_SITE, siteId);
 }
 
-/**
- * Gives a report the photos that the picker returned while its screen was gone. Behind the camera Android may
- * end the whole app, or only its screens, so this runs at start and whenever Home is built anew.
- */
-export const attachPendingPhotos = coalesce(async () => {
-  for (const { incidentId: id, picking, values } of keptReports()) {
-    if (!picking) continue;
-    const room = photoLimits.count - values.photoPaths.length;
-    await keepPhotos(await takePendingPhotos(), room, (path) => addPhoto(id, path));
-    await markPicking(id, false);
-  }
-});
-
 async function restore({ engine }: Workspace): Promise<void> {
   await keptSettled();
   if (currentWorkspace().engine !== engine) return;
   const reports = keptReports();
   useOpenReports.setState({ loaded: true });
 
-  await attachPendingPhotos();
-  for (const { incidentId: id, original } of reports) {
+  for (const { incidentId: id, original, picking } of reports) {
     // After signing in again, the incident of an edit is still on its way.
     const isAwaited = original && !currentRecords().get('incident', id);
-    if (!isAwaited && !unfinishedReport(id)) await end(id);
+    if (!isAwaited && !picking && !unfinishedReport(id)) await end(id);
   }
 }
 

@@ -129,6 +129,14 @@ export async function launchSignedIn(): Promise<App> {
 export const filesIn = (directory: Directory): File[] =>
   directory.list().flatMap((entry) => (entry instanceof File ? entry : filesIn(entry)));
 
+const documentsIn = (folder: string) =>
+  filesIn(Paths.document).filter(({ uri }) => uri.includes(`/${folder}/`));
+
+/** The photos and attachments that were added on this phone. */
+export const ownFiles = () => documentsIn('media');
+/** Android's second copy of what cannot be pulled again. */
+export const spareFiles = () => documentsIn('spare');
+
 export const empty = (directory: Directory) => filesIn(directory).forEach((file) => file.delete());
 
 beforeEach(() => {

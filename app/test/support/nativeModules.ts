@@ -95,7 +95,18 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ granted: mockPhone.locationAllowed }),
   hasServicesEnabledAsync: async () => mockPhone.locationSwitchedOn,
   getLastKnownPositionAsync: async () => null,
-  async watchPositionAsync(_options: object, watcher: (fix: LocationObject) => void) {
+  // At high accuracy, Android tells a new position after 50 m unless asked otherwise.
+  async watchPositionAsync({ distanceInterval = 50 }, tell: (fix: LocationObject) => void) {
+    let last: LocationObject['coords'] | undefined;
+    function watcher(fix: LocationObject) {
+      const { latitude, longitude } = fix.coords;
+      const metres = last
+        ? Math.hypot(latitude - last.latitude, longitude - last.longitude) * 111_000
+        : Infinity;
+      if (metres < distanceInterval) return;
+      last = fix.coords;
+      tell(fix);
+    }
     mockPhone.watchers.add(watcher);
     return { remove: () => mockPhone.watchers.delete(watcher) };
   },

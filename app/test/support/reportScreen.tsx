@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Button, Text } from 'react-native';
 import { UnfinishedReports } from '../../src/components/QuickReport/UnfinishedReports';
 import type { Params, ScreenProps } from '../../src/navigation/screenProps';
+import { useRecoveredPhotos } from '../../src/hooks/useRecoveredPhotos';
 import { QuickReport } from '../../src/screens/QuickReport';
 
 // Loaded anew with each launch, so that the screen, React and these helpers are of the same run.
@@ -11,16 +12,19 @@ export { AppState, Linking } from 'react-native';
 
 const Stack = createNativeStackNavigator<Params>();
 
-const Home = ({ navigation }: ScreenProps) => (
-  <>
-    <UnfinishedReports />
-    <Button
-      title="New report"
-      accessibilityLabel="New report"
-      onPress={() => navigation.navigate('QuickReport')}
-    />
-  </>
-);
+const Home = ({ navigation }: ScreenProps) => {
+  useRecoveredPhotos();
+  return (
+    <>
+      <UnfinishedReports />
+      <Button
+        title="New report"
+        accessibilityLabel="New report"
+        onPress={() => navigation.navigate('QuickReport')}
+      />
+    </>
+  );
+};
 
 const Saved = ({ navigation }: ScreenProps) => <Text onPress={navigation.goBack}>The saved incident</Text>;
 

@@ -10,6 +10,9 @@ const FIRST_GUESS = 100;
 const PREFIX = 'copy/';
 const HEAD = `${PREFIX}head`;
 
+/** What is stored under such a key can be pulled from the server again. */
+export const isCopyKey = (key: string) => key.startsWith(PREFIX);
+
 /** Names the chunks that make up the copy. It is written last, so a kill leaves the copy as it was before. */
 interface Head {
   chunks: string[];

@@ -1,5 +1,6 @@
 import type { Action } from '../records/action';
 import type { Answer } from '../records/base';
+import { compareText } from '../text/order';
 import { dayIn, type Day } from '../time/calendar';
 import { AnswerSet } from './answerSet';
 import type { CaseFile } from './caseFile';
@@ -31,7 +32,7 @@ export class CaseAnswers extends AnswerSet {
     this.form = incident.status === 'closed' ? library.form(incident.formId) : library.current;
     this.actions = actions;
     this.people = [...injuries]
-      .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+      .sort((a, b) => compareText(a.createdAt, b.createdAt))
       .map((injury) => new InjuryAnswers(injury, this));
   }
 

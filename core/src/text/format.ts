@@ -43,6 +43,14 @@ export function formatDate(
   return text.replace('.', '');
 }
 
+/** Half away from zero, as browsers round. Hermes on iOS leaves it to the system, which rounds half to even. */
+function rounded(value: number, digits: number): number {
+  if (!Number.isFinite(value)) return value;
+  // The point is moved in the text: 1.005 * 100 is just under 100.5.
+  const [mantissa, exponent] = Math.abs(value).toExponential().split('e');
+  return (Math.sign(value) * Math.round(Number(`${mantissa}e${Number(exponent) + digits}`))) / 10 ** digits;
+}
+
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 export function formatNumber(value: number, language: Language, maximumFractionDigits = 1): string {
@@ -52,7 +60,7 @@ export function formatNumber(value: number, language: Language, maximumFractionD
     numberFormat = new Intl.NumberFormat(locales[language].dates.code, { maximumFractionDigits });
     numberFormats.set(key, numberFormat);
   }
-  return numberFormat.format(value);
+  return numberFormat.format(rounded(value, maximumFractionDigits));
 }
 
 /** Puts the language's decimal mark in a number that has no thousands marks. */

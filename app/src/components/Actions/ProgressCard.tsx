@@ -52,6 +52,7 @@ export function ProgressCard({ action }: { action: Action }) {
         <PhotoPicker
           label={field('evidencePaths')}
           paths={action.evidencePaths}
+          destination={{ to: 'evidence', actionId: action.id }}
           onAdd={(path) => change({ add: { evidencePaths: [path] } })}
           onRemove={(path) => run(() => change({ remove: { evidencePaths: [path] } }))}
         />

@@ -1,4 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
+import { compareText } from '@incident/core/text/order';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save, useOrganisation, useRecords } from '../../store/records';
@@ -15,7 +16,7 @@ export function RequireTwoFactorCard() {
   const names = useRecords('member')
     .filter((member) => member.active && can(member, 'seeInjuries') && !member.twoFactor)
     .map(({ name }) => name)
-    .sort((a, b) => a.localeCompare(b));
+    .sort((a, b) => compareText(a, b));
   const set = (value: boolean) =>
     run(() => save({ entity: 'organisation', recordId: id, fields: { requireTwoFactor: value } }));
 

@@ -1,5 +1,6 @@
 import { hasSites } from '@incident/core/rules/members';
 import type { Role } from '@incident/core/records/role';
+import { compareText } from '@incident/core/text/order';
 import { roleLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';
@@ -15,7 +16,7 @@ export function useRoleChoice(initialRole: Role = 'reporter', initialSiteIds: re
   const [wasChecked, setWasChecked] = useState(false);
   const sites = useRecords('site')
     .filter(({ id, archived }) => !archived || initialSiteIds.includes(id))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareText(a.name, b.name));
   const siteIds = hasSites(role) ? sites.map(({ id }) => id).filter((id) => picked.includes(id)) : [];
   const lacksSite = hasSites(role) && siteIds.length === 0;
   return {

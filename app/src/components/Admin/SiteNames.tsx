@@ -1,3 +1,4 @@
+import { compareText } from '@incident/core/text/order';
 import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { AppText } from '../kit/AppText';
@@ -8,7 +9,7 @@ export function SiteNames({ siteIds, align }: { siteIds: readonly string[] | und
   const names = useRecords('site')
     .filter(({ id }) => siteIds?.includes(id))
     .map(({ name }) => name)
-    .sort((a, b) => a.localeCompare(b));
+    .sort((a, b) => compareText(a, b));
   return (
     <AppText variant="caption" align={align}>
       {names.length > 0 ? names.join(' · ') : t('noSites')}

@@ -1,6 +1,7 @@
 import type { Filter } from '@incident/core/kpis/filter';
 import { periodPresets, type Period, type PeriodPreset } from '@incident/core/kpis/period';
 import type { Site } from '@incident/core/records/site';
+import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { Chip } from '../kit/Chip';
@@ -29,7 +30,7 @@ export function ChartFilters({ filter, preset, sites, onPeriod, onSite }: Props)
   const period = preset ? t(preset) : words.period(filter);
   const siteOptions = sites
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareText(a.label, b.label));
   return (
     <Row wrap>
       <Chip

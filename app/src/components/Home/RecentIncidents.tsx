@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWorksOffline } from '../../device/host';
 import { useText } from '../../i18n/useText';
 import { useNewestIncidents } from '../../store/ordered';
 import { Card } from '../kit/Card';
@@ -11,6 +12,7 @@ const SHOWN = 4;
 
 export function RecentIncidents() {
   const t = useText('home');
+  const worksOffline = useWorksOffline();
   const common = useText('common');
   const navigation = useNavigation();
   const recent = useNewestIncidents().slice(0, SHOWN);
@@ -22,7 +24,7 @@ export function RecentIncidents() {
           <EmptyState
             icon="shield-checkmark-outline"
             title={t('empty')}
-            text={t('emptyHint')}
+            text={t(worksOffline ? 'emptyHint' : 'emptyHintOnline')}
             action={{ label: t('reportFirst'), onPress: () => navigation.navigate('QuickReport') }}
           />
         </Card>

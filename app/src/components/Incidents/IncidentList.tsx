@@ -2,6 +2,7 @@ import type { Incident } from '@incident/core/records/incident';
 import { can } from '@incident/core/rules/permissions';
 import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
+import { useWorksOffline } from '../../device/host';
 import { useDates } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
@@ -30,6 +31,7 @@ type Props = IncidentsProps & { selection?: Selection };
 
 export function IncidentList({ route, navigation, selection }: Props) {
   const t = useText('incidentList');
+  const worksOffline = useWorksOffline();
   const list = useText('list');
   const field = useText('fields');
   const dates = useDates();
@@ -95,7 +97,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
       <EmptyState
         icon="documents-outline"
         title={t('empty')}
-        text={t('emptyHint')}
+        text={t(worksOffline ? 'emptyHint' : 'emptyHintOnline')}
         action={{ label: t('report'), icon: 'add', onPress: () => navigation.navigate('QuickReport') }}
       />
     );

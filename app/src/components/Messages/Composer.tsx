@@ -2,41 +2,37 @@ import { useState } from 'react';
 import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
-import { keep, readKept, useKept } from '../../store/kept';
 import { dropFile } from '../../store/media';
 import { photosSettled } from '../../store/photos';
 import { save } from '../../store/records';
+import {
+  addMessagePhoto,
+  changeUnsentMessage,
+  readUnsentMessage,
+  useUnsentMessage,
+} from '../../store/unsentMessages';
 import { PhotoPicker } from '../shared/photos/PhotoPicker';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
 import { TextField } from '../kit/TextField';
 
-type Unsent = { text: string; photoPaths: string[] };
-
-const blank: Unsent = { text: '', photoPaths: [] };
-
 /** About what fits on the one line of a small phone. */
 const ONE_LINE = 20;
 
 export function Composer({ incidentId }: { incidentId: string }) {
   const t = useText('messages');
-  const name = `message/${incidentId}`;
-  const [{ text, photoPaths } = blank] = useKept<Unsent>(name);
+  const { text, photoPaths } = useUnsentMessage(incidentId);
   const [isPicking, setPicking] = useState(false);
   const { run, error, clear } = useAttempt();
 
-  function change(edit: (unsent: Unsent) => Partial<Unsent>): Promise<void> {
-    const before = readKept<Unsent>(name) ?? blank;
-    const after = { ...before, ...edit(before) };
-    return keep(name, after.text || after.photoPaths.length ? after : undefined);
-  }
+  const change = changeUnsentMessage.bind(null, incidentId);
 
   const without = (paths: string[], gone: string[]) => paths.filter((path) => !gone.includes(path));
 
   async function send() {
     await photosSettled();
-    const sent = readKept<Unsent>(name) ?? blank;
+    const sent = readUnsentMessage(incidentId);
     await save({ entity: 'message', recordId: newId(), fields: { incidentId, ...sent } });
     setPicking(false);
     // Whatever was added during the save stays.
@@ -51,7 +47,8 @@ export function Composer({ incidentId }: { incidentId: string }) {
       {(isPicking || photoPaths.length > 0) && (
         <PhotoPicker
           paths={photoPaths}
-          onAdd={(path) => change((now) => ({ photoPaths: [...now.photoPaths, path] }))}
+          destination={{ to: 'message', incidentId }}
+          onAdd={(path) => addMessagePhoto(incidentId, path)}
           onRemove={(path) =>
             void change((now) => ({ photoPaths: without(now.photoPaths, [path]) })).then(() => dropFile(path))
           }

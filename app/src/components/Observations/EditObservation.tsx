@@ -71,6 +71,7 @@ export function EditObservation({ observation, type }: Props) {
         <PhotoPicker
           label={field('photoPaths')}
           paths={values.photoPaths ?? []}
+          destination={{ to: 'observation', ...editor.kept }}
           onAdd={(path) => set(({ photoPaths = [] }) => ({ photoPaths: [...photoPaths, path] }))}
           onRemove={(path) =>
             set(({ photoPaths = [] }) => ({ photoPaths: photoPaths.filter((other) => other !== path) }))

@@ -1,4 +1,5 @@
 import type { Language } from '@incident/core/text/languages';
+import { compareText } from '@incident/core/text/order';
 import { wordsOf } from '@incident/core/text/translate';
 import { getAllCountries } from 'countries-and-timezones';
 import type { Option } from '../kit/option';
@@ -7,7 +8,7 @@ import type { Option } from '../kit/option';
 
 const IN_A_REGION = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
-const byLabel = (a: Option, b: Option) => a.label.localeCompare(b.label);
+const byLabel = (a: Option, b: Option) => compareText(a.label, b.label);
 
 export function countryOptions(language: Language): Option[] {
   return Object.entries(wordsOf('countries', language))

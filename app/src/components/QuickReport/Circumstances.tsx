@@ -8,6 +8,7 @@ import {
   withValues,
   type ReportInput,
 } from '@incident/core/report/input';
+import { compareText } from '@incident/core/text/order';
 import { describeWeather } from '@incident/core/weather/describe';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -165,7 +166,7 @@ export function Circumstances({ report, errors, boxed }: Props) {
           title={t('site')}
           options={offered
             .map((site) => ({ value: site.id, label: site.name }))
-            .sort((a, b) => a.label.localeCompare(b.label))}
+            .sort((a, b) => compareText(a.label, b.label))}
           value={siteId}
           onChange={chooseSite}
           onClear={chooseSite}

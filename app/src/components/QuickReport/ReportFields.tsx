@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View, type ScrollView, type TextInput } from 'rea
 import { useWide } from '../../hooks/useWide';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { addPhoto, changeReport, markPicking, removePhotos } from '../../store/unfinishedReports';
+import { addPhoto, changeReport, removePhotos } from '../../store/unfinishedReports';
 import { space } from '../../theme';
 import { SiteCalls } from '../Emergency/SiteCalls';
 import { Card } from '../kit/Card';
@@ -106,8 +106,7 @@ export const ReportFields = memo(function ReportFields({
           paths={values.photoPaths}
           onAdd={(path) => addPhoto(incidentId, path)}
           onRemove={(path) => void removePhotos(incidentId, [path])}
-          beforePick={() => markPicking(incidentId, true)}
-          afterPick={() => void markPicking(incidentId, false)}
+          destination={{ to: 'report', incidentId }}
           error={errors.photoPaths}
         />
         {!wide && <Circumstances boxed report={report} errors={errors} />}

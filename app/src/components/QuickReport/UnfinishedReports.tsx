@@ -1,10 +1,9 @@
 import type { ReportInput } from '@incident/core/report/input';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { attachPendingPhotos, discardReport, useUnfinishedReports } from '../../store/unfinishedReports';
+import { discardReport, useUnfinishedReports } from '../../store/unfinishedReports';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
 import { Card } from '../kit/Card';
@@ -15,10 +14,6 @@ import { confirmDiscard } from './confirmDiscard';
 
 /** Offers the reports that were left, or cut short by a closed app. */
 export function UnfinishedReports() {
-  useEffect(() => {
-    attachPendingPhotos().catch((error) => console.warn('Could not recover the photo', error));
-  }, []);
-
   return useUnfinishedReports().map((report) => <UnfinishedReport key={report.incidentId} report={report} />);
 }
 

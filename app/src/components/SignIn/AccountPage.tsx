@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWorksOffline } from '../../device/host';
 import { useWide } from '../../hooks/useWide';
 import { chooseLanguage } from '../../i18n/chosenLanguage';
 import { useLanguage } from '../../i18n/language';
@@ -23,6 +24,7 @@ type Props = { title: string; children: ReactNode };
 /** The gradient backdrop and white sheet of the screens that come before signing in. */
 export function AccountPage({ title, children }: Props) {
   const t = useText('account');
+  const worksOffline = useWorksOffline();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -54,7 +56,7 @@ export function AccountPage({ title, children }: Props) {
           <Stack gap="sm" align="center" style={[styles.brand, !wide && styles.grow]}>
             <Logo color="onPrimary" />
             <AppText color="onPrimaryMuted" align="center">
-              {t('tagline')}
+              {t(worksOffline ? 'tagline' : 'taglineOnline')}
             </AppText>
           </Stack>
           <View style={styles.peek} />

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors } from '../../theme';
+import { useAnnouncement } from './announce';
 import { EmptyState } from './EmptyState';
 
 /** Takes the place of a screen that can't be shown. */
 export function Failure({ text, onRetry }: { text?: string; onRetry: () => void }) {
   const t = useText('common');
+  useAnnouncement(t('crashTitle'));
   return (
     <View role="alert" style={styles.page}>
       <EmptyState

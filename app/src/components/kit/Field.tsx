@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
+import { useAnnouncement } from './announce';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -16,6 +17,7 @@ export type FieldProps = {
 
 /** Puts a label above any control, and its hint or error below. */
 export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="none" style={styles.field}>
       {!hideLabel && <AppText variant="label">{label}</AppText>}

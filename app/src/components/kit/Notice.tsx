@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones, type Tone } from '../../theme';
+import { useAnnouncement } from './announce';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -36,6 +37,10 @@ export function Notice({
   onPress,
   testID,
 }: Props) {
+  // One that leads somewhere is a button, and one that only explains is part of its page.
+  useAnnouncement(onPress ? undefined : [title, text].filter(Boolean).join('. '), {
+    changesOnly: tone === 'info' || tone === 'neutral',
+  });
   const { fill, text: color } = tones[tone];
   const shared = { testID, style: [styles.notice, { backgroundColor: fill }] };
   const content = (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { countsAsTap } from './doubleTap';
+import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -24,14 +25,7 @@ export function SheetFrame({ title, onClose, footer, children, above }: SheetPro
   const wide = useWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, wide && styles.wideStage, { marginTop: insets.top + space.xl }]}>
           <View
@@ -59,7 +53,7 @@ export function SheetFrame({ title, onClose, footer, children, above }: SheetPro
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Overlay>
   );
 }
 

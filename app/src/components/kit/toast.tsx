@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import { colors, radius, shadow, size, space } from '../../theme';
+import { announce } from './announce';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -14,6 +15,7 @@ type Kind = keyof typeof kinds;
 
 /** A passing confirmation. What the user must act on belongs in a `Notice` or beside its field. */
 export function toast(text: string, kind: Kind = 'success') {
+  announce(text);
   Toast.show({ type: kind, text1: text, visibilityTime: kinds[kind].visibilityTime });
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWorksOffline } from '../../device/host';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useOnline, useSyncStatus, useUnsyncedCount } from '../../store/sync';
@@ -9,6 +10,7 @@ import { Stack } from '../kit/Stack';
 /** Says what has not reached the server, and why. It shows nothing when all is well. */
 export function SyncBanner() {
   const t = useText('sync');
+  const worksOffline = useWorksOffline();
   const format = useFormat();
   const navigation = useNavigation();
   const online = useOnline();
@@ -26,7 +28,7 @@ export function SyncBanner() {
     return <Notice {...shared} tone="danger" text={count > refused ? withCount(text) : text} />;
   }
   if (!online) {
-    const text = count ? withCount(t('offline')) : t('offlineIdle');
+    const text = withCount(t(!worksOffline ? 'offlineNotStored' : count ? 'offline' : 'offlineIdle'));
     return <Notice {...shared} tone="warning" icon="cloud-offline-outline" text={text} />;
   }
   if (failing) return <Notice {...shared} tone="warning" text={withCount(t('failing'))} />;

@@ -6,6 +6,7 @@ import { choosePhotos } from '../../../device/photos';
 import type { PhotoSource } from '../../../device/pickedPhoto';
 import { useLanguage } from '../../../i18n/language';
 import { useText } from '../../../i18n/useText';
+import { awaitPhotos, stopAwaitingPhotos, type PhotoDestination } from '../../../store/pendingPhotos';
 import { keepPhotos, type PhotoFault } from '../../../store/photos';
 import { colors } from '../../../theme';
 import { AppText } from '../../kit/AppText';
@@ -22,9 +23,8 @@ type Props = {
   /** Called for each photo once it is safely stored, possibly several times between two renders. */
   onAdd: (path: string) => unknown;
   onRemove: (path: string) => void;
-  /** Runs before the camera or library opens: Android may kill the app behind either. */
-  beforePick?: () => Promise<void>;
-  afterPick?: () => void;
+  /** Where a photo goes when Android has ended the app behind the camera, and `onAdd` with it. */
+  destination: PhotoDestination;
   max?: number;
   label?: string;
   error?: string;
@@ -36,8 +36,7 @@ export function PhotoPicker({
   paths,
   onAdd,
   onRemove,
-  beforePick,
-  afterPick,
+  destination,
   max = photoLimits.count,
   label,
   error,
@@ -54,7 +53,7 @@ export function PhotoPicker({
     setFaults(room > 0 ? [] : ['tooMany']);
     if (room <= 0) return;
     try {
-      const prepared = beforePick?.();
+      const prepared = awaitPhotos(destination, room);
       // A browser opens its picker only straight from the tap.
       if (Platform.OS !== 'web') await prepared;
       const picked = await choosePhotos(source, room);
@@ -67,7 +66,7 @@ export function PhotoPicker({
       setFaults(['failed']);
     } finally {
       setPreparing(false);
-      afterPick?.();
+      void stopAwaitingPhotos(destination);
     }
   }
 

@@ -1,10 +1,11 @@
 import { lazy, Suspense, useState } from 'react';
-import { ActivityIndicator, Image, Modal, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../../i18n/useText';
 import { useMedia } from '../../../store/media';
 import { colors, space } from '../../../theme';
 import { AppText } from '../../kit/AppText';
+import { Overlay } from '../../kit/Overlay';
 import { RoundButton } from '../../kit/RoundButton';
 import { Row } from '../../kit/Row';
 
@@ -32,14 +33,18 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
   const turn = (by: number) => setPath(paths[(index + by + paths.length) % paths.length] ?? path);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <Overlay label={label} onClose={onClose}>
+      <View
+        style={[
+          styles.page,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          },
+        ]}
+      >
         <Row style={styles.bar}>
           <AppText variant="strong" color="onPrimary" grow>
             {label}
@@ -68,7 +73,7 @@ export function PhotoViewer({ paths, first, onClose }: Props) {
           </Row>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,0 +1,4 @@
+let collator: Intl.Collator | undefined;
+
+/** Alphabetical order. Use this for `localeCompare`, for which Hermes builds a collator at every call. */
+export const compareText = (a: string, b: string): number => (collator ??= new Intl.Collator()).compare(a, b);
