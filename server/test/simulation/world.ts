@@ -101,7 +101,7 @@ export class World {
   private async found(roles: string[]) {
     const { orgId, siteIds, uids } = this;
     const { db, writer } = this.services;
-    await writer.found(orgId, async (write) => {
+    await writer.createOrganisation(orgId, async (write) => {
       const save = (entity: string, recordId: string, fields: Json) =>
         write.save(systemActor(orgId), { entity, recordId, fields });
       await save('organisation', orgId, { name: 'Simulated Bouw', industry: 'construction' });

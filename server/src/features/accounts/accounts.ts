@@ -73,7 +73,7 @@ export async function register(
   if (settings.NEW_ORGANISATIONS === 'closed') throw new Refusal('registration_closed');
   const passwordHash = await hashChosenPassword(password);
   const orgId = randomUUID();
-  return writer.found(orgId, async (write) => {
+  return writer.createOrganisation(orgId, async (write) => {
     await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
     return addMember(write, { ...person, role: 'admin', passwordHash });
   });

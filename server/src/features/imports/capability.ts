@@ -5,7 +5,7 @@ import type { Actor } from '@incident/core/rules/permissions';
 import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
-import { readForm } from '../../foundation/http/readForm';
+import { readUpload } from '../../foundation/http/readUpload';
 import { createPlanner } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
 import { previewImport, storeImport } from './store';
@@ -55,7 +55,7 @@ export const imports: Capability = {
         },
       },
       async (request) => {
-        const { fields, file } = await readForm(request, importLimits.bytes);
+        const { fields, file } = await readUpload(request, importLimits.bytes);
         const options = readOptions(fields.options);
         const actor = importing(request.actor);
         const plan = await planner.plan(actor, file.bytes, options);

@@ -43,7 +43,7 @@ export interface PlannedBatch {
 export interface Plan {
   reading: Reading;
   newSites: NewSite[];
-  /** Of the file and its sheet. */
+  /** Of the file and its worksheet. */
   fileHash: string;
   /** Oldest first, so that numbers rise with time. */
   batches: PlannedBatch[];

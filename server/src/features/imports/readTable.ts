@@ -13,7 +13,7 @@ const ZIP_SIGNATURE = 'PK\u0003\u0004';
 /** What people pick by mistake. `cfb` is the old .xls, and a workbook with a password. */
 const NOT_A_TABLE = ['cfb', 'pdf', 'gz', 'jpg', 'png', '7z', 'rar'];
 
-/** The file is judged by its content, not its name. Of several sheets it takes the one with the best header. */
+/** The file is judged by its content, not its name. Of several worksheets it takes the one with the best header. */
 export async function readTable(
   bytes: Buffer,
   options: ImportOptions,
@@ -36,7 +36,7 @@ export async function readTable(
     throw new Refusal('import_no_such_sheet', { field: 'sheet', params: { sheets: sheets.join(', ') } });
   }
   const [best] = wanted
-    .map((sheet) => ({ ...sheet, ...findHeader(sheet.rows) }))
+    .map((one) => ({ ...one, ...findHeader(one.rows) }))
     .filter(({ rows, index }) => rows.length > index + 1)
     .sort((a, b) => b.score - a.score);
   const header = best?.rows[best.index];

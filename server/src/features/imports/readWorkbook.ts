@@ -42,8 +42,8 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
     throw new Refusal('import_unreadable', { field: 'file' });
   };
   if (!(await unpacksWithin(bytes, importLimits.unpackedBytes).catch(unreadable))) throw unpacksTooLarge();
-  const sheets = await readXlsxFile(bytes).catch(unreadable);
-  return sheets.map(({ sheet, data }) => ({
+  const worksheets = await readXlsxFile(bytes).catch(unreadable);
+  return worksheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((values, index) => {
       const cells = values.map(cellOf);

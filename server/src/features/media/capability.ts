@@ -5,7 +5,7 @@ import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/val
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
-import { fileTooLarge, readForm } from '../../foundation/http/readForm';
+import { fileTooLarge, readUpload } from '../../foundation/http/readUpload';
 import { claimListedFiles } from './claims';
 import { openMedia, storeUpload, takesAttachments } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
@@ -39,7 +39,10 @@ export const media: Capability = {
         },
       },
       async (request) => {
-        const { fields, file } = await readForm(request, Math.max(photoLimits.bytes, attachmentLimits.bytes));
+        const { fields, file } = await readUpload(
+          request,
+          Math.max(photoLimits.bytes, attachmentLimits.bytes),
+        );
         const target = parseOrRefuse(uploadFields, fields);
         const limit = takesAttachments(target.entity) ? attachmentLimits.bytes : photoLimits.bytes;
         if (file.bytes.length > limit) throw fileTooLarge(limit);

@@ -76,7 +76,7 @@ export class Writer {
   }
 
   /** As `transact`, for an organisation that does not exist yet. */
-  found<Value>(orgId: string, work: (write: OrgWrite) => Promise<Value>): Promise<Value> {
+  createOrganisation<Value>(orgId: string, work: (write: OrgWrite) => Promise<Value>): Promise<Value> {
     return this.commit(async (lock, db) => {
       await db
         .insertInto('organisations')

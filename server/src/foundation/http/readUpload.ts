@@ -1,7 +1,7 @@
 import { Refusal } from '@incident/core/problems';
 import type { FastifyRequest } from 'fastify';
 
-export interface Form {
+export interface Upload {
   fields: Record<string, unknown>;
   file: { name: string; bytes: Buffer };
 }
@@ -13,13 +13,13 @@ export const fileTooLarge = (maxBytes: number) =>
   new Refusal('file_too_large', { field: 'file', params: { max: maxBytes / 1024 / 1024 } });
 
 /** A multipart body with one file, its parts in any order. */
-export async function readForm(request: FastifyRequest, maxFileBytes: number): Promise<Form> {
+export async function readUpload(request: FastifyRequest, maxFileBytes: number): Promise<Upload> {
   if (!request.isMultipart()) throw new Refusal('malformed');
   if (Number(request.headers['content-length']) > maxFileBytes + envelopeBytes)
     throw fileTooLarge(maxFileBytes);
 
-  const fields: Form['fields'] = {};
-  let file: Form['file'] | undefined;
+  const fields: Upload['fields'] = {};
+  let file: Upload['file'] | undefined;
   try {
     for await (const part of request.parts({ limits: { fileSize: maxFileBytes } })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
