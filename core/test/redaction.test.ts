@@ -10,7 +10,7 @@ import { openCase, question, sectionOf } from './support/forms';
 type Case = ReturnType<typeof openCase>;
 
 const disclosed = (incident: Case, injuryData = false) => disclosedCase(incident.answers(), { injuryData });
-const disclosed = (incident: Case, injuryData = false) => {
+const answersLeft = (incident: Case, injuryData = false) => {
   const { standardFields, industryFields } = countingAnswers(disclosed(incident, injuryData));
   return { ...standardFields, ...industryFields };
 };
@@ -23,7 +23,7 @@ describe('a case without injury data', () => {
     const incident = openCase();
     incident.addChild('injury', { personName: 'Jan', absent: 'yes' });
     incident.answer({ modifiedWorkOffered: 'declined', lmra: 'yes', ppe: 'not_worn' });
-    expect(disclosed(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn' });
+    expect(answersLeft(incident)).toEqual({ lmra: 'yes', ppe: 'not_worn' });
     expect(text(incident)).not.toMatch(/Jan"|Lost-time|Declined/);
     expect(text(incident, true)).toMatch(/Lost-time accident.*Declined.*"Jan"/);
   });
@@ -41,7 +41,7 @@ describe('a case without injury data', () => {
     for (const party of ['inspectorate', 'agency', 'insurer']) worse.addChild('notice', { party, ...told });
     for (const incident of [scratch, worse]) incident.answer({ rootCauses: ['training'] });
     expect(text(worse)).toContain('Training');
-    expect([text(worse), disclosed(worse)]).toEqual([text(scratch), disclosed(scratch)]);
+    expect([text(worse), answersLeft(worse)]).toEqual([text(scratch), answersLeft(scratch)]);
   });
 
   test('keeps only the notifications that concern a release', () => {
@@ -62,9 +62,9 @@ describe('a case without injury data', () => {
     const incident = openCase({ category: 'equipment_damage' }, { industry: 'general' });
     incident.answer({ bhv: 'yes' });
     incident.answer({ vcaClass: 'unsafe', services: ['police'] });
-    expect(disclosed(incident)).toEqual({ bhv: 'yes', vcaClass: 'unsafe', services: ['police'] });
+    expect(answersLeft(incident)).toEqual({ bhv: 'yes', vcaClass: 'unsafe', services: ['police'] });
     incident.answer({ vcaClass: 'lost_time', services: ['police', 'ambulance'] });
-    expect([disclosed(incident), holdsInjuryData(incident.answers())]).toEqual([{ bhv: 'yes' }, true]);
+    expect([answersLeft(incident), holdsInjuryData(incident.answers())]).toEqual([{ bhv: 'yes' }, true]);
     expect(text(incident)).not.toContain('Incident class');
   });
 
@@ -72,7 +72,7 @@ describe('a case without injury data', () => {
     const incident = openCase({ anyoneHurt: 'yes' });
     incident.publish(...copyOfProfile('vca').sections);
     incident.answer({ vcaClass: 'lost_time', lmra: 'no' });
-    expect(disclosed(incident)).toEqual({ lmra: 'no' });
+    expect(answersLeft(incident)).toEqual({ lmra: 'no' });
   });
 
   test('leaves out custom questions that only an absence brings up', () => {
@@ -88,8 +88,8 @@ describe('a case without injury data', () => {
     incident.answer({ atWork: 'yes' });
     incident.addChild('injury', { modifiedWork: 'yes' });
     incident.answer({ visited: 'yes', flowers: 'yes', rain: 'no' });
-    expect(disclosed(incident)).toEqual({ rain: 'no' });
-    expect(disclosed(incident, true)).toEqual({ visited: 'yes', flowers: 'yes', rain: 'no' });
+    expect(answersLeft(incident)).toEqual({ rain: 'no' });
+    expect(answersLeft(incident, true)).toEqual({ visited: 'yes', flowers: 'yes', rain: 'no' });
   });
 
   test('leaves out a custom question that is marked as health data, with earlier answers and follow-ups', () => {
@@ -97,20 +97,20 @@ describe('a case without injury data', () => {
     const followUp = question('cast', 'In a cast', { when: { key: 'xray' } });
     incident.publish(sectionOf(question('xray', 'X-ray taken'), followUp));
     incident.answer({ xray: 'yes', cast: 'yes' });
-    expect(disclosed(incident)).toEqual({ xray: 'yes', cast: 'yes' });
+    expect(answersLeft(incident)).toEqual({ xray: 'yes', cast: 'yes' });
     incident.publish(sectionOf(question('xray', 'X-ray taken', { sensitivity: 'health' }), followUp));
-    expect([disclosed(incident), disclosed(incident, true)]).toEqual([{}, { xray: 'yes', cast: 'yes' }]);
+    expect([answersLeft(incident), answersLeft(incident, true)]).toEqual([{}, { xray: 'yes', cast: 'yes' }]);
   });
 });
 
 test('a switched-off answer that another system put among the standard fields is in no export', () => {
   const incident = openCase({ 'standardFields.injuryType': 'fracture', 'standardFields.treatment': 'cast' });
-  expect([disclosed(incident), disclosed(incident, true)]).toEqual([
+  expect([answersLeft(incident), answersLeft(incident, true)]).toEqual([
     {},
     { injuryType: 'fracture', treatment: 'cast' },
   ]);
   incident.settings.injuryDetails = false;
-  expect(disclosed(incident, true)).toEqual({ treatment: 'cast' });
+  expect(answersLeft(incident, true)).toEqual({ treatment: 'cast' });
 });
 
 test.each([

@@ -1,4 +1,3 @@
-import type { Incident } from '../records/incident';
 import type { Audience } from '../kinds/kind';
 import type { BaseRecord } from '../records/base';
 import { kindOf } from '../kinds/kinds';
@@ -15,17 +14,16 @@ export function audienceOf(entity: Entity, record: BaseRecord): Audience {
   return (source && sensitivityOf(source.entity, source.field)) ?? kind.audience;
 }
 
-/** `incident` is the record's parent, for kinds that have one. */
 export function canSee(
   viewer: Viewer,
   entity: Entity,
   record: BaseRecord,
-  incident: Incident | undefined,
+  parent: BaseRecord | undefined,
 ): boolean {
   const audience = audienceOf(entity, record);
   if (audience === 'everyone') return true;
   if (audience === 'owner') return ownerOf(record as Subject) === viewer.uid;
-  if (audience === 'involved') return can(viewer, 'see', record as Subject, incident);
+  if (audience === 'involved') return can(viewer, 'see', record as Subject, parent as Subject | undefined);
   return isClearedFor(viewer, audience);
 }
 

@@ -2,7 +2,7 @@ import { canSee } from '../access/policy';
 import { canSeeField } from '../access/sensitivity';
 import { correctClock, instantAt } from '../kinds/clock';
 import type { WriteContext, Proposal } from '../kinds/kind';
-import { isEntity, kindOf, childEntities } from '../kinds/kinds';
+import { isEntity, kindOf, childEntitiesOf, parentKeyOf, parentOf } from '../kinds/kinds';
 import { Refusal, problem, type Problem } from '../problems';
 import type { BaseRecord } from '../records/base';
 import type { Entity, AnyRecord } from '../records/entities';
@@ -53,18 +53,16 @@ function writeOf(
   return { entity, id, before, after, fields } as Write;
 }
 
-function parentOf(entity: Entity, record: AnyRecord, { records }: WriteContext): Incident | undefined {
-  const { incidentId } = record;
-  return kindOf(entity).parent && typeof incidentId === 'string'
-    ? records.get('incident', incidentId)
-    : undefined;
+function incidentOf(entity: Entity, record: AnyRecord, { records }: WriteContext): Incident | undefined {
+  const [parent, id = ''] = parentKeyOf(entity, record) ?? [];
+  return parent === 'incident' ? records.get(parent, id) : undefined;
 }
 
 /** A record that the actor may not see is refused as if it did not exist. */
 function findVisible({ entity, recordId }: Change, context: WriteContext): AnyRecord | undefined {
   const record = context.records.get(entity, recordId) as AnyRecord | undefined;
   if (!record || context.actor.via === 'system') return record;
-  if (!canSee(context.actor, entity, record, parentOf(entity, record, context)))
+  if (!canSee(context.actor, entity, record, parentOf(entity, record, context.records)))
     throw new Refusal('not_found');
   return record;
 }
@@ -78,9 +76,12 @@ function remove(change: Change, context: WriteContext): Write[] {
   }
   const kind = kindOf(entity);
   if (!kind.permitDelete) throw new Refusal('forbidden');
-  kind.permitDelete(record, context, parentOf(entity, record, context));
-  const children = (entity === 'incident' ? childEntities : []).flatMap((child) =>
-    context.records.children(child, recordId).map((found) => writeOf(child, found.id, found)),
+  kind.permitDelete(record, context, incidentOf(entity, record, context));
+  const children = childEntitiesOf(entity).flatMap((child) =>
+    context.records
+      .children(child, recordId)
+      .filter((found) => parentKeyOf(child, found)?.[0] === entity)
+      .map((found) => writeOf(child, found.id, found)),
   );
   return [writeOf(entity, recordId, record), ...children];
 }
@@ -94,28 +95,28 @@ function requireAccessToFields(
   allowIf([...values, ...add, ...remove].every(([field]) => canSeeField(actor, entity, field)));
 }
 
-function requireVerbsOfFields(
-  entity: Entity,
-  { actor, after, touched, incident }: Proposal<AnyRecord>,
-): void {
+function requireVerbsOfFields(entity: Entity, { actor, after, touched, records }: Proposal<AnyRecord>): void {
   for (const field of touched) {
     const verb = kindOf(entity).guardedFields?.[field];
-    if (verb) allowIf(can(actor, verb, after as Subject, incident));
+    if (verb) allowIf(can(actor, verb, after as Subject, parentOf(entity, after, records) as Subject));
   }
 }
 
 function requireParent(entity: Entity, proposal: Proposal<AnyRecord>): void {
-  const { actor, authority, before, after, incident, touched } = proposal;
+  const { actor, authority, records, before, after, touched } = proposal;
   const { parent } = kindOf(entity);
-  const field = 'incidentId';
-  if (parent && before && touched.includes(field)) throw new Refusal('fixed_field', { field });
-  if (!parent || before) return;
-  if (typeof after.incidentId !== 'string') {
-    if (parent === 'required') throw new Refusal('required', { field });
-    return;
-  }
-  if (authority?.isDeleted('incident', after.incidentId)) throw new Refusal('deleted', { field });
-  if (incident && (actor.via === 'system' || canSee(actor, 'incident', incident, undefined))) return;
+  if (!parent) return;
+  const fields = parent.of.map((name) => `${name}Id`);
+  const [field, second] = fields.filter((name) => touched.includes(name));
+  if (before && field) throw new Refusal('fixed_field', { field });
+  if (before) return;
+  if (second) throw new Refusal('invalid', { field: second });
+  const key = parentKeyOf(entity, after);
+  if (!key && !parent.optional) throw new Refusal('required', { field: fields[0] });
+  if (!key) return;
+  if (authority?.isDeleted(...key)) throw new Refusal('deleted', { field });
+  const found = records.get(...key);
+  if (found && (actor.via === 'system' || canSee(actor, key[0], found, undefined))) return;
   if (!isNoteOnOwnAction(entity, after, proposal)) throw new Refusal('not_found', { field });
 }
 
@@ -176,7 +177,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
       before,
       after,
       touched: changedFields(kind, start, after),
-      incident: parentOf(entity, before ?? after, context),
+      incident: incidentOf(entity, before ?? after, context),
       alsoWrite(other, record) {
         const old = records.get(other, record.id) as AnyRecord | undefined;
         writes.push(...store(other, old, record as BaseRecord as AnyRecord));

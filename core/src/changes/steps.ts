@@ -9,7 +9,7 @@ import type { Change, Edit } from '../sync/protocol';
 /** The edit for a step. It says what its author was looking at, also if a question held it up meanwhile. */
 export function stepEdit<R extends Incident | Action>(record: R, status: R['status']): Edit {
   return {
-    entity: 'incidentId' in record ? 'action' : 'incident',
+    entity: 'ownerUid' in record ? 'action' : 'incident',
     recordId: record.id,
     fields: { status },
     from: record.status,

@@ -1,5 +1,5 @@
 import { entities, kinds } from '../kinds/kinds';
-import type { AnyRecord, Entity } from '../records/entities';
+import type { AnyRecord, Entity, RecordKey } from '../records/entities';
 import type { PullReply, Watermark } from '../sync/protocol';
 import type { DeviceStorage, StorageWrite } from './ports';
 import { takeTurns } from './turns';
@@ -30,8 +30,6 @@ interface Chunk {
   key?: string;
   characters: number;
 }
-
-export type RecordKey = readonly [entity: Entity, id: string];
 
 export const perEntity = <T>(create: () => T) =>
   Object.fromEntries(entities.map((entity) => [entity, create()])) as Record<Entity, T>;

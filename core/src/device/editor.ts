@@ -1,7 +1,8 @@
 import { problem, Refusal, type Problem } from '../problems';
+import type { Attached } from '../records/attachments';
 import type { Incident } from '../records/incident';
 import type { BaseRecord } from '../records/base';
-import { filesOf, incidentIdOf, isEntity } from '../kinds/kinds';
+import { filesOf, incidentIdOf, isEntity, parentKeyOf } from '../kinds/kinds';
 import type { AnyRecord } from '../records/entities';
 import { parseOrRefuse } from '../records/values';
 import type { Write } from '../changes/write';
@@ -15,6 +16,8 @@ import { takeTurns } from './turns';
 
 /** At three bytes a character, this stays under the 2 MB that Android can read back. */
 const ENTRY_CHARACTERS = 600_000;
+
+const attachmentOf = (record: object | undefined) => (record as Attached | undefined)?.attachmentPath;
 
 function filesAddedBy({ entity, before, after }: Write): string[] {
   const had = before ? filesOf(entity, before) : [];
@@ -76,16 +79,18 @@ export class Editor {
 
     const record = (write.after ?? write.before) as BaseRecord as AnyRecord;
     const incidentId = incidentIdOf(write.entity, record);
+    const parent = parentKeyOf(write.entity, record);
     const isFromBeforeRestore =
-      copy.isUnconfirmed(write.entity, write.id) || copy.isUnconfirmed('incident', incidentId ?? '');
+      copy.isUnconfirmed(write.entity, write.id) || (parent && copy.isUnconfirmed(...parent));
     const files = filesAddedBy(write);
-    const replaces = write.entity === 'analysis' ? write.before?.attachmentPath : undefined;
+    const replaces = attachmentOf(write.before);
     const entry: QueueEntry = {
       key: queue.nextKey(change.id),
       // What a restart would read, and sharing nothing with the caller.
       change: JSON.parse(JSON.stringify(change)) as Change,
       creates: !write.before,
       incidentId,
+      ...(parent && !incidentId && { parent }),
       title: (record.title ?? record.name) as string | undefined,
       epoch: isFromBeforeRestore ? undefined : copy.epoch,
       ...(files.length && { files, unsentFiles: files, replaces }),
@@ -208,7 +213,7 @@ export class Editor {
   private async renewFiles(entry: QueueEntry): Promise<void> {
     const { view } = this.parts;
     const { change, incidentId, title, replaces, refusedFiles: files = [] } = entry;
-    const attached = change.fields?.attachmentPath && view.get('analysis', change.recordId)?.attachmentPath;
+    const attached = change.fields?.attachmentPath && attachmentOf(view.get(change.entity, change.recordId));
     if (attached && attached !== change.fields?.attachmentPath && attached !== replaces)
       throw new Refusal('file_replaced');
     const again = this.entryFor(withFilesAgain(change, files.map(mediaPathOf)), incidentId);

@@ -1,7 +1,7 @@
 import type { Problem } from '../problems';
 import type { Note } from '../records/note';
 import type { Change, Watermark } from '../sync/protocol';
-import type { RecordKey } from './copy';
+import type { RecordKey } from '../records/entities';
 
 /** One saved change and all that the device knows of its progress. It is stored under a key of its own. */
 export interface QueueEntry {
@@ -11,6 +11,8 @@ export interface QueueEntry {
   creates: boolean;
   /** The incident whose thread takes its notes. */
   incidentId?: string;
+  /** What it belongs to, if that is no incident. */
+  parent?: RecordKey;
   /** The record's title when it was saved, to name it after the record is gone. */
   title?: string;
   /** The epoch of what the editor saw. `base` means nothing in another. */
@@ -67,9 +69,12 @@ export function isBookkeeping({ change, awaits }: QueueEntry): boolean {
   return change.entity === 'alert' || (change.entity === 'message' && change.fields?.note !== undefined);
 }
 
+export const parentOfEntry = ({ parent, incidentId }: QueueEntry): RecordKey | undefined =>
+  incidentId ? ['incident', incidentId] : parent;
+
 /** Whether the entry is about this record or one of its children. */
 export function belongsTo(entry: QueueEntry, recordId: string): boolean {
-  return entry.change.recordId === recordId || entry.incidentId === recordId;
+  return entry.change.recordId === recordId || parentOfEntry(entry)?.[1] === recordId;
 }
 
 function mentionsAny({ change }: QueueEntry, ids: ReadonlySet<unknown>): boolean {
@@ -88,7 +93,7 @@ export function* sendable(entries: Iterable<QueueEntry>): Generator<QueueEntry> 
   for (const entry of entries) {
     if (entry.pushed) continue;
     const { recordId } = entry.change;
-    const thread = entry.incidentId ?? recordId;
+    const thread = parentOfEntry(entry)?.[1] ?? recordId;
     if (!entry.refusal) {
       if (heldThreads.has(thread) || mentionsAny(entry, notOnServer)) heldThreads.add(thread);
       else yield entry;

@@ -1,17 +1,20 @@
 import { problem } from '../problems';
-import { entities, incidentIdOf } from '../kinds/kinds';
+import { entities, parentKeyOf } from '../kinds/kinds';
 import type { Member } from '../records/member';
 import type { Viewer } from '../rules/permissions';
 import { canSeeField } from '../access/sensitivity';
 import { GONE_IDS_PER_CALL, type Gone } from '../sync/gone';
 import { isVerdict, refusalFor, withStallTimeout } from './connection';
-import { isBookkeeping, isEmptied, jsonOfEntry, type QueueEntry } from './entry';
+import { isBookkeeping, isEmptied, jsonOfEntry, parentOfEntry, type QueueEntry } from './entry';
 import { idsIn, KEPT } from './housekeeping';
 import type { Parts } from './parts';
 
 type Revise = (entry: QueueEntry) => QueueEntry | undefined;
 
-const subjectsOf = ({ change, incidentId }: QueueEntry) => [change.recordId, incidentId ?? change.recordId];
+const subjectsOf = (entry: QueueEntry) => [
+  entry.change.recordId,
+  parentOfEntry(entry)?.[1] ?? entry.change.recordId,
+];
 
 /** What may stay of a change to a record that was deleted. */
 function afterDeletion(entry: QueueEntry): QueueEntry | undefined {
@@ -139,7 +142,7 @@ export class Forgetter {
     const held = new Set<string | undefined>();
     for (const entity of entities)
       for (const record of this.parts.copy.records[entity].values())
-        held.add(record.id).add(incidentIdOf(entity, record));
+        held.add(record.id).add(parentKeyOf(entity, record)?.[1]);
     return held;
   }
 

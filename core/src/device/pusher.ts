@@ -3,8 +3,15 @@ import { derivedId } from '../records/ids';
 import { conflictNote } from '../changes/conflictNotes';
 import { syncLimits, type Change, type ChangeResult, type PushReply } from '../sync/protocol';
 import { isVerdict } from './connection';
-import type { RecordKey } from './copy';
-import { hasUnsentFiles, isBookkeeping, jsonOfChange, sendable, type QueueEntry } from './entry';
+import type { RecordKey } from '../records/entities';
+import {
+  hasUnsentFiles,
+  isBookkeeping,
+  parentOfEntry,
+  jsonOfChange,
+  sendable,
+  type QueueEntry,
+} from './entry';
 import { instantNow, type Parts } from './parts';
 
 /** Under the 1 MB that many proxies accept. */
@@ -133,13 +140,11 @@ export class Pusher {
   }
 
   /** What the server misses, if the change was made before a restore. */
-  private lostRecord(
-    { change, creates, epoch, incidentId }: QueueEntry,
-    { code }: Problem,
-  ): RecordKey | undefined {
+  private lostRecord(entry: QueueEntry, { code }: Problem): RecordKey | undefined {
+    const { change, creates, epoch } = entry;
     if (epoch === this.parts.copy.epoch) return undefined;
     if (code === 'unknown_site') return ['site', String(change.fields?.siteId)];
     if (code !== 'not_found') return undefined;
-    return creates && incidentId ? ['incident', incidentId] : [change.entity, change.recordId];
+    return (creates && parentOfEntry(entry)) || [change.entity, change.recordId];
   }
 }

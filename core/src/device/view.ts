@@ -1,12 +1,12 @@
 import { dequal } from 'dequal/lite';
-import type { Records, AnyRecord, Entity, RecordOf } from '../records/entities';
-import { entities, incidentIdOf, kinds } from '../kinds/kinds';
+import type { Records, AnyRecord, Entity, RecordOf, RecordKey } from '../records/entities';
+import { entities, parentKeyOf } from '../kinds/kinds';
 import { actorOf } from '../rules/members';
 import type { Member } from '../records/member';
 import { applyChange, type Outcome } from '../changes/apply';
 import type { Write } from '../changes/write';
 import type { Change } from '../sync/protocol';
-import { covers, perEntity, type RecordKey, type ServerCopy } from './copy';
+import { covers, perEntity, type ServerCopy } from './copy';
 import { isRefusedChange, type QueueEntry } from './entry';
 
 /** The ids of the records that were added, changed or removed. */
@@ -17,7 +17,7 @@ const none: readonly never[] = [];
 /** What screens show: the server's copy with the queue applied. Unchanged records and lists keep their identity. */
 export class View implements Records {
   private readonly shown = perEntity(() => new Map<string, AnyRecord>());
-  private readonly byIncident = perEntity(() => new Map<string, Map<string, AnyRecord>>());
+  private readonly byParent = perEntity(() => new Map<string, Map<string, AnyRecord>>());
   private readonly lists = new Map<Entity, readonly AnyRecord[]>();
   private readonly childLists = new Map<string, readonly AnyRecord[]>();
   /** The records that differ from the copy because of the queue. */
@@ -29,8 +29,7 @@ export class View implements Records {
   private readonly uncached: Records = {
     get: (entity, id) => this.get(entity, id),
     list: (entity) => [...this.shown[entity].values()] as never[],
-    children: (entity, incidentId) =>
-      [...(this.byIncident[entity].get(incidentId)?.values() ?? [])] as never[],
+    children: (entity, parentId) => [...(this.byParent[entity].get(parentId)?.values() ?? [])] as never[],
   };
 
   constructor(
@@ -49,11 +48,11 @@ export class View implements Records {
     return list as unknown as RecordOf[E][];
   }
 
-  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][] {
-    const found = this.byIncident[entity].get(incidentId);
+  children<E extends Entity>(entity: E, parentId: string): readonly RecordOf[E][] {
+    const found = this.byParent[entity].get(parentId);
     if (!found?.size) return none;
-    let list = this.childLists.get(entity + incidentId);
-    if (!list) this.childLists.set(entity + incidentId, (list = Array.from(found.values())));
+    let list = this.childLists.get(entity + parentId);
+    if (!list) this.childLists.set(entity + parentId, (list = Array.from(found.values())));
     return list as unknown as RecordOf[E][];
   }
 
@@ -132,10 +131,10 @@ export class View implements Records {
 
     if (record) this.shown[entity].set(id, record);
     else this.shown[entity].delete(id);
-    const incidentId = kinds[entity].parent && incidentIdOf(entity, (record ?? old)!);
-    if (!incidentId) return;
-    let siblings = this.byIncident[entity].get(incidentId);
-    if (!siblings) this.byIncident[entity].set(incidentId, (siblings = new Map()));
+    const parentId = parentKeyOf(entity, (record ?? old)!)?.[1];
+    if (!parentId) return;
+    let siblings = this.byParent[entity].get(parentId);
+    if (!siblings) this.byParent[entity].set(parentId, (siblings = new Map()));
     if (record) siblings.set(id, record);
     else siblings.delete(id);
   }
@@ -149,7 +148,8 @@ export class View implements Records {
         if (old?.version === record?.version && dequal(old, record)) this.set(entity, id, old);
         else {
           ids.add(id);
-          if (this.childLists.size) this.childLists.delete(entity + incidentIdOf(entity, (record ?? old)!));
+          if (this.childLists.size)
+            this.childLists.delete(entity + parentKeyOf(entity, (record ?? old)!)?.[1]);
         }
       }
       if (!ids.size) continue;

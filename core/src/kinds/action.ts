@@ -35,7 +35,7 @@ function moveIncident(proposal: Proposal<Action>): void {
 
 export const actionKind: Kind<Action> = {
   collection: 'actions',
-  parent: 'required',
+  parent: { of: ['incident'] },
   fields: {
     incidentId: id,
     title,
@@ -84,5 +84,5 @@ export const actionKind: Kind<Action> = {
   },
 
   audience: 'involved',
-  files: (action) => action.evidencePaths,
+  files: { photos: 'evidencePaths' },
 };

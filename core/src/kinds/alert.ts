@@ -6,7 +6,7 @@ import type { Kind } from './kind';
 
 export const alertKind: Kind<Alert> = {
   collection: 'alerts',
-  parent: 'optional',
+  parent: { of: ['incident'], optional: true },
   fields: { read: z.boolean() },
   trustedFields: {
     recipientUid: id,

@@ -20,7 +20,7 @@ function permitAnalysis(actor: Actor, incident: Incident | undefined): void {
 
 export const analysisKind: Kind<Analysis> = {
   collection: 'analyses',
-  parent: 'required',
+  parent: { of: ['incident'] },
   fields: {
     incidentId: id,
     method,
@@ -34,5 +34,5 @@ export const analysisKind: Kind<Analysis> = {
   permit: ({ actor, incident }) => permitAnalysis(actor, incident),
   permitDelete: (_analysis, { actor }, incident) => permitAnalysis(actor, incident),
   audience: 'involved',
-  files: ({ attachmentPath }) => (attachmentPath ? [attachmentPath] : []),
+  files: { attachment: true },
 };

@@ -135,5 +135,5 @@ export const incidentKind: Kind<Incident> = {
   },
 
   audience: 'involved',
-  files: (incident) => incident.photoPaths,
+  files: { photos: 'photoPaths' },
 };

@@ -11,7 +11,7 @@ const several = INJURY.questions.filter(({ type }) => type === 'many');
 /** Stays editable after closing: an absence often outlasts the investigation. */
 export const injuryKind: Kind<Injury> = {
   collection: 'injuries',
-  parent: 'required',
+  parent: { of: ['incident'] },
   fields: {
     incidentId: id,
     ...Object.fromEntries(single.map((question) => [question.key, answerSchema(question)])),

@@ -39,7 +39,7 @@ export interface Proposal<R> extends WriteContext {
   after: R;
   /** The fields whose value differs; an answer in a map is `map.key`. */
   touched: readonly string[];
-  /** The parent. A device may lack it, when its user only owns an action on the incident. */
+  /** The parent, if that is an incident. A device may lack it, when its user only owns an action on the incident. */
   incident: Incident | undefined;
   /** Stores another record as a consequence, in the same transaction. */
   alsoWrite<E extends Entity>(entity: E, record: RecordOf[E]): void;
@@ -64,8 +64,11 @@ type Schemas<R> = { [F in Field<R>]?: z.ZodType<NonNullable<R[F]>> };
 export interface Kind<R extends BaseRecord> {
   /** Its name in a pull. */
   collection: string;
-  /** Belongs to the incident in `incidentId`, and is deleted with it. */
-  parent?: 'required' | 'optional';
+  /**
+   * Belongs to one record of one of these kinds, which it names in `<kind>Id`. It is seen by those who see that
+   * record, and deleted with it. A parent has no parent itself.
+   */
+  parent?: { of: readonly Entity[]; optional?: true };
   fields: Schemas<R>;
   /** Fields that only the server's own writers may set: accounts, imports, the API. */
   trustedFields?: Schemas<R>;
@@ -99,6 +102,6 @@ export interface Kind<R extends BaseRecord> {
   tellsOf?(record: R): { entity: string; field: string } | undefined;
   /** Narrows the record for one viewer, beyond `sensitiveFields`. */
   redact?(record: R, viewer: Viewer): R;
-  /** The media paths that the record lists. */
-  files?(record: R): readonly string[];
+  /** A list of photos, or one document in `attachmentPath` and `attachmentName`. Whoever may edit may upload. */
+  files?: { photos?: Field<R>; attachment?: true; fromAuthorOnly?: true };
 }

@@ -1,5 +1,5 @@
 import type { BaseRecord } from '../records/base';
-import type { Entity, RecordOf, AnyRecord } from '../records/entities';
+import type { Entity, RecordOf, AnyRecord, RecordKey, Records } from '../records/entities';
 import { actionKind } from './action';
 import { alertKind } from './alert';
 import { analysisKind } from './analysis';
@@ -35,7 +35,8 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
 };
 
 export const entities = Object.keys(kinds) as Entity[];
-export const childEntities = entities.filter((entity) => kinds[entity].parent);
+export const childEntitiesOf = (parent: Entity) =>
+  entities.filter((entity) => kinds[entity].parent?.of.includes(parent));
 
 export function isEntity(name: string): name is Entity {
   return (entities as string[]).includes(name);
@@ -45,12 +46,33 @@ export function kindOf(entity: Entity): Kind<AnyRecord> {
   return kinds[entity] as unknown as Kind<AnyRecord>;
 }
 
-/** The incident that a record belongs to; an incident belongs to itself. */
-export function incidentIdOf(entity: Entity, record: BaseRecord): string | undefined {
-  if (entity === 'incident') return record.id;
-  return kinds[entity].parent ? (record as { incidentId?: string }).incidentId : undefined;
+export function parentKeyOf(entity: Entity, record: BaseRecord): RecordKey | undefined {
+  for (const parent of kinds[entity].parent?.of ?? []) {
+    const id = (record as AnyRecord)[`${parent}Id`];
+    if (typeof id === 'string') return [parent, id];
+  }
+  return undefined;
 }
 
+export function parentOf(
+  entity: Entity,
+  record: BaseRecord,
+  records: Pick<Records, 'get'>,
+): BaseRecord | undefined {
+  const key = parentKeyOf(entity, record);
+  return key && records.get(...key);
+}
+
+/** The incident that a record belongs to; an incident belongs to itself. */
+export function incidentIdOf(entity: Entity, record: BaseRecord): string | undefined {
+  const [root, id] = parentKeyOf(entity, record) ?? [entity, record.id];
+  return root === 'incident' ? id : undefined;
+}
+
+export const takesAttachments = (entity: Entity) => kinds[entity].files?.attachment === true;
+
+/** The media paths that the record lists. */
 export function filesOf(entity: Entity, record: BaseRecord): readonly string[] {
-  return kindOf(entity).files?.(record as AnyRecord) ?? [];
+  const field = takesAttachments(entity) ? 'attachmentPath' : kinds[entity].files?.photos;
+  return field ? [((record as AnyRecord)[field] as string | string[] | undefined) ?? []].flat() : [];
 }

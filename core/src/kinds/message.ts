@@ -17,7 +17,7 @@ function permitMessage(proposal: Proposal<Message>): void {
 
 export const messageKind: Kind<Message> = {
   collection: 'messages',
-  parent: 'required',
+  parent: { of: ['incident'] },
   fields: { incidentId: id, text: text(textLimits.message), note: noteSchema, guestReportId: id },
   guardedFields: { guestReportId: 'share' },
   lists: { photoPaths: photoList },
@@ -28,7 +28,7 @@ export const messageKind: Kind<Message> = {
     const isEmpty = !after.text && !after.note && !after.photoPaths?.length;
     if (!before && isEmpty) throw new Refusal('required', { field: 'text' });
   },
-  files: ({ photoPaths = [] }) => photoPaths,
+  files: { photos: 'photoPaths', fromAuthorOnly: true },
   audience: 'involved',
   tellsOf: ({ note }) => (note?.kind === 'overwritten' ? note : undefined),
 };

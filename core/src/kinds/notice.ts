@@ -7,7 +7,7 @@ import type { Kind } from './kind';
 
 export const noticeKind: Kind<Notice> = {
   collection: 'notices',
-  parent: 'required',
+  parent: { of: ['incident'] },
   fields: {
     incidentId: id,
     party: z.enum(parties),

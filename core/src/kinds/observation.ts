@@ -46,5 +46,5 @@ export const observationKind: Kind<Observation> = {
   decide: requireSite,
   permitDelete: (_observation, { actor }) => allowIf(can(actor, 'delete')),
   audience: 'involved',
-  files: (observation) => observation.photoPaths,
+  files: { photos: 'photoPaths' },
 };

@@ -1,12 +1,18 @@
 import { Refusal } from '../problems';
 
+/** A record whose kind takes an attachment. */
+export interface Attached {
+  attachmentPath?: string;
+  attachmentName?: string;
+}
+
 const MEGABYTES = 10;
 export const attachmentLimits = { megabytes: MEGABYTES, bytes: MEGABYTES * 1024 * 1024 } as const;
 
 const OPEN_XML = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
 
-/** What an analysis may carry, by file extension. */
+/** What may be attached, by file extension. */
 export const attachmentTypes: Record<string, string> = {
   pdf: 'application/pdf',
   doc: 'application/msword',

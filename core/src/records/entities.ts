@@ -32,6 +32,7 @@ export interface RecordOf {
 }
 
 export type Entity = keyof RecordOf;
+export type RecordKey = readonly [entity: Entity, id: string];
 
 /** A record of any kind, for code that treats them all alike. */
 export type AnyRecord = BaseRecord & Record<string, unknown>;
@@ -39,7 +40,7 @@ export type AnyRecord = BaseRecord & Record<string, unknown>;
 /** One organisation's records, as far as the holder knows them. */
 export interface Records {
   get<E extends Entity>(entity: E, id: string): RecordOf[E] | undefined;
-  children<E extends Entity>(entity: E, incidentId: string): readonly RecordOf[E][];
+  children<E extends Entity>(entity: E, parentId: string): readonly RecordOf[E][];
   /** The write path asks this only of the small collections: members, sites and forms. */
   list<E extends Entity>(entity: E): readonly RecordOf[E][];
 }

@@ -101,27 +101,27 @@ export const ownerOf = (record: Subject): string | undefined =>
 export const siteOf = ({ siteId, status }: Subject): string | undefined =>
   status === 'draft' ? undefined : siteId;
 
-function isWithin(scope: Scope, { uid, siteIds }: Viewer, record: Subject, incident: Subject): boolean {
+function isWithin(scope: Scope, { uid, siteIds }: Viewer, record: Subject, parent: Subject): boolean {
   switch (scope) {
     case 'organisation':
       return true;
     case 'own':
       return ownerOf(record) === uid;
     case 'incident':
-      return incident.reporterUid === uid || (incident.sharedWith?.includes(uid) ?? false);
+      return ownerOf(parent) === uid || (parent.sharedWith?.includes(uid) ?? false);
     case 'site': {
-      const siteId = siteOf(incident);
+      const siteId = siteOf(parent);
       return siteId !== undefined && (siteIds?.includes(siteId) ?? false);
     }
   }
 }
 
 /**
- * The one question of who may do what. `incident` is the record's parent, if it has one.
+ * The one question of who may do what.
  * Without a record it asks whether the viewer may do so throughout the organisation.
  */
-export function can(viewer: Viewer, verb: Verb, record: Subject = {}, incident: Subject = record): boolean {
-  return scopesOf(viewer, verb).some((scope) => isWithin(scope, viewer, record, incident));
+export function can(viewer: Viewer, verb: Verb, record: Subject = {}, parent: Subject = record): boolean {
+  return scopesOf(viewer, verb).some((scope) => isWithin(scope, viewer, record, parent));
 }
 
 /** Whether the role has the verb at all, on any record. */

@@ -17,17 +17,17 @@ const status = 'core/src/rules/status.ts';
 // prettier-ignore
 const ACCESS: Row[] = [
   ['every reporter sees every incident', permissions, "see: ['own', 'incident'],", "see: ['own', 'incident', 'organisation'],"],
-  ['injuries are public', 'core/src/records/injury.ts', "audience: 'health'", "audience: 'everyone'"],
-  ['form answers reach the reporter', 'core/src/records/incident.ts', "standardFields: 'confidential',", ''],
+  ['injuries are public', 'core/src/kinds/injury.ts', "audience: 'health'", "audience: 'everyone'"],
+  ['form answers reach the reporter', 'core/src/kinds/incident.ts', "standardFields: 'confidential',", ''],
   ['supervisors see injuries', permissions, "hearOfReports: ['site'],", "hearOfReports: ['site'], seeInjuries: everywhere,"],
   ['supervisors see drafts', permissions, "status === 'draft' ? undefined : siteId", 'siteId'],
   ['supervisors act on any site', permissions, '(siteIds?.includes(siteId) ?? false)', 'true'],
-  ['a reporter sets the severity', 'core/src/records/incident.ts', "severity: 'investigate', ", ''],
+  ['a reporter sets the severity', 'core/src/kinds/incident.ts', "severity: 'investigate', ", ''],
   ['an owner verifies their own action', status, " && to !== 'verified' && action", ' && action'],
-  ['a note on an injury reaches the whole thread', 'core/src/records/message.ts', "note?.kind === 'overwritten' ? note : undefined", 'undefined'],
+  ['a note on an injury reaches the whole thread', 'core/src/kinds/message.ts', "note?.kind === 'overwritten' ? note : undefined", 'undefined'],
   ['unsharing and moving take nothing back', 'server/src/foundation/records/ledger.ts', 'if (!has.has(holder)) this.grant(held, holder, version, 0);', ';'],
   ["a supervisor's new sites go unnoticed", 'server/src/features/sync/cursor.ts', ' && String(siteIds) === String(sitesOf(actor))', ''],
-  ["members' addresses reach everyone", 'core/src/records/member.ts', 'const { email, role, siteIds,', 'const { role, siteIds,'],
+  ["members' addresses reach everyone", 'core/src/kinds/member.ts', 'const { email, role, siteIds,', 'const { role, siteIds,'],
   ['any member reads the history', 'server/src/features/sync/capability.ts', "access: 'seeConfidential'", "access: 'member'"],
   ['any member downloads any photo', 'server/src/features/media/media.ts', 'requireVisible(db, actor, row.entity,', "requireVisible(db, { ...actor, role: 'admin' }, row.entity,"],
   ['exports hold injuries unasked', 'server/src/foundation/documents/exportOptions.ts', "query.injuries === 'true'", 'true'],
@@ -59,8 +59,8 @@ const STATUS: Row[] = [
   ['a step is dropped without a word', 'core/src/changes/apply.ts', 'if (!writes.length && !overwritten.length) throw new Refusal(dropped);', ''],
   ["a device's own step hides a colleague's", conflicts, '? stamp.rival :', '? undefined :'],
   ['an incident closes with an open action', status, 'actions.filter(isOpenAction).length', '0'],
-  ['reopening keeps the closing date', 'core/src/records/incident.ts', 'else delete after.closedAt;', ''],
-  ['a late action leaves its incident closed', 'core/src/records/action.ts', "incident.status === 'actions_open' ||", "incident.status === 'actions_open' || incident.status === 'closed' ||"],
+  ['reopening keeps the closing date', 'core/src/kinds/incident.ts', 'else delete after.closedAt;', ''],
+  ['a late action leaves its incident closed', 'core/src/kinds/action.ts', "incident.status === 'actions_open' ||", "incident.status === 'actions_open' || incident.status === 'closed' ||"],
   ['nobody is told of a reopening', 'server/src/features/notifications/news.ts', ', ...reopeningIn(one, changeId)', ''],
 ];
 

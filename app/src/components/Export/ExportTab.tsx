@@ -1,4 +1,4 @@
-import { childEntities } from '@incident/core/kinds/kinds';
+import { childEntitiesOf } from '@incident/core/kinds/kinds';
 import { holdsInjuryData } from '@incident/core/access/redaction';
 import { stepOf, type Delivery } from '@incident/core/device/delivery/delivery';
 import { useState } from 'react';
@@ -24,7 +24,10 @@ const formats = ['pdf', 'docx'] as const;
 type Format = (typeof formats)[number];
 
 /** The report holds no messages. */
-const exportedKinds = ['incident' as const, ...childEntities.filter((entity) => entity !== 'message')];
+const exportedKinds = [
+  'incident' as const,
+  ...childEntitiesOf('incident').filter((entity) => entity !== 'message'),
+];
 
 export default function ExportTab({ incident }: TabProps) {
   const t = useText('export');

@@ -1,5 +1,5 @@
 import { attachmentLimits } from '@incident/core/records/attachments';
-import { entities } from '@incident/core/kinds/kinds';
+import { entities, takesAttachments } from '@incident/core/kinds/kinds';
 import { mediaLimits } from '@incident/core/sync/media';
 import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/values';
 import contentDisposition from 'content-disposition';
@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { fileTooLarge, readUpload } from '../../foundation/http/readUpload';
 import { claimListedFiles } from './claims';
-import { openMedia, storeUpload, takesAttachments } from './media';
+import { openMedia, storeUpload } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
 import { mediaMigrations } from '../../foundation/files/tables';
 import { wantedAmong } from './wanted';

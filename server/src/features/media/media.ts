@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
 import type { BaseRecord } from '@incident/core/records/base';
-import { filesOf, kindOf } from '@incident/core/kinds/kinds';
+import { filesOf, kindOf, takesAttachments } from '@incident/core/kinds/kinds';
 import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import type { UploadReply } from '@incident/core/sync/media';
 import { photoLimits } from '@incident/core/records/values';
@@ -27,8 +27,6 @@ export interface Upload {
   bytes: Buffer;
 }
 
-export const takesAttachments = (entity: Entity) => entity === 'analysis';
-
 /** The name that the record gives a file comes before the one that it was uploaded under. */
 function displayName(record: BaseRecord, id: string, uploadedAs: string): string {
   const { attachmentPath, attachmentName } = record as AnyRecord;
@@ -45,7 +43,7 @@ export const findMedia = (db: Db, orgId: string, id: string) =>
 export function mayAddFile(actor: Actor, entity: Entity, record: BaseRecord, claim: ClaimRow | undefined) {
   const lister = (claim?.record_id === record.id && claim.listed_by) || actor.uid;
   if (lister !== actor.uid && !can(actor, 'investigate')) return false;
-  return entity === 'message'
+  return kindOf(entity).files?.fromAuthorOnly
     ? (record as Subject).authorUid === actor.uid
     : can(actor, 'edit', record as Subject);
 }

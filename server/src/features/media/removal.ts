@@ -1,4 +1,5 @@
-import type { Analysis } from '@incident/core/records/analysis';
+import type { Attached } from '@incident/core/records/attachments';
+import type { BaseRecord } from '@incident/core/records/base';
 import { filesOf, kindOf } from '@incident/core/kinds/kinds';
 import { mediaPathOf } from '@incident/core/device/entry';
 import { chunks } from '../../foundation/db/chunks';
@@ -32,11 +33,11 @@ async function removeFiles(write: OrgWrite, rows: readonly MediaRow[]) {
 const filesOfRecords = ({ db, orgId }: OrgWrite, ids: string[]) =>
   db.selectFrom('media').selectAll().where('record_id', 'in', ids).where('org_id', '=', orgId).execute();
 
-/** The attachment that an analysis falls back on if the one that it lists is refused. */
+/** The attachment that a record falls back on if the one that it lists is refused. */
 export const findReplaced = async (write: OrgWrite, recordId: string) =>
   (await filesOfRecords(write, [recordId])).find((row) => row.replaced_at);
 
-/** For when the file that an analysis lists has arrived. */
+/** For when the file that a record lists has arrived. */
 export async function removeReplaced(write: OrgWrite, recordId: string) {
   const row = await findReplaced(write, recordId);
   if (row) await removeFiles(write, [row]);
@@ -45,8 +46,8 @@ export async function removeReplaced(write: OrgWrite, recordId: string) {
 interface Drop {
   paths: Set<string>;
   /** The record before these changes, and after them. */
-  first: Partial<Analysis>;
-  last: Partial<Analysis> | undefined;
+  first: BaseRecord & Attached;
+  last: (BaseRecord & Attached) | undefined;
 }
 
 /** A file goes with its record, and when its record stops listing it. An attachment waits for its successor. */

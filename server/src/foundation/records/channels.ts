@@ -23,7 +23,7 @@ export function channelOf(entity: Entity, record: BaseRecord): Channel {
   return audience === 'owner' ? memberChannel(ownerOf(record as Subject)!) : audience;
 }
 
-/** Those to whom this record opens itself and, if it is an incident, all that belongs to it. */
+/** Those to whom this record opens itself and all that belongs to it. */
 export function holdersOf(entity: Entity, record: BaseRecord | undefined): Holder[] {
   if (!record || audienceOf(entity, record) !== 'involved') return [];
   const subject = record as Subject;

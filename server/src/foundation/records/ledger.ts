@@ -1,7 +1,6 @@
-import type { Incident } from '@incident/core/records/incident';
 import type { BaseRecord } from '@incident/core/records/base';
-import { incidentIdOf, kindOf } from '@incident/core/kinds/kinds';
-import type { AnyRecord, Entity } from '@incident/core/records/entities';
+import { kindOf, parentKeyOf } from '@incident/core/kinds/kinds';
+import type { AnyRecord } from '@incident/core/records/entities';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import type { Outcome } from '@incident/core/changes/apply';
 import type { Write } from '@incident/core/changes/write';
@@ -71,12 +70,13 @@ export class Ledger {
     };
 
     // Read first: a deletion takes the parent away before its children are stored.
-    const parents = writes.map((write) =>
-      this.parentOf(write.entity, (write.after ?? write.before) as BaseRecord),
-    );
+    const parents = writes.map(({ entity, before, after }) => {
+      const key = parentKeyOf(entity, (after ?? before)!);
+      return key ? holdersOf(key[0], this.records.known(...key)?.record) : [];
+    });
     writes.forEach((write, index) => {
       const { before, after } = write;
-      const { held, version, isPersonal } = this.store(write, parents[index], deviceId, at);
+      const { held, version, isPersonal } = this.store(write, parents[index]!, deviceId, at);
       if (!after) this.purge(held);
       if (isPersonal || (write.reopens && !write.fields.length)) return;
       if (after && !before) {
@@ -111,25 +111,20 @@ export class Ledger {
   }
 
   private aboutSeq(held: Held): number {
-    return ((held.parentId && this.records.known('incident', held.parentId)) || held).createdSeq;
+    return ((held.parent && this.records.known(...held.parent)) || held).createdSeq;
   }
 
-  private parentOf(entity: Entity, record: BaseRecord): Incident | undefined {
-    const id = entity === 'incident' ? undefined : incidentIdOf(entity, record);
-    return id ? (this.records.known('incident', id)?.record as Incident | undefined) : undefined;
-  }
-
-  private store(write: Write, parent: Incident | undefined, deviceId: string, at: string) {
+  private store(write: Write, parentHolders: Holder[], deviceId: string, at: string) {
     const { entity, id, before, after } = write;
     const version = ++this.counters.seq;
     const latest = (after ?? before) as BaseRecord;
-    const parentId = entity === 'incident' ? null : (incidentIdOf(entity, latest) ?? null);
+    const parent = parentKeyOf(entity, latest);
     const held =
       this.records.known(entity, id) ??
       this.records.create({
         entity,
         id,
-        parentId,
+        parent,
         createdSeq: version,
         record: undefined,
         stamps: undefined,
@@ -147,7 +142,7 @@ export class Ledger {
       id,
       org_id: this.orgId,
       entity,
-      parent_id: parentId,
+      parent_id: parent?.[1] ?? null,
       seq: version,
       created_seq: held.createdSeq,
       about_seq: wasInvolved
@@ -164,7 +159,7 @@ export class Ledger {
     const [had, has] = [new Set(holdersOf(entity, before)), new Set(holdersOf(entity, latest))];
     for (const holder of has) if (!had.has(holder)) this.grant(held, holder, version, 1);
     for (const holder of had) if (!has.has(holder)) this.grant(held, holder, version, 0);
-    const throughParent = wasInvolved ? holdersOf('incident', parent) : [];
+    const throughParent = wasInvolved ? parentHolders : [];
     for (const reader of [channel, ...had, ...has, ...throughParent]) this.withNews.add(reader);
     return { held, version, isPersonal: kindOf(entity).audience === 'owner' };
   }

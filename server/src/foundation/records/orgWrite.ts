@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, type ProblemCode } from '@incident/core/problems';
 import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
-import { incidentIdOf } from '@incident/core/kinds/kinds';
+import { parentOf } from '@incident/core/kinds/kinds';
 import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from './events';
 import { canSee } from '@incident/core/access/policy';
@@ -192,14 +192,14 @@ export class OrgWrite {
 
   private async prefetch(batches: readonly Batch[]) {
     const recordIds: string[] = [];
-    const deletedIncidents: string[] = [];
+    const deletedIds: string[] = [];
     const changeIds: string[] = [];
     const noted: string[] = [];
     for (const { actor, changes } of batches) {
       if (actor.orgId !== this.orgId) throw new Error('The actor belongs to another organisation');
-      for (const { id, entity, recordId, op, fields, add } of changes) {
+      for (const { id, recordId, op, fields, add } of changes) {
         recordIds.push(recordId);
-        if (op === 'delete' && entity === 'incident') deletedIncidents.push(recordId);
+        if (op === 'delete') deletedIds.push(recordId);
         const note = fields?.note ? noteSchema.safeParse(fields.note).data : undefined;
         if (note?.kind === 'overwritten') noted.push(resultSubject(this.orgId, note.recordId));
         if (add?.sharedWith) recordIds.push(...add.sharedWith.slice(0, 1000).filter(isId));
@@ -214,7 +214,7 @@ export class OrgWrite {
       }
     }
     await this.records.load(recordIds);
-    await this.records.loadChildren(deletedIncidents);
+    await this.records.loadChildren(deletedIds);
     if (noted.length > 0) this.conflicts = await findConflicts(this.db, { subjects: JSON.stringify(noted) });
     if (changeIds.length === 0) return;
     const rows = await findResults(this.db, { orgId: this.orgId, ids: JSON.stringify(changeIds) });
@@ -310,9 +310,7 @@ export class OrgWrite {
     const result: ChangeResult = { id: row.id, ...JSON.parse(row.result) };
     const record = row.subject === resultSubject(this.orgId, recordId) && this.records.get(entity, recordId);
     if (!record || !row.overwritten) return result;
-    const incidentId = incidentIdOf(entity, record);
-    if (!canSee(actor, entity, record, incidentId ? this.records.get('incident', incidentId) : undefined))
-      return result;
+    if (!canSee(actor, entity, record, parentOf(entity, record, this.records))) return result;
     const lost: NonNullable<ChangeResult['overwritten']> = JSON.parse(row.overwritten);
     return {
       ...result,

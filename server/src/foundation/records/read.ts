@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
-import { incidentIdOf } from '@incident/core/kinds/kinds';
+import { parentKeyOf } from '@incident/core/kinds/kinds';
 import type { Entity, RecordOf } from '@incident/core/records/entities';
 import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Actor } from '@incident/core/rules/permissions';
@@ -63,18 +63,18 @@ export const readOrganisation = (db: Db, orgId: string) => requireRecord(db, org
 /** The record as this actor may see it, or a 404. */
 export async function requireVisible<E extends Entity>(db: Db, actor: Actor, entity: E, id: string) {
   const record = await requireRecord(db, actor.orgId, entity, id);
-  const parentId = entity === 'incident' ? undefined : incidentIdOf(entity, record);
-  const parent = parentId ? await findRecord(db, actor.orgId, 'incident', parentId) : undefined;
+  const key = parentKeyOf(entity, record);
+  const parent = key && (await findRecord(db, actor.orgId, ...key));
   if (!canSee(actor, entity, record, parent)) throw new Refusal('not_found');
   return viewOf(actor, entity, record);
 }
 
 /** In the order in which they arrived. */
-export async function listChildren<E extends Entity>(db: Db, orgId: string, entity: E, incidentId: string) {
+export async function listChildren<E extends Entity>(db: Db, orgId: string, entity: E, parentId: string) {
   const rows = await db
     .selectFrom('records')
     .select(['entity', 'data', 'checksum'])
-    .where('parent_id', '=', incidentId)
+    .where('parent_id', '=', parentId)
     .where('org_id', '=', orgId)
     .orderBy('created_seq')
     .execute();

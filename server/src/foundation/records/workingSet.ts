@@ -1,6 +1,7 @@
 import { Refusal } from '@incident/core/problems';
+import { parentKeyOf } from '@incident/core/kinds/kinds';
 import type { BaseRecord } from '@incident/core/records/base';
-import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
+import type { Records, Entity, RecordKey, RecordOf } from '@incident/core/records/entities';
 import type { Stamps } from '@incident/core/records/stamps';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
@@ -11,7 +12,7 @@ import { isDamaged, recordIn } from './checksum';
 export interface Held {
   entity: Entity;
   id: string;
-  parentId: string | null;
+  parent: RecordKey | undefined;
   createdSeq: number;
   /** Undefined once deleted, or when damaged. */
   record: BaseRecord | undefined;
@@ -22,7 +23,7 @@ export interface Held {
 const inOrganisation = (db: Db, orgId: string) =>
   db
     .selectFrom('records')
-    .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data', 'checksum'])
+    .select(['id', 'entity', 'created_seq', 'stamps', 'data', 'checksum'])
     .where('org_id', '=', orgId);
 
 const findBy = (column: 'id' | 'parent_id') =>
@@ -87,13 +88,13 @@ export class WorkingSet implements Records {
     return held !== undefined && !held.record;
   }
 
-  heldChildren(incidentId: string): readonly Held[] {
-    if (!this.loadedParents.has(incidentId)) throw new NotLoaded(() => this.loadChildren([incidentId]));
-    return this.byParent.get(incidentId) ?? [];
+  heldChildren(parentId: string): readonly Held[] {
+    if (!this.loadedParents.has(parentId)) throw new NotLoaded(() => this.loadChildren([parentId]));
+    return this.byParent.get(parentId) ?? [];
   }
 
-  children<E extends Entity>(entity: E, incidentId: string) {
-    return living(entity, this.heldChildren(incidentId));
+  children<E extends Entity>(entity: E, parentId: string) {
+    return living(entity, this.heldChildren(parentId));
   }
 
   list<E extends Entity>(entity: E) {
@@ -104,7 +105,8 @@ export class WorkingSet implements Records {
 
   /** Takes in a record that this transaction creates. */
   create(held: Held): Held {
-    if (held.entity === 'incident') this.loadedParents.add(held.id);
+    // Its id may be that of an older record of another kind, which has children.
+    if (!this.byId.has(held.id)) this.loadedParents.add(held.id);
     return this.add(held);
   }
 
@@ -114,11 +116,11 @@ export class WorkingSet implements Records {
     if (wanted.length === 0) return;
     const found = this.takeIn(await findById(this.db, { orgId: this.orgId, ids: JSON.stringify(wanted) }));
     for (const id of wanted) this.loadedIds.add(id);
-    await this.load(found.flatMap(({ parentId }) => parentId ?? []));
+    await this.load(found.flatMap(({ parent }) => parent?.[1] ?? []));
   }
 
-  async loadChildren(incidentIds: readonly string[]): Promise<void> {
-    const wanted = incidentIds.filter((id) => !this.loadedParents.has(id));
+  async loadChildren(parentIds: readonly string[]): Promise<void> {
+    const wanted = parentIds.filter((id) => !this.loadedParents.has(id));
     if (wanted.length === 0) return;
     this.takeIn(await findByParent(this.db, { orgId: this.orgId, ids: JSON.stringify(wanted) }));
     for (const id of wanted) this.loadedParents.add(id);
@@ -135,14 +137,14 @@ export class WorkingSet implements Records {
 
   private takeIn(rows: Awaited<ReturnType<typeof findById>>): Held[] {
     return rows.map((row) => {
-      const { id, entity, parent_id: parentId, created_seq: createdSeq } = row;
+      const { id, entity, created_seq: createdSeq } = row;
       const known = this.known(entity, id);
       if (known) return known;
       const [record, stamps] = [recordIn<BaseRecord>(row), stampsIn(row.stamps)];
       return this.add({
         entity,
         id,
-        parentId,
+        parent: record && parentKeyOf(entity, record),
         createdSeq,
         record,
         stamps,
@@ -153,7 +155,7 @@ export class WorkingSet implements Records {
 
   private add(held: Held): Held {
     append(this.byId, held.id, held);
-    if (held.parentId) append(this.byParent, held.parentId, held);
+    if (held.parent) append(this.byParent, held.parent[1], held);
     this.lists.get(held.entity)?.push(held);
     return held;
   }
