@@ -2,8 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Action } from '../src/records/action';
 import type { Incident } from '../src/records/incident';
-import { filterActions } from '../src/search/actionFilter';
-import { filterIncidents, incidentFilterSchema, type IncidentFilter } from '../src/search/incidentFilter';
+import { actionMatcher, mostUrgentFirst } from '../src/search/actionFilter';
+import {
+  incidentFilterSchema,
+  incidentMatcher,
+  newestFirst,
+  type IncidentFilter,
+} from '../src/search/incidentFilter';
 import { keepSorted } from '../src/search/keepSorted';
 import { readParams } from '../src/search/params';
 
@@ -39,7 +44,10 @@ const incidents = [
   incident(5, { title: 'Unfinished', status: 'draft', category: undefined }),
 ];
 const found = (filter: IncidentFilter, timeZone = 'Europe/Amsterdam') =>
-  filterIncidents(incidents, filter, timeZone).map(({ number }) => number);
+  incidents
+    .filter(incidentMatcher(filter, timeZone))
+    .sort(newestFirst)
+    .map(({ number }) => number);
 
 describe('the incident filter', () => {
   it.each<[IncidentFilter, number[]]>([
@@ -93,7 +101,12 @@ describe('the action filter', () => {
     [{ overdue: 'true' as const }, ['late']],
     [{ owner: 'anna', status: 'open,done' }, ['later', 'done']],
   ])('%j finds %j', (filter, ids) =>
-    expect(filterActions(actions, filter, '2027-01-07').map(({ id }) => id)).toEqual(ids),
+    expect(
+      actions
+        .filter(actionMatcher(filter, '2027-01-07'))
+        .sort(mostUrgentFirst)
+        .map(({ id }) => id),
+    ).toEqual(ids),
   );
 });
 

@@ -1,22 +1,21 @@
 import { CaseAnswers } from '../forms/caseAnswers';
 import type { CaseFile } from '../forms/caseFile';
-import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
+import { BUILT_IN_PLACES, answerMaps } from '../forms/catalogue';
 import { isSwitchedOff } from '../forms/content/injury';
 import { partySensitivity } from '../forms/content/parties';
 import { CONDITION_SUBJECTS } from '../forms/customForm';
 import { testsOf } from '../forms/definition';
-import type { Question } from '../records/question';
 import { INJURY_PLACES } from '../forms/injuryAnswers';
-import type { FormSettings } from '../records/organisation';
-import type { Figures } from '../kpis/figures';
 import type { Incident } from '../records/incident';
 import type { Notice } from '../records/notice';
-import type { HistoryEntry } from '../sync/history';
+import type { FormSettings } from '../records/organisation';
+import type { Question } from '../records/question';
 import type { Viewer } from '../rules/permissions';
+import type { HistoryEntry } from '../sync/history';
 import { canSeeField } from './sensitivity';
 
 // The one place that takes health data out of what is derived from records: documents, spreadsheets, the public
-// API, history and figures. What counts as health data is declared on the kinds, questions and parties.
+// API and history. What counts as health data is declared on the kinds, questions and parties.
 
 /** Wherever the key is or was declared: a copy of a profile cannot make a question less sensitive. */
 function declarationsOf(answers: CaseAnswers, key: string): Question[] {
@@ -127,21 +126,4 @@ export function disclosedHistory(
     if (isEmptied && entry.op === 'update') return [];
     return { ...entry, changes, ...(overwritten.length > 0 && { overwritten }) };
   });
-}
-
-/** The figures that are worked out from a sensitive field, with that field. */
-const sensitiveFigures: [figure: keyof Figures, entity: string, field: string][] = [
-  ['rates', 'injury', 'caseClass'],
-  ['previousRates', 'injury', 'caseClass'],
-  ['ratesByYear', 'injury', 'caseClass'],
-  ['byBodyPart', 'injury', 'bodyParts'],
-  ['byRisk', 'incident', 'standardFields.potentialSeverity'],
-];
-
-export function disclosedFigures(figures: Figures, viewer: Viewer): Partial<Figures> {
-  const disclosed: Partial<Figures> = { ...figures };
-  for (const [figure, entity, field] of sensitiveFigures) {
-    if (!canSeeField(viewer, entity, field)) delete disclosed[figure];
-  }
-  return disclosed;
 }

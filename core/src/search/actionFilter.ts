@@ -41,8 +41,3 @@ export function actionMatcher({ owner, status, overdue }: ActionFilter, today: D
     overdue && ((action) => isOverdue(action, today) === (overdue === 'true')),
   ]);
 }
-
-/** The matches, most urgent first. */
-export function filterActions(actions: readonly Action[], filter: ActionFilter, today: Day): Action[] {
-  return actions.filter(actionMatcher(filter, today)).sort(mostUrgentFirst);
-}

@@ -79,12 +79,3 @@ export function incidentMatcher(filter: IncidentFilter, timeZone: string): Test<
     ...wordsOf(filter.q).map(hasWord),
   ]);
 }
-
-/** The matches, newest first. */
-export function filterIncidents(
-  incidents: readonly Incident[],
-  filter: IncidentFilter,
-  timeZone: string,
-): Incident[] {
-  return incidents.filter(incidentMatcher(filter, timeZone)).sort(newestFirst);
-}

@@ -3,7 +3,7 @@ import { wordingFor } from '@incident/core/charts/wording';
 import { figuresInSlices } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
 import type { Actor } from '@incident/core/rules/permissions';
-import { disclosedFigures } from '@incident/core/access/redaction';
+import { disclosedFigures } from './disclosedFigures';
 import { translator } from '@incident/core/text/translate';
 import { MINUTE } from '@incident/core/time/calendar';
 import type { Capability } from '../../foundation/capability';
