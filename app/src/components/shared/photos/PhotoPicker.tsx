@@ -25,22 +25,13 @@ type Props = {
   onRemove: (path: string) => void;
   /** Where a photo goes when Android has ended the app behind the camera, and `onAdd` with it. */
   destination: PhotoDestination;
-  max?: number;
   label?: string;
   error?: string;
 };
 
 const MEGABYTE = 1024 * 1024;
 
-export function PhotoPicker({
-  paths,
-  onAdd,
-  onRemove,
-  destination,
-  max = photoLimits.count,
-  label,
-  error,
-}: Props) {
+export function PhotoPicker({ paths, onAdd, onRemove, destination, label, error }: Props) {
   const t = useText('photos');
   const language = useLanguage();
   const [faults, setFaults] = useState<PhotoFault[]>([]);
@@ -49,7 +40,7 @@ export function PhotoPicker({
 
   async function pick(source: PhotoSource) {
     if (preparing) return;
-    const room = max - paths.length;
+    const room = photoLimits.count - paths.length;
     setFaults(room > 0 ? [] : ['tooMany']);
     if (room <= 0) return;
     try {
@@ -80,7 +71,7 @@ export function PhotoPicker({
 
   const describe = (fault: PhotoFault) =>
     fault === 'tooMany'
-      ? describeProblem({ code: 'too_many_photos', params: { max } }, language)
+      ? describeProblem({ code: 'too_many_photos', params: { max: photoLimits.count } }, language)
       : t(fault, { megabytes: photoLimits.bytes / MEGABYTE });
 
   const button = (source: PhotoSource, icon: IconName) => (

@@ -11,12 +11,11 @@ const Calendar = lazy(async () => ({ default: (await import('./pickers')).Calend
 type Props = PickedValueProps & {
   /** Where the answer is expected, which gives a date its year if it is typed without one. */
   likely: DaySpan;
-  min?: Day;
   max?: Day;
 };
 
-/** Holds a plain date, `2027-01-07`. `min` and `max` bound the calendar only; the record's rules judge the value. */
-export function DateField({ likely, min, max, ...field }: Props) {
+/** Holds a plain date, `2027-01-07`. `max` bounds the calendar only; the record's rules judge the value. */
+export function DateField({ likely, max, ...field }: Props) {
   const t = useText('common');
   const format = useFormat();
   return (
@@ -27,7 +26,7 @@ export function DateField({ likely, min, max, ...field }: Props) {
       placeholder={t('dayPlaceholder')}
       unreadable={t('unreadableDay')}
       button={{ icon: 'calendar-outline', label: t('openCalendar') }}
-      picker={(props) => <Calendar {...props} min={min} max={max} />}
+      picker={(props) => <Calendar {...props} max={max} />}
     />
   );
 }

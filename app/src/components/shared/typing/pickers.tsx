@@ -50,14 +50,7 @@ function Themed({ children }: { children: ReactNode }) {
 
 const toDate = (day: Day | undefined) => (day ? parseISO(day) : undefined);
 
-export function CalendarPicker({
-  label,
-  value,
-  min,
-  max,
-  onPick,
-  onDismiss,
-}: PickerProps & { min?: Day; max?: Day }) {
+export function CalendarPicker({ label, value, max, onPick, onDismiss }: PickerProps & { max?: Day }) {
   const t = useText('common');
   const locale = usePickerLocale();
   const choose = ({ date }: { date: Date | undefined }) =>
@@ -71,7 +64,7 @@ export function CalendarPicker({
         label={label}
         saveLabel={t('done')}
         date={toDate(value)}
-        validRange={{ startDate: toDate(min), endDate: toDate(max) }}
+        validRange={{ endDate: toDate(max) }}
         startWeekOnMonday
         allowEditing={false}
         onChange={choose}
