@@ -164,8 +164,10 @@ function put(change: Change, context: WriteContext, at: string): Effect {
     if ('updatedAt' in record) record.updatedAt = authority ? instantAt(authority.now) : at;
     return [writeOf(target, record.id, old, record, fields)];
   };
-  const start =
-    before ?? Object.assign(blankRecord(kind, recordId, actor.orgId), kind.create?.(context, at, recordId));
+  const start = before ?? {
+    ...blankRecord(kind, recordId, actor.orgId),
+    ...kind.create?.(context, at, recordId),
+  };
   const propose = (): Proposal<AnyRecord> => {
     const after = withEdits(kind, start, edits);
     return {

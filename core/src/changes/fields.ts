@@ -122,7 +122,7 @@ export function readEdit(kind: AnyKind, edit: Edit, actor: Actor): FieldEdits {
 }
 
 export function blankRecord(kind: AnyKind, id: string, orgId: string): AnyRecord {
-  const record: AnyRecord = Object.assign({ id, orgId, version: 0 }, kind.defaults);
+  const record: AnyRecord = { id, orgId, version: 0, ...kind.defaults };
   for (const list in kind.lists) record[list] = [];
   for (const map of kind.maps ?? []) record[map] = {};
   return record;
@@ -134,8 +134,7 @@ export function withEdits(
   original: AnyRecord,
   { values, add, remove }: FieldEdits,
 ): AnyRecord {
-  // Not a spread: V8 gives each spread copy that gains a field a hidden class of its own, which slows all that follows.
-  const record = Object.assign({}, original);
+  const record = { ...original };
   const set = (field: string, value: unknown) => {
     const root = rootOf(field);
     if (root === field) {

@@ -84,7 +84,7 @@ export class Pusher {
       // Another tab, or the user, may have dealt with it meanwhile.
       if (queue.get(entry.key)?.change.id !== result.id) return;
       if (result.status === 'applied') {
-        applied.push(Object.assign({}, entry, { pushed, number: result.number }));
+        applied.push({ ...entry, pushed, number: result.number });
         notes.push(...this.notesOn(entry, result));
       } else refused.push([entry, result.error ?? new Refusal('invalid').problem]);
     });

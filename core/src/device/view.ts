@@ -102,8 +102,7 @@ export class View implements Records {
 
   private showNumber({ change, creates, number, pushed }: QueueEntry): void {
     const record = creates && pushed && number && this.shown.incident.get(change.recordId);
-    if (record && record.number === undefined)
-      this.set('incident', record.id, Object.assign({}, record, { number }));
+    if (record && record.number === undefined) this.set('incident', record.id, { ...record, number });
   }
 
   private overlay(entry: QueueEntry): void {

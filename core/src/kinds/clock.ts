@@ -1,6 +1,5 @@
 import { Refusal } from '../problems';
 import type { Authority } from './kind';
-import { isInStoredFormat } from '../records/values';
 import { MINUTE } from '../time/calendar';
 import type { Change } from '../sync/protocol';
 
@@ -15,20 +14,12 @@ function offsetOf({ now, sentAt = now }: Clocks): number {
   return Math.abs(now - sentAt) <= TRAVEL_TIME ? 0 : now - sentAt;
 }
 
-let latest = { time: NaN, instant: '' };
-
-/** Every change in a commit asks for the same time, so the last answer is kept. */
-export function instantAt(time: number): string {
-  if (time !== latest.time) latest = { time, instant: new Date(time).toISOString() };
-  return latest.instant;
-}
+export const instantAt = (time: number): string => new Date(time).toISOString();
 
 /** A reading of the device's clock, moved to the server's clock and capped at now. */
 export function correctClock(reading: string, clocks: Clocks | undefined): string {
   if (!clocks) return reading;
-  const time = Date.parse(reading);
-  const corrected = Math.min(time + offsetOf(clocks), clocks.now);
-  return corrected === time && isInStoredFormat(reading) ? reading : instantAt(corrected);
+  return instantAt(Math.min(Date.parse(reading) + offsetOf(clocks), clocks.now));
 }
 
 /**

@@ -56,13 +56,10 @@ function inOurEra(payload: z.core.ParsePayload<string>): void {
 
 export const day = z.iso.date().check(inOurEra);
 
-/** Whether a valid instant is written as `toISOString`, which is slow, would write it. */
-export const isInStoredFormat = (value: string) => value.length === 24 && value.endsWith('Z');
-
 /** An ISO 8601 instant with seconds and an offset, stored in UTC so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => (isInStoredFormat(value) ? value : new Date(value).toISOString()))
+  .overwrite((value) => new Date(value).toISOString())
   .check(inOurEra);
 
 export const mediaPath = z.string().regex(/^media\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
