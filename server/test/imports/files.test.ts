@@ -239,7 +239,7 @@ describe('refusals', () => {
     ['an old .xls', oldWorkbook, 415, 'import_unreadable'],
     [
       'half a workbook',
-      async () => (await workbookOf({ Blad: [header] })).subarray(0, 3000),
+      async () => (await workbookOf({ Blad: [header] })).subarray(0, 1500),
       415,
       'import_unreadable',
     ],

@@ -95,7 +95,7 @@ export class Writer {
   push(batch: Batch): Promise<PushReply> {
     return new Promise((resolve, reject) => {
       const key = this.services.settings.DATABASE_URL ? batch.actor.orgId : '';
-      const waiting = Object.assign({ resolve, reject }, batch);
+      const waiting = { ...batch, resolve, reject };
       const lane = this.lanes.get(key);
       if (lane) lane.push(waiting);
       else void this.drain(key, [waiting]);
