@@ -5,7 +5,9 @@ import type { Section } from '../src/records/question';
 import { copyOfProfile, emptyDraft, moveQuestion } from '../src/forms/draft';
 import { openCase, question, sectionOf } from './support/forms';
 
-const messages = (...sections: Section[]) => publishProblems(sections).map(({ message }) => message);
+const name = { en: 'Ours', nl: '' };
+const messages = (...sections: Section[]) =>
+  publishProblems({ name, sections }, []).map(({ message }) => message);
 const whenYes = (key: string) => ({ when: { key, is: ['yes'] } });
 
 test.each(['iso45001', 'vca'] as const)(
@@ -55,7 +57,7 @@ test.each([
   ['form_key_taken', sectionOf(question('a', 'Wet?'), question('a', 'Cold?'))],
   ['too_many', sectionOf(...Array.from({ length: 301 }, (_, index) => question(`q${index}`, 'Wet?')))],
 ])('refuses with %s', (code, section) => {
-  expect(publishProblems([section]).map((problem) => problem.code)).toEqual([code]);
+  expect(publishProblems({ name, sections: [section] }, []).map((problem) => problem.code)).toEqual([code]);
 });
 
 test('a published version never changes', () => {

@@ -12,7 +12,7 @@ import type { Answer } from '../src/records/base';
 import { industries } from '../src/records/organisation';
 import { defaultSettings, openCase } from './support/forms';
 
-const combinations = (['iso45001', 'vca'] as const).flatMap((standardProfile) =>
+const combinations = (['iso45001', 'vca', 'iso45001_vca'] as const).flatMap((standardProfile) =>
   industries.map((industry) => ({ standardProfile, industry })),
 );
 
@@ -51,7 +51,7 @@ describe.each(combinations)('$standardProfile with $industry', (settings) => {
       const codes = optionsOf(asked).map(({ code }) => code);
       if (codes.length) return asked.type === 'many' ? [pick(codes)] : pick(codes);
       return asked.type === 'date'
-        ? '2027-01-12'
+        ? pick(['2027-01-12', '2027-01-19'])
         : asked.type === 'number' || asked.type === 'int'
           ? 3
           : 'text';
@@ -91,14 +91,14 @@ describe.each(combinations)('$standardProfile with $industry', (settings) => {
     }
     // Construction asks for the project first, so VCA does not ask again.
     const askedElsewhere =
-      settings.standardProfile === 'vca' && settings.industry === 'construction' ? ['work.project'] : [];
+      settings.standardProfile !== 'iso45001' && settings.industry === 'construction' ? ['work.project'] : [];
     expect([...unreached]).toEqual(askedElsewhere);
   });
 
-  test('a simple near miss leaves at most 14 questions to answer', () => {
+  test('a simple near miss leaves at most 14 questions to answer, or 15 for two standards', () => {
     const { answered, total } = completeness(openCase({ nearMiss: true }, settings).answers());
     expect(answered).toBe(2);
-    expect(total - answered).toBeLessThanOrEqual(14);
+    expect(total - answered).toBeLessThanOrEqual(settings.standardProfile === 'iso45001_vca' ? 15 : 14);
   });
 });
 

@@ -70,7 +70,7 @@ test('a class that was picked earlier does not hide a death', () => {
 describe('flags in the Netherlands', () => {
   test('a fatal incident stays flagged while none of its injured persons is marked as dead', () => {
     const incident = openCase({ severity: 'fatal' });
-    incident.addChild('injury', { treatment: 'first_aid' });
+    incident.addChild('injury', { treatment: 'first_aid', died: 'no' });
     incident.addChild('injury', { treatment: 'outpatient' });
     expect(openFlags(incident.answers()).map((flag) => describeFlag(flag, 'en'))).toEqual([
       'Probably reportable: classed as fatal. Tell the Arbeidsinspectie at once.',
@@ -93,7 +93,7 @@ describe('flags in the Netherlands', () => {
     [{ treatment: 'doctor', permanent: 'possibly' }, ['inspectorate check']],
     [{ died: 'yes' }, ['inspectorate probable']],
     [{}, ['inspectorate check']],
-    [{ treatment: 'admitted', relation: 'subcontractor' }, []],
+    [{ treatment: 'admitted', relation: 'subcontractor' }, ['inspectorate check']],
     [{ treatment: 'first_aid', relation: 'agency' }, ['agency probable']],
   ])('an injured person with %j raises %j', (fields, expected) => {
     const incident = openCase();

@@ -1,6 +1,6 @@
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { labelIn } from '@incident/core/forms/definition';
-import { describeValue, questionOfField } from '@incident/core/forms/describe';
+import { describeValue, questionOfField, rootCauseName } from '@incident/core/forms/describe';
 import { contactRoles } from '@incident/core/records/contact';
 import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/base';
@@ -10,7 +10,6 @@ import type { Phrase } from '@incident/core/text/languages';
 import { hasText, phrase } from '@incident/core/text/translate';
 import * as vocabulary from '@incident/core/text/vocabulary';
 import { describeWeather } from '@incident/core/weather/describe';
-import { rootCauseName } from '../components/Analysis/rootCauses';
 import { useFormat } from '../i18n/useFormat';
 import { useText } from '../i18n/useText';
 import { useFormLibrary } from '../store/forms';
@@ -61,9 +60,13 @@ export function useFieldWords() {
   }
 
   /** Empty for an empty field. */
-  function value(entity: string, field: string, stored: unknown): string {
+  function value(
+    entity: string,
+    field: string,
+    stored: unknown,
+    question = questionOfField(library, entity, field),
+  ): string {
     if (stored == null) return '';
-    const question = questionOfField(library, entity, field);
     if (question) {
       const incidentName = (id: string) => records.get('incident', id)?.title;
       return describeValue(question, stored as Answer, {
@@ -85,8 +88,7 @@ export function useFieldWords() {
     return weather.success ? describeWeather(weather.data, language) : JSON.stringify(stored);
   }
 
-  function name(entity: string, field: string): string {
-    const question = questionOfField(library, entity, field);
+  function name(entity: string, field: string, question = questionOfField(library, entity, field)): string {
     if (question) return labelIn(question.label, language);
     return hasText('fields', field) ? t(field) : field;
   }

@@ -33,7 +33,8 @@ export function FormEditor() {
   const describe = useProblemText();
   const wide = useWide();
   const organisation = useOrganisation();
-  const [published] = useFormLibrary().versions;
+  const { versions } = useFormLibrary();
+  const [published] = versions;
   const { loading, draft, isEdited, isOvertaken, error, change, discard } = useFormDraft(published);
   const previewed = useDeferredValue(draft);
   const attempt = useAttempt();
@@ -55,7 +56,7 @@ export function FormEditor() {
   }
 
   const { name, sections } = draft;
-  const problems = triedPublishing ? publishProblems(sections, language) : [];
+  const problems = triedPublishing ? publishProblems(draft, versions, language) : [];
   const errorFor = (key: string) =>
     problems
       .filter(({ field }) => field === key)
@@ -63,7 +64,7 @@ export function FormEditor() {
       .join(' ');
 
   async function publish(): Promise<void> {
-    const blocked = publishProblems(sections).length > 0;
+    const blocked = publishProblems({ name, sections }, versions).length > 0;
     setTriedPublishing(blocked);
     if (blocked) return;
     const formId = newId();

@@ -9,6 +9,7 @@ import { Loading } from '../components/kit/Loading';
 import { Screen } from '../components/shared/Screen';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
+import { useFormLibrary } from '../store/forms';
 import { useRecord } from '../store/records';
 
 const renderCard = (line: HistoryLine) => <HistoryCard line={line} />;
@@ -20,7 +21,8 @@ export function IncidentHistory({ route }: ScreenProps<{ id: string }>) {
   const common = useText('common');
   const number = useRecord('incident', id)?.number;
   const { data, error, reload } = useFetched<HistoryReply>(`/incidents/${encodeURIComponent(id)}/history`);
-  const lines = useMemo(() => historyLines(data?.entries ?? []), [data]);
+  const library = useFormLibrary();
+  const lines = useMemo(() => historyLines(data?.entries ?? [], library), [data, library]);
   return (
     <Screen
       title={number ? `${detail('history')} #${number}` : detail('history')}

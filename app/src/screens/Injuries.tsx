@@ -1,5 +1,6 @@
 import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
 import { compareText } from '@incident/core/text/order';
+import { personTitle } from '@incident/core/forms/people';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/kit/AppText';
 import { Card } from '../components/kit/Card';
@@ -19,14 +20,20 @@ import { space } from '../theme';
 /** The people behind an injury rate, one row each: an incident can have hurt several. */
 export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } | undefined>) {
   const t = useText('chartScreen');
-  const { phrase } = useFormat();
+  const { phrase, language } = useFormat();
   const dates = useDates();
   const selection = useDrillDown(route.params?.drill);
   const rows = useFacts()
     .incidents.flatMap(({ injuries, day, answers }) =>
       injuries.flatMap((injury) =>
         answers && (!route.params?.drill || selection?.ids.has(injury.id))
-          ? { id: injury.id, injury, day, incident: answers.file.incident }
+          ? {
+              id: injury.id,
+              injury,
+              day,
+              person: answers.people.find((found) => found.injury.id === injury.id),
+              incident: answers.file.incident,
+            }
           : [],
       ),
     )
@@ -39,9 +46,10 @@ export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } |
         records={rows}
         query={route.params?.drill ?? ''}
         empty={<EmptyState icon="medkit-outline" title={t('nobody')} />}
-        renderCard={({ injury, day, incident }) => {
+        renderCard={({ injury, day, person, incident }) => {
           const caseClass = CASE_CLASS_OPTIONS.find(({ code }) => code === injury.caseClass);
           const details = [
+            person && personTitle(person, language),
             dates.date(day),
             caseClass && phrase(caseClass.label),
             injury.workDaysLost > 0 && t('daysLost', { count: injury.workDaysLost }),

@@ -50,6 +50,8 @@ export const size = {
   progress: 8,
   dot: 10,
   counter: 20,
+  /** A line of an outline, which only wide windows show. */
+  outlineRow: 32,
   touch: 48,
   button: 52,
   raisedButton: 62,

@@ -35,7 +35,7 @@ export function applyChange(change: Change, context: WriteContext): Outcome {
     if (!isEntity(change.entity)) throw new Refusal('invalid', { field: 'entity' });
     const at = correctClock(change.at, context.authority);
     if (change.op === 'delete')
-      return { applied: true, at, writes: remove(change, context), overwritten: [] };
+      return { applied: true, at, writes: remove(change, context, at), overwritten: [] };
     return { applied: true, at, ...put(change, context, at) };
   } catch (error) {
     if (error instanceof Refusal) return { applied: false, error: error.problem };
@@ -58,6 +58,22 @@ function incidentOf(entity: Entity, record: AnyRecord, { records }: WriteContext
   return parent === 'incident' ? records.get(parent, id) : undefined;
 }
 
+const storer =
+  ({ authority }: WriteContext, at: string) =>
+  (entity: Entity, old: AnyRecord | undefined, record: AnyRecord, created: readonly string[] = []) => {
+    const fields = old ? changedFields(kindOf(entity), old, record) : created;
+    if (old && !fields.length) return [];
+    // On the server's clock, so that a client that asks "what changed since?" misses nothing.
+    if ('updatedAt' in record) record.updatedAt = authority ? instantAt(authority.now) : at;
+    return [writeOf(entity, record.id, old, record, fields)];
+  };
+
+const alsoWriter =
+  (writes: Write[], context: WriteContext, at: string) => (entity: Entity, record: BaseRecord) => {
+    const old = context.records.get(entity, record.id) as AnyRecord | undefined;
+    writes.push(...storer(context, at)(entity, old, record as AnyRecord));
+  };
+
 /** A record that the actor may not see is refused as if it did not exist. */
 function findVisible({ entity, recordId }: Change, context: WriteContext): AnyRecord | undefined {
   const record = context.records.get(entity, recordId) as AnyRecord | undefined;
@@ -67,7 +83,7 @@ function findVisible({ entity, recordId }: Change, context: WriteContext): AnyRe
   return record;
 }
 
-function remove(change: Change, context: WriteContext): Write[] {
+function remove(change: Change, context: WriteContext, at: string): Write[] {
   const { entity, recordId } = change;
   const record = findVisible(change, context);
   if (!record) {
@@ -83,7 +99,9 @@ function remove(change: Change, context: WriteContext): Write[] {
       .filter((found) => parentKeyOf(child, found)?.[0] === entity)
       .map((found) => writeOf(child, found.id, found)),
   );
-  return [writeOf(entity, recordId, record), ...children];
+  const writes = [writeOf(entity, recordId, record), ...children];
+  kind.beforeDelete?.(record, { ...context, at, alsoWrite: alsoWriter(writes, context, at) });
+  return writes;
 }
 
 function requireAccessToFields(
@@ -152,18 +170,6 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   const verdict = settleStep(change, before, edits.values, at, context);
 
   const writes: Write[] = [];
-  const store = (
-    target: Entity,
-    old: AnyRecord | undefined,
-    record: AnyRecord,
-    created: readonly string[] = [],
-  ) => {
-    const fields = old ? changedFields(kindOf(target), old, record) : created;
-    if (old && !fields.length) return [];
-    // On the server's clock, so that a client that asks "what changed since?" misses nothing.
-    if ('updatedAt' in record) record.updatedAt = authority ? instantAt(authority.now) : at;
-    return [writeOf(target, record.id, old, record, fields)];
-  };
   const start = before ?? {
     ...blankRecord(kind, recordId, actor.orgId),
     ...kind.create?.(context, at, recordId),
@@ -180,10 +186,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
       after,
       touched: changedFields(kind, start, after),
       incident: incidentOf(entity, before ?? after, context),
-      alsoWrite(other, record) {
-        const old = records.get(other, record.id) as AnyRecord | undefined;
-        writes.push(...store(other, old, record as BaseRecord as AnyRecord));
-      },
+      alsoWrite: alsoWriter(writes, context, at),
     };
   };
 
@@ -211,7 +214,9 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   const missing = kind.required?.find((field) => proposal.after[field] === undefined);
   if (missing) throw new Refusal('required', { field: missing });
   kind.decide?.(proposal);
-  writes.unshift(...store(entity, before, withoutHiddenValue(entity, proposal.after), proposal.touched));
+  writes.unshift(
+    ...storer(context, at)(entity, before, withoutHiddenValue(entity, proposal.after), proposal.touched),
+  );
   if (verdict && verdict !== 'outdated' && isEarlyReopening(kind.machine!, start, change, at, context)) {
     const as = (status: unknown) => ({ ...proposal.after, status });
     kind.permit({

@@ -17,6 +17,12 @@ export function stepEdit<R extends Incident | Action>(record: R, status: R['stat
   };
 }
 
+/** Closing also names the form that was shown, which the incident then keeps. */
+export const closingEdit = (incident: Incident, closedFormId: string): Edit => ({
+  ...stepEdit(incident, 'closed'),
+  fields: { status: 'closed', closedFormId },
+});
+
 export type Verdict = 'take' | 'alreadyTrue' | 'outdated' | 'invalid';
 
 /** What other devices did to the status that the step's author had not seen. */

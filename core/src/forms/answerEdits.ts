@@ -36,7 +36,9 @@ function editOf(
 }
 
 /** The edit that gives (or with `null` clears) one answer, and notes which form it was given on. */
-export function answerEdit(answers: CaseAnswers | InjuryAnswers, key: string, value: Answer | null): Edit {
+export function answerEdit(answers: CaseAnswers | InjuryAnswers, key: string, given: Answer | null): Edit {
+  // Storing no picks would bring the proposed ones back.
+  const value = Array.isArray(given) && !given.length && answers.proposal(key) ? ['none'] : given;
   const stored = answers.stored(key);
   if (answers instanceof InjuryAnswers)
     return { entity: 'injury', recordId: answers.injury.id, ...editOf(key, stored, value) };

@@ -81,6 +81,16 @@ export abstract class AnswerSet {
     return this.rules().fixed.get(key)?.(this) !== undefined;
   }
 
+  /** What the other answers suggest, whether or not another was given. */
+  proposal(key: string): Answer | undefined {
+    return this.rules().proposed.get(key)?.(this);
+  }
+
+  /** The answer counts, but nobody has given or confirmed it. */
+  isProposed(key: string): boolean {
+    return this.value(key) !== undefined && !isAnswered(this.stored(key)) && !this.isFixed(key);
+  }
+
   is(key: string, ...codes: string[]): boolean {
     return holds({ key, is: codes }, (name) => this.value(name));
   }

@@ -1,13 +1,14 @@
 import type { Action } from '../records/action';
 import type { Answer } from '../records/base';
-import { compareText } from '../text/order';
+import type { Question } from '../records/question';
 import { dayIn, type Day } from '../time/calendar';
 import { AnswerSet } from './answerSet';
 import type { CaseFile } from './caseFile';
 import { isIncidentField, type Place } from './catalogue';
 import { CASE_RULES } from './derived';
-import { InjuryAnswers } from './injuryAnswers';
+import { INJURY_PLACES, InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary, Form } from './library';
+import { inOrderOfRecording, positionOf } from './people';
 
 const own = (answers: Readonly<Record<string, Answer>> | undefined, key: string) =>
   answers && Object.hasOwn(answers, key) ? answers[key] : undefined;
@@ -18,7 +19,6 @@ export class CaseAnswers extends AnswerSet {
   readonly file: CaseFile;
   /** In the organisation's zone. */
   readonly today: Day;
-  /** An open incident follows the organisation's form; a closed one keeps the form it was filled in on. */
   readonly form: Form;
   readonly people: readonly InjuryAnswers[];
   readonly actions: readonly Action[];
@@ -29,11 +29,11 @@ export class CaseAnswers extends AnswerSet {
     this.library = library;
     this.file = file;
     this.today = today;
-    this.form = incident.status === 'closed' ? library.form(incident.formId) : library.current;
+    this.form = library.formOf(incident);
     this.actions = actions;
-    this.people = [...injuries]
-      .sort((a, b) => compareText(a.createdAt, b.createdAt))
-      .map((injury) => new InjuryAnswers(injury, this));
+    this.people = inOrderOfRecording(injuries).map(
+      (injury) => new InjuryAnswers(injury, this, positionOf(injury, injuries)),
+    );
   }
 
   /** The day of the incident, in the organisation's zone. */
@@ -69,7 +69,13 @@ export class CaseAnswers extends AnswerSet {
 
   /** Where the stored answer's question stood when it was given. */
   origin(key: string): readonly Place[] {
-    return this.library.origin(key, own(this.file.incident.answerForms, key));
+    return this.library.origin(key, own(this.file.incident.answerForms, key), this.form.custom);
+  }
+
+  /** The question that the stored answer was given to. Another system may put a person's among the incident's. */
+  answered(key: string): Question | undefined {
+    const place = this.origin(key)[0] ?? INJURY_PLACES.get(key)?.[0];
+    return place && this.library.withEveryOption(place.question);
   }
 
   /** An answer to another form counts under that form's conditions; one that no form knows always does. */

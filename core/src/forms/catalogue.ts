@@ -5,11 +5,16 @@ import { CONSTRUCTION } from './content/construction';
 import { CLASSIFY, EVENT, INVESTIGATION, RISK } from './content/core';
 import { GENERAL } from './content/general';
 import { ISO_PROFILE } from './content/iso';
+import { ISO_AND_VCA_PROFILE } from './content/isoAndVca';
 import { LOGISTICS } from './content/logistics';
 import { VCA_PROFILE } from './content/vca';
 import type { Question, Section } from '../records/question';
 
-export const BUILT_IN_PROFILES = { iso45001: ISO_PROFILE, vca: VCA_PROFILE };
+export const BUILT_IN_PROFILES = {
+  iso45001: ISO_PROFILE,
+  vca: VCA_PROFILE,
+  iso45001_vca: ISO_AND_VCA_PROFILE,
+};
 export type BuiltInProfile = keyof typeof BUILT_IN_PROFILES;
 
 export const INDUSTRY_SETS: Record<Industry, Section> = {

@@ -1,5 +1,5 @@
-import type { Phrase } from '../text/languages';
-import { phrase } from '../text/translate';
+import { phraseFrom, type Phrase } from '../text/languages';
+import { phrase, translator } from '../text/translate';
 import { dayIn } from '../time/calendar';
 import type { CaseAnswers } from './caseAnswers';
 import { type Case, InjuryAnswers } from './injuryAnswers';
@@ -17,7 +17,14 @@ function outsideCase(answers: Case, day: string | undefined) {
 }
 
 const PAST_DATES = ['communicatedOn', 'toolboxOn', 'managementSignoffOn', 'effectivenessOn', 'releasedOn'];
-const LISTS_WITH_NONE = ['fallProtection', 'workersInvolved', 'hazardClass', 'consequences', 'barriers'];
+const LISTS_WITH_NONE = [
+  'involved',
+  'fallProtection',
+  'workersInvolved',
+  'hazardClass',
+  'consequences',
+  'barriers',
+];
 
 const CASE_CHECKS: Checks<CaseAnswers> = new Map([
   ...Object.entries({
@@ -69,10 +76,17 @@ const INJURY_CHECKS: Checks<InjuryAnswers> = new Map(
         (exceeds(person.text('absenceFrom'), returnedOn) && phrase('contradictions', 'beforeAbsence'))
       );
     },
-    workDaysLost: (person: InjuryAnswers) =>
-      person.value('returnedOn') !== undefined &&
-      exceeds(person.workDaysLost, person.calendarDaysLost) &&
-      phrase('contradictions', 'moreThanCalendarDays'),
+    workDaysLost(person: InjuryAnswers) {
+      if (person.is('fewerWorkDays', 'yes') && !person.value('workDaysReason')) {
+        const count = Number(person.proposal('workDaysLost'));
+        return phraseFrom((language) => translator('contradictions', language)('fewerThanDates', { count }));
+      }
+      return (
+        person.value('returnedOn') !== undefined &&
+        exceeds(person.workDaysLost, person.calendarDaysLost) &&
+        phrase('contradictions', 'moreThanCalendarDays')
+      );
+    },
   }),
 );
 

@@ -1,4 +1,5 @@
 import { problem, type Problem } from '../problems';
+import type { CustomForm } from '../records/form';
 import type { Language } from '../text/languages';
 import type { TextKey } from '../text/translate';
 import { categoryLabels } from '../text/vocabulary';
@@ -6,7 +7,8 @@ import { BUILT_IN_PLACES, BUILT_IN_PROFILES, composeSections, INDUSTRY_SETS, pla
 import { needed } from './content/build';
 import { CLASSIFY, EVENT, RISK } from './content/core';
 import { isBlank, isPickList, labelIn, optionsFrom, optionsOf, testsOf } from './definition';
-import type { Condition, Label, Question, Section } from '../records/question';
+import type { Condition, Label, Question } from '../records/question';
+import { newestFirst } from './library';
 
 export const formLimits = {
   sections: 50,
@@ -66,14 +68,28 @@ function dependsOnItself(start: string, needs: ReadonlyMap<string, string[]>): b
   return reached.has(start);
 }
 
+/** No section or question can have this key. */
+export const NAME_FIELD = 'form.name';
+
 /** What keeps a custom form from being published. `field` is the key of the section or question at fault. */
-export function publishProblems(sections: readonly Section[], language: Language = 'en'): Problem[] {
+export function publishProblems(
+  { name, sections }: Pick<CustomForm, 'name' | 'sections'>,
+  published: readonly CustomForm[],
+  language: Language = 'en',
+): Problem[] {
   const all = sections.flatMap((section) => section.questions.map((question) => ({ question, section })));
   const live = all.filter(({ question, section }) => !question.retired && !section.retired);
   if (all.length > formLimits.questions)
     return [problem('too_many', { field: 'sections', params: { max: formLimits.questions } })];
 
-  const problems: Problem[] = [];
+  const problems: Problem[] = isBlank(name) ? [problem('form_unnamed', { field: NAME_FIELD })] : [];
+  const lastPublished = new Map(
+    newestFirst(published)
+      .reverse()
+      .flatMap((form) =>
+        form.sections.flatMap(({ questions }) => questions.map((found) => [found.key, found] as const)),
+      ),
+  );
   const report = (code: Problem['code'], field: string, name: Label, other?: Label) =>
     problems.push(
       problem(code, {
@@ -119,6 +135,9 @@ export function publishProblems(sections: readonly Section[], language: Language
     const { key, label, options = [] } = question;
     if (seen.has(key) || clashes(question)) report('form_key_taken', key, label);
     seen.add(key);
+    const was = lastPublished.get(key) ?? question;
+    if (was.type !== question.type || (was.unit ?? '').trim() !== (question.unit ?? '').trim())
+      report('form_unit_changed', key, label);
     if (!live.includes(place)) continue;
     if (isBlank(label)) report('form_unnamed_question', key, section.title);
     const offered = optionsOf(question).filter(({ retired }) => !retired);

@@ -7,10 +7,10 @@ import { formerMemberLabel } from '../text/vocabulary';
 import { answerSchema } from './answerSchema';
 import type { CaseAnswers } from './caseAnswers';
 import { answerMaps, type Place } from './catalogue';
-import { CLASSIFY } from './content/core';
+import { CLASSIFY, ROOT_CAUSE_OPTIONS } from './content/core';
 import { INJURY } from './content/injury';
 import { partyLabels } from './content/parties';
-import { labelIn, optionsOf } from './definition';
+import { labelIn, optionName, optionsOf } from './definition';
 import type { Question } from '../records/question';
 import type { InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary } from './library';
@@ -83,14 +83,15 @@ export function questionOfField(library: FormLibrary, entity: string, field: str
 
 /** The question as it read when the stored answer was given. */
 export function questionAsAnswered(answers: CaseAnswers, { question }: Place): Question {
-  if (
-    answers.stored(question.key) === undefined ||
-    (!answers.form.custom && !answers.file.incident.answerForms?.[question.key])
-  ) {
-    return question;
-  }
-  return answers.isFixed(question.key) ? question : (answers.origin(question.key)[0]?.question ?? question);
+  const { key } = question;
+  const isVersioned = answers.form.custom || answers.file.incident.answerForms?.[key];
+  const isGiven = answers.stored(key) !== undefined && !answers.isFixed(key);
+  return (isVersioned && isGiven && answers.answered(key)) || answers.library.withEveryOption(question);
 }
+
+/** A cause that is not on the form's list, such as one that an integration sent, reads as it was written. */
+export const rootCauseName = (code: string, language: Language) =>
+  optionName(ROOT_CAUSE_OPTIONS, code, language) ?? code;
 
 function describeAnswer(
   key: string,
@@ -107,9 +108,7 @@ function describeAnswer(
 export function earlierAnswers(answers: CaseAnswers, wording: Wording): DescribedAnswer[] {
   const keys = new Set(answerMaps.flatMap((map) => Object.keys(answers.file.incident[map] ?? {})));
   return [...keys].flatMap((key) =>
-    answers.placeOf(key)
-      ? []
-      : describeAnswer(key, answers.origin(key)[0]?.question, answers.mapValue(key), wording),
+    answers.placeOf(key) ? [] : describeAnswer(key, answers.answered(key), answers.mapValue(key), wording),
   );
 }
 
@@ -145,8 +144,8 @@ export function describeSections(answers: CaseAnswers, given: Wording): Describe
         return describeAnswer(key, questionAsAnswered(answers, place), answers.value(key), wording);
       }),
     }));
-  const people = answers.people.map((person, index) => ({
-    title: t('person', { number: index + 1 }),
+  const people = answers.people.map((person) => ({
+    title: t('person', { number: person.position }),
     answers: describePerson(person, wording),
   }));
   const notices = (answers.file.notices ?? []).map((notice) => ({

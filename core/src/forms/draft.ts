@@ -1,6 +1,5 @@
 import type { CustomForm } from '../records/form';
-import { loadLanguage, translator } from '../text/translate';
-import { standardProfileLabels } from '../text/vocabulary';
+import { loadLanguage } from '../text/translate';
 import { BUILT_IN_PLACES, BUILT_IN_PROFILES, type BuiltInProfile } from './catalogue';
 import {
   labelLanguages,
@@ -12,6 +11,7 @@ import {
   type Test,
 } from '../records/question';
 import { perLabelLanguage, testsOf } from './definition';
+import { startingName } from './formName';
 
 /** A custom form that is being edited. Every function here returns a new draft. */
 export type FormDraft = Pick<CustomForm, 'name' | 'sections'>;
@@ -30,7 +30,7 @@ const withStoredWords = <Item extends Option | Question>(item: Item): Item => ({
 export const freshKey = (prefix: string, uuid: string) =>
   `${prefix}_${uuid.replaceAll('-', '').slice(0, 12)}`;
 
-export const emptyDraft = (): FormDraft => ({ name: stored(standardProfileLabels.custom), sections: [] });
+export const emptyDraft = (): FormDraft => ({ name: startingName(), sections: [] });
 
 /** A copy holds its words in two languages, and the web app may have loaded only one. */
 export const prepareCopy = () => Promise.all(labelLanguages.map(loadLanguage));
@@ -38,9 +38,7 @@ export const prepareCopy = () => Promise.all(labelLanguages.map(loadLanguage));
 /** After `prepareCopy`. A copy keeps the keys, so that earlier answers, charts and derived answers carry over. */
 export function copyOfProfile(profile: BuiltInProfile): FormDraft {
   return {
-    name: perLabelLanguage((language) =>
-      translator('forms', language)('ownCopy', { profile: standardProfileLabels[profile][language] }),
-    ),
+    name: startingName(profile),
     sections: BUILT_IN_PROFILES[profile].map((section) => ({
       ...section,
       title: stored(section.title),

@@ -2,6 +2,7 @@ import type { Action } from '../records/action';
 import type { Injury } from '../records/injury';
 import type { Answer } from '../records/base';
 import { addDays, daysBetween, type Day } from '../time/calendar';
+import { workingDaysIn } from '../time/workingDays';
 import type { CaseFile } from './caseFile';
 import { placesOf } from './catalogue';
 import type { FormLibrary } from './library';
@@ -23,13 +24,6 @@ export type CaseClass = 'fat' | 'lwc' | 'rwc' | 'mtc' | 'fac';
 export const CASE_CLASSES: readonly CaseClass[] = ['fat', 'lwc', 'rwc', 'mtc', 'fac'];
 
 export const INJURY_PLACES = placesOf([INJURY]);
-
-function weekdaysFrom(first: Day, days: number): number {
-  const weekday = new Date(first).getUTCDay();
-  let count = Math.floor(days / 7) * 5;
-  for (let offset = 0; offset < days % 7; offset++) if (((weekday + offset) % 7) % 6 !== 0) count++;
-  return count;
-}
 
 /** The day of the accident is no day away. */
 function firstDayAway(person: InjuryAnswers): Day | undefined {
@@ -64,6 +58,7 @@ const RULES: Rules<InjuryAnswers> = {
     full: ({ incident }) => incident.value('full'),
     injuryDetail: ({ incident }) => yesIf(incident.library.settings.injuryDetails !== false),
     survived: (person) => yesIf(!person.is('died', 'yes')),
+    fewerWorkDays: (person) => yesIf(Number(person.workDaysLost) < Number(person.proposal('workDaysLost'))),
     classOverridden: (person) => yesIf(person.caseClass !== derivedClass(person)),
   }),
   fixed: formulas({
@@ -76,14 +71,16 @@ const RULES: Rules<InjuryAnswers> = {
       if (person.stored('diedOn')) return 'yes';
       const { severity } = person.incident.file.incident;
       if (severity !== 'fatal') return severity && 'no';
-      return person.incident.people.length === 1 ? 'yes' : undefined;
+      return (person.injury.presumedDead ?? person.incident.people.length === 1) ? 'yes' : undefined;
     },
     absent: yesIfAnyStored('absenceFrom', 'returnedOn', 'workDaysLost', 'calendarDaysLost'),
     modifiedWork: yesIfAnyStored('restrictedDays'),
     absenceFrom: ({ incident }) => addDays(incident.day, 1),
     workDaysLost(person) {
       const [first, days] = [firstDayAway(person), person.calendarDaysLost];
-      return first && days !== undefined ? weekdaysFrom(first, days) : undefined;
+      return first && days !== undefined
+        ? workingDaysIn(person.incident.library.settings.country, first, days)
+        : undefined;
     },
     caseClass: derivedClass,
   }),
@@ -93,11 +90,14 @@ const RULES: Rules<InjuryAnswers> = {
 export class InjuryAnswers extends AnswerSet {
   readonly injury: Injury;
   readonly incident: Case;
+  /** Which of the incident's people this is, from 1. */
+  readonly position: number;
 
-  constructor(injury: Injury, incident: Case) {
+  constructor(injury: Injury, incident: Case, position: number) {
     super();
     this.injury = injury;
     this.incident = incident;
+    this.position = position;
   }
 
   protected rules() {
@@ -129,11 +129,13 @@ export class InjuryAnswers extends AnswerSet {
     return this.number('calendarDaysLost');
   }
 
-  /** Hurt at work, under our direction. What is not filled in yet is taken to be so. */
+  /** What is not filled in yet is taken to be so, here and below. */
+  get isHurtAtWork(): boolean {
+    return !this.incident.is('workRelation', 'commute', 'none');
+  }
+
+  /** Hurt at work, under our direction. */
   get countsForRates(): boolean {
-    return (
-      !this.is('relation', 'subcontractor', 'third_party') &&
-      !this.incident.is('workRelation', 'commute', 'none')
-    );
+    return this.isHurtAtWork && !this.is('relation', 'subcontractor', 'third_party');
   }
 }

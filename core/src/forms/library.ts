@@ -1,4 +1,5 @@
 import type { CustomForm } from '../records/form';
+import type { Incident } from '../records/incident';
 import type { FormSettings, Industry } from '../records/organisation';
 import type { Section, Question } from '../records/question';
 import { inEveryLanguage, phraseFrom, type Phrase } from '../text/languages';
@@ -12,9 +13,11 @@ import {
   BUILT_IN_PLACES,
   isIncidentField,
   type Places,
+  type BuiltInProfile,
   type Place,
 } from './catalogue';
 import { labelIn, isPickList } from './definition';
+import { ownName } from './formName';
 
 /** One profile with one industry set. */
 export interface Form {
@@ -31,6 +34,13 @@ export function newestFirst(forms: readonly CustomForm[]): CustomForm[] {
   return [...forms].sort(
     (a, b) => b.revision - a.revision || compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id),
   );
+}
+
+export function currentFormId(
+  { standardProfile = 'iso45001', industry }: FormSettings,
+  customForms: readonly CustomForm[],
+): string {
+  return `${standardProfile === 'custom' ? (newestFirst(customForms)[0]?.id ?? 'custom') : standardProfile}/${industry}`;
 }
 
 function withDepartments(section: Section, departments: readonly string[]): Section {
@@ -57,25 +67,23 @@ export class FormLibrary {
   readonly versions: readonly CustomForm[];
   readonly current: Form;
   private readonly forms = new Map<string, Form>();
+  private readonly completed = new WeakMap<Question, Question>();
 
   constructor(settings: FormSettings, customForms: readonly CustomForm[]) {
     this.settings = settings;
     this.versions = newestFirst(customForms);
-    const { standardProfile = 'iso45001', industry } = settings;
-    this.current = this.compose(
-      standardProfile === 'custom' ? (this.versions[0]?.id ?? 'custom') : standardProfile,
-      industry,
-    );
+    const [profile = ''] = currentFormId(settings, customForms).split('/');
+    this.current = this.compose(profile, settings.industry);
   }
 
   private compose(profile: string, industry: Industry): Form {
-    const builtIn = profile === 'iso45001' || profile === 'vca' ? profile : undefined;
+    const builtIn = Object.hasOwn(BUILT_IN_PROFILES, profile) ? (profile as BuiltInProfile) : undefined;
     const custom = this.version(profile);
     const sections = composeSections(
       [withDepartments(INDUSTRY_SETS[industry], this.settings.departments ?? [])],
       builtIn ? BUILT_IN_PROFILES[builtIn] : (custom?.sections ?? []),
     );
-    const name = custom?.name ?? standardProfileLabels[builtIn ?? 'custom'];
+    const name = custom ? ownName(custom.name) : standardProfileLabels[builtIn ?? 'custom'];
     const title = phraseFrom(
       (language) => `${labelIn(name, language)} · ${industryLabels[industry][language]}`,
     );
@@ -99,21 +107,50 @@ export class FormLibrary {
     return form;
   }
 
-  /** Where a key stood when it was answered: in the custom form `versionId`, else in the built-in content. */
-  origin(key: string, versionId?: unknown): readonly Place[] {
+  /** An open incident follows the organisation's form. A closed one keeps the form that it showed. */
+  formOf({ status, closedFormId, formId }: Incident): Form {
+    return status === 'closed'
+      ? this.form(closedFormId ?? formId ?? this.settings.firstFormId)
+      : this.current;
+  }
+
+  /** Where a key stood when it was answered: in the custom form `versionId`, else in the built-in content, else in `likely`. */
+  origin(key: string, versionId?: unknown, likely?: CustomForm): readonly Place[] {
     const version = this.version(versionId);
     const places = (version && placesOfCustom(version).get(key)) ?? BUILT_IN_PLACES.get(key);
     if (places) return places;
-    for (const form of this.versions) {
+    for (const form of likely ? [likely, ...this.versions] : this.versions) {
       const found = placesOfCustom(form).get(key);
       if (found) return found;
     }
     return [];
   }
 
+  /** An answer can hold picks from several versions of its question. The others' options come as retired ones. */
+  withEveryOption(question: Question): Question {
+    const { key, options } = question;
+    if (!options || this.versions.length === 0) return question;
+    let whole = this.completed.get(question);
+    if (!whole) {
+      const all = [...options];
+      const elsewhere = [
+        ...this.versions.flatMap((form) => placesOfCustom(form).get(key) ?? []),
+        ...(BUILT_IN_PLACES.get(key) ?? []),
+      ];
+      for (const option of elsewhere.flatMap((place) => place.question.options ?? []))
+        if (!all.some(({ code }) => code === option.code)) all.push({ ...option, retired: true });
+      this.completed.set(
+        question,
+        (whole = all.length > options.length ? { ...question, options: all } : question),
+      );
+    }
+    return whole;
+  }
+
   /** A key's question as it reads today, or as it last read. */
   question(key: string): Question | undefined {
-    return (this.current.places.get(key) ?? this.origin(key))[0]?.question;
+    const [place] = this.current.places.get(key) ?? this.origin(key);
+    return place && this.withEveryOption(place.question);
   }
 
   /** The questions of today's form, each once, without the incident's own fields. */

@@ -6,8 +6,9 @@ import { answerSchema } from '../forms/answerSchema';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
 import type { Question } from '../records/question';
 
-/** `formId` and `answerForms` only say which form an answer was given on. */
-export const isFormStamp = (field: string) => field === 'formId' || field.startsWith('answerForms.');
+/** These only say which form an answer was given on. */
+export const isFormStamp = (field: string) =>
+  field === 'formId' || field === 'closedFormId' || field.startsWith('answerForms.');
 
 /**
  * An answer must fit its question in any form that the organisation has had, not just today's: it may have

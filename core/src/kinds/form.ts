@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { formLimits, publishProblems } from '../forms/customForm';
-import { perLabelLanguage, isBlank } from '../forms/definition';
+import { perLabelLanguage } from '../forms/definition';
 import { Refusal } from '../problems';
 import type { CustomForm } from '../records/form';
 import { QUESTION_TYPES } from '../records/question';
 import { text } from '../records/values';
 import { allowIf, can } from '../rules/permissions';
+import { firstFormId } from './keepShown';
 import type { Kind } from './kind';
 
 const key = z
@@ -55,10 +56,14 @@ export const formKind: Kind<CustomForm> = {
     allowIf(can(actor, 'administer'));
     if (before && touched.length) throw new Refusal('fixed_field', { field: touched[0] });
   },
-  decide({ after }) {
-    if (isBlank(after.name)) throw new Refusal('required', { field: 'name' });
-    const [first] = publishProblems(after.sections);
+  decide({ actor, records, before, after, alsoWrite }) {
+    if (before) return;
+    const earlier = records.list('form').filter(({ revision }) => revision < after.revision);
+    const [first] = publishProblems(after, earlier);
     if (first) throw new Refusal(first);
+    const organisation = records.get('organisation', actor.orgId);
+    if (organisation)
+      alsoWrite('organisation', { ...organisation, firstFormId: firstFormId(organisation, records) });
   },
   audience: 'confidential',
 };

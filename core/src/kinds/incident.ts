@@ -27,6 +27,7 @@ import { requireClosable, canDeleteIncident } from '../rules/status';
 import { checkAnswers } from './checkAnswers';
 import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
+import { keepClosedForm, keepNotices } from './keepShown';
 import type { Proposal, Kind } from './kind';
 import { requireSite, requireMembers } from './references';
 import { decideUrgency } from './urgency';
@@ -43,6 +44,9 @@ function decideStatus({ actor, at, before, after, records }: Proposal<Incident>)
     after.closedAt = at;
   } else delete after.closedAt;
 }
+
+const bearsOnFlags = (field: string) =>
+  /^(severity|anyoneHurt|nearMiss|category|standardFields|industryFields)\b/.test(field);
 
 export const incidentKind: Kind<Incident> = {
   collection: 'incidents',
@@ -65,6 +69,7 @@ export const incidentKind: Kind<Incident> = {
     reference: text(textLimits.name),
     formId: text(textLimits.name),
     acknowledged: z.literal(true),
+    closedFormId: text(textLimits.name),
   },
   trustedFields: { ...byPosterFields, importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
@@ -73,6 +78,7 @@ export const incidentKind: Kind<Incident> = {
     standardFields: 'confidential',
     industryFields: 'confidential',
     formId: 'confidential',
+    closedFormId: 'confidential',
     answerForms: 'confidential',
     contactDetails: 'confidential',
   },
@@ -113,10 +119,12 @@ export const incidentKind: Kind<Incident> = {
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
     decideStatus(proposal);
     decideUrgency(proposal);
+    keepClosedForm(proposal);
     requireSite(proposal);
     checkAnswers(proposal);
     if (touched.includes('sharedWith')) requireMembers(proposal, 'sharedWith', after.sharedWith);
     if (!before) return;
+    if (touched.some(bearsOnFlags)) keepNotices(proposal, after.id);
 
     // Looked-up weather belongs to the old time; the device looks it up again.
     if (touched.includes('occurredAt') && isAutomatic(after, 'weather') && !change.fields?.weather) {

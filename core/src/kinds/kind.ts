@@ -60,6 +60,9 @@ export interface ListRule {
 type Field<R> = keyof R & string;
 type Schemas<R> = { [F in Field<R>]?: z.ZodType<NonNullable<R[F]>> };
 
+/** What a rule needs to store other records along with a change. */
+export type Consequences = Pick<Proposal<unknown>, 'actor' | 'records' | 'at' | 'alsoWrite'>;
+
 /** All that sync needs to know about one kind of record. Rules refuse by throwing a `Refusal`. */
 export interface Kind<R extends BaseRecord> {
   /** Its name in a pull. */
@@ -97,6 +100,8 @@ export interface Kind<R extends BaseRecord> {
   decide?(proposal: Proposal<R>): void;
   /** Absent: records of this kind cannot be deleted. */
   permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
+  /** Writes the consequences of a deletion. */
+  beforeDelete?(record: R, consequences: Consequences): void;
   audience: Audience;
   /** The field of another record that this one gives away, and whose sensitivity it inherits. */
   tellsOf?(record: R): { entity: string; field: string } | undefined;

@@ -15,6 +15,7 @@ export const noticeKind: Kind<Notice> = {
     notifiedBy: text(textLimits.name),
     reference: text(textLimits.name),
     reason: text(textLimits.message),
+    covers: z.array(name).max(1000),
   },
   lists: { grounds: { item: name, max: 20 } },
   required: ['party'],

@@ -4,7 +4,15 @@ import { industries, standardProfiles, defaultTimeZone, type Organisation } from
 import { name, timeZone } from '../records/values';
 import { markAwaitingTwoFactor } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
+import { fold } from '../text/fold';
+import { firstFormId } from './keepShown';
 import type { Kind } from './kind';
+
+/** Two admins may add "Yard" and "yard" offline. What was listed already stays, since answers name it. */
+const withoutRepeats = (names: readonly string[], listed: readonly string[] = []) =>
+  names.filter(
+    (added) => listed.includes(added) || names.find((other) => fold(other) === fold(added)) === added,
+  );
 
 export const organisationKind: Kind<Organisation> = {
   collection: 'organisations',
@@ -21,6 +29,7 @@ export const organisationKind: Kind<Organisation> = {
   lists: { departments: { item: name, max: 500 } },
   sensitiveFields: {
     standardProfile: 'confidential',
+    firstFormId: 'confidential',
     departments: 'confidential',
     injuryDetails: 'confidential',
     requireTwoFactor: 'confidential',
@@ -30,7 +39,11 @@ export const organisationKind: Kind<Organisation> = {
   create: (_context, at) => ({ createdAt: at }),
   permit: ({ actor, before, after }) =>
     allowIf(after.id === actor.orgId && (before ? can(actor, 'administer') : actor.via === 'system')),
-  decide({ actor, authority, records, after, touched, alsoWrite }) {
+  decide({ actor, authority, records, before, after, touched, alsoWrite }) {
+    if (before && (touched.includes('standardProfile') || touched.includes('industry')))
+      after.firstFormId = firstFormId(before, records);
+    if (touched.includes('departments'))
+      after.departments = withoutRepeats(after.departments, before?.departments);
     const field = 'requireTwoFactor';
     if (!touched.includes(field)) return;
     if (after.requireTwoFactor && actor.via === 'app' && !records.get('member', actor.uid)?.twoFactor)

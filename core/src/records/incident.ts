@@ -45,8 +45,10 @@ export interface Incident extends BaseRecord, ByPoster {
   weather?: Weather;
   standardFields: Answers;
   industryFields: Answers;
-  /** The form that was last filled in, which a closed incident keeps. */
+  /** The form that was last filled in. */
   formId?: string;
+  /** The form that it showed when it was closed. */
+  closedFormId?: string;
   /** Per answer to a custom question, the id of the version that it was given on. */
   answerForms?: Answers;
   photoPaths: string[];

@@ -20,7 +20,9 @@ export interface Notice extends BaseRecord {
   notifiedBy?: string;
   reference?: string;
   reason?: string;
-  /** The grounds of the flag that the reason answers. */
+  /** The outcomes that it was given for: `<ground>`, or `<ground>:<id of the injured person>`. */
+  covers?: string[];
+  /** Without `covers`: the grounds that the reason answers. */
   grounds: string[];
   authorUid: string;
   createdAt: string;

@@ -1,7 +1,7 @@
 import type { BaseRecord } from './base';
 
 export const industries = ['construction', 'chemical', 'logistics', 'general'] as const;
-export const standardProfiles = ['iso45001', 'vca', 'custom'] as const;
+export const standardProfiles = ['iso45001', 'vca', 'iso45001_vca', 'custom'] as const;
 export type Industry = (typeof industries)[number];
 export type StandardProfile = (typeof standardProfiles)[number];
 
@@ -16,6 +16,8 @@ export interface Organisation extends BaseRecord {
   country: string;
   /** Reporters do not receive it. */
   standardProfile?: StandardProfile;
+  /** The form before its first change. An incident that release 0.1.0 closed without an answer keeps it. */
+  firstFormId?: string;
   departments: string[];
   /** Whether injury type and body part are recorded. Reporters do not receive it. */
   injuryDetails?: boolean;
@@ -28,5 +30,5 @@ export interface Organisation extends BaseRecord {
 
 export type FormSettings = Pick<
   Organisation,
-  'industry' | 'standardProfile' | 'departments' | 'injuryDetails' | 'country' | 'timeZone'
+  'industry' | 'standardProfile' | 'firstFormId' | 'departments' | 'injuryDetails' | 'country' | 'timeZone'
 >;

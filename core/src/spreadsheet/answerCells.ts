@@ -32,7 +32,7 @@ function cellOf(question: Question | undefined, value: Answer, wording: Wording)
 export function answerCells(answers: CaseAnswers, wording: Wording): AnswerCell[] {
   const { standardFields, industryFields } = countingAnswers(answers);
   return Object.entries({ ...standardFields, ...industryFields }).map(([key, value]) => {
-    const question = answers.origin(key)[0]?.question;
+    const question = answers.answered(key);
     const heading = question ? answerHeading(question, wording.language) : key;
     return { key, heading, cell: cellOf(question, value, wording) };
   });

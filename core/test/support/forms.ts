@@ -36,7 +36,13 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
   const organisation = memoryOrganisation();
   const { records } = organisation;
   const admin = organisation.join('admin');
-  const settings = { ...defaultSettings, ...chosen };
+  organisation.create(
+    { ...admin, via: 'system' },
+    'organisation',
+    { name: 'Bouw', ...defaultSettings, ...chosen },
+    { recordId: admin.orgId },
+  );
+  const settings = () => records.get('organisation', admin.orgId);
   const incidentId: string = organisation.report(admin, fields).record.id;
 
   const attempt = ({ entity, fields: values, ...more }: Edit) =>
@@ -52,15 +58,30 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
   }
   const answers = (today = '2027-01-20') =>
     new CaseAnswers(
-      new FormLibrary(settings, records.list('form')),
+      new FormLibrary(settings(), records.list('form')),
       caseFileOf(records, records.get('incident', incidentId)),
       today,
     );
   const person = (id: string, today?: string) =>
     answers(today).people.find(({ injury }) => injury.id === id) as InjuryAnswers;
 
+  const edit = (entity: Edit['entity'], recordId: string, values: Edit['fields']) =>
+    write({ entity, recordId, fields: values });
+  const configure = (values: Partial<FormSettings>) => edit('organisation', admin.orgId, values);
+
   return {
-    settings,
+    get settings() {
+      return settings();
+    },
+    history: organisation.history,
+    stored: records.get,
+    edit,
+    configure,
+    remove: (entity: Edit['entity'], recordId: string) => write({ entity, recordId, op: 'delete' }),
+    /** Leaves a record as an earlier release, which lacked these fields, stored it. */
+    forget(entity: Edit['entity'], id: string, ...fields: string[]) {
+      for (const field of fields) delete records.get(entity, id)[field];
+    },
     admin,
     incidentId,
     attempt,
@@ -73,12 +94,13 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
       for (const [key, value] of Object.entries(given)) write(answerEdit(answers(), key, value));
     },
     publish(...sections: Section[]) {
-      settings.standardProfile = 'custom';
-      return add('form', {
+      const id = add('form', {
         name: { en: 'Ours', nl: '' },
         revision: records.list('form').length + 1,
         sections,
       });
+      configure({ standardProfile: 'custom' });
+      return id;
     },
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { valueAt } from '../../src/changes/fields';
 import { incidentIdOf } from '../../src/kinds/kinds';
 import { applyChange } from '../../src/changes/apply';
 import { withStamps } from '../../src/changes/conflicts';
@@ -12,6 +13,7 @@ export function memoryOrganisation() {
   const stored = new Map();
   const stamps = new Map();
   const deleted = new Set();
+  const history = [];
   let version = 0;
   let nextNumber = 1;
 
@@ -44,6 +46,12 @@ export function memoryOrganisation() {
         deleted.add(id);
         continue;
       }
+      const changes = one.fields.map((field) => ({
+        field,
+        from: valueAt(before, field),
+        to: valueAt(after, field),
+      }));
+      history.push({ version, entity, recordId: id, at: outcome.at, changes });
       if (before)
         stamps.set(id, withStamps(stamps.get(id), one.fields, { version, deviceId, at: outcome.at }, one));
       else if (entity === 'incident') nextNumber += 1;
@@ -75,5 +83,5 @@ export function memoryOrganisation() {
       more,
     );
 
-  return { records, join, create, edit, report };
+  return { records, history, join, create, edit, report };
 }

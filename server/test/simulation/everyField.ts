@@ -77,7 +77,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   }, supervisor);
   await specimen('organisation', admin, {
     industry: ['construction', 'chemical'], timeZone: ['Europe/Amsterdam', 'Europe/London'], country: ['NL', 'BE'],
-    standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], demo: [false, true], requireTwoFactor: [true, false],
+    standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], demo: [false, true], firstFormId: [undefined, 'vca/general'], requireTwoFactor: [true, false],
   }, orgId);
   const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };
   await specimen('site', admin, { ...place, seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
@@ -98,7 +98,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     reference: ['R-1', 'R-2'], photoPaths: [[photo()], [photo()]], sharedWith: [[sharee], [other]],
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
     industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
-    formId: ['vca', 'iso45001'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
+    formId: ['vca', 'iso45001'], closedFormId: [undefined, 'vca/general'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
     importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME], acknowledged: [undefined, true],
   });
   await incident('draft incident', ['draft', 'reported']);
@@ -131,10 +131,10 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   });
   await specimen('notice', coordinator, {
     incidentId, party: ['inspectorate', 'police'], notifiedAt: [TIME, '2027-02-21T10:00:00.000Z'], notifiedBy: ['Anna', 'Bram'],
-    reference: ['A-1', 'A-2'], reason: ['Admitted', 'Died'], grounds: [['admitted'], ['fatal']],
+    reference: ['A-1', 'A-2'], reason: ['Admitted', 'Died'], grounds: [['admitted'], ['fatal']], covers: [['fatal'], ['offsite']],
   });
   await specimen('injury', coordinator, {
-    incidentId, personName: ['Cor', 'Dirk'], jobTitle: ['Rigger', 'Welder'], relation: ['agency', 'trainee'], employer: ['Flex', 'Tempo'],
+    incidentId, personNumber: [1, 2], presumedDead: [false, true], workDaysReason: ['Part-time', 'Leave'], personName: ['Cor', 'Dirk'], jobTitle: ['Rigger', 'Welder'], relation: ['agency', 'trainee'], employer: ['Flex', 'Tempo'],
     under18: ['no', 'yes'], experience: ['1_5_years', 'over_5_years'], injuryType: ['010', '020'], bodyParts: [['11'], ['12']],
     mechanism: ['40', '50'], agent: ['Clamp', 'Pipe'], treatment: ['doctor', 'admitted'], died: ['no', 'yes'],
     diedOn: ['2027-02-21', '2027-02-22'], permanent: ['no', 'possibly'], absent: ['yes', 'no'], absenceFrom: ['2027-02-21', '2027-02-22'],

@@ -1,3 +1,4 @@
+import { rootCauseName } from '@incident/core/forms/describe';
 import type { Analysis } from '@incident/core/records/analysis';
 import { analysisMethodLabels } from '@incident/core/text/vocabulary';
 import { useDates } from '../../hooks/useDates';
@@ -12,7 +13,6 @@ import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { SyncBadge } from '../shared/SyncBadge';
 import { AttachmentLink } from './AttachmentLink';
-import { rootCauseName } from './rootCauses';
 
 type Props = { analysis: Analysis; onEdit: (() => void) | undefined };
 

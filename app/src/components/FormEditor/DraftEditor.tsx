@@ -1,5 +1,6 @@
-import { formLimits } from '@incident/core/forms/customForm';
+import { formLimits, NAME_FIELD } from '@incident/core/forms/customForm';
 import { blankLabel, freshKey, keysInUse, type FormDraft } from '@incident/core/forms/draft';
+import { ownName } from '@incident/core/forms/formName';
 import { useMemo, useState } from 'react';
 import { newId } from '../../device/ids';
 import { useText } from '../../i18n/useText';
@@ -36,7 +37,8 @@ export function DraftEditor({ draft, status, errorFor, onChange }: Props) {
           label={t('name')}
           value={draft.name}
           maxLength={formLimits.label}
-          onChange={(name) => onChange({ ...draft, name })}
+          error={errorFor(NAME_FIELD) || undefined}
+          onChange={(name) => onChange({ ...draft, name: ownName(name) })}
         />
         <AppText variant="caption">{status}</AppText>
       </Card>

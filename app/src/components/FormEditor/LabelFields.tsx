@@ -12,11 +12,12 @@ type Props = {
   value: Label;
   maxLength: number;
   autoFocus?: boolean;
+  error?: string;
   onChange: (value: Label) => void;
 };
 
 /** One wording in both languages, the admin's own first. */
-export function LabelFields({ label, value, maxLength, autoFocus, onChange }: Props) {
+export function LabelFields({ label, value, maxLength, autoFocus, error, onChange }: Props) {
   const t = useText('formEditor');
   const shown = useLanguage();
   const own = labelLanguages.find((language) => language === shown) ?? 'en';
@@ -30,6 +31,7 @@ export function LabelFields({ label, value, maxLength, autoFocus, onChange }: Pr
             placeholder={labelIn(value, 'en')}
             maxLength={maxLength}
             autoFocus={autoFocus && language === own}
+            error={language === own ? error : undefined}
             onChangeText={(text) => onChange({ ...value, [language]: text })}
           />
         </View>

@@ -4,6 +4,7 @@ import { QUESTION_TYPES, type Question, type QuestionType } from '@incident/core
 import { blankLabel, moveQuestion, withQuestion, type FormDraft } from '@incident/core/forms/draft';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { useFormLibrary } from '../../store/forms';
 import { HealthDataToggle } from './HealthDataToggle';
 import { SelectField } from '../kit/SelectField';
 import { TextField } from '../kit/TextField';
@@ -26,7 +27,8 @@ const hasUnit = (type: QuestionType) => type === 'number' || type === 'int';
 export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
   const t = useText('formEditor');
   const language = useLanguage();
-  const { key, type, label, help, retired } = question;
+  const { key, type, label, help, retired, unit = '' } = question;
+  const publishedUnit = useFormLibrary().origin(key)[0]?.question.unit ?? '';
   const isInUse = inUse.has(key);
   const set = (changes: Partial<Question>) => onChange(withQuestion(draft, key, { ...question, ...changes }));
 
@@ -64,9 +66,11 @@ export function QuestionEditor({ draft, question, inUse, onChange }: Props) {
           {hasUnit(type) && (
             <TextField
               label={t('unit')}
-              value={question.unit ?? ''}
+              value={unit}
               maxLength={formLimits.unit}
-              onChangeText={(unit) => set({ unit })}
+              editable={!isInUse || unit !== publishedUnit}
+              hint={isInUse ? t('unitLocked') : undefined}
+              onChangeText={(typed) => set({ unit: typed })}
             />
           )}
           <LabelFields

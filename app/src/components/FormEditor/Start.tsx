@@ -14,7 +14,7 @@ export function Start({ onStart }: { onStart: (draft: FormDraft) => void }) {
   return (
     <Card title={t('startTitle')} gap="sm">
       <AppText>{t('startHint')}</AppText>
-      {(['iso45001', 'vca'] as const).map((profile) => (
+      {(['iso45001', 'vca', 'iso45001_vca'] as const).map((profile) => (
         <ListRow
           key={profile}
           icon="copy-outline"

@@ -1,8 +1,12 @@
+import type { WordedChange } from '@incident/core/forms/answerHistory';
+import { personTitle, positionOf } from '@incident/core/forms/people';
+import type { Question } from '@incident/core/records/question';
 import { useDates } from '../../hooks/useDates';
 import { useFieldWords } from '../../hooks/useFieldWords';
 import { useMemberName } from '../../hooks/useMembers';
+import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
-import { useRecord } from '../../store/records';
+import { useChildren, useRecord } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { Stack } from '../kit/Stack';
@@ -18,24 +22,40 @@ export function HistoryCard({
   const dates = useDates();
   const name = useMemberName(uid);
   const action = useRecord('action', recordId);
-  const shown = (field: string, value: unknown) => words.value(entity, field, value) || t('empty');
+  const injury = useRecord('injury', recordId);
+  const people = useChildren('injury', injury?.incidentId ?? '');
+  const language = useLanguage();
+  const shown = (field: string, value: unknown, question?: Question) =>
+    words.value(entity, field, value, question) || t('empty');
+
+  function subject(): string {
+    if (injury) return personTitle({ injury, position: positionOf(injury, people) }, language);
+    return action && op === 'update' ? `${t(entity)} “${action.title}”` : t(entity);
+  }
+
+  function earlierValue({ field, from, fromQuestion, toQuestion }: WordedChange): string {
+    const [then, now] = [fromQuestion, toQuestion].map((question) => words.name(entity, field, question));
+    const value = shown(field, from, fromQuestion);
+    return then === now ? value : `${value} (${then})`;
+  }
+
   return (
     <Card testID="history-entry" gap="sm">
       <Stack gap="none">
         <AppText variant="strong" color="primary">
-          {t(op, { record: action && op === 'update' ? `${t(entity)} “${action.title}”` : t(entity) })}
+          {t(op, { record: subject() })}
         </AppText>
         <AppText variant="caption">{`${t(via, { name })} · ${dates.full(at)}`}</AppText>
       </Stack>
-      {changes.map(({ field, from, to }) => (
-        <Stack key={field} gap="none">
+      {changes.map((change) => (
+        <Stack key={change.field} gap="none">
           <AppText selectable>
-            <AppText variant="strong">{`${words.name(entity, field)}: `}</AppText>
-            {shown(field, to)}
+            <AppText variant="strong">{`${words.name(entity, change.field, change.toQuestion)}: `}</AppText>
+            {shown(change.field, change.to, change.toQuestion)}
           </AppText>
-          {!!words.value(entity, field, from) && (
+          {!!words.value(entity, change.field, change.from) && (
             <AppText variant="caption" selectable>
-              {t('was', { value: shown(field, from) })}
+              {t('was', { value: earlierValue(change) })}
             </AppText>
           )}
         </Stack>

@@ -1,3 +1,5 @@
+import { withQuestions, type WordedEntry } from '@incident/core/forms/answerHistory';
+import type { FormLibrary } from '@incident/core/forms/library';
 import { isFormStamp } from '@incident/core/kinds/checkAnswers';
 import type { HistoryEntry } from '@incident/core/sync/history';
 
@@ -18,16 +20,19 @@ const bookkeeping = [
   'acknowledged',
   'acknowledgedAt',
   'assignedBy',
+  'covers',
+  'personNumber',
+  'presumedDead',
 ];
 
-export type HistoryLine = HistoryEntry & { id: string; entity: (typeof toldEntities)[number] };
+export type HistoryLine = WordedEntry & { id: string; entity: (typeof toldEntities)[number] };
 
-const isTold = (entry: HistoryEntry): entry is Omit<HistoryLine, 'id'> =>
+const isTold = (entry: WordedEntry): entry is Omit<HistoryLine, 'id'> =>
   toldEntities.some((entity) => entity === entry.entity);
 
 /** The entries worth reading, oldest first, so that the reporter's own words lead. */
-export function historyLines(entries: readonly HistoryEntry[]): HistoryLine[] {
-  return entries
+export function historyLines(entries: readonly HistoryEntry[], library: FormLibrary): HistoryLine[] {
+  return withQuestions(entries, library)
     .filter(isTold)
     .map((entry) => ({
       ...entry,

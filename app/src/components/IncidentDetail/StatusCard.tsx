@@ -3,7 +3,7 @@ import { describeProblem } from '@incident/core/problems';
 import type { IncidentStatus, Severity } from '@incident/core/records/incident';
 import { incidentMachine, stepsFrom } from '@incident/core/rules/machines';
 import { closingBlockers } from '@incident/core/rules/status';
-import { stepEdit } from '@incident/core/changes/steps';
+import { closingEdit, stepEdit } from '@incident/core/changes/steps';
 import { severityLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -45,7 +45,7 @@ export function StatusCard({ incident }: TabProps) {
       confirmLabel: t('closeAnyway'),
     };
     if (answered < total && !(await confirm(question))) return;
-    await moveTo('closed');
+    await run(() => save(closingEdit(incident, answers.form.id)));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { fold } from '@incident/core/text/fold';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
@@ -15,7 +16,10 @@ export function Departments() {
   const [typed, setTyped] = useState('');
   const target = { entity: 'organisation', recordId: id } as const;
 
+  const listed = departments.find((name) => fold(name) === fold(typed));
+
   async function add(): Promise<void> {
+    if (listed) return;
     if (await run(() => save({ ...target, add: { departments: [typed] } }))) setTyped('');
   }
 
@@ -36,7 +40,7 @@ export function Departments() {
       )}
       <TextField
         label={t('newDepartment')}
-        hint={t('departmentsHint')}
+        hint={listed ? t('departmentListed', { name: listed }) : t('departmentsHint')}
         error={error}
         value={typed}
         onChangeText={setTyped}

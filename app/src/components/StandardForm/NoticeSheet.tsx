@@ -1,12 +1,22 @@
 import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
-import { dutiesOf, openFlags } from '@incident/core/forms/legal/flags';
+import { coverKey, coversOf } from '@incident/core/forms/legal/cover';
+import {
+  describeFinding,
+  dutiesOf,
+  findingsFor,
+  likelyCovers,
+  noticesTo,
+  openFindings,
+  openFlags,
+} from '@incident/core/forms/legal/flags';
 import { Refusal } from '@incident/core/problems';
-import type { Party } from '@incident/core/records/notice';
+import type { Party, Notice as StoredNotice } from '@incident/core/records/notice';
+import { capitalise } from '@incident/core/text/capitalise';
 import { useState } from 'react';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useToday } from '../../hooks/useDates';
+import { useDates, useToday } from '../../hooks/useDates';
 import { useRecordInput } from '../../hooks/useRecordInput';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
@@ -14,6 +24,7 @@ import { save, useMe } from '../../store/records';
 import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { EditorSheet } from '../kit/EditorSheet';
+import { Notice } from '../kit/Notice';
 import { RestoredNotice } from '../shared/typing/RestoredNotice';
 import { Segments } from '../kit/Segments';
 import { TextField } from '../kit/TextField';
@@ -25,7 +36,8 @@ type Props = { answers: CaseAnswers; party?: Party; onClose: () => void };
 export default function NoticeSheet({ answers, party: flagged, onClose }: Props) {
   const t = useText('standard');
   const status = useText('formStatus');
-  const { options } = useFormat();
+  const { options, language } = useFormat();
+  const dates = useDates();
   const me = useMe();
   const attempt = useAttempt();
   const today = useToday();
@@ -41,17 +53,24 @@ export default function NoticeSheet({ answers, party: flagged, onClose }: Props)
     reason ? 'wasNotNotified' : 'wasNotified',
   );
   const flag = dutiesOf(answers).find(({ duty }) => duty.party === party);
+  const found = findingsFor(answers, party);
+  const covers = editor.values.covers ?? likelyCovers(answers, party);
+  const earlier = noticesTo(answers, party).findLast((notice) => notice.notifiedAt);
+
+  // Authorities are often told before the form is filled in.
+  async function addToEarlier(notice: StoredNotice): Promise<void> {
+    const all = new Set([...coversOf(notice, found), ...covers]);
+    await save({ entity: 'notice', recordId: notice.id, fields: { covers: [...all] } });
+    close();
+  }
 
   async function record(): Promise<void> {
     const field = 'notifiedAt';
     if (kind === 'wasNotified' && !notifiedAt) throw new Refusal('required', { field });
     if (kind === 'wasNotified' && Date.parse(notifiedAt ?? '') > Date.now())
       throw new Refusal('in_future', { field });
-    const details =
-      kind === 'wasNotified'
-        ? { notifiedAt, notifiedBy, reference }
-        : { reason, grounds: flag?.grounds.map(({ code }) => code) };
-    await save({ entity: 'notice', recordId: editor.id, fields: { incidentId, party, ...details } });
+    const details = kind === 'wasNotified' ? { notifiedAt, notifiedBy, reference } : { reason };
+    await save({ entity: 'notice', recordId: editor.id, fields: { incidentId, party, covers, ...details } });
     close();
   }
   const submit = useAfterTyping(editor.name, () => attempt.run(record));
@@ -83,8 +102,27 @@ export default function NoticeSheet({ answers, party: flagged, onClose }: Props)
         value={party}
         hint={flag?.duty.source && t('basis', { source: flag.duty.source })}
         error={attempt.errorFor('party')}
-        onChange={(chosen) => editor.set({ party: chosen })}
+        onChange={(chosen) => editor.set({ party: chosen, covers: undefined })}
       />
+      {found.length > 0 && (
+        <ChoiceChips
+          many
+          label={t('covers')}
+          hint={t('coversHint')}
+          options={found.map((finding) => ({
+            value: coverKey(finding),
+            label: capitalise(describeFinding(finding, language)),
+          }))}
+          value={covers}
+          onChange={(chosen) => editor.set({ covers: chosen })}
+        />
+      )}
+      {earlier?.notifiedAt && openFindings(answers, party).length > 0 && (
+        <Notice
+          text={t('toldEarlier', { when: dates.full(earlier.notifiedAt) })}
+          action={{ label: t('addToEarlier'), onPress: () => attempt.run(() => addToEarlier(earlier)) }}
+        />
+      )}
       <Segments
         label={t('noticeKind')}
         options={(['wasNotified', 'wasNotNotified'] as const).map((value) => ({ value, label: t(value) }))}
@@ -122,7 +160,6 @@ export default function NoticeSheet({ answers, party: flagged, onClose }: Props)
         <TextField
           multiline
           label={t('reason')}
-          hint={t('reasonHint')}
           value={reason}
           error={attempt.errorFor('reason')}
           onChangeText={(text) => {

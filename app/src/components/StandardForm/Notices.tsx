@@ -1,7 +1,8 @@
 import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { describeNotice } from '@incident/core/forms/describe';
-import { hasLegalRules } from '@incident/core/forms/legal/flags';
+import { coverKey, coversOf } from '@incident/core/forms/legal/cover';
+import { describeFinding, findingsFor, hasLegalRules } from '@incident/core/forms/legal/flags';
 import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
@@ -30,12 +31,19 @@ export function Notices({ partId, answers }: { partId: string; answers: CaseAnsw
       <AppText variant="caption">{t('noticeHint')}</AppText>
       {notices.map((notice) => {
         const party = partyLabels[notice.party][wording.language];
+        const found = findingsFor(answers, notice.party);
+        const grounds = found
+          .filter((finding) => coversOf(notice, found).includes(coverKey(finding)))
+          .map((finding) => describeFinding(finding, wording.language))
+          .join(', ');
         return (
           <ListRow
             key={notice.id}
             icon={notice.notifiedAt ? 'checkmark-circle-outline' : 'document-text-outline'}
             title={party}
-            subtitle={describeNotice(notice, wording)}
+            subtitle={[describeNotice(notice, wording), grounds && t('covered', { grounds })]
+              .filter(Boolean)
+              .join('\n')}
             trailing={
               <RoundButton
                 variant="plain"

@@ -2,11 +2,9 @@ import { answerEdit } from '@incident/core/forms/answerEdits';
 import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { CLASSIFY } from '@incident/core/forms/content/core';
 import { INJURY } from '@incident/core/forms/content/injury';
-import { labelIn } from '@incident/core/forms/definition';
 import type { Answer } from '@incident/core/records/base';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useWide } from '../../hooks/useWide';
-import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
@@ -19,6 +17,7 @@ import { Notices } from './Notices';
 import { ADD, type Part } from './parts';
 import { PersonFooter } from './PersonFooter';
 import { Questions } from './Questions';
+import { usePartTitle } from './usePartTitle';
 
 type Props = {
   part: Part;
@@ -32,8 +31,7 @@ type Props = {
 
 export function PartCard({ part, answers, unfolded, onToggle, onEdit, onNextOpen }: Props) {
   const t = useText('standard');
-  const form = useText('forms');
-  const language = useLanguage();
+  const titleOf = usePartTitle();
   const questions = {
     partId: part.id,
     columns: useWide(),
@@ -41,14 +39,6 @@ export function PartCard({ part, answers, unfolded, onToggle, onEdit, onNextOpen
       onEdit(answerEdit(part.kind === 'person' ? part.person : answers, key, value)),
   };
   const { incident } = answers.file;
-
-  function title(): string {
-    if (part.kind === 'section') return labelIn(part.section.title, language);
-    if (part.kind === 'notices') return form('notices');
-    return part.kind === 'person' && answers.people.length > 1
-      ? form('person', { number: part.number })
-      : labelIn(INJURY.title, language);
-  }
 
   function badge() {
     const count = part.total - part.answered;
@@ -61,33 +51,35 @@ export function PartCard({ part, answers, unfolded, onToggle, onEdit, onNextOpen
   }
 
   return (
-    <FoldingCard
-      {...{ unfolded, onToggle }}
-      title={title()}
-      subtitle={part.kind === 'person' ? part.person.text('personName') : undefined}
-      badge={badge()}
-      testID={part.kind === 'section' ? part.id : `section-${part.kind}`}
-    >
-      {part.kind === 'section' && part.section === CLASSIFY && <Classification incident={incident} />}
-      {part.kind === 'section' && <Questions {...questions} answers={answers} section={part.section} />}
-      {part.kind === 'person' && (
-        <>
-          <Questions {...questions} answers={part.person} section={INJURY} />
-          <PersonFooter person={part.person} />
-        </>
-      )}
-      {part.kind === 'firstPerson' && (
-        <>
-          <AppText variant="caption">{t('personHint')}</AppText>
-          <Anchor id={`${part.id}/${ADD}`}>
-            <AddPerson incidentId={incident.id} label={t('addPerson')} />
-          </Anchor>
-        </>
-      )}
-      {part.kind === 'notices' && <Notices partId={part.id} answers={answers} />}
-      {onNextOpen && (
-        <PillButton variant="text" icon="arrow-down" label={t('continue')} onPress={onNextOpen} />
-      )}
-    </FoldingCard>
+    <Anchor id={part.id} passive>
+      <FoldingCard
+        {...{ unfolded, onToggle }}
+        title={titleOf(part)}
+        subtitle={part.kind === 'person' ? part.person.text('personName') : undefined}
+        badge={badge()}
+        testID={part.kind === 'section' ? part.id : `section-${part.kind}`}
+      >
+        {part.kind === 'section' && part.section === CLASSIFY && <Classification incident={incident} />}
+        {part.kind === 'section' && <Questions {...questions} answers={answers} section={part.section} />}
+        {part.kind === 'person' && (
+          <>
+            <Questions {...questions} answers={part.person} section={INJURY} />
+            <PersonFooter person={part.person} />
+          </>
+        )}
+        {part.kind === 'firstPerson' && (
+          <>
+            <AppText variant="caption">{t('personHint')}</AppText>
+            <Anchor id={`${part.id}/${ADD}`}>
+              <AddPerson incidentId={incident.id} label={t('addPerson')} />
+            </Anchor>
+          </>
+        )}
+        {part.kind === 'notices' && <Notices partId={part.id} answers={answers} />}
+        {onNextOpen && (
+          <PillButton variant="text" icon="arrow-down" label={t('continue')} onPress={onNextOpen} />
+        )}
+      </FoldingCard>
+    </Anchor>
   );
 }

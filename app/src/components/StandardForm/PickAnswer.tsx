@@ -10,7 +10,7 @@ import { codesOf, textOf, type ControlProps } from './control';
 /** A longer list opens in a sheet, or one question would fill the screen. */
 const MOST_CHIPS = { phone: 9, wide: 16 };
 
-export function PickAnswer({ question, value, onAnswer, label, hint, error }: ControlProps) {
+export function PickAnswer({ question, value, proposed, onAnswer, label, hint, error }: ControlProps) {
   const language = useLanguage();
   const mostChips = MOST_CHIPS[useWide() ? 'wide' : 'phone'];
   const field = { label, hint, error };
@@ -34,14 +34,18 @@ export function PickAnswer({ question, value, onAnswer, label, hint, error }: Co
           ? ['none']
           : codes.filter((code) => codes.length === 1 || code !== 'none'),
       );
-    return <ChoiceChips {...field} many options={options} value={chosen} onChange={pick} />;
+    return <ChoiceChips {...field} many {...{ options, proposed }} value={chosen} onChange={pick} />;
   }
 
-  const single = { options, value: textOf(value) };
+  const single = { options, proposed, value: textOf(value) };
   if (question.type === 'ynu') {
     return (
       <Field {...field}>
-        <Segments {...single} label={label} onChange={(code) => onAnswer(code === value ? null : code)} />
+        <Segments
+          {...single}
+          label={label}
+          onChange={(code) => onAnswer(code === value && !proposed ? null : code)}
+        />
       </Field>
     );
   }

@@ -8,6 +8,7 @@ import { useText } from '../../i18n/useText';
 import { useHasTyped } from '../../store/typing';
 import { AppText } from '../kit/AppText';
 import { Field } from '../kit/Field';
+import { Stack } from '../kit/Stack';
 import { BodyAnswer } from './BodyAnswer';
 import type { ControlProps } from './control';
 import { DateAnswer } from './DateAnswer';
@@ -15,6 +16,7 @@ import { GuideContext } from './guide';
 import { LinksAnswer } from './LinksAnswer';
 import { MemberAnswer } from './MemberAnswer';
 import { PickAnswer } from './PickAnswer';
+import { ProposalNote } from './ProposalNote';
 import { SeverityAnswer } from './SeverityAnswer';
 import { TypedAnswer } from './TypedAnswer';
 import { useWording } from './useWording';
@@ -41,11 +43,13 @@ const controlsByType: Record<Question['type'], ComponentType<ControlProps>> = {
   incidents: LinksAnswer,
 };
 
-type Props = Pick<ControlProps, 'name' | 'incidentDay'> & {
+type Props = Pick<ControlProps, 'name' | 'incidentDay' | 'proposed'> & {
   id: string;
   question: Question;
   value: Answer | undefined;
   stored: Answer | undefined;
+  /** The proposal grows by the day, which confirming it would stop. */
+  stillCounting?: boolean;
   /** Said below the field, before the question's own help. */
   note?: string;
   contradiction?: string;
@@ -60,6 +64,8 @@ export function QuestionField({
   question,
   value,
   stored,
+  proposed,
+  stillCounting,
   note,
   contradiction,
   readOnly,
@@ -114,10 +120,15 @@ export function QuestionField({
   const hint = [note, help && labelIn(help, language)].filter(Boolean).join(' ');
   const Control = controlsByKey[question.key] ?? controlsByType[question.type];
   return (
-    <Control
-      {...{ question, value, stored, name, incidentDay, hint, error, save }}
-      label={question.need || hasProposal ? label : t('optionalLabel', { label })}
-      onAnswer={give}
-    />
+    <Stack gap="none">
+      <Control
+        {...{ question, value, stored, proposed, name, incidentDay, hint, error, save }}
+        label={question.need || hasProposal ? label : t('optionalLabel', { label })}
+        onAnswer={give}
+      />
+      {proposed && value !== undefined && !hasTyped && (
+        <ProposalNote label={label} onConfirm={stillCounting ? undefined : () => give(value)} />
+      )}
+    </Stack>
   );
 }

@@ -73,7 +73,6 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
     const { key, help } = question;
     const value = answers.value(key);
     if (answers.isFixed(key)) return help ? labelIn(help, language) : t('derived');
-    if (value !== undefined && answers.stored(key) === undefined) return help ? undefined : t('proposed');
     const weather = caseAnswers?.file.incident.weather;
     if (key === 'loadKg' && weather?.windKmh !== undefined)
       return t('wind', { wind: describeWind(weather, language) });
@@ -118,12 +117,15 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
     return (
       <AnchoredField
         key={key}
-        {...{ ...slot, question, onAnswer }}
+        {...{ ...slot, onAnswer }}
+        question={caseAnswers?.library.withEveryOption(question) ?? question}
         style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
         name={answerName(answers, partId, place)}
         incidentDay={(answers instanceof CaseAnswers ? answers : answers.incident).day}
         value={answers.value(key)}
         stored={answers.stored(key)}
+        proposed={answers.isProposed(key)}
+        stillCounting={key === 'workDaysLost' && answers.value('returnedOn') === undefined}
         note={noteFor(place)}
         contradiction={contradictionAt(answers, key)?.[language]}
         readOnly={isLocked(key) || answers.isFixed(key)}

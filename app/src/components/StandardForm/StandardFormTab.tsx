@@ -15,6 +15,7 @@ import { AsReported } from './AsReported';
 import { EarlierAnswers } from './EarlierAnswers';
 import { GuideContext } from './guide';
 import { LegalFlags } from './LegalFlags';
+import { Outline } from './Outline';
 import { PartCard } from './PartCard';
 import { partsOf } from './parts';
 import { ProgressCard } from './ProgressCard';
@@ -26,7 +27,10 @@ export default function StandardFormTab({ incident }: TabProps) {
   const wide = useWide();
   const answers = useCaseAnswers(incident);
   const parts = useMemo(() => partsOf(answers), [answers]);
-  const { guide, scroller, content, unfolded, fold, unsavedCount, goToNextOpen } = useGuide(parts, wide);
+  const { guide, scroller, content, unfolded, fold, unsavedCount, goToNextOpen, jumpTo } = useGuide(
+    parts,
+    wide,
+  );
   const [hasSaved, setHasSaved] = useState(false);
 
   async function saveEdit(edit: Edit): Promise<void> {
@@ -74,6 +78,7 @@ export default function StandardFormTab({ incident }: TabProps) {
         {wide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.stack} tabIndex={0}>
             {progress}
+            <Outline parts={parts} onJump={jumpTo} />
             <AsReported incident={incident} />
           </ScrollView>
         )}

@@ -8,6 +8,8 @@ export type ControlProps = FieldProps & {
   question: Question;
   /** The answer that counts, which may be a proposal. */
   value: Answer | undefined;
+  /** The value is a proposal. */
+  proposed: boolean;
   /** What the record holds. */
   stored: Answer | undefined;
   /** `null` clears. Resolves to whether it was saved; if not, `error` says why. */

@@ -15,7 +15,7 @@ export type Part = Card & { incidentId: string };
 
 type Card = SectionProgress & { id: string; keys: string[] } & (
     | { kind: 'section'; section: Section }
-    | { kind: 'person'; person: InjuryAnswers; number: number }
+    | { kind: 'person'; person: InjuryAnswers }
     | { kind: 'firstPerson' | 'notices' }
   );
 
@@ -33,11 +33,10 @@ function peopleOf(answers: CaseAnswers): Card[] {
   if (lacksInjuredPerson(answers)) {
     return [{ kind: 'firstPerson', id: 'firstPerson', keys: [ADD], open: [ADD], answered: 0, total: 1 }];
   }
-  return answers.people.map((person, index) => ({
+  return answers.people.map((person) => ({
     kind: 'person',
     id: person.injury.id,
     person,
-    number: index + 1,
     ...questionsOf(person, INJURY),
   }));
 }

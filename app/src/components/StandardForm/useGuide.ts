@@ -24,7 +24,7 @@ export function useGuide(parts: readonly Part[], wide: boolean) {
   const [failed, setFailed] = useState<readonly string[]>([]);
   const unsaved = [...new Set([...failed, ...typed.map(({ id }) => id)])];
   const [advances, setAdvances] = useState(0);
-  const [target, setTarget] = useState<{ id: string }>();
+  const [target, setTarget] = useState<{ id: string; toTop?: boolean }>();
   // Decided once per section, so that a section never folds under the user's hands when it becomes complete.
   const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
 
@@ -54,7 +54,7 @@ export function useGuide(parts: readonly Part[], wide: boolean) {
     // The section that was just unfolded has its place one frame later.
     const frame = requestAnimationFrame(() => {
       const view = anchors.current.get(target.id);
-      if (view) reveal(view, scroller.current, content.current);
+      if (view) reveal(view, scroller.current, content.current, target.toTop);
     });
     return () => cancelAnimationFrame(frame);
   }, [target]);
@@ -89,11 +89,18 @@ export function useGuide(parts: readonly Part[], wide: boolean) {
     setTarget({ id: next.id });
   }
 
+  function jumpTo(part: Part): void {
+    const before = parts[parts.indexOf(part) - 1];
+    cursor.current = before && `${before.id}/${before.keys.at(-1)}`;
+    fold(part.id, true);
+    setTarget({ id: part.id, toTop: true });
+  }
+
   // After the next render, in which the answer just given may have opened a question.
   const onAdvance = useEffectEvent(() => requestAnimationFrame(() => goToNextOpen()));
   useEffect(() => {
     if (advances) onAdvance();
   }, [advances]);
 
-  return { guide, scroller, content, unfolded, fold, unsavedCount: unsaved.length, goToNextOpen };
+  return { guide, scroller, content, unfolded, fold, unsavedCount: unsaved.length, goToNextOpen, jumpTo };
 }

@@ -8,6 +8,8 @@ type Props = {
   label: string;
   onPress: () => void;
   selected?: boolean;
+  /** Selected by the app, and not yet by the user. */
+  proposed?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
@@ -19,6 +21,7 @@ type Props = {
 export function Chip({
   label,
   selected = false,
+  proposed,
   icon,
   trailingIcon,
   role = 'button',
@@ -26,14 +29,14 @@ export function Chip({
   ...rest
 }: Props) {
   const ink = selected ? 'primary' : 'heading';
-  const leadingIcon = selected && role !== 'button' ? 'checkmark' : icon;
+  const leadingIcon = selected && !proposed && role !== 'button' ? 'checkmark' : icon;
   return (
     <Touchable
       {...rest}
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && (proposed ? styles.proposed : styles.selected)]}
     >
       {leadingIcon && <Icon name={leadingIcon} size="sm" color={colors[ink]} />}
       <AppText variant="label" color={ink} style={styles.label}>
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  proposed: { borderColor: colors.primary, borderWidth: size.outline, borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

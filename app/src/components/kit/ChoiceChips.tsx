@@ -3,7 +3,11 @@ import { Field, type FieldProps } from './Field';
 import type { Option } from './option';
 import { Row } from './Row';
 
-type Props<Value extends string> = FieldProps & { options: readonly Option<Value>[]; disabled?: boolean } & (
+type Props<Value extends string> = FieldProps & {
+  options: readonly Option<Value>[];
+  disabled?: boolean;
+  proposed?: boolean;
+} & (
     | {
         many?: false;
         value: Value | undefined;
@@ -15,7 +19,7 @@ type Props<Value extends string> = FieldProps & { options: readonly Option<Value
   );
 
 export function ChoiceChips<Value extends string>(props: Props<Value>) {
-  const { label, hideLabel, hint, error, options, disabled } = props;
+  const { label, hideLabel, hint, error, options, disabled, proposed } = props;
   const isChosen = (value: Value) => (props.many ? props.value.includes(value) : props.value === value);
 
   function press(value: Value) {
@@ -23,7 +27,7 @@ export function ChoiceChips<Value extends string>(props: Props<Value>) {
       props.onChange(
         isChosen(value) ? props.value.filter((other) => other !== value) : [...props.value, value],
       );
-    } else if (isChosen(value)) props.onClear?.();
+    } else if (isChosen(value) && !proposed) props.onClear?.();
     else props.onChange(value);
   }
 
@@ -37,6 +41,7 @@ export function ChoiceChips<Value extends string>(props: Props<Value>) {
             label={option.label}
             icon={option.icon}
             selected={isChosen(option.value)}
+            proposed={proposed}
             disabled={disabled}
             onPress={() => press(option.value)}
           />

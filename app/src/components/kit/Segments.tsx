@@ -17,6 +17,8 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
   /** `tabs` switches between views; `choice` answers a question. */
   kind?: 'tabs' | 'choice';
+  /** The value is the app's, and not yet the user's. */
+  proposed?: boolean;
   disabled?: boolean;
   testID?: string;
 };
@@ -27,6 +29,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
   kind = 'choice',
+  proposed,
   disabled,
   testID,
 }: Props<Value>) {
@@ -77,6 +80,7 @@ export function Segments<Value extends string>({
         >
           {options.map((option) => {
             const chosen = option.value === value;
+            const filled = chosen && !proposed;
             return (
               <Touchable
                 key={option.value}
@@ -88,11 +92,11 @@ export function Segments<Value extends string>({
                 onLayout={(event) => places.current.set(option.value, event.nativeEvent.layout)}
                 style={styles.segment}
               >
-                <View style={[styles.thumb, chosen && styles.chosen]}>
+                <View style={[styles.thumb, chosen && (proposed ? styles.proposed : styles.chosen)]}>
                   {option.icon && (
-                    <Icon name={option.icon} size="sm" color={chosen ? colors.onPrimary : colors.body} />
+                    <Icon name={option.icon} size="sm" color={filled ? colors.onPrimary : colors.body} />
                   )}
-                  <AppText variant="label" color={chosen ? 'onPrimary' : 'body'} numberOfLines={1}>
+                  <AppText variant="label" color={filled ? 'onPrimary' : 'body'} numberOfLines={1}>
                     {option.label}
                   </AppText>
                   <Counter count={option.count} />
@@ -135,6 +139,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   chosen: { backgroundColor: colors.primary },
+  proposed: { borderColor: colors.primary, borderWidth: size.outline, borderStyle: 'dashed' },
   pager: {
     position: 'absolute',
     top: 0,

@@ -70,7 +70,11 @@ export function isSharingUnsent({ waiting }: Delivery): boolean {
 
 /** The status that a change asks for, if it asks for nothing else: refusing it loses no work. */
 export function stepOf({ change: { fields = {}, add, remove }, creates }: QueueEntry): string | undefined {
-  const isAlone = !creates && !add && !remove && Object.keys(fields).length === 1;
+  const isAlone =
+    !creates &&
+    !add &&
+    !remove &&
+    Object.keys(fields).every((field) => field === 'status' || field === 'closedFormId');
   return isAlone && typeof fields.status === 'string' ? fields.status : undefined;
 }
 

@@ -42,7 +42,7 @@ export const EVENT = section('event', [
     options: ['at_work', 'business_travel', 'commute', 'none'],
   }),
   optional('involved', 'many', {
-    options: ['person', 'equipment'],
+    options: ['person', 'equipment', 'none'],
   }),
   optional('alsoAffected', 'many', {
     options: ['environment', 'damage'],

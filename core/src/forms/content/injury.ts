@@ -127,6 +127,7 @@ export const INJURY = section('injury', [
     help: true,
     when: ABSENT,
   }),
+  optional('workDaysReason', 'text', { help: true, when: yes('fewerWorkDays') }),
   optional('calendarDaysLost', 'int', {
     ...DAYS,
     when: ABSENT,

@@ -9,8 +9,15 @@ export interface Ground<S> {
   code: string;
   level: FlagLevel;
   label: Phrase;
+  /** A notice for one of these worse grounds covers this one too. */
+  impliedBy?: readonly string[];
+  /** What to find out, if it is in doubt. */
+  question?: Phrase;
   applies(answers: S): boolean;
 }
+
+/** A ground that applies, with the person whom it is about. */
+export type Finding = Omit<Ground<never>, 'applies'> & { person?: InjuryAnswers };
 
 /** Someone who has to be told, and the grounds for it. */
 export interface Duty {
@@ -20,6 +27,7 @@ export interface Duty {
   instruction: Phrase;
   source?: string;
   grounds: Ground<Case>[];
+  personGrounds?: Ground<InjuryAnswers>[];
 }
 
 export interface LegalRules {

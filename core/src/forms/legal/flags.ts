@@ -1,8 +1,9 @@
-import type { Notice } from '../../records/notice';
+import type { Party } from '../../records/notice';
 import type { Language } from '../../text/languages';
 import { translator } from '../../text/translate';
 import type { Case, InjuryAnswers } from '../injuryAnswers';
-import type { Duty, FlagLevel, Ground, LegalRules } from './duty';
+import { coverKey, uncovered } from './cover';
+import type { Duty, Finding, FlagLevel, Ground, LegalRules } from './duty';
 import { NETHERLANDS } from './netherlands';
 
 const RULES_BY_COUNTRY: Partial<Record<string, LegalRules>> = { NL: NETHERLANDS };
@@ -12,29 +13,37 @@ export const hasLegalRules = (country: string) => RULES_BY_COUNTRY[country] !== 
 export interface Flag {
   duty: Duty;
   level: FlagLevel;
-  grounds: Ground<Case>[];
+  /** Those of the flag's level. */
+  grounds: Finding[];
+}
+
+const dutiesIn = ({ library }: Case) => RULES_BY_COUNTRY[library.settings.country]?.duties ?? [];
+
+function findings(answers: Case, { grounds, personGrounds = [] }: Duty): Finding[] {
+  return [
+    ...answers.people.flatMap((person) =>
+      personGrounds.filter((ground) => ground.applies(person)).map((ground) => ({ ...ground, person })),
+    ),
+    ...grounds.filter((ground) => ground.applies(answers)),
+  ];
+}
+
+/** Every ground for telling this party, whether or not anyone has acted on it. */
+export const findingsFor = (answers: Case, party: Party | undefined): Finding[] =>
+  dutiesIn(answers).flatMap((duty) => (duty.party === party ? findings(answers, duty) : []));
+
+export const noticesTo = ({ file }: Case, party: Party | undefined) =>
+  (file.notices ?? []).filter((notice) => notice.party === party);
+
+function flagOf(duty: Duty, found: Finding[]): Flag | [] {
+  if (!found.length) return [];
+  const level = found.some((finding) => finding.level === 'probable') ? 'probable' : 'check';
+  return { duty, level, grounds: found.filter((finding) => finding.level === level) };
 }
 
 /** The duties that the answers point to, whether or not anyone has acted on them. */
-export function dutiesOf(answers: Case): Flag[] {
-  const flags: Flag[] = [];
-  for (const duty of RULES_BY_COUNTRY[answers.library.settings.country]?.duties ?? []) {
-    const found = duty.grounds.filter((ground) => ground.applies(answers));
-    if (!found.length) continue;
-    const level = found.some((ground) => ground.level === 'probable') ? 'probable' : 'check';
-    flags.push({ duty, level, grounds: found.filter((ground) => ground.level === level) });
-  }
-  return flags;
-}
-
-/** A written reason covers only the grounds that it was written for: a later hospital admission flags again. */
-function isSettled({ duty, grounds }: Flag, notices: readonly Notice[]): boolean {
-  const given = notices.filter(({ party }) => party === duty.party);
-  return (
-    given.some(({ notifiedAt }) => notifiedAt) ||
-    grounds.every(({ code }) => given.some((notice) => notice.grounds.includes(code)))
-  );
-}
+export const dutiesOf = (answers: Case): Flag[] =>
+  dutiesIn(answers).flatMap((duty) => flagOf(duty, findings(answers, duty)));
 
 /** Drafts raise no flags, nor does imported history until someone works on its form. */
 export function flaggedDuties(answers: Case): Flag[] {
@@ -42,9 +51,25 @@ export function flaggedDuties(answers: Case): Flag[] {
   return status === 'draft' || (importId && !formId) ? [] : dutiesOf(answers);
 }
 
+/** The grounds for telling this party that no notification or written reason covers. */
+export const openFindings = (answers: Case, party: Party | undefined) =>
+  uncovered(findingsFor(answers, party), noticesTo(answers, party));
+
 /** The flags that still need a notification or a written reason. */
 export function openFlags(answers: Case): Flag[] {
-  return flaggedDuties(answers).filter((flag) => !isSettled(flag, answers.file.notices ?? []));
+  return flaggedDuties(answers).flatMap(({ duty }) => flagOf(duty, openFindings(answers, duty.party)));
+}
+
+/** What a new notice covers unless its author says otherwise: not a doubt about someone whom the flag did not name. */
+export function likelyCovers(answers: Case, party: Party | undefined): string[] {
+  const open = openFindings(answers, party);
+  const found = open.length ? open : findingsFor(answers, party);
+  const probable = found.filter(({ level }) => level === 'probable');
+  return found
+    .filter(
+      ({ person }) => !person || !probable.length || probable.some((finding) => finding.person === person),
+    )
+    .map(coverKey);
 }
 
 /** Why this person goes on the accident register; empty if nothing says so. */
@@ -56,9 +81,16 @@ export function registerGrounds(person: InjuryAnswers): Ground<InjuryAnswers>[] 
   );
 }
 
+/** Among several people it gives the number, and never a name. */
+export function describeFinding({ label, person }: Finding, language: Language): string {
+  if (!person || person.incident.people.length === 1) return label[language];
+  return translator('flags', language)('ofPerson', { ground: label[language], number: person.position });
+}
+
 export function describeFlag({ duty, level, grounds }: Flag, language: Language): string {
-  return translator('flags', language)(duty.reportable ? level : 'inform', {
-    grounds: grounds.map(({ label }) => label[language]).join(', '),
+  const flag = translator('flags', language)(duty.reportable ? level : 'inform', {
+    grounds: grounds.map((finding) => describeFinding(finding, language)).join(', '),
     instruction: duty.instruction[language],
   });
+  return [flag, ...new Set(grounds.flatMap(({ question }) => question?.[language] ?? []))].join(' ');
 }

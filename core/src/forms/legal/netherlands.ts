@@ -1,4 +1,5 @@
-import { phrase, type TextKey } from '../../text/translate';
+import { phraseFrom } from '../../text/languages';
+import { phrase, translator, type TextKey } from '../../text/translate';
 import type { Case, InjuryAnswers } from '../injuryAnswers';
 import type { FlagLevel, Ground, LegalRules } from './duty';
 
@@ -6,28 +7,49 @@ const ground = <S = Case>(
   code: TextKey<'grounds'>,
   level: FlagLevel,
   applies: (answers: S) => boolean,
-): Ground<S> => ({ code, level, label: phrase('grounds', code), applies });
-
-const ofOurPeople = ({ applies, ...rest }: Ground<InjuryAnswers>): Ground<Case> => ({
-  ...rest,
-  applies: ({ people }) => people.some((person) => person.countsForRates && applies(person)),
-});
+  impliedBy?: TextKey<'grounds'>[],
+): Ground<S> => ({ code, level, label: phrase('grounds', code), applies, impliedBy });
 
 /** Arbowet art. 9(1). A day admission counts; outpatient care does not. */
 const SERIOUS_OUTCOMES: Ground<InjuryAnswers>[] = [
   ground('death', 'probable', (person) => person.is('died', 'yes')),
-  ground('permanent', 'probable', (person) => person.is('permanent', 'yes')),
-  ground('admitted', 'probable', (person) => person.is('treatment', 'admitted')),
+  ground('permanent', 'probable', (person) => person.is('permanent', 'yes'), ['death']),
+  ground('admitted', 'probable', (person) => person.is('treatment', 'admitted'), ['death']),
 ];
 
-const UNCERTAIN_OUTCOMES: Ground<InjuryAnswers>[] = [
-  ground('possibly_permanent', 'check', (person) => person.is('permanent', 'possibly')),
-  ground(
-    'outcome_unknown',
-    'check',
-    (person) => person.value('treatment') === undefined || person.is('died', 'unknown'),
-  ),
-];
+const POSSIBLY_PERMANENT = ground<InjuryAnswers>(
+  'possibly_permanent',
+  'check',
+  (person) => person.is('permanent', 'possibly'),
+  ['death', 'permanent'],
+);
+
+const OUTCOME_UNKNOWN = ground<InjuryAnswers>(
+  'outcome_unknown',
+  'check',
+  (person) => person.value('treatment') === undefined || person.is('died', 'unknown'),
+  ['death', 'permanent', 'admitted'],
+);
+
+const ofOurPeople = (outcome: Ground<InjuryAnswers>): Ground<InjuryAnswers> => ({
+  ...outcome,
+  applies: (person) => person.countsForRates && outcome.applies(person),
+});
+
+/** The duty lies with whoever directed the work, which a contract does not settle. */
+const ofOthers = ({
+  code,
+  label,
+  applies,
+  impliedBy = [],
+}: Ground<InjuryAnswers>): Ground<InjuryAnswers> => ({
+  code: `outside_${code}`,
+  level: 'check',
+  label: phraseFrom((language) => translator('flags', language)('ofOutsider', { ground: label[language] })),
+  question: phrase('flags', 'whoDirected'),
+  impliedBy: [code, ...impliedBy.flatMap((worse) => [worse, `outside_${worse}`])],
+  applies: (person) => person.isHurtAtWork && !person.countsForRates && applies(person),
+});
 
 const isWorkRelated = (answers: Case) => !answers.is('workRelation', 'commute', 'none');
 const nobodyRecorded = (answers: Case) => !answers.people.length && isWorkRelated(answers);
@@ -41,8 +63,11 @@ export const NETHERLANDS: LegalRules = {
       reportable: true,
       instruction: phrase('flags', 'instruction.inspectorate'),
       source: 'Arbowet art. 9(1)',
+      personGrounds: [
+        ...[...SERIOUS_OUTCOMES, POSSIBLY_PERMANENT, OUTCOME_UNKNOWN].map(ofOurPeople),
+        ...[...SERIOUS_OUTCOMES, POSSIBLY_PERMANENT].map(ofOthers),
+      ],
       grounds: [
-        ...[...SERIOUS_OUTCOMES, ...UNCERTAIN_OUTCOMES].map(ofOurPeople),
         ground(
           'fatal',
           'probable',
@@ -68,11 +93,8 @@ export const NETHERLANDS: LegalRules = {
       party: 'agency',
       reportable: false,
       instruction: phrase('flags', 'instruction.agency'),
-      grounds: [
-        ground('agency_worker', 'probable', ({ people }) =>
-          people.some((person) => person.is('relation', 'agency')),
-        ),
-      ],
+      personGrounds: [ground('agency_worker', 'probable', (person) => person.is('relation', 'agency'))],
+      grounds: [],
     },
     {
       party: 'environment_agency',
@@ -89,6 +111,7 @@ export const NETHERLANDS: LegalRules = {
           'effect_unknown',
           'check',
           (answers) => answers.is('offsite', 'unknown') || answers.is('unusualEvent', 'unknown'),
+          ['offsite', 'unusual_event'],
         ),
       ],
     },
@@ -111,6 +134,7 @@ export const NETHERLANDS: LegalRules = {
             amountLost(answers) === undefined &&
             !answers.file.incident.nearMiss &&
             inTransport(answers),
+          ['goods_released'],
         ),
       ],
     },

@@ -1,4 +1,4 @@
-import { describeSections } from '@incident/core/forms/describe';
+import { describeSections, rootCauseName } from '@incident/core/forms/describe';
 import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
 import type { YesNoUnknown } from '@incident/core/records/incident';
@@ -52,7 +52,10 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
       { type: 'paragraph', text: findings },
       {
         type: 'fields',
-        fields: detailsOf([t('rootCauses'), lines(...rootCauses)], [t('attachment'), attachmentName]),
+        fields: detailsOf(
+          [t('rootCauses'), lines(...rootCauses.map((code) => rootCauseName(code, language)))],
+          [t('attachment'), attachmentName],
+        ),
       },
     ];
   }

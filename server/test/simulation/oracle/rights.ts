@@ -44,6 +44,7 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['name industry timeZone country', ANYONE, ADMIN],
       ['standardProfile departments injuryDetails requireTwoFactor', STAFF, ADMIN],
+      ['firstFormId', STAFF, NOBODY],
       ['demo createdAt', ANYONE, NOBODY],
     ],
   },
@@ -94,6 +95,7 @@ export const RIGHTS: Record<string, Rights> = {
       ['urgentAt acknowledgedBy acknowledgedAt', ANYONE, NOBODY],
       ['severity reference sharedWith', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms', STAFF, STAFF],
+      ['closedFormId', STAFF, NOBODY],
       ['contactDetails', STAFF, NOBODY],
       ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
     ],
@@ -104,7 +106,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: STAFF,
     fields: [
       [
-        `personName jobTitle relation employer under18 experience injuryType bodyParts mechanism agent
+        `personNumber presumedDead workDaysReason personName jobTitle relation employer under18 experience injuryType bodyParts mechanism agent
          treatment died diedOn permanent absent absenceFrom returnedOn workDaysLost calendarDaysLost
          modifiedWork restrictedDays caseClass caseClassReason`,
         ANYONE,
@@ -118,7 +120,7 @@ export const RIGHTS: Record<string, Rights> = {
     create: STAFF,
     delete: STAFF,
     fields: [
-      ['party notifiedAt notifiedBy reference reason grounds', ANYONE, STAFF],
+      ['party notifiedAt notifiedBy reference reason grounds covers', ANYONE, STAFF],
       ['incidentId authorUid createdAt', ANYONE, NOBODY],
     ],
   },
