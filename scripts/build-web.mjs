@@ -6,6 +6,7 @@ import zlib from 'node:zlib';
 import { filesUnder, fromRoot } from './paths.mjs';
 import { writeBundle } from './web/bundle.mjs';
 import { writeFonts } from './web/fonts.mjs';
+import { writeGuestPage } from './web/guest.mjs';
 import { notLoadedMessage } from './web/notLoaded.mjs';
 import { writeServiceWorker } from './web/offline.mjs';
 
@@ -23,7 +24,8 @@ async function compress(file) {
 }
 
 console.log('Building the web app');
-const tags = (await writeBundle(staging, { minify: !quick })) + (await writeFonts(staging));
+const { script, sources } = await writeBundle(staging, { minify: !quick });
+const tags = script + (await writeFonts(staging, { sources }));
 const page = path.join(staging, 'index.html');
 await writeFile(
   page,
@@ -32,6 +34,8 @@ await writeFile(
     .replace('</body>', `${notLoadedMessage()}</body>`),
 );
 await writeServiceWorker(staging, { minify: !quick });
+// After the app's worker, which would store it too.
+await writeGuestPage(staging, { minify: !quick });
 if (!quick)
   await Promise.all(
     filesUnder(staging)

@@ -47,20 +47,38 @@ const lazyLanguages = {
   },
 };
 
-/** Writes the scripts and the files of app/public, and returns the HTML that starts the app. */
-export async function writeBundle(outDir, { minify }) {
+const webApp = {
+  entry: 'app/index.ts',
+  base: '/',
+  platforms: ['web'],
+  publicDir: 'public',
+  plugins: [lazyLanguages],
+};
+
+/** Writes a page's scripts and public files. Returns the HTML that starts it, and the source files in it. */
+export async function writeBundle(
+  outDir,
+  { minify },
+  { entry, base, platforms, publicDir, plugins } = webApp,
+) {
   // Vite would follow a test runner's setting, and bundle React's slow development build.
   process.env.NODE_ENV = 'production';
   const { output } = await build({
     configFile: false,
     envFile: false,
     root: fromRoot('app'),
+    base,
+    publicDir,
     logLevel: 'warn',
-    plugins: [jsxInLibraries, withoutLibraryIcons, lazyLanguages],
+    plugins: [jsxInLibraries, withoutLibraryIcons, ...plugins],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-      extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions, '.json'],
+      extensions: [
+        ...platforms.flatMap((platform) => extensions.map((extension) => `.${platform}${extension}`)),
+        ...extensions,
+        '.json',
+      ],
     },
     // Libraries publish TypeScript whose own tsconfig cannot be resolved.
     esbuild: { jsx: 'automatic', jsxDev: false, tsconfigRaw: '{}' },
@@ -74,7 +92,7 @@ export async function writeBundle(outDir, { minify }) {
       modulePreload: { polyfill: false },
       commonjsOptions: { transformMixedEsModules: true, extensions: ['.js', '.cjs', '.ts', '.tsx'] },
       rollupOptions: {
-        input: fromRoot('app/index.ts'),
+        input: fromRoot(entry),
         // That TypeScript also re-exports types as if they were values.
         shimMissingExports: true,
         onwarn: (warning, warn) => warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
@@ -87,5 +105,10 @@ export async function writeBundle(outDir, { minify }) {
       },
     },
   });
-  return `<script type="module" src="/${output.find(({ isEntry }) => isEntry).fileName}"></script>`;
+  return {
+    script: `<script type="module" src="${base}${output.find(({ isEntry }) => isEntry).fileName}"></script>`,
+    sources: output
+      .flatMap(({ moduleIds = [] }) => moduleIds)
+      .filter((id) => ['app/src', 'core/src'].some((folder) => id.startsWith(fromRoot(folder)))),
+  };
 }

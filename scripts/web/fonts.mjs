@@ -4,7 +4,7 @@ import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import subsetFont from 'subset-font';
-import { filesUnder, fromRoot } from '../paths.mjs';
+import { fromRoot } from '../paths.mjs';
 
 const require = createRequire(fromRoot('app/package.json'));
 const CACHE = fromRoot('node_modules/.cache/fonts');
@@ -17,8 +17,19 @@ const textFaces = {
   'Inter-Bold': '700Bold',
 };
 
+export const latin = [
+  [0x20, 0x7e],
+  [0xa0, 0xff],
+  [0x2009, 0x2026],
+  [0x202f, 0x203a],
+  [0x20ac, 0x20ac],
+  [0x2190, 0x2193],
+  [0x2212, 0x2212],
+  [0x2264, 0x2265],
+];
+
 /** Browsers fetch a face only once a page shows one of its characters, and try the last declared first. */
-const alphabets = [
+const allAlphabets = [
   {
     ranges: [
       [0x100, 0x24f],
@@ -26,19 +37,7 @@ const alphabets = [
       [0x1e00, 0x1eff],
     ],
   },
-  {
-    ranges: [
-      [0x20, 0x7e],
-      [0xa0, 0xff],
-      [0x2009, 0x2026],
-      [0x202f, 0x203a],
-      [0x20ac, 0x20ac],
-      [0x2190, 0x2193],
-      [0x2212, 0x2212],
-      [0x2264, 0x2265],
-    ],
-    preload: true,
-  },
+  { ranges: latin, preload: true },
 ];
 
 const charactersIn = (ranges) =>
@@ -48,16 +47,17 @@ const charactersIn = (ranges) =>
     )
     .join('');
 
-async function iconsInUse() {
+/** By name, the code points of the icons that these files quote. */
+export async function iconsIn(sources) {
   const glyphs = require(`${ICONS}/glyphmaps/Ionicons.json`);
-  const used = new Set();
-  for (const file of ['app/src', 'core/src'].flatMap((folder) => filesUnder(fromRoot(folder)))) {
+  const used = {};
+  for (const file of sources) {
     if (file.endsWith('.json')) continue;
     for (const [, word] of (await readFile(file, 'utf8')).matchAll(/['"]([a-z\d-]+)(?=['"])/g)) {
-      if (Object.hasOwn(glyphs, word)) used.add(glyphs[word]);
+      if (Object.hasOwn(glyphs, word)) used[word] = glyphs[word];
     }
   }
-  return String.fromCodePoint(...[...used].sort((a, b) => a - b));
+  return used;
 }
 
 async function writeSubset(output, family, source, characters) {
@@ -69,18 +69,18 @@ async function writeSubset(output, family, source, characters) {
   const cached = path.join(CACHE, name);
   if (!existsSync(cached)) await writeFile(cached, await subsetFont(font, characters, SUBSET));
   await copyFile(cached, path.join(output, 'assets/fonts', name));
-  return `/assets/fonts/${name}`;
+  return `assets/fonts/${name}`;
 }
 
 /** Writes the fonts, cut down to what the app shows, and returns the HTML that declares them. */
-export async function writeFonts(output) {
+export async function writeFonts(output, { sources, base = '/', alphabets = allAlphabets }) {
   await mkdir(CACHE, { recursive: true });
   await mkdir(path.join(output, 'assets/fonts'), { recursive: true });
   const rules = [];
   const preloads = [];
 
   async function declare(family, source, characters, descriptors, preload) {
-    const url = await writeSubset(output, family, source, characters);
+    const url = base + (await writeSubset(output, family, source, characters));
     rules.push(`@font-face{font-family:${family};src:url(${url});${descriptors}}`);
     if (preload) preloads.push(`<link rel="preload" as="font" type="font/woff2" crossorigin href="${url}">`);
   }
@@ -98,6 +98,13 @@ export async function writeFonts(output) {
       );
     }
   }
-  await declare('AppIcons', `${ICONS}/Fonts/Ionicons.ttf`, await iconsInUse(), 'font-display:block', true);
+  const icons = Object.values(await iconsIn(sources)).sort((a, b) => a - b);
+  await declare(
+    'AppIcons',
+    `${ICONS}/Fonts/Ionicons.ttf`,
+    String.fromCodePoint(...icons),
+    'font-display:block',
+    true,
+  );
   return `${preloads.join('')}<style>${rules.join('')}</style>`;
 }

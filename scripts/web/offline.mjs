@@ -11,15 +11,15 @@ async function appUrls() {
 }
 
 /** Writes the service worker that stores the page, every chunk and every font. */
-export async function writeServiceWorker(output, { minify }) {
+export async function writeServiceWorker(output, { minify, base = '/', pages }) {
   const { warnings } = await generateSW({
     swDest: path.join(output, 'sw.js'),
     globDirectory: output,
     globPatterns: ['**/*.{html,js,css,woff2,png,ico,webmanifest}'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     dontCacheBustURLsMatching: /[\da-f]{16}/,
-    navigateFallback: '/index.html',
-    navigateFallbackAllowlist: [await appUrls()],
+    navigateFallback: `${base}index.html`,
+    navigateFallbackAllowlist: [pages ?? (await appUrls())],
     clientsClaim: true,
     skipWaiting: true,
     inlineWorkboxRuntime: true,

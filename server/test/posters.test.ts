@@ -157,6 +157,14 @@ describe('a receipt', () => {
     ]);
   });
 
+  test('tells whether anyone is on an injury, and not who', async () => {
+    const { coordinator, report } = await site();
+    const { id, writer } = await report({ anyoneHurt: 'yes' });
+    expect((await writer.status()).body.urgent).toEqual({});
+    await coordinator.edit('incident', id, { acknowledged: true });
+    expect((await writer.status()).body.urgent).toEqual({ seenAt: expect.any(String) });
+  });
+
   test('is written to only by those who may share', async () => {
     const { coordinator, reporter, report } = await site();
     const { id } = await report();

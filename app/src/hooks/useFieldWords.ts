@@ -4,7 +4,7 @@ import { describeValue, questionOfField, rootCauseName } from '@incident/core/fo
 import { contactRoles } from '@incident/core/records/contact';
 import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/base';
-import { memberName } from '@incident/core/records/member';
+import { writerName } from '@incident/core/records/member';
 import { day, instant } from '@incident/core/records/values';
 import type { Phrase } from '@incident/core/text/languages';
 import { hasText, phrase } from '@incident/core/text/translate';
@@ -47,7 +47,7 @@ export function useFieldWords() {
   const { timeZone } = library.settings;
   const { language } = format;
   const records = currentRecords();
-  const nameOfMember = (uid: string) => memberName(records.get('member', uid), language);
+  const nameOfMember = (uid: string) => writerName(uid, records.get('member', uid), language);
 
   function describeText(entity: string, field: string, text: string): string {
     if (memberFields.includes(field)) return nameOfMember(text);

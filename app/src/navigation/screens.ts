@@ -135,6 +135,12 @@ export const screens = [
     access: 'administer',
     under: 'Admin',
   }),
+  screen('Posters', {
+    path: 'admin/posters',
+    load: () => import('../screens/Posters'),
+    access: 'administer',
+    under: 'Admin',
+  }),
   screen('Contacts', {
     path: 'admin/contacts',
     load: () => import('../screens/Contacts'),

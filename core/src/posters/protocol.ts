@@ -42,5 +42,7 @@ export interface GuestMessage {
 export interface ReceiptReply {
   number?: number;
   status?: IncidentStatus;
+  /** Present when someone is hurt: whether anyone has said that they are on it, and when. */
+  urgent?: { seenAt?: string };
   messages: GuestMessage[];
 }

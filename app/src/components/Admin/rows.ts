@@ -14,6 +14,7 @@ export const adminGroups = [
     rows: [
       { screen: 'Members', icon: 'people-outline', title: phrase('admin', 'members') },
       { screen: 'Invite', icon: 'person-add-outline', title: phrase('admin', 'invites') },
+      { screen: 'Posters', icon: 'qr-code-outline', title: phrase('posters', 'title') },
       { screen: 'Sites', icon: 'location-outline', title: phrase('admin', 'sites') },
       { screen: 'Contacts', icon: 'call-outline', title: phrase('contacts', 'title') },
     ],

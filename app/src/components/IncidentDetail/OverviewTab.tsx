@@ -21,6 +21,8 @@ import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { LegalFlags } from '../StandardForm/LegalFlags';
 import { UrgentAnswer } from '../Urgent/UrgentAnswer';
+import { GuestCard } from '../Posters/GuestCard';
+import { useGuestReport } from '../Posters/useGuestReport';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
@@ -38,6 +40,7 @@ export default function OverviewTab({ incident }: TabProps) {
   const me = useMe();
   const wide = useWide();
   const site = useRecord('site', incident.siteId);
+  const guestReport = useGuestReport(incident);
   const reporter = useMemberName(incident.reporterUid);
   // After a save, the report and its delivery state show first; the rest follows a frame later.
   const drawRest = useDeferredValue(true, false);
@@ -108,6 +111,7 @@ export default function OverviewTab({ incident }: TabProps) {
           ]}
         />
       </Card>
+      <GuestCard report={guestReport} hasThread />
       {placeInMain && <PlaceCard incident={incident} />}
     </TabPage>
   );

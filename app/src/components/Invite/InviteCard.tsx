@@ -8,14 +8,14 @@ import { space } from '../../theme';
 import { SiteNames } from '../Admin/SiteNames';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
-import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
 import { toast } from '../kit/toast';
 import { QrCode } from './QrCode';
+import { ReachNotice } from './ReachNotice';
 
-export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: Invite) {
+export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt, uses }: Invite) {
   const t = useText('invite');
   const common = useText('common');
   const format = useFormat();
@@ -29,7 +29,7 @@ export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: 
     <Card>
       <Stack align="center" gap="xs">
         <AppText variant="heading" align="center">
-          {t('scan')}
+          {t(uses > 1 ? 'scanCrew' : 'scan')}
         </AppText>
         <QrCode text={link} label={t('qr')} />
         <AppText variant="figure" selectable style={styles.code}>
@@ -39,7 +39,11 @@ export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: 
           {link}
         </AppText>
         <AppText variant="caption" align="center">
-          {t('validity', { role: format.phrase(roleLabels[role]), date: format.date(expiresAt) })}
+          {t(uses > 1 ? 'validityCrew' : 'validity', {
+            uses,
+            role: format.phrase(roleLabels[role]),
+            date: format.date(expiresAt),
+          })}
         </AppText>
         {siteIds && <SiteNames siteIds={siteIds} align="center" />}
       </Stack>
@@ -57,11 +61,7 @@ export function InviteCard({ code, link, localOnly, role, siteIds, expiresAt }: 
           style={styles.copy}
         />
       </Row>
-      {localOnly ? (
-        <Notice tone="warning" title={t('localOnly')} text={t('localOnlyHint')} />
-      ) : (
-        link.startsWith('http:') && <Notice text={t('plainHttp')} />
-      )}
+      <ReachNotice link={link} localOnly={localOnly} />
     </Card>
   );
 }

@@ -1,17 +1,20 @@
+import { guestUid } from '@incident/core/records/guest';
 import type { Message } from '@incident/core/records/message';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useText } from '../../i18n/useText';
 import { useMe, useSyncState } from '../../store/records';
-import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { PhotoGallery } from '../shared/photos/PhotoGallery';
+import { Badge } from '../kit/Badge';
+import { SpeechBubble, WIDEST_BUBBLE } from '../kit/SpeechBubble';
 import { Stack } from '../kit/Stack';
 import { SyncBadge } from '../shared/SyncBadge';
 
 export function Bubble({ message }: { message: Message }) {
   const t = useText('messages');
+  const posters = useText('posters');
   const dates = useDates();
   const author = useMemberName(message.authorUid);
   const mine = useMe().uid === message.authorUid;
@@ -22,12 +25,9 @@ export function Bubble({ message }: { message: Message }) {
   return (
     <Stack gap="xs" testID="message" align={mine ? 'flex-end' : 'flex-start'}>
       <AppText variant="small">{`${mine ? t('you') : author} · ${dates.recent(message.createdAt)}`}</AppText>
-      {!!text && (
-        <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
-          <AppText color={mine ? 'onPrimary' : 'heading'} selectable>
-            {text}
-          </AppText>
-        </View>
+      {!!text && <SpeechBubble mine={mine} text={text} />}
+      {message.guestReportId && message.authorUid !== guestUid && (
+        <Badge tone="warning" icon="eye-outline" label={posters('guestReads')} />
       )}
       {photoPaths.length > 0 && (
         <View style={styles.photos}>
@@ -39,21 +39,4 @@ export function Bubble({ message }: { message: Message }) {
   );
 }
 
-const WIDEST = '82%';
-
-const styles = StyleSheet.create({
-  photos: { maxWidth: WIDEST },
-  bubble: {
-    maxWidth: WIDEST,
-    paddingHorizontal: space.md + space.xxs,
-    paddingVertical: space.sm + space.xxs,
-    borderRadius: radius.card,
-  },
-  mine: { backgroundColor: colors.primary, borderTopRightRadius: radius.sm },
-  theirs: {
-    backgroundColor: colors.card,
-    borderColor: colors.fieldBorder,
-    borderWidth: size.hairline,
-    borderTopLeftRadius: radius.sm,
-  },
-});
+const styles = StyleSheet.create({ photos: { maxWidth: WIDEST_BUBBLE } });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { newId } from '../../device/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
+import { useKept } from '../../store/kept';
 import { dropFile } from '../../store/media';
 import { photosSettled } from '../../store/photos';
 import { save } from '../../store/records';
@@ -16,11 +17,20 @@ import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
 import { TextField } from '../kit/TextField';
+import { Toggle } from '../kit/Toggle';
 
 /** About what fits on the one line of a small phone. */
 const ONE_LINE = 20;
 
-export function Composer({ incidentId }: { incidentId: string }) {
+type Props = {
+  incidentId: string;
+  /** The report of a guest whom this member may ask a question. */
+  guestReportId?: string;
+};
+
+export function Composer({ incidentId, guestReportId }: Props) {
+  const posters = useText('posters');
+  const [asksGuest = false, setAsksGuest] = useKept<boolean>(`asksGuest/${incidentId}`);
   const t = useText('messages');
   const { text, photoPaths } = useUnsentMessage(incidentId);
   const [isPicking, setPicking] = useState(false);
@@ -33,7 +43,13 @@ export function Composer({ incidentId }: { incidentId: string }) {
   async function send() {
     await photosSettled();
     const sent = readUnsentMessage(incidentId);
-    await save({ entity: 'message', recordId: newId(), fields: { incidentId, ...sent } });
+    await save({
+      entity: 'message',
+      recordId: newId(),
+      fields: { incidentId, ...sent, ...(asksGuest && sent.text.trim() && { guestReportId }) },
+    });
+    // The next message stays inside unless its author chooses otherwise.
+    if (asksGuest) void setAsksGuest(undefined);
     setPicking(false);
     // Whatever was added during the save stays.
     await change((now) => ({
@@ -52,6 +68,14 @@ export function Composer({ incidentId }: { incidentId: string }) {
           onRemove={(path) =>
             void change((now) => ({ photoPaths: without(now.photoPaths, [path]) })).then(() => dropFile(path))
           }
+        />
+      )}
+      {guestReportId && (
+        <Toggle
+          label={posters('ask')}
+          hint={posters(asksGuest ? 'askOn' : 'askOff')}
+          value={asksGuest}
+          onChange={(asks) => void setAsksGuest(asks || undefined)}
         />
       )}
       <Row align="flex-start">

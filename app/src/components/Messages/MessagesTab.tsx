@@ -1,14 +1,16 @@
+import { can } from '@incident/core/rules/permissions';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { useReadingThread } from '../../store/alerts';
-import { useChildren } from '../../store/records';
+import { useChildren, useMe } from '../../store/records';
 import { EmptyState } from '../kit/EmptyState';
 import { TabPage } from '../shared/TabPage';
 import type { TabProps } from '../shared/tabProps';
 import { PillButton } from '../kit/PillButton';
 import { Stack } from '../kit/Stack';
+import { useGuestReport } from '../Posters/useGuestReport';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { ThreadNote } from './ThreadNote';
@@ -19,6 +21,8 @@ export default function MessagesTab({ incident }: TabProps) {
   const t = useText('messages');
   const messages = useChildren('message', incident.id);
   useReadingThread(incident.id);
+  const guestReport = useGuestReport(incident);
+  const mayAsk = can(useMe(), 'share', incident);
   const [reach, setReach] = useState(PAGE);
   const thread = useMemo(
     () => [...messages].sort(latestMadeFirst).slice(0, reach).reverse(),
@@ -37,7 +41,7 @@ export default function MessagesTab({ incident }: TabProps) {
     <TabPage
       scrollRef={scroller}
       onContentSizeChange={followNewest}
-      footer={<Composer incidentId={incident.id} />}
+      footer={<Composer incidentId={incident.id} guestReportId={mayAsk ? guestReport?.id : undefined} />}
     >
       {!messages.length && <EmptyState icon="chatbubbles-outline" title={t('empty')} text={t('emptyHint')} />}
       {messages.length > reach && (

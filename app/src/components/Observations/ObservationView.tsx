@@ -21,6 +21,7 @@ import { PhotoGallery } from '../shared/photos/PhotoGallery';
 import { PillButton } from '../kit/PillButton';
 import { Screen } from '../shared/Screen';
 import { SyncBadge } from '../shared/SyncBadge';
+import { GuestCard } from '../Posters/GuestCard';
 import { RaiseSheet } from './RaiseSheet';
 
 export function ObservationView({ observation }: { observation: Observation }) {
@@ -71,6 +72,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
           />
         )}
       </Card>
+      <GuestCard report={observation} />
       {can(me, 'investigate') && !incident && (
         <PillButton icon="arrow-up-circle-outline" label={t('raise')} onPress={() => setRaising(true)} />
       )}

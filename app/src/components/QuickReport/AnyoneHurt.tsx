@@ -1,7 +1,5 @@
-import type { YesNoUnknown } from '@incident/core/records/incident';
-import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
+import { yesNoUnknown, type YesNoUnknown } from '@incident/core/records/incident';
 import type { ReactNode } from 'react';
-import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { CallFirst } from '../Emergency/CallFirst';
 import { ChoiceChips } from '../kit/ChoiceChips';
@@ -15,12 +13,12 @@ type Props = {
 
 export function AnyoneHurt({ value, onChange, children }: Props) {
   const t = useText('report');
-  const format = useFormat();
+  const words = useText('vocabulary');
   return (
     <>
       <ChoiceChips
         label={t('anyoneHurt')}
-        options={format.options(yesNoUnknownLabels)}
+        options={yesNoUnknown.map((answer) => ({ value: answer, label: words(`yesNoUnknown.${answer}`) }))}
         value={value}
         onChange={onChange}
         onClear={() => onChange(undefined)}

@@ -1,8 +1,6 @@
 import { categories, type Category } from '@incident/core/records/incident';
-import { categoryLabels } from '@incident/core/text/vocabulary';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
-import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
@@ -23,7 +21,7 @@ const icons: Record<Category, IconName> = {
 
 export function CategoryTiles({ value, onChange, error }: Props) {
   const label = useText('report')('category');
-  const format = useFormat();
+  const words = useText('vocabulary');
   const stacked = useLargeText();
   return (
     <Field label={label} hideLabel error={error}>
@@ -46,7 +44,7 @@ export function CategoryTiles({ value, onChange, error }: Props) {
             >
               <Icon name={icons[category]} color={chosen ? colors.onPrimary : colors.heading} />
               <AppText variant="label" color={chosen ? 'onPrimary' : 'heading'} style={styles.label}>
-                {format.phrase(categoryLabels[category])}
+                {words(`category.${category}`)}
               </AppText>
             </Touchable>
           );

@@ -6,6 +6,7 @@ import type { Tone } from '../../theme';
 import { Badge } from '../kit/Badge';
 
 const IMPORTED = phrase('incidentList', 'imported');
+const BY_POSTER = phrase('posters', 'byPoster');
 
 const statusTones: Record<IncidentStatus, Tone> = {
   draft: 'neutral',
@@ -21,15 +22,16 @@ const severityTones: Record<Severity, Tone> = {
   fatal: 'danger',
 };
 
-type Props = { incident: Pick<Incident, 'status' | 'severity' | 'nearMiss' | 'importId'> };
+type Props = { incident: Pick<Incident, 'status' | 'severity' | 'nearMiss' | 'importId' | 'posterId'> };
 
-export function IncidentBadges({ incident: { status, severity, nearMiss, importId } }: Props) {
+export function IncidentBadges({ incident: { status, severity, nearMiss, importId, posterId } }: Props) {
   const language = useLanguage();
   return (
     <>
       <Badge label={incidentStatusLabels[status][language]} tone={statusTones[status]} />
       {severity && <Badge label={severityLabels[severity][language]} tone={severityTones[severity]} />}
       {nearMiss && <Badge label={nearMissLabel[language]} tone="neutral" />}
+      {!!posterId && <Badge label={BY_POSTER[language]} tone="neutral" icon="qr-code-outline" />}
       {!!importId && <Badge label={IMPORTED[language]} tone="neutral" />}
     </>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
@@ -13,10 +14,12 @@ type Props = {
   path: string;
   question: { title: string; text?: string };
   onRevoked: () => Promise<void>;
+  /** Another button, before the one that revokes. */
+  children?: ReactNode;
 };
 
 /** Something that gives outsiders access: a link or a key. */
-export function RevocableRow({ title, subtitle, path, question, onRevoked }: Props) {
+export function RevocableRow({ title, subtitle, path, question, onRevoked, children }: Props) {
   const label = useText('share')('revoke');
   const { run, busy, error } = useAttempt();
 
@@ -37,7 +40,16 @@ export function RevocableRow({ title, subtitle, path, question, onRevoked }: Pro
   );
   return (
     <>
-      <ListRow title={title} subtitle={subtitle} trailing={button} />
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <>
+            {children}
+            {button}
+          </>
+        }
+      />
       {error && <Notice tone="danger" text={error} />}
     </>
   );

@@ -48,6 +48,7 @@ export async function openReceipt(db: Db, receipt: ReceiptRow): Promise<ReceiptR
   return {
     number: incident?.number,
     status: incident?.status,
+    urgent: incident?.urgentAt ? { seenAt: incident.acknowledgedAt } : undefined,
     messages: messages.filter(({ text }) => text).map(asGuestMessage),
   };
 }

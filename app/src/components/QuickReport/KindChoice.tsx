@@ -1,0 +1,55 @@
+import { reportKinds, type ReportKind } from '@incident/core/posters/draft';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../../i18n/useText';
+import { colors, radius, size, space } from '../../theme';
+import { AppText } from '../kit/AppText';
+import { Touchable } from '../kit/Touchable';
+
+type Props = { value: ReportKind; onChange: (kind: ReportKind) => void };
+
+/** Not `Segments`: these three do not fit one line of a phone, and one that scrolls out of sight is not considered. */
+export function KindChoice({ value, onChange }: Props) {
+  const t = useText('report');
+  const words = useText('vocabulary');
+  const labels = {
+    incident: t('incident'),
+    nearMiss: words('nearMiss'),
+    unsafeSituation: words('observationType.unsafe_situation'),
+  };
+  return (
+    <View role="radiogroup" aria-label={t('kind')} style={styles.track}>
+      {reportKinds.map((kind) => (
+        <Touchable
+          key={kind}
+          role="radio"
+          aria-checked={kind === value}
+          onPress={() => onChange(kind)}
+          style={[styles.segment, kind === value && styles.chosen]}
+        >
+          <AppText variant="label" align="center" color={kind === value ? 'onPrimary' : 'body'}>
+            {labels[kind]}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: space.xxs + size.hairline,
+    backgroundColor: colors.card,
+    borderColor: colors.fieldBorder,
+    borderWidth: size.hairline,
+    borderRadius: radius.sheet,
+  },
+  segment: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.sheet,
+  },
+  chosen: { backgroundColor: colors.primary },
+});
