@@ -22,7 +22,7 @@ const ACCESS: Row[] = [
   ['supervisors see injuries', permissions, "hearOfReports: ['site'],", "hearOfReports: ['site'], seeInjuries: everywhere,"],
   ['supervisors see drafts', permissions, "status === 'draft' ? undefined : siteId", 'siteId'],
   ['supervisors act on any site', permissions, '(siteIds?.includes(siteId) ?? false)', 'true'],
-  ['a reporter sets the severity', 'core/src/kinds/incident.ts', "severity: 'investigate', ", ''],
+  ['a reporter sets the severity', 'core/src/kinds/incident.ts', "severity: 'investigate',", ''],
   ['an owner verifies their own action', status, " && to !== 'verified' && action", ' && action'],
   ['a note on an injury reaches the whole thread', 'core/src/kinds/message.ts', "note?.kind === 'overwritten' ? note : undefined", 'undefined'],
   ['unsharing and moving take nothing back', 'server/src/foundation/records/ledger.ts', 'if (!has.has(holder)) this.grant(held, holder, version, 0);', ';'],
@@ -61,7 +61,7 @@ const STATUS: Row[] = [
   ['an incident closes with an open action', status, 'actions.filter(isOpenAction).length', '0'],
   ['reopening keeps the closing date', 'core/src/kinds/incident.ts', 'else delete after.closedAt;', ''],
   ['a late action leaves its incident closed', 'core/src/kinds/action.ts', "incident.status === 'actions_open' ||", "incident.status === 'actions_open' || incident.status === 'closed' ||"],
-  ['nobody is told of a reopening', 'server/src/features/notifications/news.ts', ', ...reopeningIn(one, changeId)', ''],
+  ['nobody is told of a reopening', 'server/src/features/notifications/news.ts', "news.push({ ...about, kind: 'reopened' });", ';'],
 ];
 
 const inArea = (area: Fault['area'], rows: Row[]) =>
