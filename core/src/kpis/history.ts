@@ -1,5 +1,5 @@
 import { UNSET } from './dimensions';
-import { remembered, type Facts } from './facts';
+import { remembered, type Facts, type IncidentFact } from './facts';
 import { addMonths, monthOf, monthsFrom, type Month } from './period';
 import type { MonthCount } from './signals';
 
@@ -14,7 +14,12 @@ function rowOf(ledger: Ledger, month: Month): Map<string, number> {
 
 const sum = (row: Map<string, number> | undefined) => [...(row?.values() ?? [])].reduce((a, b) => a + b, 0);
 
-const ledgers = remembered((facts: Facts) => {
+/** All that it takes to tell a month's hours. */
+export type HoursFacts = Pick<Facts, 'hours' | 'sites'> & {
+  incidents: readonly Pick<IncidentFact, 'month' | 'siteId'>[];
+};
+
+const ledgers = remembered((facts: HoursFacts) => {
   const incidents: Ledger = new Map();
   for (const { month, siteId = UNSET } of facts.incidents) {
     const row = rowOf(incidents, month);
@@ -32,7 +37,7 @@ const ledgers = remembered((facts: Facts) => {
  * The sites whose hours a month's total lacks: those that had an incident, and those still in use that
  * had hours the month before. None where the organisation's own figure stands, or nothing is entered.
  */
-export function sitesWithoutHours(facts: Facts, month: Month): string[] {
+export function sitesWithoutHours(facts: HoursFacts, month: Month): string[] {
   const { incidents, hours, archived } = ledgers(facts);
   const entered = hours.get(month);
   if (!entered || entered.has(UNSET)) return [];
@@ -44,7 +49,7 @@ export function sitesWithoutHours(facts: Facts, month: Month): string[] {
 }
 
 /** The organisation's own figure comes first. Without one the sites are added up, unless one is missing. */
-export function hoursWorked(facts: Facts, month: Month, siteId?: string): number | undefined {
+export function hoursWorked(facts: HoursFacts, month: Month, siteId?: string): number | undefined {
   const entered = ledgers(facts).hours.get(month);
   if (!entered || siteId || entered.has(UNSET)) return entered?.get(siteId ?? UNSET);
   return sitesWithoutHours(facts, month).length === 0 ? sum(entered) : undefined;

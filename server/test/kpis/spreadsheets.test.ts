@@ -1,6 +1,8 @@
+import { hoursId } from '@incident/core/records/hours';
 import { parse } from 'csv-parse/sync';
 import readXlsxFile from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { importFile } from '../imports/support';
 import { registerAdmin, type TestMember } from '../support/client';
 import { startTestServer, type TestServer } from '../support/server';
 
@@ -110,4 +112,69 @@ it('includes injury data only on request, and never a name', async () => {
   const rows = await csv(admin, 'injuries=true');
   expect(rows).toMatchObject([{ 'Case class': 'Lost time (LWC)', 'Working days lost': '4' }]);
   expect(JSON.stringify(rows)).not.toContain('Jansen');
+});
+
+async function worksheets(member: TestMember, query: string) {
+  const read = await readXlsxFile(await download(member, `format=xlsx&${query}`));
+  const named = ([headings, ...rows]) =>
+    rows.map((row) => Object.fromEntries(headings.map((heading, index) => [heading, row[index]])));
+  return Object.fromEntries(read.map(({ sheet, data }) => [sheet, named(data)]));
+}
+
+it('has the worksheets from which IF can be worked out again', async () => {
+  const admin = await registerAdmin(server.url);
+  const siteId = await admin.create('site', { name: 'Harbour' });
+  const enter = (month: string, hours: number, at?: string) =>
+    admin.edit('hours', hoursId(admin.orgId, month, at), { month, hours, ...(at && { siteId: at }) });
+  // The organisation's own figure comes first in March. April has only the site's.
+  await enter('2025-03', 200_000);
+  await enter('2025-03', 50_000, siteId);
+  await enter('2025-04', 120_000, siteId);
+  const incidentId = await admin.report({ occurredAt: '2025-03-10T10:00:00Z', siteId });
+  const absent = { absent: 'yes', workDaysLost: 15, personName: 'Piet Jansen' };
+  for (const person of [
+    absent,
+    absent,
+    { died: 'yes' },
+    { ...absent, relation: 'subcontractor' },
+    { treatment: 'doctor' },
+  ]) {
+    await admin.create('injury', { incidentId, ...person });
+  }
+  await admin.create('injury', {
+    incidentId: await admin.report({ occurredAt: '2024-03-10T10:00:00Z' }),
+    ...absent,
+  });
+  await admin.create('action', {
+    incidentId,
+    title: '=Fit a rail',
+    ownerUid: admin.uid,
+    dueDate: '2025-04-01',
+  });
+  await admin.create('observation', { type: 'inspection', title: 'Weekly round' });
+
+  async function frequency(query: string) {
+    const book = await worksheets(admin, `from=2025-03-01&to=2025-04-30&injuries=true&${query}`);
+    expect(JSON.stringify(book)).not.toContain('Jansen');
+    const sum = (name: string, heading: string) =>
+      book[name].reduce((total, row) => total + (row[heading] ?? 0), 0);
+    return (sum('Injured people', 'Counts for IF') * 1_000_000) / sum('Hours worked', 'Hours for the rates');
+  }
+  expect(await frequency('')).toBe(9.375);
+  expect(await frequency(`site=${siteId}`)).toBeCloseTo(3 / 0.17);
+  expect((await admin.ok('GET', '/kpis?from=2025-03-01&to=2025-04-30')).rates.injuryFrequency.value).toBe(
+    9.375,
+  );
+
+  const book = await worksheets(admin, 'from=2025-02-01');
+  expect(Object.keys(book)).toEqual(['Incidents', 'Actions', 'Observations', 'Hours worked']);
+  expect(book.Actions).toMatchObject([{ Incident: 1, Title: '=Fit a rail', 'Due date': '2025-04-01' }]);
+  expect(book.Observations).toMatchObject([{ Title: 'Weekly round' }]);
+  expect(book['Hours worked'][0]).toMatchObject({ Month: '2025-02', 'Hours for the rates': 'Missing' });
+
+  // Only the incidents come back as incidents.
+  for (const language of ['en', 'nl']) {
+    const file = await download(admin, `format=xlsx&injuries=true&language=${language}`);
+    expect(await importFile(await registerAdmin(server.url), file)).toMatchObject({ created: 2, skipped: 0 });
+  }
 });

@@ -1,11 +1,22 @@
 import { guestUid } from '@incident/core/records/guest';
-import { guestLabel } from '@incident/core/text/vocabulary';
+import { formerMemberLabel, guestLabel } from '@incident/core/text/vocabulary';
 import { setImmediate } from 'node:timers/promises';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Wording } from '@incident/core/forms/describe';
 import type { Incident } from '@incident/core/records/incident';
 import { answerCells } from '@incident/core/spreadsheet/answerCells';
 import { spreadsheetColumns, type Cell } from '@incident/core/spreadsheet/columns';
+import {
+  actionWorksheet,
+  hoursWorksheet,
+  injuryWorksheet,
+  observationWorksheet,
+  type Names,
+  type Worksheet,
+} from '@incident/core/spreadsheet/worksheets';
+import { isIn, monthOf, monthsFrom } from '@incident/core/kpis/period';
+import type { Action } from '@incident/core/records/action';
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { disclosedCase } from '@incident/core/access/redaction';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/languages';
@@ -21,6 +32,8 @@ export interface Register {
   columns: { heading: string; width: number }[];
   /** Newest first. A row may be shorter than the headings. */
   rows: Cell[][];
+  /** The worksheets that follow the incidents in a workbook. */
+  further(): Promise<Worksheet[]>;
 }
 
 const ANSWER_WIDTH = 24;
@@ -51,17 +64,29 @@ export async function readRegister(
     incidentName: (id) => (numbers.has(id) ? `#${numbers.get(id)}` : undefined),
   };
 
+  const named: Names = {
+    language,
+    member: (uid) => names.get(uid) ?? formerMemberLabel[language],
+    site: (siteId) => sites.find(({ id }) => id === siteId)?.name,
+  };
+
   const wanted = new Map<string, Incident>();
+  const counted = new Map<string, Pick<Incident, 'siteId'> & { month: string }>();
   for await (const { records, deletedIds } of scanRecords(db, orgId, 'incident')) {
-    for (const id of deletedIds) wanted.delete(id);
+    for (const id of deletedIds) [wanted, counted].forEach((found) => found.delete(id));
     for (const incident of records) {
       numbers.set(incident.id, incident.number);
+      const { siteId, status, occurredAt } = incident;
+      if (status !== 'draft')
+        counted.set(incident.id, { siteId, month: monthOf(dayIn(timeZone, occurredAt)) });
       if (matches(incident)) wanted.set(incident.id, incident);
       else wanted.delete(incident.id);
     }
   }
 
   const rows: Cell[][] = [];
+  const actions: Action[] = [];
+  const injuries = injuryWorksheet([], named);
   for (const incidents of chunks([...wanted.values()].sort(newestFirst))) {
     for (const file of await readCaseFiles(db, orgId, incidents, sites)) {
       const answers = disclosedCase(new CaseAnswers(library, file, today), { injuryData });
@@ -79,8 +104,31 @@ export async function readRegister(
         cells[index] = cell;
       }
       rows.push(cells);
+      actions.push(...answers.actions.map((action) => ({ ...action, incidentNumber: file.incident.number })));
+      if (answers.people.length > 0) injuries.rows.push(...injuryWorksheet(answers.people, named).rows);
     }
     await setImmediate();
   }
-  return { language, timeZone, columns, rows };
+
+  /** Of the filter, only the period and the site bear on observations and hours. */
+  async function further(): Promise<Worksheet[]> {
+    const { from = '', to = today, site } = filter;
+    const observations = (await listRecords(db, orgId, 'observation'))
+      .filter(
+        ({ createdAt, siteId }) =>
+          isIn(dayIn(timeZone, createdAt), { from, to }) && (!site || siteId === site),
+      )
+      .sort(latestMadeFirst);
+    const facts = { sites, hours: await listRecords(db, orgId, 'hours'), incidents: [...counted.values()] };
+    const [first] = [...facts.hours, ...facts.incidents].map(({ month }) => month).sort();
+    const start = from ? monthOf(from) : first;
+    const months = start ? monthsFrom(start, monthOf(to < today ? to : today)) : [];
+    return [
+      actionWorksheet(actions, named),
+      observationWorksheet(observations, named),
+      hoursWorksheet(facts, months, site, named),
+      ...(injuryData ? [injuries] : []),
+    ];
+  }
+  return { language, timeZone, columns, rows, further };
 }

@@ -42,9 +42,10 @@ export const spreadsheets = {
   },
   xlsx: {
     contentType: workbookType,
-    write: ({ language, timeZone, columns, rows }: Register) =>
-      writeWorkbook([{ name: translator('register', language)('worksheet'), columns, rows }], (row) =>
-        row.map((cell) => plain(cell, timeZone)),
+    write: async ({ language, timeZone, columns, rows, further }: Register) =>
+      writeWorkbook(
+        [{ name: translator('register', language)('worksheet'), columns, rows }, ...(await further())],
+        (row) => row.map((cell) => plain(cell, timeZone)),
       ),
   },
 };
