@@ -1,4 +1,4 @@
-import { chanceOfAtLeast, chanceOfAtMost, tailOfT, type Tally } from './statistics';
+import { chanceOfAtLeast, chanceOfAtMost, tailOfF, tailOfT, type Tally } from './statistics';
 
 // Real reports come in bunches and follow the seasons, so they vary more than Poisson counts. As in
 // Laney's u′ chart the spread is measured from the history. As in Farrington's method that is done on
@@ -16,6 +16,8 @@ export interface Pattern {
   freedom: number;
   /** How far the months within `reach` of this time of year lay above their level, in the years before. */
   season(index: number, reach: number): number;
+  /** Set where the seasons are beyond doubt, to the years that show them. The spread is then what they leave. */
+  years?: number;
 }
 
 export type Side = 'high' | 'low';
@@ -24,6 +26,7 @@ const YEAR = 12;
 /** The variance of the square root of a Poisson count. */
 const POISSON_VARIANCE = 0.25;
 const SPIKE_ALPHA = 0.0005;
+const SEASON_ALPHA = 0.001;
 /** Years at another level, such as a thin import, say little about today's spread. */
 const LIKE_LEVEL = 1.5;
 
@@ -63,6 +66,25 @@ export function withoutSpike(samples: readonly Sample[]): readonly Sample[] {
   return chance <= SPIKE_ALPHA && rest.some(({ count }) => count > 0) ? rest : samples;
 }
 
+/** An analysis of variance by month of the year, of the deviations by their place in the history. */
+function regularSeasons(
+  above: Map<number, number>,
+  total: Pick<Pattern, 'squares' | 'freedom'>,
+): Pattern | undefined {
+  const freedom = total.freedom - (YEAR - 1);
+  const months = Array.from({ length: YEAR }, (): number[] => []);
+  for (const [index, deviation] of above) months[index % YEAR]?.push(deviation);
+  if (months.some((month) => month.length < 2)) return undefined;
+  const means = months.map((month) => sum(month, (deviation) => deviation) / month.length);
+  const season = (index: number) => means[index % YEAR] ?? 0;
+  const squares = sum([...above], ([index, deviation]) => (deviation - season(index)) ** 2);
+  const ratio = (total.squares - squares) / (YEAR - 1) / Math.max(squares / freedom, POISSON_VARIANCE);
+  const years = Math.floor(above.size / YEAR);
+  return ratio > 1 && tailOfF(ratio, YEAR - 1, freedom) <= SEASON_ALPHA
+    ? { squares, freedom, season, years }
+    : undefined;
+}
+
 export function patternOf(recent: readonly Sample[], older: readonly Sample[]): Pattern {
   const ratio = levelOf(older) ** 2 / levelOf(recent) ** 2;
   const stretches = ratio <= LIKE_LEVEL && ratio >= 1 / LIKE_LEVEL ? [recent, older] : [recent];
@@ -71,6 +93,9 @@ export function patternOf(recent: readonly Sample[], older: readonly Sample[]): 
     deviations(stretch).forEach((deviation, at) => above.set(stretch[at]?.index ?? -1, deviation));
   }
   const { squares, freedom } = spreadOf(...stretches);
+  const regular = regularSeasons(above, { squares, freedom });
+  if (regular) return regular;
+
   const beyondChance = Math.max(0, squares / freedom - POISSON_VARIANCE);
   const first = Math.min(...above.keys());
 
@@ -106,15 +131,19 @@ export function chanceOf(
   pattern: Pattern,
 ): number {
   const [now, before] = [tallyOf(seen), tallyOf(usual)];
-  const own = spreadOf(seen);
+  const own = pattern.years ? spreadOf() : spreadOf(seen);
   const freedom = pattern.freedom + own.freedom;
   const variance = (pattern.squares + own.squares) / freedom;
-  const error = Math.sqrt(widened(variance) * (1 / now.exposure + 1 / before.exposure)) || Number.EPSILON;
+  const error =
+    Math.sqrt(
+      widened(variance) * (1 + 1 / (pattern.years ?? Infinity)) * (1 / now.exposure + 1 / before.exposure),
+    ) || Number.EPSILON;
   const seasonOf = (samples: readonly Sample[], reach: number) =>
     samples.length < YEAR ? levelOf(samples, ({ index }) => pattern.season(index, reach)) : 0;
   const sign = side === 'high' ? 1 : -1;
   const seasons = REACHES.map((reach) => sign * (seasonOf(seen, reach) - seasonOf(usual, reach)));
-  const difference = sign * (levelOf(seen) - levelOf(usual)) - Math.max(0, ...seasons);
+  const difference =
+    sign * (levelOf(seen) - levelOf(usual)) - Math.max(pattern.years ? -Infinity : 0, ...seasons);
   const exact = side === 'high' ? chanceOfAtLeast(now, before) : chanceOfAtMost(now, before);
   return Math.max(exact, tailOfT(difference / error, freedom));
 }

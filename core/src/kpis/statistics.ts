@@ -48,6 +48,10 @@ export function tailOfT(t: number, freedom: number): number {
   return t > 0 ? beyond : 1 - beyond;
 }
 
+/** The F distribution: the chance of a ratio of two variances this high or higher. */
+export const tailOfF = (ratio: number, above: number, below: number) =>
+  betainc(below / (below + above * ratio), below / 2, above / 2);
+
 export interface Share {
   part: number;
   whole: number;

@@ -25,6 +25,7 @@ import { SearchBox } from './SearchBox';
 import { statusSegments, useFilterChips } from './useFilterChips';
 
 const FilterSheet = lazy(() => import('./FilterSheet'));
+const ExportListSheet = lazy(() => import('./ExportListSheet'));
 
 export type IncidentsProps = ScreenProps<Partial<Record<keyof ListFilter | 'drill', string>> | undefined>;
 type Props = IncidentsProps & { selection?: Selection };
@@ -37,6 +38,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
   const dates = useDates();
   const me = useMe();
   const [filtering, setFiltering] = useState(false);
+  const [exporting, setExporting] = useState(false);
   const filter = useMemo(() => readParams(listFilterSchema, route.params), [route.params]);
   const matches = useMatches(filter, selection?.ids);
   const chips = [
@@ -108,6 +110,9 @@ export function IncidentList({ route, navigation, selection }: Props) {
       actions={
         <>
           <ResultCount count={matches.length} />
+          {can(me, 'export') && (
+            <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
+          )}
           {can(me, 'import') && (
             <RoundButton
               icon="document-attach-outline"
@@ -127,6 +132,11 @@ export function IncidentList({ route, navigation, selection }: Props) {
         header={chips.length ? chipRow : undefined}
         empty={empty}
       />
+      {exporting && (
+        <Suspense>
+          <ExportListSheet filter={filter} listed={matches.length} onClose={() => setExporting(false)} />
+        </Suspense>
+      )}
       {filtering && (
         <Suspense>
           <FilterSheet
