@@ -45,8 +45,8 @@ export interface Cell {
 }
 
 export interface Table {
-  /** It is long and its columns look alike, so on a phone each cell names its own. */
-  repeatsHeadings?: boolean;
+  /** In a long table whose columns look alike, what a phone shows above each cell of a row. */
+  cellHeadings?: string[];
   columns: string[];
   rows: { label: string; cells: Cell[] }[];
 }

@@ -92,7 +92,7 @@ export function auditCard({ facts, figures: { ratesByYear }, words }: CardInput)
     title: rate('audit'),
     note: rate('auditNote'),
     table: {
-      repeatsHeadings: true,
+      cellHeadings: years,
       columns: [
         rate('figure'),
         ...years.map((name) => (facts.today.startsWith(name) ? words.t('soFar', { name }) : name)),

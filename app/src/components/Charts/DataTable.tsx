@@ -33,7 +33,7 @@ export function DataTable({ table, label, width }: Props) {
   const widths = columnWidths(table, fontScale);
   const cellsWidth = widths.slice(1).reduce((sum, column) => sum + column, 0);
   const fits = cellsWidth + (widths[0] ?? 0) <= width;
-  const labelled = !fits && table.repeatsHeadings;
+  const labelled = !fits && Boolean(table.cellHeadings);
   const stacked = labelled || (!fits && cellsWidth <= width);
   function cell(column: number) {
     if (column === 0 && stacked) return labelled ? styles.title : styles.above;
@@ -64,7 +64,7 @@ export function DataTable({ table, label, width }: Props) {
               <View key={column} role="cell" style={cell(column + 1)}>
                 {labelled && (
                   <AppText aria-hidden variant="small" align="right">
-                    {table.columns[column + 1]}
+                    {table.cellHeadings?.[column]}
                   </AppText>
                 )}
                 {drill ? (

@@ -42,13 +42,13 @@ export function PasteSheet({ paste, savedIn, onApply, onClose }: Props) {
       }
     >
       {paste.inFuture > 0 && <Notice tone="warning" text={t('leftOut', { count: paste.inFuture })} />}
-      <Stack gap="sm">
+      <Stack gap="md">
         {paste.months.map(({ month, text, hours }) => {
           const was = savedIn(month);
           return (
             <Row key={month} align="flex-start">
               <AppText>{format.date(month, 'monthYear')}</AppText>
-              <Stack gap="xs" grow>
+              <Stack gap="none" grow>
                 <AppText variant="strong" align="right" color={hours === undefined ? 'danger' : undefined}>
                   {hours === undefined ? t('unreadable', { text }) : inHours(hours)}
                 </AppText>
