@@ -28,7 +28,7 @@ test('the bell counts what is new, a tap opens the record, and reading works off
   await expect
     .poll(() => cards(page).allInnerTexts())
     .toEqual([
-      expect.stringMatching(/Reply to your report\s+#1 Scaffold clamp fell/),
+      expect.stringMatching(/New message\s+#1 Scaffold clamp fell/),
       expect.stringMatching(/New action for you\s+Fit toe boards/),
     ]);
   expect(await accessibilityFaults()).toEqual([]);

@@ -146,7 +146,12 @@ test('a half-typed due date or position holds up saving, and a whole one needs n
   await shown(page, 'Not saved yet: check the marked fields.').waitFor();
   await field(page, 'Due date').fill(`8-1-${year + 1}`);
   await tap('Save action');
-  await expect.poll(() => pulled(admin, 'actions')).toMatchObject([{ dueDate: `${year + 1}-01-08` }]);
+  await shown(page, 'Say why the due date moves.').first().waitFor();
+  await field(page, 'Why does the date move?').fill('Boards are late');
+  await tap('Save action');
+  await expect
+    .poll(() => pulled(admin, 'actions'))
+    .toMatchObject([{ dueDate: `${year + 1}-01-08`, dueDateReason: 'Boards are late' }]);
 
   await page.goto('/admin/sites');
   await button(page, 'North').click();

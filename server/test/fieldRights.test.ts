@@ -70,6 +70,7 @@ test.each(entities)(
       for (const field of ['id', 'orgId', ...fieldsInTable(entity)]) {
         const value =
           others[field] === undefined ? variationOf(record[field], world.uids.at(-1)) : others[field];
+        if (value === null && record[field] === undefined) continue;
         const isList = field in (kindOf(entity).lists ?? {});
         const edit = isList ? { add: { [field]: value } } : { fields: { [field]: value } };
         const { can, may } = await whoCan(

@@ -30,6 +30,8 @@ export function useRecordEditor<E extends Entity>(
   entity: E,
   record: RecordOf[E] | undefined,
   initial: Partial<RecordOf[E]>,
+  /** A last look at valid values. It gives further fields to save, or nothing to stay in the editor. */
+  beforeSave: (values: Partial<RecordOf[E]>) => Promise<object | undefined> = async () => ({}),
 ) {
   type Values = Partial<RecordOf[E]>;
   const t = useText('editor');
@@ -45,7 +47,9 @@ export function useRecordEditor<E extends Entity>(
   async function store(onSaved: (id: string) => void) {
     setSubmitted(true);
     if (fieldProblems(entity, values).length) return;
-    if (!(await attempt.run(() => save(kept.edit())))) return;
+    const [edit, further] = [kept.edit(), await beforeSave(values)];
+    if (!further || !(await attempt.run(() => save({ ...edit, fields: { ...edit.fields, ...further } }))))
+      return;
     kept.end();
     release();
     onSaved(id);

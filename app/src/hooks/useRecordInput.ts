@@ -1,3 +1,5 @@
+import { parentKeyOf } from '@incident/core/kinds/kinds';
+import type { BaseRecord } from '@incident/core/records/base';
 import type { Entity, RecordOf } from '@incident/core/records/entities';
 import { editOfInput, enteredIn, withEntered, type RecordInput } from '@incident/core/changes/inputEdits';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -6,7 +8,7 @@ import { useKept } from '../store/kept';
 import { currentRecords } from '../store/records';
 import { discardTyped, useHasTyped } from '../store/typing';
 
-/** `subject` is the record being edited, or the incident that a new one is for. */
+/** `subject` is the record being edited, or the incident or observation that a new one is for. */
 export const recordInputName = (entity: Entity, subject = 'new') => `recordForm/${entity}/${subject}`;
 
 /**
@@ -17,7 +19,7 @@ export function useRecordInput<E extends Entity>(
   entity: E,
   record: RecordOf[E] | undefined,
   initial: Partial<RecordOf[E]>,
-  subject = record?.id ?? ('incidentId' in initial ? String(initial.incidentId) : undefined),
+  subject = record?.id ?? parentKeyOf(entity, initial as BaseRecord)?.[1],
 ) {
   type Values = Partial<RecordOf[E]>;
   type Input = RecordInput<Values>;

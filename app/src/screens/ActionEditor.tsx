@@ -6,20 +6,24 @@ import { ActionSummary } from '../components/Actions/ActionSummary';
 import { MissingRecord } from '../components/shared/MissingRecord';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
+import { useOrigin } from '../store/followUp';
 import { useMe, useRecord } from '../store/records';
 
-export function ActionEditor({ route }: ScreenProps<{ id?: string; incidentId?: string } | undefined>) {
-  const { id, incidentId } = route.params ?? {};
+type Params = { id?: string; incidentId?: string; observationId?: string };
+
+export function ActionEditor({ route }: ScreenProps<Params | undefined>) {
+  const { id, ...parent } = route.params ?? {};
   const t = useText('actions');
   const me = useMe();
   const action = useRecord('action', id);
-  const incident = useRecord('incident', id ? action?.incidentId : incidentId);
+  const origin = useOrigin(id ? (action ?? {}) : parent);
+  const isClosed = origin && 'status' in origin && origin.status === 'closed';
   // An editor that is open stays, with its input, when a colleague closes the incident.
   const [editedId, setEditedId] = useState<string>();
-  if (incident && incident.status !== 'closed' && editedId !== id) setEditedId(id);
-  const mayEdit = action ? canEditAction(me, action, incident) : can(me, 'addAction', incident);
-  if (incident && mayEdit && (!id || editedId === id)) {
-    return <EditAction key={id ?? incidentId} incident={incident} action={action} />;
+  if (origin && !isClosed && editedId !== id) setEditedId(id);
+  const mayEdit = action ? canEditAction(me, action, origin) : can(me, 'addAction', origin);
+  if (origin && mayEdit && (!id || editedId === id)) {
+    return <EditAction key={id ?? origin.id} origin={origin} action={action} />;
   }
   return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;
 }

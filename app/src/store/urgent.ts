@@ -1,8 +1,9 @@
 import type { Incident } from '@incident/core/records/incident';
-import { isPressing, type Alert } from '@incident/core/records/alert';
+import { isExpired, isPressing, type Alert } from '@incident/core/records/alert';
 import { awaitsAnswerFrom } from '@incident/core/rules/urgency';
 import { compareText } from '@incident/core/search/keepSorted';
 import { useMemo } from 'react';
+import { useNow } from '../hooks/useNow';
 import { useMe, useRecords } from './records';
 
 /** The urgent reports that this member can answer, the one that has waited longest first. */
@@ -21,9 +22,12 @@ export function useAwaitingAnswer(): readonly Incident[] {
 /** What is under the bell. An urgent report stands in for its alerts until it is answered, so clearing cannot hide it. */
 export function useBell(): { waiting: readonly Incident[]; alerts: Alert[] } {
   const waiting = useAwaitingAnswer();
+  const now = useNow();
   const all = useRecords('alert');
   return useMemo(() => {
     const ids = new Set<string | undefined>(waiting.map(({ id }) => id));
-    return { waiting, alerts: all.filter((alert) => !isPressing(alert) || !ids.has(alert.incidentId)) };
-  }, [all, waiting]);
+    // A device that was away for long may never hear that the server pruned these.
+    const current = all.filter((alert) => !isExpired(alert, now));
+    return { waiting, alerts: current.filter((alert) => !isPressing(alert) || !ids.has(alert.incidentId)) };
+  }, [all, waiting, now]);
 }

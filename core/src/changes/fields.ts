@@ -22,9 +22,8 @@ export interface FieldEdits {
 /** A client that sends a whole record back loses nothing by it: what the server owns is passed over. */
 const ownedFields = new Set(
   `id uid orgId version number reporterUid authorUid incidentNumber incidentTitle syncState
-   createdAt updatedAt receivedAt closedAt completedAt urgentAt acknowledgedBy acknowledgedAt assignedBy`.split(
-    /\s+/,
-  ),
+   createdAt updatedAt receivedAt closedAt completedAt urgentAt acknowledgedBy acknowledgedAt assignedBy
+   resolvedBy resolvedAt`.split(/\s+/),
 );
 
 const MAX_ANSWERS = 1000;

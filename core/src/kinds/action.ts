@@ -2,15 +2,26 @@ import { z } from 'zod';
 import { Refusal } from '../problems';
 import { priorities, controlLevels, actionStatuses, type Action } from '../records/action';
 import { derivedId } from '../records/ids';
-import { id, title, description, day, photoList } from '../records/values';
+import { lostValuesSchema } from '../records/lostValues';
+import { id, title, description, day, mediaPath, photoList, text, textLimits } from '../records/values';
 import { actionMachine } from '../rules/machines';
-import { can, allowIf, type Verb } from '../rules/permissions';
-import { isOpenAction, canEditAction, canMoveAction, requireNotClosed } from '../rules/status';
+import { originOf } from '../rules/origin';
+import { can, allowIf } from '../rules/permissions';
+import {
+  isOpenAction,
+  canEditAction,
+  canMoveAction,
+  canUndoEvidence,
+  requireNotClosed,
+} from '../rules/status';
 import type { Proposal, Kind } from './kind';
 import { requireMembers } from './references';
 import { acknowledge, isUnhandled } from './urgency';
 
-const progressFields = ['status', 'evidencePaths'];
+const evidenceFields = ['evidencePaths', 'workDone', 'attachmentPath', 'attachmentName'];
+
+const evidenceIn = ({ evidencePaths, workDone, attachmentPath }: Action) =>
+  [...evidencePaths, workDone, attachmentPath].filter(Boolean);
 
 /** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
 function moveIncident(proposal: Proposal<Action>): void {
@@ -33,18 +44,32 @@ function moveIncident(proposal: Proposal<Action>): void {
   });
 }
 
+/** An observation is not resolved while one of its actions is open. */
+function reopenObservation({ records, after, alsoWrite }: Proposal<Action>): void {
+  const observation = after.observationId && records.get('observation', after.observationId);
+  if (!observation || !observation.resolved || !isOpenAction(after)) return;
+  const { resolved, resolvedBy, resolvedAt, ...open } = observation;
+  alsoWrite('observation', open);
+}
+
 export const actionKind: Kind<Action> = {
   collection: 'actions',
-  parent: { of: ['incident'] },
+  parent: { of: ['incident', 'observation'] },
   fields: {
     incidentId: id,
+    observationId: id,
     title,
     description,
     ownerUid: id,
     dueDate: day,
+    dueDateReason: text(textLimits.address),
     priority: z.enum(priorities),
     controlLevel: z.enum(controlLevels),
     status: z.enum(actionStatuses),
+    workDone: text(textLimits.message),
+    attachmentPath: mediaPath,
+    attachmentName: text(255),
+    lostValues: lostValuesSchema,
   },
   lists: { evidencePaths: photoList },
   defaults: { description: '', priority: 'medium', status: 'open' },
@@ -52,30 +77,33 @@ export const actionKind: Kind<Action> = {
   machine: actionMachine,
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
 
-  permit({ actor, before, after, touched, incident }) {
-    const onlyProgress = touched.every((field) => progressFields.includes(field));
-    const may = (verb: Verb) => can(actor, verb, before ?? after, incident);
-    if (!before || !onlyProgress) allowIf(canEditAction(actor, before ?? after, incident));
-    if (touched.includes('evidencePaths')) allowIf(may('workOnAction'));
-    if (touched.includes('status')) allowIf(canMoveAction(actor, before ?? after, after.status, incident));
+  permit({ actor, records, before, after, touched, incident }) {
+    const [action, origin] = [before ?? after, originOf(after, records)];
+    const onlyProgress = touched.every((field) => field === 'status' || evidenceFields.includes(field));
+    if (!before || !onlyProgress) allowIf(canEditAction(actor, action, origin));
+    if (touched.some((field) => evidenceFields.includes(field)))
+      allowIf(can(actor, 'workOnAction', action, origin));
+    if (touched.includes('status')) allowIf(canMoveAction(actor, action, after.status, origin));
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
-    // Evidence may still arrive late, but removing it destroys the file that a verification or closure rests on.
-    const dropsEvidence = before?.evidencePaths.some((path) => !after.evidencePaths.includes(path));
-    if (dropsEvidence) allowIf(may('investigate') || before?.status !== 'verified');
+    // Evidence may still arrive late, but removing it destroys what a verification or closure rests on.
+    const dropsEvidence = before && evidenceIn(before).some((one) => !evidenceIn(after).includes(one));
+    if (dropsEvidence) allowIf(canUndoEvidence(actor, action, origin));
     if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
   },
 
   decide(proposal) {
-    const { actor, at, before, after, touched, incident } = proposal;
+    const { actor, at, change, records, before, after, touched, incident } = proposal;
     if (touched.includes('ownerUid')) requireMembers(proposal, 'ownerUid', [after.ownerUid]);
-    if (!before && incident) {
-      after.incidentTitle = incident.title;
-      if (incident.number) after.incidentNumber = incident.number;
-    }
+    if (!before) after.incidentTitle = originOf(after, records)?.title ?? '';
+    if (!before && incident?.number) after.incidentNumber = incident.number;
+    // An incident's thread takes the notes on what lost a conflict.
+    if (after.incidentId) delete after.lostValues;
+    if (touched.includes('dueDate') && !change.fields?.dueDateReason) delete after.dueDateReason;
     if (before && touched.includes('ownerUid')) after.assignedBy = actor.uid;
     if (isOpenAction(after)) delete after.completedAt;
     else after.completedAt ??= at;
     moveIncident(proposal);
+    reopenObservation(proposal);
   },
 
   permitDelete(_action, { actor }, incident) {
@@ -84,5 +112,5 @@ export const actionKind: Kind<Action> = {
   },
 
   audience: 'involved',
-  files: { photos: 'evidencePaths' },
+  files: { photos: 'evidencePaths', attachment: true },
 };

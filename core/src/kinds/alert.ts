@@ -6,12 +6,13 @@ import type { Kind } from './kind';
 
 export const alertKind: Kind<Alert> = {
   collection: 'alerts',
-  parent: { of: ['incident'], optional: true },
+  parent: { of: ['incident', 'observation'], optional: true },
   fields: { read: z.boolean() },
   trustedFields: {
     recipientUid: id,
     kind: z.enum(alertKinds),
     incidentId: id,
+    observationId: id,
     actionId: id,
     count: z.int().min(2),
     createdAt: instant,

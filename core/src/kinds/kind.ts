@@ -107,6 +107,6 @@ export interface Kind<R extends BaseRecord> {
   tellsOf?(record: R): { entity: string; field: string } | undefined;
   /** Narrows the record for one viewer, beyond `sensitiveFields`. */
   redact?(record: R, viewer: Viewer): R;
-  /** A list of photos, or one document in `attachmentPath` and `attachmentName`. Whoever may edit may upload. */
+  /** A list of photos, one document in `attachmentPath` and `attachmentName`, or both. Whoever may edit may upload. */
   files?: { photos?: Field<R>; attachment?: true; fromAuthorOnly?: true };
 }

@@ -1,3 +1,4 @@
+import type { Attached } from '../records/attachments';
 import type { BaseRecord } from '../records/base';
 import type { Entity, RecordOf, AnyRecord, RecordKey, Records } from '../records/entities';
 import { actionKind } from './action';
@@ -71,8 +72,14 @@ export function incidentIdOf(entity: Entity, record: BaseRecord): string | undef
 
 export const takesAttachments = (entity: Entity) => kinds[entity].files?.attachment === true;
 
+/** Where a kind takes photos too, only the file that the record names as its attachment is one. */
+export const isAttachment = (entity: Entity, record: BaseRecord, path: string): boolean =>
+  takesAttachments(entity) && (!kinds[entity].files?.photos || (record as Attached).attachmentPath === path);
+
 /** The media paths that the record lists. */
 export function filesOf(entity: Entity, record: BaseRecord): readonly string[] {
-  const field = takesAttachments(entity) ? 'attachmentPath' : kinds[entity].files?.photos;
-  return field ? [((record as AnyRecord)[field] as string | string[] | undefined) ?? []].flat() : [];
+  const { photos, attachment } = kinds[entity].files ?? {};
+  const paths = (photos && ((record as AnyRecord)[photos] as string[] | undefined)) || [];
+  const attached = attachment && (record as Attached).attachmentPath;
+  return attached ? [...paths, attached] : paths;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Refusal } from '../problems';
 import { byPosterFields } from '../records/guest';
 import { lostValuesSchema } from '../records/lostValues';
 import { observationTypes, type Observation } from '../records/observation';
@@ -14,8 +15,21 @@ import {
   photoList,
 } from '../records/values';
 import { allowIf, can } from '../rules/permissions';
-import type { Kind } from './kind';
+import { openActionBlockers } from '../rules/status';
+import type { Kind, Proposal } from './kind';
 import { requireSite } from './references';
+
+function decideResolved({ actor, at, records, after }: Proposal<Observation>): void {
+  if (!after.resolved) {
+    delete after.resolvedBy;
+    delete after.resolvedAt;
+    return;
+  }
+  const [blocker] = openActionBlockers(records.children('action', after.id), 'resolved');
+  if (blocker) throw new Refusal(blocker);
+  after.resolvedBy = actor.uid;
+  after.resolvedAt = at;
+}
 
 export const observationKind: Kind<Observation> = {
   collection: 'observations',
@@ -28,6 +42,7 @@ export const observationKind: Kind<Observation> = {
     lng: longitude,
     address: text(textLimits.address),
     raisedIncidentId: id,
+    resolved: z.boolean(),
     lostValues: lostValuesSchema,
   },
   trustedFields: {
@@ -41,9 +56,23 @@ export const observationKind: Kind<Observation> = {
   required: ['type', 'title'],
   create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at, updatedAt: at }),
   sensitiveFields: { contactDetails: 'confidential' },
-  guardedFields: { raisedIncidentId: 'investigate' },
-  permit: ({ actor, after }) => allowIf(can(actor, 'edit', after)),
-  decide: requireSite,
+  guardedFields: { raisedIncidentId: 'investigate', resolved: 'verifyAction' },
+
+  permit({ actor, change, before, after, touched }) {
+    const onlyResolves =
+      change.fields?.resolved !== undefined && touched.every((field) => field === 'resolved');
+    allowIf(can(actor, 'edit', after) || (onlyResolves && can(actor, 'verifyAction', before)));
+  },
+
+  decide(proposal) {
+    const { records, before, after, touched } = proposal;
+    requireSite(proposal);
+    if (touched.includes('resolved')) decideResolved(proposal);
+    if (!before || !touched.includes('title')) return;
+    for (const action of records.children('action', after.id))
+      proposal.alsoWrite('action', { ...action, incidentTitle: after.title });
+  },
+
   permitDelete: (_observation, { actor }) => allowIf(can(actor, 'delete')),
   audience: 'involved',
   files: { photos: 'photoPaths' },

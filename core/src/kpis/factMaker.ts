@@ -9,7 +9,7 @@ import type { Action } from '../records/action';
 import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Observation } from '../records/observation';
-import { can, scopesOf, type Viewer } from '../rules/permissions';
+import { can, scopesOf, type Subject, type Viewer } from '../rules/permissions';
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
 import { DAY, dayIn, type Day } from '../time/calendar';
@@ -32,6 +32,13 @@ export function countsFor(
 ): boolean {
   return incident.status !== 'draft' && can(viewer, 'count', incident);
 }
+
+/** An action on an observation counts where the observation does, and for its owner. */
+export const actionCountsFor = (
+  viewer: Viewer,
+  ownerUid: string,
+  observation: Subject | undefined,
+): boolean => ownerUid === viewer.uid || can(viewer, 'count', observation);
 
 export const countsOwnOnly = (viewer: Viewer) =>
   !can(viewer, 'count') && !(scopesOf(viewer, 'count').includes('site') && viewer.siteIds?.length);

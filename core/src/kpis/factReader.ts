@@ -6,7 +6,7 @@ import type { Records } from '../records/entities';
 import type { Observation } from '../records/observation';
 import { can, type Viewer } from '../rules/permissions';
 import type { Day } from '../time/calendar';
-import { countsFor, countsOwnOnly, FactMaker } from './factMaker';
+import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from './factMaker';
 import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
 
 const sameRecords = (a: readonly object[] = [], b: readonly object[] = []) =>
@@ -41,9 +41,20 @@ export function factReader(library: FormLibrary, today: Day) {
   /** A reporter's figures also hold the actions that they own on other people's incidents. */
   function ownedElsewhere(records: Records, viewer: Viewer): ActionFact[] {
     return records.list('action').flatMap((action) => {
+      if (!action.incidentId) return [];
       const incident = records.get('incident', action.incidentId);
       const counted = incident && countsFor(viewer, incident);
       return action.ownerUid === viewer.uid && !counted ? [maker.action(action, incident?.siteId)] : [];
+    });
+  }
+
+  function onObservations(records: Records, viewer: Viewer): ActionFact[] {
+    return records.list('action').flatMap((action) => {
+      if (!action.observationId) return [];
+      const observation = records.get('observation', action.observationId);
+      return actionCountsFor(viewer, action.ownerUid, observation)
+        ? maker.action(action, observation?.siteId)
+        : [];
     });
   }
 
@@ -52,7 +63,7 @@ export function factReader(library: FormLibrary, today: Day) {
       .list('incident')
       .filter((incident) => countsFor(viewer, incident))
       .map((incident) => incidentFact(records, incident));
-    const actions = incidents.flatMap((incident) => incident.actions);
+    const actions = incidents.flatMap((incident) => incident.actions).concat(onObservations(records, viewer));
     return {
       today,
       ownReports: countsOwnOnly(viewer),

@@ -1,6 +1,7 @@
 import type { Alert, AlertKind } from '../records/alert';
 import type { Records } from '../records/entities';
 import { actorOf } from '../rules/members';
+import { originOf } from '../rules/origin';
 import { can, canSomewhere, type Verb, type Viewer } from '../rules/permissions';
 import { isUrgent } from '../rules/urgency';
 import type { Push } from './pushService';
@@ -12,6 +13,7 @@ const takes: Record<AlertKind, Verb | 'owner'> = {
   urgent: 'hearOfReports',
   unanswered: 'hearOfReports',
   reported: 'hearOfReports',
+  unsafe: 'hearOfReports',
   reply: 'see',
   acknowledged: 'see',
   closed: 'see',
@@ -32,20 +34,18 @@ export function mayHearOf(viewer: Viewer, kind: AlertKind): boolean {
 }
 
 /** Whether the member may know of this: they are active, see the record, and still own what it calls theirs. */
-export function concerns(
-  { recipientUid, kind, incidentId, actionId }: AddressedPush,
-  records: Records,
-): boolean {
+export function concerns(push: AddressedPush, records: Records): boolean {
+  const { recipientUid, kind, incidentId, observationId, actionId } = push;
   const member = records.get('member', recipientUid);
   if (!member?.active) return false;
   const viewer = actorOf(member);
-  if (!incidentId) return mayHearOf(viewer, kind);
+  if (!incidentId && !observationId) return mayHearOf(viewer, kind);
 
-  const incident = records.get('incident', incidentId);
+  const origin = originOf(push, records);
   const action = actionId ? records.get('action', actionId) : undefined;
-  if (!incident || (actionId && !action)) return false;
+  if (!origin || (actionId && !action)) return false;
   const verb = takes[kind];
-  return verb === 'owner' ? action?.ownerUid === viewer.uid : can(viewer, verb, action ?? incident, incident);
+  return verb === 'owner' ? action?.ownerUid === viewer.uid : can(viewer, verb, action ?? origin, origin);
 }
 
 /** Whether to tell the member now: it concerns them, it is still true, and they did not switch this kind off. */

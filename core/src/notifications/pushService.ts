@@ -1,7 +1,7 @@
 import type { Alert } from '../records/alert';
 
 /** What a notification says. It holds no text, so it is safe on a lock screen and in a mailbox. */
-export type Push = Pick<Alert, 'kind' | 'incidentId' | 'actionId' | 'count'>;
+export type Push = Pick<Alert, 'kind' | 'incidentId' | 'observationId' | 'actionId' | 'count'>;
 
 /** Phones, the web and the server each have one. None of them uses a hosted push service. */
 export interface PushService<Received extends Push = Push> {
@@ -17,6 +17,7 @@ export interface PushService<Received extends Push = Push> {
 const lists: Partial<Record<Push['kind'], string>> = {
   urgent: '/',
   unanswered: '/',
+  unsafe: '/observations?type=unsafe_situation',
   assigned: '/actions',
   dueSoon: '/actions',
   actionReopened: '/actions',
@@ -26,8 +27,9 @@ const lists: Partial<Record<Push['kind'], string>> = {
 };
 
 /** The screen that a notification opens, from the bell, a tap or a mail. */
-export function pathOf({ kind, incidentId, actionId }: Push): string {
+export function pathOf({ kind, incidentId, observationId, actionId }: Push): string {
   if (actionId) return `/action?id=${actionId}`;
   if (incidentId) return `/incident/${incidentId}${kind === 'reply' ? '?tab=messages' : ''}`;
+  if (observationId) return `/observation/${observationId}`;
   return lists[kind] ?? '/incidents';
 }

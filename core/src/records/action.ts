@@ -1,4 +1,6 @@
+import type { Attached } from './attachments';
 import type { BaseRecord } from './base';
+import type { KeepsLostValues } from './lostValues';
 
 export const actionStatuses = ['open', 'in_progress', 'done', 'verified'] as const;
 export const priorities = ['low', 'medium', 'high'] as const;
@@ -9,18 +11,24 @@ export type ActionStatus = (typeof actionStatuses)[number];
 export type Priority = (typeof priorities)[number];
 export type ControlLevel = (typeof controlLevels)[number];
 
-export interface Action extends BaseRecord {
-  incidentId: string;
-  /** Copied from the incident, for an owner who may not see it. */
+export interface Action extends BaseRecord, Attached, KeepsLostValues {
+  /** It belongs to one of these two. */
+  incidentId?: string;
+  observationId?: string;
+  /** Copied from the incident or observation, for an owner who may not see it. */
   incidentNumber?: number;
   incidentTitle: string;
   title: string;
   description: string;
   ownerUid: string;
   dueDate: string;
+  /** Why the due date was last moved. The history has the earlier reasons. */
+  dueDateReason?: string;
   priority: Priority;
   controlLevel?: ControlLevel;
   status: ActionStatus;
+  /** What was done, in the owner's words. */
+  workDone?: string;
   evidencePaths: string[];
   authorUid: string;
   /** Who last gave it to another owner. Until then its author is the one who assigned it. */

@@ -1,3 +1,4 @@
+import { DAY } from '../time/calendar';
 import type { BaseRecord } from './base';
 
 /** Of an injury. Nobody can switch these off. */
@@ -5,6 +6,7 @@ export const pressingKinds = ['urgent', 'unanswered'] as const;
 
 export const switchableKinds = [
   'reported',
+  'unsafe',
   'reply',
   'acknowledged',
   'closed',
@@ -27,11 +29,15 @@ export const isPressing = ({ kind }: Pick<Alert, 'kind'>) => pressingKinds.some(
 /** What the bell keeps. */
 export const alertLimits = { perMember: 100, days: 90 } as const;
 
+export const isExpired = ({ createdAt }: Alert, now: number) =>
+  Date.parse(createdAt) < now - alertLimits.days * DAY;
+
 /** A notification under the bell. It holds no text: the app words it from the records that it points to. */
 export interface Alert extends BaseRecord {
   recipientUid: string;
   kind: AlertKind;
   incidentId?: string;
+  observationId?: string;
   actionId?: string;
   /** Stands for this many: the unread messages of its thread, or else news of its kind that points to no record. */
   count?: number;

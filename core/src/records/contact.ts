@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compareText } from '../text/order';
 import type { BaseRecord } from './base';
 import type { KeepsLostValues } from './lostValues';
 import { failWith, text } from './values';
@@ -30,7 +31,7 @@ export const phoneNumber: z.ZodType<string> = text(30, 1).check((payload) => {
 export const firstToCall = (a: Contact, b: Contact): number =>
   Number(!a.siteId) - Number(!b.siteId) ||
   contactRoles.indexOf(a.role) - contactRoles.indexOf(b.role) ||
-  (a.name ?? a.phone).localeCompare(b.name ?? b.phone);
+  compareText(a.name ?? a.phone, b.name ?? b.phone);
 
 /** The site's own, and then the organisation's. */
 export const contactsFor = (contacts: readonly Contact[], siteId: string | undefined): CallableContact[] =>

@@ -21,6 +21,10 @@ export interface Observation extends BaseRecord, KeepsLostValues, ByPoster {
   link?: string;
   /** The incident that a coordinator made of it. */
   raisedIncidentId?: string;
+  /** Dealt with. An action that is added or opened again undoes it. */
+  resolved?: boolean;
+  resolvedBy?: string;
+  resolvedAt?: string;
   authorUid: string;
   createdAt: string;
   updatedAt: string;

@@ -1,6 +1,7 @@
 import type { Action } from '../records/action';
 import type { Records } from '../records/entities';
 import { actorOf } from './members';
+import { isSettled, originOf } from './origin';
 import { can, type Viewer } from './permissions';
 
 /**
@@ -16,15 +17,13 @@ export function overseerOf(action: Action, records: Records): string | undefined
 }
 
 const mayVerify = (viewer: Viewer, action: Action, records: Records) =>
-  can(viewer, 'verifyAction', action, records.get('incident', action.incidentId));
+  can(viewer, 'verifyAction', action, originOf(action, records));
 
 export function oversees(viewer: Viewer, action: Action, records: Records): boolean {
   if (viewer.uid === action.ownerUid || !mayVerify(viewer, action, records)) return false;
   return (overseerOf(action, records) ?? viewer.uid) === viewer.uid;
 }
 
-/** Closing the incident settles its actions, verified or not. */
+/** Closing the incident, or resolving the observation, settles its actions, verified or not. */
 export const awaitsVerifyingBy = (viewer: Viewer, action: Action, records: Records): boolean =>
-  action.status === 'done' &&
-  records.get('incident', action.incidentId)?.status !== 'closed' &&
-  oversees(viewer, action, records);
+  action.status === 'done' && !isSettled(originOf(action, records)) && oversees(viewer, action, records);

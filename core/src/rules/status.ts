@@ -2,6 +2,7 @@ import { problem, Refusal, type Problem } from '../problems';
 import type { Action, ActionStatus } from '../records/action';
 import type { Incident } from '../records/incident';
 import type { Day } from '../time/calendar';
+import type { Origin } from './origin';
 import { can, type Viewer } from './permissions';
 
 export function isOpenAction({ status }: Pick<Action, 'status'>): boolean {
@@ -29,10 +30,10 @@ export function canDeleteIncident(viewer: Viewer, incident: Incident): boolean {
 }
 
 /** Whoever may add an action may also correct the ones that they added. */
-export function canEditAction(viewer: Viewer, action: Action, incident: Incident | undefined): boolean {
+export function canEditAction(viewer: Viewer, action: Action, origin: Origin | undefined): boolean {
   return (
-    can(viewer, 'investigate', action, incident) ||
-    (action.authorUid === viewer.uid && can(viewer, 'addAction', action, incident))
+    can(viewer, 'investigate', action, origin) ||
+    (action.authorUid === viewer.uid && can(viewer, 'addAction', action, origin))
   );
 }
 
@@ -41,16 +42,24 @@ export function canMoveAction(
   viewer: Viewer,
   action: Action,
   to: ActionStatus,
-  incident: Incident | undefined,
+  origin: Origin | undefined,
 ): boolean {
-  if (can(viewer, 'verifyAction', action, incident)) return true;
-  return can(viewer, 'workOnAction', action, incident) && to !== 'verified' && action.status !== 'verified';
+  if (can(viewer, 'verifyAction', action, origin)) return true;
+  return can(viewer, 'workOnAction', action, origin) && to !== 'verified' && action.status !== 'verified';
+}
+
+/** Whether what the owner gave as proof may still be removed or rewritten. More can always be added. */
+export const canUndoEvidence = (viewer: Viewer, action: Action, origin: Origin | undefined): boolean =>
+  action.status !== 'verified' || can(viewer, 'investigate', action, origin);
+
+export function openActionBlockers(actions: readonly Action[], field: string): Problem[] {
+  const count = actions.filter(isOpenAction).length;
+  return count ? [problem('actions_still_open', { field, params: { count } })] : [];
 }
 
 export function closingBlockers(incident: Pick<Incident, 'severity'>, actions: readonly Action[]): Problem[] {
-  const count = actions.filter(isOpenAction).length;
   return [
-    ...(count ? [problem('actions_still_open', { field: 'status', params: { count } })] : []),
+    ...openActionBlockers(actions, 'status'),
     ...(incident.severity ? [] : [problem('severity_missing', { field: 'severity' })]),
   ];
 }

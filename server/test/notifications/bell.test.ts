@@ -3,7 +3,7 @@ import { alertLimits } from '@incident/core/records/alert';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { findOverdueActions } from '../../src/features/overdue/capability';
-import { pruneAlerts } from '../../src/features/notifications/upkeep';
+import { pruneAlerts } from '../../src/features/notifications/prune';
 import { incidentFields, registerTeam, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 import { Replica } from '../support/replica';
@@ -135,7 +135,7 @@ describe('the bell stays small', () => {
     expect(alerts[0]).not.toHaveProperty('incidentId');
   });
 
-  test('the newest 100 stay, for 90 days', async () => {
+  test('the newest 100 stay, for 90 days, and their rows go 90 days after them', async () => {
     const { coordinator, reporter } = await registerTeam(server.url);
     const oldest = await reporter.report();
     server.advanceClock(HOUR);
@@ -148,5 +148,20 @@ describe('the bell stays small', () => {
     server.advanceClock((alertLimits.days + 1) * DAY);
     await pruneAlerts.run(server.services);
     expect(await coordinator.all('alert')).toEqual([]);
+
+    const { db, jobs } = server.services;
+    const rows = db
+      .selectFrom('records')
+      .select('id')
+      .where('entity', '=', 'alert')
+      .where('org_id', '=', reporter.orgId);
+    await pruneAlerts.run(server.services);
+    const rowsAfter = async (days: number) => {
+      server.advanceClock(days * DAY);
+      await jobs.drain();
+      return (await rows.execute()).length;
+    };
+    expect(await rowsAfter(alertLimits.days - 1)).toBeGreaterThanOrEqual(2 * alertLimits.perMember);
+    expect(await rowsAfter(2)).toBe(0);
   });
 });

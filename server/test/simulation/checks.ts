@@ -61,7 +61,8 @@ export interface Outcome {
 function mayBeForgotten({ phone, entry, wasLost, wasCleared }: Saved, { alwaysStaff, everDeleted }: Outcome) {
   const { entity, recordId, fields = {} } = entry.change;
   const wasDeleted =
-    everDeleted.has(keyOf(entity, recordId)) || everDeleted.has(keyOf('incident', entry.incidentId ?? ''));
+    everDeleted.has(keyOf(entity, recordId)) ||
+    everDeleted.has(keyOf(...(entry.parent ?? ['incident', entry.incidentId ?? ''])));
   const isPrivate =
     ['injury', 'notice', 'form', 'hours'].includes(entity) ||
     Object.keys(fields).some((field) => field.includes('.'));

@@ -114,10 +114,11 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status });
   }
   const incidentId: Values[string] = [parent, investigated];
-  const action = (name: string, status: Values[string]) => specimen(name, supervisor, {
-    incidentId, status, title: ['Fit a net', 'Fit a rail'], description: ['North side', 'South side'], ownerUid: [owner, other],
+  const action = (name: string, status: Values[string], parent: Values = { incidentId }) => specimen(name, supervisor, {
+    observationId: [undefined, randomUUID()], incidentId: [undefined, investigated], ...parent, status, title: ['Fit a net', 'Fit a rail'], description: ['North side', 'South side'], ownerUid: [owner, other],
     dueDate: ['2027-04-01', '2027-05-01'], priority: ['low', 'high'], controlLevel: ['ppe', 'eliminate'],
-    evidencePaths: [[photo()], [photo()]], completedAt: [undefined, TIME],
+    evidencePaths: [[photo()], [photo()]], completedAt: [undefined, TIME], dueDateReason: ['Rain', 'Frost'], lostValues: [undefined, null],
+    workDone: ['Net fitted', 'Rail fitted'], attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],
   });
   const actionId = await action('open action', ['open', 'done']);
   await save(coordinator, 'action', await action('done action', ['done', 'open']), { ownerUid: sharee });
@@ -144,11 +145,14 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   const observation = await specimen('observation', reporter, {
     ...place, ...byPoster, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
     photoPaths: [[photo()], [photo()]], raisedIncidentId: [closed, investigated], reference: ['O-1', 'O-2'],
-    link: ['https://example.com/1', 'https://example.com/2'], lostValues: [undefined, null],
+    link: ['https://example.com/1', 'https://example.com/2'], lostValues: [undefined, null], resolved: [true, false],
   });
   await loseValue('observation', observation, 'title');
+  const onObservation = await action('observed action', ['done', 'open'], { observationId: [observation, randomUUID()] });
+  await loseValue('action', onObservation, 'title');
+  await save(admin, 'alert', randomUUID(), { recipientUid: admin, kind: 'unsafe', observationId: observation });
   await specimen('alert', admin, {
-    incidentId, recipientUid: [owner, other], kind: ['assigned', 'overdue'], actionId: [actionId, randomUUID()], count: [2, 3],
+    incidentId, observationId: [undefined, observation], recipientUid: [owner, other], kind: ['assigned', 'overdue'], actionId: [actionId, randomUUID()], count: [2, 3],
   });
   return specimens;
 }

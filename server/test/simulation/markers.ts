@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Edit } from '@incident/core/sync/protocol';
 import type { Mirror } from './mirror';
-import { actionsOf, find, keyOf, type Json, type Snapshot } from './oracle/records';
+import { actionsOf, all, find, keyOf, type Json, type Snapshot } from './oracle/records';
 import { isForStaff, isStaff, sees } from './oracle/rights';
 
 /** Where a marker was typed. Every private text is one marker, so it can be found wherever it goes. */
@@ -22,6 +22,9 @@ function mayHave(member: Json, { entity, recordId, field, incidentId }: Origin, 
   const record = find(snapshot, entity, recordId);
   if (isForStaff(entity, field)) return record !== undefined && isStaff(member);
   if (record && sees(member, entity, record, snapshot)) return true;
+  const onIt = entity === 'observation' && field === 'title' ? all(snapshot, 'action') : [];
+  if (onIt.some(({ observationId, ownerUid }) => observationId === recordId && ownerUid === member.uid))
+    return true;
   const incident = find(snapshot, 'incident', incidentId);
   if (!incident) return false;
   // A note in the thread may quote an action or an analysis, and outlives it.

@@ -144,7 +144,7 @@ export class Referee {
       const changed = fieldsThatDiffer(before, after);
       for (const field of namedIn(change))
         assert(may(field) || !changed.includes(field), `Access: ${field} was changed by someone who may not`);
-      const dependsOnMore = change.fields?.status ?? change.remove?.evidencePaths;
+      const dependsOnMore = change.fields?.status ?? change.fields?.workDone ?? change.remove?.evidencePaths;
       if (!dependsOnMore && namedIn(change).every(may))
         assert(
           !['forbidden', 'not_found'].includes(result.error?.code ?? ''),

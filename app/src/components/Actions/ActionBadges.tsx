@@ -5,6 +5,7 @@ import { actionStatusLabels } from '@incident/core/text/vocabulary';
 import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { useIsMineToVerify } from '../../store/followUp';
 import { useRecord } from '../../store/records';
 import { Badge } from '../kit/Badge';
 import { SyncBadge } from '../shared/SyncBadge';
@@ -14,11 +15,13 @@ export function ActionBadges({ action }: { action: Action }) {
   const language = useLanguage();
   const today = useToday();
   const owner = useRecord('member', action.ownerUid);
+  const isMineToVerify = useIsMineToVerify(action);
 
   return (
     <>
       {isOverdue(action, today) && <Badge tone="danger" icon="alarm-outline" label={t('overdue')} />}
       {needsOwner(action, owner) && <Badge tone="danger" icon="person-add-outline" label={t('needsOwner')} />}
+      {isMineToVerify && <Badge tone="warning" icon="shield-checkmark-outline" label={t('toVerify')} />}
       <Badge
         tone={isOpenAction(action) ? 'info' : 'success'}
         label={actionStatusLabels[action.status][language]}

@@ -14,6 +14,7 @@ import { useMemberOptions } from '../../hooks/useMembers';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
+import { useActionsToVerify } from '../../store/followUp';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
 import { CardList } from '../shared/CardList';
@@ -57,16 +58,20 @@ export function ActionList({ route, navigation, selection }: Props) {
   const owners = useMemberOptions(owner, { inactive: true });
   const ids = selection?.ids;
 
+  const toVerify = useActionsToVerify();
+  const isToDoList = mine && status === OPEN_STATUSES && !overdue && !ids;
+
   const matches = useMemo(() => {
     const passes = actionMatcher(readParams(actionFilterSchema, { owner, status, overdue }), today);
     const byUid = new Map(members.map((member) => [member.uid, member]));
-    return actions.filter(
+    const found = actions.filter(
       (action) =>
         (!ids || ids.has(action.id)) &&
         passes(action) &&
         (owner !== 'none' || needsOwner(action, byUid.get(action.ownerUid))),
     );
-  }, [actions, members, owner, status, overdue, ids, today]);
+    return isToDoList ? [...found, ...toVerify] : found;
+  }, [actions, members, owner, status, overdue, ids, today, isToDoList, toVerify]);
 
   const whose = canSomewhere(me, 'verifyAction') && (
     <Segments

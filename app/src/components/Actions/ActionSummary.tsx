@@ -8,7 +8,7 @@ import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { Details } from '../kit/Details';
 import { Screen } from '../shared/Screen';
-import { IncidentLink } from './IncidentLink';
+import { OriginLink } from './OriginLink';
 import { ProgressCard } from './ProgressCard';
 
 /** The action for those who may not change what it asks. */
@@ -27,12 +27,13 @@ export function ActionSummary({ action }: { action: Action }) {
           details={[
             [field('ownerUid'), owner],
             [field('dueDate'), dates.date(action.dueDate)],
+            [field('dueDateReason'), action.dueDateReason],
             [field('priority'), priorityLabels[action.priority][language]],
             [field('controlLevel'), controlLevel && controlLevelLabels[controlLevel][language]],
             [field('completedAt'), completedAt && dates.full(completedAt)],
           ]}
         />
-        <IncidentLink action={action} />
+        <OriginLink action={action} />
       </Card>
       <ProgressCard action={action} />
     </Screen>

@@ -1,5 +1,6 @@
 import type { Action } from '@incident/core/records/action';
-import type { Incident } from '@incident/core/records/incident';
+import { textLimits } from '@incident/core/records/values';
+import type { Origin } from '@incident/core/rules/origin';
 import { can } from '@incident/core/rules/permissions';
 import { controlLevelLabels, priorityLabels } from '@incident/core/text/vocabulary';
 import { yearFrom } from '@incident/core/time/typed';
@@ -12,6 +13,8 @@ import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
 import { Card } from '../kit/Card';
 import { ChoiceChips } from '../kit/ChoiceChips';
+import { Details } from '../kit/Details';
+import { TextField } from '../kit/TextField';
 import { ClosedNotice } from '../shared/ClosedNotice';
 import { confirm } from '../kit/confirm';
 import { DateField } from '../shared/typing/DateField';
@@ -24,22 +27,27 @@ import { Screen } from '../shared/Screen';
 import { Segments } from '../kit/Segments';
 import { SelectField } from '../kit/SelectField';
 import { TitleFields } from '../shared/TitleFields';
-import { IncidentLink } from './IncidentLink';
+import { OriginLink } from './OriginLink';
 import { ProgressCard } from './ProgressCard';
+import { useDueDateCheck } from './useDueDateCheck';
 
-type Props = { incident: Incident; action: Action | undefined };
+type Props = { origin: Origin; action: Action | undefined };
 
-export function EditAction({ incident, action }: Props) {
+export function EditAction({ origin, action }: Props) {
   const t = useText('actions');
   const me = useMe();
   const field = useText('fields');
   const format = useFormat();
   const today = useToday();
   const goBack = useGoBack();
-  const editor = useRecordEditor('action', action, { incidentId: incident.id, priority: 'medium' });
+  const incident = 'status' in origin ? origin : undefined;
+  const parent = incident ? { incidentId: origin.id } : { observationId: origin.id };
+  const due = useDueDateCheck(action);
+  const editor = useRecordEditor('action', action, { ...parent, priority: 'medium' }, due.check);
   const { values, set, errorFor } = editor;
   const owners = useMemberOptions(values.ownerUid);
-  const reopens = !action && incident.status === 'closed';
+  const reopens = !action && incident?.status === 'closed';
+  const moves = due.moves(values.dueDate);
 
   async function submit() {
     const question = {
@@ -48,21 +56,31 @@ export function EditAction({ incident, action }: Props) {
       confirmLabel: t('addToClosed'),
     };
     if (reopens && !(await confirm(question))) return;
-    await editor.submit(goBack);
+    await editor.submit(() => {
+      due.end();
+      goBack();
+    });
   }
 
   return (
     <Screen
       title={action?.title ?? t('new')}
       width="narrow"
-      footer={<SaveBar label={t('save')} error={editor.error} busy={editor.busy} onSave={submit} />}
+      footer={
+        <SaveBar
+          label={t('save')}
+          error={editor.error ?? (moves ? due.field.error : undefined)}
+          busy={editor.busy}
+          onSave={submit}
+        />
+      }
     >
       <RestoredNotice editor={editor} />
-      {action && <ClosedNotice incidentId={incident.id} />}
+      {action && incident && <ClosedNotice incidentId={incident.id} />}
       {reopens && <Notice tone="warning" icon="lock-closed-outline" text={t('addToClosedHint')} />}
       {action && <ProgressCard action={action} />}
       <Card gap="lg">
-        <IncidentLink action={{ incidentId: incident.id, incidentTitle: incident.title }} />
+        <OriginLink action={{ ...parent, incidentTitle: origin.title }} />
         <TitleFields editor={editor} />
         <SelectField
           label={field('ownerUid')}
@@ -79,6 +97,11 @@ export function EditAction({ incident, action }: Props) {
           error={errorFor('dueDate')}
           onChange={(dueDate) => set({ dueDate })}
         />
+        {moves ? (
+          <TextField {...due.field} maxLength={textLimits.address} />
+        ) : (
+          !!action?.dueDateReason && <Details details={[[field('dueDateReason'), action.dueDateReason]]} />
+        )}
         <Field label={field('priority')}>
           <Segments
             label={field('priority')}

@@ -12,7 +12,7 @@ import { Field } from '../kit/Field';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { SyncBadge } from '../shared/SyncBadge';
-import { AttachmentLink } from './AttachmentLink';
+import { AttachmentLink } from '../shared/AttachmentLink';
 
 type Props = { analysis: Analysis; onEdit: (() => void) | undefined };
 

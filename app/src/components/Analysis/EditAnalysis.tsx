@@ -12,7 +12,7 @@ import { RestoredNotice } from '../shared/typing/RestoredNotice';
 import { SaveBar } from '../kit/SaveBar';
 import { Screen } from '../shared/Screen';
 import { TextField } from '../kit/TextField';
-import { AttachmentField } from './AttachmentField';
+import { AttachmentField } from '../shared/AttachmentField';
 import { rootCauseOptions } from './rootCauses';
 
 type Props = { incidentId: string; analysis: Analysis | undefined };

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
+import { useActionsToVerify } from '../../store/followUp';
 import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
 import { space } from '../../theme';
@@ -29,7 +30,7 @@ export function MyActions() {
   const dates = useDates();
   const navigation = useNavigation();
   const actions = useActionsByUrgency();
-  const mine = mostUrgentOf(useMe().uid, actions);
+  const mine = [...mostUrgentOf(useMe().uid, actions), ...useActionsToVerify().slice(0, SHOWN)];
   const hasIncidents = useRecords('incident').length > 0;
   // Leaves a new member's first screen to "No incidents yet".
   if (!hasIncidents && actions.length === 0) return null;
@@ -43,7 +44,7 @@ export function MyActions() {
             key={action.id}
             testID="my-action"
             title={action.title}
-            subtitle={t('due', { day: dates.short(action.dueDate) })}
+            subtitle={isOpenAction(action) ? t('due', { day: dates.short(action.dueDate) }) : t('toVerify')}
             trailing={
               isOverdue(action, dates.today) ? <Badge tone="danger" label={t('overdue')} /> : undefined
             }

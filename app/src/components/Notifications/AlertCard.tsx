@@ -25,6 +25,7 @@ const icons: Record<AlertKind, IconName> = {
   actionReopened: 'refresh-outline',
   toVerify: 'shield-checkmark-outline',
   stillOverdue: 'alarm-outline',
+  unsafe: 'warning-outline',
   reported: 'document-text-outline',
   assigned: 'checkbox-outline',
   overdue: 'alarm-outline',

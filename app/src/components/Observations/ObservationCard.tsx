@@ -30,6 +30,7 @@ export const ObservationCard = memo(function ObservationCard({ observation }: { 
     >
       <SyncBadge entity="observation" id={id} />
       <Badge icon={observationIcons[type]} label={observationTypeLabels[type][language]} />
+      {observation.resolved && <Badge tone="success" label={t('resolved')} />}
       {observation.raisedIncidentId && <Badge tone="neutral" label={t('raised')} />}
     </AccentCard>
   );

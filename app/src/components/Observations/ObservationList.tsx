@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
 import { useNewestObservations } from '../../store/ordered';
+import { Chip } from '../kit/Chip';
 import { CardList } from '../shared/CardList';
 import { EmptyState } from '../kit/EmptyState';
 import { FilterChip } from '../kit/FilterChip';
@@ -18,7 +19,7 @@ import { ObservationCard } from './ObservationCard';
 
 const renderCard = (observation: Observation) => <ObservationCard observation={observation} />;
 
-export type ObservationsProps = ScreenProps<{ type?: string; drill?: string } | undefined>;
+export type ObservationsProps = ScreenProps<{ type?: string; resolved?: string; drill?: string } | undefined>;
 type Props = ObservationsProps & { selection?: Selection };
 
 export function ObservationList({ route, navigation, selection }: Props) {
@@ -27,10 +28,15 @@ export function ObservationList({ route, navigation, selection }: Props) {
   const types = useFormat().options(observationTypeLabels);
   const type = types.find(({ value }) => value === route.params?.type)?.value;
   const observations = useNewestObservations();
+  const onlyOpen = route.params?.resolved === 'false';
   const ids = selection?.ids;
   const matches = useMemo(
-    () => observations.filter((found) => (!type || found.type === type) && (!ids || ids.has(found.id))),
-    [observations, type, ids],
+    () =>
+      observations.filter(
+        (found) =>
+          (!type || found.type === type) && !(onlyOpen && found.resolved) && (!ids || ids.has(found.id)),
+      ),
+    [observations, type, onlyOpen, ids],
   );
   const filters = (
     <Row wrap>
@@ -45,6 +51,12 @@ export function ObservationList({ route, navigation, selection }: Props) {
         value={type}
         onChange={(value) => navigation.setParams({ type: value })}
         onClear={() => navigation.setParams({ type: undefined })}
+      />
+      <Chip
+        role="checkbox"
+        label={t('unresolved')}
+        selected={onlyOpen}
+        onPress={() => navigation.setParams({ resolved: onlyOpen ? undefined : 'false' })}
       />
     </Row>
   );

@@ -22,6 +22,7 @@ import { PillButton } from '../kit/PillButton';
 import { Screen } from '../shared/Screen';
 import { SyncBadge } from '../shared/SyncBadge';
 import { GuestCard } from '../Posters/GuestCard';
+import { FollowUp } from './FollowUp';
 import { RaiseSheet } from './RaiseSheet';
 
 export function ObservationView({ observation }: { observation: Observation }) {
@@ -73,15 +74,23 @@ export function ObservationView({ observation }: { observation: Observation }) {
         )}
       </Card>
       <GuestCard report={observation} />
+      <FollowUp observation={observation} />
       {can(me, 'investigate') && !incident && (
-        <PillButton icon="arrow-up-circle-outline" label={t('raise')} onPress={() => setRaising(true)} />
+        <PillButton
+          variant="secondary"
+          icon="arrow-up-circle-outline"
+          label={t('raise')}
+          onPress={() => setRaising(true)}
+        />
       )}
-      <PillButton
-        variant="secondary"
-        icon="create-outline"
-        label={common('edit')}
-        onPress={() => navigation.navigate('ObservationEditor', { id })}
-      />
+      {can(me, 'edit', observation) && (
+        <PillButton
+          variant="secondary"
+          icon="create-outline"
+          label={common('edit')}
+          onPress={() => navigation.navigate('ObservationEditor', { id })}
+        />
+      )}
       {can(me, 'delete') && (
         <DeleteButton
           entity="observation"

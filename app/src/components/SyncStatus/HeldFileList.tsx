@@ -1,6 +1,6 @@
 import type { HeldFiles } from '@incident/core/device/delivery/files';
 import { useText } from '../../i18n/useText';
-import { AttachmentLink } from '../Analysis/AttachmentLink';
+import { AttachmentLink } from '../shared/AttachmentLink';
 import { PhotoGallery } from '../shared/photos/PhotoGallery';
 import { Row } from '../kit/Row';
 

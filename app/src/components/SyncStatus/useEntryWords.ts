@@ -13,8 +13,17 @@ export interface FieldLine {
   isTyped: boolean;
 }
 
-const typedFields = ['title', 'name', 'description', 'text', 'findings', 'address'];
-const internalFields = ['incidentId', 'addressSource', 'locationOff', 'lat', 'lng'];
+const typedFields = [
+  'title',
+  'name',
+  'description',
+  'text',
+  'findings',
+  'workDone',
+  'dueDateReason',
+  'address',
+];
+const internalFields = ['incidentId', 'observationId', 'addressSource', 'locationOff', 'lat', 'lng'];
 /** Files are shown as themselves. */
 const fileFields = ['photoPaths', 'evidencePaths', 'attachmentPath', 'attachmentName'];
 

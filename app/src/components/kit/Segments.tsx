@@ -39,6 +39,7 @@ export function Segments<Value extends string>({
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [offset, setOffset] = useState(0);
+  const [countEndsAt, setCountEndsAt] = useState(0);
   // An answer that has scrolled out of sight would not be considered.
   const stacked = useLargeText() && kind === 'choice';
   const hiddenWidth = width > 0 ? contentWidth - width : 0;
@@ -56,6 +57,9 @@ export function Segments<Value extends string>({
       style={[styles.pager, styles[side]]}
     >
       <Icon name={side === 'start' ? 'chevron-back' : 'chevron-forward'} />
+      {side === 'end' && countEndsAt > offset + width - size.touch && (
+        <Counter count={options.find(({ count }) => count)?.count} style={styles.countAhead} />
+      )}
     </Touchable>
   );
 
@@ -89,7 +93,10 @@ export function Segments<Value extends string>({
                   : { role: 'radio', 'aria-checked': chosen })}
                 disabled={disabled}
                 onPress={() => onChange(option.value)}
-                onLayout={(event) => places.current.set(option.value, event.nativeEvent.layout)}
+                onLayout={({ nativeEvent: { layout } }) => {
+                  places.current.set(option.value, layout);
+                  if (option.count) setCountEndsAt(layout.x + layout.width);
+                }}
                 style={styles.segment}
               >
                 <View style={[styles.thumb, chosen && (proposed ? styles.proposed : styles.chosen)]}>
@@ -150,6 +157,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderColor: colors.border,
   },
+  countAhead: { position: 'absolute', top: space.xs, left: space.xxs },
   start: { left: 0, borderRightWidth: size.hairline },
   end: { right: 0, borderLeftWidth: size.hairline },
 });

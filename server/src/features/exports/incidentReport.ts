@@ -74,8 +74,14 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
     ];
   }
 
-  const evidenceOf = ({ title, evidencePaths }: Action): Block[] =>
-    evidencePaths.length ? [{ type: 'heading', level: 2, text: title }, ...pictures(evidencePaths)] : [];
+  function evidenceOf({ title, workDone, attachmentName, evidencePaths }: Action): Block[] {
+    const text = lines(workDone, attachmentName && `${t('attachment')}: ${attachmentName}`);
+    const blocks: Block[] = [
+      ...(text ? [{ type: 'paragraph', text } as const] : []),
+      ...pictures(evidencePaths),
+    ];
+    return blocks.length ? [{ type: 'heading', level: 2, text: title }, ...blocks] : [];
+  }
 
   function actionRow(action: Action): string[] {
     const { controlLevel, completedAt } = action;

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
-import { countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
+import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
 import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
@@ -39,6 +39,10 @@ const isClearedForAll = (viewer: Viewer) => sensitivities.every((level) => isCle
 export class OrganisationFacts {
   private readonly entries = new Map<string, Entry>();
   private readonly observations = new Map<string, ObservationFact & { authorUid: string }>();
+  private readonly onObservations = new Map<
+    string,
+    { observationId: string; ownerUid: string; fact: ActionFact }
+  >();
   private hours: Hours[] = [];
   private sites: Site[] = [];
   private maker?: FactMaker;
@@ -95,6 +99,7 @@ export class OrganisationFacts {
       this.read = { epoch: head.epoch, seq: 0 };
       this.entries.clear();
       this.observations.clear();
+      this.onObservations.clear();
     }
     await this.readChanges(this.maker, this.read.seq);
     this.read = head;
@@ -121,6 +126,14 @@ export class OrganisationFacts {
       for (const id of deletedIds) this.observations.delete(id);
       for (const record of records) {
         this.observations.set(record.id, { ...maker.observation(record), authorUid: record.authorUid });
+      }
+    }
+    for await (const { records, deletedIds } of scanRecords(db, orgId, 'action', since)) {
+      for (const id of deletedIds) this.onObservations.delete(id);
+      for (const action of records) {
+        const { id, observationId, ownerUid } = action;
+        if (observationId)
+          this.onObservations.set(id, { observationId, ownerUid, fact: maker.action(action) });
       }
     }
   }
@@ -163,6 +176,11 @@ export class OrganisationFacts {
         const owned = entry.fact.actions.filter((_, index) => entry.ownerUids[index] === viewer.uid);
         actions.push(...owned.map((action) => ({ ...action, siteId })));
       }
+    }
+    for (const { observationId, ownerUid, fact } of this.onObservations.values()) {
+      const observation = this.observations.get(observationId);
+      const siteId = can(viewer, 'see', observation) ? observation?.siteId : undefined;
+      if (actionCountsFor(viewer, ownerUid, observation)) actions.push({ ...fact, siteId });
     }
     const observations = [...this.observations.values()].filter((observation) =>
       can(viewer, 'count', observation),

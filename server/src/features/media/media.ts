@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
+import type { Attached } from '@incident/core/records/attachments';
 import type { BaseRecord } from '@incident/core/records/base';
-import { filesOf, kindOf, takesAttachments } from '@incident/core/kinds/kinds';
+import { filesOf, isAttachment, kindOf } from '@incident/core/kinds/kinds';
 import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import type { UploadReply } from '@incident/core/sync/media';
 import { photoLimits } from '@incident/core/records/values';
@@ -78,7 +79,9 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
 }
 
 const prepare = ({ id, entity, name, bytes }: Upload, record: BaseRecord) =>
-  takesAttachments(entity) ? prepareAttachment(bytes, displayName(record, id, name)) : preparePhoto(bytes);
+  isAttachment(entity, record, mediaPathOf(id))
+    ? prepareAttachment(bytes, displayName(record, id, name))
+    : preparePhoto(bytes);
 
 /** Stores the bytes, and then has `writeRow` claim them under the organisation's lock. It gives whether it did. */
 async function putFile(
@@ -122,7 +125,7 @@ export async function storeUpload(services: Services, actor: Actor, upload: Uplo
     await putFile(services, file, bytes, async (write) => {
       const latest = await admit(write.db, actor, upload, received.sha256);
       if (latest.stored) return false;
-      if (filesOf(entity, latest.record).includes(mediaPathOf(id)) && takesAttachments(entity))
+      if ((latest.record as Attached).attachmentPath === mediaPathOf(id))
         await removeReplaced(write, recordId);
       const row: MediaRow = {
         id,
@@ -153,7 +156,8 @@ export async function openMedia({ db, lostFiles }: Services, actor: Actor, id: s
   const record = await requireVisible(db, actor, row.entity, row.record_id);
   const bytes = await lostFiles.read(row);
   if (!bytes) throw new Refusal('file_missing');
-  const downloadAs = takesAttachments(row.entity) ? displayName(record, id, row.name) : undefined;
+  const isPhoto = row.content_type.startsWith('image/') && !isAttachment(row.entity, record, mediaPathOf(id));
+  const downloadAs = isPhoto ? undefined : displayName(record, id, row.name);
   return { bytes, contentType: row.content_type, downloadAs };
 }
 

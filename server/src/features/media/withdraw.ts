@@ -32,7 +32,7 @@ export const withdrawalRoute: NonNullable<Capability['routes']> = (api, { writer
         allowIf(mayAddFile(actor, body.entity, record, await findClaim(write.db, actor.orgId, params.id)));
         const edit = withoutFile(body.entity, record, mediaPathOf(params.id));
         if (!edit || (await findMedia(write.db, actor.orgId, params.id))) return;
-        const replaced = await findReplaced(write, body.recordId);
+        const replaced = edit.fields && (await findReplaced(write, body.recordId));
         if (replaced)
           edit.fields = { attachmentPath: mediaPathOf(replaced.id), attachmentName: replaced.name };
         await write.save(systemActor(actor.orgId, actor.uid), { ...edit, op: 'put', isRepair: true });

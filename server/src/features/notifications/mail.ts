@@ -40,8 +40,10 @@ export const urgentMailJob: JobKind<Waiting> = { ...notificationMailJob, name: '
 
 export function queueMail(
   write: OrgWrite,
-  { recipientUid, kind, incidentId, actionId, count }: AddressedPush,
+  { recipientUid, kind, incidentId, observationId, actionId, count }: AddressedPush,
 ) {
-  const waiting = { orgId: write.orgId, recipientUid, kind, incidentId, actionId, count };
-  write.enqueue(isPressing(waiting) ? urgentMailJob : notificationMailJob, waiting, { aboutId: incidentId });
+  const waiting = { orgId: write.orgId, recipientUid, kind, incidentId, observationId, actionId, count };
+  write.enqueue(isPressing(waiting) ? urgentMailJob : notificationMailJob, waiting, {
+    aboutId: incidentId ?? observationId,
+  });
 }

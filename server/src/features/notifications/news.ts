@@ -5,6 +5,7 @@ import type { Action } from '@incident/core/records/action';
 import type { AlertKind } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/entities';
 import type { Incident } from '@incident/core/records/incident';
+import type { Observation } from '@incident/core/records/observation';
 import { overseerOf } from '@incident/core/rules/oversight';
 import { isOpenAction } from '@incident/core/rules/status';
 import { isUrgent } from '@incident/core/rules/urgency';
@@ -19,9 +20,10 @@ export interface News extends Omit<Notification, 'recipientUid' | 'count'> {
   except?: readonly string[];
 }
 
-const newsOfAction = (kind: AlertKind, { id, incidentId }: Action, cause: string): News => ({
+const newsOfAction = (kind: AlertKind, { id, incidentId, observationId }: Action, cause: string): News => ({
   kind,
   incidentId,
+  observationId,
   actionId: id,
   cause,
 });
@@ -83,8 +85,15 @@ function newsOfStep(before: Action, after: Action, cause: string, records: Recor
   return isOpenAction(after) ? [toOwner('actionReopened', after, cause)] : [];
 }
 
+function newsOfObservation(before: Observation | undefined, after: Observation): News[] {
+  const isNews =
+    after.type === 'unsafe_situation' && (before?.type !== after.type || before.siteId !== after.siteId);
+  return isNews && !after.resolved ? [{ kind: 'unsafe', observationId: after.id, cause: after.id }] : [];
+}
+
 export function newsOfWrite({ entity, before, after }: Write, cause: string, records: Records): News[] {
   if (entity === 'incident' && after) return newsOfIncident(before, after, cause);
+  if (entity === 'observation' && after) return newsOfObservation(before, after);
   if (entity === 'action' && before && after) return newsOfStep(before, after, cause, records);
   return [];
 }

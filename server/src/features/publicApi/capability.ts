@@ -39,6 +39,8 @@ async function keyedRoutes(api: Api, services: Services) {
     entity: 'action',
     body: schemas.newAction,
     reply: schemas.actionReply,
+    // The reply promises an incident.
+    serves: (action) => action.incidentId !== undefined,
     filter: actionFilterSchema.extend({ incidentId: id.optional() }),
     matcher: (filter, { timeZone }) =>
       allOf([

@@ -1,3 +1,4 @@
+import { Refusal } from '@incident/core/problems';
 import type { Organisation } from '@incident/core/records/organisation';
 import type { RecordOf } from '@incident/core/records/entities';
 import { id } from '@incident/core/records/values';
@@ -22,6 +23,8 @@ interface Resource<E extends Listed, Filter extends z.ZodObject> {
   reply: z.ZodType;
   filter: Filter;
   matcher(filter: z.output<Filter>, organisation: Organisation): Test<RecordOf[E]>;
+  /** Absent: every record of the kind. */
+  serves?: Test<RecordOf[E]>;
   /** Takes out what the public API must not give. */
   present?(records: RecordOf[E][], orgId: string): Promise<RecordOf[E][]>;
 }
@@ -30,7 +33,15 @@ interface Resource<E extends Listed, Filter extends z.ZodObject> {
 export function addResource<E extends Listed, Filter extends z.ZodObject>(
   api: Api,
   services: Services,
-  { entity, body, reply: item, filter, matcher, present = async (records) => records }: Resource<E, Filter>,
+  {
+    entity,
+    body,
+    reply: item,
+    filter,
+    matcher,
+    serves = () => true,
+    present = async (records) => records,
+  }: Resource<E, Filter>,
 ) {
   const { db } = services;
   const path = `/api/v1/${entity}s`;
@@ -52,7 +63,7 @@ export function addResource<E extends Listed, Filter extends z.ZodObject>(
     },
     async ({ actor: { orgId }, query }) => {
       const matches = matcher(query as z.output<Filter>, await readOrganisation(db, orgId));
-      const { items, next } = await readPage(db, orgId, entity, query, matches);
+      const { items, next } = await readPage(db, orgId, entity, query, (one) => serves(one) && matches(one));
       return { items: await present(items, orgId), next };
     },
   );
@@ -63,7 +74,11 @@ export function addResource<E extends Listed, Filter extends z.ZodObject>(
       config,
       schema: { tags, summary: `Read an ${entity}`, params: z.object({ id }), response: { 200: item } },
     },
-    async ({ actor, params }) => presentOne(await requireVisible(db, actor, entity, params.id)),
+    async ({ actor, params }) => {
+      const record = await requireVisible(db, actor, entity, params.id);
+      if (!serves(record)) throw new Refusal('not_found');
+      return presentOne(record);
+    },
   );
 
   api.post(

@@ -17,7 +17,8 @@ export async function happeningsIn(write: OrgWrite, applied: readonly Applied[])
     for (const event of events) {
       if (event.type === 'action.overdue') {
         const { id: actionId, incidentId, dueDate } = event.action;
-        const incident = await write.read((records) => records.get('incident', incidentId));
+        // Webhooks and rules are about an incident, which an action on an observation lacks.
+        const incident = incidentId && (await write.read((records) => records.get('incident', incidentId)));
         if (incident) found.push({ id: `${actionId} ${dueDate}`, event: event.type, incident, actionId });
       } else if (event.type === 'incident.reported' || event.type === 'incident.closed') {
         const { incident } = event;

@@ -19,6 +19,8 @@ export type Hat =
   /** The same, who added this action. */
   | 'addingSupervisor'
   | 'actionOwner'
+  /** Made the observation that it belongs to. */
+  | 'observer'
   | 'author';
 
 const NOBODY: Hat[] = [];
@@ -125,15 +127,19 @@ export const RIGHTS: Record<string, Rights> = {
     ],
   },
   action: {
-    see: [...INVOLVED, 'actionOwner'],
+    see: [...INVOLVED, 'actionOwner', 'observer'],
     create: ['staff', 'supervisor'],
     delete: STAFF,
     fields: [
-      ['title description ownerUid dueDate priority controlLevel', ANYONE, ['staff', 'addingSupervisor']],
-      ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
-      ['evidencePaths', ANYONE, ['staff', 'actionOwner']],
       [
-        'incidentId incidentNumber incidentTitle authorUid assignedBy createdAt updatedAt completedAt',
+        'title description ownerUid dueDate dueDateReason priority controlLevel lostValues',
+        ANYONE,
+        ['staff', 'addingSupervisor'],
+      ],
+      ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
+      ['evidencePaths workDone attachmentPath attachmentName', ANYONE, ['staff', 'actionOwner']],
+      [
+        'incidentId observationId incidentNumber incidentTitle authorUid assignedBy createdAt updatedAt completedAt',
         ANYONE,
         NOBODY,
       ],
@@ -164,6 +170,8 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['type title description siteId lat lng address photoPaths lostValues', ANYONE, ['staff', 'author']],
       ['raisedIncidentId', ANYONE, STAFF],
+      ['resolved', ANYONE, ['staff', 'supervisor']],
+      ['resolvedBy resolvedAt', ANYONE, NOBODY],
       ['contactDetails', STAFF, NOBODY],
       ['reference link posterId authorUid createdAt updatedAt', ANYONE, NOBODY],
     ],
@@ -174,7 +182,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: SELF,
     fields: [
       ['read', ANYONE, SELF],
-      ['recipientUid kind incidentId actionId count createdAt', ANYONE, NOBODY],
+      ['recipientUid kind incidentId observationId actionId count createdAt', ANYONE, NOBODY],
     ],
   },
   hours: {
@@ -208,7 +216,8 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
   const { uid, role, siteIds } = member;
   const incident = entity === 'incident' ? record : find(snapshot, 'incident', record.incidentId);
   const reporter = incident?.reporterUid === uid;
-  const siteId = entity === 'observation' ? record.siteId : incident?.status !== 'draft' && incident?.siteId;
+  const observation = entity === 'observation' ? record : find(snapshot, 'observation', record.observationId);
+  const siteId = observation ? observation.siteId : incident?.status !== 'draft' && incident?.siteId;
   const supervisor = role === 'supervisor' && Boolean(siteId) && siteIds?.includes(siteId);
   const wears: Record<Hat, boolean> = {
     anyone: true,
@@ -222,6 +231,7 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
     supervisor,
     addingSupervisor: supervisor && record.authorUid === uid,
     actionOwner: record.ownerUid === uid,
+    observer: observation?.authorUid === uid,
     author: record.authorUid === uid,
   };
   return new Set((Object.keys(wears) as Hat[]).filter((hat) => wears[hat]));
