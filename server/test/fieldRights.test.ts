@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { hoursId } from '@incident/core/records/hours';
+import { reviewId } from '@incident/core/records/review';
 import { entities, kindOf } from '@incident/core/kinds/kinds';
 import { roles } from '@incident/core/records/role';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -113,12 +114,17 @@ const NEW_RECORDS = {
   observation: 'type title',
   alert: 'recipientUid kind',
   hours: 'month',
+  review: 'firstMonth lastMonth',
 };
 
 function newRecord(entity) {
   const model = stored(entity, specimensOf(entity)[0].id);
   const fields = Object.fromEntries(NEW_RECORDS[entity].split(' ').map((field) => [field, model[field]]));
-  return { entity, recordId: entity === 'hours' ? hoursId(world.orgId, model.month) : randomUUID(), fields };
+  const derivedIds = {
+    hours: () => hoursId(world.orgId, model.month),
+    review: () => reviewId(world.orgId, fields),
+  };
+  return { entity, recordId: derivedIds[entity]?.() ?? randomUUID(), fields };
 }
 
 test.each(entities)('a %s is created by those whom the table names, and no others', async (entity) => {

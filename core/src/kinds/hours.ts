@@ -1,14 +1,13 @@
-import { z } from 'zod';
 import { Refusal } from '../problems';
 import { hoursWorked, hoursId, type Hours } from '../records/hours';
-import { id } from '../records/values';
+import { id, month } from '../records/values';
 import { allowIf, can } from '../rules/permissions';
 import type { Kind } from './kind';
 
 export const hoursKind: Kind<Hours> = {
   collection: 'hours',
   fields: {
-    month: z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/),
+    month,
     siteId: id,
     hours: hoursWorked,
   },

@@ -15,6 +15,7 @@ import { messageKind } from './message';
 import { noticeKind } from './notice';
 import { observationKind } from './observation';
 import { organisationKind } from './organisation';
+import { reviewKind } from './review';
 import { siteKind } from './site';
 
 /** Every kind of record. One that is listed here is validated, synced, merged and guarded. */
@@ -33,6 +34,7 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
   observation: observationKind,
   alert: alertKind,
   hours: hoursKind,
+  review: reviewKind,
 };
 
 export const entities = Object.keys(kinds) as Entity[];

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { industries, standardProfiles, defaultTimeZone, type Organisation } from '../records/organisation';
+import {
+  industries,
+  standardProfiles,
+  defaultTimeZone,
+  targetLimits,
+  type Organisation,
+} from '../records/organisation';
 import { name, timeZone } from '../records/values';
 import { markAwaitingTwoFactor } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
@@ -24,6 +30,9 @@ export const organisationKind: Kind<Organisation> = {
     standardProfile: z.enum(standardProfiles),
     injuryDetails: z.boolean(),
     requireTwoFactor: z.boolean(),
+    targetInjuryFrequency: z.number().min(0).max(targetLimits.targetInjuryFrequency),
+    targetOnTime: z.number().min(0).max(targetLimits.targetOnTime),
+    targetDaysToClose: z.number().min(0).max(targetLimits.targetDaysToClose),
   },
   trustedFields: { demo: z.boolean() },
   lists: { departments: { item: name, max: 500 } },
@@ -33,6 +42,9 @@ export const organisationKind: Kind<Organisation> = {
     departments: 'confidential',
     injuryDetails: 'confidential',
     requireTwoFactor: 'confidential',
+    targetInjuryFrequency: 'confidential',
+    targetOnTime: 'confidential',
+    targetDaysToClose: 'confidential',
   },
   defaults: { timeZone: defaultTimeZone, country: 'NL', standardProfile: 'iso45001', injuryDetails: true },
   required: ['name', 'industry'],

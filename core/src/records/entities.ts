@@ -12,6 +12,7 @@ import type { Message } from './message';
 import type { Notice } from './notice';
 import type { Observation } from './observation';
 import type { Organisation } from './organisation';
+import type { Review } from './review';
 import type { Site } from './site';
 
 export interface RecordOf {
@@ -29,6 +30,7 @@ export interface RecordOf {
   observation: Observation;
   alert: Alert;
   hours: Hours;
+  review: Review;
 }
 
 export type Entity = keyof RecordOf;

@@ -7,8 +7,20 @@ export type StandardProfile = (typeof standardProfiles)[number];
 
 export const defaultTimeZone = 'Europe/Amsterdam';
 
+/** What the organisation aims for. Reporters do not receive them. */
+export interface Targets {
+  /** At most, over twelve months. */
+  targetInjuryFrequency?: number;
+  /** At least this percentage of actions. */
+  targetOnTime?: number;
+  /** At most, on average. */
+  targetDaysToClose?: number;
+}
+
+export const targetLimits = { targetInjuryFrequency: 1000, targetOnTime: 100, targetDaysToClose: 3650 };
+
 /** Its `id` is the `orgId` of every record in it. */
-export interface Organisation extends BaseRecord {
+export interface Organisation extends BaseRecord, Targets {
   name: string;
   industry: Industry;
   timeZone: string;

@@ -54,6 +54,7 @@ function inOurEra(payload: z.core.ParsePayload<string>): void {
   if (payload.value < '1900' || payload.value >= '2200') failWith(payload, 'invalid_date');
 }
 
+export const month = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
 export const day = z.iso.date().check(inOurEra);
 
 /** An ISO 8601 instant with seconds and an offset, stored in UTC so that instants sort as text. */

@@ -64,7 +64,7 @@ function mayBeForgotten({ phone, entry, wasLost, wasCleared }: Saved, { alwaysSt
     everDeleted.has(keyOf(entity, recordId)) ||
     everDeleted.has(keyOf(...(entry.parent ?? ['incident', entry.incidentId ?? ''])));
   const isPrivate =
-    ['injury', 'notice', 'form', 'hours'].includes(entity) ||
+    ['injury', 'notice', 'form', 'hours', 'review'].includes(entity) ||
     Object.keys(fields).some((field) => field.includes('.'));
   const wasWithheld = isPrivate && !alwaysStaff.has(phone.uid);
   // A step that a colleague's step overtook meanwhile needs no card the second time.

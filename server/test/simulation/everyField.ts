@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hoursId } from '@incident/core/records/hours';
+import { reviewId } from '@incident/core/records/review';
 import { systemActor } from '../../src/foundation/records/writer';
 import { find, type Json } from './oracle/records';
 import type { World } from './world';
@@ -78,6 +79,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   await specimen('organisation', admin, {
     industry: ['construction', 'chemical'], timeZone: ['Europe/Amsterdam', 'Europe/London'], country: ['NL', 'BE'],
     standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], demo: [false, true], firstFormId: [undefined, 'vca/general'], requireTwoFactor: [true, false],
+    targetInjuryFrequency: [5, 4], targetOnTime: [90, 95], targetDaysToClose: [30, 20],
   }, orgId);
   const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };
   await specimen('site', admin, { ...place, seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
@@ -87,6 +89,9 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   });
   await loseValue('contact', contact, 'name');
   const formId = await specimen('form', admin, { revision: [1, 2], name: [label('One'), label('Two')], sections: [sections('One'), sections('Two')] });
+  await specimen('review', coordinator, {
+    firstMonth: ['2027-01', '2026-12'], lastMonth: ['2027-01', '2027-02'], selection: ['one', 'two'], conclusions: ['Better', 'Worse'],
+  }, reviewId(orgId, { firstMonth: '2027-01', lastMonth: '2027-01', selection: 'one' }));
   await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
 
   const byPoster: Values = { posterId: [randomUUID(), randomUUID()], contactDetails: [{ name: 'Piotr' }, { name: 'Jan' }] };

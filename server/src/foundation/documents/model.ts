@@ -25,6 +25,7 @@ export interface Column {
 export type Block =
   | { type: 'heading'; text: string; level?: 1 | 2 }
   | { type: 'paragraph'; text: string; muted?: boolean }
+  | { type: 'pageBreak' }
   | { type: 'fields'; fields: Field[] }
   | { type: 'table'; columns: Column[]; rows: string[][] }
   /** Photos in any format that sharp reads, two to a row. */

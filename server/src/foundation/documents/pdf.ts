@@ -50,6 +50,8 @@ async function draw(block: Block, width: number): Promise<Content> {
         color: block.muted ? colours.muted : colours.body,
         marginBottom: 6,
       };
+    case 'pageBreak':
+      return { text: '', pageBreak: 'after' };
     case 'fields': {
       const rows = block.fields.map(({ label, value }) => [
         { text: wrappable(label), color: colours.muted },

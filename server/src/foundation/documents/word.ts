@@ -5,6 +5,7 @@ import {
   HeadingLevel,
   ImageRun,
   Packer,
+  PageBreak,
   PageNumber,
   Paragraph,
   Tab,
@@ -87,6 +88,8 @@ async function draw(block: Block, width: number): Promise<(Paragraph | Table)[]>
       const children = runs(block.text, { color: block.muted ? colours.muted : undefined });
       return [new Paragraph({ spacing: { after: twips(6) }, children })];
     }
+    case 'pageBreak':
+      return [new Paragraph({ children: [new PageBreak()] })];
     case 'fields': {
       const rows = block.fields.map(({ label, value }) => [label, value]);
       return table(fieldColumns, rows, width, 'labels');

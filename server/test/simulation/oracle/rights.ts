@@ -46,6 +46,7 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['name industry timeZone country', ANYONE, ADMIN],
       ['standardProfile departments injuryDetails requireTwoFactor', STAFF, ADMIN],
+      ['targetInjuryFrequency targetOnTime targetDaysToClose', STAFF, ADMIN],
       ['firstFormId', STAFF, NOBODY],
       ['demo createdAt', ANYONE, NOBODY],
     ],
@@ -183,6 +184,15 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['read', ANYONE, SELF],
       ['recipientUid kind incidentId observationId actionId count createdAt', ANYONE, NOBODY],
+    ],
+  },
+  review: {
+    see: STAFF,
+    create: STAFF,
+    delete: NOBODY,
+    fields: [
+      ['conclusions', ANYONE, STAFF],
+      ['firstMonth lastMonth selection', ANYONE, NOBODY],
     ],
   },
   hours: {
