@@ -109,8 +109,12 @@ function requireAccessToFields(
   { values, add, remove }: FieldEdits,
   { actor }: WriteContext,
 ): void {
-  if (!kindOf(entity).sensitiveFields) return;
-  allowIf([...values, ...add, ...remove].every(([field]) => canSeeField(actor, entity, field)));
+  const { sensitiveFields, trustedFields = {} } = kindOf(entity);
+  if (!sensitiveFields) return;
+  // The server passes on what a guest tells of themself, though they could not read it back.
+  const mayWrite = (field: string) =>
+    canSeeField(actor, entity, field) || (actor.via === 'poster' && field in trustedFields);
+  allowIf([...values, ...add, ...remove].every(([field]) => mayWrite(field)));
 }
 
 function requireVerbsOfFields(entity: Entity, { actor, after, touched, records }: Proposal<AnyRecord>): void {
