@@ -146,6 +146,8 @@ test('a report that meets a replaced poster is kept, and goes with the new one',
   const link = desk.page.getByLabel('Link', { exact: true });
   await expect.poll(() => link.inputValue(), { timeout: 20_000 }).not.toBe(poster.url);
   await desk.screenshot('posters-nl');
+  const oldPage = await fetch(poster.url);
+  expect([oldPage.status, await oldPage.text()]).toEqual([404, expect.stringContaining('/guest/assets/')]);
 
   await button(page, 'Anoniem melden').click();
   await shown(page, 'Scan de nieuwe poster').waitFor();

@@ -79,6 +79,13 @@ describe("a guest's outbox", () => {
     expect(guest.report).toMatchObject({ refusedPhotos: ['media/a'], unsentPhotos: ['media/b'] });
   });
 
+  test('keeps an answer that is refused, and still sends the photos', async () => {
+    const guest = phone({ answers: 'no_question' });
+    const unsentAnswers = (guest.report.unsentAnswers = [{ id: '1', text: 'Third floor' }]);
+    await guest.deliver();
+    expect(guest.report).toMatchObject({ unsentAnswers, unsentPhotos: [], problem: { code: 'no_question' } });
+  });
+
   test.each([
     ['was deleted', (guest) => (guest.replies.status = 'deleted')],
     ['is 31 days old', (guest) => (guest.now += 31 * DAY)],

@@ -53,7 +53,7 @@ export function Page({ token, footer, children }: Props) {
               </AppText>
               {place && (
                 <AppText variant="caption" color="onPrimaryMuted">
-                  {`${t('title')} · ${place.organisation}`}
+                  {place.organisation}
                 </AppText>
               )}
             </Stack>
@@ -83,11 +83,12 @@ const select = {
   fontFamily: typography.label.fontFamily,
   fontSize: typography.input.fontSize,
   minHeight: size.touch,
+  fieldSizing: 'content',
   paddingLeft: space.xs,
   border: 0,
   background: colors.transparent,
   color: colors.onPrimary,
-};
+} as const;
 
 const styles = StyleSheet.create({
   page: { flex: 1 },

@@ -39,7 +39,7 @@ function NotSent({ report }: Props) {
   const isWriting = useKept((kept) => hasWork(draftIn(kept)));
   const { problem, written, token } = report;
   const isRefused = wasRefused(report);
-  const refusal = problem?.code === 'not_found' ? t('stranded') : describe(problem);
+  const isStranded = problem?.code === 'not_found';
   function edit() {
     backToDraft(report);
     leaveReceipt(token);
@@ -50,11 +50,13 @@ function NotSent({ report }: Props) {
         tone={isRefused ? 'danger' : 'warning'}
         icon="cloud-offline-outline"
         title={t('notSent')}
-        text={isRefused ? `${refusal} ${t('textKept')}` : t('notSentWhy')}
+        text={
+          isRefused ? `${isStranded ? t('stranded') : describe(problem)} ${t('textKept')}` : t('notSentWhy')
+        }
       />
       <Card title={report.title}>
         {!!written?.draft.description && <AppText selectable>{written.draft.description}</AppText>}
-        <SendNow report={report} label={t('sendNow')} />
+        {!isStranded && <SendNow report={report} label={t('sendNow')} />}
         {isRefused && !isWriting && <PillButton variant="text" label={common('edit')} onPress={edit} />}
       </Card>
     </>

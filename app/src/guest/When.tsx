@@ -1,11 +1,17 @@
+import { hasWork } from '@incident/core/posters/draft';
 import { MINUTE } from '@incident/core/time/calendar';
 import { View } from 'react-native';
 import { ChoiceChips } from '../components/kit/ChoiceChips';
 import { Field, fieldBox } from '../components/kit/Field';
+import { useNow } from '../hooks/useNow';
 import { useText } from '../i18n/useText';
 import { colors, size, space, typography } from '../theme';
+import { draftIn, useKept } from './kept';
+import { useTime } from './useTime';
 
 type Props = { earlier: string | undefined; onChange: (earlier: string | undefined) => void; error?: string };
+
+const STILL_NOW = 10 * MINUTE;
 
 function onPhoneClock(time: Date): string {
   return new Date(time.getTime() - time.getTimezoneOffset() * MINUTE).toISOString().slice(0, 16);
@@ -14,11 +20,19 @@ function onPhoneClock(time: Date): string {
 /** With the phone's own picker, which weighs nothing and speaks the guest's language. */
 export function When({ earlier, onChange, error }: Props) {
   const t = useText('guest');
+  const [time, now] = [useTime(), useNow()];
+  const draft = useKept(draftIn);
+  // A report that lay in a pocket keeps the time at which it was begun, and must not call that "just now".
+  const begun = hasWork(draft) && draft.begunAt;
+  const nowLabel = begun && now - Date.parse(begun) > STILL_NOW ? time(begun) : t('now');
   return (
     <>
       <ChoiceChips
         label={t('when')}
-        options={(['now', 'earlier'] as const).map((value) => ({ value, label: t(value) }))}
+        options={[
+          { value: 'now', label: nowLabel },
+          { value: 'earlier', label: t('earlier') },
+        ]}
         value={earlier === undefined ? 'now' : 'earlier'}
         onChange={(when) => onChange(when === 'now' ? undefined : onPhoneClock(new Date()))}
       />

@@ -77,8 +77,8 @@ export class Outbox {
     if (!report) return;
     try {
       await this.sendText(report);
-      await this.sendAnswers(receipt);
-      await this.sendPhotos(receipt);
+      // An answer that is refused must not hold up the photos.
+      await this.sendAnswers(receipt).finally(() => this.sendPhotos(receipt));
       ports.change(receipt, () => ({ problem: undefined }));
       if (report.written && ports.now() - Date.parse(report.written.at) > keptAfterSending)
         this.clear(report);
@@ -150,7 +150,6 @@ export class Outbox {
         unsentPhotos: unsentPhotos.filter((other) => other !== path),
         refusedPhotos: [...new Set([...refusedPhotos, ...refused])],
       }));
-      await this.sendAnswers(receipt);
     }
   }
 }

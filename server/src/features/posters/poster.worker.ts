@@ -13,7 +13,7 @@ export type Print = PosterPlace & { url: string; language: LanguageCode };
 const page = { width: 595.28, height: 841.89, margin: 24 };
 const width = page.width - 2 * page.margin;
 const QR_SIDE = 290;
-const top = { band: page.margin, qr: 232, languages: 618, emergency: 742 };
+const top = { band: page.margin, qr: 242, languages: 630, emergency: 742 };
 
 const at = (y: number, content: Content, x = page.margin, room = width): Content => ({
   absolutePosition: { x, y },
@@ -43,7 +43,7 @@ function inLanguage(language: LanguageCode): Content {
   const t = translator('posterPrint', language);
   return [
     { text: locales[language].name, fontSize: 9, color: colours.muted },
-    { text: `${t('headline')} ${t('call')}`, fontSize: 12, bold: true, margin: [0, 2, 0, 3] },
+    { text: `${t('headline')}\n${t('call')}`, fontSize: 12, bold: true, margin: [0, 2, 0, 3] },
     { text: t('promise'), fontSize: 10, color: colours.body },
   ];
 }
@@ -65,11 +65,11 @@ export default function printPoster({ organisation, site, url, language }: Print
     at(top.qr + 334, { text: t('promise'), fontSize: 14, alignment: 'center' }),
     at(top.qr + 358, { ...fitted(url, 10, width), color: colours.muted, alignment: 'center' }),
 
-    panel(top.languages, 112, { color: colours.shade }),
-    at(top.languages + 14, { columns: others.map(inLanguage), columnGap: 16 }, ...inset),
+    panel(top.languages, 100, { color: colours.shade }),
+    at(top.languages + 15, { columns: others.map(inLanguage), columnGap: 16 }, ...inset),
 
     panel(top.emergency, page.height - page.margin - top.emergency, { color: colours.danger }),
-    at(top.emergency + 12, {
+    at(top.emergency + 15, {
       stack: [
         { text: t('emergency'), fontSize: 24, bold: true },
         { text: others.map((code) => translator('posterPrint', code)('emergency')).join('  ·  ') },
