@@ -119,6 +119,10 @@ const EDITS: Record<string, Maker> = {
   'remove a photo': [3, undefined, (h) => h.change('incident', ({ photoPaths }) => ({ remove: { photoPaths: photoPaths.slice(0, 1) } }))],
   'delete an incident': [3, 'access', (h) => h.remove('incident')],
   'write a message': [2, undefined, (h) => h.addTo('message', { text: h.marker(), photoPaths: h.dice.chance(15) ? h.photos() : [] })],
+  'ask a guest': [3, undefined, (h) => {
+    const { id } = h.author.list('incident').filter(({ posterId }) => posterId).sort((a, b) => a.number - b.number)[0] ?? {};
+    return id && h.create('message', { incidentId: id, guestReportId: id, text: h.marker() });
+  }],
   'add an action': [4, undefined, (h) => h.addTo('action', { title: h.marker(), ownerUid: h.anyone(), dueDate: '2027-04-01' })],
   'reword an action': [2, 'conflicts', (h) => h.set('action', { title: h.marker() })],
   'give an action away': [2, 'access', (h) => h.set('action', { ownerUid: h.anyone() })],

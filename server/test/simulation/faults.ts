@@ -17,6 +17,7 @@ const status = 'core/src/rules/status.ts';
 // prettier-ignore
 const ACCESS: Row[] = [
   ['every reporter sees every incident', permissions, "see: ['own', 'incident'],", "see: ['own', 'incident', 'organisation'],"],
+  ['a guest reads the whole thread', 'server/src/features/posters/receipts.ts', 'guestReportId === receipt.record_id', 'true'],
   ['injuries are public', 'core/src/kinds/injury.ts', "audience: 'health'", "audience: 'everyone'"],
   ['form answers reach the reporter', 'core/src/kinds/incident.ts', "standardFields: 'confidential',", ''],
   ['supervisors see injuries', permissions, "hearOfReports: ['site'],", "hearOfReports: ['site'], seeInjuries: everywhere,"],

@@ -15,12 +15,18 @@ export interface Call {
 
 const BOUNDARY = 'simulated-boundary';
 
-function multipart(fields: object, file: Uint8Array): Buffer {
+export function multipartRequest(url: string, fields: object, file: Uint8Array): Call['request'] {
   const start = (name: string, rest = '') =>
     `--${BOUNDARY}\r\nContent-Disposition: form-data; name="${name}"${rest}\r\n\r\n`;
   const text = Object.entries(fields).map(([name, value]) => `${start(name)}${value}\r\n`);
   const head = text.join('') + start('file', '; filename="photo.jpg"');
-  return Buffer.concat([Buffer.from(head), file, Buffer.from(`\r\n--${BOUNDARY}--\r\n`)]);
+  const payload = Buffer.concat([Buffer.from(head), file, Buffer.from(`\r\n--${BOUNDARY}--\r\n`)]);
+  return {
+    method: 'POST',
+    url,
+    payload,
+    headers: { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` },
+  };
 }
 
 /** Holds every request and reply until the dice let it through, lose it or double it. */
@@ -55,13 +61,7 @@ export class Network {
       // The waiting is done here: a held pull is one that the dice have not picked yet.
       get: (path, transfer) => call({ method: 'GET', url: path.replace(/&wait=\d+/, '') }, transfer),
       post: (path, json, transfer) => post(path, 'application/json', json, transfer),
-      upload: (file, transfer) =>
-        post(
-          '/media',
-          `multipart/form-data; boundary=${BOUNDARY}`,
-          multipart(file, this.world.photo),
-          transfer,
-        ),
+      upload: (file, transfer) => call(multipartRequest('/media', file, this.world.photo), transfer),
     };
   }
 

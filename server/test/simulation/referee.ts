@@ -137,6 +137,10 @@ export class Referee {
       // An action's owner notes a conflict in a thread that they may not read.
       const isOwnersNote = find(records, 'action', record.note?.recordId)?.ownerUid === member.uid;
       assert(among(hats, RIGHTS[entity]!.create) || isOwnersNote, 'Access: created by someone who may not');
+      assert(
+        !record.guestReportId || hats.has('staff'),
+        'Access: a guest was written to by someone who may not',
+      );
     } else if (!after) {
       assert(among(hats, RIGHTS[entity]!.delete), 'Access: deleted by someone who may not');
     } else if (change.op === 'put' && !change.createOnly) {

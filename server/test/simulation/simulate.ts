@@ -8,6 +8,7 @@ import { seededDice, type Dice } from '../../../bench/support/data';
 import { pageLimits } from '../../src/features/sync/feed';
 import { checkEqualsServer, checkNothingLost, checkNumbers, type Saved } from './checks';
 import { editMaker, THEMES, type Theme } from './edits';
+import { Guests } from './guests';
 import { Inspector } from './inspector';
 import { markersIn } from './markers';
 import { Network } from './network';
@@ -39,6 +40,7 @@ class Run {
   private readonly inspector: Inspector;
   private readonly network: Network;
   private readonly phones: Phone[];
+  private readonly guests: Guests;
   private readonly makeEdit: ReturnType<typeof editMaker>;
   private readonly saved: Saved[] = [];
   /** Edits that are typed and not saved yet. */
@@ -62,6 +64,7 @@ class Run {
     this.phones = [...world.uids, world.uids[seed % world.uids.length]!].map(
       (uid) => new Phone(uid, world, this.network, inspector.markers, this.newId),
     );
+    this.guests = new Guests(world, dice, this.newId, inspector, tally);
     this.theme = THEMES[seed % THEMES.length]!;
     this.makeEdit = editMaker(dice, world, this.newId, inspector.markers, this.theme);
     this.faultPercent = dice.pick([5, 15, 30]);
@@ -83,6 +86,7 @@ class Run {
       [6, (phone) => this.switchNetwork(phone)],
       [9, (phone) => this.read(phone.uid)],
       [4, (phone) => (phone.clockAhead = dice.pick([0, 0, 2 * DAY, -2 * DAY, 5 * MINUTE]))],
+      [6, () => this.guests.move(this.faultPercent)],
       [4, () => this.backUpOrRestore()],
       [4, (phone) => this.keepInput(phone)],
       [2, () => this.inspector.inspectOutgoing()],
@@ -106,6 +110,10 @@ class Run {
     const [admin, ...others] = this.world.uids;
     await this.script(dice.pick(others), 'report');
     await this.script(dice.pick(others), 'report');
+    if (dice.chance(40)) {
+      await this.guests.write();
+      await this.script(admin!, 'ask a guest');
+    }
     for (const name of SCENES[this.theme]) await this.script(admin!, name);
     for (const phone of phones) await phone.signIn();
     for (const phone of phones) if (dice.chance(85)) void phone.sync();
@@ -259,6 +267,7 @@ class Run {
     await world.restore(this.backup);
     this.inspector.follow();
     this.openForms.clear();
+    this.guests.noteRestore();
     if (this.dice.chance(70)) this.backup = undefined;
     count(this.tally, 'the store was restored');
   }
@@ -278,6 +287,7 @@ class Run {
       phone.killAfter(Infinity);
       phone.isOffline = false;
     }
+    await this.guests.comeToRest();
     let before: unknown;
     for (let round = 0; round < ROUNDS_TO_REST; round++) {
       await network.drain();
@@ -317,6 +327,7 @@ class Run {
     }
     const { alwaysStaff, everDeleted } = inspector;
     await checkNothingLost(world, { saved, alwaysStaff, everDeleted }, tally);
+    await this.guests.judge();
     await checkNumbers(world);
     await inspector.inspectOutgoing();
   }

@@ -26,6 +26,10 @@ const SITUATIONS = [
   'a supervisor lost a report',
   'a phone dropped a deleted incident',
   'a phone kept unfinished input',
+  'a report came by poster',
+  'a poster was replaced',
+  'a guest read a question',
+  'a guest answered',
   'a mail went out',
   'a webhook held a title',
 ] as const;
