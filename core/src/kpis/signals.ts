@@ -50,7 +50,8 @@ const worked = (samples: Sample[]) => samples.filter(({ exposure }) => exposure 
 
 interface Baseline {
   usual: readonly Sample[];
-  pattern: Pattern;
+  /** Worked out on first use: most sites are plainly not quiet. */
+  pattern(): Pattern;
   byHours: boolean;
 }
 
@@ -62,7 +63,8 @@ function baselineBy(byHours: boolean, history: History, start: number): Baseline
   const recent = worked(samplesOf(history, first, Math.max(0, start), byHours));
   if (recent.length < BASELINE_MONTHS.least || tallyOf(recent).count === 0) return null;
   const older = worked(samplesOf(history, back(BASELINE_MONTHS.pattern), first, byHours));
-  return { usual: withoutSpike(recent), pattern: patternOf(recent, older), byHours };
+  let pattern: Pattern | undefined;
+  return { usual: withoutSpike(recent), pattern: () => (pattern ??= patternOf(recent, older)), byHours };
 }
 
 const baselines = remembered((_history: History) => new Map<string, Baseline | null>());
@@ -104,7 +106,7 @@ export function monthJudge(history: History, index: number, alternatives = 1) {
       side === 'high'
         ? chanceOfAtLeast(tallyOf(months), tallyOf(usual)) <= THREE_SIGMA / alternatives
         : !history[index]?.running;
-    return possible && chanceOf(side, months, usual, pattern) <= ALPHA.month[side] / alternatives
+    return possible && chanceOf(side, months, usual, pattern()) <= ALPHA.month[side] / alternatives
       ? side
       : null;
   }
@@ -131,7 +133,7 @@ export function driedUp(history: History, index: number, sites: number) {
   if (!comparison) return null;
   const { seen, usual, pattern, count, expected } = comparison;
   const quiet =
-    count <= expected * QUIET_SHARE && chanceOf('low', seen, usual, pattern) <= ALPHA.quiet / sites;
+    count <= expected * QUIET_SHARE && chanceOf('low', seen, usual, pattern()) <= ALPHA.quiet / sites;
   return quiet ? { count, expected } : null;
 }
 
@@ -141,7 +143,7 @@ export function lastingShift(history: History, index: number, alternatives = 1) 
   if (!comparison || history[index]?.running) return null;
   const { seen, usual, pattern, count, expected } = comparison;
   const side = count > expected ? 'high' : 'low';
-  const chance = chanceOf(side, seen, usual, pattern);
+  const chance = chanceOf(side, seen, usual, pattern());
   return chance <= ALPHA.shift[side] / alternatives ? { count, expected, chance } : null;
 }
 
@@ -160,7 +162,7 @@ export function compareMonths(history: History, start: number, end: number, back
   const pValue = comparePeriods(tallyOf(now), tallyOf(before));
   const baseline = baselineOf(history, start, byHours);
   const side = tallyOf(now).count > expectedCount(tallyOf(before), tallyOf(now).exposure) ? 'high' : 'low';
-  const chance = baseline ? 2 * chanceOf(side, now, before, baseline.pattern) : pValue;
+  const chance = baseline ? 2 * chanceOf(side, now, before, baseline.pattern()) : pValue;
   // Before a year has passed, nothing tells a change from a season or a bunch.
   const isReal = baseline && chance <= ALPHA.change.real / alternatives;
   const verdict: Verdict = isReal ? 'real' : chance < ALPHA.change.unsure ? 'unsure' : 'chance';
