@@ -76,6 +76,9 @@ export function IncidentList({ route, navigation, selection }: Props) {
           variant={chips.length ? 'primary' : 'outline'}
           onPress={() => setFiltering(true)}
         />
+        {can(me, 'export') && (
+          <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
+        )}
       </Row>
       <Segments
         label={field('status')}
@@ -110,9 +113,6 @@ export function IncidentList({ route, navigation, selection }: Props) {
       actions={
         <>
           <ResultCount count={matches.length} />
-          {can(me, 'export') && (
-            <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
-          )}
           {can(me, 'import') && (
             <RoundButton
               icon="document-attach-outline"
