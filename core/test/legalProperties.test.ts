@@ -75,7 +75,7 @@ function take(incident, { does, who, fields, words, given, severity, named, isRe
 
 function saidOfPeople(incident) {
   const answers = incident.answers();
-  const { injuries } = new FactMaker(answers.library, answers.today).incident(answers.file, []);
+  const { injuries } = new FactMaker(answers.library, answers.today).incident(answers.file);
   const open = ['inspectorate', 'agency'].flatMap((party) => openFindings(answers, party));
   return Object.fromEntries(
     answers.people.map((person) => [

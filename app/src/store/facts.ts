@@ -13,6 +13,7 @@ const sources = [
   'incident',
   'action',
   'analysis',
+  'cause',
   'injury',
   'notice',
   'observation',

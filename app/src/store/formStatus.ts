@@ -1,4 +1,4 @@
-import { caseFileOf, type CaseFile } from '@incident/core/forms/caseFile';
+import { caseFileOf, isSameFile, type CaseFile } from '@incident/core/forms/caseFile';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
@@ -25,9 +25,6 @@ type Verdicts = Partial<Record<FormStatus, boolean>> & { library: FormLibrary; t
 // Kept per incident, so that a save judges one incident again and not the whole register.
 const verdicts = new WeakMap<Incident, Verdicts>();
 
-const isSameFile = (a: CaseFile, b: CaseFile) =>
-  a.injuries === b.injuries && a.actions === b.actions && a.notices === b.notices && a.site === b.site;
-
 function hasStatus(incident: Incident, status: FormStatus, library: FormLibrary, today: Day): boolean {
   const file = caseFileOf(currentRecords(), incident);
   let known = verdicts.get(incident);
@@ -44,16 +41,19 @@ export function useWithFormStatus(
 ): readonly Incident[] {
   const library = useFormLibrary();
   const today = useToday();
-  const [injuries, actions, notices, sites] = [
+  const [injuries, actions, notices, sites, analyses, causes, signoffs] = [
     useRecords('injury'),
     useRecords('action'),
     useRecords('notice'),
     useRecords('site'),
+    useRecords('analysis'),
+    useRecords('cause'),
+    useRecords('signoff'),
   ];
   return useMemo(
     () => (status ? incidents.filter((incident) => hasStatus(incident, status, library, today)) : incidents),
     // oxlint-disable-next-line react/exhaustive-deps -- hasStatus reads these collections from the store
-    [incidents, status, library, today, injuries, actions, notices, sites],
+    [incidents, status, library, today, injuries, actions, notices, sites, analyses, causes, signoffs],
   );
 }
 

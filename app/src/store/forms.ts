@@ -1,10 +1,11 @@
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
+import { isSameFile, wholeFileOf, type WholeFile } from '@incident/core/forms/caseFile';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { CustomForm } from '@incident/core/records/form';
 import type { Incident } from '@incident/core/records/incident';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useToday } from '../hooks/useDates';
-import { useChildren, useOrganisation, useRecord, useRecords } from './records';
+import { currentRecords, subscribeToRecords, useOrganisation, useRecords } from './records';
 
 // One library for all screens and list rows.
 const libraries = new WeakMap<readonly CustomForm[], FormLibrary>();
@@ -18,15 +19,19 @@ export function useFormLibrary(): FormLibrary {
   return library;
 }
 
+const files = new WeakMap<Incident, WholeFile>();
+
+/** The same object until one of its records changes. */
+function currentFile(incident: Incident): WholeFile {
+  const [known, file] = [files.get(incident), wholeFileOf(currentRecords(), incident)];
+  if (known && isSameFile(known, file)) return known;
+  files.set(incident, file);
+  return file;
+}
+
 export function useCaseAnswers(incident: Incident): CaseAnswers {
   const library = useFormLibrary();
   const today = useToday();
-  const injuries = useChildren('injury', incident.id);
-  const actions = useChildren('action', incident.id);
-  const notices = useChildren('notice', incident.id);
-  const site = useRecord('site', incident.siteId);
-  return useMemo(
-    () => new CaseAnswers(library, { incident, injuries, actions, notices, site }, today),
-    [library, incident, injuries, actions, notices, site, today],
-  );
+  const file = useSyncExternalStore(subscribeToRecords, () => currentFile(incident));
+  return useMemo(() => new CaseAnswers(library, file, today), [library, file, today]);
 }

@@ -49,6 +49,9 @@ function isHealthAnswer(answers: CaseAnswers, key: string, seen = new Set<string
 
 const isHealthNotice = ({ party }: Notice) => partySensitivity(party) === 'health';
 
+/** The lists of the investigation file that may tell of an injury, or that the inspectorate was told of one. */
+const healthParts = ['moments', 'statements', 'documents', 'inquiries'] as const;
+
 const answeredKeys = (incident: Incident) => answerMaps.flatMap((map) => Object.keys(incident[map] ?? {}));
 
 /** Whether an export with injury data says more than one without. */
@@ -57,6 +60,7 @@ export function holdsInjuryData(answers: CaseAnswers): boolean {
   return (
     answers.people.length > 0 ||
     notices.some(isHealthNotice) ||
+    healthParts.some((list) => answers.file[list]?.length) ||
     answeredKeys(incident).some((key) => answers.mapValue(key) !== undefined && isHealthAnswer(answers, key))
   );
 }
@@ -89,11 +93,16 @@ function withoutPeople(answers: CaseAnswers, withheld: readonly string[]): CaseA
   const { incident, notices = [] } = answers.file;
   const file = {
     ...answers.file,
+    ...Object.fromEntries(healthParts.map((list) => [list, []])),
     injuries: [],
     notices: notices.filter((notice) => !isHealthNotice(notice)),
   };
   const redacted = (changes: Partial<Incident>) =>
-    new RedactedAnswers(answers, { ...file, incident: { ...incident, ...changes } }, withheld);
+    new RedactedAnswers(
+      answers,
+      { ...file, incident: { ...incident, closeReason: undefined, ...changes } },
+      withheld,
+    );
   if (answers.people.length === 0) return redacted({});
   const short = redacted({ anyoneHurt: 'yes' });
   if (!answers.is('full', 'yes')) return short;

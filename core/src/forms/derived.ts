@@ -1,3 +1,5 @@
+import { lastSignature } from '../investigation/signoffs';
+import type { Action } from '../records/action';
 import { isOpenAction } from '../rules/status';
 import { addDays, dayIn } from '../time/calendar';
 import { CASE_CLASSES, type Case } from './injuryAnswers';
@@ -12,6 +14,9 @@ const VCA_CLASS_OF_CASE = {
   mtc: 'no_lost_time',
   fac: 'no_lost_time',
 };
+
+export const effectivenessDueOf = ({ completedAt, dueDate }: Action, timeZone: string) =>
+  addDays(completedAt ? dayIn(timeZone, completedAt) : dueDate, DAYS_TO_EFFECTIVENESS_CHECK);
 
 const worstClass = ({ people }: Case) =>
   CASE_CLASSES.find((caseClass) => people.some((person) => person.caseClass === caseClass));
@@ -71,6 +76,20 @@ export const CASE_RULES: Rules<Case> = {
       const worst = worstClass(answers);
       return worst && VCA_CLASS_OF_CASE[worst];
     },
+    rootCauses(answers) {
+      const { causes = [], analyses = [] } = answers.file;
+      const factors = [
+        ...causes.map(({ factor }) => factor),
+        ...analyses.flatMap(({ rootCauses }) => rootCauses),
+      ];
+      if (factors.length === 0) return undefined;
+      return [...new Set([...[answers.stored('rootCauses') ?? []].flat().map(String), ...factors])];
+    },
+    managementSignoff: ({ file }) => lastSignature(file)?.ownerUid,
+    managementSignoffOn({ file, library }) {
+      const signedAt = lastSignature(file)?.signedAt;
+      return signedAt && dayIn(library.settings.timeZone, signedAt);
+    },
     controlLevel({ actions }) {
       const levels = actions.flatMap(({ controlLevel }) => controlLevel ?? []);
       return levels.length && levels.length === actions.length ? [...new Set(levels)] : undefined;
@@ -106,11 +125,10 @@ export const CASE_RULES: Rules<Case> = {
     quantityLost: (answers) =>
       amountIn(answers, 'kg', 'l') ?? (answers.file.incident.nearMiss ? 0 : undefined),
     effectivenessDue({ actions, library }) {
-      const days = actions.map(({ completedAt, dueDate }) =>
-        completedAt ? dayIn(library.settings.timeZone, completedAt) : dueDate,
-      );
-      const last = days.sort().at(-1);
-      return last && addDays(last, DAYS_TO_EFFECTIVENESS_CHECK);
+      return actions
+        .map((action) => effectivenessDueOf(action, library.settings.timeZone))
+        .sort()
+        .at(-1);
     },
   }),
 };

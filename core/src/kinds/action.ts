@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
-import { priorities, controlLevels, actionStatuses, type Action } from '../records/action';
+import { priorities, controlLevels, actionStatuses, effects, type Action } from '../records/action';
 import { derivedId } from '../records/ids';
 import { lostValuesSchema } from '../records/lostValues';
 import { id, title, description, day, mediaPath, photoList, text, textLimits } from '../records/values';
@@ -19,6 +19,8 @@ import { requireMembers } from './references';
 import { acknowledge, isUnhandled } from './urgency';
 
 const evidenceFields = ['evidencePaths', 'workDone', 'attachmentPath', 'attachmentName'];
+/** Whether it worked shows only later, so these stay open after closing. */
+const effectFields = ['effect', 'effectNote'];
 
 const evidenceIn = ({ evidencePaths, workDone, attachmentPath }: Action) =>
   [...evidencePaths, workDone, attachmentPath].filter(Boolean);
@@ -65,13 +67,21 @@ export const actionKind: Kind<Action> = {
     dueDateReason: text(textLimits.address),
     priority: z.enum(priorities),
     controlLevel: z.enum(controlLevels),
+    effect: z.enum(effects),
+    effectNote: text(textLimits.message),
     status: z.enum(actionStatuses),
     workDone: text(textLimits.message),
     attachmentPath: mediaPath,
     attachmentName: text(255),
     lostValues: lostValuesSchema,
   },
-  lists: { evidencePaths: photoList },
+  lists: { evidencePaths: photoList, causeIds: { item: text(2 * textLimits.address, 1), max: 100 } },
+  sensitiveFields: {
+    causeIds: 'confidential',
+    effect: 'confidential',
+    effectAt: 'confidential',
+    effectNote: 'confidential',
+  },
   defaults: { description: '', priority: 'medium', status: 'open' },
   required: ['title', 'ownerUid', 'dueDate'],
   machine: actionMachine,
@@ -88,7 +98,8 @@ export const actionKind: Kind<Action> = {
     // Evidence may still arrive late, but removing it destroys what a verification or closure rests on.
     const dropsEvidence = before && evidenceIn(before).some((one) => !evidenceIn(after).includes(one));
     if (dropsEvidence) allowIf(canUndoEvidence(actor, action, origin));
-    if (dropsEvidence || (before && !onlyProgress)) requireNotClosed(incident);
+    const onlyEffect = touched.every((field) => effectFields.includes(field));
+    if (dropsEvidence || (before && !onlyProgress && !onlyEffect)) requireNotClosed(incident);
   },
 
   decide(proposal) {
@@ -102,6 +113,8 @@ export const actionKind: Kind<Action> = {
     if (before && touched.includes('ownerUid')) after.assignedBy = actor.uid;
     if (isOpenAction(after)) delete after.completedAt;
     else after.completedAt ??= at;
+    if (!after.effect) delete after.effectAt;
+    else if (touched.includes('effect')) after.effectAt = at;
     moveIncident(proposal);
     reopenObservation(proposal);
   },

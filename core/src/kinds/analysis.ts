@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { analysisMethods, type Analysis } from '../records/analysis';
-import type { Incident } from '../records/incident';
-import { id, text, mediaPath, textLimits } from '../records/values';
-import { allowIf, can, type Actor } from '../rules/permissions';
-import { requireNotClosed } from '../rules/status';
+import { analysisMethods, MOST_WHYS, type Analysis } from '../records/analysis';
+import { id, text, textLimits } from '../records/values';
 import { fold } from '../text/fold';
+import { attachmentFields, partOfFile } from './investigation';
 import type { Kind } from './kind';
 
 /** Integrations also write the methods as people do: `what-if`, `5-why`. */
@@ -13,26 +11,19 @@ const method = z
   .overwrite((name) => fold(name).replace(/[- ]/, '_').replace(/^5_?/, 'five_'))
   .pipe(z.enum(analysisMethods));
 
-function permitAnalysis(actor: Actor, incident: Incident | undefined): void {
-  allowIf(can(actor, 'investigate'));
-  requireNotClosed(incident);
-}
-
 export const analysisKind: Kind<Analysis> = {
+  ...partOfFile,
   collection: 'analyses',
-  parent: { of: ['incident'] },
   fields: {
     incidentId: id,
     method,
     findings: text(20_000, 1),
-    attachmentPath: mediaPath,
-    attachmentName: text(255),
+    whys: z.array(text(textLimits.message, 1)).min(1).max(MOST_WHYS),
+    ...attachmentFields,
   },
   lists: { rootCauses: { item: text(textLimits.address, 1), max: 50 } },
   required: ['method', 'findings'],
-  create: ({ actor }, at) => ({ authorUid: actor.uid, createdAt: at }),
-  permit: ({ actor, incident }) => permitAnalysis(actor, incident),
-  permitDelete: (_analysis, { actor }, incident) => permitAnalysis(actor, incident),
+  sensitiveFields: { whys: 'confidential' },
   audience: 'involved',
   files: { attachment: true },
 };

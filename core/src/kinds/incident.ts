@@ -33,6 +33,7 @@ import { requireSite, requireMembers } from './references';
 import { decideUrgency } from './urgency';
 
 function decideStatus({ actor, at, before, after, records }: Proposal<Incident>): void {
+  if (after.status !== 'closed') delete after.closeReason;
   // History comes in as it stood: the status flow does not apply to it.
   if (!before && actor.via === 'import') return;
   if (!before && after.status !== 'draft' && after.status !== 'reported') {
@@ -70,6 +71,7 @@ export const incidentKind: Kind<Incident> = {
     formId: text(textLimits.name),
     acknowledged: z.literal(true),
     closedFormId: text(textLimits.name),
+    closeReason: text(textLimits.message),
   },
   trustedFields: { ...byPosterFields, importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
@@ -79,6 +81,7 @@ export const incidentKind: Kind<Incident> = {
     industryFields: 'confidential',
     formId: 'confidential',
     closedFormId: 'confidential',
+    closeReason: 'health',
     answerForms: 'confidential',
     contactDetails: 'confidential',
   },

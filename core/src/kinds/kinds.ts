@@ -9,6 +9,7 @@ import { formKind } from './form';
 import { hoursKind } from './hours';
 import { incidentKind } from './incident';
 import { injuryKind } from './injury';
+import { causeKind, documentKind, inquiryKind, momentKind, statementKind } from './investigation';
 import type { Kind } from './kind';
 import { memberKind } from './member';
 import { messageKind } from './message';
@@ -16,6 +17,7 @@ import { noticeKind } from './notice';
 import { observationKind } from './observation';
 import { organisationKind } from './organisation';
 import { reviewKind } from './review';
+import { signoffKind } from './signoff';
 import { siteKind } from './site';
 
 /** Every kind of record. One that is listed here is validated, synced, merged and guarded. */
@@ -30,6 +32,12 @@ export const kinds: { [E in Entity]: Kind<RecordOf[E]> } = {
   notice: noticeKind,
   action: actionKind,
   analysis: analysisKind,
+  cause: causeKind,
+  moment: momentKind,
+  statement: statementKind,
+  document: documentKind,
+  inquiry: inquiryKind,
+  signoff: signoffKind,
   message: messageKind,
   observation: observationKind,
   alert: alertKind,

@@ -88,7 +88,7 @@ export class FactMaker {
     return distinct(causes.map((cause) => spelledOnce(this.causes, cause)));
   }
 
-  incident(file: CaseFile, analyses: readonly Analysis[]): IncidentFact {
+  incident(file: CaseFile): IncidentFact {
     const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
     const answers = new CaseAnswers(this.library, file, this.today);
     const day = this.dayOf(occurredAt);
@@ -108,7 +108,7 @@ export class FactMaker {
               afterDays: Math.max(0, Date.parse(closedAt) - Date.parse(createdAt)) / DAY,
             }
           : undefined,
-      rootCauses: this.rootCauses(answers.codes('rootCauses'), analyses),
+      rootCauses: this.rootCauses(answers.codes('rootCauses'), file.analyses ?? []),
       workType: WORK_QUESTIONS.flatMap((key) => answers.codes(key))[0],
       company: company && spelledOnce(this.companies, company),
       potentialSeverity: answers.text('potentialSeverity'),

@@ -1,6 +1,5 @@
-import { caseFileOf, type CaseFile } from '../forms/caseFile';
+import { caseFileOf, isSameFile, type CaseFile } from '../forms/caseFile';
 import type { FormLibrary } from '../forms/library';
-import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Records } from '../records/entities';
 import type { Observation } from '../records/observation';
@@ -9,32 +8,18 @@ import type { Day } from '../time/calendar';
 import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from './factMaker';
 import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
 
-const sameRecords = (a: readonly object[] = [], b: readonly object[] = []) =>
-  a === b || (a.length === b.length && a.every((record, index) => record === b[index]));
-
 /** Reads facts from all the records that a viewer holds. A second read redoes only the incidents that changed. */
 export function factReader(library: FormLibrary, today: Day) {
   const maker = new FactMaker(library, today);
-  const known = new WeakMap<
-    Incident,
-    { file: CaseFile; analyses: readonly Analysis[]; fact: IncidentFact }
-  >();
+  const known = new WeakMap<Incident, { file: CaseFile; fact: IncidentFact }>();
   const observationFact = remembered((observation: Observation) => maker.observation(observation));
 
   function incidentFact(records: Records, incident: Incident): IncidentFact {
     const file = caseFileOf(records, incident);
-    const analyses = records.children('analysis', incident.id);
     const before = known.get(incident);
-    const unchanged =
-      before &&
-      before.file.site === file.site &&
-      sameRecords(before.analyses, analyses) &&
-      sameRecords(before.file.actions, file.actions) &&
-      sameRecords(before.file.injuries, file.injuries) &&
-      sameRecords(before.file.notices, file.notices);
-    if (unchanged) return before.fact;
-    const fact = maker.incident(file, analyses);
-    known.set(incident, { file, analyses, fact });
+    if (before && isSameFile(before.file, file)) return before.fact;
+    const fact = maker.incident(file);
+    known.set(incident, { file, fact });
     return fact;
   }
 

@@ -6,7 +6,9 @@ export const actionStatuses = ['open', 'in_progress', 'done', 'verified'] as con
 export const priorities = ['low', 'medium', 'high'] as const;
 /** The hierarchy of controls, strongest first. */
 export const controlLevels = ['eliminate', 'substitute', 'engineering', 'administrative', 'ppe'] as const;
+export const effects = ['yes', 'partly', 'no'] as const;
 
+export type Effect = (typeof effects)[number];
 export type ActionStatus = (typeof actionStatuses)[number];
 export type Priority = (typeof priorities)[number];
 export type ControlLevel = (typeof controlLevels)[number];
@@ -26,6 +28,12 @@ export interface Action extends BaseRecord, Attached, KeepsLostValues {
   dueDateReason?: string;
   priority: Priority;
   controlLevel?: ControlLevel;
+  /** The causes that it answers, as `causesOf` names them. */
+  causeIds?: string[];
+  /** Whether it worked, when that was checked, and how. */
+  effect?: Effect;
+  effectAt?: string;
+  effectNote?: string;
   status: ActionStatus;
   /** What was done, in the owner's words. */
   workDone?: string;

@@ -49,6 +49,8 @@ export interface Incident extends BaseRecord, ByPoster {
   formId?: string;
   /** The form that it showed when it was closed. */
   closedFormId?: string;
+  /** Why it was closed with loose ends. */
+  closeReason?: string;
   /** Per answer to a custom question, the id of the version that it was given on. */
   answerForms?: Answers;
   photoPaths: string[];

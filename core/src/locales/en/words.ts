@@ -33,6 +33,7 @@ export { default as incidentList } from './incidentList.json';
 export { default as incidentReport } from './incidentReport.json';
 export { default as insights } from './insights.json';
 export { default as integrations } from './integrations.json';
+export { default as investigation } from './investigation.json';
 export { default as invite } from './invite.json';
 export { default as kinds } from './kinds.json';
 export { default as list } from './list.json';

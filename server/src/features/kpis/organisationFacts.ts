@@ -1,3 +1,4 @@
+import type { WholeFile } from '@incident/core/forms/caseFile';
 import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
@@ -9,12 +10,7 @@ import { can, type Viewer } from '@incident/core/rules/permissions';
 import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';
 import { dayIn } from '@incident/core/time/calendar';
 import { chunks } from '../../foundation/db/chunks';
-import {
-  caseFileParts,
-  readCaseFiles,
-  readFormLibrary,
-  type FullCaseFile,
-} from '../../foundation/records/caseFiles';
+import { caseFileParts, readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
 import { findRecords, listRecords, scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 
@@ -150,14 +146,14 @@ export class OrganisationFacts {
     return [...new Set(rows.flatMap((row) => row.parent_id ?? []))];
   }
 
-  private enter(maker: FactMaker, file: FullCaseFile): void {
+  private enter(maker: FactMaker, file: WholeFile): void {
     const { id, status, reporterUid, sharedWith, siteId } = file.incident;
     this.entries.set(id, {
       status,
       reporterUid,
       sharedWith,
       siteId,
-      fact: { ...maker.incident(file, file.analyses), answers: undefined },
+      fact: { ...maker.incident(file), answers: undefined },
       analysedCauses: maker.rootCauses([], file.analyses),
       ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
     });
