@@ -107,6 +107,7 @@ test('a report reaches closure through a reporter, a coordinator and an owner wh
   });
 
   await button(reporter, 'Report incident').first().click();
+  await reporter.getByRole('radio', { name: 'Safety' }).click();
   await field(reporter, 'What happened?').fill('Ladder slid on wet plate');
   await button(reporter, 'Report').click();
   await shown(reporter, 'Received as number 1').waitFor();

@@ -3,7 +3,16 @@ import { expect, test } from 'vitest';
 import { testPhoto } from '../server/test/support/photos';
 import { DESKTOP, PHONE, signIn } from './support/device';
 import { button, productUnderTest, shown } from './support/product';
-import { attach, beginReport, incidentsOf, jpeg, photoWidths, tapReport, titleField } from './support/report';
+import {
+  attach,
+  beginReport,
+  chooseCategory,
+  incidentsOf,
+  jpeg,
+  photoWidths,
+  tapReport,
+  titleField,
+} from './support/report';
 
 const product = productUnderTest();
 const textOf = (page: Page) =>
@@ -50,6 +59,7 @@ test('after a sign-in ends there is only a blank form, and its report goes under
   await button(page, 'Back').click();
 
   await button(page, 'Report now, sign in later').click();
+  await chooseCategory(page);
   await titleField(page).fill('Sling tore');
   await attach(page, [jpeg(await testPhoto())]);
   await expect.poll(() => photoWidths(page)).toEqual([320]);

@@ -8,6 +8,7 @@ import { button, productUnderTest, shown } from './support/product';
 import {
   attach,
   beginReport,
+  chooseCategory,
   incidentsOf,
   jpeg,
   photoWidths,
@@ -68,7 +69,7 @@ test('a near miss with two photos, reported offline, reaches a coordinator as nu
   await expect.poll(() => photoWidths(desk.page)).toEqual([1600, 320]);
 });
 
-test('address, weather and the nearest site fill in by themselves; two taps and a title report it', async () => {
+test('address, weather and the nearest site fill in by themselves; three taps and a title report it', async () => {
   const admin = await product.newOrganisation();
   await admin.create('site', { name: 'Site South', lat: 51.5, lng: 4.4 });
   const siteId = await admin.create('site', { name: 'Site North', lat: 51.901, lng: 4.48 });
@@ -77,12 +78,13 @@ test('address, weather and the nearest site fill in by themselves; two taps and 
   await shown(page, 'Kade 1, Rotterdam').waitFor();
   await shown(page, '12 °C, overcast · SW 18 km/h (3 Bft)').waitFor();
   await shown(page, 'Site North').waitFor();
+  await chooseCategory(page, 'Environment');
   await page.keyboard.type('Diesel leak');
   expect(await accessibilityFaults()).toEqual([]);
   await tapReport(page);
   await shown(page, 'Received as number 1').waitFor();
   expect(await incidentsOf(admin)).toMatchObject([
-    { title: 'Diesel leak', siteId, addressSource: 'auto', weather: WEATHER },
+    { title: 'Diesel leak', category: 'environment', siteId, addressSource: 'auto', weather: WEATHER },
   ]);
 });
 
@@ -243,6 +245,7 @@ test('in the room that a keyboard leaves, the title and the button are both in v
     const { x, y, width, height } = element.getBoundingClientRect();
     return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
   };
+  await chooseCategory(page);
   await expect.poll(() => titleField(page).evaluate(isOnTop)).toBe(true);
   expect(await button(page, 'Report').evaluate(isOnTop)).toBe(true);
 });

@@ -11,7 +11,7 @@ import { launchChromium } from './support/chromium';
 import { demoSignIn, startDemo } from './support/demo';
 import { DESKTOP, openDevice, type Device } from './support/device';
 import { shown } from './support/product';
-import { attach, jpeg, photoWidths, tapReport, titleField } from './support/report';
+import { attach, chooseCategory, jpeg, photoWidths, tapReport, titleField } from './support/report';
 import { fromRoot } from './support/server';
 import { standardTab } from './support/standardForm';
 import { visit } from './support/tour';
@@ -115,6 +115,7 @@ try {
   await visit(reporter, '/');
   await visit(reporter, '/report');
   await reporter.getByRole('radio', { name: 'Near miss' }).click();
+  await chooseCategory(reporter);
   await titleField(reporter).fill('Loose board on level 2');
   await attach(reporter, [jpeg(await drawPicture('scaffold'))]);
   while ((await photoWidths(reporter)).length === 0) await sleep(100);

@@ -29,7 +29,7 @@ const titlesSent = () => server.changes.map(({ fields }) => fields?.title);
 async function write(app: App, title: string, { finish = true, photo = '' } = {}) {
   const id = randomUUID();
   app.openReport(blankReport(id, Date.now()));
-  app.changeReport(id, (report) => withValues(report, { title }));
+  app.changeReport(id, (report) => withValues(report, { title, category: 'safety' }));
   phone.toPick = photo ? [photo] : [];
   const picked = await app.choosePhotos('library', 10);
   if (picked !== 'denied') await app.keepPhotos(picked, 10, (path) => app.addPhoto(id, path));

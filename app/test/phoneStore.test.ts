@@ -27,7 +27,7 @@ async function attach(app: App, contents: string[], room = 10) {
 async function beginReport(...photos: string[]) {
   const app = await launchSignedIn();
   app.openReport(blankReport(ID, Date.now()));
-  app.changeReport(ID, (report) => withValues(report, { title: 'Clamp fell' }));
+  app.changeReport(ID, (report) => withValues(report, { title: 'Clamp fell', category: 'safety' }));
   await attach(app, photos);
   await settle();
   return app;

@@ -32,16 +32,41 @@ async function show(launching: () => Promise<App>) {
 async function beginReport(title = 'Clamp fell') {
   const user = await show(launchSignedIn);
   await user.tap('New report');
+  await user.tapText('Safety');
   await user.type('What happened?', title);
   return user;
 }
 
-test('two taps and a title make a report, with no network and no position', async () => {
+test('three taps and a title make a report, with no network and no position', async () => {
   const { tap, view, incidents } = await beginReport();
   await tap('Report');
   expect(view.queryByText('The saved incident')).not.toBeNull();
   expect(incidents()).toMatchObject([{ title: 'Clamp fell', category: 'safety', status: 'reported' }]);
   expect(phone.watchers.size).toBe(0);
+});
+
+test('a report needs a category of its own choosing, and a draft does not', async () => {
+  const { tap, type, view, incidents } = await show(launchSignedIn);
+  await tap('New report');
+  await type('What happened?', 'Diesel spill');
+  await tap('Report');
+  expect([!!view.queryByText('Choose a category.'), incidents()]).toEqual([true, []]);
+  await tap('Save as draft');
+  expect(incidents().map(({ status, category }) => [status, category])).toEqual([['draft', undefined]]);
+});
+
+test('what was begun as an incident can go as an unsafe situation, with its photo and position', async () => {
+  const { app, tap, tapText, happen, view, incidents } = await beginReport('Loose railing');
+  phone.toPick = ['4000x3000'];
+  await tap('Library');
+  await happen(() => sendFix(51.9, 4.48, 10));
+  await tapText('Unsafe situation');
+  await tap('Report');
+  expect(app.currentRecords().list('observation')).toMatchObject([
+    { type: 'unsafe_situation', title: 'Loose railing', lat: 51.9, photoPaths: [expect.any(String)] },
+  ]);
+  await tapText('The saved incident');
+  expect([incidents(), view.queryByText('Unfinished report'), ownFiles().length]).toEqual([[], null, 1]);
 });
 
 test('Done takes a time and a temperature that still have the cursor in them', async () => {
@@ -66,6 +91,7 @@ test('a late position replaces no typed address, and lands on no other report', 
   await tap('Report');
   await tapText('The saved incident');
   await tap('New report');
+  await tapText('Health');
   await type('What happened?', 'Second');
   await tap(/^Place/);
   await type('Address or spot', 'Gate 4');
@@ -118,9 +144,10 @@ test('killed behind the camera, even an empty form comes back with the photo, on
   await first.tap('Camera');
 
   await show(launch);
-  const { tap, type, view, incidents } = await show(launch);
+  const { tap, tapText, type, view, incidents } = await show(launch);
   expect(view.queryByText(/1 photo/)).not.toBeNull();
   await tap('Continue');
+  await tapText('Safety');
   await type('What happened?', 'Clamp fell');
   await tap('Report');
   expect(incidents().map(({ photoPaths }) => photoPaths.length)).toEqual([1]);

@@ -66,6 +66,26 @@ describe('place', () => {
     expect(continued.values).toMatchObject({ occurredAt: '2027-01-06T08:00:00.000Z', lat: undefined });
   });
 
+  test('a position that is first found 50 minutes later is taken only after a yes', () => {
+    const begun = form.withLocationOff(form.withValues(blank, { title: 'Clamp' }));
+    const after = (wait: number) => form.withFix(form.withClock(begun, NOW + wait), quay, NOW + wait);
+    expect(after(2 * MINUTE).values).toMatchObject({ ...quay, locationOff: undefined });
+    const late = after(50 * MINUTE);
+    expect([form.isFoundLate(late), late.values.lat, late.values.locationOff]).toEqual([
+      true,
+      undefined,
+      true,
+    ]);
+    expect(form.withHappenedHere(late, true).values).toMatchObject({ ...quay, locationOff: undefined });
+    expect(form.isFoundLate({ ...late, begunAt: undefined })).toBe(true);
+  });
+
+  test('a sharper fix from 50 minutes later does not move the report', () => {
+    const begun = form.withFix(form.withValues(blank, { title: 'Clamp' }), { ...quay, accuracyM: 900 }, NOW);
+    const later = form.withFix(begun, { lat: 52.1, lng: 5.1, accuracyM: 5 }, NOW + 50 * MINUTE);
+    expect(editOf(later).fields).toMatchObject({ ...quay, accuracyM: 900 });
+  });
+
   test('the address at a rough fix is approximate until a sharper one comes', () => {
     const rough = lookedUp(form.withFix(blank, { lat: 51.92, lng: 4.5, accuracyM: 3000 }, NOW));
     expect(rough.values.addressSource).toBe('approximate');
@@ -95,6 +115,8 @@ describe('place', () => {
     expect(form.siteIdOf(atQuay, others, 'far')).toBeUndefined();
     expect(form.siteIdOf(atQuay, others, 'unpinned')).toBe('unpinned');
     expect(form.siteIdOf(blank, others, 'far')).toBe('far');
+    const rough = form.withFix(blank, { ...quay, accuracyM: 3000 }, NOW);
+    expect(form.siteIdOf(rough, [site('quay', quay)])).toBeUndefined();
     expect(form.siteIdOf({ ...blank, siteChosen: true }, others, 'far')).toBeUndefined();
   });
 });

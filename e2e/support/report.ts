@@ -7,8 +7,12 @@ export const QUAY = { latitude: 51.9, longitude: 4.48 };
 
 export const titleField = (page: Page) => page.getByLabel('What happened?');
 
+export const chooseCategory = (page: Page, name = 'Safety') =>
+  page.getByRole('radio', { name, exact: true }).click();
+
 export async function beginReport(page: Page, title: string) {
   await button(page, 'Report incident').first().click();
+  await chooseCategory(page);
   await titleField(page).fill(title);
 }
 

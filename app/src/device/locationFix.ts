@@ -1,7 +1,6 @@
-import type { Position } from '@incident/core/geo/distance';
+import type { Fix } from '@incident/core/geo/distance';
 
-export type LocationUpdate =
-  { status: 'found'; position: Position; accuracyM: number } | { status: 'off' } | { status: 'unavailable' };
+export type LocationUpdate = { status: 'found'; fix: Fix } | { status: 'off' } | { status: 'unavailable' };
 
 export type LocationListener = (update: LocationUpdate) => void;
 
@@ -14,9 +13,7 @@ type Coordinates = { latitude: number; longitude: number; accuracy: number | nul
 const tidy = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
 export function positionOf({ latitude, longitude, accuracy }: Coordinates): LocationUpdate {
-  return {
-    status: 'found',
-    position: { lat: tidy(latitude), lng: tidy(longitude) },
-    accuracyM: accuracy ?? Infinity,
-  };
+  // Android gives zero when it does not know, and iOS a negative number.
+  const known = !!accuracy && accuracy > 0 && { accuracyM: Math.ceil(accuracy) };
+  return { status: 'found', fix: { lat: tidy(latitude), lng: tidy(longitude), ...known } };
 }

@@ -10,6 +10,8 @@ const GOOD_ENOUGH_M = 25;
 /** After this the report offers typing instead, though a later fix is still taken. */
 const OFFER_TYPING_AFTER_MS = 20_000;
 
+const radiusOf = (state: PositionState) => (state.status === 'found' && state.fix.accuracyM) || Infinity;
+
 /**
  * Where the device is, for as long as the caller is mounted and `enabled`. Never wait for it. A found
  * position is replaced only by one that is twice as sharp, so it does not follow someone who walks on.
@@ -17,17 +19,13 @@ const OFFER_TYPING_AFTER_MS = 20_000;
 export function usePosition(enabled = true): PositionState {
   const [state, setState] = useState<PositionState>({ status: 'searching' });
   const [retries, setRetries] = useState(0);
-  const settled = state.status === 'found' && state.accuracyM <= GOOD_ENOUGH_M;
+  const settled = radiusOf(state) <= GOOD_ENOUGH_M;
   const off = state.status === 'off';
 
   useEffect(() => {
     if (!enabled || settled) return;
     const take = (update: LocationUpdate) =>
-      setState((held) =>
-        held.status !== 'found' || (update.status === 'found' && update.accuracyM < held.accuracyM / 2)
-          ? update
-          : held,
-      );
+      setState((held) => (held.status !== 'found' || radiusOf(update) < radiusOf(held) / 2 ? update : held));
     // Android's permission dialog itself sends the app to the background, so a retry must not ask again.
     const stop = watchLocation(take, { ask: retries === 0 });
     const timer = setTimeout(

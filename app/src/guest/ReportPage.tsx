@@ -109,13 +109,13 @@ export function ReportPage({ token }: { token: string }) {
             <CategoryTiles
               value={draft.category}
               onChange={(category) => set({ category })}
-              error={errorFor('category') && t('chooseCategory')}
+              error={errorFor('category') && report('chooseCategory')}
             />
           </>
         )}
         <TextField
           {...typed('title')}
-          label={isEvent ? report('whatHappened') : t('whatIsUnsafe')}
+          label={report(isEvent ? 'whatHappened' : 'whatIsUnsafe')}
           placeholder={report('titleExample')}
         />
         <TextField

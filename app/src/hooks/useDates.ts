@@ -1,5 +1,5 @@
 import { formatDate } from '@incident/core/text/format';
-import { addDays, dayIn, type Day } from '@incident/core/time/calendar';
+import { addDays, dayIn, isOwnClock, type Day } from '@incident/core/time/calendar';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
@@ -11,6 +11,8 @@ export function useToday(): Day {
   const { timeZone } = useOrganisation();
   return useSyncExternalStore(everyMinute, () => dayIn(timeZone, Date.now()));
 }
+
+const cityOf = (timeZone: string) => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 
 /** Words for instants and days, in the reader's language and the organisation's zone. */
 export function useDates() {
@@ -26,13 +28,21 @@ export function useDates() {
     const near = (day: Day) =>
       day === today ? t('today') : day === addDays(today, -1) ? t('yesterday') : undefined;
     const short = (day: Day) => (isThisYear(day) ? formatDate(day, 'dayMonth', language) : date(day));
+    /** The name of the organisation's zone, if the device's clock reads differently at that instant. */
+    const otherZone = (instant: string) =>
+      isOwnClock(timeZone, instant) ? undefined : t('zone', { city: cityOf(timeZone) });
+    function full(instant: string) {
+      const zone = otherZone(instant);
+      return formatDate(instant, 'dateTime', language, timeZone) + (zone ? ` (${zone})` : '');
+    }
     return {
       today,
       dayOf,
       time,
       date,
       short,
-      full: (instant: string) => formatDate(instant, 'dateTime', language, timeZone),
+      otherZone,
+      full,
       heading: (day: Day) =>
         near(day) ?? (isThisYear(day) ? formatDate(day, 'weekday', language) : date(day)),
       recent: (instant: string) => `${near(dayOf(instant)) ?? short(dayOf(instant))}, ${time(instant)}`,

@@ -129,7 +129,7 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
       onSaved={() => {
         if (isUnsigned) navigation.popTo('SignIn');
         else if (report.original) navigation.popTo('IncidentDetail', { id });
-        else navigation.replace('IncidentDetail', { id });
+        else navigation.replace(report.unsafeSituation ? 'ObservationDetail' : 'IncidentDetail', { id });
       }}
       onDiscarded={goBack}
     />

@@ -1,4 +1,5 @@
 import { Refusal } from '@incident/core/problems';
+import type { Records } from '@incident/core/records/entities';
 import type { IncidentStatus } from '@incident/core/records/incident';
 import {
   reportOf,
@@ -45,11 +46,15 @@ const hold = (report: HeldReport) =>
   useOpenReports.setState(({ reports }) => ({ reports: { ...reports, [report.incidentId]: report } }));
 const isWorthStoring = (report: HeldReport) => !report.ended && (hasWork(report) || !!report.picking);
 
+/** The record that a report became. */
+export const savedAs = (records: Records, id: string) =>
+  records.get('incident', id) ?? records.get('observation', id);
+
 /** A kill between saving and clearing up, or another tab, may leave a report whose work is already saved. */
 function isUnfinished(report: HeldReport): boolean {
   if (report.ended || !hasWork(report)) return false;
+  if (!report.original) return !savedAs(currentRecords(), report.incidentId);
   const incident = currentRecords().get('incident', report.incidentId);
-  if (!report.original) return !incident;
   return !!incident && hasWork({ ...report, original: reportOf(incident).values });
 }
 
@@ -62,6 +67,7 @@ export const unfinishedReports = (): ReportInput[] => keptReports().filter(isUnf
 
 export function useUnfinishedReports(): ReportInput[] {
   useRecords('incident');
+  useRecords('observation');
   return useKeptStore(useShallow(unfinishedReports));
 }
 
@@ -113,9 +119,9 @@ export function addPhoto(id: string, path: string): Promise<void> {
   return update(id, (report) => withValues(report, { photoPaths: [...report.values.photoPaths, path] }));
 }
 
-/** A file that the incident itself lists may still have to be sent. */
+/** A file that the record itself lists may still have to be sent. */
 async function dropUnsaved(id: string, paths: readonly string[]): Promise<void> {
-  const saved = currentRecords().get('incident', id)?.photoPaths ?? [];
+  const saved = savedAs(currentRecords(), id)?.photoPaths ?? [];
   for (const path of paths) if (!saved.includes(path)) await dropFile(path);
 }
 

@@ -6,7 +6,7 @@ import { mediaIdOf } from '@incident/core/device/entry';
 import { takeTurns } from '@incident/core/device/turns';
 import { compareText } from '@incident/core/text/order';
 import { openStorage } from '../device/storage';
-import { adoptReport, unfinishedReportsIn } from './unfinishedReports';
+import { adoptReport, savedAs, unfinishedReportsIn } from './unfinishedReports';
 import { currentWorkspace } from './sessionState';
 import { sessionValues } from './signIns';
 import { syncNow } from './sync';
@@ -53,9 +53,12 @@ const withUnsigned = <Result>(task: (workspace: Workspace) => Promise<Result>) =
 
 async function reportsIn({ engine }: Workspace): Promise<UnsignedReport[]> {
   const unfinished = (await unfinishedReportsIn(engine))
-    .filter((unfinished) => hasWork(unfinished) && !engine.records.get('incident', unfinished.incidentId))
+    .filter((unfinished) => hasWork(unfinished) && !savedAs(engine.records, unfinished.incidentId))
     .map(({ incidentId, values }) => ({ ...values, id: incidentId, status: 'draft' }));
-  return [...engine.records.list('incident'), ...unfinished]
+  const unsafeSituations = engine.records
+    .list('observation')
+    .map((saved) => ({ ...saved, category: undefined, occurredAt: saved.createdAt, status: 'reported' }));
+  return [...engine.records.list('incident'), ...unsafeSituations, ...unfinished]
     .map(({ id, category, occurredAt, photoPaths, status }) => ({
       ...{ id, category, occurredAt, photoPaths },
       isReported: status !== 'draft',

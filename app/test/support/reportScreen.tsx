@@ -35,6 +35,7 @@ export const reportScreen = (
       <Stack.Screen name="Home" component={Home} />
       <Stack.Screen name="QuickReport" component={QuickReport} />
       <Stack.Screen name="IncidentDetail" component={Saved} />
+      <Stack.Screen name="ObservationDetail" component={Saved} />
     </Stack.Navigator>
   </NavigationContainer>
 );

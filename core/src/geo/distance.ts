@@ -1,4 +1,6 @@
 export type Position = { lat: number; lng: number };
+/** A position from a device, with how far off it may be, in metres, if the device said so. */
+export type Fix = Position & { accuracyM?: number };
 
 const EARTH_RADIUS_M = 6_371_000;
 /** Wide enough for a large yard or plant whose site is pinned at its gate. */
@@ -12,6 +14,9 @@ export function metresBetween(a: Position, b: Position): number {
     Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** A fix that may be further off than a site is wide says nothing about which site this is. */
+export const tellsSite = ({ accuracyM = 0 }: Partial<Fix>) => accuracyM <= ON_SITE_M;
 
 /** The nearest site that has a position, if it is close enough to be the place itself. */
 export function siteAt<Site extends Partial<Position>>(

@@ -3,9 +3,7 @@ import { problem, type Problem } from '../problems';
 import { contactDetailsSchema, type ContactDetails } from '../records/guest';
 import type { Category, YesNoUnknown } from '../records/incident';
 import { description, instant, problemFromIssue, text, textLimits, title } from '../records/values';
-
-export const reportKinds = ['incident', 'nearMiss', 'unsafeSituation'] as const;
-export type ReportKind = (typeof reportKinds)[number];
+import type { ReportKind } from '../report/input';
 
 /** What a guest is writing. Plain data, so that it can be stored after every keystroke. */
 export interface Draft extends Required<ContactDetails> {

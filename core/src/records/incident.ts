@@ -39,6 +39,8 @@ export interface Incident extends BaseRecord, ByPoster {
   siteId?: string;
   lat?: number;
   lng?: number;
+  /** How far off the device said that the position may be, in metres. */
+  accuracyM?: number;
   locationOff?: boolean;
   address?: string;
   addressSource?: (typeof addressSources)[number];

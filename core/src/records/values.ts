@@ -48,6 +48,8 @@ export const id = z.guid();
 export const email = z.string().trim().toLowerCase().max(254).check(z.email());
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
+/** The radius of a position, in whole metres. */
+export const accuracy = z.int().min(1).max(20_000_000);
 export const timeZone = z.string().max(64).refine(isTimeZone);
 
 function inOurEra(payload: z.core.ParsePayload<string>): void {

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { GeoContext } from '../geo/context';
-import { metresBetween, siteAt, type Position } from '../geo/distance';
+import { metresBetween, siteAt, tellsSite, type Fix } from '../geo/distance';
 import type { Incident } from '../records/incident';
 import type { Site } from '../records/site';
 import { HOUR, MINUTE } from '../time/calendar';
@@ -16,11 +16,15 @@ export const reportFields = [
   'siteId',
   'lat',
   'lng',
+  'accuracyM',
   'locationOff',
   'address',
   'addressSource',
   'weather',
 ] as const;
+
+export const reportKinds = ['incident', 'nearMiss', 'unsafeSituation'] as const;
+export type ReportKind = (typeof reportKinds)[number];
 
 export type ReportValues = Pick<Incident, (typeof reportFields)[number] | 'photoPaths'>;
 
@@ -29,6 +33,10 @@ export interface ReportInput {
   /** Fixed from the start, so that saving twice can only ever make one incident. */
   incidentId: string;
   values: ReportValues;
+  /** It is saved as an observation, under the same id. What only an incident has stays behind. */
+  unsafeSituation?: boolean;
+  /** When the writing began, on the device's clock. */
+  begunAt?: number;
   /** For an edit: the incident as the editor saw it. Only what differs from this is saved. */
   original?: ReportValues;
   /** Its version then, so that an edit that others made while the report lay open counts as a conflict. */
@@ -36,7 +44,7 @@ export interface ReportInput {
   /** `now` and `ago` are readings of the device's clock, which the server corrects. */
   time: 'now' | 'ago' | 'picked';
   /** Where the device was, and when. It is the incident's position only if the two belong together. */
-  fix?: Position & { at: number; accuracyM?: number };
+  fix?: Fix & { at: number };
   happenedHere?: boolean;
   siteChosen?: boolean;
   /** The camera or the photo library is open on top of this report. */
@@ -56,7 +64,8 @@ export function blankReport(incidentId: string, now: number): ReportInput {
   return {
     incidentId,
     time: 'now',
-    values: { title: '', description: '', category: 'safety', nearMiss: false, occurredAt, photoPaths: [] },
+    begunAt: now,
+    values: { title: '', description: '', nearMiss: false, occurredAt, photoPaths: [] },
   };
 }
 
@@ -71,8 +80,19 @@ export function reportOf(incident: Incident): ReportInput {
     base: incident.version,
     time: 'picked',
     siteChosen: true,
-    ...(position && { fix: { ...position, at: Date.parse(incident.occurredAt) }, happenedHere: true }),
+    ...(position && {
+      fix: { ...position, accuracyM: incident.accuracyM, at: Date.parse(incident.occurredAt) },
+      happenedHere: true,
+    }),
   };
+}
+
+export const kindOf = ({ unsafeSituation, values }: ReportInput): ReportKind =>
+  unsafeSituation ? 'unsafeSituation' : values.nearMiss ? 'nearMiss' : 'incident';
+
+export function withKind(report: ReportInput, kind: ReportKind): ReportInput {
+  const changed = withValues(report, { nearMiss: kind === 'nearMiss' });
+  return placed({ ...changed, unsafeSituation: kind === 'unsafeSituation' });
 }
 
 /** What the user put in, as opposed to what filled itself in. */
@@ -110,7 +130,9 @@ export function withValues(report: ReportInput, values: Partial<ReportValues>): 
 
 /** "Now" is when the writing began, not when a report that then lay idle was opened. */
 export function withClock(report: ReportInput, now: number): ReportInput {
-  return report.time === 'now' && !hasWork(report) ? withTime(report, now, 'now') : report;
+  if (hasWork(report)) return report;
+  const begun = { ...report, begunAt: now };
+  return report.time === 'now' ? withTime(begun, now, 'now') : begun;
 }
 
 export function withTime(report: ReportInput, instant: number, time: ReportInput['time']): ReportInput {
@@ -120,19 +142,22 @@ export function withTime(report: ReportInput, instant: number, time: ReportInput
   return placed({ ...withValues(report, values), time });
 }
 
-export function withFix(
-  report: ReportInput,
-  position: Position & { accuracyM?: number },
-  now: number,
-): ReportInput {
-  return placed({ ...withValues(report, { locationOff: undefined }), fix: { ...position, at: now } });
+export function withFix(report: ReportInput, fix: Fix, now: number): ReportInput {
+  // A sharper fix that comes this late may be of wherever the writer has gone since.
+  const isTooLate = report.fix && now - report.fix.at > STILL_NOW_MS && hasWork(report);
+  return isTooLate ? report : placed({ ...report, fix: { ...fix, at: now } });
 }
 
-/** A street address for a fix from a mast or a network address would claim more than is known. */
+/** From a mast or a network address, not from satellites. */
+export const isRough = ({ accuracyM = 0 }: Partial<Fix>) => accuracyM > ROUGH_FIX_M;
+
+/** A street address for a rough fix would claim more than is known. */
 export function withLookup(report: ReportInput, context: GeoContext): ReportInput {
   const found = lookedUpFields(report.values, context);
-  const isRough = found.address && (report.fix?.accuracyM ?? 0) > ROUGH_FIX_M;
-  return withValues(report, isRough ? { ...found, addressSource: 'approximate' } : found);
+  return withValues(
+    report,
+    found.address && isRough(report.values) ? { ...found, addressSource: 'approximate' } : found,
+  );
 }
 
 export function withLocationOff(report: ReportInput): ReportInput {
@@ -149,9 +174,16 @@ export function withTypedAddress(report: ReportInput, address: string): ReportIn
 }
 
 /** True when the device's position is known, but from more than an hour after the incident. */
-export function isDatedBack({ fix, values }: ReportInput): boolean {
+export function isDatedBack({ fix, values, unsafeSituation }: ReportInput): boolean {
   // The extra minutes keep "1 hour ago" on the near side.
-  return fix !== undefined && fix.at - Date.parse(values.occurredAt) > HOUR + 2 * MINUTE;
+  return !!fix && !unsafeSituation && fix.at - Date.parse(values.occurredAt) > HOUR + 2 * MINUTE;
+}
+
+/** True when the position was found so long after the writing began that the writer may have moved on. */
+export function isFoundLate({ fix, begunAt, time, values }: ReportInput): boolean {
+  // Release 0.1.0 stored no `begunAt`, but its "now" says the same.
+  const begun = begunAt ?? (time === 'now' ? Date.parse(values.occurredAt) : Infinity);
+  return !!fix && fix.at - begun > STILL_NOW_MS;
 }
 
 const noAddress = { address: undefined, addressSource: undefined };
@@ -159,13 +191,15 @@ const noAddress = { address: undefined, addressSource: undefined };
 /** Gives the report the fix if that is where it happened, and drops what was looked up for another spot. */
 function placed(report: ReportInput): ReportInput {
   const { fix, values } = report;
-  const position = (report.happenedHere ?? !isDatedBack(report)) ? fix : undefined;
+  const position = (report.happenedHere ?? !(isDatedBack(report) || isFoundLate(report))) ? fix : undefined;
   const before = positionIn(values);
   const moved = before && (!position || metresBetween(before, position) > SAME_SPOT_M);
   const isLookedUp = values.addressSource === 'auto' || values.addressSource === 'approximate';
   return withValues(report, {
     lat: position?.lat,
     lng: position?.lng,
+    accuracyM: position?.accuracyM,
+    ...(position && { locationOff: undefined }),
     ...(moved && isLookedUp && noAddress),
     ...(moved && values.weather?.source === 'auto' && { weather: undefined }),
   });
@@ -179,7 +213,7 @@ export function siteIdOf(
 ): string | undefined {
   if (report.siteChosen) return report.values.siteId;
   const inUse = sites.filter((site) => !site.archived);
-  const position = positionIn(report.values);
+  const position = tellsSite(report.values) ? positionIn(report.values) : undefined;
   const here = position && siteAt(position, inUse);
   if (here) return here.id;
   const lastUsed = inUse.find((site) => site.id === lastUsedId);

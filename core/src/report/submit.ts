@@ -9,17 +9,29 @@ import { reportFields, type ReportInput } from './input';
 type Field = (typeof reportFields)[number];
 export type ReportProblems = Partial<Record<Field, Problem>>;
 
+const observedFields: readonly Field[] = ['title', 'description', 'siteId', 'lat', 'lng', 'address'];
+
+function observationOf({ incidentId, values }: ReportInput): Edit {
+  const given = observedFields.filter((field) => values[field] !== undefined);
+  return {
+    entity: 'observation',
+    recordId: incidentId,
+    fields: { type: 'unsafe_situation', ...Object.fromEntries(given.map((field) => [field, values[field]])) },
+    ...(values.photoPaths.length > 0 && { add: { photoPaths: values.photoPaths } }),
+  };
+}
+
 /** The change that saves the report. Without a `status`, an edit leaves it as it is. */
-export function editOf(
-  { incidentId, values, original, base, time }: ReportInput,
-  status?: IncidentStatus,
-): Edit {
+export function editOf(report: ReportInput, status?: IncidentStatus): Edit {
+  if (report.unsafeSituation) return observationOf(report);
+  const { incidentId, values, original, base, time } = report;
   const fields: Record<string, unknown> = status ? { status } : {};
   for (const field of reportFields) {
     if (!dequal(values[field], original?.[field])) fields[field] = values[field] ?? null;
   }
   // The write path reads each of these pairs together.
   if (fields.address) fields.addressSource = values.addressSource;
+  if (fields.lat && values.accuracyM) fields.accuracyM = values.accuracyM;
   if (fields.occurredAt && values.weather?.source === 'auto') fields.weather = values.weather;
 
   const had = original?.photoPaths ?? [];
@@ -37,9 +49,13 @@ export function editOf(
 }
 
 /** Every field's problem at once, by the record's own schemas; the write path stops at the first. */
-export function problemsIn({ values, original, time }: ReportInput, now: number): ReportProblems {
+export function problemsIn(report: ReportInput, now: number, status?: IncidentStatus): ReportProblems {
+  const { values, original, time, unsafeSituation } = report;
   const problems: ReportProblems = {};
-  for (const field of reportFields) {
+  if (status === 'reported' && !unsafeSituation && !values.category) {
+    problems.category = problem('required', { field: 'category' });
+  }
+  for (const field of unsafeSituation ? observedFields : reportFields) {
     const schema = incidentKind.fields[field];
     try {
       if (schema && values[field] !== undefined) parseOrRefuse<unknown>(schema, values[field], field);
@@ -49,6 +65,7 @@ export function problemsIn({ values, original, time }: ReportInput, now: number)
     }
   }
   if (
+    !unsafeSituation &&
     time === 'picked' &&
     values.occurredAt !== original?.occurredAt &&
     Date.parse(values.occurredAt) > now

@@ -65,6 +65,12 @@ export function dayIn(timeZone: string, instant: string | number): Day {
   return dayOfUtc(time + offsetAt(timeZone, time));
 }
 
+/** Whether this device's clock reads as those in `timeZone` at an instant. */
+export function isOwnClock(timeZone: string, instant: string): boolean {
+  const date = new Date(instant);
+  return offsetAt(timeZone, date.getTime()) === -date.getTimezoneOffset() * MINUTE;
+}
+
 /** A date whose UTC fields read as the clocks in `timeZone` did at an instant. */
 export function wallClock(timeZone: string, instant: string | number | Date): Date {
   const time = new Date(instant).getTime();

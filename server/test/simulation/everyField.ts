@@ -98,7 +98,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   const incident = (name: string, status: Values[string]) => specimen(name, reporter, {
     ...place, ...byPoster, status, title: ['Clamp fell', 'Pipe fell'], description: ['From level 3', 'From level 4'],
     category: ['safety', 'health'], nearMiss: [false, true], anyoneHurt: ['yes', 'no'], severity: ['serious', 'minor'],
-    occurredAt: [TIME, '2027-02-19T10:00:00.000Z'], siteId: [site, otherSite], locationOff: [false, true],
+    occurredAt: [TIME, '2027-02-19T10:00:00.000Z'], siteId: [site, otherSite], locationOff: [false, true], accuracyM: [10, 3000],
     addressSource: ['manual', null], weather: [{ tempC: 5, source: 'manual' }, { tempC: 6, source: 'manual' }],
     reference: ['R-1', 'R-2'], photoPaths: [[photo()], [photo()]], sharedWith: [[sharee], [other]],
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],

@@ -1,4 +1,4 @@
-import { siteAt } from '@incident/core/geo/distance';
+import { siteAt, tellsSite } from '@incident/core/geo/distance';
 import type { Observation, ObservationType } from '@incident/core/records/observation';
 import { observationTypeLabels } from '@incident/core/text/vocabulary';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -30,11 +30,11 @@ export function EditObservation({ observation, type }: Props) {
   const goBack = useGoBack();
   const position = usePosition(!observation);
   const inUse = useRecords('site').filter((site) => !site.archived);
-  const here = position.status === 'found' ? position.position : undefined;
+  const here = position.status === 'found' ? position.fix : undefined;
   const editor = useRecordEditor('observation', observation, {
     type,
-    ...here,
-    siteId: here && siteAt(here, inUse)?.id,
+    ...(here && { lat: here.lat, lng: here.lng }),
+    siteId: here && tellsSite(here) ? siteAt(here, inUse)?.id : undefined,
   });
   const { values, set, errorFor } = editor;
   const sites = useSiteOptions(values.siteId);

@@ -1,8 +1,13 @@
 import { yesNoUnknown, type YesNoUnknown } from '@incident/core/records/incident';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useText } from '../../i18n/useText';
+import { colors, radius, size, space } from '../../theme';
 import { CallFirst } from '../Emergency/CallFirst';
-import { ChoiceChips } from '../kit/ChoiceChips';
+import { AppText } from '../kit/AppText';
+import { Field } from '../kit/Field';
+import { Row } from '../kit/Row';
+import { Touchable } from '../kit/Touchable';
 
 type Props = {
   value: YesNoUnknown | undefined;
@@ -11,18 +16,32 @@ type Props = {
   children?: ReactNode;
 };
 
+/** A second tap takes the answer back. */
 export function AnyoneHurt({ value, onChange, children }: Props) {
-  const t = useText('report');
+  const label = useText('report')('anyoneHurt');
   const words = useText('vocabulary');
   return (
     <>
-      <ChoiceChips
-        label={t('anyoneHurt')}
-        options={yesNoUnknown.map((answer) => ({ value: answer, label: words(`yesNoUnknown.${answer}`) }))}
-        value={value}
-        onChange={onChange}
-        onClear={() => onChange(undefined)}
-      />
+      <Field label={label}>
+        <Row wrap role="radiogroup" aria-label={label} align="stretch">
+          {yesNoUnknown.map((answer) => {
+            const chosen = answer === value;
+            return (
+              <Touchable
+                key={answer}
+                role="radio"
+                aria-checked={chosen}
+                onPress={() => onChange(chosen ? undefined : answer)}
+                style={[styles.answer, chosen && (answer === 'yes' ? styles.hurt : styles.chosen)]}
+              >
+                <AppText variant="label" align="center" color={chosen ? 'onPrimary' : 'heading'}>
+                  {words(`yesNoUnknown.${answer}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </Row>
+      </Field>
       {value === 'yes' && (
         <>
           <CallFirst />
@@ -32,3 +51,19 @@ export function AnyoneHurt({ value, onChange, children }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+    borderWidth: size.hairline,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  hurt: { backgroundColor: colors.danger, borderColor: colors.danger },
+});

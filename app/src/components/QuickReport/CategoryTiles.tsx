@@ -24,7 +24,7 @@ export function CategoryTiles({ value, onChange, error }: Props) {
   const words = useText('vocabulary');
   const stacked = useLargeText();
   return (
-    <Field label={label} hideLabel error={error}>
+    <Field label={label} error={error}>
       <Row wrap role="radiogroup" aria-label={label} align="stretch">
         {categories.map((category) => {
           const chosen = category === value;

@@ -1,28 +1,29 @@
+import { describeAccuracy } from '@incident/core/geo/describe';
 import {
   isDatedBack,
+  isFoundLate,
+  isRough,
   isStillNow,
-  siteIdOf,
   withHappenedHere,
   withTime,
   withTypedAddress,
   withValues,
   type ReportInput,
 } from '@incident/core/report/input';
-import { compareText } from '@incident/core/text/order';
 import { describeWeather } from '@incident/core/weather/describe';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDates } from '../../hooks/useDates';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useRecords } from '../../store/records';
-import { changeReport, reportScope, useLastSiteId } from '../../store/unfinishedReports';
+import { useSession } from '../../store/sessionState';
+import { changeReport, reportScope } from '../../store/unfinishedReports';
 import { firstTypedIn, useUnsavedIn } from '../../store/typing';
 import { colors, radius, size, space } from '../../theme';
-import { ChoiceChips } from '../kit/ChoiceChips';
-import { OptionSheet } from '../kit/OptionSheet';
 import { DetailRow } from './DetailRow';
+import { HappenedHere } from './HappenedHere';
 import { LocationOff } from './LocationOff';
 import { PlaceSheet } from './PlaceSheet';
 import { TimeSheet } from './TimeSheet';
@@ -37,15 +38,14 @@ type Props = {
   errors: FieldErrors;
 };
 
-/** Time, place, weather and site: filled in by themselves, each one tap from being corrected. */
+/** Time, place and weather: filled in by themselves, each one tap from being corrected. */
 export function Circumstances({ report, errors, boxed }: Props) {
   const t = useText('circumstances');
   const format = useFormat();
-  const sites = useRecords('site');
-  const lastSiteId = useLastSiteId();
-  const siteId = siteIdOf(report, sites, lastSiteId);
+  const dates = useDates();
+  const lapsed = useSession((session) => session.lapsed);
   const [openedAt] = useState(Date.now);
-  const [sheet, setSheet] = useState<'time' | 'place' | 'site' | 'weather'>();
+  const [sheet, setSheet] = useState<'time' | 'place' | 'weather'>();
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
   const { position, lookup, locate } = useAutomaticPlace(report, sheet === 'place' || sheet === 'weather');
   const { occurredAt, address, addressSource, lat, weather, locationOff } = report.values;
@@ -59,8 +59,6 @@ export function Circumstances({ report, errors, boxed }: Props) {
   }
 
   const change = (edit: (report: ReportInput) => ReportInput) => changeReport(report.incidentId, edit);
-  const chooseSite = (id?: string) =>
-    change((held) => ({ ...withValues(held, { siteId: id }), siteChosen: true }));
   const close = () => setSheet(undefined);
   const open = (name: typeof sheet) => () => {
     Keyboard.dismiss();
@@ -80,36 +78,42 @@ export function Circumstances({ report, errors, boxed }: Props) {
   }
 
   function placeNote() {
-    if (address) return addressSource === 'approximate' ? t('approximate') : undefined;
+    if (address && addressSource !== 'approximate') return undefined;
+    if (address)
+      return isRough(report.values) ? describeAccuracy(report.values, format.language) : t('approximate');
     if (lookup.address === 'asking') return t('fetching');
-    if (lookup.address === 'later') return t('addressFollows');
+    if (lookup.address === 'offline') return t('addressFollows');
+    if (lookup.address === 'failed') return t('addressFailed');
     if (position === 'searching') return t('searching');
     return position === 'unavailable' ? t('noPosition') : undefined;
   }
 
-  const weatherNotes = { asking: t('fetching'), later: t('weatherFollows'), done: undefined };
-  const offered = sites.filter((site) => !site.archived || site.id === siteId);
+  function zoneNote() {
+    // Without a sign-in, the organisation is not known.
+    const zone = !lapsed && dates.otherZone(occurredAt);
+    return zone ? t('otherZone', { time: dates.time(occurredAt), zone }) : undefined;
+  }
+
+  const follows = t('weatherFollows');
+  const weatherNotes = { asking: t('fetching'), offline: follows, failed: follows, done: undefined };
+  const isEvent = !report.unsafeSituation;
 
   return (
     <>
       <View style={boxed && styles.box}>
-        <DetailRow
-          icon="time-outline"
-          label={t('time')}
-          value={describeTime()}
-          error={notUsed('time') ?? errors.occurredAt}
-          onPress={open('time')}
-        />
-        {isDatedBack(report) && !report.original && (
+        {isEvent && (
+          <DetailRow
+            icon="time-outline"
+            label={t('time')}
+            value={describeTime()}
+            note={zoneNote()}
+            error={notUsed('time') ?? errors.occurredAt}
+            onPress={open('time')}
+          />
+        )}
+        {isDatedBack(report) && !isFoundLate(report) && !report.original && (
           <View style={styles.question}>
-            <ChoiceChips
-              label={t('happenedHere')}
-              options={(['here', 'elsewhere'] as const).map((value) => ({ value, label: t(value) }))}
-              value={
-                report.happenedHere === undefined ? undefined : report.happenedHere ? 'here' : 'elsewhere'
-              }
-              onChange={(answer) => answerHere(answer === 'here')}
-            />
+            <HappenedHere report={report} />
           </View>
         )}
         <DetailRow
@@ -121,23 +125,15 @@ export function Circumstances({ report, errors, boxed }: Props) {
           error={errors.address}
           onPress={open('place')}
         />
-        <DetailRow
-          icon="partly-sunny-outline"
-          label={t('weather')}
-          value={weather && describeWeather(weather, format.language)}
-          prompt={t('addWeather')}
-          note={weatherNotes[lookup.weather]}
-          error={notUsed('weather') ?? errors.weather}
-          onPress={open('weather')}
-        />
-        {offered.length > 0 && (
+        {isEvent && (
           <DetailRow
-            icon="flag-outline"
-            label={t('site')}
-            value={offered.find((site) => site.id === siteId)?.name}
-            prompt={t('chooseSite')}
-            error={errors.siteId}
-            onPress={open('site')}
+            icon="partly-sunny-outline"
+            label={t('weather')}
+            value={weather && describeWeather(weather, format.language)}
+            prompt={t('addWeather')}
+            note={weatherNotes[lookup.weather]}
+            error={notUsed('weather') ?? errors.weather}
+            onPress={open('weather')}
           />
         )}
       </View>
@@ -158,18 +154,6 @@ export function Circumstances({ report, errors, boxed }: Props) {
           error={errors.address}
           onAddress={(typed) => change((held) => withTypedAddress(held, typed))}
           onHere={report.fix || position === 'unasked' ? answerHere : undefined}
-          onClose={close}
-        />
-      )}
-      {sheet === 'site' && (
-        <OptionSheet
-          title={t('site')}
-          options={offered
-            .map((site) => ({ value: site.id, label: site.name }))
-            .sort((a, b) => compareText(a.label, b.label))}
-          value={siteId}
-          onChange={chooseSite}
-          onClear={chooseSite}
           onClose={close}
         />
       )}

@@ -1,14 +1,14 @@
-import { reportKinds, type ReportKind } from '@incident/core/posters/draft';
+import { reportKinds, type ReportKind } from '@incident/core/report/input';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Touchable } from '../kit/Touchable';
 
-type Props = { value: ReportKind; onChange: (kind: ReportKind) => void };
+type Props = { value: ReportKind; onChange: (kind: ReportKind) => void; kinds?: readonly ReportKind[] };
 
 /** Not `Segments`: these three do not fit one line of a phone, and one that scrolls out of sight is not considered. */
-export function KindChoice({ value, onChange }: Props) {
+export function KindChoice({ value, onChange, kinds = reportKinds }: Props) {
   const t = useText('report');
   const words = useText('vocabulary');
   const labels = {
@@ -18,7 +18,7 @@ export function KindChoice({ value, onChange }: Props) {
   };
   return (
     <View role="radiogroup" aria-label={t('kind')} style={styles.track}>
-      {reportKinds.map((kind) => (
+      {kinds.map((kind) => (
         <Touchable
           key={kind}
           role="radio"

@@ -1,4 +1,6 @@
+import { describeAccuracy, describeCoordinates } from '@incident/core/geo/describe';
 import type { ReportValues } from '@incident/core/report/input';
+import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';
 import { ListRow } from '../kit/ListRow';
@@ -18,6 +20,7 @@ type Props = {
 export function PlaceSheet({ values, error, onAddress, onHere, onClose }: Props) {
   const t = useText('circumstances');
   const common = useText('common');
+  const language = useLanguage();
   const { address = '', addressSource, lat, lng } = values;
   const placed = lat !== undefined && lng !== undefined;
   return (
@@ -40,8 +43,8 @@ export function PlaceSheet({ values, error, onAddress, onHere, onClose }: Props)
       {placed ? (
         <ListRow
           icon="locate-outline"
-          title={t('position')}
-          subtitle={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+          title={describeCoordinates({ ...values, lat, lng }, language)}
+          subtitle={describeAccuracy(values, language)}
         />
       ) : (
         values.locationOff && <AppText variant="caption">{t('locationOff')}</AppText>

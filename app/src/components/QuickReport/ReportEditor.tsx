@@ -46,7 +46,8 @@ export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props
       reveal(input, { scroller, content });
     } else {
       Keyboard.dismiss();
-      if (!wide) scroller.current?.scrollToEnd();
+      if (field === 'category') scroller.current?.scrollTo({ y: 0 });
+      else if (!wide) scroller.current?.scrollToEnd();
     }
   });
 
@@ -67,7 +68,7 @@ export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props
         />
       )}
       <Row wrap justify="flex-end">
-        {!isReported && (
+        {!isReported && !report.unsafeSituation && (
           <PillButton
             variant="text"
             label={t('saveDraft')}
@@ -87,12 +88,12 @@ export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props
 
   return (
     <Screen
-      title={t(report.original ? 'editTitle' : 'title')}
+      title={t(report.original ? 'editTitle' : report.unsafeSituation ? 'unsafeTitle' : 'title')}
       scrollRef={scroller}
       footer={footer}
       side={
         wide && (
-          <Card title={t('circumstances')} gap="xs">
+          <Card title={t(report.unsafeSituation ? 'place' : 'circumstances')} gap="xs">
             <Circumstances boxed={false} report={report} errors={errors} />
           </Card>
         )
@@ -108,10 +109,7 @@ export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props
         )
       }
     >
-      <ReportFields
-        {...{ report, errors, scroller, content, title, description }}
-        notKept={notKept && !failure}
-      />
+      <ReportFields {...{ report, errors, content, title, description }} notKept={notKept && !failure} />
     </Screen>
   );
 }

@@ -1,10 +1,16 @@
-import { withValues, type ReportInput, type ReportValues } from '@incident/core/report/input';
-import { nearMissLabel } from '@incident/core/text/vocabulary';
+import type { Category } from '@incident/core/records/incident';
+import {
+  isFoundLate,
+  kindOf,
+  withKind,
+  withValues,
+  type ReportInput,
+  type ReportValues,
+} from '@incident/core/report/input';
 import { dequal } from 'dequal';
-import { memo, useRef, type RefObject } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
+import { memo, type RefObject } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { addPhoto, changeReport, removePhotos } from '../../store/unfinishedReports';
 import { space } from '../../theme';
@@ -12,12 +18,13 @@ import { SiteCalls } from '../Emergency/SiteCalls';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
 import { PhotoPicker } from '../shared/photos/PhotoPicker';
-import { Segments } from '../kit/Segments';
 import { TextField } from '../kit/TextField';
 import { AnyoneHurt } from './AnyoneHurt';
 import { CategoryTiles } from './CategoryTiles';
 import { Circumstances } from './Circumstances';
-import { reveal } from './reveal';
+import { HappenedHere } from './HappenedHere';
+import { KindChoice } from './KindChoice';
+import { SiteChoice, useSiteId } from './SiteChoice';
 import type { FieldErrors } from './useSubmit';
 
 type Props = {
@@ -25,7 +32,6 @@ type Props = {
   errors: FieldErrors;
   /** Warns that the report would not survive the app being closed. */
   notKept: boolean;
-  scroller: RefObject<ScrollView | null>;
   content: RefObject<View | null>;
   title: RefObject<TextInput | null>;
   description: RefObject<TextInput | null>;
@@ -39,53 +45,62 @@ export const ReportFields = memo(function ReportFields({
   report,
   errors,
   notKept,
-  scroller,
   content,
   title,
   description,
 }: Props) {
   const t = useText('report');
-  const format = useFormat();
+  const foundLate = useText('circumstances')('foundLate');
   const wide = useWide();
-  const hurt = useRef<View>(null);
-  const { incidentId, values } = report;
+  const siteId = useSiteId(report);
+  const { incidentId, values, original } = report;
+  const isEvent = !report.unsafeSituation;
   const set = (changed: Partial<ReportValues>) =>
     changeReport(incidentId, (held) => withValues(held, changed));
 
   function answerHurt(anyoneHurt: ReportValues['anyoneHurt']) {
     set({ anyoneHurt });
-    if (anyoneHurt !== 'yes') return;
-    // "Call 112 first" must not appear below the edge of the screen.
-    Keyboard.dismiss();
-    requestAnimationFrame(() => reveal(hurt.current, { scroller, content }));
+    // "Call 112 first" must not appear behind the keyboard.
+    if (anyoneHurt === 'yes') Keyboard.dismiss();
+  }
+
+  // The keyboard would hide the first questions, so it comes up only once they are behind the writer.
+  function chooseCategory(category: Category) {
+    set({ category });
+    if (!values.title) title.current?.focus();
   }
 
   return (
     <View ref={content} collapsable={false} style={styles.content}>
       {notKept && <Notice tone="warning" text={t('notKept')} />}
-      <Segments
-        label={t('kind')}
-        options={[
-          { value: 'incident', label: t('incident') },
-          { value: 'nearMiss', label: format.phrase(nearMissLabel) },
-        ]}
-        value={values.nearMiss ? 'nearMiss' : 'incident'}
-        onChange={(kind) => set({ nearMiss: kind === 'nearMiss' })}
+      {isFoundLate(report) && !original && (
+        <Card>
+          <HappenedHere report={report} hint={foundLate} />
+        </Card>
+      )}
+      <KindChoice
+        kinds={original ? ['incident', 'nearMiss'] : undefined}
+        value={kindOf(report)}
+        onChange={(kind) => changeReport(incidentId, (held) => withKind(held, kind))}
       />
       <Card gap={wide ? 'md' : 'sm'}>
-        <CategoryTiles
-          value={values.category}
-          onChange={(category) => set({ category })}
-          error={errors.category}
-        />
+        {isEvent && (
+          <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt}>
+            <SiteCalls siteId={siteId} />
+          </AnyoneHurt>
+        )}
+        <SiteChoice report={report} error={errors.siteId} />
+        {isEvent && (
+          <CategoryTiles value={values.category} onChange={chooseCategory} error={errors.category} />
+        )}
         <TextField
           ref={title}
-          label={t('whatHappened')}
+          label={t(isEvent ? 'whatHappened' : 'whatIsUnsafe')}
           placeholder={t('titleExample')}
           value={values.title}
           onChangeText={(typed) => set({ title: typed })}
           error={errors.title}
-          autoFocus={!report.original && !values.title}
+          autoFocus={wide && !values.title}
           autoComplete="off"
           returnKeyType="done"
           maxLength={LONGEST_PASTE}
@@ -110,11 +125,6 @@ export const ReportFields = memo(function ReportFields({
           error={errors.photoPaths}
         />
         {!wide && <Circumstances boxed report={report} errors={errors} />}
-        <View ref={hurt} collapsable={false} style={styles.content}>
-          <AnyoneHurt value={values.anyoneHurt} onChange={answerHurt}>
-            <SiteCalls siteId={values.siteId} />
-          </AnyoneHurt>
-        </View>
       </Card>
     </View>
   );

@@ -8,8 +8,8 @@ import { usePosition } from '../../device/usePosition';
 import { changeReport } from '../../store/unfinishedReports';
 import { useOnline } from '../../store/sync';
 
-/** `later`: it will be fetched on sync. `done`: there is nothing more to expect. */
-type Progress = 'asking' | 'later' | 'done';
+/** `offline`, `failed`: it will be fetched on sync. `done`: there is nothing more to expect. */
+type Progress = 'asking' | 'offline' | 'failed' | 'done';
 
 /** Lookups are for the time in steps of this, so that a ticking "now" does not repeat them. */
 const TIME_STEP = 5 * MINUTE;
@@ -26,9 +26,7 @@ export function useAutomaticPlace(report: ReportInput, paused: boolean) {
 
   useEffect(() => {
     if (position.status === 'found')
-      changeReport(incidentId, (held) =>
-        withFix(held, { ...position.position, accuracyM: position.accuracyM }, Date.now()),
-      );
+      changeReport(incidentId, (held) => withFix(held, position.fix, Date.now()));
     if (position.status === 'off') changeReport(incidentId, withLocationOff);
   }, [incidentId, position]);
 
@@ -57,8 +55,10 @@ export function useAutomaticPlace(report: ReportInput, paused: boolean) {
 
   function progressOf(value: unknown, status: 'addressStatus' | 'weatherStatus'): Progress {
     if (value || lat === undefined) return 'done';
-    if (answer?.question !== question) return online ? 'asking' : 'later';
-    return !answer.context || answer.context[status] === 'failed' ? 'later' : 'done';
+    const isAnswered = answer?.question === question;
+    if (isAnswered && answer.context && answer.context[status] !== 'failed') return 'done';
+    if (!online) return 'offline';
+    return isAnswered ? 'failed' : 'asking';
   }
 
   return {

@@ -26,14 +26,15 @@ export type FieldErrors = Partial<Record<(typeof FIELDS_ON_SCREEN)[number], stri
 export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (field: string) => void) {
   const describe = useProblemText();
   const t = useText('typing');
+  const words = useText('report');
   const attempt = useAttempt();
   const [tried, setTried] = useState<{ status?: IncidentStatus; values: ReportInput['values'] }>();
   // oxlint-disable-next-line react/purity -- whether a time lies in the future is a matter of this moment
-  const problems = problemsIn(report, Date.now());
+  const problems = problemsIn(report, Date.now(), tried?.status);
 
   /** A report is never held up by a typo in its time or weather, nor sent as if there were none. */
   async function goesOnWithoutTyped(): Promise<boolean> {
-    const text = firstTypedIn(reportScope(report.incidentId));
+    const text = !report.unsafeSituation && firstTypedIn(reportScope(report.incidentId));
     if (!text) return true;
     return confirm({
       title: t('goOnWithout', { text }),
@@ -45,7 +46,7 @@ export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (
 
   async function submit(status?: IncidentStatus) {
     setTried({ status, values: report.values });
-    const [invalid] = Object.keys(problemsIn(report, Date.now()));
+    const [invalid] = Object.keys(problemsIn(report, Date.now(), status));
     if (invalid) onInvalid(invalid);
     else if (!(await goesOnWithoutTyped())) onInvalid('occurredAt');
     else if (await attempt.run(() => submitReport(report.incidentId, status))) onSaved();
@@ -53,6 +54,7 @@ export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (
 
   function errorFor(field: string): string | undefined {
     const problem = problems[field as keyof ReportProblems];
+    if (problem && field === 'category') return words('chooseCategory');
     // A title is not too short while it is still being typed.
     const isPremature = !tried && (problem?.code === 'required' || problem?.code === 'too_short');
     if (problem) return isPremature ? undefined : describe(problem);

@@ -23,7 +23,15 @@ const typedFields = [
   'dueDateReason',
   'address',
 ];
-const internalFields = ['incidentId', 'observationId', 'addressSource', 'locationOff', 'lat', 'lng'];
+const internalFields = [
+  'incidentId',
+  'observationId',
+  'addressSource',
+  'locationOff',
+  'lat',
+  'lng',
+  'accuracyM',
+];
 /** Files are shown as themselves. */
 const fileFields = ['photoPaths', 'evidencePaths', 'attachmentPath', 'attachmentName'];
 

@@ -88,7 +88,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: ['admin', 'drafter'],
     fields: [
       [
-        `title description category nearMiss anyoneHurt occurredAt siteId lat lng locationOff
+        `title description category nearMiss anyoneHurt occurredAt siteId lat lng accuracyM locationOff
          address addressSource weather photoPaths`,
         ANYONE,
         ['staff', 'earlyReporter'],
