@@ -156,6 +156,20 @@ describe('a closed incident keeps the form that it showed', () => {
     expect(titleOf(incident)).toBe('VCA · Construction');
   });
 
+  test('until an action reopens it', () => {
+    const incident = openCase({ severity: 'minor' });
+    close(incident);
+    const id = incident.addChild('action', {
+      title: 'Fit a rail',
+      ownerUid: incident.admin.uid,
+      dueDate: '2027-02-01',
+    });
+    incident.configure({ industry: 'chemical' });
+    incident.edit('action', id, { status: 'done' });
+    incident.set({ status: 'closed' });
+    expect(titleOf(incident)).toBe('VCA · Chemical');
+  });
+
   test('on the device that closed it offline, and whatever arrives later', () => {
     const incident = openCase({ severity: 'minor' });
     incident.configure({ industry: 'chemical' });

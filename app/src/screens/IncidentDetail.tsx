@@ -28,6 +28,7 @@ export function IncidentDetail({ route, navigation }: ScreenProps<{ id: string; 
     <Screen
       title={incidentName(incident.number, incident.title)}
       actions={wide && <IncidentBadges incident={incident} />}
+      width="desk"
       scroll={false}
       pinned={
         <>

@@ -69,6 +69,8 @@ export const size = {
   dialog: 480,
   narrow: 720,
   page: 1180,
+  /** For a screen that is worked in at length. From a window this wide, short fields go three to a line. */
+  desk: 1560,
   /** From this window width the app is laid out as the web companion. */
   wide: 900,
 } as const;

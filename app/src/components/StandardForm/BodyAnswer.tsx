@@ -29,16 +29,18 @@ export function BodyAnswer({ value, onAnswer, label, hint, error }: ControlProps
   return (
     <Field {...{ label, hint, error }}>
       <View style={[styles.pair, wide && styles.wide]}>
-        <BodyMap
-          selected={codes}
-          onPress={({ code, part }) =>
-            onAnswer(
-              codes.includes(code)
-                ? codes.filter((other) => other !== code)
-                : [...codes.filter((other) => other !== part), code],
-            )
-          }
-        />
+        <View>
+          <BodyMap
+            selected={codes}
+            onPress={({ code, part }) =>
+              onAnswer(
+                codes.includes(code)
+                  ? codes.filter((other) => other !== code)
+                  : [...codes.filter((other) => other !== part), code],
+              )
+            }
+          />
+        </View>
         <Stack grow={wide}>
           <ChoiceChips
             many

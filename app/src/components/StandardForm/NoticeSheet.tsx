@@ -2,6 +2,7 @@ import type { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { coverKey, coversOf } from '@incident/core/forms/legal/cover';
 import {
+  coverable,
   describeFinding,
   dutiesOf,
   findingsFor,
@@ -53,13 +54,13 @@ export default function NoticeSheet({ answers, party: flagged, onClose }: Props)
     reason ? 'wasNotNotified' : 'wasNotified',
   );
   const flag = dutiesOf(answers).find(({ duty }) => duty.party === party);
-  const found = findingsFor(answers, party);
+  const found = coverable(answers, party);
   const covers = editor.values.covers ?? likelyCovers(answers, party);
   const earlier = noticesTo(answers, party).findLast((notice) => notice.notifiedAt);
 
   // Authorities are often told before the form is filled in.
   async function addToEarlier(notice: StoredNotice): Promise<void> {
-    const all = new Set([...coversOf(notice, found), ...covers]);
+    const all = new Set([...coversOf(notice, findingsFor(answers, party)), ...covers]);
     await save({ entity: 'notice', recordId: notice.id, fields: { covers: [...all] } });
     close();
   }

@@ -1,5 +1,4 @@
 import { labelIn, optionsOf } from '@incident/core/forms/definition';
-import { useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { Field } from '../kit/Field';
@@ -8,11 +7,10 @@ import { SelectField } from '../kit/SelectField';
 import { codesOf, textOf, type ControlProps } from './control';
 
 /** A longer list opens in a sheet, or one question would fill the screen. */
-const MOST_CHIPS = { phone: 9, wide: 16 };
+export const MOST_CHIPS = 9;
 
 export function PickAnswer({ question, value, proposed, onAnswer, label, hint, error }: ControlProps) {
   const language = useLanguage();
-  const mostChips = MOST_CHIPS[useWide() ? 'wide' : 'phone'];
   const field = { label, hint, error };
   const chosen = codesOf(value);
   const known = optionsOf(question);
@@ -49,6 +47,6 @@ export function PickAnswer({ question, value, proposed, onAnswer, label, hint, e
       </Field>
     );
   }
-  const Control = options.length > mostChips ? SelectField : ChoiceChips;
+  const Control = options.length > MOST_CHIPS ? SelectField : ChoiceChips;
   return <Control {...field} {...single} onChange={onAnswer} onClear={() => onAnswer(null)} />;
 }

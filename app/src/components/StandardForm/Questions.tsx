@@ -9,11 +9,12 @@ import type { Answer } from '@incident/core/records/base';
 import { staysOpenAfterClosing } from '@incident/core/kinds/incidentEdits';
 import { describeWind } from '@incident/core/weather/describe';
 import { memo, useCallback, useLayoutEffect, useRef, type ComponentProps } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useText } from '../../i18n/useText';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { ActionControls } from './ActionControls';
 import { Anchor } from './Anchor';
+import { MOST_CHIPS } from './PickAnswer';
 import { QuestionField } from './QuestionField';
 import { RiskAnswer } from './RiskAnswer';
 import { answerName } from './typedAnswers';
@@ -30,11 +31,16 @@ const NARROW_TYPES: Question['type'][] = [
   'person',
 ];
 
+/** A few chips, or a list that opens in a sheet. */
+const isShortList = ({ type, key, options = [] }: Question) =>
+  type === 'one' && key !== 'severity' && (options.length <= 3 || options.length > MOST_CHIPS);
+const isNarrow = (question: Question) => NARROW_TYPES.includes(question.type) || isShortList(question);
+
 type Props = {
   partId: string;
   answers: CaseAnswers | InjuryAnswers;
   section: Section;
-  /** Puts short fields two to a line. */
+  /** Puts short fields two or three to a line. */
   columns: boolean;
   onAnswer: (key: string, value: Answer | null) => Promise<unknown>;
 };
@@ -56,6 +62,7 @@ const AnchoredField = memo(function AnchoredField({
 export function Questions({ partId, answers, section, columns, onAnswer: give }: Props) {
   const t = useText('standard');
   const wording = useWording();
+  const narrow = useWindowDimensions().width >= size.desk ? styles.third : styles.half;
   const { language } = wording;
   // A handler that never changes lets the fields skip a redraw.
   const latest = useRef(give);
@@ -119,7 +126,7 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
         key={key}
         {...{ ...slot, onAnswer }}
         question={caseAnswers?.library.withEveryOption(question) ?? question}
-        style={columns && NARROW_TYPES.includes(type) ? styles.half : styles.whole}
+        style={columns && isNarrow(question) ? narrow : styles.whole}
         name={answerName(answers, partId, place)}
         incidentDay={(answers instanceof CaseAnswers ? answers : answers.incident).day}
         value={answers.value(key)}
@@ -137,7 +144,8 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: '3%', rowGap: space.lg },
   whole: { width: '100%' },
-  half: { width: '48.5%' },
+  half: { width: '48.4%' },
+  third: { width: '31.2%' },
 });

@@ -14,7 +14,7 @@ import { Stack } from '../kit/Stack';
 import { Touchable } from '../kit/Touchable';
 
 /** From this width the longest name of a column fits above it. */
-const ROOM_FOR_NAMES = 640;
+const ROOM_FOR_NAMES = 600;
 
 type Props = {
   /** The matrix's name for screen readers. */

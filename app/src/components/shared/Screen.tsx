@@ -27,7 +27,7 @@ type Props = {
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
   /** `narrow` keeps lines short on wide windows. */
-  width?: 'narrow' | 'page';
+  width?: 'narrow' | 'page' | 'desk';
   children?: ReactNode;
 };
 

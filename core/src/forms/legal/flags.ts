@@ -20,12 +20,16 @@ export interface Flag {
 const dutiesIn = ({ library }: Case) => RULES_BY_COUNTRY[library.settings.country]?.duties ?? [];
 
 function findings(answers: Case, { grounds, personGrounds = [] }: Duty): Finding[] {
-  return [
+  const found: Finding[] = [
     ...answers.people.flatMap((person) =>
       personGrounds.filter((ground) => ground.applies(person)).map((ground) => ({ ...ground, person })),
     ),
     ...grounds.filter((ground) => ground.applies(answers)),
   ];
+  // That the treatment is unknown adds nothing to a death.
+  const isMoot = ({ level, impliedBy, person }: Finding) =>
+    level === 'check' && found.some((worse) => worse.person === person && impliedBy?.includes(worse.code));
+  return found.filter((finding) => !isMoot(finding));
 }
 
 /** Every ground for telling this party, whether or not anyone has acted on it. */
@@ -60,10 +64,15 @@ export function openFlags(answers: Case): Flag[] {
   return flaggedDuties(answers).flatMap(({ duty }) => flagOf(duty, openFindings(answers, duty.party)));
 }
 
-/** What a new notice covers unless its author says otherwise: not a doubt about someone whom the flag did not name. */
-export function likelyCovers(answers: Case, party: Party | undefined): string[] {
+/** What a new notice can be given for: what is open, or else all of it once more. */
+export function coverable(answers: Case, party: Party | undefined): Finding[] {
   const open = openFindings(answers, party);
-  const found = open.length ? open : findingsFor(answers, party);
+  return open.length ? open : findingsFor(answers, party);
+}
+
+/** What it covers unless its author says otherwise: not a doubt about someone whom the flag did not name. */
+export function likelyCovers(answers: Case, party: Party | undefined): string[] {
+  const found = coverable(answers, party);
   const probable = found.filter(({ level }) => level === 'probable');
   return found
     .filter(
