@@ -12,7 +12,7 @@ export function EarlierAnswers({ answers }: { answers: CaseAnswers }) {
   const earlier = earlierAnswers(answers, useWording());
   if (!earlier.length) return null;
   return (
-    <Card title={form('earlier')} testID="earlier-earlier">
+    <Card title={form('earlier')} testID="earlier-answers">
       <AppText variant="caption">{t('earlierHint')}</AppText>
       {earlier.map(({ key, label, value }) => (
         <Field key={key} label={label}>
