@@ -1,6 +1,6 @@
 import { UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
-import type { MonthFigures } from '../kpis/figures';
+import type { MonthCounts } from '../kpis/figures';
 import { monthOf, overlap, wholeMonths, wholeYear, type Month } from '../kpis/period';
 import { categories, severities, type Category, type Severity } from '../records/incident';
 import { formatDate } from '../text/format';
@@ -56,7 +56,7 @@ export function trendCard(input: CardInput): Card {
   const { figures, filter, words } = input;
   const { t, number } = words;
   const yearly = figures.byMonth.length > MAX_MONTH_COLUMNS;
-  const buckets = new Map<string, MonthFigures[]>();
+  const buckets = new Map<string, MonthCounts<Category>[]>();
   for (const month of figures.byMonth) {
     const key = yearly ? month.month.slice(0, 4) : month.month;
     buckets.set(key, [...(buckets.get(key) ?? []), month]);

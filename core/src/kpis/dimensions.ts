@@ -39,6 +39,8 @@ export const incidentDimensions = {
   site: (incident) => incident.siteId,
   workType: (incident) => incident.workType,
   company: (incident) => incident.company,
+  project: (incident) => incident.project,
+  substance: (incident) => incident.release?.substance,
   rootCause: (incident) => incident.rootCauses,
   risk: ({ potentialSeverity, likelihood }) =>
     potentialSeverity && likelihood && riskCell(potentialSeverity, likelihood),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { observationTypes } from '../records/observation';
 import {
   actionDimensions,
   caseSetDimension,
@@ -9,10 +10,12 @@ import {
 } from './dimensions';
 import type { Facts, IncidentFact } from './facts';
 import { filterQuerySchema } from './filter';
+import { narrowed } from './narrowing';
 import {
   casesIn,
   closedIn,
   doneActionsIn,
+  environmentalIn,
   followedUpIn,
   incidentsIn,
   observationsIn,
@@ -28,6 +31,7 @@ export const drillTargets = {
   incidents: 'incident',
   nearMisses: 'incident',
   closed: 'incident',
+  environmental: 'incident',
   unaddressed: 'incident',
   unrecorded: 'incident',
   repeats: 'incident',
@@ -48,6 +52,7 @@ const drillSchema = filterQuerySchema.required({ from: true, to: true }).extend(
       'site',
       'workType',
       'company',
+      'substance',
       'rootCause',
       'risk',
       'bodyPart',
@@ -59,6 +64,8 @@ const drillSchema = filterQuerySchema.required({ from: true, to: true }).extend(
       'caseSet',
     ])
     .optional(),
+  /** With `of: 'observations'`. */
+  type: z.enum(observationTypes).optional(),
   /** With `by: 'answer'`. */
   question: z.string().optional(),
   /** Keeps the records in this group. */
@@ -93,7 +100,8 @@ function narrow<Fact>(
   return facts.filter((fact) => groupsOf(fact, dimension).some(wanted));
 }
 
-export function recordsBehind(facts: Facts, drill: Drill): readonly { id: string }[] {
+export function recordsBehind(all: Facts, drill: Drill): readonly { id: string }[] {
+  const facts = narrowed(all, drill);
   const incidents = (found: readonly IncidentFact[]) =>
     narrow(found, { ...incidentDimensions, answer: answerDimension(drill.question ?? '') }, drill);
   switch (drill.of) {
@@ -103,6 +111,8 @@ export function recordsBehind(facts: Facts, drill: Drill): readonly { id: string
       return incidents(incidentsIn(facts, drill).filter((incident) => incident.nearMiss));
     case 'closed':
       return incidents(closedIn(facts, drill));
+    case 'environmental':
+      return incidents(environmentalIn(facts, drill));
     case 'unaddressed':
       return incidents(unaddressedIn(facts, drill));
     case 'unrecorded':
@@ -116,7 +126,11 @@ export function recordsBehind(facts: Facts, drill: Drill): readonly { id: string
     case 'doneActions':
       return narrow(doneActionsIn(facts, drill), actionDimensions(facts.today), drill);
     case 'observations':
-      return narrow(observationsIn(facts, drill), { type: (observation) => observation.type }, drill);
+      return narrow(
+        observationsIn(facts, drill).filter(({ type }) => !drill.type || type === drill.type),
+        { type: ({ type }) => type, site: ({ siteId }) => siteId },
+        drill,
+      );
     case 'cases':
       return narrow(casesIn(facts, drill), { caseSet: caseSetDimension }, drill);
   }

@@ -73,6 +73,8 @@ export class FactMaker {
     ),
   );
   private readonly companies = new Map<string, string>();
+  private readonly projects = new Map<string, string>();
+  private readonly substances = new Map<string, string>();
 
   constructor(library: FormLibrary, today: Day) {
     this.library = library;
@@ -92,7 +94,10 @@ export class FactMaker {
     const { id, siteId, category, severity, nearMiss, occurredAt, createdAt, closedAt } = file.incident;
     const answers = new CaseAnswers(this.library, file, this.today);
     const day = this.dayOf(occurredAt);
-    const company = answers.text('companyInvolved');
+    const named = (key: string, spellings: Map<string, string>) => {
+      const words = answers.text(key);
+      return words && spelledOnce(spellings, words);
+    };
     return {
       id,
       day,
@@ -110,7 +115,15 @@ export class FactMaker {
           : undefined,
       rootCauses: this.rootCauses(answers.codes('rootCauses'), file.analyses ?? []),
       workType: WORK_QUESTIONS.flatMap((key) => answers.codes(key))[0],
-      company: company && spelledOnce(this.companies, company),
+      company: named('companyInvolved', this.companies),
+      project: named('project', this.projects),
+      release: answers.is('environmentAffected', 'yes')
+        ? {
+            substance: named('substance', this.substances),
+            quantity: answers.number('quantity'),
+            unit: answers.text('quantityUnit'),
+          }
+        : undefined,
       potentialSeverity: answers.text('potentialSeverity'),
       likelihood: answers.codes('likelihood')[0],
       bodyParts: distinct(answers.people.flatMap((person) => person.codes('bodyParts').map(bodyPartOf))),

@@ -31,6 +31,13 @@ export interface ActionFact {
   completedOn?: Day;
 }
 
+export interface Release {
+  substance?: string;
+  quantity?: number;
+  /** The code of the answer. */
+  unit?: string;
+}
+
 export interface IncidentFact {
   id: string;
   day: Day;
@@ -45,6 +52,9 @@ export interface IncidentFact {
   /** The code of an answer to one of `WORK_QUESTIONS`. */
   workType?: string;
   company?: string;
+  project?: string;
+  /** Present where the environment was affected. */
+  release?: Release;
   potentialSeverity?: string;
   likelihood?: string;
   bodyParts: readonly string[];
@@ -54,6 +64,8 @@ export interface IncidentFact {
   actions: readonly ActionFact[];
   /** Works out any other answer when a breakdown asks for it. The server lets go of it, to save memory. */
   answers?: CaseAnswers;
+  /** What the server keeps in its place: the picked codes, by question. */
+  picks?: ReadonlyMap<string, readonly string[]>;
 }
 
 export interface ObservationFact {
@@ -68,6 +80,8 @@ export interface Facts {
   today: Day;
   /** The incidents are all the viewer's own reports. Calling those unusual would teach people to report less. */
   ownReports?: boolean;
+  /** Set on the facts that a filter leaves, with the number of like filters that a reader can leaf through. */
+  partOf?: { whole: Facts; alternatives: number };
   /** Without drafts. */
   incidents: readonly IncidentFact[];
   actions: readonly ActionFact[];

@@ -11,22 +11,43 @@ import {
   UNSET,
   type ActionAge,
 } from './dimensions';
-import type { Facts, IncidentFact } from './facts';
+import { environmentIn, type EnvironmentFigures } from './environment';
+import type { Facts, IncidentFact, ObservationFact } from './facts';
 import type { Filter } from './filter';
 import { headlineOf, type Headline } from './headline';
 import { findInsights, MAX_INSIGHTS, type Insight } from './insights';
-import { monthsIn, previousPeriod, type Month } from './period';
-import { incidentsIn, observationsIn, openActionsIn, openActionsOn } from './populations';
+import { narrowed } from './narrowing';
+import { monthOf, monthsIn, previousPeriod, trendPeriod, type Month, type Period } from './period';
+import { doneActionsIn, incidentsIn, observationsIn, openActionsIn, openActionsOn } from './populations';
 import { largestFirst, rank, type Ranking } from './ranking';
-import { auditYears, incidentsPer100000Hours, ratesIn, type Rates } from './rates';
+import {
+  auditYears,
+  incidentsPer100000Hours,
+  ratesIn,
+  rollingInjuryFrequency,
+  type Rates,
+  type RollingRate,
+} from './rates';
 
-export type MonthFigures = { month: Month; total: number } & Record<Category, number>;
+export type MonthCounts<Key extends string> = { month: Month; total: number } & Record<Key, number>;
+
+/** The period by month, or for a short period the twelve months that end with it. */
+export interface Trend extends Period {
+  incidents: MonthCounts<Category>[];
+  observations: MonthCounts<ObservationType>[];
+  doneActions: MonthCounts<Timeliness>[];
+  control: ControlPoint[];
+}
+
+export const timeliness = ['onTime', 'late'] as const;
+export type Timeliness = (typeof timeliness)[number];
 
 export interface SiteFigures {
   /** Null gathers the incidents without a site. */
   siteId: string | null;
   incidents: number;
   nearMisses: number;
+  observations: Record<ObservationType, number>;
   /** Over the whole months that the rates cover. Null unless the site has hours for all of them. */
   per100000Hours: number | null;
 }
@@ -37,7 +58,8 @@ export interface Figures extends Headline {
   openActions: number;
   overdueActions: number;
   openActionsByAge: Record<ActionAge, number>;
-  byMonth: MonthFigures[];
+  byMonth: MonthCounts<Category>[];
+  trend: Trend;
   byCategory: Record<Category, number>;
   bySeverity: Record<Severity | 'unset', number>;
   bySite: SiteFigures[];
@@ -48,11 +70,15 @@ export interface Figures extends Headline {
   byBodyPart: Record<string, number>;
   observations: number;
   observationsByType: Record<ObservationType, number>;
+  environment: EnvironmentFigures;
   control: ControlPoint[];
   insights: Insight[];
   rates: Rates;
   previousRates: Rates;
+  /** Of all incidents at the site, whatever else the filter asks. */
   ratesByYear: Rates[];
+  /** For each month of the trend. */
+  rollingInjuryFrequency: RollingRate[];
 }
 
 const MAX_CAUSES = 11;
@@ -64,35 +90,76 @@ function countsOf<Key extends string>(keys: readonly Key[], counts: Map<string, 
 const classified = (counts: Map<string, number>) =>
   Object.fromEntries([...counts].filter(([key]) => key !== UNSET));
 
-function byMonth(incidents: readonly IncidentFact[], filter: Filter): MonthFigures[] {
-  const none = countsOf(categories, new Map());
-  const months = new Map(monthsIn(filter).map((month) => [month, { month, total: 0, ...none }]));
-  for (const { month, category } of incidents) {
-    const figures = months.get(month);
-    if (!figures || !category) continue;
-    figures.total += 1;
-    figures[category] += 1;
+function byMonth<Fact, Key extends string>(
+  period: Period,
+  keys: readonly Key[],
+  facts: readonly Fact[],
+  placeOf: (fact: Fact) => [month: Month, key: Key | undefined],
+): MonthCounts<Key>[] {
+  const months = new Map(monthsIn(period).map((month) => [month, countsOf(keys, new Map())]));
+  for (const fact of facts) {
+    const [month, key] = placeOf(fact);
+    const counts = months.get(month);
+    if (counts && key) counts[key] += 1;
   }
-  return [...months.values()];
+  return [...months].map(([month, counts]) => ({
+    month,
+    total: keys.reduce((total, key) => total + counts[key], 0),
+    ...counts,
+  }));
 }
 
+const incidentsByMonth = (incidents: readonly IncidentFact[], period: Period) =>
+  byMonth(period, categories, incidents, ({ month, category }) => [month, category]);
+
+function trendOf(facts: Facts, filter: Filter, ofPeriod: Trend['incidents']): Trend {
+  const period = trendPeriod(filter);
+  const shown = { ...filter, ...period };
+  const isOnTime = actionDimensions(facts.today).onTime;
+  return {
+    ...period,
+    incidents: period.from === filter.from ? ofPeriod : incidentsByMonth(incidentsIn(facts, shown), period),
+    observations: byMonth(period, observationTypes, observationsIn(facts, shown), ({ day, type }) => [
+      monthOf(day),
+      type,
+    ]),
+    doneActions: byMonth(period, timeliness, doneActionsIn(facts, shown), (action) => [
+      monthOf(action.completedOn ?? ''),
+      isOnTime(action) === 'true' ? 'onTime' : 'late',
+    ]),
+    control: controlPoints(facts, shown),
+  };
+}
+
+const byType = (observations: readonly ObservationFact[]) =>
+  countsOf(
+    observationTypes,
+    countBy(observations, ({ type }) => type),
+  );
+
+/** Also the sites that have only observations. */
 function bySite(facts: Facts, incidents: readonly IncidentFact[], filter: Filter): SiteFigures[] {
   const counts = countBy(incidents, incidentDimensions.site);
   const nearMisses = countBy(
     incidents.filter((incident) => incident.nearMiss),
     incidentDimensions.site,
   );
+  const observations = observationsIn(facts, filter);
+  for (const { siteId = UNSET } of observations) counts.set(siteId, counts.get(siteId) ?? 0);
   const withoutSite = counts.has(UNSET) ? [{ key: UNSET, count: counts.get(UNSET) ?? 0 }] : [];
   return [...largestFirst(counts), ...withoutSite].map(({ key, count }) => ({
     siteId: key || null,
     incidents: count,
     nearMisses: nearMisses.get(key) ?? 0,
+    observations: byType(observations.filter(({ siteId = UNSET }) => siteId === key)),
     per100000Hours: key ? incidentsPer100000Hours(facts, { ...filter, siteId: key }) : null,
   }));
 }
 
 /** Works out every figure, and pauses between passes over the records so that a server can serve others. */
-export function* figuresInSlices(facts: Facts, filter: Filter): Generator<void, Figures> {
+export function* figuresInSlices(all: Facts, filter: Filter): Generator<void, Figures> {
+  const facts = narrowed(all, filter);
+  yield;
   const incidents = incidentsIn(facts, filter);
   const headline = headlineOf(facts, filter, incidents);
   yield;
@@ -104,7 +171,7 @@ export function* figuresInSlices(facts: Facts, filter: Filter): Generator<void, 
   yield;
   const severityCounts = countBy(incidents, incidentDimensions.severity);
   const shares = {
-    byMonth: byMonth(incidents, filter),
+    byMonth: incidentsByMonth(incidents, filter),
     byCategory: countsOf(categories, countBy(incidents, incidentDimensions.category)),
     bySeverity: { ...countsOf(severities, severityCounts), unset: severityCounts.get(UNSET) ?? 0 },
   };
@@ -119,7 +186,8 @@ export function* figuresInSlices(facts: Facts, filter: Filter): Generator<void, 
     byBodyPart: classified(countBy(incidents, incidentDimensions.bodyPart)),
   };
   yield;
-  const control = controlPoints(facts, filter);
+  const trend = trendOf(facts, filter, shares.byMonth);
+  const control = trend.control.filter(({ month }) => month >= monthOf(filter.from));
   yield;
   const insights = findInsights(facts, filter, control).slice(0, MAX_INSIGHTS);
   yield;
@@ -135,17 +203,17 @@ export function* figuresInSlices(facts: Facts, filter: Filter): Generator<void, 
     ...whereAndWhy,
     ...heat,
     observations: observations.length,
-    observationsByType: countsOf(
-      observationTypes,
-      countBy(observations, (observation) => observation.type),
-    ),
+    observationsByType: byType(observations),
+    environment: environmentIn(facts, filter),
+    trend,
     previous,
     change: changeIn(facts, filter),
     control,
     insights,
     rates,
     previousRates: ratesIn(facts, before),
-    ratesByYear: auditYears(facts, filter),
+    ratesByYear: auditYears(all, filter),
+    rollingInjuryFrequency: rollingInjuryFrequency(facts, { ...filter, ...trendPeriod(filter) }),
   };
 }
 

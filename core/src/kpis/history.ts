@@ -17,6 +17,7 @@ const sum = (row: Map<string, number> | undefined) => [...(row?.values() ?? [])]
 /** All that it takes to tell a month's hours. */
 export type HoursFacts = Pick<Facts, 'hours' | 'sites'> & {
   incidents: readonly Pick<IncidentFact, 'month' | 'siteId'>[];
+  partOf?: { whole: HoursFacts };
 };
 
 const ledgers = remembered((facts: HoursFacts) => {
@@ -38,7 +39,7 @@ const ledgers = remembered((facts: HoursFacts) => {
  * had hours the month before. None where the organisation's own figure stands, or nothing is entered.
  */
 export function sitesWithoutHours(facts: HoursFacts, month: Month): string[] {
-  const { incidents, hours, archived } = ledgers(facts);
+  const { incidents, hours, archived } = ledgers(facts.partOf?.whole ?? facts);
   const entered = hours.get(month);
   if (!entered || entered.has(UNSET)) return [];
   const atWork = [...(hours.get(addMonths(month, -1)) ?? [])].flatMap(([site, worked]) =>
@@ -57,7 +58,7 @@ export function hoursWorked(facts: HoursFacts, month: Month, siteId?: string): n
 
 /** The number of like histories that a reader can leaf through. They share one false-alarm budget. */
 export const alternativesTo = (facts: Facts, siteId?: string) =>
-  siteId ? Math.max(1, facts.sites.length) : 1;
+  (siteId ? Math.max(1, facts.sites.length) : 1) * (facts.partOf?.alternatives ?? 1);
 
 export function incidentCount(facts: Facts, month: Month, siteId?: string): number {
   const row = ledgers(facts).incidents.get(month);

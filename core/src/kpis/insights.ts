@@ -110,6 +110,8 @@ function outcome(facts: Facts, filter: Filter): Insight[] {
 }
 
 function quietSites(facts: Facts, filter: Filter): Insight[] {
+  // Fewer incidents of one kind is no sign that a site has stopped reporting.
+  if (facts.partOf) return [];
   const lastComplete = addMonths(monthOf(facts.today), -1);
   const last = monthOf(filter.to) < lastComplete ? monthOf(filter.to) : lastComplete;
   const period = wholeMonths(addMonths(last, 1 - QUIET_MONTHS), last);

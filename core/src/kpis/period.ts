@@ -9,7 +9,14 @@ export interface Period {
   to: Day;
 }
 
-export const periodPresets = ['last12', 'thisYear', 'lastYear', 'thisQuarter', 'lastQuarter'] as const;
+export const periodPresets = [
+  'last12',
+  'lastMonth',
+  'thisQuarter',
+  'lastQuarter',
+  'thisYear',
+  'lastYear',
+] as const;
 export type PeriodPreset = (typeof periodPresets)[number];
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
@@ -49,6 +56,8 @@ export function presetPeriod(preset: PeriodPreset, today: Day): Period {
   switch (preset) {
     case 'last12':
       return { from: `${addMonths(month, -11)}-01`, to: today };
+    case 'lastMonth':
+      return wholeMonths(addMonths(month, -1));
     case 'thisYear':
       return { from: `${year}-01-01`, to: today };
     case 'lastYear':
@@ -58,6 +67,14 @@ export function presetPeriod(preset: PeriodPreset, today: Day): Period {
     case 'lastQuarter':
       return wholeMonths(addMonths(quarter, -3), addMonths(quarter, -1));
   }
+}
+
+export const TREND_MONTHS = 12;
+
+/** What a chart over time shows: the period, or for a short one the twelve whole months that end with it. */
+export function trendPeriod({ from, to }: Period): Period {
+  const first = addMonths(monthOf(to), 1 - TREND_MONTHS);
+  return monthOf(from) > first ? wholeMonths(first, monthOf(to)) : { from, to };
 }
 
 /**

@@ -49,6 +49,18 @@ const withUnrecorded = remembered((facts: Facts) => facts.incidents.filter(({ un
 export const unrecordedIn = (facts: Facts, filter: Filter) =>
   withUnrecorded(facts).filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
 
+/** Those who do not see the form know only the category. */
+export const environmentalIn = (facts: Facts, filter: Filter) =>
+  incidentsIn(facts, filter).filter(({ category, release }) => release || category === 'environment');
+
+const GRAVE: readonly (string | undefined)[] = ['serious', 'fatal'];
+
+/** Those that were serious or fatal, or could have been. */
+export const graveIn = (facts: Facts, filter: Filter) =>
+  incidentsIn(facts, filter).filter(
+    ({ severity, potentialSeverity }) => GRAVE.includes(severity) || GRAVE.includes(potentialSeverity),
+  );
+
 /** Near misses that could have killed and have no action. */
 export const unaddressedIn = (facts: Facts, filter: Filter) =>
   facts.incidents.filter(
@@ -97,7 +109,7 @@ const remedies = remembered((facts: Facts) => {
 export const repeatsIn = (facts: Facts, filter: Filter) =>
   incidentsIn(facts, filter).flatMap((incident) => {
     const rootCauses = incident.rootCauses.filter((cause) => {
-      const remedied = remedies(facts)
+      const remedied = remedies(facts.partOf?.whole ?? facts)
         .get(causeAtSite(cause, incident))
         ?.find((day) => day < incident.day);
       return remedied && daysBetween(remedied, incident.day) <= REPEAT_WITHIN_DAYS;

@@ -1,3 +1,5 @@
+import { sensitivityOf } from '../access/sensitivity';
+import type { CaseAnswers } from '../forms/caseAnswers';
 import { INJURY } from '../forms/content/injury';
 import { isPickList } from '../forms/definition';
 import type { Question } from '../records/question';
@@ -15,12 +17,45 @@ export function questionOf(library: FormLibrary, id: string): Question | undefin
   return INJURY.questions.find(({ key }) => key === injuryKey(id)) ?? library.question(id);
 }
 
+function codesOf(answers: CaseAnswers, id: string): string[] {
+  const key = injuryKey(id);
+  return key ? [...new Set(answers.people.flatMap((person) => person.codes(key)))] : answers.codes(id);
+}
+
 /** Groups incidents by the answer that counts. The answer to a hidden question counts as none. */
 export function answerDimension(id: string): Dimension<IncidentFact> {
-  const key = injuryKey(id);
-  if (!key) return ({ answers }) => answers?.codes(id);
-  return ({ answers }) => answers && [...new Set(answers.people.flatMap((person) => person.codes(key)))];
+  return ({ answers, picks }) => (answers ? codesOf(answers, id) : picks?.get(id));
 }
+
+const INJURY_PICK_LISTS = INJURY.questions.filter(isPickList).map(({ key }) => OF_INJURY + key);
+const currentPickLists = remembered((library: FormLibrary) => library.pickLists().map(({ key }) => key));
+
+function isPickListIn(library: FormLibrary, id: string): boolean {
+  const question = questionOf(library, id);
+  return question !== undefined && isPickList(question);
+}
+
+/** Every answer that a filter can ask for, in a fraction of the memory that the case takes. */
+export function picksOf(answers: CaseAnswers): IncidentFact['picks'] {
+  const { library, file, people } = answers;
+  const stored = Object.keys({ ...file.incident.standardFields, ...file.incident.industryFields });
+  const picks = new Map<string, string[]>();
+  for (const id of [
+    ...currentPickLists(library),
+    ...stored.filter((key) => isPickListIn(library, key)),
+    ...(people.length > 0 ? INJURY_PICK_LISTS : []),
+  ]) {
+    const codes = codesOf(answers, id);
+    if (codes.length > 0) picks.set(id, codes);
+  }
+  return picks.size > 0 ? picks : undefined;
+}
+
+/** Whether choosing incidents by this question tells of someone's injury. */
+export const tellsOfHealth = (library: FormLibrary, id: string): boolean =>
+  injuryKey(id) !== undefined ||
+  questionOf(library, id)?.sensitivity === 'health' ||
+  sensitivityOf('incident', `standardFields.${id}`) === 'health';
 
 export interface OfferedQuestion {
   id: string;
@@ -37,9 +72,9 @@ export const offeredQuestions = remembered(({ incidents, library }: Facts): Offe
     for (const key in answers?.file.incident.standardFields) used.add(key);
     for (const key in answers?.file.incident.industryFields) used.add(key);
   }
-  const current = library.pickLists().map(({ key }) => key);
+  const current = currentPickLists(library);
   const anyInjured = incidents.some(({ injuries }) => injuries.length > 0);
-  const ofInjuries = anyInjured ? INJURY.questions.map(({ key }) => OF_INJURY + key) : [];
+  const ofInjuries = anyInjured ? INJURY_PICK_LISTS : [];
   return [...new Set([...current, ...used, ...ofInjuries])].flatMap((id) => {
     const question = questionOf(library, id);
     const ofInjury = ofInjuries.includes(id);
@@ -50,12 +85,12 @@ export const offeredQuestions = remembered(({ incidents, library }: Facts): Offe
 });
 
 /** What a breakdown starts on: the kind of danger or work, where the form asks for it. */
-const TELLING = ['hazard', 'workType', 'zone', 'mode', 'placeType'];
+export const TELLING = ['hazard', 'injury.mechanism', 'workType', 'zone', 'mode', 'placeType'];
 
 /** One that has an answer among the incidents in view, or none. */
 export function firstQuestion(facts: Facts, filter: Filter): string | undefined {
   const incidents = incidentsIn(facts, filter);
-  const used = offeredQuestions(facts)
+  const used = offeredQuestions(facts.partOf?.whole ?? facts)
     .filter((offered) => offered.used)
     .map(({ id }) => id);
   return [...TELLING.filter((id) => used.includes(id)), ...used].find((id) => {

@@ -1,8 +1,8 @@
-import { caseSetDimension, caseSetNames, countBy, UNSET, type CaseSet } from './dimensions';
+import { caseSetDimension, caseSetNames, caseSets, countBy, UNSET, type CaseSet } from './dimensions';
 import type { Facts } from './facts';
 import type { Filter } from './filter';
 import { hoursWorked, incidentCount, sitesWithoutHours } from './history';
-import { addMonths, monthOf, monthsFrom, wholeMonths, type Month } from './period';
+import { addMonths, monthOf, monthsFrom, TREND_MONTHS, wholeMonths, type Month } from './period';
 import { casesIn, unrecordedIn } from './populations';
 import { countInterval, type Range } from './statistics';
 
@@ -94,6 +94,37 @@ export function ratesIn(facts: Facts, asked: Filter): Rates {
     trir: rate('trir'),
     dart: rate('dart'),
   };
+}
+
+export interface RollingRate {
+  month: Month;
+  /** The twelve months that end with it. */
+  filter: Filter;
+  cases: number;
+  /** Null while any of them lacks hours. */
+  value: number | null;
+}
+
+const MAX_ROLLING_MONTHS = 36;
+
+/** IF over the twelve months up to each month of the period. The running month joins once it has hours. */
+export function rollingInjuryFrequency(facts: Facts, asked: Filter): RollingRate[] {
+  const { cases: counted, perHours } = rateDefinitions.injuryFrequency;
+  return coverage(facts, asked)
+    .months.slice(-MAX_ROLLING_MONTHS)
+    .map((month) => {
+      const filter = { ...asked, ...wholeMonths(addMonths(month, 1 - TREND_MONTHS), month) };
+      const { hours, period } = coverage(facts, filter);
+      const cases = casesIn(facts, filter).filter(({ caseClass = UNSET }) =>
+        caseSets[counted].includes(caseClass),
+      ).length;
+      return {
+        month,
+        filter,
+        cases,
+        value: hours && period.to === filter.to ? (cases * perHours) / hours : null,
+      };
+    });
 }
 
 const AUDIT_YEARS = 3;

@@ -32,9 +32,9 @@ export const kpis: Capability = {
       return entry.facts;
     }
 
-    async function figuresFor(actor: Actor, { from, to, siteId }: Partial<Filter>) {
+    async function figuresFor(actor: Actor, asked: Partial<Filter>) {
       const facts = await factsOf(actor.orgId).factsFor(actor);
-      const filter = resolveFilter({ from, to, siteId }, facts.today);
+      const filter = resolveFilter(asked, facts.today);
       const steps = figuresInSlices(facts, filter);
       for (;;) {
         await setImmediate();

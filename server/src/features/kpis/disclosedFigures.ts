@@ -7,6 +7,7 @@ const sensitiveFigures: [figure: keyof Figures, entity: string, field: string][]
   ['rates', 'injury', 'caseClass'],
   ['previousRates', 'injury', 'caseClass'],
   ['ratesByYear', 'injury', 'caseClass'],
+  ['rollingInjuryFrequency', 'injury', 'caseClass'],
   ['byBodyPart', 'injury', 'bodyParts'],
   ['byRisk', 'incident', 'standardFields.potentialSeverity'],
 ];

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
+import { picksOf } from '@incident/core/kpis/questions';
 import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
 import type { Site } from '@incident/core/records/site';
@@ -148,12 +149,13 @@ export class OrganisationFacts {
 
   private enter(maker: FactMaker, file: WholeFile): void {
     const { id, status, reporterUid, sharedWith, siteId } = file.incident;
+    const { answers, ...fact } = maker.incident(file);
     this.entries.set(id, {
       status,
       reporterUid,
       sharedWith,
       siteId,
-      fact: { ...maker.incident(file), answers: undefined },
+      fact: { ...fact, picks: answers && picksOf(answers) },
       analysedCauses: maker.rootCauses([], file.analyses),
       ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
     });
