@@ -1,4 +1,5 @@
 import { hoursId } from '@incident/core/records/hours';
+import { derivedId } from '@incident/core/records/ids';
 import { idForRaising } from '@incident/core/records/observation';
 import type { Edit } from '@incident/core/sync/protocol';
 import { stepEdit } from '@incident/core/changes/steps';
@@ -146,8 +147,7 @@ const EDITS: Record<string, Maker> = {
   'add a site': [2, undefined, (h) => h.create('site', { name: h.name() })],
   'rename a site': [2, 'conflicts', (h) => h.set('site', { name: h.name() })],
   'delete a site': [2, undefined, (h) => h.remove('site')],
-  'add a contact': [2, undefined, (h) => h.create('contact', { role: 'gate', phone: '010 1234567' })],
-  'rename a contact': [2, 'conflicts', (h) => h.set('contact', { name: h.name() })],
+  'set a contact': [2, 'conflicts', (h) => ({ entity: 'contact', recordId: derivedId('contact', h.world.orgId), fields: { role: 'gate', phone: '112', name: h.name() } })],
   'rename the organisation': [1, undefined, (h) => h.set('organisation', { name: h.name() })],
   'publish a form': [2, undefined, (h) => h.create('form', {
     revision: 1,
