@@ -243,7 +243,7 @@ test('an action that reopens its incident tells the coordinators, and no reporte
   await walk(owner, 'action', id, ['open']);
   expect(await Promise.all([admin, coordinator, reporter, owner].map(alertsOf))).toEqual([
     ['reported', 'reopened'],
-    ['reported', 'reopened'],
+    ['reported', 'toVerify', 'reopened'],
     ['closed'],
     ['assigned'],
   ]);
