@@ -107,7 +107,7 @@ test('a Polish guest leaves a name, and answers a question through the private l
   const [{ id, occurredAt }] = (await stored()).incidents;
   expect(occurredAt).toBe('2026-12-01T07:30:00.000Z');
 
-  const desk = await product.open(admin, { path: `/incidents/${id}`, width: DESKTOP });
+  const desk = await product.open(admin, { path: `/incident/${id}`, width: DESKTOP });
   await shown(desk.page, 'Piotr Wójcik').waitFor();
   await shown(desk.page, 'Guest, by poster').waitFor();
   await desk.screenshot('poster-incident');

@@ -128,6 +128,7 @@ describe('a report by poster', () => {
     expect(JSON.stringify(elsewhere)).not.toMatch(/Piotr|Rusztowania|600 100/);
     const csv = String((await coordinator.request('GET', '/exports/incidents?format=csv')).bytes);
     expect(csv).toContain('Guest, by poster');
+    expect(csv).not.toContain('Piotr');
   });
 });
 
