@@ -9,6 +9,7 @@ import { Stack } from '../components/kit/Stack';
 import { useLanguage } from '../i18n/language.guest';
 import { useText } from '../i18n/useText';
 import { colors, gradient, radius, size, space, typography } from '../theme';
+import { useAddress } from './address';
 import { keep, useKept, useUnkept } from './kept';
 
 /** The phone's own list, which names each language in itself. */
@@ -38,6 +39,7 @@ type Props = { token?: string; footer?: ReactNode; children: ReactNode };
 export function Page({ token, footer, children }: Props) {
   const t = useText('guest');
   const stored = useKept((kept) => kept[`place/${token}`]);
+  const isReceipt = useAddress(({ receipt }) => receipt !== undefined);
   const place = typeof stored === 'object' ? stored : undefined;
   const isUnkept = useUnkept((keys) => keys.some((key) => key === 'draft' || key.startsWith('report/')));
   useEffect(() => void (document.title = t('title')), [t]);
@@ -49,7 +51,7 @@ export function Page({ token, footer, children }: Props) {
           <Row style={[styles.column, styles.header]}>
             <Stack gap="xxs" grow>
               <AppText variant="title" color="onPrimary" role="heading" aria-level={1}>
-                {place?.site ?? t('title')}
+                {place?.site ?? t(isReceipt ? 'yours' : 'title')}
               </AppText>
               {place && (
                 <AppText variant="caption" color="onPrimaryMuted">

@@ -15,7 +15,11 @@ const read = (receipt: string) => useKept.getState()[`report/${receipt}`];
 
 function change(receipt: string, step: (report: KeptReport) => Partial<KeptReport>) {
   const report = read(receipt);
-  if (report) keep(`report/${receipt}`, { ...report, ...step(report) });
+  if (!report) return;
+  const changed = { ...report, ...step(report) };
+  keep(`report/${receipt}`, changed);
+  // The draft that a full storage held on to must not come back, to be sent a second time.
+  if (changed.state && !report.state) keep('draft', useKept.getState().draft);
 }
 
 export const outbox = new Outbox({
