@@ -1,7 +1,7 @@
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Place } from '@incident/core/forms/catalogue';
 import { contradictionAt } from '@incident/core/forms/contradictions';
-import { labelIn } from '@incident/core/forms/definition';
+import { isPickList, labelIn } from '@incident/core/forms/definition';
 import type { Question, Section } from '@incident/core/records/question';
 import { describeValue, questionAsAnswered } from '@incident/core/forms/describe';
 import type { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
@@ -31,9 +31,11 @@ const NARROW_TYPES: Question['type'][] = [
   'person',
 ];
 
+const OWN_LAYOUT = ['severity', 'bodyParts'];
+
 /** A few chips, or a list that opens in a sheet. */
-const isShortList = ({ type, key, options = [] }: Question) =>
-  type === 'one' && key !== 'severity' && (options.length <= 3 || options.length > MOST_CHIPS);
+const isShortList = ({ type, options = [] }: Question) =>
+  type === 'one' && (options.length <= 3 || options.length > MOST_CHIPS);
 const isNarrow = (question: Question) => NARROW_TYPES.includes(question.type) || isShortList(question);
 
 type Props = {
@@ -62,7 +64,7 @@ const AnchoredField = memo(function AnchoredField({
 export function Questions({ partId, answers, section, columns, onAnswer: give }: Props) {
   const t = useText('standard');
   const wording = useWording();
-  const narrow = useWindowDimensions().width >= size.desk ? styles.third : styles.half;
+  const inThirds = useWindowDimensions().width >= size.desk;
   const { language } = wording;
   // A handler that never changes lets the fields skip a redraw.
   const latest = useRef(give);
@@ -91,6 +93,12 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
       value: describeValue(version, value, wording),
     }));
     return then?.label === now?.label && then?.value === now?.value ? undefined : t('answeredAs', then);
+  }
+
+  function widthOf(question: Question) {
+    if (!columns || OWN_LAYOUT.includes(question.key)) return styles.whole;
+    if (isNarrow(question)) return inThirds ? styles.third : styles.half;
+    return inThirds && isPickList(question) ? styles.twoThirds : styles.whole;
   }
 
   function control(place: Place) {
@@ -126,7 +134,7 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
         key={key}
         {...{ ...slot, onAnswer }}
         question={caseAnswers?.library.withEveryOption(question) ?? question}
-        style={columns && isNarrow(question) ? narrow : styles.whole}
+        style={widthOf(question)}
         name={answerName(answers, partId, place)}
         incidentDay={(answers instanceof CaseAnswers ? answers : answers.incident).day}
         value={answers.value(key)}
@@ -147,5 +155,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: '3%', rowGap: space.lg },
   whole: { width: '100%' },
   half: { width: '48.4%' },
+  twoThirds: { width: '65.4%' },
   third: { width: '31.2%' },
 });
