@@ -78,6 +78,7 @@ export async function contentOf(member: TestMember) {
       site: sites.find(({ id }) => id === incident.siteId)?.name,
       people: injuries
         .filter(({ incidentId }) => incidentId === incident.id)
+        .sort((a, b) => a.personNumber - b.personNumber)
         .map((one) => without(one, 'createdAt')),
     }));
 }
