@@ -1,9 +1,11 @@
 // Metro bundles the phone apps. For the web it keeps every unused export and puts all that lazy screens share
 // in one chunk, which together exceed the first load's budget. So the web app is bundled by Vite.
 import { build, transformWithEsbuild } from 'vite';
-import { fromRoot } from '../paths.mjs';
+import { filesUnder, fromRoot } from '../paths.mjs';
+import { iconsIn } from './fonts.mjs';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+const sourceFolders = ['app/src', 'core/src'].map((folder) => fromRoot(folder));
 
 /** React Native libraries publish JSX in `.js` files. */
 const jsxInLibraries = {
@@ -25,6 +27,16 @@ const withoutLibraryIcons = {
       /toastify-react-native|react-native-paper/.test(importer) ? '\0no-icons' : undefined,
   },
   load: { filter: { id: /^\0no-icons$/ }, handler: () => 'export default undefined' },
+};
+
+/** The names of all icons weigh 11 kB gzipped, and the font holds only those that the source quotes. */
+const onlyIconsInUse = {
+  name: 'only-icons-in-use',
+  enforce: 'pre',
+  load: {
+    filter: { id: /glyphmaps\/Ionicons\.json$/ },
+    handler: async () => JSON.stringify(await iconsIn(sourceFolders.flatMap((folder) => filesUnder(folder)))),
+  },
 };
 
 /** Puts each language's catalogues in a chunk of their own, and a loader in their place. */
@@ -70,7 +82,7 @@ export async function writeBundle(
     base,
     publicDir,
     logLevel: 'warn',
-    plugins: [jsxInLibraries, withoutLibraryIcons, ...plugins],
+    plugins: [jsxInLibraries, withoutLibraryIcons, onlyIconsInUse, ...plugins],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -109,6 +121,6 @@ export async function writeBundle(
     script: `<script type="module" src="${base}${output.find(({ isEntry }) => isEntry).fileName}"></script>`,
     sources: output
       .flatMap(({ moduleIds = [] }) => moduleIds)
-      .filter((id) => ['app/src', 'core/src'].some((folder) => id.startsWith(fromRoot(folder)))),
+      .filter((id) => sourceFolders.some((folder) => id.startsWith(folder))),
   };
 }

@@ -3,9 +3,9 @@
 import { readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { filesUnder, fromRoot } from '../paths.mjs';
+import { fromRoot } from '../paths.mjs';
 import { writeBundle } from './bundle.mjs';
-import { iconsIn, latin, writeFonts } from './fonts.mjs';
+import { latin, writeFonts } from './fonts.mjs';
 import { notLoadedMessage } from './notLoaded.mjs';
 import { writeServiceWorker } from './offline.mjs';
 
@@ -27,17 +27,16 @@ async function wordsOfPage(file) {
   return Object.fromEntries(Object.entries(words).filter(([code]) => code in metByGuests));
 }
 
-/** Leaves out the words and icon names of other screens. All four languages stay, so that the switch works offline. */
-const onlyWhatItShows = {
-  name: 'only-what-it-shows',
+/** Leaves out the words of other screens. All four languages stay, so that the switch works offline. */
+const onlyItsWords = {
+  name: 'only-its-words',
   enforce: 'pre',
   resolveId: { filter: { id: /^date-fns\/locale\// }, handler: () => '\0no-dates' },
   load: {
-    filter: { id: [/^\0no-dates$/, /core\/src\/locales\/.*\.json$/, /Ionicons\.json$/] },
+    filter: { id: [/^\0no-dates$/, /core\/src\/locales\/.*\.json$/] },
     async handler(id) {
       if (id === '\0no-dates') return { code: 'export default {}', syntheticNamedExports: true };
-      const isIcons = id.endsWith('Ionicons.json');
-      return JSON.stringify(await (isIcons ? iconsIn(filesUnder(fromRoot('app/src'))) : wordsOfPage(id)));
+      return JSON.stringify(await wordsOfPage(id));
     },
   },
 };
@@ -54,7 +53,7 @@ export async function writeGuestPage(webApp, { minify }) {
       base,
       platforms: ['guest', 'web'],
       publicDir: false,
-      plugins: [onlyWhatItShows],
+      plugins: [onlyItsWords],
     },
   );
   const alphabets = [{ ranges: [...latin, ...polish], preload: true }];

@@ -223,12 +223,16 @@ describe('a receipt', () => {
 });
 
 describe('a poster', () => {
-  test('tells only the names of its organisation and site', async () => {
-    const { poster } = await site();
+  test('tells only its organisation, its site and whom to call there', async () => {
+    const { admin, poster } = await site();
+    const contact = { role: 'first_aider', name: 'Els', phone: '06 12345678' };
+    const id = await admin.create('contact', { ...contact, siteId: poster.siteId });
+    await admin.create('contact', { ...contact, siteId: await admin.create('site', { name: 'Elsewhere' }) });
     expect(poster.url).toBe(`${server.url}/guest/${poster.token}`);
     expect(await nobody.ok('GET', `/guest/${poster.token.toLowerCase()}/place`)).toEqual({
       organisation: 'Test Bouw',
       site: 'Kade Noord',
+      contacts: [{ id, ...contact }],
       siteId: poster.siteId,
     });
   });

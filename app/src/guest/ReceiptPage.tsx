@@ -16,6 +16,7 @@ import { leaveReceipt, showPoster } from './address';
 import { draftIn, useKept } from './kept';
 import { OwnReports } from './OwnReports';
 import { Page } from './Page';
+import { PosterCalls } from './PosterCalls';
 import { PrivateLink } from './PrivateLink';
 import { Questions } from './Questions';
 import { backToDraft, forget, openReceipt, outbox } from './reports';
@@ -145,7 +146,12 @@ export function ReceiptPage({ receipt }: { receipt: string }) {
 
   return (
     <Page token={token}>
-      {isHurt && !state?.urgent?.seenAt && <CallFirst />}
+      {isHurt && !state?.urgent?.seenAt && (
+        <>
+          <CallFirst />
+          <PosterCalls token={token} />
+        </>
+      )}
       <Standing report={report} />
       {token && (
         <PillButton variant="secondary" icon="add" label={t('another')} onPress={() => showPoster(token)} />

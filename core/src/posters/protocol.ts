@@ -1,3 +1,4 @@
+import type { CallableContact } from '../records/contact';
 import type { IncidentStatus } from '../records/incident';
 
 /** Reports and bytes count per poster per 24 hours: five reports and 10 MB for each of a crew of 200. */
@@ -29,6 +30,8 @@ export interface PosterPlace {
   organisation: string;
   site: string;
   siteId: string;
+  /** Whom to call when someone is hurt. */
+  contacts: CallableContact[];
 }
 
 export interface GuestMessage {

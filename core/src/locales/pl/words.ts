@@ -1,4 +1,5 @@
 export { default as common } from './common.json';
+export { default as emergency } from './emergency.json';
 export { default as guest } from './guest.json';
 export { default as photos } from './photos.json';
 export { default as posterPrint } from './posterPrint.json';

@@ -44,7 +44,7 @@ export function guestRoutes(api: Api, services: Services) {
 
   api.get(
     '/guest/:token/place',
-    { config, schema: { tags, summary: "The names of a poster's organisation and site", params } },
+    { config, schema: { tags, summary: "A poster's organisation, site and emergency contacts", params } },
     async ({ params }) => placeOf(db, await requirePoster(db, params.token)),
   );
 

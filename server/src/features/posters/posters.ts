@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { posterLimits, posterPath, type Poster, type PosterPlace } from '@incident/core/posters/protocol';
 import { Refusal } from '@incident/core/problems';
+import { contactsFor } from '@incident/core/records/contact';
 import { newCode } from '../../foundation/auth/secrets';
 import type { Db } from '../../foundation/db/tables';
 import { isLocalOnly } from '../../foundation/http/localOnly';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
-import { readOrganisation, requireRecord } from '../../foundation/records/read';
+import { listRecords, readOrganisation, requireRecord } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { freshCounts, fullUntil } from './allowance';
 import type { PosterRow } from './tables';
@@ -32,6 +33,7 @@ export async function placeOf(db: Db, { org_id, site_id }: PosterRow): Promise<P
     organisation: (await readOrganisation(db, org_id)).name,
     site: (await requireRecord(db, org_id, 'site', site_id)).name,
     siteId: site_id,
+    contacts: contactsFor(await listRecords(db, org_id, 'contact'), site_id),
   };
 }
 
