@@ -4,8 +4,8 @@ import { translator } from '@incident/core/text/translate';
 import type { Content } from 'pdfmake';
 import { encode } from 'uqr';
 import { colours } from '../../foundation/documents/colours';
-import { drawable, wrappable } from '../../foundation/documents/font';
 import { pdfmake } from '../../foundation/documents/pdfmake';
+import { pdfText } from '../../foundation/documents/pdfText';
 
 export type Print = PosterPlace & { url: string; language: LanguageCode };
 
@@ -34,10 +34,10 @@ function qrCode(url: string): Content {
 }
 
 /** Smaller as it gets longer, so that the longest name stays within its lines. */
-const fitted = (text: string, largest: number, room: number) => ({
-  text: wrappable(text.replace(/\s+/g, ' ')),
-  fontSize: Math.max(8, Math.min(largest, room / (0.68 * text.length))),
-});
+function fitted(text: string, largest: number, room: number) {
+  const size = Math.max(8, Math.min(largest, room / (0.68 * text.length)));
+  return { stack: pdfText(text.replace(/\s+/g, ' '), { width: room, size, bold: true }), fontSize: size };
+}
 
 function inLanguage(language: LanguageCode): Content {
   const t = translator('posterPrint', language);
@@ -81,7 +81,7 @@ export default function printPoster({ organisation, site, url, language }: Print
   ];
   return pdfmake
     .createPdf({
-      info: { title: drawable(site) },
+      info: { title: site },
       language,
       pageSize: 'A4',
       pageMargins: 0,

@@ -8,4 +8,15 @@ export const colours = {
   muted: '#52627A',
   rule: '#C9D4E3',
   shade: '#EAF2FB',
+  paper: '#FFFFFF',
+  onNavy: '#D5E4F5',
 };
+
+/** As in the app: amber means waiting, red means act now. */
+export const tones = {
+  info: { fill: colours.shade, ink: colours.title },
+  success: { fill: '#E1F4EA', ink: '#14663F' },
+  warning: { fill: '#FFF2D9', ink: '#7A4A00' },
+  danger: { fill: '#FDE7E7', ink: colours.danger },
+};
+export type Tone = keyof typeof tones;

@@ -1,28 +1,114 @@
-import sharp from 'sharp';
-import type { Column, DocumentModel } from './model';
+import { colours } from './colours';
+import type { DocumentModel } from './model';
 
-/** The look that both formats share. Lengths are in points. */
-export const fontSizes = { title: 19, 1: 13, 2: 11, body: 9.5, footer: 8 };
+// The few shapes that every block is made of, so that PDF and Word look alike. Lengths are in points.
+
 export const A4 = { width: 595, height: 842 };
-export const MARGIN = 50;
-export const CELL_PADDING = 4;
-export const PHOTO_GAP = 10;
-const PHOTO_HEIGHT = 220;
+export const MARGIN = 46;
+export const BAR_WIDTH = 3;
+export const RULE_WIDTH = 0.5;
+export const LINE_HEIGHT = 1.38;
+/** On average, as a share of the type's size. */
+const LETTER_WIDTH = 0.54;
 
-export const fieldColumns: Column[] = [
-  { label: '', weight: 2 },
-  { label: '', weight: 3 },
-];
+export const contentWidth = (model: DocumentModel) => (model.landscape ? A4.height : A4.width) - 2 * MARGIN;
+
+export const textStyles = {
+  title: { size: 19, bold: true, color: colours.paper },
+  heading1: { size: 13, bold: true, color: colours.title },
+  heading2: { size: 10.5, bold: true, color: colours.heading },
+  figure: { size: 17, bold: true, color: colours.heading },
+  strong: { size: 10.5, bold: true, color: colours.heading },
+  body: { size: 9.5, bold: false, color: colours.body },
+  cell: { size: 9, bold: false, color: colours.body },
+  small: { size: 8, bold: false, color: colours.muted },
+};
+export type TextStyle = keyof typeof textStyles;
 
 export interface Size {
   width: number;
   height: number;
 }
 
-export const contentWidth = (model: DocumentModel) => (model.landscape ? A4.height : A4.width) - 2 * MARGIN;
+interface Spaced {
+  before?: number;
+  after?: number;
+}
 
-export function columnWidths(columns: Column[], width: number): number[] {
-  const total = columns.reduce((sum, { weight = 1 }) => sum + weight, 0);
+export interface Text extends Spaced {
+  type: 'text';
+  text: string;
+  style: TextStyle;
+  color?: string;
+  bold?: boolean;
+  align?: 'right';
+}
+
+export interface Picture extends Spaced, Size {
+  type: 'picture';
+  format: 'jpg' | 'png' | 'svg';
+  data: Buffer;
+  description: string;
+  align?: 'right';
+}
+
+export interface Box {
+  pieces: Piece[];
+  /** Left, top, right and bottom. */
+  padding?: [number, number, number, number];
+  fill?: string;
+  /** The colour of a bar down its left side. */
+  bar?: string;
+  /** The colour of a line under it. */
+  rule?: string;
+  centred?: boolean;
+}
+
+export interface Grid extends Spaced {
+  type: 'grid';
+  widths: number[];
+  /** A row of one box spans the grid. */
+  rows: Box[][];
+  /** The first row is repeated on each page. */
+  headed?: boolean;
+}
+
+export type Piece = Text | Picture | Grid | { type: 'pageBreak' };
+
+export const isHeading = (piece: Piece) => piece.type === 'text' && piece.style.startsWith('heading');
+
+/** A heading row or a group's: it says nothing without the row under it. */
+export const leadsIn = ({ headed, widths }: Grid, row: Box[], index: number) =>
+  (!!headed && index === 0) || row.length < widths.length;
+
+export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+
+/** An estimate from the number of letters, for deciding what stays together on a page. */
+export function roughHeight(piece: Piece, width: number): number {
+  if (piece.type === 'pageBreak') return 0;
+  const space = (piece.before ?? 0) + (piece.after ?? 0);
+  if (piece.type === 'picture') return space + piece.height;
+  if (piece.type === 'grid') return space + sum(piece.rows.map((row) => rowHeight(piece, row)));
+  const { size } = textStyles[piece.style];
+  const lines = piece.text
+    .split('\n')
+    .map(({ length }) => Math.ceil((length * size * LETTER_WIDTH) / width) || 1);
+  return space + sum(lines) * size * LINE_HEIGHT;
+}
+
+export function rowHeight({ widths }: Grid, row: Box[]): number {
+  const heights = row.map(({ pieces, padding: [left, top, right, bottom] = [0, 0, 0, 0] }, column) => {
+    const width = (row.length === 1 ? sum(widths) : widths[column]!) - left - right;
+    return top + sum(pieces.map((piece) => roughHeight(piece, width))) + bottom;
+  });
+  return Math.max(...heights);
+}
+
+/** A row up to this high moves to the next page whole. */
+export const HIGHEST_WHOLE_ROW = 240;
+
+export function columnWidths(columns: { weight?: number }[], width: number): number[] {
+  const total = sum(columns.map(({ weight = 1 }) => weight));
   return columns.map(({ weight = 1 }) => (width * weight) / total);
 }
 
@@ -30,30 +116,6 @@ export function columnWidths(columns: Column[], width: number): number[] {
 export function fit(size: Size, maxWidth: number, maxHeight = Infinity): Size {
   const scale = Math.min(1, maxWidth / size.width, maxHeight / size.height);
   return { width: size.width * scale, height: size.height * scale };
-}
-
-export interface PlacedPhoto extends Size {
-  jpeg: Buffer;
-  description: string;
-}
-
-/** Rows of two. Both formats embed a JPEG as it is, so the usual photo is never decoded. */
-export async function photoRows(
-  images: { bytes: Uint8Array; description: string }[],
-  width: number,
-): Promise<PlacedPhoto[][]> {
-  const rows: PlacedPhoto[][] = [];
-  for (const [index, { bytes, description }] of images.entries()) {
-    const image = sharp(bytes);
-    const metadata = await image.metadata();
-    const jpeg =
-      metadata.format === 'jpeg' && !metadata.orientation
-        ? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength)
-        : await image.autoOrient().flatten({ background: 'white' }).jpeg().toBuffer();
-    const size = fit(metadata.autoOrient, width / 2 - PHOTO_GAP, PHOTO_HEIGHT);
-    (rows[index >> 1] ??= []).push({ jpeg, description, ...size });
-  }
-  return rows;
 }
 
 /** Lines without the control characters that XML forbids and fonts cannot draw. */

@@ -1,132 +1,140 @@
-import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
+import type { Content, TableCell } from 'pdfmake';
 import { colours } from './colours';
-import { drawable, wrappable } from './font';
+import { compose } from './compose';
 import {
-  CELL_PADDING,
+  BAR_WIDTH,
+  HIGHEST_WHOLE_ROW,
+  LINE_HEIGHT,
   MARGIN,
-  PHOTO_GAP,
-  columnWidths,
+  RULE_WIDTH,
   contentWidth,
-  fieldColumns,
-  fit,
-  fontSizes,
-  photoRows,
+  isHeading,
+  leadsIn,
+  printableLines,
+  roughHeight,
+  rowHeight,
+  sum,
+  textStyles,
+  type Box,
+  type Grid,
+  type Picture,
+  type Piece,
+  type Text,
 } from './layout';
-import type { Block, Column, DocumentModel } from './model';
+import type { DocumentModel } from './model';
 import { pdfmake } from './pdfmake';
+import { pdfSvg, pdfText } from './pdfText';
 
-const ruled: CustomTableLayout = {
-  hLineWidth: (line) => (line === 0 ? 0 : 0.5),
-  vLineWidth: () => 0,
-  hLineColor: () => colours.rule,
-  paddingLeft: () => CELL_PADDING,
-  paddingRight: () => CELL_PADDING,
-  paddingTop: () => 3,
-  paddingBottom: () => 3,
-};
+const none = () => 0;
+
+function drawText({ text, style, color, bold, align }: Text, width: number) {
+  const look = textStyles[style];
+  const room = { width, size: look.size, bold: bold ?? look.bold };
+  const stack = pdfText(text, room);
+  if (style === 'heading1') Object.assign(stack[0]!, { outline: true, outlineText: text });
+  return { stack, fontSize: room.size, bold: room.bold, color: color ?? look.color, alignment: align };
+}
+
+function drawPicture({ format, data, width, height, align }: Picture) {
+  const source =
+    format === 'svg'
+      ? { svg: pdfSvg(data.toString()), font: 'Inter' }
+      : { image: `data:image/${format === 'jpg' ? 'jpeg' : format};base64,${data.toString('base64')}` };
+  return { ...source, width, height, alignment: align };
+}
 
 // Fixed widths make pdfmake break a word that is too long; '*' would widen the table off the page.
-function table(columns: Column[], body: TableCell[][], width: number, headerRows: number): Content {
-  const widths = columnWidths(columns, width).map((column) => column - 2 * CELL_PADDING);
-  return body.length === 0 ? [] : { table: { widths, body, headerRows }, layout: ruled, marginBottom: 8 };
-}
-
-async function draw(block: Block, width: number): Promise<Content> {
-  switch (block.type) {
-    case 'heading': {
-      const level = block.level ?? 1;
-      return {
-        text: wrappable(block.text),
-        headlineLevel: level,
-        fontSize: fontSizes[level],
-        bold: true,
-        color: colours.heading,
-        margin: [0, level === 1 ? 14 : 8, 0, 4],
-      };
-    }
-    case 'paragraph':
-      return {
-        text: wrappable(block.text),
-        color: block.muted ? colours.muted : colours.body,
-        marginBottom: 6,
-      };
-    case 'pageBreak':
-      return { text: '', pageBreak: 'after' };
-    case 'fields': {
-      const rows = block.fields.map(({ label, value }) => [
-        { text: wrappable(label), color: colours.muted },
-        { text: wrappable(value) },
-      ]);
-      return table(fieldColumns, rows, width, 0);
-    }
-    case 'table': {
-      const header = block.columns.map(({ label, align }) => ({
-        text: wrappable(label),
-        alignment: align,
-        bold: true,
-        fillColor: colours.shade,
-      }));
-      const rows = block.rows.map((row) =>
-        block.columns.map(({ align }, index) => ({ text: wrappable(row[index] ?? ''), alignment: align })),
-      );
-      return table(block.columns, [header, ...rows], width, 1);
-    }
-    case 'images':
-      return (await photoRows(block.images, width)).map((row) => ({
-        columns: row.map((photo) => ({
-          image: `data:image/jpeg;base64,${photo.jpeg.toString('base64')}`,
-          width: photo.width,
-          height: photo.height,
-        })),
-        columnGap: PHOTO_GAP,
-        unbreakable: true,
-        marginBottom: PHOTO_GAP,
-      }));
-    case 'svg':
-      return { svg: drawable(block.svg), font: 'Inter', ...fit(block, width), marginBottom: 8 };
+function drawGrid(grid: Grid) {
+  const { widths, rows, headed } = grid;
+  const dontBreakRows = rows.every((row) => rowHeight(grid, row) <= HIGHEST_WHOLE_ROW);
+  const barAt = (column: number) => (rows.some((row) => row[column]?.bar) ? BAR_WIDTH : 0);
+  const inner = widths.map((width, column) => width - barAt(column));
+  function drawBox({ pieces, padding = [0, 0, 0, 0], fill, bar, rule, centred }: Box, width: number) {
+    return {
+      stack: pieces.length ? drawAll(pieces, width - padding[0] - padding[2]) : [''],
+      margin: padding,
+      fillColor: fill,
+      border: [!!bar, false, false, !!rule],
+      borderColor: [bar, colours.rule, undefined, rule],
+      ...(centred && { verticalAlignment: 'middle' }),
+    };
   }
+  const body = rows.map((row) =>
+    row.length < widths.length
+      ? [{ ...drawBox(row[0]!, sum(inner)), colSpan: widths.length }, ...widths.slice(1).map(() => '')]
+      : row.map((box, column) => drawBox(box, inner[column]!)),
+  ) as TableCell[][];
+  const isRuled = rows.some((row) => row[0]?.rule);
+  return {
+    table: { widths: inner, body, headerRows: headed ? 1 : 0, dontBreakRows },
+    layout: {
+      hLineWidth: (line: number) => (isRuled && line > 0 ? RULE_WIDTH : 0),
+      vLineWidth: barAt,
+      paddingLeft: none,
+      paddingRight: none,
+      paddingTop: none,
+      paddingBottom: none,
+    },
+  };
 }
 
-/** A heading this far down the page would be parted from what it announces. */
-const LAST_HEADING_POSITION = 0.9;
+const TWO_LINES = 30;
+
+/** Of the part of a piece that must fit on the page of its heading. */
+function startHeight(piece: Piece | undefined): number {
+  if (piece?.type === 'picture') return piece.height;
+  if (piece?.type !== 'grid') return TWO_LINES;
+  const lead = piece.rows.findIndex((row, index) => !leadsIn(piece, row, index));
+  const heights = piece.rows.slice(0, lead + 1).map((row) => rowHeight(piece, row));
+  return Math.min(sum(heights), HIGHEST_WHOLE_ROW);
+}
+
+function drawAll(pieces: Piece[], width: number, isPage = false): Content[] {
+  const needed = (index: number): number =>
+    pieces[index] && isHeading(pieces[index])
+      ? roughHeight(pieces[index], width) + needed(index + 1)
+      : startHeight(pieces[index]);
+  return pieces.flatMap((piece, index): Content[] => {
+    if (piece.type === 'pageBreak') return [];
+    const drawn =
+      piece.type === 'text'
+        ? drawText(piece, width)
+        : piece.type === 'grid'
+          ? drawGrid(piece)
+          : drawPicture(piece);
+    return [
+      {
+        ...drawn,
+        margin: [0, piece.before ?? 0, 0, piece.after ?? 0],
+        ...(pieces[index - 1]?.type === 'pageBreak' && { pageBreak: 'before' }),
+        // pdfmake hands this number to `pageBreakBefore`, and does nothing else with it.
+        ...(isPage && isHeading(piece) && { headlineLevel: needed(index) }),
+      } as Content,
+    ];
+  });
+}
 
 export async function renderPdf(model: DocumentModel): Promise<Buffer> {
   const width = contentWidth(model);
-  const content: Content[] = [
-    { text: wrappable(model.title), fontSize: fontSizes.title, bold: true, color: colours.title },
-    { text: wrappable(model.subtitle ?? ''), color: colours.muted, margin: [0, 2, 0, 10] },
-  ];
-  let heading: Content | undefined;
-  for (const block of model.blocks) {
-    const drawn = await draw(block, width);
-    if (heading && (block.type === 'images' || block.type === 'svg')) {
-      // A picture cannot be split, so its heading moves to the next page with it.
-      const [first = [], ...rest] = [drawn].flat();
-      content.splice(-1, 1, { stack: [heading, first], unbreakable: true }, ...rest);
-    } else {
-      content.push(drawn);
-    }
-    heading = block.type === 'heading' ? drawn : undefined;
-  }
+  const small = (text: string, room: number, align?: 'right') => ({
+    ...drawText({ type: 'text', text, style: 'small', align }, room),
+    width: room,
+  });
   return pdfmake
     .createPdf({
-      info: { title: model.title },
+      info: { title: printableLines(model.title).join(' '), author: model.letterhead?.name },
       language: model.language,
       pageSize: 'A4',
       pageOrientation: model.landscape ? 'landscape' : 'portrait',
       pageMargins: MARGIN,
-      defaultStyle: { font: 'Inter', fontSize: fontSizes.body, color: colours.body, lineHeight: 1.15 },
-      content,
-      pageBreakBefore: (node) =>
-        node.headlineLevel !== undefined && node.startPosition.verticalRatio > LAST_HEADING_POSITION,
+      // As in CSS, so that a line with Arabic or an emoji in it is no higher than the others.
+      defaultStyle: { font: 'Inter', lineHeight: LINE_HEIGHT, ...{ lineHeightMode: 'css' } },
+      content: drawAll(await compose(model), width, true),
+      pageBreakBefore: ({ headlineLevel: needed, startPosition: { verticalRatio, pageInnerHeight } }) =>
+        needed !== undefined && needed > (1 - verticalRatio) * pageInnerHeight,
       footer: (page, pages) => ({
-        columns: [
-          { text: wrappable(model.footer), width: width - 50 },
-          { text: `${page} / ${pages}`, alignment: 'right' },
-        ],
-        fontSize: fontSizes.footer,
-        color: colours.muted,
-        margin: [MARGIN, 16, MARGIN, 0],
+        columns: [small(model.footer, width - 50), small(`${page} / ${pages}`, 50, 'right')],
+        margin: [MARGIN, 14, MARGIN, 0],
       }),
     })
     .getBuffer();

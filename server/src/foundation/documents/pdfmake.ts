@@ -1,9 +1,11 @@
 import pdfmake from 'pdfmake';
 import { fontFiles } from './font';
 
-pdfmake.setFonts({ Inter: { ...fontFiles, italics: fontFiles.normal, bolditalics: fontFiles.bold } });
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fontFiles).includes(path));
+const paths = Object.values(fontFiles).flatMap(({ normal, bold }) => [normal, bold]);
 
-/** With our font, and with no way to any other file or address. */
+pdfmake.setFonts(fontFiles);
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((path) => paths.includes(path));
+
+/** With our fonts, and with no way to any other file or address. */
 export { pdfmake };

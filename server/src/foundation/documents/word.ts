@@ -1,13 +1,13 @@
+import { readFile } from 'node:fs/promises';
 import {
   BorderStyle,
   Document,
   Footer,
-  HeadingLevel,
   ImageRun,
   Packer,
-  PageBreak,
   PageNumber,
   Paragraph,
+  ShadingType,
   Tab,
   Table,
   TableBorders,
@@ -16,175 +16,211 @@ import {
   TableRow,
   TextRun,
   WidthType,
-  type IRunOptions,
 } from 'docx';
 import sharp from 'sharp';
-import { colours } from './colours';
+import { compose } from './compose';
+import { alignsRight, readsRightToLeft } from './direction';
+import { fontFiles, isEmoji } from './font';
 import {
   A4,
-  CELL_PADDING,
+  BAR_WIDTH,
+  HIGHEST_WHOLE_ROW,
+  LINE_HEIGHT,
   MARGIN,
-  PHOTO_GAP,
-  columnWidths,
+  RULE_WIDTH,
   contentWidth,
-  fieldColumns,
-  fit,
-  fontSizes,
-  photoRows,
+  isHeading,
+  leadsIn,
   printableLines,
-  type Size,
+  rowHeight,
+  sum,
+  textStyles,
+  type Box,
+  type Grid,
+  type Picture,
+  type Piece,
+  type Text,
+  type TextStyle,
 } from './layout';
-import type { Block, Column, DocumentModel } from './model';
+import type { DocumentModel } from './model';
+import { EMOJI_FONT, wordRuns } from './wordText';
 
-// Word measures lengths in twentieths of a point, type in half points and pictures in 96ths of an inch.
-const twips = (points: number) => Math.round(points * 20);
-const type = (points: number, color: string) => ({ size: points * 2, color });
-const pixels = ({ width, height }: Size) => ({ width: (width * 4) / 3, height: (height * 4) / 3 });
+// Word measures lengths in twentieths of a point, type in half points, lines in eighths and pictures in 96ths of an inch.
+const twips = (points = 0) => Math.round(points * 20);
+const pixels = (points: number) => (points * 4) / 3;
+const border = (color: string | undefined, points: number) =>
+  color ? { style: BorderStyle.SINGLE, size: points * 8, color } : undefined;
 const oneLine = (text: string) => printableLines(text).join(' ');
-const altText = (description: string) => ({ name: oneLine(description), description: oneLine(description) });
 
-function runs(text: string, style: IRunOptions = {}): TextRun[] {
-  return printableLines(text).map((line, index) => new TextRun({ ...style, text: line, break: index && 1 }));
+/** Word's own names where it has them, so that its outline and its table of contents find the headings. */
+const styleId = (style: string) =>
+  style[0]!.toUpperCase() + style.slice(1) + (style in builtIn ? '' : 'Copy');
+const builtIn = { title: true, heading1: true, heading2: true };
+
+function styleOf(style: TextStyle, outlineLevel?: number) {
+  const { size, bold, color } = textStyles[style];
+  return {
+    run: { size: size * 2, bold, color },
+    paragraph: { spacing: { line: twips(size * LINE_HEIGHT), lineRule: 'atLeast' as const }, outlineLevel },
+  };
 }
 
-function table(columns: Column[], rows: string[][], width: number, emphasis: 'header' | 'labels') {
-  if (rows.length === 0) return [];
-  const widths = columnWidths(columns, width).map(twips);
-  const rule = { style: BorderStyle.SINGLE, size: 4, color: colours.rule };
-  const row = (cells: string[], isHeader: boolean) =>
-    new TableRow({
-      tableHeader: isHeader || undefined,
-      children: columns.map(({ align }, index) => {
-        const color = emphasis === 'labels' && index === 0 ? colours.muted : undefined;
-        const children = runs(cells[index] ?? '', { bold: isHeader, color });
-        return new TableCell({
-          width: { size: widths[index]!, type: WidthType.DXA },
-          shading: isHeader ? { fill: colours.shade } : undefined,
-          children: [new Paragraph({ alignment: align, children })],
-        });
-      }),
+/** Word joins two tables that touch, and wants a paragraph at the end of each cell. */
+const spacer = (points = 0, pageBreakBefore?: boolean) =>
+  new Paragraph({ pageBreakBefore, spacing: { line: twips(Math.max(points, 1)), lineRule: 'exact' } });
+
+class WordWriter {
+  private pictures = 0;
+  hasEmoji = false;
+
+  private text(piece: Text, keepNext: boolean): Paragraph[] {
+    const { text, style, color, bold, align, before, after } = piece;
+    this.hasEmoji ||= isEmoji(text);
+    return printableLines(text).map((line, index, lines) => {
+      const turned = readsRightToLeft(line);
+      const atRight = !!align || alignsRight(line, text);
+      return new Paragraph({
+        style: styleId(style),
+        keepNext: keepNext || isHeading(piece) || undefined,
+        bidirectional: turned || undefined,
+        // In a right-to-left paragraph, Word's "right" is the left of the page.
+        alignment: atRight === turned ? undefined : 'right',
+        spacing: { before: twips(index ? 0 : before), after: twips(index < lines.length - 1 ? 0 : after) },
+        children: wordRuns(line, { color, bold }),
+      });
     });
-  return [
-    new Table({
-      layout: TableLayoutType.FIXED,
-      width: { size: twips(width), type: WidthType.DXA },
-      columnWidths: widths,
-      borders: { ...TableBorders.NONE, bottom: rule, insideHorizontal: rule },
-      margins: { top: twips(3), bottom: twips(3), left: twips(CELL_PADDING), right: twips(CELL_PADDING) },
-      rows: rows.map((cells, index) => row(cells, emphasis === 'header' && index === 0)),
-    }),
-    // Word joins two tables that touch.
-    new Paragraph({ spacing: { line: twips(6), lineRule: 'exact' } }),
-  ];
-}
+  }
 
-async function draw(block: Block, width: number): Promise<(Paragraph | Table)[]> {
-  switch (block.type) {
-    case 'heading': {
-      const heading = block.level === 2 ? HeadingLevel.HEADING_2 : HeadingLevel.HEADING_1;
-      return [new Paragraph({ heading, keepNext: true, children: runs(block.text) })];
+  private async picture({ format, data, width, height, description, align, after }: Picture) {
+    const svg = () => Buffer.from(oneLine(data.toString()));
+    const source =
+      format === 'svg'
+        ? {
+            type: format,
+            data: svg(),
+            fallback: { type: 'png' as const, data: await sharp(svg(), { density: 200 }).png().toBuffer() },
+          }
+        : { type: format, data };
+    const name = oneLine(description);
+    const image = new ImageRun({
+      ...source,
+      transformation: { width: pixels(width), height: pixels(height) },
+      altText: { id: String(++this.pictures), name, description: name },
+    });
+    return new Paragraph({ alignment: align, spacing: { after: twips(after) }, children: [image] });
+  }
+
+  private async cell(box: Box, widths: number[], keepNext: boolean): Promise<TableCell> {
+    const [left, top, right, bottom] = (box.padding ?? [0, 0, 0, 0]).map((side) => twips(side));
+    return new TableCell({
+      width: { size: twips(sum(widths)), type: WidthType.DXA },
+      columnSpan: widths.length > 1 ? widths.length : undefined,
+      borders: { left: border(box.bar, BAR_WIDTH), bottom: border(box.rule, RULE_WIDTH) },
+      shading: box.fill ? { type: ShadingType.CLEAR, color: 'auto', fill: box.fill } : undefined,
+      margins: { top, left, bottom, right },
+      verticalAlign: box.centred ? 'center' : undefined,
+      children: box.pieces.length ? await this.all(box.pieces, keepNext) : [spacer()],
+    });
+  }
+
+  private async grid(grid: Grid) {
+    const { widths, rows, headed, after } = grid;
+    const drawn: TableRow[] = [];
+    for (const [index, row] of rows.entries()) {
+      const [isHeader, isGroup] = [!!headed && index === 0, row.length < widths.length];
+      const children: TableCell[] = [];
+      for (const [column, box] of row.entries())
+        children.push(await this.cell(box, isGroup ? widths : [widths[column]!], leadsIn(grid, row, index)));
+      // Word cuts off a row that may not split and is higher than a page.
+      const cantSplit = rowHeight(grid, row) <= HIGHEST_WHOLE_ROW;
+      drawn.push(
+        new TableRow({ tableHeader: isHeader || undefined, cantSplit: cantSplit || undefined, children }),
+      );
     }
-    case 'paragraph': {
-      const children = runs(block.text, { color: block.muted ? colours.muted : undefined });
-      return [new Paragraph({ spacing: { after: twips(6) }, children })];
+    const columnWidths = widths.map((width) => twips(width));
+    const table = new Table({
+      layout: TableLayoutType.FIXED,
+      width: { size: sum(columnWidths), type: WidthType.DXA },
+      columnWidths,
+      borders: TableBorders.NONE,
+      rows: drawn,
+    });
+    return [table, spacer(after)];
+  }
+
+  async all(pieces: Piece[], keepNext = false): Promise<(Paragraph | Table)[]> {
+    const children: (Paragraph | Table)[] = [];
+    for (const piece of pieces) {
+      if (piece.type === 'text') children.push(...this.text(piece, keepNext));
+      else if (piece.type === 'picture') children.push(await this.picture(piece));
+      else if (piece.type === 'grid') children.push(...(await this.grid(piece)));
+      else children.push(spacer(0, true));
     }
-    case 'pageBreak':
-      return [new Paragraph({ children: [new PageBreak()] })];
-    case 'fields': {
-      const rows = block.fields.map(({ label, value }) => [label, value]);
-      return table(fieldColumns, rows, width, 'labels');
-    }
-    case 'table':
-      return table(block.columns, [block.columns.map(({ label }) => label), ...block.rows], width, 'header');
-    case 'images':
-      return (await photoRows(block.images, width)).map((row) => {
-        const children = row.flatMap((photo) => [
-          new ImageRun({
-            type: 'jpg',
-            data: photo.jpeg,
-            transformation: pixels(photo),
-            altText: altText(photo.description),
-          }),
-          new TextRun('   '),
-        ]);
-        return new Paragraph({ spacing: { after: twips(PHOTO_GAP) }, children });
-      });
-    case 'svg': {
-      const data = Buffer.from(printableLines(block.svg).join('\n'));
-      const drawing = new ImageRun({
-        type: 'svg',
-        data,
-        fallback: { type: 'png', data: await sharp(data, { density: 200 }).png().toBuffer() },
-        transformation: pixels(fit(block, width)),
-        altText: altText(block.description),
-      });
-      return [new Paragraph({ spacing: { after: twips(8) }, children: [drawing] })];
-    }
+    return children;
   }
 }
 
-/** Word finds a font for any script by itself, so its text needs no placeholders. */
-export async function renderWord(model: DocumentModel): Promise<Buffer> {
-  const width = contentWidth(model);
-  const children: (Paragraph | Table)[] = [
-    new Paragraph({ heading: HeadingLevel.TITLE, children: runs(model.title) }),
-    new Paragraph({
-      spacing: { before: twips(2), after: twips(10) },
-      children: runs(model.subtitle ?? '', { color: colours.muted }),
-    }),
-  ];
-  for (const block of model.blocks) children.push(...(await draw(block, width)));
-
-  const small = type(fontSizes.footer, colours.muted);
-  const footer = new Paragraph({
-    tabStops: [{ type: 'right', position: twips(width) }],
+function footerOf(model: DocumentModel): Footer {
+  const pages = [new Tab(), PageNumber.CURRENT, ' / ', PageNumber.TOTAL_PAGES];
+  const line = new Paragraph({
+    style: styleId('small'),
+    tabStops: [{ type: 'right', position: twips(contentWidth(model)) }],
     children: [
-      ...runs(model.footer, small),
-      new TextRun({ ...small, children: [new Tab()] }),
-      ...[PageNumber.CURRENT, ' / ', PageNumber.TOTAL_PAGES].map(
-        (part) => new TextRun({ ...small, children: [part] }),
-      ),
+      ...wordRuns(oneLine(model.footer), {}),
+      ...pages.map((part) => new TextRun({ children: [part] })),
     ],
   });
-  const heading = (level: 1 | 2, before: number) => ({
-    run: { ...type(fontSizes[level], colours.heading), bold: true },
-    paragraph: { spacing: { before: twips(before), after: twips(4) } },
-  });
+  return new Footer({ children: [line] });
+}
+
+/** docx writes the embedded font's key in small letters, which the schema forbids. */
+const fontTable = ({ name, fontKey }: { name: string; fontKey: string }) => ({
+  path: 'word/fontTable.xml',
+  data:
+    '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>' +
+    `<w:fonts xmlns:w="${SCHEMAS}/wordprocessingml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships">` +
+    `<w:font w:name="${name}"><w:embedRegular r:id="rId1" w:fontKey="{${fontKey.toUpperCase()}}"/></w:font></w:fonts>`,
+});
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+
+export async function renderWord(model: DocumentModel): Promise<Buffer> {
+  const writer = new WordWriter();
+  const children = await writer.all(await compose(model));
   const margin = twips(MARGIN);
-  return Packer.toBuffer(
-    new Document({
-      title: oneLine(model.title),
-      creator: oneLine(model.footer),
-      styles: {
-        default: {
-          document: {
-            run: {
-              ...type(fontSizes.body, colours.body),
-              font: 'Arial',
-              language: { value: model.language },
-            },
-          },
-          title: { run: { ...type(fontSizes.title, colours.title), bold: true } },
-          heading1: heading(1, 14),
-          heading2: heading(2, 8),
-        },
+  const ownStyles = (Object.keys(textStyles) as TextStyle[]).filter((style) => !(style in builtIn));
+  const document = new Document({
+    title: oneLine(model.title),
+    creator: oneLine(model.letterhead?.name ?? model.footer),
+    fonts: writer.hasEmoji ? [{ name: EMOJI_FONT, data: await readFile(fontFiles.Emoji.normal) }] : [],
+    styles: {
+      default: {
+        document: { run: { ...styleOf('body').run, font: 'Arial', language: { value: model.language } } },
+        title: styleOf('title'),
+        heading1: styleOf('heading1', 0),
+        heading2: styleOf('heading2', 1),
       },
-      sections: [
-        {
-          properties: {
-            page: {
-              size: {
-                width: twips(A4.width),
-                height: twips(A4.height),
-                orientation: model.landscape ? 'landscape' : 'portrait',
-              },
-              margin: { top: margin, right: margin, bottom: margin, left: margin, footer: margin / 2 },
+      paragraphStyles: ownStyles.map((style) => ({
+        id: styleId(style),
+        name: styleId(style),
+        ...styleOf(style),
+      })),
+    },
+    sections: [
+      {
+        properties: {
+          page: {
+            size: {
+              width: twips(A4.width),
+              height: twips(A4.height),
+              orientation: model.landscape ? 'landscape' : 'portrait',
             },
+            margin: { top: margin, right: margin, bottom: margin, left: margin, footer: margin / 2 },
           },
-          footers: { default: new Footer({ children: [footer] }) },
-          children,
         },
-      ],
-    }),
-  );
+        footers: { default: footerOf(model) },
+        children,
+      },
+    ],
+  });
+  return Packer.toBuffer(document, undefined, document.FontTable.fontOptionsWithKey.map(fontTable));
 }
