@@ -6,7 +6,7 @@ import { ErrorBoundary } from './src/components/kit/ErrorBoundary';
 import { ToastHost } from './src/components/kit/toast';
 import { useFontsReady } from './src/device/fonts';
 import { host } from './src/device/host';
-import { restoreLanguage } from './src/i18n/chosenLanguage';
+import { followMemberLanguage, restoreLanguage } from './src/i18n/chosenLanguage';
 import { useLanguage } from './src/i18n/language';
 import { SessionGate } from './src/navigation/SessionGate';
 import { keepRemindersCurrent } from './src/store/reminders';
@@ -27,6 +27,7 @@ export function App() {
       (error) => console.warn('No words to start with', error),
     );
   }, []);
+  useEffect(() => followMemberLanguage(), []);
   useEffect(() => keepRemindersCurrent(), []);
   useEffect(() => host.setLanguage(language), [language]);
 

@@ -77,7 +77,7 @@ test("a reporter sees their own incident only, without the coordinator's tabs", 
   await expect.poll(() => cards(page).allTextContents()).toEqual([expect.stringContaining('Reported by A')]);
   await cards(page).click();
   await shown(page, 'Received as number 1').waitFor();
-  await page.getByRole('img', { name: 'Position: 51.9055° N · 4.4866° E' }).waitFor();
+  await page.getByRole('link', { name: 'Position: 51.9055° N · 4.4866° E' }).waitFor();
   expect(await page.getByRole('tab').allTextContents()).toEqual([
     'Overview',
     'Analysis',

@@ -1,5 +1,6 @@
 import { geoContextSchema, type GeoContext } from '@incident/core/geo/context';
 import type { Position } from '@incident/core/geo/distance';
+import { currentLanguage } from '../i18n/language';
 import { api } from './client';
 
 type Options = {
@@ -13,6 +14,11 @@ export async function fetchGeoContext(
   at: string,
   { fromClock, signal }: Options = {},
 ): Promise<GeoContext> {
-  const params = { ...position, at, ...(fromClock && { sentAt: new Date().toISOString() }) };
+  const params = {
+    ...position,
+    at,
+    language: currentLanguage(),
+    ...(fromClock && { sentAt: new Date().toISOString() }),
+  };
   return geoContextSchema.parse((await api.get('/geo/context', { params, signal })).data);
 }

@@ -1,3 +1,4 @@
+import type { Box, Size } from '@incident/core/photos/marks';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -36,7 +37,7 @@ function photosOf({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
 }
 
 /** Decoding turns the photo upright, and encoding the bare pixels leaves its metadata behind. */
-async function shrink(original: string, maxPixels: number): Promise<ShrunkPhoto> {
+export async function shrink(original: string, maxPixels: number): Promise<ShrunkPhoto> {
   const context = ImageManipulator.manipulate(original);
   const held: { release: () => void }[] = [context];
   try {
@@ -52,6 +53,21 @@ async function shrink(original: string, maxPixels: number): Promise<ShrunkPhoto>
   } finally {
     // A 48-megapixel bitmap is too large to wait for the garbage collector.
     for (const native of held) native.release();
+  }
+}
+
+/** One part of a photo at a very small size, as a data URI. */
+export async function shrinkPart(photo: string, { x, y, width, height }: Box, size: Size): Promise<string> {
+  const context = ImageManipulator.manipulate(photo);
+  try {
+    const small = await context.crop({ originX: x, originY: y, width, height }).resize(size).renderAsync();
+    const { uri, base64 } = await small
+      .saveAsync({ format: SaveFormat.PNG, base64: true })
+      .finally(() => small.release());
+    removeFromCache(uri);
+    return `data:image/png;base64,${base64}`;
+  } finally {
+    context.release();
   }
 }
 

@@ -45,7 +45,10 @@ async function shrink(file: File, maxPixels: number): Promise<ShrunkPhoto> {
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
+  return encode(canvas);
+}
 
+export async function encode(canvas: HTMLCanvasElement): Promise<ShrunkPhoto> {
   const jpeg = await new Promise<Blob | null>((resolve) =>
     canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
   );

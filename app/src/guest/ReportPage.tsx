@@ -12,7 +12,7 @@ import { PhotoPicker } from '../components/shared/photos/PhotoPicker';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
 import { dropFile } from '../store/media.guest';
-import { photosSettled } from '../store/photos';
+import { photosSettled, withReplaced } from '../store/photos';
 import { showReceipt } from './address';
 import { draftIn, useKept } from './kept';
 import { OwnReports } from './OwnReports';
@@ -130,6 +130,9 @@ export function ReportPage({ token }: { token: string }) {
           paths={draft.photoPaths}
           onAdd={(path) => changeDraft(({ photoPaths }) => ({ photoPaths: [...photoPaths, path] }))}
           onRemove={removePhoto}
+          onReplace={(path, marked) =>
+            changeDraft(({ photoPaths }) => ({ photoPaths: withReplaced(photoPaths, path, marked) }))
+          }
           destination={{ to: 'report', incidentId: '' }}
         />
         <TextField {...typed('address')} label={t('where')} />

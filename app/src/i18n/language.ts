@@ -7,7 +7,7 @@ import { setI18n, useTranslation } from 'react-i18next';
 export const asLanguage = (code: string | null | undefined) =>
   languages.find((language) => language === code);
 
-const deviceLanguage = () =>
+export const deviceLanguage = () =>
   getLocales()
     .map((locale) => asLanguage(locale.languageCode))
     .find(Boolean) ?? 'en';

@@ -14,6 +14,7 @@ import { screenLayout } from './ScreenLayout';
 import { isTab, screens } from './screens';
 import { Sidebar } from './Sidebar';
 import { Tabs } from './Tabs';
+import { useInviteNotice } from './useInviteNotice';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +28,7 @@ export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: b
   const wide = useWide();
   const [isReady, setIsReady] = useState(false);
   useRecoveredPhotos();
+  useInviteNotice();
   const open = screens.filter((entry) => isOpenTo(entry, role, lapsed));
   return (
     // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.

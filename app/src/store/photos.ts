@@ -1,7 +1,7 @@
 import { Refusal } from '@incident/core/problems';
 import { photoLimits } from '@incident/core/records/values';
 import { UnreadablePhoto, type PickedPhoto } from '../device/pickedPhoto';
-import { keepFile } from './media';
+import { dropFile, keepFile } from './media';
 
 export type PhotoFault = UnreadablePhoto['reason'] | 'tooLarge' | 'tooMany' | 'storageFull' | 'failed';
 
@@ -32,6 +32,23 @@ export function keepPhotos(
   latest = result;
   return result;
 }
+
+/** Stores a marked-up photo, and only then erases its original. Resolves to whether both were done. */
+export async function keepInPlaceOf(
+  original: string,
+  marked: PickedPhoto,
+  replace: (original: string, marked: string) => unknown,
+): Promise<boolean> {
+  const faults = await keepPhotos([marked], 1, async (path) => {
+    await replace(original, path);
+    await dropFile(original);
+  });
+  return faults.length === 0;
+}
+
+/** The list with one photo in another's place. */
+export const withReplaced = (paths: readonly string[], original: string, marked: string) =>
+  paths.map((path) => (path === original ? marked : path));
 
 async function keepPhoto(
   photo: PickedPhoto,

@@ -14,7 +14,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { keep, keptNames, keptSettled, readKept, reloadKept, useKept, useKeptStore } from './kept';
 import { dropFile } from './media';
-import { photosSettled } from './photos';
+import { photosSettled, withReplaced } from './photos';
 import { currentRecords, save, useRecords } from './records';
 import { currentWorkspace, followWorkspace } from './sessionState';
 import { discardTyped } from './typing';
@@ -118,6 +118,11 @@ export function addPhoto(id: string, path: string): Promise<void> {
   if (!held(id) || held(id)?.ended) return dropFile(path);
   return update(id, (report) => withValues(report, { photoPaths: [...report.values.photoPaths, path] }));
 }
+
+export const replacePhoto = (id: string, original: string, marked: string) =>
+  update(id, (report) =>
+    withValues(report, { photoPaths: withReplaced(report.values.photoPaths, original, marked) }),
+  );
 
 /** A file that the record itself lists may still have to be sent. */
 async function dropUnsaved(id: string, paths: readonly string[]): Promise<void> {

@@ -20,6 +20,8 @@ export const colors = {
   success: '#14663F',
   scrim: 'rgba(2, 28, 54, 0.55)',
   viewer: '#000000',
+  /** Arrows and circles on a photo. */
+  mark: '#F5222D',
   transparent: 'transparent',
 } as const;
 export type ColorName = keyof typeof colors;

@@ -1,7 +1,8 @@
-import { formatNumber, withDecimalMark } from '../text/format';
+import { formatNumber } from '../text/format';
 import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
-import type { Fix } from './distance';
+import { compassPointOf } from '../weather/wind';
+import { metresBetween, offsetFrom, type Fix, type Position } from './distance';
 
 /** Of latitude. A degree of longitude is shorter, so its last decimal claims a little more. */
 const METRES_PER_DEGREE = 111_000;
@@ -14,8 +15,7 @@ function decimalsFor(accuracyM = 1): number {
 
 export function describeCoordinates({ lat, lng, accuracyM }: Fix, language: Language): string {
   const t = translator('geo', language);
-  const degrees = (value: number) =>
-    `${withDecimalMark(Math.abs(value).toFixed(decimalsFor(accuracyM)), language)}°`;
+  const degrees = (value: number) => `${formatNumber(Math.abs(value), language, decimalsFor(accuracyM))}°`;
   return `${degrees(lat)} ${lat < 0 ? t('south') : 'N'} · ${degrees(lng)} ${lng < 0 ? 'W' : t('east')}`;
 }
 
@@ -27,4 +27,18 @@ export function describeDistance(metres: number, language: Language): string {
 export function describeAccuracy({ accuracyM }: Partial<Fix>, language: Language): string | undefined {
   if (accuracyM === undefined) return undefined;
   return translator('geo', language)('accuracy', { distance: describeDistance(accuracyM, language) });
+}
+
+/** Nothing when the site lies within what the fix may be off by: no direction could be told. */
+export function describeFromSite(
+  fix: Fix,
+  site: Position & { name: string },
+  language: Language,
+): string | undefined {
+  const metres = metresBetween(site, fix);
+  if (metres <= (fix.accuracyM ?? 1)) return undefined;
+  const t = translator('geo', language);
+  const { north, east } = offsetFrom(site, fix);
+  const direction = t(`towards.${compassPointOf((Math.atan2(east, north) * 180) / Math.PI + 360)}`);
+  return t('fromSite', { distance: describeDistance(metres, language), direction, site: site.name });
 }

@@ -15,6 +15,15 @@ export function metresBetween(a: Position, b: Position): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** How far north and east of `origin` a position lies, in metres. Good for the few kilometres of a sketch. */
+export function offsetFrom(origin: Position, { lat, lng }: Position) {
+  const degreesEast = ((lng - origin.lng + 540) % 360) - 180;
+  return {
+    north: radians(lat - origin.lat) * EARTH_RADIUS_M,
+    east: radians(degreesEast) * EARTH_RADIUS_M * Math.cos(radians(origin.lat)),
+  };
+}
+
 /** A fix that may be further off than a site is wide says nothing about which site this is. */
 export const tellsSite = ({ accuracyM = 0 }: Partial<Fix>) => accuracyM <= ON_SITE_M;
 

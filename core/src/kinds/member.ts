@@ -41,7 +41,7 @@ export const memberKind: Kind<Member> = {
     siteIds: { item: id, max: maxSites },
     muted: { item: z.enum(switchableKinds), max: switchableKinds.length },
   },
-  defaults: { name: '', active: true, language: 'en' },
+  defaults: { name: '', active: true },
   required: ['role'],
   create: (_context, _at, uid) => ({ uid }),
 

@@ -23,6 +23,7 @@ export interface Member extends BaseRecord {
   twoFactor?: boolean;
   /** Must set one up, and until then acts as a reporter and is told that role. The server derives it. */
   awaitsTwoFactor?: boolean;
+  /** Absent until they sign up in the app or choose one: till then the app follows the device, and mail is English. */
   language?: Language;
   pushToken?: string;
   /** The notifications that the member switched off. */

@@ -15,6 +15,7 @@ export interface Observation extends BaseRecord, KeepsLostValues, ByPoster {
   siteId?: string;
   lat?: number;
   lng?: number;
+  accuracyM?: number;
   address?: string;
   /** Its number and page in the system that sent it. */
   reference?: string;

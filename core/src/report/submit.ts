@@ -9,7 +9,15 @@ import { reportFields, type ReportInput } from './input';
 type Field = (typeof reportFields)[number];
 export type ReportProblems = Partial<Record<Field, Problem>>;
 
-const observedFields: readonly Field[] = ['title', 'description', 'siteId', 'lat', 'lng', 'address'];
+const observedFields: readonly Field[] = [
+  'title',
+  'description',
+  'siteId',
+  'lat',
+  'lng',
+  'accuracyM',
+  'address',
+];
 
 function observationOf({ incidentId, values }: ReportInput): Edit {
   const given = observedFields.filter((field) => values[field] !== undefined);

@@ -148,7 +148,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     restrictedDays: [1, 2], caseClass: ['lwc', 'rwc'], caseClassReason: ['Roster', 'Doctor'],
   });
   const observation = await specimen('observation', reporter, {
-    ...place, ...byPoster, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
+    ...place, accuracyM: [10, 3000], ...byPoster, type: ['inspection', 'behaviour'], title: ['No rail', 'No net'], description: ['North', 'South'], siteId: [site, otherSite],
     photoPaths: [[photo()], [photo()]], raisedIncidentId: [closed, investigated], reference: ['O-1', 'O-2'],
     link: ['https://example.com/1', 'https://example.com/2'], lostValues: [undefined, null], resolved: [true, false],
   });

@@ -7,12 +7,14 @@ import { useRecordInput } from '../../hooks/useRecordInput';
 import { useSmallNumber } from '../../hooks/useSmallNumber';
 import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';
+import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { EditorSheet } from '../kit/EditorSheet';
 import { RestoredNotice } from '../shared/typing/RestoredNotice';
 import { TextField } from '../kit/TextField';
 import { Toggle } from '../kit/Toggle';
 import { TypedField } from '../shared/typing/TypedField';
+import { StandHere } from './StandHere';
 
 export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () => void }) {
   const t = useText('admin');
@@ -57,6 +59,12 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
         {...field('address')}
         value={values.address ?? ''}
         onChangeText={(address) => set({ address: address || undefined })}
+      />
+      <StandHere
+        onFound={(position) => {
+          for (const name of ['lat', 'lng']) discardTyped(`${editor.name}/${name}`);
+          set(position);
+        }}
       />
       <TypedField {...field('lat')} typed={typed.lat} keyboardType="numbers-and-punctuation" />
       <TypedField

@@ -9,9 +9,8 @@ import type { TabProps } from '../shared/tabProps';
 
 const sources = { auto: 'automatic', approximate: 'approximate', manual: 'typed' } as const;
 
-export function PlaceCard({
-  incident: { lat, lng, locationOff, address, addressSource, weather },
-}: TabProps) {
+export function PlaceCard({ incident }: TabProps) {
+  const { lat, locationOff, address, addressSource, weather } = incident;
   const t = useText('incidentDetail');
   const field = useText('fields');
   const language = useLanguage();
@@ -21,10 +20,9 @@ export function PlaceCard({
       : { title: field(name), subtitle: t('notRecorded') };
   return (
     <Card title={t('place')} gap="sm">
-      {lat !== undefined && lng !== undefined ? (
-        <MapPin lat={lat} lng={lng} />
-      ) : (
-        locationOff && <Notice tone="neutral" icon="navigate-outline" text={field('locationOff')} />
+      <MapPin record={incident} />
+      {lat === undefined && locationOff && (
+        <Notice tone="neutral" icon="navigate-outline" text={field('locationOff')} />
       )}
       <ListRow testID="address" icon="location-outline" {...captured('address', address, addressSource)} />
       <ListRow

@@ -4,7 +4,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { useKept } from '../../store/kept';
 import { dropFile } from '../../store/media';
-import { photosSettled } from '../../store/photos';
+import { photosSettled, withReplaced } from '../../store/photos';
 import { save } from '../../store/records';
 import {
   addMessagePhoto,
@@ -65,6 +65,9 @@ export function Composer({ incidentId, guestReportId }: Props) {
           paths={photoPaths}
           destination={{ to: 'message', incidentId }}
           onAdd={(path) => addMessagePhoto(incidentId, path)}
+          onReplace={(path, marked) =>
+            change((now) => ({ photoPaths: withReplaced(now.photoPaths, path, marked) }))
+          }
           onRemove={(path) =>
             void change((now) => ({ photoPaths: without(now.photoPaths, [path]) })).then(() => dropFile(path))
           }

@@ -8,6 +8,7 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { withReplaced } from '../../store/photos';
 import { useRecords } from '../../store/records';
 import { Card } from '../kit/Card';
 import { ChoiceChips } from '../kit/ChoiceChips';
@@ -33,7 +34,7 @@ export function EditObservation({ observation, type }: Props) {
   const here = position.status === 'found' ? position.fix : undefined;
   const editor = useRecordEditor('observation', observation, {
     type,
-    ...(here && { lat: here.lat, lng: here.lng }),
+    ...here,
     siteId: here && tellsSite(here) ? siteAt(here, inUse)?.id : undefined,
   });
   const { values, set, errorFor } = editor;
@@ -73,6 +74,10 @@ export function EditObservation({ observation, type }: Props) {
           paths={values.photoPaths ?? []}
           destination={{ to: 'observation', ...editor.kept }}
           onAdd={(path) => set(({ photoPaths = [] }) => ({ photoPaths: [...photoPaths, path] }))}
+          saved={observation?.photoPaths}
+          onReplace={(path, marked) =>
+            set(({ photoPaths = [] }) => ({ photoPaths: withReplaced(photoPaths, path, marked) }))
+          }
           onRemove={(path) =>
             set(({ photoPaths = [] }) => ({ photoPaths: photoPaths.filter((other) => other !== path) }))
           }

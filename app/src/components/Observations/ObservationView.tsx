@@ -26,7 +26,7 @@ import { FollowUp } from './FollowUp';
 import { RaiseSheet } from './RaiseSheet';
 
 export function ObservationView({ observation }: { observation: Observation }) {
-  const { id, lat, lng, link, raisedIncidentId } = observation;
+  const { id, link, raisedIncidentId } = observation;
   const t = useText('observations');
   const field = useText('fields');
   const common = useText('common');
@@ -63,7 +63,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
             [field('reference'), observation.reference],
           ]}
         />
-        {lat !== undefined && lng !== undefined && <MapPin lat={lat} lng={lng} />}
+        <MapPin record={observation} />
         {link && (
           <PillButton
             variant="text"

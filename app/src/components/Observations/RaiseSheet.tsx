@@ -42,7 +42,7 @@ export function RaiseSheet({ observation, onClose }: { observation: Observation;
       toast(t('raisedAlready'), 'info');
       return show(raised.id);
     }
-    const { title, description, siteId, lat, lng, address, createdAt, photoPaths } = observation;
+    const { title, description, siteId, lat, lng, accuracyM, address, createdAt, photoPaths } = observation;
     // After a failure halfway, the incident is already there.
     if (!currentRecords().get('incident', id)) {
       const copies = await copyPhotos(photoPaths);
@@ -52,6 +52,7 @@ export function RaiseSheet({ observation, onClose }: { observation: Observation;
         siteId,
         lat,
         lng,
+        accuracyM,
         address,
         category,
         nearMiss,

@@ -4,7 +4,7 @@ import { useText } from '../../i18n/useText';
 import { Notice } from '../kit/Notice';
 
 /** Explains, and points to the switch. A page cannot open its browser's settings. */
-export function LocationOff() {
+export function LocationOff({ why }: { why?: string }) {
   const t = useText('circumstances');
   const inBrowser = Platform.OS === 'web';
   const remedy = inBrowser ? ` ${t(host.needsHttps ? 'needsHttps' : 'allowInBrowser')}` : '';
@@ -13,7 +13,7 @@ export function LocationOff() {
       tone="neutral"
       icon="navigate-outline"
       title={t('locationOff')}
-      text={t('locationOffWhy') + remedy}
+      text={(why ?? t('locationOffWhy')) + remedy}
       action={
         inBrowser ? undefined : { label: t('openSettings'), onPress: () => void Linking.openSettings() }
       }

@@ -12,7 +12,7 @@ import { memo, type RefObject } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
-import { addPhoto, changeReport, removePhotos } from '../../store/unfinishedReports';
+import { addPhoto, changeReport, removePhotos, replacePhoto } from '../../store/unfinishedReports';
 import { space } from '../../theme';
 import { SiteCalls } from '../Emergency/SiteCalls';
 import { Card } from '../kit/Card';
@@ -121,6 +121,8 @@ export const ReportFields = memo(function ReportFields({
           paths={values.photoPaths}
           onAdd={(path) => addPhoto(incidentId, path)}
           onRemove={(path) => void removePhotos(incidentId, [path])}
+          onReplace={(path, marked) => replacePhoto(incidentId, path, marked)}
+          saved={original?.photoPaths}
           destination={{ to: 'report', incidentId }}
           error={errors.photoPaths}
         />

@@ -3,7 +3,6 @@ import { chooseLanguage } from '../../i18n/chosenLanguage';
 import { useLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { save, useMe } from '../../store/records';
 import { Card } from '../kit/Card';
 import { Segments } from '../kit/Segments';
 import { toast } from '../kit/toast';
@@ -13,13 +12,9 @@ const options = languages.map((value) => ({ value, label: locales[value].name })
 export function LanguageCard() {
   const t = useText('settings');
   const describe = useProblemText();
-  const me = useMe();
 
   function choose(language: Language) {
-    chooseLanguage(language)
-      // The server writes its e-mails in the member's language.
-      .then(() => save({ entity: 'member', recordId: me.id, fields: { language } }))
-      .catch((failure) => toast(describe(failure), 'error'));
+    chooseLanguage(language).catch((failure) => toast(describe(failure), 'error'));
   }
 
   return (

@@ -2,6 +2,7 @@ import { geoContextSchema, geoSourcesSchema } from '@incident/core/geo/context';
 import { Refusal } from '@incident/core/problems';
 import { instant, latitude, longitude } from '@incident/core/records/values';
 import { correctClock } from '@incident/core/kinds/clock';
+import { languages } from '@incident/core/text/languages';
 import { MINUTE } from '@incident/core/time/calendar';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
@@ -16,6 +17,7 @@ const contextQuery = z.object({
   lat: degrees(latitude),
   lng: degrees(longitude),
   at: instant.optional().describe('The time that the weather is wanted for. Now by default.'),
+  language: z.enum(languages).optional().describe("For an approximate address. The member's by default."),
   sentAt: instant.optional().describe("The caller's clock now, if `at` was read from it."),
 });
 
@@ -37,12 +39,12 @@ export const geo: Capability = {
           response: { 200: geoContextSchema },
         },
       },
-      ({ actor, query: { lat, lng, at, sentAt } }) => {
+      ({ actor, query: { lat, lng, at, sentAt, language } }) => {
         const now = services.now();
         const corrected = at && sentAt ? correctClock(at, { now, sentAt: Date.parse(sentAt) }) : at;
         const time = new Date(corrected ?? now);
         if (time.getTime() > now + FUTURE_SLACK) throw new Refusal('in_future', { field: 'at' });
-        return lookUp.context(actor, { lat, lng }, time);
+        return lookUp.context(actor, { lat, lng }, time, language);
       },
     );
 

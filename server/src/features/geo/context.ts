@@ -2,6 +2,7 @@ import type { GeoContext, GeoSources } from '@incident/core/geo/context';
 import { siteAt, type Position } from '@incident/core/geo/distance';
 import { textLimits } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
+import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import { findRecord, listRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
@@ -28,7 +29,11 @@ export function createGeo({ settings, db, log, now }: Services) {
       `The ${source} lookup failed: ${error instanceof Error ? error.message.slice(0, 200) : 'unknown'}`,
     );
 
-  async function roughAddress({ orgId, uid }: Actor, position: Position): Promise<string | undefined> {
+  async function roughAddress(
+    { orgId, uid }: Actor,
+    position: Position,
+    language?: Language,
+  ): Promise<string | undefined> {
     const sites = await listRecords(db, orgId, 'site');
     const site = siteAt(
       position,
@@ -37,14 +42,14 @@ export function createGeo({ settings, db, log, now }: Services) {
     if (site) return site.address || site.name;
     const town = await nearestTown(position);
     const member = await findRecord(db, orgId, 'member', uid);
-    return town && translator('geo', member?.language ?? 'en')('near', { town });
+    return town && translator('geo', language ?? member?.language ?? 'en')('near', { town });
   }
 
-  async function addressAt(actor: Actor, position: Position): Promise<AddressPart> {
+  async function addressAt(actor: Actor, position: Position, language?: Language): Promise<AddressPart> {
     try {
       const exact = await geocoder?.(position, deadline());
       if (exact) return { address: exact.slice(0, textLimits.address), addressStatus: 'found' };
-      const address = await roughAddress(actor, position);
+      const address = await roughAddress(actor, position, language);
       return address ? { address, addressStatus: 'approximate' } : { addressStatus: 'no_data' };
     } catch (error) {
       noteFailure('address', error);
@@ -69,8 +74,11 @@ export function createGeo({ settings, db, log, now }: Services) {
   }
 
   return {
-    async context(actor: Actor, position: Position, at: Date): Promise<GeoContext> {
-      const [address, weather] = await Promise.all([addressAt(actor, position), weatherAt(position, at)]);
+    async context(actor: Actor, position: Position, at: Date, language?: Language): Promise<GeoContext> {
+      const [address, weather] = await Promise.all([
+        addressAt(actor, position, language),
+        weatherAt(position, at),
+      ]);
       return { ...address, ...weather };
     },
 

@@ -17,7 +17,7 @@ function shapeOf<Given extends Fields>(fields: Given, required: (keyof Given)[],
 
 const answers = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]));
 const observationFields = { ...observationKind.fields, ...observationKind.trustedFields };
-const place = ['siteId', 'lat', 'lng', 'address'] as const;
+const place = ['siteId', 'lat', 'lng', 'accuracyM', 'address'] as const;
 const incidentDetails = [
   'description',
   'nearMiss',

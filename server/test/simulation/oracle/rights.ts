@@ -169,7 +169,11 @@ export const RIGHTS: Record<string, Rights> = {
     create: ANYONE,
     delete: ADMIN,
     fields: [
-      ['type title description siteId lat lng address photoPaths lostValues', ANYONE, ['staff', 'author']],
+      [
+        'type title description siteId lat lng accuracyM address photoPaths lostValues',
+        ANYONE,
+        ['staff', 'author'],
+      ],
       ['raisedIncidentId', ANYONE, STAFF],
       ['resolved', ANYONE, ['staff', 'supervisor']],
       ['resolvedBy resolvedAt', ANYONE, NOBODY],

@@ -11,6 +11,8 @@ import { Touchable } from '../../kit/Touchable';
 type Props = {
   paths: readonly string[];
   onRemove?: (path: string) => void;
+  /** The photos that can be marked up, and what does it. */
+  markUp?: { paths: readonly string[]; open: (path: string) => void };
   /** Tiles in the same row, before and after the photos. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -18,9 +20,18 @@ type Props = {
 };
 
 /** Thumbnails that open full screen. */
-export function PhotoGallery({ paths, onRemove, leading, trailing, justify }: Props) {
+export function PhotoGallery({ paths, onRemove, markUp, leading, trailing, justify }: Props) {
   const t = useText('photos');
   const [opened, setOpened] = useState<string>();
+
+  function markUpOf(path: string) {
+    if (!markUp?.paths.includes(path)) return undefined;
+    return () => {
+      setOpened(undefined);
+      markUp.open(path);
+    };
+  }
+
   return (
     <Row wrap role="group" aria-label={t('photos')} align="stretch" justify={justify}>
       {leading}
@@ -45,7 +56,9 @@ export function PhotoGallery({ paths, onRemove, leading, trailing, justify }: Pr
         </View>
       ))}
       {trailing}
-      {opened && <PhotoViewer paths={paths} first={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <PhotoViewer paths={paths} first={opened} markUpOf={markUpOf} onClose={() => setOpened(undefined)} />
+      )}
     </Row>
   );
 }

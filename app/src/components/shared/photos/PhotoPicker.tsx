@@ -7,7 +7,7 @@ import type { PhotoSource } from '../../../device/pickedPhoto';
 import { useLanguage } from '../../../i18n/language';
 import { useText } from '../../../i18n/useText';
 import { awaitPhotos, stopAwaitingPhotos, type PhotoDestination } from '../../../store/pendingPhotos';
-import { keepPhotos, type PhotoFault } from '../../../store/photos';
+import { keepInPlaceOf, keepPhotos, type PhotoFault } from '../../../store/photos';
 import { colors } from '../../../theme';
 import { AppText } from '../../kit/AppText';
 import { confirm } from '../../kit/confirm';
@@ -15,6 +15,7 @@ import { Field } from '../../kit/Field';
 import { Icon, type IconName } from '../../kit/Icon';
 import { Notice } from '../../kit/Notice';
 import { PhotoGallery } from './PhotoGallery';
+import type { MarkUp } from './markUp/MarkUp';
 import { tile } from './Thumbnail';
 import { Touchable } from '../../kit/Touchable';
 
@@ -23,6 +24,10 @@ type Props = {
   /** Called for each photo once it is safely stored, possibly several times between two renders. */
   onAdd: (path: string) => unknown;
   onRemove: (path: string) => void;
+  /** Offers mark-up. Resolves once the marked photo is stored in the original's place, which is then erased. */
+  onReplace?: (original: string, marked: string) => unknown;
+  /** The photos that a saved record lists. Their originals are out of this device's hands, so they get no mark-up. */
+  saved?: readonly string[];
   /** Where a photo goes when Android has ended the app behind the camera, and `onAdd` with it. */
   destination: PhotoDestination;
   label?: string;
@@ -31,12 +36,22 @@ type Props = {
 
 const MEGABYTE = 1024 * 1024;
 
-export function PhotoPicker({ paths, onAdd, onRemove, destination, label, error }: Props) {
+export function PhotoPicker({ paths, onAdd, onRemove, onReplace, saved, destination, label, error }: Props) {
   const t = useText('photos');
   const language = useLanguage();
   const [faults, setFaults] = useState<PhotoFault[]>([]);
   const [denied, setDenied] = useState(false);
   const [preparing, setPreparing] = useState(false);
+  const [marking, setMarking] = useState<{ path: string; Editor: typeof MarkUp }>();
+  const [cannotMark, setCannotMark] = useState(false);
+  const markable = onReplace ? paths.filter((path) => !saved?.includes(path)) : [];
+
+  // Not `lazyComponent`: code that cannot be fetched must not take the report off the screen.
+  async function markUp(path: string) {
+    const loaded = await import('./markUp/MarkUp').catch(() => undefined);
+    setCannotMark(!loaded);
+    setMarking(loaded && { path, Editor: loaded.MarkUp });
+  }
 
   async function pick(source: PhotoSource) {
     if (preparing) return;
@@ -84,10 +99,16 @@ export function PhotoPicker({ paths, onAdd, onRemove, destination, label, error 
   );
 
   return (
-    <Field label={label ?? t('photos')} hideLabel={!label} error={faults.map(describe).join(' ') || error}>
+    <Field
+      label={label ?? t('photos')}
+      hideLabel={!label}
+      hint={markable.length > 0 ? t('markUp.invitation') : undefined}
+      error={faults.map(describe).join(' ') || (cannotMark ? t('markUp.notOpened') : error)}
+    >
       <PhotoGallery
         paths={paths}
         onRemove={(path) => void remove(path)}
+        markUp={{ paths: markable, open: (path) => void markUp(path) }}
         leading={
           <>
             {button('camera', 'camera-outline')}
@@ -102,6 +123,13 @@ export function PhotoPicker({ paths, onAdd, onRemove, destination, label, error 
           )
         }
       />
+      {marking && onReplace && (
+        <marking.Editor
+          path={marking.path}
+          onSave={(marked) => keepInPlaceOf(marking.path, marked, onReplace)}
+          onClose={() => setMarking(undefined)}
+        />
+      )}
       {denied && (
         <Notice
           tone="warning"
