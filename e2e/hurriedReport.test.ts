@@ -110,7 +110,7 @@ test('a blurred part is gone from the stored photo, and the original from the de
   expect(await device.accessibilityFaults()).toEqual([]);
   await button(page, 'Cancel').click();
   await shown(page, 'with nothing blurred').waitFor();
-  await page.getByRole('dialog').last().getByRole('button', { name: 'Cancel' }).click();
+  await page.getByText('Cancel', { exact: true }).click();
   await button(page, 'Save').click();
   await board(3).waitFor({ state: 'detached' });
   const kept = await filesOnDevice(page);

@@ -9,7 +9,7 @@ afterEach(() => close?.());
 async function show(launching: () => Promise<App>) {
   await close?.();
   const app = await launching();
-  const { act, fireEvent, render, reportScreen, cleanupAsync, AppState, Linking } =
+  const { act, fireEvent, render, reportScreen, cleanupAsync, AppState, Image, Linking } =
     jest.requireActual<typeof Screen>('./support/reportScreen');
   const view = render(reportScreen);
   close = cleanupAsync;
@@ -21,6 +21,8 @@ async function show(launching: () => Promise<App>) {
     happen,
     AppState,
     Linking,
+    Image,
+    fireEvent,
     incidents: () => app.currentRecords().list('incident'),
     tap: (name: string | RegExp) => happen(() => fireEvent.press(view.getByRole('button', { name }))),
     tapText: (text: string) => happen(() => fireEvent.press(view.getByText(text))),
@@ -135,6 +137,33 @@ test('location that is switched on in settings is picked up without asking again
     undefined,
     1,
   ]);
+});
+
+test('a marked-up photo takes the place of its original, which stays only if the capture fails', async () => {
+  const { tap, tapText, happen, view, incidents, fireEvent, Image } = await beginReport();
+  jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, tell) => tell?.(1600, 1200) as never);
+  phone.toPick = ['4000x3000'];
+  await tap('Library');
+  await tap('Photo 1 of 1');
+  await view.findByText('Mark up', {}, { timeout: 60_000 });
+  await tap('Mark up');
+  const board = await view.findByLabelText('The photo. Marks: 0', {}, { timeout: 60_000 });
+  await happen(() => fireEvent(board, 'layout', { nativeEvent: { layout: { width: 400, height: 500 } } }));
+  await happen(() => fireEvent(view.getByTestId('drawn-photo'), 'load'));
+  await tapText('Blur');
+  const touch = { nativeEvent: { locationX: 200, locationY: 250, pageX: 200, pageY: 350 } };
+  await happen(() => (board.props.onResponderGrant(touch), board.props.onResponderRelease(touch)));
+  expect(view.getAllByTestId('blur')).toHaveLength(1);
+
+  const contents = () => ownFiles().map((file) => file.textSync());
+  phone.captureFails = true;
+  await tap('Save');
+  expect([!!view.queryByText(/nothing is blurred yet/), contents()]).toEqual([true, ['1600x1200']]);
+  phone.captureFails = false;
+  await tap('Save');
+  await tap('Report');
+  expect([contents(), phone.heldBitmaps]).toEqual([['1600x1199'], 0]);
+  expect(incidents()[0]?.photoPaths).toEqual([`media/${ownFiles()[0]?.name.replace('.media', '')}`]);
 });
 
 test('killed behind the camera, even an empty form comes back with the photo, once', async () => {

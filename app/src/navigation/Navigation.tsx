@@ -7,6 +7,7 @@ import { UnsignedReports } from '../components/shared/UnsignedReports';
 import { useRecoveredPhotos } from '../hooks/useRecoveredPhotos';
 import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
+import { InviteNotice } from './InviteNotice';
 import { linking } from './linking';
 import { OpenOnTap } from './OpenOnTap';
 import { isOpenTo } from './screenEntry';
@@ -14,7 +15,6 @@ import { screenLayout } from './ScreenLayout';
 import { isTab, screens } from './screens';
 import { Sidebar } from './Sidebar';
 import { Tabs } from './Tabs';
-import { useInviteNotice } from './useInviteNotice';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,7 +28,6 @@ export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: b
   const wide = useWide();
   const [isReady, setIsReady] = useState(false);
   useRecoveredPhotos();
-  useInviteNotice();
   const open = screens.filter((entry) => isOpenTo(entry, role, lapsed));
   return (
     // With `navigationInChildEnabled`, a tab is opened by its name like any other screen.
@@ -49,6 +48,7 @@ export function Navigation({ role, lapsed }: { role: Role | undefined; lapsed: b
               <Sidebar state={state} navigation={navigation} available={open.map(({ name }) => name)} />
             )}
             {isReady && state.routeNames.includes('Tabs') && <OpenOnTap />}
+            {isReady && <InviteNotice canSignUp={state.routeNames.includes('SignUp')} />}
             {role && <UnsignedReports />}
             <View role="main" style={styles.main}>
               {children}

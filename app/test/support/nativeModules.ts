@@ -72,18 +72,39 @@ jest.mock('expo-image-manipulator', () => {
     let [width = NaN, height = NaN] = new File(uri).textSync().split('x').map(Number);
     const context = {
       release: hold(),
+      crop: () => context,
       resize: (size: { width: number; height: number }) => (({ width, height } = size), context),
       async renderAsync() {
         if (!(width > 0 && height > 0)) throw new Error('Could not load the image');
         const content = mockPhone.encodedBytes
           ? new Uint8Array(mockPhone.encodedBytes)
           : `${width}x${height}`;
-        return { width, height, release: hold(), saveAsync: async () => ({ uri: mockCacheFile(content) }) };
+        return {
+          width,
+          height,
+          release: hold(),
+          saveAsync: async () => ({ uri: mockCacheFile(content), base64: 'AA==' }),
+        };
       },
     };
     return context;
   }
-  return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+  return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } };
+});
+
+// As on iOS, a capture is a bare path to a file that stays until it is released.
+jest.mock('react-native-view-shot', () => {
+  const { File } = jest.requireMock<typeof FileSystem>('expo-file-system');
+  return {
+    async captureRef() {
+      if (mockPhone.captureFails) throw new Error('Failed to snapshot view');
+      return mockCacheFile('1600x1199').replace('file://', '');
+    },
+    releaseCapture(path: string) {
+      const file = new File(`file://${path}`);
+      if (file.exists) file.delete();
+    },
+  };
 });
 
 jest.mock('expo-location', () => ({

@@ -21,6 +21,7 @@ function newPhone() {
     pendingPicks: [] as string[],
     encodedBytes: undefined as number | undefined,
     heldBitmaps: 0,
+    captureFails: false,
 
     timeZone: 'Europe/Amsterdam',
     notificationPermission: 'undecided' as 'undecided' | 'granted' | 'denied',

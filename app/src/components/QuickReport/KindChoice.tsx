@@ -1,5 +1,6 @@
 import { reportKinds, type ReportKind } from '@incident/core/report/input';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
@@ -11,20 +12,25 @@ type Props = { value: ReportKind; onChange: (kind: ReportKind) => void; kinds?: 
 export function KindChoice({ value, onChange, kinds = reportKinds }: Props) {
   const t = useText('report');
   const words = useText('vocabulary');
+  const stacked = useLargeText();
   const labels = {
     incident: t('incident'),
     nearMiss: words('nearMiss'),
     unsafeSituation: words('observationType.unsafe_situation'),
   };
   return (
-    <View role="radiogroup" aria-label={t('kind')} style={styles.track}>
+    <View role="radiogroup" aria-label={t('kind')} style={[styles.track, stacked && styles.stacked]}>
       {kinds.map((kind) => (
         <Touchable
           key={kind}
           role="radio"
           aria-checked={kind === value}
           onPress={() => onChange(kind)}
-          style={[styles.segment, kind === value && styles.chosen]}
+          style={[
+            styles.segment,
+            labels[kind].includes(' ') && styles.wraps,
+            kind === value && styles.chosen,
+          ]}
         >
           <AppText variant="label" align="center" color={kind === value ? 'onPrimary' : 'body'}>
             {labels[kind]}
@@ -45,11 +51,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.xxs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.sheet,
   },
+  // Only a label of several words gives way, so that no word is broken.
+  wraps: { flexShrink: 1 },
+  stacked: { flexDirection: 'column' },
   chosen: { backgroundColor: colors.primary },
 });

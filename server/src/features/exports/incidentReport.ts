@@ -1,3 +1,4 @@
+import { describeAccuracy, describeCoordinates } from '@incident/core/geo/describe';
 import { describeSections, rootCauseName } from '@incident/core/forms/describe';
 import type { Action } from '@incident/core/records/action';
 import type { Analysis } from '@incident/core/records/analysis';
@@ -107,7 +108,9 @@ export function incidentReport(dossier: Dossier, language: Language): DocumentMo
     [
       t('position'),
       lat !== undefined && lng !== undefined
-        ? `${lat.toFixed(5)}, ${lng.toFixed(5)}`
+        ? [describeCoordinates({ ...incident, lat, lng }, language), describeAccuracy(incident, language)]
+            .filter(Boolean)
+            .join(' · ')
         : incident.locationOff
           ? t('locationOff')
           : undefined,
