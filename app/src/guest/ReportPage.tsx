@@ -17,6 +17,7 @@ import { showReceipt } from './address';
 import { draftIn, useKept } from './kept';
 import { OwnReports } from './OwnReports';
 import { Page } from './Page';
+import { PosterCalls } from './PosterCalls';
 import { changeDraft, currentDraft, openPoster, sendDraft } from './reports';
 import { When } from './When';
 
@@ -105,7 +106,9 @@ export function ReportPage({ token }: { token: string }) {
       <Card>
         {isEvent && (
           <>
-            <AnyoneHurt value={draft.anyoneHurt} onChange={(anyoneHurt) => set({ anyoneHurt })} />
+            <AnyoneHurt value={draft.anyoneHurt} onChange={(anyoneHurt) => set({ anyoneHurt })}>
+              <PosterCalls token={token} />
+            </AnyoneHurt>
             <CategoryTiles
               value={draft.category}
               onChange={(category) => set({ category })}
