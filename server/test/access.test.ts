@@ -237,7 +237,7 @@ const table: Record<string, Entry> = {
   'GET /exports/incidents': [anyStaff, () => ({ query: 'format=csv' })],
 
   'GET /kpis': [signedIn],
-  'GET /kpis/export': [anyStaff, () => ({ query: 'format=csv' })],
+  'GET /kpis/export': [anyStaff, () => ({ query: 'format=pdf' })],
 };
 
 /** These end a sign-in or an account, so they get a cast of their own. */

@@ -26,7 +26,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
     </AppText>
   );
 
-  function tab({ name, icon, activeIcon }: (typeof tabs)[number]) {
+  function tab({ name, icon, activeIcon, keepsParams }: (typeof tabs)[number]) {
     if (!state.routeNames.includes(name)) return null;
     const active = state.routes[state.index]?.name === name;
     return (
@@ -34,7 +34,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         key={name}
         aria-current={active ? 'page' : undefined}
         accessibilityState={{ selected: active }}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: keepsParams })}
         style={styles.tab}
       >
         <Icon name={active ? activeIcon : icon} size="lg" color={active ? colors.primary : colors.muted} />

@@ -30,7 +30,8 @@ export function Sidebar({ state, navigation, available }: Props) {
     .pop();
 
   function open(name: string) {
-    if (isTab(name)) navigation.navigate('Tabs', { screen: name }, { pop: true });
+    if (isTab(name))
+      navigation.navigate('Tabs', { screen: name, merge: entryOf(name)?.menu?.keepsParams }, { pop: true });
     else navigation.navigate(name, undefined, { pop: true });
   }
 

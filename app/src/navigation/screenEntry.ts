@@ -8,7 +8,13 @@ import type { Placement } from './placement';
 
 /** A screen in the menus. Its name is the key of its label. */
 export type MenuName = TextKey<'navigation'> & Capitalize<string>;
-export type MenuItem = { placement: Placement; icon: IconName; activeIcon: IconName };
+export type MenuItem = {
+  placement: Placement;
+  icon: IconName;
+  activeIcon: IconName;
+  /** The menu opens it as it was left, and not afresh. */
+  keepsParams?: true;
+};
 
 interface ScreenOptions {
   /** The URL without its leading slash. Parameters that it does not name go in the query. */

@@ -78,7 +78,7 @@ export const screens = [
   screen('Charts', {
     path: 'charts',
     load: () => import('../screens/Charts'),
-    menu: { placement: 'tab', icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+    menu: { placement: 'tab', icon: 'stats-chart-outline', activeIcon: 'stats-chart', keepsParams: true },
   }),
   screen('Hours', {
     path: 'hours',

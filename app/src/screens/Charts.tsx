@@ -1,46 +1,62 @@
 import type { CardInput } from '@incident/core/charts/card';
 import { computeFigures } from '@incident/core/kpis/figures';
 import { can, scopesOf } from '@incident/core/rules/permissions';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { AppText } from '../components/kit/AppText';
-import { Analysis } from '../components/Charts/Analysis';
-import { ChartContext } from '../components/Charts/chartContext';
+import { FilterContext, ChartContext } from '../components/Charts/chartContext';
 import { ChartFilters } from '../components/Charts/ChartFilters';
 import { Dashboard } from '../components/Charts/Dashboard';
 import { ExportSheet } from '../components/Charts/ExportSheet';
+import { groups, type GroupName } from '../components/Charts/Groups';
+import { ReportSheet } from '../components/Charts/ReportSheet';
+import { TargetsSheet } from '../components/Charts/TargetsSheet';
 import { useChartFilter, type ChartParams } from '../components/Charts/useChartFilter';
 import { useTools } from '../components/Charts/useTools';
 import { OnceSynced } from '../components/shared/OnceSynced';
+import { PillButton } from '../components/kit/PillButton';
 import { RoundButton } from '../components/kit/RoundButton';
+import { Segments } from '../components/kit/Segments';
 import { Screen } from '../components/shared/Screen';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
 import { useFacts } from '../store/facts';
-import { useMe } from '../store/records';
+import { useMe, useOrganisation } from '../store/records';
 
 export function Charts({ route, navigation }: ScreenProps<ChartParams | undefined>) {
   const t = useText('chartScreen');
+  const targetText = useText('targets');
   const wide = useWide();
   const me = useMe();
+  const targets = useOrganisation();
   const countsSites = scopesOf(me, 'count').includes('site');
   const facts = useFacts();
   const tools = useTools(facts);
   const { filter, preset } = useChartFilter(route.params, facts.today);
-  const [exporting, setExporting] = useState(false);
+  const [sheet, setSheet] = useState<'report' | 'export' | 'targets'>();
+  const close = () => setSheet(undefined);
   const input = useMemo(
-    (): CardInput => ({ facts, filter, figures: computeFigures(facts, filter), words: tools.words }),
-    [facts, filter, tools],
+    (): CardInput => ({ facts, filter, figures: computeFigures(facts, filter), words: tools.words, targets }),
+    [facts, filter, tools, targets],
   );
   // What lies below the fold is drawn after the first screenful.
   const laterInput = useDeferredValue<CardInput | null>(input, null);
+  const chooseQuestion = useCallback((question: string) => navigation.setParams({ question }), [navigation]);
+
+  const names = (Object.keys(groups) as GroupName[]).filter(
+    (name) => name !== 'injuries' || can(me, 'seeInjuries'),
+  );
+  const group = names.find((name) => name === route.params?.group) ?? 'trends';
+  const Group = groups[group];
 
   const filters = (
     <ChartFilters
+      facts={facts}
       filter={filter}
       preset={preset}
       sites={countsSites ? facts.sites.filter(({ id }) => me.siteIds?.includes(id)) : facts.sites}
       onSite={(siteId) => navigation.setParams({ siteId })}
+      onNarrow={(change) => navigation.setParams(change)}
       onPeriod={(period) =>
         navigation.setParams(
           typeof period === 'string'
@@ -50,26 +66,56 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
       }
     />
   );
+  const report = {
+    icon: 'document-text-outline',
+    label: t('report'),
+    onPress: () => setSheet('report'),
+  } as const;
   const actions = (
     <>
-      {wide && filters}
+      {can(me, 'administer') && (
+        <RoundButton icon="flag-outline" label={targetText('set')} onPress={() => setSheet('targets')} />
+      )}
       {can(me, 'export') && (
-        <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
+        <>
+          <RoundButton icon="share-outline" label={t('export')} onPress={() => setSheet('export')} />
+          {wide ? (
+            <PillButton variant="secondary" {...report} />
+          ) : (
+            <RoundButton variant="primary" {...report} />
+          )}
+        </>
       )}
     </>
   );
 
   return (
     <ChartContext value={tools}>
-      <Screen title={t('title')} actions={actions} pinned={!wide && filters}>
+      <Screen title={t('title')} actions={actions} pinned={wide && filters}>
+        {!wide && filters}
         <OnceSynced>
           {!can(me, 'count') && (
             <AppText variant="caption">{t(countsSites ? 'ownSites' : 'ownRecords')}</AppText>
           )}
           <Dashboard input={input} />
-          {laterInput && <Analysis input={laterInput} showsRates={can(me, 'seeInjuries')} />}
+          <Segments
+            kind="tabs"
+            label={t('groups')}
+            options={names.map((value) => ({ value, label: t(value) }))}
+            value={group}
+            onChange={(name) => navigation.setParams({ group: name })}
+          />
+          {laterInput && (
+            <FilterContext value={laterInput.filter}>
+              <Group input={laterInput} question={route.params?.question} onQuestion={chooseQuestion} />
+            </FilterContext>
+          )}
         </OnceSynced>
-        {exporting && <ExportSheet filter={filter} onClose={() => setExporting(false)} />}
+        {sheet === 'report' && (
+          <ReportSheet facts={facts} filter={filter} startsMonthly={preset === 'last12'} onClose={close} />
+        )}
+        {sheet === 'export' && <ExportSheet filter={filter} onClose={close} />}
+        {sheet === 'targets' && <TargetsSheet onClose={close} />}
       </Screen>
     </ChartContext>
   );

@@ -3,13 +3,15 @@ import { labelIn } from '../forms/definition';
 import { RISK_ROWS } from '../forms/risk';
 import { actionAgeNames, riskCell, UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
+import type { SubstanceFigures } from '../kpis/environment';
+import { narrowed } from '../kpis/narrowing';
 import { incidentsIn } from '../kpis/populations';
 import { answerDimension, questionOf } from '../kpis/questions';
 import { largestFirst, rank, vitalFew, type Ranking } from '../kpis/ranking';
 import { observationTypes } from '../records/observation';
-import { severityLabels } from '../text/vocabulary';
+import { observationTypeLabels, severityLabels } from '../text/vocabulary';
 import { countCell, datumOf, shareTable, type Bar, type Card, type CardInput, type Datum } from './card';
-import type { Wording } from './wording';
+import { DASH, type Wording } from './wording';
 
 // Each of these cards is left out when it has no data.
 
@@ -30,13 +32,15 @@ export function rootCauseCard({ figures: { rootCauses }, filter, words }: CardIn
   const base: Drill = { ...filter, of: 'incidents', by: 'rootCause' };
   const vital = vitalFew(rootCauses);
   const bars = rankedBars(words, rootCauses, base).map((bar, index) => ({ ...bar, faint: index >= vital }));
-  if (bars.length === 0) return undefined;
+  const [first] = bars;
+  if (!first) return undefined;
   const total = bars.reduce((sum, bar) => sum + bar.count, 0);
   let reached = 0;
   return {
     id: 'rootCauses',
     title: t('rootCauses'),
-    note: t('vitalFew'),
+    note: t('mostCommonCause', { name: first.label, incidents: words.incidents(first.count) }),
+    method: t('vitalFew'),
     chart: { kind: 'bars', bars },
     asides: unclassified(words, rootCauses, base),
     table: {
@@ -51,13 +55,14 @@ export function rootCauseCard({ figures: { rootCauses }, filter, words }: CardIn
 
 export function answerCard({ facts, filter, words }: CardInput, question: string): Card {
   const { t } = words;
-  const incidents = incidentsIn(facts, filter);
+  const incidents = incidentsIn(narrowed(facts, filter), filter);
   const ranking = rank(incidents, answerDimension(question), MAX_ANSWERS);
   const base: Drill = { ...filter, of: 'incidents', by: 'answer', question };
   const bars = rankedBars(words, ranking, base);
   return {
     id: 'answers',
     title: t('byQuestion'),
+    subject: words.question(question),
     note: questionOf(facts.library, question)?.type === 'many' ? t('severalAnswers') : undefined,
     chart: { kind: 'bars', bars },
     asides: unclassified(words, ranking, base),
@@ -65,8 +70,18 @@ export function answerCard({ facts, filter, words }: CardInput, question: string
   };
 }
 
+/** The first sites, then the others as one bar, then what has no site. */
+function fewSiteBars(words: Wording, bars: readonly Bar[]): Bar[] {
+  const sites = bars.filter(({ faint }) => !faint);
+  const shown = sites.slice(0, MAX_SITE_BARS);
+  const rest = sites.slice(MAX_SITE_BARS).reduce((sum, { count }) => sum + count, 0);
+  const besides = shown.flatMap(({ drill }) => drill.is ?? []);
+  const other = shown[0] && rest > 0 && datumOf(words, rest, { ...shown[0].drill, is: undefined, besides });
+  return [...shown, ...(other ? [{ ...other, faint: true }] : []), ...bars.filter(({ faint }) => faint)];
+}
+
 export function siteCard({ figures: { bySite }, filter, words }: CardInput): Card | undefined {
-  if (bySite.length < 2) return undefined;
+  if (bySite.length < 2 || !bySite.some(({ incidents }) => incidents > 0)) return undefined;
   const { t, number } = words;
   const drillOf = (siteId: string | null): Drill => ({
     ...filter,
@@ -80,21 +95,11 @@ export function siteCard({ figures: { bySite }, filter, words }: CardInput): Car
     faint: siteId === null,
     detail: per100000Hours === null ? undefined : t('sitePerHours', { rate: number(per100000Hours) }),
   }));
-  const besides = bySite.slice(0, MAX_SITE_BARS).flatMap(({ siteId }) => siteId ?? []);
-  const rest = bySite.slice(MAX_SITE_BARS).reduce((sum, site) => sum + (site.siteId ? site.incidents : 0), 0);
-  const other = { ...datumOf(words, rest, { ...filter, of: 'incidents', by: 'site', besides }), faint: true };
   return {
     id: 'sites',
     title: t('sites'),
-    note: t('sitesNote'),
-    chart: {
-      kind: 'bars',
-      bars: [
-        ...bars.slice(0, besides.length),
-        ...(rest > 0 ? [other] : []),
-        ...bars.filter((bar) => bar.faint),
-      ],
-    },
+    method: t('sitesNote'),
+    chart: { kind: 'bars', bars: fewSiteBars(words, bars) },
     table: {
       columns: [t('site'), t('incidents'), t('nearMisses'), ...(withHours ? [t('perHours')] : [])],
       rows: bySite.map(({ siteId, incidents, nearMisses, per100000Hours }) => ({
@@ -167,19 +172,74 @@ export function actionAgeCard({ figures, filter, words }: CardInput): Card | und
   };
 }
 
-export function observationCard({ figures, filter, words }: CardInput): Card | undefined {
-  if (figures.observations === 0) return undefined;
-  const { t } = words;
-  const base: Drill = { ...filter, of: 'observations' };
-  const bars = observationTypes
-    .map((is) => datumOf(words, figures.observationsByType[is], { ...base, by: 'type', is }))
-    .filter(({ count }) => count > 0);
+export function observationSiteCard({ figures: { bySite }, filter, words }: CardInput): Card | undefined {
+  const { t, number, language } = words;
+  const sites = bySite
+    .map(({ siteId, observations }) => ({
+      ...datumOf(
+        words,
+        observationTypes.reduce((sum, type) => sum + observations[type], 0),
+        { ...filter, of: 'observations', by: 'site', is: siteId ?? UNSET },
+      ),
+      faint: siteId === null,
+      observations,
+    }))
+    .sort((a, b) => Number(a.faint) - Number(b.faint) || b.count - a.count);
+  if (sites.length < 2 || !sites.some(({ count }) => count > 0)) return undefined;
+  const bars = sites.map(({ observations: { unsafe_situation: unsafe }, ...bar }): Bar => ({
+    ...bar,
+    detail: unsafe > 0 ? t('unsafeCount', { count: unsafe, number: number(unsafe) }) : undefined,
+  }));
   return {
-    id: 'observations',
-    title: t('observations'),
-    note: t('observationsNote'),
-    chart: { kind: 'bars', bars },
-    asides: [{ label: t('total'), count: figures.observations, drill: base }],
-    table: shareTable(words, [t('type'), t('observations')], bars, figures.observations),
+    id: 'observationSites',
+    title: t('observationSites'),
+    method: t('observationsNote'),
+    chart: { kind: 'bars', bars: fewSiteBars(words, bars) },
+    table: {
+      columns: [
+        t('site'),
+        t('total'),
+        ...observationTypes.map((type) => observationTypeLabels[type][language]),
+      ],
+      rows: sites.map(({ label, count, drill, observations }) => ({
+        label,
+        cells: [
+          countCell(words, count, drill),
+          ...observationTypes.map((type) => countCell(words, observations[type], { ...drill, type })),
+        ],
+      })),
+    },
+  };
+}
+
+export function environmentCard({ figures: { environment }, filter, words }: CardInput): Card | undefined {
+  const { incidents: count, bySubstance } = environment;
+  if (count === 0) return undefined;
+  const { t, number } = words;
+  const drill: Drill = { ...filter, of: 'environmental' };
+  const amountOf = ({ amounts, withoutAmount }: SubstanceFigures) => {
+    const known = Object.entries(amounts).map(
+      ([is, amount]) => `${number(amount, 3)} ${is === 'm3' ? 'm³' : is}`,
+    );
+    if (known.length === 0) return DASH;
+    return withoutAmount > 0 ? t('atLeast', { amount: known.join(' + ') }) : known.join(' + ');
+  };
+  return {
+    id: 'environment',
+    title: t('environmental'),
+    method: t('environmentMethod'),
+    asides: [{ label: t('total'), count, drill }],
+    ...(bySubstance.some(({ substance, amounts }) => substance || Object.keys(amounts).length > 0) && {
+      table: {
+        columns: [t('substance'), t('incidents'), t('amount')],
+        rows: bySubstance.map((group) => {
+          const selected: Drill = { ...drill, by: 'substance', is: group.substance ?? UNSET };
+          return {
+            label: words.group(selected),
+            cells: [countCell(words, group.incidents, selected), { text: amountOf(group) }],
+          };
+        }),
+      },
+    }),
   };
 }

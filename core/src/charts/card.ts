@@ -2,8 +2,10 @@ import type { Drill } from '../kpis/drill';
 import type { Facts } from '../kpis/facts';
 import type { Figures } from '../kpis/figures';
 import type { Filter } from '../kpis/filter';
+import type { Targets } from '../records/organisation';
 import type { ControlMark } from './drawControl';
 import type { Stack } from './drawColumns';
+import type { LinePoint } from './drawLine';
 import type { Paint } from './drawing';
 import type { Wording } from './wording';
 
@@ -21,6 +23,7 @@ export interface Series extends Datum {
 /** A column of a chart over time, with the line that reads out its values. */
 export interface Reading {
   readout: string;
+  count: number;
   drill: Drill;
 }
 
@@ -30,8 +33,9 @@ export interface Bar extends Datum {
 }
 
 export type TimeChart =
-  | { kind: 'columns'; series: Series[]; stacks: (Stack & Reading)[] }
-  | { kind: 'control'; marks: (ControlMark & Reading)[] };
+  | { kind: 'columns'; series: Pick<Series, 'label' | 'paint'>[]; stacks: (Stack & Reading)[] }
+  | { kind: 'control'; marks: (ControlMark & Reading)[] }
+  | { kind: 'line'; label: string; points: (LinePoint & Reading)[]; target?: number };
 
 export type Chart =
   | TimeChart
@@ -55,7 +59,12 @@ export interface Table {
 export interface Card {
   id: string;
   title: string;
+  /** What was chosen for it, for a copy that lacks the control. */
+  subject?: string;
+  /** What it shows, in one sentence. */
   note?: string;
+  /** How that was worked out. */
+  method?: string;
   chart?: Chart;
   table?: Table;
   /** What the chart leaves out. */
@@ -67,6 +76,7 @@ export interface CardInput {
   filter: Filter;
   figures: Figures;
   words: Wording;
+  targets?: Targets;
 }
 
 export const datumOf = (words: Wording, count: number, drill: Drill): Datum => ({

@@ -44,5 +44,5 @@ export function drawColumns(
   const bars = series
     .map((paint, index) => ({ ...paint, path: paths[index] ?? '' }))
     .filter(({ path }) => path);
-  return { ...frame, shapes: [grid, ...bars], labels: [...labels, ...totals] };
+  return { ...frame, shapes: [...grid, ...bars], labels: [...labels, ...totals] };
 }

@@ -48,7 +48,7 @@ export function drawControl(marks: readonly ControlMark[], width: number, format
 
   const shapes: Shape[] = [
     { path: paths.band, fill: 'band' },
-    grid,
+    ...grid,
     { path: paths.usual, stroke: 'muted', dashed: true },
     { path: paths.line, stroke: 'primary', strokeWidth: 2 },
     { path: paths.toRunning, stroke: 'faint', strokeWidth: 2 },

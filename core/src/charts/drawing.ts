@@ -23,6 +23,8 @@ export interface Shape extends Partial<Paint> {
   stroke?: Ink;
   strokeWidth?: number;
   dashed?: boolean;
+  /** Moves the path. */
+  offset?: { x: number; y: number };
 }
 
 export interface Label {
@@ -78,6 +80,29 @@ export const diamondPath = (x: number, y: number, r: number) =>
 export const texturesIn = ({ shapes }: Drawing) => [
   ...new Set(shapes.flatMap((shape) => shape.texture ?? [])),
 ];
+
+export interface Placed {
+  drawing: Drawing;
+  x: number;
+  y: number;
+}
+
+/** Several drawings as one. */
+export function combine(parts: readonly Placed[], width: number): Drawing {
+  return {
+    width,
+    height: Math.max(0, ...parts.map(({ drawing, y }) => y + drawing.height)),
+    shapes: parts.flatMap(({ drawing, x, y }) =>
+      drawing.shapes.map((shape) => ({
+        ...shape,
+        offset: { x: x + (shape.offset?.x ?? 0), y: y + (shape.offset?.y ?? 0) },
+      })),
+    ),
+    labels: parts.flatMap(({ drawing, x, y }) =>
+      drawing.labels.map((label) => ({ ...label, x: x + label.x, y: y + label.y })),
+    ),
+  };
+}
 
 export function drawSwatch(paint: Paint, size: number): Drawing {
   const path = boxPath({ x: 0, y: 0, width: size, height: size }, 3);

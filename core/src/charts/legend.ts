@@ -1,5 +1,8 @@
 import type { TimeChart } from './card';
-import { diamondPath, drawSwatch, point, type Drawing, type Shape } from './drawing';
+import { boxPath, diamondPath, drawSwatch, point, type Drawing, type Shape } from './drawing';
+import { TARGET_LINE } from './drawLine';
+import { readingsOf } from './drawTime';
+import { CHOSEN } from './timeAxes';
 import type { Wording } from './wording';
 
 export interface LegendEntry {
@@ -16,17 +19,38 @@ const symbol = (shape: Shape): Drawing => ({
   labels: [],
 });
 
-export function legendOf(chart: TimeChart, { t }: Wording): LegendEntry[] {
-  if (chart.kind === 'columns') {
-    return chart.series.map(({ label, paint }) => ({ label, symbol: drawSwatch(paint, SYMBOL_SIZE) }));
+const LINE = `M${point(1, MIDDLE)}L${point(SYMBOL_SIZE, MIDDLE)}`;
+
+function marksOf(chart: TimeChart, { t, number }: Wording): LegendEntry[] {
+  switch (chart.kind) {
+    case 'columns':
+      return chart.series.map(({ label, paint }) => ({ label, symbol: drawSwatch(paint, SYMBOL_SIZE) }));
+    case 'control':
+      return [
+        { label: t('usualRange'), symbol: drawSwatch({ fill: 'band' }, SYMBOL_SIZE) },
+        { label: t('usual'), symbol: symbol({ path: LINE, stroke: 'muted', dashed: true }) },
+        {
+          label: t('unusualMonth'),
+          symbol: symbol({ path: diamondPath(MIDDLE, MIDDLE, MIDDLE), fill: 'alarm' }),
+        },
+      ];
+    case 'line':
+      return [
+        { label: chart.label, symbol: symbol({ path: LINE, stroke: 'primary', strokeWidth: 2 }) },
+        ...(chart.target === undefined
+          ? []
+          : [
+              {
+                label: t('targetAtMost', { target: number(chart.target) }),
+                symbol: symbol({ path: LINE, ...TARGET_LINE }),
+              },
+            ]),
+      ];
   }
-  const line = `M${point(1, MIDDLE)}L${point(SYMBOL_SIZE, MIDDLE)}`;
-  return [
-    { label: t('usualRange'), symbol: drawSwatch({ fill: 'band' }, SYMBOL_SIZE) },
-    { label: t('usual'), symbol: symbol({ path: line, stroke: 'muted', dashed: true }) },
-    {
-      label: t('unusualMonth'),
-      symbol: symbol({ path: diamondPath(MIDDLE, MIDDLE, MIDDLE), fill: 'alarm' }),
-    },
-  ];
+}
+
+export function legendOf(chart: TimeChart, words: Wording): LegendEntry[] {
+  const outline = boxPath({ x: 1, y: 1, width: SYMBOL_SIZE - 2, height: SYMBOL_SIZE - 2 }, 3);
+  const chosen = { label: words.t('chosenPeriod'), symbol: symbol({ path: outline, ...CHOSEN }) };
+  return [...marksOf(chart, words), ...(readingsOf(chart).some(({ tick }) => tick.chosen) ? [chosen] : [])];
 }

@@ -1,14 +1,17 @@
 import { UNSET, type CaseSet } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
+import { isNarrowed, lacksOwnHours } from '../kpis/filter';
 import { rateDefinitions, rateNames, type Rate, type Rates } from '../kpis/rates';
 import { formatDate } from '../text/format';
 import { countCell, type Card, type CardInput, type Cell, type Datum } from './card';
+import { monthName, monthTick } from './months';
+import { injuryFrequencyTarget, rollingVerdict } from './targets';
 import { DASH, type Wording } from './wording';
 
 const RATE_DIGITS = 2;
 const NAMED_SITES = 3;
 
-export const casesDrill = (rates: Rates, is: string): Drill => ({
+export const casesDrill = (rates: Pick<Rates, 'filter'>, is: string): Drill => ({
   ...rates.filter,
   of: 'cases',
   by: 'caseSet',
@@ -26,7 +29,11 @@ export function intervalText(words: Wording, rate: Rate | null): string {
 }
 
 /** Why there is no rate. */
-export function missingHoursText(words: Wording, { monthsWithoutHours, sitesWithoutHours }: Rates): string {
+export function missingHoursText(
+  words: Wording,
+  { filter, monthsWithoutHours, sitesWithoutHours }: Rates,
+): string {
+  if (lacksOwnHours(filter)) return words.rate('noOwnHours');
   const [first] = monthsWithoutHours;
   if (!first) return words.rate('zeroHours');
   const month = formatDate(first, 'monthYear', words.language);
@@ -53,8 +60,9 @@ export function rateCard({ figures: { rates }, words }: CardInput): Card {
     id: 'rates',
     title: rate('rates'),
     note: rates.hours
-      ? `${rate('covers', { period, hours: number(rates.hours, 0) })} ${rate('ratesNote')}`
+      ? rate(isNarrowed(rates.filter) ? 'coversPart' : 'covers', { period, hours: number(rates.hours, 0) })
       : `${missingHoursText(words, rates)} (${period}).`,
+    method: rate('ratesNote'),
     asides: gapsOf(words, rates).filter(({ count }) => count > 0),
     table: {
       columns: [rate('figure'), rate('value'), rate('interval'), rate('cases')],
@@ -74,9 +82,50 @@ export function rateCard({ figures: { rates }, words }: CardInput): Card {
   };
 }
 
+export function rollingCard(input: CardInput): Card | undefined {
+  const { figures, filter, words } = input;
+  const { t, rate, number } = words;
+  const verdict = rollingVerdict(input);
+  if (!verdict) return undefined;
+  const points = figures.rollingInjuryFrequency.map((point) => {
+    const { month, cases: count, value } = point;
+    const label = monthName(input, month);
+    const cases = rate('casesIn', { count, number: number(count), period: words.period(point.filter) });
+    return {
+      label,
+      value,
+      count,
+      tick: monthTick(input, month),
+      readout: `${label}: ${value === null ? rate('hoursLacking') : `IF ${number(value)}`} · ${cases}`,
+      drill: casesDrill(point, 'lostTime'),
+    };
+  });
+  return {
+    id: 'rolling',
+    title: rate('rolling'),
+    note: isNarrowed(filter) ? rate('partOnly') : verdict.sentence,
+    method: rate('rollingMethod'),
+    chart: { kind: 'line', label: rate('rollingShort'), points, target: injuryFrequencyTarget(input) },
+    table: {
+      columns: [t('month'), rate('rollingShort'), rate('cases')],
+      rows: points.map(({ label, value, count, drill }) => ({
+        label,
+        cells: [{ text: number(value, RATE_DIGITS) }, countCell(words, count, drill)],
+      })),
+    },
+  };
+}
+
 const auditedCases = ['fatal', 'absent', 'modifiedWork', 'medicalTreatment', 'firstAid'] as const;
 
-export function auditCard({ facts, figures: { ratesByYear }, words }: CardInput): Card | undefined {
+export function auditCard({
+  facts,
+  filter: asked,
+  figures: { ratesByYear },
+  words,
+}: CardInput): Card | undefined {
+  // An auditor wants every case.
+  if (isNarrowed(asked)) return undefined;
   if (!ratesByYear.some((year) => year.hours !== null || Object.values(year.cases).some(Boolean)))
     return undefined;
   const { rate, number } = words;
@@ -90,7 +139,7 @@ export function auditCard({ facts, figures: { ratesByYear }, words }: CardInput)
   return {
     id: 'audit',
     title: rate('audit'),
-    note: rate('auditNote'),
+    method: rate('auditNote'),
     table: {
       cellHeadings: years,
       columns: [

@@ -1,7 +1,9 @@
 import type { Drill } from '../kpis/drill';
+import { isNarrowed } from '../kpis/filter';
 import { translator } from '../text/translate';
 import { datumOf, type CardInput, type Datum } from './card';
 import { casesDrill, intervalText, missingHoursText } from './rateCards';
+import { daysToCloseVerdict, latestRolling, onTimeVerdict, rollingVerdict, type Verdict } from './targets';
 
 export interface Tile {
   id: string;
@@ -11,11 +13,13 @@ export interface Tile {
   base: string;
   formula: string;
   previous: { value: string; period: string };
+  target?: Pick<Verdict, 'met' | 'short'>;
   /** The records behind it. A tap on the tile opens the first. */
   parts: [Datum, ...Datum[]];
 }
 
-export function headlineTiles({ figures, filter, words }: CardInput): Tile[] {
+export function headlineTiles(input: CardInput): Tile[] {
+  const { figures, filter, words } = input;
   const t = translator('tiles', words.language);
   const { number, percent } = words;
   const { previous, incidents, nearMisses, actionsDone, actionsOnTime, closedIncidents } = figures;
@@ -56,6 +60,7 @@ export function headlineTiles({ figures, filter, words }: CardInput): Tile[] {
     {
       ...tile('onTime', percent(previous.onTimeRatio)),
       value: percent(figures.onTimeRatio),
+      target: onTimeVerdict(input),
       base: actionsDone
         ? t('ofActions', { count: actionsDone, part: number(actionsOnTime), whole: number(actionsDone) })
         : t('noneCompleted'),
@@ -68,14 +73,21 @@ export function headlineTiles({ figures, filter, words }: CardInput): Tile[] {
     {
       ...tile('daysToClose', number(previous.averageDaysToClose)),
       value: number(figures.averageDaysToClose),
+      target: daysToCloseVerdict(input),
       base: closedIncidents ? t('averageOf', { number: number(closedIncidents) }) : t('noneClosed'),
       parts: [all('closed', closedIncidents)],
     },
   ];
 }
 
-export function injuryFrequencyTile({ figures: { rates, previousRates }, words }: CardInput): Tile {
+export function injuryFrequencyTile(input: CardInput): Tile {
+  const { rates, previousRates } = input.figures;
+  const { words } = input;
   const { rate, number } = words;
+  const rolling = rollingVerdict(input);
+  const overYear = translator('targets', words.language)('rolling', {
+    value: number(latestRolling(input)?.value ?? null),
+  });
   const count = rates.cases.lostTime;
   const formula = translator('tiles', words.language)('injuryFrequencyFormula');
   const interval = `${rate('interval')}: ${intervalText(words, rates.injuryFrequency)}.`;
@@ -84,8 +96,14 @@ export function injuryFrequencyTile({ figures: { rates, previousRates }, words }
     title: rate('injuryFrequency'),
     value: number(rates.injuryFrequency?.value ?? null),
     base: rates.hours
-      ? rate('base', { count, number: number(count), hours: number(rates.hours, 0) })
+      ? rate(isNarrowed(rates.filter) ? 'basePart' : 'base', {
+          count,
+          number: number(count),
+          hours: number(rates.hours, 0),
+        })
       : missingHoursText(words, rates),
+    target:
+      rolling?.met === undefined ? undefined : { met: rolling.met, short: `${overYear} · ${rolling.short}` },
     formula: rates.injuryFrequency ? `${formula} ${interval}` : formula,
     previous: {
       value: number(previousRates.injuryFrequency?.value ?? null),

@@ -1,4 +1,13 @@
-import { LABEL_SIZE, labelWidth, point, type Box, type Drawing, type Label, type Shape } from './drawing';
+import {
+  boxPath,
+  LABEL_SIZE,
+  labelWidth,
+  point,
+  type Box,
+  type Drawing,
+  type Label,
+  type Shape,
+} from './drawing';
 
 /** The name of a column on the time axis. */
 export interface Tick {
@@ -7,6 +16,8 @@ export interface Tick {
   narrow?: string;
   /** Shown below the first column of each year. */
   year?: string;
+  /** It belongs to a short period that is drawn within its trend. */
+  chosen?: boolean;
 }
 
 /** A chart over time, with the area that belongs to each column. */
@@ -20,6 +31,7 @@ const HEIGHT = { least: 216, most: 280, perWidth: 0.48 };
 const TOP = 20;
 const LINE = LABEL_SIZE + 4;
 const GAP = 4;
+export const CHOSEN = { stroke: 'heading', strokeWidth: 1 } as const;
 
 /** Whole, round values from zero to just past the largest: at most four steps. */
 function countTicks(largest: number): number[] {
@@ -87,7 +99,7 @@ export function timeAxes(ticks: readonly Tick[], largest: number, width: number,
   const centre = (index: number) => left + (index + 0.5) * step;
   const y = (count: number) => bottom - (count / top) * (bottom - TOP);
 
-  const grid: Shape = {
+  const lines: Shape = {
     path: counts.map((count) => `M${point(left, y(count))}L${point(width, y(count))}`).join(''),
     stroke: 'grid',
   };
@@ -101,5 +113,11 @@ export function timeAxes(ticks: readonly Tick[], largest: number, width: number,
     width: step,
     height: bottom + LINE + GAP,
   }));
+  const [first, count] = [
+    columns[ticks.findIndex(({ chosen }) => chosen)],
+    ticks.filter(({ chosen }) => chosen).length,
+  ];
+  const outline = first && boxPath({ ...first, y: 1, width: count * step - 1 }, 6);
+  const grid: Shape[] = [...(outline ? [{ path: outline, ...CHOSEN }] : []), lines];
   return { step, centre, y, grid, labels, frame: { width, height, columns } };
 }

@@ -5,8 +5,9 @@ import type { Option } from '../records/question';
 import { UNSET } from '../kpis/dimensions';
 import type { Drill } from '../kpis/drill';
 import { WORK_QUESTIONS, type Facts } from '../kpis/facts';
+import { nameKeys, readPicks, writePicks, type Filter, type Narrowing, type Picked } from '../kpis/filter';
 import { monthOf, wholeMonths, type Period } from '../kpis/period';
-import { questionOf } from '../kpis/questions';
+import { isOfInjury, questionOf } from '../kpis/questions';
 import { formatDate, formatNumber, formatPercent } from '../text/format';
 import type { Language, Phrase } from '../text/languages';
 import { hasText, translator } from '../text/translate';
@@ -54,6 +55,8 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
         return phrase(observationTypeLabels, is);
       case 'site':
         return site(is);
+      case 'substance':
+        return is || t('noSubstance');
       case 'company':
         return is || t('notSet');
       case 'workType':
@@ -87,15 +90,54 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
     }
   }
 
+  function questionLabel(id: string): string {
+    const asked = questionOf(facts.library, id);
+    return asked ? labelIn(asked.label, language) : id;
+  }
+  const questionName = (id: string) =>
+    isOfInjury(id) ? t('ofInjury', { label: questionLabel(id) }) : questionLabel(id);
+
+  const pick = ({ question, code }: Picked) =>
+    `${questionLabel(question)}: ${group({ by: 'answer', question, is: code })}`;
+
+  /** Each condition by name, with what is left of the filter without it. */
+  function conditions(filter: Narrowing): { label: string; without: Narrowing }[] {
+    const { category, nearMiss } = filter;
+    const picks = readPicks(filter.answer);
+    return [
+      category && { label: phrase(categoryLabels, category), without: { category: undefined } },
+      nearMiss && {
+        label: t(nearMiss === 'true' ? 'onlyNearMisses' : 'noNearMisses'),
+        without: { nearMiss: undefined },
+      },
+      ...picks.map((one) => ({
+        label: pick(one),
+        without: { answer: writePicks(picks.filter((other) => other !== one)) },
+      })),
+      ...nameKeys.map(
+        (key) => filter[key] && { label: `${t(key)}: ${filter[key]}`, without: { [key]: undefined } },
+      ),
+    ].filter((condition) => !!condition);
+  }
+
+  /** Which incidents a filter takes, apart from when they happened. */
+  const selection = (filter: Filter) =>
+    [
+      filter.siteId ? site(filter.siteId) : t('allSites'),
+      ...conditions(filter).map(({ label }) => label),
+    ].join(' · ');
+  const scope = (filter: Filter) => `${period(filter)} · ${selection(filter)}`;
+
   /** Says in full which records a drill-down shows. */
   function drill(selected: Drill): string {
-    const { of, by, question, siteId } = selected;
-    const asked = questionOf(facts.library, question ?? '');
+    const { of, by, question, type, siteId } = selected;
     const obvious = by && (of === 'incidents' || by === 'overdue' || by === 'onTime' || by === 'caseSet');
     return [
       !obvious && t(of),
-      asked && labelIn(asked.label, language),
+      question && questionLabel(question),
       by && group(selected),
+      type && phrase(observationTypeLabels, type),
+      ...conditions(selected).map(({ label }) => label),
       siteId && site(siteId),
       of !== 'openActions' && period(selected),
     ]
@@ -103,8 +145,23 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
       .join(' · ');
   }
 
-  const incidents = (count: number) => t('incidentCount', { count, number: number(count) });
-  return { language, t, rate, number, percent, incidents, site, period, group, drill };
+  const incidents = (count: number) => t('incidentsCount', { count, number: number(count) });
+  return {
+    language,
+    t,
+    rate,
+    number,
+    percent,
+    incidents,
+    site,
+    period,
+    group,
+    question: questionName,
+    conditions,
+    selection,
+    scope,
+    drill,
+  };
 }
 
 export type Wording = ReturnType<typeof wordingFor>;

@@ -39,6 +39,7 @@ export const incidentDimensions = {
   site: (incident) => incident.siteId,
   workType: (incident) => incident.workType,
   company: (incident) => incident.company,
+  client: (incident) => incident.client,
   project: (incident) => incident.project,
   substance: (incident) => incident.release?.substance,
   rootCause: (incident) => incident.rootCauses,

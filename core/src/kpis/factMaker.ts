@@ -116,6 +116,7 @@ export class FactMaker {
       rootCauses: this.rootCauses(answers.codes('rootCauses'), file.analyses ?? []),
       workType: WORK_QUESTIONS.flatMap((key) => answers.codes(key))[0],
       company: named('companyInvolved', this.companies),
+      client: named('client', this.companies),
       project: named('project', this.projects),
       release: answers.is('environmentAffected', 'yes')
         ? {

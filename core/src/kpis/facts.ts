@@ -52,6 +52,7 @@ export interface IncidentFact {
   /** The code of an answer to one of `WORK_QUESTIONS`. */
   workType?: string;
   company?: string;
+  client?: string;
   project?: string;
   /** Present where the environment was affected. */
   release?: Release;

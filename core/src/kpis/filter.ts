@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../problems';
 import { categories } from '../records/incident';
+import type { ReviewSubject } from '../records/review';
 import { day, id } from '../records/values';
 import { flagParam, joinList, splitList } from '../search/params';
 import type { Day } from '../time/calendar';
@@ -40,10 +41,15 @@ export const narrowingSchema = z.object({
       `Up to ${MAX_PICKS} of \`question:code\`, separated by commas, which must all hold: \`hazard:height\`, or \`injury.mechanism:30_height\` for an injured person`,
     ),
   company: typedName.optional().describe('The company involved, in any letter case'),
+  client: typedName.optional().describe('In any letter case'),
   project: typedName.optional().describe('In any letter case'),
 });
 export type Narrowing = z.infer<typeof narrowingSchema>;
 export const narrowingKeys = narrowingSchema.keyof().options;
+
+/** The answers that are typed names. */
+export const nameKeys = ['company', 'client', 'project'] as const;
+export type NameKey = (typeof nameKeys)[number];
 
 export const narrowingOf = (filter: Narrowing): Narrowing =>
   Object.fromEntries(narrowingKeys.flatMap((key) => (filter[key] ? [[key, filter[key]]] : [])));
@@ -51,10 +57,20 @@ export const narrowingOf = (filter: Narrowing): Narrowing =>
 export const isNarrowed = (filter: Narrowing) => narrowingKeys.some((key) => filter[key]);
 
 /** Hours are entered per site, so a company or a project has none to divide by. */
-export const lacksOwnHours = ({ company, project }: Narrowing) => Boolean(company || project);
+export const lacksOwnHours = (filter: Narrowing) => nameKeys.some((key) => filter[key]);
 
 export interface Filter extends Period, Narrowing {
   siteId?: string;
+}
+
+/** Conclusions go by whole months, so that those on "this year" stay while the days pass. */
+export function reviewSubject(filter: Filter): ReviewSubject {
+  const chosen = { ...(filter.siteId && { siteId: filter.siteId }), ...narrowingOf(filter) };
+  return {
+    firstMonth: monthOf(filter.from),
+    lastMonth: monthOf(filter.to),
+    ...(Object.keys(chosen).length > 0 && { selection: JSON.stringify(chosen) }),
+  };
 }
 
 export const filterQuerySchema = z.object({

@@ -4,7 +4,15 @@ import { allOf } from '../search/params';
 import { fold } from '../text/fold';
 import { groupsOf } from './dimensions';
 import type { Facts, IncidentFact } from './facts';
-import { isNarrowed, lacksOwnHours, narrowingOf, readPicks, type Narrowing } from './filter';
+import {
+  isNarrowed,
+  lacksOwnHours,
+  nameKeys,
+  narrowingOf,
+  readPicks,
+  type NameKey,
+  type Narrowing,
+} from './filter';
 import { answerDimension, questionOf } from './questions';
 
 /** One condition of a filter, and how many like it the reader could have chosen. */
@@ -13,21 +21,18 @@ interface Condition {
   alternatives: number;
 }
 
-function named({ incidents }: Facts, field: 'company' | 'project', name: string): Condition {
+function named({ incidents }: Facts, field: NameKey, name: string): Condition {
   const names = new Set(incidents.flatMap((incident) => incident[field] ?? []));
   const wanted = new Set<string | undefined>([...names].filter((other) => fold(other) === fold(name)));
   return { holds: (incident) => wanted.has(incident[field]), alternatives: names.size };
 }
 
-function conditionsOf(
-  facts: Facts,
-  { category, nearMiss, answer, company, project }: Narrowing,
-): Condition[] {
+function conditionsOf(facts: Facts, filter: Narrowing): Condition[] {
+  const { category, nearMiss, answer } = filter;
   const conditions: (Condition | '' | undefined)[] = [
     category && { holds: (incident) => incident.category === category, alternatives: categories.length },
     nearMiss && { holds: (incident) => String(incident.nearMiss) === nearMiss, alternatives: 2 },
-    company && named(facts, 'company', company),
-    project && named(facts, 'project', project),
+    ...nameKeys.map((key) => filter[key] && named(facts, key, filter[key])),
     ...readPicks(answer).map(({ question, code }): Condition => {
       const [asked, answersOf] = [questionOf(facts.library, question), answerDimension(question)];
       return {

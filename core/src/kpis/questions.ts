@@ -6,12 +6,14 @@ import type { Question } from '../records/question';
 import type { FormLibrary } from '../forms/library';
 import type { Dimension } from './dimensions';
 import { remembered, type Facts, type IncidentFact } from './facts';
-import type { Filter } from './filter';
+import { readPicks, type Filter, type Narrowing } from './filter';
 import { incidentsIn } from './populations';
 
 // A question is named by its key; one about injured people by `injury.` and its key.
 const OF_INJURY = 'injury.';
 const injuryKey = (id: string) => (id.startsWith(OF_INJURY) ? id.slice(OF_INJURY.length) : undefined);
+
+export const isOfInjury = (id: string) => injuryKey(id) !== undefined;
 
 export function questionOf(library: FormLibrary, id: string): Question | undefined {
   return INJURY.questions.find(({ key }) => key === injuryKey(id)) ?? library.question(id);
@@ -51,16 +53,21 @@ export function picksOf(answers: CaseAnswers): IncidentFact['picks'] {
   return picks.size > 0 ? picks : undefined;
 }
 
-/** Whether choosing incidents by this question tells of someone's injury. */
-export const tellsOfHealth = (library: FormLibrary, id: string): boolean =>
-  injuryKey(id) !== undefined ||
-  questionOf(library, id)?.sensitivity === 'health' ||
-  sensitivityOf('incident', `standardFields.${id}`) === 'health';
+/** Whether passing this filter tells of someone's injury. */
+export const tellsOfHealth = (library: FormLibrary, { answer }: Narrowing): boolean =>
+  readPicks(answer).some(({ question, code }) => {
+    const asked = questionOf(library, question);
+    const option = asked?.options?.find((one) => one.code === code);
+    return (
+      isOfInjury(question) ||
+      [asked, option].some((declared) => declared?.sensitivity === 'health') ||
+      sensitivityOf('incident', `standardFields.${question}`) === 'health'
+    );
+  });
 
 export interface OfferedQuestion {
   id: string;
   question: Question;
-  ofInjury: boolean;
   /** Someone has answered it. */
   used: boolean;
 }
@@ -77,10 +84,7 @@ export const offeredQuestions = remembered(({ incidents, library }: Facts): Offe
   const ofInjuries = anyInjured ? INJURY_PICK_LISTS : [];
   return [...new Set([...current, ...used, ...ofInjuries])].flatMap((id) => {
     const question = questionOf(library, id);
-    const ofInjury = ofInjuries.includes(id);
-    return question && isPickList(question)
-      ? [{ id, question, ofInjury, used: ofInjury || used.has(id) }]
-      : [];
+    return question && isPickList(question) ? [{ id, question, used: isOfInjury(id) || used.has(id) }] : [];
   });
 });
 

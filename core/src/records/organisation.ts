@@ -17,7 +17,7 @@ export interface Targets {
   targetDaysToClose?: number;
 }
 
-export const targetLimits = { targetInjuryFrequency: 1000, targetOnTime: 100, targetDaysToClose: 3650 };
+export const targetLimits = { targetInjuryFrequency: 999, targetOnTime: 100, targetDaysToClose: 999 };
 
 /** Its `id` is the `orgId` of every record in it. */
 export interface Organisation extends BaseRecord, Targets {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { answerCard } from '../../src/charts/breakdownCards';
 import { auditCard, rateCard } from '../../src/charts/rateCards';
-import { controlCard } from '../../src/charts/trendCards';
+import { whatChanged } from '../../src/charts/findings';
 import { describeInsight } from '../../src/charts/insightText';
 import { headlineTiles, injuryFrequencyTile } from '../../src/charts/tiles';
 import { wordingFor } from '../../src/charts/wording';
@@ -336,8 +336,8 @@ describe('one period against the one before', () => {
     expect(computeFigures(facts, presetPeriod('last12', TODAY)).change).toEqual(
       computeFigures(facts, YEAR).change,
     );
-    expect(controlCard(inputOf(facts)).note).toContain(
-      'There were 22 in February 2026 – December 2026, against 22 in February 2025 – December 2025. Chance can explain that.',
+    expect(whatChanged(inputOf(facts)).map(({ text }) => text)).toContain(
+      '22 incidents in February 2026 – December 2026, against 22 in February 2025 – December 2025: chance can explain that.',
     );
   });
 });

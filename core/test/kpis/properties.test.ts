@@ -5,9 +5,11 @@ import type { Card, CardInput, Datum } from '../../src/charts/card';
 import { drawColumns } from '../../src/charts/drawColumns';
 import { drawControl } from '../../src/charts/drawControl';
 import { labelWidth, type Label } from '../../src/charts/drawing';
-import { auditCard, rateCard } from '../../src/charts/rateCards';
+import { controlCard } from '../../src/charts/controlCard';
+import { pieCard } from '../../src/charts/pieCard';
+import { auditCard, rateCard, rollingCard } from '../../src/charts/rateCards';
 import { headlineTiles, injuryFrequencyTile } from '../../src/charts/tiles';
-import { controlCard, pieCard, trendCard } from '../../src/charts/trendCards';
+import { doneActionsCard, observationCard, trendCard } from '../../src/charts/trendCards';
 import { wordingFor } from '../../src/charts/wording';
 import { readDrill, recordsBehind, writeDrill } from '../../src/kpis/drill';
 import { computeFigures } from '../../src/kpis/figures';
@@ -44,6 +46,19 @@ const day = fc
   .map(([at, hours]) => new Date(Date.parse(at) + hours * HOUR).toISOString().slice(0, 10));
 const incidentId = fc.nat(30).map((index) => `incident-${index}`);
 
+const narrowing = fc.oneof(
+  fc.constant({}),
+  fc.record(
+    {
+      category: fc.constant('environment'),
+      nearMiss: fc.constantFrom('true', 'false'),
+      answer: fc.constant('fallProtection:net'),
+      company: fc.constant('ACME'),
+    },
+    { requiredKeys: [] },
+  ),
+);
+
 const organisation = fc.record({
   timeZone: fc.constantFrom(
     'Europe/Amsterdam',
@@ -54,8 +69,8 @@ const organisation = fc.record({
     'Asia/Kathmandu',
   ),
   filter: fc
-    .tuple(day, day, fc.constantFrom(undefined, undefined, SITES[0]))
-    .map(([a, b, siteId]) => ({ from: a < b ? a : b, to: a < b ? b : a, siteId })),
+    .tuple(day, day, fc.constantFrom(undefined, undefined, SITES[0]), narrowing)
+    .map(([a, b, siteId, more]) => ({ from: a < b ? a : b, to: a < b ? b : a, siteId, ...more })),
   incident: fc.array(
     fc.record({
       occurredAt: instant,
@@ -71,6 +86,7 @@ const organisation = fc.record({
         { requiredKeys: [] },
       ),
       industryFields: fc.record({
+        companyInvolved: fc.constantFrom('Acme', 'acme', 'Brick'),
         atHeight: fc.constantFrom('yes', 'no'),
         fallProtection: fc.subarray(['net', 'harness']),
       }),
@@ -89,7 +105,15 @@ const organisation = fc.record({
       caseClass: optional(fc.constantFrom('fat', 'lwc', 'rwc', 'mtc', 'fac')),
     }),
   ),
-  observation: fc.array(fc.record({ createdAt: instant, type: fc.constantFrom('behaviour', 'lmra') })),
+  observation: fc.array(
+    fc.record({
+      createdAt: instant,
+      type: fc.constantFrom('behaviour', 'lmra'),
+      siteId: optional(fc.constantFrom(...SITES)),
+    }),
+    { size: 'medium' },
+  ),
+  hours: fc.constant(monthsFrom('2025-01', '2026-12').map((month) => ({ month, hours: 1000 }))),
 });
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
@@ -102,7 +126,14 @@ it('agrees with a naive count in every time zone and across clock changes', () =
       const within = (at: string | undefined) => !!at && dayOf(at) >= filter.from && dayOf(at) <= filter.to;
       const counted = rows.incident
         .map((incident, index) => ({ ...incident, id: `incident-${index}` }))
-        .filter(({ status, siteId }) => status !== 'draft' && (!filter.siteId || siteId === filter.siteId));
+        .filter(({ status, siteId }) => status !== 'draft' && (!filter.siteId || siteId === filter.siteId))
+        .filter(({ category }) => !filter.category || category === filter.category)
+        .filter(({ nearMiss }) => !filter.nearMiss || nearMiss === (filter.nearMiss === 'true'))
+        .filter(({ industryFields: given }) => !filter.company || given.companyInvolved !== 'Brick')
+        .filter(
+          ({ industryFields: given }) =>
+            !filter.answer || (given.atHeight === 'yes' && given.fallProtection.includes('net')),
+        );
       const occurred = counted.filter(({ occurredAt }) => within(occurredAt));
       const closed = counted.filter(({ status, closedAt }) => status === 'closed' && within(closedAt));
       const actions = rows.action.filter((action) => counted.some(({ id }) => id === action.incidentId));
@@ -147,7 +178,7 @@ it('agrees with a naive count in every time zone and across clock changes', () =
 function numbersOn({ chart, table, asides = [] }: Card): Omit<Datum, 'label'>[] {
   const cells = (table?.rows ?? []).flatMap((row) => row.cells);
   const drawn = Object.values(chart ?? {}).flatMap((part) =>
-    typeof part === 'string' ? [] : 'drill' in part ? part : Object.values(part),
+    typeof part !== 'object' ? [] : 'drill' in part ? part : Object.values(part).filter((one) => one.drill),
   );
   return [
     ...cells.flatMap(({ text, drill }) => (drill ? { count: Number(text), drill } : [])),
@@ -167,7 +198,9 @@ it('opens exactly as many records as each number says', () => {
         words: wordingFor(facts, 'en'),
       };
       const cards = [
-        ...[trendCard, controlCard, rateCard, auditCard].map((card) => card(input)),
+        ...[trendCard, observationCard, doneActionsCard, controlCard, rateCard, rollingCard, auditCard].map(
+          (card) => card(input),
+        ),
         ...Object.values(breakdowns).map((card) => card(input, 'fallProtection')),
         breakdowns.answerCard(input, 'injury.bodyParts'),
         pieCard(input, 'category'),

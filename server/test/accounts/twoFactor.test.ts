@@ -201,7 +201,7 @@ describe('required of everyone who sees injury data', () => {
       `/incidents/${incidentId}/history`,
       `/incidents/${incidentId}/export?format=docx`,
       '/exports/incidents?format=csv',
-      '/kpis/export?format=csv',
+      '/kpis/export',
     ]) {
       expect(await errorOf(coordinator, 'GET', path), path).toBe('two_factor_required');
     }

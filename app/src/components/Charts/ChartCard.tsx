@@ -13,8 +13,10 @@ import { useChartTools } from './chartContext';
 import { DataTable } from './DataTable';
 import { DatumRow } from './DatumRow';
 import { HeatMap } from './HeatMap';
+import { ImageSheet } from './ImageSheet';
 import { Legend } from './Legend';
 import { Measured } from './Measured';
+import { MethodButton } from './MethodButton';
 import { PieChart } from './PieChart';
 import { SpokenTable } from './SpokenTable';
 import { TimeChart } from './TimeChart';
@@ -31,6 +33,7 @@ function ChartBody({ chart }: { chart: Chart }) {
   switch (chart.kind) {
     case 'columns':
     case 'control':
+    case 'line':
       return (
         <>
           <Legend entries={legendOf(chart, words)} />
@@ -47,25 +50,42 @@ function ChartBody({ chart }: { chart: Chart }) {
   }
 }
 
-export function ChartCard({ card: { id, title, note, chart, table, asides }, control, footer }: Props) {
+export function ChartCard({ card, control, footer }: Props) {
+  const { id, title, note, method, chart, table, asides } = card;
   const t = useText('chartScreen');
   const screenReader = useScreenReader();
   const [chosen, choose] = useState<boolean>();
+  const [saving, setSaving] = useState(false);
   const asTable = !chart || (chosen ?? screenReader);
-  const toggle = chart && table && (
-    <View style={styles.toggle}>
-      <RoundButton
-        variant="plain"
-        icon={asTable ? 'bar-chart-outline' : 'list-outline'}
-        label={t(asTable ? 'showChart' : 'showTable', { name: title })}
-        onPress={() => choose(!asTable)}
-      />
+  const buttons = (
+    <View style={styles.buttons}>
+      {method !== undefined && <MethodButton title={title} method={method} />}
+      {chart && (
+        <RoundButton
+          variant="plain"
+          icon="image-outline"
+          label={t('asImage', { name: title })}
+          onPress={() => setSaving(true)}
+        />
+      )}
+      {chart && table && (
+        <RoundButton
+          variant="plain"
+          icon={asTable ? 'bar-chart-outline' : 'list-outline'}
+          label={t(asTable ? 'showChart' : 'showTable', { name: title })}
+          onPress={() => choose(!asTable)}
+        />
+      )}
     </View>
   );
   return (
-    <Card title={title} trailing={toggle} testID={`chart-${id}`} style={styles.card}>
+    <Card title={title} trailing={buttons} testID={`chart-${id}`} style={styles.card}>
       {control}
-      {note && <AppText variant="caption">{note}</AppText>}
+      {note && (
+        <AppText variant="caption" color="body">
+          {note}
+        </AppText>
+      )}
       {asTable ? (
         table && <Measured>{(width) => <DataTable table={table} label={title} width={width} />}</Measured>
       ) : (
@@ -76,11 +96,12 @@ export function ChartCard({ card: { id, title, note, chart, table, asides }, con
         <DatumRow key={aside.label} datum={aside} />
       ))}
       {footer}
+      {saving && chart && <ImageSheet card={card} chart={chart} onClose={() => setSaving(false)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  toggle: { margin: -space.md },
+  buttons: { flexDirection: 'row', margin: -space.md },
 });

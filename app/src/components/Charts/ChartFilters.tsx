@@ -1,31 +1,36 @@
-import type { Filter } from '@incident/core/kpis/filter';
+import type { Facts } from '@incident/core/kpis/facts';
+import type { Filter, Narrowing } from '@incident/core/kpis/filter';
 import { periodPresets, type Period, type PeriodPreset } from '@incident/core/kpis/period';
 import type { Site } from '@incident/core/records/site';
 import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { Chip } from '../kit/Chip';
+import { FilterChip } from '../kit/FilterChip';
 import { OptionSheet } from '../kit/OptionSheet';
 import { Row } from '../kit/Row';
 import { SelectField } from '../kit/SelectField';
 import { useChartTools } from './chartContext';
+import { FilterSheet } from './FilterSheet';
 import { PeriodSheet } from './PeriodSheet';
 
 type Props = {
+  facts: Facts;
   filter: Filter;
   /** Absent for a custom period. */
   preset: PeriodPreset | undefined;
   sites: readonly Site[];
   onPeriod: (period: PeriodPreset | Period) => void;
   onSite: (siteId: string | undefined) => void;
+  onNarrow: (change: Narrowing) => void;
 };
 
 const ALL = 'all';
 
-export function ChartFilters({ filter, preset, sites, onPeriod, onSite }: Props) {
+export function ChartFilters({ facts, filter, preset, sites, onPeriod, onSite, onNarrow }: Props) {
   const t = useText('chartScreen');
   const { words } = useChartTools();
-  const [asking, setAsking] = useState<'preset' | 'dates'>();
+  const [asking, setAsking] = useState<'preset' | 'dates' | 'filter'>();
   const close = () => setAsking(undefined);
   const period = preset ? t(preset) : words.period(filter);
   const siteOptions = sites
@@ -49,6 +54,13 @@ export function ChartFilters({ filter, preset, sites, onPeriod, onSite }: Props)
           value={filter.siteId}
           onChange={(value) => onSite(value === ALL ? undefined : value)}
         />
+      )}
+      <Chip icon="funnel-outline" label={t('filter')} onPress={() => setAsking('filter')} />
+      {words.conditions(filter).map(({ label, without }) => (
+        <FilterChip key={label} label={label} onRemove={() => onNarrow(without)} />
+      ))}
+      {asking === 'filter' && (
+        <FilterSheet facts={facts} filter={filter} onChange={onNarrow} onClose={close} />
       )}
       {asking === 'preset' && (
         <OptionSheet

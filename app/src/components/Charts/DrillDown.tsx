@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { Selection } from '../shared/selection';
+import { OpenedFromNumber, type Selection } from '../shared/selection';
 import { useDrillDown } from './useDrillDown';
 
 type Props = { drill: string; children: (selection?: Selection) => ReactNode };
 
 export function DrillDown({ drill, children }: Props) {
-  return children(useDrillDown(drill));
+  return <OpenedFromNumber value>{children(useDrillDown(drill))}</OpenedFromNumber>;
 }

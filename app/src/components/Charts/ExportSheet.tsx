@@ -1,4 +1,4 @@
-import type { Filter } from '@incident/core/kpis/filter';
+import { nameKeys, type Filter } from '@incident/core/kpis/filter';
 import { useState } from 'react';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -11,7 +11,7 @@ import { Stack } from '../kit/Stack';
 import { Toggle } from '../kit/Toggle';
 import { useChartTools } from './chartContext';
 
-const formats = ['pdf', 'xlsx', 'csv'] as const;
+const formats = ['xlsx', 'csv'] as const;
 type Format = (typeof formats)[number];
 
 type Props = { filter: Filter; onClose: () => void };
@@ -22,21 +22,25 @@ export function ExportSheet({ filter, onClose }: Props) {
   const [injuries, setInjuries] = useState(false);
   const [asked, setAsked] = useState<Format>();
   const { run, busy, error } = useAttempt();
-  const { from, to, siteId } = filter;
+  const { from, to, siteId, category, nearMiss } = filter;
 
   const fetchAs = (format: Format) =>
     run(() => {
       setAsked(format);
       const name = `${t('fileName')}-${from}-${to}.${format}`;
-      const params = { from, to, language: words.language, injuries: String(injuries) };
-      return format === 'pdf'
-        ? download('/kpis/export', name, { ...params, siteId })
-        : download('/exports/incidents', name, { ...params, format, site: siteId, status: 'open,closed' });
+      const selected = { from, to, category, nearMiss, site: siteId, status: 'open,closed' };
+      return download('/exports/incidents', name, {
+        ...selected,
+        format,
+        language: words.language,
+        injuries,
+      });
     });
 
   return (
     <Sheet title={t('export')} onClose={onClose}>
-      <AppText>{`${words.period(filter)} · ${siteId ? words.site(siteId) : words.t('allSites')}`}</AppText>
+      <AppText>{words.scope({ from, to, siteId, category, nearMiss })}</AppText>
+      {(!!filter.answer || nameKeys.some((key) => filter[key])) && <Notice text={t('spreadsheetIsWider')} />}
       <Toggle
         label={t('withInjuries')}
         hint={t('withInjuriesHint')}
@@ -48,8 +52,8 @@ export function ExportSheet({ filter, onClose }: Props) {
         {formats.map((format) => (
           <PillButton
             key={format}
-            variant={format === 'pdf' ? 'primary' : 'secondary'}
-            icon={format === 'pdf' ? 'document-text-outline' : 'grid-outline'}
+            variant={format === 'xlsx' ? 'primary' : 'secondary'}
+            icon="grid-outline"
             label={t(format)}
             busy={busy && asked === format}
             onPress={() => fetchAs(format)}

@@ -1,15 +1,26 @@
+import { describeInsight } from '@incident/core/charts/insightText';
 import { findInsights } from '@incident/core/kpis/insights';
 import { presetPeriod } from '@incident/core/kpis/period';
 import { useMemo } from 'react';
 import { useFacts, usePreparedFacts } from '../../store/facts';
-import { InsightNotice } from './InsightNotice';
+import { Notice } from '../kit/Notice';
+import { findingIcons } from './findingIcons';
 import { useTools } from './useTools';
 
 function Insight() {
   const facts = useFacts();
-  const tools = useTools(facts);
+  const { words, open } = useTools(facts);
   const [insight] = useMemo(() => findInsights(facts, presetPeriod('last12', facts.today)), [facts]);
-  return insight ? <InsightNotice insight={insight} {...tools} /> : null;
+  if (!insight) return null;
+  return (
+    <Notice
+      testID="insight"
+      tone={insight.rule === 'unaddressed' ? 'danger' : 'info'}
+      icon={findingIcons[insight.rule]}
+      text={describeInsight(insight, words)}
+      onPress={() => open(insight.drill)}
+    />
+  );
 }
 
 /** The most pressing insight of the last twelve months. */

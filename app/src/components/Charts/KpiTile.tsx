@@ -14,7 +14,7 @@ import { DatumRow } from './DatumRow';
 
 type Props = { tile: Tile };
 
-export function KpiTile({ tile: { id, title, value, base, formula, previous, parts } }: Props) {
+export function KpiTile({ tile: { id, title, value, base, formula, previous, target, parts } }: Props) {
   const t = useText('chartScreen');
   const tiles = useText('tiles');
   const { open } = useChartTools();
@@ -38,6 +38,11 @@ export function KpiTile({ tile: { id, title, value, base, formula, previous, par
           {base}
         </AppText>
         <AppText variant="caption">{tiles('previous', { value: previous.value })}</AppText>
+        {target && (
+          <AppText variant="small" color={target.met ? 'success' : 'danger'} style={styles.target}>
+            {target.short}
+          </AppText>
+        )}
       </Card>
       <Touchable aria-label={t('explain', { name: title })} onPress={explain} style={styles.info}>
         <Icon name="information-circle-outline" color={colors.muted} />
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   tile: { flexGrow: 1, padding: space.md },
   value: { marginRight: space.xl },
+  target: { marginTop: space.xs },
   info: {
     position: 'absolute',
     top: space.lg + space.xs,

@@ -5,6 +5,7 @@ import {
   TEXTURES,
   texturesIn,
   type Drawing,
+  type Shape,
 } from '@incident/core/charts/drawing';
 import { inks } from '@incident/core/charts/palette';
 import { Fragment, memo, useId } from 'react';
@@ -13,6 +14,8 @@ import Svg, { Defs, Path, Pattern, Text } from 'react-native-svg';
 import { fonts } from '../../theme';
 
 type Props = { drawing: Drawing };
+
+const moved = (offset: Shape['offset']) => offset && `translate(${offset.x} ${offset.y})`;
 
 /** Paints a drawing. Screen readers skip it: they get the values from the controls and the table. */
 export const Picture = memo(function Picture({ drawing }: Props) {
@@ -42,16 +45,17 @@ export const Picture = memo(function Picture({ drawing }: Props) {
             ))}
           </Defs>
         )}
-        {drawing.shapes.map(({ path, fill, texture, stroke, strokeWidth, dashed }, index) => (
+        {drawing.shapes.map(({ path, fill, texture, stroke, strokeWidth, dashed, offset }, index) => (
           <Fragment key={index}>
             <Path
               d={path}
+              transform={moved(offset)}
               fill={fill ? inks[fill] : 'none'}
               stroke={stroke && inks[stroke]}
               strokeWidth={strokeWidth}
               strokeDasharray={dashed ? DASHES : undefined}
             />
-            {texture && <Path d={path} fill={`url(#${prefix}${texture})`} />}
+            {texture && <Path d={path} transform={moved(offset)} fill={`url(#${prefix}${texture})`} />}
           </Fragment>
         ))}
         {drawing.labels.map(({ text, x, y, size, anchor, ink, strong }, index) => (

@@ -1,6 +1,5 @@
 import type { TimeChart as Chart } from '@incident/core/charts/card';
-import { drawColumns } from '@incident/core/charts/drawColumns';
-import { drawControl } from '@incident/core/charts/drawControl';
+import { drawTime, readingsOf } from '@incident/core/charts/drawTime';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
@@ -17,16 +16,8 @@ export function TimeChart({ chart, width }: Props) {
   const t = useText('chartScreen');
   const { words, open } = useChartTools();
   const [active, setActive] = useState<number>();
-  const readings = chart.kind === 'columns' ? chart.stacks : chart.marks;
-  const drawing = useMemo(() => {
-    if (chart.kind === 'control') return drawControl(chart.marks, width, words.number);
-    return drawColumns(
-      chart.stacks,
-      chart.series.map(({ paint }) => paint),
-      width,
-      words.number,
-    );
-  }, [chart, width, words]);
+  const readings = readingsOf(chart);
+  const drawing = useMemo(() => drawTime(chart, width, words.number), [chart, width, words]);
   const readout = active === undefined ? undefined : readings[active]?.readout;
 
   return (

@@ -1,5 +1,6 @@
 import type { Wording } from '@incident/core/charts/wording';
 import type { Drill } from '@incident/core/kpis/drill';
+import type { Filter } from '@incident/core/kpis/filter';
 import { createContext, use } from 'react';
 
 export interface ChartTools {
@@ -9,6 +10,9 @@ export interface ChartTools {
 }
 
 export const ChartContext = createContext<ChartTools | undefined>(undefined);
+
+/** The filter that the cards within were made with. */
+export const FilterContext = createContext<Filter | undefined>(undefined);
 
 export function useChartTools(): ChartTools {
   const tools = use(ChartContext);

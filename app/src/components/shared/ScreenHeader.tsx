@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useWide } from '../../hooks/useWide';
@@ -7,12 +7,13 @@ import { BAR_TEXT_GROWTH, size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
+import { OpenedFromNumber } from './selection';
 
 type Props = { title: string; heading?: ReactNode; back: boolean; onBack?: () => void; actions?: ReactNode };
 
-export function ScreenHeader({ title, heading, back, onBack, actions }: Props) {
+export function ScreenHeader({ title, heading, back: isStacked, onBack, actions }: Props) {
   const t = useText('common');
-
+  const back = use(OpenedFromNumber) || isStacked;
   const wide = useWide();
   const centred = back && !wide;
   const goBack = useGoBack();

@@ -67,6 +67,7 @@ export { default as standard } from './standard.json';
 export { default as summary } from './summary.json';
 export { default as sync } from './sync.json';
 export { default as syncStatus } from './syncStatus.json';
+export { default as targets } from './targets.json';
 export { default as tiles } from './tiles.json';
 export { default as twoFactor } from './twoFactor.json';
 export { default as typing } from './typing.json';

@@ -2,16 +2,23 @@ import { setImmediate } from 'node:timers/promises';
 import { wordingFor } from '@incident/core/charts/wording';
 import { figuresInSlices } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
+import { tellsOfHealth } from '@incident/core/kpis/questions';
+import { Refusal } from '@incident/core/problems';
+import { flagParam } from '@incident/core/search/params';
 import type { Actor } from '@incident/core/rules/permissions';
 import { disclosedFigures } from './disclosedFigures';
 import { translator } from '@incident/core/text/translate';
 import { MINUTE } from '@incident/core/time/calendar';
+import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { sendDocument } from '../../foundation/documents/send';
 import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
+import { documentFormats } from '../../foundation/documents/model';
 import { readOrganisation } from '../../foundation/records/read';
+import { readLetterhead } from '../exports/letterhead';
 import { OrganisationFacts } from './organisationFacts';
 import { reviewDocument } from './review';
+import { readReviewRecords } from './reviewRecords';
 
 const tags = ['KPIs'];
 /** An organisation whose figures nobody asks for gives its memory back. */
@@ -51,7 +58,7 @@ export const kpis: Capability = {
           tags,
           summary: 'The figures behind Charts',
           description:
-            "`from` and `to` are inclusive dates in the organisation's zone; the default is the last 12 months. Ratios run from 0 to 1 and are null with nothing to divide by. A reporter gets the figures of their own records, and a supervisor also those of their sites, both without injury rates.",
+            "`from` and `to` are inclusive dates in the organisation's zone; the default is the last 12 months. The other filters narrow the incidents and their actions, and leave no observations. Ratios run from 0 to 1 and are null with nothing to divide by. A reporter gets the figures of their own records, and a supervisor also those of their sites, both without injury rates.",
           querystring: filterQuerySchema,
         },
       },
@@ -68,21 +75,26 @@ export const kpis: Capability = {
         compress: false,
         schema: {
           tags,
-          summary: "A period's figures and charts as a PDF, for the management review",
-          querystring: filterQuerySchema.extend(exportOptions),
+          summary: 'The monthly report, or the review of any other period',
+          description: 'A filter that tells of an injury needs `injuries=true`.',
+          querystring: filterQuerySchema.extend({
+            ...exportOptions,
+            format: z.enum(documentFormats).default('pdf'),
+            titles: flagParam.optional().describe('Include the titles of injury cases'),
+          }),
         },
       },
       async ({ actor, session, query }, reply) => {
         const { language, injuryData } = readExportOptions(query, session);
-        const input = await figuresFor(actor, query);
-        const { name } = await readOrganisation(services.db, actor.orgId);
-        const model = reviewDocument(
-          { ...input, words: wordingFor(input.facts, language) },
-          name,
-          injuryData,
-        );
-        const fileName = `${translator('review', language)('fileName')}-${input.filter.from}-${input.filter.to}`;
-        return sendDocument(reply, model, 'pdf', fileName);
+        const { facts, filter, figures } = await figuresFor(actor, query);
+        if (!injuryData && tellsOfHealth(facts.library, filter))
+          throw new Refusal('required', { field: 'injuries' });
+        const targets = await readOrganisation(services.db, actor.orgId);
+        const input = { facts, filter, figures, targets, words: wordingFor(facts, language) };
+        const records = await readReviewRecords(services.db, actor.orgId, input, query.titles === 'true');
+        const model = reviewDocument(input, records, await readLetterhead(services, actor.orgId), injuryData);
+        const fileName = `${translator('review', language)('fileName')}-${filter.from}-${filter.to}`;
+        return sendDocument(reply, model, query.format, fileName);
       },
     );
   },

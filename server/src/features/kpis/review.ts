@@ -1,105 +1,231 @@
 import {
-  actionAgeCard,
   bodyCard,
-  observationCard,
+  environmentCard,
   riskCard,
   rootCauseCard,
   siteCard,
 } from '@incident/core/charts/breakdownCards';
-import type { Card, CardInput, Table } from '@incident/core/charts/card';
-import { describeInsight } from '@incident/core/charts/insightText';
-import { auditCard, rateCard } from '@incident/core/charts/rateCards';
+import type { Card, CardInput } from '@incident/core/charts/card';
+import { controlCard } from '@incident/core/charts/controlCard';
+import { whatChanged, whatNeedsDoing, type Finding } from '@incident/core/charts/findings';
+import { PICTURE_WIDTH } from '@incident/core/charts/picture';
+import { pieCard } from '@incident/core/charts/pieCard';
+import { auditCard, rateCard, rollingCard } from '@incident/core/charts/rateCards';
+import { latestRolling, rollingVerdict, type Verdict } from '@incident/core/charts/targets';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
-import { controlCard, pieCard, trendCard } from '@incident/core/charts/trendCards';
-import type { Wording } from '@incident/core/charts/wording';
+import { observationCard, trendCard } from '@incident/core/charts/trendCards';
+import { DASH, type Wording } from '@incident/core/charts/wording';
+import { isNarrowed } from '@incident/core/kpis/filter';
+import { monthOf } from '@incident/core/kpis/period';
 import { formatDate } from '@incident/core/text/format';
+import { capitalise } from '@incident/core/text/capitalise';
 import { translator } from '@incident/core/text/translate';
-import type { Block, DocumentModel } from '../../foundation/documents/model';
-import { chartPicture } from './chartPicture';
+import { incidentStatusLabels } from '@incident/core/text/vocabulary';
+import { daysBetween } from '@incident/core/time/calendar';
+import type { Block, DocumentModel, Letterhead, Row, Tile } from '../../foundation/documents/model';
+import { cardBlocks, chartBlock } from './cardBlocks';
+import type { ReviewRecords } from './reviewRecords';
 
-/** The other pictures print every number that their table has. */
-const withTable = new Set(['trend', 'sites']);
+const heading = (text: string, level: 1 | 2 = 1): Block => ({ type: 'heading', text, level });
+const remark = (text: string): Block => ({ type: 'paragraph', text, muted: true });
+const sideBySide = (...columns: Block[][]): Block[] =>
+  columns.length > 1 ? [{ type: 'columns', columns: columns.map((blocks) => ({ blocks })) }] : columns.flat();
+const numbered = (number: number | undefined) => (number === undefined ? DASH : `#${number}`);
 
-const MARGIN_LETTERS = 3;
-const MOST_LETTERS = 24;
-/** Headings are bold, and a word in them cannot wrap. */
-const HEADING_WIDTH = 1.4;
-
-function tableBlock({ columns, rows }: Table): Block {
-  const texts = rows.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
-  const longest = (column: number) => Math.max(...texts.map((row) => row[column]?.length ?? 0));
+function tile(label: string, value: string, notes: string[], target?: Pick<Verdict, 'met' | 'short'>): Tile {
+  if (target?.met === undefined) return { label, value, note: notes.join(' · ') };
   return {
-    type: 'table',
-    columns: columns.map((label, column) => ({
-      label,
-      weight:
-        Math.min(MOST_LETTERS, Math.max(longest(column), label.length * HEADING_WIDTH)) + MARGIN_LETTERS,
-      ...(column > 0 && { align: 'right' }),
-    })),
-    rows: texts,
+    label,
+    value,
+    note: [notes[0], target.short].join(' · '),
+    tone: target.met ? 'success' : 'danger',
   };
 }
 
-function cardBlocks({ id, title, note, chart, table, asides = [] }: Card, words: Wording): Block[] {
-  const blocks: (Block | false | undefined)[] = [
-    { type: 'heading', text: title },
-    chart && chartPicture(chart, title, words),
-    table && (!chart || withTable.has(id)) && tableBlock(table),
-    ...asides.map(({ label, count }): Block => ({
-      type: 'paragraph',
-      text: `${label}: ${words.number(count)}`,
-    })),
-    note !== undefined && { type: 'paragraph', text: note, muted: true },
+function keyFigures(input: CardInput, injuryData: boolean): Tile[] {
+  const { figures, filter, words } = input;
+  const { number } = words;
+  const before = (value: string) => translator('tiles', words.language)('previous', { value });
+  const rolling = latestRolling(input);
+  const ofPeriod = injuryFrequencyTile(input);
+  const injuries = rolling
+    ? tile(
+        words.rate('rolling'),
+        number(rolling.value),
+        [
+          words.rate(isNarrowed(filter) ? 'partOnly' : 'casesIn', {
+            count: rolling.cases,
+            number: number(rolling.cases),
+            period: words.period(rolling.filter),
+          }),
+        ],
+        rollingVerdict(input),
+      )
+    : tile(ofPeriod.title, ofPeriod.value, [ofPeriod.base]);
+  return [
+    tile(words.t('incidents'), number(figures.incidents), [
+      `${words.period(figures.previous)}: ${number(figures.previous.incidents)}`,
+    ]),
+    ...headlineTiles(input).map(({ title, value, base, previous, target }) =>
+      tile(title, value, [base, before(previous.value)], target),
+    ),
+    ...(injuryData ? [injuries] : []),
+    ...(injuryData || isNarrowed(filter)
+      ? []
+      : [tile(words.t('observations'), number(figures.observations), [])]),
   ];
-  return blocks.filter((block) => !!block);
 }
 
-/** The period's figures and charts. Without `injuryData` nothing in it derives from injured people. */
-export function reviewDocument(input: CardInput, organisation: string, injuryData: boolean): DocumentModel {
-  const { facts, figures, filter, words } = input;
-  const { language } = words;
-  const t = translator('review', language);
-  const tiles = [...headlineTiles(input), ...(injuryData ? [injuryFrequencyTile(input)] : [])];
-  const sentences = figures.insights.map((insight) => describeInsight(insight, words));
-  if (figures.incidents === 0) sentences.push(words.t('notEnoughData'));
-  if (sentences.length === 0) sentences.push(translator('insights', language)('nothing'));
+function trendPictures(input: CardInput, injuryData: boolean): Block[] {
+  const cards = [trendCard(input), injuryData && rollingCard(input)].filter((card) => !!card);
+  const width = cards.length > 1 ? PICTURE_WIDTH / 2 : PICTURE_WIDTH;
+  return sideBySide(
+    ...cards.map(({ title, chart }) =>
+      chart ? [heading(title, 2), chartBlock(chart, title, input.words, width)] : [],
+    ),
+  );
+}
 
-  const cards = [
-    ...(figures.incidents > 0
-      ? [trendCard(input), pieCard(input, 'category'), pieCard(input, 'severity'), controlCard(input)]
-      : []),
-    ...[rootCauseCard, siteCard, riskCard, actionAgeCard, observationCard].map((card) => card(input)),
-    ...(injuryData ? [rateCard, auditCard, bodyCard].map((card) => card(input)) : []),
+/** It has to make sense to someone who reads no further. */
+function firstPage(input: CardInput, { conclusions }: ReviewRecords, injuryData: boolean): Block[] {
+  const { figures, words } = input;
+  const t = translator('insights', words.language);
+  const list = (findings: Finding[]): Block => ({ type: 'list', items: findings.map(({ text }) => text) });
+  const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input, injuryData)];
+  const unchanged = figures.incidents > 0 ? t('nothing') : words.t('notEnoughData');
+  const title = translator('review', words.language)('conclusions');
+  return [
+    { type: 'tiles', tiles: keyFigures(input, injuryData), perRow: 3, large: true },
+    ...trendPictures(input, injuryData),
+    ...sideBySide(
+      [heading(t('changed'), 2), changed.length > 0 ? list(changed) : remark(unchanged)],
+      ...(toDo.length > 0 ? [[heading(t('toDo'), 2), list(toDo)]] : []),
+    ),
+    ...(conclusions ? [{ type: 'notice', title, text: conclusions, tone: 'info' } as const] : []),
   ];
+}
+
+function graveCases({ cases, moreCases }: ReviewRecords, words: Wording): Block[] {
+  if (cases.length === 0) return [];
+  const { language, number } = words;
+  const t = translator('review', language);
+  const severity = (is = '') => (is ? words.group({ by: 'severity', is }) : DASH);
+  const rows = cases.map(({ fact, title, status, ...incident }): Row => {
+    const done = fact.actions.filter(({ completedOn }) => completedOn).length;
+    const kind = fact.nearMiss ? t('nearMiss') : words.group({ by: 'category', is: fact.category });
+    const details = [formatDate(fact.day, 'date', language), fact.siteId && words.site(fact.siteId), kind];
+    return [
+      numbered(incident.number),
+      { text: title ?? t('titleWithheld'), note: details.filter(Boolean).join(' · ') },
+      severity(fact.severity),
+      severity(fact.potentialSeverity),
+      incidentStatusLabels[status][language],
+      fact.actions.length > 0
+        ? t('doneOf', { done: number(done), all: number(fact.actions.length) })
+        : t('noAction'),
+    ];
+  });
+  const columns = [
+    { label: t('number'), weight: 1 },
+    { label: t('incident'), weight: 4.6 },
+    ...[words.t('severity'), t('couldHaveBeen'), t('status'), words.t('actions')].map((label) => ({
+      label,
+      weight: 1.6,
+    })),
+  ];
+  return [
+    heading(t('graveCases')),
+    { type: 'table', columns, rows },
+    ...(moreCases > 0 ? [remark(t('more', { number: number(moreCases) }))] : []),
+  ];
+}
+
+function overdueActions({ owners }: ReviewRecords, { facts, words }: CardInput): Block[] {
+  if (owners.length === 0) return [];
+  const { language, number } = words;
+  const t = translator('review', language);
+  const rows = owners.flatMap(({ name, overdue, actions }): Row[] => [
+    { group: `${name} (${number(overdue)})` },
+    ...actions.map(({ title, incidentNumber, dueDate }) => [
+      title,
+      numbered(incidentNumber),
+      formatDate(dueDate, 'date', language),
+      number(daysBetween(dueDate, facts.today)),
+    ]),
+    ...(overdue > actions.length ? [[t('more', { number: number(overdue - actions.length) })]] : []),
+  ]);
+  return [
+    heading(t('overdue', { date: formatDate(facts.today, 'date', language) })),
+    {
+      type: 'table',
+      columns: [
+        { label: t('action'), weight: 5 },
+        { label: t('incident'), weight: 1.2 },
+        { label: t('due'), weight: 1.7 },
+        { label: t('daysOverdue'), weight: 1.6, align: 'right' },
+      ],
+      rows,
+    },
+  ];
+}
+
+/** A month has too few incidents for these to say much. A longer period is a management review. */
+function longerPeriodCards(input: CardInput, injuryData: boolean): (Card | undefined)[] {
+  const control = controlCard(input);
+  return [
+    ...(input.figures.incidents > 0 ? [pieCard(input, 'category'), pieCard(input, 'severity')] : []),
+    control.chart && control,
+    riskCard(input),
+    ...(injuryData ? [auditCard(input), bodyCard(input)] : []),
+  ];
+}
+
+/** Without `injuryData` no figure in it derives from injured people. */
+export function reviewDocument(
+  given: CardInput,
+  records: ReviewRecords,
+  letterhead: Letterhead,
+  injuryData: boolean,
+): DocumentModel {
+  const group: Wording['group'] = (selected) => {
+    const name = given.words.group(selected);
+    return selected.by === 'rootCause' ? records.anonymous(name) : name;
+  };
+  const input = { ...given, words: { ...given.words, group } };
+  const { facts, figures, filter, words } = input;
+  const t = translator('review', words.language);
+  const isMonthly = monthOf(filter.from) === monthOf(filter.to);
+  const hasRates = figures.rates.hours !== null || Object.values(figures.rates.cases).some(Boolean);
+
+  const details = [
+    ...graveCases(records, words),
+    ...overdueActions(records, input),
+    ...cardBlocks(siteCard(input), words, true),
+    ...[
+      rootCauseCard(input),
+      observationCard(input),
+      environmentCard(input),
+      injuryData && hasRates ? rateCard(input) : undefined,
+      ...(isMonthly ? [] : longerPeriodCards(input, injuryData)),
+    ].flatMap((card) => cardBlocks(card, words)),
+  ];
+  const formulas = [...headlineTiles(input), ...(injuryData ? [injuryFrequencyTile(input)] : [])].map(
+    ({ title, formula }) => ({ label: title, value: formula }),
+  );
+  const method: Block[] = [heading(t('formulas')), { type: 'fields', fields: formulas }];
   return {
-    title: t('title'),
-    subtitle: [
-      organisation,
-      words.period(filter),
-      filter.siteId ? words.site(filter.siteId) : words.t('allSites'),
-    ].join(' · '),
-    language,
-    footer: t('footer', { organisation, date: formatDate(facts.today, 'date', language) }),
+    letterhead,
+    kicker: t(isMonthly ? 'monthly' : 'title'),
+    title: capitalise(words.period(filter)),
+    subtitle: words.selection(filter),
+    language: words.language,
+    footer: t('footer', {
+      organisation: letterhead.name,
+      date: formatDate(facts.today, 'date', words.language),
+    }),
     blocks: [
-      { type: 'heading', text: t('figures') },
-      tableBlock({
-        columns: [words.rate('figure'), words.rate('value'), t('base'), t('previous')],
-        rows: [
-          [
-            words.t('incidents'),
-            words.number(figures.incidents),
-            '',
-            words.number(figures.previous.incidents),
-          ],
-          ...tiles.map(({ title, value, base, previous }) => [title, value, base, previous.value]),
-        ].map(([label = '', ...cells]) => ({ label, cells: cells.map((text) => ({ text })) })),
-      }),
-      { type: 'paragraph', text: t('previousIs', { period: words.period(figures.previous) }), muted: true },
-      { type: 'heading', text: t('insights') },
-      ...sentences.map((text): Block => ({ type: 'paragraph', text })),
-      ...cards.flatMap((card) => (card ? cardBlocks(card, words) : [])),
-      { type: 'heading', text: t('formulas') },
-      { type: 'fields', fields: tiles.map(({ title, formula }) => ({ label: title, value: formula })) },
+      ...firstPage(input, records, injuryData),
+      ...(details.length > 0 ? [{ type: 'pageBreak' } as const, ...details, ...method] : []),
     ],
   };
 }

@@ -20,7 +20,7 @@ function element(
   return `<${name} ${given.map(([key, value]) => `${key}="${value}"`).join(' ')}>${content}</${name}>`;
 }
 
-function shapeMarkup({ path: d, fill, texture, stroke, strokeWidth, dashed }: Shape): string {
+function shapeMarkup({ path: d, fill, texture, stroke, strokeWidth, dashed, offset }: Shape): string {
   const plain = element('path', {
     d,
     fill: fill ? inks[fill] : 'none',
@@ -28,7 +28,8 @@ function shapeMarkup({ path: d, fill, texture, stroke, strokeWidth, dashed }: Sh
     'stroke-width': strokeWidth,
     'stroke-dasharray': dashed && DASHES,
   });
-  return texture ? plain + element('path', { d, fill: `url(#${texture})` }) : plain;
+  const painted = texture ? plain + element('path', { d, fill: `url(#${texture})` }) : plain;
+  return offset ? element('g', { transform: `translate(${offset.x} ${offset.y})` }, painted) : painted;
 }
 
 function labelMarkup({ text, x, y, size, anchor, ink, strong }: Label): string {
@@ -43,15 +44,9 @@ function labelMarkup({ text, x, y, size, anchor, ink, strong }: Label): string {
   return element('text', attributes, escapeHtml(text));
 }
 
-export interface Placed {
-  drawing: Drawing;
-  x: number;
-  y: number;
-}
-
-/** Several drawings as one picture. */
-export function svgOf(parts: readonly Placed[], width: number, height: number): string {
-  const patterns = [...new Set(parts.flatMap(({ drawing }) => texturesIn(drawing)))].map((id) =>
+export function svgOf(drawing: Drawing): string {
+  const { width, height, shapes, labels } = drawing;
+  const patterns = texturesIn(drawing).map((id) =>
     element(
       'pattern',
       { id, patternUnits: 'userSpaceOnUse', width: TEXTURE_TILE, height: TEXTURE_TILE },
@@ -64,13 +59,11 @@ export function svgOf(parts: readonly Placed[], width: number, height: number): 
       }),
     ),
   );
-  const groups = parts.map(({ drawing: { shapes, labels }, x, y }) =>
-    element(
-      'g',
-      { transform: `translate(${x} ${y})` },
-      shapes.map(shapeMarkup).join('') + labels.map(labelMarkup).join(''),
-    ),
-  );
   const frame = { xmlns: 'http://www.w3.org/2000/svg', width, height, viewBox: `0 0 ${width} ${height}` };
-  return element('svg', frame, element('defs', {}, patterns.join('')) + groups.join(''));
+  const content = [
+    element('defs', {}, patterns.join('')),
+    ...shapes.map(shapeMarkup),
+    ...labels.map(labelMarkup),
+  ];
+  return element('svg', frame, content.join(''));
 }

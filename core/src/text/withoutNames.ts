@@ -1,0 +1,37 @@
+import { fold } from './fold';
+
+const WORD = /[\p{L}\p{M}]+/gu;
+/** They are part of many names, and tell nobody apart. */
+const PARTICLES = new Set([
+  'van',
+  'der',
+  'den',
+  'het',
+  'ten',
+  'ter',
+  'von',
+  'de',
+  'te',
+  'in',
+  'op',
+  'el',
+  'al',
+]);
+
+/**
+ * Gives a function that puts `mark` for each word of these names. Many names are also plain words, so one in
+ * small letters goes only with `anyCase`: for a text that is known to be about these very people.
+ */
+export function withoutNames(
+  names: readonly string[],
+  mark: string,
+  anyCase = false,
+): (text: string) => string {
+  const parts = new Set(
+    names
+      .flatMap((name) => fold(name).match(WORD) ?? [])
+      .filter((part) => part.length > 1 && !PARTICLES.has(part)),
+  );
+  const isName = (word: string) => parts.has(fold(word)) && (anyCase || word !== word.toLowerCase());
+  return (text) => text.replace(WORD, (word) => (isName(word) ? mark : word));
+}
