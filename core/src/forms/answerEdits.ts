@@ -1,4 +1,5 @@
 import type { Answer, Answers } from '../records/base';
+import type { Incident } from '../records/incident';
 import type { Edit } from '../sync/protocol';
 import type { CaseAnswers } from './caseAnswers';
 import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue';
@@ -35,6 +36,12 @@ function editOf(
   };
 }
 
+/** Emptying a name that the site proposed must not bring the proposal back. */
+function refusingSiteName({ siteNames = {} }: Incident, key: string) {
+  const others = Object.entries(siteNames).filter(([name]) => name !== key);
+  return Object.hasOwn(siteNames, key) && { siteNames: Object.fromEntries(others) };
+}
+
 /** The edit that gives (or with `null` clears) one answer, and notes which form it was given on. */
 export function answerEdit(answers: CaseAnswers | InjuryAnswers, key: string, given: Answer | null): Edit {
   // Storing no picks would bring the proposed ones back.
@@ -58,6 +65,7 @@ export function answerEdit(answers: CaseAnswers | InjuryAnswers, key: string, gi
     ...edit,
     fields: {
       ...edit.fields,
+      ...(value === null && refusingSiteName(incident, key)),
       ...(heldTwice && { [`${heldTwice}.${key}`]: null }),
       ...(incident.formId !== form.id && { formId: form.id }),
       ...(incident.answerForms?.[key] !== version && { [`answerForms.${key}`]: version ?? null }),

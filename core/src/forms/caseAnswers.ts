@@ -8,6 +8,7 @@ import { isIncidentField, type Place } from './catalogue';
 import { CASE_RULES } from './derived';
 import { INJURY_PLACES, InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary, Form } from './library';
+import { asMerged } from './names';
 import { inOrderOfRecording, positionOf } from './people';
 
 const own = (answers: Readonly<Record<string, Answer>> | undefined, key: string) =>
@@ -64,7 +65,8 @@ export class CaseAnswers extends AnswerSet {
 
   private inMaps(key: string): Answer | undefined {
     const { incident } = this.file;
-    return own(incident.standardFields, key) ?? own(incident.industryFields, key);
+    const answer = own(incident.standardFields, key) ?? own(incident.industryFields, key);
+    return asMerged(this.library.settings, key, answer);
   }
 
   /** Where the stored answer's question stood when it was given. */

@@ -1,6 +1,7 @@
 import type { CaseAnswers } from './caseAnswers';
 import { contradictionAt } from './contradictions';
 import type { Section } from '../records/question';
+import { isCounted } from '../rules/status';
 import type { InjuryAnswers } from './injuryAnswers';
 import { flaggedDuties, openFlags } from './legal/flags';
 
@@ -16,6 +17,7 @@ export interface SectionProgress extends Progress {
 
 /** The day for the effectiveness check has come, the actions are done, and nobody has recorded it. */
 export function isReviewDue(answers: CaseAnswers): boolean {
+  if (answers.file.incident.voidReason) return false;
   if (answers.stored('effectiveness') !== undefined || !answers.placeOf('effectiveness')) return false;
   const due = answers.text('effectivenessDue');
   return due !== undefined && due <= answers.today;
@@ -57,9 +59,9 @@ export function completeness(answers: CaseAnswers): Progress {
   };
 }
 
-/** Drafts and imported history are not expected to have a completed form. */
+/** Drafts, voided reports and imported history are not expected to have a completed form. */
 export function expectsForm({ file: { incident } }: CaseAnswers): boolean {
-  return incident.status !== 'draft' && !(incident.importId && incident.status === 'closed');
+  return isCounted(incident) && !(incident.importId && incident.status === 'closed');
 }
 
 export function isIncomplete(answers: CaseAnswers): boolean {

@@ -1,9 +1,11 @@
 import { lastSignature } from '../investigation/signoffs';
 import type { Action } from '../records/action';
+import { siteNameKeys, type SiteNames } from '../records/site';
 import { isOpenAction } from '../rules/status';
 import { addDays, dayIn } from '../time/calendar';
 import { CASE_CLASSES, type Case } from './injuryAnswers';
 import { dutiesOf } from './legal/flags';
+import { asMerged } from './names';
 import { formulas, yesIf, type Rules } from './answerSet';
 
 const DAYS_TO_EFFECTIVENESS_CHECK = 90;
@@ -45,6 +47,11 @@ const usedEquipment = (answers: Case) =>
 
 const amountIn = (answers: Case, ...units: string[]) =>
   answers.is('quantityUnit', ...units) ? answers.number('quantity') : undefined;
+
+const fromSite =
+  (key: keyof SiteNames) =>
+  ({ library, file }: Case) =>
+    asMerged(library.settings, key, file.incident.siteNames?.[key]);
 
 /** The formulas behind the form's "shown when" words, and the answers that need not be asked. */
 export const CASE_RULES: Rules<Case> = {
@@ -102,6 +109,7 @@ export const CASE_RULES: Rules<Case> = {
       return file.incident.nearMiss ? 'no' : undefined;
     },
     fullInvestigation: () => 'no',
+    ...Object.fromEntries(siteNameKeys.map((key) => [key, fromSite(key)])),
     involved(answers) {
       const known = [
         ...(answers.is('hurt', 'yes') ? ['person'] : []),

@@ -6,6 +6,7 @@ import { workingDaysIn } from '../time/workingDays';
 import type { CaseFile } from './caseFile';
 import { placesOf } from './catalogue';
 import type { FormLibrary } from './library';
+import { asMerged } from './names';
 import { INJURY } from './content/injury';
 import { formulas, AnswerSet, yesIf, type Rules } from './answerSet';
 
@@ -113,7 +114,11 @@ export class InjuryAnswers extends AnswerSet {
   }
 
   stored(key: string) {
-    return this.injury[key as keyof Injury] as Answer | undefined;
+    return asMerged(
+      this.incident.library.settings,
+      key,
+      this.injury[key as keyof Injury] as Answer | undefined,
+    );
   }
 
   /** None for someone who needed no treatment and lost no time. */

@@ -107,6 +107,7 @@ export const actionKind: Kind<Action> = {
     if (touched.includes('ownerUid')) requireMembers(proposal, 'ownerUid', [after.ownerUid]);
     if (!before) after.incidentTitle = originOf(after, records)?.title ?? '';
     if (!before && incident?.number) after.incidentNumber = incident.number;
+    if (!before && incident?.voidReason) after.voided = true;
     // An incident's thread takes the notes on what lost a conflict.
     if (after.incidentId) delete after.lostValues;
     if (touched.includes('dueDate') && !change.fields?.dueDateReason) delete after.dueDateReason;

@@ -6,9 +6,9 @@ import { answerSchema } from '../forms/answerSchema';
 import { answerMaps, BUILT_IN_PLACES } from '../forms/catalogue';
 import type { Question } from '../records/question';
 
-/** These only say which form an answer was given on. */
+/** These only say which form an answer was given on, and what it proposed. */
 export const isFormStamp = (field: string) =>
-  field === 'formId' || field === 'closedFormId' || field.startsWith('answerForms.');
+  field === 'formId' || field === 'closedFormId' || field === 'siteNames' || field.startsWith('answerForms.');
 
 /**
  * An answer must fit its question in any form that the organisation has had, not just today's: it may have

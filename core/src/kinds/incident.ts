@@ -7,9 +7,11 @@ import {
   severities,
   incidentStatuses,
   addressSources,
+  voidReasons,
   weatherSchema,
   type Incident,
 } from '../records/incident';
+import { siteNamesSchema } from '../records/site';
 import {
   title,
   description,
@@ -24,11 +26,11 @@ import {
 } from '../records/values';
 import { incidentMachine } from '../rules/machines';
 import { can, allowIf } from '../rules/permissions';
-import { requireClosable, canDeleteIncident } from '../rules/status';
+import { requireClosable, canDeleteIncident, withMarkOf } from '../rules/status';
 import { checkAnswers } from './checkAnswers';
 import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
-import { keepClosedForm, keepNotices } from './keepShown';
+import { keepClosedForm, keepNotices, keepSiteNames } from './keepShown';
 import type { Proposal, Kind } from './kind';
 import { requireSite, requireMembers } from './references';
 import { decideUrgency } from './urgency';
@@ -60,6 +62,7 @@ export const incidentKind: Kind<Incident> = {
     anyoneHurt: z.enum(yesNoUnknown),
     severity: z.enum(severities),
     status: z.enum(incidentStatuses),
+    voidReason: z.enum(voidReasons),
     occurredAt: instant,
     siteId: id,
     lat: latitude,
@@ -71,6 +74,7 @@ export const incidentKind: Kind<Incident> = {
     weather: weatherSchema,
     reference: text(textLimits.name),
     formId: text(textLimits.name),
+    siteNames: siteNamesSchema,
     acknowledged: z.literal(true),
     closedFormId: text(textLimits.name),
     closeReason: text(textLimits.message),
@@ -85,10 +89,12 @@ export const incidentKind: Kind<Incident> = {
     closedFormId: 'confidential',
     closeReason: 'health',
     answerForms: 'confidential',
+    siteNames: 'confidential',
     contactDetails: 'confidential',
   },
   guardedFields: {
     severity: 'investigate',
+    voidReason: 'investigate',
     reference: 'investigate',
     sharedWith: 'share',
     acknowledged: 'hearOfReports',
@@ -122,10 +128,12 @@ export const incidentKind: Kind<Incident> = {
   decide(proposal) {
     const { before, after, touched, records, change } = proposal;
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
+    if (after.status === 'draft' && after.voidReason) throw new Refusal('incident_is_draft');
     decideStatus(proposal);
     decideUrgency(proposal);
     keepClosedForm(proposal);
     requireSite(proposal);
+    keepSiteNames(proposal);
     checkAnswers(proposal);
     if (touched.includes('sharedWith')) requireMembers(proposal, 'sharedWith', after.sharedWith);
     if (!before) return;
@@ -135,9 +143,9 @@ export const incidentKind: Kind<Incident> = {
     if (touched.includes('occurredAt') && isAutomatic(after, 'weather') && !change.fields?.weather) {
       delete after.weather;
     }
-    if (touched.includes('title')) {
+    if (touched.includes('title') || touched.includes('voidReason')) {
       for (const action of records.children('action', after.id)) {
-        proposal.alsoWrite('action', { ...action, incidentTitle: after.title });
+        proposal.alsoWrite('action', withMarkOf(after, { ...action, incidentTitle: after.title }));
       }
     }
   },

@@ -33,7 +33,7 @@ export function keepTypedPlace(values: Map<string, unknown>, before: Incident | 
 }
 
 export function staysOpenAfterClosing(field: string): boolean {
-  return field === 'sharedWith' || field.startsWith('standardFields.effectiveness');
+  return field === 'sharedWith' || field === 'voidReason' || field.startsWith('standardFields.effectiveness');
 }
 
 export function permitIncidentEdit(proposal: Proposal<Incident>): void {

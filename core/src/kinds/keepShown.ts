@@ -8,6 +8,7 @@ import type { Records } from '../records/entities';
 import type { Incident } from '../records/incident';
 import type { Injury } from '../records/injury';
 import type { Organisation } from '../records/organisation';
+import { siteNameKeys } from '../records/site';
 import { dayIn } from '../time/calendar';
 import type { Consequences, Proposal } from './kind';
 
@@ -29,6 +30,18 @@ export function keepClosedForm({ actor, records, before, after }: Proposal<Incid
     const organisation = records.get('organisation', actor.orgId);
     if (organisation) after.closedFormId ??= formIdOf(organisation, records);
   }
+}
+
+/** A report takes over what its site proposes when it is placed there. Closing freezes it. */
+export function keepSiteNames({ records, before, after, touched }: Proposal<Incident>): void {
+  let names = after.siteNames;
+  if (before?.status === 'closed' && after.status === 'closed') names = before.siteNames;
+  else if (touched.includes('siteId') && !after.importId) {
+    const site = after.siteId ? records.get('site', after.siteId) : undefined;
+    names = Object.fromEntries(siteNameKeys.flatMap((key) => (site?.[key] ? [[key, site[key]]] : [])));
+  }
+  if (names && Object.keys(names).length > 0) after.siteNames = names;
+  else delete after.siteNames;
 }
 
 /** Before the organisation's form changes. */

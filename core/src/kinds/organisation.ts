@@ -13,6 +13,7 @@ import { allowIf, can } from '../rules/permissions';
 import { fold } from '../text/fold';
 import { firstFormId } from './keepShown';
 import type { Kind } from './kind';
+import { mergeEntry } from '../forms/names';
 
 /** Two admins may add "Yard" and "yard" offline. What was listed already stays, since answers name it. */
 const withoutRepeats = (names: readonly string[], listed: readonly string[] = []) =>
@@ -35,11 +36,12 @@ export const organisationKind: Kind<Organisation> = {
     targetDaysToClose: z.number().min(0).max(targetLimits.targetDaysToClose),
   },
   trustedFields: { demo: z.boolean() },
-  lists: { departments: { item: name, max: 500 } },
+  lists: { departments: { item: name, max: 500 }, mergedNames: { item: mergeEntry, max: 2000 } },
   sensitiveFields: {
     standardProfile: 'confidential',
     firstFormId: 'confidential',
     departments: 'confidential',
+    mergedNames: 'confidential',
     injuryDetails: 'confidential',
     requireTwoFactor: 'confidential',
     targetInjuryFrequency: 'confidential',

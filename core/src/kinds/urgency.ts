@@ -47,5 +47,7 @@ export function decideUrgency(proposal: Proposal<Incident>): void {
     after.urgentAt = authority ? instantAt(authority.now) : at;
 
   const movesOn = before !== undefined && isUnhandled(before) && after.status !== before.status;
-  if (movesOn || touched.includes('acknowledged')) acknowledge(after, proposal);
+  // Whoever voids an urgent report has looked at it. An injury that is added afterwards is news again.
+  const isDismissed = isUrgent(before) && touched.includes('voidReason') && after.voidReason !== undefined;
+  if (movesOn || isDismissed || touched.includes('acknowledged')) acknowledge(after, proposal);
 }

@@ -10,6 +10,7 @@ import type { Analysis } from '../records/analysis';
 import type { Incident } from '../records/incident';
 import type { Observation } from '../records/observation';
 import { can, scopesOf, type Subject, type Viewer } from '../rules/permissions';
+import { isCounted } from '../rules/status';
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
 import { DAY, dayIn, type Day } from '../time/calendar';
@@ -25,12 +26,12 @@ import { monthOf } from './period';
 const NONE: readonly never[] = [];
 const distinct = (values: string[]) => (values.length > 0 ? [...new Set(values)] : NONE);
 
-/** Drafts are in no figure, nor is what was only shared with the viewer. */
+/** What was only shared with the viewer is not in their figures. */
 export function countsFor(
   viewer: Viewer,
-  incident: Pick<Incident, 'status' | 'reporterUid' | 'siteId'>,
+  incident: Pick<Incident, 'status' | 'voidReason' | 'reporterUid' | 'siteId'>,
 ): boolean {
-  return incident.status !== 'draft' && can(viewer, 'count', incident);
+  return isCounted(incident) && can(viewer, 'count', incident);
 }
 
 /** An action on an observation counts where the observation does, and for its owner. */

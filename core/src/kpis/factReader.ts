@@ -26,7 +26,7 @@ export function factReader(library: FormLibrary, today: Day) {
   /** A reporter's figures also hold the actions that they own on other people's incidents. */
   function ownedElsewhere(records: Records, viewer: Viewer): ActionFact[] {
     return records.list('action').flatMap((action) => {
-      if (!action.incidentId) return [];
+      if (!action.incidentId || action.voided) return [];
       const incident = records.get('incident', action.incidentId);
       const counted = incident && countsFor(viewer, incident);
       return action.ownerUid === viewer.uid && !counted ? [maker.action(action, incident?.siteId)] : [];

@@ -83,7 +83,7 @@ export interface Facts {
   ownReports?: boolean;
   /** Set on the facts that a filter leaves, with the number of like filters that a reader can leaf through. */
   partOf?: { whole: Facts; alternatives: number };
-  /** Without drafts. */
+  /** Without drafts and voided reports. */
   incidents: readonly IncidentFact[];
   actions: readonly ActionFact[];
   observations: readonly ObservationFact[];

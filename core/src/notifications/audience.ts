@@ -43,7 +43,7 @@ export function concerns(push: AddressedPush, records: Records): boolean {
 
   const origin = originOf(push, records);
   const action = actionId ? records.get('action', actionId) : undefined;
-  if (!origin || (actionId && !action)) return false;
+  if (!origin || (actionId && (!action || action.voided))) return false;
   const verb = takes[kind];
   return verb === 'owner' ? action?.ownerUid === viewer.uid : can(viewer, verb, action ?? origin, origin);
 }

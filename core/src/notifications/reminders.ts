@@ -1,5 +1,5 @@
 import type { Action } from '../records/action';
-import { isOpenAction } from '../rules/status';
+import { isToDo } from '../rules/status';
 import { addDays, dayIn, daysBetween, instantIn, type Day } from '../time/calendar';
 
 const REMINDER_HOUR = 8;
@@ -13,15 +13,18 @@ const DAYS_OF_NOTICE = 2;
 const WEEK = 7;
 
 /** `soon` on the last days up to the due date, and after it the number of whole weeks that the action is late. */
-export function stageOf(action: Pick<Action, 'status' | 'dueDate'>, today: Day): 'soon' | number | undefined {
+export function stageOf(
+  action: Pick<Action, 'status' | 'dueDate' | 'voided'>,
+  today: Day,
+): 'soon' | number | undefined {
   const late = daysBetween(action.dueDate, today);
-  if (!isOpenAction(action) || late < -DAYS_OF_NOTICE) return undefined;
+  if (!isToDo(action) || late < -DAYS_OF_NOTICE) return undefined;
   return late > 0 ? Math.floor(late / WEEK) : 'soon';
 }
 
 /** When to remind of each open action: the morning after it is due, or else the next morning to come. */
 export function reminderTimes(
-  actions: readonly Pick<Action, 'id' | 'status' | 'dueDate'>[],
+  actions: readonly Pick<Action, 'id' | 'status' | 'dueDate' | 'voided'>[],
   timeZone: string,
   now: number,
 ): Map<string, number> {
@@ -29,7 +32,7 @@ export function reminderTimes(
   const next = morningOf(timeZone, today) > now ? today : addDays(today, 1);
   const mornings = new Map<Day, number>();
   const times = new Map<string, number>();
-  for (const { id, dueDate } of actions.filter(isOpenAction)) {
+  for (const { id, dueDate } of actions.filter(isToDo)) {
     const day = dueDate < next ? next : addDays(dueDate, 1);
     const at = mornings.get(day) ?? morningOf(timeZone, day);
     mornings.set(day, at);

@@ -20,6 +20,8 @@ export interface Action extends BaseRecord, Attached, KeepsLostValues {
   /** Copied from the incident or observation, for an owner who may not see it. */
   incidentNumber?: number;
   incidentTitle: string;
+  /** Likewise: its incident is voided. */
+  voided?: true;
   title: string;
   description: string;
   ownerUid: string;

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 import type { BaseRecord, Answers } from './base';
 import type { ByPoster } from './guest';
+import type { SiteNames } from './site';
 
 export const categories = ['safety', 'health', 'environment', 'equipment_damage', 'property_damage'] as const;
 export const severities = ['minor', 'moderate', 'serious', 'fatal'] as const;
 export const incidentStatuses = ['draft', 'reported', 'investigating', 'actions_open', 'closed'] as const;
 export const yesNoUnknown = ['yes', 'no', 'unknown'] as const;
+export const voidReasons = ['duplicate', 'test', 'not_an_incident'] as const;
 export const addressSources = ['auto', 'approximate', 'manual'] as const;
 
 export type Category = (typeof categories)[number];
 export type Severity = (typeof severities)[number];
 export type IncidentStatus = (typeof incidentStatuses)[number];
+export type VoidReason = (typeof voidReasons)[number];
 export type YesNoUnknown = (typeof yesNoUnknown)[number];
 
 /** A source, or a person, may know only some of the four values. */
@@ -35,6 +38,8 @@ export interface Incident extends BaseRecord, ByPoster {
   anyoneHurt?: YesNoUnknown;
   severity?: Severity;
   status: IncidentStatus;
+  /** A voided report stays, but counts in no figure and is on nobody's list of things to do. */
+  voidReason?: VoidReason;
   occurredAt: string;
   siteId?: string;
   lat?: number;
@@ -55,6 +60,8 @@ export interface Incident extends BaseRecord, ByPoster {
   closeReason?: string;
   /** Per answer to a custom question, the id of the version that it was given on. */
   answerForms?: Answers;
+  /** What its site proposed when it was placed there. A site's next project leaves it as it is. */
+  siteNames?: SiteNames;
   photoPaths: string[];
   sharedWith: string[];
   /** Its number in another register or system. */

@@ -31,6 +31,8 @@ export interface Organisation extends BaseRecord, Targets {
   /** The form before its first change. An incident that release 0.1.0 closed without an answer keeps it. */
   firstFormId?: string;
   departments: string[];
+  /** Spellings of companies and projects that an admin merged, oldest first: see `forms/names.ts`. */
+  mergedNames?: string[];
   /** Whether injury type and body part are recorded. Reporters do not receive it. */
   injuryDetails?: boolean;
   /** Of everyone who sees injury data. */
@@ -42,5 +44,12 @@ export interface Organisation extends BaseRecord, Targets {
 
 export type FormSettings = Pick<
   Organisation,
-  'industry' | 'standardProfile' | 'firstFormId' | 'departments' | 'injuryDetails' | 'country' | 'timeZone'
+  | 'industry'
+  | 'standardProfile'
+  | 'firstFormId'
+  | 'departments'
+  | 'mergedNames'
+  | 'injuryDetails'
+  | 'country'
+  | 'timeZone'
 >;

@@ -26,4 +26,7 @@ export function oversees(viewer: Viewer, action: Action, records: Records): bool
 
 /** Closing the incident, or resolving the observation, settles its actions, verified or not. */
 export const awaitsVerifyingBy = (viewer: Viewer, action: Action, records: Records): boolean =>
-  action.status === 'done' && !isSettled(originOf(action, records)) && oversees(viewer, action, records);
+  action.status === 'done' &&
+  !action.voided &&
+  !isSettled(originOf(action, records)) &&
+  oversees(viewer, action, records);

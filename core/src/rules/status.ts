@@ -9,13 +9,25 @@ export function isOpenAction({ status }: Pick<Action, 'status'>): boolean {
   return status === 'open' || status === 'in_progress';
 }
 
+/** Open, and not lapsed with a voided report. */
+export const isToDo = (action: Pick<Action, 'status' | 'voided'>): boolean =>
+  isOpenAction(action) && !action.voided;
+
+/** The action as it is marked on this incident. */
+export const withMarkOf = ({ voidReason }: Incident, { voided, ...action }: Action): Action =>
+  voidReason ? { ...action, voided: true } : action;
+
+/** Drafts and voided reports are in no figure and no register. */
+export const isCounted = ({ status, voidReason }: Pick<Incident, 'status' | 'voidReason'>): boolean =>
+  status !== 'draft' && !voidReason;
+
 /** `today` is the date in the organisation's zone. */
-export function isOverdue(action: Pick<Action, 'status' | 'dueDate'>, today: Day): boolean {
-  return isOpenAction(action) && action.dueDate < today;
+export function isOverdue(action: Pick<Action, 'status' | 'dueDate' | 'voided'>, today: Day): boolean {
+  return isToDo(action) && action.dueDate < today;
 }
 
-export function isOpenIncident({ status }: Pick<Incident, 'status'>): boolean {
-  return status !== 'draft' && status !== 'closed';
+export function isOpenIncident(incident: Pick<Incident, 'status' | 'voidReason'>): boolean {
+  return isCounted(incident) && incident.status !== 'closed';
 }
 
 export function canEditIncident(viewer: Viewer, incident: Incident): boolean {

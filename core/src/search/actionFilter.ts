@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { actionStatuses, priorities, type Action } from '../records/action';
 import type { Member } from '../records/member';
 import { id } from '../records/values';
-import { isOpenAction, isOverdue } from '../rules/status';
+import { isOpenAction, isOverdue, isToDo } from '../rules/status';
 import type { Day } from '../time/calendar';
 import { compareText } from './keepSorted';
 import { allOf, flagParam, isOneOf, listParam, type Test } from './params';
+import { keptText, queryParam, wordTests } from './words';
 
 export const actionFilterSchema = z.object({
+  q: queryParam.optional().describe("Words in its title or description, or its incident's title or number"),
   owner: id.optional(),
   status: listParam(actionStatuses).optional(),
   overdue: flagParam.optional(),
@@ -19,8 +21,8 @@ export const OPEN_STATUSES = actionStatuses.filter((status) => isOpenAction({ st
 
 /** Open actions by due date, which puts the overdue ones first; then the finished ones, latest first. */
 export function mostUrgentFirst(a: Action, b: Action): number {
-  const open = isOpenAction(a);
-  if (open !== isOpenAction(b)) return open ? -1 : 1;
+  const open = isToDo(a);
+  if (open !== isToDo(b)) return open ? -1 : 1;
   return (
     compareText(a.dueDate, b.dueDate) * (open ? 1 : -1) ||
     priorities.indexOf(b.priority) - priorities.indexOf(a.priority) ||
@@ -29,15 +31,23 @@ export function mostUrgentFirst(a: Action, b: Action): number {
 }
 
 /** Nobody is going to do it: its owner left or was deactivated. */
-export function needsOwner(action: Pick<Action, 'status'>, owner: Member | undefined): boolean {
-  return isOpenAction(action) && owner !== undefined && (!owner.active || owner.former === true);
+export function needsOwner(action: Pick<Action, 'status' | 'voided'>, owner: Member | undefined): boolean {
+  return isToDo(action) && owner !== undefined && (!owner.active || owner.former === true);
 }
 
-/** `today` is the date in the organisation's zone. */
-export function actionMatcher({ owner, status, overdue }: ActionFilter, today: Day): Test<Action> {
+const textOf = keptText<Action>(({ title, description, workDone, incidentTitle }) => [
+  title,
+  description,
+  workDone,
+  incidentTitle,
+]);
+
+/** `today` is the date in the organisation's zone. An action of a voided report has no status to ask for. */
+export function actionMatcher({ q, owner, status, overdue }: ActionFilter, today: Day): Test<Action> {
   return allOf<Action>([
     owner && ((action) => action.ownerUid === owner),
-    isOneOf(status, (action) => action.status),
+    isOneOf(status, (action) => (action.voided ? undefined : action.status)),
     overdue && ((action) => isOverdue(action, today) === (overdue === 'true')),
+    ...wordTests<Action>(q, ({ incidentNumber }) => incidentNumber, [textOf]),
   ]);
 }

@@ -2,19 +2,13 @@ import { z } from 'zod';
 import { categories, incidentStatuses, severities, type Incident } from '../records/incident';
 import { day, id } from '../records/values';
 import { isOpenIncident } from '../rules/status';
-import { fold } from '../text/fold';
 import { addDays, instantIn, type Day } from '../time/calendar';
 import { compareText, latestMadeFirst } from './keepSorted';
 import { allOf, flagParam, isOneOf, joinList, listParam, splitList, type Test } from './params';
-
-export const MAX_QUERY_LENGTH = 200;
+import { keptText, numberAskedFor, queryParam, wordTests } from './words';
 
 export const incidentFilterSchema = z.object({
-  q: z
-    .string()
-    .max(MAX_QUERY_LENGTH)
-    .optional()
-    .describe('Words in the title, description or reference, or a number'),
+  q: queryParam.optional().describe('Words in the title, description or reference, or a number'),
   status: listParam(['open', ...incidentStatuses]).optional(),
   category: listParam(categories).optional(),
   severity: listParam([...severities, 'none']).optional(),
@@ -23,6 +17,9 @@ export const incidentFilterSchema = z.object({
   to: day.optional().describe("The last day, in the organisation's time zone"),
   nearMiss: flagParam.optional(),
   reporter: id.optional(),
+  voided: flagParam
+    .optional()
+    .describe('Without it, voided reports are listed unless a `status` is asked for'),
 });
 export type IncidentFilter = z.infer<typeof incidentFilterSchema>;
 
@@ -37,34 +34,31 @@ export function newestFirst(a: Incident, b: Incident): number {
   return compareText(b.occurredAt, a.occurredAt) || latestMadeFirst(a, b);
 }
 
-/** A record never changes in place, so its text is folded once, and forgotten with it. */
-const foldedTexts = new WeakMap<Incident, string>();
+export const searchTextOf = keptText<Incident>(({ title, description, reference }) => [
+  title,
+  description,
+  reference,
+]);
 
-export function searchTextOf(incident: Incident): string {
-  let text = foldedTexts.get(incident);
-  if (text === undefined) {
-    text = fold(`${incident.title} ${incident.description} ${incident.reference ?? ''}`);
-    foldedTexts.set(incident, text);
-  }
-  return text;
+/** Whoever types a number wants that incident, however old it is. */
+export function withNumberFirst(
+  incidents: readonly Incident[],
+  query: string | undefined,
+): readonly Incident[] {
+  const number = numberAskedFor(query);
+  const asked = number !== undefined && incidents.find((incident) => incident.number === number);
+  return asked ? [asked, ...incidents.filter((incident) => incident !== asked)] : incidents;
 }
 
-/** `12` finds incident 12 and any text with 12 in it; `#12` finds the incident, or that very text. */
-function hasWord(word: string): Test<Incident> {
-  const number = /^#?\d+$/.test(word) ? Number(word.replace('#', '')) : NaN;
-  return (incident) => incident.number === number || searchTextOf(incident).includes(word);
-}
-
-function wordsOf(query: string | undefined): string[] {
-  return fold(query ?? '')
-    .replace(/#(?: |$)/g, (hash) => (hash === '#' ? '' : '#'))
-    .split(' ')
-    .filter(Boolean);
-}
-
-export function incidentMatcher(filter: IncidentFilter, timeZone: string): Test<Incident> {
+/** The words of `q` are also looked for in `moreTexts`: see `answerSearch`. */
+export function incidentMatcher(
+  filter: IncidentFilter,
+  timeZone: string,
+  moreTexts: readonly ((incident: Incident) => string)[] = [],
+): Test<Incident> {
   const startOf = (date: Day) => new Date(instantIn(timeZone, date)).toISOString();
   const { site, reporter, nearMiss } = filter;
+  const voided = filter.voided ?? (filter.status && 'false');
   const start = filter.from && startOf(filter.from);
   const end = filter.to && startOf(addDays(filter.to, 1));
   return allOf<Incident>([
@@ -74,8 +68,9 @@ export function incidentMatcher(filter: IncidentFilter, timeZone: string): Test<
     site && ((incident) => incident.siteId === site),
     reporter && ((incident) => incident.reporterUid === reporter),
     nearMiss && ((incident) => incident.nearMiss === (nearMiss === 'true')),
+    voided && ((incident) => (incident.voidReason !== undefined) === (voided === 'true')),
     start && ((incident) => incident.occurredAt >= start),
     end && ((incident) => incident.occurredAt < end),
-    ...wordsOf(filter.q).map(hasWord),
+    ...wordTests<Incident>(filter.q, ({ number }) => number, [searchTextOf, ...moreTexts]),
   ]);
 }

@@ -7,14 +7,9 @@ import { isOpenAction } from '../rules/status';
 import { formatDate } from '../text/format';
 import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
-import {
-  categoryLabels,
-  incidentStatusLabels,
-  nearMissLabel,
-  severityLabels,
-  yesNoUnknownLabels,
-} from '../text/vocabulary';
+import { categoryLabels, nearMissLabel, severityLabels, yesNoUnknownLabels } from '../text/vocabulary';
 import { describeWeather } from '../weather/describe';
+import { describeStatus } from '../text/status';
 
 export interface Detail {
   label: string;
@@ -64,7 +59,7 @@ export function mainDetails(
     [t('category'), category && categoryLabels[category][language]],
     [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
     [t('severity'), severity && severityLabels[severity][language]],
-    [t('status'), incidentStatusLabels[incident.status][language]],
+    [t('status'), describeStatus(incident, language)],
     [t('site'), site?.name],
     [t('weather'), weather && describeWeather(weather, language)],
     [t('actions'), actions.length ? t('actionsDone', { done, total: actions.length }) : undefined],

@@ -2,16 +2,11 @@ import type { CaseAnswers } from '../forms/caseAnswers';
 import { CASE_CLASS_OPTIONS, RELATION_OPTIONS } from '../forms/content/injury';
 import { optionName } from '../forms/definition';
 import type { Incident } from '../records/incident';
-import { isOpenAction } from '../rules/status';
+import { isToDo } from '../rules/status';
 import type { Language, Phrase } from '../text/languages';
 import { phrase, type TextKey } from '../text/translate';
-import {
-  categoryLabels,
-  formerMemberLabel,
-  incidentStatusLabels,
-  severityLabels,
-  yesNoUnknownLabels,
-} from '../text/vocabulary';
+import { categoryLabels, formerMemberLabel, severityLabels, yesNoUnknownLabels } from '../text/vocabulary';
+import { describeStatus } from '../text/status';
 
 /** A spreadsheet cell keeps its type: text is never read as a formula, and a number stays a number. */
 export type Cell = string | number | { instant: string } | undefined;
@@ -73,7 +68,7 @@ export const spreadsheetColumns = {
     11,
     ({ incident: { severity }, language }) => severity && severityLabels[severity][language],
   ),
-  status: column('status', 14, ({ incident, language }) => incidentStatusLabels[incident.status][language]),
+  status: column('status', 14, ({ incident, language }) => describeStatus(incident, language)),
   site: column('site', 22, ({ answers }) => answers.file.site?.name),
   address: column('address', 28, ({ incident }) => incident.address),
   lat: column('lat', 13, ({ incident }) => incident.lat),
@@ -91,7 +86,7 @@ export const spreadsheetColumns = {
   createdAt: column('createdAt', 17, ({ incident }) => time(incident.createdAt)),
   closedAt: column('closedAt', 17, ({ incident }) => time(incident.closedAt)),
   actions: column('actions', 9, ({ answers }) => answers.actions.length),
-  openActions: column('openActions', 13, ({ answers }) => answers.actions.filter(isOpenAction).length),
+  openActions: column('openActions', 13, ({ answers }) => answers.actions.filter(isToDo).length),
   injured: ofInjured(column('injured', 14, ({ answers }) => answers.people.length)),
   caseClass: ofInjured(
     column('caseClass', 26, ({ answers, language }) =>

@@ -9,13 +9,10 @@ import type { Action } from '../records/action';
 import type { Observation } from '../records/observation';
 import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
-import {
-  actionStatusLabels,
-  controlLevelLabels,
-  observationTypeLabels,
-  priorityLabels,
-} from '../text/vocabulary';
+import { controlLevelLabels, observationTypeLabels, priorityLabels } from '../text/vocabulary';
 import type { Cell } from './columns';
+import { isCounted } from '../rules/status';
+import { describeActionStatus } from '../text/status';
 
 // The worksheets that follow the incidents in a workbook. IF is the sum of "Counts for IF", times a
 // million, over the sum of "Hours for the rates".
@@ -59,7 +56,7 @@ export function actionWorksheet(actions: readonly Action[], { language, member }
       22,
       ({ controlLevel }) => controlLevel && controlLevelLabels[controlLevel][language],
     ],
-    [t('status'), 14, ({ status }) => actionStatusLabels[status][language]],
+    [t('status'), 14, (action) => describeActionStatus(action, language)],
     [field('createdAt'), 17, ({ createdAt }) => ({ instant: createdAt })],
     [field('completedAt'), 17, ({ completedAt }) => completedAt && { instant: completedAt }],
   ]);
@@ -117,9 +114,7 @@ export function injuryWorksheet(people: readonly InjuryAnswers[], { language, si
   const { t } = wordsIn(language);
   const countsIn = (classes: readonly string[]) => (person: InjuryAnswers) => {
     const { countsForRates, caseClass = '' } = injuryFact(person);
-    return Number(
-      countsForRates && classes.includes(caseClass) && person.incident.file.incident.status !== 'draft',
-    );
+    return Number(countsForRates && classes.includes(caseClass) && isCounted(person.incident.file.incident));
   };
   return worksheet(t('injured'), people, [
     [t('incident'), 10, ({ incident }) => incident.file.incident.number],

@@ -16,6 +16,7 @@ export const categoryLabels = labelsFor('category');
 export const shortCategoryLabels = { ...categoryLabels, ...labelsFor('shortCategory') };
 export const severityLabels = labelsFor('severity');
 export const incidentStatusLabels = labelsFor('incidentStatus');
+export const voidReasonLabels = labelsFor('voidReason');
 export const yesNoUnknownLabels = labelsFor('yesNoUnknown');
 export const actionStatusLabels = labelsFor('actionStatus');
 export const priorityLabels = labelsFor('priority');

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@incident/core/search/incidentFilter';
+import { MAX_QUERY_LENGTH } from '@incident/core/search/words';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useText } from '../../i18n/useText';

@@ -1,4 +1,5 @@
 import type { Party } from '../../records/notice';
+import { isCounted } from '../../rules/status';
 import type { Language } from '../../text/languages';
 import { translator } from '../../text/translate';
 import type { Case, InjuryAnswers } from '../injuryAnswers';
@@ -49,7 +50,7 @@ function flagOf(duty: Duty, found: Finding[]): Flag | [] {
 export const dutiesOf = (answers: Case): Flag[] =>
   dutiesIn(answers).flatMap((duty) => flagOf(duty, findings(answers, duty)));
 
-/** Drafts raise no flags, nor does imported history until someone works on its form. */
+/** Drafts raise no flags, nor does imported history until someone works on its form. Voiding clears none. */
 export function flaggedDuties(answers: Case): Flag[] {
   const { status, importId, formId } = answers.file.incident;
   return status === 'draft' || (importId && !formId) ? [] : dutiesOf(answers);
@@ -84,7 +85,7 @@ export function likelyCovers(answers: Case, party: Party | undefined): string[] 
 /** Why this person goes on the accident register; empty if nothing says so. */
 export function registerGrounds(person: InjuryAnswers): Ground<InjuryAnswers>[] {
   const { library, file } = person.incident;
-  if (file.incident.status === 'draft' || !person.countsForRates) return [];
+  if (!isCounted(file.incident) || !person.countsForRates) return [];
   return (RULES_BY_COUNTRY[library.settings.country]?.register ?? []).filter((ground) =>
     ground.applies(person),
   );

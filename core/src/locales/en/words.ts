@@ -72,4 +72,5 @@ export { default as tiles } from './tiles.json';
 export { default as twoFactor } from './twoFactor.json';
 export { default as typing } from './typing.json';
 export { default as urgent } from './urgent.json';
+export { default as voiding } from './voiding.json';
 export { default as weather } from './weather.json';

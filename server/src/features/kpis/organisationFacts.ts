@@ -149,6 +149,7 @@ export class OrganisationFacts {
 
   private enter(maker: FactMaker, file: WholeFile): void {
     const { id, status, reporterUid, sharedWith, siteId } = file.incident;
+    if (file.incident.voidReason) return void this.entries.delete(id);
     const { answers, ...fact } = maker.incident(file);
     this.entries.set(id, {
       status,

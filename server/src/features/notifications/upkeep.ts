@@ -24,7 +24,8 @@ async function alertsInDoubt(write: OrgWrite, one: Write): Promise<readonly Aler
   if (one.entity !== 'member') {
     const originId = parentKeyOf(one.entity, one.before)?.[1] ?? one.id;
     const isNarrowed = hasLost(holdersOf(one.entity, one.before), holdersOf(one.entity, one.after));
-    return isNarrowed ? write.read((records) => records.children('alert', originId)) : [];
+    const isVoided = one.entity === 'incident' && one.fields.includes('voidReason');
+    return isNarrowed || isVoided ? write.read((records) => records.children('alert', originId)) : [];
   }
   if (one.after?.active && !hasLost(channelsOf(actorOf(one.before)), channelsOf(actorOf(one.after))))
     return [];
@@ -45,7 +46,7 @@ async function alertsInDoubt(write: OrgWrite, one: Write): Promise<readonly Aler
   );
 }
 
-/** An alert goes in the commit that ends its recipient's access to what it is about. */
+/** An alert goes in the commit that ends its recipient's access to what it is about, or voids its action. */
 export const withdrawAlerts: Subscriber = async (write, applied) => {
   const lost = new Set<string>();
   for (const one of applied.flatMap(({ writes }) => writes)) {

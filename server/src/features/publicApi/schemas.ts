@@ -55,7 +55,7 @@ const strings = z.array(z.string());
 
 export const incidentReply = z.object({
   ...incidentShape,
-  ...shapeOf(incidentKind.fields, ['status'], ['category']),
+  ...shapeOf(incidentKind.fields, ['status'], ['category', 'voidReason']),
   ...stored,
   number: z.int(),
   standardFields: answers,
@@ -69,6 +69,7 @@ export const actionReply = z.object({
   ...actionShape,
   ...stored,
   incidentNumber: z.int().optional(),
+  voided: z.literal(true).optional().describe('Its incident is voided'),
   evidencePaths: strings,
   completedAt: instant.optional(),
 });

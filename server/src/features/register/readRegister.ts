@@ -18,6 +18,8 @@ import { isIn, monthOf, monthsFrom } from '@incident/core/kpis/period';
 import type { Action } from '@incident/core/records/action';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { disclosedCase } from '@incident/core/access/redaction';
+import { isCounted } from '@incident/core/rules/status';
+import { answerSearch } from '@incident/core/search/answerSearch';
 import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/languages';
 import { dayIn } from '@incident/core/time/calendar';
@@ -51,7 +53,12 @@ export async function readRegister(
   const sites = await listRecords(db, orgId, 'site');
   const names = new Map((await listRecords(db, orgId, 'member')).map(({ id, name }) => [id, name]));
   names.set(guestUid, guestLabel[language]);
-  const matches = incidentMatcher(filter, timeZone);
+  const search = answerSearch(library, (uid) => names.get(uid));
+  const people = filter.q && {
+    injuries: await listRecords(db, orgId, 'injury'),
+    statements: await listRecords(db, orgId, 'statement'),
+  };
+  const matches = incidentMatcher(filter, timeZone, people ? search.textsWith(people) : []);
   const fixed = Object.values(spreadsheetColumns).filter((column) => injuryData || !column.injuryData);
   const columns = fixed.map(({ heading, width }) => ({ heading: heading[language], width }));
 
@@ -76,8 +83,8 @@ export async function readRegister(
     for (const id of deletedIds) [wanted, counted].forEach((found) => found.delete(id));
     for (const incident of records) {
       numbers.set(incident.id, incident.number);
-      const { siteId, status, occurredAt } = incident;
-      if (status !== 'draft')
+      const { siteId, occurredAt } = incident;
+      if (isCounted(incident))
         counted.set(incident.id, { siteId, month: monthOf(dayIn(timeZone, occurredAt)) });
       if (matches(incident)) wanted.set(incident.id, incident);
       else wanted.delete(incident.id);

@@ -27,7 +27,7 @@ export async function happeningsIn(write: OrgWrite, applied: readonly Applied[])
       }
     }
   }
-  return found;
+  return found.filter(({ incident }) => !incident.voidReason);
 }
 
 /** The same wherever it is worked out, so a webhook that both subscribes and is named by a rule is called once. */
