@@ -1,7 +1,15 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { size } from '../theme';
 
+/** Around a record that is shown beside its table. Its value closes the pane. */
+export const PaneContext = createContext<(() => void) | undefined>(undefined);
+
 /** True where the window is wide enough for the web companion's layout. */
+export const useWideWindow = (): boolean => useWindowDimensions().width >= size.wide;
+
+/** Whether to lay out for a wide window. A pane is as narrow as a phone. */
 export function useWide(): boolean {
-  return useWindowDimensions().width >= size.wide;
+  const isInPane = use(PaneContext) !== undefined;
+  return useWideWindow() && !isInPane;
 }

@@ -2,10 +2,12 @@ import { fold } from '@incident/core/text/fold';
 import { compareText } from '@incident/core/text/order';
 import { useState } from 'react';
 import { MemberCard } from '../components/Admin/MemberCard';
+import { MemberDesk } from '../components/Desk/MemberDesk';
 import { AppText } from '../components/kit/AppText';
 import { PillButton } from '../components/kit/PillButton';
 import { Screen } from '../components/shared/Screen';
 import { TextField } from '../components/kit/TextField';
+import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecords } from '../store/records';
@@ -16,15 +18,21 @@ export function Members({ navigation }: ScreenProps) {
   const t = useText('admin');
   const common = useText('common');
   const me = useMe();
+  const wide = useWide();
   const [query, setQuery] = useState('');
   const found = useRecords('member')
     .filter(({ former, name, email }) => !former && fold(`${name} ${email}`).includes(fold(query)))
     .sort((a, b) => compareText(a.name, b.name));
+  const invite = (
+    <PillButton icon="person-add-outline" label={t('invite')} onPress={() => navigation.navigate('Invite')} />
+  );
 
   return (
     <Screen
       title={t('members')}
-      width="narrow"
+      width={wide ? 'desk' : 'narrow'}
+      scroll={!wide}
+      actions={wide && invite}
       pinned={
         <TextField
           pill
@@ -36,19 +44,19 @@ export function Members({ navigation }: ScreenProps) {
           onChangeText={setQuery}
         />
       }
-      footer={
-        <PillButton
-          icon="person-add-outline"
-          label={t('invite')}
-          onPress={() => navigation.navigate('Invite')}
-        />
-      }
+      footer={!wide && invite}
     >
-      {found.slice(0, MOST_SHOWN).map((member) => (
-        <MemberCard key={member.uid} member={member} isMe={member.uid === me.uid} />
-      ))}
-      {found.length === 0 && <AppText align="center">{common('nothingFound')}</AppText>}
-      {found.length > MOST_SHOWN && <AppText align="center">{common('searchForMore')}</AppText>}
+      {wide ? (
+        <MemberDesk members={found} query={query} />
+      ) : (
+        <>
+          {found.slice(0, MOST_SHOWN).map((member) => (
+            <MemberCard key={member.uid} member={member} isMe={member.uid === me.uid} />
+          ))}
+          {found.length === 0 && <AppText align="center">{common('nothingFound')}</AppText>}
+          {found.length > MOST_SHOWN && <AppText align="center">{common('searchForMore')}</AppText>}
+        </>
+      )}
     </Screen>
   );
 }

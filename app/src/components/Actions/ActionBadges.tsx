@@ -1,7 +1,7 @@
 import type { Action } from '@incident/core/records/action';
 import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { needsOwner } from '@incident/core/search/actionFilter';
-import { actionStatusLabels } from '@incident/core/text/vocabulary';
+import { describeActionStatus } from '@incident/core/text/status';
 import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
@@ -23,8 +23,8 @@ export function ActionBadges({ action }: { action: Action }) {
       {needsOwner(action, owner) && <Badge tone="danger" icon="person-add-outline" label={t('needsOwner')} />}
       {isMineToVerify && <Badge tone="warning" icon="shield-checkmark-outline" label={t('toVerify')} />}
       <Badge
-        tone={isOpenAction(action) ? 'info' : 'success'}
-        label={actionStatusLabels[action.status][language]}
+        tone={action.voided ? 'neutral' : isOpenAction(action) ? 'info' : 'success'}
+        label={describeActionStatus(action, language)}
       />
       <SyncBadge entity="action" id={action.id} />
     </>

@@ -1,4 +1,5 @@
 import type { Action } from '@incident/core/records/action';
+import { originOf } from '@incident/core/rules/origin';
 import { canSomewhere } from '@incident/core/rules/permissions';
 import {
   actionFilterSchema,
@@ -8,19 +9,24 @@ import {
 } from '@incident/core/search/actionFilter';
 import { readParams } from '@incident/core/search/params';
 import { actionStatusLabels } from '@incident/core/text/vocabulary';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useToday } from '../../hooks/useDates';
 import { useMemberOptions } from '../../hooks/useMembers';
+import { useSiteOptions } from '../../hooks/useSiteOptions';
+import { useWide } from '../../hooks/useWide';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
 import { useActionsToVerify } from '../../store/followUp';
 import { useActionsByUrgency } from '../../store/ordered';
-import { useMe, useRecords } from '../../store/records';
+import { currentRecords, useMe, useRecords } from '../../store/records';
 import { CardList } from '../shared/CardList';
 import { Chip } from '../kit/Chip';
 import { EmptyState } from '../kit/EmptyState';
 import { FilterChip } from '../kit/FilterChip';
+import { SearchBox } from '../Incidents/SearchBox';
+import { lazyComponent } from '../kit/lazyComponent';
+import { Stack } from '../kit/Stack';
 import { NoMatch } from '../kit/NoMatch';
 import { ResultCount } from '../kit/ResultCount';
 import { Row } from '../kit/Row';
@@ -30,10 +36,11 @@ import { SelectField } from '../kit/SelectField';
 import type { Selection } from '../shared/selection';
 import { ActionCard } from './ActionCard';
 
+const ActionTable = lazyComponent(async () => (await import('../Desk/ActionTable')).ActionTable);
 const renderCard = (action: Action) => <ActionCard action={action} />;
 
 export type ActionsProps = ScreenProps<
-  { owner?: string; status?: string; overdue?: string; drill?: string } | undefined
+  { q?: string; site?: string; owner?: string; status?: string; overdue?: string; drill?: string } | undefined
 >;
 type Props = ActionsProps & { selection?: Selection };
 
@@ -53,15 +60,23 @@ export function ActionList({ route, navigation, selection }: Props) {
     owner = selection ? 'all' : me.uid,
     status = selection ? 'all' : OPEN_STATUSES,
     overdue,
+    q,
+    site,
   } = route.params ?? {};
   const mine = owner === me.uid;
   const owners = useMemberOptions(owner, { inactive: true });
   const ids = selection?.ids;
+  const wide = useWide();
+  const desk = useText('desk');
+  const list = useText('incidentList');
+  const sites = useSiteOptions(site, { archived: true });
+  const [incidents, observations] = [useRecords('incident'), useRecords('observation')];
+  const search = useCallback((text: string) => navigation.setParams({ q: text || undefined }), [navigation]);
 
   const toVerify = useActionsToVerify();
   const isToDoList = mine && status === OPEN_STATUSES && !overdue && !ids;
 
-  const matches = useMemo(() => {
+  const listed = useMemo(() => {
     const passes = actionMatcher(readParams(actionFilterSchema, { owner, status, overdue }), today);
     const byUid = new Map(members.map((member) => [member.uid, member]));
     const found = actions.filter(
@@ -72,6 +87,13 @@ export function ActionList({ route, navigation, selection }: Props) {
     );
     return isToDoList ? [...found, ...toVerify] : found;
   }, [actions, members, owner, status, overdue, ids, today, isToDoList, toVerify]);
+  const matches = useMemo(() => {
+    const hasWords = actionMatcher({ q }, today);
+    return listed.filter(
+      (action) => hasWords(action) && (!site || originOf(action, currentRecords())?.siteId === site),
+    );
+    // oxlint-disable-next-line react/exhaustive-deps -- an action's site is read from these collections
+  }, [listed, q, site, today, incidents, observations]);
 
   const whose = canSomewhere(me, 'verifyAction') && (
     <Segments
@@ -106,6 +128,17 @@ export function ActionList({ route, navigation, selection }: Props) {
         selected={overdue === 'true'}
         onPress={() => navigation.setParams({ overdue: overdue ? undefined : 'true' })}
       />
+      {sites.length > 0 && (
+        <SelectField
+          chip
+          label={field('siteId')}
+          placeholder={list('allSites')}
+          options={sites}
+          value={site}
+          onChange={(value) => navigation.setParams({ site: value })}
+          onClear={() => navigation.setParams({ site: undefined })}
+        />
+      )}
       {canSomewhere(me, 'verifyAction') && !mine && (
         <SelectField
           chip
@@ -119,39 +152,57 @@ export function ActionList({ route, navigation, selection }: Props) {
       )}
     </Row>
   );
-  const narrowed = selection || overdue || status !== OPEN_STATUSES || !(mine || owner === 'all');
+  const narrowed =
+    selection || q || site || overdue || status !== OPEN_STATUSES || !(mine || owner === 'all');
   const clear = () =>
     navigation.setParams({
       owner: mine ? undefined : 'all',
       status: undefined,
       overdue: undefined,
+      q: undefined,
+      site: undefined,
       drill: undefined,
     });
+  const query = JSON.stringify(route.params ?? {});
+  const empty = narrowed ? (
+    <NoMatch onClear={clear} />
+  ) : (
+    <EmptyState
+      icon="checkmark-done-outline"
+      title={t('nothingToDo')}
+      text={t(mine ? 'nothingToDoHint' : 'addHint')}
+    />
+  );
+  const searchBox = <SearchBox query={q ?? ''} hint={desk('searchActions')} onSearch={search} />;
 
   return (
     <Screen
       title={t(mine && !canSomewhere(me, 'verifyAction') ? 'mine' : 'title')}
       actions={<ResultCount count={matches.length} />}
-      pinned={whose}
+      pinned={
+        wide ? (
+          <>
+            <Row>
+              <Stack grow>{searchBox}</Stack>
+              {whose}
+            </Row>
+            {filters}
+          </>
+        ) : (
+          <>
+            {searchBox}
+            {whose}
+          </>
+        )
+      }
+      width="desk"
       scroll={false}
     >
-      <CardList
-        records={matches}
-        renderCard={renderCard}
-        query={JSON.stringify(route.params ?? {})}
-        header={filters}
-        empty={
-          narrowed ? (
-            <NoMatch onClear={clear} />
-          ) : (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title={t('nothingToDo')}
-              text={t(mine ? 'nothingToDoHint' : 'addHint')}
-            />
-          )
-        }
-      />
+      {wide ? (
+        <ActionTable actions={matches} {...{ query, empty }} />
+      ) : (
+        <CardList records={matches} header={filters} {...{ renderCard, query, empty }} />
+      )}
     </Screen>
   );
 }

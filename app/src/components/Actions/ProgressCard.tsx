@@ -20,6 +20,7 @@ import { Evidence, workDoneName } from './Evidence';
 export function ProgressCard({ action }: { action: Action }) {
   const t = useText('actions');
   const field = useText('fields');
+  const voiding = useText('voiding');
   const me = useMe();
   const incident = useRecord('incident', action.incidentId);
   const origin = useOrigin(action);
@@ -49,6 +50,7 @@ export function ProgressCard({ action }: { action: Action }) {
       <Row wrap gap="xs">
         <ActionBadges action={action} />
       </Row>
+      {action.voided && <Notice tone="neutral" text={voiding('actionLapsed')} />}
       <LostValues entity="action" record={action} />
       <Evidence action={action} />
       {error && <Notice tone="danger" text={error} />}

@@ -1,5 +1,5 @@
 import type { Action } from '@incident/core/records/action';
-import { isOpenAction, isOverdue } from '@incident/core/rules/status';
+import { isOpenAction, isOverdue, isToDo } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
@@ -18,7 +18,7 @@ const SHOWN = 3;
 function mostUrgentOf(uid: string, actions: readonly Action[]): Action[] {
   const mine: Action[] = [];
   for (const action of actions) {
-    if (mine.length === SHOWN || !isOpenAction(action)) break;
+    if (mine.length === SHOWN || !isToDo(action)) break;
     if (action.ownerUid === uid) mine.push(action);
   }
   return mine;

@@ -1,5 +1,5 @@
 import { mayHearOf } from '@incident/core/notifications/audience';
-import { isOpenAction } from '@incident/core/rules/status';
+import { isToDo } from '@incident/core/rules/status';
 import { useEffect, useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
@@ -25,7 +25,7 @@ export function ReminderOffer() {
   useEffect(() => void readPreference(offer).then((seen) => setAnswered(Boolean(seen))), [offer]);
 
   if (answered || permission !== 'undecided') return null;
-  const ownsAction = actions.some((action) => action.ownerUid === me.uid && isOpenAction(action));
+  const ownsAction = actions.some((action) => action.ownerUid === me.uid && isToDo(action));
   if (!answersReports && (!ownsAction || me.muted?.includes('overdue'))) return null;
 
   function close() {

@@ -33,6 +33,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const list = useText('list');
   const field = useText('fields');
   const form = useText('formStatus');
+  const voiding = useText('voiding');
   const investigates = can(useMe(), 'investigate');
   const format = useFormat();
   const today = useToday();
@@ -91,6 +92,14 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
           { value: 'false', label: t('noNearMisses') },
         ]}
         {...one('nearMiss')}
+      />
+      <ChoiceChips<string>
+        label={voiding('voided')}
+        options={[
+          { value: 'true', label: voiding('only') },
+          { value: 'false', label: voiding('without') },
+        ]}
+        {...one('voided')}
       />
       {investigates && (
         <ChoiceChips<string>

@@ -4,6 +4,7 @@ import { readParams } from '@incident/core/search/params';
 import { lazy, Suspense, useCallback, useMemo, useState } from 'react';
 import { useWorksOffline } from '../../device/host';
 import { useDates } from '../../hooks/useDates';
+import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
 import { useMe } from '../../store/records';
@@ -12,6 +13,7 @@ import { CardList } from '../shared/CardList';
 import { EmptyState } from '../kit/EmptyState';
 import { FilterChip } from '../kit/FilterChip';
 import { IncidentCard } from '../shared/IncidentCard';
+import { lazyComponent } from '../kit/lazyComponent';
 import { NoMatch } from '../kit/NoMatch';
 import { ResultCount } from '../kit/ResultCount';
 import { RoundButton } from '../kit/RoundButton';
@@ -26,8 +28,12 @@ import { statusSegments, useFilterChips } from './useFilterChips';
 
 const FilterSheet = lazy(() => import('./FilterSheet'));
 const ExportListSheet = lazy(() => import('./ExportListSheet'));
+const IncidentDesk = lazyComponent(async () => (await import('../Desk/IncidentDesk')).IncidentDesk);
 
-export type IncidentsProps = ScreenProps<Partial<Record<keyof ListFilter | 'drill', string>> | undefined>;
+/** `id` and `tab` say what is open beside the table. */
+export type IncidentsProps = ScreenProps<
+  Partial<Record<keyof ListFilter | 'drill' | 'id' | 'tab', string>> | undefined
+>;
 type Props = IncidentsProps & { selection?: Selection };
 
 export function IncidentList({ route, navigation, selection }: Props) {
@@ -39,7 +45,11 @@ export function IncidentList({ route, navigation, selection }: Props) {
   const me = useMe();
   const [filtering, setFiltering] = useState(false);
   const [exporting, setExporting] = useState(false);
-  const filter = useMemo(() => readParams(listFilterSchema, route.params), [route.params]);
+  const wide = useWide();
+  const { id, tab, ...asked } = route.params ?? {};
+  // As a text, which stays equal while the pane goes from one incident to the next.
+  const query = JSON.stringify(asked);
+  const filter = useMemo(() => readParams(listFilterSchema, JSON.parse(query)), [query]);
   const matches = useMatches(filter, selection?.ids);
   const chips = [
     ...(selection ? [{ name: 'drill', label: selection.label }] : []),
@@ -64,12 +74,25 @@ export function IncidentList({ route, navigation, selection }: Props) {
     [dates],
   );
 
+  const segments = (
+    <Segments
+      label={field('status')}
+      options={Object.entries(statusSegments).map(([value, name]) => ({ value, label: t(name) }))}
+      value={filter.status ?? 'all'}
+      onChange={(status) => navigation.setParams({ status: status === 'all' ? undefined : status })}
+    />
+  );
   const controls = (
     <>
       <Row>
         <Stack grow>
-          <SearchBox query={filter.q ?? ''} onSearch={search} />
+          <SearchBox
+            query={filter.q ?? ''}
+            hint={t(can(me, 'seeConfidential') ? 'searchAnswersHint' : 'searchHint')}
+            onSearch={search}
+          />
         </Stack>
+        {wide && segments}
         <RoundButton
           icon="options-outline"
           label={list('filters')}
@@ -80,12 +103,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
           <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
         )}
       </Row>
-      <Segments
-        label={field('status')}
-        options={Object.entries(statusSegments).map(([value, name]) => ({ value, label: t(name) }))}
-        value={filter.status ?? 'all'}
-        onChange={(status) => navigation.setParams({ status: status === 'all' ? undefined : status })}
-      />
+      {!wide && segments}
     </>
   );
   const chipRow = (
@@ -124,14 +142,24 @@ export function IncidentList({ route, navigation, selection }: Props) {
       }
       pinned={controls}
       scroll={false}
+      width="desk"
     >
-      <CardList
-        records={matches}
-        renderCard={renderCard}
-        query={JSON.stringify(route.params ?? {})}
-        header={chips.length ? chipRow : undefined}
-        empty={empty}
-      />
+      {wide && chips.length > 0 && chipRow}
+      {wide ? (
+        <IncidentDesk
+          incidents={matches}
+          {...{ query, empty, id, tab }}
+          onOpen={(open) => navigation.setParams(open)}
+        />
+      ) : (
+        <CardList
+          records={matches}
+          renderCard={renderCard}
+          query={query}
+          header={chips.length ? chipRow : undefined}
+          empty={empty}
+        />
+      )}
       {exporting && (
         <Suspense>
           <ExportListSheet filter={filter} listed={matches.length} onClose={() => setExporting(false)} />

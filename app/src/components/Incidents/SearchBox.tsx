@@ -7,9 +7,9 @@ import { TextField } from '../kit/TextField';
 
 const PAUSE_MS = 200;
 
-type Props = { query: string; onSearch: (query: string) => void };
+type Props = { query: string; hint: string; onSearch: (query: string) => void };
 
-export function SearchBox({ query, onSearch }: Props) {
+export function SearchBox({ query, hint, onSearch }: Props) {
   const t = useText('incidentList');
   // Typed text stands in for the query until it has been searched for.
   const [typed, setTyped] = useState<string>();
@@ -36,7 +36,7 @@ export function SearchBox({ query, onSearch }: Props) {
       hideLabel
       icon="search-outline"
       label={t('search')}
-      placeholder={t('searchHint')}
+      placeholder={hint}
       role="searchbox"
       enterKeyHint="search"
       autoCapitalize="none"

@@ -1,7 +1,8 @@
 import type { Incident } from '@incident/core/records/incident';
-import { incidentFilterSchema, incidentMatcher } from '@incident/core/search/incidentFilter';
+import { incidentFilterSchema, incidentMatcher, withNumberFirst } from '@incident/core/search/incidentFilter';
 import { useMemo } from 'react';
 import { z } from 'zod';
+import { useAnswerTexts } from '../../store/answerSearch';
 import { formStatuses, useWithFormStatus } from '../../store/formStatus';
 import { useNewestIncidents } from '../../store/ordered';
 import { useOrganisation } from '../../store/records';
@@ -18,10 +19,12 @@ export const noFilter: ListFilter = Object.fromEntries(
 export function useMatches(filter: ListFilter, ids: ReadonlySet<string> | undefined): readonly Incident[] {
   const incidents = useNewestIncidents();
   const { timeZone } = useOrganisation();
+  const answerTexts = useAnswerTexts();
   const matching = useMemo(() => {
     if (!ids && !Object.keys(filter).length) return incidents;
-    const matches = incidentMatcher(filter, timeZone);
-    return incidents.filter((incident) => (!ids || ids.has(incident.id)) && matches(incident));
-  }, [incidents, filter, ids, timeZone]);
+    const matches = incidentMatcher(filter, timeZone, answerTexts);
+    const found = incidents.filter((incident) => (!ids || ids.has(incident.id)) && matches(incident));
+    return withNumberFirst(found, filter.q);
+  }, [incidents, filter, ids, timeZone, answerTexts]);
   return useWithFormStatus(matching, filter.form);
 }

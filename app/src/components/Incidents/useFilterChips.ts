@@ -17,6 +17,7 @@ export function useFilterChips(filter: ListFilter): { name: string; label: strin
   const t = useText('incidentList');
   const field = useText('fields');
   const form = useText('formStatus');
+  const voiding = useText('voiding');
   const language = useLanguage();
   const dates = useDates();
   const site = useRecord('site', filter.site);
@@ -33,6 +34,7 @@ export function useFilterChips(filter: ListFilter): { name: string; label: strin
       none: phrase('incidentList', 'noSeverityChip'),
     }),
     nearMiss: nearMiss && t(nearMiss === 'true' ? 'onlyNearMisses' : 'noNearMisses'),
+    voided: filter.voided && voiding(filter.voided === 'true' ? 'only' : 'without'),
     form: filter.form && form(filter.form),
     site: filter.site && (site?.name ?? field('siteId')),
     reporter: filter.reporter && memberName(reporter, language),

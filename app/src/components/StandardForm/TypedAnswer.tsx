@@ -1,12 +1,14 @@
 import { isNumeric } from '@incident/core/forms/definition';
 import { asTyped, plainNumber, readTyped } from '@incident/core/forms/typedAnswer';
 import type { Answer } from '@incident/core/records/base';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useTypedValue, type Reading } from '../../hooks/useTypedValue';
 import { useLanguage } from '../../i18n/language';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
+import { Stack } from '../kit/Stack';
+import { EarlierNames } from '../Names/EarlierNames';
 import { TypedField } from '../shared/typing/TypedField';
 import type { ControlProps } from './control';
 import { GuideContext } from './guide';
@@ -26,6 +28,7 @@ export function TypedAnswer({ question, value, name, save, label, hint, error, t
   const language = useLanguage();
   const describe = useProblemText();
   const guide = use(GuideContext);
+  const [offering, setOffering] = useState(false);
 
   function read(text: string): Reading<Answer | null> {
     const reading = readTyped(question, text);
@@ -49,13 +52,23 @@ export function TypedAnswer({ question, value, name, save, label, hint, error, t
     if (await typed.end()) guide?.advance();
   }
 
+  function pick(earlier: string) {
+    typed.type(earlier);
+    setOffering(false);
+    void typed.end();
+  }
+
   return (
-    <TypedField
-      {...{ typed, label, hint, error, trailing }}
-      multiline={question.type === 'long'}
-      suffix={question.type === 'money' ? '€' : question.unit}
-      keyboardType={keypadFor(question)}
-      {...(question.type !== 'long' && { enterKeyHint: 'next', onSubmitEditing: submit })}
-    />
+    <Stack gap="xs">
+      <TypedField
+        onFocus={() => setOffering(true)}
+        {...{ typed, label, hint, error, trailing }}
+        multiline={question.type === 'long'}
+        suffix={question.type === 'money' ? '€' : question.unit}
+        keyboardType={keypadFor(question)}
+        {...(question.type !== 'long' && { enterKeyHint: 'next', onSubmitEditing: submit })}
+      />
+      {offering && <EarlierNames questionKey={question.key} typed={typed.text} onPick={pick} />}
+    </Stack>
   );
 }

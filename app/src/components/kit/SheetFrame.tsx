@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWide } from '../../hooks/useWide';
+import { useWideWindow } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { AppText } from './AppText';
@@ -22,7 +22,7 @@ export type SheetProps = {
 /** `above` is for a modal that opens over this one. Screens use `Sheet`. */
 export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
   const t = useText('common');
-  const wide = useWide();
+  const wide = useWideWindow();
   const insets = useSafeAreaInsets();
   return (
     <Overlay transparent label={title} onClose={onClose}>

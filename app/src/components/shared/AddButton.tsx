@@ -13,7 +13,7 @@ export function AddButton({ incident, verb, label, onPress }: Props) {
   const reason = useText('problems');
   const wide = useWide();
   const { status } = incident;
-  if (!can(useMe(), verb, incident)) return null;
+  if (!can(useMe(), verb, incident) || incident.voidReason) return null;
   if (status === 'closed')
     return <Notice tone="neutral" icon="lock-closed-outline" text={reason('incident_closed')} />;
   if (status === 'draft') return <Notice tone="neutral" text={reason('incident_is_draft')} />;

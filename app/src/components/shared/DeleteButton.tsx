@@ -13,10 +13,12 @@ type Props = {
   id: string;
   question: string;
   consequence: string;
+  /** Shows another way out before the question, and is given the way on to it. */
+  offerFirst?: (remove: () => void) => void;
 };
 
 /** Asks, deletes the screen's record, and closes the screen. */
-export function DeleteButton({ entity, id, question, consequence }: Props) {
+export function DeleteButton({ entity, id, question, consequence, offerFirst }: Props) {
   const t = useText('incidentDetail');
   const goBack = useGoBack();
   const { run, error } = useAttempt();
@@ -32,7 +34,12 @@ export function DeleteButton({ entity, id, question, consequence }: Props) {
   return (
     <>
       {error && <Notice tone="danger" text={error} />}
-      <PillButton variant="dangerText" icon="trash-outline" label={t('delete')} onPress={remove} />
+      <PillButton
+        variant="dangerText"
+        icon="trash-outline"
+        label={t('delete')}
+        onPress={offerFirst ? () => offerFirst(remove) : remove}
+      />
     </>
   );
 }

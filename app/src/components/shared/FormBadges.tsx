@@ -8,16 +8,17 @@ import { useCaseAnswers } from '../../store/forms';
 import { Badge } from '../kit/Badge';
 
 /** The most urgent flag and how far the form is. For coordinators and admins. */
-export function FormBadges({ incident }: { incident: Incident }) {
+export function FormBadges({ incident, flagsOnly }: { incident: Incident; flagsOnly?: boolean }) {
   const t = useText('formStatus');
   const language = useLanguage();
   const answers = useCaseAnswers(incident);
-  if (!expectsForm(answers)) return null;
+  const isExpected = expectsForm(answers);
+  if (!isExpected && !incident.voidReason) return null;
 
   const flags = openFlags(answers);
   const duties = flags.filter(({ duty }) => duty.reportable);
   const flag = duties.find(({ level }) => level === 'probable') ?? duties[0] ?? flags[0];
-  const { answered, total } = completeness(answers);
+  const progress = isExpected && !flagsOnly && completeness(answers);
   return (
     <>
       {flag && (
@@ -32,11 +33,12 @@ export function FormBadges({ incident }: { incident: Incident }) {
         />
       )}
       {isReviewDue(answers) && <Badge tone="warning" label={t('reviewDue')} />}
-      {answered < total ? (
-        <Badge tone="neutral" label={t('progress', { answered, total })} />
-      ) : (
-        <Badge tone="success" label={t('complete')} />
-      )}
+      {progress &&
+        (progress.answered < progress.total ? (
+          <Badge tone="neutral" label={t('progress', { ...progress })} />
+        ) : (
+          <Badge tone="success" label={t('complete')} />
+        ))}
     </>
   );
 }

@@ -1,11 +1,13 @@
 import type { Incident, IncidentStatus, Severity } from '@incident/core/records/incident';
+import { describeStatus } from '@incident/core/text/status';
 import { phrase } from '@incident/core/text/translate';
-import { incidentStatusLabels, nearMissLabel, severityLabels } from '@incident/core/text/vocabulary';
+import { nearMissLabel, severityLabels } from '@incident/core/text/vocabulary';
 import { useLanguage } from '../../i18n/language';
 import type { Tone } from '../../theme';
 import { Badge } from '../kit/Badge';
 
 const IMPORTED = phrase('incidentList', 'imported');
+const VOIDED = phrase('voiding', 'voided');
 const BY_POSTER = phrase('posters', 'byPoster');
 
 const statusTones: Record<IncidentStatus, Tone> = {
@@ -22,14 +24,33 @@ const severityTones: Record<Severity, Tone> = {
   fatal: 'danger',
 };
 
-type Props = { incident: Pick<Incident, 'status' | 'severity' | 'nearMiss' | 'importId' | 'posterId'> };
+type Props = {
+  incident: Pick<Incident, 'status' | 'voidReason' | 'severity' | 'nearMiss' | 'importId' | 'posterId'>;
+};
 
-export function IncidentBadges({ incident: { status, severity, nearMiss, importId, posterId } }: Props) {
+/** `brief` leaves out why it was voided. */
+export function StatusBadge({ incident, brief }: Props & { brief?: boolean }) {
+  const language = useLanguage();
+  const label = brief && incident.voidReason ? VOIDED[language] : describeStatus(incident, language);
+  return incident.voidReason ? (
+    <Badge label={label} tone="neutral" icon="ban-outline" />
+  ) : (
+    <Badge label={label} tone={statusTones[incident.status]} />
+  );
+}
+
+export function SeverityBadge({ severity }: { severity: Severity | undefined }) {
+  const language = useLanguage();
+  return severity && <Badge label={severityLabels[severity][language]} tone={severityTones[severity]} />;
+}
+
+export function IncidentBadges({ incident }: Props) {
+  const { severity, nearMiss, importId, posterId } = incident;
   const language = useLanguage();
   return (
     <>
-      <Badge label={incidentStatusLabels[status][language]} tone={statusTones[status]} />
-      {severity && <Badge label={severityLabels[severity][language]} tone={severityTones[severity]} />}
+      <StatusBadge incident={incident} />
+      <SeverityBadge severity={severity} />
       {nearMiss && <Badge label={nearMissLabel[language]} tone="neutral" />}
       {!!posterId && <Badge label={BY_POSTER[language]} tone="neutral" icon="qr-code-outline" />}
       {!!importId && <Badge label={IMPORTED[language]} tone="neutral" />}

@@ -47,7 +47,8 @@ export async function openReceipt(db: Db, receipt: ReceiptRow): Promise<ReceiptR
   const { incident, messages } = await followUpOf(db, receipt);
   return {
     number: incident?.number,
-    status: incident?.status,
+    // A guest only needs to know that nothing more will come of it.
+    status: incident?.voidReason ? 'closed' : incident?.status,
     urgent: incident?.urgentAt ? { seenAt: incident.acknowledgedAt } : undefined,
     messages: messages.filter(({ text }) => text).map(asGuestMessage),
   };

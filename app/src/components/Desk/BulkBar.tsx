@@ -1,0 +1,107 @@
+import { planFor, type BulkChange } from '@incident/core/changes/bulk';
+import { CaseAnswers } from '@incident/core/forms/caseAnswers';
+import { caseFileOf } from '@incident/core/forms/caseFile';
+import { isIncomplete } from '@incident/core/forms/completeness';
+import type { Incident } from '@incident/core/records/incident';
+import { categoryLabels, severityLabels } from '@incident/core/text/vocabulary';
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useDates';
+import { useSiteOptions } from '../../hooks/useSiteOptions';
+import { useFormat } from '../../i18n/useFormat';
+import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
+import { useFormLibrary } from '../../store/forms';
+import { currentRecords, save } from '../../store/records';
+import { AppText } from '../kit/AppText';
+import { confirm } from '../kit/confirm';
+import { Notice } from '../kit/Notice';
+import type { Option } from '../kit/option';
+import { PillButton } from '../kit/PillButton';
+import { RoundButton } from '../kit/RoundButton';
+import { Row } from '../kit/Row';
+import { SelectField } from '../kit/SelectField';
+import { toastDelivery } from '../shared/toastDelivery';
+import { RefusedSheet, type Outcome } from './RefusedSheet';
+
+/** More than anyone can have looked at. */
+const MOST_AT_ONCE = 200;
+
+type Props = { selected: readonly Incident[]; onSelect: (ids: readonly string[]) => void };
+
+export function BulkBar({ selected, onSelect }: Props) {
+  const t = useText('desk');
+  const field = useText('fields');
+  const format = useFormat();
+  const describe = useProblemText();
+  const library = useFormLibrary();
+  const today = useToday();
+  const sites = useSiteOptions(undefined);
+  const { run, busy } = useAttempt();
+  const [outcome, setOutcome] = useState<Outcome>();
+  const count = selected.length;
+  const answersOf = (incident: Incident) =>
+    new CaseAnswers(library, caseFileOf(currentRecords(), incident), today);
+
+  async function apply(change: BulkChange) {
+    const changed: string[] = [];
+    const refused: Outcome['refused'] = [];
+    for (const incident of selected) {
+      const plan = planFor(change, answersOf(incident), format.language);
+      try {
+        if ('refusal' in plan) refused.push({ incident, reason: plan.refusal });
+        else {
+          for (const edit of plan.edits) await save(edit);
+          changed.push(incident.id);
+        }
+      } catch (cause) {
+        refused.push({ incident, reason: describe(cause) });
+      }
+    }
+    if (change === 'close') onSelect(refused.map(({ incident }) => incident.id));
+    if (refused.length > 0) setOutcome({ refused, total: count });
+    if (changed.length > 0)
+      void toastDelivery(t(change === 'close' ? 'closed' : 'changed', { count: changed.length }), ...changed);
+  }
+
+  async function close() {
+    const incomplete = selected.filter(
+      (one) => one.status !== 'closed' && isIncomplete(answersOf(one)),
+    ).length;
+    const text = incomplete ? t('incomplete', { count: incomplete }) : undefined;
+    if (await confirm({ title: t('closeQuestion', { count }), text, confirmLabel: t('close', { count }) }))
+      await run(() => apply('close'));
+  }
+
+  const setter = (name: 'siteId' | 'category' | 'severity', options: readonly Option[]) =>
+    options.length > 0 && (
+      <SelectField
+        chip
+        label={t('set', { count, field: field(name) })}
+        placeholder={field(name)}
+        options={options}
+        value={undefined}
+        disabled={busy}
+        onChange={(value) => run(() => apply({ [name]: value }))}
+      />
+    );
+
+  return (
+    <>
+      {count > MOST_AT_ONCE && <Notice tone="warning" text={t('tooMany', { most: MOST_AT_ONCE })} />}
+      {count > 0 && count <= MOST_AT_ONCE && (
+        <Row wrap role="toolbar" aria-label={t('selected', { count })}>
+          <RoundButton variant="plain" icon="close" label={t('selectNone')} onPress={() => onSelect([])} />
+          <AppText variant="strong" grow>
+            {t('selected', { count })}
+          </AppText>
+          {setter('siteId', sites)}
+          {setter('category', format.options(categoryLabels))}
+          {setter('severity', format.options(severityLabels))}
+          <PillButton icon="checkmark-done-outline" label={t('closeSelected')} busy={busy} onPress={close} />
+        </Row>
+      )}
+      {outcome && <RefusedSheet {...outcome} onClose={() => setOutcome(undefined)} />}
+    </>
+  );
+}
