@@ -111,6 +111,7 @@ const EDITS: Record<string, Maker> = {
   'save a draft': [1, 'access', (h) => h.report('draft')],
   'reword a report': [7, 'conflicts', (h) => h.set('incident', { [h.dice.pick(['title', 'description'])]: h.marker() })],
   'set the severity': [3, 'conflicts', (h) => h.set('incident', { severity: h.dice.pick(['minor', 'moderate', 'serious']) })],
+  'void or restore': [3, 'status', (h) => h.change('incident', ({ voidReason }) => ({ fields: { voidReason: voidReason ? null : h.dice.pick(['duplicate', 'test']) } }))],
   'be on it': [4, 'status', (h) => h.set('incident', { acknowledged: true })],
   'answer the form': [4, 'conflicts', (h) => h.set('incident', { [h.dice.pick(['standardFields.directCause', 'industryFields.companyInvolved'])]: h.marker() })],
   'move to another site': [3, 'access', (h) => h.set('incident', { siteId: h.siteId() })],

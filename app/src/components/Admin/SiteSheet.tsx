@@ -10,6 +10,7 @@ import { save, useRecord } from '../../store/records';
 import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { EditorSheet } from '../kit/EditorSheet';
+import { SiteNameFields } from '../Names/SiteNameFields';
 import { RestoredNotice } from '../shared/typing/RestoredNotice';
 import { TextField } from '../kit/TextField';
 import { Toggle } from '../kit/Toggle';
@@ -79,6 +80,7 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
         value={values.seveso ?? 'no'}
         onChange={(seveso) => set({ seveso })}
       />
+      <SiteNameFields values={values} onChange={set} />
       {site && (
         <Toggle
           label={t('archived')}

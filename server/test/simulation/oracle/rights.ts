@@ -45,7 +45,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: NOBODY,
     fields: [
       ['name industry timeZone country', ANYONE, ADMIN],
-      ['standardProfile departments injuryDetails requireTwoFactor', STAFF, ADMIN],
+      ['standardProfile departments mergedNames injuryDetails requireTwoFactor', STAFF, ADMIN],
       ['targetInjuryFrequency targetOnTime targetDaysToClose', STAFF, ADMIN],
       ['firstFormId', STAFF, NOBODY],
       ['demo createdAt', ANYONE, NOBODY],
@@ -68,7 +68,9 @@ export const RIGHTS: Record<string, Rights> = {
     see: ANYONE,
     create: ADMIN,
     delete: ADMIN,
-    fields: [['name address lat lng seveso archived lostValues', ANYONE, ADMIN]],
+    fields: [
+      ['name address lat lng seveso companyInvolved client project archived lostValues', ANYONE, ADMIN],
+    ],
   },
   contact: {
     see: ANYONE,
@@ -96,8 +98,8 @@ export const RIGHTS: Record<string, Rights> = {
       ['status', ANYONE, ['staff', 'drafter']],
       ['acknowledged', ANYONE, ['staff', 'supervisor']],
       ['urgentAt acknowledgedBy acknowledgedAt', ANYONE, NOBODY],
-      ['severity reference sharedWith', ANYONE, STAFF],
-      ['standardFields industryFields formId answerForms', STAFF, STAFF],
+      ['severity reference sharedWith voidReason', ANYONE, STAFF],
+      ['standardFields industryFields formId answerForms siteNames', STAFF, STAFF],
       ['closedFormId', STAFF, NOBODY],
       ['contactDetails', STAFF, NOBODY],
       ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
@@ -140,7 +142,7 @@ export const RIGHTS: Record<string, Rights> = {
       ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
       ['evidencePaths workDone attachmentPath attachmentName', ANYONE, ['staff', 'actionOwner']],
       [
-        'incidentId observationId incidentNumber incidentTitle authorUid assignedBy createdAt updatedAt completedAt',
+        'incidentId observationId incidentNumber incidentTitle voided authorUid assignedBy createdAt updatedAt completedAt',
         ANYONE,
         NOBODY,
       ],
