@@ -9,7 +9,7 @@ import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
 import { categoryLabels, nearMissLabel, severityLabels, yesNoUnknownLabels } from '../text/vocabulary';
 import { describeWeather } from '../weather/describe';
-import { describeStatus } from '../text/status';
+import { describeStatus } from '../rules/statusWords';
 
 export interface Detail {
   label: string;

@@ -6,7 +6,7 @@ import { isToDo } from '../rules/status';
 import type { Language, Phrase } from '../text/languages';
 import { phrase, type TextKey } from '../text/translate';
 import { categoryLabels, formerMemberLabel, severityLabels, yesNoUnknownLabels } from '../text/vocabulary';
-import { describeStatus } from '../text/status';
+import { describeStatus } from '../rules/statusWords';
 
 /** A spreadsheet cell keeps its type: text is never read as a formula, and a number stays a number. */
 export type Cell = string | number | { instant: string } | undefined;

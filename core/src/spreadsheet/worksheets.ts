@@ -12,7 +12,7 @@ import { translator } from '../text/translate';
 import { controlLevelLabels, observationTypeLabels, priorityLabels } from '../text/vocabulary';
 import type { Cell } from './columns';
 import { isCounted } from '../rules/status';
-import { describeActionStatus } from '../text/status';
+import { describeActionStatus } from '../rules/statusWords';
 
 // The worksheets that follow the incidents in a workbook. IF is the sum of "Counts for IF", times a
 // million, over the sum of "Hours for the rates".

@@ -123,7 +123,9 @@ export const READS: Record<string, [weight: number, Read]> = {
       const counted = all(records, 'incident').filter((incident) => {
         const hats = hatsOf(member, 'incident', incident, records);
         return (
-          incident.status !== 'draft' && (hats.has('staff') || hats.has('reporter') || hats.has('supervisor'))
+          incident.status !== 'draft' &&
+          !incident.voidReason &&
+          (hats.has('staff') || hats.has('reporter') || hats.has('supervisor'))
         );
       });
       assert.equal(

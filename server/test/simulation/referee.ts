@@ -251,7 +251,7 @@ export class Referee {
     if (was.status !== 'closed') return;
     if (is.status === 'closed') {
       const edited = fieldsThatDiffer(was, is).filter(
-        (field) => !['version', 'updatedAt', 'sharedWith'].includes(field),
+        (field) => !['version', 'updatedAt', 'sharedWith', 'voidReason'].includes(field),
       );
       assert.deepEqual(edited, [], 'Status: a closed incident was edited');
       assert(

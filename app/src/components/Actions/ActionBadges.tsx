@@ -1,7 +1,7 @@
 import type { Action } from '@incident/core/records/action';
 import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { needsOwner } from '@incident/core/search/actionFilter';
-import { describeActionStatus } from '@incident/core/text/status';
+import { describeActionStatus } from '@incident/core/rules/statusWords';
 import { useToday } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';

@@ -1,5 +1,5 @@
 import { can } from '@incident/core/rules/permissions';
-import { describeStatus } from '@incident/core/text/status';
+import { describeStatus } from '@incident/core/rules/statusWords';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';

@@ -1,5 +1,5 @@
 import type { Incident, IncidentStatus, Severity } from '@incident/core/records/incident';
-import { describeStatus } from '@incident/core/text/status';
+import { describeStatus } from '@incident/core/rules/statusWords';
 import { phrase } from '@incident/core/text/translate';
 import { nearMissLabel, severityLabels } from '@incident/core/text/vocabulary';
 import { useLanguage } from '../../i18n/language';

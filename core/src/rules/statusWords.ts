@@ -1,8 +1,8 @@
 import type { Action } from '../records/action';
 import type { Incident } from '../records/incident';
-import type { Language } from './languages';
-import { translator } from './translate';
-import { actionStatusLabels, incidentStatusLabels, voidReasonLabels } from './vocabulary';
+import type { Language } from '../text/languages';
+import { translator } from '../text/translate';
+import { actionStatusLabels, incidentStatusLabels, voidReasonLabels } from '../text/vocabulary';
 
 /** That a report is voided takes the place of its status, wherever that is shown. */
 export function describeStatus(
