@@ -74,6 +74,7 @@ test('deactivating or demoting an admin revokes the keys and webhooks that are c
   expect(await admin.call('GET', '/webhooks')).toMatchObject({ items: [{ id, active: false }] });
 
   const desk = await product.open(cas, { path: '/admin/members', width: DESKTOP, language: 'nl' });
+  await desk.page.getByTestId('member-row').filter({ hasText: cas.name }).click();
   await desk.page.getByTestId(`member-${cas.uid}`).getByRole('button', { name: 'Rol: Beheerder' }).click();
   await desk.page.getByRole('radio', { name: 'Melder' }).click();
   await desk.page.getByRole('switch', { name: 'Planning' }).waitFor();

@@ -171,6 +171,12 @@ export const screens = [
     access: 'administer',
     under: 'Admin',
   }),
+  screen('Names', {
+    path: 'admin/names',
+    load: () => import('../screens/Names'),
+    access: 'administer',
+    under: 'Admin',
+  }),
   screen('FormEditor', {
     path: 'admin/custom-profile',
     load: () => import('../screens/FormEditor'),

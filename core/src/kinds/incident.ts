@@ -128,7 +128,6 @@ export const incidentKind: Kind<Incident> = {
   decide(proposal) {
     const { before, after, touched, records, change } = proposal;
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
-    if (after.status === 'draft' && after.voidReason) throw new Refusal('incident_is_draft');
     decideStatus(proposal);
     decideUrgency(proposal);
     keepClosedForm(proposal);

@@ -23,6 +23,7 @@ export const adminGroups = [
     title: phrase('admin', 'records'),
     rows: [
       { screen: 'OrganisationSettings', icon: 'business-outline', title: phrase('admin', 'profile') },
+      { screen: 'Names', icon: 'git-merge-outline', title: phrase('names', 'title') },
       { screen: 'Import', icon: 'document-attach-outline', title: phrase('incidentList', 'import') },
     ],
   },
