@@ -70,6 +70,7 @@ describe('without a mail server', () => {
     await screenshot('forgot');
 
     const desk = await product.open(admin, { path: '/admin/members', width: DESKTOP });
+    await desk.page.getByTestId('member-row').filter({ hasText: 'Sam Visser' }).click();
     await button(desk.page, 'Reset password: Sam Visser').click();
     await button(desk.page, 'Make link').click();
     const link = pathOf(new URL(await field(desk.page, 'Reset link').inputValue()));
