@@ -22,7 +22,6 @@ async function show(launching: () => Promise<App>) {
     AppState,
     Linking,
     Image,
-    fireEvent,
     incidents: () => app.currentRecords().list('incident'),
     tap: (name: string | RegExp) => happen(() => fireEvent.press(view.getByRole('button', { name }))),
     tapText: (text: string) => happen(() => fireEvent.press(view.getByText(text))),
@@ -140,7 +139,7 @@ test('location that is switched on in settings is picked up without asking again
 });
 
 test('a marked-up photo takes the place of its original, which stays only if the capture fails', async () => {
-  const { tap, tapText, happen, view, incidents, fireEvent, Image } = await beginReport();
+  const { tap, tapText, happen, view, incidents, Image } = await beginReport();
   jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, tell) => tell?.(1600, 1200) as never);
   phone.toPick = ['4000x3000'];
   await tap('Library');
@@ -148,8 +147,8 @@ test('a marked-up photo takes the place of its original, which stays only if the
   await view.findByText('Mark up', {}, { timeout: 60_000 });
   await tap('Mark up');
   const board = await view.findByLabelText('The photo. Marks: 0', {}, { timeout: 60_000 });
-  await happen(() => fireEvent(board, 'layout', { nativeEvent: { layout: { width: 400, height: 500 } } }));
-  await happen(() => fireEvent(view.getByTestId('drawn-photo'), 'load'));
+  await happen(() => board.props.onLayout({ nativeEvent: { layout: { width: 400, height: 500 } } }));
+  await happen(() => view.getByTestId('drawn-photo').props.onLoad());
   await tapText('Blur');
   const touch = { nativeEvent: { locationX: 200, locationY: 250, pageX: 200, pageY: 350 } };
   await happen(() => (board.props.onResponderGrant(touch), board.props.onResponderRelease(touch)));
