@@ -70,6 +70,11 @@ const filesOnDevice = (page: Page) =>
     return keys.map((key) => `media/${key.split('/').at(-1)}`);
   });
 
+const drawn = (page: Page) =>
+  page.waitForFunction(
+    () => document.querySelector('canvas')?.getContext('2d')?.getImageData(0, 0, 1, 1).data[3],
+  );
+
 test('a blurred part is gone from the stored photo, and the original from the device', async () => {
   const admin = await product.newOrganisation();
   const device = await product.open(admin);
@@ -83,13 +88,7 @@ test('a blurred part is gone from the stored photo, and the original from the de
   await button(page, 'Mark up').click();
 
   const board = (marks: number) => page.getByRole('img', { name: `The photo. Marks: ${marks}` });
-  await expect
-    .poll(() =>
-      board(0)
-        .locator('canvas')
-        .evaluate((canvas) => canvas.getContext('2d').getImageData(0, 0, 1, 1).data[3]),
-    )
-    .toBe(255);
+  await drawn(page);
   const shownAt = (await board(0).locator('canvas').boundingBox())!;
   async function stroke(tool: string, ...points: [x: number, y: number][]) {
     await choice(page, tool).click();
@@ -133,6 +132,26 @@ test('a blurred part is gone from the stored photo, and the original from the de
   expect((await part(280, 880, 40, 40)).contrast).toBeGreaterThan(200);
   expect((await part(1000, 197, 100, 6)).redness).toBeGreaterThan(100);
   expect((await part(1190, 638, 20, 4)).redness).toBeGreaterThan(100);
+});
+
+test('a guest marks up a photo with a tap of the finger', async () => {
+  const admin = await product.newOrganisation();
+  const { token } = await admin.call('POST', '/posters', {
+    siteId: await admin.create('site', { name: 'Kade' }),
+  });
+  const { page } = await product.open(undefined, { path: `/guest/${token}`, context: { hasTouch: true } });
+  await attach(page, [jpeg(await stripes(800, 600))]);
+  await Promise.all([page.waitForResponse(/ZoomableImage/), button(page, 'Photo 1 of 1').click()]);
+  const [original] = await filesOnDevice(page);
+  await button(page, 'Mark up').click();
+  await drawn(page);
+  await page.getByRole('img', { name: 'Marks: 0' }).tap();
+  await page.getByRole('img', { name: 'Marks: 1' }).waitFor();
+  await button(page, 'Save').click();
+  await page.locator('canvas').waitFor({ state: 'detached' });
+  await page.reload();
+  await expect.poll(() => photoWidths(page)).toEqual([800]);
+  expect((await filesOnDevice(page)).map((path) => path === original)).toEqual([false]);
 });
 
 test("a rough fix says how rough it is, and a phone in another zone is told the report's time", async () => {

@@ -146,7 +146,8 @@ test('weather typed while the source was down is never replaced', async () => {
   const admin = await product.newOrganisation();
   const { page, accessibilityFaults } = await product.open(admin, { position: QUAY });
   await beginReport(page, 'Sheet blew off the roof');
-  await shown(page, 'Follows by itself').waitFor();
+  await shown(page, 'The address could not be looked up yet').waitFor();
+  await button(page, /^Weather.*Follows by itself/).waitFor();
   await button(page, /^Weather/).click();
   await page.getByLabel('Temperature').fill('1,2,3');
   await button(page, 'Done').click();

@@ -26,9 +26,9 @@ const markers = () =>
   ].sort();
 const titlesSent = () => server.changes.map(({ fields }) => fields?.title);
 
-async function write(app: App, title: string, { finish = true, photo = '' } = {}) {
+async function write(app: App, title: string, { finish = true, photo = '', unsafeSituation = false } = {}) {
   const id = randomUUID();
-  app.openReport(blankReport(id, Date.now()));
+  app.openReport({ ...blankReport(id, Date.now()), unsafeSituation });
   app.changeReport(id, (report) => withValues(report, { title, category: 'safety' }));
   phone.toPick = photo ? [photo] : [];
   const picked = await app.choosePhotos('library', 10);
@@ -73,6 +73,17 @@ describe('after a sign-in has ended', () => {
     expectLocked(await afterRefusal());
     server.reachable = false;
     expectLocked(await launch());
+  });
+
+  test('an unsafe situation that is reported meanwhile can be claimed, with its photo', async () => {
+    const app = await afterRefusal();
+    const id = await write(app, 'Loose railing', { photo: '10x10', unsafeSituation: true });
+    await signInAs(app, COLLEAGUE);
+    expect(await app.listUnsignedReports()).toMatchObject([{ id, isReported: true }]);
+    await app.claimReport(id);
+    await app.syncNow();
+    expect(server.changes.at(-1)).toMatchObject({ entity: 'observation', recordId: id });
+    expect([server.uploads.length, await app.listUnsignedReports()]).toEqual([1, []]);
   });
 
   test('the work waits for its owner, whoever signs in first', async () => {

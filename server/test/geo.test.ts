@@ -126,6 +126,7 @@ describe('without sources', () => {
       addressStatus: 'approximate',
       weatherStatus: 'no_source',
     });
+    expect((await ask(admin, `${urk}&language=nl`)).address).toBe('In de buurt van Urk');
     await admin.edit('member', admin.uid, { language: 'nl' });
     expect((await ask(admin, urk)).address).toBe('In de buurt van Urk');
     expect(await admin.ok('GET', '/geo/sources')).toEqual({ weather: 'not_set', geocoder: 'not_set' });
