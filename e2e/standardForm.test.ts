@@ -104,7 +104,6 @@ describe.each([
       modifiedWorkOffered: 'not_possible',
       toolboxOn: '19-1-2026',
       managementSignoff: admin.name,
-      managementSignoffOn: '20-1-2026',
     });
     expect(await device.accessibilityFaults()).toEqual([]);
     await form.recordNotification('inspectorate', 'NLA-77');
@@ -120,9 +119,10 @@ describe.each([
           {
             id,
             industryFields: { fallHeight: 2.8 },
-            standardFields: { rootCauses: ['procedures', 'housekeeping'] },
           },
         ],
+        causes: [{ factor: 'procedures' }, { factor: 'housekeeping' }],
+        signoffs: [{ signed: true }],
         injuries: [{ personName: 'Jan Smit', bodyParts: ['55_left'], returnedOn: '2026-01-15' }],
         notices: [{ party: 'inspectorate', reference: 'NLA-77', notifiedBy: admin.name }],
       });

@@ -69,7 +69,7 @@ test('an analysis comes back after a reload, and is gone once discarded', async 
   await page.getByTestId('incident-card').click();
   await page.getByRole('tab', { name: 'Analysis' }).click();
   await button(page, 'Add analysis').click();
-  await page.getByRole('radio', { name: '5-why' }).click();
+  await page.getByRole('radio', { name: 'Storybuilder' }).click();
   expect(await field(page, 'Findings').inputValue()).toBe('');
 });
 

@@ -32,6 +32,7 @@ async function prepare() {
   await create('incident', incidentId, {
     title: 'Clamp fell',
     category: 'safety',
+    'standardFields.fullInvestigation': 'yes',
     occurredAt: new Date().toISOString(),
     lat: 51.9,
     lng: 4.48,
@@ -84,6 +85,7 @@ test("every screen of a member opens on a phone, offline, and the lists and tabs
     [`action?id=${ids.action}`]: 'Mark as done',
     [`${detail}?tab=overview`]: 'Close incident',
     [`${detail}?tab=standard`]: 'Next open question',
+    [`${detail}?tab=investigation`]: 'Timeline',
     [`${detail}?tab=analysis`]: 'No toe boards',
     [`${detail}?tab=actions`]: 'Fit toe boards',
     [`${detail}?tab=messages`]: 'On my way',

@@ -20,17 +20,36 @@ export function standardForm(page: Page, language: Language) {
     if ((await header.getAttribute('aria-expanded')) === 'false') await header.click();
   }
 
+  async function addCause(factor: string): Promise<void> {
+    await button(page, say('Add underlying cause', 'Achterliggende oorzaak toevoegen')).click();
+    const sheet = page.getByRole('dialog');
+    await sheet.getByRole('textbox').fill('Nobody owned it');
+    await sheet.getByRole('radio', { name: factor, exact: true }).click();
+    await button(page, say('Save', 'Opslaan')).click();
+    await sheet.waitFor({ state: 'detached' });
+  }
+
+  /** `name` is the signed-in member's own. */
+  async function signAs(name: string): Promise<void> {
+    await field('managementSignoff').getByRole('button').click();
+    await page.getByRole('radio', { name, exact: true }).click();
+    await button(page, say('Sign', 'Tekenen')).click();
+    await field('managementSignoff').getByText(say('Signed on', 'Getekend op')).waitFor();
+  }
+
   async function give(key: string, given: string | string[]): Promise<void> {
     const question =
       BUILT_IN_PLACES.get(key)?.[0]?.question ?? INJURY.questions.find((found) => found.key === key);
     if (!question) throw new Error(`There is no question ${key}.`);
     await field(key).waitFor();
+    if (key === 'managementSignoff') return signAs(String(given));
     for (const [index, value] of [given].flat().entries()) {
       const option = optionsOf(question).find(({ code }) => code === value);
       const opensSheet =
         question.type === 'member' ||
         (question.type === 'one' && !(await field(key).getByRole('radio').count()));
-      if (opensSheet) {
+      if (key === 'rootCauses' && option) await addCause(labelIn(option.label, language));
+      else if (opensSheet) {
         await field(key).getByRole('button').click();
         await page
           .getByRole('dialog')

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { hoursId } from '@incident/core/records/hours';
 import { reviewId } from '@incident/core/records/review';
+import { inquiryId } from '@incident/core/records/investigation';
 import { entities, kindOf } from '@incident/core/kinds/kinds';
 import { roles } from '@incident/core/records/role';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -110,6 +111,12 @@ const NEW_RECORDS = {
   notice: 'incidentId party reason',
   action: 'incidentId title ownerUid dueDate',
   analysis: 'incidentId method findings',
+  cause: 'incidentId text factor',
+  moment: 'incidentId happenedAt text',
+  statement: 'incidentId witnessName takenOn text',
+  document: 'incidentId documentType',
+  inquiry: 'incidentId investigatedBy',
+  signoff: 'incidentId ownerUid',
   message: 'incidentId text',
   observation: 'type title',
   alert: 'recipientUid kind',
@@ -122,6 +129,7 @@ function newRecord(entity) {
   const fields = Object.fromEntries(NEW_RECORDS[entity].split(' ').map((field) => [field, model[field]]));
   const derivedIds = {
     hours: () => hoursId(world.orgId, model.month),
+    inquiry: () => inquiryId(model.incidentId),
     review: () => reviewId(world.orgId, fields),
   };
   return { entity, recordId: derivedIds[entity]?.() ?? randomUUID(), fields };

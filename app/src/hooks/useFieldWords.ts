@@ -1,6 +1,7 @@
 import { partyLabels } from '@incident/core/forms/content/parties';
 import { labelIn } from '@incident/core/forms/definition';
-import { describeValue, questionOfField, rootCauseName } from '@incident/core/forms/describe';
+import { describeValue, questionOfField } from '@incident/core/forms/describe';
+import { causeNameById, factorName } from '@incident/core/investigation/causes';
 import { contactRoles } from '@incident/core/records/contact';
 import { weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/base';
@@ -25,6 +26,9 @@ const codeLabels: Record<string, Record<string, Phrase>> = {
   'action.priority': vocabulary.priorityLabels,
   'action.controlLevel': vocabulary.controlLevelLabels,
   'analysis.method': vocabulary.analysisMethodLabels,
+  'action.effect': vocabulary.effectLabels,
+  'document.documentType': vocabulary.documentTypeLabels,
+  'inquiry.investigatedBy': vocabulary.investigatorLabels,
   'notice.party': partyLabels,
   'observation.type': vocabulary.observationTypeLabels,
   'contact.role': Object.fromEntries(contactRoles.map((role) => [role, phrase('emergency', role)])),
@@ -53,8 +57,9 @@ export function useFieldWords() {
     if (memberFields.includes(field)) return nameOfMember(text);
     if (field === 'siteId') return records.get('site', text)?.name ?? '?';
     if (field === 'raisedIncidentId') return records.get('incident', text)?.title ?? '?';
-    if (field === 'rootCauses') return rootCauseName(text, language);
-    if (field === 'dueDate' && day.safeParse(text).success) return dates.date(text);
+    if (field === 'rootCauses' || field === 'factor') return factorName(library, text, language);
+    if (field === 'causeIds') return causeNameById(records, library, text, language);
+    if ((field === 'dueDate' || field.endsWith('On')) && day.safeParse(text).success) return dates.date(text);
     if (field.endsWith('At') && instant.safeParse(text).success) return dates.full(text);
     return codeLabels[`${entity}.${field}`]?.[text]?.[language] ?? text;
   }
@@ -90,6 +95,8 @@ export function useFieldWords() {
 
   function name(entity: string, field: string, question = questionOfField(library, entity, field)): string {
     if (question) return labelIn(question.label, language);
+    const own = `${entity}.${field}`;
+    if (hasText('fields', own)) return t(own);
     return hasText('fields', field) ? t(field) : field;
   }
 

@@ -9,10 +9,10 @@ import type { ScreenProps } from '../navigation/screenProps';
 import { useOrigin } from '../store/followUp';
 import { useMe, useRecord } from '../store/records';
 
-type Params = { id?: string; incidentId?: string; observationId?: string };
+type Params = { id?: string; incidentId?: string; observationId?: string; causeId?: string };
 
 export function ActionEditor({ route }: ScreenProps<Params | undefined>) {
-  const { id, ...parent } = route.params ?? {};
+  const { id, causeId, ...parent } = route.params ?? {};
   const t = useText('actions');
   const me = useMe();
   const action = useRecord('action', id);
@@ -23,7 +23,7 @@ export function ActionEditor({ route }: ScreenProps<Params | undefined>) {
   if (origin && !isClosed && editedId !== id) setEditedId(id);
   const mayEdit = action ? canEditAction(me, action, origin) : can(me, 'addAction', origin);
   if (origin && mayEdit && (!id || editedId === id)) {
-    return <EditAction key={id ?? origin.id} origin={origin} action={action} />;
+    return <EditAction key={id ?? origin.id} {...{ origin, action, causeId }} />;
   }
   return action ? <ActionSummary action={action} /> : <MissingRecord title={t('action')} />;
 }

@@ -6,16 +6,22 @@ import { answerMaps, isIncidentField, mapOf, type AnswerMap } from './catalogue'
 import { InjuryAnswers } from './injuryAnswers';
 import { placesOfCustom } from './library';
 
-/** The stored answers that count now: none whose question is hidden. */
+/** Answered in the investigation file, and so not stored with the rest. */
+const FROM_FILE = ['rootCauses', 'managementSignoff', 'managementSignoffOn'];
+
+/** The given answers that count now: none whose question is hidden. */
 export function countingAnswers(answers: CaseAnswers): Record<AnswerMap, Answers> {
-  const counting = (map: AnswerMap) =>
+  const counting = (map: AnswerMap, more: string[] = []) =>
     Object.fromEntries(
-      Object.keys(answers.file.incident[map] ?? {}).flatMap((key) => {
+      [...Object.keys(answers.file.incident[map] ?? {}), ...more].flatMap((key) => {
         const value = answers.mapValue(key);
         return value === undefined ? [] : [[key, value]];
       }),
     );
-  return { standardFields: counting('standardFields'), industryFields: counting('industryFields') };
+  return {
+    standardFields: counting('standardFields', FROM_FILE),
+    industryFields: counting('industryFields'),
+  };
 }
 
 function editOf(

@@ -85,10 +85,13 @@ export const CASE_RULES: Rules<Case> = {
     },
     rootCauses(answers) {
       const { causes = [], analyses = [] } = answers.file;
+      // An integration may have given an analysis causes in its own words.
+      const isOption = (code: string) =>
+        answers.library.question('rootCauses')?.options?.some((option) => option.code === code);
       const factors = [
         ...causes.map(({ factor }) => factor),
         ...analyses.flatMap(({ rootCauses }) => rootCauses),
-      ];
+      ].filter(isOption);
       if (factors.length === 0) return undefined;
       return [...new Set([...[answers.stored('rootCauses') ?? []].flat().map(String), ...factors])];
     },

@@ -104,12 +104,32 @@ function describeAnswer(
   return [{ key, label, value: describeValue(question, value, wording) }];
 }
 
+/** A name under "Seen by management" is a fact only if that person signed. */
+export function markedIfUnsigned(
+  answers: CaseAnswers,
+  key: string,
+  text: string,
+  language: Language,
+): string {
+  if (key !== 'managementSignoff' || (answers.placeOf(key) && answers.isFixed(key))) return text;
+  return `${text} (${translator('investigation', language)('entered')})`;
+}
+
+const markUnsigned =
+  (answers: CaseAnswers, { language }: Wording) =>
+  (answer: DescribedAnswer) => ({
+    ...answer,
+    value: markedIfUnsigned(answers, answer.key, answer.value, language),
+  });
+
 /** Answers that count but that today's form does not ask for, under the labels they were given to. */
 export function earlierAnswers(answers: CaseAnswers, wording: Wording): DescribedAnswer[] {
   const keys = new Set(answerMaps.flatMap((map) => Object.keys(answers.file.incident[map] ?? {})));
-  return [...keys].flatMap((key) =>
-    answers.placeOf(key) ? [] : describeAnswer(key, answers.answered(key), answers.mapValue(key), wording),
-  );
+  return [...keys]
+    .flatMap((key) =>
+      answers.placeOf(key) ? [] : describeAnswer(key, answers.answered(key), answers.mapValue(key), wording),
+    )
+    .map(markUnsigned(answers, wording));
 }
 
 export function describeNotice(notice: Notice, { language, timeZone }: Wording): string {
@@ -138,11 +158,14 @@ export function describeSections(answers: CaseAnswers, given: Wording): Describe
     .filter((section) => section !== CLASSIFY)
     .map((section) => ({
       title: labelIn(section.title, wording.language),
-      answers: answers.asked(section).flatMap((place) => {
-        const { key } = place.question;
-        if (key === 'fullInvestigation') return [];
-        return describeAnswer(key, questionAsAnswered(answers, place), answers.value(key), wording);
-      }),
+      answers: answers
+        .asked(section)
+        .flatMap((place) => {
+          const { key } = place.question;
+          if (key === 'fullInvestigation') return [];
+          return describeAnswer(key, questionAsAnswered(answers, place), answers.value(key), wording);
+        })
+        .map(markUnsigned(answers, wording)),
     }));
   const people = answers.people.map((person) => ({
     title: t('person', { number: person.position }),

@@ -2,9 +2,11 @@ import type { CaseAnswers } from '../forms/caseAnswers';
 import { ROOT_CAUSE_OPTIONS } from '../forms/content/core';
 import { optionName } from '../forms/definition';
 import type { FormLibrary } from '../forms/library';
+import type { Records } from '../records/entities';
 import type { Option } from '../records/question';
 import type { Edit } from '../sync/protocol';
 import type { Language } from '../text/languages';
+import { translator } from '../text/translate';
 import { oldestFirst } from './timeline';
 
 /** A cause, wherever it was recorded. An action names it by `id`. */
@@ -65,6 +67,20 @@ export const factorName = (library: FormLibrary, factor: string, language: Langu
 
 export const causeName = (library: FormLibrary, { text, factor = '' }: ListedCause, language: Language) =>
   text ?? factorName(library, factor, language);
+
+/** For history, which has only the id. */
+export function causeNameById(
+  records: Records,
+  library: FormLibrary,
+  id: string,
+  language: Language,
+): string {
+  if (id.startsWith(tickedId(''))) return factorName(library, id.slice(tickedId('').length), language);
+  const text = records.get('cause', id)?.text ?? records.get('analysis', id)?.whys?.at(-1);
+  return (
+    text ?? translator('investigation', language)(id === DIRECT_CAUSE_ID ? 'directCause' : 'removedCause')
+  );
+}
 
 /** Takes a factor off the form and off the analyses that only ticked it. */
 export function untickEdits({ file }: CaseAnswers, factor: string): Edit[] {

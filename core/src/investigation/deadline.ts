@@ -1,4 +1,5 @@
 import type { CaseFile } from '../forms/caseFile';
+import type { Incident } from '../records/incident';
 import type { Inquiry } from '../records/investigation';
 import { formatDate } from '../text/format';
 import type { Language } from '../text/languages';
@@ -44,9 +45,9 @@ export function deadlineOf(
     : undefined;
 }
 
-/** Whether it still waits for someone. */
-export const isPending = (deadline: Deadline | undefined) =>
-  deadline?.state === 'ask' || deadline?.state === 'awaitsLetter' || deadline?.state === 'running';
+/** Whether it still waits for someone. Closing ends the question who investigates, but no term. */
+export const isPending = ({ state }: Deadline, { status }: Pick<Incident, 'status'>) =>
+  state === 'running' || state === 'awaitsLetter' || (state === 'ask' && status !== 'closed');
 
 export function describeDeadline(deadline: Deadline, language: Language): string {
   const t = translator('investigation', language);
@@ -55,4 +56,17 @@ export function describeDeadline(deadline: Deadline, language: Language): string
   const { dueOn, workingDaysLeft: count, isLate } = deadline;
   const date = formatDate(dueOn, 'date', language);
   return isLate ? t('late', { date }) : count === 0 ? t('lastDay', { date }) : t('running', { date, count });
+}
+
+/** Working days left at which to remind. */
+const REMINDERS = [0, 2, 5, 10];
+
+/** Names the reminder that applies. It changes when a new one is due, which is each week once the report is late. */
+export function reminderOf(deadline: Deadline, today: Day): { isLate: boolean; name: string } | undefined {
+  if (deadline.state !== 'running') return undefined;
+  const { dueOn, isLate, workingDaysLeft } = deadline;
+  const stage = isLate
+    ? Math.floor((daysBetween(dueOn, today) - 1) / 7)
+    : REMINDERS.find((days) => workingDaysLeft <= days);
+  return stage === undefined ? undefined : { isLate, name: `${dueOn} ${stage}` };
 }

@@ -21,19 +21,22 @@ const inOrder = (signoffs: readonly Signoff[] = []) =>
 export const lastSignature = ({ signoffs }: CaseFile) =>
   inOrder(signoffs?.filter(({ signed }) => signed)).at(-1);
 
-/** Each member's last signature, and a request that came after it. It takes the whole file, with nothing withheld. */
-export function signoffsOf(file: CaseFile): SignoffState[] {
-  const all = inOrder(file.signoffs);
-  if (all.length === 0) return [];
-  const [report, rest] = [reportPrints(file), filePrints(file)];
+/** Each member's last signature, and a request that came after it. */
+export function standing(signoffs: readonly Signoff[] | undefined): Signoff[] {
+  const all = inOrder(signoffs);
   const isOutdone = (one: Signoff, index: number) =>
     all.slice(index + 1).some((later) => later.ownerUid === one.ownerUid && (later.signed || !one.signed));
-  return all
-    .filter((one, index) => !isOutdone(one, index))
-    .map((signoff) => {
-      const changed = [...changedParts(signoff.seenReport, report), ...changedParts(signoff.seenFile, rest)];
-      return { signoff, changed, state: !signoff.signed ? 'asked' : changed.length ? 'changed' : 'signed' };
-    });
+  return all.filter((one, index) => !isOutdone(one, index));
+}
+
+/** It takes the whole file, with nothing withheld that the sign-offs tell of. */
+export function signoffsOf(file: CaseFile): SignoffState[] {
+  if (!file.signoffs?.length) return [];
+  const [report, rest] = [reportPrints(file), filePrints(file)];
+  return standing(file.signoffs).map((signoff) => {
+    const changed = [...changedParts(signoff.seenReport, report), ...changedParts(signoff.seenFile, rest)];
+    return { signoff, changed, state: !signoff.signed ? 'asked' : changed.length ? 'changed' : 'signed' };
+  });
 }
 
 export function describeSignoff(

@@ -25,6 +25,10 @@ const takes: Record<AlertKind, Verb | 'owner'> = {
   actionReopened: 'owner',
   toVerify: 'verifyAction',
   stillOverdue: 'verifyAction',
+  reportDue: 'seeInjuries',
+  reportLate: 'seeInjuries',
+  toSign: 'see',
+  signed: 'investigate',
   rule: 'see',
 };
 

@@ -17,6 +17,9 @@ export interface PushService<Received extends Push = Push> {
 const lists: Partial<Record<Push['kind'], string>> = {
   urgent: '/',
   unanswered: '/',
+  reportDue: '/',
+  reportLate: '/',
+  toSign: '/',
   unsafe: '/observations?type=unsafe_situation',
   assigned: '/actions',
   dueSoon: '/actions',
@@ -26,10 +29,17 @@ const lists: Partial<Record<Push['kind'], string>> = {
   stillOverdue: '/actions?owner=all&overdue=true',
 };
 
+const tabs: Partial<Record<Push['kind'], string>> = {
+  reply: 'messages',
+  reportDue: 'investigation',
+  reportLate: 'investigation',
+  signed: 'investigation',
+};
+
 /** The screen that a notification opens, from the bell, a tap or a mail. */
 export function pathOf({ kind, incidentId, observationId, actionId }: Push): string {
   if (actionId) return `/action?id=${actionId}`;
-  if (incidentId) return `/incident/${incidentId}${kind === 'reply' ? '?tab=messages' : ''}`;
+  if (incidentId) return `/incident/${incidentId}${tabs[kind] ? `?tab=${tabs[kind]}` : ''}`;
   if (observationId) return `/observation/${observationId}`;
   return lists[kind] ?? '/incidents';
 }

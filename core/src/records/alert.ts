@@ -18,6 +18,10 @@ export const switchableKinds = [
   'actionReopened',
   'toVerify',
   'stillOverdue',
+  'reportDue',
+  'reportLate',
+  'toSign',
+  'signed',
   'rule',
 ] as const;
 

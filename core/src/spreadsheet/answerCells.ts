@@ -2,7 +2,7 @@ import { countingAnswers } from '../forms/answerEdits';
 import type { CaseAnswers } from '../forms/caseAnswers';
 import { labelIn } from '../forms/definition';
 import type { Question } from '../records/question';
-import { describeValue, type Wording } from '../forms/describe';
+import { describeValue, markedIfUnsigned, type Wording } from '../forms/describe';
 import type { Answer } from '../records/base';
 import type { Language } from '../text/languages';
 import type { Cell } from './columns';
@@ -34,6 +34,11 @@ export function answerCells(answers: CaseAnswers, wording: Wording): AnswerCell[
   return Object.entries({ ...standardFields, ...industryFields }).map(([key, value]) => {
     const question = answers.answered(key);
     const heading = question ? answerHeading(question, wording.language) : key;
-    return { key, heading, cell: cellOf(question, value, wording) };
+    const cell = cellOf(question, value, wording);
+    return {
+      key,
+      heading,
+      cell: typeof cell === 'string' ? markedIfUnsigned(answers, key, cell, wording.language) : cell,
+    };
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { answerEdit } from '../../src/forms/answerEdits';
-import { caseFileOf } from '../../src/forms/caseFile';
+import { wholeFileOf } from '../../src/forms/caseFile';
 import { CaseAnswers } from '../../src/forms/caseAnswers';
 import type { Question, Section } from '../../src/records/question';
 import type { InjuryAnswers } from '../../src/forms/injuryAnswers';
@@ -45,8 +45,8 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
   const settings = () => records.get('organisation', admin.orgId);
   const incidentId: string = organisation.report(admin, fields).record.id;
 
-  const attempt = ({ entity, fields: values, ...more }: Edit) =>
-    organisation.create(admin, entity, values, more);
+  const attempt = ({ entity, fields: values, ...more }: Edit, actor = admin) =>
+    organisation.create(actor, entity, values, more);
   function write(edit: Edit): void {
     const { error } = attempt(edit);
     if (error) throw new Error(`${error.field}: ${error.message}`);
@@ -59,7 +59,7 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
   const answers = (today = '2027-01-20') =>
     new CaseAnswers(
       new FormLibrary(settings(), records.list('form')),
-      caseFileOf(records, records.get('incident', incidentId)),
+      wholeFileOf(records, records.get('incident', incidentId)),
       today,
     );
   const person = (id: string, today?: string) =>
@@ -74,6 +74,7 @@ export function openCase(fields: Record<string, unknown> = {}, chosen: Partial<F
       return settings();
     },
     history: organisation.history,
+    join: organisation.join,
     stored: records.get,
     edit,
     configure,

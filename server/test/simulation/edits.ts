@@ -1,5 +1,6 @@
 import { hoursId } from '@incident/core/records/hours';
 import { derivedId } from '@incident/core/records/ids';
+import { inquiryId } from '@incident/core/records/investigation';
 import { idForRaising } from '@incident/core/records/observation';
 import type { Edit } from '@incident/core/sync/protocol';
 import { stepEdit } from '@incident/core/changes/steps';
@@ -135,6 +136,20 @@ const EDITS: Record<string, Maker> = {
   'add an injured person': [2, undefined, (h) => h.addTo('injury', { personName: h.marker(), jobTitle: h.marker() })],
   'correct an injured person': [3, 'conflicts', (h) => h.set('injury', { personName: h.marker() })],
   'note a notification': [1, undefined, (h) => h.addTo('notice', { party: 'inspectorate', reason: h.marker() })],
+  'add to the timeline': [2, undefined, (h) => h.addTo('moment', { happenedAt: '2027-02-20T10:00:00Z', text: h.marker() })],
+  'take a statement': [2, undefined, (h) => h.addTo('statement', { witnessName: h.marker(), takenOn: '2027-02-20', text: h.marker() })],
+  'correct a statement': [2, 'conflicts', (h) => h.set('statement', { text: h.marker() })],
+  'file a document': [1, undefined, (h) => h.addTo('document', { documentType: 'permit', title: h.marker() })],
+  'record a cause': [2, undefined, (h) => h.addTo('cause', { text: h.marker(), factor: 'design' })],
+  'ask why': [1, 'conflicts', (h) => h.set('analysis', { whys: [h.marker()] })],
+  'link an action to a cause': [1, undefined, (h) => h.change('action', () => ({ add: { causeIds: [h.some('cause')?.id ?? 'direct'] } }))],
+  'check a measure': [1, 'conflicts', (h) => h.set('action', { effect: 'yes', effectNote: h.marker() })],
+  'say who investigates': [2, 'conflicts', (h) => {
+    const incidentId = h.some('incident')?.id;
+    return incidentId && { entity: 'inquiry', recordId: inquiryId(incidentId), fields: { incidentId, investigatedBy: h.dice.pick(['employer', 'inspectorate']) } };
+  }],
+  'ask to sign': [3, 'access', (h) => h.addTo('signoff', { ownerUid: h.anyone() })],
+  'sign': [4, undefined, (h) => h.set('signoff', { signed: true })],
   'observe': [1, undefined, (h) => h.create('observation', { type: h.dice.pick(['inspection', 'unsafe_situation']), title: h.marker(), siteId: h.siteId() })],
   'reword an observation': [1, 'conflicts', (h) => h.set('observation', { description: h.marker() })],
   'act on an observation': [2, undefined, (h) => {
@@ -144,7 +159,7 @@ const EDITS: Record<string, Maker> = {
   'resolve an observation': [2, 'status', (h) => h.change('observation', ({ resolved }) => ({ fields: { resolved: !resolved } }))],
   'move an observation': [1, 'access', (h) => h.set('observation', { siteId: h.siteId() })],
   'raise an observation': [1, undefined, (h) => h.raise()],
-  'delete a part': [3, undefined, (h) => h.remove(h.dice.pick(['action', 'analysis', 'injury', 'notice', 'observation']))],
+  'delete a part': [3, undefined, (h) => h.remove(h.dice.pick(['action', 'analysis', 'injury', 'notice', 'observation', 'statement', 'cause', 'signoff']))],
   'add a site': [2, undefined, (h) => h.create('site', { name: h.name() })],
   'rename a site': [2, 'conflicts', (h) => h.set('site', { name: h.name() })],
   'delete a site': [2, undefined, (h) => h.remove('site')],

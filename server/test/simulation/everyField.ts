@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hoursId } from '@incident/core/records/hours';
 import { reviewId } from '@incident/core/records/review';
+import { inquiryId } from '@incident/core/records/investigation';
 import { systemActor } from '../../src/foundation/records/writer';
 import { find, type Json } from './oracle/records';
 import type { World } from './world';
@@ -103,7 +104,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     reference: ['R-1', 'R-2'], photoPaths: [[photo()], [photo()]], sharedWith: [[sharee], [other]],
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
     industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
-    formId: ['vca', 'iso45001'], closedFormId: [undefined, 'vca/general'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
+    formId: ['vca', 'iso45001'], closedFormId: [undefined, 'vca/general'], closeReason: [undefined, 'No answer came'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
     importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME], acknowledged: [undefined, true],
   });
   await incident('draft incident', ['draft', 'reported']);
@@ -116,19 +117,38 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   for (const id of [closed, parent]) {
     const report = { title: 'Hose burst', category: 'safety', occurredAt: new Date(world.now).toISOString(), anyoneHurt: 'yes', severity: 'minor', siteId: site, sharedWith: [sharee] };
     await save(reporter, 'incident', id, report);
-    for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status });
+    for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status, closeReason: 'Handed over' });
   }
   const incidentId: Values[string] = [parent, investigated];
   const action = (name: string, status: Values[string], parent: Values = { incidentId }) => specimen(name, supervisor, {
     observationId: [undefined, randomUUID()], incidentId: [undefined, investigated], ...parent, status, title: ['Fit a net', 'Fit a rail'], description: ['North side', 'South side'], ownerUid: [owner, other],
     dueDate: ['2027-04-01', '2027-05-01'], priority: ['low', 'high'], controlLevel: ['ppe', 'eliminate'],
     evidencePaths: [[photo()], [photo()]], completedAt: [undefined, TIME], dueDateReason: ['Rain', 'Frost'], lostValues: [undefined, null],
+    causeIds: [undefined, ['factor:design']], effect: [undefined, 'no'], effectNote: [undefined, 'Asked the crew'], effectAt: [undefined, TIME],
     workDone: ['Net fitted', 'Rail fitted'], attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],
   });
   const actionId = await action('open action', ['open', 'done']);
   await save(coordinator, 'action', await action('done action', ['done', 'open']), { ownerUid: sharee });
   await push(world, supervisor, { entity: 'incident', recordId: parent, fields: { acknowledged: true } });
+  await save(coordinator, 'action', actionId, { causeIds: ['direct'], effect: 'yes', effectNote: 'Seen on a round' });
+  const attached: Values = { attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'] };
+  const days: Values[string] = ['2027-02-22', '2027-02-23'];
+  await specimen('cause', coordinator, { incidentId, text: ['No check', 'No time'], factor: ['design', 'training'] });
+  await specimen('moment', coordinator, { incidentId, happenedAt: [TIME, '2027-02-20T09:00:00.000Z'], text: ['Climbed', 'Fell'] });
+  await specimen('statement', coordinator, {
+    incidentId, witnessName: ['Eva', 'Fen'], witnessRole: ['Rigger', 'Driver'], takenOn: days, text: ['I saw it', 'I heard it'],
+    attachmentPath: [photo(), photo()], attachmentName: attached.attachmentName!,
+  });
+  await specimen('document', coordinator, { incidentId, documentType: ['permit', 'other'], title: ['Hot work', 'Lift plan'], ...attached });
+  await specimen('inquiry', coordinator, { incidentId, investigatedBy: ['employer', 'nobody'], letterOn: days, dueOn: days, sentOn: days }, inquiryId(parent));
+  const signoff = (name: string, signer: string, signed: true | undefined) => specimen(name, signed ? signer : coordinator, {
+    incidentId, ownerUid: [signer, other], signed: [signed, true], seenReport: [undefined, ['report:other']], seenFile: [undefined, ['people:other']],
+    signedAt: [undefined, TIME], sawFile: [undefined, false],
+  });
+  await signoff('asked signoff', sharee, undefined);
+  await signoff('signed signoff', admin, true);
   await specimen('analysis', coordinator, {
+    whys: [['It was worn'], ['It was loose']],
     incidentId, method: ['tripod', 'other'], findings: ['Worn', 'Loose'], rootCauses: [['design'], ['training']],
     attachmentPath: [photo(), photo()], attachmentName: ['one.pdf', 'two.pdf'],
   });

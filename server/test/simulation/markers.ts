@@ -16,7 +16,8 @@ const PATTERN = /marker\d+x/g;
 
 export const markersIn = (text: string): string[] => text.match(PATTERN) ?? [];
 /** The only notices that are played are those to the inspectorate, which tell of a serious injury. */
-export const isHealthData = ({ entity }: Origin) => entity === 'injury' || entity === 'notice';
+export const isHealthData = ({ entity }: Origin) =>
+  ['injury', 'notice', 'moment', 'statement', 'document'].includes(entity);
 
 function mayHave(member: Json, { entity, recordId, field, incidentId }: Origin, snapshot: Snapshot): boolean {
   const record = find(snapshot, entity, recordId);

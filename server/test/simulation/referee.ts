@@ -255,8 +255,8 @@ export class Referee {
       );
       assert.deepEqual(edited, [], 'Status: a closed incident was edited');
       assert(
-        change.entity !== 'analysis' || !writes.length,
-        'Status: an analysis of a closed incident was edited',
+        !['analysis', 'cause', 'moment', 'statement'].includes(change.entity) || !writes.length,
+        'Status: the findings of a closed incident were edited',
       );
       return;
     }

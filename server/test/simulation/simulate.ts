@@ -25,8 +25,8 @@ const ROUNDS_TO_REST = 12;
 
 // prettier-ignore
 const SCENES: Record<Theme, string[]> = {
-  access: ['add an action', 'add an injured person', 'answer the form', 'write a message', 'share', 'observe'],
-  conflicts: ['add an action', 'add an injured person', 'add an analysis', 'add a site'],
+  access: ['add an action', 'add an injured person', 'answer the form', 'write a message', 'share', 'ask to sign', 'ask to sign', 'observe'],
+  conflicts: ['add an action', 'add an injured person', 'add an analysis', 'take a statement', 'add a site'],
   status: ['set the severity', 'set the severity', 'add an action', 'action step', 'action step', 'incident step', 'incident step'],
 };
 

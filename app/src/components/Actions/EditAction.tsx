@@ -11,6 +11,7 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe } from '../../store/records';
+import { CauseChoice } from '../Investigation/CauseChoice';
 import { Card } from '../kit/Card';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { Details } from '../kit/Details';
@@ -31,9 +32,10 @@ import { OriginLink } from './OriginLink';
 import { ProgressCard } from './ProgressCard';
 import { useDueDateCheck } from './useDueDateCheck';
 
-type Props = { origin: Origin; action: Action | undefined };
+/** A new action starts as a measure for `causeId`. */
+type Props = { origin: Origin; action: Action | undefined; causeId?: string };
 
-export function EditAction({ origin, action }: Props) {
+export function EditAction({ origin, action, causeId }: Props) {
   const t = useText('actions');
   const me = useMe();
   const field = useText('fields');
@@ -43,7 +45,13 @@ export function EditAction({ origin, action }: Props) {
   const incident = 'status' in origin ? origin : undefined;
   const parent = incident ? { incidentId: origin.id } : { observationId: origin.id };
   const due = useDueDateCheck(action);
-  const editor = useRecordEditor('action', action, { ...parent, priority: 'medium' }, due.check);
+  const seesCauses = can(me, 'seeConfidential');
+  const initial = {
+    ...parent,
+    priority: 'medium' as const,
+    ...(causeId && seesCauses && { causeIds: [causeId] }),
+  };
+  const editor = useRecordEditor('action', action, initial, due.check);
   const { values, set, errorFor } = editor;
   const owners = useMemberOptions(values.ownerUid);
   const reopens = !action && incident?.status === 'closed';
@@ -118,6 +126,13 @@ export function EditAction({ origin, action }: Props) {
           onChange={(controlLevel) => set({ controlLevel })}
           onClear={() => set({ controlLevel: undefined })}
         />
+        {incident && seesCauses && (
+          <CauseChoice
+            incident={incident}
+            value={values.causeIds}
+            onChange={(causeIds) => set({ causeIds })}
+          />
+        )}
       </Card>
       {action && can(me, 'investigate') && (
         <DeleteButton

@@ -1,5 +1,6 @@
-import type { Analysis } from '@incident/core/records/analysis';
+import type { Analysis, AnalysisMethod } from '@incident/core/records/analysis';
 import { analysisMethodLabels } from '@incident/core/text/vocabulary';
+import { useState } from 'react';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useFormat } from '../../i18n/useFormat';
@@ -13,17 +14,35 @@ import { SaveBar } from '../kit/SaveBar';
 import { Screen } from '../shared/Screen';
 import { TextField } from '../kit/TextField';
 import { AttachmentField } from '../shared/AttachmentField';
-import { rootCauseOptions } from './rootCauses';
+import { FactorChips } from '../Investigation/FactorChips';
+import { AppText } from '../kit/AppText';
+import { Field } from '../kit/Field';
+import { WhyChain } from './WhyChain';
 
-type Props = { incidentId: string; analysis: Analysis | undefined };
+type Props = { incidentId: string; analysis: Analysis | undefined; method?: AnalysisMethod };
 
-export function EditAnalysis({ incidentId, analysis }: Props) {
+export function EditAnalysis({ incidentId, analysis, method: suggested }: Props) {
   const t = useText('analysis');
   const field = useText('fields');
   const format = useFormat();
   const goBack = useGoBack();
-  const editor = useRecordEditor('analysis', analysis, { incidentId });
+  const editorText = useText('editor');
+  const problems = useText('problems');
+  const [wasTried, setWasTried] = useState(false);
+  const editor = useRecordEditor(
+    'analysis',
+    analysis,
+    { incidentId, method: suggested },
+    async (): Promise<object | undefined> =>
+      lacksWhy || lacksFactor ? undefined : isChain || !values.whys ? {} : { whys: null },
+  );
   const { values, set, errorFor } = editor;
+  const [whys, factors] = [values.whys ?? [], values.rootCauses ?? []];
+  const isChain = values.method === 'five_why';
+  // A 5-why that was stored as plain text may stay so.
+  const lacksWhy: boolean = isChain && !whys.length && !(analysis?.method === 'five_why' && !analysis.whys);
+  const lacksFactor: boolean = isChain && whys.length > 0 && !factors.length;
+  const missing = (isSo: boolean) => (wasTried && isSo ? problems('required') : undefined);
   return (
     <Screen
       title={t(analysis ? 'edit' : 'new')}
@@ -31,9 +50,12 @@ export function EditAnalysis({ incidentId, analysis }: Props) {
       footer={
         <SaveBar
           label={t('save')}
-          error={editor.error}
+          error={editor.error ?? (missing(lacksWhy || lacksFactor) && editorText('checkFields'))}
           busy={editor.busy}
-          onSave={() => editor.submit(goBack)}
+          onSave={() => {
+            setWasTried(true);
+            void editor.submit(goBack);
+          }}
         />
       }
     >
@@ -49,20 +71,39 @@ export function EditAnalysis({ incidentId, analysis }: Props) {
         />
         <TextField
           multiline
-          numberOfLines={8}
-          label={field('findings')}
+          numberOfLines={isChain ? 3 : 8}
+          label={isChain ? t('problem') : field('findings')}
           hint={t('audience')}
           value={values.findings ?? ''}
           error={errorFor('findings')}
           onChangeText={(findings) => set({ findings })}
         />
-        <ChoiceChips
-          many
-          label={field('rootCauses')}
-          options={rootCauseOptions(analysis?.rootCauses ?? [], format.language)}
-          value={values.rootCauses ?? []}
-          onChange={(rootCauses) => set({ rootCauses })}
-        />
+        {isChain ? (
+          <>
+            <AppText variant="caption">{t('chainAudience')}</AppText>
+            <WhyChain
+              whys={whys}
+              error={errorFor('whys') ?? missing(lacksWhy)}
+              onChange={(chain) => set({ whys: chain })}
+            />
+            {whys.length > 0 && (
+              <>
+                <Field label={t('endsIn')}>
+                  <AppText variant="strong" color="primary">
+                    {whys.at(-1)}
+                  </AppText>
+                </Field>
+                <FactorChips
+                  value={factors[0]}
+                  error={missing(lacksFactor)}
+                  onChange={(factor) => set({ rootCauses: [factor] })}
+                />
+              </>
+            )}
+          </>
+        ) : (
+          <AppText variant="caption">{t('causesElsewhere')}</AppText>
+        )}
         <AttachmentField
           name={values.attachmentPath && (values.attachmentName ?? field('attachmentName'))}
           error={errorFor('attachmentName')}

@@ -4,7 +4,19 @@ import { isFormStamp } from '@incident/core/kinds/checkAnswers';
 import type { HistoryEntry } from '@incident/core/sync/history';
 
 /** Messages have the thread; the rest of what hangs on an incident is bookkeeping. */
-const toldEntities = ['incident', 'action', 'analysis', 'injury', 'notice'] as const;
+const toldEntities = [
+  'incident',
+  'action',
+  'analysis',
+  'injury',
+  'notice',
+  'cause',
+  'moment',
+  'statement',
+  'document',
+  'inquiry',
+  'signoff',
+] as const;
 const bookkeeping = [
   'incidentId',
   'incidentNumber',
@@ -21,6 +33,11 @@ const bookkeeping = [
   'acknowledgedAt',
   'assignedBy',
   'covers',
+  'effectAt',
+  'signedAt',
+  'seenReport',
+  'seenFile',
+  'sawFile',
   'personNumber',
   'presumedDead',
 ];

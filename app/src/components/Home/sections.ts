@@ -9,6 +9,7 @@ import { FlaggedIncidents } from './FlaggedIncidents';
 import { FormFollowUp } from './FormFollowUp';
 import { Greeting } from './Greeting';
 import { HomeInsight } from './HomeInsight';
+import { Deadlines, SignRequests } from './Investigations';
 import { InviteColleagues, InviteFirstColleague } from './InviteColleagues';
 import { MyActions } from './MyActions';
 import { RecentIncidents } from './RecentIncidents';
@@ -36,7 +37,14 @@ export const homeSections = {
   summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
-  attention: [FlaggedIncidents, HomeInsight, MyActions, ReminderOffer] as ComponentType[],
+  attention: [
+    FlaggedIncidents,
+    Deadlines,
+    SignRequests,
+    HomeInsight,
+    MyActions,
+    ReminderOffer,
+  ] as ComponentType[],
 
   recent: [RecentIncidents] as ComponentType[],
 

@@ -13,6 +13,7 @@ import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { DeleteButton } from '../shared/DeleteButton';
 import { Details } from '../kit/Details';
+import { Field } from '../kit/Field';
 import { IncidentBadges } from '../shared/IncidentBadges';
 import { Notice } from '../kit/Notice';
 import { PhotoGallery } from '../shared/photos/PhotoGallery';
@@ -23,6 +24,8 @@ import { LegalFlags } from '../StandardForm/LegalFlags';
 import { UrgentAnswer } from '../Urgent/UrgentAnswer';
 import { GuestCard } from '../Posters/GuestCard';
 import { useGuestReport } from '../Posters/useGuestReport';
+import { DeadlineNotice } from '../Investigation/DeadlineNotice';
+import { SignRequest } from '../Investigation/SignRequest';
 import { Delivery } from './Delivery';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
@@ -87,6 +90,8 @@ export default function OverviewTab({ incident }: TabProps) {
       <Delivery incident={incident} />
       <UrgentAnswer incident={incident} />
       {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
+      {can(me, 'seeInjuries') && <DeadlineNotice incident={incident} />}
+      <SignRequest incident={incident} />
       <Card
         title={incident.title}
         trailing={mayEdit && <RoundButton icon="create-outline" label={t('edit')} onPress={edit} />}
@@ -110,6 +115,11 @@ export default function OverviewTab({ incident }: TabProps) {
             [field('closedAt'), closedAt && dates.full(closedAt)],
           ]}
         />
+        {!!incident.closeReason && (
+          <Field label={field('closeReason')}>
+            <AppText selectable>{incident.closeReason}</AppText>
+          </Field>
+        )}
       </Card>
       <GuestCard report={guestReport} hasThread />
       {placeInMain && <PlaceCard incident={incident} />}

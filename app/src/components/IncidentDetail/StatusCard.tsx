@@ -1,4 +1,5 @@
 import { completeness } from '@incident/core/forms/completeness';
+import { hasFile, looseEndsOf } from '@incident/core/investigation/looseEnds';
 import { describeProblem } from '@incident/core/problems';
 import type { IncidentStatus, Severity } from '@incident/core/records/incident';
 import { incidentMachine, stepsFrom } from '@incident/core/rules/machines';
@@ -6,7 +7,7 @@ import { closingBlockers } from '@incident/core/rules/status';
 import { closingEdit, stepEdit } from '@incident/core/changes/steps';
 import { severityLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
@@ -20,6 +21,8 @@ import { PillButton } from '../kit/PillButton';
 import { Segments } from '../kit/Segments';
 import type { TabProps } from '../shared/tabProps';
 
+const CloseSheet = lazy(() => import('../Investigation/CloseSheet'));
+
 /** A coordinator's controls: the severity and the next step in the status flow. */
 export function StatusCard({ incident }: TabProps) {
   const { id, status } = incident;
@@ -29,6 +32,7 @@ export function StatusCard({ incident }: TabProps) {
   const navigation = useNavigation();
   const { run, error } = useAttempt();
   const [triedClosing, setTriedClosing] = useState(false);
+  const [isExplaining, setIsExplaining] = useState(false);
   const blockers = closingBlockers(incident, useChildren('action', id));
   const answers = useCaseAnswers(incident);
   const setSeverity = (severity: Severity) =>
@@ -38,6 +42,7 @@ export function StatusCard({ incident }: TabProps) {
   async function close() {
     setTriedClosing(blockers.length > 0);
     if (blockers.length) return;
+    if (hasFile(answers) && looseEndsOf(answers, format).length) return setIsExplaining(true);
     const { answered, total } = completeness(answers);
     const question = {
       title: t('closeIncomplete'),
@@ -85,6 +90,11 @@ export function StatusCard({ incident }: TabProps) {
           label={t(status === 'closed' ? 'reopen' : 'investigate')}
           onPress={() => moveTo('investigating')}
         />
+      )}
+      {isExplaining && status !== 'closed' && (
+        <Suspense>
+          <CloseSheet answers={answers} onClose={() => setIsExplaining(false)} />
+        </Suspense>
       )}
     </Card>
   );

@@ -24,7 +24,11 @@ export const tabs = [
     Content: lazyTab(() => import('../StandardForm/StandardFormTab')),
     verb: 'investigate',
   },
-
+  {
+    name: 'investigation',
+    Content: lazyTab(() => import('../Investigation/InvestigationTab')),
+    verb: 'seeInjuries',
+  },
   { name: 'analysis', Content: lazyTab(() => import('../Analysis/AnalysisTab')) },
   { name: 'actions', Content: lazyTab(() => import('../Actions/ActionsTab')) },
   { name: 'messages', Content: lazyTab(() => import('../Messages/MessagesTab')) },

@@ -33,6 +33,10 @@ const icons: Record<AlertKind, IconName> = {
   closed: 'checkmark-done-outline',
   reopened: 'refresh-outline',
   shared: 'people-outline',
+  reportDue: 'calendar-outline',
+  reportLate: 'alarm-outline',
+  toSign: 'ribbon-outline',
+  signed: 'ribbon-outline',
   rule: 'flash-outline',
 };
 
@@ -48,7 +52,8 @@ export function AlertCard({ alert }: { alert: Alert }) {
   const helperUid = useRecord('incident', isAboutInjury ? alert.incidentId : undefined)?.acknowledgedBy;
   const helper = useRecord('member', helperUid);
   const answer = helper && urgent('isOnIt', { name: memberName(helper, language) });
-  const tone = isPressing(alert) || alert.kind === 'overdue' ? tones.danger : tones.info;
+  const tone =
+    isPressing(alert) || alert.kind === 'overdue' || alert.kind === 'reportLate' ? tones.danger : tones.info;
 
   function open() {
     linkTo(pathOf(alert));

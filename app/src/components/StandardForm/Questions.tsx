@@ -12,6 +12,9 @@ import { memo, useCallback, useLayoutEffect, useRef, type ComponentProps } from 
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { size, space } from '../../theme';
+import { CausesAnswer } from '../Investigation/CausesAnswer';
+import { Signoffs } from '../Investigation/Signoffs';
+import { Field } from '../kit/Field';
 import { ActionControls } from './ActionControls';
 import { Anchor } from './Anchor';
 import { MOST_CHIPS } from './PickAnswer';
@@ -118,6 +121,26 @@ export function Questions({ partId, answers, section, columns, onAnswer: give }:
               readOnly={isLocked(key)}
               onAnswer={onAnswer}
             />
+          </Anchor>
+        </Anchor>
+      );
+    }
+    if (key === 'rootCauses' && caseAnswers) {
+      return (
+        <Anchor key={key} {...slot}>
+          <CausesAnswer answers={caseAnswers} question={question} />
+        </Anchor>
+      );
+    }
+    // A signature brings its own date.
+    if (key === 'managementSignoffOn') return null;
+    if (key === 'managementSignoff' && caseAnswers) {
+      return (
+        <Anchor key={key} {...slot}>
+          <Anchor id={`${partId}/managementSignoffOn`}>
+            <Field label={labelIn(question.label, language)}>
+              <Signoffs answers={caseAnswers} />
+            </Field>
           </Anchor>
         </Anchor>
       );

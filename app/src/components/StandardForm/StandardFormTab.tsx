@@ -10,6 +10,7 @@ import { save } from '../../store/records';
 import { size, space } from '../../theme';
 import { TabPage } from '../shared/TabPage';
 import type { TabProps } from '../shared/tabProps';
+import { DeadlineNotice } from '../Investigation/DeadlineNotice';
 import { Notice } from '../kit/Notice';
 import { AsReported } from './AsReported';
 import { EarlierAnswers } from './EarlierAnswers';
@@ -54,6 +55,7 @@ export default function StandardFormTab({ incident }: TabProps) {
         <TabPage scrollRef={scroller}>
           <View ref={content} collapsable={false} style={styles.stack}>
             <LegalFlags incident={incident} />
+            <DeadlineNotice incident={incident} />
             {!wide && progress}
             {incident.status === 'closed' && (
               <Notice tone="neutral" icon="lock-closed-outline" text={t('closed')} />

@@ -30,6 +30,8 @@ const internalFields = [
   'locationOff',
   'lat',
   'lng',
+  'seenReport',
+  'seenFile',
   'accuracyM',
 ];
 /** Files are shown as themselves. */
@@ -66,7 +68,7 @@ export function useEntryWords() {
         .filter(([field]) => !internalFields.includes(field) && !fileFields.includes(field))
         .map(([field, value]) => ({
           field,
-          label: field === 'text' ? kinds('message') : fields.name(entity, field),
+          label: fields.name(entity, field),
           value: fields.value(entity, field, value),
           isTyped: typeof value === 'string' && typedFields.includes(field),
         }))

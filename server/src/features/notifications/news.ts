@@ -5,6 +5,7 @@ import type { Action } from '@incident/core/records/action';
 import type { AlertKind } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/entities';
 import type { Incident } from '@incident/core/records/incident';
+import type { Signoff } from '@incident/core/records/investigation';
 import type { Observation } from '@incident/core/records/observation';
 import { overseerOf } from '@incident/core/rules/oversight';
 import { isOpenAction } from '@incident/core/rules/status';
@@ -65,7 +66,12 @@ export function newsOfEvent(event: DomainEvent, cause: string, records: Records)
   }
 }
 
-function newsOfIncident(before: Incident | undefined, after: Incident, cause: string): News[] {
+function newsOfIncident(
+  before: Incident | undefined,
+  after: Incident,
+  cause: string,
+  records: Records,
+): News[] {
   const about = { incidentId: after.id, cause };
   const news: News[] = [];
   // A report that moves to another site is news to the supervisors there.
@@ -74,7 +80,10 @@ function newsOfIncident(before: Incident | undefined, after: Incident, cause: st
   if (isUrgent(before) && after.acknowledged)
     news.push({ ...about, kind: 'acknowledged', to: [after.reporterUid] });
   if (before?.status === 'closed' && after.status !== 'closed') news.push({ ...about, kind: 'reopened' });
-  const to = after.sharedWith.filter((uid) => !before?.sharedWith.includes(uid));
+  // A request to sign shares the incident, and has news of its own.
+  const isAsked = (uid: string) =>
+    records.children('signoff', after.id).some(({ ownerUid, signed }) => ownerUid === uid && !signed);
+  const to = after.sharedWith.filter((uid) => !before?.sharedWith.includes(uid) && !isAsked(uid));
   if (to.length > 0) news.push({ ...about, kind: 'shared', to });
   return news;
 }
@@ -91,9 +100,19 @@ function newsOfObservation(before: Observation | undefined, after: Observation):
   return isNews && !after.resolved ? [{ kind: 'unsafe', observationId: after.id, cause: after.id }] : [];
 }
 
+function newsOfSignoff(
+  before: Signoff | undefined,
+  { id, incidentId, ownerUid, authorUid, signed }: Signoff,
+): News[] {
+  const about = { incidentId, cause: id };
+  if (!before) return signed ? [] : [{ ...about, kind: 'toSign', to: [ownerUid] }];
+  return signed && !before.signed ? [{ ...about, kind: 'signed', to: [authorUid] }] : [];
+}
+
 export function newsOfWrite({ entity, before, after }: Write, cause: string, records: Records): News[] {
-  if (entity === 'incident' && after) return newsOfIncident(before, after, cause);
+  if (entity === 'incident' && after) return newsOfIncident(before, after, cause, records);
   if (entity === 'observation' && after) return newsOfObservation(before, after);
+  if (entity === 'signoff' && after) return newsOfSignoff(before, after);
   if (entity === 'action' && before && after) return newsOfStep(before, after, cause, records);
   return [];
 }

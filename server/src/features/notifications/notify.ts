@@ -20,7 +20,7 @@ function senderFor(write: OrgWrite): Sender {
 export const notify = (write: OrgWrite, notifications: readonly Notification[]) =>
   senderFor(write).send(notifications);
 
-const tell = async (write: OrgWrite, find: (records: Records) => News[]) =>
+export const tell = async (write: OrgWrite, find: (records: Records) => News[]) =>
   notify(write, await write.read((records) => addressed(find(records), records)));
 
 /** Days begin at midnight, and people hear of them at 08:00 in the organisation's zone. */
@@ -41,7 +41,7 @@ function remindersOf(action: Action, today: Day, records: Records): News[] {
   return [toOwner('overdue', action, weekly), toOverseer('stillOverdue', action, weekly, records)];
 }
 
-const retryAfterSeconds = [5, 60, 600, 3600];
+export const retryAfterSeconds = [5, 60, 600, 3600];
 
 /** Looks at the actions again, since some were finished or moved during the night. */
 export const reminderJob: JobKind<Reminder> = {

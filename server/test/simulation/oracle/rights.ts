@@ -4,6 +4,7 @@ import { find, type Json, type Snapshot } from './records';
 export type Hat =
   | 'anyone'
   | 'staff'
+  | 'staffUntilSigned'
   | 'admin'
   /** The member whose record or alert it is. */
   | 'self'
@@ -19,6 +20,8 @@ export type Hat =
   /** The same, who added this action. */
   | 'addingSupervisor'
   | 'actionOwner'
+  /** Is asked to sign, has not yet, and sees the incident. */
+  | 'signer'
   /** Made the observation that it belongs to. */
   | 'observer'
   | 'author';
@@ -37,6 +40,16 @@ interface Rights {
   /** Who reads them, among those who see the record, and who changes them once it exists. */
   fields: [names: string, read: Hat[], write: Hat[]][];
 }
+
+const partOfFile = (names: string): Rights => ({
+  see: STAFF,
+  create: STAFF,
+  delete: STAFF,
+  fields: [
+    [names, ANYONE, STAFF],
+    ['incidentId authorUid createdAt', ANYONE, NOBODY],
+  ],
+});
 
 export const RIGHTS: Record<string, Rights> = {
   organisation: {
@@ -100,7 +113,7 @@ export const RIGHTS: Record<string, Rights> = {
       ['urgentAt acknowledgedBy acknowledgedAt', ANYONE, NOBODY],
       ['severity reference sharedWith voidReason', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms siteNames', STAFF, STAFF],
-      ['closedFormId', STAFF, NOBODY],
+      ['closedFormId closeReason', STAFF, NOBODY],
       ['contactDetails', STAFF, NOBODY],
       ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
     ],
@@ -140,6 +153,8 @@ export const RIGHTS: Record<string, Rights> = {
         ['staff', 'addingSupervisor'],
       ],
       ['status', ANYONE, ['staff', 'supervisor', 'actionOwner']],
+      ['causeIds effect effectNote', STAFF, STAFF],
+      ['effectAt', STAFF, NOBODY],
       ['evidencePaths workDone attachmentPath attachmentName', ANYONE, ['staff', 'actionOwner']],
       [
         'incidentId observationId incidentNumber incidentTitle voided authorUid assignedBy createdAt updatedAt completedAt',
@@ -153,8 +168,24 @@ export const RIGHTS: Record<string, Rights> = {
     create: STAFF,
     delete: STAFF,
     fields: [
+      ['whys', STAFF, STAFF],
       ['method findings rootCauses attachmentPath attachmentName', ANYONE, STAFF],
       ['incidentId authorUid createdAt', ANYONE, NOBODY],
+    ],
+  },
+  cause: partOfFile('text factor'),
+  moment: partOfFile('happenedAt text'),
+  statement: partOfFile('witnessName witnessRole takenOn text attachmentPath attachmentName'),
+  document: partOfFile('documentType title attachmentPath attachmentName'),
+  inquiry: { ...partOfFile('investigatedBy letterOn dueOn sentOn'), delete: NOBODY },
+  signoff: {
+    see: [...INVOLVED, 'actionOwner'],
+    create: STAFF,
+    delete: ['staffUntilSigned'],
+    fields: [
+      ['signed', ANYONE, ['signer']],
+      ['seenFile', STAFF, NOBODY],
+      ['ownerUid seenReport signedAt sawFile incidentId authorUid createdAt', ANYONE, NOBODY],
     ],
   },
   message: {
@@ -238,6 +269,7 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
   const wears: Record<Hat, boolean> = {
     anyone: true,
     staff: isStaff(member),
+    staffUntilSigned: isStaff(member) && !record.signed,
     admin: role === 'admin',
     self: (entity === 'member' ? record.uid : record.recipientUid) === uid,
     reporter,
@@ -247,6 +279,10 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
     supervisor,
     addingSupervisor: supervisor && record.authorUid === uid,
     actionOwner: record.ownerUid === uid,
+    signer:
+      record.ownerUid === uid &&
+      !record.signed &&
+      (isStaff(member) || reporter || supervisor || incident?.sharedWith.includes(uid)),
     observer: observation?.authorUid === uid,
     author: record.authorUid === uid,
   };
