@@ -1,5 +1,6 @@
 import type { CardInput } from '@incident/core/charts/card';
 import { computeFigures } from '@incident/core/kpis/figures';
+import type { Narrowing } from '@incident/core/kpis/filter';
 import { can, scopesOf } from '@incident/core/rules/permissions';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { AppText } from '../components/kit/AppText';
@@ -7,12 +8,14 @@ import { FilterContext, ChartContext } from '../components/Charts/chartContext';
 import { ChartFilters } from '../components/Charts/ChartFilters';
 import { Dashboard } from '../components/Charts/Dashboard';
 import { ExportSheet } from '../components/Charts/ExportSheet';
+import { FilterSheet } from '../components/Charts/FilterSheet';
 import { groups, type GroupName } from '../components/Charts/Groups';
 import { ReportSheet } from '../components/Charts/ReportSheet';
 import { TargetsSheet } from '../components/Charts/TargetsSheet';
 import { useChartFilter, type ChartParams } from '../components/Charts/useChartFilter';
 import { useTools } from '../components/Charts/useTools';
 import { OnceSynced } from '../components/shared/OnceSynced';
+import { Chip } from '../components/kit/Chip';
 import { PillButton } from '../components/kit/PillButton';
 import { RoundButton } from '../components/kit/RoundButton';
 import { Segments } from '../components/kit/Segments';
@@ -33,7 +36,7 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
   const facts = useFacts();
   const tools = useTools(facts);
   const { filter, preset } = useChartFilter(route.params, facts.today);
-  const [sheet, setSheet] = useState<'report' | 'export' | 'targets'>();
+  const [sheet, setSheet] = useState<'filter' | 'report' | 'export' | 'targets'>();
   const close = () => setSheet(undefined);
   const input = useMemo(
     (): CardInput => ({ facts, filter, figures: computeFigures(facts, filter), words: tools.words, targets }),
@@ -41,6 +44,7 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
   );
   // What lies below the fold is drawn after the first screenful.
   const laterInput = useDeferredValue<CardInput | null>(input, null);
+  const narrow = (change: Narrowing) => navigation.setParams(change);
   const chooseQuestion = useCallback((question: string) => navigation.setParams({ question }), [navigation]);
 
   const names = (Object.keys(groups) as GroupName[]).filter(
@@ -49,14 +53,19 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
   const group = names.find((name) => name === route.params?.group) ?? 'trends';
   const Group = groups[group];
 
+  const opens = {
+    filter: { icon: 'funnel-outline', label: t('filter'), onPress: () => setSheet('filter') },
+    report: { icon: 'document-text-outline', label: t('report'), onPress: () => setSheet('report') },
+    targets: { icon: 'flag-outline', label: targetText('set'), onPress: () => setSheet('targets') },
+  } as const;
+  const setTargets = can(me, 'administer') && <PillButton variant="text" {...opens.targets} />;
   const filters = (
     <ChartFilters
-      facts={facts}
       filter={filter}
       preset={preset}
       sites={countsSites ? facts.sites.filter(({ id }) => me.siteIds?.includes(id)) : facts.sites}
       onSite={(siteId) => navigation.setParams({ siteId })}
-      onNarrow={(change) => navigation.setParams(change)}
+      onNarrow={narrow}
       onPeriod={(period) =>
         navigation.setParams(
           typeof period === 'string'
@@ -64,25 +73,20 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
             : { period: undefined, from: period.from, to: period.to },
         )
       }
-    />
+    >
+      {wide && <Chip {...opens.filter} />}
+    </ChartFilters>
   );
-  const report = {
-    icon: 'document-text-outline',
-    label: t('report'),
-    onPress: () => setSheet('report'),
-  } as const;
   const actions = (
     <>
-      {can(me, 'administer') && (
-        <RoundButton icon="flag-outline" label={targetText('set')} onPress={() => setSheet('targets')} />
-      )}
+      {wide ? setTargets : <RoundButton {...opens.filter} />}
       {can(me, 'export') && (
         <>
           <RoundButton icon="share-outline" label={t('export')} onPress={() => setSheet('export')} />
           {wide ? (
-            <PillButton variant="secondary" {...report} />
+            <PillButton variant="secondary" {...opens.report} />
           ) : (
-            <RoundButton variant="primary" {...report} />
+            <RoundButton variant="primary" {...opens.report} />
           )}
         </>
       )}
@@ -110,7 +114,11 @@ export function Charts({ route, navigation }: ScreenProps<ChartParams | undefine
               <Group input={laterInput} question={route.params?.question} onQuestion={chooseQuestion} />
             </FilterContext>
           )}
+          {!wide && setTargets}
         </OnceSynced>
+        {sheet === 'filter' && (
+          <FilterSheet facts={facts} filter={filter} onChange={narrow} onClose={close} />
+        )}
         {sheet === 'report' && (
           <ReportSheet facts={facts} filter={filter} startsMonthly={preset === 'last12'} onClose={close} />
         )}

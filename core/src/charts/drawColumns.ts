@@ -1,5 +1,5 @@
 import { boxPath, labelWidth, type Label, type Paint } from './drawing';
-import { axisLabel, timeAxes, type FormatCount, type Tick, type TimeDrawing } from './timeAxes';
+import { axisLabel, timeAxes, type FormatCount, type Room, type Tick, type TimeDrawing } from './timeAxes';
 
 export interface Stack {
   tick: Tick;
@@ -13,12 +13,12 @@ const WIDEST_BAR = 36;
 export function drawColumns(
   stacks: readonly Stack[],
   series: readonly Paint[],
-  width: number,
+  room: Room,
   format: FormatCount,
 ): TimeDrawing {
   const largest = Math.max(...stacks.map((stack) => stack.count));
   const ticks = stacks.map((stack) => stack.tick);
-  const { step, centre, y, grid, labels, frame } = timeAxes(ticks, largest, width, format);
+  const { step, centre, y, grid, labels, frame } = timeAxes(ticks, largest, room, format);
   const bar = Math.min(WIDEST_BAR, step * 0.7);
 
   const paths = series.map(() => '');

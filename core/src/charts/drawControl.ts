@@ -5,6 +5,7 @@ import {
   timeAxes,
   withoutOverlap,
   type FormatCount,
+  type Room,
   type Tick,
   type TimeDrawing,
 } from './timeAxes';
@@ -17,10 +18,10 @@ export interface ControlMark {
 }
 
 /** A line of monthly counts over their usual range. A month outside it is a labelled diamond, not just red. */
-export function drawControl(marks: readonly ControlMark[], width: number, format: FormatCount): TimeDrawing {
+export function drawControl(marks: readonly ControlMark[], room: Room, format: FormatCount): TimeDrawing {
   const largest = Math.max(...marks.map(({ count, limits }) => Math.max(count, limits?.high ?? 0)));
   const ticks = marks.map((mark) => mark.tick);
-  const { step, centre, y, grid, labels, frame } = timeAxes(ticks, largest, width, format);
+  const { step, centre, y, grid, labels, frame } = timeAxes(ticks, largest, room, format);
   const radius = Math.min(3.5, step / 3);
 
   const paths = { band: '', usual: '', line: '', toRunning: '', dots: '', running: '', alarms: '' };
@@ -59,6 +60,6 @@ export function drawControl(marks: readonly ControlMark[], width: number, format
   return {
     ...frame,
     shapes: shapes.filter((shape) => shape.path),
-    labels: [...labels, ...withoutOverlap(alarmLabels, width)],
+    labels: [...labels, ...withoutOverlap(alarmLabels, room.width)],
   };
 }

@@ -11,12 +11,16 @@ const sourceSentences = {
   category: 'inCategory',
 } as const;
 
+export function usualText(expected: number, words: Wording): string {
+  const t = translator('insights', words.language);
+  return expected < 1 ? t('belowOne') : t('about', { number: words.number(expected, 0) });
+}
+
 export function describeInsight(insight: Insight, words: Wording): string {
   const t = translator('insights', words.language);
   const { count } = insight;
   const values = { count, number: words.number(count), incidents: words.incidents(count) };
-  const usual = (expected: number) =>
-    expected < 1 ? t('belowOne') : t('about', { number: words.number(expected, 0) });
+  const usual = (expected: number) => usualText(expected, words);
   const sentences = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' ');
   const { source } = insight;
   const named =

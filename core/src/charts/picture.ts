@@ -14,7 +14,7 @@ import {
 import { drawPie } from './drawPie';
 import { drawTime } from './drawTime';
 import { legendOf, SYMBOL_SIZE, type LegendEntry } from './legend';
-import { axisLabel } from './timeAxes';
+import { axisLabel, type Room } from './timeAxes';
 import type { Wording } from './wording';
 
 // A chart as one drawing, with its legend and names in it, for documents and images.
@@ -62,12 +62,13 @@ function barRows(bars: readonly Bar[], words: Wording, width: number): Placed[] 
   });
 }
 
-function layOut(chart: Chart, words: Wording, width: number): Placed[] {
+function layOut(chart: Chart, words: Wording, room: Room): Placed[] {
+  const { width } = room;
   switch (chart.kind) {
     case 'columns':
     case 'control':
     case 'line': {
-      const drawing = drawTime(chart, width, words.number);
+      const drawing = drawTime(chart, room, words.number);
       return [at(drawing), ...legendRows(legendOf(chart, words), drawing.height + GAP, width)];
     }
     case 'pie': {
@@ -97,8 +98,8 @@ function layOut(chart: Chart, words: Wording, width: number): Placed[] {
   }
 }
 
-export const chartPicture = (chart: Chart, words: Wording, width = PICTURE_WIDTH): Drawing =>
-  combine(layOut(chart, words, width), width);
+export const chartPicture = (chart: Chart, words: Wording, room: Room = { width: PICTURE_WIDTH }): Drawing =>
+  combine(layOut(chart, words, room), room.width);
 
 const MARGIN = 28;
 const TITLE_SIZE = 20;

@@ -3,9 +3,10 @@ import type { Drill } from '../kpis/drill';
 import { isNarrowed, lacksOwnHours } from '../kpis/filter';
 import { rateDefinitions, rateNames, type Rate, type Rates } from '../kpis/rates';
 import { formatDate } from '../text/format';
+import { translator } from '../text/translate';
 import { countCell, type Card, type CardInput, type Cell, type Datum } from './card';
 import { monthName, monthTick } from './months';
-import { injuryFrequencyTarget, rollingVerdict } from './targets';
+import { injuryFrequencyTarget, latestRolling, rollingStanding } from './targets';
 import { DASH, type Wording } from './wording';
 
 const RATE_DIGITS = 2;
@@ -85,8 +86,17 @@ export function rateCard({ figures: { rates }, words }: CardInput): Card {
 export function rollingCard(input: CardInput): Card | undefined {
   const { figures, filter, words } = input;
   const { t, rate, number } = words;
-  const verdict = rollingVerdict(input);
-  if (!verdict) return undefined;
+  const latest = latestRolling(input);
+  if (!latest) return undefined;
+  const [standing, target] = [rollingStanding(input), injuryFrequencyTarget(input)];
+  const verdict = translator('targets', words.language)(
+    standing ? `frequency${standing.met ? 'Met' : 'Missed'}` : 'frequency',
+    {
+      value: number(latest.value),
+      period: words.period(latest.filter),
+      target: number(target ?? null, RATE_DIGITS),
+    },
+  );
   const points = figures.rollingInjuryFrequency.map((point) => {
     const { month, cases: count, value } = point;
     const label = monthName(input, month);
@@ -103,9 +113,9 @@ export function rollingCard(input: CardInput): Card | undefined {
   return {
     id: 'rolling',
     title: rate('rolling'),
-    note: isNarrowed(filter) ? rate('partOnly') : verdict.sentence,
+    note: isNarrowed(filter) ? rate('partOnly') : verdict,
     method: rate('rollingMethod'),
-    chart: { kind: 'line', label: rate('rollingShort'), points, target: injuryFrequencyTarget(input) },
+    chart: { kind: 'line', label: rate('rollingShort'), points, target },
     table: {
       columns: [t('month'), rate('rollingShort'), rate('cases')],
       rows: points.map(({ label, value, count, drill }) => ({

@@ -3,7 +3,13 @@ import { isNarrowed } from '../kpis/filter';
 import { translator } from '../text/translate';
 import { datumOf, type CardInput, type Datum } from './card';
 import { casesDrill, intervalText, missingHoursText } from './rateCards';
-import { daysToCloseVerdict, latestRolling, onTimeVerdict, rollingVerdict, type Verdict } from './targets';
+import {
+  daysToCloseStanding,
+  latestRolling,
+  onTimeStanding,
+  rollingStanding,
+  type Standing,
+} from './targets';
 
 export interface Tile {
   id: string;
@@ -13,7 +19,7 @@ export interface Tile {
   base: string;
   formula: string;
   previous: { value: string; period: string };
-  target?: Pick<Verdict, 'met' | 'short'>;
+  target?: Standing;
   /** The records behind it. A tap on the tile opens the first. */
   parts: [Datum, ...Datum[]];
 }
@@ -60,7 +66,7 @@ export function headlineTiles(input: CardInput): Tile[] {
     {
       ...tile('onTime', percent(previous.onTimeRatio)),
       value: percent(figures.onTimeRatio),
-      target: onTimeVerdict(input),
+      target: onTimeStanding(input),
       base: actionsDone
         ? t('ofActions', { count: actionsDone, part: number(actionsOnTime), whole: number(actionsDone) })
         : t('noneCompleted'),
@@ -73,7 +79,7 @@ export function headlineTiles(input: CardInput): Tile[] {
     {
       ...tile('daysToClose', number(previous.averageDaysToClose)),
       value: number(figures.averageDaysToClose),
-      target: daysToCloseVerdict(input),
+      target: daysToCloseStanding(input),
       base: closedIncidents ? t('averageOf', { number: number(closedIncidents) }) : t('noneClosed'),
       parts: [all('closed', closedIncidents)],
     },
@@ -84,7 +90,7 @@ export function injuryFrequencyTile(input: CardInput): Tile {
   const { rates, previousRates } = input.figures;
   const { words } = input;
   const { rate, number } = words;
-  const rolling = rollingVerdict(input);
+  const rolling = rollingStanding(input);
   const overYear = translator('targets', words.language)('rolling', {
     value: number(latestRolling(input)?.value ?? null),
   });
@@ -102,8 +108,7 @@ export function injuryFrequencyTile(input: CardInput): Tile {
           hours: number(rates.hours, 0),
         })
       : missingHoursText(words, rates),
-    target:
-      rolling?.met === undefined ? undefined : { met: rolling.met, short: `${overYear} · ${rolling.short}` },
+    target: rolling && { ...rolling, text: `${overYear} · ${rolling.text}` },
     formula: rates.injuryFrequency ? `${formula} ${interval}` : formula,
     previous: {
       value: number(previousRates.injuryFrequency?.value ?? null),

@@ -25,6 +25,12 @@ export interface TimeDrawing extends Drawing {
   columns: Box[];
 }
 
+/** Without a height, it follows the width. */
+export interface Room {
+  width: number;
+  height?: number;
+}
+
 export type FormatCount = (count: number) => string;
 
 const HEIGHT = { least: 216, most: 280, perWidth: 0.48 };
@@ -89,8 +95,10 @@ function tickLabels(
 }
 
 /** The grid, labels and scales that every chart over time has. */
-export function timeAxes(ticks: readonly Tick[], largest: number, width: number, format: FormatCount) {
-  const height = Math.round(Math.min(HEIGHT.most, Math.max(HEIGHT.least, width * HEIGHT.perWidth)));
+export function timeAxes(ticks: readonly Tick[], largest: number, room: Room, format: FormatCount) {
+  const { width } = room;
+  const height =
+    room.height ?? Math.round(Math.min(HEIGHT.most, Math.max(HEIGHT.least, width * HEIGHT.perWidth)));
   const bottom = height - 2 * LINE - GAP;
   const counts = countTicks(largest);
   const top = counts[counts.length - 1] ?? 1;

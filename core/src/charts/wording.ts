@@ -40,7 +40,10 @@ export function wordingFor(facts: Pick<Facts, 'sites' | 'library'>, language: La
   function period({ from, to }: Period): string {
     const whole = wholeMonths(monthOf(from), monthOf(to));
     const style = whole.from === from && whole.to === to ? 'monthYear' : 'date';
-    return [...new Set([from, to].map((day) => formatDate(day, style, language)))].join(` ${DASH} `);
+    const [first, last] = [formatDate(from, style, language), formatDate(to, style, language)];
+    if (first === last) return last;
+    const isOneYear = style === 'monthYear' && from.slice(0, 4) === to.slice(0, 4);
+    return `${isOneYear ? formatDate(from, 'month', language) : first} ${DASH} ${last}`;
   }
 
   /** The name of the group that a drill-down selects within its population. */

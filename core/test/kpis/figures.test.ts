@@ -337,7 +337,7 @@ describe('one period against the one before', () => {
       computeFigures(facts, YEAR).change,
     );
     expect(whatChanged(inputOf(facts)).map(({ text }) => text)).toContain(
-      '22 incidents in February 2026 – December 2026, against 22 in February 2025 – December 2025: chance can explain that.',
+      '22 incidents in February – December 2026, against 22 in February – December 2025: chance can explain that.',
     );
   });
 });
@@ -493,9 +493,7 @@ describe('insights', () => {
   it('names a lasting rise that no single month shows', () => {
     expect(
       sentences({ incident: [...usual('2024-01', '2026-12', 8), ...usual('2026-07', '2026-12', 4)] }),
-    ).toEqual([
-      'A lasting rise: July 2026 – December 2026 had 72 incidents; about 48 is usual for six months.',
-    ]);
+    ).toEqual(['A lasting rise: July – December 2026 had 72 incidents; about 48 is usual for six months.']);
   });
 
   it('tells a reporter what came of their reports, and nothing statistical', () => {

@@ -4,6 +4,7 @@ import * as breakdowns from '../../src/charts/breakdownCards';
 import type { Card, CardInput, Datum } from '../../src/charts/card';
 import { drawColumns } from '../../src/charts/drawColumns';
 import { drawControl } from '../../src/charts/drawControl';
+import { drawLine } from '../../src/charts/drawLine';
 import { labelWidth, type Label } from '../../src/charts/drawing';
 import { controlCard } from '../../src/charts/controlCard';
 import { pieCard } from '../../src/charts/pieCard';
@@ -261,8 +262,14 @@ it('draws no label over another or outside the chart, at any size and count', ()
         });
         const format = (count: number) => formatNumber(count, language);
         for (const drawing of [
-          drawColumns(marks, [{ fill: 'safety' }], width, format),
-          drawControl(marks, width, format),
+          drawColumns(marks, [{ fill: 'safety' }], { width }, format),
+          drawControl(marks, { width }, format),
+          drawLine(
+            marks.map(({ tick, count }) => ({ tick, value: count })),
+            4,
+            { width },
+            format,
+          ),
         ]) {
           const boxes = drawing.labels.map(boxOf);
           expect(

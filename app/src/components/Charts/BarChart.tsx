@@ -18,7 +18,7 @@ export function BarChart({ bars, width }: Props) {
       {bars.map(({ label, count, detail, faint, drill }, index) => (
         <Touchable
           key={index}
-          aria-label={[`${label}: ${words.number(count)}`, detail].filter(Boolean).join(', ')}
+          aria-label={`${detail ? `${label} · ${detail}` : label}: ${words.number(count)}`}
           onPress={() => count > 0 && open(drill)}
           style={styles.bar}
         >

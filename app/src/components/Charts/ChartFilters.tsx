@@ -1,9 +1,8 @@
-import type { Facts } from '@incident/core/kpis/facts';
 import type { Filter, Narrowing } from '@incident/core/kpis/filter';
 import { periodPresets, type Period, type PeriodPreset } from '@incident/core/kpis/period';
 import type { Site } from '@incident/core/records/site';
 import { compareText } from '@incident/core/text/order';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useText } from '../../i18n/useText';
 import { Chip } from '../kit/Chip';
 import { FilterChip } from '../kit/FilterChip';
@@ -11,11 +10,9 @@ import { OptionSheet } from '../kit/OptionSheet';
 import { Row } from '../kit/Row';
 import { SelectField } from '../kit/SelectField';
 import { useChartTools } from './chartContext';
-import { FilterSheet } from './FilterSheet';
 import { PeriodSheet } from './PeriodSheet';
 
 type Props = {
-  facts: Facts;
   filter: Filter;
   /** Absent for a custom period. */
   preset: PeriodPreset | undefined;
@@ -23,14 +20,16 @@ type Props = {
   onPeriod: (period: PeriodPreset | Period) => void;
   onSite: (siteId: string | undefined) => void;
   onNarrow: (change: Narrowing) => void;
+  /** Goes before the filters that are in force. */
+  children?: ReactNode;
 };
 
 const ALL = 'all';
 
-export function ChartFilters({ facts, filter, preset, sites, onPeriod, onSite, onNarrow }: Props) {
+export function ChartFilters({ filter, preset, sites, onPeriod, onSite, onNarrow, children }: Props) {
   const t = useText('chartScreen');
   const { words } = useChartTools();
-  const [asking, setAsking] = useState<'preset' | 'dates' | 'filter'>();
+  const [asking, setAsking] = useState<'preset' | 'dates'>();
   const close = () => setAsking(undefined);
   const period = preset ? t(preset) : words.period(filter);
   const siteOptions = sites
@@ -55,13 +54,10 @@ export function ChartFilters({ facts, filter, preset, sites, onPeriod, onSite, o
           onChange={(value) => onSite(value === ALL ? undefined : value)}
         />
       )}
-      <Chip icon="funnel-outline" label={t('filter')} onPress={() => setAsking('filter')} />
+      {children}
       {words.conditions(filter).map(({ label, without }) => (
         <FilterChip key={label} label={label} onRemove={() => onNarrow(without)} />
       ))}
-      {asking === 'filter' && (
-        <FilterSheet facts={facts} filter={filter} onChange={onNarrow} onClose={close} />
-      )}
       {asking === 'preset' && (
         <OptionSheet
           title={t('period')}

@@ -33,7 +33,7 @@ export function Findings({ input }: { input: CardInput }) {
   const t = useText('insights');
   const wide = useWide();
   const { facts, figures } = input;
-  const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input, true)];
+  const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input)];
   const title = t(facts.ownReports ? 'ownOutcome' : 'changed');
   const method = !facts.ownReports && (
     <View style={styles.method}>

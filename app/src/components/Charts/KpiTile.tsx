@@ -40,7 +40,7 @@ export function KpiTile({ tile: { id, title, value, base, formula, previous, tar
         <AppText variant="caption">{tiles('previous', { value: previous.value })}</AppText>
         {target && (
           <AppText variant="small" color={target.met ? 'success' : 'danger'} style={styles.target}>
-            {target.short}
+            {target.text}
           </AppText>
         )}
       </Card>

@@ -17,7 +17,7 @@ export function TimeChart({ chart, width }: Props) {
   const { words, open } = useChartTools();
   const [active, setActive] = useState<number>();
   const readings = readingsOf(chart);
-  const drawing = useMemo(() => drawTime(chart, width, words.number), [chart, width, words]);
+  const drawing = useMemo(() => drawTime(chart, { width }, words.number), [chart, width, words]);
   const readout = active === undefined ? undefined : readings[active]?.readout;
 
   return (

@@ -14,5 +14,4 @@ export const findingIcons: Record<Finding['kind'], IconName> = {
   repeatedCause: 'repeat-outline',
   comparison: 'swap-horizontal-outline',
   overdue: 'time-outline',
-  target: 'flag-outline',
 };

@@ -1,5 +1,6 @@
 import type { Card, Chart, Table } from '@incident/core/charts/card';
 import { chartPicture } from '@incident/core/charts/picture';
+import type { Room } from '@incident/core/charts/timeAxes';
 import type { Wording } from '@incident/core/charts/wording';
 import type { Block } from '../../foundation/documents/model';
 import { svgOf } from './svg';
@@ -24,8 +25,8 @@ function tableBlock({ columns, rows }: Table): Block {
   };
 }
 
-export function chartBlock(chart: Chart, description: string, words: Wording, width?: number): Block {
-  const drawing = chartPicture(chart, words, width);
+export function chartBlock(chart: Chart, description: string, words: Wording, room?: Room): Block {
+  const drawing = chartPicture(chart, words, room);
   return { type: 'svg', svg: svgOf(drawing), width: drawing.width, height: drawing.height, description };
 }
 

@@ -11,7 +11,7 @@ import { whatChanged, whatNeedsDoing, type Finding } from '@incident/core/charts
 import { PICTURE_WIDTH } from '@incident/core/charts/picture';
 import { pieCard } from '@incident/core/charts/pieCard';
 import { auditCard, rateCard, rollingCard } from '@incident/core/charts/rateCards';
-import { latestRolling, rollingVerdict, type Verdict } from '@incident/core/charts/targets';
+import { latestRolling, rollingStanding, type Standing } from '@incident/core/charts/targets';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { observationCard, trendCard } from '@incident/core/charts/trendCards';
 import { DASH, type Wording } from '@incident/core/charts/wording';
@@ -32,12 +32,12 @@ const sideBySide = (...columns: Block[][]): Block[] =>
   columns.length > 1 ? [{ type: 'columns', columns: columns.map((blocks) => ({ blocks })) }] : columns.flat();
 const numbered = (number: number | undefined) => (number === undefined ? DASH : `#${number}`);
 
-function tile(label: string, value: string, notes: string[], target?: Pick<Verdict, 'met' | 'short'>): Tile {
-  if (target?.met === undefined) return { label, value, note: notes.join(' · ') };
+function tile(label: string, value: string, notes: string[], target?: Standing): Tile {
+  if (!target) return { label, value, note: notes.join(' · ') };
   return {
     label,
     value,
-    note: [notes[0], target.short].join(' · '),
+    note: [notes[0], target.text].join(' · '),
     tone: target.met ? 'success' : 'danger',
   };
 }
@@ -59,7 +59,7 @@ function keyFigures(input: CardInput, injuryData: boolean): Tile[] {
             period: words.period(rolling.filter),
           }),
         ],
-        rollingVerdict(input),
+        rollingStanding(input),
       )
     : tile(ofPeriod.title, ofPeriod.value, [ofPeriod.base]);
   return [
@@ -76,12 +76,17 @@ function keyFigures(input: CardInput, injuryData: boolean): Tile[] {
   ];
 }
 
+/** Low enough to leave room for the longest conclusions. */
+const TREND_HEIGHT = 170;
+
 function trendPictures(input: CardInput, injuryData: boolean): Block[] {
   const cards = [trendCard(input), injuryData && rollingCard(input)].filter((card) => !!card);
   const width = cards.length > 1 ? PICTURE_WIDTH / 2 : PICTURE_WIDTH;
   return sideBySide(
     ...cards.map(({ title, chart }) =>
-      chart ? [heading(title, 2), chartBlock(chart, title, input.words, width)] : [],
+      chart
+        ? [heading(title, 2), chartBlock(chart, title, input.words, { width, height: TREND_HEIGHT })]
+        : [],
     ),
   );
 }
@@ -91,7 +96,7 @@ function firstPage(input: CardInput, { conclusions }: ReviewRecords, injuryData:
   const { figures, words } = input;
   const t = translator('insights', words.language);
   const list = (findings: Finding[]): Block => ({ type: 'list', items: findings.map(({ text }) => text) });
-  const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input, injuryData)];
+  const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input)];
   const unchanged = figures.incidents > 0 ? t('nothing') : words.t('notEnoughData');
   const title = translator('review', words.language)('conclusions');
   return [
@@ -127,10 +132,10 @@ function graveCases({ cases, moreCases }: ReviewRecords, words: Wording): Block[
   });
   const columns = [
     { label: t('number'), weight: 1 },
-    { label: t('incident'), weight: 4.6 },
+    { label: t('incident'), weight: 4.2 },
     ...[words.t('severity'), t('couldHaveBeen'), t('status'), words.t('actions')].map((label) => ({
       label,
-      weight: 1.6,
+      weight: 1.7,
     })),
   ];
   return [

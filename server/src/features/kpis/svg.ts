@@ -59,7 +59,13 @@ export function svgOf(drawing: Drawing): string {
       }),
     ),
   );
-  const frame = { xmlns: 'http://www.w3.org/2000/svg', width, height, viewBox: `0 0 ${width} ${height}` };
+  const frame = {
+    'font-family': 'Inter, Arial, sans-serif',
+    xmlns: 'http://www.w3.org/2000/svg',
+    width,
+    height,
+    viewBox: `0 0 ${width} ${height}`,
+  };
   const content = [
     element('defs', {}, patterns.join('')),
     ...shapes.map(shapeMarkup),
