@@ -50,15 +50,13 @@ export function wordTests<R>(
   numberOf: (record: R) => number | undefined,
   texts: readonly ((record: R) => string)[],
 ): Test<R>[] {
-  return wordsOf(query).map(
-    ({ forms, number }) =>
-      (record) =>
-        (number !== undefined && numberOf(record) === number) ||
-        texts.some((textOf) => {
-          const text = textOf(record);
-          return forms.some((form) => text.includes(form));
-        }),
-  );
+  return wordsOf(query).map(({ forms, number }) => (record) => {
+    for (const textOf of texts) {
+      const text = textOf(record);
+      for (const form of forms) if (text.includes(form)) return true;
+    }
+    return number !== undefined && numberOf(record) === number;
+  });
 }
 
 /** A record never changes in place, so its text is made once, and forgotten with it. */
