@@ -21,6 +21,7 @@ const codeLabels: Record<string, Record<string, Phrase>> = {
   'incident.category': vocabulary.categoryLabels,
   'incident.severity': vocabulary.severityLabels,
   'incident.status': vocabulary.incidentStatusLabels,
+  'incident.voidReason': vocabulary.voidReasonLabels,
   'incident.anyoneHurt': vocabulary.yesNoUnknownLabels,
   'action.status': vocabulary.actionStatusLabels,
   'action.priority': vocabulary.priorityLabels,

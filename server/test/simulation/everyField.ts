@@ -79,11 +79,11 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   }, supervisor);
   await specimen('organisation', admin, {
     industry: ['construction', 'chemical'], timeZone: ['Europe/Amsterdam', 'Europe/London'], country: ['NL', 'BE'],
-    standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], demo: [false, true], firstFormId: [undefined, 'vca/general'], requireTwoFactor: [true, false],
+    standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], mergedNames: [['projects|P1|P-1'], ['projects|P2|P-2']], demo: [false, true], firstFormId: [undefined, 'vca/general'], requireTwoFactor: [true, false],
     targetInjuryFrequency: [5, 4], targetOnTime: [90, 95], targetDaysToClose: [30, 20],
   }, orgId);
   const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };
-  await specimen('site', admin, { ...place, seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
+  await specimen('site', admin, { ...place, companyInvolved: ['Steiger BV', 'Kraan BV'], client: ['Port', 'City'], project: ['P-1', 'P-2'], seveso: ['no', 'lower'], archived: [false, true], lostValues: [undefined, null] }, site);
   await loseValue('site', site!, 'name');
   const contact = await specimen('contact', admin, {
     siteId: [site, otherSite], role: ['gate', 'first_aider'], name: ['Eva', 'Fen'], phone: ['010 1', '010 2'], lostValues: [undefined, null],
@@ -101,6 +101,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     category: ['safety', 'health'], nearMiss: [false, true], anyoneHurt: ['yes', 'no'], severity: ['serious', 'minor'],
     occurredAt: [TIME, '2027-02-19T10:00:00.000Z'], siteId: [site, otherSite], locationOff: [false, true], accuracyM: [10, 3000],
     addressSource: ['manual', null], weather: [{ tempC: 5, source: 'manual' }, { tempC: 6, source: 'manual' }],
+    voidReason: [undefined, 'test'], siteNames: [undefined, { project: 'P-3' }],
     reference: ['R-1', 'R-2'], photoPaths: [[photo()], [photo()]], sharedWith: [[sharee], [other]],
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
     industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
@@ -147,6 +148,9 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   });
   await signoff('asked signoff', sharee, undefined);
   await signoff('signed signoff', admin, true);
+  const voided = await save(reporter, 'incident', randomUUID(), { title: 'Hose burst again', category: 'safety', occurredAt: TIME });
+  await save(coordinator, 'action', randomUUID(), { incidentId: voided, title: 'Fit a gate', ownerUid: owner, dueDate: '2027-04-01' });
+  await save(coordinator, 'incident', voided, { voidReason: 'duplicate' });
   await specimen('analysis', coordinator, {
     whys: [['It was worn'], ['It was loose']],
     incidentId, method: ['tripod', 'other'], findings: ['Worn', 'Loose'], rootCauses: [['design'], ['training']],

@@ -1,17 +1,16 @@
 import { can } from '@incident/core/rules/permissions';
-import { canDeleteIncident, canEditIncident } from '@incident/core/rules/status';
+import { canEditIncident, isCounted } from '@incident/core/rules/status';
 import { categoryLabels, yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { use, useDeferredValue } from 'react';
 import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
-import { useWide } from '../../hooks/useWide';
+import { PaneContext, useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
-import { DeleteButton } from '../shared/DeleteButton';
 import { Details } from '../kit/Details';
 import { Field } from '../kit/Field';
 import { IncidentBadges } from '../shared/IncidentBadges';
@@ -22,6 +21,8 @@ import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { LegalFlags } from '../StandardForm/LegalFlags';
 import { UrgentAnswer } from '../Urgent/UrgentAnswer';
+import { VoidedNotice } from '../Voiding/VoidedNotice';
+import { VoidOrDelete } from '../Voiding/VoidOrDelete';
 import { GuestCard } from '../Posters/GuestCard';
 import { useGuestReport } from '../Posters/useGuestReport';
 import { DeadlineNotice } from '../Investigation/DeadlineNotice';
@@ -42,6 +43,7 @@ export default function OverviewTab({ incident }: TabProps) {
   const navigation = useNavigation();
   const me = useMe();
   const wide = useWide();
+  const isInPane = use(PaneContext) !== undefined;
   const site = useRecord('site', incident.siteId);
   const guestReport = useGuestReport(incident);
   const reporter = useMemberName(incident.reporterUid);
@@ -51,11 +53,13 @@ export default function OverviewTab({ incident }: TabProps) {
   const mayEdit = canEditIncident(me, incident);
   const edit = () => navigation.navigate('QuickReport', { incidentId: id });
 
-  const followUp = can(me, 'investigate', incident) && !isDraft && <StatusCard incident={incident} />;
+  const followUp = can(me, 'investigate', incident) && isCounted(incident) && (
+    <StatusCard incident={incident} />
+  );
   const placeInMain = wide && followUp;
   const side = (
     <>
-      {followUp}
+      {!isInPane && followUp}
       {!placeInMain && <PlaceCard incident={incident} />}
       {can(me, 'seeConfidential') && number !== undefined && (
         <PillButton
@@ -65,14 +69,7 @@ export default function OverviewTab({ incident }: TabProps) {
           onPress={() => navigation.navigate('IncidentHistory', { id })}
         />
       )}
-      {canDeleteIncident(me, incident) && (
-        <DeleteButton
-          entity="incident"
-          id={id}
-          question={t(isDraft ? 'deleteDraft' : 'deleteIncident')}
-          consequence={t('deleteHint')}
-        />
-      )}
+      <VoidOrDelete incident={incident} />
     </>
   );
 
@@ -87,11 +84,14 @@ export default function OverviewTab({ incident }: TabProps) {
           action={mayEdit ? { label: t('finishDraft'), onPress: edit } : undefined}
         />
       )}
+      <VoidedNotice incident={incident} />
       <Delivery incident={incident} />
       <UrgentAnswer incident={incident} />
       {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
       {can(me, 'seeInjuries') && <DeadlineNotice incident={incident} />}
       <SignRequest incident={incident} />
+      {/* Beside the table, one report after another is judged without scrolling. */}
+      {isInPane && followUp}
       <Card
         title={incident.title}
         trailing={mayEdit && <RoundButton icon="create-outline" label={t('edit')} onPress={edit} />}
