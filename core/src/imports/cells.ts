@@ -6,6 +6,8 @@ export type Cell = string | number;
 
 export interface SourceRow {
   number: number;
+  /** Only where several worksheets are read. */
+  sheet?: string;
   cells: readonly Cell[];
 }
 

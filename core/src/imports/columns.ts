@@ -6,14 +6,14 @@ import { weatherSchema } from '../records/incident';
 import type { Answer } from '../records/base';
 import { problemFromIssue } from '../records/values';
 import { fold } from '../text/fold';
-import type { Day } from '../time/calendar';
+import { addDays, type Day } from '../time/calendar';
 import type { z } from 'zod';
 import { Fault, meansNothing, quoted, textOf, type Cell, type SourceRow } from './cells';
-import { parseMoment, parseTimeCell } from './dates';
+import { parseMoment, parseTimeCell, timeAmongWords } from './dates';
 import { decimalMarkShown, lastMark, parseNumberCell } from './numbers';
 import { dateOrders, LEAVE_EMPTY, type DateOrder, type DecimalMark } from './protocol';
-import type { Setting, Target } from './targets';
-import { isNameList, Words } from './words';
+import { isHeadcount, type Setting, type Target } from './targets';
+import { isNameList, Words, yesOrNo } from './words';
 
 /** A date as its cell had it. The row decides its time and zone. */
 export interface Dated {
@@ -41,6 +41,8 @@ export interface ColumnSource {
 
 export interface ColumnReader {
   read(cell: Cell): Value | Fault | undefined;
+  /** The cell says more than its value does, so its words are kept too. */
+  isRough?(cell: Cell): boolean;
   dateOrder?: DateOrder;
   /** A spreadsheet seems to have turned round the day and month of the dates that it could read. */
   looksSwapped?: boolean;
@@ -88,19 +90,31 @@ function ask(code: Fault['code'], field: string, source: ColumnSource, row: Sour
   return new Refusal(code, { field, params });
 }
 
+/** A few dates that were mistyped must not rule out that the year comes first. */
+const YEAR_FIRST_SHARE = 0.75;
+
 function dateReader(source: ColumnSource): ColumnReader {
   const { rows, cellOf, today } = source;
   const parse = remembered((cell) => parseMoment(cell, today));
   const proof: Partial<Record<DateOrder, SourceRow>> = {};
   let doubtful: SourceRow | undefined;
   const converted: Day[] = [];
+  const latest = source.target.key === 'occurredAt' ? today : addDays(today, 366);
+  const yearFirst: { of: number; fit: number; example?: SourceRow } = { of: 0, fit: 0 };
   for (const row of rows) {
-    const days = parse(cellOf(row))?.days;
+    const { days, numeric } = parse(cellOf(row)) ?? {};
+    if (numeric) yearFirst.of++;
+    if (numeric && days?.ymd && days.ymd <= latest) {
+      yearFirst.fit++;
+      if (days.ymd !== days.dmy) yearFirst.example ??= row;
+    }
     if (days?.dmy && String(cellOf(row)).startsWith(days.dmy)) converted.push(days.dmy);
     if (!days || days.dmy === days.mdy) continue;
     if (days.dmy && days.mdy) doubtful ??= row;
     else proof[days.dmy ? 'dmy' : 'mdy'] ??= row;
   }
+  const mayBeYearFirst = yearFirst.fit >= yearFirst.of * YEAR_FIRST_SHARE ? yearFirst.example : undefined;
+  if (!source.dateOrder && mayBeYearFirst) throw ask('import_year_order', 'dateOrder', source, mayBeYearFirst);
   if (!source.dateOrder && proof.dmy && proof.mdy) {
     const other = { otherRow: proof.mdy.number, other: quoted(cellOf(proof.mdy)) };
     throw ask('import_mixed_dates', 'dateOrder', source, proof.dmy, other);
@@ -109,7 +123,8 @@ function dateReader(source: ColumnSource): ColumnReader {
   const order = source.dateOrder ?? shown;
   if (!order && doubtful) throw ask('import_date_order', 'dateOrder', source, doubtful);
   return {
-    dateOrder: shown || doubtful ? order : undefined,
+    dateOrder: shown || doubtful || mayBeYearFirst ? order : undefined,
+    isRough: (cell) => !!parse(cell)?.rough,
     looksSwapped:
       !!shown && !doubtful && converted.length > 0 && converted.every((day) => day.slice(8) <= '12'),
     read(cell) {
@@ -154,7 +169,10 @@ function numberReader(source: ColumnSource): ColumnReader {
     read(cell) {
       const parsed = parse(cell);
       if (parsed.kind === 'number') return settle(parsed.value);
-      if (parsed.kind !== 'ambiguous') return unless(cell, 'import_not_a_number');
+      if (parsed.kind !== 'ambiguous') {
+        const answer = isHeadcount(target) ? yesOrNo(textOf(cell)) : undefined;
+        return answer ? Number(answer === 'yes') : unless(cell, 'import_not_a_number');
+      }
       if (!mark) return settle(readings(parsed)[0] ?? parsed.asDecimal);
       return settle(lastMark(textOf(cell)) === mark ? parsed.asDecimal : parsed.asThousands);
     },
@@ -201,8 +219,10 @@ function textReader({ target: { question }, members }: ColumnSource): ColumnRead
 export function columnReader(source: ColumnSource): ColumnReader {
   const { key, question } = source.target;
   if (key === 'time') {
+    const exact = remembered((cell) => parseTimeCell(cell, source.today));
     return {
-      read: remembered((cell) => parseTimeCell(cell, source.today) ?? unless(cell, 'import_not_a_time')),
+      read: (cell) => exact(cell) ?? timeAmongWords(cell) ?? unless(cell, 'import_not_a_time'),
+      isRough: (cell) => exact(cell) === undefined && timeAmongWords(cell) !== undefined,
     };
   }
   if (question.type === 'date' || question.type === 'datetime') return dateReader(source);

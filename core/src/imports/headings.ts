@@ -15,10 +15,10 @@ import {
   type Cell,
   type SourceRow,
 } from './cells';
-import { parseMoment, parseTimeCell } from './dates';
+import { parseMoment, parseTimeCell, timeAmongWords } from './dates';
 import { parseNumberCell } from './numbers';
 import { headingParts, headingSynonyms, listOf, otherDates } from './synonyms';
-import { findTarget, type Target } from './targets';
+import { findTarget, isHeadcount, type Target } from './targets';
 import { isNameList, Words } from './words';
 
 /** The header is looked for among this many rows that are not empty. */
@@ -106,16 +106,18 @@ export function givenMapping(
   for (const [key, heading] of Object.entries(columns)) {
     const field = `columns.${key}`;
     const target = requireTarget(targets, key, field);
-    const index = [fold, squash]
-      .map((plain) => headings.findIndex((one) => plain(one) === plain(heading)))
-      .find((found) => found >= 0);
-    if (index === undefined) {
-      const params = { column: quoted(heading), headings: listed(headings) };
-      throw new Refusal('import_no_such_column', { field, params });
-    }
-    mapping.set(target, index);
+    mapping.set(target, requireColumn(headings, heading, field));
   }
   return mapping;
+}
+
+export function requireColumn(headings: readonly string[], heading: string, field: string): number {
+  const index = [fold, squash]
+    .map((plain) => headings.findIndex((one) => plain(one) === plain(heading)))
+    .find((found) => found >= 0);
+  if (index !== undefined) return index;
+  const params = { column: quoted(heading), headings: listed(headings) };
+  throw new Refusal('import_no_such_column', { field, params });
 }
 
 export function requireTarget(targets: readonly Target[], key: string, field: string): Target {
@@ -126,7 +128,7 @@ export function requireTarget(targets: readonly Target[], key: string, field: st
 
 function fitsCell(target: Target, today: Day): (cell: Cell) => boolean {
   const { question } = target;
-  if (target.key === 'time') return (cell) => parseTimeCell(cell, today) !== undefined;
+  if (target.key === 'time') return (cell) => (parseTimeCell(cell, today) ?? timeAmongWords(cell)) !== undefined;
   if (question.type.startsWith('date')) return (cell) => parseMoment(cell, today) !== undefined;
   if (isNumeric(question)) return (cell) => parseNumberCell(question, cell).kind !== 'invalid';
   if (!isPickList(question) || isNameList(target)) return () => true;
@@ -140,7 +142,9 @@ function suits(target: Target, index: number, rows: readonly SourceRow[], today:
     .slice(0, SAMPLE_SIZE)
     .map(({ cells }) => cells[index] ?? '')
     .filter((cell) => !meansNothing(textOf(cell)));
-  return sample.filter(fitsCell(target, today)).length * 2 >= sample.length;
+  const fitting = sample.filter(fitsCell(target, today)).length;
+  // One time among many words is worth reading, since the words are kept.
+  return (target.key === 'time' && fitting > 0) || fitting * 2 >= sample.length;
 }
 
 /** "Verzuim (uren)" does not hold days, nor "Kosten (x 1000)" euros. */
@@ -173,7 +177,10 @@ export function proposeMapping(
         const isSure = matches === exactly && (isOwnLabel || ALWAYS_PROPOSED.includes(target.key));
         const index = headings.findIndex(
           (_, at) =>
-            !taken.has(at) && matches(at, name, target) && (isSure || suits(target, at, rows, today)),
+            !taken.has(at) &&
+            matches(at, name, target) &&
+            !(target.key === 'occurredAt' && otherDates.test(whole[at] ?? '')) &&
+            (isSure || suits(target, at, rows, today)),
         );
         if (index < 0) continue;
         mapping.set(target, index);
@@ -193,6 +200,9 @@ export function proposeMapping(
     return mapping;
   }
   const others = inGroups('person', 'form');
+  // "Injured" may hold yes and no, or how many. Numbers go first, or a 4 would be a word that nobody knows.
+  const holdsNumbers = (index: number) => rows.some(({ cells }) => /^\d+$/.test(textOf(cells[index] ?? '')));
+  assign(targets.filter(isHeadcount), synonymsOf, (...given) => exactly(...given) && holdsNumbers(given[0]));
   assign(own, synonymsOf, exactly);
   assign(others, labelsOf, exactly);
   assign(
@@ -203,7 +213,7 @@ export function proposeMapping(
   assign(
     own,
     ({ key }) => listOf(headingParts[key]),
-    (index, name) => whole[index]?.includes(name) && !otherDates.test(whole[index]),
+    (index, name) => whole[index]?.includes(name),
   );
   return mapping;
 }

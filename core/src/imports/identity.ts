@@ -13,10 +13,8 @@ const plainReference = (reference = '') =>
 const minuteOf = (occurredAt: string, timeZone: string) =>
   Math.floor(wallClock(timeZone, occurredAt).getTime() / MINUTE);
 
-/** Too little to skip a row by, since two registers can use one number, but enough to remark on. */
-export function likenessOf({ reference, occurredAt }: Identified, timeZone: string): string | undefined {
-  return reference ? `${minuteOf(occurredAt, timeZone)} ${fold(plainReference(reference))}` : undefined;
-}
+/** By which a corrected row finds its incident. */
+export const referenceKey = (reference: string | undefined) => fold(plainReference(reference));
 
 /**
  * What makes two rows, or a row and an incident, the same. It holds nothing that saving a file again can

@@ -6,22 +6,24 @@ import {
   givenMapping,
   isOwnExport,
   proposeMapping,
+  requireColumn,
   requireTarget,
   uniqueHeadings,
   type Mapping,
 } from './headings';
 import { importLimits, LEAVE_EMPTY, type ImportOptions, type Reading } from './protocol';
-import { RowReader, type Column, type Finding, type RowRecords } from './rows';
+import { recallChoices, type EarlierChoices } from './recall';
+import { FALLBACK_CATEGORY, RowReader, type Column, type Finding, type RowRecords } from './rows';
 import { SiteChoice, type NewSite } from './sites';
 import type { Setting, Target } from './targets';
 
-/** One sheet of a file, without its empty rows. */
+/** The rows under one header, without the empty ones. */
 export interface Table {
   header: SourceRow;
   rows: readonly SourceRow[];
   format: 'csv' | 'xlsx';
-  sheet?: string;
-  /** All sheets that hold anything. */
+  sheetsRead: string[];
+  /** All worksheets that hold anything. */
   sheets: string[];
 }
 
@@ -29,12 +31,20 @@ export interface PlanContext extends Setting {
   targets: readonly Target[];
   now: number;
   mayCreateSites: boolean;
+  /** Latest first. */
+  earlier: readonly EarlierChoices[];
   newId(): string;
 }
 
 /** Our CSV export puts an apostrophe before text that a spreadsheet would take for a formula. Saving it as a workbook keeps that. */
 const FORMULA_GUARD = /^'(?=[-=+@\t\r＝＋－＠])/;
-const FALLBACK_CATEGORY = 'safety';
+
+const cellAt =
+  (index: number | undefined, ownExport: boolean) =>
+  ({ cells }: SourceRow): Cell => {
+    const cell = cells[index ?? -1] ?? '';
+    return ownExport && typeof cell === 'string' ? cell.replace(FORMULA_GUARD, '') : cell;
+  };
 
 function byTarget<Value>(targets: readonly Target[], name: string, given: Record<string, Value> = {}) {
   return new Map(
@@ -58,10 +68,7 @@ function makeColumns(
   return targets.flatMap((target): Column[] => {
     const [index, given] = [mapping.get(target), defaults.get(target)];
     if (index === undefined && given === undefined) return [];
-    const cellOf = ({ cells }: SourceRow): Cell => {
-      const cell = cells[index ?? -1] ?? '';
-      return ownExport && typeof cell === 'string' ? cell.replace(FORMULA_GUARD, '') : cell;
-    };
+    const cellOf = cellAt(index, ownExport);
     const heading = headings[index ?? -1];
     const reader = columnReader({
       target,
@@ -93,12 +100,13 @@ function requireEssentials(keys: readonly string[], headings: readonly string[],
   }
 }
 
-function list(reading: Reading, row: number, { fault: { code, params }, column, skipped }: Finding) {
+function list(reading: Reading, { number: row, sheet }: SourceRow, { fault: { code, params }, column, skipped }: Finding) {
   reading.problemCount++;
   // Remarks may take half of the list, so that they cannot crowd out the rows that were left out.
   if (reading.problems.length >= importLimits.listedProblems / (skipped ? 1 : 2)) return;
   reading.problems.push({
     row,
+    sheet,
     column,
     code,
     params,
@@ -107,27 +115,9 @@ function list(reading: Reading, row: number, { fault: { code, params }, column, 
   });
 }
 
-function show(reading: Reading, row: number, { incident, siteName }: RowRecords) {
-  if (reading.preview.length === importLimits.previewRows) return;
-  const { title, occurredAt, category, severity, status, nearMiss, reference } = incident;
-  reading.preview.push({
-    row,
-    title,
-    occurredAt,
-    category,
-    severity,
-    status,
-    nearMiss,
-    reference,
-    site: siteName,
-  });
-}
-
-/** A printed register repeats its header on each page. */
-function withoutRepeatedHeader(table: Table): Table {
-  const names = table.header.cells.map(textOf);
-  const repeats = ({ cells }: SourceRow) => names.every((name, index) => textOf(cells[index] ?? '') === name);
-  return { ...table, rows: table.rows.filter((row) => !repeats(row)) };
+/** A misspelt heading is refused: passing it over would keep what was meant to stay out. */
+function leftOutColumns(headings: readonly string[], names: readonly string[] = []): Set<number> {
+  return new Set(names.map((name) => requireColumn(headings, name, 'leaveOut')));
 }
 
 /** A separator in unquoted text shifts every cell after it. */
@@ -149,27 +139,31 @@ const holdsRows = ({ cells }: SourceRow, width: number) =>
         ),
   );
 
-/** Reads a whole table. Each row that can be imported goes to `accept`, so that the caller decides how to hold it. */
+/** Reads a whole table. Each row goes to `take`, with records if it can be imported, so that the caller decides how to hold it. */
 export function planImport(
-  whole: Table,
+  table: Table,
   options: ImportOptions,
   context: PlanContext,
-  accept: (row: number, records: RowRecords) => void,
+  take: (row: SourceRow, records: RowRecords | undefined, problems: number) => void,
 ): { reading: Reading; newSites: NewSite[] } {
-  const table = withoutRepeatedHeader(whole);
-  const { header, rows, sheet, sheets } = table;
+  const { header, rows, sheetsRead, sheets } = table;
   const { targets, library, now } = context;
   const today = dayIn(library.settings.timeZone, now);
   const headings = uniqueHeadings(header.cells);
   const mapping = options.columns
     ? givenMapping(targets, headings, options.columns)
     : proposeMapping(targets, header.cells, rows, today);
+  const leftOut = leftOutColumns(headings, options.leaveOut);
+  for (const [target, index] of mapping) if (leftOut.has(index)) mapping.delete(target);
 
   const notes: Problem[] = [];
-  if (sheets.length > 1) notes.push(problem('import_one_sheet', { params: { sheet: sheet ?? '' } }));
+  const unread = sheets.filter((name) => !sheetsRead.includes(name));
+  if (sheetsRead.length > 1) notes.push(problem('import_sheets_read', { params: { sheets: listed(sheetsRead) } }));
+  if (unread.length > 0) notes.push(problem('import_sheets_unread', { params: { sheets: listed(unread) } }));
   const reading: Reading = {
-    sheet,
+    sheet: sheetsRead[0],
     sheets,
+    sheetsRead,
     headerRow: header.number,
     columns: headings.flatMap((heading, index) => {
       const example = rows.find(({ cells }) => textOf(cells[index] ?? ''))?.cells[index];
@@ -186,7 +180,12 @@ export function planImport(
     preview: [],
   };
 
-  const unused = reading.columns.filter(({ target, example }) => !target && example !== undefined);
+  if (options.dryRun) reading.remembered = recallChoices(context.earlier, reading.columns, targets);
+
+  const unused = reading.columns.filter(
+    ({ heading, target, example }) =>
+      !target && example !== undefined && !leftOut.has(headings.indexOf(heading)),
+  );
   if (unused.length > 0 && !options.columns) {
     notes.push(
       problem('import_unused_columns', {
@@ -234,13 +233,11 @@ export function planImport(
   }
 
   const byKey = new Map(targets.map((target) => [target.key, target]));
-  const reader = new RowReader(columns, byKey, {
-    library,
-    sites,
-    now,
-    today,
-    cutLongText: !!options.cutLongText,
-  });
+  const [mapped, ownExport] = [new Set(mapping.values()), isOwnExport(headings)];
+  const sources = headings.flatMap((heading, index) =>
+    leftOut.has(index) ? [] : { heading, cellOf: cellAt(index, ownExport), hasTarget: mapped.has(index) },
+  );
+  const reader = new RowReader(columns, byKey, { library, sites, now, today, sources });
   let [first, last] = [Infinity, -Infinity];
   for (const row of rows) {
     const { records, findings }: ReturnType<RowReader['read']> = overflows(row, headings.length)
@@ -248,11 +245,10 @@ export function planImport(
       : reader.read(row);
     if (table.format === 'csv' && holdsRows(row, headings.length))
       findings.push({ fault: new Fault('import_rows_in_cell'), skipped: !records });
-    for (const finding of findings) list(reading, row.number, finding);
+    for (const finding of findings) list(reading, row, finding);
+    take(row, records, findings.length);
     if (!records) reading.failed++;
     else {
-      show(reading, row.number, records);
-      accept(row.number, records);
       const time = Date.parse(records.incident.occurredAt);
       [first, last] = [Math.min(first, time), Math.max(last, time)];
     }

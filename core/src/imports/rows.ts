@@ -1,17 +1,18 @@
 import { CaseAnswers } from '../forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../forms/catalogue';
 import type { FormLibrary } from '../forms/library';
-import type { Incident } from '../records/incident';
+import type { Incident, KeptColumn } from '../records/incident';
 import type { Injury } from '../records/injury';
 import type { Answer, Answers } from '../records/base';
 import { codePointCount, textLimits } from '../records/values';
 import { dayIn, type Day } from '../time/calendar';
-import { Fault, meansNothing, shorten, type Cell, type SourceRow } from './cells';
+import { Fault, meansNothing, shorten, textOf, type Cell, type SourceRow } from './cells';
 import { check, type ColumnReader, type Dated, type Value } from './columns';
 import { clockIn } from './dates';
 import type { Identified } from './identity';
+import { importLimits } from './protocol';
 import type { SiteChoice } from './sites';
-import { ACCIDENT_CLASSES, NEAR_MISS, type Target } from './targets';
+import { ACCIDENT, ACCIDENT_CLASSES, NEAR_MISS, type Target } from './targets';
 
 export interface Column extends ColumnReader {
   target: Target;
@@ -19,6 +20,13 @@ export interface Column extends ColumnReader {
   heading: string | undefined;
   cellOf(row: SourceRow): Cell;
   fallback?: Value;
+}
+
+/** A column of the file that is not left out. Without a target, all its cells are kept as text. */
+export interface Source {
+  heading: string;
+  cellOf(row: SourceRow): Cell;
+  hasTarget: boolean;
 }
 
 export type IncidentFields = Identified &
@@ -29,6 +37,10 @@ export type IncidentFields = Identified &
 export interface RowRecords {
   incident: IncidentFields;
   people: Answers[];
+  /** Fields that the row does not give, and so cannot correct. */
+  assumed: string[];
+  /** The headings of filled cells that the fields say in full. */
+  readWhole: string[];
   siteName?: string;
   /** The site as the file names it, which stays the same when sites are added or renamed. */
   place?: string;
@@ -45,9 +57,10 @@ interface Context {
   sites: SiteChoice;
   now: number;
   today: Day;
-  cutLongText: boolean;
+  sources: readonly Source[];
 }
 
+export const FALLBACK_CATEGORY = 'safety';
 const PLAIN_FIELDS = ['reference', 'address', 'lat', 'lng', 'severity', 'anyoneHurt'];
 const WEATHER_FIELDS = Object.entries({
   tempC: 'tempC',
@@ -57,6 +70,9 @@ const WEATHER_FIELDS = Object.entries({
 });
 /** A register fills these in for incidents in which nobody was hurt. */
 const NO_INJURY: readonly Answer[] = [0, 'no', 'none', 'unknown'];
+/** Without these there is no incident. Any other cell that cannot be read is kept as text. */
+const NEEDED = ['occurredAt'];
+const SHORTEST_TITLE = 3;
 const FIRST_SENTENCE = /^.{20,}?[a-z]{3}[.!?](?= [A-Z])/;
 
 const isDated = (value: Value | undefined): value is Dated => typeof value === 'object' && 'day' in value;
@@ -78,6 +94,10 @@ export class RowReader {
   private readonly personal: Column[];
   private values = new Map<string, Value>();
   private findings: Finding[] = [];
+  /** The headings of cells that say more than the incident's fields will. */
+  private unsaid = new Set<string | undefined>();
+  /** The targets whose value is the row's own, and no default. */
+  private given = new Set<string>();
 
   constructor(
     private readonly columns: readonly Column[],
@@ -93,22 +113,42 @@ export class RowReader {
   read(row: SourceRow): { records?: RowRecords; findings: Finding[] } {
     this.values = new Map();
     this.findings = [];
-    for (const { target, read, cellOf, fallback } of this.columns) {
-      const value = read(cellOf(row)) ?? fallback;
-      if (value instanceof Fault) this.report(target.key, value);
-      else if (value !== undefined) this.values.set(target.key, value);
+    this.unsaid = new Set();
+    this.given = new Set();
+    for (const { target, heading, read, isRough, cellOf, fallback } of this.columns) {
+      const cell = cellOf(row);
+      const own = read(cell);
+      if (own instanceof Fault) this.report(target.key, own);
+      else if (own !== undefined) this.given.add(target.key);
+      if (isRough?.(cell)) this.unsaid.add(heading);
+      const value = own instanceof Fault ? fallback : (own ?? fallback);
+      if (value !== undefined) this.values.set(target.key, value);
     }
-    const records = this.compose();
+    const records = this.compose(row);
+    const kept = this.kept(row);
+    if (kept.length > 0) records.incident.keptColumns = kept;
     const faults = this.findings.filter(({ skipped }) => skipped);
     return faults.length > 0 ? { findings: faults } : { records, findings: this.findings };
   }
 
-  private report(key: string, fault: Fault, skipped = true): undefined {
+  /** Whatever is remarked on is also kept in the file's own words. */
+  private report(key: string, fault: Fault, skipped = NEEDED.includes(key)): undefined {
     const column = this.byKey.get(key)?.heading;
+    this.unsaid.add(column);
     // A date that cannot be read is not also missing.
-    if (!this.findings.some((one) => one.skipped && one.column === column)) {
+    if (!this.findings.some((one) => one.column === column && one.skipped >= skipped)) {
       this.findings.push({ fault, column, skipped });
     }
+  }
+
+  private kept(row: SourceRow): KeptColumn[] {
+    const max = importLimits.keptCharacters;
+    return this.context.sources.flatMap(({ heading, cellOf, hasTarget }) => {
+      const text = hasTarget && !this.unsaid.has(heading) ? '' : textOf(cellOf(row));
+      if (text.length <= max) return text ? { heading, text } : [];
+      this.findings.push({ fault: new Fault('import_kept_cut', { max }), column: heading, skipped: false });
+      return { heading, text: shorten(text, max) };
+    });
   }
 
   private instant({ day, time = 0, offset }: Dated): string {
@@ -117,7 +157,7 @@ export class RowReader {
     ).toISOString();
   }
 
-  /** The value as it will be stored. Text that is too long is cut only on request, and never unremarked. */
+  /** The value as it will be stored. Text that is too long is cut, with a remark. */
   private stored(key: string, value = this.values.get(key), from = key): Answer | undefined {
     const target = this.targets.get(key);
     if (value === undefined || !target) return undefined;
@@ -127,8 +167,7 @@ export class RowReader {
     const checked = check(target, value);
     if (!(checked instanceof Fault)) return checked;
     if (checked.code !== 'too_long') return this.report(from, checked);
-    if (!this.context.cutLongText) return this.report(from, new Fault('import_too_long', checked.params));
-    this.report(from, new Fault('import_cut', checked.params), false);
+    this.report(from, new Fault('import_cut', checked.params));
     return shorten(value, Number(checked.params?.max));
   }
 
@@ -151,45 +190,56 @@ export class RowReader {
     if (!instant || instant >= earliest) return instant;
     const { timeZone } = this.context.library.settings;
     if (dayIn(timeZone, instant) === dayIn(timeZone, earliest)) return earliest;
-    return this.report(key, new Fault('import_date_too_early'), false);
+    return this.report(key, new Fault('import_date_too_early'));
   }
 
-  private wording(): { title?: Answer; description?: Answer } {
+  private wording(row: SourceRow): { title?: Answer; description?: Answer } {
     let [title, description] = [this.text('title'), this.text('description')];
     const from = description ? 'description' : 'title';
     if (title && description && meansNothing(title)) title = undefined;
+    if (title && codePointCount(title) < SHORTEST_TITLE) {
+      this.unsaid.add(this.byKey.get('title')?.heading);
+      title = undefined;
+    }
     if (title && !fitsTitle(oneLine(title))) {
-      this.report('title', new Fault('import_title_moved', { max: textLimits.title }), false);
+      this.report('title', new Fault('import_title_moved', { max: textLimits.title }));
       description = description?.startsWith(title) ? description : [title, description].join('\n\n').trim();
       title = undefined;
     }
     const titleSource = title || !description ? (this.byKey.has('title') ? 'title' : 'description') : from;
-    const chosen = title ? oneLine(title) : description && titleFrom(description);
-    if (!chosen) return this.report(titleSource, new Fault('import_no_title')) ?? {};
+    const kind = textOf(this.byKey.get('category')?.cellOf(row) ?? '');
+    // A row that says no more than "Accident" is an accident all the same.
+    const chosen = [title && oneLine(title), description && titleFrom(description), titleFrom(kind)].find(
+      (text) => text && codePointCount(text) >= SHORTEST_TITLE,
+    );
+    if (!chosen) return this.report(titleSource, new Fault('import_no_title'), true) ?? {};
     return {
       title: this.stored('title', chosen, titleSource),
       description: this.stored('description', description, from),
     };
   }
 
-  private people(accidentClass: string | undefined): Answers[] {
+  /** The dead come last, and are counted beside the injured. */
+  private people(accidentClass: string | undefined, someoneHurt: boolean): Answers[] {
     const first: Answers = {};
     for (const { target } of this.personal) {
       const value = this.stored(target.key);
       const isBlank = target.question.type === 'text' && meansNothing(String(value));
       if (value !== undefined && !isBlank) first[target.question.key] = value;
     }
-    const { injured = 0, caseClass, ...injury } = first;
-    const classes = Array.isArray(caseClass) ? caseClass : accidentClass ? [accidentClass] : [];
-    const someoneHurt = this.text('anyoneHurt') === 'yes';
+    const { injured = 0, dead = 0, victims = 0, caseClass, ...injury } = first;
+    const named = Array.isArray(caseClass) ? caseClass : accidentClass ? [accidentClass] : [];
+    const deaths = Number(dead);
+    const classes = deaths > 0 ? named.filter((code) => code !== 'fat') : named;
     const hasPerson = Object.values(injury).some((value) => someoneHurt || !NO_INJURY.includes(value));
-    const count = Math.max(Number(injured), classes.length, Number(hasPerson));
+    const living = Math.max(Number(injured), classes.length, Math.max(Number(victims), +hasPerson) - deaths);
     // The days of a row are its total, so they go to someone who lost time.
-    const holder = Math.max(classes.indexOf('lwc'), 0);
-    return Array.from({ length: count }, (_, index) => ({
+    const holder = deaths > 0 && injury.died === 'yes' ? living : Math.max(classes.indexOf('lwc'), 0);
+    return Array.from({ length: living + deaths }, (_, index) => ({
       ...(injury.relation && { relation: injury.relation }),
       ...(index === holder && injury),
       ...(classes[index] && { caseClass: classes[index] }),
+      ...(deaths > 0 && { died: index < living ? 'no' : 'yes' }),
     }));
   }
 
@@ -224,24 +274,28 @@ export class RowReader {
       if (stillLost.length === lost.length) delete maps.standardFields.fullInvestigation;
       lost = stillLost;
     }
-    for (const { key } of lost) this.report(key, new Fault('import_answer_hidden'), false);
+    for (const { key } of lost) this.report(key, new Fault('import_answer_hidden'));
   }
 
-  private compose(): RowRecords {
+  private compose(row: SourceRow): RowRecords {
     const occurredAt = this.pastInstant('occurredAt', this.values.get('time'));
     if (!occurredAt) this.report('occurredAt', new Fault('import_no_date'));
-    const [category, status = 'closed'] = [this.text('category'), this.text('status')];
-    if (!category && status !== 'draft') this.report('category', new Fault('import_no_category'));
+    const status = this.text('status') ?? 'closed';
+    let category = this.text('category');
+    if (!category && status !== 'draft') {
+      this.report('category', new Fault('import_no_category'));
+      category = FALLBACK_CATEGORY;
+    }
     const createdAt = occurredAt && (this.notBefore('createdAt', occurredAt) ?? occurredAt);
 
     const accidentClass = category && Object.hasOwn(ACCIDENT_CLASSES, category) ? category : undefined;
 
     const fields: Record<string, unknown> = {
-      ...this.wording(),
+      ...this.wording(row),
       occurredAt,
       createdAt,
       status,
-      category: category === NEAR_MISS || accidentClass ? 'safety' : category,
+      category: category === NEAR_MISS || category === ACCIDENT || accidentClass ? 'safety' : category,
       nearMiss: category === NEAR_MISS || this.text('nearMiss') === 'yes',
     };
     if (status === 'closed' && createdAt) fields.closedAt = this.notBefore('closedAt', createdAt);
@@ -260,13 +314,28 @@ export class RowReader {
       fields.address = this.stored('address', [place, fields.address].filter(Boolean).join(', '), 'site');
     }
 
-    const people = this.people(accidentClass);
+    if (reporter && !fields.reporterUid && !meansNothing(reporter))
+      this.unsaid.add(this.byKey.get('reporter')?.heading);
+    // "Without lost time" is more than the incident can say before its person is classed.
+    if (category === ACCIDENT) this.unsaid.add(this.byKey.get('category')?.heading);
+
+    const countsNobody = (this.values.get('injury.injured') ?? this.values.get('injury.victims')) === 0;
+    if (category === ACCIDENT && !fields.nearMiss && !countsNobody) fields.anyoneHurt ??= 'yes';
+    const people = this.people(accidentClass, fields.anyoneHurt === 'yes');
     if (people.length > 0) fields.anyoneHurt ??= 'yes';
+    else if (countsNobody) fields.anyoneHurt ??= 'no';
+    if (this.values.get('injury.dead')) fields.severity ??= 'fatal';
+    const assumed = ['status', 'category', 'createdAt'].filter((key) => !this.given.has(key));
+    if (!this.given.has('category') && !this.given.has('nearMiss')) assumed.push('nearMiss');
+    if (!this.given.has('injury.injured') && !this.given.has('injury.victims')) assumed.push('people');
     const incident = fields as IncidentFields;
     this.addAnswers(incident, people);
     return {
       incident,
       people,
+      assumed,
+      readWhole: this.columns.flatMap(({ target, heading }) =>
+ heading && this.given.has(target.key) && !this.unsaid.has(heading) ? heading : []),
       siteName: site?.name,
       place: place && !meansNothing(place) ? place : undefined,
     };

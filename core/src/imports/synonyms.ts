@@ -27,6 +27,13 @@ export const headingSynonyms: Record<string, string> = {
   createdAt: 'meldingsdatum, melddatum, datum melding, datum gemeld, report date, date reported, reported on',
   closedAt: `datum afgesloten, afsluitdatum, datum afsluiting, datum afgehandeld, afgehandeld op, gesloten op,
     datum gereed, closed on, date closed, closing date, close date, closed date`,
+  'injury.injured': `aantal gewonden, gewonden, aantal letsels, aantal gewond, injuries, number of injuries,
+    number injured, no injured, no of injuries, injured persons, persons injured, total injured, injured, gewond,
+    letsel, injury, hurt`,
+  'injury.dead': `aantal doden, doden, dodelijke slachtoffers, aantal overledenen, overledenen, overleden, dodelijk,
+    fatalities, number of fatalities, no of fatalities, deaths, number of deaths, number killed, killed, dead, died,
+    fatality, fatal`,
+  'injury.victims': 'aantal slachtoffers, slachtoffers, aantal getroffenen, victims, casualties',
   'injury.personName': 'getroffene, slachtoffer, naam getroffene, naam slachtoffer, injured person',
   'injury.treatment': 'medische behandeling, medical treatment',
   'injury.workDaysLost':
@@ -46,8 +53,12 @@ export const headingParts: Record<string, string> = {
 };
 
 /** Dates that a register holds beside that of the incident. */
-export const otherDates =
-  /geboorte|birth|streef|due|deadline|uiterste|herstel|dienst|hire|gereed|wijzig|update|export/;
+export const otherDates = new RegExp(
+  `geboorte geboren gebdat birth born dob streef due deadline uiterste target verval expir plan herstel hervat
+   return dienst hire gereed sluit sloten afgehandeld afhandel afgerond afrond opgelost eind enddate dateend
+   clos complet resolv finish actie action maatregel onderzoek investig review evaluat verif approv
+   overlijd overleden death wijzig update modif export`.replace(/\s+/g, '|'),
+);
 
 export const yesNoSynonyms: Record<string, string> = {
   yes: 'j, y, x, 1, true, waar, wel, ✓, ✔',
@@ -63,8 +74,9 @@ const severityWords = {
 
 export const wordSynonyms: Record<string, Record<string, string>> = {
   category: {
-    safety: `ongeval, arbeidsongeval, bedrijfsongeval, ongeval zonder verzuim, letsel,
-      accident, injury`,
+    accident: `ongeval, ongeluk, arbeidsongeval, bedrijfsongeval, ongeval zonder verzuim, ongeval met letsel,
+      letselongeval, letsel, ehbo, ehbo-ongeval, accident, accident without lost time, non-lost-time accident,
+      injury, first aid, first aid case, medical treatment`,
     lwc: 'verzuimongeval, lti, lost time injury, lost time, verzuim',
     rwc: 'aangepast werk, restricted work',
     fat: 'dodelijk, fatality',

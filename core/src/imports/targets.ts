@@ -15,11 +15,15 @@ import {
   nearMissLabel,
   severityLabels,
 } from '../text/vocabulary';
+import { importLimits } from './protocol';
 
 export const NEAR_MISS = 'near_miss';
 /** Many registers say in their category how bad an accident was. The rates need that as an injured person's class. */
 export const ACCIDENT_CLASSES = labelsFor('accidentClass');
-const MOST_INJURED = 50;
+/** An accident whose class the register does not give: someone is hurt, and the rates show that as a gap. */
+export const ACCIDENT = 'accident';
+
+export const isHeadcount = ({ key }: Target) => /^injury\.(injured|dead|victims)$/.test(key);
 
 /** Somewhere a column can go. Each is described as a question, so that one reader serves them all. */
 export interface Target {
@@ -56,7 +60,7 @@ function incidentTargets({ sites, members }: Setting): Target[] {
     field('title', 'long'),
     field('description', 'long'),
     field('category', 'one', {
-      options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel, ...ACCIDENT_CLASSES }),
+      options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel, [ACCIDENT]: phrase('imports', 'accident'), ...ACCIDENT_CLASSES }),
     }),
     field('nearMiss', 'ynu'),
     field('anyoneHurt', 'ynu'),
@@ -82,7 +86,11 @@ function personTargets({ settings }: FormLibrary): Target[] {
     .filter(({ key }) => !isSwitchedOff(key, settings))
     // Our own export lists a class for each injured person.
     .map((question): Question => (question.key === 'caseClass' ? { ...question, type: 'many' } : question));
-  return [...questions, field('injured', 'int', { min: 0, max: MOST_INJURED }).question].map((question) => ({
+  const range = { min: 0, max: importLimits.peoplePerRow };
+  const counts = (['dead', 'victims'] as const).map(
+    (key): Question => ({ key, type: 'int', label: phrase('imports', key), ...range }),
+  );
+  return [...questions, field('injured', 'int', range).question, ...counts].map((question) => ({
     key: `injury.${question.key}`,
     group: 'person',
     question,

@@ -2,6 +2,7 @@ import { optionsOf } from '../forms/definition';
 import { Refusal } from '../problems';
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
+import { yesNoUnknownLabels } from '../text/vocabulary';
 import { meansNothing, withoutBrackets, wordKey } from './cells';
 import { importLimits, LEAVE_EMPTY, NEW_SITE, type WordView } from './protocol';
 import { listOf, wordSynonyms, yesNoSynonyms } from './synonyms';
@@ -9,6 +10,15 @@ import type { Target } from './targets';
 
 /** Sites and people have names, in which a point or a dash can be all the difference. */
 export const isNameList = ({ key }: Target) => key === 'site' || key === 'reporter';
+
+const YES_OR_NO = new Map(
+  (['yes', 'no'] as const).flatMap((code) =>
+    [...spellingsOf(yesNoUnknownLabels[code]), ...listOf(yesNoSynonyms[code])].map(
+      (word) => [wordKey(word), code] as const,
+    ),
+  ),
+);
+export const yesOrNo = (word: string) => YES_OR_NO.get(wordKey(word));
 
 /** The words of one column, and the codes that they stand for. */
 export class Words {

@@ -6,9 +6,11 @@ import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { readUpload } from '../../foundation/http/readUpload';
-import { createPlanner } from './planner';
+import { createAdmission } from './admission';
+import { assess } from './assess';
+import { createPlanner, LARGE_FILE_BYTES } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
-import { previewImport, storeImport } from './store';
+import { storeImport } from './store';
 import { importMigrations } from './tables';
 import { undoImport } from './undo';
 
@@ -36,6 +38,7 @@ export const imports: Capability = {
   routes(api, services) {
     const { db, now } = services;
     const planner = createPlanner(services);
+    const admit = createAdmission();
     const stopping = new AbortController();
     api.addHook('preClose', async () => stopping.abort());
     api.addHook('onClose', () => planner.close());
@@ -49,19 +52,33 @@ export const imports: Capability = {
           summary: 'Import a register from a CSV or XLSX file',
           description:
             'Multipart, with `file` and optionally `options` as JSON: `{columns: {occurredAt: "Datum", ...}, ' +
-            'words, defaults, dateOrder, dateOrders, decimalMark, encoding, sheet, cutLongText, dryRun}`. ' +
-            'Answers when it has finished, with `{id, created, skipped, problems: [{row, column, message}], ...}`.',
+            'leaveOut, words, defaults, dateOrder, dateOrders, decimalMark, encoding, sheet, changedRows, dryRun}`. ' +
+            'Answers when it has finished, with `{id, created, updated, skipped, problems: [{row, column, message}], ...}`.',
           consumes: ['multipart/form-data'],
         },
       },
-      async (request) => {
-        const { fields, file } = await readUpload(request, importLimits.bytes);
-        const options = readOptions(fields.options);
+      async (request, reply) => {
         const actor = importing(request.actor);
-        const plan = await planner.plan(actor, file.bytes, options);
-        if (options.dryRun) return previewImport(services, actor, plan);
-        const name = parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
-        return storeImport(services, actor, plan, name, stopping.signal);
+        const length = Number(request.headers['content-length'] ?? Infinity);
+        const ticket = length > LARGE_FILE_BYTES ? admit(actor.orgId) : undefined;
+        try {
+          const { fields, file } = await readUpload(request, importLimits.bytes);
+          const options = readOptions(fields.options);
+          // The app drops a preview at each new choice. One that still waits gives up its place.
+          const giveUp = () => ticket?.leave();
+          if (options.dryRun) reply.raw.once('close', giveUp);
+          await ticket?.turn();
+          reply.raw.off('close', giveUp);
+          if (stopping.signal.aborted || (options.dryRun && request.socket.destroyed))
+            throw new Refusal('import_interrupted');
+
+          const plan = await planner.plan(actor, file.bytes, options);
+          if (options.dryRun) return (await assess(db, actor.orgId, plan)).reply;
+          const name = parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
+          return await storeImport(services, actor, plan, name, stopping.signal);
+        } finally {
+          ticket?.leave();
+        }
       },
     );
 
@@ -87,7 +104,7 @@ export const imports: Capability = {
           summary: 'Undo an import',
           params,
           querystring: z.object({
-            force: flagParam.optional().describe('Go on although some of its incidents were edited since'),
+            force: flagParam.optional().describe('Go on although its incidents were edited since, or a later import relies on them'),
           }),
         },
       },

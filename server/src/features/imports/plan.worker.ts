@@ -1,8 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { FormSettings } from '@incident/core/records/organisation';
-import { likenessOf } from '@incident/core/imports/identity';
 import { planImport } from '@incident/core/imports/plan';
+import type { EarlierChoices } from '@incident/core/imports/recall';
 import type { ImportOptions, Reading } from '@incident/core/imports/protocol';
 import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
@@ -10,7 +10,7 @@ import { importTargets, type Setting } from '@incident/core/imports/targets';
 import { Refusal, type Problem } from '@incident/core/problems';
 import type { CustomForm } from '@incident/core/records/form';
 import { chunks } from '../../foundation/db/chunks';
-import { fingerprint } from './fingerprint';
+import { fingerprint, likenessOf, type Likeness } from './fingerprint';
 import { pack } from './packing';
 import { readTable } from './readTable';
 
@@ -24,14 +24,21 @@ export interface PlanTask extends Omit<Setting, 'library'> {
   forms: readonly CustomForm[];
   now: number;
   mayCreateSites: boolean;
+  earlier: readonly EarlierChoices[];
 }
 
-export interface PlannedRow {
+export interface RowPlace {
   row: number;
+  sheet?: string;
+  /** Names the row within the whole file: its number, or where worksheets are joined, its place among all rows. */
+  line: number;
+  /** How many it has. */
+  problems: number;
+}
+
+export interface PlannedRow extends RowPlace {
   fingerprint: string;
-  /** 2 for the second of identical rows. */
-  occurrence: number;
-  likeness?: string;
+  likeness?: Likeness;
 }
 
 /** Two packed arrays in step, of `PlannedRow` and of `RowRecords`. */
@@ -41,9 +48,11 @@ export interface PlannedBatch {
 }
 
 export interface Plan {
+  options: ImportOptions;
   reading: Reading;
+  failures: RowPlace[];
   newSites: NewSite[];
-  /** Of the file and its worksheet. */
+  /** Of the file and its worksheets. */
   fileHash: string;
   /** Oldest first, so that numbers rise with time. */
   batches: PlannedBatch[];
@@ -55,31 +64,31 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const table = await readTable(file, options, targets);
 
-  const accepted: { time: number; planned: PlannedRow; json: string }[] = [];
-  const occurrences = new Map<string, number>();
-  const accept = (row: number, { siteName, place, ...records }: RowRecords) => {
-    const key = fingerprint(records.incident, place, settings.timeZone);
-    const occurrence = (occurrences.get(key) ?? 0) + 1;
-    occurrences.set(key, occurrence);
+  // As bytes, outside the heap: as objects, the rows of a large file would take several times as much.
+  const accepted: { time: number; planned: Buffer; records: Buffer }[] = [];
+  const failures: RowPlace[] = [];
+  const asBytes = (value: PlannedRow | RowRecords) => Buffer.from(JSON.stringify(value));
+  const context = { ...setting, targets, newId: randomUUID };
+  const planned = planImport(table, options, context, ({ number: row, sheet }, records, problems) => {
+    const line = sheet === undefined ? row : accepted.length + failures.length;
+    if (!records) return void failures.push({ row, sheet, line, problems });
+    const { incident, place } = records;
+    const key = fingerprint(incident, place, settings.timeZone);
+    const likeness = likenessOf(incident, settings.timeZone);
     accepted.push({
-      time: Date.parse(records.incident.occurredAt),
-      planned: {
-        row,
-        fingerprint: key,
-        occurrence,
-        likeness: likenessOf(records.incident, settings.timeZone),
-      },
-      json: options.dryRun ? '' : JSON.stringify(records),
+      time: Date.parse(incident.occurredAt),
+      planned: asBytes({ row, sheet, line, problems, fingerprint: key, likeness }),
+      records: asBytes(records),
     });
-  };
-  const planned = planImport(table, options, { ...setting, targets, newId: randomUUID }, accept);
+  });
 
   accepted.sort((a, b) => a.time - b.time);
   const batches = chunks(accepted, ROWS_PER_COMMIT).map((part) => ({
-    rows: pack(JSON.stringify(part.map((one) => one.planned))),
-    records: pack(`[${part.map(({ json }) => json).join()}]`),
+    rows: pack(`[${part.map((one) => one.planned).join()}]`),
+    records: pack(`[${part.map((one) => one.records).join()}]`),
   }));
-  return { ...planned, batches, fileHash: `${hash('sha256', file, 'base64url')}/${table.sheet ?? ''}` };
+  const fileHash = `${hash('sha256', file, 'base64url')}/${table.sheetsRead.join('/')}`;
+  return { ...planned, options, failures, batches, fileHash };
 }
 
 /** A thrown `Refusal` would arrive in the other thread as a plain error. */

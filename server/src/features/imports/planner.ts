@@ -7,8 +7,9 @@ import type { Services } from '../../foundation/services';
 import { workerPool } from '../../foundation/workerPool';
 import type planOrRefuse from './plan.worker';
 import type { Plan, PlanTask } from './plan.worker';
+import { earlierChoices } from './runs';
 
-const LARGE_FILE_BYTES = 1024 * 1024;
+export const LARGE_FILE_BYTES = 1024 * 1024;
 /** A small workbook with one cell in a far corner is a vast table. The thread then ends, not the server. */
 const HEAP_MEGABYTES = 512;
 
@@ -34,6 +35,7 @@ export function createPlanner({ db, now }: Services) {
         forms,
         sites,
         members,
+        earlier: options.dryRun ? await earlierChoices(db, actor.orgId) : [],
         now: now(),
         mayCreateSites: can(actor, 'administer'),
       };

@@ -1,5 +1,6 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { ImportRun, ImportStatus } from '@incident/core/imports/protocol';
+import type { EarlierChoices } from '@incident/core/imports/recall';
 import { Refusal } from '@incident/core/problems';
 import type { Db } from '../../foundation/db/tables';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
@@ -11,6 +12,7 @@ const RENEW_EVERY = 2000;
 /** Without a sign of life for this long, the process has died. */
 const PRESUMED_DEAD_AFTER = 10_000;
 const WAIT_FOR_TURN = 200;
+const REMEMBERED_RUNS = 20;
 
 export function describeRun(row: ImportRow, now: number): ImportRun {
   const died = BUSY.includes(row.status) && row.alive_at < now - PRESUMED_DEAD_AFTER;
@@ -22,6 +24,7 @@ export function describeRun(row: ImportRow, now: number): ImportRun {
     status: died ? 'interrupted' : row.status,
     total: row.total,
     created: row.created,
+    updated: row.updated,
   };
 }
 
@@ -32,6 +35,11 @@ export async function requireRun(db: Db, orgId: string, id: string): Promise<Imp
   const row = await runsOf(db, orgId).where('id', '=', id).executeTakeFirst();
   if (!row) throw new Refusal('not_found');
   return row;
+}
+
+export async function earlierChoices(db: Db, orgId: string): Promise<EarlierChoices[]> {
+  const runs = await runsOf(db, orgId).orderBy('started_at', 'desc').orderBy('id', 'desc').limit(REMEMBERED_RUNS).execute();
+  return runs.flatMap(({ file_name, choices }) => (choices ? { ...JSON.parse(choices), fileName: file_name } : []));
 }
 
 /** In slices, between which other requests are served. */
@@ -60,6 +68,7 @@ export interface Turn {
   orgId: string;
   /** Marks the run as busy. It is called under the organisation's lock, once no other run is. */
   begin(db: Db): Promise<unknown>;
+  endsAs: ImportStatus;
   /** Aborts when the server stops. */
   signal: AbortSignal;
 }
@@ -81,9 +90,9 @@ function tryToBegin({ writer }: Services, { orgId, begin }: Turn): Promise<boole
 
 /**
  * An organisation's imports and undos take turns, across processes too, so that two at once cannot both
- * find a row to be new. `work` gives the status to end in; a failure leaves the run `interrupted`.
+ * find a row to be new. A failure leaves the run `interrupted`.
  */
-export async function inTurn(services: Services, turn: Turn, work: (step: Step) => Promise<ImportStatus>) {
+export async function inTurn<Result>(services: Services, turn: Turn, work: (step: Step) => Promise<Result>) {
   const { id, orgId, signal } = turn;
   const interrupted = () => new Refusal('import_interrupted');
   while (!(await tryToBegin(services, turn))) {
@@ -113,7 +122,9 @@ export async function inTurn(services: Services, turn: Turn, work: (step: Step) 
 
   let status: ImportStatus = 'interrupted';
   try {
-    status = await work(step);
+    const result = await work(step);
+    status = turn.endsAs;
+    return result;
   } finally {
     clearInterval(renewing);
     await whileBusy(services.db).set({ status }).execute();

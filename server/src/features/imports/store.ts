@@ -1,47 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
-import { listed } from '@incident/core/imports/cells';
 import type { ImportReply } from '@incident/core/imports/protocol';
-import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
-import { problem } from '@incident/core/problems';
+import type { Problem } from '@incident/core/problems';
 import type { Actor } from '@incident/core/rules/permissions';
 import { fold } from '@incident/core/text/fold';
 import { v7 } from 'uuid';
 import type { OrgWrite, Submission } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
-import { duplicateTest, type DuplicateTest } from './duplicates';
-import { unpack } from './packing';
-import type { Plan, PlannedRow } from './plan.worker';
+import { assess, sortRows, withTotals, type Row } from './assess';
+import { correctionsFor } from './corrections';
+import type { Plan } from './plan.worker';
 import { inTurn } from './runs';
 import type { ImportedRow } from './tables';
-
-/** Also notes the new rows that look like a rewritten old one. */
-async function countDuplicates({ batches, reading }: Plan, { isDuplicate, looksFamiliar }: DuplicateTest) {
-  let count = 0;
-  const rewritten: number[] = [];
-  for (const { rows } of batches) {
-    for (const row of unpack<PlannedRow>(rows)) {
-      if (isDuplicate(row)) count++;
-      else if (looksFamiliar(row)) rewritten.push(row.row);
-    }
-    await setImmediate();
-  }
-  if (rewritten.length > 0) {
-    const rows = listed(rewritten.sort((a, b) => a - b).map(String));
-    reading.notes.push(problem('import_rewritten_rows', { params: { rows } }));
-  }
-  return count;
-}
-
-function replyOf({ reading }: Plan, duplicates: number): ImportReply {
-  const skipped = duplicates + reading.failed;
-  return { created: reading.rows - skipped, skipped, duplicates, ...reading };
-}
-
-export async function previewImport({ db }: Services, { orgId }: Actor, plan: Plan): Promise<ImportReply> {
-  if (plan.batches.length === 0) return replyOf(plan, 0);
-  return replyOf(plan, await countDuplicates(plan, await duplicateTest(db, orgId, plan.fileHash)));
-}
 
 /** Stores the rows of one import, a commit at a time. */
 class RowWriter {
@@ -53,7 +23,9 @@ class RowWriter {
   constructor(
     private readonly actor: Actor,
     private readonly importId: string,
-    private readonly plan: Plan,
+    plan: Plan,
+    /** Its counts follow what is stored. */
+    private readonly reply: ImportReply,
   ) {
     this.sitesToAdd = new Map(plan.newSites.map((site) => [site.id, site]));
   }
@@ -74,14 +46,30 @@ class RowWriter {
       .execute();
   }
 
+  private async siteIdFor(write: OrgWrite, planned: string | undefined) {
+    const newSite = this.sitesToAdd.get(planned ?? '');
+    if (newSite) await this.addSite(write, newSite);
+    return this.siteIds.get(planned ?? '') ?? planned;
+  }
+
+  private refuse({ row, sheet }: Row, { code, params, message }: Problem) {
+    this.reply.failed++;
+    this.reply.problemCount++;
+    this.reply.problems.push({ row, sheet, code, params, message, skipped: true });
+  }
+
+  private async storePeople(write: OrgWrite, people: Submission[]) {
+    const refused = (await write.apply(this.actor, people)).find(({ error }) => error);
+    if (refused)
+      throw new Error(`An injured person passed the plan but not the write path: ${refused.error?.code}`);
+  }
+
   /** Gives the number of incidents added. */
-  async store(write: OrgWrite, rows: (PlannedRow & RowRecords)[]): Promise<number> {
-    const { actor, importId, plan } = this;
+  async add(write: OrgWrite, rows: Row[]): Promise<number> {
+    const { actor, importId } = this;
     const incidents: Submission[] = [];
     for (const { incident } of rows) {
-      const newSite = this.sitesToAdd.get(incident.siteId ?? '');
-      if (newSite) await this.addSite(write, newSite);
-      const siteId = this.siteIds.get(incident.siteId ?? '') ?? incident.siteId;
+      const siteId = await this.siteIdFor(write, incident.siteId);
       // Ids that rise with time go at the end of the index, so a commit costs the same in a store of any size.
       incidents.push({ entity: 'incident', recordId: v7(), fields: { ...incident, siteId, importId } });
     }
@@ -89,27 +77,15 @@ class RowWriter {
 
     const injuries: Submission[] = [];
     const stored: Omit<ImportedRow, 'version'>[] = [];
-    rows.forEach(({ row, fingerprint, people }, index) => {
+    rows.forEach((row, index) => {
       const [incidentId = '', error] = [incidents[index]?.recordId, results[index]?.error];
-      if (error) {
-        plan.reading.failed++;
-        plan.reading.problemCount++;
-        plan.reading.problems.push({
-          row,
-          code: error.code,
-          params: error.params,
-          message: error.message,
-          skipped: true,
-        });
-        return;
-      }
-      stored.push({ import_id: importId, incident_id: incidentId, row_number: row, fingerprint });
+      if (error) return this.refuse(row, error);
+      const { line, fingerprint, people } = row;
+      stored.push({ import_id: importId, incident_id: incidentId, row_number: line, fingerprint });
       for (const person of people)
         injuries.push({ entity: 'injury', recordId: v7(), fields: { ...person, incidentId } });
     });
-    const refused = (await write.apply(actor, injuries)).find(({ error }) => error);
-    if (refused)
-      throw new Error(`An injured person passed the plan but not the write path: ${refused.error?.code}`);
+    await this.storePeople(write, injuries);
 
     const { version } = write.watermark;
     if (stored.length > 0) {
@@ -118,7 +94,33 @@ class RowWriter {
         .values(stored.map((row) => ({ ...row, version })))
         .execute();
     }
+    this.reply.created += stored.length;
     return stored.length;
+  }
+
+  /** Compares again under the lock, so that an edit made since the preview is safe too. */
+  async update(write: OrgWrite, rows: (Row & { incidentId: string })[]) {
+    const corrections = await correctionsFor(write.db, write.orgId, rows);
+    if (corrections.length === 0) return;
+    const incidents: Submission[] = [];
+    for (const { row, fields } of corrections) {
+      const siteId = fields.siteId && (await this.siteIdFor(write, row.incident.siteId));
+      incidents.push({ entity: 'incident', recordId: row.incidentId, fields: { ...fields, siteId } });
+    }
+    const results = await write.apply(this.actor, incidents);
+
+    const injuries: Submission[] = [];
+    corrections.forEach(({ row, people, removedPeople }, index) => {
+      const [{ incidentId }, error] = [row, results[index]?.error];
+      if (error) return this.refuse(row, error);
+      this.reply.updated++;
+      for (const { id = v7(), fields } of people)
+        injuries.push({ entity: 'injury', recordId: id, fields: { ...fields, incidentId } });
+      for (const recordId of removedPeople) injuries.push({ entity: 'injury', recordId, op: 'delete' });
+    });
+    await this.storePeople(write, injuries);
+    const { updated } = this.reply;
+    await write.db.updateTable('imports').set({ updated }).where('id', '=', this.importId).execute();
   }
 }
 
@@ -131,34 +133,42 @@ export async function storeImport(
 ): Promise<ImportReply> {
   const { db, now } = services;
   const { orgId, uid } = actor;
+  const { options, reading } = plan;
   const id = v7();
-  const run = { id, org_id: orgId, uid, file_name: fileName, file_hash: plan.fileHash, site_ids: '[]' };
+  const choices = JSON.stringify({ headings: reading.columns.map(({ heading }) => heading), options });
+  const run = { id, org_id: orgId, uid, file_name: fileName, file_hash: plan.fileHash, choices };
+  const nothingYet = { total: 0, created: 0, updated: 0, site_ids: '[]', relies_on: '[]' };
   const begin = (transaction: typeof db) =>
     transaction
       .insertInto('imports')
-      .values({ ...run, status: 'running', total: 0, created: 0, started_at: now(), alive_at: now() })
+      .values({ ...run, ...nothingYet, status: 'running', started_at: now(), alive_at: now() })
       .execute();
 
-  let duplicates = 0;
-  await inTurn(services, { id, orgId, begin, signal }, async (step) => {
-    const known = await duplicateTest(db, orgId, plan.fileHash);
-    duplicates = await countDuplicates(plan, known);
-    const total = replyOf(plan, duplicates).created;
-    await db.updateTable('imports').set({ total }).where('id', '=', id).execute();
+  const reply = await inTurn(services, { id, orgId, begin, signal, endsAs: 'finished' }, async (step) => {
+    const { reply: expected, matches } = await assess(db, orgId, plan);
+    const reliesOn = new Set([...matches.byLine.values()].flatMap(({ importId }) => importId ?? []));
+    await db
+      .updateTable('imports')
+      .set({ total: expected.created, relies_on: JSON.stringify([...reliesOn]) })
+      .where('id', '=', id)
+      .execute();
 
-    const writer = new RowWriter(actor, id, plan);
-    for (const batch of total > 0 ? plan.batches : []) {
-      const records = unpack<RowRecords>(batch.records);
-      const rows = unpack<PlannedRow>(batch.rows).flatMap((row, index) =>
-        known.isDuplicate(row) ? [] : { ...row, ...(records[index] as RowRecords) },
-      );
-      await (rows.length > 0 ? step((write) => writer.store(write, rows)) : setImmediate());
+    const done = { ...expected, created: 0, updated: 0 };
+    const writer = new RowWriter(actor, id, plan, done);
+    for (const batch of expected.created + expected.updated > 0 ? plan.batches : []) {
+      const { fresh, imported } = sortRows(batch, matches);
+      const toUpdate = expected.updated > 0 ? imported : [];
+      if (fresh.length + toUpdate.length === 0) await setImmediate();
+      else
+        await step(async (write) => {
+          await writer.update(write, toUpdate);
+          return writer.add(write, fresh);
+        });
     }
-    return 'finished';
+    return withTotals(done);
   });
 
-  const reply = replyOf(plan, duplicates);
-  if (reply.created > 0) return { id, ...reply };
+  if (reply.created + reply.updated > 0) return { id, ...reply };
   await db.deleteFrom('imports').where('id', '=', id).execute();
   return reply;
 }

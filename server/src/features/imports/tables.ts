@@ -11,6 +11,11 @@ export interface ImportRow {
   status: ImportStatus;
   total: number;
   created: number;
+  updated: number;
+  /** The earlier imports that held some of its rows already, as a JSON array of ids. */
+  relies_on: string;
+  /** The file's headings and the options, as JSON. */
+  choices: string | null;
   /** The sites that it added, as a JSON array of ids. */
   site_ids: string;
   started_at: number;
@@ -22,6 +27,7 @@ export interface ImportRow {
 export interface ImportedRow {
   import_id: string;
   incident_id: string;
+  /** The row's `line`. */
   row_number: number;
   fingerprint: string;
   /** The organisation's sequence number after the commit that stored it. Anything later is an edit. */
@@ -63,6 +69,14 @@ export const importMigrations: Migrations = {
         .addColumn('version', 'bigint', (column) => column.notNull())
         .addPrimaryKeyConstraint('imported_rows_key', ['import_id', 'incident_id'])
         .execute();
+    },
+  },
+  '091-import-updates': {
+    async up({ schema }: Db) {
+      const imports = schema.alterTable('imports');
+      await imports.addColumn('updated', 'integer', (column) => column.notNull().defaultTo(0)).execute();
+      await imports.addColumn('relies_on', 'text', (column) => column.notNull().defaultTo('[]')).execute();
+      await imports.addColumn('choices', 'text').execute();
     },
   },
 };

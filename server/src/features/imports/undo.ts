@@ -1,11 +1,12 @@
-import { Refusal } from '@incident/core/problems';
+import { listed } from '@incident/core/imports/cells';
+import { problem, Refusal, type Problem } from '@incident/core/problems';
 import type { Actor } from '@incident/core/rules/permissions';
 import type { Db } from '../../foundation/db/tables';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { scanRecords } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
-import { importedRows, inTurn, requireRun } from './runs';
+import { importedRows, inTurn, requireRun, runsOf } from './runs';
 import type { ImportedRow } from './tables';
 
 const ROWS_PER_COMMIT = 200;
@@ -29,6 +30,17 @@ async function countEdited(db: Db, orgId: string, importId: string): Promise<num
     count += rows.filter(({ incident_id, version }) => (latest.get(incident_id) ?? 0) > version).length;
   }
   return count;
+}
+
+/** What someone should know first. A later import did not add the rows that this one held, so they would be gone. */
+async function warningsFor(db: Db, orgId: string, id: string): Promise<Problem[]> {
+  const count = await countEdited(db, orgId, id);
+  const runs = await runsOf(db, orgId).where('status', '!=', 'undone').orderBy('started_at').execute();
+  const files = runs.filter((run) => JSON.parse(run.relies_on).includes(id)).map((run) => run.file_name);
+  return [
+    ...(files.length > 0 ? [problem('import_relied_on', { params: { files: listed(files) } })] : []),
+    ...(count > 0 ? [problem('import_edited', { params: { count } })] : []),
+  ];
 }
 
 async function removeRows(write: OrgWrite, actor: Actor, importId: string, rows: ImportedRow[]) {
@@ -68,8 +80,8 @@ export async function undoImport(
   const { db } = services;
   const { orgId } = actor;
   if ((await requireRun(db, orgId, id)).status === 'undone') return;
-  const count = force ? 0 : await countEdited(db, orgId, id);
-  if (count > 0) throw new Refusal('import_edited', { params: { count } });
+  const [warning, ...also] = force ? [] : await warningsFor(db, orgId, id);
+  if (warning) throw new Refusal(also.length > 0 ? { ...warning, also } : warning);
 
   const begin = (transaction: Db) =>
     transaction
@@ -77,7 +89,7 @@ export async function undoImport(
       .set({ status: 'undoing', alive_at: services.now() })
       .where('id', '=', id)
       .execute();
-  await inTurn(services, { id, orgId, begin, signal }, async (step) => {
+  await inTurn(services, { id, orgId, begin, signal, endsAs: 'undone' }, async (step) => {
     for await (const rows of importedRows(db, id, ROWS_PER_COMMIT)) {
       await step((write) => removeRows(write, actor, id, rows));
     }
@@ -89,6 +101,5 @@ export async function undoImport(
       );
       return 0;
     });
-    return 'undone';
   });
 }

@@ -1,0 +1,158 @@
+import { dequal } from 'dequal/lite';
+import { answerMaps } from '../forms/catalogue';
+import type { Answers } from '../records/base';
+import type { Incident, KeptColumn } from '../records/incident';
+import type { Injury } from '../records/injury';
+import { rootOf } from '../records/fieldNames';
+import { text } from '../records/values';
+import { fold } from '../text/fold';
+import { referenceKey } from './identity';
+import type { Difference } from './protocol';
+import type { RowRecords } from './rows';
+
+export interface Imported {
+  incident: Incident;
+  /** In their own order. */
+  people: readonly Injury[];
+}
+
+/** What was done to an imported incident other than by an import. */
+export interface LaterWork {
+  isEdited(recordId: string, field: string): boolean;
+  /** A person was added or removed, so the row's people no longer line up with the incident's. */
+  changedPeople: boolean;
+  hasActions: boolean;
+}
+
+export const NO_LATER_WORK: LaterWork = { isEdited: () => false, changedPeople: false, hasActions: false };
+
+export interface Correction {
+  differences: Difference[];
+  /** What to store. Each is empty where nothing may be. */
+  fields: Record<string, unknown>;
+  people: { id?: string; fields: Answers }[];
+  removedPeople: string[];
+}
+
+/** They go along with another field, and are no difference of their own. */
+const FOLLOWERS = ['formId', 'answerForms', 'keptColumns'];
+/** One fact in several fields: an edit to one of them protects them all. */
+const TOGETHER = [
+  ['status', 'closedAt'],
+  ['siteId', 'address', 'lat', 'lng'],
+];
+/** The answers from which a person's class follows. */
+const OUTCOME = ['caseClass', 'died', 'treatment', 'absent', 'workDaysLost', 'returnedOn', 'modifiedWork'];
+
+const anyText = text(Infinity);
+/** As the write path would store it, and blind to the order of picks. */
+const plain = (value: unknown) =>
+  Array.isArray(value) ? [...value].sort() : typeof value === 'string' ? anyText.parse(value) : value;
+const isSame = (one: unknown, other: unknown) => one === other || dequal(plain(one), plain(other));
+
+function valueIn(record: object, field: string): unknown {
+  const root = rootOf(field);
+  const value = (record as Record<string, unknown>)[root];
+  return root === field ? value : (value as Answers | undefined)?.[field.slice(root.length + 1)];
+}
+
+/** What the row says of the incident. An empty cell says nothing, so it empties nothing. */
+function statedBy({ incident: given, people, assumed, place }: RowRecords, stored: Incident) {
+  const stated = new Map<string, unknown>();
+  for (const [field, value] of Object.entries(given)) {
+    if (value === undefined || assumed.includes(field) || FOLLOWERS.includes(field)) continue;
+    if (!answerMaps.some((map) => map === field)) stated.set(field, value);
+    else for (const [key, answer] of Object.entries(value as Answers)) stated.set(`${field}.${key}`, answer);
+  }
+  if (referenceKey(given.reference) === referenceKey(stored.reference)) stated.delete('reference');
+  if (assumed.includes('createdAt') && stored.createdAt === stored.occurredAt)
+    stated.set('createdAt', given.createdAt);
+  if (stated.has('status') && given.status !== 'closed') stated.set('closedAt', undefined);
+  if (given.nearMiss && !stored.nearMiss && people.length === 0 && stored.anyoneHurt === 'yes')
+    stated.set('anyoneHurt', given.anyoneHurt ?? 'no');
+  if (place && stored.siteId && !given.siteId) {
+    // The site may have been renamed since.
+    stated.delete('address');
+  } else if (place && !stored.siteId && given.siteId && fold(stored.address ?? '') === fold(place)) {
+    stated.set('address', given.address);
+  }
+  return stated;
+}
+
+/** Columns that this file lacks stay. */
+function keptDifferences(stored: readonly KeptColumn[], row: RowRecords) {
+  const texts = new Map(stored.map((column) => [fold(column.heading), column]));
+  const differences: Difference[] = [];
+  const note = (heading: string, to?: string) => {
+    const from = texts.get(fold(heading))?.text;
+    if (!isSame(from, to)) differences.push({ entity: 'incident', field: 'keptColumns', heading, from, to });
+  };
+  for (const column of row.incident.keptColumns ?? []) {
+    note(column.heading, column.text);
+    texts.set(fold(column.heading), column);
+  }
+  // Words that were kept because they could not be read go once the cell can be.
+  for (const heading of texts.size > 0 ? row.readWhole : []) {
+    note(heading);
+    texts.delete(fold(heading));
+  }
+  return { differences, merged: [...texts.values()] };
+}
+
+/** What a row would change in the incident that an earlier import made of it. */
+export function correctionOf(row: RowRecords, { incident, people }: Imported, later: LaterWork): Correction {
+  const correction: Correction = { differences: [], fields: {}, people: [], removedPeople: [] };
+  const isSettled = incident.status === 'closed' && later.isEdited(incident.id, 'status');
+  /** Says whether the difference may be stored. */
+  const note = (difference: Difference, isProtected: boolean) => {
+    const stays = isProtected || isSettled;
+    correction.differences.push(stays ? { ...difference, stays } : difference);
+    return !stays;
+  };
+  const isProtected = (field: string) =>
+    (TOGETHER.find((group) => group.includes(field)) ?? [field]).some(
+      (one) => later.isEdited(incident.id, one) || (one === 'status' && later.hasActions),
+    );
+
+  const stated = statedBy(row, incident);
+  for (const [field, to] of stated) {
+    const from = valueIn(incident, field);
+    if (isSame(from, to) || !note({ entity: 'incident', field, from, to }, isProtected(field))) continue;
+    correction.fields[field] = to ?? null;
+    const key = field.split('.')[1];
+    if (!key) continue;
+    correction.fields.formId = incident.formId ?? row.incident.formId;
+    correction.fields[`answerForms.${key}`] = row.incident.answerForms?.[key];
+  }
+  const kept = keptDifferences(incident.keptColumns ?? [], row);
+  for (const difference of kept.differences) {
+    if (note(difference, isProtected('keptColumns'))) correction.fields.keptColumns = kept.merged;
+  }
+
+  row.people.forEach((given, index) => {
+    const [stored, person] = [people[index], index + 1];
+    if (!stored) {
+      if (note({ entity: 'injury', person, field: 'person', to: given }, later.changedPeople))
+        correction.people.push({ fields: given });
+      return;
+    }
+    const fields: Answers = {};
+    for (const [field, to] of Object.entries(given)) {
+      const from = valueIn(stored, field);
+      const guards = OUTCOME.includes(field) ? OUTCOME : [field];
+      const isEdited = later.changedPeople || guards.some((one) => later.isEdited(stored.id, one));
+      if (!isSame(from, to) && note({ entity: 'injury', person, field, from, to }, isEdited)) fields[field] = to;
+    }
+    if (Object.keys(fields).length > 0) correction.people.push({ id: stored.id, fields });
+  });
+
+  const countsPeople = !row.assumed.includes('people') || stated.get('anyoneHurt') === 'no';
+  for (const [index, stored] of countsPeople ? people.entries() : []) {
+    if (index < row.people.length) continue;
+    const isEdited = later.changedPeople || Object.keys(stored).some((one) => later.isEdited(stored.id, one));
+    const from = { caseClass: stored.caseClass, died: stored.died };
+    if (note({ entity: 'injury', person: index + 1, field: 'person', from }, isEdited))
+      correction.removedPeople.push(stored.id);
+  }
+  return correction;
+}
