@@ -1,3 +1,5 @@
+import type { Incident } from '@incident/core/records/incident';
+import { hasKnownTime } from '@incident/core/rules/occurrence';
 import { formatDate } from '@incident/core/text/format';
 import { addDays, dayIn, isOwnClock, type Day } from '@incident/core/time/calendar';
 import { useMemo, useSyncExternalStore } from 'react';
@@ -11,6 +13,8 @@ export function useToday(): Day {
   const { timeZone } = useOrganisation();
   return useSyncExternalStore(everyMinute, () => dayIn(timeZone, Date.now()));
 }
+
+type Occurrence = Pick<Incident, 'occurredAt' | 'importId'>;
 
 const cityOf = (timeZone: string) => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 
@@ -35,6 +39,9 @@ export function useDates() {
       const zone = otherZone(instant);
       return formatDate(instant, 'dateTime', language, timeZone) + (zone ? ` (${zone})` : '');
     }
+    const hasTime = (incident: Occurrence) => hasKnownTime(incident, timeZone);
+    const occurred = (incident: Occurrence) =>
+      hasTime(incident) ? full(incident.occurredAt) : date(dayOf(incident.occurredAt));
     return {
       today,
       dayOf,
@@ -43,6 +50,10 @@ export function useDates() {
       short,
       otherZone,
       full,
+      hasTime,
+      occurred,
+      /** An instant from a file that is being imported. */
+      ofRegister: (occurredAt: string) => occurred({ occurredAt, importId: 'pending' }),
       heading: (day: Day) =>
         near(day) ?? (isThisYear(day) ? formatDate(day, 'weekday', language) : date(day)),
       recent: (instant: string) => `${near(dayOf(instant)) ?? short(dayOf(instant))}, ${time(instant)}`,

@@ -151,7 +151,8 @@ function settleStep(
   context: WriteContext,
 ): Verdict | undefined {
   const { machine, defaults } = kindOf(change.entity);
-  if (!machine || !before || !values.has('status')) return undefined;
+  // An import states how things stand, and takes no steps.
+  if (!machine || !before || !values.has('status') || context.actor.via === 'import') return undefined;
   const to = (values.get('status') ?? defaults?.status) as string;
   const verdict = judgeStep(machine, before, to, change, at, context);
   if (verdict === 'alreadyTrue' || verdict === 'outdated') values.delete('status');

@@ -11,8 +11,6 @@ export const importLimits = {
   rows: 200_000,
   columns: 1000,
   newSites: 100,
-  /** Of one kept cell. A spreadsheet's cell holds no more. */
-  keptCharacters: 32_767,
   peoplePerRow: 200,
   /** These bound the reply, not the import. */
   listedProblems: 10_000,

@@ -1,7 +1,7 @@
 import { CaseAnswers } from '../forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../forms/catalogue';
 import type { FormLibrary } from '../forms/library';
-import type { Incident, KeptColumn } from '../records/incident';
+import { KEPT_CHARACTERS, type Incident, type KeptColumn } from '../records/incident';
 import type { Injury } from '../records/injury';
 import type { Answer, Answers } from '../records/base';
 import { codePointCount, textLimits } from '../records/values';
@@ -10,7 +10,6 @@ import { Fault, meansNothing, shorten, textOf, type Cell, type SourceRow } from 
 import { check, type ColumnReader, type Dated, type Value } from './columns';
 import { clockIn } from './dates';
 import type { Identified } from './identity';
-import { importLimits } from './protocol';
 import type { SiteChoice } from './sites';
 import { ACCIDENT, ACCIDENT_CLASSES, NEAR_MISS, type Target } from './targets';
 
@@ -142,7 +141,7 @@ export class RowReader {
   }
 
   private kept(row: SourceRow): KeptColumn[] {
-    const max = importLimits.keptCharacters;
+    const max = KEPT_CHARACTERS;
     return this.context.sources.flatMap(({ heading, cellOf, hasTarget }) => {
       const text = hasTarget && !this.unsaid.has(heading) ? '' : textOf(cellOf(row));
       if (text.length <= max) return text ? { heading, text } : [];

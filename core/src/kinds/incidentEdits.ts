@@ -44,6 +44,8 @@ export function permitIncidentEdit(proposal: Proposal<Incident>): void {
   if (touched.includes('status'))
     allowIf(investigates || after.status === 'draft' || after.status === 'reported');
   if (!before || canEditIncident(actor, before)) return;
+  // Most of an old register is closed, and its corrections must arrive all the same.
+  if (actor.via === 'import' && before.importId) return allowIf(can(actor, 'import'));
 
   // A quick coordinator must not cost the report the address and weather that arrive later.
   const edited = touched.filter((field) => !isAutomatic(after, field));

@@ -23,6 +23,7 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   report_id_taken: 409,
   no_question: 409,
   import_edited: 409,
+  import_relied_on: 409,
   import_interrupted: 409,
   draft_stays_inside: 409,
   webhook_in_use: 409,
@@ -46,5 +47,6 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   idempotency_key_reused: 422,
   too_many_requests: 429,
   poster_full: 429,
+  import_busy: 429,
   server_error: 500,
 };

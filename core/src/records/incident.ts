@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { BaseRecord, Answers } from './base';
 import type { ByPoster } from './guest';
+import { text } from './values';
 import type { SiteNames } from './site';
 
 export const categories = ['safety', 'health', 'environment', 'equipment_damage', 'property_damage'] as const;
@@ -26,6 +27,13 @@ export const weatherSchema = z.object({
   source: z.enum(['auto', 'manual']),
 });
 export type Weather = z.infer<typeof weatherSchema>;
+
+/** A spreadsheet's cell holds no more. */
+export const KEPT_CHARACTERS = 32_767;
+
+/** A cell of an old register that no field says in full. It may hold names and health data. */
+export const keptColumnSchema = z.object({ heading: z.string().max(400), text: text(KEPT_CHARACTERS) });
+export type KeptColumn = z.infer<typeof keptColumnSchema>;
 
 export interface Incident extends BaseRecord, ByPoster {
   /** Absent until the server has the incident. */
@@ -68,6 +76,7 @@ export interface Incident extends BaseRecord, ByPoster {
   reference?: string;
   /** The import that brought it in. */
   importId?: string;
+  keptColumns?: KeptColumn[];
   reporterUid: string;
   createdAt: string;
   updatedAt: string;

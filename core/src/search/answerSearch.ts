@@ -20,7 +20,7 @@ const statementText = keptText<Statement>(({ witnessName, witnessRole, text }) =
 ]);
 
 /**
- * What a search finds beyond the report: answers, injured persons and witnesses. It reads only the records that it is
+ * What a search finds beyond the report: answers, kept columns, injured persons and witnesses. It reads only the records that it is
  * given, and a device holds none that its member may not see.
  */
 export function answerSearch(library: FormLibrary, memberName: (uid: string) => string | undefined) {
@@ -57,6 +57,7 @@ export function answerSearch(library: FormLibrary, memberName: (uid: string) => 
       wordsOf(key, answer, questionOf(key)),
     ),
   );
+  const keptColumnText = keptText<Incident>(({ keptColumns = [] }) => keptColumns.map(({ text }) => text));
   const injuryText = keptText<Injury>((injury) =>
     Object.entries(injury).flatMap(([key, answer]) => {
       const question = INJURY_PLACES.get(key)?.[0]?.question;
@@ -71,7 +72,7 @@ export function answerSearch(library: FormLibrary, memberName: (uid: string) => 
       people.set(incidentId, `${people.get(incidentId) ?? ''} ${text}`);
     for (const injury of injuries) add(injury.incidentId, injuryText(injury));
     for (const statement of statements) add(statement.incidentId, statementText(statement));
-    return [answerText, ({ id }: Incident) => people.get(id) ?? ''];
+    return [answerText, keptColumnText, ({ id }: Incident) => people.get(id) ?? ''];
   }
   return { answerText, textsWith };
 }

@@ -4,6 +4,7 @@ import type { Incident } from '../records/incident';
 import type { Organisation } from '../records/organisation';
 import type { Site } from '../records/site';
 import { isOpenAction } from '../rules/status';
+import { hasKnownTime } from '../rules/occurrence';
 import { formatDate } from '../text/format';
 import type { Language } from '../text/languages';
 import { translator } from '../text/translate';
@@ -55,7 +56,7 @@ export function mainDetails(
   const { category, severity, weather } = incident;
   const done = actions.filter((action) => !isOpenAction(action)).length;
   return detailsOf(
-    [t('occurredAt'), formatDate(incident.occurredAt, 'dateTime', language, organisation.timeZone)],
+    [t('occurredAt'), formatDate(incident.occurredAt, hasKnownTime(incident, organisation.timeZone) ? 'dateTime' : 'date', language, organisation.timeZone)],
     [t('category'), category && categoryLabels[category][language]],
     [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
     [t('severity'), severity && severityLabels[severity][language]],

@@ -45,7 +45,8 @@ const ofInjured = (plain: Column): Column => ({
  */
 export const spreadsheetColumns = {
   number: column('number', 9, ({ incident }) => incident.number),
-  occurredAt: column('occurredAt', 17, ({ incident }) => time(incident.occurredAt)),
+  occurredAt: column('occurredAt', 17, ({ incident, answers }) =>
+ hasKnownTime(incident, answers.library.settings.timeZone) ? time(incident.occurredAt) : answers.day),
   title: column('title', 40, ({ incident }) => incident.title),
   description: column('description', 50, ({ incident }) => incident.description),
   category: column(
@@ -107,5 +108,12 @@ export const spreadsheetColumns = {
       answers.people.reduce((sum, person) => sum + (person.workDaysLost ?? 0), 0),
     ),
   ),
+  // Nobody knows what an old register's own columns hold.
+  keptColumns: {
+    ...column('keptColumns', 50, ({ incident }) =>
+      incident.keptColumns?.map(({ heading, text }) => `${heading}: ${text}`).join('\n'),
+    ),
+    injuryData: true,
+  },
 };
 export type SpreadsheetField = keyof typeof spreadsheetColumns;

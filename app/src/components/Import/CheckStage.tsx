@@ -1,6 +1,5 @@
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { useState } from 'react';
 import { sendRegister } from '../../api/imports';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
@@ -10,13 +9,13 @@ import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { Screen } from '../shared/Screen';
 import { Stack } from '../kit/Stack';
-import { Toggle } from '../kit/Toggle';
 import { ColumnsCard } from './ColumnsCard';
 import { FileCard } from './FileCard';
 import { LiveProgress } from './LiveProgress';
 import { PreviewCard } from './PreviewCard';
 import { ProblemsCard } from './ProblemsCard';
 import { QuestionCard } from './QuestionCard';
+import { UpdatesCard } from './UpdatesCard';
 import { useCounted } from './useCounted';
 import { usePreview } from './usePreview';
 import { useTargets } from './useTargets';
@@ -30,13 +29,19 @@ export function CheckStage({ file, onImported, onCancel }: Props) {
   const counted = useCounted();
   const targets = useTargets();
   const attempt = useAttempt();
-  const [options, setOptions] = useState<ImportOptions>({});
-  const { reply, failure, loading } = usePreview(file, options);
+  const { options, setOptions, startAfresh, recalledFrom, reply, failure, loading } = usePreview(file);
   const onChange = (changed: ImportOptions) => setOptions({ ...options, ...changed });
   const choices = reply && { reply, options, onChange };
   const settled = reply && !reply.question ? reply : undefined;
   const count = settled?.created ?? 0;
-  const hasLongText = options.cutLongText || reply?.problems.some(({ code }) => code === 'import_too_long');
+  const updated = settled?.updated ?? 0;
+  const unchosen = (settled?.changed ?? 0) - updated;
+  const work =
+    updated === 0
+      ? count > 0 && t('start', counted(count))
+      : count === 0
+        ? t('startUpdate', counted(updated))
+        : t('startBoth', { added: counted(count).number, updated: counted(updated).number });
 
   const footer = attempt.busy ? (
     <LiveProgress total={count} />
@@ -48,16 +53,15 @@ export function CheckStage({ file, onImported, onCancel }: Props) {
           {t('leftOut', counted(settled.failed))}
         </AppText>
       )}
+      {unchosen > 0 && !loading && (
+        <AppText variant="label" align="center">
+          {t('notUpdated', counted(unchosen))}
+        </AppText>
+      )}
       <PillButton
-        label={
-          loading
-            ? t('reading')
-            : count > 0
-              ? t('start', counted(count))
-              : t(settled && !failure ? 'nothingToAdd' : 'notReady')
-        }
+        label={loading ? t('reading') : work || t(settled && !failure ? 'nothingToAdd' : 'notReady')}
         busy={loading}
-        disabled={!loading && (count === 0 || !!failure)}
+        disabled={!loading && (!work || !!failure)}
         onPress={() => attempt.run(async () => onImported(await sendRegister(file, options)))}
       />
     </Stack>
@@ -75,28 +79,26 @@ export function CheckStage({ file, onImported, onCancel }: Props) {
         reply={reply}
         failure={failure}
         options={options}
-        onReplace={setOptions}
+        onReplace={startAfresh}
+        onRetry={() => onChange({})}
         onRemove={onCancel}
       />
       {!reply && loading && <Loading />}
       {choices && !attempt.busy && (
         <>
+          {recalledFrom !== undefined && (
+            <Notice
+              text={t('remembered', { name: recalledFrom })}
+              action={{ label: t('forget'), onPress: () => startAfresh() }}
+            />
+          )}
           <QuestionCard {...choices} />
+          <UpdatesCard {...choices} />
           <ColumnsCard {...choices} targets={targets} />
           <WordsCard {...choices} targets={targets} />
         </>
       )}
-      {settled && !attempt.busy && (
-        <ProblemsCard reply={settled}>
-          {hasLongText && (
-            <Toggle
-              label={t('cutLongText')}
-              value={!!options.cutLongText}
-              onChange={(cutLongText) => onChange({ cutLongText })}
-            />
-          )}
-        </ProblemsCard>
-      )}
+      {settled && !attempt.busy && <ProblemsCard reply={settled} />}
     </Screen>
   );
 }

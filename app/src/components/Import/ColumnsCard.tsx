@@ -9,10 +9,18 @@ import type { Choices } from './choices';
 import { Pair } from './Pair';
 import type { NamedTarget } from './useTargets';
 
+/** No target has such a key. */
+const [KEEP, LEAVE_OUT] = [' keep', ' leave out'];
+
 export function ColumnsCard({ reply, options, onChange, targets }: Choices & { targets: NamedTarget[] }) {
   const t = useText('imports');
   const format = useFormat();
-  const choices = targets.map(({ key, label }) => ({ value: key, label }));
+  const choices = [
+    { value: KEEP, label: t('keepColumn') },
+    { value: LEAVE_OUT, label: t('notImported') },
+    ...targets.map(({ key, label }) => ({ value: key, label })),
+  ];
+  const leftOut = options.leaveOut ?? [];
   const mapping = options.columns
     ? Object.entries(options.columns)
     : reply.columns.flatMap(({ target, heading }) => (target ? [[target, heading] as const] : []));
@@ -21,15 +29,18 @@ export function ColumnsCard({ reply, options, onChange, targets }: Choices & { t
     !mapping.some(([target]) => target === 'category') ||
     reply.problems.some(({ code }) => code === 'import_no_category');
 
-  function send(heading: string, target?: string) {
+  function send(heading: string, target: string) {
     const others = Object.fromEntries(mapping.filter(([, from]) => from !== heading));
-    onChange({ columns: target ? { ...others, [target]: heading } : others });
+    onChange({
+      columns: target === KEEP || target === LEAVE_OUT ? others : { ...others, [target]: heading },
+      leaveOut: [...leftOut.filter((one) => one !== heading), ...(target === LEAVE_OUT ? [heading] : [])],
+    });
   }
 
   return (
     <Card
       title={t('columns')}
-      trailing={<Badge label={t('mapped', { used: mapping.length, all: reply.columns.length })} />}
+      trailing={<Badge label={t('mapped', { used: reply.columns.length - leftOut.length, all: reply.columns.length })} />}
     >
       <AppText variant="caption">{t('columnsHint')}</AppText>
       {reply.columns.map(({ heading, example, dateOrder }) => (
@@ -41,11 +52,9 @@ export function ColumnsCard({ reply, options, onChange, targets }: Choices & { t
           <SelectField
             hideLabel
             label={heading}
-            placeholder={t('notImported')}
             options={choices}
-            value={mapping.find(([, from]) => from === heading)?.[0]}
+            value={mapping.find(([, from]) => from === heading)?.[0] ?? (leftOut.includes(heading) ? LEAVE_OUT : KEEP)}
             onChange={(target) => send(heading, target)}
-            onClear={() => send(heading)}
           />
         </Pair>
       ))}

@@ -24,17 +24,18 @@ type Props = {
   options: ImportOptions;
   /** Another encoding or sheet has other headings, so it replaces every choice. */
   onReplace: (options: ImportOptions) => void;
+  onRetry: () => void;
   onRemove: () => void;
 };
 
-export function FileCard({ name, reply, failure, options, onReplace, onRemove }: Props) {
+export function FileCard({ name, reply, failure, options, onReplace, onRetry, onRemove }: Props) {
   const t = useText('imports');
   const common = useText('common');
   const describe = useProblemText();
   const counted = useCounted();
   const problem = problemIn(failure);
   const misfit = problem?.field === 'encoding';
-  const retry = { label: common('retry'), onPress: () => onReplace({ ...options }) };
+  const retry = { label: common('retry'), onPress: onRetry };
 
   return (
     <Card>
@@ -64,7 +65,9 @@ export function FileCard({ name, reply, failure, options, onReplace, onRemove }:
         <SelectField
           label={t('sheet')}
           options={reply.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
-          value={options.sheet ?? reply.sheet}
+          value={options.sheet ?? (reply.sheetsRead.length > 1 ? undefined : reply.sheet)}
+          placeholder={t('allSheets')}
+          onClear={options.sheet === undefined ? undefined : () => onReplace({})}
           onChange={(sheet) => onReplace({ sheet })}
         />
       )}

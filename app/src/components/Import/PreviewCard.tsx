@@ -17,7 +17,7 @@ export function PreviewCard({ reply }: { reply: ImportReply }) {
   const describe = useProblemText();
   const dates = useDates();
   const { phrase } = useFormat();
-  // The list of columns already shows which are not imported.
+  // The list of columns already shows which are kept as text.
   const notes = reply.notes.filter(({ code }) => code !== 'import_unused_columns');
   return (
     <Card title={t('preview')} gap="lg">
@@ -26,12 +26,12 @@ export function PreviewCard({ reply }: { reply: ImportReply }) {
         <Notice key={note.message} text={describe(note)} />
       ))}
       {reply.preview.map((row) => (
-        <Stack key={row.row} gap="xs">
+        <Stack key={`${row.sheet} ${row.row}`} gap="xs">
           <AppText variant="strong" numberOfLines={2}>
             {row.title}
           </AppText>
           <AppText variant="caption">
-            {[dates.full(row.occurredAt), row.category && phrase(categoryLabels[row.category]), row.site]
+            {[dates.ofRegister(row.occurredAt), row.category && phrase(categoryLabels[row.category]), row.site]
               .filter(Boolean)
               .join(' · ')}
           </AppText>

@@ -1,5 +1,5 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
@@ -9,29 +9,31 @@ import { Card } from '../kit/Card';
 import { PillButton } from '../kit/PillButton';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
+import { useRowName } from './useRowName';
 
 const FIRST_PAGE = 10;
 const NEXT_PAGE = 100;
 
-type Props = { reply: ImportReply; children?: ReactNode };
+type Props = { reply: ImportReply };
 
-export function ProblemsCard({ reply: { problems, problemCount, failed }, children }: Props) {
+export function ProblemsCard({ reply: { problems, problemCount, failed } }: Props) {
   const t = useText('imports');
   const common = useText('common');
   const describe = useProblemText();
   const format = useFormat();
+  const rowName = useRowName();
   const [shown, setShown] = useState(FIRST_PAGE);
   if (problems.length === 0) return null;
+  const leftOutFirst = [...problems].sort((a, b) => Number(b.skipped) - Number(a.skipped));
 
   return (
     <Card title={t('problems')} trailing={<Badge tone="warning" label={format.number(problemCount)} />}>
-      {failed > 0 && <AppText variant="caption">{t('problemsHint')}</AppText>}
-      {children}
-      {problems.slice(0, shown).map((problem) => (
-        <Stack key={`${problem.row} ${problem.column} ${problem.code}`} gap="xxs">
+      <AppText variant="caption">{t(failed > 0 ? 'problemsHint' : 'remarksHint')}</AppText>
+      {leftOutFirst.slice(0, shown).map((problem) => (
+        <Stack key={`${rowName(problem)} ${problem.column} ${problem.code}`} gap="xxs">
           <Row>
             <AppText variant="label" grow>
-              {[t('row', { row: problem.row }), problem.column].filter(Boolean).join(' · ')}
+              {[rowName(problem), problem.column].filter(Boolean).join(' · ')}
             </AppText>
             <Badge
               tone={problem.skipped ? 'danger' : 'neutral'}

@@ -13,6 +13,9 @@ export function QuestionCard({ reply: { question, columns }, options, onChange }
   const asked = question?.field === 'dateOrder' ? question.params?.target : undefined;
   const dated = columns.filter(({ target }) => target && (target === asked || options.dateOrders?.[target]));
   const hasMark = question?.field === 'decimalMark' || !!options.decimalMark;
+  const orders = dateOrders.filter(
+(order) => order !== 'ymd' || !question || question.code === 'import_year_order',
+);
   if (!question && dated.length === 0 && !hasMark) return null;
 
   return (
@@ -22,7 +25,7 @@ export function QuestionCard({ reply: { question, columns }, options, onChange }
         <ChoiceChips
           key={target}
           label={t('dateOrder', { column: heading })}
-          options={dateOrders.map((value) => ({ value, label: t(value) }))}
+          options={orders.map((value) => ({ value, label: t(value) }))}
           value={options.dateOrders?.[target]}
           onChange={(order) => onChange({ dateOrders: { ...options.dateOrders, [target]: order } })}
         />

@@ -1,5 +1,6 @@
 import type { ImportReply } from '@incident/core/imports/protocol';
 import { useNavigation } from '@react-navigation/native';
+import { useToday } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
 import { Card } from '../kit/Card';
 import { PillButton } from '../kit/PillButton';
@@ -13,11 +14,14 @@ export function ResultStage({ reply, onDone }: { reply: ImportReply; onDone: () 
   const list = useText('incidentList');
   const counted = useCounted();
   const navigation = useNavigation();
+  const today = useToday();
+  const period = reply.period && { from: reply.period.from, to: today };
+  const title = reply.created === 0 && reply.updated > 0 ? t('finishedUpdate', counted(reply.updated)) : t('finished', counted(reply.created));
   return (
     <Screen title={list('import')} width="narrow" onBack={onDone}>
-      <Card title={t('finished', counted(reply.created))}>
+      <Card title={title}>
         <Counts reply={reply} stored />
-        <PillButton label={t('seeCharts')} onPress={() => navigation.navigate('Charts', reply.period)} />
+        <PillButton label={t('seeCharts')} onPress={() => navigation.navigate('Charts', period)} />
         <PillButton
           variant="secondary"
           label={t('seeIncidents')}

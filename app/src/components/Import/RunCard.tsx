@@ -21,7 +21,7 @@ import { isBusy } from './useRuns';
 type Props = { run: ImportRun; onChanged: () => Promise<void> };
 
 export function RunCard({ run, onChanged }: Props) {
-  const { id, fileName: name, status, created, total } = run;
+  const { id, fileName: name, status, created, updated, total } = run;
   const t = useText('imports');
   const describe = useProblemText();
   const dates = useDates();
@@ -31,15 +31,16 @@ export function RunCard({ run, onChanged }: Props) {
   const attempt = useAttempt();
 
   async function undo() {
-    const text = t('undoEffect', { name, ...counted(created) });
+    const text = [t('undoEffect', { name, ...counted(created) }), updated > 0 && t('updatesStay')].filter(Boolean).join(' ');
     if (!(await confirm({ title: t('undoQuestion'), text, confirmLabel: t('undo'), danger: true }))) return;
     await attempt.run(async () => {
       try {
         await undoImport(id, false);
       } catch (failure) {
-        if (problemIn(failure)?.code !== 'import_edited') throw failure;
+        const reason = problemIn(failure);
+        if (reason?.code !== 'import_edited' && reason?.code !== 'import_relied_on') throw failure;
         const warning = {
-          title: t('editedQuestion'),
+          title: t(reason.code === 'import_edited' ? 'editedQuestion' : 'reliedQuestion'),
           text: describe(failure),
           confirmLabel: t('undoAnyway'),
         };
@@ -52,6 +53,7 @@ export function RunCard({ run, onChanged }: Props) {
 
   const details = [
     t('incidents', counted(status === 'finished' ? created : total)),
+    updated > 0 && t('updatedCount', counted(updated)),
     dates.full(run.startedAt),
     member?.name,
   ];

@@ -14,7 +14,7 @@ export function AsReported({ incident }: { incident: Incident }) {
   const language = useLanguage();
   const dates = useDates();
   const site = useRecord('site', incident.siteId);
-  const { title, description, photoPaths, occurredAt, address, weather } = incident;
+  const { title, description, photoPaths, address, weather } = incident;
   return (
     <Card title={t('asReported')}>
       <AppText selectable color="heading">
@@ -23,7 +23,7 @@ export function AsReported({ incident }: { incident: Incident }) {
       {photoPaths.length > 0 && <PhotoGallery paths={photoPaths} />}
       <Stack gap="none">
         <AppText variant="caption">
-          {[dates.full(occurredAt), site?.name, address].filter(Boolean).join(' · ')}
+          {[dates.occurred(incident), site?.name, address].filter(Boolean).join(' · ')}
         </AppText>
         {weather && <AppText variant="caption">{describeWeather(weather, language)}</AppText>}
       </Stack>

@@ -41,7 +41,9 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
       meta={[
         number ? `#${number}` : t('pending'),
         category && shortCategoryLabels[category][language],
-        grouped ? dates.time(occurredAt) : dates.brief(occurredAt),
+        dates.hasTime(incident)
+ ? (grouped ? dates.time : dates.brief)(occurredAt)
+ : !grouped && dates.short(dates.dayOf(occurredAt)),
         site?.name,
       ]}
       onPress={() => navigation.navigate('IncidentDetail', { id })}
