@@ -2,6 +2,7 @@ import type { CaseAnswers } from '../forms/caseAnswers';
 import { CASE_CLASS_OPTIONS, RELATION_OPTIONS } from '../forms/content/injury';
 import { optionName } from '../forms/definition';
 import type { Incident } from '../records/incident';
+import { hasKnownTime } from '../rules/occurrence';
 import { isToDo } from '../rules/status';
 import type { Language, Phrase } from '../text/languages';
 import { phrase, type TextKey } from '../text/translate';

@@ -4,6 +4,7 @@ import { importLimits } from '@incident/core/imports/protocol';
 import { stringify } from 'csv-stringify/sync';
 import iconv from 'iconv-lite';
 import { beforeAll, describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { packagePath } from '../../src/foundation/packagePath';
 import { registerAdmin, type TestMember } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
@@ -144,7 +145,7 @@ describe('a small Dutch register', () => {
       const [admin, file] = [await newAdmin(), await make()];
       expect(await importFile(admin, file, { encoding })).toMatchObject({ created: 3, problems: [] });
       expect(await contentOf(admin)).toEqual(expected);
-      expect(await importFile(first, file, { encoding })).toMatchObject({ created: 0, skipped: 3 });
+      expect(await importFile(first, file, { encoding })).toMatchObject({ created: 0, changed: 0, skipped: 3 });
     },
   );
 });
@@ -231,6 +232,13 @@ describe('refusals', () => {
     workbook.writeUInt32LE(size, workbook.lastIndexOf('PK\u0001\u0002') + 24);
     return workbook;
   }
+  /** Its last tag is broken, so reading it would give another refusal. */
+  function overlongWorkbook() {
+    const filler = '<row><c><v>1</v></c></row>'.repeat(importLimits.rows + 100);
+    const transform = (xml) => xml.replace('</sheetData>', `${filler}</broken>`);
+    const features = [{ files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform } } } }];
+    return writeExcelFile([{ data: [header] }], { features }).toBuffer();
+  }
   const oldWorkbook = () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex');
 
   test.each<[string, () => string | Buffer | Promise<Buffer>, number, string, (object | string)?]>([
@@ -246,6 +254,7 @@ describe('refusals', () => {
     ['an open quote', () => `${clean}A-4;"nooit gesloten`, 400, 'import_open_quote'],
     ['no date column', () => lines('Wat;Titel', 'x;Val'), 400, 'import_needs_date'],
     ['too many rows', () => manyRows(importLimits.rows + 1), 413, 'import_too_many_rows'],
+    ['too many rows in a workbook, which is not read', overlongWorkbook, 413, 'import_too_many_rows'],
     ['too many bytes', () => Buffer.alloc(importLimits.bytes + 1, 'a'), 413, 'file_too_large'],
     [
       'a workbook that unpacks too large',
