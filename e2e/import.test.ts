@@ -77,7 +77,7 @@ test('an admin imports on a phone, in Dutch, and lands on charts of that period'
     'Kies een bestand',
     Buffer.from(register.replace('Wat', 'Onderwerp').replace('volgt', '23-3-2025')),
   );
-  const start = button(page, '2 incidenten importeren');
+  const start = button(page, '3 incidenten importeren');
   await start.waitFor();
   await screenshot('import-check-phone');
   await shown(page, 'Jouw woorden').evaluate((heading) => heading.scrollIntoView());
@@ -85,10 +85,44 @@ test('an admin imports on a phone, in Dutch, and lands on charts of that period'
   await shown(page, '2 locaties zijn nieuw').scrollIntoViewIfNeeded();
   await screenshot('import-preview-phone');
   await start.click();
-  await shown(page, '2 incidenten geïmporteerd').waitFor();
+  await shown(page, '3 incidenten geïmporteerd').waitFor();
   await screenshot('import-result-phone');
   await button(page, 'Bekijk de grafieken').click();
-  await shown(page, '50%').waitFor();
+  await shown(page, '33%').waitFor();
+});
+
+test('a corrected register is offered as updates, under the choices that were made before', async () => {
+  const admin = await product.newOrganisation();
+  const { page, screenshot } = await product.open(admin, { path: '/import', width: PHONE, language: 'nl' });
+  const file = (...rows: string[]) =>
+    Buffer.from(['Nr;Datum;Tijd;Wat;Soort;Status;Ploeg', ...rows].join('\n'));
+  await chooseFile(page, 'Kies een bestand', file('1;24-03-15;ochtend;Hand beknled;Ongeval;Open;Nachtploeg'));
+  await pick(page, 'Wat', /^Titel$/);
+  await page.getByRole('radio', { name: 'Jaar eerst' }).click();
+  await button(page, '1 incident importeren').click();
+  await button(page, 'Nog een bestand importeren').click();
+
+  const corrected = '1;24-03-15;ochtend;Hand bekneld;Ongeval met verzuim;Gesloten;Nachtploeg';
+  await chooseFile(
+    page,
+    'Kies een bestand',
+    file(corrected, '2;25-01-20;9:00;Diesel gemorst;Milieu;Open;Dag'),
+  );
+  await shown(page, 'Hand beknled → Hand bekneld').waitFor();
+  await screenshot('import-remembered-phone');
+  await page.getByRole('radio', { name: 'Bijwerken' }).click();
+  const start = button(page, '1 importeren en 1 bijwerken');
+  await start.waitFor();
+  await shown(page, 'Gewijzigde rijen').evaluate((heading) => heading.scrollIntoView());
+  await screenshot('import-updates-phone');
+  await start.click();
+  await button(page, 'Bekijk de incidenten').click();
+  await page.getByRole('searchbox').fill('nachtploeg');
+  await expect.poll(() => page.getByText('Diesel gemorst').filter({ visible: true }).count()).toBe(0);
+  await shown(page, 'Hand bekneld').click();
+  await shown(page, 'ochtend').scrollIntoViewIfNeeded();
+  await screenshot('import-kept-phone');
+  expect(await page.getByText('00:00').filter({ visible: true }).count()).toBe(0);
 });
 
 const osha = fromRoot('../shared/data/registers/osha-severe-injuries.csv.gz');

@@ -114,7 +114,8 @@ function dateReader(source: ColumnSource): ColumnReader {
     else proof[days.dmy ? 'dmy' : 'mdy'] ??= row;
   }
   const mayBeYearFirst = yearFirst.fit >= yearFirst.of * YEAR_FIRST_SHARE ? yearFirst.example : undefined;
-  if (!source.dateOrder && mayBeYearFirst) throw ask('import_year_order', 'dateOrder', source, mayBeYearFirst);
+  if (!source.dateOrder && mayBeYearFirst)
+    throw ask('import_year_order', 'dateOrder', source, mayBeYearFirst);
   if (!source.dateOrder && proof.dmy && proof.mdy) {
     const other = { otherRow: proof.mdy.number, other: quoted(cellOf(proof.mdy)) };
     throw ask('import_mixed_dates', 'dateOrder', source, proof.dmy, other);

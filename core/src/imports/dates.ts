@@ -59,7 +59,10 @@ function parseSerial(text: string): Moment | undefined {
   const serial = Number(text.replace(',', '.'));
   if (serial < SERIALS.from || serial > SERIALS.to) return undefined;
   const day = addDays(SERIALS.zero, Math.floor(serial));
-  return { days: { dmy: day, mdy: day, ymd: day }, time: serial % 1 ? inWholeSeconds(serial % 1) : undefined };
+  return {
+    days: { dmy: day, mdy: day, ymd: day },
+    time: serial % 1 ? inWholeSeconds(serial % 1) : undefined,
+  };
 }
 
 function daysOf(match: RegExpExecArray, today: Day): Moment['days'] {

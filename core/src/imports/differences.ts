@@ -141,7 +141,8 @@ export function correctionOf(row: RowRecords, { incident, people }: Imported, la
       const from = valueIn(stored, field);
       const guards = OUTCOME.includes(field) ? OUTCOME : [field];
       const isEdited = later.changedPeople || guards.some((one) => later.isEdited(stored.id, one));
-      if (!isSame(from, to) && note({ entity: 'injury', person, field, from, to }, isEdited)) fields[field] = to;
+      if (!isSame(from, to) && note({ entity: 'injury', person, field, from, to }, isEdited))
+        fields[field] = to;
     }
     if (Object.keys(fields).length > 0) correction.people.push({ id: stored.id, fields });
   });

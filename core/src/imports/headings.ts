@@ -128,7 +128,8 @@ export function requireTarget(targets: readonly Target[], key: string, field: st
 
 function fitsCell(target: Target, today: Day): (cell: Cell) => boolean {
   const { question } = target;
-  if (target.key === 'time') return (cell) => (parseTimeCell(cell, today) ?? timeAmongWords(cell)) !== undefined;
+  if (target.key === 'time')
+    return (cell) => (parseTimeCell(cell, today) ?? timeAmongWords(cell)) !== undefined;
   if (question.type.startsWith('date')) return (cell) => parseMoment(cell, today) !== undefined;
   if (isNumeric(question)) return (cell) => parseNumberCell(question, cell).kind !== 'invalid';
   if (!isPickList(question) || isNameList(target)) return () => true;

@@ -100,7 +100,11 @@ function requireEssentials(keys: readonly string[], headings: readonly string[],
   }
 }
 
-function list(reading: Reading, { number: row, sheet }: SourceRow, { fault: { code, params }, column, skipped }: Finding) {
+function list(
+  reading: Reading,
+  { number: row, sheet }: SourceRow,
+  { fault: { code, params }, column, skipped }: Finding,
+) {
   reading.problemCount++;
   // Remarks may take half of the list, so that they cannot crowd out the rows that were left out.
   if (reading.problems.length >= importLimits.listedProblems / (skipped ? 1 : 2)) return;
@@ -158,7 +162,8 @@ export function planImport(
 
   const notes: Problem[] = [];
   const unread = sheets.filter((name) => !sheetsRead.includes(name));
-  if (sheetsRead.length > 1) notes.push(problem('import_sheets_read', { params: { sheets: listed(sheetsRead) } }));
+  if (sheetsRead.length > 1)
+    notes.push(problem('import_sheets_read', { params: { sheets: listed(sheetsRead) } }));
   if (unread.length > 0) notes.push(problem('import_sheets_unread', { params: { sheets: listed(unread) } }));
   const reading: Reading = {
     sheet: sheetsRead[0],
@@ -193,6 +198,9 @@ export function planImport(
       }),
     );
   }
+
+  if (unused.length > 0 && library.settings.injuryDetails === false)
+    notes.push(problem('import_kept_injuries'));
 
   const keys = [...[...mapping.keys()].map(({ key }) => key), ...Object.keys(options.defaults ?? {})];
   const defaults = keys.includes('category')

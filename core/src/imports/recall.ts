@@ -35,7 +35,10 @@ export function recallChoices(
     target && !known.has(fold(heading)) ? [[target, heading]] : [],
   );
   /** By the target's whole key, without what `keep` gives nothing for. */
-  function perTarget<Value>(given: Record<string, Value>, keep: (value: Value, target: Target) => Value | undefined) {
+  function perTarget<Value>(
+    given: Record<string, Value>,
+    keep: (value: Value, target: Target) => Value | undefined,
+  ) {
     return Object.fromEntries(
       Object.entries(given).flatMap(([key, value]) => {
         const target = findTarget(targets, key);

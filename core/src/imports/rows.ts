@@ -334,7 +334,8 @@ export class RowReader {
       people,
       assumed,
       readWhole: this.columns.flatMap(({ target, heading }) =>
- heading && this.given.has(target.key) && !this.unsaid.has(heading) ? heading : []),
+        heading && this.given.has(target.key) && !this.unsaid.has(heading) ? heading : [],
+      ),
       siteName: site?.name,
       place: place && !meansNothing(place) ? place : undefined,
     };

@@ -60,7 +60,12 @@ function incidentTargets({ sites, members }: Setting): Target[] {
     field('title', 'long'),
     field('description', 'long'),
     field('category', 'one', {
-      options: optionsFrom({ ...categoryLabels, [NEAR_MISS]: nearMissLabel, [ACCIDENT]: phrase('imports', 'accident'), ...ACCIDENT_CLASSES }),
+      options: optionsFrom({
+        ...categoryLabels,
+        [NEAR_MISS]: nearMissLabel,
+        [ACCIDENT]: phrase('imports', 'accident'),
+        ...ACCIDENT_CLASSES,
+      }),
     }),
     field('nearMiss', 'ynu'),
     field('anyoneHurt', 'ynu'),
@@ -87,9 +92,12 @@ function personTargets({ settings }: FormLibrary): Target[] {
     // Our own export lists a class for each injured person.
     .map((question): Question => (question.key === 'caseClass' ? { ...question, type: 'many' } : question));
   const range = { min: 0, max: importLimits.peoplePerRow };
-  const counts = (['dead', 'victims'] as const).map(
-    (key): Question => ({ key, type: 'int', label: phrase('imports', key), ...range }),
-  );
+  const counts = (['dead', 'victims'] as const).map((key): Question => ({
+    key,
+    type: 'int',
+    label: phrase('imports', key),
+    ...range,
+  }));
   return [...questions, field('injured', 'int', range).question, ...counts].map((question) => ({
     key: `injury.${question.key}`,
     group: 'person',

@@ -8,7 +8,8 @@ export interface HeadedRows {
   rows: readonly SourceRow[];
 }
 
-const namesOf = ({ header }: HeadedRows) => new Set(header.cells.map((cell) => fold(textOf(cell))).filter(Boolean));
+const namesOf = ({ header }: HeadedRows) =>
+  new Set(header.cells.map((cell) => fold(textOf(cell))).filter(Boolean));
 
 /** In any order, and also where a later year has gained a column or two. */
 export function haveSameHeader(one: HeadedRows, other: HeadedRows): boolean {

@@ -8,6 +8,7 @@ import {
   incidentStatuses,
   addressSources,
   voidReasons,
+  keptColumnSchema,
   weatherSchema,
   type Incident,
 } from '../records/incident';
@@ -38,7 +39,7 @@ import { decideUrgency } from './urgency';
 function decideStatus({ actor, at, before, after, records }: Proposal<Incident>): void {
   if (after.status !== 'closed') delete after.closeReason;
   // History comes in as it stood: the status flow does not apply to it.
-  if (!before && actor.via === 'import') return;
+  if (actor.via === 'import') return;
   if (!before && after.status !== 'draft' && after.status !== 'reported') {
     throw new Refusal('invalid_status', { field: 'status' });
   }
@@ -79,7 +80,14 @@ export const incidentKind: Kind<Incident> = {
     closedFormId: text(textLimits.name),
     closeReason: text(textLimits.message),
   },
-  trustedFields: { ...byPosterFields, importId: id, reporterUid: id, createdAt: instant, closedAt: instant },
+  trustedFields: {
+    ...byPosterFields,
+    importId: id,
+    keptColumns: z.array(keptColumnSchema),
+    reporterUid: id,
+    createdAt: instant,
+    closedAt: instant,
+  },
   lists: { photoPaths: photoList, sharedWith: { item: id, max: 1000 } },
   maps: ['standardFields', 'industryFields', 'answerForms'],
   sensitiveFields: {
@@ -88,6 +96,7 @@ export const incidentKind: Kind<Incident> = {
     formId: 'confidential',
     closedFormId: 'confidential',
     closeReason: 'health',
+    keptColumns: 'health',
     answerForms: 'confidential',
     siteNames: 'confidential',
     contactDetails: 'confidential',

@@ -56,7 +56,15 @@ export function mainDetails(
   const { category, severity, weather } = incident;
   const done = actions.filter((action) => !isOpenAction(action)).length;
   return detailsOf(
-    [t('occurredAt'), formatDate(incident.occurredAt, hasKnownTime(incident, organisation.timeZone) ? 'dateTime' : 'date', language, organisation.timeZone)],
+    [
+      t('occurredAt'),
+      formatDate(
+        incident.occurredAt,
+        hasKnownTime(incident, organisation.timeZone) ? 'dateTime' : 'date',
+        language,
+        organisation.timeZone,
+      ),
+    ],
     [t('category'), category && categoryLabels[category][language]],
     [nearMissLabel[language], yesNoUnknownLabels[incident.nearMiss ? 'yes' : 'no'][language]],
     [t('severity'), severity && severityLabels[severity][language]],

@@ -47,7 +47,8 @@ const ofInjured = (plain: Column): Column => ({
 export const spreadsheetColumns = {
   number: column('number', 9, ({ incident }) => incident.number),
   occurredAt: column('occurredAt', 17, ({ incident, answers }) =>
- hasKnownTime(incident, answers.library.settings.timeZone) ? time(incident.occurredAt) : answers.day),
+    hasKnownTime(incident, answers.library.settings.timeZone) ? time(incident.occurredAt) : answers.day,
+  ),
   title: column('title', 40, ({ incident }) => incident.title),
   description: column('description', 50, ({ incident }) => incident.description),
   category: column(

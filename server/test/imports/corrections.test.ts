@@ -17,7 +17,9 @@ describe('a corrected register', () => {
     await importFile(admin, first);
     const offer = await importFile(admin, second, { dryRun: true });
     expect(offer).toMatchObject({ created: 1, changed: 2, updated: 0, failed: 0, preview: [{ row: 4 }] });
-    expect(offer.updates.map(({ differences }) => differences.map(({ field, from, to }) => [field, from, to]))).toEqual([
+    expect(
+      offer.updates.map(({ differences }) => differences.map(({ field, from, to }) => [field, from, to])),
+    ).toEqual([
       [
         ['title', 'Hand beknled in hek', 'Hand bekneld in hek'],
         ['description', 'Hand beknled in hek', 'Hand bekneld in hek'],
@@ -50,27 +52,44 @@ describe('a corrected register', () => {
     await admin.edit('incident', gate.id, { title: 'Hand tussen schuifhek', status: 'investigating' });
     await admin.create('injury', { incidentId: stairs.id, treatment: 'first_aid' });
     const { updates } = await importFile(admin, second, update);
-    expect(updates[0].differences.filter(({ stays }) => stays).map(({ field }) => field)).toEqual(['title', 'status']);
+    expect(updates[0].differences.filter(({ stays }) => stays).map(({ field }) => field)).toEqual([
+      'title',
+      'status',
+    ]);
     const [one, two] = await contentOf(admin);
-    expect(one).toMatchObject({ title: 'Hand tussen schuifhek', description: 'Hand bekneld in hek', status: 'investigating' });
+    expect(one).toMatchObject({
+      title: 'Hand tussen schuifhek',
+      description: 'Hand bekneld in hek',
+      status: 'investigating',
+    });
     expect(two.people).toEqual([{ treatment: 'first_aid', bodyParts: [] }]);
   });
 
   test('leaves alone an incident that was closed in the app, and a class whose grounds were edited', async () => {
     const admin = await newAdmin();
     const file = (title, kind) =>
-      lines('Nr;Datum;Titel;Soort;Status;Ernst', `1;2025-01-13;${title};Milieu;Lopend;Licht`, `2;2025-01-14;Val;${kind};Open;`);
+      lines(
+        'Nr;Datum;Titel;Soort;Status;Ernst',
+        `1;2025-01-13;${title};Milieu;Lopend;Licht`,
+        `2;2025-01-14;Val;${kind};Open;`,
+      );
     await importFile(admin, file('Lek', 'Aangepast werk'));
     await admin.edit('incident', (await byNumber(admin))[0].id, { status: 'closed' });
     await admin.edit('injury', (await admin.all('injury'))[0].id, { treatment: 'doctor' });
-    expect(await importFile(admin, file('Olielek', 'Verzuim'), update)).toMatchObject({ created: 0, changed: 0 });
+    expect(await importFile(admin, file('Olielek', 'Verzuim'), update)).toMatchObject({
+      created: 0,
+      changed: 0,
+    });
   });
 
   test('corrects a closed incident and its count of injured, and an empty cell empties nothing', async () => {
     const admin = await newAdmin();
     const file = (row) => lines('Nr;Datum;Titel;Gewonden;Ernst;Status', row);
     await importFile(admin, file('7;2025-01-13;Val;3;Ernstig;Gesloten'));
-    expect(await importFile(admin, file('7;2025-01-15;Val;1;;'), update)).toMatchObject({ created: 0, updated: 1 });
+    expect(await importFile(admin, file('7;2025-01-15;Val;1;;'), update)).toMatchObject({
+      created: 0,
+      updated: 1,
+    });
     expect(await contentOf(admin)).toMatchObject([
       { occurredAt: '2025-01-14T23:00:00.000Z', severity: 'serious', status: 'closed', people: [{}] },
     ]);

@@ -307,7 +307,7 @@ describe('undoing', () => {
     const stored = (await admin.all('incident')).length;
     expect(run).toMatchObject({ status: 'interrupted', total, created: stored });
     expect(await importFile(admin, file)).toMatchObject({ created: total - stored, duplicates: stored });
-    await admin.ok('DELETE', `/imports/${run?.id}`);
+    await admin.ok('DELETE', `/imports/${run?.id}?force=true`);
     expect(await admin.all('incident')).toHaveLength(total - stored);
   });
 });

@@ -44,7 +44,9 @@ describe('dates and times', () => {
       { occurredAt: '2025-05-27T05:30:00.000Z' },
     ]);
     expect(third).not.toHaveProperty('keptColumns');
-    const exported = (await admin.request('GET', '/exports/incidents?format=csv&language=en')).bytes.toString();
+    const exported = (
+      await admin.request('GET', '/exports/incidents?format=csv&language=en')
+    ).bytes.toString();
     expect(exported).toMatch(/2025-04-16"?[,;]/);
     expect(exported).toContain('2025-03-15 14:00');
   });
@@ -66,8 +68,17 @@ describe('dates and times', () => {
 
   test('another date is never proposed as that of the incident', async () => {
     const admin = await newAdmin();
-    for (const heading of ['Action closed date', 'Date (closed)', 'Due date', 'Date born', 'Sluitingsdatum', 'Datum (geboren)'])
-      expect(await targetsOf(admin, lines(`${heading};Title`, '2025-01-13;Fall')), heading).not.toContain('occurredAt');
+    for (const heading of [
+      'Action closed date',
+      'Date (closed)',
+      'Due date',
+      'Date born',
+      'Sluitingsdatum',
+      'Datum (geboren)',
+    ])
+      expect(await targetsOf(admin, lines(`${heading};Title`, '2025-01-13;Fall')), heading).not.toContain(
+        'occurredAt',
+      );
   });
 });
 
@@ -85,14 +96,24 @@ describe('worksheets', () => {
       '2025-03-14T23',
       '2025-03-14T23',
     ]);
-    expect(await importFile(admin, sample('sheet-per-year.xlsx'))).toMatchObject({ created: 0, duplicates: 4 });
+    expect(await importFile(admin, sample('sheet-per-year.xlsx'))).toMatchObject({
+      created: 0,
+      duplicates: 4,
+    });
   });
 
   test('a later year may have moved and gained a column, and a problem names its worksheet', async () => {
     const admin = await newAdmin();
     const file = await workbookOf({
-      2024: [['Datum', 'Titel'], ['2024-01-13', 'Val']],
-      2025: [['Titel', 'Ploeg', 'Datum'], ['Rook', 'Nacht', '2025-01-13'], ['Lek', '', 'volgt']],
+      2024: [
+        ['Datum', 'Titel'],
+        ['2024-01-13', 'Val'],
+      ],
+      2025: [
+        ['Titel', 'Ploeg', 'Datum'],
+        ['Rook', 'Nacht', '2025-01-13'],
+        ['Lek', '', 'volgt'],
+      ],
     });
     expect(await importFile(admin, file, { sheet: '2024' })).toMatchObject({ created: 1 });
     expect(await importFile(admin, file)).toMatchObject({
@@ -107,7 +128,10 @@ describe('worksheets', () => {
 describe('who was hurt', () => {
   test('counts make injured persons, and the other columns are kept', async () => {
     const admin = await newAdmin();
-    expect(await importFile(admin, sample('counts-and-extras.csv'))).toMatchObject({ created: 3, problems: [] });
+    expect(await importFile(admin, sample('counts-and-extras.csv'))).toMatchObject({
+      created: 3,
+      problems: [],
+    });
     const [formwork, roof, rebar] = await contentOf(admin);
     expect([formwork, roof, rebar]).toMatchObject([
       { anyoneHurt: 'yes', people: [{}, {}, {}, {}] },
@@ -123,9 +147,19 @@ describe('who was hurt', () => {
 
   test('a column of yes and no may also hold a number, and victims include the dead', async () => {
     const admin = await newAdmin();
-    await importFile(admin, lines('Datum;Titel;Gewond;Overleden', '2025-01-13;Val;3;2', '2025-01-14;Lek;0;nee', '2025-01-15;Rook;ja;0'));
+    await importFile(
+      admin,
+      lines(
+        'Datum;Titel;Gewond;Overleden',
+        '2025-01-13;Val;3;2',
+        '2025-01-14;Lek;0;nee',
+        '2025-01-15;Rook;ja;0',
+      ),
+    );
     await importFile(admin, lines('Datum;Titel;Slachtoffers;Doden', '2025-01-16;Instorting;3;1'));
-    expect((await contentOf(admin)).map(({ anyoneHurt, people }) => [anyoneHurt, people.map(({ died }) => died)])).toEqual([
+    expect(
+      (await contentOf(admin)).map(({ anyoneHurt, people }) => [anyoneHurt, people.map(({ died }) => died)]),
+    ).toEqual([
       ['yes', ['no', 'no', 'no', 'yes', 'yes']],
       ['no', []],
       ['yes', [undefined]],
@@ -137,12 +171,17 @@ describe('who was hurt', () => {
     const admin = await newAdmin();
     await importFile(admin, sample('register-v1.csv'));
     expect(await contentOf(admin)).toMatchObject([{ anyoneHurt: 'yes' }, { anyoneHurt: 'yes' }]);
-    expect((await admin.ok('GET', '/kpis?from=2025-01-01&to=2025-12-31')).rates).toMatchObject({ unrecorded: 2 });
+    expect((await admin.ok('GET', '/kpis?from=2025-01-01&to=2025-12-31')).rates).toMatchObject({
+      unrecorded: 2,
+    });
   });
 });
 
 describe('kept columns', () => {
-  const file = lines('Datum;Titel;Melder;Diagnose;BSN;Ernst;Verzuimdagen', '2025-01-13;Val;test reporter;Hernia;123456782;Pittig;paar');
+  const file = lines(
+    'Datum;Titel;Melder;Diagnose;BSN;Ernst;Verzuimdagen',
+    '2025-01-13;Val;test reporter;Hernia;123456782;Pittig;paar',
+  );
 
   test('a cell that cannot be read costs no row, and a column is left out only on request', async () => {
     const admin = await newAdmin();
@@ -150,8 +189,15 @@ describe('kept columns', () => {
       created: 1,
       problems: [{ column: 'Ernst', skipped: false }],
     });
-    expect((await contentOf(admin))[0].keptColumns.map(({ text }) => text)).toEqual(['test reporter', 'Hernia', 'Pittig', 'paar']);
-    expect((await sendFile(admin, file, { leaveOut: ['BNS'] })).body.error.code).toBe('import_no_such_column');
+    expect((await contentOf(admin))[0].keptColumns.map(({ text }) => text)).toEqual([
+      'test reporter',
+      'Hernia',
+      'Pittig',
+      'paar',
+    ]);
+    expect((await sendFile(admin, file, { leaveOut: ['BNS'] })).body.error.code).toBe(
+      'import_no_such_column',
+    );
   });
 
   test('they are health data', async () => {
@@ -160,15 +206,22 @@ describe('kept columns', () => {
     const [{ id }] = await reporter.all('incident');
     const { key } = await admin.ok('POST', '/api-keys', { label: 'BI' });
     const text = async (member, path) => (await member.request('GET', path)).bytes.toString();
-    const throughApi = await fetch(`${server.url}/api/v1/incidents/${id}`, { headers: { authorization: `Bearer ${key}` } });
+    const throughApi = await fetch(`${server.url}/api/v1/incidents/${id}`, {
+      headers: { authorization: `Bearer ${key}` },
+    });
     const outside = [
       JSON.stringify(await reporter.all('incident')),
       await throughApi.text(),
       await text(coordinator, '/exports/incidents?format=csv'),
     ];
-    for (const shown of outside) expect([shown.includes('Val'), shown.includes('Hernia')]).toEqual([true, false]);
-    expect(await text(coordinator, '/exports/incidents?format=csv&injuries=true&q=hernia')).toContain('Diagnose: Hernia');
-    expect(await text(coordinator, '/exports/incidents?format=csv&injuries=true&q=migraine')).not.toContain('Val');
+    for (const shown of outside)
+      expect([shown.includes('Val'), shown.includes('Hernia')]).toEqual([true, false]);
+    expect(await text(coordinator, '/exports/incidents?format=csv&injuries=true&q=hernia')).toContain(
+      'Diagnose: Hernia',
+    );
+    expect(await text(coordinator, '/exports/incidents?format=csv&injuries=true&q=migraine')).not.toContain(
+      'Val',
+    );
     expect(await text(reporter, '/exports/incidents?format=csv&q=hernia')).not.toContain('Val');
   });
 });

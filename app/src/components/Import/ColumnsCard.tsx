@@ -40,7 +40,11 @@ export function ColumnsCard({ reply, options, onChange, targets }: Choices & { t
   return (
     <Card
       title={t('columns')}
-      trailing={<Badge label={t('mapped', { used: reply.columns.length - leftOut.length, all: reply.columns.length })} />}
+      trailing={
+        <Badge
+          label={t('mapped', { used: reply.columns.length - leftOut.length, all: reply.columns.length })}
+        />
+      }
     >
       <AppText variant="caption">{t('columnsHint')}</AppText>
       {reply.columns.map(({ heading, example, dateOrder }) => (
@@ -53,7 +57,10 @@ export function ColumnsCard({ reply, options, onChange, targets }: Choices & { t
             hideLabel
             label={heading}
             options={choices}
-            value={mapping.find(([, from]) => from === heading)?.[0] ?? (leftOut.includes(heading) ? LEAVE_OUT : KEEP)}
+            value={
+              mapping.find(([, from]) => from === heading)?.[0] ??
+              (leftOut.includes(heading) ? LEAVE_OUT : KEEP)
+            }
             onChange={(target) => send(heading, target)}
           />
         </Pair>

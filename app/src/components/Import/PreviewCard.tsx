@@ -31,7 +31,11 @@ export function PreviewCard({ reply }: { reply: ImportReply }) {
             {row.title}
           </AppText>
           <AppText variant="caption">
-            {[dates.ofRegister(row.occurredAt), row.category && phrase(categoryLabels[row.category]), row.site]
+            {[
+              dates.ofRegister(row.occurredAt),
+              row.category && phrase(categoryLabels[row.category]),
+              row.site,
+            ]
               .filter(Boolean)
               .join(' · ')}
           </AppText>

@@ -14,8 +14,8 @@ export function QuestionCard({ reply: { question, columns }, options, onChange }
   const dated = columns.filter(({ target }) => target && (target === asked || options.dateOrders?.[target]));
   const hasMark = question?.field === 'decimalMark' || !!options.decimalMark;
   const orders = dateOrders.filter(
-(order) => order !== 'ymd' || !question || question.code === 'import_year_order',
-);
+    (order) => order !== 'ymd' || !question || question.code === 'import_year_order',
+  );
   if (!question && dated.length === 0 && !hasMark) return null;
 
   return (

@@ -16,7 +16,10 @@ export function ResultStage({ reply, onDone }: { reply: ImportReply; onDone: () 
   const navigation = useNavigation();
   const today = useToday();
   const period = reply.period && { from: reply.period.from, to: today };
-  const title = reply.created === 0 && reply.updated > 0 ? t('finishedUpdate', counted(reply.updated)) : t('finished', counted(reply.created));
+  const title =
+    reply.created === 0 && reply.updated > 0
+      ? t('finishedUpdate', counted(reply.updated))
+      : t('finished', counted(reply.created));
   return (
     <Screen title={list('import')} width="narrow" onBack={onDone}>
       <Card title={title}>

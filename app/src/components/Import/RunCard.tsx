@@ -31,7 +31,9 @@ export function RunCard({ run, onChanged }: Props) {
   const attempt = useAttempt();
 
   async function undo() {
-    const text = [t('undoEffect', { name, ...counted(created) }), updated > 0 && t('updatesStay')].filter(Boolean).join(' ');
+    const text = [t('undoEffect', { name, ...counted(created) }), updated > 0 && t('updatesStay')]
+      .filter(Boolean)
+      .join(' ');
     if (!(await confirm({ title: t('undoQuestion'), text, confirmLabel: t('undo'), danger: true }))) return;
     await attempt.run(async () => {
       try {

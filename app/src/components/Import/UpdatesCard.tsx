@@ -24,7 +24,8 @@ function DifferenceLine({ entity, person, field, heading, from, to, stays }: Dif
   function describe(value: unknown): string {
     if (value === undefined) return t('nothing');
     if (field === 'keptColumns') return String(value);
-    if (entity === 'incident' && field.endsWith('At') && !field.includes('.')) return dates.ofRegister(String(value));
+    if (entity === 'incident' && field.endsWith('At') && !field.includes('.'))
+      return dates.ofRegister(String(value));
     if (field !== 'person') return words.value(entity, field, value);
     const { caseClass, died } = value as Answers;
     return words.value(entity, 'caseClass', died === 'yes' ? 'fat' : caseClass) || t('unclassed');
@@ -52,7 +53,10 @@ export function UpdatesCard({ reply: { changed, updates }, options, onChange }: 
   if (changed === 0 && choice !== 'add') return null;
 
   return (
-    <Card title={t('changedRows')} trailing={changed > 0 && <Badge tone="info" label={format.number(changed)} />}>
+    <Card
+      title={t('changedRows')}
+      trailing={changed > 0 && <Badge tone="info" label={format.number(changed)} />}
+    >
       <ChoiceChips
         label={t('changedQuestion')}
         hint={t(`changedHint.${choice}`)}
@@ -74,7 +78,9 @@ export function UpdatesCard({ reply: { changed, updates }, options, onChange }: 
         <PillButton variant="text" label={common('scrollOn')} onPress={() => setShown(shown + NEXT_PAGE)} />
       ) : (
         changed > updates.length && (
-          <AppText variant="caption">{t('unlisted', { number: format.number(changed - updates.length) })}</AppText>
+          <AppText variant="caption">
+            {t('unlisted', { number: format.number(changed - updates.length) })}
+          </AppText>
         )
       )}
     </Card>

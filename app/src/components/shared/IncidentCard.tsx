@@ -42,8 +42,8 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
         number ? `#${number}` : t('pending'),
         category && shortCategoryLabels[category][language],
         dates.hasTime(incident)
- ? (grouped ? dates.time : dates.brief)(occurredAt)
- : !grouped && dates.short(dates.dayOf(occurredAt)),
+          ? (grouped ? dates.time : dates.brief)(occurredAt)
+          : !grouped && dates.short(dates.dayOf(occurredAt)),
         site?.name,
       ]}
       onPress={() => navigation.navigate('IncidentDetail', { id })}

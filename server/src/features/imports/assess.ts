@@ -39,10 +39,15 @@ const brief = (value: unknown) =>
   typeof value === 'string' && value.length > LONGEST_SHOWN ? shorten(value, LONGEST_SHOWN) : value;
 const briefly = (one: Difference): Difference => ({ ...one, from: brief(one.from), to: brief(one.to) });
 
-const keyOf = ({ row, sheet }: Pick<RowPlace, 'row' | 'sheet'>) => (sheet ? `${row} (${quoted(sheet)})` : String(row));
+const keyOf = ({ row, sheet }: Pick<RowPlace, 'row' | 'sheet'>) =>
+  sheet ? `${row} (${quoted(sheet)})` : String(row);
 
 /** What importing the plan would do to the store as it stands. */
-export async function assess(db: Db, orgId: string, plan: Plan): Promise<{ reply: ImportReply; matches: Matches }> {
+export async function assess(
+  db: Db,
+  orgId: string,
+  plan: Plan,
+): Promise<{ reply: ImportReply; matches: Matches }> {
   const { reading, options } = plan;
   const counts = { created: 0, updated: 0, changed: 0, skipped: 0, duplicates: 0 };
   const reply: ImportReply = { ...counts, updates: [], ...reading };
@@ -75,7 +80,13 @@ export async function assess(db: Db, orgId: string, plan: Plan): Promise<{ reply
     for (const { row, incident, differences } of corrections) {
       if (reply.updates.length === importLimits.listedUpdates) break;
       const shown = differences.slice(0, LISTED_DIFFERENCES).map(briefly);
-      reply.updates.push({ row: row.row, sheet: row.sheet, number: incident.number, title: incident.title, differences: shown });
+      reply.updates.push({
+        row: row.row,
+        sheet: row.sheet,
+        number: incident.number,
+        title: incident.title,
+        differences: shown,
+      });
     }
     const corrected = new Set(corrections.map(({ row }) => row.line));
     for (const row of known) if (!corrected.has(row.line)) settle(row);

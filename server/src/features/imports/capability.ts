@@ -104,7 +104,9 @@ export const imports: Capability = {
           summary: 'Undo an import',
           params,
           querystring: z.object({
-            force: flagParam.optional().describe('Go on although its incidents were edited since, or a later import relies on them'),
+            force: flagParam
+              .optional()
+              .describe('Go on although its incidents were edited since, or a later import relies on them'),
           }),
         },
       },

@@ -27,7 +27,9 @@ async function versionsByImports(db: Db, orgId: string, incidents: readonly Stor
     .where('org_id', '=', orgId)
     .where('about_seq', 'in', about)
     .execute();
-  return new Set(rows.flatMap(({ seq, entry }) => ((JSON.parse(entry) as StoredEntry).via === 'import' ? seq : [])));
+  return new Set(
+    rows.flatMap(({ seq, entry }) => ((JSON.parse(entry) as StoredEntry).via === 'import' ? seq : [])),
+  );
 }
 
 function laterWorkOn(family: readonly Stored[], byImports: ReadonlySet<number>): LaterWork {
@@ -73,9 +75,15 @@ export async function correctionsFor<Row extends RowRecords & { incidentId: stri
     if (!own || !incident) return [];
     const injuries = family.flatMap((one) => (one.entity === 'injury' && recordIn<Injury>(one)) || []);
     const imported: Imported = { incident, people: inOrderOfRecording(injuries) };
-    return correctionOf(row, imported, NO_LATER_WORK).differences.length > 0 ? { row, own, family, imported } : [];
+    return correctionOf(row, imported, NO_LATER_WORK).differences.length > 0
+      ? { row, own, family, imported }
+      : [];
   });
-  const byImports = await versionsByImports(db, orgId, differing.map(({ own }) => own));
+  const byImports = await versionsByImports(
+    db,
+    orgId,
+    differing.map(({ own }) => own),
+  );
   return differing
     .map(({ row, family, imported }) => ({
       row,

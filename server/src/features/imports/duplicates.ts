@@ -64,7 +64,12 @@ async function readKnown(db: Db, orgId: string, fileHash: string) {
  * one that is the same as it, or an imported one that it corrects. No two rows get the same incident, so three
  * identical rows against two incidents add one.
  */
-export async function matchRows(db: Db, orgId: string, plan: Plan, byReferenceToo: boolean): Promise<Matches> {
+export async function matchRows(
+  db: Db,
+  orgId: string,
+  plan: Plan,
+  byReferenceToo: boolean,
+): Promise<Matches> {
   const { byFingerprint, sameFile, byReference } = await readKnown(db, orgId, plan.fileHash);
   const byLine = new Map(sameFile);
   const taken = new Set([...sameFile.values()].map(({ id }) => id));
@@ -111,6 +116,7 @@ export async function matchRows(db: Db, orgId: string, plan: Plan, byReferenceTo
     const sameRegister = new Set([...byLine.values()].map(({ importId }) => importId));
     await settle((row, known) => isOnlyUse(row) && sameRegister.has(known.importId));
   }
-  const hasFreeNamesake = ({ likeness }: PlannedRow) => byReference.get(likeness?.reference ?? '')?.some(isFree);
+  const hasFreeNamesake = ({ likeness }: PlannedRow) =>
+    byReference.get(likeness?.reference ?? '')?.some(isFree);
   return { byLine, lookalikes: numbered.slice(0, SLICE).filter(hasFreeNamesake) };
 }

@@ -16,7 +16,10 @@ export interface Likeness {
   title: string;
 }
 
-export function likenessOf({ reference, occurredAt, title }: Identified, timeZone: string): Likeness | undefined {
+export function likenessOf(
+  { reference, occurredAt, title }: Identified,
+  timeZone: string,
+): Likeness | undefined {
   if (!reference || meansNothing(reference)) return undefined;
   return { reference: referenceKey(reference), day: dayIn(timeZone, occurredAt), title: digest(fold(title)) };
 }

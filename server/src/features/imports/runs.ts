@@ -38,8 +38,14 @@ export async function requireRun(db: Db, orgId: string, id: string): Promise<Imp
 }
 
 export async function earlierChoices(db: Db, orgId: string): Promise<EarlierChoices[]> {
-  const runs = await runsOf(db, orgId).orderBy('started_at', 'desc').orderBy('id', 'desc').limit(REMEMBERED_RUNS).execute();
-  return runs.flatMap(({ file_name, choices }) => (choices ? { ...JSON.parse(choices), fileName: file_name } : []));
+  const runs = await runsOf(db, orgId)
+    .orderBy('started_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(REMEMBERED_RUNS)
+    .execute();
+  return runs.flatMap(({ file_name, choices }) =>
+    choices ? { ...JSON.parse(choices), fileName: file_name } : [],
+  );
 }
 
 /** In slices, between which other requests are served. */

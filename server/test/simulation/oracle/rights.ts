@@ -114,7 +114,7 @@ export const RIGHTS: Record<string, Rights> = {
       ['severity reference sharedWith voidReason', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms siteNames', STAFF, STAFF],
       ['closedFormId closeReason', STAFF, NOBODY],
-      ['contactDetails', STAFF, NOBODY],
+      ['contactDetails keptColumns', STAFF, NOBODY],
       ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
     ],
   },
