@@ -3,7 +3,7 @@ import { labelIn } from '@incident/core/forms/definition';
 import { describeValue, questionOfField } from '@incident/core/forms/describe';
 import { causeNameById, factorName } from '@incident/core/investigation/causes';
 import { contactRoles } from '@incident/core/records/contact';
-import { weatherSchema } from '@incident/core/records/incident';
+import { keptColumnSchema, weatherSchema } from '@incident/core/records/incident';
 import type { Answer } from '@incident/core/records/base';
 import { writerName } from '@incident/core/records/member';
 import { day, instant } from '@incident/core/records/values';
@@ -82,6 +82,8 @@ export function useFieldWords() {
         incidentName,
       });
     }
+    const kept = keptColumnSchema.safeParse(stored).data;
+    if (kept) return `${kept.heading}: ${kept.text}`;
     if (Array.isArray(stored)) {
       if (fileLists.includes(field)) return stored.length ? String(stored.length) : '';
       return stored.map((item) => value(entity, field, item)).join(', ');
