@@ -2,6 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { DESKTOP } from './support/device';
 import { button, productUnderTest, shown } from './support/product';
+import { standardForm } from './support/standardForm';
 
 const product = productUnderTest();
 
@@ -106,6 +107,7 @@ test('on a phone: an earlier name is offered, two are merged, a victim is found,
   await screenshot('names');
 
   await page.goto(`/incident/${id}?tab=standard`);
+  await standardForm(page, 'en').unfold('construction');
   const company = page.getByRole('textbox', { name: /^Company involved/ });
   await company.fill('jans');
   await screenshot('names-offered');

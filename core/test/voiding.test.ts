@@ -63,3 +63,9 @@ test('closing a selection takes a light report through both steps', () => {
   for (const edit of planFor('close', file.answers(), 'en').edits) file.write(edit);
   expect(file.answers().file.incident).toMatchObject({ status: 'closed', closedFormId: 'vca/construction' });
 });
+
+test('a selection does not lower the severity that a legal flag rests on', () => {
+  const answers = openCase({ severity: 'fatal', anyoneHurt: 'yes' }).answers();
+  expect(planFor({ severity: 'minor' }, answers, 'en')).toHaveProperty('refusal');
+  expect(planFor({ category: 'health' }, answers, 'en')).toHaveProperty('edits');
+});

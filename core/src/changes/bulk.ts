@@ -1,5 +1,6 @@
 import type { CaseAnswers } from '../forms/caseAnswers';
 import { openFlags } from '../forms/legal/flags';
+import { hasFile } from '../investigation/looseEnds';
 import { describeProblem } from '../problems';
 import type { Incident } from '../records/incident';
 import { closingBlockers } from '../rules/status';
@@ -24,7 +25,7 @@ function planClosing(answers: CaseAnswers, language: Language): Plan {
   if (blockers.length > 0) return { refusal: blockers.join(' ') };
   // Closing these is a decision of its own, taken with the incident in view.
   if (openFlags(answers).length > 0) return { refusal: t('isFlagged') };
-  if (answers.is('full', 'yes')) return { refusal: t('isFull') };
+  if (hasFile(answers)) return { refusal: t('isFull') };
   if (incident.status !== 'reported') return { edits: [closingEdit(incident, answers.form.id)] };
   const started = { ...incident, status: 'investigating' } as const;
   return { edits: [stepEdit(incident, started.status), closingEdit(started, answers.form.id)] };
@@ -33,5 +34,9 @@ function planClosing(answers: CaseAnswers, language: Language): Plan {
 /** The edits are those that its own screen would make, so the usual rules judge them. */
 export function planFor(change: BulkChange, answers: CaseAnswers, language: Language): Plan {
   if (change === 'close') return planClosing(answers, language);
-  return { edits: [{ entity: 'incident', recordId: answers.file.incident.id, fields: change }] };
+  const { id, severity } = answers.file.incident;
+  // A flag may rest on the severity, and must not go with a row that was ticked by accident.
+  if (severity && change.severity && change.severity !== severity && openFlags(answers).length > 0)
+    return { refusal: translator('desk', language)('isFlagged') };
+  return { edits: [{ entity: 'incident', recordId: id, fields: change }] };
 }

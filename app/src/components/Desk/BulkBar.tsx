@@ -1,6 +1,6 @@
 import { planFor, type BulkChange } from '@incident/core/changes/bulk';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
-import { caseFileOf } from '@incident/core/forms/caseFile';
+import { wholeFileOf } from '@incident/core/forms/caseFile';
 import { isIncomplete } from '@incident/core/forms/completeness';
 import type { Incident } from '@incident/core/records/incident';
 import { categoryLabels, severityLabels } from '@incident/core/text/vocabulary';
@@ -41,7 +41,7 @@ export function BulkBar({ selected, onSelect }: Props) {
   const [outcome, setOutcome] = useState<Outcome>();
   const count = selected.length;
   const answersOf = (incident: Incident) =>
-    new CaseAnswers(library, caseFileOf(currentRecords(), incident), today);
+    new CaseAnswers(library, wholeFileOf(currentRecords(), incident), today);
 
   async function apply(change: BulkChange) {
     const changed: string[] = [];

@@ -32,9 +32,15 @@ export function Tick({ label, checked, ...rest }: TickProps) {
   );
 }
 
-export function CellText({ children, main }: { children: string | undefined; main?: boolean }) {
+type TextProps = { children: string; main?: boolean; struck?: boolean };
+
+export function CellText({ children, main, struck }: TextProps) {
   return (
-    <AppText variant={main ? 'label' : 'caption'} numberOfLines={1} style={styles.text}>
+    <AppText
+      variant={main ? 'label' : 'caption'}
+      numberOfLines={1}
+      style={[styles.text, struck && styles.struck]}
+    >
       {children}
     </AppText>
   );
@@ -138,6 +144,7 @@ const styles = StyleSheet.create({
   },
   rest: { flex: 1, minWidth: 0 },
   text: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through', color: colors.muted },
   tick: {
     width: table.tick,
     height: table.row - size.hairline,

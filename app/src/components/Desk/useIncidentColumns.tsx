@@ -42,7 +42,9 @@ export function useIncidentColumns(): Column<Incident>[] {
         sortBy: ({ title }) => title,
         cell: (incident) => (
           <>
-            <CellText main>{incident.title}</CellText>
+            <CellText main struck={!!incident.voidReason}>
+              {incident.title}
+            </CellText>
             <UrgentBadge incident={incident} />
             <UnreadBadge incidentId={incident.id} />
             <SyncBadge entity="incident" id={incident.id} />

@@ -57,7 +57,7 @@ export function SignRequests() {
   return [...new Set(own.map(({ incidentId }) => incidentId))].map((id) => {
     const incident = records.get('incident', id);
     const request = standing(own.filter(({ incidentId }) => incidentId === id)).find(({ signed }) => !signed);
-    if (!incident || !request) return null;
+    if (!incident || incident.voidReason || !request) return null;
     return (
       <Notice
         key={id}

@@ -1,6 +1,7 @@
 import type { Measure } from '@incident/core/investigation/measures';
+import { describeActionStatus } from '@incident/core/rules/statusWords';
 import { isOpenAction, isOverdue } from '@incident/core/rules/status';
-import { actionStatusLabels, controlLevelLabels, effectLabels } from '@incident/core/text/vocabulary';
+import { controlLevelLabels, effectLabels } from '@incident/core/text/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,7 @@ export function MeasureRow({ action, check, isTable }: Measure & { isTable: bool
   const navigation = useNavigation();
   const owner = useMemberName(action.ownerUid);
   const [isChecking, setIsChecking] = useState(false);
-  const { id, title, controlLevel, dueDate, completedAt, status } = action;
+  const { id, title, controlLevel, dueDate, completedAt } = action;
 
   const cell = (column: Column, content: ReactNode) => (
     <View
@@ -76,7 +77,7 @@ export function MeasureRow({ action, check, isTable }: Measure & { isTable: bool
           <AppText>{dates.date(completedAt ? dates.dayOf(completedAt) : dueDate)}</AppText>
           <Badge
             tone={isOverdue(action, dates.today) ? 'danger' : isOpenAction(action) ? 'neutral' : 'success'}
-            label={isOverdue(action, dates.today) ? t('overdue') : actionStatusLabels[status][language]}
+            label={isOverdue(action, dates.today) ? t('overdue') : describeActionStatus(action, language)}
           />
         </>,
       )}
