@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Invite, SignedIn } from '@incident/core/accounts/protocol';
 import { DAY, MINUTE } from '@incident/core/time/calendar';
 import { describe, expect, test } from 'vitest';
-import { isLocalOnly } from '../../src/features/accounts/invites';
+import { isLocalOnly } from '../../src/foundation/http/localOnly';
 import { Client, registerAdmin, registerTeam, testPassword } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
 
