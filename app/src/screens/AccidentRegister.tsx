@@ -1,11 +1,13 @@
 import { hasLegalRules } from '@incident/core/forms/legal/flags';
 import { accidentRegister, type RegisterEntry } from '@incident/core/forms/legal/register';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { ExportRegisterSheet } from '../components/AccidentRegister/ExportRegisterSheet';
 import { RegisterCard } from '../components/AccidentRegister/RegisterCard';
 import { AppText } from '../components/kit/AppText';
 import { CardList } from '../components/shared/CardList';
 import { EmptyState } from '../components/kit/EmptyState';
 import { ResultCount } from '../components/kit/ResultCount';
+import { RoundButton } from '../components/kit/RoundButton';
 import { Row } from '../components/kit/Row';
 import { Screen } from '../components/shared/Screen';
 import { SelectField } from '../components/kit/SelectField';
@@ -25,6 +27,7 @@ export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: str
   const today = useToday();
   const injuries = useRecords('injury');
   const incidents = useRecords('incident');
+  const [isExporting, setExporting] = useState(false);
   const year = route.params?.year;
 
   const entries = useMemo(
@@ -51,7 +54,10 @@ export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: str
             onChange={(picked) => navigation.setParams({ year: picked })}
             onClear={() => navigation.setParams({ year: undefined })}
           />
-          <ResultCount count={shown.length} />
+          <Row>
+            <ResultCount count={shown.length} />
+            <RoundButton icon="download-outline" label={t('export')} onPress={() => setExporting(true)} />
+          </Row>
         </Row>
       }
     >
@@ -68,6 +74,9 @@ export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: str
           />
         }
       />
+      {isExporting && (
+        <ExportRegisterSheet year={year} count={shown.length} onClose={() => setExporting(false)} />
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ChoiceChips } from '../components/kit/ChoiceChips';
 import { ListRow } from '../components/kit/ListRow';
 import { Notice } from '../components/kit/Notice';
 import { Departments } from '../components/Organisation/Departments';
+import { Letterhead } from '../components/Organisation/Letterhead';
 import { countryOptions, timeZoneOptions } from '../components/Organisation/places';
 import { Screen } from '../components/shared/Screen';
 import { SelectField } from '../components/kit/SelectField';
@@ -89,6 +90,7 @@ export function OrganisationSettings({ navigation }: ScreenProps) {
           onChange={(picked) => set({ timeZone: picked })}
         />
       </Card>
+      <Letterhead />
       <RequireTwoFactorCard />
       <Departments />
     </Screen>

@@ -107,6 +107,6 @@ export interface Kind<R extends BaseRecord> {
   tellsOf?(record: R): { entity: string; field: string } | undefined;
   /** Narrows the record for one viewer, beyond `sensitiveFields`. */
   redact?(record: R, viewer: Viewer): R;
-  /** A list of photos, one document in `attachmentPath` and `attachmentName`, or both. Whoever may edit may upload. */
-  files?: { photos?: Field<R>; attachment?: true; fromAuthorOnly?: true };
+  /** A list of photos, one document in `attachmentPath` and `attachmentName`, or both. Whoever may edit, or has `verb`, may upload. */
+  files?: { photos?: Field<R>; attachment?: true; pictureOnly?: true; fromAuthorOnly?: true; verb?: Verb };
 }

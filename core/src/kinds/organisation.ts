@@ -7,10 +7,11 @@ import {
   targetLimits,
   type Organisation,
 } from '../records/organisation';
-import { name, timeZone } from '../records/values';
+import { name, text, textLimits, timeZone } from '../records/values';
 import { markAwaitingTwoFactor } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
 import { fold } from '../text/fold';
+import { attachmentFields } from './investigation';
 import { firstFormId } from './keepShown';
 import type { Kind } from './kind';
 import { mergeEntry } from '../forms/names';
@@ -25,6 +26,9 @@ export const organisationKind: Kind<Organisation> = {
   collection: 'organisations',
   fields: {
     name,
+    address: text(textLimits.address),
+    registrationNumber: text(textLimits.name),
+    ...attachmentFields,
     industry: z.enum(industries),
     timeZone,
     country: z.string().regex(/^[A-Z]{2}$/),
@@ -67,4 +71,5 @@ export const organisationKind: Kind<Organisation> = {
       alsoWrite('member', markAwaitingTwoFactor({ ...member }, after));
   },
   audience: 'everyone',
+  files: { attachment: true, pictureOnly: true, verb: 'administer' },
 };

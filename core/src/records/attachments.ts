@@ -42,3 +42,10 @@ export function requireAttachable({ name, size }: { name: string; size?: number 
     throw new Refusal('file_too_large', { params: { max: attachmentLimits.megabytes } });
   }
 }
+
+export const pictureTypes = Object.values(attachmentTypes).filter((type) => type.startsWith('image/'));
+
+export function requirePicture(file: { name: string; size?: number }): void {
+  if (!pictureTypes.includes(attachmentTypeOf(file.name) ?? '')) throw new Refusal('not_an_image');
+  requireAttachable(file);
+}

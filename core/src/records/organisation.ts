@@ -1,3 +1,4 @@
+import type { Attached } from './attachments';
 import type { BaseRecord } from './base';
 
 export const industries = ['construction', 'chemical', 'logistics', 'general'] as const;
@@ -19,9 +20,12 @@ export interface Targets {
 
 export const targetLimits = { targetInjuryFrequency: 999, targetOnTime: 100, targetDaysToClose: 999 };
 
-/** Its `id` is the `orgId` of every record in it. */
-export interface Organisation extends BaseRecord, Targets {
+/** Its `id` is the `orgId` of every record in it. Its attachment is its logo. */
+export interface Organisation extends BaseRecord, Attached, Targets {
   name: string;
+  address?: string;
+  /** At the Chamber of Commerce. */
+  registrationNumber?: string;
   industry: Industry;
   timeZone: string;
   /** ISO 3166-1 alpha-2. It picks the legal rules. */

@@ -55,8 +55,7 @@ describe.each(documentFormats)('an export to %s', (format) => {
       '1 photo is not available on the server.',
       'Tripod',
       'Nobody inspects returned clamps.',
-      'Fit toe boards Anna de Vries 8 Jul 2026',
-      'Overdue',
+      'Fit toe boards Anna de Vries · 8 Jul 2026 · Overdue',
     ]) {
       expect(text).toContain(part);
     }
@@ -78,7 +77,7 @@ describe.each(documentFormats)('an export to %s', (format) => {
     const { text, images } = await exported(admin, id);
     expect(images).toBe(1);
     expect(text).toMatch(
-      /Evidence Fit toe boards .*9 photos are not available on the server\. 1 more photo is in the app\./,
+      /Evidence \d\. Fit toe boards .*9 photos are not available on the server\. 1 more photo is in the app\./,
     );
   });
 
@@ -127,7 +126,8 @@ describe.each(documentFormats)('an export to %s', (format) => {
     const id = await admin.report({ description: 'Ø'.repeat(5000) });
     await addAction(admin, id, { description: 'Þ'.repeat(5000) });
     const { text } = await exported(admin, id);
-    expect([text.split('Ø').length - 1, text.split('Þ').length - 1]).toEqual([5000, 5000]);
+    const inFull = text.slice(text.indexOf('What happened, in full'));
+    expect([inFull.split('Ø').length - 1, inFull.split('Þ').length - 1]).toEqual([5000, 5000]);
   });
 });
 

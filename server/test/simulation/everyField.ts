@@ -80,6 +80,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   await specimen('organisation', admin, {
     industry: ['construction', 'chemical'], timeZone: ['Europe/Amsterdam', 'Europe/London'], country: ['NL', 'BE'],
     standardProfile: ['vca', 'iso45001'], departments: [['Yard'], ['Office']], mergedNames: [['projects|P1|P-1'], ['projects|P2|P-2']], demo: [false, true], firstFormId: [undefined, 'vca/general'], requireTwoFactor: [true, false],
+    address: ['Dijk 1', 'Dijk 2'], registrationNumber: ['11111111', '22222222'], attachmentPath: [photo(), photo()], attachmentName: ['one.png', 'two.png'],
     targetInjuryFrequency: [5, 4], targetOnTime: [90, 95], targetDaysToClose: [30, 20],
   }, orgId);
   const place: Values = { address: ['Kade 1', 'Kade 2'], lat: [52, 53], lng: [4, 5] };

@@ -1,6 +1,6 @@
 import { describePerson } from '@incident/core/forms/describe';
 import { registerGrounds } from '@incident/core/forms/legal/flags';
-import type { RegisterEntry } from '@incident/core/forms/legal/register';
+import { isStillAbsent, type RegisterEntry } from '@incident/core/forms/legal/register';
 import { capitalise } from '@incident/core/text/capitalise';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../i18n/useFormat';
@@ -19,7 +19,6 @@ export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry 
   const { incident } = person.incident.file;
   const nature = describePerson(person, { language }).filter(({ key }) => NATURE.includes(key));
   const count = person.workDaysLost;
-  const stillAbsent = person.is('absent', 'yes') && !person.value('returnedOn') && !incident.importId;
 
   return (
     <AccentCard
@@ -33,7 +32,7 @@ export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry 
       {registerGrounds(person).map(({ code, label }) => (
         <Badge key={code} tone="neutral" label={capitalise(phrase(label))} />
       ))}
-      {stillAbsent && <Badge tone="warning" label={t('stillAbsent')} />}
+      {isStillAbsent(person) && <Badge tone="warning" label={t('stillAbsent')} />}
     </AccentCard>
   );
 }

@@ -1,5 +1,4 @@
 import { attachmentLimits, attachmentTypes, requireAttachable } from '@incident/core/records/attachments';
-import { getDocumentAsync } from 'expo-document-picker';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { keepFile } from '../../store/media';
@@ -7,6 +6,7 @@ import { Field } from '../kit/Field';
 import { ListRow } from '../kit/ListRow';
 import { PillButton } from '../kit/PillButton';
 import { RoundButton } from '../kit/RoundButton';
+import { pickFile } from './pickFile';
 
 type Attachment = { attachmentPath: string | undefined; attachmentName: string | undefined };
 
@@ -21,17 +21,11 @@ export function AttachmentField({ name, error, onChange }: Props) {
   const field = useText('fields');
   const attempt = useAttempt();
 
-  // Outside `attempt`: some browsers never say that the picker was dismissed.
-  async function choose() {
-    const picking = getDocumentAsync({ type: [...new Set(Object.values(attachmentTypes))], base64: false });
-    await picking.catch(() => undefined);
-    await attempt.run(async () => {
-      const [file] = (await picking).assets ?? [];
-      if (!file) return;
+  const choose = () =>
+    pickFile(Object.values(attachmentTypes), attempt, async (file) => {
       requireAttachable(file);
       onChange({ attachmentPath: await keepFile(file.uri), attachmentName: file.name });
     });
-  }
 
   return (
     <Field

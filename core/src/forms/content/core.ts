@@ -92,4 +92,10 @@ export const ROOT_CAUSES = needed('rootCauses', 'many', {
   when: FULL,
 });
 
+/** The employer's report to the inspectorate needs these, whichever the profile. */
+export const riskAssessment = (ask: typeof needed) => [
+  ask('riskAssessment', 'one', { options: ['adequate', 'updated', 'risk_missing'], when: FULL }),
+  optional('riskAssessmentText', 'long', { when: { key: 'riskAssessment' } }),
+];
+
 export const HURT = yes('hurt');

@@ -1,7 +1,7 @@
 import { controlLevelLabels } from '../../text/vocabulary';
 import { optionsFrom } from '../definition';
 import { all, FULL, is, needed, optional, section, yes } from './build';
-import { DIRECT_CAUSE, ROOT_CAUSES } from './core';
+import { DIRECT_CAUSE, riskAssessment, ROOT_CAUSES } from './core';
 
 const REVIEWED = { key: 'effectiveness' };
 
@@ -41,10 +41,7 @@ export const ISO_PROFILE = [
     optional('similarIncidents', 'incidents', {
       when: yes('similarEvents'),
     }),
-    needed('riskAssessment', 'one', {
-      options: ['adequate', 'updated', 'risk_missing'],
-      when: FULL,
-    }),
+    ...riskAssessment(needed),
   ]),
   section('measures', [
     needed('controlLevel', 'controls', {

@@ -1,5 +1,5 @@
 import { FULL, healthOptions, is, needed, optional, section, yes } from './build';
-import { DIRECT_CAUSE, HURT, ROOT_CAUSES } from './core';
+import { DIRECT_CAUSE, HURT, riskAssessment, ROOT_CAUSES } from './core';
 
 export const PROJECT = needed('project', 'text');
 
@@ -42,7 +42,7 @@ export const VCA_PROFILE = [
       when: yes('equipmentInvolved'),
     }),
   ]),
-  section('causes', [DIRECT_CAUSE, ROOT_CAUSES]),
+  section('causes', [DIRECT_CAUSE, ROOT_CAUSES, ...riskAssessment(optional)]),
   section('followUp', [
     needed('modifiedWorkOffered', 'one', {
       options: ['accepted', 'declined', 'not_possible'],

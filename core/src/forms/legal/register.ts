@@ -15,16 +15,27 @@ export interface RegisterEntry {
 }
 
 /** One entry per injured person who belongs on the accident register, newest first. */
+export const registerOf = (cases: readonly CaseAnswers[]): RegisterEntry[] =>
+  cases
+    .flatMap(({ people }) => people)
+    .filter((person) => registerGrounds(person).length > 0)
+    .map((person) => ({ id: person.injury.id, day: person.incident.day, person }))
+    .sort((a, b) => (a.day < b.day ? 1 : a.day > b.day ? -1 : 0));
+
+/** The same, from a device's records. */
 export function accidentRegister(
   injuries: readonly Injury[],
   records: Pick<Records, 'get' | 'children'>,
   library: FormLibrary,
   today: Day,
 ): RegisterEntry[] {
-  return [...new Set(injuries.map(({ incidentId }) => incidentId))]
-    .flatMap((id) => records.get('incident', id) ?? [])
-    .flatMap((incident) => new CaseAnswers(library, caseFileOf(records, incident), today).people)
-    .filter((person) => registerGrounds(person).length > 0)
-    .map((person) => ({ id: person.injury.id, day: person.incident.day, person }))
-    .sort((a, b) => (a.day < b.day ? 1 : a.day > b.day ? -1 : 0));
+  return registerOf(
+    [...new Set(injuries.map(({ incidentId }) => incidentId))]
+      .flatMap((id) => records.get('incident', id) ?? [])
+      .map((incident) => new CaseAnswers(library, caseFileOf(records, incident), today)),
+  );
 }
+
+/** An old register seldom says when someone came back. */
+export const isStillAbsent = (person: InjuryAnswers) =>
+  person.is('absent', 'yes') && !person.value('returnedOn') && !person.incident.file.incident.importId;

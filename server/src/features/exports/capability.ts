@@ -1,13 +1,43 @@
+import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
+import { allowIf, can } from '@incident/core/rules/permissions';
+import { flagParam } from '@incident/core/search/params';
+import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
+import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
 import { documentFormats } from '../../foundation/documents/model';
 import { renderers, sendDocument } from '../../foundation/documents/send';
+import { workbookType } from '../../foundation/documents/workbook';
+import { readAccidentRegister, registerDocument, registerWorkbook } from './accidentRegister';
 import { readDossier } from './dossier';
+import { employerReport } from './employerReport';
 import { incidentReport } from './incidentReport';
-import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
+import { tellingOf } from './telling';
 
-const querystring = z.object({ format: z.enum(documentFormats), ...exportOptions });
+const reportQuery = z.object({
+  format: z.enum(documentFormats),
+  layout: z
+    .enum(['standard', 'inspectorate'])
+    .default('standard')
+    .describe(
+      "`inspectorate` is the employer's report with its improvement plan. It always holds injury data",
+    ),
+  ...exportOptions,
+});
+
+const registerQuery = z.object({
+  format: z.enum(['pdf', 'xlsx']),
+  year: z
+    .string()
+    .regex(/^\d{4}$/)
+    .optional()
+    .describe('All years unless stated'),
+  names: flagParam.optional().describe("Include the injured persons' names"),
+  language: exportOptions.language,
+});
+
+const shared = { config: { access: 'export' }, compress: false } as const;
 
 export const incidentExport: Capability = {
   routes(api, services) {
@@ -16,20 +46,54 @@ export const incidentExport: Capability = {
     api.get(
       '/incidents/:id/export',
       {
-        config: { access: 'export' },
-        compress: false,
+        ...shared,
         schema: {
           tags: ['Export'],
           summary: 'The report of one incident',
           params: z.object({ id }),
-          querystring,
+          querystring: reportQuery,
         },
       },
       async ({ actor, session, params, query }, reply) => {
-        const options = readExportOptions(query, session);
-        const dossier = await readDossier(services, actor, params.id, options);
-        const model = incidentReport(dossier, options.language);
-        return sendDocument(reply, model, query.format, `incident-${dossier.answers.file.incident.number}`);
+        const forInspector = query.layout === 'inspectorate';
+        if (forInspector && query.injuries === 'false') throw new Refusal('invalid', { field: 'injuries' });
+        const { language, injuryData: isAsked } = readExportOptions(query, session);
+        const injuryData = isAsked || forInspector;
+        allowIf(!injuryData || can(actor, 'seeInjuries'));
+        const telling = tellingOf(await readDossier(services, actor, params.id, { injuryData }), language);
+        const [layout, name] = forInspector
+          ? [employerReport, 'werkgeversrapportage']
+          : [incidentReport, 'incident'];
+        return sendDocument(reply, layout(telling), query.format, `${name}-${telling.file.incident.number}`);
+      },
+    );
+
+    api.get(
+      '/exports/accident-register',
+      {
+        ...shared,
+        schema: {
+          tags: ['Export'],
+          summary: 'The accident register. It is health data',
+          querystring: registerQuery,
+        },
+      },
+      async ({ actor, session, query }, reply) => {
+        allowIf(can(actor, 'seeInjuries'));
+        const { language } = readExportOptions(query, session);
+        const { year } = query;
+        const register = await readAccidentRegister(services, actor.orgId, {
+          language,
+          year,
+          names: query.names === 'true',
+        });
+        const name = `accident-register${year ? `-${year}` : ''}`;
+        if (query.format === 'pdf') return sendDocument(reply, registerDocument(register), 'pdf', name);
+        const workbook = await registerWorkbook(register);
+        return reply
+          .type(workbookType)
+          .header('content-disposition', contentDisposition(`${name}.xlsx`))
+          .send(workbook);
       },
     );
   },

@@ -1,29 +1,26 @@
+import { disclosedCase } from '@incident/core/access/redaction';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
-import type { Analysis } from '@incident/core/records/analysis';
+import { signoffsOf, type SignoffState } from '@incident/core/investigation/signoffs';
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
 import { id } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
-import { disclosedCase } from '@incident/core/access/redaction';
 import { dayIn } from '@incident/core/time/calendar';
-import { readMedia } from '../media/media';
-import {
-  findRecord,
-  findRecords,
-  listChildren,
-  listRecords,
-  readOrganisation,
-  requireVisible,
-} from '../../foundation/records/read';
+import type { Letterhead } from '../../foundation/documents/model';
+import { readCaseFiles } from '../../foundation/records/caseFiles';
+import { findRecords, listRecords, readOrganisation, requireVisible } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
+import { readMedia } from '../media/media';
+import { readLetterhead } from './letterhead';
 
-/** All that an incident's report is made from. */
+/** All that an incident's documents are made from. */
 export interface Dossier {
   organisation: Organisation;
+  letterhead: Letterhead;
   answers: CaseAnswers;
-  analyses: Analysis[];
+  signoffs: SignoffState[];
   members: Member[];
   /** The incidents that its answers point to. */
   related: Incident[];
@@ -44,13 +41,8 @@ export async function readDossier(
   const { orgId } = actor;
   const incident = await requireVisible(db, actor, 'incident', incidentId);
   const organisation = await readOrganisation(db, orgId);
-  const file = {
-    incident,
-    injuries: await listChildren(db, orgId, 'injury', incidentId),
-    actions: await listChildren(db, orgId, 'action', incidentId),
-    notices: await listChildren(db, orgId, 'notice', incidentId),
-    site: incident.siteId ? await findRecord(db, orgId, 'site', incident.siteId) : undefined,
-  };
+  const sites = await findRecords(db, orgId, 'site', incident.siteId ? [incident.siteId] : []);
+  const file = (await readCaseFiles(db, orgId, [incident], sites))[0]!;
   const library = new FormLibrary(organisation, await listRecords(db, orgId, 'form'));
   const answeredIds = Object.values(incident.standardFields)
     .flat()
@@ -64,11 +56,13 @@ export async function readDossier(
   );
   return {
     organisation,
+    letterhead: await readLetterhead(services, orgId),
     answers: disclosedCase(
       new CaseAnswers(library, file, dayIn(organisation.timeZone, services.now())),
       options,
     ),
-    analyses: await listChildren(db, orgId, 'analysis', incidentId),
+    // Judged on the whole file: what an export leaves out has not changed.
+    signoffs: signoffsOf(file),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),
     photos: new Map(photos),

@@ -1,4 +1,3 @@
-import type { Attached } from '@incident/core/records/attachments';
 import type { Letterhead } from '../../foundation/documents/model';
 import { readOrganisation } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
@@ -6,7 +5,7 @@ import { readMedia } from '../media/media';
 
 /** Without the logo while that is on its way, or lost. */
 export async function readLetterhead(services: Services, orgId: string): Promise<Letterhead> {
-  const { name, attachmentPath }: { name: string } & Attached = await readOrganisation(services.db, orgId);
+  const { name, attachmentPath } = await readOrganisation(services.db, orgId);
   return {
     name,
     logo: attachmentPath ? await readMedia(services, orgId, [orgId], attachmentPath) : undefined,

@@ -44,9 +44,8 @@ export const findMedia = (db: Db, orgId: string, id: string) =>
 export function mayAddFile(actor: Actor, entity: Entity, record: BaseRecord, claim: ClaimRow | undefined) {
   const lister = (claim?.record_id === record.id && claim.listed_by) || actor.uid;
   if (lister !== actor.uid && !can(actor, 'investigate')) return false;
-  return kindOf(entity).files?.fromAuthorOnly
-    ? (record as Subject).authorUid === actor.uid
-    : can(actor, 'edit', record as Subject);
+  const { fromAuthorOnly, verb = 'edit' } = kindOf(entity).files ?? {};
+  return fromAuthorOnly ? (record as Subject).authorUid === actor.uid : can(actor, verb, record as Subject);
 }
 
 /** Throws unless the upload may be stored. Gives its record, and the file's row if it was stored before. */
@@ -79,7 +78,7 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
 }
 
 const prepare = ({ id, entity, name, bytes }: Upload, record: BaseRecord) =>
-  isAttachment(entity, record, mediaPathOf(id))
+  isAttachment(entity, record, mediaPathOf(id)) && !kindOf(entity).files?.pictureOnly
     ? prepareAttachment(bytes, displayName(record, id, name))
     : preparePhoto(bytes);
 

@@ -1,6 +1,18 @@
 import { chunks } from '../db/chunks';
 import { colours, tones } from './colours';
-import { columnWidths, contentWidth, fit, type Box, type Grid, type Piece, type Text } from './layout';
+import {
+  A4,
+  MARGIN,
+  columnWidths,
+  contentWidth,
+  fit,
+  roughHeight,
+  sum,
+  type Box,
+  type Grid,
+  type Piece,
+  type Text,
+} from './layout';
 import type { Block, Cell, DocumentModel, Letterhead, Tile } from './model';
 import { logoPicture, photoPicture } from './pictures';
 
@@ -39,7 +51,7 @@ function table({ columns, rows }: BlockOf<'table'>, width: number): Piece[] {
   const body = rows.map((row): Box[] =>
     'group' in row
       ? [{ pieces: cell(row.group, { bold: true }), padding: CELL, fill: colours.shade }]
-      : columns.map(({ align }, index) => ({
+      : columns.slice(0, row.length === 1 ? 1 : undefined).map(({ align }, index) => ({
           pieces: cell(row[index], { align }),
           padding: CELL,
           rule: colours.rule,
@@ -120,7 +132,7 @@ async function sideBySide<Side extends { weight?: number }>(
   );
 }
 
-async function images({ images: all, perRow = 2 }: BlockOf<'images'>, width: number) {
+async function images({ images: all, perRow = 2, maxHeight }: BlockOf<'images'>, width: number) {
   const pieces: Piece[] = [];
   for (const row of chunks(all, perRow)) {
     const places = Array.from({ length: perRow }, (_, index) => ({ weight: 1, photo: row[index] }));
@@ -128,7 +140,9 @@ async function images({ images: all, perRow = 2 }: BlockOf<'images'>, width: num
       places,
       width,
       async ({ photo }, room) =>
-        photo ? [await photoPicture(photo, room), ...text(photo.caption, 'small', { before: 2 })] : [],
+        photo
+          ? [await photoPicture(photo, room, maxHeight), ...text(photo.caption, 'small', { before: 2 })]
+          : [],
       {},
     );
     pieces.push(...drawn);
@@ -146,6 +160,8 @@ function composeBlock(block: Block, width: number): Piece[] | Promise<Piece[]> {
       return text(block.text, block.muted ? 'small' : 'body', { after: 6 });
     case 'pageBreak':
       return [block];
+    case 'coverEnd':
+      return [];
     case 'notice': {
       const { fill, ink } = tones[block.tone ?? 'info'];
       const pieces = [...text(block.title, 'cell', { bold: true, color: ink }), ...text(block.text, 'cell')];
@@ -177,7 +193,10 @@ function composeBlock(block: Block, width: number): Piece[] | Promise<Piece[]> {
       ];
     }
     case 'columns':
-      return sideBySide(block.columns, width, ({ blocks }, room) => composeAll(blocks, room), { after: 0 });
+      return sideBySide(block.columns, width, ({ blocks }, room) => inColumn(blocks, room), {
+        before: GAP,
+        after: 0,
+      });
   }
 }
 
@@ -185,6 +204,12 @@ async function composeAll(blocks: Block[], width: number): Promise<Piece[]> {
   const pieces: Piece[] = [];
   for (const block of blocks) pieces.push(...(await composeBlock(block, width)));
   return pieces;
+}
+
+/** Neighbouring columns start level, whether with a heading or a picture. */
+async function inColumn(blocks: Block[], width: number): Promise<Piece[]> {
+  const pieces = await composeAll(blocks, width);
+  return pieces.map((piece, index) => (index === 0 ? { ...piece, before: 0 } : piece));
 }
 
 async function letterhead({ name, logo }: Letterhead, width: number): Promise<Piece[]> {
@@ -201,7 +226,7 @@ export async function compose(model: DocumentModel): Promise<Piece[]> {
   const width = contentWidth(model);
   const band: Box = {
     pieces: [
-      ...text(model.kicker?.toLocaleUpperCase(model.language), 'small', {
+      ...text(model.kicker, 'cell', {
         bold: true,
         color: colours.onNavy,
       }),
@@ -211,9 +236,13 @@ export async function compose(model: DocumentModel): Promise<Piece[]> {
     padding: [16, 14, 16, 14],
     fill: colours.heading,
   };
-  return [
+  const end = model.blocks.findIndex(({ type }) => type === 'coverEnd') + 1;
+  const cover = [
     ...(model.letterhead ? await letterhead(model.letterhead, width) : []),
     ...grid([width], [[band]], { after: model.blocks[0]?.type === 'tiles' ? 3 : GAP }),
-    ...(await composeAll(model.blocks, width)),
+    ...(await composeAll(model.blocks.slice(0, end), width)),
   ];
+  const filled = sum(cover.map((piece) => roughHeight(piece, width))) / (A4.height - 2 * MARGIN);
+  if (filled > 0.55 && filled < 1.05) cover.push({ type: 'pageBreak' });
+  return [...cover, ...(await composeAll(model.blocks.slice(end), width))];
 }

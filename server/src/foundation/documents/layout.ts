@@ -79,7 +79,7 @@ export const isHeading = (piece: Piece) => piece.type === 'text' && piece.style.
 
 /** A heading row or a group's: it says nothing without the row under it. */
 export const leadsIn = ({ headed, widths }: Grid, row: Box[], index: number) =>
-  (!!headed && index === 0) || row.length < widths.length;
+  (!!headed && index === 0) || (row.length < widths.length && !row[0]?.rule);
 
 export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 
@@ -103,6 +103,9 @@ export function rowHeight({ widths }: Grid, row: Box[]): number {
   });
   return Math.max(...heights);
 }
+
+/** A table this low is not worth splitting over two pages. */
+export const staysWhole = (grid: Grid) => roughHeight(grid, 0) <= 130;
 
 /** A row up to this high moves to the next page whole. */
 export const HIGHEST_WHOLE_ROW = 240;

@@ -36,7 +36,7 @@ export interface Column {
   align?: 'right';
 }
 
-/** A `group` spans the table, and heads the rows under it. */
+/** A `group` spans the table, and heads the rows under it. A row of one cell spans it too. */
 export type Row = Cell[] | { group: Cell };
 
 export interface Tile {
@@ -57,6 +57,8 @@ export type Block =
   | { type: 'heading'; text: string; level?: 1 | 2 }
   | { type: 'paragraph'; text: string; muted?: boolean }
   | { type: 'pageBreak' }
+  /** Ends the first page, unless that would leave most of it, or of the next, empty. */
+  | { type: 'coverEnd' }
   | { type: 'list'; items: Cell[]; numbered?: boolean }
   | { type: 'notice'; title?: string; text: string; tone?: Tone }
   /** Four to a row unless stated. `large` is for figures. */
@@ -65,7 +67,7 @@ export type Block =
   | { type: 'table'; columns: Column[]; rows: Row[] }
   | { type: 'timeline'; entries: { when: Cell; what: Cell; marked?: boolean }[] }
   /** Two to a row unless stated. */
-  | { type: 'images'; images: Photo[]; perRow?: number }
+  | { type: 'images'; images: Photo[]; perRow?: number; maxHeight?: number }
   /** Our own drawing, never a user's file. Sizes are in points; a wider one is scaled to the page. */
   | { type: 'svg'; svg: string; width: number; height: number; description: string }
   | { type: 'columns'; columns: { weight?: number; blocks: Block[] }[] };

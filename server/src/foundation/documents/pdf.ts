@@ -13,6 +13,7 @@ import {
   printableLines,
   roughHeight,
   rowHeight,
+  staysWhole,
   sum,
   textStyles,
   type Box,
@@ -43,9 +44,22 @@ function drawPicture({ format, data, width, height, align }: Picture) {
   return { ...source, width, height, alignment: align };
 }
 
+/** pdfmake cannot keep a row with the next. So a group's row and the one under it become one, with a table in it. */
+function withGroupsJoined(grid: Grid): Box[][] {
+  const { rows } = grid;
+  const isGroup = (index: number) =>
+    index > 0 && index < rows.length - 1 && leadsIn(grid, rows[index]!, index);
+  return rows.flatMap((row, index): Box[][] => {
+    if (isGroup(index - 1)) return [];
+    if (!isGroup(index)) return [row];
+    return [[{ pieces: [{ type: 'grid', widths: grid.widths, rows: [row, rows[index + 1]!] }] }]];
+  });
+}
+
 // Fixed widths make pdfmake break a word that is too long; '*' would widen the table off the page.
 function drawGrid(grid: Grid) {
-  const { widths, rows, headed } = grid;
+  const { widths, headed } = grid;
+  const rows = withGroupsJoined(grid);
   const dontBreakRows = rows.every((row) => rowHeight(grid, row) <= HIGHEST_WHOLE_ROW);
   const barAt = (column: number) => (rows.some((row) => row[column]?.bar) ? BAR_WIDTH : 0);
   const inner = widths.map((width, column) => width - barAt(column));
@@ -66,6 +80,7 @@ function drawGrid(grid: Grid) {
   ) as TableCell[][];
   const isRuled = rows.some((row) => row[0]?.rule);
   return {
+    unbreakable: staysWhole(grid),
     table: { widths: inner, body, headerRows: headed ? 1 : 0, dontBreakRows },
     layout: {
       hLineWidth: (line: number) => (isRuled && line > 0 ? RULE_WIDTH : 0),
@@ -84,6 +99,7 @@ const TWO_LINES = 30;
 function startHeight(piece: Piece | undefined): number {
   if (piece?.type === 'picture') return piece.height;
   if (piece?.type !== 'grid') return TWO_LINES;
+  if (staysWhole(piece)) return roughHeight(piece, 0);
   const lead = piece.rows.findIndex((row, index) => !leadsIn(piece, row, index));
   const heights = piece.rows.slice(0, lead + 1).map((row) => rowHeight(piece, row));
   return Math.min(sum(heights), HIGHEST_WHOLE_ROW);

@@ -8,7 +8,11 @@ const LOGO = { width: 150, height: 38 };
 const LOGO_DENSITY = 5;
 
 /** Both formats embed a JPEG as it is, so the usual photo is never decoded. */
-export async function photoPicture({ bytes, description }: Photo, width: number): Promise<Picture> {
+export async function photoPicture(
+  { bytes, description }: Photo,
+  width: number,
+  height = PHOTO_HEIGHT,
+): Promise<Picture> {
   const image = sharp(bytes);
   const metadata = await image.metadata();
   const data =
@@ -20,7 +24,7 @@ export async function photoPicture({ bytes, description }: Photo, width: number)
     format: 'jpg',
     data,
     description,
-    ...fit(metadata.autoOrient, width, PHOTO_HEIGHT),
+    ...fit(metadata.autoOrient, width, height),
   };
 }
 

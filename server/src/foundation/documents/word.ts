@@ -33,6 +33,7 @@ import {
   leadsIn,
   printableLines,
   rowHeight,
+  staysWhole,
   sum,
   textStyles,
   type Box,
@@ -124,13 +125,15 @@ class WordWriter {
   }
 
   private async grid(grid: Grid) {
-    const { widths, rows, headed, after } = grid;
+    const { widths, rows, headed, before, after } = grid;
+    const isWhole = staysWhole(grid);
     const drawn: TableRow[] = [];
     for (const [index, row] of rows.entries()) {
       const [isHeader, isGroup] = [!!headed && index === 0, row.length < widths.length];
+      const keepNext = leadsIn(grid, row, index) || (isWhole && index < rows.length - 1);
       const children: TableCell[] = [];
       for (const [column, box] of row.entries())
-        children.push(await this.cell(box, isGroup ? widths : [widths[column]!], leadsIn(grid, row, index)));
+        children.push(await this.cell(box, isGroup ? widths : [widths[column]!], keepNext));
       // Word cuts off a row that may not split and is higher than a page.
       const cantSplit = rowHeight(grid, row) <= HIGHEST_WHOLE_ROW;
       drawn.push(
@@ -145,13 +148,17 @@ class WordWriter {
       borders: TableBorders.NONE,
       rows: drawn,
     });
-    return [table, spacer(after)];
+    return [...(before ? [spacer(before)] : []), table, spacer(after)];
   }
 
   async all(pieces: Piece[], keepNext = false): Promise<(Paragraph | Table)[]> {
     const children: (Paragraph | Table)[] = [];
-    for (const piece of pieces) {
-      if (piece.type === 'text') children.push(...this.text(piece, keepNext));
+    for (const [index, piece] of pieces.entries()) {
+      // Word takes the larger of two spaces that meet, where the PDF adds them up.
+      const above = pieces[index - 1];
+      const extra = above?.type === 'text' ? (above.after ?? 0) : 0;
+      if (piece.type === 'text')
+        children.push(...this.text({ ...piece, before: piece.before && piece.before + extra }, keepNext));
       else if (piece.type === 'picture') children.push(await this.picture(piece));
       else if (piece.type === 'grid') children.push(...(await this.grid(piece)));
       else children.push(spacer(0, true));

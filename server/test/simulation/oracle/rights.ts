@@ -58,6 +58,7 @@ export const RIGHTS: Record<string, Rights> = {
     delete: NOBODY,
     fields: [
       ['name industry timeZone country', ANYONE, ADMIN],
+      ['address registrationNumber attachmentPath attachmentName', ANYONE, ADMIN],
       ['standardProfile departments mergedNames injuryDetails requireTwoFactor', STAFF, ADMIN],
       ['targetInjuryFrequency targetOnTime targetDaysToClose', STAFF, ADMIN],
       ['firstFormId', STAFF, NOBODY],
