@@ -1,3 +1,4 @@
+import { shorten } from '../text/excerpt';
 import type { Problem } from '../problems';
 import { fold } from '../text/fold';
 
@@ -55,12 +56,3 @@ export function quoted(cell: Cell): string {
 
 export const listed = (names: readonly string[]) =>
   [...names.slice(0, LISTED_NAMES).map(quoted), ...(names.length > LISTED_NAMES ? ['…'] : [])].join(', ');
-
-/** At most `max` characters, ending in an ellipsis, after a whole word where it can. */
-export function shorten(text: string, max: number): string {
-  const start = Array.from(text.slice(0, max * 2))
-    .slice(0, max - 1)
-    .join('');
-  const lastSpace = start.lastIndexOf(' ');
-  return `${lastSpace > start.length - 30 && lastSpace > 10 ? start.slice(0, lastSpace) : start}…`;
-}

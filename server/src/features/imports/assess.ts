@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { listed, quoted, shorten } from '@incident/core/imports/cells';
+import { listed, quoted } from '@incident/core/imports/cells';
+import { shorten } from '@incident/core/text/excerpt';
 import {
   importLimits,
   type Difference,
