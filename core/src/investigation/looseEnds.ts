@@ -30,7 +30,7 @@ function openQuestions(answers: CaseAnswers, language: Language): string[] {
       const labels = part
         .asked(section)
         .flatMap(({ question }) => (open.includes(question.key) ? labelIn(question.label, language) : []));
-      return labels.length ? `${title ?? labelIn(section.title, language)}: ${labels.join(', ')}` : [];
+      return labels.length ? `${title ?? labelIn(section.title, language)}: ${labels.join('; ')}` : [];
     });
   return [
     ...(lacksInjuredPerson(answers) ? [translator('investigation', language)('noPerson')] : []),

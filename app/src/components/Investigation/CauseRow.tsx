@@ -11,7 +11,7 @@ import { SyncBadge } from '../shared/SyncBadge';
 import { CauseSheet } from './CauseSheet';
 import { DirectCauseSheet } from './DirectCauseSheet';
 import { isClosed, type FileProps } from './props';
-import { RowButtons } from './RowButtons';
+import { captionLine, RowButtons } from './RowButtons';
 
 /** One cause. It is edited where it was recorded, so that it never exists twice. */
 export function CauseRow({ answers, cause }: FileProps & { cause: ListedCause }) {
@@ -35,21 +35,21 @@ export function CauseRow({ answers, cause }: FileProps & { cause: ListedCause })
   }
 
   return (
-    <Row align="flex-start" gap="xs" testID="cause">
-      <Stack gap="xxs" grow align="flex-start">
-        <AppText variant="caption">
+    <Stack gap="xxs" testID="cause">
+      <Row gap="none" style={captionLine}>
+        <AppText variant="caption" grow>
           {source === 'ticked'
             ? t('notDescribed')
             : source === 'chain'
               ? `${kind} · ${t('fromChain')}`
               : kind}
         </AppText>
-        <AppText variant="strong" selectable>
-          {text ?? kind}
-        </AppText>
-        {source === 'cause' && <SyncBadge entity="cause" id={id} />}
-      </Stack>
-      {!isClosed(answers) && <RowButtons name={text ?? kind} onEdit={edit} removal={removal()} />}
+        {!isClosed(answers) && <RowButtons inCaption name={text ?? kind} onEdit={edit} removal={removal()} />}
+      </Row>
+      <AppText variant="strong" selectable>
+        {text ?? kind}
+      </AppText>
+      {source === 'cause' && <SyncBadge entity="cause" id={id} />}
       {isEditing &&
         (source === 'direct' ? (
           <DirectCauseSheet {...{ answers, onClose }} />
@@ -60,6 +60,6 @@ export function CauseRow({ answers, cause }: FileProps & { cause: ListedCause })
             factor={source === 'ticked' ? factor : undefined}
           />
         ))}
-    </Row>
+    </Stack>
   );
 }

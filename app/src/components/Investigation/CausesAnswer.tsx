@@ -3,6 +3,7 @@ import { causesOf } from '@incident/core/investigation/causes';
 import type { Question } from '@incident/core/records/question';
 import { useLanguage } from '../../i18n/language';
 import { Field } from '../kit/Field';
+import { Stack } from '../kit/Stack';
 import { AddCause } from './AddCause';
 import { CauseRow } from './CauseRow';
 import type { FileProps } from './props';
@@ -12,10 +13,12 @@ export function CausesAnswer({ answers, question: { label, help } }: FileProps &
   const language = useLanguage();
   return (
     <Field label={labelIn(label, language)} hint={help && labelIn(help, language)}>
-      {causesOf(answers).map(
-        (cause) => cause.source !== 'direct' && <CauseRow key={cause.id} {...{ answers, cause }} />,
-      )}
-      <AddCause answers={answers} />
+      <Stack gap="lg">
+        {causesOf(answers).map(
+          (cause) => cause.source !== 'direct' && <CauseRow key={cause.id} {...{ answers, cause }} />,
+        )}
+        <AddCause answers={answers} />
+      </Stack>
     </Field>
   );
 }

@@ -33,7 +33,7 @@ export function Measures({ answers, isTable }: FileProps & { isTable: boolean })
     <Card title={t('causesAndMeasures')} testID="measures">
       {!groups.length && <AppText variant="caption">{t(isOpen ? 'causesHint' : 'none')}</AppText>}
       {isTable && groups.length > 0 && (
-        <Row gap="lg">
+        <Row gap="xl">
           <AppText variant="caption" style={styles.cause}>
             {t('cause')}
           </AppText>
@@ -94,12 +94,12 @@ export function Measures({ answers, isTable }: FileProps & { isTable: boolean })
 
 const styles = StyleSheet.create({
   group: {
-    gap: space.sm,
+    gap: space.md,
     paddingTop: space.md,
     borderTopWidth: size.hairline,
     borderTopColor: colors.fieldBorder,
   },
-  sideBySide: { flexDirection: 'row', gap: space.lg },
+  sideBySide: { flexDirection: 'row', gap: space.xl },
   cause: { flex: 3 },
   measures: { flex: 7 },
   indented: { paddingLeft: space.md, borderLeftWidth: size.outline, borderLeftColor: colors.primarySoft },

@@ -3,17 +3,23 @@ import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { save } from '../../store/records';
-import { size } from '../../theme';
+import { size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { confirm } from '../kit/confirm';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { Stack } from '../kit/Stack';
 
-type Props = { name: string; onEdit: () => void; removal?: readonly Edit[] };
+type Props = {
+  name: string;
+  onEdit: () => void;
+  removal?: readonly Edit[];
+  /** Beside a line of small text, which the buttons must not make any higher. */
+  inCaption?: boolean;
+};
 
 /** Edits or removes one entry of the file. */
-export function RowButtons({ name, onEdit, removal }: Props) {
+export function RowButtons({ name, onEdit, removal, inCaption }: Props) {
   const t = useText('investigation');
   const common = useText('common');
   const { run, error } = useAttempt();
@@ -27,7 +33,7 @@ export function RowButtons({ name, onEdit, removal }: Props) {
   }
 
   return (
-    <Stack gap="none" align="flex-end">
+    <Stack gap="none" align="flex-end" style={inCaption && styles.inCaption}>
       <Row gap="none">
         <RoundButton variant="plain" icon="create-outline" label={t('edit', { name })} onPress={onEdit} />
         {removal && (
@@ -48,4 +54,10 @@ export function RowButtons({ name, onEdit, removal }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ error: { maxWidth: 2 * size.touch } });
+const styles = StyleSheet.create({
+  inCaption: { marginVertical: -space.md, marginRight: -space.md },
+  error: { maxWidth: 2 * size.touch },
+});
+
+/** For that line: the buttons reach over the text below it, and must lie on top. */
+export const captionLine = { zIndex: 1 };

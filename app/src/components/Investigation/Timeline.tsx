@@ -19,7 +19,7 @@ import { SyncBadge } from '../shared/SyncBadge';
 import { RestoredNotice } from '../shared/typing/RestoredNotice';
 import { DateTimeField } from '../StandardForm/DateTimeField';
 import { isClosed, type FileProps, type SheetProps } from './props';
-import { RowButtons } from './RowButtons';
+import { captionLine, RowButtons } from './RowButtons';
 import { useEditing } from './useEditing';
 import { useSheetEditor } from './useSheetEditor';
 
@@ -70,20 +70,23 @@ export function Timeline({ answers }: FileProps) {
                 <View style={[styles.dot, isIncident && styles.incident]} />
                 {index < entries.length - 1 && <View style={styles.line} />}
               </View>
-              <Stack gap="xxs" grow align="flex-start" style={styles.entry}>
-                <AppText variant="caption">{dates.full(at)}</AppText>
+              <Stack gap="xxs" grow style={styles.entry}>
+                <Row justify="space-between" style={captionLine}>
+                  <AppText variant="caption">{dates.full(at)}</AppText>
+                  {moment && !isClosed(answers) && (
+                    <RowButtons
+                      inCaption
+                      name={dates.full(at)}
+                      onEdit={() => open(id)}
+                      removal={[{ entity: 'moment', recordId: id, op: 'delete' }]}
+                    />
+                  )}
+                </Row>
                 <AppText variant={isIncident ? 'strong' : 'body'} selectable>
                   {moment?.text ?? known}
                 </AppText>
                 {moment && <SyncBadge entity="moment" id={id} />}
               </Stack>
-              {moment && !isClosed(answers) && (
-                <RowButtons
-                  name={dates.full(at)}
-                  onEdit={() => open(id)}
-                  removal={[{ entity: 'moment', recordId: id, op: 'delete' }]}
-                />
-              )}
             </Row>
           );
         })}
@@ -104,5 +107,5 @@ const styles = StyleSheet.create({
   dot: { width: size.dot, height: size.dot, borderRadius: radius.pill, backgroundColor: colors.primary },
   incident: { backgroundColor: colors.danger },
   line: { flex: 1, width: size.outline, marginTop: space.xs, backgroundColor: colors.fieldBorder },
-  entry: { paddingBottom: space.md },
+  entry: { paddingBottom: space.lg },
 });
