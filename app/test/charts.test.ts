@@ -3,6 +3,9 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { launchSignedIn, settle } from './support/app';
 import type * as Screen from './support/chartsScreen';
 
+const mockShared: string[] = [];
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => void mockShared.push(uri) }));
+
 let close: (() => Promise<void>) | undefined;
 afterEach(() => close?.());
 
@@ -43,6 +46,13 @@ test('a phone draws the charts offline, and a tap on a slice opens that slice', 
     fireEvent.press(ring);
   });
   expect(view.getByText(/"by":"category","is":"health"/)).toBeTruthy();
+});
+
+test('a phone hands a chart to the share sheet as an image', async () => {
+  const { view, happen, fireEvent } = await showCharts(false);
+  await happen(() => fireEvent.press(view.getByRole('button', { name: 'Save as an image: By category' })));
+  await happen(() => fireEvent.press(view.getByRole('button', { name: 'Save image' })));
+  expect(mockShared.map(decodeURI)).toEqual([expect.stringMatching(/By category\.png$/)]);
 });
 
 test('a screen reader gets the tables', async () => {

@@ -1,4 +1,5 @@
 import { hoursId } from '@incident/core/records/hours';
+import { reviewId } from '@incident/core/records/review';
 import { derivedId } from '@incident/core/records/ids';
 import { inquiryId } from '@incident/core/records/investigation';
 import { idForRaising } from '@incident/core/records/observation';
@@ -10,6 +11,8 @@ import type { Json } from './oracle/records';
 import { BUTTONS } from './oracle/steps';
 import type { Intent } from './referee';
 import type { World } from './world';
+
+const FEBRUARY = { firstMonth: '2027-02', lastMonth: '2027-02' };
 
 /** Each seed leans towards one of these, so that its few edits meet. */
 export const THEMES = ['access', 'conflicts', 'status'] as const;
@@ -170,6 +173,7 @@ const EDITS: Record<string, Maker> = {
     name: inBoth(h.marker()),
     sections: [{ key: 'own', title: inBoth('Own'), questions: [{ key: 'ownRemark', type: 'text', label: inBoth('Remark') }] }],
   })],
+  'write conclusions': [1, 'conflicts', (h) => ({ entity: 'review', recordId: reviewId(h.world.orgId, FEBRUARY), fields: { ...FEBRUARY, conclusions: `Round ${h.dice.between(1, 9999)}` } })],
   'enter hours': [1, 'conflicts', (h) => ({ entity: 'hours', recordId: hoursId(h.world.orgId, '2027-02'), fields: { month: '2027-02', hours: h.dice.between(1, 9999) } })],
   'change a role': [3, 'access', (h) => ({ entity: 'member', recordId: h.dice.pick(h.world.uids.slice(1)), fields: { role: h.dice.pick(ROLES) } })],
   "change a supervisor's sites": [4, 'access', (h) => {
