@@ -107,7 +107,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     standardFields: [{ directCause: 'Loose' }, { directCause: 'Worn' }],
     industryFields: [{ companyInvolved: 'Steiger BV' }, { companyInvolved: 'Kraan BV' }],
     formId: ['vca', 'iso45001'], closedFormId: [undefined, 'vca/general'], closeReason: [undefined, 'No answer came'], answerForms: [{ ownRemark: formId }, { ownRemark: 'other' }],
-    importId: [randomUUID(), randomUUID()], closedAt: [undefined, TIME], acknowledged: [undefined, true],
+    importId: [randomUUID(), randomUUID()], keptColumns: [[{ heading: 'Shift', text: 'Night' }], [{ heading: 'Shift', text: 'Day' }]], closedAt: [undefined, TIME], acknowledged: [undefined, true],
   });
   await incident('draft incident', ['draft', 'reported']);
   await incident('reported incident', ['reported', 'investigating']);
