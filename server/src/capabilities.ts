@@ -12,6 +12,7 @@ import { media } from './features/media/capability';
 import { notifications } from './features/notifications/capability';
 import { overdue } from './features/overdue/capability';
 import { posters } from './features/posters/capability';
+import { privacy } from './features/privacy/capability';
 import { publicApi } from './features/publicApi/capability';
 import { recordMigrations } from './foundation/records/tables';
 import { register } from './features/register/capability';
@@ -38,6 +39,7 @@ export const capabilities: readonly Capability[] = [
   kpis,
   register,
   imports,
+  privacy,
 ];
 
 export const migrations: Migrations = Object.assign({}, ...capabilities.map((one) => one.migrations));

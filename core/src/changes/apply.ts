@@ -204,6 +204,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   let overwritten: Overwritten[] = [];
   if (before && authority) {
     const editor = { deviceId: authority.deviceId, at, base: change.base };
+    const given = edits.values.size;
     overwritten = settleConflicts(
       kind,
       before,
@@ -212,7 +213,7 @@ function put(change: Change, context: WriteContext, at: string): Effect {
       proposal.touched,
       editor,
     );
-    if (overwritten.length) proposal = propose();
+    if (edits.values.size < given) proposal = propose();
     if (kind.fields.lostValues) keepLostValues(proposal.after as KeepsLostValues, overwritten);
   }
 

@@ -1,6 +1,7 @@
 import type { Kind } from '../kinds/kind';
 import { kindOf } from '../kinds/kinds';
 import type { AnyRecord } from '../records/entities';
+import { ERASED, erasedKey } from '../records/erasure';
 import type { Overwritten } from '../records/lostValues';
 import type { Stamp, Stamps } from '../records/stamps';
 import { distance } from '../rules/machines';
@@ -26,7 +27,8 @@ export function withStamps(
   stamp: Stamp,
   write: Write,
 ): Stamps {
-  const next = { ...stamps, ...Object.fromEntries(fields.map((field) => [field, stamp])) };
+  const keys = write.erased ? [...fields, ...write.erased.map(erasedKey)] : fields;
+  const next = { ...stamps, ...Object.fromEntries(keys.map((key) => [key, stamp])) };
   if (!fields.includes('status') && !write.reopens) return next;
   for (const key of write.reopens || goesBack(write) ? ['status', REOPENED] : ['status']) {
     const last = lastByOthers(stamps?.[key], stamp.deviceId);
@@ -58,6 +60,9 @@ export function settleConflicts(
   const overwritten: Overwritten[] = [];
   for (const field of touched) {
     if (field === 'status' && kind.machine) continue;
+    const erasedIn = stamps?.[erasedKey(field)]?.version ?? 0;
+    // A name from before its erasure must not come back, not even as a value that lost.
+    if (erasedIn > (editor.base ?? 0) && valueAt(stored, field) === ERASED) values.delete(field);
     const stamp = stamps?.[field];
     const unseen = stamp && stamp.deviceId !== editor.deviceId && stamp.version > (editor.base ?? 0);
     if (!unseen || !values.has(field) || kind.isAutomatic?.(stored, field)) continue;

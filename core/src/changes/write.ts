@@ -10,5 +10,7 @@ export type Write = {
     fields: readonly string[];
     /** Counts as a step backwards, whatever the status was. It may be all that this write is for. */
     reopens?: boolean;
+    /** The fields that a name was erased from, if only from their earlier values. */
+    erased?: readonly string[];
   };
 }[Entity];

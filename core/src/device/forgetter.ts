@@ -3,11 +3,15 @@ import { entities, parentKeyOf } from '../kinds/kinds';
 import type { Member } from '../records/member';
 import type { Viewer } from '../rules/permissions';
 import { canSeeField } from '../access/sensitivity';
-import { GONE_IDS_PER_CALL, type Gone } from '../sync/gone';
+import { GONE_IDS_PER_CALL, type ErasedFields, type Gone } from '../sync/gone';
 import { isVerdict, refusalFor, withStallTimeout } from './connection';
 import { isBookkeeping, isEmptied, jsonOfEntry, parentOfEntry, type QueueEntry } from './entry';
+import { afterErasure } from './erased';
 import { idsIn, KEPT } from './housekeeping';
 import type { Parts } from './parts';
+
+/** Holds the organisation's `erasedAt` up to which this device has followed. */
+const ERASED_AT = 'erasedAt';
 
 type Revise = (entry: QueueEntry) => QueueEntry | undefined;
 
@@ -47,8 +51,8 @@ function forViewer(viewer: Viewer, entry: QueueEntry): QueueEntry | undefined {
 }
 
 /**
- * Takes out of the queue, the log, the kept values and the device's own files what has been deleted, and what the
- * member's role may no longer see. A pull cannot say which that is: it does not tell a deletion from a loss of
+ * Takes out of the queue, the log, the kept values and the device's own files what has been deleted or erased, and
+ * what the member's role may no longer see. A pull cannot say which that is: it does not tell a deletion from a loss of
  * access, and says nothing of either to a device that had lost access or signed out before. So the server is asked.
  */
 export class Forgetter {
@@ -77,8 +81,13 @@ export class Forgetter {
     return (this.parts.copy.records.member.get(this.uid) as Member | undefined) ?? { uid: this.uid };
   }
 
+  private get erasedAt(): string | undefined {
+    const [organisation] = this.parts.copy.records.organisation.values();
+    return organisation?.erasedAt as string | undefined;
+  }
+
   private get state(): string {
-    return `${this.parts.copy.losses} ${this.viewer.role}`;
+    return `${this.parts.copy.losses} ${this.viewer.role} ${this.erasedAt}`;
   }
 
   /** Whether the copy has lost a record, the member has another role, or an undecided change has arrived. */
@@ -108,24 +117,51 @@ export class Forgetter {
     if (isDue || gone.deleted.length) await this.forget(gone);
     this.outOfSight = this.outOfSight.filter((id) => !gone.deleted.some((record) => record.id === id));
     if (!isDue) return;
+    await this.followErasures();
     this.searchedAt = state;
     this.undecided = undecided;
   }
 
   private async ask(ids: string[], upTo: number): Promise<Gone> {
+    const replies = await this.askAbout<Gone>(ids, `/sync/gone?upTo=${upTo}&`);
+    return {
+      deleted: replies.flatMap(({ deleted = [] }) => deleted),
+      withheld: replies.flatMap(({ withheld = [] }) => withheld),
+    };
+  }
+
+  private async askAbout<Reply>(ids: string[], question: string): Promise<Partial<Reply>[]> {
     const { transport } = this.parts.ports;
-    const gone: Gone = { deleted: [], withheld: [] };
+    const replies: Partial<Reply>[] = [];
     for (let start = 0; start < ids.length; start += GONE_IDS_PER_CALL) {
-      const path = `/sync/gone?upTo=${upTo}&ids=${ids.slice(start, start + GONE_IDS_PER_CALL).join()}`;
+      const path = `${question}ids=${ids.slice(start, start + GONE_IDS_PER_CALL).join()}`;
       const reply = await withStallTimeout((transfer) => transport.get(path, transfer), [this.closed]);
-      const { deleted, withheld } = (reply.body ?? {}) as Partial<Gone>;
+      const body = (reply.body ?? {}) as Partial<Reply & Gone & ErasedFields>;
       // A server that is older than the app does not know the question. That must not stop the photos.
-      if (reply.status === 200 && deleted && withheld) {
-        gone.deleted.push(...deleted);
-        gone.withheld.push(...withheld);
-      } else if (!isVerdict(refusalFor(reply))) throw refusalFor(reply);
+      if (reply.status === 200 && (body.deleted ?? body.erased)) replies.push(body);
+      else if (!isVerdict(refusalFor(reply))) throw refusalFor(reply);
     }
-    return gone;
+    return replies;
+  }
+
+  /** The pull has cleaned the copy. The log and unfinished input still quote what was there. */
+  private async followErasures(): Promise<void> {
+    const { ports, queue, copy } = this.parts;
+    const { erasedAt } = this;
+    const followed = erasedAt && (await ports.storage.get(ERASED_AT));
+    if (!erasedAt || followed === erasedAt) return;
+    const entries = [...queue.entries, ...(await queue.logged())];
+    const ids = new Set([...entries.flatMap(subjectsOf), ...(await ports.storage.keys(KEPT)).flatMap(idsIn)]);
+    const question = `/sync/erased?${followed && followed < erasedAt ? `after=${followed}&` : ''}`;
+    const erased = (await this.askAbout<ErasedFields>([...ids], question)).flatMap((one) => one.erased ?? []);
+    const isErased = (id: string) => erased.some((one) => one.id === id);
+    const isOnItsWay = (entry: QueueEntry) => !entry.pushed && !entry.refusal;
+    const mustWait = queue.entries.some((entry) => isOnItsWay(entry) && isErased(entry.change.recordId));
+    await this.clear(
+      (entry) => (isOnItsWay(entry) ? entry : afterErasure(entry, erased, copy.records)),
+      (key) => idsIn(key).some(isErased),
+    );
+    if (!mustWait) await ports.storage.write([[ERASED_AT, erasedAt]]);
   }
 
   private missingSubjects(entries: QueueEntry[]): string[] {
@@ -147,7 +183,6 @@ export class Forgetter {
   }
 
   private async forget(gone: Gone): Promise<void> {
-    const { ports, queue, view, board } = this.parts;
     const { viewer } = this;
     const deleted = new Set(gone.deleted.map(({ id }) => id));
     const revise: Revise = (entry) => {
@@ -156,10 +191,15 @@ export class Forgetter {
         ? afterDeletion(entry)
         : forViewer(viewer, entry);
     };
-    const kept = [...(await ports.storage.read(KEPT))];
     const held = gone.withheld.length ? this.heldIds() : undefined;
     const withheld = gone.withheld.filter(({ id }) => !held?.has(id));
-    const lost = kept.filter(([key, value]) => isLost(key, value, { ...gone, withheld }, viewer));
+    await this.clear(revise, (key, value) => isLost(key, value, { ...gone, withheld }, viewer));
+  }
+
+  private async clear(revise: Revise, mustGo: (key: string, value: string) => boolean): Promise<void> {
+    const { ports, queue, view, board } = this.parts;
+    const kept = [...(await ports.storage.read(KEPT))];
+    const lost = kept.filter(([key, value]) => mustGo(key, value));
     const entries = [...queue.entries, ...(await queue.logged())];
     const revised = entries.filter((entry) => revise(entry) !== entry);
     if (!lost.length && !revised.length) return;

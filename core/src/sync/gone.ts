@@ -9,3 +9,8 @@ export interface Gone {
   /** These exist, and did when the copy was pulled. */
   withheld: { entity: Entity; id: string }[];
 }
+
+/** The reply of `GET /sync/erased`: the fields of these records that a name was erased from. */
+export interface ErasedFields {
+  erased: { id: string; field: string }[];
+}

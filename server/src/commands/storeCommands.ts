@@ -2,6 +2,8 @@ import path from 'node:path';
 import type { Command } from 'commander';
 import { resetLinkForEmail } from '../features/accounts/resetLinks';
 import { clearTwoFactorForEmail } from '../features/accounts/twoFactor';
+import { holdingsOf, removeOrganisation } from '../features/privacy/removeOrganisation';
+import { OperatorError } from '../foundation/operatorError';
 import { openServices } from '../openServices';
 import { readSettings } from '../foundation/settings';
 import { markRestore } from '../features/sync/restore';
@@ -93,6 +95,26 @@ export function addStoreCommands(program: Command) {
       console.log(
         `Two-factor sign-in is cleared for ${email}. They can sign in with their password, and set it up again.`,
       );
+    });
+
+  program
+    .command('remove-organisation <id-or-email>')
+    .description("show what an organisation holds, found by its id or a member's address; with --confirm, remove it all")
+    .option('--confirm <name>', "the organisation's name")
+    .action(async (which: string, { confirm }: { confirm?: string }) => {
+      const services = await openServices(await settingsOfExistingStore());
+      try {
+        const { id, name, members, incidents, files } = await holdingsOf(services.db, which);
+        console.log(`${JSON.stringify(name)} (${id}). Members: ${members}. Incidents: ${incidents}. Files: ${files}.`);
+        if (confirm === undefined)
+          return console.log('Nothing was removed. To remove all of it for good, add --confirm with its name.');
+        if (confirm !== name) throw new OperatorError('That is not its name. Nothing was removed.');
+        const left = await removeOrganisation(services, id);
+        console.log('Removed. Its devices clear themselves at their next contact. Older backups still hold it.');
+        if (left > 0) console.log(`Files that the server will go on trying to remove: ${left}.`);
+      } finally {
+        await services.close();
+      }
     });
 
   program

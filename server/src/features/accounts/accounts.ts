@@ -3,7 +3,6 @@ import type { Login, Registration, SignedIn } from '@incident/core/accounts/prot
 import { Refusal } from '@incident/core/problems';
 import { actorOf } from '@incident/core/rules/members';
 import type { Member } from '@incident/core/records/member';
-import type { Actor } from '@incident/core/rules/permissions';
 import type { Role } from '@incident/core/records/role';
 import { viewOf } from '@incident/core/access/policy';
 import type { Db } from '../../foundation/db/tables';
@@ -94,12 +93,10 @@ export async function login(services: Services, { email, password, code }: Login
  * The member's records stay with the organisation; their name and address go, from the history too.
  * Their other devices are answered `deactivated` from now on, which makes them clear their copy.
  */
-export function deleteAccount({ writer }: Services, { uid, orgId }: Actor): Promise<void> {
-  return writer.transact(orgId, async (write) => {
-    const fields = { former: true, active: false, name: null, email: null, pushToken: null, twoFactor: null };
-    await write.save(systemActor(orgId, uid), { entity: 'member', recordId: uid, fields });
-    await write.forgetHistory('member', uid);
-    await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
-    await removeAuthenticator(write.db, uid);
-  });
+export async function deleteAccount(write: OrgWrite, uid: string, byUid = uid): Promise<void> {
+  const fields = { former: true, active: false, name: null, email: null, pushToken: null, twoFactor: null };
+  await write.save(systemActor(write.orgId, byUid), { entity: 'member', recordId: uid, mustExist: true, fields });
+  await write.forgetHistory('member', uid);
+  await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
+  await removeAuthenticator(write.db, uid);
 }

@@ -62,7 +62,7 @@ function accountRoutes(api: Api, services: Services) {
     '/me',
     { config, schema: { tags, summary: 'Delete this account; its records stay' } },
     async ({ actor }, reply) => {
-      await deleteAccount(services, actor);
+      await services.writer.transact(actor.orgId, (write) => deleteAccount(write, actor.uid));
       return reply.code(204).send();
     },
   );

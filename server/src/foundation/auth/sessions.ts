@@ -81,11 +81,16 @@ export function sessionFinder(db: Db) {
 
 export type SessionFinder = ReturnType<typeof sessionFinder>;
 
+/** Not "unknown": after a restore, an organisation that is newer than the backup is unknown too. */
+const isRemoved = async (db: Db, orgId: string) =>
+  (await db.selectFrom('removed_organisations').select('id').where('id', '=', orgId).execute()).length > 0;
+
 /** A device clears itself on `deactivated`, so it must hear that however its sign-in ended. */
 async function whyRefused(services: Context, token: string): Promise<Refusal> {
   const holder = await holderOf(services, token);
   const member = holder && (await findRecord(services.db, holder.orgId, 'member', holder.uid));
-  return new Refusal(member && !member.active ? 'deactivated' : 'unauthorized');
+  const isGone = holder && !member && (await isRemoved(services.db, holder.orgId));
+  return new Refusal(isGone || (member && !member.active) ? 'deactivated' : 'unauthorized');
 }
 
 /** Read on every request, so that a changed role or a deactivation holds at once in every process. */

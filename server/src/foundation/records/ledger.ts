@@ -40,7 +40,7 @@ export class Ledger {
     readonly counters: Counters,
   ) {}
 
-  enter(change: Change, { at, writes, overwritten }: Accepted, { actor, deviceId, receivedAt }: Source) {
+  enter(change: Pick<Change, 'entity' | 'recordId'>, { at, writes, overwritten }: Accepted, { actor, deviceId, receivedAt }: Source) {
     const lost = overwritten.length > 0 ? overwritten : undefined;
     const isTarget = (write: Write) => write.id === change.recordId && write.entity === change.entity;
     const note = (held: Held, version: number, { op, fields, changes, overwritten, number }: Line) => {
@@ -78,7 +78,7 @@ export class Ledger {
       const { before, after } = write;
       const { held, version, isPersonal } = this.store(write, parents[index]!, deviceId, at);
       if (!after) this.purge(held);
-      if (isPersonal || (write.reopens && !write.fields.length)) return;
+      if (isPersonal || ((write.reopens || write.erased) && !write.fields.length)) return;
       if (after && !before) {
         note(held, version, { op: 'create', fields: write.fields });
       } else if (after) {
@@ -110,7 +110,7 @@ export class Ledger {
     this.rows.purges.push({ id: held.id, recordSeq: held.createdSeq, aboutSeq: this.aboutSeq(held) });
   }
 
-  private aboutSeq(held: Held): number {
+  aboutSeq(held: Held): number {
     return ((held.parent && this.records.known(...held.parent)) || held).createdSeq;
   }
 

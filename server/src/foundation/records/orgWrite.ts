@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, type ProblemCode } from '@incident/core/problems';
-import type { Records, Entity, RecordOf } from '@incident/core/records/entities';
+import type { AnyRecord, Records, Entity, RecordOf } from '@incident/core/records/entities';
 import { parentOf } from '@incident/core/kinds/kinds';
 import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from './events';
@@ -16,6 +16,9 @@ import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import { jobRow, type JobOptions, type JobType } from '../jobs/queue';
 import type { Context } from '../context';
+import { valueAt } from '@incident/core/changes/fields';
+import { ERASED } from '@incident/core/records/erasure';
+import { erasedRecord, erasePast, withStandIns, type Erasure, type StandIns } from './erasure';
 import { Ledger, type Counters } from './ledger';
 import { PendingRows, resultSubject } from './pendingRows';
 import type { ResultRow } from './tables';
@@ -156,6 +159,49 @@ export class OrgWrite {
   async forgetHistory(entity: Entity, id: string) {
     const held = await this.records.settle((records) => records.held(entity, id));
     if (held) this.ledger.purge(held);
+  }
+
+  /**
+   * Takes names out of records and their past. It is no edit, so no rule is asked: a closed incident and what was
+   * said in a thread give way too. The history notes who erased which field.
+   */
+  async erase(actor: Actor, erasures: readonly Erasure[], standIns: StandIns = new Map()) {
+    await this.records.load([this.orgId, ...erasures.map(({ id }) => id)]);
+    const { receivedAt } = this;
+    const aboutSeqs = new Set<number>();
+    for (const erasure of erasures) {
+      const { entity, id } = erasure;
+      const held = this.records.known(entity, id);
+      if (!held?.record) continue;
+      aboutSeqs.add(this.ledger.aboutSeq(held));
+      const before = held.record as AnyRecord;
+      const after = erasedRecord(before, erasure, standIns);
+      const erased = [...erasure.fields.keys()];
+      const fields = erased.filter((field) => {
+        const json = JSON.stringify(valueAt(after, field) ?? null);
+        return json.includes(ERASED) && json !== JSON.stringify(valueAt(before, field));
+      });
+      held.stamps &&= JSON.parse(withStandIns(JSON.stringify(held.stamps), standIns));
+      this.enterErasure(actor, { entity, id, before, after, fields, erased } as unknown as Write);
+    }
+    // Devices hold earlier values too, and go through them when this changes.
+    const before = this.records.get('organisation', this.orgId);
+    if (before && before.erasedAt !== receivedAt) {
+      const after = { ...before, erasedAt: receivedAt };
+      this.enterErasure(actor, { entity: 'organisation', id: after.id, before, after, fields: [], erased: [] });
+    }
+    await this.flush();
+    await erasePast(this.db, this.orgId, [...aboutSeqs], erasures, standIns);
+  }
+
+  private enterErasure(actor: Actor, write: Write) {
+    const { receivedAt } = this;
+    this.ledger.enter(
+      { entity: write.entity, recordId: write.id },
+      { applied: true, at: receivedAt, writes: [write], overwritten: [] },
+      { actor, deviceId: 'server', receivedAt },
+    );
+    this.unannounced.push({ actor, changeId: randomUUID(), writes: [write], events: [] });
   }
 
   async flush() {

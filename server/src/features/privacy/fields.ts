@@ -1,0 +1,124 @@
+import { questionOfField } from '@incident/core/forms/describe';
+import { labelIn } from '@incident/core/forms/definition';
+import type { FormLibrary } from '@incident/core/forms/library';
+import { kindOf } from '@incident/core/kinds/kinds';
+import type { Mentions } from '@incident/core/privacy/mentions';
+import type { Capacity } from '@incident/core/privacy/protocol';
+import type { AnyRecord, Entity } from '@incident/core/records/entities';
+import { ERASED } from '@incident/core/records/erasure';
+import type { ContactDetails } from '@incident/core/records/guest';
+import { id } from '@incident/core/records/values';
+import type { Language } from '@incident/core/text/languages';
+import { hasText, translator } from '@incident/core/text/translate';
+import type { Revision } from '../../foundation/records/erasure';
+
+// Which fields say who someone is, and which are free text. A new text field needs no entry here.
+
+const identityFields: Partial<Record<Entity, Record<string, Capacity>>> = {
+  member: { name: 'member' },
+  injury: { personName: 'injured' },
+  statement: { witnessName: 'witness' },
+  incident: { contactDetails: 'guest' },
+  observation: { contactDetails: 'guest' },
+  contact: { name: 'contact' },
+  notice: { notifiedBy: 'named' },
+};
+
+export const entitiesWithIdentities = Object.keys(identityFields) as Entity[];
+
+export interface Identity {
+  capacity: Capacity;
+  field: string;
+  name: string;
+  /** An e-mail address or a phone number. */
+  details: string[];
+}
+
+function identityAt(record: AnyRecord, field: string, capacity: Capacity, value: unknown): Identity[] {
+  const given = capacity === 'guest' ? (value as ContactDetails | undefined) : undefined;
+  const details = [given?.phone, record.email, record.phone].filter((detail) => !!detail) as string[];
+  const name = (given ? given.name : (value as string | undefined)) || details[0] || given?.company;
+  const isKnown = typeof name === 'string' && name !== ERASED && !id.safeParse(name).success;
+  return isKnown ? [{ capacity, field, name, details }] : [];
+}
+
+export function identitiesIn(library: FormLibrary, entity: Entity, record: AnyRecord): Identity[] {
+  const fixed = Object.entries(identityFields[entity] ?? {}).flatMap(([field, capacity]) =>
+    identityAt(record, field, capacity, record[field]),
+  );
+  const answered = (kindOf(entity).maps ?? []).flatMap((map) =>
+    Object.entries(record[map] ?? {}).flatMap(([key, answer]) =>
+      questionOfField(library, entity, `${map}.${key}`)?.type === 'person'
+        ? identityAt(record, `${map}.${key}`, 'named', answer)
+        : [],
+    ),
+  );
+  return [...fixed, ...answered];
+}
+
+/** For a field that holds an identity and nothing else. */
+export const erasedWhole: Revision = (value) => (typeof value === 'string' ? ERASED : { name: ERASED });
+
+export const attachmentErased: [string, Revision][] = [
+  ['attachmentPath', () => undefined],
+  ['attachmentName', () => undefined],
+];
+
+/** `incidentTitle` is a copy, and follows the title. */
+const NO_WORDING =
+  /^(id|uid|timeZone|country|pushToken|factor|covers|grounds|seenReport|seenFile|incidentTitle|answerForms\..*)$|^[^.]*(Ids?|Uid|At|Paths?)$/;
+const CODE = /^[a-z\d_:./-]+$/;
+
+/** Whether people type this field. In any other, a word in lower case is a code, such as `minor`. */
+function isTyped(library: FormLibrary, entity: Entity, field: string): boolean {
+  const question = questionOfField(library, entity, field);
+  if (question) return ['text', 'long', 'person'].includes(question.type);
+  const { fields, trustedFields, lists, maps } = kindOf(entity);
+  const schema = fields[field] ?? trustedFields?.[field] ?? lists?.[field]?.item;
+  if (!schema) return maps?.some((map) => field.startsWith(`${map}.`)) ?? false;
+  return field === 'contactDetails' || schema.meta()?.maxLength !== undefined;
+}
+
+/** A copy of the value, with each text in it passed through `revise`. */
+export function mapTexts(value: unknown, revise: (text: string) => string, isTyped = false): unknown {
+  if (typeof value === 'string') {
+    const isCode = id.safeParse(value).success || (!isTyped && CODE.test(value));
+    return isCode ? value : revise(value);
+  }
+  if (Array.isArray(value)) return value.map((item) => mapTexts(item, revise, isTyped));
+  if (typeof value !== 'object' || !value) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapTexts(item, revise, isTyped)]));
+}
+
+export function textsIn(value: unknown, isTyped = false): string[] {
+  const texts: string[] = [];
+  mapTexts(value, (text) => (texts.push(text), text), isTyped);
+  return texts;
+}
+
+/** Reads and rewrites the free text in one field. Undefined for a field that holds none. */
+export function wordingOf(library: FormLibrary, entity: Entity, field: string) {
+  if (NO_WORDING.test(field)) return undefined;
+  const typed = isTyped(library, entity, field);
+  return {
+    textsIn: (value: unknown) => textsIn(value, typed),
+    masking:
+      (mentions: Mentions): Revision =>
+      (value) =>
+        mapTexts(value, (text) => mentions.masked(text), typed),
+  };
+}
+
+export function labelOf(library: FormLibrary, entity: Entity, field: string, language: Language): string {
+  const question = questionOfField(library, entity, field);
+  if (question) return labelIn(question.label, language);
+  const [root = '', key] = field.split('.');
+  const known = [`${entity}.${field}`, field, root].find((name) => hasText('fields', name));
+  if (known && hasText('fields', known)) return translator('fields', language)(known);
+  return key ?? translator('privacy', language)(field === 'email' ? 'email' : 'otherText');
+}
+
+/** "#12 Pallet fell from the rack", or the name of a site. */
+export function subjectOf({ number, title, name }: AnyRecord): string {
+  return [number && `#${number}`, title ?? (typeof name === 'string' ? name : '')].filter(Boolean).join(' ');
+}

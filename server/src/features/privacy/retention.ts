@@ -1,0 +1,202 @@
+import { setImmediate } from 'node:timers/promises';
+import type { FormLibrary } from '@incident/core/forms/library';
+import { mediaIdOf } from '@incident/core/device/entry';
+import { filesOf } from '@incident/core/kinds/kinds';
+import { Mentions } from '@incident/core/privacy/mentions';
+import { privacyLimits, type Capacity, type RetentionPreview } from '@incident/core/privacy/protocol';
+import { ERASED } from '@incident/core/records/erasure';
+import { derivedId } from '@incident/core/records/ids';
+import type { Incident } from '@incident/core/records/incident';
+import type { Member } from '@incident/core/records/member';
+import { compareText } from '@incident/core/text/order';
+import { chunks } from '../../foundation/db/chunks';
+import type { Db } from '../../foundation/db/tables';
+import type { JobKind, PeriodicTask } from '../../foundation/jobs/job';
+import { enqueue } from '../../foundation/jobs/queue';
+import { readFormLibrary } from '../../foundation/records/caseFiles';
+import type { OrgWrite } from '../../foundation/records/orgWrite';
+import { listRecords, scanRecords } from '../../foundation/records/read';
+import { systemActor } from '../../foundation/records/writer';
+import type { Services } from '../../foundation/services';
+import { readBundles, type Bundle } from './bundles';
+import { addTo, carryOut, type Plan } from './erase';
+import { attachmentErased, erasedWhole, identitiesIn, subjectOf, wordingOf } from './fields';
+import { isEcho } from './find';
+
+/** Reports wait for the lock no longer than this many take. */
+const INCIDENTS_PER_COMMIT = 20;
+
+/** Texts that are there to hold names, and whose names the product does not know. */
+const LISTS_PEOPLE = /^standardFields\.witnesses$/;
+
+/** An imported incident may lack the day on which it was closed. */
+const closedAtOf = ({ closedAt, occurredAt }: Incident) => closedAt ?? occurredAt;
+const isExpired = (incident: Incident, before: string) =>
+  incident.status === 'closed' && closedAtOf(incident) < before;
+
+function yearsBefore(now: number, years: number): string {
+  const date = new Date(now);
+  date.setUTCFullYear(date.getUTCFullYear() - years);
+  return date.toISOString();
+}
+
+async function findExpired(db: Db, orgId: string, before: string) {
+  const closedAt = new Map<string, string>();
+  for await (const { records } of scanRecords(db, orgId, 'incident'))
+    for (const one of records) if (isExpired(one, before)) closedAt.set(one.id, closedAtOf(one));
+  return [...closedAt].sort((a, b) => compareText(b[1], a[1])).map(([id, at]) => ({ id, closedAt: at }));
+}
+
+/** What one incident loses. Each member gives way to a stand-in, so that two signatures remain two. */
+function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundle) {
+  const { root, parts, writers } = bundle;
+  const plan: Plan = new Map();
+  const everything = JSON.stringify(parts.map(({ values }) => [...values.values()]));
+  const involved = members.filter(({ uid }) => writers.has(uid) || everything.includes(uid));
+  const standIns = new Map(involved.map(({ uid }, index) => [uid, derivedId('stand-in', root.record.id, index)]));
+  const people: Capacity[] = involved.map(() => 'member');
+  const terms = involved.flatMap(({ name, email = '' }) => [name, email]);
+  let files = 0;
+
+  for (const part of parts) {
+    for (const { capacity, field, name, details } of identitiesIn(library, part.entity, part.record)) {
+      people.push(capacity);
+      const earlier = (part.values.get(field) ?? []).filter((value) => typeof value === 'string');
+      terms.push(name, ...details, ...earlier.filter((value) => !standIns.has(value)));
+      addTo(plan, part, [field, erasedWhole]);
+    }
+    if (part.entity === 'statement' && part.record.attachmentPath) {
+      files++;
+      addTo(plan, part, ...attachmentErased);
+    }
+  }
+
+  const mentions = new Mentions(terms, { inPart: true });
+  for (const part of parts) {
+    if (standIns.size > 0) addTo(plan, part);
+    for (const [field, values] of part.values) {
+      const wording = wordingOf(library, part.entity, field);
+      if (!wording || plan.get(part)?.has(field) || isEcho(bundle, part, field)) continue;
+      const texts = values.flatMap((value) => wording.textsIn(value));
+      const holdsNames = LISTS_PEOPLE.test(field) || field === 'personName';
+      if (holdsNames && texts.some((text) => text !== ERASED)) addTo(plan, part, [field, erasedWhole]);
+      else if (texts.some((text) => mentions.excerptOf(text))) addTo(plan, part, [field, wording.masking(mentions)]);
+    }
+  }
+  if ((root.record.sharedWith as string[]).length > 0) addTo(plan, root, ['sharedWith', () => []]);
+  return { plan, standIns, people, files };
+}
+
+async function plansFor(db: Db, orgId: string, ids: readonly string[], before: string) {
+  const [library, members] = [await readFormLibrary(db, orgId), await listRecords(db, orgId, 'member')];
+  return (await readBundles(db, orgId, ids))
+    .filter(({ root }) => root.entity === 'incident' && isExpired(root.record as unknown as Incident, before))
+    .map((bundle) => ({ bundle, ...planFor(library, members, bundle) }))
+    .filter(({ plan }) => plan.size > 0);
+}
+
+/** What a sweep would do now. It changes nothing. */
+export async function previewRetention({ db, clock }: Services, orgId: string, years: number) {
+  const closedBefore = yearsBefore(clock.earliest(), years);
+  const preview: RetentionPreview = { closedBefore, incidents: 0, people: {}, files: 0, latest: [] };
+  for (const expired of chunks(await findExpired(db, orgId, closedBefore), 100)) {
+    const ids = expired.map(({ id }) => id);
+    const plans = await plansFor(db, orgId, ids, closedBefore);
+    for (const { id, closedAt } of expired) {
+      const planned = plans.find(({ bundle }) => bundle.root.record.id === id);
+      if (!planned) continue;
+      preview.incidents++;
+      preview.files += planned.files;
+      for (const capacity of planned.people) preview.people[capacity] = (preview.people[capacity] ?? 0) + 1;
+      if (preview.latest.length < privacyLimits.listed)
+        preview.latest.push({ id, subject: subjectOf(planned.bundle.root.record), closedAt });
+    }
+    await setImmediate();
+  }
+  return preview;
+}
+
+export const readRetention = (db: Db, orgId: string) =>
+  db.selectFrom('retention').selectAll().where('org_id', '=', orgId).executeTakeFirst();
+
+async function expire(write: OrgWrite, ids: readonly string[], before: string) {
+  const { db, orgId } = write;
+  for (const { bundle, plan, standIns } of await plansFor(db, orgId, ids, before)) {
+    await carryOut(write, systemActor(orgId), bundle, plan, standIns);
+    const paths = bundle.parts.flatMap(({ entity, record }) => filesOf(entity, record));
+    for (const fileIds of chunks(paths.map(mediaIdOf)))
+      await db
+        .updateTable('media_claims')
+        .set({ listed_by: null })
+        .where('id', 'in', fileIds)
+        .where('org_id', '=', orgId)
+        .execute();
+  }
+  await db
+    .deleteFrom('share_links')
+    .where('org_id', '=', orgId)
+    .where('incident_id', 'in', ids)
+    .where('expires_at', '<=', write.context.clock.earliest())
+    .execute();
+}
+
+async function sweep({ db, clock, writer }: Services, orgId: string) {
+  const retention = await readRetention(db, orgId);
+  if (!retention) return;
+  const { years, swept_before, swept_seq } = retention;
+  // By the earliest that the time can be: a clock that jumps ahead must erase nothing.
+  const before = yearsBefore(clock.earliest(), years);
+  const { seq } = await db.selectFrom('organisations').select('seq').where('id', '=', orgId).executeTakeFirstOrThrow();
+  const changed = await db
+    .selectFrom('records')
+    .select(['id', 'parent_id'])
+    .where('org_id', '=', orgId)
+    .where('seq', '>', swept_seq)
+    .execute();
+  const changedIds = new Set(changed.map(({ id, parent_id }) => parent_id ?? id));
+  const due = (await findExpired(db, orgId, before))
+    .filter(({ id, closedAt }) => closedAt >= swept_before || changedIds.has(id))
+    .map(({ id }) => id);
+
+  for (const ids of chunks(due, INCIDENTS_PER_COMMIT)) {
+    const goesOn = await writer.transact(orgId, async (write) => {
+      // An admin who sees a mistake can still stop it.
+      if ((await readRetention(write.db, orgId))?.years !== years) return false;
+      await expire(write, ids, before);
+      return true;
+    });
+    if (!goesOn) return;
+    await setImmediate();
+  }
+  await db
+    .updateTable('retention')
+    .set({ swept_before: before, swept_seq: seq })
+    .where('org_id', '=', orgId)
+    .where('years', '=', years)
+    .execute();
+}
+
+export const retentionJob: JobKind<{ orgId: string }> = {
+  name: 'retention',
+  retryAfterSeconds: [60, 600],
+  concurrency: 1,
+  run: (services, { orgId }) => sweep(services, orgId),
+};
+
+export const dailyRetention: PeriodicTask = {
+  name: 'start retention',
+  everySeconds: 24 * 3600,
+  async run({ db, jobs }) {
+    for (const { org_id: orgId } of await db.selectFrom('retention').select('org_id').execute())
+      await enqueue(db, retentionJob, { orgId }, { id: `retention ${orgId}`, orgId });
+    jobs.wake();
+  },
+};
+
+export async function setRetention(write: OrgWrite, years: number | null) {
+  const { db, orgId } = write;
+  await db.deleteFrom('retention').where('org_id', '=', orgId).execute();
+  if (years === null) return;
+  await db.insertInto('retention').values({ org_id: orgId, years, swept_before: '', swept_seq: 0 }).execute();
+  write.enqueue(retentionJob, { orgId });
+}
