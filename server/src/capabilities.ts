@@ -31,9 +31,10 @@ export const capabilities: readonly Capability[] = [
   geo,
   incidentExport,
   sharing,
+  // Before all that announce a closing, since a rule can undo it.
+  automation,
   webhooks,
   overdue,
-  automation,
   notifications,
   publicApi,
   kpis,

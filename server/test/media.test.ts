@@ -112,6 +112,19 @@ describe('photos', () => {
       415,
       'not_an_image',
     ],
+    [
+      'a photo of 400 megapixels',
+      async () => {
+        const photo = await testPhoto();
+        // The frame header: marker, length and precision, then height and width.
+        const sizeAt = photo.indexOf(Buffer.from('ffc00011', 'hex')) + 5;
+        photo.writeUInt16BE(20_000, sizeAt);
+        photo.writeUInt16BE(20_000, sizeAt + 2);
+        return photo;
+      },
+      413,
+      'too_many_pixels',
+    ],
     ['a PDF', async () => pdf, 415, 'not_an_image'],
     ['HEIC', async () => heic, 415, 'heic_unsupported'],
     ['one byte over 10 MB', async () => Buffer.alloc(10 * 1024 * 1024 + 1), 413, 'file_too_large'],
@@ -120,6 +133,13 @@ describe('photos', () => {
     const admin = await registerAdmin(server.url);
     const { body, ...reply } = await admin.upload('incident', await admin.report(), await make());
     expect([reply.status, body.error]).toMatchObject([status, { code, field: 'file' }]);
+  });
+
+  test('a JPEG that lacks only its end marker is stored whole', async () => {
+    const admin = await registerAdmin(server.url);
+    const photo = await testPhoto();
+    const { body } = await admin.upload('incident', await admin.report(), photo.subarray(0, -2));
+    expect((await admin.request('GET', `/${body.path}`)).bytes).toEqual(photo);
   });
 
   test('an eleventh photo is refused', async () => {

@@ -6,12 +6,15 @@ import { offerContent } from '../device/download';
 import { api } from './client';
 
 /** Fetches a file as the signed-in member and hands it to the user. A slow download may finish; a stalled one fails. */
-export async function download(path: string, name: string, params?: object): Promise<void> {
+export async function download(path: string, name: string, params?: object, body?: object): Promise<void> {
   const stalled = new AbortController();
   const keepAlive = debounce(() => stalled.abort(), CALL_TIMEOUT);
   keepAlive();
   const { data, headers } = await api
-    .get<ArrayBuffer>(path, {
+    .request<ArrayBuffer>({
+      url: path,
+      method: body ? 'POST' : 'GET',
+      data: body,
       params,
       responseType: 'arraybuffer',
       timeout: 0,

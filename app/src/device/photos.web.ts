@@ -1,3 +1,4 @@
+import { photoLimits } from '@incident/core/records/values';
 import {
   fitWithin,
   JPEG_QUALITY,
@@ -31,11 +32,16 @@ export function choosePhotos(source: PhotoSource, _room: number): Promise<Picked
 
 export const takePendingPhotos = async (): Promise<PickedPhoto[]> => [];
 
+/** Some cameras and apps leave it off. */
+const JPEG_END = new Uint8Array([0xff, 0xd9]);
+
 /** Decoding turns the photo upright, and a canvas holds no metadata. */
 async function shrink(file: File, maxPixels: number): Promise<ShrunkPhoto> {
-  const bitmap = await createImageBitmap(file).catch(async () => {
-    throw new UnreadablePhoto((await isHeic(file)) ? 'heic' : 'notAnImage');
-  });
+  const bitmap = await createImageBitmap(file)
+    .catch(() => createImageBitmap(new Blob([file, JPEG_END])))
+    .catch(async () => {
+      throw new UnreadablePhoto(await whyUnreadable(file));
+    });
   const canvas = Object.assign(document.createElement('canvas'), fitWithin(bitmap, maxPixels));
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas');
@@ -55,6 +61,19 @@ export async function encode(canvas: HTMLCanvasElement): Promise<ShrunkPhoto> {
   if (!jpeg) throw new Error('The browser could not encode the photo');
   const uri = URL.createObjectURL(jpeg);
   return { uri, bytes: jpeg.size, release: () => URL.revokeObjectURL(uri) };
+}
+
+async function whyUnreadable(file: File): Promise<UnreadablePhoto['reason']> {
+  if (await isHeic(file)) return 'heic';
+  // Loading reads only the size.
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(file) });
+  await new Promise((resolve) => {
+    image.addEventListener('load', resolve);
+    image.addEventListener('error', resolve);
+  });
+  URL.revokeObjectURL(image.src);
+  const megapixels = (image.naturalWidth * image.naturalHeight) / 1_000_000;
+  return megapixels > photoLimits.megapixels ? 'tooManyPixels' : 'notAnImage';
 }
 
 /** By content: Windows gives such a file no type, and chat apps rename it. */

@@ -9,7 +9,7 @@ export type PickedPhoto = {
 };
 
 export class UnreadablePhoto extends Error {
-  constructor(readonly reason: 'notAnImage' | 'heic') {
+  constructor(readonly reason: 'notAnImage' | 'heic' | 'tooManyPixels') {
     super(`Unreadable photo: ${reason}`);
   }
 }

@@ -177,6 +177,12 @@ export const screens = [
     access: 'administer',
     under: 'Admin',
   }),
+  screen('Privacy', {
+    path: 'admin/privacy',
+    load: () => import('../screens/Privacy'),
+    access: 'administer',
+    under: 'Admin',
+  }),
   screen('FormEditor', {
     path: 'admin/custom-profile',
     load: () => import('../screens/FormEditor'),

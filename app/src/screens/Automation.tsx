@@ -12,11 +12,11 @@ export function Automation() {
   const list = useFetched<{ items: Rule[] }>('/automation-rules');
   const hooks = useFetched<{ items: Webhook[] }>('/webhooks');
   const webhooks = hooks.data?.items ?? [];
-  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<{ rule?: Rule }>();
 
-  function add() {
+  function edit(rule?: Rule) {
     void hooks.reload();
-    setAdding(true);
+    setEditing({ rule });
   }
 
   return (
@@ -24,12 +24,25 @@ export function Automation() {
       title={t('rules')}
       list={list}
       empty={{ icon: 'flash-outline', title: t('noRules'), text: t('rulesPurpose') }}
-      add={{ label: t('addRule'), onPress: add }}
+      add={{ label: t('addRule'), onPress: () => edit() }}
       renderItem={(rule) => (
-        <RuleCard key={rule.id} rule={rule} webhooks={webhooks} onChanged={list.reload} />
+        <RuleCard
+          key={rule.id}
+          rule={rule}
+          webhooks={webhooks}
+          onEdit={() => edit(rule)}
+          onChanged={list.reload}
+        />
       )}
     >
-      {adding && <RuleSheet webhooks={webhooks} onSaved={list.reload} onClose={() => setAdding(false)} />}
+      {editing && (
+        <RuleSheet
+          rule={editing.rule}
+          webhooks={webhooks}
+          onSaved={list.reload}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </ListScreen>
   );
 }

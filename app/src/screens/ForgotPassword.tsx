@@ -17,7 +17,7 @@ export function ForgotPassword({ navigation }: ScreenProps) {
   const t = useText('myAccount');
   const account = useText('account');
   const [server, setServer] = useState(useSession.getState().serverUrl);
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(useSession.getState().typedEmail ?? '');
   const [answer, setAnswer] = useState<ForgotReply & { email: string }>();
   const { run, busy, errorFor, errorBesides } = useAttempt();
   const otherError = errorBesides('serverUrl', 'email');

@@ -7,6 +7,7 @@ import { Notice } from '../components/kit/Notice';
 import { PillButton } from '../components/kit/PillButton';
 import { AccountPage } from '../components/SignIn/AccountPage';
 import { CodePrompt } from '../components/SignIn/CodePrompt';
+import { DeactivatedNotice } from '../components/SignIn/DeactivatedNotice';
 import { emailInput } from '../components/SignIn/inputs';
 import { OtherWay } from '../components/SignIn/OtherWay';
 import { asksForServer, ServerField } from '../components/SignIn/ServerField';
@@ -34,9 +35,16 @@ export function SignIn({ navigation }: ScreenProps) {
       await signIn(email, password, code);
     });
 
+  function forgot() {
+    // Not as a parameter, which would put it in the browser's history.
+    useSession.setState({ typedEmail: email });
+    navigation.navigate('ForgotPassword');
+  }
+
   return (
     <AccountPage title={t('signIn')}>
       <LapsedNotice />
+      <DeactivatedNotice />
       <ServerField value={server} onChange={setServer} error={attempt.errorFor('serverUrl')} />
       <TextField
         {...emailInput}
@@ -61,7 +69,7 @@ export function SignIn({ navigation }: ScreenProps) {
       <CodePrompt attempt={attempt} value={code} onChange={setCode} onSubmit={submit} />
       {otherError && <Notice tone="danger" text={otherError} />}
       <PillButton label={t('signIn')} busy={attempt.busy} onPress={submit} />
-      <PillButton variant="text" label={t('forgot')} onPress={() => navigation.navigate('ForgotPassword')} />
+      <PillButton variant="text" label={t('forgot')} onPress={forgot} />
       <OtherWay
         question={t('noAccount')}
         label={t('register')}

@@ -50,7 +50,13 @@ async function enter(signIn: SignIn, token: string | undefined): Promise<void> {
   await closeCurrent();
   const workspace = await open(signIn, token);
   if (!token) return lock(workspace);
-  useSession.setState({ workspace, serverUrl: signIn.serverUrl, lapsed: false, status: 'signedIn' });
+  useSession.setState({
+    workspace,
+    serverUrl: signIn.serverUrl,
+    lapsed: false,
+    deactivated: undefined,
+    status: 'signedIn',
+  });
   stopDriving = driveSync(workspace, (code) => {
     inTurn(() => beSignedOut(workspace, code)).catch((error) => console.warn('Could not clear up', error));
   });
@@ -93,6 +99,8 @@ async function beSignedOut(workspace: Workspace, code: 'unauthorized' | 'deactiv
 }
 
 async function clearForGood(workspace: Workspace, how: { deactivated: boolean }): Promise<void> {
+  if (how.deactivated)
+    useSession.setState({ deactivated: { unsent: workspace.engine.status.current.unsynced.size } });
   await clearWorkspace(workspace, how);
   await forgetSignIn(signInOf(workspace));
 }
@@ -177,7 +185,7 @@ async function leave(): Promise<void> {
   await closeCurrent();
   await forgetSignIn(signInOf(workspace));
   await clearWorkspace(workspace);
-  useSession.setState({ status: 'signedOut' });
+  useSession.setState({ status: 'signedOut', deactivated: undefined });
   // Offline, the server cannot be told; the token is gone from the device all the same.
   void createHttp(() => workspace.credentials)
     .post('/auth/logout')

@@ -12,6 +12,10 @@ export interface Session {
    * `workspace` is then not theirs, but the one for reports without a name.
    */
   lapsed: false | { email: string | undefined; waiting: number };
+  /** While `signedOut`: the member was deactivated, and so many of their records were never sent. */
+  deactivated?: { unsent: number };
+  /** What Sign in passes on to Forgot password. */
+  typedEmail?: string;
   serverUrl: string;
   /** After signing out it stays, closed, for the screens that are on their way out. */
   workspace?: Workspace;

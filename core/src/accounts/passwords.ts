@@ -4,7 +4,8 @@ import { givenPassword, newPassword } from './protocol';
 
 export const changePasswordSchema = z.object({ currentPassword: givenPassword, password: newPassword });
 export const forgotPasswordSchema = z.object({ email });
-export const resetPasswordSchema = z.object({ token: z.string().max(200), password: newPassword });
+export const resetTokenSchema = z.object({ token: z.string().max(200) });
+export const resetPasswordSchema = resetTokenSchema.extend({ password: newPassword });
 
 /** Says whether the server has a mail server, and never whether the address has an account. */
 export interface ForgotReply {

@@ -20,7 +20,8 @@ export function afterErasure(
   const { fields = {}, add = {}, remove = {} } = next.change;
   for (const field of own) {
     const [root = '', key = ''] = field.split('.');
-    const [holder, name] = field in fields ? [fields, field] : [fields[root] as typeof fields | undefined, key];
+    const [holder, name] =
+      field in fields ? [fields, field] : [fields[root] as typeof fields | undefined, key];
     if (holder?.[name] != null) {
       const isText = typeof holder[name] === 'string' && field !== 'attachmentPath';
       holder[name] = record ? valueAt(record, field) : isText ? ERASED : undefined;

@@ -42,7 +42,7 @@ function moveIncident(proposal: Proposal<Action>): void {
     authorUid: actor.uid,
     createdAt: at,
     text: '',
-    note: { kind: 'reopened', actionTitle: after.title },
+    note: { kind: 'reopened', actionTitle: after.title, ...(actor.via === 'system' && { byRule: true }) },
   });
 }
 

@@ -2,7 +2,20 @@ import { ERASED } from '../records/erasure';
 import { fold } from '../text/fold';
 
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
-const PARTICLES = new Set(['van', 'der', 'den', 'het', 'ten', 'ter', 'von', 'the', 'and', 'dhr', 'mevr', 'mrs']);
+const PARTICLES = new Set([
+  'van',
+  'der',
+  'den',
+  'het',
+  'ten',
+  'ter',
+  'von',
+  'the',
+  'and',
+  'dhr',
+  'mevr',
+  'mrs',
+]);
 const EXCERPT_MARGIN = 60;
 
 export const wordsIn = (text: string): string[] => fold(text).match(WORD) ?? [];

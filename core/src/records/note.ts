@@ -14,7 +14,11 @@ export const noteSchema = z.discriminatedUnion('kind', [
       .refine((value) => JSON.stringify(value).length <= 50_000)
       .optional(),
   }),
-  z.object({ kind: z.literal('reopened'), actionTitle: text(textLimits.title) }),
+  z.object({
+    kind: z.literal('reopened'),
+    actionTitle: text(textLimits.title),
+    byRule: z.literal(true).optional(),
+  }),
   z.object({ kind: z.literal('renumbered'), from: z.int().positive(), to: z.int().positive() }),
 ]);
 export type Note = z.infer<typeof noteSchema>;

@@ -66,7 +66,7 @@ export const instant = z.iso
   .check(inOurEra);
 
 export const mediaPath = z.string().regex(/^media\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
-export const photoLimits = { count: 10, bytes: 10 * 1024 * 1024, pixels: 1600 } as const;
+export const photoLimits = { count: 10, bytes: 10 * 1024 * 1024, pixels: 1600, megapixels: 210 } as const;
 export const photoList = { item: mediaPath, max: photoLimits.count, whenFull: 'too_many_photos' } as const;
 
 /** The catalogue's entry for what zod found. Parse with `reportInput`, so that an absent value reads "required". */

@@ -8,9 +8,30 @@ export const linkLifetimeDays = 30;
 
 export const canShareOutside = ({ status }: Incident) => status !== 'draft';
 
+/** The addresses in a typed or pasted list. Mail programs write one as `Vries, Piet <piet@example.com>`. */
+export function addressesIn(list: string): string[] {
+  return list.split(/[;\n]/).flatMap((part) =>
+    part
+      .replace(/"[^"]*"\s*(?=<)/g, '')
+      .split(/(<[^<>]*>)/)
+      .flatMap((piece, index, pieces) => {
+        if (index % 2 === 1) return piece.slice(1, -1).trim();
+        const words = piece.split(/[\s,]+/).filter(Boolean);
+        const isName = index < pieces.length - 1;
+        return isName ? words.filter((word) => word.includes('@')) : words;
+      }),
+  );
+}
+
+const recipient = z
+  .string()
+  .max(1000)
+  .overwrite((given) => /^[^<>@\r\n]*<([^<>]+)>\s*$/.exec(given)?.[1] ?? given)
+  .pipe(email);
+
 export const shareRequestSchema = z.object({
   memberUids: z.array(id).max(1000).default([]),
-  emails: z.array(email).max(20).default([]),
+  emails: z.array(recipient).max(20).default([]),
   /** The sharer's own words. The report's are never taken unseen, since they may hold names. */
   title: text(textLimits.title).default(''),
   text: description.default(''),

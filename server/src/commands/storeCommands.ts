@@ -99,18 +99,26 @@ export function addStoreCommands(program: Command) {
 
   program
     .command('remove-organisation <id-or-email>')
-    .description("show what an organisation holds, found by its id or a member's address; with --confirm, remove it all")
+    .description(
+      "show what an organisation holds, found by its id or a member's address; with --confirm, remove it all",
+    )
     .option('--confirm <name>', "the organisation's name")
     .action(async (which: string, { confirm }: { confirm?: string }) => {
       const services = await openServices(await settingsOfExistingStore());
       try {
         const { id, name, members, incidents, files } = await holdingsOf(services.db, which);
-        console.log(`${JSON.stringify(name)} (${id}). Members: ${members}. Incidents: ${incidents}. Files: ${files}.`);
+        console.log(
+          `${JSON.stringify(name)} (${id}). Members: ${members}. Incidents: ${incidents}. Files: ${files}.`,
+        );
         if (confirm === undefined)
-          return console.log('Nothing was removed. To remove all of it for good, add --confirm with its name.');
+          return console.log(
+            'Nothing was removed. To remove all of it for good, add --confirm with its name.',
+          );
         if (confirm !== name) throw new OperatorError('That is not its name. Nothing was removed.');
         const left = await removeOrganisation(services, id);
-        console.log('Removed. Its devices clear themselves at their next contact. Older backups still hold it.');
+        console.log(
+          'Removed. Its devices clear themselves at their next contact. Older backups still hold it.',
+        );
         if (left > 0) console.log(`Files that the server will go on trying to remove: ${left}.`);
       } finally {
         await services.close();

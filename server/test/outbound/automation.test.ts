@@ -67,6 +67,43 @@ describe('a rule', () => {
     expect(await admin.all('action')).toMatchObject([{ status: 'done' }]);
   });
 
+  it('tells nobody of a closing that it undoes, and says why the incident stays open', async () => {
+    const { admin, reporter, settle } = await setUp();
+    const receiver = await startReceiver();
+    await addWebhook(admin, 'incident.closed', receiver.url);
+    await addRule(admin, { type: 'notify', memberUid: admin.uid }, { event: 'incident.closed' });
+    await addRule(admin, followUp(admin.uid), { event: 'incident.closed' });
+    const id = await reporter.report();
+    await closeIncident(admin, id);
+    await settle();
+    const told = async () => [
+      receiver.calls.length,
+      (await ruleAlerts(admin)).length,
+      (await reporter.all('alert')).filter(({ kind }) => kind === 'closed').length,
+    ];
+    expect(await told()).toEqual([0, 0, 0]);
+    expect(await admin.all('message')).toMatchObject([
+      { note: { byRule: true, actionTitle: 'Sample the soil' } },
+    ]);
+
+    await admin.edit('action', (await admin.all('action'))[0]!.id, { status: 'done' });
+    await admin.edit('incident', id, { status: 'closed' });
+    await settle();
+    expect(await told()).toEqual([1, 1, 1]);
+  });
+
+  it('can be changed, and stays switched off if it was', async () => {
+    const { admin, coordinator } = await setUp();
+    const { id } = await addRule(admin, followUp(admin.uid), { category: 'health' });
+    const path = `/automation-rules/${id}`;
+    await admin.ok('PATCH', path, { active: false });
+    const changed = { event: 'incident.reported', effect: followUp(coordinator.uid) };
+    expect(await admin.ok('PUT', path, changed)).toMatchObject({ ...changed, id, active: false });
+    await admin.ok('PATCH', path, { active: true });
+    await admin.report({ category: 'safety' });
+    expect(await admin.all('action')).toMatchObject([{ ownerUid: coordinator.uid }]);
+  });
+
   it('calls a webhook once per event, and keeps it from being deleted', async () => {
     const { admin, settle } = await setUp();
     const [byRule, subscribed] = [await startReceiver(), await startReceiver()];

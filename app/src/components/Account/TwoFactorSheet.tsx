@@ -59,6 +59,7 @@ export function TwoFactorSheet({ purpose, onClose }: { purpose: Purpose; onClose
     };
     return (
       <Sheet
+        sticky
         title={t('saveCodes')}
         onClose={askFirst}
         footer={<PillButton label={t('saved')} onPress={onClose} />}

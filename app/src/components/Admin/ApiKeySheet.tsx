@@ -36,6 +36,8 @@ export function ApiKeySheet({ onSaved, onClose }: { onSaved: () => void; onClose
         value={label}
         onChangeText={setLabel}
         error={errorFor('label')}
+        enterKeyHint="done"
+        onSubmitEditing={() => run(create)}
       />
     </EditorSheet>
   );

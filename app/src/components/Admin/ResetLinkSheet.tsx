@@ -24,7 +24,7 @@ export function ResetLinkSheet({ member: { uid, name }, onClose }: { member: Mem
     <PillButton label={link ? common('done') : t('makeLink')} busy={busy} onPress={link ? onClose : make} />
   );
   return (
-    <Sheet title={t('resetPassword')} {...{ onClose, footer }}>
+    <Sheet sticky={!!link} title={t('resetPassword')} {...{ onClose, footer }}>
       <AppText>
         {link ? t('passOn', { name, until: dates.full(link.expiresAt) }) : t('resetLinkEffect', { name })}
       </AppText>

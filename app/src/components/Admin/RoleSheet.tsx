@@ -3,6 +3,8 @@ import { can } from '@incident/core/rules/permissions';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
+import { useMe } from '../../store/records';
+import { confirm } from '../kit/confirm';
 import { EditorSheet } from '../kit/EditorSheet';
 import { changeMember } from './changeMember';
 import { IntegrationsLeft } from './IntegrationsLeft';
@@ -19,11 +21,14 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
   const choice = useRoleChoice(firstRole, firstSites);
   const { role, siteIds } = choice;
   const integrations = useIntegrationsOf(member);
+  const me = useMe();
   const { run, busy, error } = useAttempt();
   const stepsDown = integrations.isAdmin && !can({ uid, role }, 'administer');
 
   async function submit() {
     if (!choice.check()) return;
+    const question = { title: t('stepDownQuestion'), text: t('stepDownEffect'), confirmLabel: t('stepDown') };
+    if (stepsDown && uid === me.uid && !(await confirm({ ...question, danger: true }))) return;
     const change = {
       fields: role === firstRole ? {} : { role },
       add: { siteIds: without(siteIds, firstSites) },

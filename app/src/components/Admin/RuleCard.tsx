@@ -12,14 +12,13 @@ import { useText } from '../../i18n/useText';
 import { useRecords } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { Badge } from '../kit/Badge';
-import { Notice } from '../kit/Notice';
 import { Row } from '../kit/Row';
 import { RuleVisibilityNotice } from './RuleVisibilityNotice';
 import { SwitchableCard } from './SwitchableCard';
 
-type Props = { rule: Rule; webhooks: readonly Webhook[]; onChanged: () => Promise<void> };
+type Props = { rule: Rule; webhooks: readonly Webhook[]; onEdit: () => void; onChanged: () => Promise<void> };
 
-export function RuleCard({ rule, webhooks, onChanged }: Props) {
+export function RuleCard({ rule, webhooks, onEdit, onChanged }: Props) {
   const t = useText('integrations');
   const format = useFormat();
   const { effect, category, severity, anyoneHurt } = rule;
@@ -33,12 +32,20 @@ export function RuleCard({ rule, webhooks, onChanged }: Props) {
     site?.name,
   ].filter((label) => label !== undefined);
 
+  const webhook = webhooks.find(({ id }) => 'webhookId' in effect && id === effect.webhookId);
+
+  function whyIdle() {
+    if (member?.active === false) return t('memberGone');
+    if (webhook?.active === false) return t('webhookOff');
+    if (rule.siteId && !site) return t('siteGone');
+    return site?.archived ? t('siteArchived') : undefined;
+  }
+
   function describe(what: Effect): string {
     const name = memberName(member, format.language);
     if (what.type === 'notify') return t('notifies', { name });
     if (what.type === 'action') return t('createsAction', { name, title: what.title, count: what.dueInDays });
-    const url = webhooks.find(({ id }) => id === what.webhookId)?.url;
-    return url ? t('calls', { url }) : t('webhook');
+    return webhook ? t('calls', { url: webhook.url }) : t('webhook');
   }
 
   return (
@@ -46,6 +53,8 @@ export function RuleCard({ rule, webhooks, onChanged }: Props) {
       title={format.phrase(triggerLabels[rule.event])}
       path={`/automation-rules/${rule.id}`}
       active={rule.active}
+      idle={whyIdle()}
+      onEdit={onEdit}
       deleteQuestion={t('deleteRule')}
       onChanged={onChanged}
     >
@@ -57,7 +66,9 @@ export function RuleCard({ rule, webhooks, onChanged }: Props) {
         </Row>
       )}
       <AppText>{describe(effect)}</AppText>
-      {member?.active === false && <Notice tone="warning" text={t('memberGone')} />}
+      {effect.type === 'action' && rule.event === 'incident.closed' && (
+        <AppText variant="caption">{t('reopens')}</AppText>
+      )}
       {effect.type === 'notify' && <RuleVisibilityNotice memberUid={effect.memberUid} siteId={rule.siteId} />}
     </SwitchableCard>
   );

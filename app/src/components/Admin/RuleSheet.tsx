@@ -3,6 +3,7 @@ import {
   newRuleSchema,
   type Effect,
   type NewRule,
+  type Rule,
 } from '@incident/core/integrations/automation';
 import { incidentEvents, type Webhook } from '@incident/core/integrations/webhooks';
 import type { Priority } from '@incident/core/records/action';
@@ -55,15 +56,21 @@ function ruleOf({ type, memberUid, webhookId, title, dueInDays, priority, ...tri
   return parseOrRefuse(newRuleSchema, { ...trigger, effect: { type, ...details } });
 }
 
-type Props = { webhooks: readonly Webhook[]; onSaved: () => Promise<void>; onClose: () => void };
+function inputOf({ id, active, authorUid, effect, ...trigger }: Rule): RuleInput {
+  const dueInDays = effect.type === 'action' ? String(effect.dueInDays) : blank.dueInDays;
+  return { ...blank, ...trigger, ...effect, dueInDays };
+}
 
-export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
+type Props = { rule?: Rule; webhooks: readonly Webhook[]; onSaved: () => Promise<void>; onClose: () => void };
+
+export function RuleSheet({ rule, webhooks, onSaved, onClose }: Props) {
   const t = useText('integrations');
   const format = useFormat();
   const { run, busy, errorFor, errorBesides } = useAttempt();
-  const [input, setInput] = useState(blank);
-  const members = useMemberOptions(undefined);
-  const sites = useRecords('site').filter(({ archived }) => !archived);
+  const [opened] = useState(rule ? inputOf(rule) : blank);
+  const [input, setInput] = useState(opened);
+  const members = useMemberOptions(input.memberUid);
+  const sites = useRecords('site').filter(({ id, archived }) => !archived || id === input.siteId);
 
   const set =
     <Key extends keyof RuleInput>(key: Key) =>
@@ -74,19 +81,20 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
     onClear: () => set(key)(undefined),
   });
 
-  async function create() {
-    await api.post('/automation-rules', ruleOf(input));
+  async function store() {
+    if (rule) await api.put(`/automation-rules/${rule.id}`, ruleOf(input));
+    else await api.post('/automation-rules', ruleOf(input));
     await onSaved();
     onClose();
   }
 
   return (
     <EditorSheet
-      title={t('addRule')}
-      edited={input !== blank}
+      title={t(rule ? 'editRule' : 'addRule')}
+      edited={input !== opened}
       busy={busy}
       error={errorBesides(...effectFields)}
-      onSave={() => run(create)}
+      onSave={() => run(store)}
       onClose={onClose}
     >
       <SelectField
@@ -117,7 +125,7 @@ export function RuleSheet({ webhooks, onSaved, onClose }: Props) {
         onChange={set('anyoneHurt')}
         {...condition('anyoneHurt')}
       />
-      {sites.length > 0 && (
+      {(sites.length > 0 || input.siteId !== undefined) && (
         <SelectField
           label={t('site')}
           options={sites.map(({ id, name }) => ({ value: id, label: name }))}

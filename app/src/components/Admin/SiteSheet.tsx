@@ -9,6 +9,7 @@ import { useText } from '../../i18n/useText';
 import { save, useRecord } from '../../store/records';
 import { discardTyped } from '../../store/typing';
 import { ChoiceChips } from '../kit/ChoiceChips';
+import { DeleteSite } from './DeleteSite';
 import { EditorSheet } from '../kit/EditorSheet';
 import { SiteNameFields } from '../Names/SiteNameFields';
 import { RestoredNotice } from '../shared/typing/RestoredNotice';
@@ -89,6 +90,7 @@ export function SiteSheet({ site: opened, onClose }: { site?: Site; onClose: () 
           onChange={(archived) => set({ archived })}
         />
       )}
+      {site && <DeleteSite site={site} onDeleted={close} />}
     </EditorSheet>
   );
 }

@@ -14,6 +14,9 @@ type Props = {
   /** Its address in the API. */
   path: string;
   active: boolean;
+  /** Why it does nothing even while it is switched on. */
+  idle?: string;
+  onEdit?: () => void;
   deleteQuestion: string;
   /** The label of a button that sends a test. */
   testLabel?: string;
@@ -26,6 +29,8 @@ export function SwitchableCard({
   title,
   path,
   active,
+  idle,
+  onEdit,
   deleteQuestion,
   testLabel,
   onChanged,
@@ -45,13 +50,17 @@ export function SwitchableCard({
   return (
     <Card title={title} gap="sm">
       {children}
+      {idle && <Notice tone="warning" text={idle} />}
       <Toggle
-        label={t('active')}
+        label={t(active && idle ? 'idle' : 'active')}
         value={active}
         onChange={(on) => change(() => api.patch(path, { active: on }))}
       />
       {error && <Notice tone="danger" text={error} />}
-      <Row wrap justify={testLabel ? 'space-between' : 'flex-end'}>
+      <Row wrap justify="space-between">
+        {onEdit && (
+          <PillButton variant="secondary" icon="create-outline" label={t('edit')} onPress={onEdit} />
+        )}
         {testLabel && (
           <PillButton
             variant="secondary"

@@ -49,6 +49,8 @@ export function WebhookSheet({ onSaved, onClose }: { onSaved: () => void; onClos
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => run(create)}
       />
     </EditorSheet>
   );

@@ -25,6 +25,7 @@ export const adminGroups = [
       { screen: 'OrganisationSettings', icon: 'business-outline', title: phrase('admin', 'profile') },
       { screen: 'Names', icon: 'git-merge-outline', title: phrase('names', 'title') },
       { screen: 'Import', icon: 'document-attach-outline', title: phrase('incidentList', 'import') },
+      { screen: 'Privacy', icon: 'shield-checkmark-outline', title: phrase('privacy', 'title') },
     ],
   },
   {

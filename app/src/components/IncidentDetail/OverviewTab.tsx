@@ -28,6 +28,7 @@ import { useGuestReport } from '../Posters/useGuestReport';
 import { DeadlineNotice } from '../Investigation/DeadlineNotice';
 import { SignRequest } from '../Investigation/SignRequest';
 import { Delivery } from './Delivery';
+import { HeldOpenNotice } from './HeldOpenNotice';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
 import { TabPage } from '../shared/TabPage';
@@ -86,6 +87,7 @@ export default function OverviewTab({ incident }: TabProps) {
       )}
       <VoidedNotice incident={incident} />
       <Delivery incident={incident} />
+      <HeldOpenNotice incident={incident} />
       <UrgentAnswer incident={incident} />
       {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
       {can(me, 'seeInjuries') && <DeadlineNotice incident={incident} />}

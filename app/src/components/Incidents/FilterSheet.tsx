@@ -17,9 +17,7 @@ import { DateField } from '../shared/typing/DateField';
 import { PillButton } from '../kit/PillButton';
 import { SelectField } from '../kit/SelectField';
 import { Sheet } from '../kit/Sheet';
-import { noFilter, type ListFilter } from './listFilter';
-
-const SCOPE = 'incidentFilter';
+import { FILTER_SCOPE, noFilter, type ListFilter } from './listFilter';
 
 type Props = {
   filter: ListFilter;
@@ -37,7 +35,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
   const investigates = can(useMe(), 'investigate');
   const format = useFormat();
   const today = useToday();
-  const show = useAfterTyping(SCOPE, onClose);
+  const show = useAfterTyping(FILTER_SCOPE, onClose);
   const reporters = useMemberOptions(filter.reporter, { inactive: true });
   const sites = useSiteOptions(filter.site, { archived: true });
 
@@ -63,7 +61,7 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
             variant="text"
             label={list('clear')}
             onPress={() => {
-              discardTyped(SCOPE);
+              discardTyped(FILTER_SCOPE);
               onChange({ ...noFilter, q: filter.q });
             }}
           />
@@ -116,14 +114,14 @@ export default function FilterSheet({ filter, count, onChange, onClose }: Props)
         {...one('reporter')}
       />
       <DateField
-        name={`${SCOPE}/from`}
+        name={`${FILTER_SCOPE}/from`}
         likely={yearUntil(today)}
         label={t('from')}
         value={filter.from}
         onChange={(from) => onChange({ from })}
       />
       <DateField
-        name={`${SCOPE}/to`}
+        name={`${FILTER_SCOPE}/to`}
         likely={filter.from ? yearFrom(filter.from) : yearUntil(today)}
         label={t('to')}
         error={filter.from && filter.to && filter.to < filter.from ? t('backwards') : undefined}

@@ -8,6 +8,7 @@ import { useWide } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import type { ScreenProps } from '../../navigation/screenProps';
 import { useMe } from '../../store/records';
+import { discardTyped } from '../../store/typing';
 import { AppText } from '../kit/AppText';
 import { CardList } from '../shared/CardList';
 import { EmptyState } from '../kit/EmptyState';
@@ -22,7 +23,7 @@ import { Screen } from '../shared/Screen';
 import { Segments } from '../kit/Segments';
 import type { Selection } from '../shared/selection';
 import { Stack } from '../kit/Stack';
-import { listFilterSchema, noFilter, useMatches, type ListFilter } from './listFilter';
+import { FILTER_SCOPE, listFilterSchema, noFilter, useMatches, type ListFilter } from './listFilter';
 import { SearchBox } from './SearchBox';
 import { statusSegments, useFilterChips } from './useFilterChips';
 
@@ -113,9 +114,13 @@ export function IncidentList({ route, navigation, selection }: Props) {
       ))}
     </Row>
   );
+  function clearFilters() {
+    discardTyped(FILTER_SCOPE);
+    navigation.setParams({ ...noFilter, drill: undefined });
+  }
   const empty =
     selection || Object.keys(filter).length ? (
-      <NoMatch onClear={() => navigation.setParams({ ...noFilter, drill: undefined })} />
+      <NoMatch onClear={clearFilters} />
     ) : (
       <EmptyState
         icon="documents-outline"

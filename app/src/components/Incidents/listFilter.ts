@@ -28,3 +28,6 @@ export function useMatches(filter: ListFilter, ids: ReadonlySet<string> | undefi
   }, [incidents, filter, ids, timeZone, answerTexts]);
   return useWithFormStatus(matching, filter.form);
 }
+
+/** Under which a half-typed date of the filter is kept. */
+export const FILTER_SCOPE = 'incidentFilter';

@@ -19,7 +19,8 @@ export function ThreadNote({ note, at, by }: { note: Note; at: string; by: strin
   const action = useRecord('action', note.kind === 'overwritten' ? note.recordId : undefined);
 
   function wording(): string {
-    if (note.kind === 'reopened') return t('reopened', { title: note.actionTitle });
+    if (note.kind === 'reopened')
+      return t(note.byRule ? 'heldOpen' : 'reopened', { title: note.actionTitle });
     if (note.kind === 'renumbered') return t('renumbered', { from: note.from, to: note.to });
     const name = words.name(note.entity, note.field);
     const field = action ? `${name} (${action.title})` : name;

@@ -54,6 +54,8 @@ export function RaiseSheet({ observation, onClose }: { observation: Observation;
         lng,
         accuracyM,
         address,
+        // An observation does not keep whether its address was typed or looked up.
+        addressSource: null,
         category,
         nearMiss,
         occurredAt: createdAt,

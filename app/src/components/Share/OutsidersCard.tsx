@@ -1,6 +1,6 @@
 import { problem } from '@incident/core/problems';
 import { parseOrRefuse } from '@incident/core/records/values';
-import { canShareOutside, shareRequestSchema } from '@incident/core/sharing/links';
+import { addressesIn, canShareOutside, shareRequestSchema } from '@incident/core/sharing/links';
 import { startingWords } from '@incident/core/sharing/summary';
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -39,7 +39,7 @@ function LinksCard({ incident }: TabProps) {
 
   function preview() {
     const { shape } = shareRequestSchema;
-    const emails = addresses.split(/[\s,;]+/).filter(Boolean);
+    const emails = addressesIn(addresses);
     setDraft({
       emails: [...new Set(parseOrRefuse(shape.emails, emails.length ? emails : [''], 'emails'))],
       title: parseOrRefuse(shape.title, title, 'title'),

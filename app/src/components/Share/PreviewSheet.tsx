@@ -48,6 +48,7 @@ export function PreviewSheet({ incident, draft, links, onShared, onClose }: Prop
   if (reply) {
     return (
       <Sheet
+        sticky
         title={t('linksReady')}
         onClose={onClose}
         footer={<PillButton label={common('done')} onPress={onClose} />}

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   proposed: { borderColor: colors.primary, borderWidth: size.outline, borderStyle: 'dashed' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

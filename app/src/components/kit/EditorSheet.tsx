@@ -26,7 +26,12 @@ export function EditorSheet({ title, edited, busy, error, secret, onSave, onClos
   const [leaving, setLeaving] = useState(false);
   if (secret?.value) {
     return (
-      <Sheet title={title} onClose={onClose} footer={<PillButton label={common('done')} onPress={onClose} />}>
+      <Sheet
+        sticky
+        title={title}
+        onClose={onClose}
+        footer={<PillButton label={common('done')} onPress={onClose} />}
+      >
         <Notice tone="warning" text={t('shownOnce')} />
         <CopyField label={secret.label} value={secret.value} />
       </Sheet>

@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     borderWidth: size.hairline,
   },
   bare: { paddingHorizontal: space.sm },
-  label: { flexShrink: 1 },
+  // A browser breaks a long word, such as a file's name, only in a box that may be narrower than it.
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -14,13 +14,22 @@ import { Stack } from './Stack';
 export type SheetProps = {
   title: string;
   onClose: () => void;
+  /** For what is shown only once: a tap beside the sheet leaves it open. */
+  sticky?: boolean;
   /** Buttons that stay in view below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 };
 
 /** `above` is for a modal that opens over this one. Screens use `Sheet`. */
-export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
+export function SheetFrame({
+  title,
+  onClose,
+  sticky,
+  footer,
+  children,
+  above,
+}: SheetProps & { above?: ReactNode }) {
   const t = useText('common');
   const wide = useWideWindow();
   const insets = useSafeAreaInsets();
@@ -32,7 +41,7 @@ export function SheetFrame({ title, onClose, footer, children, above }: SheetPro
             aria-hidden
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={(event) => countsAsTap(event) && onClose()}
+            onResponderRelease={(event) => !sticky && countsAsTap(event) && onClose()}
           />
           <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: insets.bottom + space.lg }]}>
             <Row style={styles.header}>

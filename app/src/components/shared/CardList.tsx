@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useContext, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  Activity,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { InFront } from '../../store/inFront';
 import { space } from '../../theme';
@@ -19,8 +28,6 @@ type Props<R> = {
   empty: ReactElement;
 };
 
-const keyOf = ({ record }: { record: { id: string } }) => record.id;
-
 export function CardList<R extends { id: string }>({ records, renderCard, query, header, empty }: Props<R>) {
   const list = useRef<FlashListRef<{ record: R; previous: R | undefined }>>(null);
   // A browser collapses a screen in the background. FlashList would measure its rows as empty, and draw them all.
@@ -37,6 +44,10 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
     const shrankWhileHidden = (collapsed || last.collapsed) && rows.length < last.length;
     setLast({ length: rows.length, collapsed, generation: last.generation + Number(shrankWhileHidden) });
   }
+  // A screen reader follows the order in which rows were made, and FlashList reuses rows wherever they fit. It
+  // reuses none of another type, so each query gets new ones.
+  const typeOf = useCallback(() => query, [query]);
+  const keyOf = useCallback(({ record }: { record: R }) => `${record.id} ${query}`, [query]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
@@ -49,6 +60,7 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
           tabIndex={0}
           data={rows}
           keyExtractor={keyOf}
+          getItemType={typeOf}
           renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
           ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
           ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}

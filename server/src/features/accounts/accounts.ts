@@ -95,7 +95,12 @@ export async function login(services: Services, { email, password, code }: Login
  */
 export async function deleteAccount(write: OrgWrite, uid: string, byUid = uid): Promise<void> {
   const fields = { former: true, active: false, name: null, email: null, pushToken: null, twoFactor: null };
-  await write.save(systemActor(write.orgId, byUid), { entity: 'member', recordId: uid, mustExist: true, fields });
+  await write.save(systemActor(write.orgId, byUid), {
+    entity: 'member',
+    recordId: uid,
+    mustExist: true,
+    fields,
+  });
   await write.forgetHistory('member', uid);
   await write.db.deleteFrom('accounts').where('uid', '=', uid).execute();
   await removeAuthenticator(write.db, uid);

@@ -2,6 +2,7 @@ import {
   changePasswordSchema,
   forgotPasswordSchema,
   resetPasswordSchema,
+  resetTokenSchema,
   type ForgotReply,
 } from '@incident/core/accounts/passwords';
 import { Refusal } from '@incident/core/problems';
@@ -107,6 +108,21 @@ export function passwordRoutes(api: Api, services: Services) {
       await enqueue(db, resetMailJob, { account }, { orgId: account?.org_id });
       jobs.wake();
       return { canMail: true };
+    },
+  );
+
+  api.post(
+    '/auth/check-reset-link',
+    { ...open, schema: { tags, summary: 'Whether a reset link still works', body: resetTokenSchema } },
+    async ({ body, ip }, reply) => {
+      await countAttempt(services, [addressLimit(ip)]);
+      await db
+        .selectFrom('reset_links')
+        .select('uid')
+        .where('token_hash', '=', hashToken(body.token))
+        .where('expires_at', '>', services.clock.latest())
+        .executeTakeFirstOrThrow(() => new Refusal('reset_link_invalid', { field: 'token' }));
+      return reply.code(204).send();
     },
   );
 

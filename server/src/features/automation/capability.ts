@@ -61,6 +61,25 @@ export const automation: Capability = {
         }),
     );
 
+    api.put(
+      '/automation-rules/:id',
+      {
+        config,
+        schema: { tags, summary: 'Change a rule, which then acts in your name', params, body: newRuleSchema },
+      },
+      ({ actor, params, body }) =>
+        writer.transact(actor.orgId, async (write) => {
+          const rule = await requireRule(write.db, actor.orgId, params.id);
+          await requireReferences(write, body);
+          await write.db
+            .updateTable('automation_rules')
+            .set({ definition: JSON.stringify(body), author_uid: actor.uid })
+            .where('id', '=', rule.id)
+            .execute();
+          return requireRule(write.db, actor.orgId, rule.id);
+        }),
+    );
+
     api.patch(
       '/automation-rules/:id',
       {

@@ -1,5 +1,6 @@
 import { ruleApplies, type Rule } from '@incident/core/integrations/automation';
 import { derivedId } from '@incident/core/records/ids';
+import type { Incident } from '@incident/core/records/incident';
 import { addDays, dayIn } from '@incident/core/time/calendar';
 import { notify } from '../notifications/notify';
 import type { Notification } from '../notifications/lines';
@@ -9,19 +10,20 @@ import { queueCall } from '../webhooks/delivery';
 import { happeningsIn, type Happening } from '../webhooks/happenings';
 import { listRules } from './rules';
 
-async function carryOut(
+function passOn(write: OrgWrite, { effect }: Rule, happening: Happening, toSend: Notification[]) {
+  const { id: cause, incident, actionId } = happening;
+  if (effect.type === 'webhook') queueCall(write, effect.webhookId, happening);
+  if (effect.type === 'notify')
+    toSend.push({ recipientUid: effect.memberUid, kind: 'rule', incidentId: incident.id, actionId, cause });
+}
+
+/** Whether it added one. */
+async function addAction(
   write: OrgWrite,
   { id, effect, authorUid }: Rule,
-  happening: Happening,
-  toSend: Notification[],
-): Promise<void> {
-  const { incident, actionId } = happening;
-  if (effect.type === 'webhook') return queueCall(write, effect.webhookId, happening);
-  if (effect.type === 'notify') {
-    const about = { incidentId: incident.id, actionId, cause: happening.id };
-    return void toSend.push({ recipientUid: effect.memberUid, kind: 'rule', ...about });
-  }
-
+  incident: Incident,
+): Promise<boolean> {
+  if (effect.type !== 'action') return false;
   // A new action can fall overdue, and it reopens a closed incident. One per rule and incident ends both circles.
   const recordId = derivedId('rule', id, incident.id);
   const { existing, owner, organisation } = await write.read((records) => ({
@@ -29,7 +31,7 @@ async function carryOut(
     owner: records.get('member', effect.memberUid),
     organisation: records.get('organisation', write.orgId),
   }));
-  if (existing || !owner?.active || !organisation) return;
+  if (existing || !owner?.active || !organisation) return false;
   const fields = {
     incidentId: incident.id,
     title: effect.title,
@@ -38,7 +40,10 @@ async function carryOut(
     dueDate: addDays(dayIn(organisation.timeZone, write.now), effect.dueInDays),
   };
   // `apply` and not `save`: a refusal here must not undo the report that set the rule off.
-  await write.apply(systemActor(write.orgId, authorUid), [{ entity: 'action', recordId, fields }]);
+  const [result] = await write.apply(systemActor(write.orgId, authorUid), [
+    { entity: 'action', recordId, fields },
+  ]);
+  return result?.status === 'applied';
 }
 
 /** Runs in the transaction that stores the event, so a rule fires exactly as often as the event happens. */
@@ -48,10 +53,13 @@ export const runRules: Subscriber = async (write, applied) => {
   const rules = (await listRules(write.db, write.orgId)).filter(({ active }) => active);
   const toSend: Notification[] = [];
   for (const happening of happenings) {
-    for (const rule of rules) {
-      if (ruleApplies(rule, happening.event, happening.incident))
-        await carryOut(write, rule, happening, toSend);
-    }
+    const { event, incident } = happening;
+    const applying = rules.filter((rule) => ruleApplies(rule, event, incident));
+    let added = false;
+    for (const rule of applying) added = (await addAction(write, rule, incident)) || added;
+    // The new action keeps the incident open, so nobody may hear that it was closed.
+    if (added && event === 'incident.closed') write.withdrawClosing(incident.id);
+    else for (const rule of applying) passOn(write, rule, happening, toSend);
   }
   await notify(write, toSend);
 };

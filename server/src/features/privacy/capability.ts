@@ -33,7 +33,10 @@ export const privacy: Capability = {
 
     api.post(
       '/privacy/people',
-      { config, schema: { tags, summary: 'Find people by name, address or number', body: peopleQuerySchema } },
+      {
+        config,
+        schema: { tags, summary: 'Find people by name, address or number', body: peopleQuerySchema },
+      },
       async ({ actor, body }) => ({ items: await findPeople(db, actor.orgId, body.query) }),
     );
 
@@ -77,7 +80,9 @@ export const privacy: Capability = {
     api.get(
       '/privacy/retention',
       { config, schema: { tags, summary: 'The retention period' } },
-      async ({ actor }): Promise<Retention> => ({ years: (await readRetention(db, actor.orgId))?.years ?? null }),
+      async ({ actor }): Promise<Retention> => ({
+        years: (await readRetention(db, actor.orgId))?.years ?? null,
+      }),
     );
 
     api.get(
@@ -95,7 +100,10 @@ export const privacy: Capability = {
 
     api.put(
       '/privacy/retention',
-      { config, schema: { tags, summary: 'Set the retention period, or switch it off', body: retentionSchema } },
+      {
+        config,
+        schema: { tags, summary: 'Set the retention period, or switch it off', body: retentionSchema },
+      },
       async ({ actor, body }): Promise<Retention> => {
         await writer.transact(actor.orgId, (write) => setRetention(write, body.years));
         return body;

@@ -47,7 +47,12 @@ async function eraseFromRows({ db, orgId }: OrgWrite, { id, fields }: Erasure) {
   const ofRecord = db.selectFrom('media').select(['id', 'name']).where('record_id', '=', id);
   for (const file of fileName ? await ofRecord.where('org_id', '=', orgId).execute() : []) {
     const name = String(fileName?.(file.name) ?? '');
-    await db.updateTable('media').set({ name }).where('id', '=', file.id).where('org_id', '=', orgId).execute();
+    await db
+      .updateTable('media')
+      .set({ name })
+      .where('id', '=', file.id)
+      .where('org_id', '=', orgId)
+      .execute();
   }
   if (!title) return;
   const calls = await db
@@ -60,12 +65,21 @@ async function eraseFromRows({ db, orgId }: OrgWrite, { id, fields }: Erasure) {
   for (const call of calls) {
     const waiting = JSON.parse(call.payload);
     const body = JSON.parse(waiting.body);
-    const payload = JSON.stringify({ ...waiting, body: JSON.stringify({ ...body, title: title(body.title) }) });
+    const payload = JSON.stringify({
+      ...waiting,
+      body: JSON.stringify({ ...body, title: title(body.title) }),
+    });
     await db.updateTable('jobs').set({ payload }).where('id', '=', call.id).execute();
   }
 }
 
-export async function carryOut(write: OrgWrite, actor: Actor, bundle: Bundle, plan: Plan, standIns?: StandIns) {
+export async function carryOut(
+  write: OrgWrite,
+  actor: Actor,
+  bundle: Bundle,
+  plan: Plan,
+  standIns?: StandIns,
+) {
   addEchoes(plan, bundle);
   const erasures = [...plan].map(([{ entity, record }, fields]) => ({ entity, id: record.id, fields }));
   const signatures = bundle.parts.filter(({ entity, record }) => entity === 'signoff' && record.signed);
@@ -76,7 +90,8 @@ export async function carryOut(write: OrgWrite, actor: Actor, bundle: Bundle, pl
 
   // What was signed has lost a name and is otherwise the same, so a signature that held still holds.
   const after = await printsOf(write, bundle.root.record.id);
-  const reprint: Revision = (prints) => (prints as string[]).map((print) => after[before.indexOf(print)] ?? print);
+  const reprint: Revision = (prints) =>
+    (prints as string[]).map((print) => after[before.indexOf(print)] ?? print);
   const fields = new Map([
     ['seenReport', reprint],
     ['seenFile', reprint],

@@ -57,7 +57,11 @@ export function identitiesIn(library: FormLibrary, entity: Entity, record: AnyRe
 }
 
 /** For a field that holds an identity and nothing else. */
-export const erasedWhole: Revision = (value) => (typeof value === 'string' ? ERASED : { name: ERASED });
+export const erasedWhole: Revision = (value) => {
+  // An import's extra columns keep their headings.
+  if (Array.isArray(value)) return value.map((column) => ({ ...column, text: ERASED }));
+  return typeof value === 'string' ? ERASED : { name: ERASED };
+};
 
 export const attachmentErased: [string, Revision][] = [
   ['attachmentPath', () => undefined],
@@ -67,6 +71,8 @@ export const attachmentErased: [string, Revision][] = [
 /** `incidentTitle` is a copy, and follows the title. */
 const NO_WORDING =
   /^(id|uid|timeZone|country|pushToken|factor|covers|grounds|seenReport|seenFile|incidentTitle|answerForms\..*)$|^[^.]*(Ids?|Uid|At|Paths?)$/;
+/** Fields of several parts, each of them typed. */
+const TYPED_PARTS = ['contactDetails', 'keptColumns', 'whys'];
 const CODE = /^[a-z\d_:./-]+$/;
 
 /** Whether people type this field. In any other, a word in lower case is a code, such as `minor`. */
@@ -76,7 +82,7 @@ function isTyped(library: FormLibrary, entity: Entity, field: string): boolean {
   const { fields, trustedFields, lists, maps } = kindOf(entity);
   const schema = fields[field] ?? trustedFields?.[field] ?? lists?.[field]?.item;
   if (!schema) return maps?.some((map) => field.startsWith(`${map}.`)) ?? false;
-  return field === 'contactDetails' || schema.meta()?.maxLength !== undefined;
+  return TYPED_PARTS.includes(field) || schema.meta()?.maxLength !== undefined;
 }
 
 /** A copy of the value, with each text in it passed through `revise`. */
@@ -87,7 +93,9 @@ export function mapTexts(value: unknown, revise: (text: string) => string, isTyp
   }
   if (Array.isArray(value)) return value.map((item) => mapTexts(item, revise, isTyped));
   if (typeof value !== 'object' || !value) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapTexts(item, revise, isTyped)]));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, mapTexts(item, revise, isTyped)]),
+  );
 }
 
 export function textsIn(value: unknown, isTyped = false): string[] {

@@ -20,14 +20,21 @@ async function everyIdentity(db: Db, orgId: string, library: FormLibrary): Promi
     for await (const { records } of scanRecords(db, orgId, entity))
       for (const record of records) found.push(...identitiesIn(library, entity, record as never));
   const outsiders = await readOutsiders(db, orgId);
-  return [...found, ...outsiders.map(({ email }): Known => ({ capacity: 'outsider', name: email, details: [] }))];
+  return [
+    ...found,
+    ...outsiders.map(({ email }): Known => ({ capacity: 'outsider', name: email, details: [] })),
+  ];
 }
 
 /** Those whose name, address or number holds every word of the query. */
 export async function findPeople(db: Db, orgId: string, query: string): Promise<Person[]> {
   const wanted = wordsIn(query);
   const people = new Map<string, Person>();
-  for (const { capacity, name, details } of await everyIdentity(db, orgId, await readFormLibrary(db, orgId))) {
+  for (const { capacity, name, details } of await everyIdentity(
+    db,
+    orgId,
+    await readFormLibrary(db, orgId),
+  )) {
     const known = [name, ...details].map((text) => wordsIn(text).join('')).join(' ');
     if (wanted.length === 0 || !wanted.every((word) => known.includes(word))) continue;
     const person = people.get(nameKey(name)) ?? { name, capacities: [], details: [] };
@@ -89,13 +96,21 @@ class Search {
       for (const { capacity, field, name, details } of identitiesIn(library, part.entity, part.record)) {
         if (nameKey(name) !== nameKey(this.name)) continue;
         own.add(keyOf(part, field));
-        items.push({ ...at(part, field), what: capacity, excerpt: [...new Set([name, ...details])].join(', ') });
+        items.push({
+          ...at(part, field),
+          what: capacity,
+          excerpt: [...new Set([name, ...details])].join(', '),
+        });
         if (capacity === 'member') this.memberUids.push(part.record.id);
         // These records are the identity, and go whole.
         if (capacity === 'member' || capacity === 'contact') return;
         if (capacity !== 'witness' || !part.record.attachmentPath) continue;
         own.add(keyOf(part, 'attachmentName'));
-        items.push({ ...at(part, 'attachmentPath'), what: 'file', excerpt: `${part.record.attachmentName ?? ''}` });
+        items.push({
+          ...at(part, 'attachmentPath'),
+          what: 'file',
+          excerpt: `${part.record.attachmentName ?? ''}`,
+        });
       }
     }
 
@@ -130,7 +145,10 @@ export async function findPerson(db: Db, orgId: string, name: string, language: 
   const same = (await everyIdentity(db, orgId, library)).filter((one) => nameKey(one.name) === nameKey(name));
   // A short internal number would be found in every other text.
   const details = same.flatMap((one) => one.details).filter((detail) => detail.length > 6);
-  const terms = [...new Set([name, ...same.map((one) => one.name), ...details])].slice(0, privacyLimits.terms);
+  const terms = [...new Set([name, ...same.map((one) => one.name), ...details])].slice(
+    0,
+    privacyLimits.terms,
+  );
   const search = new Search(library, name, terms, language);
   for await (const bundle of everyBundle(db, orgId)) search.read(bundle);
 

@@ -35,7 +35,8 @@ class Wording {
     const { library, language } = this;
     return only.flatMap((field) => {
       const stored = record[field];
-      if (/^(standardFields|industryFields|updatedAt|receivedAt|note)$/.test(field) || stored === undefined) return [];
+      if (/^(standardFields|industryFields|updatedAt|receivedAt|note)$/.test(field) || stored === undefined)
+        return [];
       const question = questionOfField(library, entity, field);
       const isDate = day.safeParse(stored).success || instant.safeParse(stored).success;
       const value = question
@@ -81,7 +82,9 @@ export async function personReport(
 
   const identities = chosen
     .filter(({ what }) => what !== 'text')
-    .flatMap((found) => section([t(found.what), found.subject].filter(Boolean).join(': '), wording.identity(found)));
+    .flatMap((found) =>
+      section([t(found.what), found.subject].filter(Boolean).join(': '), wording.identity(found)),
+    );
   const texts = chosen
     .filter(({ what }) => what === 'text')
     .flatMap(({ subject, label, isEarlier, texts = [] }) =>
@@ -96,7 +99,9 @@ export async function personReport(
   const work: Block[] = [];
   for await (const { root, parts } of uids.length > 0 ? everyBundle(db, orgId) : []) {
     // What an investigator wrote down of others is those others' data.
-    const own = parts.filter(({ entity, record }) => isTheirs(record) && kindOf(entity).audience === 'involved');
+    const own = parts.filter(
+      ({ entity, record }) => isTheirs(record) && kindOf(entity).audience === 'involved',
+    );
     const tables = own.map((part) => wording.fieldsOf(part)).filter((fields) => fields.length > 0);
     if (tables.length === 0) continue;
     work.push({ type: 'heading', level: 2, text: subjectOf(root.record) });

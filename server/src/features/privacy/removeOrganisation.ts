@@ -20,7 +20,8 @@ export interface Holdings {
 export async function holdingsOf(db: Db, idOrEmail: string): Promise<Holdings> {
   const given = idOrEmail.trim().toLowerCase();
   const orgId = id.safeParse(given).success ? given : (await findAccount(db, given))?.org_id;
-  const exists = orgId && (await db.selectFrom('organisations').select('id').where('id', '=', orgId).executeTakeFirst());
+  const exists =
+    orgId && (await db.selectFrom('organisations').select('id').where('id', '=', orgId).executeTakeFirst());
   if (!orgId || !exists) throw new OperatorError(`No organisation has the id or the member ${idOrEmail}.`);
   const count = async (table: 'accounts' | 'media' | 'records') => {
     const only = table === 'records' ? sql`and entity = 'incident' and size > 0` : sql``;
@@ -46,7 +47,8 @@ const owners = [
 /** Goes through whatever tables there are, so that a new one is not forgotten. */
 async function removeRows(db: Db, orgId: string) {
   const tables = await db.introspection.getTables();
-  const has = (table: (typeof tables)[number], column: string) => table.columns.some(({ name }) => name === column);
+  const has = (table: (typeof tables)[number], column: string) =>
+    table.columns.some(({ name }) => name === column);
   for (const table of tables.filter((one) => !has(one, 'org_id'))) {
     const owner = owners.find(({ column }) => has(table, column));
     if (!owner) continue;
@@ -64,7 +66,11 @@ export async function removeOrganisation({ db, files }: Services, orgId: string)
   const removals = await db.transaction().execute(async (transaction) => {
     // First, since that waits for a writer who holds the row, and refuses the next.
     await transaction.deleteFrom('organisations').where('id', '=', orgId).execute();
-    const stored = await transaction.selectFrom('media').select(['id', 'file_key']).where('org_id', '=', orgId).execute();
+    const stored = await transaction
+      .selectFrom('media')
+      .select(['id', 'file_key'])
+      .where('org_id', '=', orgId)
+      .execute();
     const ofOrganisation = transaction.selectFrom('jobs').where('org_id', '=', orgId);
     const waiting = await ofOrganisation.select('payload').where('kind', '=', removeFileJob.name).execute();
     await removeRows(transaction, orgId);

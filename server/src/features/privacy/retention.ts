@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { mediaIdOf } from '@incident/core/device/entry';
 import { filesOf } from '@incident/core/kinds/kinds';
 import { Mentions } from '@incident/core/privacy/mentions';
 import { privacyLimits, type Capacity, type RetentionPreview } from '@incident/core/privacy/protocol';
-import { ERASED } from '@incident/core/records/erasure';
 import { derivedId } from '@incident/core/records/ids';
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
@@ -26,8 +26,8 @@ import { isEcho } from './find';
 /** Reports wait for the lock no longer than this many take. */
 const INCIDENTS_PER_COMMIT = 20;
 
-/** Texts that are there to hold names, and whose names the product does not know. */
-const LISTS_PEOPLE = /^standardFields\.witnesses$/;
+/** They hold names that the product does not know as such, or did before they were emptied. */
+const HOLD_NAMES = ['standardFields.witnesses', 'keptColumns', 'personName'];
 
 /** An imported incident may lack the day on which it was closed. */
 const closedAtOf = ({ closedAt, occurredAt }: Incident) => closedAt ?? occurredAt;
@@ -53,7 +53,9 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
   const plan: Plan = new Map();
   const everything = JSON.stringify(parts.map(({ values }) => [...values.values()]));
   const involved = members.filter(({ uid }) => writers.has(uid) || everything.includes(uid));
-  const standIns = new Map(involved.map(({ uid }, index) => [uid, derivedId('stand-in', root.record.id, index)]));
+  const standIns = new Map(
+    involved.map(({ uid }, index) => [uid, derivedId('stand-in', root.record.id, index)]),
+  );
   const people: Capacity[] = involved.map(() => 'member');
   const terms = involved.flatMap(({ name, email = '' }) => [name, email]);
   let files = 0;
@@ -78,9 +80,10 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
       const wording = wordingOf(library, part.entity, field);
       if (!wording || plan.get(part)?.has(field) || isEcho(bundle, part, field)) continue;
       const texts = values.flatMap((value) => wording.textsIn(value));
-      const holdsNames = LISTS_PEOPLE.test(field) || field === 'personName';
-      if (holdsNames && texts.some((text) => text !== ERASED)) addTo(plan, part, [field, erasedWhole]);
-      else if (texts.some((text) => mentions.excerptOf(text))) addTo(plan, part, [field, wording.masking(mentions)]);
+      const isLeft = (value: unknown) => value != null && !isDeepStrictEqual(value, erasedWhole(value));
+      if (HOLD_NAMES.includes(field) && values.some(isLeft)) addTo(plan, part, [field, erasedWhole]);
+      else if (texts.some((text) => mentions.excerptOf(text)))
+        addTo(plan, part, [field, wording.masking(mentions)]);
     }
   }
   if ((root.record.sharedWith as string[]).length > 0) addTo(plan, root, ['sharedWith', () => []]);
@@ -146,7 +149,11 @@ async function sweep({ db, clock, writer }: Services, orgId: string) {
   const { years, swept_before, swept_seq } = retention;
   // By the earliest that the time can be: a clock that jumps ahead must erase nothing.
   const before = yearsBefore(clock.earliest(), years);
-  const { seq } = await db.selectFrom('organisations').select('seq').where('id', '=', orgId).executeTakeFirstOrThrow();
+  const { seq } = await db
+    .selectFrom('organisations')
+    .select('seq')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
   const changed = await db
     .selectFrom('records')
     .select(['id', 'parent_id'])

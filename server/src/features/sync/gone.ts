@@ -16,7 +16,9 @@ const querystring = z.object({
 });
 
 const erasedQuery = z.object({
-  ids: querystring.shape.ids.describe('Comma-separated ids of records of which the device holds earlier values.'),
+  ids: querystring.shape.ids.describe(
+    'Comma-separated ids of records of which the device holds earlier values.',
+  ),
   after: instant.optional().describe("The organisation's `erasedAt` when the device last asked."),
 });
 
@@ -48,7 +50,11 @@ export const goneRoute: NonNullable<Capability['routes']> = (api, { db }) => {
     '/sync/erased',
     {
       config: { access: 'member' },
-      schema: { tags: ['Sync'], summary: 'Which fields of these records lost a name', querystring: erasedQuery },
+      schema: {
+        tags: ['Sync'],
+        summary: 'Which fields of these records lost a name',
+        querystring: erasedQuery,
+      },
     },
     async ({ actor, query: { ids, after = '' } }): Promise<ErasedFields> => {
       const rows = await db

@@ -11,7 +11,7 @@ export interface Inspected {
 const field = 'file';
 const readablePhotos = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 /** Room for the largest phone cameras. A small file can claim far more. */
-const maxInputPixels = 210_000_000;
+const maxInputPixels = photoLimits.megapixels * 1_000_000;
 
 /** The formats of Office before 2007 share one container, and differ only in their extension. */
 const oldOfficeExtensions = ['doc', 'xls', 'ppt'];
@@ -25,17 +25,30 @@ async function typeOf(bytes: Buffer) {
 async function openImage(bytes: Buffer) {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  const image = sharp(bytes, { limitInputPixels: maxInputPixels, failOn: 'error', autoOrient: true });
+  // The limit is applied here, from the header and before any decoding, so that the refusal can name it.
+  const image = sharp(bytes, { limitInputPixels: false, failOn: 'error', autoOrient: true });
   const { format, width, height, exif, xmp, iptc, comments } = await image.metadata();
+  if (width * height > maxInputPixels)
+    throw new Refusal('too_many_pixels', { field, params: { max: photoLimits.megapixels } });
   return { image, format, width, height, hasMetadata: Boolean(exif ?? xmp ?? iptc ?? comments) };
 }
 
+const [START_OF_SCAN, END_OF_IMAGE] = [Buffer.from('ffda', 'hex'), Buffer.from('ffd9', 'hex')];
+
+/** Some cameras and apps leave a JPEG's end marker off. One that lacks more than that stays as it is, to be refused. */
+async function withEndMarker(bytes: Buffer, extension: string | undefined): Promise<Buffer> {
+  if (extension !== 'jpg' || bytes.lastIndexOf(END_OF_IMAGE) > bytes.lastIndexOf(START_OF_SCAN)) return bytes;
+  const mended = Buffer.concat([bytes, END_OF_IMAGE]);
+  return (await isWholeImage(mended)) ? mended : bytes;
+}
+
 /** A JPEG or PNG that is upright, at most 1600 px and free of metadata. One that already is, stays byte for byte. */
-export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
-  const type = await typeOf(bytes);
+export async function preparePhoto(given: Buffer): Promise<Inspected> {
+  const type = await typeOf(given);
   if (type?.ext === 'heic') throw new Refusal('heic_unsupported', { field });
   if (!type || !readablePhotos.includes(type.ext)) throw new Refusal('not_an_image', { field });
 
+  const bytes = await withEndMarker(given, type.ext);
   try {
     const { image, width, height, hasMetadata } = await openImage(bytes);
     const fits = Math.max(width, height) <= photoLimits.pixels;
@@ -50,8 +63,8 @@ export async function preparePhoto(bytes: Buffer): Promise<Inspected> {
       .jpeg({ quality: 82 })
       .toBuffer();
     return { bytes: scaled, contentType: 'image/jpeg' };
-  } catch {
-    throw new Refusal('not_an_image', { field });
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('not_an_image', { field });
   }
 }
 
@@ -80,8 +93,8 @@ async function withoutMetadata(bytes: Buffer): Promise<Buffer> {
     const { image, hasMetadata, format } = await openImage(bytes);
     if (!hasMetadata) return bytes;
     return await image.toFormat(format, format === 'png' ? {} : { quality: 92 }).toBuffer();
-  } catch {
-    throw new Refusal('attachment_type', { field });
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('attachment_type', { field });
   }
 }
 
@@ -92,5 +105,10 @@ export async function prepareAttachment(bytes: Buffer, name: string): Promise<In
   const extension = found === 'cfb' ? oldOfficeExtensions.find((old) => old === named) : found;
   const contentType = Object.entries(attachmentTypes).find(([known]) => known === extension)?.[1];
   if (!contentType) throw new Refusal('attachment_type', { field });
-  return { bytes: contentType.startsWith('image/') ? await withoutMetadata(bytes) : bytes, contentType };
+  return {
+    bytes: contentType.startsWith('image/')
+      ? await withoutMetadata(await withEndMarker(bytes, found))
+      : bytes,
+    contentType,
+  };
 }

@@ -79,7 +79,10 @@ export async function erasePast(
     for (const row of rows) {
       const stored: StoredEntry = JSON.parse(row.entry);
       const erasure = byRecord.get(`${stored.entity} ${stored.recordId}`);
-      const entry = withStandIns(erasure ? JSON.stringify(erasedEntry(stored, erasure)) : row.entry, standIns);
+      const entry = withStandIns(
+        erasure ? JSON.stringify(erasedEntry(stored, erasure)) : row.entry,
+        standIns,
+      );
       if (entry === row.entry) continue;
       await db
         .updateTable('history')
@@ -99,7 +102,9 @@ export async function erasePast(
       await db
         .updateTable('change_results')
         // A result is filed under its member, so with a stand-in it must not point to the record.
-        .set(standIns.has(uid) ? { overwritten: null, subject: null } : { overwritten: JSON.stringify(losses) })
+        .set(
+          standIns.has(uid) ? { overwritten: null, subject: null } : { overwritten: JSON.stringify(losses) },
+        )
         .where('org_id', '=', orgId)
         .where('id', '=', id)
         .where('uid', '=', uid)

@@ -40,7 +40,11 @@ export class Ledger {
     readonly counters: Counters,
   ) {}
 
-  enter(change: Pick<Change, 'entity' | 'recordId'>, { at, writes, overwritten }: Accepted, { actor, deviceId, receivedAt }: Source) {
+  enter(
+    change: Pick<Change, 'entity' | 'recordId'>,
+    { at, writes, overwritten }: Accepted,
+    { actor, deviceId, receivedAt }: Source,
+  ) {
     const lost = overwritten.length > 0 ? overwritten : undefined;
     const isTarget = (write: Write) => write.id === change.recordId && write.entity === change.entity;
     const note = (held: Held, version: number, { op, fields, changes, overwritten, number }: Line) => {

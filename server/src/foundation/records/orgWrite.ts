@@ -89,6 +89,7 @@ export class OrgWrite {
   /** The results that held a conflict, on the records that this transaction's notes are about. */
   private conflicts: ResultRow[] = [];
   private unannounced: Applied[] = [];
+  private announcing: Applied[] = [];
 
   constructor(
     readonly context: Context,
@@ -155,6 +156,13 @@ export class OrgWrite {
     this.unannounced.push({ actor, changeId, writes: [], events: [event] });
   }
 
+  /** For a subscriber that has undone a closing: those after it do not hear of it. */
+  withdrawClosing(incidentId: string) {
+    const isClosing = (event: DomainEvent) =>
+      event.type === 'incident.closed' && event.incident.id === incidentId;
+    for (const one of this.announcing) one.events = one.events.filter((event) => !isClosing(event));
+  }
+
   /** Removes the earlier values of a record that itself stays, such as a former member. */
   async forgetHistory(entity: Entity, id: string) {
     const held = await this.records.settle((records) => records.held(entity, id));
@@ -188,7 +196,14 @@ export class OrgWrite {
     const before = this.records.get('organisation', this.orgId);
     if (before && before.erasedAt !== receivedAt) {
       const after = { ...before, erasedAt: receivedAt };
-      this.enterErasure(actor, { entity: 'organisation', id: after.id, before, after, fields: [], erased: [] });
+      this.enterErasure(actor, {
+        entity: 'organisation',
+        id: after.id,
+        before,
+        after,
+        fields: [],
+        erased: [],
+      });
     }
     await this.flush();
     await erasePast(this.db, this.orgId, [...aboutSeqs], erasures, standIns);
@@ -214,12 +229,12 @@ export class OrgWrite {
   async finish(subscribers: readonly Subscriber[]): Promise<Counters> {
     for (let round = 0; this.unannounced.length > 0; round++) {
       if (round === maxSubscriberRounds) throw new Error('Subscribers keep answering each other');
-      const applied = this.unannounced.map((one) => ({
+      this.announcing = this.unannounced.map((one) => ({
         ...one,
         events: one.events.filter(this.isStillThere),
       }));
       this.unannounced = [];
-      for (const subscriber of subscribers) await subscriber(this, applied);
+      for (const subscriber of subscribers) await subscriber(this, this.announcing);
     }
     await this.flush();
     return this.ledger.counters;

@@ -1,0 +1,16 @@
+import type { Incident } from '@incident/core/records/incident';
+import { compareText } from '@incident/core/text/order';
+import { useText } from '../../i18n/useText';
+import { useChildren } from '../../store/records';
+import { Notice } from '../kit/Notice';
+
+/** Says why Close did not hold, where a rule answered it with an action. */
+export function HeldOpenNotice({ incident }: { incident: Incident }) {
+  const t = useText('messages');
+  const last = useChildren('message', incident.id)
+    .filter(({ note }) => note?.kind === 'reopened')
+    .sort((a, b) => compareText(a.createdAt, b.createdAt))
+    .at(-1)?.note;
+  if (incident.status !== 'actions_open' || last?.kind !== 'reopened' || !last.byRule) return null;
+  return <Notice tone="warning" text={t('heldOpen', { title: last.actionTitle })} />;
+}

@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+import { wholeFileOf } from '@incident/core/forms/caseFile';
+import { signatureOf, signoffsOf } from '@incident/core/investigation/signoffs';
+import { describe, expect, test } from 'vitest';
+import { addAction, addWebhook, closeIncident, setUp } from '../outbound/setUp';
+import { Client, registerAdmin } from '../support/client';
+import { TestDevice } from '../support/device';
+import { wordText } from '../support/documents';
+import { guestReport, hangPoster } from '../support/guest';
+import { startReceiver } from '../support/receiver';
+import { allOn, erase, filesWith, findingsOf, pdfNaming, tablesWith } from './support';
+
+const NAME = 'Zébulon Qwarkstra';
+const MARKER = /bulon|qwarkstra|55501234/i;
+
+/** One person in every capacity, in texts, in history, in conflicts, in a waiting call and on two devices. */
+async function plant() {
+  const team = await setUp();
+  const { server, admin, coordinator } = team;
+  const down = await startReceiver((response) => void response.writeHead(500).end());
+  await addWebhook(admin, 'incident.reported', down.url);
+  const leaver = await admin.invite('reporter', NAME);
+  await leaver.report({ title: 'Loose cable', description: 'Saw it at the gate' });
+  const phone = await TestDevice.synced(coordinator);
+
+  const id = await phone.report({ title: `${NAME} fell`, description: 'zebulon slipped', anyoneHurt: 'yes' });
+  const injuryId = await phone.create('injury', {
+    incidentId: id,
+    personName: 'Zebulon Qwarkstraa',
+    treatment: 'doctor',
+  });
+  await phone.edit('incident', id, {
+    'standardFields.supervisor': NAME,
+    'standardFields.witnesses': `${NAME}, Ada Lin`,
+  });
+  await phone.create('message', { incidentId: id, text: 'Is QWARKSTRA back at work?' });
+  const fileId = randomUUID();
+  phone.files.files.set(fileId, { content: pdfNaming(NAME), storedAt: Date.now() });
+  const attachment = { attachmentPath: `media/${fileId}`, attachmentName: 'Qwarkstra.pdf' };
+  await phone.create('statement', {
+    incidentId: id,
+    witnessName: NAME,
+    takenOn: '2026-03-02',
+    ...attachment,
+  });
+  await phone.sync();
+  const actionId = await addAction(admin, id);
+  await admin.edit('action', actionId, { status: 'done' });
+
+  // Both edit the same fields unseen, which leaves lost values in results, history and the thread.
+  await admin.edit('injury', injuryId, { personName: 'Z. Qwarkstra' });
+  await admin.edit('incident', id, { description: `${NAME} tripped` });
+  await phone.edit('injury', injuryId, { personName: NAME });
+  await phone.edit('incident', id, { description: 'A colleague slipped' });
+  await phone.engine.keep(`recordForm/injury/${injuryId}`, { found: { personName: NAME } });
+  await phone.engine.keep('report/new', { title: 'Another matter' });
+  await phone.sync();
+  await closeIncident(admin, id);
+
+  const contactDetails = { name: 'qwarkstra, zebulon', company: 'Hijs BV', phone: '06-55501234' };
+  const { token } = await hangPoster(admin);
+  await new Client(server.url).ok('POST', `/guest/${token}/reports`, guestReport({ contactDetails }));
+  const desk = await TestDevice.synced(admin);
+  await desk.create('contact', { role: 'first_aider', name: NAME, phone: '06 5550 0000' });
+  await desk.sync();
+  await admin.ok('POST', `/incidents/${id}/share`, {
+    emails: [leaver.email],
+    title: 'Fall',
+    text: `${NAME} fell.`,
+  });
+  await team.settle();
+  await phone.sync();
+  return { ...team, leaver, phone, desk, id, injuryId };
+}
+
+describe('a privacy request', () => {
+  test('finds a person in every capacity, and exports what concerns them', async () => {
+    const { admin, leaver } = await plant();
+    const { items: people } = await admin.ok<{ items: { capacities: string[] }[] }>(
+      'POST',
+      '/privacy/people',
+      { query: 'qwark' },
+    );
+    expect(people.map(({ capacities }) => capacities.sort())).toEqual([
+      ['contact', 'guest', 'injured', 'member', 'named', 'witness'],
+    ]);
+
+    const { items } = await findingsOf(admin, NAME);
+    const texts = items.filter(({ what }) => what === 'text');
+    expect(texts.map(({ label, isEarlier }) => (isEarlier ? `${label}, earlier` : label)).sort()).toEqual([
+      'Description, earlier',
+      'Message',
+      'Text of a shared link',
+      'Title',
+      'Witnesses',
+    ]);
+    const keys = items.map(({ key }) => key);
+    const text = await wordText((await admin.request('POST', '/privacy/export', { name: NAME, keys })).bytes);
+    for (const part of [
+      leaver.email,
+      'Saw it at the gate',
+      'Hijs BV',
+      'Is QWARKSTRA back at work?',
+      '2 Mar 2026',
+    ])
+      expect(text).toContain(part);
+  });
+
+  test('leaves the name nowhere in the store or on a device, and the figures as they were', async () => {
+    const { server, admin, leaver, phone, desk, id, settle } = await plant();
+    expect(await tablesWith(server, MARKER)).toEqual([
+      'change_results',
+      'history',
+      'jobs',
+      'media',
+      'records',
+      'share_links',
+    ]);
+    const figures = await admin.ok('GET', '/kpis');
+
+    const found = await findingsOf(admin, NAME);
+    await erase(
+      admin,
+      found,
+      found.items.filter(({ what }) => what !== 'text'),
+    );
+    const left = await findingsOf(admin, NAME);
+    expect(left.items.map(({ what }) => what)).toEqual(['text', 'text', 'text']);
+    await erase(
+      admin,
+      found,
+      found.items.filter(({ what }) => what === 'text'),
+    );
+    await settle();
+
+    expect(await tablesWith(server, MARKER)).toEqual([]);
+    expect(await tablesWith(server, new RegExp(leaver.email))).toEqual([]);
+    expect(await admin.ok('GET', '/kpis')).toEqual(figures);
+    expect(await admin.find('incident', id)).toMatchObject({
+      status: 'closed',
+      title: '[…] fell',
+      standardFields: { witnesses: '[…], Ada Lin' },
+    });
+    expect(await admin.all('injury')).toMatchObject([{ personName: '[…]', treatment: 'doctor' }]);
+    expect((await leaver.request('GET', '/me')).body.error?.code).toBe('deactivated');
+    for (const device of [phone, desk]) {
+      expect(allOn(device)).toMatch(MARKER);
+      await device.sync();
+      expect(allOn(device)).not.toMatch(MARKER);
+    }
+    expect(allOn(phone)).toContain('Another matter');
+    await server.stop();
+    expect(await filesWith(server, MARKER)).toEqual([]);
+  });
+
+  test('is not undone by a device that typed the name before and syncs after', async () => {
+    const { server, admin, coordinator } = await setUp();
+    const injuryId = await admin.create('injury', { incidentId: await admin.report(), personName: NAME });
+    const phone = await TestDevice.synced(coordinator);
+    const found = await findingsOf(admin, NAME);
+    await erase(admin, found, found.items);
+    await phone.edit('injury', injuryId, { personName: `${NAME} jr`, jobTitle: 'Rigger' });
+    await phone.sync();
+    expect(await admin.all('injury')).toMatchObject([{ personName: '[…]', jobTitle: 'Rigger' }]);
+    expect(await tablesWith(server, MARKER)).toEqual([]);
+    expect(allOn(phone)).not.toMatch(MARKER);
+  });
+
+  test('spares a namesake who is not chosen, another organisation, and a code that reads like the name', async () => {
+    const { server, admin } = await setUp();
+    const other = await registerAdmin(server.url);
+    const [id, otherId] = [
+      await admin.report({ severity: 'minor' }),
+      await other.report({ title: 'Minor fell' }),
+    ];
+    const chosen = await admin.create('injury', { incidentId: id, personName: 'Minor' });
+    await admin.create('injury', { incidentId: await admin.report(), personName: 'Minor' });
+    const found = await findingsOf(admin, 'Minor');
+    expect(found.items.map(({ what }) => what)).toEqual(['injured', 'injured']);
+    const keys = [`injury/${chosen}/personName`, `incident/${id}/severity`, `incident/${otherId}/title`];
+    await admin.ok('POST', '/privacy/erasures', { terms: found.terms, keys });
+    expect((await admin.all('injury')).map(({ personName }) => personName).sort()).toEqual(['Minor', '[…]']);
+    expect((await admin.find('incident', id))?.severity).toBe('minor');
+    expect((await other.find('incident', otherId))?.title).toBe('Minor fell');
+  });
+
+  test('leaves a signature standing, and notes who erased in the history', async () => {
+    const { admin } = await setUp();
+    const id = await admin.report({ title: `${NAME} fell` });
+    await admin.create('injury', { incidentId: id, personName: NAME });
+    const desk = await TestDevice.synced(admin);
+    const file = () => wholeFileOf(desk.engine.records, desk.incident(id)!);
+    await desk.create('signoff', {
+      incidentId: id,
+      ownerUid: admin.uid,
+      ...signatureOf(file(), admin.actor),
+    });
+    await desk.sync();
+    const found = await findingsOf(admin, NAME);
+    await erase(admin, found, found.items);
+    await desk.sync();
+    expect(signoffsOf(file())).toMatchObject([{ state: 'signed' }]);
+    const { entries } = await admin.ok<{ entries: object[] }>('GET', `/incidents/${id}/history`);
+    expect(entries.at(-1)).toMatchObject({
+      uid: admin.uid,
+      changes: [{ field: 'personName', from: '[…]', to: '[…]' }],
+    });
+  });
+
+  test("does not delete the admin's own account", async () => {
+    const { admin } = await setUp();
+    await admin.invite('admin', 'Second');
+    const { terms, items } = await findingsOf(admin, 'Test admin');
+    expect((await admin.request('POST', '/privacy/erasures', { terms, keys: [items[0]!.key] })).status).toBe(
+      403,
+    );
+  });
+});

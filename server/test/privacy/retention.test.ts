@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '@incident/core/time/calendar';
+import { expect, test } from 'vitest';
+import { dailyRetention } from '../../src/features/privacy/retention';
+import { closeIncident, setUp } from '../outbound/setUp';
+import { TestDevice } from '../support/device';
+import { allOn, pdfNaming, tablesWith } from './support';
+
+const MARKER = /qwarkstra|vlox|ottoline/i;
+
+async function closedLongAgo() {
+  const team = await setUp();
+  const { server, admin, coordinator, reporter, settle } = team;
+  const [old, open] = [await reporter.report({ title: 'Qwarkstra fell' }), await reporter.report()];
+  const phone = await TestDevice.synced(coordinator);
+  await phone.create('injury', { incidentId: old, personName: 'Zeb Qwarkstra', treatment: 'doctor' });
+  await phone.edit('incident', old, { 'standardFields.witnesses': 'Ottoline' });
+  await phone.sync();
+  const fileId = randomUUID();
+  const statement = {
+    incidentId: old,
+    witnessName: 'Ada Vlox',
+    takenOn: '2026-03-02',
+    attachmentPath: `media/${fileId}`,
+  };
+  await admin.upload('statement', await admin.create('statement', statement), pdfNaming('Vlox'), {
+    id: fileId,
+    name: 'Vlox.pdf',
+  });
+  await admin.create('injury', { incidentId: open, personName: 'Still Open' });
+  await closeIncident(admin, old);
+
+  async function wait(days: number) {
+    server.advanceClock(days * DAY);
+    await Promise.all([admin.login(), reporter.login(), coordinator.login()]);
+    await dailyRetention.run(server.services);
+    await settle();
+  }
+  return { ...team, old, open, phone, wait };
+}
+
+test('nothing expires until an admin sets a period, and its preview changes nothing', async () => {
+  const { server, admin, old, wait } = await closedLongAgo();
+  await wait(800);
+  expect(await admin.ok('GET', '/privacy/retention')).toEqual({ years: null });
+  expect(await admin.ok('GET', '/privacy/retention/preview?years=3')).toMatchObject({ incidents: 0 });
+  expect(await admin.ok('GET', '/privacy/retention/preview?years=2')).toMatchObject({
+    incidents: 1,
+    people: { member: 3, injured: 1, witness: 1 },
+    files: 1,
+    latest: [{ id: old, subject: '#1 Qwarkstra fell' }],
+  });
+  expect((await admin.request('PUT', '/privacy/retention', { years: 0 })).status).toBe(400);
+  expect(await tablesWith(server, MARKER)).toContain('records');
+});
+
+test('a closed incident loses its people once the period has passed, and keeps its counts', async () => {
+  const { server, admin, coordinator, reporter, old, open, phone, wait } = await closedLongAgo();
+  await admin.ok('PUT', '/privacy/retention', { years: 1 });
+  await wait(360);
+  expect(await tablesWith(server, MARKER)).toContain('records');
+  await wait(10);
+
+  expect(await tablesWith(server, MARKER)).toEqual([]);
+  expect(await admin.find('incident', old)).toMatchObject({
+    title: '[…] fell',
+    status: 'closed',
+    severity: 'minor',
+  });
+  expect(
+    (await admin.all('injury')).map(({ personName, treatment }) => [personName, treatment]).sort(),
+  ).toEqual([
+    ['Still Open', undefined],
+    ['[…]', 'doctor'],
+  ]);
+  const history = JSON.stringify([
+    await admin.ok('GET', `/incidents/${old}/history`),
+    await admin.find('incident', old),
+  ]);
+  for (const { uid } of [admin, coordinator, reporter]) expect(history).not.toContain(uid);
+  expect((await reporter.all('incident')).map(({ id }) => id)).toEqual([open]);
+  await phone.restart();
+  await phone.sync();
+  expect(allOn(phone)).not.toMatch(MARKER);
+
+  const { version } = (await admin.find('incident', old))!;
+  await wait(1);
+  expect((await admin.find('incident', old))?.version).toBe(version);
+  expect(await admin.ok('GET', '/privacy/retention/preview?years=1')).toMatchObject({ incidents: 0 });
+});
+
+test('a clock that jumps ahead erases nothing', async () => {
+  const { server, admin, wait } = await closedLongAgo();
+  await admin.ok('PUT', '/privacy/retention', { years: 1 });
+  server.jumpClock(3000 * DAY);
+  await wait(0);
+  expect((await admin.all('injury')).map(({ personName }) => personName)).toContain('Zeb Qwarkstra');
+});
