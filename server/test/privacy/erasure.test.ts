@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { addAction, addWebhook, closeIncident, setUp } from '../outbound/setUp';
 import { Client, registerAdmin } from '../support/client';
 import { TestDevice } from '../support/device';
-import { wordText } from '../support/documents';
+import { readDocument } from '../support/documents';
 import { guestReport, hangPoster } from '../support/guest';
 import { startReceiver } from '../support/receiver';
 import { allOn, erase, filesWith, findingsOf, pdfNaming, tablesWith } from './support';
@@ -95,7 +95,10 @@ describe('a privacy request', () => {
       'Witnesses',
     ]);
     const keys = items.map(({ key }) => key);
-    const text = await wordText((await admin.request('POST', '/privacy/export', { name: NAME, keys })).bytes);
+    const { text } = await readDocument(
+      (await admin.request('POST', '/privacy/export', { name: NAME, keys })).bytes,
+      'docx',
+    );
     for (const part of [
       leaver.email,
       'Saw it at the gate',

@@ -3,7 +3,10 @@ import type { Poster } from '@incident/core/posters/protocol';
 import { Client, incidentFields, type TestMember } from './client';
 
 export async function hangPoster(admin: TestMember, name = 'Kade Noord'): Promise<Poster> {
-  return admin.ok<Poster>('POST', '/posters', { siteId: await admin.create('site', { name }) });
+  const known = (await admin.all('site')).find((site) => site.name === name);
+  return admin.ok<Poster>('POST', '/posters', {
+    siteId: known?.id ?? (await admin.create('site', { name })),
+  });
 }
 
 export const guestReport = (fields: Record<string, unknown> = {}) => ({
