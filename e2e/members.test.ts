@@ -80,6 +80,7 @@ test('deactivating or demoting an admin revokes the keys and webhooks that are c
   await desk.page.getByRole('switch', { name: 'Planning' }).waitFor();
   await desk.screenshot('demote-admin-nl');
   await inDialog(desk.page, 'Opslaan').click();
+  await button(desk.page, 'Rol opgeven').click();
   await expect
     .poll(() => cas.call('GET', '/me'), { timeout: 20_000 })
     .toMatchObject({ member: { role: 'reporter' } });

@@ -145,7 +145,11 @@ describe('a deactivated member’s device keeps only what was saved and never se
   test('when it hears so at once', async () => {
     const app = await afterRefusal('deactivated');
     expect([...left(), phone.keychain.size]).toEqual([['MARK-unsent'], [], 0]);
-    expect(app.useSession.getState()).toMatchObject({ status: 'signedOut', lapsed: false });
+    expect(app.useSession.getState()).toMatchObject({
+      status: 'signedOut',
+      lapsed: false,
+      deactivated: { unsent: 1 },
+    });
   });
 
   test('when it had heard earlier that the sign-in was over', async () => {

@@ -57,7 +57,12 @@ export async function openWorkspace(
   }
   // A kill may have come between a pull and its tidying.
   if (engine.status.current.complete) void tidy();
+  const lastErasure = () => records.get('organisation', account.member.orgId)?.erasedAt;
+  let erasedAt = lastErasure();
   records.subscribe((change) => {
+    // An erasure may take a statement's file, and the last export may hold the name.
+    if (erasedAt !== lastErasure()) void tidy({ export: true });
+    erasedAt = lastErasure();
     const lostOne = (entity: Entity) => [...(change[entity] ?? [])].some((id) => !records.get(entity, id));
     // The last export may be of that incident.
     if (entities.some(lostOne)) void tidy({ export: lostOne('incident') });

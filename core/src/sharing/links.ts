@@ -10,16 +10,14 @@ export const canShareOutside = ({ status }: Incident) => status !== 'draft';
 
 /** The addresses in a typed or pasted list. Mail programs write one as `Vries, Piet <piet@example.com>`. */
 export function addressesIn(list: string): string[] {
-  return list.split(/[;\n]/).flatMap((part) =>
-    part
-      .replace(/"[^"]*"\s*(?=<)/g, '')
-      .split(/(<[^<>]*>)/)
-      .flatMap((piece, index, pieces) => {
-        if (index % 2 === 1) return piece.slice(1, -1).trim();
-        const words = piece.split(/[\s,]+/).filter(Boolean);
-        const isName = index < pieces.length - 1;
-        return isName ? words.filter((word) => word.includes('@')) : words;
-      }),
+  const unquoted = list.replace(/"[^"]*"\s*(?=<)/g, '');
+  return unquoted.split(/[;\n]/).flatMap((part) =>
+    part.split(/(<[^<>]*>)/).flatMap((piece, index, pieces) => {
+      if (index % 2 === 1) return piece.slice(1, -1).trim();
+      const words = piece.split(/[\s,]+/).filter(Boolean);
+      const isName = index < pieces.length - 1;
+      return isName ? words.filter((word) => word.includes('@')) : words;
+    }),
   );
 }
 

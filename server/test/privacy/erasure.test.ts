@@ -115,10 +115,10 @@ describe('a privacy request', () => {
       'change_results',
       'history',
       'jobs',
-      'media',
       'records',
       'share_links',
     ]);
+    expect(await server.services.db.selectFrom('media').select('id').execute()).toHaveLength(1);
     const figures = await admin.ok('GET', '/kpis');
 
     const found = await findingsOf(admin, NAME);

@@ -6,7 +6,7 @@ import { closeIncident, setUp } from '../outbound/setUp';
 import { TestDevice } from '../support/device';
 import { allOn, pdfNaming, tablesWith } from './support';
 
-const MARKER = /qwarkstra|vlox|ottoline/i;
+const MARKER = /qwarkstra(?! Bouw)|vlox|ottoline/i;
 
 async function closedLongAgo() {
   const team = await setUp();
@@ -14,7 +14,10 @@ async function closedLongAgo() {
   const [old, open] = [await reporter.report({ title: 'Qwarkstra fell' }), await reporter.report()];
   const phone = await TestDevice.synced(coordinator);
   await phone.create('injury', { incidentId: old, personName: 'Zeb Qwarkstra', treatment: 'doctor' });
-  await phone.edit('incident', old, { 'standardFields.witnesses': 'Ottoline' });
+  await phone.edit('incident', old, {
+    'standardFields.witnesses': 'Ottoline',
+    'industryFields.client': 'Qwarkstra Bouw',
+  });
   await phone.sync();
   const fileId = randomUUID();
   const statement = {
@@ -64,6 +67,7 @@ test('a closed incident loses its people once the period has passed, and keeps i
   expect(await tablesWith(server, MARKER)).toEqual([]);
   expect(await admin.find('incident', old)).toMatchObject({
     title: '[…] fell',
+    industryFields: { client: 'Qwarkstra Bouw' },
     status: 'closed',
     severity: 'minor',
   });

@@ -1,6 +1,7 @@
 import { questionOfField } from '@incident/core/forms/describe';
 import { labelIn } from '@incident/core/forms/definition';
 import type { FormLibrary } from '@incident/core/forms/library';
+import { nameListOf } from '@incident/core/forms/names';
 import { kindOf } from '@incident/core/kinds/kinds';
 import type { Mentions } from '@incident/core/privacy/mentions';
 import type { Capacity } from '@incident/core/privacy/protocol';
@@ -115,6 +116,13 @@ export function wordingOf(library: FormLibrary, entity: Entity, field: string) {
       (value) =>
         mapTexts(value, (text) => mentions.masked(text), typed),
   };
+}
+
+/** Whether the field names a company, a place or a choice, by which incidents are counted. */
+export function namesAGroup(library: FormLibrary, entity: Entity, field: string): boolean {
+  const question = questionOfField(library, entity, field);
+  if (!question) return ['address', 'siteNames', 'rootCauses'].includes(field);
+  return nameListOf(question.key) !== undefined || question.type === 'one' || question.type === 'many';
 }
 
 export function labelOf(library: FormLibrary, entity: Entity, field: string, language: Language): string {

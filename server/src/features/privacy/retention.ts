@@ -20,7 +20,7 @@ import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
 import { readBundles, type Bundle } from './bundles';
 import { addTo, carryOut, type Plan } from './erase';
-import { attachmentErased, erasedWhole, identitiesIn, subjectOf, wordingOf } from './fields';
+import { attachmentErased, erasedWhole, identitiesIn, namesAGroup, subjectOf, wordingOf } from './fields';
 import { isEcho } from './find';
 
 /** Reports wait for the lock no longer than this many take. */
@@ -73,12 +73,14 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
     }
   }
 
-  const mentions = new Mentions(terms, { inPart: true });
+  const [whole, inPart] = [new Mentions(terms), new Mentions(terms, { inPart: true })];
   for (const part of parts) {
     if (standIns.size > 0) addTo(plan, part);
     for (const [field, values] of part.values) {
       const wording = wordingOf(library, part.entity, field);
       if (!wording || plan.get(part)?.has(field) || isEcho(bundle, part, field)) continue;
+      // Nobody looks on, and the firm Jansen Bouw is not Piet Jansen.
+      const mentions = namesAGroup(library, part.entity, field) ? whole : inPart;
       const texts = values.flatMap((value) => wording.textsIn(value));
       const isLeft = (value: unknown) => value != null && !isDeepStrictEqual(value, erasedWhole(value));
       if (HOLD_NAMES.includes(field) && values.some(isLeft)) addTo(plan, part, [field, erasedWhole]);
