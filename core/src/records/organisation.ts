@@ -41,6 +41,8 @@ export interface Organisation extends BaseRecord, Attached, Targets {
   injuryDetails?: boolean;
   /** Of everyone who sees injury data. */
   requireTwoFactor?: boolean;
+  /** When a name was last erased. Devices then go through the earlier values that they hold. */
+  erasedAt?: string;
   /** Holds made-up data, and says so on screen. */
   demo?: boolean;
   createdAt: string;

@@ -210,6 +210,30 @@ describe('a privacy request', () => {
     });
   });
 
+  test('reaches the extra columns of an import, which a second import does not bring back', async () => {
+    const { server, admin } = await setUp();
+    const form = new FormData();
+    const options = {
+      columns: { occurredAt: 'Date', title: 'Title', reference: 'Ref' },
+      defaults: { category: 'safety' },
+    };
+    form.set('options', JSON.stringify(options));
+    form.set(
+      'file',
+      new Blob([`Ref,Date,Title,Foreman\n7,2024-03-15,Pallet fell,${NAME}\n`]),
+      'register.csv',
+    );
+    await admin.ok('POST', '/imports', form);
+    const found = await findingsOf(admin, NAME);
+    expect(found.items).toHaveLength(1);
+    await erase(admin, found, found.items);
+    await admin.ok('POST', '/imports', form);
+    expect(await admin.all('incident')).toMatchObject([
+      { keptColumns: [{ heading: 'Foreman', text: '[…]' }] },
+    ]);
+    expect(await tablesWith(server, MARKER)).toEqual([]);
+  });
+
   test("does not delete the admin's own account", async () => {
     const { admin } = await setUp();
     await admin.invite('admin', 'Second');

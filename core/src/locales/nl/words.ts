@@ -55,6 +55,7 @@ export { default as photos } from './photos.json';
 export { default as pickers } from './pickers.json';
 export { default as posterPrint } from './posterPrint.json';
 export { default as posters } from './posters.json';
+export { default as privacy } from './privacy.json';
 export { default as problems } from './problems.json';
 export { default as questions } from './questions.json';
 export { default as rates } from './rates.json';

@@ -13,7 +13,7 @@ import { webhookJob } from '../webhooks/delivery';
 import { conflictIn, readBundles, type Bundle, type Part } from './bundles';
 import { attachmentErased, erasedWhole, identitiesIn, wordingOf, type Identity } from './fields';
 import { keyOf } from './find';
-import { maskLooseText, outsiderKey, readLooseTexts, readOutsiders } from './looseTexts';
+import { forgetImportChoices, maskLooseText, outsiderKey, readLooseTexts, readOutsiders } from './looseTexts';
 
 /** Per record of a bundle, what becomes of which field. */
 export type Plan = Map<Part, Map<string, Revision>>;
@@ -145,6 +145,7 @@ export async function eraseFindings(write: OrgWrite, actor: Actor, keys: readonl
     if (plan.size > 0) await carryOut(write, actor, bundle, plan);
   }
 
+  await forgetImportChoices(db, orgId, mentions);
   for (const text of await readLooseTexts(db, orgId))
     if (chosen.has(text.key)) await maskLooseText(db, text, mentions);
   for (const { id } of await readOutsiders(db, orgId)) {

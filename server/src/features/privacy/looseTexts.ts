@@ -47,3 +47,11 @@ export const readOutsiders = (db: Db, orgId: string) =>
   db.selectFrom('share_links').select(['id', 'email', 'incident_id']).where('org_id', '=', orgId).execute();
 
 export const outsiderKey = (linkId: string) => `outsider/${linkId}`;
+
+/** An import remembers which word meant which member. That only saves choosing again, so it goes whole. */
+export async function forgetImportChoices(db: Db, orgId: string, mentions: Mentions) {
+  const runs = await db.selectFrom('imports').select(['id', 'choices']).where('org_id', '=', orgId).execute();
+  for (const { id, choices } of runs)
+    if (choices && mentions.excerptOf(choices))
+      await db.updateTable('imports').set({ choices: null }).where('id', '=', id).execute();
+}
