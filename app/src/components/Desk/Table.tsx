@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, radius, size } from '../../theme';
@@ -42,6 +42,7 @@ export function Table<R extends { id: string }>({
 }: Props<R>) {
   const t = useText('desk');
   const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
   const [width, setWidth] = useState(0);
   const [cursor, setCursor] = useState<{ id: string; byKey: boolean }>();
@@ -58,11 +59,14 @@ export function Table<R extends { id: string }>({
   const count = Math.max(reached, furthest + 2);
 
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [order]);
-  useEffect(() => {
-    const [y, { top, height }] = [openAt * table.row, viewport.current];
-    if (openAt < 0 || (y >= top && y + table.row <= top + height)) return;
-    scroller.current?.scrollTo({ y: y < top ? y : y + table.row - height, animated: false });
-  }, [openAt]);
+  const keepInView = useCallback((row: View) => {
+    if (!content.current) return;
+    row.measureLayout(content.current, (_x, y, _width, rowHeight) => {
+      const { top, height } = viewport.current;
+      const to = Math.min(y, Math.max(top, y + rowHeight - height));
+      if (height && to !== top) scroller.current?.scrollTo({ y: to, animated: false });
+    });
+  }, []);
 
   function handle(event: RowEvent, id: string) {
     if (event === 'open') {
@@ -135,20 +139,23 @@ export function Table<R extends { id: string }>({
               if (isNearEnd && count < rows.length) setReach({ order, count: count + PAGE });
             }}
           >
-            {rows.slice(0, count).map((record, index) => (
-              <TableRow
-                key={record.id}
-                record={record}
-                columns={shown}
-                name={nameOf(record)}
-                isOpen={index === openAt}
-                isTicked={ticks?.ids.has(record.id)}
-                isTabStop={index === (cursorAt < count ? cursorAt : 0)}
-                takesFocus={cursor?.id === record.id && cursor.byKey}
-                onEvent={onEvent}
-                testID={rowTestID}
-              />
-            ))}
+            <View ref={content} collapsable={false}>
+              {rows.slice(0, count).map((record, index) => (
+                <TableRow
+                  key={record.id}
+                  record={record}
+                  columns={shown}
+                  name={nameOf(record)}
+                  isOpen={index === openAt}
+                  isTicked={ticks?.ids.has(record.id)}
+                  isTabStop={index === (cursorAt < count ? cursorAt : 0)}
+                  takesFocus={cursor?.id === record.id && cursor.byKey}
+                  onEvent={onEvent}
+                  onShown={keepInView}
+                  testID={rowTestID}
+                />
+              ))}
+            </View>
           </ScrollView>
         </View>
       )}

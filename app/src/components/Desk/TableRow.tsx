@@ -57,6 +57,8 @@ type Props<R> = {
   isTabStop: boolean;
   takesFocus: boolean;
   onEvent: (event: RowEvent, id: string) => void;
+  /** Called when it becomes the open row. */
+  onShown: (row: View) => void;
   testID: string;
 };
 
@@ -69,12 +71,14 @@ function Row<R extends { id: string }>({
   isTabStop,
   takesFocus,
   onEvent,
+  onShown,
   testID,
 }: Props<R>) {
   const t = useText('desk');
   const row = useRef<View>(null);
   const [hovered, setHovered] = useState(false);
   useEffect(() => void (takesFocus && row.current?.focus()), [takesFocus]);
+  useEffect(() => void (isOpen && row.current && onShown(row.current)), [isOpen, onShown]);
   const keys = {
     onKeyDown(pressed: { key?: string; defaultPrevented: boolean; preventDefault(): void }) {
       const event = eventsByKey[pressed.key ?? ''];
@@ -113,7 +117,7 @@ function Row<R extends { id: string }>({
       {columns.map((column) => {
         const content = column.cell(record);
         return (
-          <View key={column.key} role="cell" style={cellStyle(column)}>
+          <View key={column.key} role="cell" style={[cellStyle(column), styles.content]}>
             {typeof content === 'string' ? <CellText main={!column.width}>{content}</CellText> : content}
           </View>
         );
@@ -135,15 +139,18 @@ const styles = StyleSheet.create({
   },
   hovered: { backgroundColor: colors.page },
   open: { backgroundColor: colors.primarySoft },
+  // Badges go to a second line rather than push the words out.
   cell: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
     paddingLeft: space.sm,
-    overflow: 'hidden',
+    paddingRight: space.xs,
   },
+  content: { paddingVertical: space.xs },
   rest: { flex: 1, minWidth: 0 },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through', color: colors.muted },
   tick: {
     width: table.tick,
