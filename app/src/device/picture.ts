@@ -10,7 +10,8 @@ export async function offerPicture(
   view: RefObject<View | null>,
   name: string,
 ): Promise<void> {
-  const uri = await captureRef(view, { format: 'png', result: 'tmpfile' });
+  // Without `useRenderInContext`, iOS gives a blank image of a view that is wider than the screen.
+  const uri = await captureRef(view, { format: 'png', useRenderInContext: true });
   // iOS gives a path, Android a URL.
   await offerLocalFile(uri.startsWith('/') ? `file://${uri}` : uri, name, 'image/png').finally(() =>
     releaseCapture(uri),
