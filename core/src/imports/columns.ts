@@ -66,12 +66,17 @@ export function check({ key, question }: Target, value: Answer): Answer | Fault 
   return new Fault(found?.code ?? 'invalid', found?.params);
 }
 
+/** Dates with a time hardly repeat, and would fill the memory. */
+const MOST_REMEMBERED = 20_000;
+
 /** Dates and words repeat, and are slow to read. */
 function remembered<Result>(work: (cell: Cell) => Result): (cell: Cell) => Result {
   const results = new Map<Cell, Result>();
   return (cell) => {
-    if (!results.has(cell)) results.set(cell, work(cell));
-    return results.get(cell) as Result;
+    if (results.has(cell)) return results.get(cell) as Result;
+    const result = work(cell);
+    if (results.size < MOST_REMEMBERED) results.set(cell, result);
+    return result;
   };
 }
 
@@ -166,8 +171,17 @@ function numberReader(source: ColumnSource): ColumnReader {
   const mark = source.decimalMark ?? (shown.size === 1 ? [...shown][0] : undefined);
   if (!mark && doubtful) throw ask('import_decimal_mark', 'decimalMark', source, doubtful);
 
+  /** The 4 in "ca. 4" or "4 (slightly)". */
+  const headsAmongWords = (cell: Cell) =>
+    isHeadcount(target) && parse(cell).kind === 'invalid'
+      ? /^[^\d#]*(\d+)\D*$/.exec(textOf(cell))?.[1]
+      : undefined;
+
   return {
+    isRough: (cell) => headsAmongWords(cell) !== undefined,
     read(cell) {
+      const heads = headsAmongWords(cell);
+      if (heads) return settle(Number(heads));
       const parsed = parse(cell);
       if (parsed.kind === 'number') return settle(parsed.value);
       if (parsed.kind !== 'ambiguous') {

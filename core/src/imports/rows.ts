@@ -193,6 +193,17 @@ export class RowReader {
     return this.report(key, new Fault('import_date_too_early'));
   }
 
+  /** A row with only a date and a number was filled in ahead of time. One that says more is named after its day. */
+  private titleWithoutWords(row: SourceRow, key: string): string | undefined {
+    const bare = ['occurredAt', 'time', 'reference'].map((one) => this.byKey.get(one)?.heading);
+    const saysMore = this.context.sources.some(
+      ({ heading, cellOf }) => !bare.includes(heading) && textOf(cellOf(row)),
+    );
+    this.report(key, new Fault('import_no_title'), !saysMore);
+    const date = this.values.get('occurredAt');
+    return isDated(date) ? date.day : undefined;
+  }
+
   private wording(row: SourceRow): { title?: Answer; description?: Answer } {
     let [title, description] = [this.text('title'), this.text('description')];
     const from = description ? 'description' : 'title';
@@ -212,7 +223,7 @@ export class RowReader {
     const chosen = [title && oneLine(title), description && titleFrom(description), titleFrom(kind)].find(
       (text) => text && codePointCount(text) >= SHORTEST_TITLE,
     );
-    if (!chosen) return this.report(titleSource, new Fault('import_no_title'), true) ?? {};
+    if (!chosen) return { title: this.titleWithoutWords(row, titleSource) };
     return {
       title: this.stored('title', chosen, titleSource),
       description: this.stored('description', description, from),
@@ -326,6 +337,7 @@ export class RowReader {
     else if (countsNobody) fields.anyoneHurt ??= 'no';
     if (this.values.get('injury.dead')) fields.severity ??= 'fatal';
     const assumed = ['status', 'category', 'createdAt'].filter((key) => !this.given.has(key));
+    if (this.findings.some(({ fault }) => fault.code === 'import_no_title')) assumed.push('title');
     if (!this.given.has('category') && !this.given.has('nearMiss')) assumed.push('nearMiss');
     if (!this.given.has('injury.injured') && !this.given.has('injury.victims')) assumed.push('people');
     const incident = fields as IncidentFields;

@@ -167,6 +167,22 @@ describe('who was hurt', () => {
     ]);
   });
 
+  test('a count among words is read, and a row without a description is not lost', async () => {
+    const admin = await newAdmin();
+    const file = lines(
+      'Nr;Datum;Titel;Gewonden',
+      '1;2025-01-13;;ca. 2',
+      '2;2025-01-14;Val;1',
+      '3;2025-01-15;;',
+    );
+    expect(await importFile(admin, file)).toMatchObject({ created: 2, failed: 1 });
+    expect((await contentOf(admin))[0]).toMatchObject({
+      title: '2025-01-13',
+      people: [{}, {}],
+      keptColumns: [{ text: 'ca. 2' }],
+    });
+  });
+
   test('an accident without a class has someone hurt, and is a gap beside the rates', async () => {
     const admin = await newAdmin();
     await importFile(admin, sample('register-v1.csv'));

@@ -1,6 +1,6 @@
 import { Refusal } from '@incident/core/problems';
 
-/** The one whose turn it is, and those who wait with their file in memory. */
+/** The one whose turn it is, and those who wait. */
 const PLACES = 3;
 /** So that one organisation's slow uploads cannot take every place. */
 const PLACES_PER_ORGANISATION = 2;

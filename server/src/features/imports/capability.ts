@@ -5,11 +5,12 @@ import type { Actor } from '@incident/core/rules/permissions';
 import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
-import { readUpload } from '../../foundation/http/readUpload';
-import { createAdmission } from './admission';
+import { fileTooLarge, takeUpload } from '../../foundation/http/readUpload';
+import { createAdmission, type Ticket } from './admission';
 import { assess } from './assess';
 import { createPlanner, LARGE_FILE_BYTES } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
+import { openSpool } from './spool';
 import { storeImport } from './store';
 import { importMigrations } from './tables';
 import { undoImport } from './undo';
@@ -60,9 +61,15 @@ export const imports: Capability = {
       async (request, reply) => {
         const actor = importing(request.actor);
         const length = Number(request.headers['content-length'] ?? Infinity);
-        const ticket = length > LARGE_FILE_BYTES ? admit(actor.orgId) : undefined;
+        const spool = await openSpool();
+        let ticket: Ticket | undefined;
         try {
-          const { fields, file } = await readUpload(request, importLimits.bytes);
+          if (length > LARGE_FILE_BYTES) ticket = admit(actor.orgId);
+          const { fields, file } = await takeUpload(request, importLimits.bytes, async (part) => {
+            await spool.fill(part.file);
+            return { name: part.filename ?? '', isCut: part.file.truncated };
+          });
+          if (file.isCut) throw fileTooLarge(importLimits.bytes);
           const options = readOptions(fields.options);
           // The app drops a preview at each new choice. One that still waits gives up its place.
           const giveUp = () => ticket?.leave();
@@ -72,12 +79,13 @@ export const imports: Capability = {
           if (stopping.signal.aborted || (options.dryRun && request.socket.destroyed))
             throw new Refusal('import_interrupted');
 
-          const plan = await planner.plan(actor, file.bytes, options);
+          const plan = await planner.plan(actor, await spool.read(), options);
           if (options.dryRun) return (await assess(db, actor.orgId, plan)).reply;
           const name = parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
           return await storeImport(services, actor, plan, name, stopping.signal);
         } finally {
           ticket?.leave();
+          await spool.close();
         }
       },
     );

@@ -64,12 +64,14 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const table = await readTable(file, options, targets);
 
-  // As bytes, outside the heap: as objects, the rows of a large file would take several times as much.
-  const accepted: { time: number; planned: Buffer; records: Buffer }[] = [];
+  // As text: as objects, the rows of a large file would take several times as much memory.
+  const accepted: { time: number; planned: string; records: string }[] = [];
   const failures: RowPlace[] = [];
-  const asBytes = (value: PlannedRow | RowRecords) => Buffer.from(JSON.stringify(value));
   const context = { ...setting, targets, newId: randomUUID };
-  const planned = planImport(table, options, context, ({ number: row, sheet }, records, problems) => {
+  const planned = planImport(table, options, context, (source, records, problems) => {
+    const { number: row, sheet } = source;
+    // Read for the last time, so its cells can make room for its records.
+    source.cells = [];
     const line = sheet === undefined ? row : accepted.length + failures.length;
     if (!records) return void failures.push({ row, sheet, line, problems });
     const { incident, place } = records;
@@ -77,8 +79,15 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
     const likeness = likenessOf(incident, settings.timeZone);
     accepted.push({
       time: Date.parse(incident.occurredAt),
-      planned: asBytes({ row, sheet, line, problems, fingerprint: key, likeness }),
-      records: asBytes(records),
+      planned: JSON.stringify({
+        row,
+        sheet,
+        line,
+        problems,
+        fingerprint: key,
+        likeness,
+      } satisfies PlannedRow),
+      records: JSON.stringify(records),
     });
   });
 
