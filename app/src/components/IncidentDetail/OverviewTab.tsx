@@ -29,6 +29,7 @@ import { DeadlineNotice } from '../Investigation/DeadlineNotice';
 import { SignRequest } from '../Investigation/SignRequest';
 import { Delivery } from './Delivery';
 import { HeldOpenNotice } from './HeldOpenNotice';
+import { KeptColumns } from './KeptColumns';
 import { PlaceCard } from './PlaceCard';
 import { StatusCard } from './StatusCard';
 import { TabPage } from '../shared/TabPage';
@@ -109,12 +110,12 @@ export default function OverviewTab({ incident }: TabProps) {
           details={[
             [field('number'), number ? `#${number}` : list('pending')],
             [field('category'), category && categoryLabels[category][language]],
-            [field('occurredAt'), dates.full(incident.occurredAt)],
+            [field('occurredAt'), dates.occurred(incident)],
             [field('reporterUid'), reporter],
             [field('siteId'), site?.name],
             [field('anyoneHurt'), anyoneHurt && yesNoUnknownLabels[anyoneHurt][language]],
             [field('reference'), incident.reference],
-            [field('closedAt'), closedAt && dates.full(closedAt)],
+            [field('closedAt'), closedAt && dates.occurred({ ...incident, occurredAt: closedAt })],
           ]}
         />
         {!!incident.closeReason && (
@@ -123,6 +124,7 @@ export default function OverviewTab({ incident }: TabProps) {
           </Field>
         )}
       </Card>
+      <KeptColumns incident={incident} />
       <GuestCard report={guestReport} hasThread />
       {placeInMain && <PlaceCard incident={incident} />}
     </TabPage>

@@ -72,7 +72,9 @@ export function Timeline({ answers }: FileProps) {
               </View>
               <Stack gap="xxs" grow style={styles.entry}>
                 <Row justify="space-between" style={captionLine}>
-                  <AppText variant="caption">{dates.full(at)}</AppText>
+                  <AppText variant="caption">
+                    {isIncident ? dates.occurred(file.incident) : dates.full(at)}
+                  </AppText>
                   {moment && !isClosed(answers) && (
                     <RowButtons
                       inCaption

@@ -13,7 +13,7 @@ import type { Block, DocumentModel, Field, Tile } from '../../foundation/documen
 import { analyses, documentName, documents, signoffs, statements, timeline } from './fileParts';
 import { evidence, measureTable } from './measures';
 import { gallery } from './photos';
-import { addressOf, causeNote, story, whenAndWhere } from './story';
+import { addressOf, causeNote, hasTime, story, when, whenAndWhere } from './story';
 import { dotted, fieldsOf, paragraph, section, type Telling } from './telling';
 
 /** Which chapter prints which of the form's answers. Any other answer is a circumstance of the accident. */
@@ -58,7 +58,11 @@ function keyDates(telling: Telling): Tile[] {
   const dueOn = deadline && 'dueOn' in deadline ? deadline.dueOn : undefined;
   const moment = (at: string) => ({ value: date(at), note: date(at, 'time') });
   return [
-    { label: t('accidentOn'), ...moment(file.incident.occurredAt) },
+    {
+      label: t('accidentOn'),
+      ...moment(file.incident.occurredAt),
+      ...(!hasTime(telling) && { note: undefined }),
+    },
     {
       label: t('notifiedOn'),
       ...(notice ? moment(notice.notifiedAt!) : { value: t('missing'), tone: 'warning' }),
@@ -114,13 +118,13 @@ function victims(telling: Telling): Block[] {
 }
 
 function accident(telling: Telling): Block[] {
-  const { file, language, date, investigation } = telling;
+  const { file, language, investigation } = telling;
   const { incident, site } = file;
   const t = wordsOf(telling);
   const summary = translator('summary', language);
   const placed = Object.values(ANSWERS).join(' ').split(' ');
   const circumstances = [
-    { label: summary('occurredAt'), value: date(incident.occurredAt, 'dateTime') },
+    { label: summary('occurredAt'), value: when(telling) },
     needed(telling, t('place'), dotted(site?.name, addressOf(telling) ?? site?.address)),
     ...detailsOf([summary('weather'), incident.weather && describeWeather(incident.weather, language)]),
     ...formAnswers(telling).filter(({ key }) => !placed.includes(key)),

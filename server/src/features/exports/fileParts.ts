@@ -6,16 +6,18 @@ import type { CaseDocument } from '@incident/core/records/investigation';
 import { detailsOf } from '@incident/core/sharing/summary';
 import { analysisMethodLabels, documentTypeLabels } from '@incident/core/text/vocabulary';
 import type { Block, Tile } from '../../foundation/documents/model';
+import { hasTime } from './story';
 import { dotted, fieldsOf, lines, paragraph, section, type Telling } from './telling';
 
 // The parts of the investigation file, as both layouts print them.
 
 /** Nothing while it would only repeat the time of the incident. */
-export function timeline({ file, date, investigation, language }: Telling): Block[] {
+export function timeline(telling: Telling): Block[] {
+  const { file, date, investigation, language } = telling;
   if (!file.moments?.length) return [];
   const entries = timelineOf(file).map(({ at, moment, notice }, index, all) => ({
     when: {
-      text: date(at, 'time'),
+      text: moment || notice || hasTime(telling) ? date(at, 'time') : '–',
       note: index > 0 && date(all[index - 1]!.at) === date(at) ? undefined : date(at),
     },
     what:

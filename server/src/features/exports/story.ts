@@ -3,6 +3,7 @@ import { causeName, causesOf, factorName, type ListedCause } from '@incident/cor
 import { excerpt } from '@incident/core/text/excerpt';
 import { describeActionStatus, describeStatus } from '@incident/core/rules/statusWords';
 import { describeWeather } from '@incident/core/weather/describe';
+import { hasKnownTime } from '@incident/core/rules/occurrence';
 import { isOverdue } from '@incident/core/rules/status';
 import type { Block, Cell } from '../../foundation/documents/model';
 import { photosAt } from './photos';
@@ -21,8 +22,13 @@ export function addressOf({ file: { incident }, t }: Telling): string | undefine
   return address && addressSource === 'approximate' ? t('approximate', { address }) : address;
 }
 
-export const whenAndWhere = ({ file, date }: Telling) =>
-  dotted(date(file.incident.occurredAt, 'dateTime'), file.site?.name);
+export const hasTime = ({ file, organisation }: Telling) =>
+  hasKnownTime(file.incident, organisation.timeZone);
+
+export const when = (telling: Telling) =>
+  telling.date(telling.file.incident.occurredAt, hasTime(telling) ? 'dateTime' : 'date');
+
+export const whenAndWhere = (telling: Telling) => dotted(when(telling), telling.file.site?.name);
 
 /** The kind of cause: direct, or its basic risk factor. */
 export function causeNote({ answers, investigation, language }: Telling, cause: ListedCause) {

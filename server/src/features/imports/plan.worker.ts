@@ -4,7 +4,6 @@ import type { FormSettings } from '@incident/core/records/organisation';
 import { planImport } from '@incident/core/imports/plan';
 import type { EarlierChoices } from '@incident/core/imports/recall';
 import type { ImportOptions, Reading } from '@incident/core/imports/protocol';
-import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
 import { importTargets, type Setting } from '@incident/core/imports/targets';
 import { Refusal, type Problem } from '@incident/core/problems';
