@@ -8,5 +8,6 @@ export function receiptView(snapshot: Snapshot, entity: string, id: string) {
     .filter(({ incidentId, guestReportId }) => incidentId === incident?.id && guestReportId === id)
     .map(({ text }) => text as string)
     .sort();
-  return { ...(incident && { number: incident.number, status: incident.status }), messages };
+  const status = incident?.voidReason ? 'closed' : incident?.status;
+  return { ...(incident && { number: incident.number, status }), messages };
 }
