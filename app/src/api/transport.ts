@@ -1,6 +1,7 @@
 import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 import { openFolder } from '../device/files';
+import { gzipped } from '../device/gzip';
 import { uploadFile } from '../device/upload';
 import { authorization, errorBodyOf, isWebPage, type Credentials } from './http';
 
@@ -28,13 +29,16 @@ export function createTransport(credentials: Credentials, scope: string): Transp
     const { status, data } = await transfer(credentials, request, progress);
     return { status, body: data };
   }
-  const asJson = {
-    headers: { 'Content-Type': 'application/json' },
-    transformRequest: (json: string) => json,
-  };
   return {
     get: (url, progress) => send({ url }, progress),
-    post: (url, data, progress) => send({ method: 'POST', url, data, ...asJson }, progress),
+    async post(url, json, progress, gzip) {
+      const body = gzip ? await gzipped(json) : undefined;
+      const headers = { 'Content-Type': 'application/json', ...(body && { 'Content-Encoding': 'gzip' }) };
+      return send(
+        { method: 'POST', url, data: body ?? json, headers, transformRequest: (data) => data },
+        progress,
+      );
+    },
     async upload(file, progress) {
       // The server may ask back a file that this device only downloaded.
       const folder = (await openFolder(scope, 'own').has(file.id)) ? 'own' : 'cache';

@@ -1,5 +1,6 @@
 import { problem, Refusal, type Problem } from '../problems';
-import type { PullReply, PushReply } from '../sync/protocol';
+import { fillInEcho, sentFieldsOf } from '../sync/echo';
+import type { Change, PullReply, PushReply } from '../sync/protocol';
 import type { FileUpload, HttpReply, Transfer, Transport } from './ports';
 
 /** A call is given up after this long without progress. */
@@ -9,6 +10,10 @@ const WAIT_SECONDS = 25;
 /** The system takes up to this much of an upload at once, and reports nothing while it trickles out. */
 const SEND_BUFFER_BYTES = 1_000_000;
 const SLOWEST_BYTES_PER_MS = 8;
+/** Below this, compressing saves a packet or two. */
+const GZIP_FROM_CHARACTERS = 4096;
+/** How a firewall, or a proxy that drops the header, answers a body that it cannot read. */
+const UNREADABLE = [400, 403, 406, 415];
 
 /** The product's own error in a reply. A guest network's login page has none, whatever its status. */
 export function problemIn({ body }: HttpReply): Problem | undefined {
@@ -54,6 +59,7 @@ export async function withStallTimeout(
 export class Connection {
   /** The last upload was still unanswered 15 s after the system had taken all of it. */
   private isTrickling = false;
+  private mayGzip = true;
   /** As the last pull had it. */
   filesWanted: PullReply['filesWanted'];
 
@@ -62,12 +68,22 @@ export class Connection {
     private readonly closed: AbortSignal,
   ) {}
 
-  async push(json: string, changeIds: readonly string[]): Promise<PushReply> {
-    const send = (transfer: Transfer) => this.transport.post('/sync', json, transfer);
-    const reply = await withStallTimeout(send, [this.closed]);
+  async push(json: string, changes: readonly Change[]): Promise<PushReply> {
+    const send = (gzip: boolean) =>
+      withStallTimeout((transfer) => this.transport.post('/sync', json, transfer, gzip), [this.closed]);
+    const gzip = this.mayGzip && json.length >= GZIP_FROM_CHARACTERS;
+    let reply = await send(gzip);
+    if (gzip && UNREADABLE.includes(reply.status)) {
+      reply = await send(false);
+      this.mayGzip = reply.status !== 200;
+    }
     const body = reply.body as Partial<PushReply> | undefined;
-    const answersAll = changeIds.every((id, index) => body?.results?.[index]?.id === id);
+    const answersAll = changes.every(({ id }, index) => body?.results?.[index]?.id === id);
     if (reply.status !== 200 || !body?.pushed || !answersAll) throw refusalFor(reply);
+    if (body.page) {
+      fillInEcho(body.page, sentFieldsOf(changes));
+      this.filesWanted = body.page.filesWanted;
+    }
     return body as PushReply;
   }
 

@@ -78,7 +78,7 @@ export class SyncEngine {
     this.editor = new Editor(parts);
     this.forgetter = new Forgetter(parts, closing.signal, uid, (key) => this.editor.keep(key, null));
     this.puller = new Puller(parts);
-    this.pusher = new Pusher(parts);
+    this.pusher = new Pusher(parts, this.puller);
     this.uploader = new Uploader(parts);
   }
 
@@ -195,7 +195,7 @@ export class SyncEngine {
     if (mayBeRestored || !this.pusher.hasWork) await this.pull();
     while (this.pusher.hasWork) {
       await this.push();
-      await this.pull();
+      if (!(await this.pusher.hasPulled)) await this.pull();
     }
     onTextSynced?.();
     await this.forget();
@@ -264,6 +264,7 @@ export class SyncEngine {
   async close(): Promise<void> {
     this.closing.abort();
     await Promise.allSettled(this.running);
+    await this.puller.idle();
   }
 
   /**

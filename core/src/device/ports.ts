@@ -56,7 +56,8 @@ export interface Transfer {
 /** Signed-in HTTP. Each call rejects when no answer came, and stops when its signal aborts. */
 export interface Transport {
   get(path: string, transfer: Transfer): Promise<HttpReply>;
-  post(path: string, json: string, transfer: Transfer): Promise<HttpReply>;
+  /** With `gzip`, the body goes compressed where the platform can do that. */
+  post(path: string, json: string, transfer: Transfer, gzip?: boolean): Promise<HttpReply>;
   upload(file: FileUpload, transfer: Transfer): Promise<HttpReply>;
 }
 

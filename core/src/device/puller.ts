@@ -21,11 +21,29 @@ export class Puller {
     const { connection, copy } = this.parts;
     const since = copy.cursor;
     const page = await connection.pull(since, signal);
-    await this.inTurn(async () => {
-      // A pull that ran meanwhile has overtaken this answer.
-      if (copy.cursor === since) await this.pullFrom(Promise.resolve(page));
-    });
+    await this.inTurn(() => this.continueWith(page, since));
     return page.removed.length > 0 || Object.values(page.records).some((records) => records.length > 0);
+  }
+
+  /** Takes the page that came with the answer to a push. Resolves to false if a pull is still needed. */
+  take(page: PullReply, since: string | undefined): Promise<boolean> {
+    return this.inTurn(async () => {
+      // The next batch travels while this page is stored.
+      await this.parts.ports.letOthersRun();
+      return this.continueWith(page, since);
+    });
+  }
+
+  /** Resolves when no page is being stored. */
+  idle(): Promise<void> {
+    return this.inTurn(async () => undefined);
+  }
+
+  private async continueWith(page: PullReply, since: string | undefined): Promise<boolean> {
+    // A pull that ran meanwhile has overtaken this answer.
+    if (this.parts.copy.cursor !== since) return false;
+    await this.pullFrom(Promise.resolve(page));
+    return true;
   }
 
   /** Takes over what another tab has stored. */

@@ -13,6 +13,7 @@ import {
   type QueueEntry,
 } from './entry';
 import { instantNow, type Parts } from './parts';
+import type { Puller } from './puller';
 
 /** Under the 1 MB that many proxies accept. */
 const LARGEST_BATCH = 750_000;
@@ -28,19 +29,30 @@ export class Pusher {
   private acceptedBytes = LARGEST_BATCH;
   /** Halves when a batch does not get through, and grows back slowly. */
   private carriedBytes = LARGEST_BATCH;
+  /** Whether the last answer has also brought the copy up to date. Sending never waits for that. */
+  hasPulled = Promise.resolve(false);
 
-  constructor(private readonly parts: Parts) {}
+  constructor(
+    private readonly parts: Parts,
+    private readonly puller: Puller,
+  ) {}
 
   get hasWork(): boolean {
     return !sendable(this.parts.queue.entries).next().done;
   }
 
   async run(): Promise<void> {
-    for (let batch = this.nextBatch(); batch.entries.length; batch = this.nextBatch()) {
+    let pull: { since?: string } | undefined = { since: this.parts.copy.cursor };
+    for (let batch = this.nextBatch(pull); batch.entries.length; batch = this.nextBatch(pull)) {
       const { entries, json, bytes } = batch;
+      this.hasPulled = Promise.resolve(false);
       try {
-        const changeIds = entries.map(({ change }) => change.id);
-        await this.record(entries, await this.parts.connection.push(json, changeIds));
+        const changes = entries.map(({ change }) => change);
+        const reply = await this.parts.connection.push(json, changes);
+        await this.record(entries, reply);
+        // If the page cannot be stored, the pull that follows says so.
+        if (reply.page) this.hasPulled = this.puller.take(reply.page, pull?.since).catch(() => false);
+        pull = reply.page && { since: reply.page.cursor };
         this.carriedBytes = Math.min(this.carriedBytes * 1.25, LARGEST_BATCH);
       } catch (error) {
         if (!isVerdict(error)) {
@@ -53,7 +65,7 @@ export class Pusher {
     }
   }
 
-  private nextBatch(): { entries: QueueEntry[]; json: string; bytes: number } {
+  private nextBatch(pull: object | undefined): { entries: QueueEntry[]; json: string; bytes: number } {
     const { queue, copy, ports, deviceId } = this.parts;
     const entries: QueueEntry[] = [];
     const changes: string[] = [];
@@ -70,8 +82,8 @@ export class Pusher {
       entries.push(entry);
       changes.push(json);
     }
-    const json = `{"deviceId":"${deviceId}","sentAt":"${instantNow(ports)}","changes":[${changes.join(',')}]}`;
-    return { entries, json, bytes };
+    const envelope = JSON.stringify({ deviceId, sentAt: instantNow(ports), pull });
+    return { entries, json: `${envelope.slice(0, -1)},"changes":[${changes.join(',')}]}`, bytes };
   }
 
   private async record(entries: QueueEntry[], { results, pushed }: PushReply): Promise<void> {

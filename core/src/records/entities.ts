@@ -52,4 +52,6 @@ export interface Records {
   children<E extends Entity>(entity: E, parentId: string): readonly RecordOf[E][];
   /** The write path asks this only of the small collections: members, sites and forms. */
   list<E extends Entity>(entity: E): readonly RecordOf[E][];
+  /** For `staffIn`, where reading every member is costly. */
+  staff?(): readonly RecordOf['member'][];
 }

@@ -35,3 +35,8 @@ export function requireAdminRemains(before: Member | undefined, after: Member, r
   const isLastToLeave = after.former && !others.length;
   if (!isLastToLeave && !others.some(isActiveAdmin)) throw new Refusal('last_admin');
 }
+
+/** Only these can be told of a record that is not theirs, or shared with them. */
+export const isStaff = ({ role }: Pick<Member, 'role'>) => role !== 'reporter';
+
+export const staffIn = (records: Records) => records.staff?.() ?? records.list('member').filter(isStaff);

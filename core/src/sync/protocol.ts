@@ -62,11 +62,15 @@ export const changeSchema = z.object({
   remove: listEdits.optional(),
 });
 
+export const cursorSchema = z.string().max(8000);
+
 /** Changes are parsed one by one, so that a malformed one does not stop the others. */
 export const pushSchema = z.object({
   deviceId: text(100, 1),
   sentAt: instant,
   changes: z.array(z.looseObject({ id: z.string().max(100) })).max(syncLimits.changes),
+  /** Asks for the `page` that a pull from this cursor would give after the push. */
+  pull: z.object({ since: cursorSchema.optional() }).optional(),
 });
 
 export interface ChangeResult {
@@ -89,6 +93,8 @@ export interface PushReply {
   results: ChangeResult[];
   /** A copy that has been pulled up to here contains every applied change of this push. */
   pushed: Watermark;
+  /** If it was asked for, and others' news is little. It leaves out the texts of this push: see `echo.ts`. */
+  page?: PullReply;
 }
 
 export interface PullReply {

@@ -192,7 +192,7 @@ test.each([
   const device = await TestDevice.synced(reporter);
   const photo = await device.takePhoto();
   await device.report({ photoPaths: [photo] });
-  for (const kind of ['push', 'pull', 'upload']) {
+  for (const kind of ['push', 'upload', 'pull']) {
     device.link = async (call) => (call.kind === kind ? reply : call.send());
     expect(await device.engine.sync()).toBe(false);
     expect(device.status).toMatchObject({ failure: { code: 'unreachable' }, refused: 0 });
@@ -246,8 +246,7 @@ test('an old echo that follows a delete does not bring the record back', async (
   const device = await TestDevice.synced(reporter);
   const id = await device.report({ status: 'draft' });
   const echo = gate();
-  device.link = (call) =>
-    call.send().then((reply) => (call.kind === 'pull' ? echo.pass().then(() => reply) : reply));
+  device.link = (call) => call.send().then((reply) => echo.pass().then(() => reply));
   const syncing = device.sync();
   await echo.reached;
   await device.engine.save({ entity: 'incident', recordId: id, op: 'delete' });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { HttpReply } from '@incident/core/device/ports';
+import { fillInEcho, sentFieldsOf } from '@incident/core/sync/echo';
 import type { PullReply } from '@incident/core/sync/protocol';
 import { checkPull } from './checks';
 import { Markers, markersIn } from './markers';
@@ -54,6 +55,11 @@ export class Inspector {
       if (body.results) this.referee.judgePush(member, JSON.parse(String(request.payload)), body.results);
       if (request.method === 'POST') this.follow();
       if (body.pulled) this.inspectPull(member, body);
+      if (body.page) {
+        const page = structuredClone(body.page);
+        fillInEcho(page, sentFieldsOf(JSON.parse(String(request.payload)).changes));
+        this.inspectPull(world.member(uid), page);
+      }
       const sent = markersIn(body.results ? String(request.payload) : '');
       // A value that lost goes back to its own sender, who may not be able to see it any more.
       const news = markersIn(text).filter((marker) => !sent.includes(marker));

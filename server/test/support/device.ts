@@ -13,6 +13,7 @@ export interface Call {
   kind: 'pull' | 'push' | 'upload';
   /** The path of a pull, the JSON of a push, or the id of a file. */
   content: string;
+  gzip?: boolean;
   transfer: Transfer;
   /** Passes the call on to the server. */
   send(): Promise<HttpReply>;
@@ -73,8 +74,14 @@ export class TestDevice {
         transport: {
           get: (path, transfer) =>
             through({ kind: 'pull', content: path, transfer, send: () => server.get(path, transfer) }),
-          post: (path, json, transfer) =>
-            through({ kind: 'push', content: json, transfer, send: () => server.post(path, json, transfer) }),
+          post: (path, json, transfer, gzip) =>
+            through({
+              kind: 'push',
+              content: json,
+              gzip,
+              transfer,
+              send: () => server.post(path, json, transfer, gzip),
+            }),
           upload: (file, transfer) =>
             through({
               kind: 'upload',

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import axios from 'axios';
 import type { MemoryFiles } from '../../../core/test/support/memoryPorts';
@@ -15,20 +16,24 @@ export function httpTransport(baseURL: string, token: string, { files }: MemoryF
     url: string,
     { signal }: Transfer,
     data?: FormData | Buffer,
-    type?: string,
+    headers?: Record<string, string>,
   ): Promise<HttpReply> {
     const reply = await http.request({
       method: data ? 'POST' : 'GET',
       url,
       data,
       signal,
-      headers: { 'content-type': type },
+      headers,
     });
     return { status: reply.status, body: reply.data };
   }
   return {
     get: call,
-    post: (path, json, transfer) => call(path, transfer, Buffer.from(json), 'application/json'),
+    post: (path, json, transfer, gzip) =>
+      call(path, transfer, gzip ? gzipSync(json, { level: 1, chunkSize: 256 * 1024 }) : Buffer.from(json), {
+        'content-type': 'application/json',
+        ...(gzip && { 'content-encoding': 'gzip' }),
+      }),
     upload(file, transfer) {
       const form = new FormData();
       for (const [name, value] of Object.entries(file)) form.set(name, value);

@@ -1,22 +1,21 @@
 import { id } from '@incident/core/records/values';
 import type { HistoryReply } from '@incident/core/sync/history';
-import { pushSchema, syncLimits } from '@incident/core/sync/protocol';
+import { cursorSchema, pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { explainAwaiting } from './awaitingTwoFactor';
 import type { Capability } from '../../foundation/capability';
 import { readHistory } from '../../foundation/records/history';
 import { goneRoute } from './gone';
-import { pull } from './pull';
+import { pageAfterPush, pull } from './pull';
 import { push } from './push';
 
 const tags = ['Sync'];
 const maxWaitSeconds = 60;
+const jsonType = 'application/json; charset=utf-8';
 
 const pullQuery = z.object({
-  since: z
-    .string()
-    .max(8000)
+  since: cursorSchema
     .optional()
     .describe('The cursor of the last reply. Without it, the pull starts at the beginning.'),
   wait: z.coerce
@@ -53,24 +52,28 @@ export const sync: Capability = {
           summary: 'Push changes',
           description:
             'A change is `{id, entity, recordId, op, at, base?, fields?, add?, remove?}`. ' +
-            'Each applies whole or not at all, and once however often it is sent.',
+            'Each applies whole or not at all, and once however often it is sent. ' +
+            'The body may be gzipped. With `pull`, the reply also has the `page` that `GET /sync` would give next, ' +
+            'unless that is long. In it, a field that is `null` has the text that the first change to that record sent.',
           body: pushSchema,
         },
       },
-      async ({ actor, session, body }) => explainAwaiting(session.member, await push(services, actor, body)),
+      async ({ actor, session, body }, reply) => {
+        const answer = explainAwaiting(session.member, await push(services, actor, body));
+        const page = body.pull && (await pageAfterPush(services, session.token, body.pull, body.changes));
+        if (!page) return answer;
+        const opening = `${JSON.stringify(answer).slice(0, -1)},"page":`;
+        return reply.type(jsonType).send(Buffer.concat([Buffer.from(opening), page, Buffer.from('}')]));
+      },
     );
 
     api.get(
       '/sync',
       { config, schema: { tags, summary: 'Pull what changed, for this role', querystring: pullQuery } },
       async ({ session, query }, reply) => {
-        const json = await pull(
-          services,
-          session,
-          query.since,
-          query.wait ? patience(reply, query.wait) : undefined,
-        );
-        return reply.type('application/json; charset=utf-8').send(json);
+        const waiting = query.wait ? patience(reply, query.wait) : undefined;
+        const { json } = await pull(services, session, query.since, { waiting });
+        return reply.type(jsonType).send(json);
       },
     );
 

@@ -85,7 +85,11 @@ const queriesFor = (shape: Shape) => ({
 
 const queriesByShape = new Map<string, ReturnType<typeof queriesFor>>();
 
-function prepare(actor: Actor, { seq, place, floor, formerChannels, formerUntil }: Cursor) {
+function prepare(
+  actor: Actor,
+  { seq, place, floor, formerChannels, formerUntil }: Cursor,
+  bytes = pageLimits.bytes,
+) {
   const holders = [memberChannel(actor.uid), ...sitesOf(actor).map(siteHolder)];
   const shape: Shape = {
     wholeChannels: wholeChannelsOf(actor),
@@ -103,7 +107,8 @@ function prepare(actor: Actor, { seq, place, floor, formerChannels, formerUntil 
     holders: JSON.stringify(holders),
     formerChannels: JSON.stringify(formerChannels),
     formerUntil,
-    ...pageLimits,
+    records: pageLimits.records,
+    bytes,
     ...Object.fromEntries(holders.map((holder, index) => [`holder${index}`, holder])),
   };
   return { ...queriesByShape.get(key)!, values };
@@ -133,9 +138,15 @@ async function remainingAfter(db: Db, actor: Actor, next: Cursor, sent: number):
 }
 
 /** What a member has not had since the cursor. `head` is how far the organisation had come before the call. */
-export async function readPage(db: Db, actor: Actor, cursor: Cursor, head: number): Promise<Page> {
+export async function readPage(
+  db: Db,
+  actor: Actor,
+  cursor: Cursor,
+  head: number,
+  bytes?: number,
+): Promise<Page> {
   if (hasReached(cursor, head)) return { rows: [], more: false, next: cursor };
-  const { page, values } = prepare(actor, cursor);
+  const { page, values } = prepare(actor, cursor, bytes);
   const [edge] = await page(db, values);
   const { seq = 0, place = 0, later = 0, entries = '' } = edge ?? {};
   const rows = rowsIn(typeof entries === 'string' ? Buffer.from(entries) : entries);

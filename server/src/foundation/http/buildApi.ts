@@ -84,6 +84,8 @@ export async function buildApi(services: Services, capabilities: readonly Capabi
   await api.register(helmet, securityHeaders(settings.PUBLIC_URL?.startsWith('https:') ?? false));
   await api.register(compress, {
     encodings: ['br', 'gzip'],
+    // The JSON parser inflates requests, up to the route's limit and no further.
+    globalDecompression: false,
     // Below this, compressing saves a packet or two and costs more than all the rest of the request.
     threshold: 4096,
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 256 * 1024 },

@@ -1,5 +1,7 @@
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { Refusal } from '@incident/core/problems';
 import { syncLimits } from '@incident/core/sync/protocol';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from './api';
 
 /** The index of the quote that ends the string which opens at `start`, or the end of the text. */
@@ -24,11 +26,31 @@ function isDeeperThan(levels: number, json: string): boolean {
   return depth > levels;
 }
 
+const inflaters = new Map([
+  ['gzip', gunzipSync],
+  ['br', brotliDecompressSync],
+]);
+
+/** A compressed body has the route's limit twice: as it is sent, and as it is read. */
+function inflated({ headers, routeOptions }: FastifyRequest, bytes: Buffer): Buffer | Refusal {
+  const inflate = inflaters.get(headers['content-encoding'] ?? '');
+  if (!inflate) return bytes;
+  try {
+    return inflate(bytes, { maxOutputLength: routeOptions.bodyLimit, chunkSize: 256 * 1024 });
+  } catch (error) {
+    return new Refusal(
+      (error as { code?: string }).code === 'ERR_BUFFER_TOO_LARGE' ? 'too_large' : 'malformed',
+    );
+  }
+}
+
 /** Fastify's parser, with a limit on nesting. Clients often label an empty body as JSON, so that is no body. */
 export function parseJsonBodies(api: Api) {
   const parse = api.getDefaultJsonParser('error', 'error');
   const max = syncLimits.nesting;
-  api.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+  api.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, sent, done) => {
+    const bytes = inflated(request, sent);
+    if (bytes instanceof Refusal) return done(bytes);
     const json = bytes.toString();
     if (!json) done(null, undefined);
     else if (isDeeperThan(max, json)) done(new Refusal('too_deep', { params: { max } }));

@@ -3,6 +3,7 @@ import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { insertJobs } from '../jobs/queue';
 import type { JobRow } from '../jobs/tables';
+import { noteStaff } from './staff';
 import type { GrantRow, HistoryRow, RecordRow, ResultRow } from './tables';
 
 const storeRecords = bulkInsert<RecordRow>((db, rows) =>
@@ -49,7 +50,9 @@ export class PendingRows {
   readonly lastLines: HistoryRow[] = [];
 
   async store(db: Db, orgId: string) {
-    await storeRecords(db, [...this.records.values()]);
+    const records = [...this.records.values()];
+    await storeRecords(db, records);
+    await noteStaff(db, records);
     await storeGrants(db, [...this.grants.values()]);
     await storeHistory(db, this.history);
     await storeResults(db, this.results);

@@ -4,6 +4,7 @@ import type { Migrations } from '../db/open';
 import type { Db } from '../db/tables';
 import type { Channel, Holder } from './channels';
 import { grantsMigration } from './grantsMigration';
+import { staffMigration } from './staff';
 
 /** Every kind of record lives in this one table, as the JSON that a coordinator receives. */
 export interface RecordRow {
@@ -153,4 +154,5 @@ export const recordMigrations: Migrations = {
     },
   },
   '011-grants': grantsMigration,
+  '014-staff': staffMigration,
 };

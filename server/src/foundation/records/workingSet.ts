@@ -3,6 +3,7 @@ import { parentKeyOf } from '@incident/core/kinds/kinds';
 import type { BaseRecord } from '@incident/core/records/base';
 import type { Records, Entity, RecordKey, RecordOf } from '@incident/core/records/entities';
 import type { Stamps } from '@incident/core/records/stamps';
+import { isStaff } from '@incident/core/rules/members';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
@@ -32,6 +33,10 @@ const findBy = (column: 'id' | 'parent_id') =>
   );
 const [findById, findByParent] = [findBy('id'), findBy('parent_id')];
 
+const findStaff = statement(({ orgId }: { orgId: string }, db) =>
+  db.selectFrom('staff').select('uid').where('org_id', '=', orgId),
+);
+
 /** Thrown through a rule that asks for something not loaded yet; `settle` loads it and runs the rule again. */
 class NotLoaded {
   constructor(readonly load: () => Promise<void>) {}
@@ -48,6 +53,8 @@ export class WorkingSet implements Records {
   private readonly byParent = new Map<string, Held[]>();
   private readonly loadedParents = new Set<string>();
   private readonly lists = new Map<Entity, Held[]>();
+  private readonly members: Held[] = [];
+  private hasStaff = false;
 
   constructor(
     private readonly db: Db,
@@ -103,6 +110,11 @@ export class WorkingSet implements Records {
     return living(entity, list);
   }
 
+  staff() {
+    if (!this.hasStaff) throw new NotLoaded(() => this.loadStaff());
+    return living('member', this.members).filter(isStaff);
+  }
+
   /** Takes in a record that this transaction creates. */
   create(held: Held): Held {
     // Its id may be that of an older record of another kind, which has children.
@@ -124,6 +136,11 @@ export class WorkingSet implements Records {
     if (wanted.length === 0) return;
     this.takeIn(await findByParent(this.db, { orgId: this.orgId, ids: JSON.stringify(wanted) }));
     for (const id of wanted) this.loadedParents.add(id);
+  }
+
+  private async loadStaff() {
+    await this.load((await findStaff(this.db, { orgId: this.orgId })).map(({ uid }) => uid));
+    this.hasStaff = true;
   }
 
   private async loadKind(entity: Entity) {
@@ -157,6 +174,7 @@ export class WorkingSet implements Records {
     append(this.byId, held.id, held);
     if (held.parent) append(this.byParent, held.parent[1], held);
     this.lists.get(held.entity)?.push(held);
+    if (held.entity === 'member') this.members.push(held);
     return held;
   }
 }

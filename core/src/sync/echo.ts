@@ -1,0 +1,34 @@
+import type { BaseRecord } from '../records/base';
+import type { PullReply } from './protocol';
+
+// The page that answers a push need not repeat the texts of that push. No record holds `null`, so in such a
+// page it stands for "as you sent it".
+
+type Fields = Record<string, unknown>;
+export type SentFields = ReadonlyMap<unknown, Fields | undefined>;
+
+/** By record id, the first `fields` that were sent. */
+export function sentFieldsOf(changes: readonly { recordId?: unknown; fields?: unknown }[]): SentFields {
+  const sent = new Map<unknown, Fields | undefined>();
+  for (const { recordId, fields } of changes) {
+    if (!sent.has(recordId) && typeof fields === 'object') sent.set(recordId, fields as Fields);
+  }
+  return sent;
+}
+
+/** For the server. Changes the record that it is given. */
+export function leaveOutEcho(record: BaseRecord, sent: SentFields): void {
+  const [stored, fields] = [record as unknown as Fields, sent.get(record.id)];
+  for (const field in fields) {
+    if (field !== 'id' && typeof fields[field] === 'string' && stored[field] === fields[field])
+      stored[field] = null;
+  }
+}
+
+/** For the device. Makes the page what a pull would have given. */
+export function fillInEcho({ records }: PullReply, sent: SentFields): void {
+  for (const record of Object.values(records).flat()) {
+    const [received, fields] = [record as unknown as Fields, sent.get(record.id)];
+    for (const field in fields) if (received[field] === null) received[field] = fields[field];
+  }
+}
