@@ -1,7 +1,7 @@
 import type { Alert } from '../records/alert';
 import type { Records } from '../records/entities';
 import type { Incident } from '../records/incident';
-import { actorOf } from '../rules/members';
+import { actorOf, staffIn } from '../rules/members';
 import { can } from '../rules/permissions';
 
 /**
@@ -17,9 +17,9 @@ export function followersOf(incident: Incident, records: Records): string[] {
     ...records.children('analysis', id).map(({ authorUid }) => authorUid),
     ...records.children('action', id).flatMap((action) => [action.authorUid, action.ownerUid]),
   ]);
-  const coordinators = records
-    .list('member')
-    .flatMap((member) => (member.active && can(actorOf(member), 'investigate', incident) ? member.uid : []));
+  const coordinators = staffIn(records).flatMap((member) =>
+    member.active && can(actorOf(member), 'investigate', incident) ? member.uid : [],
+  );
   return [...involved, ...(coordinators.some((uid) => involved.has(uid)) ? [] : coordinators)];
 }
 

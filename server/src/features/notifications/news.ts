@@ -7,6 +7,7 @@ import type { Records } from '@incident/core/records/entities';
 import type { Incident } from '@incident/core/records/incident';
 import type { Signoff } from '@incident/core/records/investigation';
 import type { Observation } from '@incident/core/records/observation';
+import { staffIn } from '@incident/core/rules/members';
 import { overseerOf } from '@incident/core/rules/oversight';
 import { isOpenAction } from '@incident/core/rules/status';
 import { isUrgent } from '@incident/core/rules/urgency';
@@ -16,7 +17,7 @@ import type { Notification } from './lines';
 // What is news, and to whom. The sender leaves out those who may not hear it or chose not to.
 
 export interface News extends Omit<Notification, 'recipientUid' | 'count'> {
-  /** Absent: all who may hear of its kind. */
+  /** Absent: all staff who may hear of its kind. */
   to?: readonly string[];
   except?: readonly string[];
 }
@@ -120,9 +121,7 @@ export function newsOfWrite({ entity, before, after }: Write, cause: string, rec
 export function addressed(news: readonly News[], records: Records): Notification[] {
   const listeners: Partial<Record<AlertKind, string[]>> = {};
   const listenersFor = (kind: AlertKind) =>
-    (listeners[kind] ??= records
-      .list('member')
-      .flatMap((member) => (mayHearOf(member, kind) ? member.uid : [])));
+    (listeners[kind] ??= staffIn(records).flatMap((member) => (mayHearOf(member, kind) ? member.uid : [])));
   return news.flatMap(({ to, except, ...about }) =>
     (to ?? listenersFor(about.kind)).flatMap((uid) =>
       except?.includes(uid) ? [] : { recipientUid: uid, ...about },
