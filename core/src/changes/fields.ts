@@ -121,7 +121,7 @@ export function readEdit(kind: AnyKind, edit: Edit, actor: Actor): FieldEdits {
 }
 
 export function blankRecord(kind: AnyKind, id: string, orgId: string): AnyRecord {
-  const record: AnyRecord = { id, orgId, version: 0, ...kind.defaults };
+  const record: AnyRecord = Object.assign({ id, orgId, version: 0 }, kind.defaults);
   for (const list in kind.lists) record[list] = [];
   for (const map of kind.maps ?? []) record[map] = {};
   return record;
@@ -133,7 +133,8 @@ export function withEdits(
   original: AnyRecord,
   { values, add, remove }: FieldEdits,
 ): AnyRecord {
-  const record = { ...original };
+  // Not a spread, which in Node 20 gives every copy that gains a key a hidden class of its own.
+  const record = Object.assign({}, original);
   const set = (field: string, value: unknown) => {
     const root = rootOf(field);
     if (root === field) {

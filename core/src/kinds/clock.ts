@@ -1,4 +1,5 @@
 import { Refusal } from '../problems';
+import { inUtc } from '../records/values';
 import type { Authority } from './kind';
 import { MINUTE } from '../time/calendar';
 import type { Change } from '../sync/protocol';
@@ -14,12 +15,20 @@ function offsetOf({ now, sentAt = now }: Clocks): number {
   return Math.abs(now - sentAt) <= TRAVEL_TIME ? 0 : now - sentAt;
 }
 
-export const instantAt = (time: number): string => new Date(time).toISOString();
+let last = { time: NaN, instant: '' };
+
+/** All of a push asks for the same moment several times, and writing a date is slow. */
+export function instantAt(time: number): string {
+  if (time !== last.time) last = { time, instant: new Date(time).toISOString() };
+  return last.instant;
+}
 
 /** A reading of the device's clock, moved to the server's clock and capped at now. */
 export function correctClock(reading: string, clocks: Clocks | undefined): string {
   if (!clocks) return reading;
-  return instantAt(Math.min(Date.parse(reading) + offsetOf(clocks), clocks.now));
+  const time = Date.parse(reading);
+  const corrected = Math.min(time + offsetOf(clocks), clocks.now);
+  return corrected === time ? inUtc(reading) : instantAt(corrected);
 }
 
 /**

@@ -59,11 +59,12 @@ function inOurEra(payload: z.core.ParsePayload<string>): void {
 export const month = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
 export const day = z.iso.date().check(inOurEra);
 
+/** As `toISOString` writes it, which is how nearly every instant arrives. */
+export const inUtc = (value: string) =>
+  value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString();
+
 /** An ISO 8601 instant with seconds and an offset, stored in UTC so that instants sort as text. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString())
-  .check(inOurEra);
+export const instant = z.iso.datetime({ offset: true, abort: true }).overwrite(inUtc).check(inOurEra);
 
 export const mediaPath = z.string().regex(/^media\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i);
 export const photoLimits = { count: 10, bytes: 10 * 1024 * 1024, pixels: 1600, megapixels: 210 } as const;
