@@ -10,9 +10,16 @@ import { isClearedFor, sensitivityOf } from './sensitivity';
 /** A record that tells of a field is as sensitive as that field. */
 export function audienceOf(entity: Entity, record: BaseRecord): Audience {
   const kind = kindOf(entity);
+  if (kind.sharersOf?.(record as AnyRecord)) return 'confidential';
   const source = kind.tellsOf?.(record as AnyRecord);
   return (source && sensitivityOf(source.entity, source.field)) ?? kind.audience;
 }
+
+/** Whether the record is shared among others, and so not for this viewer whatever their clearance. */
+export const isSharedAmongOthers = (viewer: Viewer, entity: Entity, record: BaseRecord): boolean =>
+  kindOf(entity)
+    .sharersOf?.(record as AnyRecord)
+    ?.includes(viewer.uid) === false;
 
 export function canSee(
   viewer: Viewer,
@@ -24,7 +31,7 @@ export function canSee(
   if (audience === 'everyone') return true;
   if (audience === 'owner') return ownerOf(record as Subject) === viewer.uid;
   if (audience === 'involved') return can(viewer, 'see', record as Subject, parent as Subject | undefined);
-  return isClearedFor(viewer, audience);
+  return isClearedFor(viewer, audience) && !isSharedAmongOthers(viewer, entity, record);
 }
 
 const hiddenFields = (viewer: Viewer, entity: Entity): string[] =>

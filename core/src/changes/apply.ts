@@ -93,6 +93,8 @@ function remove(change: Change, context: WriteContext, at: string): Write[] {
   const kind = kindOf(entity);
   if (!kind.permitDelete) throw new Refusal('forbidden');
   kind.permitDelete(record, context, incidentOf(entity, record, context));
+  const kept = kind.insteadOfDelete?.(record, context.actor);
+  if (kept) return storer(context, at)(entity, record, kept);
   const children = childEntitiesOf(entity).flatMap((child) =>
     context.records
       .children(child, recordId)
@@ -175,10 +177,8 @@ function put(change: Change, context: WriteContext, at: string): Effect {
   const verdict = settleStep(change, before, edits.values, at, context);
 
   const writes: Write[] = [];
-  const start = before ?? {
-    ...blankRecord(kind, recordId, actor.orgId),
-    ...kind.create?.(context, at, recordId),
-  };
+  const start =
+    before ?? Object.assign(blankRecord(kind, recordId, actor.orgId), kind.create?.(context, at, recordId));
   const propose = (): Proposal<AnyRecord> => {
     const after = withEdits(kind, start, edits);
     return {

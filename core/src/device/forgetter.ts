@@ -168,9 +168,15 @@ export class Forgetter {
     const { records } = this.parts.copy;
     return entries
       .filter(({ change, title }) => change.op !== 'delete' || title !== undefined)
-      .filter(({ change }) => !records[change.entity].has(change.recordId))
+      .filter(({ change }) => change.entity !== 'alert' && !records[change.entity].has(change.recordId))
       .flatMap(subjectsOf)
       .filter((id) => !records.incident.has(id));
+  }
+
+  /** The server keeps no row of a pruned alert, so it cannot say that one was deleted. */
+  private marksLostAlert({ change, pushed }: QueueEntry): boolean {
+    const isMark = pushed !== undefined && change.entity === 'alert' && change.op === 'put';
+    return isMark && !this.parts.copy.records.alert.has(change.recordId);
   }
 
   /** An action's owner may lack its incident, and still has input that names it. */
@@ -187,6 +193,7 @@ export class Forgetter {
     const deleted = new Set(gone.deleted.map(({ id }) => id));
     const revise: Revise = (entry) => {
       if (isEmptied(entry)) return entry;
+      if (this.marksLostAlert(entry)) return undefined;
       return subjectsOf(entry).some((id) => deleted.has(id))
         ? afterDeletion(entry)
         : forViewer(viewer, entry);

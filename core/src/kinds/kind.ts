@@ -102,7 +102,11 @@ export interface Kind<R extends BaseRecord> {
   permitDelete?(record: R, context: WriteContext, incident: Incident | undefined): void;
   /** Writes the consequences of a deletion. */
   beforeDelete?(record: R, consequences: Consequences): void;
+  /** What stays of a shared record that one member deletes. Undefined: nothing. */
+  insteadOfDelete?(record: R, actor: Actor): R | undefined;
   audience: Audience;
+  /** The members who share this record in place of one each. It reaches only them, while cleared for `confidential`. */
+  sharersOf?(record: R): readonly string[] | undefined;
   /** The field of another record that this one gives away, and whose sensitivity it inherits. */
   tellsOf?(record: R): { entity: string; field: string } | undefined;
   /** Narrows the record for one viewer, beyond `sensitiveFields`. */

@@ -48,4 +48,12 @@ export interface Alert extends BaseRecord {
   read: boolean;
   /** Of its latest news. */
   createdAt: string;
+  /**
+   * Only in the server's store, where one record stands for the same alert to many coordinators: whether each has
+   * read it. `recipientUid` is then the organisation's id. A device receives it as its member's own.
+   */
+  readers?: Record<string, boolean>;
 }
+
+export const recipientsOf = ({ readers, recipientUid }: Alert): string[] =>
+  readers ? Object.keys(readers) : [recipientUid];

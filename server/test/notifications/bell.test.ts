@@ -135,7 +135,7 @@ describe('the bell stays small', () => {
     expect(alerts[0]).not.toHaveProperty('incidentId');
   });
 
-  test('the newest 100 stay, for 90 days, and their rows go 90 days after them', async () => {
+  test('the newest 100 stay, for 90 days, and the rows that tell of their removal for 90 more', async () => {
     const { coordinator, reporter } = await registerTeam(server.url);
     const oldest = await reporter.report();
     server.advanceClock(HOUR);
@@ -161,7 +161,7 @@ describe('the bell stays small', () => {
       await jobs.drain();
       return (await rows.execute()).length;
     };
-    expect(await rowsAfter(alertLimits.days - 1)).toBeGreaterThanOrEqual(2 * alertLimits.perMember);
+    expect(await rowsAfter(alertLimits.days - 1)).toBe(4);
     expect(await rowsAfter(2)).toBe(0);
   });
 });

@@ -181,6 +181,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   const onObservation = await action('observed action', ['done', 'open'], { observationId: [observation, randomUUID()] });
   await loseValue('action', onObservation, 'title');
   await save(admin, 'alert', randomUUID(), { recipientUid: admin, kind: 'unsafe', observationId: observation });
+  await save(admin, 'alert', randomUUID(), { recipientUid: world.orgId, kind: 'reported', incidentId: incidentId[0], readers: { [coordinator]: true, [reporter]: false } });
   await specimen('alert', admin, {
     incidentId, observationId: [undefined, observation], recipientUid: [owner, other], kind: ['assigned', 'overdue'], actionId: [actionId, randomUUID()], count: [2, 3],
   });

@@ -160,7 +160,7 @@ export class Referee {
   private checkValues({ editor, change, result, before, after }: Case) {
     const { entity, recordId, fields = {}, add = {}, remove = {} } = change;
     // Nobody has read what came after they looked.
-    if (entity === 'alert' && change.base && change.base < before!.version)
+    if (entity === 'alert' && before!.kind === 'reply' && change.base && change.base < before!.version)
       return assert.equal(after!.read, before!.read, 'Conflict: unseen news was marked as read');
     const lost = [];
     for (const [field, given] of Object.entries(fields)) {

@@ -1,24 +1,55 @@
 import { setImmediate } from 'node:timers/promises';
-import { alertLimits, isExpired, type Alert } from '@incident/core/records/alert';
+import { alertLimits, isExpired, recipientsOf, type Alert } from '@incident/core/records/alert';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { DAY } from '@incident/core/time/calendar';
+import { sql } from 'kysely';
 import { chunks } from '../../foundation/db/chunks';
+import type { Db } from '../../foundation/db/tables';
 import type { JobKind, PeriodicTask } from '../../foundation/jobs/job';
 import { enqueue } from '../../foundation/jobs/queue';
+import { channelOf } from '../../foundation/records/channels';
+import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { removeAlerts } from './upkeep';
 
 /** Few enough that nobody notices the wait. */
-const AT_ONCE = 100;
+const AT_ONCE = 250;
+
+/** The `|| ''` keeps planners from scanning all alerts for these few. */
+const deleteRows = (db: Db, orgId: string, ids: readonly string[]) =>
+  db
+    .deleteFrom('records')
+    .where('org_id', '=', orgId)
+    .where('id', 'in', ids)
+    .where(sql`entity || ''`, '=', 'alert')
+    .execute();
 
 function surplusOf(alerts: Alert[], now: number): Alert[] {
   const counts = new Map<string, number>();
   return alerts.sort(latestMadeFirst).filter((alert) => {
-    const place = (counts.get(alert.recipientUid) ?? 0) + 1;
-    counts.set(alert.recipientUid, place);
-    return place > alertLimits.perMember || isExpired(alert, now);
+    const places = recipientsOf(alert).map((uid) => counts.set(uid, (counts.get(uid) ?? 0) + 1).get(uid)!);
+    return places.every((place) => place > alertLimits.perMember) || isExpired(alert, now);
   });
+}
+
+/** Of alerts in one channel, only the first leaves a row, which tells devices to drop them all. */
+async function removeTogether(write: OrgWrite, [first, ...others]: string[]) {
+  const { db, orgId } = write;
+  const isThere = await write.read((records) => records.get('alert', first!));
+  // Its member has just cleared it. The next round takes the others.
+  if (!isThere) return;
+  await removeAlerts(write, [first!]);
+  if (others.length === 0) return;
+  await write.flush();
+  await deleteRows(db, orgId, others);
+  await db
+    .updateTable('records')
+    .set({ took_along: others.join() })
+    .where('org_id', '=', orgId)
+    .where('id', '=', first!)
+    .where('entity', '=', 'alert')
+    .execute();
 }
 
 /** A deleted alert's row tells devices to drop it. It can go once the alert has expired on any device that missed that. */
@@ -36,13 +67,11 @@ export const freeAlertRowsJob: JobKind<{ orgId: string; upTo: number }> = {
       .where('size', '=', 0)
       .limit(AT_ONCE);
     for (let rows; (rows = await emptied.execute()).length > 0; await setImmediate()) {
-      const ids = rows.map(({ id }) => id);
-      await db
-        .deleteFrom('records')
-        .where('org_id', '=', orgId)
-        .where('id', 'in', ids)
-        .where('entity', '=', 'alert')
-        .execute();
+      await deleteRows(
+        db,
+        orgId,
+        rows.map(({ id }) => id),
+      );
     }
   },
 };
@@ -54,9 +83,13 @@ async function prune({ db, writer, clock }: Services, orgId: string, upTo: numbe
     for (const alert of records) alerts.set(alert.id, alert);
     hasEmptyRows ||= deletedIds.length > 0;
   }
-  const surplus = surplusOf([...alerts.values()], clock.earliest()).map(({ id }) => id);
-  for (const ids of chunks(surplus, AT_ONCE)) {
-    await writer.transact(orgId, (write) => removeAlerts(write, ids));
+  const byChannel = new Map<string, string[]>();
+  for (const alert of surplusOf([...alerts.values()], clock.earliest())) {
+    const channel = channelOf('alert', alert);
+    if (!byChannel.get(channel)?.push(alert.id)) byChannel.set(channel, [alert.id]);
+  }
+  for (const ids of [...byChannel.values()].flatMap((all) => [...chunks(all, AT_ONCE)])) {
+    await writer.transact(orgId, (write) => removeTogether(write, ids));
     // SQLite answers without yielding, and requests must get their turn.
     await setImmediate();
   }

@@ -1,11 +1,12 @@
 import { isWanted, type AddressedPush } from '@incident/core/notifications/audience';
 import type { PushService } from '@incident/core/notifications/pushService';
 import { byMorning } from '@incident/core/notifications/reminders';
+import { recipientsOf } from '@incident/core/records/alert';
 import { chunks } from '../../foundation/db/chunks';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { systemActor } from '../../foundation/records/writer';
-import { editOf, linesOf, type Notification } from './lines';
+import { editsOf, linesOf, type Notification } from './lines';
 
 export interface Reminder {
   orgId: string;
@@ -47,9 +48,7 @@ export class Sender implements PushService<AddressedPush> {
       wanted.push(...(await write.read((records) => part.filter((one) => isWanted(one, records)))));
     }
     if (wanted.length === 0) return;
-    const lines = await write.read((records) =>
-      linesOf(wanted).map((line) => editOf(line, records, write.now)),
-    );
+    const lines = await write.read((records) => editsOf(linesOf(wanted), records, write.orgId, write.now));
     const { version } = write.watermark;
     await write.apply(
       systemActor(write.orgId),
@@ -58,7 +57,9 @@ export class Sender implements PushService<AddressedPush> {
 
     const ringing = lines.flatMap(({ edit, rings }) => (rings ? edit.recordId : []));
     for (const alert of await write.read((records) => ringing.map((id) => records.get('alert', id)))) {
-      if (alert && alert.version > version) this.handlers.forEach((handler) => handler(alert));
+      if (!alert || alert.version <= version) continue;
+      for (const recipientUid of recipientsOf(alert))
+        this.handlers.forEach((handler) => handler({ ...alert, recipientUid }));
     }
   }
 

@@ -1,5 +1,5 @@
 import { concerns } from '@incident/core/notifications/audience';
-import type { Alert } from '@incident/core/records/alert';
+import { recipientsOf, type Alert } from '@incident/core/records/alert';
 import { parentKeyOf } from '@incident/core/kinds/kinds';
 import { actorOf } from '@incident/core/rules/members';
 import type { Write } from '@incident/core/changes/write';
@@ -51,7 +51,10 @@ export const withdrawAlerts: Subscriber = async (write, applied) => {
   const lost = new Set<string>();
   for (const one of applied.flatMap(({ writes }) => writes)) {
     for (const alert of await alertsInDoubt(write, one)) {
-      if (!(await write.read((records) => concerns(alert, records)))) lost.add(alert.id);
+      const concernsAnyone = await write.read((records) =>
+        recipientsOf(alert).some((recipientUid) => concerns({ ...alert, recipientUid }, records)),
+      );
+      if (!concernsAnyone) lost.add(alert.id);
     }
   }
   if (lost.size > 0) await removeAlerts(write, [...lost]);

@@ -15,6 +15,7 @@ export const pageLimits = { records: 2500, bytes: 2_000_000 };
 export interface FeedRow {
   seq: number;
   entity: Entity;
+  /** A removal may name several, between commas. */
   id: string;
   /** The record as it is stored. Absent for one that the member must drop. */
   json?: Buffer;
@@ -48,10 +49,11 @@ const upcoming = (sources: Source[], records: number) =>
  * record, only to encode it again, took longer than everything else in a pull.
  */
 function joined(db: Db, sources: Source[]) {
+  const ids = sql`case when r.size = 0 and r.took_along is not null then r.id || ',' || r.took_along else r.id end`;
   const entries = sources.map(({ seq, place, shows, from }) => {
     const body = sql`case when ${shows} then r.checksum || ' ' || octet_length(r.data) || '\n' || r.data end`;
     const fits = place ? sql`(${seq}, ${place}) <= (select seq, place from edge)` : sql`true`;
-    return sql`select ${seq} || ' ' || r.created_seq || ' ' || r.entity || ' ' || r.id || ' ' ||
+    return sql`select ${seq} || ' ' || r.created_seq || ' ' || r.entity || ' ' || ${ids} || ' ' ||
       coalesce(${body}, case when ${shows} and r.size > 0 then '? 0\n' else '\n' end) as entry from ${from} and ${fits}`;
   });
   return sql`select ${undecoded(db, sql`string_agg(entry, '')`)} from (${unionAll(entries)}) entries`;

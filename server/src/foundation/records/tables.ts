@@ -24,6 +24,8 @@ export interface RecordRow {
   stamps: string | null;
   /** Null once deleted. The row stays, so that deleted stays deleted. */
   data: string | null;
+  /** On a pruned alert: the ids, between commas, of those that went with it and left no row. */
+  took_along?: string | null;
 }
 
 // Grants and history refer to a record by its `created_seq`. New rows then go at the end of their index,
@@ -155,4 +157,7 @@ export const recordMigrations: Migrations = {
   },
   '011-grants': grantsMigration,
   '014-staff': staffMigration,
+  '015-took-along': {
+    up: ({ schema }: Db) => schema.alterTable('records').addColumn('took_along', 'text').execute(),
+  },
 };

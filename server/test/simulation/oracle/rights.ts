@@ -222,6 +222,7 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['read', ANYONE, SELF],
       ['recipientUid kind incidentId observationId actionId count createdAt', ANYONE, NOBODY],
+      ['readers', NOBODY, NOBODY],
     ],
   },
   review: {
@@ -272,7 +273,9 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
     staff: isStaff(member),
     staffUntilSigned: isStaff(member) && !record.signed,
     admin: role === 'admin',
-    self: (entity === 'member' ? record.uid : record.recipientUid) === uid,
+    self: record.readers
+      ? isStaff(member) && uid in record.readers
+      : (entity === 'member' ? record.uid : record.recipientUid) === uid,
     reporter,
     earlyReporter: reporter && ['draft', 'reported'].includes(incident!.status),
     drafter: reporter && incident!.status === 'draft',
@@ -314,7 +317,8 @@ export function viewOfRecord(member: Json, entity: string, record: Json, snapsho
   if (!sees(member, entity, record, snapshot)) return undefined;
   const hats = hatsOf(member, entity, record, snapshot);
   const readable = Object.entries(record).filter(([field]) => among(hats, rightsTo(entity, field).read));
-  return withoutEmpty(Object.fromEntries(readable));
+  const asOwn = record.readers && { recipientUid: member.uid, read: record.readers[member.uid] };
+  return withoutEmpty({ ...Object.fromEntries(readable), ...asOwn });
 }
 
 /** All that this member may have, by `keyOf`. */
