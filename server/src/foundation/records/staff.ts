@@ -3,7 +3,6 @@ import { isStaff } from '@incident/core/rules/members';
 import type { Migration } from 'kysely';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
-import type { RecordRow } from './tables';
 
 declare module '../db/tables' {
   interface Tables {
@@ -12,7 +11,14 @@ declare module '../db/tables' {
   }
 }
 
-function isStaffRow({ entity, data }: Pick<RecordRow, 'entity' | 'data'>): boolean {
+interface Row {
+  org_id: string;
+  id: string;
+  entity: string;
+  data: string | null;
+}
+
+function isStaffRow({ entity, data }: Row): boolean {
   try {
     return entity === 'member' && data !== null && isStaff(JSON.parse(data) as Member);
   } catch {
@@ -21,7 +27,7 @@ function isStaffRow({ entity, data }: Pick<RecordRow, 'entity' | 'data'>): boole
   }
 }
 
-export async function noteStaff(db: Db, rows: Pick<RecordRow, 'org_id' | 'id' | 'entity' | 'data'>[]) {
+export async function noteStaff(db: Db, rows: Row[]) {
   for (const part of chunks(rows.filter(isStaffRow))) {
     await db
       .insertInto('staff')
