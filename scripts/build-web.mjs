@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { filesUnder, fromRoot } from './paths.mjs';
 import { writeBundle } from './web/bundle.mjs';
+import { firstLoad } from './web/firstLoad.mjs';
 import { writeFonts } from './web/fonts.mjs';
 import { writeGuestPage } from './web/guest.mjs';
 import { notLoadedMessage } from './web/notLoaded.mjs';
@@ -24,8 +25,14 @@ async function compress(file) {
 }
 
 console.log('Building the web app');
-const { script, sources } = await writeBundle(staging, { minify: !quick });
-const tags = script + (await writeFonts(staging, { sources }));
+const entry = 'app/index.ts';
+const first = firstLoad(fromRoot(entry));
+const { script, sources } = await writeBundle(
+  staging,
+  { minify: !quick },
+  { entry, base: '/', platforms: ['web'], publicDir: 'public', plugins: [first.plugin] },
+);
+const tags = script + (await writeFonts(staging, { sources, firstSources: await first.sources() }));
 const page = path.join(staging, 'index.html');
 await writeFile(
   page,

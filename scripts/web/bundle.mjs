@@ -17,14 +17,13 @@ const jsxInLibraries = {
   },
 };
 
-/** Toasts and pickers would bring icon fonts; we hand them our own icons. */
+/** Pickers would bring icon fonts; we hand them our own icons. */
 const withoutLibraryIcons = {
   name: 'without-library-icons',
   enforce: 'pre',
   resolveId: {
     filter: { id: /vector-icons/ },
-    handler: (_name, importer) =>
-      /toastify-react-native|react-native-paper/.test(importer) ? '\0no-icons' : undefined,
+    handler: (_name, importer) => (/react-native-paper/.test(importer) ? '\0no-icons' : undefined),
   },
   load: { filter: { id: /^\0no-icons$/ }, handler: () => 'export default undefined' },
 };
@@ -39,40 +38,38 @@ const onlyIconsInUse = {
   },
 };
 
-/** Puts each language's catalogues in a chunk of their own, and a loader in their place. */
-const lazyLanguages = {
-  name: 'lazy-languages',
+/** Parts of libraries that a browser never runs, and the exports that stand in for them. */
+const unusedParts = {
+  // Every browser has XMLHttpRequest, which axios prefers.
+  'axios/lib/adapters/fetch.js': 'export const getFetch = () => false, isFetchAdapter = () => false;',
+  // Only the server describes its API.
+  'zod/v4/core/to-json-schema.js': `const nothing = () => {};
+    export { nothing as createToJSONSchemaMethod, nothing as createStandardJSONSchemaMethod, nothing as finalize,
+      nothing as extractDefs, nothing as handleUnrepresentable, nothing as initializeContext, nothing as processSchema };`,
+};
+
+const withoutUnusedParts = {
+  name: 'without-unused-parts',
   enforce: 'pre',
-  resolveId: {
-    filter: { id: /^\.\/words$/ },
-    handler(_name, importer) {
-      const language = /core\/src\/locales\/([\w-]+)\/index\.ts$/.exec(importer)?.[1];
-      return language && `\0language:${language}`;
-    },
-  },
   load: {
-    filter: { id: /^\0language:/ },
-    handler(id) {
-      const words = fromRoot(`core/src/locales/${id.split(':')[1]}/words.ts`);
-      return `export const load = () => import(${JSON.stringify(words)});`;
-    },
+    filter: { id: Object.keys(unusedParts).map((file) => `**/node_modules/${file}`) },
+    handler: (id) => unusedParts[id.split('node_modules/').at(-1)],
   },
 };
 
-const webApp = {
-  entry: 'app/index.ts',
-  base: '/',
-  platforms: ['web'],
-  publicDir: 'public',
-  plugins: [lazyLanguages],
+/** A `require` of the whole of React Native would put all of it in the first load. */
+const onlyPartsRequired = {
+  name: 'only-parts-required',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native(-web)?$/ },
+    handler: (_name, importer) =>
+      importer?.includes('@shopify/flash-list') ? fromRoot('scripts/web/listParts.js') : undefined,
+  },
 };
 
 /** Writes a page's scripts and public files. Returns the HTML that starts it, and the source files in it. */
-export async function writeBundle(
-  outDir,
-  { minify },
-  { entry, base, platforms, publicDir, plugins } = webApp,
-) {
+export async function writeBundle(outDir, { minify }, { entry, base, platforms, publicDir, plugins }) {
   // Vite would follow a test runner's setting, and bundle React's slow development build.
   process.env.NODE_ENV = 'production';
   const { output } = await build({
@@ -82,7 +79,14 @@ export async function writeBundle(
     base,
     publicDir,
     logLevel: 'warn',
-    plugins: [jsxInLibraries, withoutLibraryIcons, onlyIconsInUse, ...plugins],
+    plugins: [
+      jsxInLibraries,
+      withoutLibraryIcons,
+      withoutUnusedParts,
+      onlyPartsRequired,
+      onlyIconsInUse,
+      ...plugins,
+    ],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -73,7 +73,10 @@ async function writeSubset(output, family, source, characters) {
 }
 
 /** Writes the fonts, cut down to what the app shows, and returns the HTML that declares them. */
-export async function writeFonts(output, { sources, base = '/', alphabets = allAlphabets }) {
+export async function writeFonts(
+  output,
+  { sources, firstSources = sources, base = '/', alphabets = allAlphabets },
+) {
   await mkdir(CACHE, { recursive: true });
   await mkdir(path.join(output, 'assets/fonts'), { recursive: true });
   const rules = [];
@@ -98,13 +101,17 @@ export async function writeFonts(output, { sources, base = '/', alphabets = allA
       );
     }
   }
-  const icons = Object.values(await iconsIn(sources)).sort((a, b) => a - b);
-  await declare(
-    'AppIcons',
-    `${ICONS}/Fonts/Ionicons.ttf`,
-    String.fromCodePoint(...icons),
-    'font-display:block',
-    true,
-  );
+  const iconsOf = async (files) => Object.values(await iconsIn(files)).sort((a, b) => a - b);
+  const first = await iconsOf(firstSources);
+  const later = (await iconsOf(sources)).filter((code) => !first.includes(code));
+  for (const icons of [first, later].filter(({ length }) => length)) {
+    await declare(
+      'AppIcons',
+      `${ICONS}/Fonts/Ionicons.ttf`,
+      String.fromCodePoint(...icons),
+      `font-display:block;unicode-range:${icons.map((code) => `U+${code.toString(16)}`)}`,
+      icons === first,
+    );
+  }
   return `${preloads.join('')}<style>${rules.join('')}</style>`;
 }

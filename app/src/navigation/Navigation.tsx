@@ -1,6 +1,5 @@
 import type { Role } from '@incident/core/records/role';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnsignedReports } from '../components/shared/UnsignedReports';
@@ -9,14 +8,13 @@ import { useWide } from '../hooks/useWide';
 import { colors } from '../theme';
 import { InviteNotice } from './InviteNotice';
 import { linking } from './linking';
+import { Stack } from './navigators';
 import { OpenOnTap } from './OpenOnTap';
 import { isOpenTo } from './screenEntry';
 import { screenLayout } from './ScreenLayout';
 import { isTab, screens } from './screens';
 import { Sidebar } from './Sidebar';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator();
 
 const theme: Theme = {
   ...DefaultTheme,

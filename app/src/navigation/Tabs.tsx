@@ -1,10 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWide } from '../hooks/useWide';
 import { BottomBar } from './BottomBar';
+import { Tab } from './navigators';
 import { screenLayout } from './ScreenLayout';
 import { isTab, screens } from './screens';
-
-const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const wide = useWide();

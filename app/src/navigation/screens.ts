@@ -1,20 +1,16 @@
-import { Actions } from '../screens/Actions';
 import { Home } from '../screens/Home';
-import { IncidentDetail } from '../screens/IncidentDetail';
-import { Incidents } from '../screens/Incidents';
 import { QuickReport } from '../screens/QuickReport';
-import { SignUp } from '../screens/SignUp';
 import { SignIn } from '../screens/SignIn';
 import { screen, type MenuName, type ParamsOf } from './screenEntry';
 
 /**
- * Every screen of the app, in the order of the menus. A path must not be one of the API's. Only the
- * daily lists and what lies on the way to a saved report are loaded up front.
+ * Every screen of the app, in the order of the menus. A path must not be one of the API's. Only what lies
+ * on the way to the report form is loaded up front.
  */
 export const screens = [
   // Accounts
   screen('SignIn', { path: 'sign-in', component: SignIn, access: 'signedOut' }),
-  screen('SignUp', { path: 'join', component: SignUp, access: 'signedOut' }),
+  screen('SignUp', { path: 'join', load: () => import('../screens/SignUp'), access: 'signedOut' }),
   screen('ForgotPassword', {
     path: 'forgot-password',
     load: () => import('../screens/ForgotPassword'),
@@ -39,10 +35,14 @@ export const screens = [
   // Incidents and follow-up
   screen('Incidents', {
     path: 'incidents',
-    component: Incidents,
+    load: () => import('../screens/Incidents'),
     menu: { placement: 'tab', icon: 'documents-outline', activeIcon: 'documents' },
   }),
-  screen('IncidentDetail', { path: 'incident/:id', component: IncidentDetail, under: 'Incidents' }),
+  screen('IncidentDetail', {
+    path: 'incident/:id',
+    load: () => import('../screens/IncidentDetail'),
+    under: 'Incidents',
+  }),
   screen('IncidentHistory', {
     path: 'incident/:id/history',
     load: () => import('../screens/IncidentHistory'),
@@ -69,7 +69,7 @@ export const screens = [
   }),
   screen('Actions', {
     path: 'actions',
-    component: Actions,
+    load: () => import('../screens/Actions'),
     menu: { placement: 'tab', icon: 'checkbox-outline', activeIcon: 'checkbox' },
   }),
   screen('ActionEditor', { path: 'action', load: () => import('../screens/ActionEditor'), under: 'Actions' }),

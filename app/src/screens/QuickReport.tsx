@@ -9,6 +9,7 @@ import { Loading } from '../components/kit/Loading';
 import { ReportEditor } from '../components/QuickReport/ReportEditor';
 import { Screen } from '../components/shared/Screen';
 import { toast } from '../components/kit/toast';
+import { useWorksOffline } from '../device/host';
 import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
 import { useProblemText } from '../i18n/useProblemText';
@@ -121,6 +122,12 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
   useEffect(() => {
     if (isWorthResuming) navigation.setParams({ unfinished: id });
   }, [navigation, isWorthResuming, id]);
+
+  // A save leads there, and the network may be gone by then.
+  const worksOffline = useWorksOffline();
+  useEffect(() => {
+    if (isWorthResuming && !worksOffline) import('./IncidentDetail').catch(() => undefined);
+  }, [isWorthResuming, worksOffline]);
 
   return (
     <ReportEditor

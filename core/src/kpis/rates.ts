@@ -4,7 +4,8 @@ import type { Filter } from './filter';
 import { hoursWorked, incidentCount, sitesWithoutHours } from './history';
 import { addMonths, monthOf, monthsFrom, TREND_MONTHS, wholeMonths, type Month } from './period';
 import { casesIn, unrecordedIn } from './populations';
-import { countInterval, type Range } from './statistics';
+import { countInterval } from './countInterval';
+import type { Range } from './statistics';
 
 /** The cases that each rate counts, and the hours that it is stated per. */
 export const rateDefinitions = {

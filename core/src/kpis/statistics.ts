@@ -1,5 +1,4 @@
 import betainc from '@stdlib/math-base-special-betainc';
-import gammaincinv from '@stdlib/math-base-special-gammaincinv';
 import hypergeometricCdf from '@stdlib/stats-base-dists-hypergeometric-cdf';
 
 /** Events counted over an exposure: months, or hours worked. */
@@ -12,11 +11,6 @@ export interface Tally {
 export interface Range {
   low: number;
   high: number;
-}
-
-/** Garwood's exact 95% interval for the mean behind a Poisson count. */
-export function countInterval(count: number): Range {
-  return { low: count === 0 ? 0 : gammaincinv(0.025, count), high: gammaincinv(0.975, count + 1) };
 }
 
 // If two tallies share one rate, then given their total the first is binomial with its share of the

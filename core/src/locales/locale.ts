@@ -10,6 +10,6 @@ export interface Locale {
   dates?: DateLocale;
   /** Words that are also read back from what people type, so every device has them in every language. */
   recognised?: Record<'options' | 'vocabulary', Record<string, string>>;
-  /** All other catalogues. The web build puts a loader in their place (scripts/web/bundle.mjs). */
+  /** All other catalogues. The web build puts a loader in their place (scripts/web/firstLoad.mjs). */
   words: object;
 }

@@ -10,7 +10,7 @@ export type TextKey<Name extends Namespace> = WithoutPlural<keyof Catalogues[Nam
 export type TextValues = Record<string, string | number | undefined>;
 export type Translate<Name extends Namespace> = (key: TextKey<Name>, values?: TextValues) => string;
 
-type Loader = { load(): Promise<ResourceLanguage> };
+type Loader = { load(all: boolean): Promise<ResourceLanguage>[] };
 const isLoader = (words: object): words is Loader => 'load' in words;
 
 function bundled(code: LanguageCode): ResourceLanguage {
@@ -33,15 +33,27 @@ export const i18n = createInstance({
 });
 void i18n.init();
 
+const loaded = new Set<LanguageCode>();
+let needsAll = false;
+
 /** Only the web app has anything to fetch. The server and the phones carry every language. */
 export async function loadLanguage(code: LanguageCode): Promise<void> {
   const { complete, words } = locales[code];
-  const [catalogues] = await Promise.all([
-    isLoader(words) ? words.load() : {},
+  const all = needsAll;
+  const [parts] = await Promise.all([
+    Promise.all(isLoader(words) ? words.load(all) : []),
     complete || loadLanguage('en'),
   ]);
-  for (const [namespace, catalogue] of Object.entries(catalogues))
+  for (const [namespace, catalogue] of parts.flatMap((part) => Object.entries(part)))
     i18n.addResourceBundle(code, namespace, catalogue);
+  if (all !== needsAll) await loadLanguage(code);
+  loaded.add(code);
+}
+
+/** The web build puts this around all code that is fetched after the first load (scripts/web/firstLoad.mjs). */
+export async function withAllWords<Code>(code: Promise<Code>): Promise<Code> {
+  needsAll = true;
+  return (await Promise.all([code, ...[...loaded].map(loadLanguage)]))[0];
 }
 
 /** Under `replace`, a value named `lng` or `context` is not taken for an option. */

@@ -1,7 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { monthLimits, type MonthCount } from '../../src/kpis/signals';
-import { chanceOfShare, comparePeriods, countInterval, tailOfT } from '../../src/kpis/statistics';
+import { countInterval } from '../../src/kpis/countInterval';
+import { chanceOfShare, comparePeriods, tailOfT } from '../../src/kpis/statistics';
 
 const history = (counts: number[], more: Partial<MonthCount>[] = []): MonthCount[] =>
   counts.map((count, index) => ({ month: String(index), count, ...more[index] }));

@@ -1,25 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastManager, { Toast } from 'toastify-react-native';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { announce } from './announce';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { showToast, Toaster, type ToastContent, type ToastKind } from './toaster';
 
 const kinds = {
   success: { icon: 'checkmark-circle', fill: colors.primaryDark, visibilityTime: 3000 },
   info: { icon: 'information-circle', fill: colors.primaryDark, visibilityTime: 4000 },
   error: { icon: 'alert-circle', fill: colors.danger, visibilityTime: 7000 },
-} satisfies Record<string, { icon: IconName; fill: string; visibilityTime: number }>;
-type Kind = keyof typeof kinds;
+} satisfies Record<ToastKind, { icon: IconName; fill: string; visibilityTime: number }>;
 
 /** A passing confirmation. What the user must act on belongs in a `Notice` or beside its field. */
-export function toast(text: string, kind: Kind = 'success') {
+export function toast(text: string, kind: ToastKind = 'success') {
   announce(text);
-  Toast.show({ type: kind, text1: text, visibilityTime: kinds[kind].visibilityTime });
+  showToast({ type: kind, text1: text }, kinds[kind].visibilityTime);
 }
 
-function ToastBody({ text1, type }: { text1: string; type: Kind }) {
+function ToastBody({ text1, type }: ToastContent) {
   return (
     <View role="alert" style={[styles.toast, { backgroundColor: kinds[type].fill }]}>
       <Icon name={kinds[type].icon} color={colors.onPrimary} />
@@ -30,19 +29,11 @@ function ToastBody({ text1, type }: { text1: string; type: Kind }) {
   );
 }
 
-const config = { success: ToastBody, info: ToastBody, error: ToastBody };
-
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <ToastManager
-        config={config}
-        useModal={false}
-        showProgressBar={false}
-        position="top"
-        topOffset={insets.top + space.md}
-      />
+      <Toaster Body={ToastBody} top={insets.top + space.md} />
     </View>
   );
 }
