@@ -28,7 +28,7 @@ export function EmployerReportCard({ answers }: { answers: CaseAnswers }) {
   function wayTo(place: GapPlace) {
     if (place !== 'organisation') {
       const onPress = () => navigation.navigate('IncidentDetail', { id: incident.id, tab: place });
-      return { subtitle: tabName(place), onPress };
+      return { subtitle: t('onTab', { name: tabName(place) }), onPress };
     }
     return isAdmin
       ? { subtitle: t('inSettings'), onPress: () => navigation.navigate('OrganisationSettings') }

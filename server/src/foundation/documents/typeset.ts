@@ -56,7 +56,11 @@ export interface Room {
 
 /** Breaks between words, and inside one only if it is wider than a whole line. */
 function broken(runs: Placed[], { width, size, bold }: Room): Placed[][] {
-  const measure = ({ text, font }: Run) => widthOf(text, font, size, bold);
+  const widths = new Map<string, number>();
+  function measure({ text, font }: Run) {
+    if (!widths.has(text)) widths.set(text, widthOf(text, font, size, bold));
+    return widths.get(text)!;
+  }
   const letters = ({ text: word, font, at }: Placed) =>
     graphemesOf(word).map((text, index) => ({ text, font, at: at + index }));
   const lines: Placed[][] = [[]];
