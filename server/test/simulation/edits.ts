@@ -50,7 +50,7 @@ class Hand {
   readonly siteId = () =>
     this.dice.chance(85) ? this.dice.pick(this.world.siteIds) : (this.some('site')?.id ?? null);
   readonly photos = () => (this.author.takePhoto ? [this.author.takePhoto()] : []);
-  readonly name = () => `Name ${this.dice.between(1, 9999)}`;
+  readonly name = () => `Name ${this.dice.between(1, 999_999_999)}`;
 
   create(entity: string, fields: Json): Edit {
     return { entity, recordId: this.newId(), fields };

@@ -3,10 +3,9 @@ import type { Poster } from '@incident/core/posters/protocol';
 import { Client, incidentFields, type TestMember } from './client';
 
 export async function hangPoster(admin: TestMember, name = 'Kade Noord'): Promise<Poster> {
-  const known = (await admin.all('site')).find((site) => site.name === name);
-  return admin.ok<Poster>('POST', '/posters', {
-    siteId: known?.id ?? (await admin.create('site', { name })),
-  });
+  const isTaken = (await admin.all('site')).some((site) => site.name === name);
+  const siteId = await admin.create('site', { name: isTaken ? `${name} ${randomUUID()}` : name });
+  return admin.ok<Poster>('POST', '/posters', { siteId });
 }
 
 export const guestReport = (fields: Record<string, unknown> = {}) => ({

@@ -44,6 +44,14 @@ export function FindingsCard({ title, hint, findings, chosen, onChoose }: Props)
         const isOwnRecord = what === 'member' || what === 'contact';
         return (
           <Row key={key}>
+            {incidentId && (
+              <RoundButton
+                variant="plain"
+                icon="open-outline"
+                label={t('open', { subject })}
+                onPress={() => navigation.navigate('IncidentDetail', { id: incidentId })}
+              />
+            )}
             <Stack grow>
               <Toggle
                 label={[isEarlier ? `${name} (${t('earlier')})` : name, !isOwnRecord && subject]
@@ -54,14 +62,6 @@ export function FindingsCard({ title, hint, findings, chosen, onChoose }: Props)
                 onChange={(isChosen) => onChoose([key], isChosen)}
               />
             </Stack>
-            {incidentId && (
-              <RoundButton
-                variant="plain"
-                icon="open-outline"
-                label={t('open', { subject })}
-                onPress={() => navigation.navigate('IncidentDetail', { id: incidentId })}
-              />
-            )}
           </Row>
         );
       })}

@@ -8,6 +8,7 @@ import { EmptyState } from '../kit/EmptyState';
 import { Loading } from '../kit/Loading';
 import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
+import { Stack } from '../kit/Stack';
 import { FetchError } from '../shared/FetchError';
 import { Screen } from '../shared/Screen';
 import { FindingsCard } from './FindingsCard';
@@ -45,7 +46,7 @@ export function PersonPage({ name, onBack }: { name: string; onBack: () => void 
   }
 
   const footer = items.length > 0 && (
-    <>
+    <Stack gap="sm">
       {error && <Notice tone="danger" text={error} />}
       {!hasErased && (
         <PillButton
@@ -57,7 +58,7 @@ export function PersonPage({ name, onBack }: { name: string; onBack: () => void 
         />
       )}
       <PillButton variant="danger" label={t('erase')} busy={erasing.busy} onPress={erase} />
-    </>
+    </Stack>
   );
   const choice = { chosen, onChoose: request.choose };
 
