@@ -312,8 +312,15 @@ test('the keyboard alone completes the form', async () => {
     if (opensSheet) {
       const dialog = page.getByRole('dialog');
       await dialog.locator(':focus').waitFor();
-      while (!(await dialog.locator('[role=radio]:focus').count())) await page.keyboard.press('Tab');
+      const tabTo = async (selector: string) => {
+        while (!(await dialog.locator(selector).count())) await page.keyboard.press('Tab');
+      };
+      // A cause is described before its factor is picked.
+      const isCause = await dialog.locator('textarea').count();
+      if (isCause) await tabTo('textarea:focus').then(() => page.keyboard.type('Nobody owned it'));
+      await tabTo('[role=radio]:focus');
       await page.keyboard.press('Space');
+      if (isCause) await tabTo('button:focus:has-text("Save")').then(() => page.keyboard.press('Enter'));
       await dialog.waitFor({ state: 'detached' });
     }
     await expect.poll(answered).toBeGreaterThan(before);
