@@ -365,6 +365,7 @@ test('a closed incident is read-only, apart from the effectiveness review that i
 
   await page.getByRole('button', { name: /^Effectiveness review due/ }).click();
   await page.getByTestId('incident-card').filter({ visible: true }).click();
+  await page.getByRole('button', { name: 'Open in full' }).click();
   await page.getByRole('tab', { name: 'Standard' }).click();
   await form.field('directCause').getByText('Loose clamp').waitFor();
   expect(await form.field('directCause').getByRole('textbox').count()).toBe(0);
