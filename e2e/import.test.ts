@@ -54,8 +54,7 @@ test('a coordinator settles encoding, columns, dates and words, imports, and und
   await expect
     .poll(() => page.getByText('Olie gelekt uit de kraan').filter({ visible: true }).count())
     .toBe(0);
-  for (const text of ['Val van ladder bij het café', 'Serious', /^Imported$/])
-    await shown(page, text).waitFor();
+  for (const text of ['Val van ladder bij het café', 'Serious']) await shown(page, text).waitFor();
 
   await button(page, 'Import a register').click();
   await button(page, 'Undo the import of register.csv').click();
@@ -120,6 +119,7 @@ test('a corrected register is offered as updates, under the choices that were ma
   await page.getByRole('searchbox').fill('nachtploeg');
   await expect.poll(() => page.getByText('Diesel gemorst').filter({ visible: true }).count()).toBe(0);
   await shown(page, 'Hand bekneld').click();
+  await shown(page, /^Geïmporteerd$/).waitFor();
   await shown(page, 'ochtend').scrollIntoViewIfNeeded();
   await screenshot('import-kept-phone');
   expect(await page.getByText('00:00').filter({ visible: true }).count()).toBe(0);

@@ -73,10 +73,9 @@ const MOST_REMEMBERED = 20_000;
 function remembered<Result>(work: (cell: Cell) => Result): (cell: Cell) => Result {
   const results = new Map<Cell, Result>();
   return (cell) => {
-    if (results.has(cell)) return results.get(cell) as Result;
-    const result = work(cell);
-    if (results.size < MOST_REMEMBERED) results.set(cell, result);
-    return result;
+    if (results.size > MOST_REMEMBERED) results.clear();
+    if (!results.has(cell)) results.set(cell, work(cell));
+    return results.get(cell) as Result;
   };
 }
 

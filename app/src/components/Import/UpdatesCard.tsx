@@ -30,6 +30,7 @@ function DifferenceLine({ entity, person, field, heading, from, to, stays }: Dif
     const { caseClass, died } = value as Answers;
     return words.value(entity, 'caseClass', died === 'yes' ? 'fat' : caseClass) || t('unclassed');
   }
+  const isSpent = field === 'keptColumns' && to === undefined;
   const name = [
     person && t('personNumber', { number: person }),
     field !== 'person' && (heading ?? words.name(entity, field)),
@@ -37,7 +38,9 @@ function DifferenceLine({ entity, person, field, heading, from, to, stays }: Dif
   return (
     <Stack gap="none">
       <AppText variant="caption">{name.filter(Boolean).join(' · ')}</AppText>
-      <AppText>{t(stays ? 'stays' : 'becomes', { from: describe(from), to: describe(to) })}</AppText>
+      <AppText>
+        {t(stays ? 'stays' : isSpent ? 'keptGoes' : 'becomes', { from: describe(from), to: describe(to) })}
+      </AppText>
     </Stack>
   );
 }
