@@ -11,7 +11,7 @@ import {
   uniqueHeadings,
   type Mapping,
 } from './headings';
-import { importLimits, LEAVE_EMPTY, type ImportOptions, type Reading } from './protocol';
+import { importLimits, LEAVE_EMPTY, type ImportOptions, type Reading, type RowProblem } from './protocol';
 import { recallChoices, type EarlierChoices } from './recall';
 import { FALLBACK_CATEGORY, RowReader, type Column, type Finding, type RowRecords } from './rows';
 import { SiteChoice, type NewSite } from './sites';
@@ -143,12 +143,12 @@ const holdsRows = ({ cells }: SourceRow, width: number) =>
         ),
   );
 
-/** Reads a whole table. Each row goes to `take`, with records if it can be imported, so that the caller decides how to hold it. */
+/** Reads a whole table. Each row goes to `take`, oldest first, with records if it can be imported, so that the caller decides how to hold it. */
 export function planImport(
   table: Table,
   options: ImportOptions,
   context: PlanContext,
-  take: (row: SourceRow, records: RowRecords | undefined, problems: number) => void,
+  take: (row: SourceRow, index: number, records: RowRecords | undefined, problems: number) => void,
 ): { reading: Reading; newSites: NewSite[] } {
   const { header, rows, sheetsRead, sheets } = table;
   const { targets, library, now } = context;
@@ -247,20 +247,25 @@ export function planImport(
   );
   const reader = new RowReader(columns, byKey, { library, sites, now, today, sources });
   let [first, last] = [Infinity, -Infinity];
-  for (const row of rows) {
+  const oldestFirst = rows
+    .map((row, index) => ({ row, index, time: reader.timeOf(row) }))
+    .sort((a, b) => a.time - b.time);
+  for (const { row, index } of oldestFirst) {
     const { records, findings }: ReturnType<RowReader['read']> = overflows(row, headings.length)
       ? { findings: [{ fault: new Fault('import_extra_cells'), skipped: true }] }
       : reader.read(row);
     if (table.format === 'csv' && holdsRows(row, headings.length))
       findings.push({ fault: new Fault('import_rows_in_cell'), skipped: !records });
     for (const finding of findings) list(reading, row, finding);
-    take(row, records, findings.length);
+    take(row, index, records, findings.length);
     if (!records) reading.failed++;
     else {
       const time = Date.parse(records.incident.occurredAt);
       [first, last] = [Math.min(first, time), Math.max(last, time)];
     }
   }
+  const place = ({ sheet = '' }: RowProblem) => sheetsRead.indexOf(sheet);
+  reading.problems.sort((a, b) => place(a) - place(b) || a.row - b.row);
   const { timeZone } = library.settings;
   if (first <= last) reading.period = { from: dayIn(timeZone, first), to: dayIn(timeZone, last) };
   return { reading, newSites: sites.created };

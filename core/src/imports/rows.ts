@@ -131,6 +131,16 @@ export class RowReader {
     return faults.length > 0 ? { findings: faults } : { records, findings: this.findings };
   }
 
+  /** When the row happened, without reading the rest of it. One without a date comes before all others. */
+  timeOf(row: SourceRow): number {
+    const [date, time] = ['occurredAt', 'time'].map((key) => {
+      const column = this.byKey.get(key);
+      return column && (column.read(column.cellOf(row)) ?? column.fallback);
+    });
+    if (date instanceof Fault || !isDated(date)) return Number.MIN_SAFE_INTEGER;
+    return Date.parse(this.instant(typeof time === 'number' ? { ...date, time } : date));
+  }
+
   /** Whatever is remarked on is also kept in the file's own words. */
   private report(key: string, fault: Fault, skipped = NEEDED.includes(key)): undefined {
     const column = this.byKey.get(key)?.heading;

@@ -4,11 +4,11 @@ import type { FormSettings } from '@incident/core/records/organisation';
 import { planImport } from '@incident/core/imports/plan';
 import type { EarlierChoices } from '@incident/core/imports/recall';
 import type { ImportOptions, Reading } from '@incident/core/imports/protocol';
+import type { RowRecords } from '@incident/core/imports/rows';
 import type { NewSite } from '@incident/core/imports/sites';
 import { importTargets, type Setting } from '@incident/core/imports/targets';
 import { Refusal, type Problem } from '@incident/core/problems';
 import type { CustomForm } from '@incident/core/records/form';
-import { chunks } from '../../foundation/db/chunks';
 import { fingerprint, likenessOf, type Likeness } from './fingerprint';
 import { pack } from './packing';
 import { readTable } from './readTable';
@@ -63,38 +63,27 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const table = await readTable(file, options, targets);
 
-  // As text: as objects, the rows of a large file would take several times as much memory.
-  const accepted: { time: number; planned: string; records: string }[] = [];
+  const batches: PlannedBatch[] = [];
   const failures: RowPlace[] = [];
+  const waiting = { rows: [] as PlannedRow[], records: [] as RowRecords[] };
+  // Packed as they come: unpacked, the records of a large file would take more memory than the file itself.
+  const packWaiting = () =>
+    batches.push({
+      rows: pack(JSON.stringify(waiting.rows.splice(0))),
+      records: pack(JSON.stringify(waiting.records.splice(0))),
+    });
   const context = { ...setting, targets, newId: randomUUID };
-  const planned = planImport(table, options, context, (source, records, problems) => {
-    const { number: row, sheet } = source;
-    // Read for the last time, so its cells can make room for its records.
-    source.cells = [];
-    const line = sheet === undefined ? row : accepted.length + failures.length;
+  const planned = planImport(table, options, context, ({ number: row, sheet }, index, records, problems) => {
+    const line = sheet === undefined ? row : index;
     if (!records) return void failures.push({ row, sheet, line, problems });
     const { incident, place } = records;
     const key = fingerprint(incident, place, settings.timeZone);
     const likeness = likenessOf(incident, settings.timeZone);
-    accepted.push({
-      time: Date.parse(incident.occurredAt),
-      planned: JSON.stringify({
-        row,
-        sheet,
-        line,
-        problems,
-        fingerprint: key,
-        likeness,
-      } satisfies PlannedRow),
-      records: JSON.stringify(records),
-    });
+    waiting.rows.push({ row, sheet, line, problems, fingerprint: key, likeness });
+    if (waiting.records.push(records) === ROWS_PER_COMMIT) packWaiting();
   });
+  if (waiting.rows.length > 0) packWaiting();
 
-  accepted.sort((a, b) => a.time - b.time);
-  const batches = chunks(accepted, ROWS_PER_COMMIT).map((part) => ({
-    rows: pack(`[${part.map((one) => one.planned).join()}]`),
-    records: pack(`[${part.map((one) => one.records).join()}]`),
-  }));
   const fileHash = `${hash('sha256', file, 'base64url')}/${table.sheetsRead.join('/')}`;
   return { ...planned, options, failures, batches, fileHash };
 }

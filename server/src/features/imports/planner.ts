@@ -11,7 +11,7 @@ import { earlierChoices } from './runs';
 
 export const LARGE_FILE_BYTES = 1024 * 1024;
 /** A small workbook with one cell in a far corner is a vast table. The thread then ends, not the server. */
-const HEAP_MEGABYTES = 384;
+const HEAP_MEGABYTES = 448;
 
 const pool = (idleMilliseconds?: number) =>
   workerPool<PlanTask, Awaited<ReturnType<typeof planOrRefuse>>>('features/imports/plan.worker.ts', {
