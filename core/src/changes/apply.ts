@@ -116,7 +116,8 @@ function requireAccessToFields(
   // The server passes on what a guest tells of themself, though they could not read it back.
   const mayWrite = (field: string) =>
     canSeeField(actor, entity, field) || (actor.via === 'poster' && field in trustedFields);
-  allowIf([...values, ...add, ...remove].every(([field]) => mayWrite(field)));
+  for (const field of values.keys()) allowIf(mayWrite(field));
+  for (const [field] of add.concat(remove)) allowIf(mayWrite(field));
 }
 
 function requireVerbsOfFields(entity: Entity, { actor, after, touched, records }: Proposal<AnyRecord>): void {

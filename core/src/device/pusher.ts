@@ -96,7 +96,8 @@ export class Pusher {
       // Another tab, or the user, may have dealt with it meanwhile.
       if (queue.get(entry.key)?.change.id !== result.id) return;
       if (result.status === 'applied') {
-        applied.push({ ...entry, pushed, number: result.number });
+        // Not a spread with further keys, which in V8 gives every copy a hidden class of its own.
+        applied.push(Object.assign({}, entry, { pushed, number: result.number }));
         notes.push(...this.notesOn(entry, result));
       } else refused.push([entry, result.error ?? new Refusal('invalid').problem]);
     });

@@ -19,6 +19,8 @@ export class Queue {
   readonly prefixes = [QUEUE, SENT];
   private byKey = new Map<string, QueueEntry>();
   private lastOrder = 0;
+  /** What was last written to the log. Storage is often searched right after, and need not be parsed for it. */
+  private justLogged = new Map<string, { json: string; entries: QueueEntry[] }>();
   private readonly inTurn = takeTurns();
 
   constructor(private readonly ports: Pick<DevicePorts, 'storage' | 'now'>) {}
@@ -95,16 +97,19 @@ export class Queue {
   retire(isDone: (entry: QueueEntry) => boolean): Promise<void> {
     return this.inTurn(async () => {
       const done = this.entries.filter(isDone);
+      if (!this.byKey.size) this.justLogged.clear();
       if (!done.length) return;
       const writes: StorageWrite[] = [];
       let parts: string[] = [];
       let characters = 0;
-      for (const entry of done) {
-        const json = jsonOfEntry(entry);
-        parts.push(json);
-        characters += json.length;
+      for (const [index, entry] of done.entries()) {
+        const part = jsonOfEntry(entry);
+        parts.push(part);
+        characters += part.length;
         if (characters < SENT_CHARACTERS && entry !== done.at(-1)) continue;
-        writes.push([`${SENT}${entry.key}@${this.ports.now()}`, `[${parts.join(',')}]`]);
+        const [key, json] = [`${SENT}${entry.key}@${this.ports.now()}`, `[${parts.join(',')}]`];
+        writes.push([key, json]);
+        this.justLogged.set(key, { json, entries: done.slice(index + 1 - parts.length, index + 1) });
         [parts, characters] = [[], 0];
       }
       await this.ports.storage.write([
@@ -117,7 +122,11 @@ export class Queue {
 
   private async readLog(): Promise<Map<string, QueueEntry[]>> {
     const stored = await this.ports.storage.read(SENT);
-    return new Map([...stored].map(([key, json]) => [key, JSON.parse(json) as QueueEntry[]]));
+    const entriesIn = (key: string, json: string) => {
+      const known = this.justLogged.get(key);
+      return known?.json === json ? known.entries : (JSON.parse(json) as QueueEntry[]);
+    };
+    return new Map([...stored].map(([key, json]) => [key, entriesIn(key, json)]));
   }
 
   async logged(): Promise<QueueEntry[]> {

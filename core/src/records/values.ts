@@ -7,15 +7,16 @@ export function failWith(payload: z.core.ParsePayload, code: ProblemCode, params
   payload.issues.push({ code: 'custom', input: payload.value, message: code, params: { code, params } });
 }
 
-const surrogate = /[\uD800-\uDFFF]/;
+// oxlint-disable-next-line no-control-regex
+const unusual = /[\0\v\f\uD800-\uDFFF]/;
 
 /** Word writes a line break as a vertical tab, and a page break as a form feed. */
 export const withLineBreaks = (value: string, lineBreak = '\n') => value.replace(/[\v\f]/g, lineBreak);
 
 /** PostgreSQL refuses NUL, and a lone surrogate cannot be written as UTF-8. */
 function clean(value: string): string {
+  if (!unusual.test(value)) return value.trim();
   const text = withLineBreaks(value.replaceAll('\u0000', '')).trim();
-  if (!surrogate.test(text)) return text;
   return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (found) =>
     found.length === 2 ? found : '\uFFFD',
   );

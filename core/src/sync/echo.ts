@@ -16,13 +16,14 @@ export function sentFieldsOf(changes: readonly { recordId?: unknown; fields?: un
   return sent;
 }
 
-/** For the server. Changes the record that it is given. */
-export function leaveOutEcho(record: BaseRecord, sent: SentFields): void {
-  const [stored, fields] = [record as unknown as Fields, sent.get(record.id)];
+/** For the server. */
+export function withoutEcho(record: BaseRecord, sent: SentFields): BaseRecord {
+  const [shorter, fields] = [{ ...record } as BaseRecord & Fields, sent.get(record.id)];
   for (const field in fields) {
-    if (field !== 'id' && typeof fields[field] === 'string' && stored[field] === fields[field])
-      stored[field] = null;
+    const isEcho = typeof fields[field] === 'string' && shorter[field] === fields[field];
+    if (isEcho && field !== 'id') shorter[field] = null;
   }
+  return shorter;
 }
 
 /** For the device. Makes the page what a pull would have given. */

@@ -57,7 +57,8 @@ export const changeSchema = z.object({
   mustExist: z.boolean().optional(),
   createOnly: z.boolean().optional(),
   fromClock: z.boolean().optional(),
-  fields: z.record(z.string(), z.unknown()).optional(),
+  // Not `z.record`, which would copy them.
+  fields: z.custom<Record<string, unknown>>((value) => z.core.util.isPlainObject(value)).optional(),
   add: listEdits.optional(),
   remove: listEdits.optional(),
 });

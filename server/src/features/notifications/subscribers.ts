@@ -3,21 +3,21 @@ import { isUrgent, REPEAT_AFTER_MINUTES } from '@incident/core/rules/urgency';
 import { dayIn, MINUTE } from '@incident/core/time/calendar';
 import type { Subscriber } from '../../foundation/records/orgWrite';
 import { readOrganisation } from '../../foundation/records/read';
-import { addressed, newsOfEvent, newsOfWrite } from './news';
+import { addressed, newsOfEvent, newsOfWrite, type News } from './news';
 import { notify, remindOf, repeatJob } from './notify';
 
 /** Tells members of a commit's changes, all at once and in that same commit. */
 export const tellMembers: Subscriber = async (write, applied) => {
   const notifications = await write.read((records) => {
-    const news = applied.flatMap(({ actor, changeId, events, writes }) => {
-      if (actor.via === 'import') return [];
+    const news: News[] = [];
+    for (const { actor, changeId, events, writes } of applied) {
+      if (actor.via === 'import') continue;
       // A rule or an API key only borrows a member's name, so that member does want to hear of it.
       const doer = actor.via === 'app' ? [actor.uid] : [];
-      return [
-        ...events.flatMap((event) => newsOfEvent(event, changeId, records)),
-        ...writes.flatMap((one) => newsOfWrite(one, changeId, records)),
-      ].map((one) => ({ ...one, except: [...(one.except ?? []), ...doer] }));
-    });
+      const add = (one: News) => news.push(Object.assign(one, { except: doer.concat(one.except ?? []) }));
+      for (const event of events) newsOfEvent(event, changeId, records).forEach(add);
+      for (const one of writes) newsOfWrite(one, changeId, records).forEach(add);
+    }
     return addressed(news, records);
   });
   await notify(write, notifications);

@@ -1,4 +1,5 @@
 import { id } from '@incident/core/records/values';
+import { sentFieldsOf } from '@incident/core/sync/echo';
 import type { HistoryReply } from '@incident/core/sync/history';
 import { cursorSchema, pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
@@ -59,8 +60,14 @@ export const sync: Capability = {
         },
       },
       async ({ actor, session, body }, reply) => {
-        const answer = explainAwaiting(session.member, await push(services, actor, body));
-        const page = body.pull && (await pageAfterPush(services, session.token, body.pull, body.changes));
+        const { fresh, ...pushed } = await push(services, actor, body);
+        const answer = explainAwaiting(session.member, pushed);
+        const page =
+          body.pull &&
+          (await pageAfterPush(services, session.token, body.pull.since, {
+            fresh,
+            sent: sentFieldsOf(body.changes),
+          }));
         if (!page) return answer;
         const opening = `${JSON.stringify(answer).slice(0, -1)},"page":`;
         return reply.type(jsonType).send(Buffer.concat([Buffer.from(opening), page, Buffer.from('}')]));

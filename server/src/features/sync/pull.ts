@@ -1,18 +1,19 @@
-import { sentFieldsOf, type SentFields } from '@incident/core/sync/echo';
+import type { SentFields } from '@incident/core/sync/echo';
 import { Refusal } from '@incident/core/problems';
 import { requireSession, type Session } from '../../foundation/auth/sessions';
 import { describeDamaged } from '../../foundation/records/checksum';
+import type { Fresh } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
 import { firstCursor, followAccess, readCursor, writeCursor } from './cursor';
-import { pageLimits, readPage } from './feed';
+import { readPage } from './feed';
 import { pullReply } from './pullReply';
 import { startNewEpoch } from './restore';
 
 interface Options {
   /** An empty page is held back until there is news or this aborts. */
   waiting?: AbortSignal;
-  bytes?: number;
-  sent?: SentFields;
+  /** The push that this page answers. */
+  push?: { fresh: Fresh; sent: SentFields };
 }
 
 /** The JSON of a `PullReply`. */
@@ -20,7 +21,7 @@ export async function pull(
   services: Services,
   first: Session,
   since: string | undefined,
-  { waiting, bytes, sent }: Options,
+  { waiting, push }: Options,
 ): Promise<{ json: Buffer; more: boolean }> {
   const { db, secret, commits } = services;
   const { uid, orgId } = first.actor;
@@ -41,7 +42,7 @@ export async function pull(
       actor,
       continued || firstCursor(actor, head),
       head.version,
-      bytes,
+      push?.fresh,
     );
     const isEmpty = continued && rows.length === 0 && !more;
     if (!isEmpty || !waiting || !(await commits.waitForCommit(actor, next.seq, waiting))) {
@@ -56,35 +57,23 @@ export async function pull(
         filesWanted: services.lostFiles.markOf(orgId),
         remaining: next.remaining,
       };
-      return { json: pullReply(actor, rows, envelope, sent), more };
+      return { json: pullReply(actor, rows, envelope, push?.sent), more };
     }
     cursor = next;
     session = await requireSession(services, session.token);
   }
 }
 
-/** On a slow link, more of others' news would hold up the answer that the device is waiting for. */
-const newsWithPush = 64_000;
-/** About what the server adds to a report. */
-const addedPerChange = 600;
-
 /** The page that goes with the answer to a push, if one short page brings the device up to date. */
 export async function pageAfterPush(
   services: Services,
   token: string,
-  { since }: { since?: string },
-  changes: readonly object[],
+  since: string | undefined,
+  push: Options['push'],
 ): Promise<Buffer | undefined> {
-  const sent = sentFieldsOf(changes);
-  const texts = [...sent.values()].flatMap((fields) => Object.values(fields ?? {}));
-  const own = texts.reduce<number>((sum, text) => sum + (typeof text === 'string' ? text.length : 0), 0);
-  const bytes = Math.min(own + sent.size * addedPerChange + newsWithPush, pageLimits.bytes);
   try {
     // The push may have changed the member's own role.
-    const { json, more } = await pull(services, await requireSession(services, token), since, {
-      bytes,
-      sent,
-    });
+    const { json, more } = await pull(services, await requireSession(services, token), since, { push });
     return more ? undefined : json;
   } catch (error) {
     // The changes are stored, and must be answered. The pull that follows meets the refusal.

@@ -3,7 +3,7 @@ import type { BaseRecord } from '@incident/core/records/base';
 import type { Entity } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import { isSharedAmongOthers, needsRedaction, viewOf } from '@incident/core/access/policy';
-import { leaveOutEcho, type SentFields } from '@incident/core/sync/echo';
+import { withoutEcho, type SentFields } from '@incident/core/sync/echo';
 import type { PullReply } from '@incident/core/sync/protocol';
 import type { FeedRow } from './feed';
 
@@ -21,23 +21,26 @@ export function pullReply(
 ): Buffer {
   const removed: PullReply['removed'] = [];
   const stored = new Map<Entity, Buffer[]>(entities.map((entity) => [entity, []]));
-  for (const { entity, id, json, isDamaged } of rows) {
-    if (!json) removed.push(...id.split(',').map((one) => ({ entity, id: one })));
+  const inMemory = new Map<Entity, BaseRecord[]>(entities.map((entity) => [entity, []]));
+  for (const { entity, id, json, record, isDamaged } of rows) {
+    if (record) inMemory.get(entity)?.push(record);
+    else if (!json) removed.push(...id.split(',').map((one) => ({ entity, id: one })));
     else if (!isDamaged) stored.get(entity)?.push(comma, json);
   }
 
   function shown(entity: Entity): Buffer[] {
-    const list = stored.get(entity)!.slice(1);
-    const isRedacted = needsRedaction(actor, entity);
-    if (list.length === 0 || !(isRedacted || sent)) return list;
-    const records = (JSON.parse(`[${Buffer.concat(list)}]`) as BaseRecord[]).flatMap((record) => {
-      if (!isSharedAmongOthers(actor, entity, record))
-        return isRedacted ? viewOf(actor, entity, record) : record;
-      removed.push({ entity, id: record.id });
-      return [];
-    });
-    if (sent) for (const record of records) leaveOutEcho(record, sent);
-    return [Buffer.from(JSON.stringify(records).slice(1, -1))];
+    let [list, records] = [stored.get(entity)!, inMemory.get(entity)!];
+    if (list.length + records.length > 0 && needsRedaction(actor, entity)) {
+      const all = [...(JSON.parse(`[${Buffer.concat(list.slice(1))}]`) as BaseRecord[]), ...records];
+      [list, records] = [[], []];
+      for (const record of all) {
+        if (isSharedAmongOthers(actor, entity, record)) removed.push({ entity, id: record.id });
+        else records.push(viewOf(actor, entity, record));
+      }
+    }
+    if (sent) records = records.map((record) => withoutEcho(record, sent));
+    if (records.length > 0) list.push(comma, Buffer.from(JSON.stringify(records)).subarray(1, -1));
+    return list.slice(1);
   }
 
   const parts = entities.flatMap((entity, index) => [openings[index]!, ...shown(entity)]);

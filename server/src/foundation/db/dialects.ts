@@ -9,6 +9,9 @@ const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 export const undecoded = (db: Db, text: RawBuilder<unknown>) =>
   isSqlite(db) ? sql<Buffer | string | null>`cast(${text} as blob)` : sql<Buffer | string | null>`${text}`;
 
+/** UTF-8 bytes for a text column. Both databases read this cast so, but SQLite would store a blob without it. */
+export const asText = (bytes: Buffer | null) => sql<string | null>`cast(${bytes} as text)`;
+
 /** Whether a column is in a list of texts, given as one JSON parameter, so that one statement serves every length. */
 export const isAmong = (db: Db, column: string, json: string) =>
   isSqlite(db)

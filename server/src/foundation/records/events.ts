@@ -26,5 +26,5 @@ function eventOf(write: Write): DomainEvent | undefined {
 
 /** Imported history tells nobody. */
 export function eventsOf(writes: readonly Write[], actor: Actor): DomainEvent[] {
-  return actor.via === 'import' ? [] : writes.flatMap((write) => eventOf(write) ?? []);
+  return actor.via === 'import' ? [] : writes.map(eventOf).filter((event) => event !== undefined);
 }

@@ -141,7 +141,7 @@ export class Ledger {
 
     const channel = channelOf(entity, latest);
     const wasInvolved = channel === 'involved' || (before && channelOf(entity, before) === 'involved');
-    const data = after ? JSON.stringify(after) : null;
+    const data = after ? Buffer.from(JSON.stringify(after)) : null;
     this.rows.records.set(held.createdSeq, {
       id,
       org_id: this.orgId,
@@ -153,7 +153,7 @@ export class Ledger {
         ? this.aboutSeq(held)
         : (this.rows.records.get(held.createdSeq)?.about_seq ?? null),
       audience: channel,
-      size: data ? Buffer.byteLength(data) : 0,
+      size: data?.length ?? 0,
       checksum: data ? checksumOf(data) : null,
       stamps: held.stamps ? JSON.stringify(held.stamps) : null,
       data,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type ProblemCode } from '@incident/core/problems';
 import type { AnyRecord, Records, Entity, RecordOf } from '@incident/core/records/entities';
 import { parentOf } from '@incident/core/kinds/kinds';
+import type { BaseRecord } from '@incident/core/records/base';
 import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from './events';
 import { canSee } from '@incident/core/access/policy';
@@ -53,6 +54,14 @@ export interface Applied {
 /** Runs inside the transaction, once for all its changes, and again for any that subscribers add. */
 export type Subscriber = (write: OrgWrite, applied: readonly Applied[]) => Promise<void>;
 
+/** The records that one commit stored, as they are still in memory: those with a version in this range. */
+export interface Fresh {
+  epoch: string;
+  after: number;
+  upTo: number;
+  get(entity: Entity, id: string): BaseRecord | undefined;
+}
+
 const maxSubscriberRounds = 8;
 const referenceField = /(Id|Uid)$/;
 const isId = (value: unknown): value is string => typeof value === 'string' && /^[\w-]{36}$/.test(value);
@@ -84,6 +93,7 @@ export class OrgWrite {
   private readonly records: WorkingSet;
   private readonly ledger: Ledger;
   private readonly receivedAt: string;
+  private readonly startedAt: number;
   /** By member and change id. Undefined where it was looked up and is new. */
   private readonly results = new Map<string, ResultRow | undefined>();
   /** The results that held a conflict, on the records that this transaction's notes are about. */
@@ -100,6 +110,7 @@ export class OrgWrite {
     counters: Counters,
   ) {
     this.now = context.now();
+    this.startedAt = counters.seq;
     this.receivedAt = new Date(this.now).toISOString();
     this.records = new WorkingSet(db, orgId);
     this.ledger = new Ledger(orgId, this.records, counters);
@@ -107,6 +118,16 @@ export class OrgWrite {
 
   get watermark(): Watermark {
     return { epoch: this.epoch, version: this.ledger.counters.seq };
+  }
+
+  get fresh(): Fresh {
+    const { epoch, startedAt: after, records } = this;
+    return {
+      epoch,
+      after,
+      upTo: this.ledger.counters.seq,
+      get: (entity, id) => records.known(entity, id)?.record,
+    };
   }
 
   /** Whether anything in this transaction is news to that member. */

@@ -1,15 +1,19 @@
 import { bulkInsert } from '../db/bulkInsert';
 import { chunks } from '../db/chunks';
+import { asText } from '../db/dialects';
 import type { Db } from '../db/tables';
 import { insertJobs } from '../jobs/queue';
 import type { JobRow } from '../jobs/tables';
 import { noteStaff } from './staff';
 import type { GrantRow, HistoryRow, RecordRow, ResultRow } from './tables';
 
-const storeRecords = bulkInsert<RecordRow>((db, rows) =>
+/** Encoded once, for its size, its checksum and the database. */
+type EncodedRow = Omit<RecordRow, 'data'> & { data: Buffer | null };
+
+const storeRecords = bulkInsert<EncodedRow>((db, rows) =>
   db
     .insertInto('records')
-    .values(rows)
+    .values(rows.map((row) => ({ ...row, data: asText(row.data) })))
     .onConflict((conflict) =>
       conflict.columns(['org_id', 'id', 'entity']).doUpdateSet(({ ref, fn }) => ({
         seq: ref('excluded.seq'),
@@ -39,7 +43,7 @@ const storeResults = bulkInsert<ResultRow>((db, rows) => db.insertInto('change_r
 
 /** What a transaction has decided to store, gathered so that each table takes one statement per hundred rows or so. */
 export class PendingRows {
-  readonly records = new Map<number, RecordRow>();
+  readonly records = new Map<number, EncodedRow>();
   readonly grants = new Map<string, GrantRow>();
   readonly history: HistoryRow[] = [];
   readonly results: ResultRow[] = [];

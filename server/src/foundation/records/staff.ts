@@ -15,12 +15,12 @@ interface Row {
   org_id: string;
   id: string;
   entity: string;
-  data: string | null;
+  data: string | Buffer | null;
 }
 
 function isStaffRow({ entity, data }: Row): boolean {
   try {
-    return entity === 'member' && data !== null && isStaff(JSON.parse(data) as Member);
+    return entity === 'member' && data !== null && isStaff(JSON.parse(String(data)) as Member);
   } catch {
     // Damaged. One too many in the table does no harm.
     return true;

@@ -9,7 +9,7 @@ import type { Db } from '../db/tables';
 import type { Context } from '../context';
 import type { CommitWatcher } from './commitWatcher';
 import type { Counters } from './ledger';
-import { OrgWrite, type Batch, type Submission, type Subscriber } from './orgWrite';
+import { OrgWrite, type Batch, type Fresh, type Submission, type Subscriber } from './orgWrite';
 
 /** Bounds how long one commit holds the lock and the event loop. */
 const changesPerCommit = 1000;
@@ -24,8 +24,10 @@ export const systemActor = (orgId: string, uid = orgId): Actor => ({
   via: 'system',
 });
 
+export type Pushed = PushReply & { fresh: Fresh };
+
 interface WaitingPush extends Batch {
-  resolve(reply: PushReply): void;
+  resolve(reply: Pushed): void;
   reject(error: unknown): void;
 }
 
@@ -92,7 +94,7 @@ export class Writer {
   }
 
   /** Pushes that arrive together share one commit, and so one wait for the disk. */
-  push(batch: Batch): Promise<PushReply> {
+  push(batch: Batch): Promise<Pushed> {
     return new Promise((resolve, reject) => {
       const key = this.services.settings.DATABASE_URL ? batch.actor.orgId : '';
       const waiting = { ...batch, resolve, reject };
@@ -127,7 +129,7 @@ export class Writer {
       });
       for (const { write, pushes, results } of outcomes) {
         pushes.forEach((push, index) =>
-          push.resolve({ results: results[index] ?? [], pushed: write.watermark }),
+          push.resolve({ results: results[index] ?? [], pushed: write.watermark, fresh: write.fresh }),
         );
       }
     } catch (error) {
