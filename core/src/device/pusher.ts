@@ -86,7 +86,7 @@ export class Pusher {
     return { entries, json: `${envelope.slice(0, -1)},"changes":[${changes.join(',')}]}`, bytes };
   }
 
-  private async record(entries: QueueEntry[], { results, pushed }: PushReply): Promise<void> {
+  private async record(entries: QueueEntry[], { results, pushed, page }: PushReply): Promise<void> {
     const { queue, view, board } = this.parts;
     const applied: QueueEntry[] = [];
     const notes: QueueEntry[] = [];
@@ -105,7 +105,8 @@ export class Pusher {
     // Notes first: once their change counts as sent, nothing would bring them back.
     await queue.update([...notes, ...applied.filter(hasUnsentFiles)]);
     applied.forEach((entry) => queue.remember(entry));
-    view.showNumbers(applied);
+    // The page shows them too, while the next batch travels.
+    if (!page || !this.hasWork) view.showNumbers(applied);
     await this.refuse(refused);
     board.post({ failure: undefined });
   }

@@ -1,13 +1,27 @@
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliDecompress, gzipSync } from 'node:zlib';
 import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
 import axios from 'axios';
 import type { MemoryFiles } from '../../../core/test/support/memoryPorts';
+
+/** In one go. Axios would hand it to a thread 16 kB at a time, which neither a browser nor a phone does. */
+const inflate = (bytes: Buffer) => promisify(brotliDecompress)(bytes, { chunkSize: 1024 * 1024 });
+
+function bodyOf(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
 
 /** The device engine's transport in Node. It goes through axios, as the app's does. */
 export function httpTransport(baseURL: string, token: string, { files }: MemoryFiles): Transport {
   const http = axios.create({
     baseURL,
-    headers: { authorization: `Bearer ${token}` },
+    headers: { authorization: `Bearer ${token}`, 'accept-encoding': 'br' },
+    responseType: 'arraybuffer',
+    decompress: false,
     validateStatus: null,
     proxy: false,
     maxRedirects: 0,
@@ -18,14 +32,15 @@ export function httpTransport(baseURL: string, token: string, { files }: MemoryF
     data?: FormData | Buffer,
     headers?: Record<string, string>,
   ): Promise<HttpReply> {
-    const reply = await http.request({
+    const reply = await http.request<Buffer>({
       method: data ? 'POST' : 'GET',
       url,
       data,
       signal,
       headers,
     });
-    return { status: reply.status, body: reply.data };
+    const bytes = reply.headers['content-encoding'] ? await inflate(reply.data) : reply.data;
+    return { status: reply.status, body: bodyOf(bytes.toString()) };
   }
   return {
     get: call,

@@ -12,6 +12,17 @@ const openings = entities.map((entity, index) =>
   Buffer.from(`${index === 0 ? '{"records":{' : '],'}"${kindOf(entity).collection}":[`),
 );
 
+/** A page without news lists only the collections that the protocol names, however many kinds there come to be. */
+const noRecords = {
+  incidents: [],
+  actions: [],
+  analyses: [],
+  messages: [],
+  observations: [],
+  members: [],
+  sites: [],
+};
+
 /** Stored JSON goes out as it is wherever the policy hides nothing: parsing it would cost more than all the rest. */
 export function pullReply(
   actor: Actor,
@@ -20,6 +31,7 @@ export function pullReply(
   sent?: SentFields,
 ): Buffer {
   const removed: PullReply['removed'] = [];
+  if (rows.length === 0) return Buffer.from(JSON.stringify({ records: noRecords, ...envelope, removed }));
   const stored = new Map<Entity, Buffer[]>(entities.map((entity) => [entity, []]));
   const inMemory = new Map<Entity, BaseRecord[]>(entities.map((entity) => [entity, []]));
   for (const { entity, id, json, record, isDamaged } of rows) {
