@@ -8,7 +8,9 @@ type Fields = Record<string, unknown>;
 export type SentFields = ReadonlyMap<unknown, Fields | undefined>;
 
 /** By record id, the first `fields` that were sent. */
-export function sentFieldsOf(changes: readonly { recordId?: unknown; fields?: unknown }[]): SentFields {
+export function sentFieldsOf(
+  changes: readonly { id: string; recordId?: unknown; fields?: unknown }[],
+): SentFields {
   const sent = new Map<unknown, Fields | undefined>();
   for (const { recordId, fields } of changes) {
     if (!sent.has(recordId) && typeof fields === 'object') sent.set(recordId, fields as Fields);
