@@ -22,9 +22,7 @@ import { DateField } from '../shared/typing/DateField';
 import { DeleteButton } from '../shared/DeleteButton';
 import { Field } from '../kit/Field';
 import { Notice } from '../kit/Notice';
-import { RestoredNotice } from '../shared/typing/RestoredNotice';
-import { SaveBar } from '../kit/SaveBar';
-import { Screen } from '../shared/Screen';
+import { EditorScreen } from '../shared/EditorScreen';
 import { Segments } from '../kit/Segments';
 import { SelectField } from '../kit/SelectField';
 import { TitleFields } from '../shared/TitleFields';
@@ -71,19 +69,13 @@ export function EditAction({ origin, action, causeId }: Props) {
   }
 
   return (
-    <Screen
+    <EditorScreen
       title={action?.title ?? t('new')}
-      width="narrow"
-      footer={
-        <SaveBar
-          label={t('save')}
-          error={editor.error ?? (moves ? due.field.error : undefined)}
-          busy={editor.busy}
-          onSave={submit}
-        />
-      }
+      editor={editor}
+      saveLabel={t('save')}
+      error={moves ? due.field.error : undefined}
+      onSave={submit}
     >
-      <RestoredNotice editor={editor} />
       {action && incident && <ClosedNotice incidentId={incident.id} />}
       {reopens && <Notice tone="warning" icon="lock-closed-outline" text={t('addToClosedHint')} />}
       {action && <ProgressCard action={action} />}
@@ -142,6 +134,6 @@ export function EditAction({ origin, action, causeId }: Props) {
           consequence={t('deleteHint')}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -9,9 +9,7 @@ import { Card } from '../kit/Card';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { ClosedNotice } from '../shared/ClosedNotice';
 import { DeleteButton } from '../shared/DeleteButton';
-import { RestoredNotice } from '../shared/typing/RestoredNotice';
-import { SaveBar } from '../kit/SaveBar';
-import { Screen } from '../shared/Screen';
+import { EditorScreen } from '../shared/EditorScreen';
 import { TextField } from '../kit/TextField';
 import { AttachmentField } from '../shared/AttachmentField';
 import { FactorChips } from '../Investigation/FactorChips';
@@ -44,22 +42,16 @@ export function EditAnalysis({ incidentId, analysis, method: suggested }: Props)
   const lacksFactor: boolean = isChain && whys.length > 0 && !factors.length;
   const missing = (isSo: boolean) => (wasTried && isSo ? problems('required') : undefined);
   return (
-    <Screen
+    <EditorScreen
       title={t(analysis ? 'edit' : 'new')}
-      width="narrow"
-      footer={
-        <SaveBar
-          label={t('save')}
-          error={editor.error ?? (missing(lacksWhy || lacksFactor) && editorText('checkFields'))}
-          busy={editor.busy}
-          onSave={() => {
-            setWasTried(true);
-            void editor.submit(goBack);
-          }}
-        />
-      }
+      editor={editor}
+      saveLabel={t('save')}
+      error={missing(lacksWhy || lacksFactor) && editorText('checkFields')}
+      onSave={() => {
+        setWasTried(true);
+        void editor.submit(goBack);
+      }}
     >
-      <RestoredNotice editor={editor} />
       <ClosedNotice incidentId={incidentId} />
       <Card gap="lg">
         <ChoiceChips
@@ -118,6 +110,6 @@ export function EditAnalysis({ incidentId, analysis, method: suggested }: Props)
           consequence={t('deleteHint')}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

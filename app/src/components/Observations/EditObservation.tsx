@@ -13,9 +13,7 @@ import { useRecords } from '../../store/records';
 import { Card } from '../kit/Card';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { PhotoPicker } from '../shared/photos/PhotoPicker';
-import { RestoredNotice } from '../shared/typing/RestoredNotice';
-import { SaveBar } from '../kit/SaveBar';
-import { Screen } from '../shared/Screen';
+import { EditorScreen } from '../shared/EditorScreen';
 import { SelectField } from '../kit/SelectField';
 import { TextField } from '../kit/TextField';
 import { TitleFields } from '../shared/TitleFields';
@@ -48,19 +46,12 @@ export function EditObservation({ observation, type }: Props) {
     observation ? goBack() : navigation.dispatch(StackActions.replace('ObservationDetail', { id }));
 
   return (
-    <Screen
+    <EditorScreen
       title={t(observation ? 'edit' : 'new')}
-      width="narrow"
-      footer={
-        <SaveBar
-          label={t('save')}
-          error={editor.error}
-          busy={editor.busy}
-          onSave={() => editor.submit(leave)}
-        />
-      }
+      editor={editor}
+      saveLabel={t('save')}
+      onSave={() => editor.submit(leave)}
     >
-      <RestoredNotice editor={editor} />
       <Card gap="lg">
         <ChoiceChips
           label={field('type')}
@@ -100,6 +91,6 @@ export function EditObservation({ observation, type }: Props) {
           onChangeText={(address) => set({ address })}
         />
       </Card>
-    </Screen>
+    </EditorScreen>
   );
 }
