@@ -14,8 +14,8 @@ export interface Sample extends Tally {
 export interface Pattern {
   squares: number;
   freedom: number;
-  /** How far the months within `reach` of this time of year lay above their level, in the years before. */
-  season(index: number, reach: number): number;
+  /** How far the months within `monthsAround` of this time of year lay above their level, in the years before. */
+  season(index: number, monthsAround: number): number;
   /** Set where the seasons are beyond doubt, to the years that show them. The spread is then what they leave. */
   years?: number;
 }
@@ -99,10 +99,10 @@ export function patternOf(recent: readonly Sample[], older: readonly Sample[]): 
   const beyondChance = Math.max(0, squares / freedom - POISSON_VARIANCE);
   const first = Math.min(...above.keys());
 
-  function season(index: number, reach: number): number {
+  function season(index: number, monthsAround: number): number {
     const alike: number[] = [];
-    for (let then = index - YEAR; then + reach >= first; then -= YEAR) {
-      for (let month = then - reach; month <= then + reach; month++) {
+    for (let then = index - YEAR; then + monthsAround >= first; then -= YEAR) {
+      for (let month = then - monthsAround; month <= then + monthsAround; month++) {
         if (above.has(month)) alike.push(above.get(month) ?? 0);
       }
     }
@@ -118,7 +118,7 @@ export function patternOf(recent: readonly Sample[], older: readonly Sample[]): 
 const widened = (variance: number) => variance + Math.max(0, variance - POISSON_VARIANCE);
 
 /** The season is read from the month itself, and from the three months around it. */
-const REACHES = [0, 1];
+const MONTHS_AROUND = [0, 1];
 
 /**
  * The chance of counts this far to one side if nothing changed. They have to pass every test, so the largest counts: the exact test on Poisson counts,
@@ -138,10 +138,12 @@ export function chanceOf(
     Math.sqrt(
       widened(variance) * (1 + 1 / (pattern.years ?? Infinity)) * (1 / now.exposure + 1 / before.exposure),
     ) || Number.EPSILON;
-  const seasonOf = (samples: readonly Sample[], reach: number) =>
-    samples.length < YEAR ? levelOf(samples, ({ index }) => pattern.season(index, reach)) : 0;
+  const seasonOf = (samples: readonly Sample[], monthsAround: number) =>
+    samples.length < YEAR ? levelOf(samples, ({ index }) => pattern.season(index, monthsAround)) : 0;
   const sign = side === 'high' ? 1 : -1;
-  const seasons = REACHES.map((reach) => sign * (seasonOf(seen, reach) - seasonOf(usual, reach)));
+  const seasons = MONTHS_AROUND.map(
+    (monthsAround) => sign * (seasonOf(seen, monthsAround) - seasonOf(usual, monthsAround)),
+  );
   const difference =
     sign * (levelOf(seen) - levelOf(usual)) - Math.max(pattern.years ? -Infinity : 0, ...seasons);
   const exact = side === 'high' ? chanceOfAtLeast(now, before) : chanceOfAtMost(now, before);

@@ -117,10 +117,10 @@ export function monthLimits(history: History, index: number, alternatives = 1): 
   const judge = monthJudge(history, index, alternatives);
   if (!judge) return null;
   const { count, expected, byHours, signalAt } = judge;
-  const reach = 3 * Math.sqrt(expected);
+  const margin = 3 * Math.sqrt(expected);
   return {
-    low: firstCount(expected - reach, (other) => signalAt(other) !== 'low'),
-    high: firstCount(expected + reach, (other) => signalAt(other) === 'high') - 1,
+    low: firstCount(expected - margin, (other) => signalAt(other) !== 'low'),
+    high: firstCount(expected + margin, (other) => signalAt(other) === 'high') - 1,
     expected,
     byHours,
     signal: signalAt(count),

@@ -32,7 +32,7 @@ const ACCESS: Row[] = [
   ['any member reads the history', 'server/src/features/sync/capability.ts', "access: 'seeConfidential'", "access: 'member'"],
   ['any member downloads any photo', 'server/src/features/media/media.ts', 'requireVisible(db, actor, row.entity,', "requireVisible(db, { ...actor, role: 'admin' }, row.entity,"],
   ['exports hold injuries unasked', 'server/src/foundation/documents/exportOptions.ts', "query.injuries === 'true'", 'true'],
-  ['a webhook holds the description', 'server/src/features/webhooks/delivery.ts', 'event: happening.event,', 'event: happening.event, description: happening.incident.description,'],
+  ['a webhook holds the description', 'server/src/features/webhooks/delivery.ts', 'event: fired.event,', 'event: fired.event, description: fired.incident.description,'],
   ['a mail holds the title', 'server/src/features/notifications/mail.ts', 'to: email, subject,', "to: email, subject: subject + records.get('incident', push.incidentId ?? '')?.title,"],
   ["an outsider's page holds the report's title", 'core/src/sharing/summary.ts', 'title: title ||', 'title: title || incident.title ||'],
   ["a deleted incident stays in a phone's log", 'core/src/device/forgetter.ts', 'entry.resent || isBookkeeping(entry)) return undefined;', 'entry.resent || isBookkeeping(entry)) return entry;'],

@@ -9,9 +9,9 @@ type Props = { memberUid: string | undefined; siteId: string | undefined };
 export function RuleVisibilityNotice({ memberUid, siteId }: Props) {
   const t = useText('integrations');
   const member = useRecord('member', memberUid);
-  const reach = member?.active ? incidentsSeenBy({ siteId }, member) : undefined;
-  if (!member || !reach || reach === 'all') return null;
+  const seen = member?.active ? incidentsSeenBy({ siteId }, member) : undefined;
+  if (!member || !seen || seen === 'all') return null;
   return (
-    <Notice tone={reach === 'none' ? 'warning' : 'info'} text={t(`reach_${reach}`, { name: member.name })} />
+    <Notice tone={seen === 'none' ? 'warning' : 'info'} text={t(`sees_${seen}`, { name: member.name })} />
   );
 }

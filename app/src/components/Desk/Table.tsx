@@ -47,13 +47,13 @@ export function Table<R extends { id: string }>({
   const [width, setWidth] = useState(0);
   const [cursor, setCursor] = useState<{ id: string; byKey: boolean }>();
   const order = `${query} ${sort?.key} ${sort?.descending}`;
-  const [reach, setReach] = useState({ order, count: PAGE });
+  const [drawn, setDrawn] = useState({ order, count: PAGE });
   const room = width - (ticks ? table.tick : 0);
   const shown = useMemo(() => fitting(columns, room), [columns, room]);
   const indexOf = (id: string | undefined) => (id ? rows.findIndex((row) => row.id === id) : -1);
   const openAt = indexOf(openId);
   const cursorAt = Math.max(0, indexOf(cursor?.id));
-  const reached = reach.order === order ? reach.count : PAGE;
+  const reached = drawn.order === order ? drawn.count : PAGE;
   // Beyond that lies a record that was opened by its link, and drawing all rows up to it would take long.
   const furthest = Math.max(...[openAt, cursorAt].filter((index) => index < reached + PAGE), 0);
   const count = Math.max(reached, furthest + 2);
@@ -136,7 +136,7 @@ export function Table<R extends { id: string }>({
             onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
               viewport.current.top = contentOffset.y;
               const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-              if (isNearEnd && count < rows.length) setReach({ order, count: count + PAGE });
+              if (isNearEnd && count < rows.length) setDrawn({ order, count: count + PAGE });
             }}
           >
             <View ref={content} collapsable={false}>

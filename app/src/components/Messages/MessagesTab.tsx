@@ -23,10 +23,10 @@ export default function MessagesTab({ incident }: TabProps) {
   useReadingThread(incident.id);
   const guestReport = useGuestReport(incident);
   const mayAsk = can(useMe(), 'share', incident);
-  const [reach, setReach] = useState(PAGE);
+  const [drawn, setDrawn] = useState(PAGE);
   const thread = useMemo(
-    () => [...messages].sort(latestMadeFirst).slice(0, reach).reverse(),
-    [messages, reach],
+    () => [...messages].sort(latestMadeFirst).slice(0, drawn).reverse(),
+    [messages, drawn],
   );
   const scroller = useRef<ScrollView>(null);
   const scrolledFor = useRef(0);
@@ -44,8 +44,8 @@ export default function MessagesTab({ incident }: TabProps) {
       footer={<Composer incidentId={incident.id} guestReportId={mayAsk ? guestReport?.id : undefined} />}
     >
       {!messages.length && <EmptyState icon="chatbubbles-outline" title={t('empty')} text={t('emptyHint')} />}
-      {messages.length > reach && (
-        <PillButton variant="text" label={t('earlier')} onPress={() => setReach(reach + PAGE)} />
+      {messages.length > drawn && (
+        <PillButton variant="text" label={t('earlier')} onPress={() => setDrawn(drawn + PAGE)} />
       )}
       <Stack aria-live="polite">
         {thread.map((message) =>

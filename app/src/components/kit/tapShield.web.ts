@@ -4,10 +4,10 @@ let shield: HTMLElement | undefined;
  * Covers the tapped spot for a moment, so that a second tap reaches no field or link either.
  * Tools that drive a browser see the cover and wait for it, so their quick clicks all count.
  */
-export function shieldSpot(x: number, y: number, reach: number, milliseconds: number): void {
+export function shieldSpot(x: number, y: number, radius: number, milliseconds: number): void {
   shield?.remove();
   const cover = (shield = document.createElement('div'));
-  const side = `${2 * (reach + 1)}px`;
+  const side = `${2 * (radius + 1)}px`;
   Object.assign(cover.style, {
     position: 'fixed',
     left: `${x - window.scrollX}px`,

@@ -32,8 +32,8 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
   const list = useRef<FlashListRef<{ record: R; previous: R | undefined }>>(null);
   // A browser collapses a screen in the background. FlashList would measure its rows as empty, and draw them all.
   const collapsed = !useContext(InFront) && Platform.OS === 'web';
-  const [reach, setReach] = useState({ query, rows: PAGE });
-  const shown = reach.query === query ? reach.rows : PAGE;
+  const [drawn, setDrawn] = useState({ query, rows: PAGE });
+  const shown = drawn.query === query ? drawn.rows : PAGE;
   const rows = useMemo(
     () => records.slice(0, shown).map((record, index) => ({ record, previous: records[index - 1] })),
     [records, shown],
@@ -64,7 +64,7 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
           renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
           ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
           ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
-          onEndReached={() => shown < records.length && setReach({ query, rows: shown + PAGE })}
+          onEndReached={() => shown < records.length && setDrawn({ query, rows: shown + PAGE })}
           onEndReachedThreshold={4}
           maintainVisibleContentPosition={STAY_AT_TOP}
           keyboardShouldPersistTaps="handled"

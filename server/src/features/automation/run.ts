@@ -7,12 +7,12 @@ import type { Notification } from '../notifications/lines';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
 import { systemActor } from '../../foundation/records/writer';
 import { queueCall } from '../webhooks/delivery';
-import { happeningsIn, type Happening } from '../webhooks/happenings';
+import { firedEventsIn, type FiredEvent } from '../webhooks/firedEvents';
 import { listRules } from './rules';
 
-function passOn(write: OrgWrite, { effect }: Rule, happening: Happening, toSend: Notification[]) {
-  const { id: cause, incident, actionId } = happening;
-  if (effect.type === 'webhook') queueCall(write, effect.webhookId, happening);
+function passOn(write: OrgWrite, { effect }: Rule, fired: FiredEvent, toSend: Notification[]) {
+  const { id: cause, incident, actionId } = fired;
+  if (effect.type === 'webhook') queueCall(write, effect.webhookId, fired);
   if (effect.type === 'notify')
     toSend.push({ recipientUid: effect.memberUid, kind: 'rule', incidentId: incident.id, actionId, cause });
 }
@@ -48,18 +48,18 @@ async function addAction(
 
 /** Runs in the transaction that stores the event, so a rule fires exactly as often as the event happens. */
 export const runRules: Subscriber = async (write, applied) => {
-  const happenings = await happeningsIn(write, applied);
-  if (happenings.length === 0) return;
+  const firedEvents = await firedEventsIn(write, applied);
+  if (firedEvents.length === 0) return;
   const rules = (await listRules(write.db, write.orgId)).filter(({ active }) => active);
   const toSend: Notification[] = [];
-  for (const happening of happenings) {
-    const { event, incident } = happening;
+  for (const fired of firedEvents) {
+    const { event, incident } = fired;
     const applying = rules.filter((rule) => ruleApplies(rule, event, incident));
     let added = false;
     for (const rule of applying) added = (await addAction(write, rule, incident)) || added;
     // The new action keeps the incident open, so nobody may hear that it was closed.
     if (added && event === 'incident.closed') write.withdrawClosing(incident.id);
-    else for (const rule of applying) passOn(write, rule, happening, toSend);
+    else for (const rule of applying) passOn(write, rule, fired, toSend);
   }
   await notify(write, toSend);
 };

@@ -4,7 +4,7 @@ import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
 import { callWebhook } from './call';
-import { happeningsIn, messageIdOf, type Happening } from './happenings';
+import { firedEventsIn, messageIdOf, type FiredEvent } from './firedEvents';
 import type { WebhookRow } from './tables';
 
 /** Calls a webhook once, and notes the outcome for Admin. */
@@ -44,10 +44,10 @@ export const webhookJob: JobKind<{ webhookId: string; body: string }> = {
   },
 };
 
-export function queueCall(write: OrgWrite, webhookId: string, happening: Happening) {
-  const { id: incidentId, orgId, number, title, status, occurredAt } = happening.incident;
+export function queueCall(write: OrgWrite, webhookId: string, fired: FiredEvent) {
+  const { id: incidentId, orgId, number, title, status, occurredAt } = fired.incident;
   const body = JSON.stringify({
-    event: happening.event,
+    event: fired.event,
     orgId,
     incidentId,
     number,
@@ -58,7 +58,7 @@ export function queueCall(write: OrgWrite, webhookId: string, happening: Happeni
   write.enqueue(
     webhookJob,
     { webhookId, body },
-    { id: messageIdOf(happening, webhookId), aboutId: incidentId, lane: webhookId },
+    { id: messageIdOf(fired, webhookId), aboutId: incidentId, lane: webhookId },
   );
 }
 
@@ -67,10 +67,10 @@ const findActive = statement(({ orgId }: { orgId: string }, db) =>
 );
 
 export const callSubscribedWebhooks: Subscriber = async (write, applied) => {
-  const happenings = await happeningsIn(write, applied);
-  if (happenings.length === 0) return;
+  const firedEvents = await firedEventsIn(write, applied);
+  if (firedEvents.length === 0) return;
   const webhooks = await findActive(write.db, { orgId: write.orgId });
-  for (const happening of happenings) {
-    for (const { id, event } of webhooks) if (event === happening.event) queueCall(write, id, happening);
+  for (const fired of firedEvents) {
+    for (const { id, event } of webhooks) if (event === fired.event) queueCall(write, id, fired);
   }
 };

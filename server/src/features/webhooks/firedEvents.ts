@@ -4,15 +4,15 @@ import { derivedId } from '@incident/core/records/ids';
 import type { Applied, OrgWrite } from '../../foundation/records/orgWrite';
 
 /** One occurrence of an event that webhooks and rules can listen to. */
-export interface Happening {
+export interface FiredEvent {
   id: string;
   event: IncidentEvent;
   incident: Incident;
   actionId?: string;
 }
 
-export async function happeningsIn(write: OrgWrite, applied: readonly Applied[]): Promise<Happening[]> {
-  const found: Happening[] = [];
+export async function firedEventsIn(write: OrgWrite, applied: readonly Applied[]): Promise<FiredEvent[]> {
+  const found: FiredEvent[] = [];
   for (const { events } of applied) {
     for (const event of events) {
       if (event.type === 'action.overdue') {
@@ -31,5 +31,4 @@ export async function happeningsIn(write: OrgWrite, applied: readonly Applied[])
 }
 
 /** The same wherever it is worked out, so a webhook that both subscribes and is named by a rule is called once. */
-export const messageIdOf = (happening: Happening, webhookId: string) =>
-  `msg_${derivedId(happening.id, webhookId)}`;
+export const messageIdOf = (fired: FiredEvent, webhookId: string) => `msg_${derivedId(fired.id, webhookId)}`;
