@@ -6,7 +6,7 @@ import { MemberDesk } from '../components/Desk/MemberDesk';
 import { AppText } from '../components/kit/AppText';
 import { PillButton } from '../components/kit/PillButton';
 import { Screen } from '../components/shared/Screen';
-import { TextField } from '../components/kit/TextField';
+import { SearchField } from '../components/kit/SearchField';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
@@ -33,17 +33,7 @@ export function Members({ navigation }: ScreenProps) {
       width={wide ? 'desk' : 'narrow'}
       scroll={!wide}
       actions={wide && invite}
-      pinned={
-        <TextField
-          pill
-          hideLabel
-          icon="search-outline"
-          label={t('searchMembers')}
-          placeholder={t('searchMembers')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      }
+      pinned={<SearchField label={t('searchMembers')} value={query} onChangeText={setQuery} />}
       footer={!wide && invite}
     >
       {wide ? (

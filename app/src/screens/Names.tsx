@@ -16,7 +16,7 @@ import { ListRow } from '../components/kit/ListRow';
 import { Notice } from '../components/kit/Notice';
 import { PillButton } from '../components/kit/PillButton';
 import { Segments } from '../components/kit/Segments';
-import { TextField } from '../components/kit/TextField';
+import { SearchField } from '../components/kit/SearchField';
 import { MergeSheet } from '../components/Names/MergeSheet';
 import { Screen } from '../components/shared/Screen';
 import { useAttempt } from '../hooks/useAttempt';
@@ -57,15 +57,7 @@ export function Names() {
             value={list}
             onChange={setList}
           />
-          <TextField
-            pill
-            hideLabel
-            icon="search-outline"
-            label={common('search')}
-            placeholder={common('search')}
-            value={query}
-            onChangeText={setQuery}
-          />
+          <SearchField label={common('search')} value={query} onChangeText={setQuery} />
         </>
       }
     >

@@ -14,7 +14,7 @@ import { PillButton } from '../components/kit/PillButton';
 import { RoundButton } from '../components/kit/RoundButton';
 import { Row } from '../components/kit/Row';
 import { Screen } from '../components/shared/Screen';
-import { TextField } from '../components/kit/TextField';
+import { SearchField } from '../components/kit/SearchField';
 import { UrgentReports } from '../components/Urgent/UrgentReports';
 import { useAttempt } from '../hooks/useAttempt';
 import { useLanguage } from '../i18n/language';
@@ -50,15 +50,7 @@ export function Notifications() {
 
   const tools = (
     <>
-      <TextField
-        pill
-        hideLabel
-        icon="search-outline"
-        label={common('search')}
-        placeholder={common('search')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label={common('search')} value={query} onChangeText={setQuery} />
       <Row wrap justify="space-between">
         <AppText variant="label" role="status">
           {unread.length ? t('unreadCount', { count: unread.length }) : t('allRead')}

@@ -10,7 +10,7 @@ import { PillButton } from '../kit/PillButton';
 import { Row } from '../kit/Row';
 import { Sheet } from '../kit/Sheet';
 import { Stack } from '../kit/Stack';
-import { TextField } from '../kit/TextField';
+import { SearchField } from '../kit/SearchField';
 import { useChartTools } from './chartContext';
 
 const MOST_SHOWN = 14;
@@ -64,15 +64,7 @@ export function FilterSheet({ facts, filter, onChange, onClose }: Props) {
   }
   return (
     <Sheet title={t('filter')} onClose={onClose}>
-      <TextField
-        pill
-        hideLabel
-        icon="search-outline"
-        label={t('searchFilters')}
-        placeholder={t('searchFilters')}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label={t('searchFilters')} value={search} onChangeText={setSearch} />
       {shown.map((group) => (
         <Group key={group.key} group={group} wanted={wanted} onPick={pick} />
       ))}

@@ -3,7 +3,7 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { RoundButton } from '../kit/RoundButton';
-import { TextField } from '../kit/TextField';
+import { SearchField } from '../kit/SearchField';
 
 const PAUSE_MS = 200;
 
@@ -31,10 +31,7 @@ export function SearchBox({ query, hint, onSearch }: Props) {
 
   const text = typed ?? query;
   return (
-    <TextField
-      pill
-      hideLabel
-      icon="search-outline"
+    <SearchField
       label={t('search')}
       placeholder={hint}
       role="searchbox"

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import type { Option } from './option';
 import { PillButton } from './PillButton';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
+import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
 
 const SEARCH_FROM = 9;
@@ -50,15 +50,7 @@ export function OptionSheet<Value extends string>({
       }
     >
       {options.length >= SEARCH_FROM && (
-        <TextField
-          pill
-          hideLabel
-          icon="search-outline"
-          label={t('search')}
-          placeholder={t('search')}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       )}
       <View role="radiogroup" aria-label={title}>
         {matches.slice(0, MOST_SHOWN).map((option) => {
