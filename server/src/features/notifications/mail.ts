@@ -13,7 +13,7 @@ type Waiting = AddressedPush & { orgId: string };
 
 /** A number and a link, and nothing that anyone typed: a title alone can tell of an injury. */
 function compose({ db, publicUrl }: Services, push: Waiting): Promise<Mail | undefined> {
-  return new WorkingSet(db, push.orgId).settle((records) => {
+  return new WorkingSet(db, push.orgId).loadAndRead((records) => {
     const { email, language = 'en' } = records.get('member', push.recipientUid) ?? {};
     if (!email || !isWanted(push, records)) return undefined;
     const t = translator('notificationMail', language);

@@ -137,7 +137,7 @@ export class OrgWrite {
 
   /** Reads records as this transaction has them. `look` may run more than once, so it must change nothing. */
   read<Value>(look: (records: Records) => Value): Promise<Value> {
-    return this.records.settle(look);
+    return this.records.loadAndRead(look);
   }
 
   /** Applies one edit and gives the record as it now is, or throws the `Refusal`. */
@@ -186,7 +186,7 @@ export class OrgWrite {
 
   /** Removes the earlier values of a record that itself stays, such as a former member. */
   async forgetHistory(entity: Entity, id: string) {
-    const held = await this.records.settle((records) => records.held(entity, id));
+    const held = await this.records.loadAndRead((records) => records.held(entity, id));
     if (held) this.ledger.purge(held);
   }
 
@@ -309,7 +309,7 @@ export class OrgWrite {
       const earlier = submission.id && this.results.get(`${actor.uid}/${submission.id}`);
       // Chosen once: rules derive record ids from it, so a new one on each start would never finish loading.
       const id = submission.id ?? randomUUID();
-      const result = await this.records.settle(() =>
+      const result = await this.records.loadAndRead(() =>
         earlier ? this.repeat(actor, submission, earlier) : this.decide(actor, submission, id, sender),
       );
       if (submission.id && !earlier) this.remember(actor, submission, result);

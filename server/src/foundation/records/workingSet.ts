@@ -37,7 +37,7 @@ const findStaff = statement(({ orgId }: { orgId: string }, db) =>
   db.selectFrom('staff').select('uid').where('org_id', '=', orgId),
 );
 
-/** Thrown through a rule that asks for something not loaded yet; `settle` loads it and runs the rule again. */
+/** Thrown through a rule that asks for something not loaded yet; `loadAndRead` loads it and runs the rule again. */
 class NotLoaded {
   constructor(readonly load: () => Promise<void>) {}
 }
@@ -62,7 +62,7 @@ export class WorkingSet implements Records {
   ) {}
 
   /** Runs a function that only reads, loading what it asks for. */
-  async settle<Value>(read: (records: this) => Value): Promise<Value> {
+  async loadAndRead<Value>(read: (records: this) => Value): Promise<Value> {
     for (;;) {
       try {
         return read(this);
