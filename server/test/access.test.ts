@@ -248,6 +248,7 @@ const table: Record<string, Entry> = {
   'GET /imports/:id': [ourStaff, naming(imported)],
   'DELETE /imports/:id': [ourStaff, naming(imported)],
   'GET /exports/incidents': [anyStaff, () => ({ query: 'format=csv' })],
+  'GET /exports/accident-register': [anyStaff, () => ({ query: 'format=xlsx' })],
 
   'GET /kpis': [signedIn],
   'GET /kpis/export': [anyStaff, () => ({ query: 'format=pdf' })],
