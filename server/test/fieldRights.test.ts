@@ -127,6 +127,7 @@ const NEW_RECORDS = {
 function newRecord(entity) {
   const model = stored(entity, specimensOf(entity)[0].id);
   const fields = Object.fromEntries(NEW_RECORDS[entity].split(' ').map((field) => [field, model[field]]));
+  if (entity === 'site') fields.name = 'A name that no site has';
   const derivedIds = {
     hours: () => hoursId(world.orgId, model.month),
     inquiry: () => inquiryId(model.incidentId),
