@@ -4,7 +4,6 @@ import { presetPeriod, type Period } from '@incident/core/kpis/period';
 import { tellsOfHealth } from '@incident/core/kpis/questions';
 import { MAX_CONCLUSIONS, reviewId, type ReviewSubject } from '@incident/core/records/review';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
 import { useAfterTyping } from '../../hooks/useAfterTyping';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -16,15 +15,11 @@ import { AppText } from '../kit/AppText';
 import { ChoiceChips } from '../kit/ChoiceChips';
 import { confirm } from '../kit/confirm';
 import { Notice } from '../kit/Notice';
-import { PillButton } from '../kit/PillButton';
-import { Row } from '../kit/Row';
+import { FormatButtons, type Format } from '../shared/FormatButtons';
 import { Sheet } from '../kit/Sheet';
 import { Toggle } from '../kit/Toggle';
 import { TypedField } from '../shared/typing/TypedField';
 import { useChartTools } from './chartContext';
-
-const formats = ['pdf', 'docx'] as const;
-type Format = (typeof formats)[number];
 
 const scopeOf = (id: string) => `review/${id}`;
 
@@ -100,19 +95,11 @@ export function ReportSheet({ facts, filter: onScreen, startsMonthly, onClose }:
   const footer = (
     <>
       {error && <Notice tone="danger" text={error} />}
-      <Row>
-        {formats.map((format) => (
-          <PillButton
-            key={format}
-            variant={format === 'pdf' ? 'primary' : 'secondary'}
-            icon="document-text-outline"
-            style={styles.button}
-            label={t(format)}
-            busy={busy && asked === format}
-            onPress={() => fetchAs(format)}
-          />
-        ))}
-      </Row>
+      <FormatButtons
+        labels={{ pdf: t('pdf'), docx: t('docx') }}
+        busy={busy ? asked : undefined}
+        onPress={fetchAs}
+      />
     </>
   );
   return (
@@ -136,5 +123,3 @@ export function ReportSheet({ facts, filter: onScreen, startsMonthly, onClose }:
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -2,19 +2,14 @@ import { stepOf, type Delivery } from '@incident/core/device/delivery/delivery';
 import { childEntitiesOf } from '@incident/core/kinds/kinds';
 import type { Incident } from '@incident/core/records/incident';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { download } from '../../api/download';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useText } from '../../i18n/useText';
 import { deliver, useDelivery } from '../../store/delivery';
 import { confirm } from '../kit/confirm';
 import { Notice } from '../kit/Notice';
-import { PillButton } from '../kit/PillButton';
-import { Row } from '../kit/Row';
+import { FormatButtons, type Format } from '../shared/FormatButtons';
 import { useEntryWords } from '../SyncStatus/useEntryWords';
-
-const formats = ['pdf', 'docx'] as const;
-type Format = (typeof formats)[number];
 
 /** No document holds messages. */
 const exportedKinds = [
@@ -74,22 +69,7 @@ export function ExportButtons({ incident: { id, number }, name, labels, params }
           action={{ label: common('retry'), onPress: () => exportAs(chosen) }}
         />
       )}
-      <Row wrap>
-        {formats.map((format) => (
-          <PillButton
-            key={format}
-            variant={format === 'pdf' ? 'primary' : 'secondary'}
-            icon="document-text-outline"
-            style={styles.button}
-            label={labels[format]}
-            busy={busy && chosen === format}
-            disabled={!number || (busy && chosen !== format)}
-            onPress={() => exportAs(format)}
-          />
-        ))}
-      </Row>
+      <FormatButtons labels={labels} busy={busy ? chosen : undefined} disabled={!number} onPress={exportAs} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
