@@ -62,6 +62,14 @@ test('a closed file takes a late letter, the sending and an effectiveness check,
   expect(incident.answers().file.incident.closeReason).toBeUndefined();
 });
 
+test('a new action that reopens the incident ends the reason for closing it', () => {
+  const incident = seriousCase();
+  incident.set({ status: 'closed', closeReason: 'No measure is needed' });
+  incident.edit('action', incident.addAction('Fit mesh'), { status: 'done' });
+  incident.set({ status: 'closed' });
+  expect(incident.answers().file.incident.closeReason).toBeUndefined();
+});
+
 test('a case without injury data holds no timeline, statement or reason for closing', () => {
   const incident = seriousCase();
   incident.addChild('moment', { happenedAt: minutesFromNow(-20), text: 'SECRET' });
@@ -234,6 +242,40 @@ describe('a sign-off', () => {
     incident.remove('moment', moment);
     incident.edit('action', action, { dueDate: '2027-06-01' });
     expect(states()).toEqual(['changed measures timeline']);
+  });
+
+  test('is outdated by a photo, another address or a notification that goes, also among the answers', () => {
+    const { incident, director, signAs, states } = asked();
+    const notice = incident.addChild('notice', notified);
+    incident.addChild('injury', { treatment: 'admitted' });
+    signAs(director);
+    const withoutInjuries = () => disclosedCase(incident.answers(), { injuryData: false });
+    expect(printed({ stored: incident.stored, answers: withoutInjuries })).toBe('reporter');
+
+    incident.set({ address: 'Kade 2' });
+    const photoPaths = [`media/${crypto.randomUUID()}`];
+    incident.write({ entity: 'incident', recordId: incident.incidentId, add: { photoPaths } });
+    incident.remove('notice', notice);
+    expect(states()).toEqual(['changed report photos notices']);
+    expect(printed(incident)).toBe('reporter (Signed an earlier version)');
+  });
+
+  test('that is withdrawn ends the sharing that it began, and no other', () => {
+    const { incident, director, recordId } = asked();
+    const sharedWith = () => incident.answers().file.incident.sharedWith;
+    const again = incident.addChild('signoff', { ownerUid: director.uid });
+    incident.remove('signoff', recordId);
+    expect(sharedWith()).toEqual([director.uid]);
+    incident.remove('signoff', again);
+    expect(sharedWith()).toEqual([]);
+
+    incident.write({
+      entity: 'incident',
+      recordId: incident.incidentId,
+      add: { sharedWith: [director.uid] },
+    });
+    incident.remove('signoff', incident.addChild('signoff', { ownerUid: director.uid }));
+    expect(sharedWith()).toEqual([director.uid]);
   });
 
   test('made offline is for what the device showed, and signing twice does not renew it', () => {

@@ -249,8 +249,14 @@ test('two working days against a return after two weeks contradict, until it say
   const id = incident.addChild('injury', { workDaysLost: 2, returnedOn: '2027-01-21' });
   const contradiction = () => contradictionAt(incident.person(id, '2027-02-01'), 'workDaysLost')?.en;
   expect(contradiction()).toMatch(/^The dates give 9 working days/);
-  incident.edit('injury', id, { workDaysReason: 'Works on Mondays' });
-  expect(contradiction()).toBeUndefined();
+  const grounds = () => registerGrounds(incident.person(id, '2027-02-01')).map(({ code }) => code);
+  expect(grounds()).toEqual(['absence_in_doubt']);
+  incident.edit('injury', id, { workDaysLost: 5 });
+  expect(grounds()).toEqual(['long_absence']);
+  incident.edit('injury', id, { workDaysLost: 2, returnedOn: '2027-01-13' });
+  expect([contradiction(), grounds()]).toEqual([expect.stringMatching(/^The dates give 3/), []]);
+  incident.edit('injury', id, { returnedOn: '2027-01-21', workDaysReason: 'Works on Mondays' });
+  expect([contradiction(), grounds()]).toEqual([undefined, []]);
 });
 
 test('proposed working days skip Christmas and New Year', () => {

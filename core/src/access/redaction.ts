@@ -67,17 +67,24 @@ export function holdsInjuryData(answers: CaseAnswers): boolean {
 
 /** Its withheld answers stay empty, where the form would propose another. */
 class RedactedAnswers extends CaseAnswers {
+  private readonly whole: CaseAnswers;
   private readonly withheld: readonly string[];
 
-  constructor({ library, today }: CaseAnswers, file: CaseFile, withheld: readonly string[]) {
+  constructor(whole: CaseAnswers, file: CaseFile, withheld: readonly string[]) {
     const incident = { ...file.incident };
     for (const map of answerMaps) {
       incident[map] = Object.fromEntries(
         Object.entries(incident[map]).filter(([key]) => !withheld.includes(key)),
       );
     }
-    super(library, { ...file, incident }, today);
+    super(whole.library, { ...file, incident }, whole.today);
+    this.whole = whole;
     this.withheld = withheld;
+  }
+
+  /** What is withheld has not changed. */
+  override signoffs() {
+    return this.whole.signoffs();
   }
 
   override value(key: string) {

@@ -1,3 +1,4 @@
+import { signoffsOf, type SignoffState } from '../investigation/signoffs';
 import type { Action } from '../records/action';
 import type { Answer } from '../records/base';
 import type { Question } from '../records/question';
@@ -40,6 +41,11 @@ export class CaseAnswers extends AnswerSet {
   /** The day of the incident, in the organisation's zone. */
   get day(): Day {
     return dayIn(this.library.settings.timeZone, this.file.incident.occurredAt);
+  }
+
+  /** It takes the whole file. */
+  signoffs(): SignoffState[] {
+    return signoffsOf(this.file);
   }
 
   protected rules() {

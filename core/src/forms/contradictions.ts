@@ -77,8 +77,8 @@ const INJURY_CHECKS: Checks<InjuryAnswers> = new Map(
       );
     },
     workDaysLost(person: InjuryAnswers) {
-      if (person.is('fewerWorkDays', 'yes') && !person.value('workDaysReason')) {
-        const count = Number(person.proposal('workDaysLost'));
+      const count = person.disputedWorkDays;
+      if (count !== undefined) {
         return phraseFrom((language) => translator('contradictions', language)('fewerThanDates', { count }));
       }
       return (

@@ -104,15 +104,18 @@ function describeAnswer(
   return [{ key, label, value: describeValue(question, value, wording) }];
 }
 
-/** A name under "Seen by management" is a fact only if that person signed. */
+/** A name under "Seen by management" is a fact only if that person signed the file as it stands. */
 export function markedIfUnsigned(
   answers: CaseAnswers,
   key: string,
   text: string,
   language: Language,
 ): string {
-  if (key !== 'managementSignoff' || (answers.placeOf(key) && answers.isFixed(key))) return text;
-  return `${text} (${translator('investigation', language)('entered')})`;
+  if (key !== 'managementSignoff') return text;
+  const t = translator('investigation', language);
+  if (!answers.placeOf(key) || !answers.isFixed(key)) return `${text} (${t('entered')})`;
+  const last = answers.signoffs().findLast(({ state }) => state !== 'asked');
+  return last?.state === 'changed' ? `${text} (${t('outdated')})` : text;
 }
 
 const markUnsigned =

@@ -130,6 +130,12 @@ export class InjuryAnswers extends AnswerSet {
     return this.number('workDaysLost');
   }
 
+  /** What the dates give, while a lower number stands against them without a reason. */
+  get disputedWorkDays(): number | undefined {
+    const isDisputed = this.is('fewerWorkDays', 'yes') && !this.value('workDaysReason');
+    return isDisputed ? Number(this.proposal('workDaysLost')) : undefined;
+  }
+
   get calendarDaysLost(): number | undefined {
     return this.number('calendarDaysLost');
   }

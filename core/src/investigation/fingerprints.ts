@@ -31,7 +31,11 @@ const each = (records: readonly BaseRecord[] = [], isSigned = isContent) =>
 
 const reportParts = {
   report: ({ incident }) =>
-    filled(incident, only('title description category nearMiss anyoneHurt severity occurredAt siteId')),
+    filled(
+      incident,
+      only('title description category nearMiss anyoneHurt severity occurredAt siteId address'),
+    ),
+  photos: ({ incident }) => [...incident.photoPaths].sort(),
   analyses: ({ analyses }) => each(analyses, only('method findings rootCauses attachmentPath')),
   measures: ({ actions }) => each(actions, only('title description ownerUid dueDate controlLevel')),
 } satisfies Record<string, Part>;
@@ -39,6 +43,7 @@ const reportParts = {
 const fileParts = {
   answers: ({ incident }) => filled({ ...incident.industryFields, ...incident.standardFields }, isFinding),
   people: ({ injuries }) => each(injuries),
+  notices: ({ notices }) => each(notices, only('party notifiedAt notifiedBy reference reason')),
   timeline: ({ moments }) => each(moments),
   statements: ({ statements }) => each(statements),
   documents: ({ documents }) => each(documents),

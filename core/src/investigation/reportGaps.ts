@@ -1,5 +1,6 @@
 import type { CaseAnswers } from '../forms/caseAnswers';
 import { labelIn } from '../forms/definition';
+import { describeFinding, untoldOutcomes } from '../forms/legal/flags';
 import { personTitle } from '../forms/people';
 import type { Organisation } from '../records/organisation';
 import { excerpt } from '../text/excerpt';
@@ -50,6 +51,8 @@ export function reportGaps(answers: CaseAnswers, company: Company, language: Lan
 
   want(company.address && company.registrationNumber, 'organisation', 'company');
   want(notificationsOf(answers).length, 'standard', 'notification');
+  for (const finding of notificationsOf(answers).length ? untoldOutcomes(answers) : [])
+    want(false, 'standard', 'untold', describeFinding(finding, language));
   want(people.length, 'standard', 'nobody');
   for (const person of people) {
     const list = unanswered(person, PERSON_QUESTIONS);

@@ -30,7 +30,7 @@ function moveIncident(proposal: Proposal<Action>): void {
   const { actor, at, change, before, after, incident, alsoWrite } = proposal;
   if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
   if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
-  const { closedAt, closedFormId, ...open } = incident;
+  const { closedAt, closedFormId, closeReason, ...open } = incident;
   if (isUnhandled(incident)) acknowledge(open, proposal);
   alsoWrite('incident', { ...open, status: 'actions_open' });
   if (incident.status !== 'closed') return;

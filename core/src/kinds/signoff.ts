@@ -7,7 +7,7 @@ import { id, name } from '../records/values';
 import { actorOf } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
 import { partOfFile } from './investigation';
-import type { Kind, Proposal } from './kind';
+import type { Consequences, Kind, Proposal } from './kind';
 import { requireMembers } from './references';
 
 const prints = z.array(name).max(20);
@@ -18,6 +18,19 @@ function shareWithSigner({ records, after, incident, alsoWrite }: Proposal<Signo
   const signer = records.get('member', after.ownerUid);
   if (!incident || !signer || can(actorOf(signer), 'see', incident)) return;
   alsoWrite('incident', { ...incident, sharedWith: [...incident.sharedWith, signer.uid] });
+  after.didShare = true;
+}
+
+/** Asking the wrong person must not leave the incident open to them. Another request to them takes the share over. */
+function unshare({ id: own, incidentId, ownerUid, didShare }: Signoff, { records, alsoWrite }: Consequences) {
+  const incident = didShare && records.get('incident', incidentId);
+  if (!incident || !incident.sharedWith.includes(ownerUid)) return;
+  const other = records
+    .children('signoff', incidentId)
+    .find((one) => one.id !== own && one.ownerUid === ownerUid);
+  if (other) alsoWrite('signoff', { ...other, didShare });
+  else
+    alsoWrite('incident', { ...incident, sharedWith: incident.sharedWith.filter((uid) => uid !== ownerUid) });
 }
 
 /** The device says what it showed. What it could not show is taken as it stands when the signature arrives. */
@@ -61,6 +74,7 @@ export const signoffKind: Kind<Signoff> = {
     if (after.signed && !before?.signed) sign(proposal);
   },
 
+  beforeDelete: unshare,
   permitDelete: ({ signed }, { actor }) => allowIf(can(actor, 'investigate') && !signed),
   audience: 'involved',
 };

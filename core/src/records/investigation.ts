@@ -64,6 +64,8 @@ export const inquiryId = (incidentId: string) => derivedId(incidentId, 'inquiry'
 export interface Signoff extends PartOfFile {
   /** Who is asked, and alone can sign. */
   ownerUid: string;
+  /** The incident was shared with them for this request. */
+  didShare?: true;
   signed?: true;
   signedAt?: string;
   /** Fingerprints of what everyone who sees the incident can read, as it was signed. */

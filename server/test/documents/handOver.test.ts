@@ -107,6 +107,12 @@ describe('the report', () => {
       expect(page).toContain(part);
   });
 
+  it('does not give the day on which a measure was done for that of its verification', async () => {
+    const { admin, id } = await finishedCase();
+    await addAction(admin, id, { title: 'Tag the scaffold', status: 'verified' });
+    expect((await exported(admin, id)).text).toMatch(/Verified Done on \d/);
+  });
+
   it('holds the timeline and statements only with injury data', async () => {
     const { admin, id } = await finishedCase();
     expect((await exported(admin, id)).text).not.toMatch(/rail is taken off|Hassan|Piet|NLA-77/);
@@ -168,6 +174,24 @@ describe.each(documentFormats)("the employer's report as %s", (format) => {
       /Concept: er staan nog \d+ punten open.*KvK-nummer Niet vastgelegd.*Tijdlijn Niet vastgelegd/,
     );
   });
+});
+
+it('does not let the notification of an admission pass for that of a later death', async () => {
+  const { admin, id, add } = await finishedCase();
+  const second = await add('injury', { relation: 'employee', treatment: 'admitted' });
+  await add('notice', { party: 'inspectorate', notifiedAt: '2026-07-01T09:00:00Z', notifiedBy: 'Anna' });
+  const gaps = async () =>
+    Number(
+      /(\d+) punten open/.exec((await exported(admin, id, '&layout=inspectorate&language=nl')).text)![1],
+    );
+  const register = async () =>
+    (await readDocument((await admin.request('GET', '/exports/accident-register?format=pdf')).bytes, 'pdf'))
+      .text;
+  const before = await gaps();
+  expect(await register()).not.toContain('Not notified');
+  await admin.edit('injury', second, { died: 'yes' });
+  expect(await gaps()).toBe(before + 1);
+  expect((await register()).match(/Not notified: death/g)).toHaveLength(1);
 });
 
 it("gives no employer's report without injury data, nor to a reporter", async () => {

@@ -145,12 +145,13 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   await specimen('inquiry', coordinator, { incidentId, investigatedBy: ['employer', 'nobody'], letterOn: days, dueOn: days, sentOn: days }, inquiryId(parent));
   const signoff = (name: string, signer: string, signed: true | undefined) => specimen(name, signed ? signer : coordinator, {
     incidentId, ownerUid: [signer, other], signed: [signed, true], seenReport: [undefined, ['report:other']], seenFile: [undefined, ['people:other']],
-    signedAt: [undefined, TIME], sawFile: [undefined, false],
+    signedAt: [undefined, TIME], sawFile: [undefined, false], didShare: [undefined, true],
   });
   await signoff('asked signoff', sharee, undefined);
   await signoff('signed signoff', admin, true);
   const voided = await save(reporter, 'incident', randomUUID(), { title: 'Hose burst again', category: 'safety', occurredAt: TIME });
   await save(coordinator, 'action', randomUUID(), { incidentId: voided, title: 'Fit a gate', ownerUid: owner, dueDate: '2027-04-01' });
+  await save(coordinator, 'signoff', randomUUID(), { incidentId: voided, ownerUid: sharee });
   await save(coordinator, 'incident', voided, { voidReason: 'duplicate' });
   await specimen('analysis', coordinator, {
     whys: [['It was worn'], ['It was loose']],

@@ -29,8 +29,12 @@ export function RegisterCard({ entry: { day, person } }: { entry: RegisterEntry 
       meta={[date(day), person.text('personName'), count ? t('workDays', { count }) : undefined]}
       onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
     >
-      {registerGrounds(person).map(({ code, label }) => (
-        <Badge key={code} tone="neutral" label={capitalise(phrase(label))} />
+      {registerGrounds(person).map(({ code, level, label }) => (
+        <Badge
+          key={code}
+          tone={level === 'check' ? 'warning' : 'neutral'}
+          label={capitalise(phrase(label))}
+        />
       ))}
       {isStillAbsent(person) && <Badge tone="warning" label={t('stillAbsent')} />}
     </AccentCard>

@@ -70,6 +70,8 @@ export default function NoticeSheet({ answers, party: flagged, onClose }: Props)
     if (kind === 'wasNotified' && !notifiedAt) throw new Refusal('required', { field });
     if (kind === 'wasNotified' && Date.parse(notifiedAt ?? '') > Date.now())
       throw new Refusal('in_future', { field });
+    if (kind === 'wasNotified' && notifiedAt && dates.dayOf(notifiedAt) < answers.day)
+      throw new Refusal('before_incident', { field });
     const details = kind === 'wasNotified' ? { notifiedAt, notifiedBy, reference } : { reason };
     await save({ entity: 'notice', recordId: editor.id, fields: { incidentId, party, covers, ...details } });
     close();

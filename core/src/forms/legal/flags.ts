@@ -65,6 +65,12 @@ export function openFlags(answers: Case): Flag[] {
   return flaggedDuties(answers).flatMap(({ duty }) => flagOf(duty, openFindings(answers, duty.party)));
 }
 
+/** The serious outcomes that the inspectorate has not been told of, although it may have been told of others. */
+export const untoldOutcomes = (answers: Case): Finding[] =>
+  openFlags(answers).flatMap(({ duty, level, grounds }) =>
+    duty.party === 'inspectorate' && level === 'probable' ? grounds : [],
+  );
+
 /** What a new notice can be given for: what is open, or else all of it once more. */
 export function coverable(answers: Case, party: Party | undefined): Finding[] {
   const open = openFindings(answers, party);

@@ -51,6 +51,9 @@ const ofOthers = ({
   applies: (person) => person.isHurtAtWork && !person.countsForRates && applies(person),
 });
 
+/** Arbowet art. 9(2). */
+const isLong = (workDays = 0) => workDays > 3;
+
 const isWorkRelated = (answers: Case) => !answers.is('workRelation', 'commute', 'none');
 const nobodyRecorded = (answers: Case) => !answers.people.length && isWorkRelated(answers);
 const inTransport = (answers: Case) => !answers.is('operation', 'picking');
@@ -141,6 +144,13 @@ export const NETHERLANDS: LegalRules = {
   ],
   register: [
     ...SERIOUS_OUTCOMES,
-    ground('long_absence', 'probable', (person) => (person.workDaysLost ?? 0) > 3),
+    ground('long_absence', 'probable', (person) => isLong(person.workDaysLost)),
+    ground(
+      'absence_in_doubt',
+      'check',
+      // Without a day of return, a typed number is all that is known.
+      (person) =>
+        !!person.value('returnedOn') && !isLong(person.workDaysLost) && isLong(person.disputedWorkDays),
+    ),
   ],
 };

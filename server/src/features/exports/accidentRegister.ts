@@ -1,12 +1,17 @@
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { describePerson } from '@incident/core/forms/describe';
 import { coversOf } from '@incident/core/forms/legal/cover';
-import { findingsFor, hasLegalRules, registerGrounds } from '@incident/core/forms/legal/flags';
+import {
+  findingsFor,
+  hasLegalRules,
+  registerGrounds,
+  untoldOutcomes,
+} from '@incident/core/forms/legal/flags';
 import { isStillAbsent, registerOf, type RegisterEntry } from '@incident/core/forms/legal/register';
 import { notificationsOf } from '@incident/core/investigation/reportGaps';
 import { capitalise } from '@incident/core/text/capitalise';
 import { formatDate, formatNumber } from '@incident/core/text/format';
-import type { Language } from '@incident/core/text/languages';
+import type { Language, Phrase } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { dayIn, type Day } from '@incident/core/time/calendar';
@@ -40,6 +45,7 @@ function lineOf({ day, person }: RegisterEntry, { language, names }: RegisterOpt
     )
     .map((notice) => notice.notifiedAt!)
     .sort();
+  const inWords = (grounds: { label: Phrase }[]) => grounds.map(({ label }) => label[language]).join(', ');
   return {
     day,
     number: incident.number,
@@ -51,11 +57,8 @@ function lineOf({ day, person }: RegisterEntry, { language, names }: RegisterOpt
     injury: said('injuryType'),
     bodyParts: said('bodyParts'),
     mechanism: said('mechanism'),
-    grounds: capitalise(
-      registerGrounds(person)
-        .map(({ label }) => label[language])
-        .join(', '),
-    ),
+    grounds: capitalise(inWords(registerGrounds(person))),
+    untold: inWords(untoldOutcomes(answers).filter((finding) => finding.person === person)) || undefined,
     workDays: person.workDaysLost,
     stillAbsent: isStillAbsent(person),
     notifiedOn: notifiedAt && dayIn(answers.library.settings.timeZone, notifiedAt),
@@ -126,7 +129,10 @@ export function registerDocument(register: AccidentRegister): DocumentModel {
       text: line.workDays === undefined ? '–' : String(line.workDays),
       note: lines(line.stillAbsent && t('stillAbsent')),
     },
-    line.notifiedOn ? date(line.notifiedOn) : '–',
+    {
+      text: line.notifiedOn ? date(line.notifiedOn) : '–',
+      note: line.untold && `${t('untold')}: ${line.untold}`,
+    },
   ];
   const columns = [
     { label: t('date'), weight: 68 },
@@ -189,6 +195,7 @@ export function registerWorkbook({ language, names, entries }: AccidentRegister)
       stillAbsent ? yesNoUnknownLabels.yes[language] : undefined,
     ),
     { ...dayColumn(t('notifiedOn'), ({ notifiedOn }) => notifiedOn), width: 30 },
+    column(t('untold'), 30, ({ untold }) => untold),
   ];
   const worksheet = {
     name: translator('formStatus', language)('register'),

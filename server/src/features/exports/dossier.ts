@@ -1,7 +1,6 @@
 import { disclosedCase } from '@incident/core/access/redaction';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { FormLibrary } from '@incident/core/forms/library';
-import { signoffsOf, type SignoffState } from '@incident/core/investigation/signoffs';
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
@@ -20,7 +19,6 @@ export interface Dossier {
   organisation: Organisation;
   letterhead: Letterhead;
   answers: CaseAnswers;
-  signoffs: SignoffState[];
   members: Member[];
   /** The incidents that its answers point to. */
   related: Incident[];
@@ -61,8 +59,6 @@ export async function readDossier(
       new CaseAnswers(library, file, dayIn(organisation.timeZone, services.now())),
       options,
     ),
-    // Judged on the whole file: what an export leaves out has not changed.
-    signoffs: signoffsOf(file),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),
     photos: new Map(photos),

@@ -71,14 +71,15 @@ export function documents(telling: Telling): Block[] {
 /** Only a signature that still stands is green. A name that someone typed in is said to be that. */
 export function signoffs(telling: Telling): Block[] {
   const { t, investigation, file, language, organisation, nameOf, date } = telling;
-  const tiles = telling.signoffs.map((one): Tile => ({
+  const states = telling.answers.signoffs();
+  const tiles = states.map((one): Tile => ({
     label: t(`signoff.${one.state}`),
     value: nameOf(one.signoff.ownerUid),
     note: lines(...describeSignoff(one, language, organisation.timeZone)),
     tone: one.state === 'signed' ? 'success' : 'warning',
   }));
   const entered = enteredSignoff(file);
-  if (entered && !telling.signoffs.some(({ signoff }) => signoff.signed && signoff.ownerUid === entered.uid))
+  if (entered && !states.some(({ signoff }) => signoff.signed && signoff.ownerUid === entered.uid))
     tiles.push({
       label: investigation('entered'),
       value: nameOf(entered.uid),

@@ -20,6 +20,8 @@ function measureCells(telling: Telling, { action, check }: Measure, isRepeat: bo
   const { controlLevel, completedAt, priority } = action;
   const isLate = isOverdue(action, answers.today);
   const { result, on } = check;
+  // Under "Verified", a bare date would read as that of the verification.
+  const doneOn = completedAt && t('doneOn', { date: date(completedAt) });
   const urgency = t('priorityIs', { priority: priorityLabels[priority][language].toLowerCase() });
   return [
     { text: numbered(telling, action), note: isRepeat ? undefined : action.description },
@@ -28,7 +30,7 @@ function measureCells(telling: Telling, { action, check }: Measure, isRepeat: bo
     { text: date(action.dueDate), note: urgency },
     isLate
       ? { text: t('overdue'), tone: 'danger', bold: true, note: describeActionStatus(action, language) }
-      : { text: describeActionStatus(action, language), note: completedAt && date(completedAt) },
+      : { text: describeActionStatus(action, language), note: doneOn },
     result
       ? { text: effectLabels[result][language], tone: effectTones[result], note: on && date(on) }
       : on && answers.is('full', 'yes')

@@ -186,7 +186,7 @@ export const RIGHTS: Record<string, Rights> = {
     fields: [
       ['signed', ANYONE, ['signer']],
       ['seenFile', STAFF, NOBODY],
-      ['ownerUid seenReport signedAt sawFile incidentId authorUid createdAt', ANYONE, NOBODY],
+      ['ownerUid didShare seenReport signedAt sawFile incidentId authorUid createdAt', ANYONE, NOBODY],
     ],
   },
   message: {
