@@ -7,7 +7,7 @@ import { chunks } from '../../foundation/db/chunks';
 import type { Db } from '../../foundation/db/tables';
 import type { JobKind, PeriodicTask } from '../../foundation/jobs/job';
 import { enqueue } from '../../foundation/jobs/queue';
-import { channelOf } from '../../foundation/records/channels';
+import { channelOf, type Channel } from '../../foundation/records/channels';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
@@ -25,12 +25,27 @@ const deleteRows = (db: Db, orgId: string, ids: readonly string[]) =>
     .where(sql`entity || ''`, '=', 'alert')
     .execute();
 
-function surplusOf(alerts: Alert[], now: number): Alert[] {
-  const counts = new Map<string, number>();
-  return alerts.sort(latestMadeFirst).filter((alert) => {
-    const places = recipientsOf(alert).map((uid) => counts.set(uid, (counts.get(uid) ?? 0) + 1).get(uid)!);
-    return places.every((place) => place > alertLimits.perMember) || isExpired(alert, now);
-  });
+/** By channel, the ids of the alerts that none of their members keeps. Other requests are served meanwhile. */
+async function findSurplus(db: Db, orgId: string, now: number) {
+  const channels = new Map<string, Channel>();
+  const bells = new Map<string, Map<string, Alert>>();
+  let hasEmptyRows = false;
+  for await (const { records, deletedIds } of scanRecords(db, orgId, 'alert', 0, AT_ONCE)) {
+    hasEmptyRows ||= deletedIds.length > 0;
+    for (const alert of records) {
+      channels.set(alert.id, channelOf('alert', alert));
+      for (const uid of recipientsOf(alert))
+        bells.set(uid, (bells.get(uid) ?? new Map()).set(alert.id, alert));
+    }
+  }
+  for (const bell of bells.values()) {
+    const newest = [...bell.values()].sort(latestMadeFirst).slice(0, alertLimits.perMember);
+    for (const alert of newest) if (!isExpired(alert, now)) channels.delete(alert.id);
+    await setImmediate();
+  }
+  const surplus = new Map<Channel, string[]>();
+  for (const [id, channel] of channels) if (!surplus.get(channel)?.push(id)) surplus.set(channel, [id]);
+  return { surplus: [...surplus.values()], hasEmptyRows };
 }
 
 /** Of alerts in one channel, only the first leaves a row, which tells devices to drop them all. */
@@ -77,18 +92,8 @@ export const freeAlertRowsJob: JobKind<{ orgId: string; upTo: number }> = {
 };
 
 async function prune({ db, writer, clock }: Services, orgId: string, upTo: number) {
-  const alerts = new Map<string, Alert>();
-  let hasEmptyRows = false;
-  for await (const { records, deletedIds } of scanRecords(db, orgId, 'alert')) {
-    for (const alert of records) alerts.set(alert.id, alert);
-    hasEmptyRows ||= deletedIds.length > 0;
-  }
-  const byChannel = new Map<string, string[]>();
-  for (const alert of surplusOf([...alerts.values()], clock.earliest())) {
-    const channel = channelOf('alert', alert);
-    if (!byChannel.get(channel)?.push(alert.id)) byChannel.set(channel, [alert.id]);
-  }
-  for (const ids of [...byChannel.values()].flatMap((all) => [...chunks(all, AT_ONCE)])) {
+  const { surplus, hasEmptyRows } = await findSurplus(db, orgId, clock.earliest());
+  for (const ids of surplus.flatMap((all) => [...chunks(all, AT_ONCE)])) {
     await writer.transact(orgId, (write) => removeTogether(write, ids));
     // SQLite answers without yielding, and requests must get their turn.
     await setImmediate();
