@@ -171,3 +171,20 @@ test('a member who is deactivated is signed out, and their device keeps no recor
   await button(page, 'Sign in').waitFor();
   expect(await stored()).not.toContain(title);
 });
+
+test('the browser gzips a long report, and the server reads it at the first try', async () => {
+  const admin = await product.newOrganisation();
+  const { page } = await product.open(admin);
+  const pushes: unknown[] = [];
+  page.on('response', (reply) => {
+    const request = reply.request();
+    if (request.method() === 'POST' && request.url().endsWith('/sync'))
+      pushes.push([request.headers()['content-encoding'], reply.status()]);
+  });
+  const description = 'Łukasz zag olie op de kade. '.repeat(170).trim();
+  await beginReport(page, 'Oil on the quay');
+  await page.getByLabel('More detail').fill(description);
+  await tapReport(page);
+  await expect.poll(() => incidentsOf(admin)).toMatchObject([{ description }]);
+  await expect.poll(() => pushes).toContainEqual(['gzip', 200]);
+});

@@ -56,3 +56,10 @@ test('a supervisor gets what was reported at their site before the upgrade', asy
   await member('admin').ok('PATCH', `/members/${owner.uid}`, { role: 'supervisor', siteIds: [siteId] });
   expect(await held(new Replica(owner))).toEqual([...onFall, 'Loose board'].sort());
 });
+
+test('an admin from before the upgrade hears of a new report', async () => {
+  const member = await upgrade();
+  const incidentId = await member('reporter').report({ occurredAt: new Date(writtenAt).toISOString() });
+  const alerts = await member('admin').all('alert');
+  expect(alerts.filter((alert) => alert.incidentId === incidentId)).toMatchObject([{ kind: 'reported' }]);
+});
