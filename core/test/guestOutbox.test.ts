@@ -79,6 +79,16 @@ describe("a guest's outbox", () => {
     expect(guest.report).toMatchObject({ refusedPhotos: ['media/a'], unsentPhotos: ['media/b'] });
   });
 
+  test('sends a photo again that the server has lost, but not one that it refused', async () => {
+    const guest = phone({ 'media/a': 'not_an_image' });
+    await guest.deliver();
+    guest.replies.status = { ...STATE, awaitedPhotos: ['media/a', 'media/b'] };
+    guest.calls = [];
+    await guest.deliver();
+    expect(guest.calls).toEqual(['status', 'photos']);
+    expect(guest.report).toMatchObject({ refusedPhotos: ['media/a'], unsentPhotos: [] });
+  });
+
   test('keeps an answer that is refused, and still sends the photos', async () => {
     const guest = phone({ answers: 'no_question' });
     const unsentAnswers = (guest.report.unsentAnswers = [{ id: '1', text: 'Third floor' }]);

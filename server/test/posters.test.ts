@@ -166,6 +166,28 @@ describe('a receipt', () => {
     expect((await writer.status()).body.urgent).toEqual({ seenAt: expect.any(String) });
   });
 
+  test('reads as closed once its report is voided, and then says of nobody that they are on it', async () => {
+    const { coordinator, report } = await site();
+    const { id, writer } = await report({ anyoneHurt: 'yes' });
+    await coordinator.edit('incident', id, { voidReason: 'duplicate' });
+    expect((await writer.status()).body).toEqual({ number: 1, status: 'closed', messages: [] });
+  });
+
+  test('of an unsafe situation tells that it is being dealt with, and then that it has been', async () => {
+    const { coordinator, report } = await site();
+    const { id, writer } = await report({ unsafeSituation: true, category: undefined });
+    const action = await coordinator.create('action', {
+      observationId: id,
+      title: 'Fit a guardrail',
+      ownerUid: coordinator.uid,
+      dueDate: '2030-01-01',
+    });
+    expect((await writer.status()).body).toEqual({ status: 'actions_open', messages: [] });
+    await coordinator.edit('action', action, { status: 'done' });
+    await coordinator.edit('observation', id, { resolved: true });
+    expect((await writer.status()).body).toEqual({ status: 'closed', messages: [] });
+  });
+
   test('is written to only by those who may share', async () => {
     const { coordinator, reporter, report } = await site();
     const { id } = await report();
@@ -210,6 +232,18 @@ describe('a receipt', () => {
       expect((await writer.request('GET', path)).status).toBe(401);
       expect((await new Client(server.url, poster.token).request('GET', path)).status).toBe(401);
     }
+  });
+
+  test("asks for its writer's photos that the server lacks, as after a restore, and names no others", async () => {
+    const { coordinator, report } = await site();
+    const photoId = randomUUID();
+    const { id, writer } = await report({ photoPaths: [`media/${photoId}`] });
+    await coordinator.edit('incident', id, {}, { add: { photoPaths: [`media/${randomUUID()}`] } });
+    const awaited = async () => (await writer.status()).body.awaitedPhotos;
+    await writer.photo(photoId, await testPhoto());
+    expect(await awaited()).toBeUndefined();
+    await server.services.db.deleteFrom('media').where('id', '=', photoId).execute();
+    expect(await awaited()).toEqual([`media/${photoId}`]);
   });
 
   test('takes 100 answers', async () => {

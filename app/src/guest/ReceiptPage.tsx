@@ -91,7 +91,7 @@ function Received({ report }: Props) {
             text={urgent.seenAt ? t('seen', { time: time(urgent.seenAt) }) : t('notSeen')}
           />
         )}
-        {!number && <AppText variant="caption">{t('noNumber')}</AppText>}
+        {!number && !status && <AppText variant="caption">{t('noNumber')}</AppText>}
         {unsentPhotos.length > 0 && (
           <Notice tone="warning" text={t('photosWaiting', { number: unsentPhotos.length })} />
         )}
@@ -146,7 +146,7 @@ export function ReceiptPage({ receipt }: { receipt: string }) {
 
   return (
     <Page token={token}>
-      {isHurt && !state?.urgent?.seenAt && (
+      {isHurt && !state?.urgent?.seenAt && state?.status !== 'closed' && (
         <>
           <CallFirst />
           <PosterCalls token={token} />

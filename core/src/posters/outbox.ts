@@ -96,7 +96,12 @@ export class Outbox {
 
   private takeState(receipt: string, reply: unknown) {
     const state = holding<ReceiptReply>(reply, 'messages');
-    this.ports.change(receipt, () => ({ state }));
+    this.ports.change(receipt, ({ written, unsentPhotos, refusedPhotos }) => {
+      // Also one that had arrived: the server may have been restored to between the text and its photos.
+      const isDue = (path: string) =>
+        unsentPhotos.includes(path) || (state.awaitedPhotos?.includes(path) && !refusedPhotos.includes(path));
+      return { state, unsentPhotos: written?.draft.photoPaths.filter(isDue) ?? [] };
+    });
   }
 
   private async refresh(receipt: string) {
@@ -112,7 +117,8 @@ export class Outbox {
       } catch (failure) {
         if (codeOf(failure) !== 'not_found') throw failure;
         // The server was restored to before this report.
-        ports.change(receipt, () => ({ state: undefined, unsentPhotos: written.draft.photoPaths }));
+        const unsentPhotos = written.draft.photoPaths;
+        ports.change(receipt, () => ({ state: undefined, unsentPhotos, refusedPhotos: [] }));
       }
     }
     const sentAt = new Date(ports.now()).toISOString();

@@ -41,11 +41,13 @@ export interface GuestMessage {
   createdAt: string;
 }
 
-/** All that a receipt opens. An unsafe situation has neither number nor status until it is made an incident. */
+/** All that a receipt opens. An unsafe situation has no number until it is made an incident, and no status until it is followed up. */
 export interface ReceiptReply {
   number?: number;
   status?: IncidentStatus;
-  /** Present when someone is hurt: whether anyone has said that they are on it, and when. */
+  /** While someone is hurt and the report is open: whether anyone has said that they are on it, and when. */
   urgent?: { seenAt?: string };
   messages: GuestMessage[];
+  /** The writer's photos that the report lists and the server does not have. */
+  awaitedPhotos?: string[];
 }

@@ -66,8 +66,10 @@ export class Guests {
   }
 
   private judgeReceipt(receipt: string, reply: Json) {
-    const { entity, id } = this.written.get(receipt)!;
-    const { urgent: _seen, ...rest } = reply;
+    const { entity, id, photoPaths } = this.written.get(receipt)!;
+    const { urgent: _seen, awaitedPhotos = [], ...rest } = reply;
+    for (const path of awaitedPhotos)
+      assert(photoPaths.includes(path), "Access: a receipt names another's photo");
     const shown = { ...rest, messages: reply.messages.map(({ text }: Json) => text).sort() };
     assert.deepEqual(shown, receiptView(this.world.mirror.records, entity, id), 'Access: a receipt is wrong');
     if (shown.messages.length > 0) count(this.tally, 'a guest read a question');

@@ -27,12 +27,13 @@ function Answered({ uid, at }: { uid: string; at: string | undefined }) {
 
 /** Who is on an urgent report. While nobody is, it asks those who can answer, and gives the others numbers to call. */
 export function UrgentAnswer({ incident }: { incident: Incident }) {
-  const { urgentAt, acknowledgedBy, acknowledgedAt, status, number, siteId } = incident;
+  const { urgentAt, acknowledgedBy, acknowledgedAt, status, voidReason, number, siteId } = incident;
   const t = useText('urgent');
   const me = useMe();
   const online = useOnline();
   if (!urgentAt || status === 'closed') return null;
-  if (acknowledgedBy) return <Answered uid={acknowledgedBy} at={acknowledgedAt} />;
+  // Voiding answers a report, but nobody is on it then.
+  if (acknowledgedBy) return voidReason ? null : <Answered uid={acknowledgedBy} at={acknowledgedAt} />;
   return (
     <>
       {awaitsAnswerFrom(me, incident) ? (

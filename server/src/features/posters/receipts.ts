@@ -1,14 +1,18 @@
+import { mediaIdOf } from '@incident/core/device/entry';
 import { guestOf } from '@incident/core/posters/guestReport';
 import { posterLimits, type GuestMessage, type ReceiptReply } from '@incident/core/posters/protocol';
 import { Refusal } from '@incident/core/problems';
 import { guestUid } from '@incident/core/records/guest';
 import { derivedId } from '@incident/core/records/ids';
+import type { Incident } from '@incident/core/records/incident';
 import type { Message } from '@incident/core/records/message';
+import type { Observation } from '@incident/core/records/observation';
 import { hashToken } from '../../foundation/auth/secrets';
 import type { Db } from '../../foundation/db/tables';
 import { findRecord, isDeleted, listChildren, requireRecord } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
+import { findClaim } from '../media/claims';
 import { findMedia, storeUpload } from '../media/media';
 import { useAllowance } from './allowance';
 import type { ReceiptRow } from './tables';
@@ -33,7 +37,8 @@ async function followUpOf(db: Db, receipt: ReceiptRow) {
       ? await findRecord(db, receipt.org_id, 'incident', report.raisedIncidentId ?? '')
       : report;
   const thread = incident ? await listChildren(db, receipt.org_id, 'message', incident.id) : [];
-  return { incident, messages: thread.filter(({ guestReportId }) => guestReportId === receipt.record_id) };
+  const messages = thread.filter(({ guestReportId }) => guestReportId === receipt.record_id);
+  return { report, incident, messages };
 }
 
 const asGuestMessage = ({ id, authorUid, text, createdAt }: Message): GuestMessage => ({
@@ -43,14 +48,35 @@ const asGuestMessage = ({ id, authorUid, text, createdAt }: Message): GuestMessa
   createdAt,
 });
 
+/** In an incident's words. Of a voided report, a guest only needs to know that nothing more will come of it. */
+async function statusOf(db: Db, report: Incident | Observation): Promise<ReceiptReply['status']> {
+  if (!('type' in report)) return report.voidReason ? 'closed' : report.status;
+  if (report.resolved) return 'closed';
+  const actions = await listChildren(db, report.orgId, 'action', report.id);
+  return actions.length > 0 ? 'actions_open' : undefined;
+}
+
+/** A restore can leave a report without photos that had arrived. Those that members listed are not the guest's to know. */
+async function photosAwaited(db: Db, { id, orgId, photoPaths }: Incident | Observation): Promise<string[]> {
+  const awaited: string[] = [];
+  for (const path of photoPaths) {
+    if (await findMedia(db, orgId, mediaIdOf(path))) continue;
+    const claim = await findClaim(db, orgId, mediaIdOf(path));
+    if (claim?.record_id === id && claim.listed_by === guestUid) awaited.push(path);
+  }
+  return awaited;
+}
+
 export async function openReceipt(db: Db, receipt: ReceiptRow): Promise<ReceiptReply> {
-  const { incident, messages } = await followUpOf(db, receipt);
+  const { report, incident, messages } = await followUpOf(db, receipt);
+  const status = await statusOf(db, incident ?? report);
+  const awaitedPhotos = await photosAwaited(db, report);
   return {
     number: incident?.number,
-    // A guest only needs to know that nothing more will come of it.
-    status: incident?.voidReason ? 'closed' : incident?.status,
-    urgent: incident?.urgentAt ? { seenAt: incident.acknowledgedAt } : undefined,
+    status,
+    urgent: incident?.urgentAt && status !== 'closed' ? { seenAt: incident.acknowledgedAt } : undefined,
     messages: messages.filter(({ text }) => text).map(asGuestMessage),
+    ...(awaitedPhotos.length > 0 && { awaitedPhotos }),
   };
 }
 

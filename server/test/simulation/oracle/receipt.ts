@@ -8,6 +8,9 @@ export function receiptView(snapshot: Snapshot, entity: string, id: string) {
     .filter(({ incidentId, guestReportId }) => incidentId === incident?.id && guestReportId === id)
     .map(({ text }) => text as string)
     .sort();
-  const status = incident?.voidReason ? 'closed' : incident?.status;
-  return { ...(incident && { number: incident.number, status }), messages };
+  if (incident)
+    return { number: incident.number, status: incident.voidReason ? 'closed' : incident.status, messages };
+  if (report.resolved) return { status: 'closed', messages };
+  const hasActions = all(snapshot, 'action').some(({ observationId }) => observationId === id);
+  return { ...(hasActions && { status: 'actions_open' }), messages };
 }
