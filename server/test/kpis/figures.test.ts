@@ -148,7 +148,7 @@ describe('hours worked', () => {
 });
 
 describe('the demo', () => {
-  beforeAll(() => seedDemo(server.services));
+  beforeAll(async () => void (await seedDemo(server.services)));
   const signIn = async (person: Person) =>
     new TestMember(
       server.url,
