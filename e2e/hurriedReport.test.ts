@@ -134,6 +134,35 @@ test('a blurred part is gone from the stored photo, and the original from the de
   expect((await part(1190, 638, 20, 4)).redness).toBeGreaterThan(100);
 });
 
+test("marked-up evidence takes its original's place on the server", async () => {
+  const admin = await product.newOrganisation();
+  const id = await admin.create('action', {
+    incidentId: await admin.report({}),
+    title: 'Fit a guardrail',
+    ownerUid: admin.uid,
+    dueDate: '2030-01-01',
+  });
+  const { page, screenshot } = await product.open(admin, { path: `/action?id=${id}` });
+  const headers = { authorization: `Bearer ${admin.token}` };
+  const statusOf = async (path: string) => (await fetch(`${product.url}/${path}`, { headers })).status;
+  await attach(page, [jpeg(await stripes(800, 600))]);
+  await button(page, 'Photo 1 of 1').waitFor();
+  const [original] = await filesOnDevice(page);
+  await expect.poll(() => statusOf(original), { timeout: 20_000 }).toBe(200);
+  await screenshot('evidence-markable');
+  await button(page, 'Photo 1 of 1').click();
+  await button(page, 'Mark up').click();
+  await drawn(page);
+  await choice(page, 'Blur').click();
+  await page.getByRole('img', { name: 'Marks: 0' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await page.locator('canvas').waitFor({ state: 'detached' });
+  const [marked] = await filesOnDevice(page);
+  await expect
+    .poll(() => Promise.all([original, marked].map(statusOf)), { timeout: 20_000 })
+    .toEqual([404, 200]);
+});
+
 test('a guest marks up a photo with a tap of the finger', async () => {
   const admin = await product.newOrganisation();
   const { token } = await admin.call('POST', '/posters', {

@@ -107,6 +107,20 @@ test("every screen of a member opens on a phone, offline, and the lists and tabs
   }
 }, 360_000);
 
+test("a site's poster is drawn on a phone", async () => {
+  await prepare();
+  const [siteId, url] = [randomUUID(), 'https://incidents.example/guest/ABCD'];
+  server.reachable = true;
+  server.news = { sites: [{ id: siteId, orgId, version: 3, name: 'Kade Noord' }] };
+  server.replies['/posters'] = {
+    items: [{ id: randomUUID(), siteId, url, createdAt: '2027-01-04T09:00:00Z' }],
+  };
+  const { view, open } = await start();
+  await open('admin/posters');
+  expect(await view.findByLabelText('QR code of the poster for Kade Noord')).toBeTruthy();
+  expect(view.getByDisplayValue(url)).toBeTruthy();
+});
+
 test('an observation survives a kill, and Home offers it', async () => {
   await prepare();
   const before = await start();

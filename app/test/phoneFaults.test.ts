@@ -46,6 +46,18 @@ test.each([
   expect(failure.problem.code).toBe(code);
 });
 
+test('a report that the database does not take, with room to spare, is not blamed on a full storage', async () => {
+  const app = await launchSignedIn();
+  const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(500e6);
+  phone.storageIsFull = () => {
+    throw new Error('database is locked (code 5 SQLITE_BUSY)');
+  };
+  const failure = await report(app, 'Clamp fell').catch((error) => error);
+  phone.storageIsFull = () => false;
+  space.mockRestore();
+  expect(failure.problem.code).toBe('storage_failed');
+});
+
 // React Native puts the system's reason where the reply would be (`XMLHttpRequest.__didCompleteResponse`).
 test.each([
   [

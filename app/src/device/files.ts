@@ -14,7 +14,7 @@ export const mediaFile = (scope: string, shelf: Shelf, id: string) =>
 
 /** Android names the cause. iOS words it in the user's language, so there the free space must tell. */
 export const isOutOfSpace = (error: unknown) =>
-  String(error).includes('ENOSPC') || Paths.availableDiskSpace < photoLimits.bytes;
+  /ENOSPC|disk is full/.test(String(error)) || Paths.availableDiskSpace < photoLimits.bytes;
 
 export function openFolder(scope: string, shelf: Shelf): MediaFolder {
   const fileOf = (id: string) => mediaFile(scope, shelf, id);

@@ -1,5 +1,10 @@
-import type { DeviceStorage } from '@incident/core/device/ports';
+import { OutOfSpace, type DeviceStorage } from '@incident/core/device/ports';
 import { openDatabase } from './database';
+import { isOutOfSpace } from './files';
+
+function nameCause(error: unknown): never {
+  throw isOutOfSpace(error) ? new OutOfSpace(String(error)) : error;
+}
 
 /** Key-value storage whose keys are apart from those of every other `scope`. */
 export function openStorage(scope: string): DeviceStorage {
@@ -33,10 +38,10 @@ export function openStorage(scope: string): DeviceStorage {
       const removals: string[] = [];
       // Values one by one: on iOS `multiSet` is not atomic and carries on after an entry has failed.
       for (const [index, [key, value]] of writes.entries()) {
-        if (value !== null) await database.setItem(root + key, value);
+        if (value !== null) await database.setItem(root + key, value).catch(nameCause);
         else removals.push(root + key);
         if (removals.length && writes[index + 1]?.[1] !== null)
-          await database.multiRemove(removals.splice(0));
+          await database.multiRemove(removals.splice(0)).catch(nameCause);
       }
       return true;
     },

@@ -1,5 +1,6 @@
-import type { DeviceStorage } from '@incident/core/device/ports';
+import { OutOfSpace, type DeviceStorage } from '@incident/core/device/ports';
 import { browserDatabase, startingWith } from './browserDatabase';
+import { isOutOfSpace } from './files.web';
 
 /** Each call is one transaction, so a second tab never sees or makes half a write. */
 export function openStorage(scope: string): DeviceStorage {
@@ -30,7 +31,10 @@ export function openStorage(scope: string): DeviceStorage {
         ...writes.map(([key, value]) =>
           value === null ? store.delete(root + key) : store.put(value, root + key),
         ),
-      ]);
+      ]).catch((error: unknown) => {
+        // Requests that were still waiting only hear that their transaction was aborted.
+        throw isOutOfSpace(store.transaction.error ?? error) ? new OutOfSpace(String(error)) : error;
+      });
       return true;
     },
   };

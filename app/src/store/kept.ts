@@ -11,7 +11,7 @@ interface Kept {
   values: Readonly<Record<string, unknown>>;
   /** What an earlier run left has been read. */
   loaded: boolean;
-  /** The last write found the storage full, so a kill would lose input. */
+  /** The last write failed, so a kill would lose input. */
   isFull: boolean;
 }
 
@@ -53,7 +53,7 @@ function write(): Promise<void> {
         await engine.keep(name, entry.value);
         if (pending.get(name) === entry) pending.delete(name);
       } catch (error) {
-        isFull ||= error instanceof Refusal && error.problem.code === 'storage_full';
+        isFull ||= error instanceof Refusal && error.problem.code.startsWith('storage_');
       }
     }
     if (useKeptStore.getState().isFull !== isFull) useKeptStore.setState({ isFull });

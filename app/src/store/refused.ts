@@ -1,6 +1,7 @@
 import { Refusal } from '@incident/core/problems';
 import { messagesFor, type Posting } from '@incident/core/device/delivery/posting';
 import { mediaIdOf } from '@incident/core/device/entry';
+import { isOutOfSpace } from '../device/files';
 import { save } from './records';
 import { currentWorkspace } from './sessionState';
 import { syncNow } from './sync';
@@ -14,8 +15,8 @@ async function copyOwnFile(from: string, to: string): Promise<void> {
   const { ownFiles } = currentWorkspace();
   const uri = await ownFiles.uri(mediaIdOf(from));
   if (!uri) throw new Refusal('file_lost');
-  await ownFiles.copyFrom(mediaIdOf(to), uri).catch(() => {
-    throw new Refusal('storage_full');
+  await ownFiles.copyFrom(mediaIdOf(to), uri).catch((error: unknown) => {
+    throw new Refusal(isOutOfSpace(error) ? 'storage_full' : 'storage_failed');
   });
 }
 

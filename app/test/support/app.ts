@@ -20,6 +20,8 @@ export const server = {
   changes: [] as Change[],
   /** What the next pull brings, by collection. */
   news: {} as Record<string, object[]>,
+  /** What other calls get, by address. */
+  replies: {} as Record<string, object>,
   uploads: [] as { content: string; authorization?: string }[],
 };
 
@@ -48,6 +50,7 @@ function replyTo({ url = '', method, data }: InternalAxiosRequestConfig): unknow
       },
     };
   }
+  if (server.reachable && url in server.replies) return server.replies[url];
   if (!server.reachable || !url.startsWith('/sync')) throw new Error('Network Error');
   if (url.startsWith('/sync/gone')) return { deleted: [], withheld: [] };
   const changes: Change[] = method === 'post' ? JSON.parse(data).changes : [];
@@ -148,6 +151,7 @@ beforeEach(() => {
     refusal: undefined,
     changes: [],
     news: {},
+    replies: {},
     uploads: [],
   });
   [Paths.cache, Paths.document].forEach(empty);

@@ -12,6 +12,7 @@ import { changeSchema, type Change, type Edit } from '../sync/protocol';
 import { stepEdit } from '../changes/steps';
 import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
+import { OutOfSpace } from './ports';
 import { takeTurns } from './turns';
 
 /** At three bytes a character, this stays under the 2 MB that Android can read back. */
@@ -29,11 +30,11 @@ function withoutRefusedFiles({ refusal, refusedFiles = [], ...entry }: QueueEntr
   return { ...entry, files: others(entry.files), unsentFiles: others(entry.unsentFiles) };
 }
 
-async function orStorageFull(write: Promise<unknown>): Promise<void> {
+async function orRefuse(write: Promise<unknown>): Promise<void> {
   try {
     await write;
-  } catch {
-    throw new Refusal('storage_full');
+  } catch (error) {
+    throw new Refusal(error instanceof OutOfSpace ? 'storage_full' : 'storage_failed');
   }
 }
 
@@ -96,7 +97,7 @@ export class Editor {
       ...(files.length && { files, unsentFiles: files, replaces }),
     };
     if (jsonOfChange(entry.change).length > ENTRY_CHARACTERS) throw new Refusal('too_large');
-    await orStorageFull(queue.append(entry));
+    await orRefuse(queue.append(entry));
     view.add(entry);
     board.post();
 
@@ -133,7 +134,7 @@ export class Editor {
   }
 
   keep(key: string, json: string | null): Promise<void> {
-    return this.inTurn(() => orStorageFull(this.parts.ports.storage.write([[key, json]])));
+    return this.inTurn(() => orRefuse(this.parts.ports.storage.write([[key, json]])));
   }
 
   retry(key: string, corrections?: Edit['fields']): Promise<void> {
@@ -242,7 +243,7 @@ export class Editor {
 
   private async commit(entries: QueueEntry[], removed?: QueueEntry[]): Promise<void> {
     const { queue, view, board } = this.parts;
-    await orStorageFull(queue.update(entries, removed));
+    await orRefuse(queue.update(entries, removed));
     view.rebase([], queue.entries);
     board.post();
   }

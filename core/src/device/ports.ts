@@ -9,6 +9,9 @@ export interface StorageGuard {
   value: string | undefined;
 }
 
+/** Why a write failed, where the platform is sure that there was no room for it. */
+export class OutOfSpace extends Error {}
+
 /** Key-value storage that belongs to one account on one server. */
 export interface DeviceStorage {
   /** Every entry whose key starts with `prefix`. Rejects if any of them cannot be read. */

@@ -62,7 +62,8 @@ export class Uploader {
     const { connection, ports, board } = this.parts;
     const { entity, recordId } = entry.change;
     if (this.wasTakenOff(entry, id)) return undefined;
-    if (!(await ports.files.has(id))) return entry.resent ? undefined : new Refusal('file_lost');
+    if (!(await ports.files.has(id)))
+      return entry.resent || this.isBeingTakenOff(entry, id) ? undefined : new Refusal('file_lost');
 
     const total = entry.files!.length;
     const done = total - entry.unsentFiles!.length;
@@ -76,6 +77,17 @@ export class Uploader {
       if (!isVerdict(error)) throw error;
       return error.problem.code === 'deleted' ? undefined : error;
     }
+  }
+
+  /** A photo that was marked up is erased at once, while the edit that replaces it may still be on its way. */
+  private isBeingTakenOff({ change: { recordId } }: QueueEntry, id: string): boolean {
+    return this.parts.queue.entries.some(
+      ({ change }) =>
+        change.recordId === recordId &&
+        Object.values(change.remove ?? {})
+          .flat()
+          .includes(mediaPathOf(id)),
+    );
   }
 
   private wasTakenOff({ change, pushed }: QueueEntry, id: string): boolean {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mediaIdOf } from '@incident/core/device/entry';
 import { trimToBudget } from '@incident/core/device/housekeeping';
+import { OutOfSpace } from '@incident/core/device/ports';
 import { DAY } from '@incident/core/time/calendar';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
@@ -18,7 +19,7 @@ function storageOf(megabytes: number): MemoryStorage {
   storage.beforeWrite = ([key, value]) => {
     let size = value?.length ?? -Infinity;
     for (const [other, stored] of storage.values) if (other !== key) size += stored.length;
-    if (size > megabytes * MB) throw new Error('database or disk is full');
+    if (size > megabytes * MB) throw new OutOfSpace();
   };
   return storage;
 }
@@ -91,13 +92,46 @@ describe('with 10,000 incidents', () => {
   });
 });
 
-test('a save on full storage is refused by name and shows nothing', async () => {
+test.each([
+  ['storage_full', new OutOfSpace()],
+  ['storage_failed', new Error('Connection to Indexed Database server lost')],
+])('a save that storage does not take is refused as %s and shows nothing', async (code, error) => {
   const device = await TestDevice.synced((await newTeam()).reporter);
   device.storage.beforeWrite = () => {
-    throw new Error('disk is full');
+    throw error;
   };
-  await expect(device.report()).rejects.toMatchObject({ problem: { code: 'storage_full' } });
+  await expect(device.report()).rejects.toMatchObject({ problem: { code } });
   expect(device.engine.records.list('incident')).toEqual([]);
+});
+
+test('evidence that is marked up before it was sent arrives without its original, and without a complaint', async () => {
+  const { coordinator } = await newTeam();
+  const device = await TestDevice.synced(coordinator);
+  const [original, marked] = [await device.takePhoto(), await device.takePhoto()];
+  const recordId = await device.create('action', {
+    incidentId: await device.report(),
+    title: 'Fit a guardrail',
+    ownerUid: coordinator.uid,
+    dueDate: '2030-01-01',
+  });
+  await device.engine.save({ entity: 'action', recordId, add: { evidencePaths: [original] } });
+  // The marking is done while the first edit is on its way.
+  const push = gate();
+  device.link = (call) => (call.kind === 'push' ? push.pass().then(call.send) : call.send());
+  const syncing = device.sync();
+  await push.reached;
+  const replacing = { remove: { evidencePaths: [original] }, add: { evidencePaths: [marked] } };
+  await device.engine.save({ entity: 'action', recordId, ...replacing });
+  await device.files.remove(mediaIdOf(original));
+  push.open();
+  await syncing;
+  await device.sync();
+
+  expect(device.refused).toEqual([]);
+  expect((await coordinator.find('action', recordId)).evidencePaths).toEqual([marked]);
+  expect([await statusOfFile(coordinator, original), await statusOfFile(coordinator, marked)]).toEqual([
+    404, 200,
+  ]);
 });
 
 test('unsent work that cannot be read is never taken for none', async () => {

@@ -55,6 +55,12 @@ export function Evidence({ action }: { action: Action }) {
           paths={evidencePaths}
           destination={{ to: 'evidence', actionId: id }}
           onAdd={(path) => change({ add: { evidencePaths: [path] } })}
+          onReplace={
+            mayRewrite
+              ? (path, marked) =>
+                  change({ remove: { evidencePaths: [path] }, add: { evidencePaths: [marked] } })
+              : undefined
+          }
           onRemove={(path) => run(() => change({ remove: { evidencePaths: [path] } }))}
         />
       ) : (

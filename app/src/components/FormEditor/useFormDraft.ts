@@ -1,7 +1,6 @@
 import type { FormDraft } from '@incident/core/forms/draft';
-import { problem } from '@incident/core/problems';
 import type { CustomForm } from '@incident/core/records/form';
-import { useProblemText } from '../../i18n/useProblemText';
+import { useText } from '../../i18n/useText';
 import { useKept, useKeptStore } from '../../store/kept';
 
 /** `basedOn` is the id of the version that the admin started from. */
@@ -9,7 +8,7 @@ type Kept = { draft: FormDraft; basedOn?: string };
 
 /** The unpublished edit, kept on this device. Without one, the draft is the published version. */
 export function useFormDraft(published: CustomForm | undefined) {
-  const describe = useProblemText();
+  const t = useText('report');
   const [edit, setEdit] = useKept<Kept>('customFormDraft');
   const loaded = useKeptStore((state) => state.loaded);
   const isFull = useKeptStore((state) => state.isFull);
@@ -18,7 +17,7 @@ export function useFormDraft(published: CustomForm | undefined) {
     draft: edit?.draft ?? published,
     isEdited: edit !== undefined,
     isOvertaken: edit !== undefined && edit.basedOn !== published?.id,
-    error: edit && isFull ? describe(problem('storage_full')) : undefined,
+    error: edit && isFull ? t('notKept') : undefined,
     change: ({ name, sections }: FormDraft) =>
       setEdit({ draft: { name, sections }, basedOn: edit ? edit.basedOn : published?.id }),
     discard: () => setEdit(undefined),
