@@ -11,7 +11,7 @@ import { button, productUnderTest, shown } from './support/product';
 import { signIn } from './support/device';
 import { fromRoot } from './support/server';
 
-const BUDGET_BYTES = 475_000;
+const BUDGET_BYTES = 400_000;
 const product = productUnderTest();
 
 /** Two calm years and a spike, so that Home has an insight to show. */
@@ -28,7 +28,7 @@ function history(): Edit[] {
 }
 
 test.for(roles)(
-  'the first load of a whole Home and the report form is under 475 kB: %s',
+  'the first load of a whole Home and the report form is under 400 kB: %s',
   async (role, { skip, annotate }) => {
     if (!existsSync(fromRoot('dist/web/index.html.gz'))) skip('A --quick build is not minified.');
     const admin = await product.newOrganisation();

@@ -23,4 +23,4 @@ await draw('assets/icon.png', 1024, backdrop + shield(1));
 await draw('assets/adaptive-icon.png', 1024, shield(0.7));
 // Android shows only this one's outline.
 await draw('assets/notification-icon.png', 96, shield(1.4));
-for (const side of [192, 512]) await draw(`public/icons/icon-${side}.png`, side, backdrop + shield(1));
+for (const side of [32, 192, 512]) await draw(`public/icons/icon-${side}.png`, side, backdrop + shield(1));

@@ -8,7 +8,7 @@
     />
     <title>Incidents</title>
     <meta name="theme-color" content="#07519C" />
-    <link rel="icon" href="/icons/icon-192.png" />
+    <link rel="icon" href="/icons/icon-32.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style>

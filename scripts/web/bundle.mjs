@@ -1,5 +1,6 @@
 // Metro bundles the phone apps. For the web it keeps every unused export and puts all that lazy screens share
 // in one chunk, which together exceed the first load's budget. So the web app is bundled by Vite.
+import { minify as terser } from 'terser';
 import { build, transformWithEsbuild } from 'vite';
 import { filesUnder, fromRoot } from '../paths.mjs';
 import { iconsIn } from './fonts.mjs';
@@ -57,6 +58,15 @@ const withoutUnusedParts = {
   },
 };
 
+/** Zod ties each schema to the code that describes it. */
+const withoutSchemaDescribers = {
+  name: 'without-schema-describers',
+  transform: {
+    filter: { id: /zod\/v4\/classic\/schemas\.js$/ },
+    handler: (code) => code.replace(/^ *inst\._zod\.processJSONSchema = .*\);$/gm, ''),
+  },
+};
+
 /** A `require` of the whole of React Native would put all of it in the first load. */
 const onlyPartsRequired = {
   name: 'only-parts-required',
@@ -65,6 +75,15 @@ const onlyPartsRequired = {
     filter: { id: /^react-native(-web)?$/ },
     handler: (_name, importer) =>
       importer?.includes('@shopify/flash-list') ? fromRoot('scripts/web/listParts.js') : undefined,
+  },
+};
+
+/** Gains 4% on esbuild, but is slow, so only the script that a page starts with gets it. */
+const smallerEntry = {
+  name: 'smaller-entry',
+  renderChunk: {
+    order: 'post',
+    handler: async (code, { isEntry }) => (isEntry ? (await terser(code, { module: true })).code : null),
   },
 };
 
@@ -83,8 +102,10 @@ export async function writeBundle(outDir, { minify }, { entry, base, platforms, 
       jsxInLibraries,
       withoutLibraryIcons,
       withoutUnusedParts,
+      withoutSchemaDescribers,
       onlyPartsRequired,
       onlyIconsInUse,
+      minify && smallerEntry,
       ...plugins,
     ],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },

@@ -17,7 +17,7 @@ const textFaces = {
   'Inter-Bold': '700Bold',
 };
 
-export const latin = [
+const latin = [
   [0x20, 0x7e],
   [0xa0, 0xff],
   [0x2009, 0x2026],
@@ -28,6 +28,12 @@ export const latin = [
   [0x2264, 0x2265],
 ];
 
+export const rangesOf = (characters) =>
+  [...characters].map((character) => Array(2).fill(character.codePointAt(0)));
+
+/** What English and Dutch need, and most names. */
+export const everyday = [[0x20, 0x7e], [0xe0, 0xff], ...rangesOf('\u00a0°·×É–—‘’“”•…\u202f€')];
+
 /** Browsers fetch a face only once a page shows one of its characters, and try the last declared first. */
 const allAlphabets = [
   {
@@ -37,7 +43,8 @@ const allAlphabets = [
       [0x1e00, 0x1eff],
     ],
   },
-  { ranges: latin, preload: true },
+  { ranges: latin },
+  { ranges: everyday, preload: true },
 ];
 
 const charactersIn = (ranges) =>
@@ -102,7 +109,7 @@ export async function writeFonts(
     }
   }
   const iconsOf = async (files) => Object.values(await iconsIn(files)).sort((a, b) => a - b);
-  const first = await iconsOf(firstSources);
+  const first = await iconsOf(firstSources.filter((file) => file.startsWith(fromRoot('app'))));
   const later = (await iconsOf(sources)).filter((code) => !first.includes(code));
   for (const icons of [first, later].filter(({ length }) => length)) {
     await declare(

@@ -5,7 +5,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fromRoot } from '../paths.mjs';
 import { writeBundle } from './bundle.mjs';
-import { latin, writeFonts } from './fonts.mjs';
+import { everyday, rangesOf, writeFonts } from './fonts.mjs';
 import { notLoadedMessage } from './notLoaded.mjs';
 import { writeServiceWorker } from './offline.mjs';
 
@@ -41,7 +41,7 @@ const onlyItsWords = {
   },
 };
 
-const polish = [...'ĄąĆćĘęŁłŃńŚśŹźŻż'].map((letter) => Array(2).fill(letter.codePointAt(0)));
+const germanAndPolish = rangesOf('ÄÖÜß„ĄąĆćĘęŁłŃńÓŚśŹźŻż');
 
 export async function writeGuestPage(webApp, { minify }) {
   const output = path.join(webApp, base);
@@ -56,7 +56,7 @@ export async function writeGuestPage(webApp, { minify }) {
       plugins: [onlyItsWords],
     },
   );
-  const alphabets = [{ ranges: [...latin, ...polish], preload: true }];
+  const alphabets = [{ ranges: [...everyday, ...germanAndPolish], preload: true }];
   const fonts = await writeFonts(output, { sources, base, alphabets });
   const page = (await readFile(fromRoot('app/public/index.html'), 'utf8'))
     // It is no app to install, and leaves notches to the browser.

@@ -1,5 +1,4 @@
-import betainc from '@stdlib/math-base-special-betainc';
-import hypergeometricCdf from '@stdlib/stats-base-dists-hypergeometric-cdf';
+import { hypergeometricTail, incompleteBeta } from './tails';
 
 /** Events counted over an exposure: months, or hours worked. */
 export interface Tally {
@@ -19,7 +18,7 @@ const share = (seen: Tally, baseline: Tally) => seen.exposure / (seen.exposure +
 
 /** The chance of a count this high or higher if the rate is that of the baseline. */
 export function chanceOfAtLeast(seen: Tally, baseline: Tally): number {
-  return seen.count === 0 ? 1 : betainc(share(seen, baseline), seen.count, baseline.count + 1);
+  return seen.count === 0 ? 1 : incompleteBeta(share(seen, baseline), seen.count, baseline.count + 1);
 }
 
 /** The chance of a count this low or lower if the rate is that of the baseline. */
@@ -38,13 +37,13 @@ export function expectedCount(baseline: Tally, exposure: number): number {
 
 /** Student's t: the chance of a value this high or higher. */
 export function tailOfT(t: number, freedom: number): number {
-  const beyond = betainc(freedom / (freedom + t * t), freedom / 2, 0.5) / 2;
+  const beyond = incompleteBeta(freedom / (freedom + t * t), freedom / 2, 0.5) / 2;
   return t > 0 ? beyond : 1 - beyond;
 }
 
 /** The F distribution: the chance of a ratio of two variances this high or higher. */
 export const tailOfF = (ratio: number, above: number, below: number) =>
-  betainc(below / (below + above * ratio), below / 2, above / 2);
+  incompleteBeta(below / (below + above * ratio), below / 2, above / 2);
 
 export interface Share {
   part: number;
@@ -53,8 +52,7 @@ export interface Share {
 
 /** Fisher's exact test: the chance of a share this large or larger if it is really the usual one. */
 export function chanceOfShare(seen: Share, usual: Share): number {
-  const rest = ({ part, whole }: Share) => whole - part;
-  return hypergeometricCdf(rest(seen), seen.whole + usual.whole, rest(seen) + rest(usual), seen.whole);
+  return hypergeometricTail(seen.part, seen.whole, seen.part + usual.part, seen.whole + usual.whole);
 }
 
 /** The smallest count that passes a test which every larger count passes too. It searches outward from a guess. */

@@ -1,16 +1,15 @@
-import type { Incident } from '@incident/core/records/incident';
 import { can } from '@incident/core/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useCaseAnswers } from '../../store/forms';
 import { useMe, useRecord } from '../../store/records';
 import { useUnsavedIn } from '../../store/typing';
 import { cellAt, HOURS } from '../Hours/cells';
+import { lazyComponent } from '../kit/lazyComponent';
 import { Notice } from '../kit/Notice';
-import { partsOf } from '../StandardForm/parts';
 import { answerAt, ANSWERS } from '../StandardForm/typedAnswers';
-import { useTypedAnswers } from '../StandardForm/useTypedAnswers';
+
+const UnsavedAnswer = lazyComponent(async () => (await import('./UnsavedAnswer')).UnsavedAnswer);
 
 /** Forms that save as you go have no question on leaving, so Home leads back to what they could not save. */
 export function UnsavedValues() {
@@ -44,20 +43,4 @@ export function UnsavedValues() {
 function UnsavedAnswerOf({ id }: { id: string }) {
   const incident = useRecord('incident', id);
   return incident && <UnsavedAnswer incident={incident} />;
-}
-
-function UnsavedAnswer({ incident }: { incident: Incident }) {
-  const t = useText('typing');
-  const navigation = useNavigation();
-  const typed = useTypedAnswers(partsOf(useCaseAnswers(incident)));
-  if (!typed.length) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon="create-outline"
-      title={t('unsavedAnswer')}
-      text={incident.title}
-      onPress={() => navigation.navigate('IncidentDetail', { id: incident.id, tab: 'standard' })}
-    />
-  );
 }

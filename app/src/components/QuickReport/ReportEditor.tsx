@@ -12,11 +12,11 @@ import { PillButton } from '../kit/PillButton';
 import { RoundButton } from '../kit/RoundButton';
 import { Row } from '../kit/Row';
 import { Screen } from '../shared/Screen';
-import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
 import { Circumstances } from './Circumstances';
 import { confirmDiscard } from './confirmDiscard';
 import { ReportFields } from './ReportFields';
 import { reveal, useRevealOverKeyboard } from './reveal';
+import { PostEdit, useIsStranded } from './stranded';
 import { useSubmit } from './useSubmit';
 
 type Props = {

@@ -9,7 +9,7 @@ import { Badge } from '../kit/Badge';
 import { Card } from '../kit/Card';
 import { PillButton } from '../kit/PillButton';
 import { Row } from '../kit/Row';
-import { PostEdit, useIsStranded } from '../SyncStatus/PostEdit';
+import { PostEdit, useIsStranded } from './stranded';
 import { confirmDiscard } from './confirmDiscard';
 
 /** Offers the reports that were left, or cut short by a closed app. */

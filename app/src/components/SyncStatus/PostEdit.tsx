@@ -1,25 +1,17 @@
 import { problem } from '@incident/core/problems';
 import type { ReportInput } from '@incident/core/report/input';
 import { editOf } from '@incident/core/report/submit';
-import { canEditIncident } from '@incident/core/rules/status';
 import { derivedId } from '@incident/core/records/ids';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
-import { useMe, useRecord } from '../../store/records';
+import { useRecord } from '../../store/records';
 import { postToThread } from '../../store/refused';
 import { Notice } from '../kit/Notice';
 import { PillButton } from '../kit/PillButton';
 import { Stack } from '../kit/Stack';
 import { toastDelivery } from '../shared/toastDelivery';
 import { asText, useEntryWords } from './useEntryWords';
-
-/** Whether this is an unsaved edit of a report that its writer may no longer change. */
-export function useIsStranded({ incidentId, original }: ReportInput): boolean {
-  const me = useMe();
-  const incident = useRecord('incident', incidentId);
-  return !!original && !!incident && !canEditIncident(me, incident);
-}
 
 type Props = { report: ReportInput; onPosted: () => unknown };
 
