@@ -1,9 +1,16 @@
 import type { Action } from '@incident/core/records/action';
 import type { Origin } from '@incident/core/rules/origin';
 import { awaitsVerifyingBy } from '@incident/core/rules/oversight';
+import { mostUrgentFirst } from '@incident/core/search/actionFilter';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useActionsByUrgency } from './ordered';
-import { currentMe, currentRecords, subscribeToRecords, useRecord, useSelectedInFront } from './records';
+import {
+  currentMe,
+  currentRecords,
+  subscribeToRecords,
+  useRecord,
+  useRecords,
+  useSelectedInFront,
+} from './records';
 
 export function useOrigin(of: Pick<Action, 'incidentId' | 'observationId'>): Origin | undefined {
   const incident = useRecord('incident', of.incidentId);
@@ -18,9 +25,9 @@ export const useIsMineToVerify = (action: Action): boolean =>
 
 /** The finished actions that wait for this member's check. */
 export function useActionsToVerify(): readonly Action[] {
-  const actions = useActionsByUrgency();
+  const actions = useRecords('action');
   const done = useMemo(() => actions.filter(({ status }) => status === 'done'), [actions]);
   // As one string, which stays equal while other records change.
   const marks = useSelectedInFront(() => done.map((action) => Number(isMineToVerify(action))).join(''));
-  return useMemo(() => done.filter((_, index) => marks[index] === '1'), [done, marks]);
+  return useMemo(() => done.filter((_, index) => marks[index] === '1').sort(mostUrgentFirst), [done, marks]);
 }

@@ -4,11 +4,11 @@ import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
 import type { FormLibrary } from '@incident/core/forms/library';
 import type { Incident } from '@incident/core/records/incident';
+import { newestFirst } from '@incident/core/search/incidentFilter';
 import type { Day } from '@incident/core/time/calendar';
 import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
-import { useNewestIncidents } from './ordered';
 import { usePrepared } from './prepared';
 import { currentRecords, useRecords } from './records';
 
@@ -68,6 +68,7 @@ export function useAllWithFormStatus(status: FormStatus | undefined): readonly I
     [status, library, today],
   );
   const isJudged = usePrepared(judge) !== undefined;
-  const incidents = useDeferredValue(useNewestIncidents());
-  return useWithFormStatus(isJudged && status ? incidents : none, status);
+  const incidents = useDeferredValue(useRecords('incident'));
+  const found = useWithFormStatus(isJudged && status ? incidents : none, status);
+  return useMemo(() => [...found].sort(newestFirst), [found]);
 }

@@ -21,7 +21,9 @@ export function fetchMissedLookups(): () => void {
       now: () => Date.now(),
     });
     const attempt = () =>
-      void run().catch((error) => console.warn('Address and weather have to wait', error));
+      void engine.whenRead
+        .then(run)
+        .catch((error) => console.warn('Address and weather have to wait', error));
     // An open app with nothing to send does not sync, yet a failed source may have come back.
     const timer = setInterval(() => isOnline() && !useSession.getState().lapsed && attempt(), RECHECK_MS);
     const stopListening = onSynced(attempt);

@@ -4,6 +4,7 @@ import { takePendingPhotos } from '../device/photos';
 import { keep, keptSettled, readKept } from './kept';
 import { keepPhotos } from './photos';
 import { currentRecords, save } from './records';
+import { currentWorkspace } from './sessionState';
 import { addPhoto, markPicking } from './unfinishedReports';
 import { addMessagePhoto } from './unsentMessages';
 
@@ -58,6 +59,7 @@ export async function recoverPhotos(): Promise<PhotoDestination['to'] | 'failed'
   await keptSettled();
   const awaited = readKept<AwaitedPhotos>(AWAITED);
   if (!awaited) return undefined;
+  await currentWorkspace().engine.whenRead;
   const { destination, room } = awaited;
   const picked = await takePendingPhotos();
   const faults = await keepPhotos(picked, room, (path) => add(destination, path));

@@ -24,6 +24,7 @@ function wantedTimes(): Map<string, number> {
 async function rebuild(): Promise<void> {
   const permission = await pushService.permission();
   usePushPermission.setState(permission, true);
+  await useSession.getState().workspace?.engine.whenRead;
   const { status } = useSession.getState();
   // Until the records are open it is not known what is due, and the reminders stay as they are.
   if (status === 'loading' || status === 'unreadable') return;

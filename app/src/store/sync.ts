@@ -28,6 +28,9 @@ export function useSyncStatus<Part>(select: (status: SyncStatus) => Part): Part 
 /** The number of records with work that has not reached the server. */
 export const useUnsyncedCount = () => useSyncStatus((status) => status.unsynced.size);
 
+/** False while a large copy is still being read. Only the report form and the top of Home show meanwhile. */
+export const useIsRead = () => useSyncStatus((status) => !status.reading);
+
 /** False until the first pull has finished: an empty list is then not known to be empty. */
 export const useHasSynced = () => useSyncStatus((status) => status.complete);
 

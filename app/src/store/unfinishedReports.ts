@@ -167,6 +167,9 @@ async function restore({ engine }: Workspace): Promise<void> {
   await keptSettled();
   if (currentWorkspace().engine !== engine) return;
   const reports = keptReports();
+  // Only the whole copy tells which of them were saved.
+  await engine.whenRead;
+  if (currentWorkspace().engine !== engine) return;
   useOpenReports.setState({ loaded: true });
 
   for (const { incidentId: id, original, picking } of reports) {

@@ -3,6 +3,7 @@ import type { Entity } from '@incident/core/records/entities';
 import { removeUnlisted } from '@incident/core/device/housekeeping';
 import { SyncEngine, type Account } from '@incident/core/device/engine';
 import { Scheduler } from '@incident/core/device/scheduler';
+import { homeGlance } from '@incident/core/home/glance';
 import { derivedId } from '@incident/core/records/ids';
 import type { Credentials } from '../api/http';
 import { createTransport } from '../api/transport';
@@ -44,11 +45,12 @@ export async function openWorkspace(
     newId,
     letOthersRun,
   };
-  const engine = await SyncEngine.open(ports, account);
+  const engine = await SyncEngine.open(ports, account, homeGlance);
   const scheduler = new Scheduler(engine, onSynced);
   const { records } = engine;
   async function tidy(also?: { export: boolean }) {
     try {
+      await engine.whenRead;
       await removeUnlisted(downloads, records);
       if (also?.export) removeOffered();
     } catch (error) {

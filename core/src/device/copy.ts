@@ -1,12 +1,15 @@
 import { entities, kinds } from '../kinds/kinds';
 import type { AnyRecord, Entity, RecordKey } from '../records/entities';
 import type { PullReply, Watermark } from '../sync/protocol';
+import type { Counts } from './glance';
 import type { DeviceStorage, StorageWrite } from './ports';
 import { takeTurns } from './turns';
 
 /** Small enough that rewriting one costs little, and far below the 2 MB that Android can read back. */
 const CHUNK_CHARACTERS = 64_000;
 const FIRST_GUESS = 100;
+/** Read and parsed between two chances for a tap. A copy with no more than this beside its glance opens whole. */
+const CHUNKS_AT_ONCE = 8;
 const PREFIX = 'copy/';
 const HEAD = `${PREFIX}head`;
 
@@ -21,7 +24,17 @@ interface Head {
   cursor?: string;
   epoch?: string;
   pulled?: Watermark;
+  glance?: StoredGlance;
 }
+
+/** The chunks to read first. A copy that was never complete has no counts. */
+interface StoredGlance {
+  chunks: string[];
+  counts?: Counts;
+}
+
+/** Of the copy as it is now: what to read first at the next start. */
+export type TakeGlance = () => { kinds: readonly Entity[]; needed: RecordKey[]; counts?: Counts };
 
 interface Chunk {
   entity: Entity;
@@ -60,11 +73,15 @@ export class ServerCopy {
   private storedHead: string | undefined;
   private storedKeys: string[] = [];
   private isStoring = true;
+  /** Absent once a record has changed. */
+  private glance: StoredGlance | undefined;
+  private unread: string[] = [];
   private readonly inTurn = takeTurns();
 
   constructor(
     private readonly storage: DeviceStorage,
     private readonly newId: () => string,
+    private readonly takeGlance?: TakeGlance,
   ) {}
 
   /** A copy that cannot be read whole, or lacks a kind, loses its cursor, so that everything is pulled again. */
@@ -72,28 +89,81 @@ export class ServerCopy {
     const values = await this.storage.read(PREFIX).catch(() => undefined);
     const storedHead = values ? values.get(HEAD) : await this.storage.get(HEAD).catch(() => undefined);
     const keys = values ? [...values.keys()] : await this.storage.keys(PREFIX);
-    this.storedHead = storedHead;
     this.storedKeys = keys.filter((key) => key !== HEAD);
+    this.clear(storedHead);
+    if (!storedHead) return;
+    try {
+      const head = JSON.parse(storedHead) as Head;
+      this.epoch = head.epoch;
+      for (const key of head.chunks) this.readChunk(key, values?.get(key) ?? '');
+      this.follow(head);
+    } catch {
+      this.cursor = undefined;
+    }
+  }
+
+  /** Reads only the glance, if the copy is large and has one. Nothing may then change it until `loadRest` is done. */
+  async loadGlance(): Promise<{ isWhole: boolean; counts?: Counts }> {
+    try {
+      const storedHead = await this.storage.get(HEAD);
+      const head = JSON.parse(storedHead ?? '{}') as Partial<Head>;
+      const first = new Set(head.glance?.chunks);
+      const unread = head.glance ? head.chunks!.filter((key) => !first.has(key)) : [];
+      if (unread.length > CHUNKS_AT_ONCE) {
+        this.clear(storedHead);
+        await this.readChunks([...first]);
+        this.follow(head as Head);
+        this.unread = unread;
+        return { isWhole: false, counts: head.glance?.counts };
+      }
+    } catch {
+      // Damaged, or replaced by another tab meanwhile. One read of it all settles which.
+    }
+    await this.load();
+    return { isWhole: true };
+  }
+
+  /** Hands over what it reads, a little at a time. Resolves to false if it had to read everything afresh. */
+  loadRest(onRead: (keys: RecordKey[]) => Promise<void>): Promise<boolean> {
+    return this.inTurn(async () => {
+      try {
+        while (this.unread.length) await onRead(await this.readChunks(this.unread.splice(0, CHUNKS_AT_ONCE)));
+        this.storedKeys = (await this.storage.keys(PREFIX)).filter((key) => key !== HEAD);
+        return true;
+      } catch {
+        await this.load();
+        return false;
+      }
+    });
+  }
+
+  private clear(storedHead: string | undefined): void {
+    this.storedHead = storedHead;
     this.records = perEntity(() => new Map());
     this.chunkOf = perEntity(() => new Map());
     this.unplaced = perEntity(() => new Set());
     this.unconfirmed.clear();
     this.chunks.clear();
     this.losses++;
-    this.cursor = this.epoch = this.pulled = this.stored = undefined;
-    if (!storedHead) return;
-    try {
-      const head = JSON.parse(storedHead) as Head;
-      this.epoch = head.epoch;
-      for (const key of head.chunks) this.readChunk(key, values?.get(key) ?? '');
-      if (entities.every((entity) => head.kinds?.includes(entity))) this.cursor = head.cursor;
-      this.pulled = this.stored = head.pulled;
-    } catch {
-      this.cursor = undefined;
-    }
+    this.cursor = this.epoch = this.pulled = this.stored = this.glance = undefined;
   }
 
-  private readChunk(key: string, value: string): void {
+  private follow(head: Head): void {
+    this.epoch = head.epoch;
+    if (entities.every((entity) => head.kinds?.includes(entity))) this.cursor = head.cursor;
+    this.pulled = this.stored = head.pulled;
+    this.glance = head.glance;
+  }
+
+  private async readChunks(keys: string[]): Promise<RecordKey[]> {
+    const values = await Promise.all(keys.map((key) => this.storage.get(key)));
+    return keys.flatMap((key, index) => {
+      const { entity, ids } = this.readChunk(key, values[index] ?? '');
+      return Array.from(ids, (id): RecordKey => [entity, id]);
+    });
+  }
+
+  private readChunk(key: string, value: string): Chunk {
     const [entity, ...records] = JSON.parse(value) as [Entity, ...AnyRecord[]];
     const chunk = { entity, key, characters: value.length, ids: new Set<string>() };
     for (const record of records) {
@@ -102,6 +172,7 @@ export class ServerCopy {
       chunk.ids.add(record.id);
     }
     this.chunks.add(chunk);
+    return chunk;
   }
 
   /** Whether another tab has stored a copy since this one was read. */
@@ -119,6 +190,7 @@ export class ServerCopy {
   }
 
   put(entity: Entity, record: AnyRecord): void {
+    this.glance = undefined;
     this.records[entity].set(record.id, record);
     const chunk = this.chunkOf[entity].get(record.id);
     if (chunk) chunk.key = undefined;
@@ -126,6 +198,7 @@ export class ServerCopy {
   }
 
   private remove(entity: Entity, id: string): void {
+    this.glance = undefined;
     const chunk = this.chunkOf[entity].get(id);
     if (chunk) {
       chunk.ids.delete(id);
@@ -141,7 +214,7 @@ export class ServerCopy {
     if (page.reset || this.cursor === undefined) {
       this.losses++;
       this.mayBeRestored = page.pulled.epoch !== this.pulled?.epoch;
-      this.pulled = undefined;
+      this.pulled = this.glance = undefined;
       for (const entity of entities)
         for (const id of this.records[entity].keys()) this.unconfirmed.set(entity + id, [entity, id]);
     }
@@ -178,8 +251,10 @@ export class ServerCopy {
       const chunks = [...this.chunks].map((chunk) => chunk.key!);
       // A replacement that is cut short starts again: which records were still unconfirmed is not stored.
       const cursor = this.unconfirmed.size ? undefined : this.cursor;
+      if (!this.glance || (pulled && !this.glance.counts)) this.glance = this.locateGlance();
+      const head = { chunks, kinds: entities, cursor, epoch, pulled, glance: this.glance };
       try {
-        if (!(await this.commit(written, { chunks, kinds: entities, cursor, epoch, pulled }))) return false;
+        if (!(await this.commit(written, head))) return false;
         this.stored = pulled;
       } catch {
         // Storage is full. The copy lives on in memory; the stored one stays whole, though older.
@@ -188,6 +263,16 @@ export class ServerCopy {
       }
       return true;
     });
+  }
+
+  private locateGlance(): StoredGlance | undefined {
+    const glance = this.takeGlance?.();
+    if (!glance) return undefined;
+    const holding = new Set(glance.needed.map(([entity, id]) => this.chunkOf[entity].get(id)));
+    const first = [...this.chunks].filter(
+      (chunk) => holding.has(chunk) || glance.kinds.includes(chunk.entity),
+    );
+    return { chunks: first.map(({ key }) => key!), counts: glance.counts };
   }
 
   private async commit(written: StorageWrite[], head: Head): Promise<boolean> {

@@ -1,14 +1,15 @@
 import { problem, Refusal, type Problem } from '../problems';
-import type { AnyRecord } from '../records/entities';
+import type { AnyRecord, RecordKey } from '../records/entities';
 import type { Member } from '../records/member';
 import type { Organisation } from '../records/organisation';
 import { DAY } from '../time/calendar';
 import type { Edit } from '../sync/protocol';
 import { Connection, needsSignIn } from './connection';
-import { ServerCopy } from './copy';
+import { covers, ServerCopy, type TakeGlance } from './copy';
 import { Editor } from './editor';
 import type { QueueEntry } from './entry';
 import { Forgetter } from './forgetter';
+import type { Glance, RecordSource } from './glance';
 import {
   clearAllButUnsent,
   forgetOldWork,
@@ -50,10 +51,23 @@ async function readDeviceId({ storage, newId }: DevicePorts): Promise<string> {
   return id;
 }
 
+function glanceAt(glance: Glance, copy: ServerCopy, queue: Queue, account: Member): ReturnType<TakeGlance> {
+  const { kinds } = glance;
+  if (!copy.pulled) return { kinds, needed: [] };
+  const records = ((entity) => copy.records[entity].values()) as RecordSource;
+  const me = (copy.records.member.get(account.uid) as Member | undefined) ?? account;
+  const { needed, counts } = glance.take(records, me);
+  // Or a report that the copy already counts would be shown as new, and counted again.
+  const queued = queue.entries.map(({ change }): RecordKey => [change.entity, change.recordId]);
+  return { kinds, needed: [...needed, ...queued], counts };
+}
+
 /** One account's records and unsent work on one device. It sets no timers of its own: see `Scheduler`. */
 export class SyncEngine {
   readonly records: View;
   readonly status: StatusBoard;
+  /** Resolves when `records` has the whole copy. Saves and syncs wait for that by themselves. */
+  readonly whenRead: Promise<void>;
 
   private readonly editor: Editor;
   private readonly forgetter: Forgetter;
@@ -80,16 +94,39 @@ export class SyncEngine {
     this.puller = new Puller(parts);
     this.pusher = new Pusher(parts, this.puller);
     this.uploader = new Uploader(parts);
+    this.whenRead = this.status.current.reading ? this.readRest() : Promise.resolve();
+    // Whoever waits for it hears of a failure.
+    this.whenRead.catch(() => undefined);
   }
 
-  /** Rejects when the unsent work cannot be read. */
-  static async open(platform: DevicePorts, { member, organisation }: Account): Promise<SyncEngine> {
+  private async readRest(): Promise<void> {
+    const { copy, queue, view, ports } = this.parts;
+    await ports.letOthersRun();
+    const isAsOpened = await copy.loadRest((keys) => {
+      view.stage(keys, queue.entries);
+      return ports.letOthersRun();
+    });
+    if (isAsOpened) view.announce();
+    else view.rebuild(queue.entries);
+    this.status.post({ reading: undefined, complete: copy.pulled !== undefined });
+  }
+
+  /** Rejects when the unsent work cannot be read. With a `glance`, it may resolve before `whenRead`. */
+  static async open(
+    platform: DevicePorts,
+    { member, organisation }: Account,
+    glance?: Glance,
+  ): Promise<SyncEngine> {
     const deviceId = await readDeviceId(platform);
-    const copy = new ServerCopy(platform.storage, platform.newId);
+    const copy: ServerCopy = new ServerCopy(
+      platform.storage,
+      platform.newId,
+      glance && (() => glanceAt(glance, copy, queue, member)),
+    );
     const ports = { ...platform, storage: makingRoom(platform.storage, copy) };
-    const queue = new Queue(ports);
+    const queue: Queue = new Queue(ports);
     await queue.load();
-    await copy.load();
+    const { isWhole, counts } = await copy.loadGlance();
     if (!copy.records.member.has(member.uid)) copy.put('member', member as Member & AnyRecord);
     if (!copy.records.organisation.size) copy.put('organisation', organisation as Organisation & AnyRecord);
 
@@ -97,7 +134,11 @@ export class SyncEngine {
     view.rebuild(queue.entries);
     const board = new StatusBoard(queue);
     const lastSuccessAt = Number(await ports.storage.get(LAST_SUCCESS)) || undefined;
-    board.post({ complete: copy.pulled !== undefined, lastSuccessAt });
+    const countsHold = queue.entries.every(
+      (entry) => covers(copy.pulled, entry.pushed) || glance?.survives(entry),
+    );
+    const reading = isWhole ? undefined : { counts: countsHold ? counts : undefined };
+    board.post({ complete: copy.pulled !== undefined, lastSuccessAt, reading });
     const closing = new AbortController();
     const connection = new Connection(ports.transport, closing.signal);
     return new SyncEngine({ ports, deviceId, connection, copy, queue, view, board }, closing, member.uid);
@@ -166,7 +207,7 @@ export class SyncEngine {
   /** `undefined` removes the value. */
   keep(name: string, value: unknown): Promise<void> {
     const json = value === undefined ? null : JSON.stringify(value);
-    return this.track(() => this.editor.keep(KEPT + name, json));
+    return this.trackAtOnce(() => this.editor.keep(KEPT + name, json));
   }
 
   /**
@@ -249,7 +290,11 @@ export class SyncEngine {
     await forgetOldWork(this.parts);
   }
 
-  private async track<T>(task: () => Promise<T>): Promise<T> {
+  private track<T>(task: () => Promise<T>): Promise<T> {
+    return this.trackAtOnce(this.status.current.reading ? () => this.whenRead.then(task) : task);
+  }
+
+  private async trackAtOnce<T>(task: () => Promise<T>): Promise<T> {
     if (this.closing.signal.aborted) throw new Refusal('unauthorized');
     const result = task();
     this.running.add(result);
@@ -263,7 +308,7 @@ export class SyncEngine {
   /** Cuts off all calls, and resolves when the engine will write no more. */
   async close(): Promise<void> {
     this.closing.abort();
-    await Promise.allSettled(this.running);
+    await Promise.allSettled([...this.running, this.whenRead]);
     await this.puller.idle();
   }
 

@@ -64,6 +64,13 @@ export class Puller {
   }
 
   private async pullFrom(first: Promise<PullReply>): Promise<void> {
+    // What has come is shown, also if the rest does not.
+    await this.takePages(first).finally(() => this.parts.view.announce());
+    await this.resumeAwaiting();
+    await this.retire();
+  }
+
+  private async takePages(first: Promise<PullReply>): Promise<void> {
     const { connection, copy, queue, view, board } = this.parts;
     let received = 0;
     for (let next: Promise<PullReply> | undefined = first; next;) {
@@ -78,7 +85,9 @@ export class Puller {
       if (isLost || epoch !== copy.epoch) await queue.resendAllBut(epoch);
       const touched = copy.receive(page);
       this.knowsEpoch = true;
-      view.rebase(touched, queue.entries);
+      view.stage(touched, queue.entries);
+      if (page.more) view.announceIfDoubled();
+      else view.announce();
       received += touched.length;
       const download = page.more ? { received, total: received + page.remaining } : undefined;
       board.post({ download, failure: undefined, ...(!page.more && { complete: true }) });
@@ -88,8 +97,6 @@ export class Puller {
         next = connection.pull(copy.cursor);
       }
     }
-    await this.resumeAwaiting();
-    await this.retire();
   }
 
   /** With the current epoch, a second refusal is final. */

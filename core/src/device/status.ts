@@ -1,6 +1,7 @@
 import type { Problem } from '../problems';
 import type { Entity } from '../records/entities';
 import { isBookkeeping, isUnsent, type QueueEntry } from './entry';
+import type { Counts } from './glance';
 import type { Queue } from './queue';
 
 /** `local`: saved here only, or some of its files are. `error`: the server refused a change to it. */
@@ -21,6 +22,8 @@ interface Activity {
   lastSuccessAt?: number;
   /** Whether a pull has ever finished. Until then an empty list may not be empty. */
   complete: boolean;
+  /** Until the whole copy has been read from storage. It has the stored counts if the queue leaves them true. */
+  reading?: { counts?: Counts };
   /** Progress of a pull of many pages. */
   download?: { received: number; total: number };
   upload?: { recordId: string; fraction: number };

@@ -75,12 +75,23 @@ export class View implements Records {
 
   /** Shows `touched` as the copy now has them, and the queue on top. */
   rebase(touched: Iterable<RecordKey>, entries: readonly QueueEntry[]): void {
+    this.stage(touched, entries);
+    this.announce();
+  }
+
+  /** As `rebase`, but lists stay as they are, and listeners hear nothing, until the next `announce`. */
+  stage(touched: Iterable<RecordKey>, entries: readonly QueueEntry[]): void {
     const restore = ([entity, id]: RecordKey) => this.set(entity, id, this.copy.records[entity].get(id));
     this.overlaid.forEach(restore);
     this.overlaid = [];
     for (const key of touched) restore(key);
     for (const entry of entries) this.overlay(entry);
-    this.announce();
+  }
+
+  /** Screens go over all records at each announcement. Doing so only as those double keeps a long pull linear. */
+  announceIfDoubled(): void {
+    const total = (maps: Map<string, unknown>[]) => maps.reduce((sum, { size }) => sum + size, 0);
+    if (2 * total([...this.previous.values()]) >= total(Object.values(this.shown))) this.announce();
   }
 
   /** For a copy that was read afresh. */
@@ -138,7 +149,7 @@ export class View implements Records {
     else siblings.delete(id);
   }
 
-  private announce(): void {
+  announce(): void {
     const change: ViewChange = {};
     for (const [entity, previous] of this.previous) {
       const ids = new Set<string>();

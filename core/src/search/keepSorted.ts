@@ -24,6 +24,17 @@ function placeOf<R>(sorted: readonly R[], record: R, order: Order<R>): number {
   return low;
 }
 
+/** The first few in that order, without sorting them all. */
+export function firstOf<R>(records: readonly R[], count: number, order: Order<R>): R[] {
+  const first: R[] = [];
+  for (const record of records) {
+    if (first.length === count && order(record, first[count - 1] as R) >= 0) continue;
+    first.splice(placeOf(first, record, order), 0, record);
+    if (first.length > count) first.pop();
+  }
+  return first;
+}
+
 /** What left and what came, by identity. Cheap while the other records keep their places. */
 function difference<R>(before: readonly R[], after: readonly R[]) {
   const left = new Set<R>();

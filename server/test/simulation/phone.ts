@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { Refusal } from '@incident/core/problems';
 import type { Entity } from '@incident/core/records/entities';
 import { SyncEngine } from '@incident/core/device/engine';
+import { homeGlance } from '@incident/core/home/glance';
 import type { QueueEntry } from '@incident/core/device/entry';
 import type { SignedIn } from '@incident/core/accounts/protocol';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
@@ -84,7 +85,9 @@ export class Phone implements Author, Holder {
         letOthersRun: async () => undefined,
       },
       this.signedIn,
+      homeGlance,
     );
+    await this.engine.whenRead;
   }
 
   async signOutAndIn() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { Entity } from '@incident/core/records/entities';
 import { SyncEngine } from '@incident/core/device/engine';
+import { homeGlance } from '@incident/core/home/glance';
 import type { QueueEntry } from '@incident/core/device/entry';
 import type { HttpReply, Transfer } from '@incident/core/device/ports';
 import { MemoryFiles, MemoryStorage } from '../../../core/test/support/memoryPorts';
@@ -56,7 +57,7 @@ export class TestDevice {
   readonly now = () => Date.now() + this.clockAhead;
 
   /** Starts the app afresh on the same storage, with the member's present address and token. */
-  async restart() {
+  async restart({ early = false } = {}) {
     await this.engine?.close();
     const { member, storage, files, now } = this;
     const server = httpTransport(member.url, member.token ?? '', files);
@@ -92,7 +93,9 @@ export class TestDevice {
         },
       },
       member.signedIn,
+      homeGlance,
     );
+    if (!early) await this.engine.whenRead;
   }
 
   get status() {

@@ -1,5 +1,4 @@
-import { canSomewhere } from '@incident/core/rules/permissions';
-import { isOpenIncident, isOverdue } from '@incident/core/rules/status';
+import { countedOwner, countOpen, countOverdue, countToDo } from '@incident/core/home/glance';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecords } from '../../store/records';
+import { useSyncStatus } from '../../store/sync';
 import { space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
@@ -20,16 +20,20 @@ export function Counts() {
   const today = useToday();
   const incidents = useRecords('incident');
   const actions = useRecords('action');
-  const open = useMemo(() => incidents.filter(isOpenIncident).length, [incidents]);
-  const me = useMe();
+  const owner = countedOwner(useMe());
   const stacked = useLargeText();
-  // A reporter also sees other people's actions on their incidents, but can do nothing about those.
-  const owner = canSomewhere(me, 'verifyAction') ? 'all' : me.uid;
-  const overdue = useMemo(
+  // While the copy is being read, its stored counts stand in for it. They lack the reports that are only here.
+  const stored = useSyncStatus((status) => status.reading?.counts);
+  const open = useMemo(
     () =>
-      actions.filter((action) => (owner === 'all' || action.ownerUid === owner) && isOverdue(action, today))
-        .length,
-    [actions, owner, today],
+      stored
+        ? stored.openIncidents + countOpen(incidents.filter(({ version }) => !version))
+        : countOpen(incidents),
+    [incidents, stored],
+  );
+  const overdue = useMemo(
+    () => countOverdue(stored?.actionsToDo ?? countToDo(actions, owner), today),
+    [actions, owner, today, stored],
   );
 
   const tile = (count: number, label: string, onPress: () => void, urgent = false) => (

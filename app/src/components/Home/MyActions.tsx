@@ -1,36 +1,30 @@
-import type { Action } from '@incident/core/records/action';
-import { isOpenAction, isOverdue, isToDo } from '@incident/core/rules/status';
+import { ACTIONS_SHOWN, nextActionsOf } from '@incident/core/home/glance';
+import { isOpenAction, isOverdue } from '@incident/core/rules/status';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useText } from '../../i18n/useText';
 import { useActionsToVerify } from '../../store/followUp';
-import { useActionsByUrgency } from '../../store/ordered';
 import { useMe, useRecords } from '../../store/records';
+import { useIsRead } from '../../store/sync';
 import { space } from '../../theme';
 import { Badge } from '../kit/Badge';
 import { Card } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { SectionHeading } from '../kit/SectionHeading';
 
-const SHOWN = 3;
-
-function mostUrgentOf(uid: string, actions: readonly Action[]): Action[] {
-  const mine: Action[] = [];
-  for (const action of actions) {
-    if (mine.length === SHOWN || !isToDo(action)) break;
-    if (action.ownerUid === uid) mine.push(action);
-  }
-  return mine;
-}
-
 export function MyActions() {
   const t = useText('actions');
   const common = useText('common');
   const dates = useDates();
   const navigation = useNavigation();
-  const actions = useActionsByUrgency();
-  const mine = [...mostUrgentOf(useMe().uid, actions), ...useActionsToVerify().slice(0, SHOWN)];
+  const actions = useRecords('action');
+  const { uid } = useMe();
+  const isRead = useIsRead();
+  const next = useMemo(() => nextActionsOf(uid, actions), [uid, actions]);
+  const toVerify = useActionsToVerify();
+  const mine = isRead ? [...next, ...toVerify.slice(0, ACTIONS_SHOWN)] : next;
   const hasIncidents = useRecords('incident').length > 0;
   // Leaves a new member's first screen to "No incidents yet".
   if (!hasIncidents && actions.length === 0) return null;
@@ -51,7 +45,8 @@ export function MyActions() {
             onPress={() => navigation.navigate('ActionEditor', { id: action.id })}
           />
         ))}
-        {!mine.length && <ListRow icon="checkmark-done-outline" title={t('nothingToDo')} />}
+        {!isRead && <ListRow icon="time-outline" title={common('loading')} />}
+        {isRead && !mine.length && <ListRow icon="checkmark-done-outline" title={t('nothingToDo')} />}
       </Card>
     </>
   );

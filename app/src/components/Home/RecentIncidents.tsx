@@ -1,21 +1,22 @@
+import { recentIncidents } from '@incident/core/home/glance';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useWorksOffline } from '../../device/host';
 import { useText } from '../../i18n/useText';
-import { useNewestIncidents } from '../../store/ordered';
+import { useRecords } from '../../store/records';
 import { Card } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
 import { IncidentCard } from '../shared/IncidentCard';
 import { OnceSynced } from '../shared/OnceSynced';
 import { SectionHeading } from '../kit/SectionHeading';
 
-const SHOWN = 4;
-
 export function RecentIncidents() {
   const t = useText('home');
   const worksOffline = useWorksOffline();
   const common = useText('common');
   const navigation = useNavigation();
-  const recent = useNewestIncidents().slice(0, SHOWN);
+  const incidents = useRecords('incident');
+  const recent = useMemo(() => recentIncidents(incidents), [incidents]);
 
   if (recent.length === 0) {
     return (

@@ -18,6 +18,7 @@ import { Shortcuts } from './Shortcuts';
 import { TwoFactorNotice } from './TwoFactorNotice';
 import { UnfinishedObservation } from './UnfinishedObservation';
 import { UnsavedValues } from './UnsavedValues';
+import { atAGlance, onceRead, StillReading } from './whileReading';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
@@ -29,25 +30,21 @@ export const homeSections = {
     UrgentReports,
     TwoFactorNotice,
     SyncBanner,
-    UnfinishedReports,
-    UnfinishedObservation,
-    UnsavedValues,
+    ...[UnfinishedReports, UnfinishedObservation, UnsavedValues].map(onceRead),
   ] as ComponentType[],
 
-  summary: [Greeting, Counts, InviteFirstColleague] as ComponentType[],
+  summary: [Greeting, atAGlance(Counts), InviteFirstColleague] as ComponentType[],
 
   /** What needs attention: flags, the user's own actions. */
   attention: [
-    FlaggedIncidents,
-    Deadlines,
-    SignRequests,
-    HomeInsight,
-    MyActions,
+    StillReading,
+    ...[FlaggedIncidents, Deadlines, SignRequests, HomeInsight].map(onceRead),
+    atAGlance(MyActions),
     ReminderOffer,
   ] as ComponentType[],
 
-  recent: [RecentIncidents] as ComponentType[],
+  recent: [atAGlance(RecentIncidents)] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
-  side: [Shortcuts, EmergencyShortcut, FormFollowUp, InviteColleagues] as ComponentType[],
+  side: [onceRead(Shortcuts), EmergencyShortcut, onceRead(FormFollowUp), InviteColleagues] as ComponentType[],
 };

@@ -8,6 +8,7 @@ import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useMe, useRecord } from '../../store/records';
+import { useIsRead } from '../../store/sync';
 import { categoryColors, colors } from '../../theme';
 import { AccentCard } from '../kit/AccentCard';
 import { UnreadBadge } from '../Messages/UnreadBadge';
@@ -29,7 +30,8 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
   const dates = useDates();
   const navigation = useNavigation();
   const me = useMe();
-  const investigates = can(me, 'investigate');
+  // A form's state follows from other records too.
+  const showsForm = useIsRead() && can(me, 'investigate');
   const site = useRecord('site', incident.siteId);
   return (
     <AccentCard
@@ -52,7 +54,7 @@ export const IncidentCard = memo(function IncidentCard({ incident, grouped }: Pr
       <UnreadBadge incidentId={id} />
       <SyncBadge entity="incident" id={id} />
       <IncidentBadges incident={incident} />
-      {investigates && <FormBadges incident={incident} />}
+      {showsForm && <FormBadges incident={incident} />}
     </AccentCard>
   );
 });
