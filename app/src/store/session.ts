@@ -60,6 +60,7 @@ async function enter(signIn: SignIn, token: string | undefined): Promise<void> {
   stopDriving = driveSync(workspace, (code) => {
     inTurn(() => beSignedOut(workspace, code)).catch((error) => console.warn('Could not clear up', error));
   });
+  workspace.engine.whenRead.catch(showUnreadable);
   host.keepStorage();
   scheduleBackgroundSync().catch((error) => console.warn('No background sync', error));
 }
@@ -129,12 +130,16 @@ async function restore(): Promise<void> {
     else useSession.setState({ status: 'signedOut', ...(serverUrl && { serverUrl }) });
     void checkEndedSignIns();
   } catch (error) {
-    restoring = undefined;
-    useSession.setState({
-      status: 'unreadable',
-      problem: error instanceof Refusal ? error.problem : problem('storage_failed'),
-    });
+    showUnreadable(error);
   }
+}
+
+function showUnreadable(error: unknown): void {
+  restoring = undefined;
+  useSession.setState({
+    status: 'unreadable',
+    problem: error instanceof Refusal ? error.problem : problem('storage_failed'),
+  });
 }
 
 let restoring: Promise<void> | undefined;

@@ -103,10 +103,10 @@ export class SyncEngine {
     const { copy, queue, view, ports } = this.parts;
     await ports.letOthersRun();
     const isAsOpened = await copy.loadRest((keys) => {
-      view.stage(keys, queue.entries);
+      view.stageFromCopy(keys);
       return ports.letOthersRun();
     });
-    if (isAsOpened) view.announce();
+    if (isAsOpened) view.rebase([], queue.entries);
     else view.rebuild(queue.entries);
     this.status.post({ reading: undefined, complete: copy.pulled !== undefined });
   }

@@ -81,11 +81,15 @@ export class View implements Records {
 
   /** As `rebase`, but lists stay as they are, and listeners hear nothing, until the next `announce`. */
   stage(touched: Iterable<RecordKey>, entries: readonly QueueEntry[]): void {
-    const restore = ([entity, id]: RecordKey) => this.set(entity, id, this.copy.records[entity].get(id));
-    this.overlaid.forEach(restore);
+    this.stageFromCopy(this.overlaid);
     this.overlaid = [];
-    for (const key of touched) restore(key);
+    this.stageFromCopy(touched);
     for (const entry of entries) this.overlay(entry);
+  }
+
+  /** Without the queue, so a `rebase` must follow. */
+  stageFromCopy(keys: Iterable<RecordKey>): void {
+    for (const [entity, id] of keys) this.set(entity, id, this.copy.records[entity].get(id));
   }
 
   /** Screens go over all records at each announcement. Doing so only as those double keeps a long pull linear. */
