@@ -7,10 +7,10 @@ import { formerMemberLabel } from '../text/vocabulary';
 import { answerSchema } from './answerSchema';
 import type { CaseAnswers } from './caseAnswers';
 import { answerMaps, type Place } from './catalogue';
-import { CLASSIFY, ROOT_CAUSE_OPTIONS } from './content/core';
+import { CLASSIFY } from './content/core';
 import { INJURY } from './content/injury';
 import { partyLabels } from './content/parties';
-import { labelIn, optionName, optionsOf } from './definition';
+import { labelIn, optionsOf } from './definition';
 import type { Question } from '../records/question';
 import type { InjuryAnswers } from './injuryAnswers';
 import type { FormLibrary } from './library';
@@ -88,10 +88,6 @@ export function questionAsAnswered(answers: CaseAnswers, { question }: Place): Q
   const isGiven = answers.stored(key) !== undefined && !answers.isFixed(key);
   return (isVersioned && isGiven && answers.answered(key)) || answers.library.withEveryOption(question);
 }
-
-/** A cause that is not on the form's list, such as one that an integration sent, reads as it was written. */
-export const rootCauseName = (code: string, language: Language) =>
-  optionName(ROOT_CAUSE_OPTIONS, code, language) ?? code;
 
 function describeAnswer(
   key: string,
