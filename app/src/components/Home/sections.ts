@@ -18,7 +18,7 @@ import { Shortcuts } from './Shortcuts';
 import { TwoFactorNotice } from './TwoFactorNotice';
 import { UnfinishedObservation } from './UnfinishedObservation';
 import { UnsavedValues } from './UnsavedValues';
-import { atAGlance, onceRead, StillReading } from './whileReading';
+import { atAGlance, onceDownloaded, onceRead, StillReading } from './whileReading';
 
 /** What Home is made of, from top to bottom. A section that has nothing to say renders nothing. */
 export const homeSections = {
@@ -38,7 +38,7 @@ export const homeSections = {
   /** What needs attention: flags, the user's own actions. */
   attention: [
     StillReading,
-    ...[FlaggedIncidents, Deadlines, SignRequests, HomeInsight].map(onceRead),
+    ...[FlaggedIncidents, Deadlines, SignRequests, HomeInsight].map(onceDownloaded),
     atAGlance(MyActions),
     ReminderOffer,
   ] as ComponentType[],
@@ -46,5 +46,10 @@ export const homeSections = {
   recent: [atAGlance(RecentIncidents)] as ComponentType[],
 
   /** In the side panel on wide windows, and last on phones. */
-  side: [onceRead(Shortcuts), EmergencyShortcut, onceRead(FormFollowUp), InviteColleagues] as ComponentType[],
+  side: [
+    onceRead(Shortcuts),
+    EmergencyShortcut,
+    onceDownloaded(FormFollowUp),
+    InviteColleagues,
+  ] as ComponentType[],
 };

@@ -8,6 +8,14 @@ export const onceRead = (Section: ComponentType) =>
     return useIsRead() && <Section />;
   };
 
+/** For a section that judges every incident. It does so in slices when it appears, but at once for those that follow. */
+export const onceDownloaded = (Section: ComponentType) =>
+  function OnceDownloaded() {
+    return (
+      useSyncStatus(({ reading, complete, download }) => !reading && (complete || !download)) && <Section />
+    );
+  };
+
 /** For a section that the glance provides for, unless unsent work may have changed what it holds. */
 export const atAGlance = (Section: ComponentType) =>
   function AtAGlance() {

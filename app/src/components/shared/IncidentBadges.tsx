@@ -6,9 +6,9 @@ import { useLanguage } from '../../i18n/language';
 import type { Tone } from '../../theme';
 import { Badge } from '../kit/Badge';
 
-const IMPORTED = phrase('incidentList', 'imported');
+const IMPORTED = phrase('list', 'imported');
 const VOIDED = phrase('voiding', 'voided');
-const BY_POSTER = phrase('posters', 'byPoster');
+const BY_POSTER = phrase('list', 'byPoster');
 
 const statusTones: Record<IncidentStatus, Tone> = {
   draft: 'neutral',
