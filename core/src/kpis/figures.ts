@@ -16,6 +16,7 @@ import type { Facts, IncidentFact, ObservationFact } from './facts';
 import type { Filter } from './filter';
 import { headlineOf, type Headline } from './headline';
 import { findInsights, MAX_INSIGHTS, type Insight } from './insights';
+import { withLazy } from './lazy';
 import { narrowed } from './narrowing';
 import { monthOf, monthsIn, previousPeriod, trendPeriod, type Month, type Period } from './period';
 import { doneActionsIn, incidentsIn, observationsIn, openActionsIn, openActionsOn } from './populations';
@@ -156,70 +157,56 @@ function bySite(facts: Facts, incidents: readonly IncidentFact[], filter: Filter
   }));
 }
 
-/** Works out every figure, and pauses between passes over the records so that a server can serve others. */
-export function* figuresInSlices(all: Facts, filter: Filter): Generator<void, Figures> {
+/** Beyond the headline, a figure is worked out when it is first read: a screen pays only for what it shows. */
+export function computeFigures(all: Facts, filter: Filter): Figures {
   const facts = narrowed(all, filter);
-  yield;
   const incidents = incidentsIn(facts, filter);
-  const headline = headlineOf(facts, filter, incidents);
-  yield;
   const before = { ...filter, ...previousPeriod(filter, facts.today) };
-  const previous = {
-    ...headlineOf(facts, before),
-    openActionsAtEnd: openActionsOn(facts, before, before.to).length,
-  };
-  yield;
-  const severityCounts = countBy(incidents, incidentDimensions.severity);
-  const shares = {
-    byMonth: incidentsByMonth(incidents, filter),
-    byCategory: countsOf(categories, countBy(incidents, incidentDimensions.category)),
-    bySeverity: { ...countsOf(severities, severityCounts), unset: severityCounts.get(UNSET) ?? 0 },
-  };
-  yield;
-  const whereAndWhy = {
-    bySite: bySite(facts, incidents, filter),
-    rootCauses: rank(incidents, incidentDimensions.rootCause, MAX_CAUSES),
-  };
-  yield;
-  const heat = {
-    byRisk: classified(countBy(incidents, incidentDimensions.risk)),
-    byBodyPart: classified(countBy(incidents, incidentDimensions.bodyPart)),
-  };
-  yield;
-  const trend = trendOf(facts, filter, shares.byMonth);
-  const control = trend.control.filter(({ month }) => month >= monthOf(filter.from));
-  yield;
-  const insights = findInsights(facts, filter, control).slice(0, MAX_INSIGHTS);
-  yield;
   const open = openActionsIn(facts, filter);
   const observations = observationsIn(facts, filter);
-  const rates = ratesIn(facts, filter);
-  return {
-    ...headline,
+  const countsBy = (name: keyof typeof incidentDimensions) => countBy(incidents, incidentDimensions[name]);
+  const headline = {
+    ...headlineOf(facts, filter, incidents),
     openActions: open.length,
     overdueActions: overdueCount(open, facts.today),
-    openActionsByAge: countsOf(actionAgeNames, countBy(open, actionDimensions(facts.today).age)),
-    ...shares,
-    ...whereAndWhy,
-    ...heat,
     observations: observations.length,
-    observationsByType: byType(observations),
-    environment: environmentIn(facts, filter),
-    trend,
-    previous,
-    change: changeIn(facts, filter),
-    control,
-    insights,
-    rates,
-    previousRates: ratesIn(facts, before),
-    ratesByYear: auditYears(all, filter),
-    rollingInjuryFrequency: rollingInjuryFrequency(facts, { ...filter, ...trendPeriod(filter) }),
   };
+  const figures: Figures = withLazy<typeof headline, Omit<Figures, keyof typeof headline>>(headline, {
+    previous: () => ({
+      ...headlineOf(facts, before),
+      openActionsAtEnd: openActionsOn(facts, before, before.to).length,
+    }),
+    openActionsByAge: () => countsOf(actionAgeNames, countBy(open, actionDimensions(facts.today).age)),
+    byMonth: () => incidentsByMonth(incidents, filter),
+    byCategory: () => countsOf(categories, countsBy('category')),
+    bySeverity() {
+      const counts = countsBy('severity');
+      return { ...countsOf(severities, counts), unset: counts.get(UNSET) ?? 0 };
+    },
+    bySite: () => bySite(facts, incidents, filter),
+    rootCauses: () => rank(incidents, incidentDimensions.rootCause, MAX_CAUSES),
+    byRisk: () => classified(countsBy('risk')),
+    byBodyPart: () => classified(countsBy('bodyPart')),
+    observationsByType: () => byType(observations),
+    environment: () => environmentIn(facts, filter),
+    trend: () => trendOf(facts, filter, figures.byMonth),
+    change: () => changeIn(facts, filter),
+    control: () => controlPoints(facts, filter),
+    insights: () => findInsights(facts, filter, figures.control).slice(0, MAX_INSIGHTS),
+    rates: () => ratesIn(facts, filter),
+    previousRates: () => ratesIn(facts, before),
+    ratesByYear: () => auditYears(all, filter),
+    rollingInjuryFrequency: () => rollingInjuryFrequency(facts, { ...filter, ...trendPeriod(filter) }),
+  });
+  return figures;
 }
 
-export function computeFigures(facts: Facts, filter: Filter): Figures {
-  const slices = figuresInSlices(facts, filter);
-  let slice = slices.next();
-  while (!slice.done) slice = slices.next();
-  return slice.value;
+/** Works out every figure, and pauses between them so that a server can serve others. */
+export function* figuresInSlices(all: Facts, filter: Filter): Generator<void, Figures> {
+  const figures = computeFigures(all, filter);
+  for (const name of Object.keys(figures) as (keyof Figures)[]) {
+    void figures[name];
+    yield;
+  }
+  return figures;
 }

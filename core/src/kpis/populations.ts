@@ -1,28 +1,61 @@
 import { daysBetween, type Day } from '../time/calendar';
 import { remembered, type Facts, type IncidentFact } from './facts';
 import type { Filter } from './filter';
-import { isIn } from './period';
+import { isIn, monthOf, type Month } from './period';
 
 // The sets of records that the figures are about.
 
 const atSite = (fact: { siteId?: string }, { siteId }: Filter) => !siteId || fact.siteId === siteId;
 
-export const incidentsIn = (facts: Facts, filter: Filter) =>
-  facts.incidents.filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
+/** Files records by month once, so that a period reads only its own and compares days only at its ends. */
+function byDay<Fact extends { siteId?: string }>(
+  factsOf: (facts: Facts) => readonly Fact[],
+  dayOf: (fact: Fact) => Day | undefined,
+) {
+  const filed = remembered((facts: Facts) => {
+    const months = new Map<Month, Fact[]>();
+    for (const fact of factsOf(facts)) {
+      const day = dayOf(fact);
+      if (!day) continue;
+      const month = monthOf(day);
+      if (!months.get(month)?.push(fact)) months.set(month, [fact]);
+    }
+    return months;
+  });
+  return (facts: Facts, filter: Filter): Fact[] => {
+    const [first, last] = [monthOf(filter.from), monthOf(filter.to)];
+    const found: Fact[] = [];
+    for (const [month, ofMonth] of filed(facts)) {
+      if (month < first || month > last) continue;
+      const isInner = month !== first && month !== last;
+      for (const fact of ofMonth)
+        if (atSite(fact, filter) && (isInner || isIn(dayOf(fact) ?? '', filter))) found.push(fact);
+    }
+    return found;
+  };
+}
 
-export const closedIn = (facts: Facts, filter: Filter) =>
-  facts.incidents.filter(
-    (incident) => incident.closed && isIn(incident.closed.on, filter) && atSite(incident, filter),
+const incidentsWhere = (holds: (incident: IncidentFact) => unknown) =>
+  byDay(
+    ({ incidents }) => incidents,
+    (incident) => (holds(incident) ? incident.day : undefined),
   );
+
+export const incidentsIn = incidentsWhere(() => true);
+
+export const closedIn = byDay(
+  ({ incidents }) => incidents,
+  ({ closed }) => closed?.on,
+);
 
 /** Those open now, whatever the period. */
 export const openActionsIn = (facts: Facts, filter: Filter) =>
   facts.actions.filter((action) => !action.completedOn && atSite(action, filter));
 
-export const doneActionsIn = (facts: Facts, filter: Filter) =>
-  facts.actions.filter(
-    (action) => action.completedOn && isIn(action.completedOn, filter) && atSite(action, filter),
-  );
+export const doneActionsIn = byDay(
+  ({ actions }) => actions,
+  ({ completedOn }) => completedOn,
+);
 
 /** The actions that were open at the end of an earlier day. */
 export const openActionsOn = (facts: Facts, filter: Filter, day: Day) =>
@@ -31,23 +64,18 @@ export const openActionsOn = (facts: Facts, filter: Filter, day: Day) =>
       action.createdOn <= day && !(action.completedOn && action.completedOn <= day) && atSite(action, filter),
   );
 
-export const observationsIn = (facts: Facts, filter: Filter) =>
-  facts.observations.filter((observation) => isIn(observation.day, filter) && atSite(observation, filter));
-
-const withInjuries = remembered((facts: Facts) =>
-  facts.incidents.filter(({ injuries }) => injuries.length > 0),
+export const observationsIn = byDay(
+  ({ observations }) => observations,
+  ({ day }) => day,
 );
+
+const withInjuriesIn = incidentsWhere(({ injuries }) => injuries.length > 0);
 
 /** The injured people who count for the rates. */
 export const casesIn = (facts: Facts, filter: Filter) =>
-  withInjuries(facts)
-    .filter((incident) => isIn(incident.day, filter) && atSite(incident, filter))
-    .flatMap((incident) => incident.injuries.filter((injury) => injury.countsForRates));
+  withInjuriesIn(facts, filter).flatMap(({ injuries }) => injuries.filter((injury) => injury.countsForRates));
 
-const withUnrecorded = remembered((facts: Facts) => facts.incidents.filter(({ unrecorded }) => unrecorded));
-
-export const unrecordedIn = (facts: Facts, filter: Filter) =>
-  withUnrecorded(facts).filter((incident) => isIn(incident.day, filter) && atSite(incident, filter));
+export const unrecordedIn = incidentsWhere(({ unrecorded }) => unrecorded);
 
 /** Those who do not see the form know only the category. */
 export const environmentalIn = (facts: Facts, filter: Filter) =>
@@ -62,15 +90,10 @@ export const graveIn = (facts: Facts, filter: Filter) =>
   );
 
 /** Near misses that could have killed and have no action. */
-export const unaddressedIn = (facts: Facts, filter: Filter) =>
-  facts.incidents.filter(
-    (incident) =>
-      incident.nearMiss &&
-      incident.actions.length === 0 &&
-      incident.potentialSeverity === 'fatal' &&
-      isIn(incident.day, filter) &&
-      atSite(incident, filter),
-  );
+export const unaddressedIn = incidentsWhere(
+  ({ nearMiss, actions, potentialSeverity }) =>
+    nearMiss && actions.length === 0 && potentialSeverity === 'fatal',
+);
 
 export const followedUpIn = (facts: Facts, filter: Filter) =>
   incidentsIn(facts, filter).filter(({ closed, actions }) => closed || actions.length > 0);

@@ -1,4 +1,5 @@
 import { remembered } from './facts';
+import { withLazy } from './lazy';
 import { chanceOf, patternOf, tallyOf, withoutSpike, type Pattern, type Sample, type Side } from './pattern';
 import { chanceOfAtLeast, comparePeriods, expectedCount, firstCount, type Range } from './statistics';
 
@@ -67,14 +68,22 @@ function baselineBy(byHours: boolean, history: History, start: number): Baseline
   return { usual: withoutSpike(recent), pattern: () => (pattern ??= patternOf(recent, older)), byHours };
 }
 
-const baselines = remembered((_history: History) => new Map<string, Baseline | null>());
-
-function baselineOf(history: History, start: number, hasHours: boolean): Baseline | null {
-  const [known, key] = [baselines(history), `${start} ${hasHours}`];
-  if (!known.has(key))
-    known.set(key, (hasHours && baselineBy(true, history, start)) || baselineBy(false, history, start));
-  return known.get(key) ?? null;
+/** A change of period leaves the history as it is, and with it all that was worked out from it. */
+function perHistory<Args extends (number | boolean | undefined)[], Value>(
+  compute: (history: History, ...args: Args) => Value,
+) {
+  const values = remembered((_history: History) => new Map<string, Value>());
+  return (history: History, ...args: Args): Value => {
+    const [known, key] = [values(history), args.join()];
+    if (!known.has(key)) known.set(key, compute(history, ...args));
+    return known.get(key) as Value;
+  };
 }
+
+const baselineOf = perHistory(
+  (history, start: number, hasHours: boolean) =>
+    (hasHours && baselineBy(true, history, start)) || baselineBy(false, history, start),
+);
 
 /** Sets the months from `start` up to `end` against their baseline, by the hours where both have them. */
 function againstBaseline(history: History, start: number, end: number) {
@@ -113,19 +122,20 @@ export function monthJudge(history: History, index: number, alternatives = 1) {
   return { ...comparison, signalAt };
 }
 
-export function monthLimits(history: History, index: number, alternatives = 1): Limits | null {
+/** The band takes a search that only the control chart needs. */
+export const monthLimits = perHistory((history, index: number, alternatives?: number): Limits | null => {
   const judge = monthJudge(history, index, alternatives);
   if (!judge) return null;
   const { count, expected, byHours, signalAt } = judge;
   const margin = 3 * Math.sqrt(expected);
-  return {
-    low: firstCount(expected - margin, (other) => signalAt(other) !== 'low'),
-    high: firstCount(expected + margin, (other) => signalAt(other) === 'high') - 1,
-    expected,
-    byHours,
-    signal: signalAt(count),
-  };
-}
+  return withLazy(
+    { expected, byHours, signal: signalAt(count) },
+    {
+      low: () => firstCount(expected - margin, (other) => signalAt(other) !== 'low'),
+      high: () => firstCount(expected + margin, (other) => signalAt(other) === 'high') - 1,
+    },
+  );
+});
 
 /** Whether reporting at one of `sites` sites dried up in the three complete months that end at `index`. */
 export function driedUp(history: History, index: number, sites: number) {
@@ -138,14 +148,14 @@ export function driedUp(history: History, index: number, sites: number) {
 }
 
 /** Whether the six complete months that end at `index` lie on another level than those before. */
-export function lastingShift(history: History, index: number, alternatives = 1) {
+export const lastingShift = perHistory((history, index: number, alternatives: number = 1) => {
   const comparison = againstBaseline(history, index + 1 - SHIFT_MONTHS, index + 1);
   if (!comparison || history[index]?.running) return null;
   const { seen, usual, pattern, count, expected } = comparison;
   const side = count > expected ? 'high' : 'low';
   const chance = chanceOf(side, seen, usual, pattern());
   return chance <= ALPHA.shift[side] / alternatives ? { count, expected, chance } : null;
-}
+});
 
 export type Verdict = 'real' | 'unsure' | 'chance';
 
