@@ -17,6 +17,7 @@ import { DAY, dayIn, type Day } from '../time/calendar';
 import {
   WORK_QUESTIONS,
   type ActionFact,
+  type Facts,
   type IncidentFact,
   type InjuryFact,
   type ObservationFact,
@@ -41,8 +42,12 @@ export const actionCountsFor = (
   observation: Subject | undefined,
 ): boolean => ownerUid === viewer.uid || can(viewer, 'count', observation);
 
-export const countsOwnOnly = (viewer: Viewer) =>
-  !can(viewer, 'count') && !(scopesOf(viewer, 'count').includes('site') && viewer.siteIds?.length);
+/** How much of the organisation is in a viewer's figures. */
+export function reachOf(viewer: Viewer): Pick<Facts, 'ownReports' | 'ownSites'> {
+  if (can(viewer, 'count')) return { ownReports: false };
+  const ownSites = scopesOf(viewer, 'count').includes('site') ? (viewer.siteIds ?? []) : [];
+  return { ownReports: ownSites.length === 0, ownSites };
+}
 
 /** Words that differ only in case, accents or spacing keep the spelling first met. */
 function spelledOnce(spellings: Map<string, string>, words: string): string {

@@ -5,7 +5,7 @@ import type { Records } from '../records/entities';
 import type { Observation } from '../records/observation';
 import { can, type Viewer } from '../rules/permissions';
 import type { Day } from '../time/calendar';
-import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from './factMaker';
+import { actionCountsFor, countsFor, FactMaker, reachOf } from './factMaker';
 import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
 
 /** Reads facts from all the records that a viewer holds. A second read redoes only the incidents that changed. */
@@ -51,7 +51,7 @@ export function factReader(library: FormLibrary, today: Day) {
     const actions = incidents.flatMap((incident) => incident.actions).concat(onObservations(records, viewer));
     return {
       today,
-      ownReports: countsOwnOnly(viewer),
+      ...reachOf(viewer),
       library,
       incidents,
       actions: can(viewer, 'count') ? actions : [...actions, ...ownedElsewhere(records, viewer)],

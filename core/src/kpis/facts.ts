@@ -81,6 +81,8 @@ export interface Facts {
   today: Day;
   /** The incidents are all the viewer's own reports. Calling those unusual would teach people to report less. */
   ownReports?: boolean;
+  /** Set where only these sites are seen whole. Elsewhere the incidents are the viewer's own reports. */
+  ownSites?: readonly string[];
   /** Set on the facts that a filter leaves, with the number of like filters that a reader can leaf through. */
   partOf?: { whole: Facts; alternatives: number };
   /** Without drafts and voided reports. */

@@ -67,9 +67,9 @@ export function incidentCount(facts: Facts, month: Month, siteId?: string): numb
 
 const histories = remembered((_facts: Facts) => new Map<string | undefined, readonly MonthCount[]>());
 
-/** Incidents per month, from the first incident until now. All statistics rest on it, so a reporter has none. */
+/** Incidents per month, from the first incident until now. All statistics rest on it, so own reports have none. */
 export function historyOf(facts: Facts, siteId?: string): readonly MonthCount[] {
-  if (facts.ownReports) return [];
+  if (facts.ownReports || (siteId && facts.ownSites?.includes(siteId) === false)) return [];
   const history = histories(facts).get(siteId) ?? countMonths(facts, siteId);
   if (history.length > 0) histories(facts).set(siteId, history);
   return history;

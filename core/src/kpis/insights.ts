@@ -15,7 +15,7 @@ import {
   repeatsIn,
   unaddressedIn,
 } from './populations';
-import { largestFirst } from './ranking';
+import { largestFirst, type Group } from './ranking';
 import { BASELINE_MONTHS, driedUp, lastingShift, QUIET_MONTHS, SHIFT_MONTHS } from './signals';
 
 type Counted = { count: number; expected: number };
@@ -23,7 +23,13 @@ type Unusual = Counted & { source?: Source; drill: Drill };
 
 /** `drill` selects `count` records, or those of the source where there is one. */
 export type Insight = { count: number; drill: Drill; source?: Source } & (
-  | { rule: 'highMonth'; month: Month; running: boolean; expected: number }
+  | {
+      rule: 'highMonth';
+      month: Month;
+      running: boolean;
+      expected: number;
+      /** For readers of the API. */ mainCategory?: Group;
+    }
   | { rule: 'lowMonth'; month: Month; expected: number }
   | { rule: 'lastingRise' | 'lastingFall'; /** The last of them. */ month: Month; expected: number }
   | { rule: 'outcome'; closed: number; actions: number; doneActions: number }
@@ -62,9 +68,10 @@ function unusualMonth(
     month,
     ...unusual(facts, filter, wholeMonths(month), { count, expected: limits.expected }),
   };
-  return [
-    limits.signal === 'low' ? { rule: 'lowMonth', ...shared } : { rule: 'highMonth', running, ...shared },
-  ];
+  if (limits.signal === 'low') return [{ rule: 'lowMonth', ...shared }];
+  const incidents = incidentsIn(facts, { ...filter, ...wholeMonths(month) });
+  const [mainCategory] = largestFirst(countBy(incidents, incidentDimensions.category));
+  return [{ rule: 'highMonth', running, mainCategory, ...shared }];
 }
 
 /** Neighbouring half years tell of the same shift, so only the clearest that ends in the period is named. */

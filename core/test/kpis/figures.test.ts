@@ -11,6 +11,7 @@ import { factReader } from '../../src/kpis/factReader';
 import type { Facts } from '../../src/kpis/facts';
 import { computeFigures } from '../../src/kpis/figures';
 import type { Filter } from '../../src/kpis/filter';
+import { findInsights } from '../../src/kpis/insights';
 import { monthsFrom, monthsIn, presetPeriod, previousPeriod } from '../../src/kpis/period';
 import { firstQuestion, offeredQuestions } from '../../src/kpis/questions';
 import { vitalFew } from '../../src/kpis/ranking';
@@ -496,6 +497,19 @@ describe('insights', () => {
     ).toEqual(['A lasting rise: July – December 2026 had 72 incidents; about 48 is usual for six months.']);
   });
 
+  it("does not take a supervisor's own reports at another site for that site's reporting", () => {
+    const incident = monthsFrom('2024-06', '2026-09').flatMap((month) =>
+      inMonth(month, 9, { siteId: 'site-0' }),
+    );
+    const rulesFor = (siteIds: string[]) => {
+      const viewer = { uid: 'reporter', role: 'supervisor', siteIds } as const;
+      const facts = factsOf({ incident, site: [{ name: 'North' }, { name: 'South' }] }, { viewer });
+      return findInsights(facts, YEAR).map(({ rule }) => rule);
+    };
+    expect(rulesFor(['site-0'])).toContain('quietSite');
+    expect(rulesFor(['site-1'])).not.toContain('quietSite');
+  });
+
   it('tells a reporter what came of their reports, and nothing statistical', () => {
     const closed = { status: 'closed', closedAt: '2026-07-01T10:00:00.000Z' };
     const done = { incidentId: 'incident-1', status: 'done', completedAt: '2026-07-01T10:00:00.000Z' };
@@ -555,6 +569,12 @@ describe('insights', () => {
       '5 actions are overdue; 30 days ago it was 0.',
     ]);
     expect(sentences({ incident: [{}], action: overdue('2026-07-01') })).toEqual([]);
+  });
+
+  it("gives the API an unusual month's largest category", () => {
+    expect(figuresOf({ incident: spike }).insights[0]).toMatchObject({
+      mainCategory: { key: 'safety', count: 14 },
+    });
   });
 
   it('ranks them and keeps three', () => {

@@ -1,7 +1,7 @@
 import type { WholeFile } from '@incident/core/forms/caseFile';
 import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
-import { actionCountsFor, countsFor, countsOwnOnly, FactMaker } from '@incident/core/kpis/factMaker';
+import { actionCountsFor, countsFor, FactMaker, reachOf } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
 import { picksOf } from '@incident/core/kpis/questions';
 import type { Hours } from '@incident/core/records/hours';
@@ -186,7 +186,7 @@ export class OrganisationFacts {
     );
     return {
       today,
-      ownReports: countsOwnOnly(viewer),
+      ...reachOf(viewer),
       library,
       incidents,
       actions,
