@@ -178,3 +178,16 @@ it('has the worksheets from which IF can be worked out again', async () => {
     expect(await importFile(await registerAdmin(server.url), file)).toMatchObject({ created: 2, skipped: 0 });
   }
 });
+
+it('lists the actions on observations too', async () => {
+  const admin = await registerAdmin(server.url);
+  const observationId = await admin.create('observation', { type: 'inspection', title: 'Monthly round' });
+  await admin.create('action', {
+    observationId,
+    title: 'Clear the exit',
+    ownerUid: admin.uid,
+    dueDate: '2099-01-01',
+  });
+  expect((await worksheets(admin, '')).Actions).toMatchObject([{ Title: 'Clear the exit' }]);
+  expect((await worksheets(admin, 'to=2001-01-01')).Actions).toEqual([]);
+});

@@ -117,7 +117,7 @@ export async function readRegister(
     await setImmediate();
   }
 
-  /** Of the filter, only the period and the site bear on observations and hours. */
+  /** Of the filter, only the period and the site bear on hours, and on observations with their actions. */
   async function further(): Promise<Worksheet[]> {
     const { from = '', to = today, site } = filter;
     const observations = (await listRecords(db, orgId, 'observation'))
@@ -126,12 +126,16 @@ export async function readRegister(
           isIn(dayIn(timeZone, createdAt), { from, to }) && (!site || siteId === site),
       )
       .sort(latestMadeFirst);
+    const observed = new Set<string | undefined>(observations.map(({ id }) => id));
+    const onObservations = (observed.size > 0 ? await listRecords(db, orgId, 'action') : []).filter(
+      ({ observationId }) => observed.has(observationId),
+    );
     const facts = { sites, hours: await listRecords(db, orgId, 'hours'), incidents: [...counted.values()] };
     const [first] = [...facts.hours, ...facts.incidents].map(({ month }) => month).sort();
     const start = from ? monthOf(from) : first;
     const months = start ? monthsFrom(start, monthOf(to < today ? to : today)) : [];
     return [
-      actionWorksheet(actions, named),
+      actionWorksheet([...actions, ...onObservations], named),
       observationWorksheet(observations, named),
       hoursWorksheet(facts, months, site, named),
       ...(injuryData ? [injuries] : []),
