@@ -94,6 +94,8 @@ export interface Kind<R extends BaseRecord> {
   prepare?(values: Map<string, unknown>, before: R | undefined, change: Change, context: WriteContext): void;
   /** Whether the stored value was filled in by a machine, and so gives way without a conflict. */
   isAutomatic?(record: R, field: string): boolean;
+  /** Two devices can each create it, under one id. Its first values are stamped, so that they meet as a conflict. */
+  stampsCreation?: true;
   /** May this actor make this change? Sees the whole change, also the fields that go on to lose a conflict. */
   permit(proposal: Proposal<R>): void;
   /** Checks the outcome, derives fields and writes consequences. */

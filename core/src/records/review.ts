@@ -1,5 +1,6 @@
 import type { BaseRecord } from './base';
 import { derivedId } from './ids';
+import type { KeepsLostValues } from './lostValues';
 
 /** They have to leave room for the figures on the report's first page. */
 export const MAX_CONCLUSIONS = 1000;
@@ -13,7 +14,7 @@ export interface ReviewSubject {
 }
 
 /** A coordinator's own words in the report on one period. */
-export interface Review extends BaseRecord, ReviewSubject {
+export interface Review extends BaseRecord, ReviewSubject, KeepsLostValues {
   conclusions?: string;
 }
 

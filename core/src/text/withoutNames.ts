@@ -32,6 +32,8 @@ export function withoutNames(
       .flatMap((name) => fold(name).match(WORD) ?? [])
       .filter((part) => part.length > 1 && !PARTICLES.has(part)),
   );
-  const isName = (word: string) => parts.has(fold(word)) && (anyCase || word !== word.toLowerCase());
+  // Dutch writes "Piet's hand" as "Piets hand".
+  const isPart = (folded: string) => parts.has(folded) || parts.has(folded.replace(/s$/, ''));
+  const isName = (word: string) => isPart(fold(word)) && (anyCase || word !== word.toLowerCase());
   return (text) => text.replace(WORD, (word) => (isName(word) ? mark : word));
 }

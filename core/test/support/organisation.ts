@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { valueAt } from '../../src/changes/fields';
-import { incidentIdOf } from '../../src/kinds/kinds';
+import { incidentIdOf, kindOf } from '../../src/kinds/kinds';
 import { applyChange } from '../../src/changes/apply';
 import { withStamps } from '../../src/changes/conflicts';
 
@@ -52,7 +52,7 @@ export function memoryOrganisation() {
         to: valueAt(after, field),
       }));
       history.push({ version, entity, recordId: id, at: outcome.at, changes });
-      if (before)
+      if (before || kindOf(entity).stampsCreation)
         stamps.set(id, withStamps(stamps.get(id), one.fields, { version, deviceId, at: outcome.at }, one));
       else if (entity === 'incident') nextNumber += 1;
       stored.set(id, { entity, record: { ...after, version } });

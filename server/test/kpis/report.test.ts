@@ -20,6 +20,7 @@ beforeAll(async () => {
     standardProfile: 'vca',
     industry: 'construction',
     targetDaysToClose: 30,
+    targetInjuryFrequency: 5,
   });
   const fall = await reporter.report({ occurredAt, title: 'piet fell off the ladder', anyoneHurt: 'yes' });
   await admin.edit('incident', fall, {
@@ -125,6 +126,39 @@ describe('the monthly report', () => {
       expect(titled).not.toMatch(/piet|jansma/i);
     },
   );
+
+  it('dates what is counted today, and says so when the target for IF is left out', async () => {
+    const plain = await report();
+    expect(plain).toMatch(/Open actions, on \d+ \w+ 20\d\d.*31 May 2025: 0.*What needs doing, on \d+/i);
+    expect(plain).toContain('does not say whether the target for IF is met');
+    expect(await report('injuries=true')).not.toContain('does not say whether');
+  });
+
+  it('leaves out a name in the possessive, and that of someone hurt after the period', async () => {
+    const { admin } = await registerTeam(server.url);
+    const incidentId = await admin.report({ occurredAt: '2025-07-02T10:00:00Z' });
+    await admin.create('injury', { incidentId, personName: 'Femke Oosterhuis' });
+    const subject = { firstMonth: '2025-06', lastMonth: '2025-06' };
+    const conclusions = 'Femkes val komt in juli; Oosterhuis herstelt.';
+    await admin.edit('review', reviewId(admin.orgId, subject), { ...subject, conclusions });
+    const { bytes } = await admin.request('GET', `/kpis/export?${JUNE}&format=docx`);
+    expect((await readDocument(bytes, 'docx')).text).toContain('[name] val komt in juli; [name] herstelt.');
+  });
+
+  it('keeps both texts when two people write the first conclusions unaware of each other', async () => {
+    const { admin, coordinator } = team;
+    const subject = { firstMonth: '2025-01', lastMonth: '2025-01' };
+    const id = reviewId(admin.orgId, subject);
+    await admin.edit('review', id, { ...subject, conclusions: 'More rails' }, { base: 0 });
+    await coordinator.edit('review', id, { ...subject, conclusions: 'Fewer ladders' }, { base: 0 });
+    const review = await admin.find('review', id);
+    expect(review).toMatchObject({
+      conclusions: 'Fewer ladders',
+      lostValues: [{ field: 'conclusions', value: 'More rails' }],
+    });
+    await admin.edit('review', id, { lostValues: null }, { base: review.version });
+    expect(await admin.find('review', id)).not.toHaveProperty('lostValues');
+  });
 
   it('keeps conclusions with their period and filter, and an injury filter with injury data', async () => {
     expect(await report('category=safety')).not.toContain('every ladder');

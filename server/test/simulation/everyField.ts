@@ -91,9 +91,10 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   });
   await loseValue('contact', contact, 'name');
   const formId = await specimen('form', admin, { revision: [1, 2], name: [label('One'), label('Two')], sections: [sections('One'), sections('Two')] });
-  await specimen('review', coordinator, {
-    firstMonth: ['2027-01', '2026-12'], lastMonth: ['2027-01', '2027-02'], selection: ['one', 'two'], conclusions: ['Better', 'Worse'],
+  const review = await specimen('review', coordinator, {
+    firstMonth: ['2027-01', '2026-12'], lastMonth: ['2027-01', '2027-02'], selection: ['one', 'two'], conclusions: ['Better', 'Worse'], lostValues: [undefined, null],
   }, reviewId(orgId, { firstMonth: '2027-01', lastMonth: '2027-01', selection: 'one' }));
+  await loseValue('review', review, 'conclusions');
   await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
 
   const byPoster: Values = { posterId: [randomUUID(), randomUUID()], contactDetails: [{ name: 'Piotr' }, { name: 'Jan' }] };

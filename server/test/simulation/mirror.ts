@@ -65,12 +65,14 @@ export class Mirror {
         continue;
       }
       this.records.set(key, { entity, record: after });
-      for (const field of before ? fieldsThatDiffer(before, after) : []) {
+      // Two people can each be the first to write a period's conclusions.
+      const first = entity === 'review' ? ['conclusions'] : [];
+      for (const field of before ? fieldsThatDiffer(before, after) : first) {
         const edit = {
           version: after.version,
           device,
           at,
-          from: valueOf(before, field),
+          from: before && valueOf(before, field),
           to: valueOf(after, field),
         };
         this.edits.set(`${key} ${field}`, [...this.editsOf(entity, id, field), edit]);

@@ -1,5 +1,5 @@
 import type { Facts } from '@incident/core/kpis/facts';
-import { reviewSubject, type Filter } from '@incident/core/kpis/filter';
+import { isNarrowed, reviewSubject, type Filter } from '@incident/core/kpis/filter';
 import { presetPeriod, type Period } from '@incident/core/kpis/period';
 import { tellsOfHealth } from '@incident/core/kpis/questions';
 import { MAX_CONCLUSIONS, reviewId, type ReviewSubject } from '@incident/core/records/review';
@@ -18,6 +18,7 @@ import { Notice } from '../kit/Notice';
 import { FormatButtons, type Format } from '../shared/FormatButtons';
 import { Sheet } from '../kit/Sheet';
 import { Toggle } from '../kit/Toggle';
+import { LostValues } from '../shared/LostValues';
 import { TypedField } from '../shared/typing/TypedField';
 import { useChartTools } from './chartContext';
 
@@ -35,12 +36,15 @@ function Conclusions({ id, subject }: { id: string; subject: ReviewSubject }) {
       save({ entity: 'review', recordId: id, fields: { ...subject, conclusions: text.trim() || null } }),
   });
   return (
-    <TypedField
-      multiline
-      label={t('yourConclusions')}
-      hint={t('conclusionsHint', { max: MAX_CONCLUSIONS })}
-      typed={typed}
-    />
+    <>
+      <TypedField
+        multiline
+        label={t('yourConclusions')}
+        hint={t('conclusionsHint', { max: MAX_CONCLUSIONS })}
+        typed={typed}
+      />
+      {review && <LostValues entity="review" record={review} />}
+    </>
   );
 }
 
@@ -51,7 +55,7 @@ export function ReportSheet({ facts, filter: onScreen, startsMonthly, onClose }:
   const screen = useText('chartScreen');
   const delivery = useText('delivery');
   const { words } = useChartTools();
-  const { id: orgId } = useOrganisation();
+  const { id: orgId, targetInjuryFrequency } = useOrganisation();
   const { run, busy, error } = useAttempt();
   const lastMonth = presetPeriod('lastMonth', facts.today);
   const offered = [lastMonth, presetPeriod('lastQuarter', facts.today), onScreen];
@@ -119,6 +123,9 @@ export function ReportSheet({ facts, filter: onScreen, startsMonthly, onClose }:
         onChange={setInjuries}
         disabled={needsInjuries}
       />
+      {!injuries && targetInjuryFrequency !== undefined && !isNarrowed(filter) && (
+        <Notice text={t('targetNeedsInjuries')} />
+      )}
       <Toggle label={t('withTitles')} hint={t('withTitlesHint')} value={titles} onChange={setTitles} />
     </Sheet>
   );

@@ -11,10 +11,16 @@ import { whatChanged, whatNeedsDoing, type Finding } from '@incident/core/charts
 import { PICTURE_WIDTH } from '@incident/core/charts/picture';
 import { pieCard } from '@incident/core/charts/pieCard';
 import { auditCard, rateCard, rollingCard } from '@incident/core/charts/rateCards';
-import { latestRolling, rollingStanding, type Standing } from '@incident/core/charts/targets';
+import {
+  injuryFrequencyTarget,
+  latestRolling,
+  rollingStanding,
+  type Standing,
+} from '@incident/core/charts/targets';
 import { headlineTiles, injuryFrequencyTile } from '@incident/core/charts/tiles';
 import { observationCard, trendCard } from '@incident/core/charts/trendCards';
 import { DASH, type Wording } from '@incident/core/charts/wording';
+import type { Drill } from '@incident/core/kpis/drill';
 import { isNarrowed } from '@incident/core/kpis/filter';
 import { monthOf } from '@incident/core/kpis/period';
 import { formatDate } from '@incident/core/text/format';
@@ -31,6 +37,13 @@ const remark = (text: string): Block => ({ type: 'paragraph', text, muted: true 
 const sideBySide = (...columns: Block[][]): Block[] =>
   columns.length > 1 ? [{ type: 'columns', columns: columns.map((blocks) => ({ blocks })) }] : columns.flat();
 const numbered = (number: number | undefined) => (number === undefined ? DASH : `#${number}`);
+
+/** Open actions are counted when the report is made, which can be long after its period. */
+const asOfToday = (title: string, { facts, words }: CardInput) =>
+  translator('review', words.language)('onDate', {
+    title,
+    date: formatDate(facts.today, 'date', words.language),
+  });
 
 function tile(label: string, value: string, notes: string[], target?: Standing): Tile {
   if (!target) return { label, value, note: notes.join(' · ') };
@@ -66,8 +79,10 @@ function keyFigures(input: CardInput, injuryData: boolean): Tile[] {
     tile(words.t('incidents'), number(figures.incidents), [
       `${words.period(figures.previous)}: ${number(figures.previous.incidents)}`,
     ]),
-    ...headlineTiles(input).map(({ title, value, base, previous, target }) =>
-      tile(title, value, [base, before(previous.value)], target),
+    ...headlineTiles(input).map(({ id, title, value, base, previous, target }) =>
+      id === 'openActions'
+        ? tile(asOfToday(title, input), value, [base, `${previous.period}: ${previous.value}`])
+        : tile(title, value, [base, before(previous.value)], target),
     ),
     ...(injuryData ? [injuries] : []),
     ...(injuryData || isNarrowed(filter)
@@ -98,13 +113,17 @@ function firstPage(input: CardInput, { conclusions }: ReviewRecords, injuryData:
   const list = (findings: Finding[]): Block => ({ type: 'list', items: findings.map(({ text }) => text) });
   const [changed, toDo] = [whatChanged(input), whatNeedsDoing(input)];
   const unchanged = figures.incidents > 0 ? t('nothing') : words.t('notEnoughData');
-  const title = translator('review', words.language)('conclusions');
+  const review = translator('review', words.language);
+  const title = review('conclusions');
+  // Otherwise a page of green tiles reads as "all targets met".
+  const lacksTarget = !injuryData && injuryFrequencyTarget(input) !== undefined;
   return [
     { type: 'tiles', tiles: keyFigures(input, injuryData), perRow: 3, large: true },
+    ...(lacksTarget ? [remark(review('targetLeftOut'))] : []),
     ...trendPictures(input, injuryData),
     ...sideBySide(
       [heading(t('changed'), 2), changed.length > 0 ? list(changed) : remark(unchanged)],
-      ...(toDo.length > 0 ? [[heading(t('toDo'), 2), list(toDo)]] : []),
+      ...(toDo.length > 0 ? [[heading(asOfToday(t('toDo'), input), 2), list(toDo)]] : []),
     ),
     ...(conclusions ? [{ type: 'notice', title, text: conclusions, tone: 'info' } as const] : []),
   ];
@@ -185,6 +204,9 @@ function longerPeriodCards(input: CardInput, injuryData: boolean): (Card | undef
   ];
 }
 
+/** People type these, and a self-employed person's company bears their name. */
+const TYPED_GROUPS: readonly Drill['by'][] = ['rootCause', 'company'];
+
 /** Without `injuryData` no figure in it derives from injured people. */
 export function reviewDocument(
   given: CardInput,
@@ -194,7 +216,7 @@ export function reviewDocument(
 ): DocumentModel {
   const group: Wording['group'] = (selected) => {
     const name = given.words.group(selected);
-    return selected.by === 'rootCause' ? records.anonymous(name) : name;
+    return TYPED_GROUPS.includes(selected.by) ? records.anonymous(name) : name;
   };
   const input = { ...given, words: { ...given.words, group } };
   const { facts, figures, filter, words } = input;

@@ -72,7 +72,8 @@ export async function readReviewRecords(
 
   const parentIds = new Set(overdue.map(({ incidentId }) => incidentId));
   const mentioned = [
-    ...incidentsIn(all, trendPeriod(filter)),
+    // Conclusions are written afterwards, and may speak of what has happened since.
+    ...incidentsIn(all, { from: trendPeriod(filter).from, to: all.today }),
     ...facts.incidents.filter(({ id }) => parentIds.has(id)),
   ];
   const injuryIds = new Set(mentioned.flatMap(({ injuries }) => injuries.map(({ id }) => id)));

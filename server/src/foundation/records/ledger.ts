@@ -137,7 +137,8 @@ export class Ledger {
     if (after) after.version = version;
     if (write.entity === 'incident' && !before) this.counters.lastNumber++;
     held.record = after;
-    held.stamps = before && after && withStamps(held.stamps, write.fields, { version, deviceId, at }, write);
+    const isStamped = after && (before || kindOf(entity).stampsCreation);
+    held.stamps = isStamped && withStamps(held.stamps, write.fields, { version, deviceId, at }, write);
 
     const channel = channelOf(entity, latest);
     const wasInvolved = channel === 'involved' || (before && channelOf(entity, before) === 'involved');

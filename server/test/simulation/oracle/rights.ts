@@ -230,7 +230,7 @@ export const RIGHTS: Record<string, Rights> = {
     create: STAFF,
     delete: NOBODY,
     fields: [
-      ['conclusions', ANYONE, STAFF],
+      ['conclusions lostValues', ANYONE, STAFF],
       ['firstMonth lastMonth selection', ANYONE, NOBODY],
     ],
   },
