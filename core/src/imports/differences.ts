@@ -6,9 +6,11 @@ import type { Injury } from '../records/injury';
 import { rootOf } from '../records/fieldNames';
 import { text } from '../records/values';
 import { fold } from '../text/fold';
+import { DAY } from '../time/calendar';
 import { referenceKey } from './identity';
 import type { Difference } from './protocol';
 import type { RowRecords } from './rows';
+import { ACCIDENT_CLASSES } from './targets';
 
 export interface Imported {
   incident: Incident;
@@ -30,7 +32,7 @@ export interface Correction {
   differences: Difference[];
   /** What to store. Each is empty where nothing may be. */
   fields: Record<string, unknown>;
-  people: { id?: string; fields: Answers }[];
+  people: { id?: string; fields: Record<string, unknown> }[];
   removedPeople: string[];
 }
 
@@ -38,7 +40,7 @@ export interface Correction {
 const FOLLOWERS = ['formId', 'answerForms', 'keptColumns'];
 /** One fact in several fields: an edit to one of them protects them all. */
 const TOGETHER = [
-  ['status', 'closedAt'],
+  ['status', 'closedAt', 'voidReason'],
   ['siteId', 'address', 'lat', 'lng'],
 ];
 /** The answers from which a person's class follows. */
@@ -56,6 +58,9 @@ function valueIn(record: object, field: string): unknown {
   return root === field ? value : (value as Answers | undefined)?.[field.slice(root.length + 1)];
 }
 
+const isAboutPeople = ({ category }: Pick<Incident, 'category'>) =>
+  category === 'safety' || category === 'health';
+
 /** What the row says of the incident. An empty cell says nothing, so it empties nothing. */
 function statedBy({ incident: given, people, assumed, place }: RowRecords, stored: Incident) {
   const stated = new Map<string, unknown>();
@@ -65,10 +70,16 @@ function statedBy({ incident: given, people, assumed, place }: RowRecords, store
     else for (const [key, answer] of Object.entries(value as Answers)) stated.set(`${field}.${key}`, answer);
   }
   if (referenceKey(given.reference) === referenceKey(stored.reference)) stated.delete('reference');
-  if (assumed.includes('createdAt') && stored.createdAt === stored.occurredAt)
+  const intoDay = Date.parse(stored.occurredAt) - Date.parse(given.occurredAt);
+  if (assumed.includes('time') && intoDay >= 0 && intoDay < DAY) stated.delete('occurredAt');
+  else if (assumed.includes('createdAt') && stored.createdAt === stored.occurredAt)
     stated.set('createdAt', given.createdAt);
   if (stated.has('status') && given.status !== 'closed') stated.set('closedAt', undefined);
-  if (given.nearMiss && !stored.nearMiss && people.length === 0 && stored.anyoneHurt === 'yes')
+  if (stated.has('status')) stated.set('voidReason', undefined);
+  const wasNoAccident =
+    (given.nearMiss && !stored.nearMiss) ||
+    (stated.has('category') && isAboutPeople(stored) && !isAboutPeople(given));
+  if (wasNoAccident && people.length === 0 && stored.anyoneHurt === 'yes')
     stated.set('anyoneHurt', given.anyoneHurt ?? 'no');
   if (place && stored.siteId && !given.siteId) {
     // The site may have been renamed since.
@@ -97,6 +108,17 @@ function keptDifferences(stored: readonly KeptColumn[], row: RowRecords) {
     texts.delete(fold(heading));
   }
   return { differences, merged: [...texts.values()] };
+}
+
+/** A category that was corrected from "lost-time accident" to plain "accident" takes back the class that it gave. */
+function peopleStatedBy(row: RowRecords, { incident, people: [stored] }: Imported): Partial<Answers>[] {
+  const { unclassedBy, people } = row;
+  const isTakenBack =
+    unclassedBy !== undefined &&
+    row.incident.anyoneHurt === 'yes' &&
+    Object.hasOwn(ACCIDENT_CLASSES, stored?.caseClass ?? '') &&
+    !incident.keptColumns?.some(({ heading }) => fold(heading) === fold(unclassedBy));
+  return isTakenBack ? [{ caseClass: undefined, ...people[0] }, ...people.slice(1)] : people;
 }
 
 /** What a row would change in the incident that an earlier import made of it. */
@@ -129,27 +151,28 @@ export function correctionOf(row: RowRecords, { incident, people }: Imported, la
     if (note(difference, isProtected('keptColumns'))) correction.fields.keptColumns = kept.merged;
   }
 
-  row.people.forEach((given, index) => {
+  const statedPeople = peopleStatedBy(row, { incident, people });
+  statedPeople.forEach((given, index) => {
     const [stored, person] = [people[index], index + 1];
     if (!stored) {
       if (note({ entity: 'injury', person, field: 'person', to: given }, later.changedPeople))
         correction.people.push({ fields: given });
       return;
     }
-    const fields: Answers = {};
+    const fields: Record<string, unknown> = {};
     for (const [field, to] of Object.entries(given)) {
       const from = valueIn(stored, field);
       const guards = OUTCOME.includes(field) ? OUTCOME : [field];
       const isEdited = later.changedPeople || guards.some((one) => later.isEdited(stored.id, one));
       if (!isSame(from, to) && note({ entity: 'injury', person, field, from, to }, isEdited))
-        fields[field] = to;
+        fields[field] = to ?? null;
     }
     if (Object.keys(fields).length > 0) correction.people.push({ id: stored.id, fields });
   });
 
   const countsPeople = !row.assumed.includes('people') || stated.get('anyoneHurt') === 'no';
   for (const [index, stored] of countsPeople ? people.entries() : []) {
-    if (index < row.people.length) continue;
+    if (index < statedPeople.length) continue;
     const isEdited = later.changedPeople || Object.keys(stored).some((one) => later.isEdited(stored.id, one));
     const from = { caseClass: stored.caseClass, died: stored.died };
     if (note({ entity: 'injury', person: index + 1, field: 'person', from }, isEdited))

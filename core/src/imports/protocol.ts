@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Period } from '../kpis/period';
 import type { Problem } from '../problems';
-import type { Category, IncidentStatus, Severity } from '../records/incident';
+import type { Category, IncidentStatus, Severity, VoidReason } from '../records/incident';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -88,6 +88,7 @@ export interface RowView {
   category?: Category;
   severity?: Severity;
   status: IncidentStatus;
+  voidReason?: VoidReason;
   nearMiss: boolean;
   site?: string;
   reference?: string;

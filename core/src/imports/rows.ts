@@ -1,7 +1,7 @@
 import { CaseAnswers } from '../forms/caseAnswers';
 import { BUILT_IN_PLACES } from '../forms/catalogue';
 import type { FormLibrary } from '../forms/library';
-import { KEPT_CHARACTERS, type Incident, type KeptColumn } from '../records/incident';
+import { KEPT_CHARACTERS, voidReasons, type Incident, type KeptColumn } from '../records/incident';
 import type { Injury } from '../records/injury';
 import type { Answer, Answers } from '../records/base';
 import { codePointCount, textLimits } from '../records/values';
@@ -41,6 +41,8 @@ export interface RowRecords {
   assumed: string[];
   /** The headings of filled cells that the fields say in full. */
   readWhole: string[];
+  /** The heading of a category that says "accident" and gives no class. */
+  unclassedBy?: string;
   siteName?: string;
   /** The site as the file names it, which stays the same when sites are added or renamed. */
   place?: string;
@@ -301,7 +303,8 @@ export class RowReader {
   private compose(row: SourceRow): RowRecords {
     const occurredAt = this.pastInstant('occurredAt', this.values.get('time'));
     if (!occurredAt) this.report('occurredAt', new Fault('import_no_date'));
-    const status = this.text('status') ?? 'closed';
+    const voidReason = voidReasons.find((reason) => reason === this.text('status'));
+    const status = voidReason ? 'closed' : (this.text('status') ?? 'closed');
     let category = this.text('category');
     if (!category && status !== 'draft') {
       this.report('category', new Fault('import_no_category'));
@@ -316,6 +319,7 @@ export class RowReader {
       occurredAt,
       createdAt,
       status,
+      voidReason,
       category: category === NEAR_MISS || category === ACCIDENT || accidentClass ? 'safety' : category,
       nearMiss: category === NEAR_MISS || this.text('nearMiss') === 'yes',
     };
@@ -338,7 +342,8 @@ export class RowReader {
     if (reporter && !fields.reporterUid && !meansNothing(reporter))
       this.unsaid.add(this.byKey.get('reporter')?.heading);
     // "Without lost time" is more than the incident can say before its person is classed.
-    if (category === ACCIDENT) this.unsaid.add(this.byKey.get('category')?.heading);
+    const unclassedBy = category === ACCIDENT ? this.byKey.get('category')?.heading : undefined;
+    if (unclassedBy) this.unsaid.add(unclassedBy);
 
     const countsNobody = (this.values.get('injury.injured') ?? this.values.get('injury.victims')) === 0;
     if (category === ACCIDENT && !fields.nearMiss && !countsNobody) fields.anyoneHurt ??= 'yes';
@@ -347,6 +352,9 @@ export class RowReader {
     else if (countsNobody) fields.anyoneHurt ??= 'no';
     if (this.values.get('injury.dead')) fields.severity ??= 'fatal';
     const assumed = ['status', 'category', 'createdAt'].filter((key) => !this.given.has(key));
+    if (voidReason) assumed.push('status');
+    const date = this.values.get('occurredAt');
+    if (!this.given.has('time') && isDated(date) && !date.time) assumed.push('time');
     if (this.findings.some(({ fault }) => fault.code === 'import_no_title')) assumed.push('title');
     if (!this.given.has('category') && !this.given.has('nearMiss')) assumed.push('nearMiss');
     if (!this.given.has('injury.injured') && !this.given.has('injury.victims')) assumed.push('people');
@@ -359,6 +367,7 @@ export class RowReader {
       readWhole: this.columns.flatMap(({ target, heading }) =>
         heading && this.given.has(target.key) && !this.unsaid.has(heading) ? heading : [],
       ),
+      unclassedBy,
       siteName: site?.name,
       place: place && !meansNothing(place) ? place : undefined,
     };

@@ -3,10 +3,12 @@ import { INJURY, isSwitchedOff } from '../forms/content/injury';
 import { optionsFrom } from '../forms/definition';
 import type { Option, Question, QuestionType } from '../records/question';
 import { placesOfCustom, type FormLibrary } from '../forms/library';
+import { voidReasons } from '../records/incident';
 import type { Member } from '../records/member';
 import type { Site } from '../records/site';
+import { describeStatus } from '../rules/statusWords';
 import { spreadsheetColumns, type SpreadsheetField } from '../spreadsheet/columns';
-import { inEveryLanguage } from '../text/languages';
+import { inEveryLanguage, phraseFrom } from '../text/languages';
 import { phrase } from '../text/translate';
 import {
   categoryLabels,
@@ -22,6 +24,14 @@ export const NEAR_MISS = 'near_miss';
 export const ACCIDENT_CLASSES = labelsFor('accidentClass');
 /** An accident whose class the register does not give: someone is hurt, and the rates show that as a gap. */
 export const ACCIDENT = 'accident';
+
+/** Our own export writes the reason for voiding in place of the status. */
+const VOIDED = Object.fromEntries(
+  voidReasons.map((voidReason) => [
+    voidReason,
+    phraseFrom((language) => describeStatus({ status: 'closed', voidReason }, language)),
+  ]),
+);
 
 export const isHeadcount = ({ key }: Target) => /^injury\.(injured|dead|victims)$/.test(key);
 
@@ -70,7 +80,7 @@ function incidentTargets({ sites, members }: Setting): Target[] {
     field('nearMiss', 'ynu'),
     field('anyoneHurt', 'ynu'),
     field('severity', 'one', { options: optionsFrom(severityLabels) }),
-    field('status', 'one', { options: optionsFrom(incidentStatusLabels) }),
+    field('status', 'one', { options: optionsFrom({ ...incidentStatusLabels, ...VOIDED }) }),
     field('site', 'one', { options: namedOptions(sites) }),
     field('reference', 'text'),
     field('reporter', 'one', { options: namedOptions(members) }),

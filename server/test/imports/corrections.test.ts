@@ -95,6 +95,45 @@ describe('a corrected register', () => {
     ]);
   });
 
+  test('takes back the class of an accident that turned out to have no lost time', async () => {
+    const admin = await newAdmin();
+    const file = (kind) => lines('Nr;Datum;Titel;Soort', `1;2025-01-13;Val;${kind}`);
+    await importFile(admin, file('Verzuimongeval'));
+    expect(await importFile(admin, file('Ongeval zonder verzuim'), update)).toMatchObject({ updated: 1 });
+    const [{ anyoneHurt, people }] = await contentOf(admin);
+    expect([anyoneHurt, people.map(({ caseClass }) => caseClass)]).toEqual(['yes', [undefined]]);
+    expect(await importFile(admin, file('Ongeval zonder verzuim'), update)).toMatchObject({ changed: 0 });
+
+    // A class that did not come from the category is not its to take back.
+    await admin.edit('injury', (await admin.all('injury'))[0].id, { caseClass: 'rwc' });
+    await importFile(admin, file('Ongeval'), update);
+    expect(await admin.all('injury')).toMatchObject([{ caseClass: 'rwc' }]);
+  });
+
+  test('an accident that was only damage no longer has someone hurt, and keeps a time that the row lacks', async () => {
+    const admin = await newAdmin();
+    const file = (time, kind) => lines('Nr;Datum;Tijd;Titel;Soort', `1;2025-01-13;${time};Val;${kind}`);
+    await importFile(admin, file('14:30', 'Verzuimongeval'));
+    await importFile(admin, file('', 'Schade'), update);
+    expect(await contentOf(admin)).toMatchObject([
+      { occurredAt: '2025-01-13T13:30:00.000Z', category: 'property_damage', anyoneHurt: 'no', people: [] },
+    ]);
+  });
+
+  test('voids and restores, unless that was decided in the app', async () => {
+    const admin = await newAdmin();
+    const file = (status) => lines('Nr;Datum;Titel;Status', `1;2025-01-13;Val;${status}`);
+    const after = async (status) => {
+      await importFile(admin, file(status), update);
+      return (await admin.all('incident')).map((one) => [one.status, one.voidReason]);
+    };
+    expect(await after('Voided: Duplicate')).toEqual([['closed', 'duplicate']]);
+    expect(await after('Open')).toEqual([['reported', undefined]]);
+    expect(await after('Voided: Duplicate')).toEqual([['reported', 'duplicate']]);
+    await admin.edit('incident', (await admin.all('incident'))[0].id, { voidReason: 'test' });
+    expect(await after('Open')).toEqual([['reported', 'test']]);
+  });
+
   test('links a site that was added afterwards', async () => {
     const { admin, coordinator } = await registerTeam(server.url, organisation);
     const file = lines('Datum;Titel;Locatie', '2025-01-13;Val;Hal 1');

@@ -30,8 +30,9 @@ export function sortRows(batch: PlannedBatch, { byLine }: Matches) {
 }
 
 function viewOf({ row, sheet, incident, siteName }: Row): RowView {
-  const { title, occurredAt, category, severity, status, nearMiss, reference } = incident;
-  return { row, sheet, title, occurredAt, category, severity, status, nearMiss, reference, site: siteName };
+  const { title, occurredAt, category, severity, status, voidReason, nearMiss, reference } = incident;
+  const shown = { title, occurredAt, category, severity, status, voidReason, nearMiss, reference };
+  return { row, sheet, ...shown, site: siteName };
 }
 
 const LISTED_DIFFERENCES = 50;
