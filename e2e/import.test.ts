@@ -102,11 +102,7 @@ test('a corrected register is offered as updates, under the choices that were ma
   await button(page, 'Nog een bestand importeren').click();
 
   const corrected = '1;24-03-15;ochtend;Hand bekneld;Ongeval met verzuim;Gesloten;Nachtploeg';
-  await chooseFile(
-    page,
-    'Kies een bestand',
-    file(corrected, '2;25-01-20;9:00;Diesel gemorst;Milieu;Open;Dag'),
-  );
+  await chooseFile(page, 'Kies een bestand', file(corrected, '2;25-01-20;;Diesel gemorst;Milieu;Open;Dag'));
   await shown(page, 'Hand beknled → Hand bekneld').waitFor();
   await screenshot('import-remembered-phone');
   await page.getByRole('radio', { name: 'Bijwerken' }).click();
@@ -122,7 +118,14 @@ test('a corrected register is offered as updates, under the choices that were ma
   await shown(page, /^Geïmporteerd$/).waitFor();
   await shown(page, 'ochtend').scrollIntoViewIfNeeded();
   await screenshot('import-kept-phone');
-  expect(await page.getByText('00:00').filter({ visible: true }).count()).toBe(0);
+  const midnights = page.getByText('00:00').filter({ visible: true });
+  expect(await midnights.count()).toBe(0);
+  await page.goto(new URL('/incidents', page.url()).href);
+  await shown(page, 'Diesel gemorst').click();
+  await button(page, 'Bewerken').click();
+  await shown(page, 'Melding bewerken').waitFor();
+  await screenshot('import-edit-phone');
+  expect(await midnights.count()).toBe(0);
 });
 
 const osha = fromRoot('../shared/data/registers/osha-severe-injuries.csv.gz');

@@ -18,6 +18,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
 import { useSession } from '../../store/sessionState';
 import { changeReport, reportScope } from '../../store/unfinishedReports';
 import { firstTypedIn, useUnsavedIn } from '../../store/typing';
@@ -49,6 +50,8 @@ export function Circumstances({ report, errors, boxed }: Props) {
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
   const { position, lookup, locate } = useAutomaticPlace(report, sheet === 'place' || sheet === 'weather');
   const { occurredAt, address, addressSource, lat, weather, locationOff } = report.values;
+  const occurrence = { occurredAt, importId: useRecord('incident', report.incidentId)?.importId };
+  const timeUnknown = !dates.hasTime(occurrence);
 
   const typing = useText('typing');
   const scope = reportScope(report.incidentId);
@@ -71,6 +74,7 @@ export function Circumstances({ report, errors, boxed }: Props) {
   }
 
   function describeTime() {
+    if (timeUnknown) return dates.occurred(occurrence);
     const time = format.date(occurredAt, 'time');
     if (isStillNow(report, openedAt)) return t('nowAt', { time });
     if (isToday(occurredAt)) return t('todayAt', { time });
@@ -90,7 +94,7 @@ export function Circumstances({ report, errors, boxed }: Props) {
 
   function zoneNote() {
     // Without a sign-in, the organisation is not known.
-    const zone = !lapsed && dates.otherZone(occurredAt);
+    const zone = !lapsed && !timeUnknown && dates.otherZone(occurredAt);
     return zone ? t('otherZone', { time: dates.time(occurredAt), zone }) : undefined;
   }
 
@@ -143,6 +147,7 @@ export function Circumstances({ report, errors, boxed }: Props) {
         <TimeSheet
           scope={`${scope}/time`}
           occurredAt={occurredAt}
+          timeUnknown={timeUnknown}
           error={errors.occurredAt}
           onChange={(move, time) => change((held) => withTime(held, move(held.values.occurredAt), time))}
           onClose={close}

@@ -19,6 +19,8 @@ type Props = {
   /** What typed text is kept under. */
   scope: string;
   occurredAt: string;
+  /** An imported incident may have only a date. */
+  timeUnknown: boolean;
   error?: string;
   /** `move` gets the time that the report has by then, since the date and the time may be given at once. */
   onChange: (move: (occurredAt: string) => number, time: ReportInput['time']) => void;
@@ -30,7 +32,7 @@ const dayOf = (instant: string | number | Date) => format(instant, 'yyyy-MM-dd')
 const halvesOf = (instant: string) => ({ day: dayOf(instant), time: format(instant, 'HH:mm') });
 
 /** Days and times are those on the user's own wall: the device's zone. */
-export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props) {
+export function TimeSheet({ scope, occurredAt, timeUnknown, error, onChange, onClose }: Props) {
   const t = useText('circumstances');
   const common = useText('common');
   const [today] = useState(() => dayOf(Date.now()));
@@ -80,10 +82,10 @@ export function TimeSheet({ scope, occurredAt, error, onChange, onClose }: Props
         error={day === today ? undefined : error}
       />
       <TimeField
-        required
+        required={!timeUnknown}
         name={`${scope}/time`}
         label={t('time')}
-        value={time}
+        value={timeUnknown ? undefined : time}
         onChange={(picked) => pick({ time: picked })}
         error={day === today ? error : undefined}
       />
