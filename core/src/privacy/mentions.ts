@@ -26,18 +26,39 @@ export const nameKey = (name: string) => wordsIn(name).sort().join(' ');
 const isName = (term: string) => !/[@\d]/.test(term);
 const digitsOf = (term: string) => (/^[\d\s()+./-]{8,}$/.test(term) ? [[term.replace(/\D/g, '')]] : []);
 
+const partsOf = (term: string) =>
+  isName(term) ? wordsIn(term).filter((word) => word.length > 2 && !PARTICLES.has(word)) : [];
+
+interface Options {
+  /** Also takes a first name or a surname on its own. */
+  inPart?: boolean;
+  /** More terms, of people whom the text is hardly about. A part of those counts only if written as a name. */
+  bystanders?: readonly string[];
+}
+
 /** Finds a person's names, addresses and numbers in texts: as whole words, whatever their case and accents. */
 export class Mentions {
   private readonly phrases: string[][];
+  private readonly doubtful: Set<string>;
+  private readonly firstNames: Set<string | undefined>;
 
-  /** `inPart` also takes a first name or a surname on its own. */
-  constructor(terms: readonly string[], { inPart = false } = {}) {
-    const parts = (inPart ? terms.filter(isName) : [])
-      .flatMap(wordsIn)
-      .filter((word) => word.length > 2 && !PARTICLES.has(word));
-    this.phrases = [...terms.map(wordsIn), ...terms.flatMap(digitsOf), ...parts.map((word) => [word])]
+  constructor(terms: readonly string[], { inPart = false, bystanders = [] }: Options = {}) {
+    const all = [...terms, ...bystanders];
+    const parts = inPart ? all.flatMap(partsOf) : [];
+    this.phrases = [...all.map(wordsIn), ...all.flatMap(digitsOf), ...parts.map((word) => [word])]
       .filter((words) => words.length > 0)
       .sort((a, b) => b.length - a.length);
+    const certain = terms.flatMap(partsOf);
+    this.doubtful = new Set(bystanders.flatMap(partsOf).filter((word) => !certain.includes(word)));
+    this.firstNames = new Set(bystanders.map((term) => partsOf(term)[0]));
+  }
+
+  /** "Post fell over" and "a bent post" do not name the Ann Post who closed the report. */
+  private isPlainWord(written: string, opensText: boolean): boolean {
+    const word = fold(written);
+    return (
+      this.doubtful.has(word) && (!/^\p{Lu}/u.test(written) || (opensText && !this.firstNames.has(word)))
+    );
   }
 
   private spansIn(text: string): [start: number, end: number][] {
@@ -49,7 +70,7 @@ export class Mentions {
     const spans: [number, number][] = [];
     for (let at = 0; at < words.length; at++) {
       const phrase = phrases.find((one) => one.every((word, index) => words[at + index] === word));
-      if (!phrase) continue;
+      if (!phrase || (phrase.length === 1 && this.isPlainWord(found[at]![0], at === 0))) continue;
       const [first, last] = [found[at]!, found[at + phrase.length - 1]!];
       spans.push([first.index, last.index + last[0].length]);
       at += phrase.length - 1;

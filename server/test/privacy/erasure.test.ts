@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { wholeFileOf } from '@incident/core/forms/caseFile';
 import { signatureOf, signoffsOf } from '@incident/core/investigation/signoffs';
+import { reviewId } from '@incident/core/records/review';
 import { describe, expect, test } from 'vitest';
 import { addAction, addWebhook, closeIncident, setUp } from '../outbound/setUp';
 import { Client, registerAdmin } from '../support/client';
@@ -242,4 +243,24 @@ describe('a privacy request', () => {
       403,
     );
   });
+});
+
+test('a name is found and erased in a period’s conclusions and in what was written on an action', async () => {
+  const { server, admin, reporter } = await setUp();
+  const period = { firstMonth: '2026-02', lastMonth: '2026-02' };
+  await admin.edit('review', reviewId(admin.orgId, period), { ...period, conclusions: `${NAME} is back.` });
+  const actionId = await addAction(admin, await reporter.report(), { ownerUid: admin.uid });
+  await admin.edit('action', actionId, {
+    workDone: `Instructed ${NAME}`,
+    dueDate: '2099-01-01',
+    dueDateReason: `${NAME} is ill`,
+  });
+  const found = await findingsOf(admin, NAME);
+  expect(found.items.map(({ label, subject }) => [label, subject]).sort()).toEqual([
+    ['Conclusions', '2026-02'],
+    ['What was done', expect.stringMatching(/^#1 /)],
+    ['Why the date moved', expect.stringMatching(/^#1 /)],
+  ]);
+  await erase(admin, found, found.items);
+  expect(await tablesWith(server, MARKER)).toEqual([]);
 });

@@ -100,3 +100,23 @@ test('a clock that jumps ahead erases nothing', async () => {
   await wait(0);
   expect((await admin.all('injury')).map(({ personName }) => personName)).toContain('Zeb Qwarkstra');
 });
+
+test('a voided report expires too, and a member’s surname takes no ordinary word with it', async () => {
+  const { admin, wait } = await closedLongAgo();
+  const member = await admin.invite('reporter', 'Kees Kraan');
+  const description = 'Kees zag dat de kraan zakte, en dhr. Kraan belde.';
+  const id = await member.report({ title: 'Kraan omgevallen', description });
+  await admin.create('injury', { incidentId: id, personName: 'Ada Vlox' });
+  await wait(300);
+  await admin.edit('incident', id, { voidReason: 'duplicate' });
+  await admin.ok('PUT', '/privacy/retention', { years: 1 });
+  await wait(300);
+  expect(await admin.find('incident', id)).toMatchObject({ description });
+
+  await wait(100);
+  expect(await admin.find('incident', id)).toMatchObject({
+    title: 'Kraan omgevallen',
+    description: '[…] zag dat de kraan zakte, en dhr. […] belde.',
+  });
+  expect((await admin.all('injury')).find(({ incidentId }) => incidentId === id)?.personName).toBe('[…]');
+});

@@ -134,7 +134,8 @@ export function labelOf(library: FormLibrary, entity: Entity, field: string, lan
   return key ?? translator('privacy', language)(field === 'email' ? 'email' : 'otherText');
 }
 
-/** "#12 Pallet fell from the rack", or the name of a site. */
-export function subjectOf({ number, title, name }: AnyRecord): string {
+/** "#12 Pallet fell from the rack", the name of a site, or the months of a report. */
+export function subjectOf({ number, title, name, firstMonth, lastMonth }: AnyRecord): string {
+  if (firstMonth) return [...new Set([firstMonth, lastMonth])].join(' – ');
   return [number && `#${number}`, title ?? (typeof name === 'string' ? name : '')].filter(Boolean).join(' ');
 }

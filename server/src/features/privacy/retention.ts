@@ -29,10 +29,11 @@ const INCIDENTS_PER_COMMIT = 20;
 /** They hold names that the product does not know as such, or did before they were emptied. */
 const HOLD_NAMES = ['standardFields.witnesses', 'keptColumns', 'personName'];
 
-/** An imported incident may lack the day on which it was closed. */
-const closedAtOf = ({ closedAt, occurredAt }: Incident) => closedAt ?? occurredAt;
+/** An imported incident may lack the day on which it was closed. Nobody closes a voided one. */
+const closedAtOf = ({ status, closedAt, occurredAt, updatedAt }: Incident) =>
+  status === 'closed' ? (closedAt ?? occurredAt) : updatedAt;
 const isExpired = (incident: Incident, before: string) =>
-  incident.status === 'closed' && closedAtOf(incident) < before;
+  (incident.status === 'closed' || !!incident.voidReason) && closedAtOf(incident) < before;
 
 function yearsBefore(now: number, years: number): string {
   const date = new Date(now);
@@ -57,7 +58,8 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
     involved.map(({ uid }, index) => [uid, derivedId('stand-in', root.record.id, index)]),
   );
   const people: Capacity[] = involved.map(() => 'member');
-  const terms = involved.flatMap(({ name, email = '' }) => [name, email]);
+  const bystanders = involved.flatMap(({ name, email = '' }) => [name, email]);
+  const terms: string[] = [];
   let files = 0;
 
   for (const part of parts) {
@@ -73,7 +75,8 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
     }
   }
 
-  const [whole, inPart] = [new Mentions(terms), new Mentions(terms, { inPart: true })];
+  const whole = new Mentions(terms, { bystanders });
+  const inPart = new Mentions(terms, { bystanders, inPart: true });
   for (const part of parts) {
     if (standIns.size > 0) addTo(plan, part);
     for (const [field, values] of part.values) {
