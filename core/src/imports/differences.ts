@@ -70,6 +70,13 @@ function statedBy({ incident: given, people, assumed, place }: RowRecords, store
     else for (const [key, answer] of Object.entries(value as Answers)) stated.set(`${field}.${key}`, answer);
   }
   if (referenceKey(given.reference) === referenceKey(stored.reference)) stated.delete('reference');
+  // A title that was taken from the description follows it, and no other does.
+  if (
+    assumed.includes('ownTitle') &&
+    stored.description &&
+    !fold(stored.description).startsWith(fold(stored.title.replace(/…$/, '')))
+  )
+    stated.delete('title');
   const intoDay = Date.parse(stored.occurredAt) - Date.parse(given.occurredAt);
   if (assumed.includes('time') && intoDay >= 0 && intoDay < DAY) stated.delete('occurredAt');
   else if (assumed.includes('createdAt') && stored.createdAt === stored.occurredAt)

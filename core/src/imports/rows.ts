@@ -353,6 +353,7 @@ export class RowReader {
     if (this.values.get('injury.dead')) fields.severity ??= 'fatal';
     const assumed = ['status', 'category', 'createdAt'].filter((key) => !this.given.has(key));
     if (voidReason) assumed.push('status');
+    if (this.byKey.has('title') && !this.given.has('title')) assumed.push('ownTitle');
     const date = this.values.get('occurredAt');
     if (!this.given.has('time') && isDated(date) && !date.time) assumed.push('time');
     if (this.findings.some(({ fault }) => fault.code === 'import_no_title')) assumed.push('title');
