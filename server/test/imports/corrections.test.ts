@@ -1,18 +1,19 @@
 import { describe, expect, test, vi } from 'vitest';
 import { registerAdmin, registerTeam } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
-import { contentOf, importFile, lines, sample } from './support';
+import { sample, testWithSamples } from './samples';
+import { contentOf, importFile, lines } from './support';
 
 vi.setConfig({ testTimeout: 120_000 });
 const server = sharedTestServer();
 const organisation = { timeZone: 'Europe/Amsterdam' };
 const newAdmin = () => registerAdmin(server.url, organisation);
 const update = { changedRows: 'update' } as const;
-const [first, second] = [sample('register-v1.csv'), sample('register-v2.csv')];
 const byNumber = async (member) => (await member.all('incident')).sort((a, b) => a.number - b.number);
 
 describe('a corrected register', () => {
-  test('offers its changed rows as updates, and previews the new one', async () => {
+  testWithSamples('offers its changed rows as updates, and previews the new one', async () => {
+    const [first, second] = [sample('register-v1.csv'), sample('register-v2.csv')];
     const admin = await newAdmin();
     await importFile(admin, first);
     const offer = await importFile(admin, second, { dryRun: true });
@@ -47,10 +48,18 @@ describe('a corrected register', () => {
 
   test('never overwrites what was edited in the app', async () => {
     const admin = await newAdmin();
-    await importFile(admin, first);
-    const [gate, stairs] = await byNumber(admin);
-    await admin.edit('incident', gate.id, { title: 'Hand tussen schuifhek', status: 'investigating' });
-    await admin.create('injury', { incidentId: stairs.id, treatment: 'first_aid' });
+    const file = (...rows) => lines('Nr;Datum;Omschrijving;Soort;Status', ...rows);
+    await importFile(
+      admin,
+      file('8;2025-02-13;Duim gekneud;Ongeval;Open', '9;2025-02-14;Uitgegleden;Ongeval;Open'),
+    );
+    const second = file(
+      '8;2025-02-13;Duim gekneusd;Ongeval;Gesloten',
+      '9;2025-02-14;Uitgegleden;Verzuim;Open',
+    );
+    const [thumb, slip] = await byNumber(admin);
+    await admin.edit('incident', thumb.id, { title: 'Duim onder hamer', status: 'investigating' });
+    await admin.create('injury', { incidentId: slip.id, treatment: 'first_aid' });
     const { updates } = await importFile(admin, second, update);
     expect(updates[0].differences.filter(({ stays }) => stays).map(({ field }) => field)).toEqual([
       'title',
@@ -58,8 +67,8 @@ describe('a corrected register', () => {
     ]);
     const [one, two] = await contentOf(admin);
     expect(one).toMatchObject({
-      title: 'Hand tussen schuifhek',
-      description: 'Hand bekneld in hek',
+      title: 'Duim onder hamer',
+      description: 'Duim gekneusd',
       status: 'investigating',
     });
     expect(two.people).toEqual([{ treatment: 'first_aid', bodyParts: [] }]);
@@ -118,6 +127,15 @@ describe('a corrected register', () => {
     expect(await contentOf(admin)).toMatchObject([
       { occurredAt: '2025-01-13T13:30:00.000Z', category: 'property_damage', anyoneHurt: 'no', people: [] },
     ]);
+  });
+
+  test('an empty title cell leaves the title, unless that came from the description', async () => {
+    const admin = await newAdmin();
+    const file = (title, text) =>
+      lines('Nr;Datum;Titel;Omschrijving', `1;2025-01-13;${title};Hij viel`, `2;2025-01-14;;${text}`);
+    await importFile(admin, file('Val van trap', 'Olie gelkt'));
+    await importFile(admin, file('', 'Olie gelekt'), update);
+    expect((await contentOf(admin)).map(({ title }) => title)).toEqual(['Val van trap', 'Olie gelekt']);
   });
 
   test('voids and restores, unless that was decided in the app', async () => {

@@ -7,7 +7,8 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { registerAdmin } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
-import { contentOf, importFile, sample, samplePath } from './support';
+import { hasSamples, sample, samplePath } from './samples';
+import { contentOf, importFile } from './support';
 
 vi.setConfig({ testTimeout: 180_000 });
 const server = sharedTestServer();
@@ -15,7 +16,8 @@ const newAdmin = () => registerAdmin(server.url, { timeZone: 'Europe/Amsterdam' 
 
 test('a workbook that LibreOffice saved: titles, date and time cells, formulas and merged cells', async () => {
   const admin = await newAdmin();
-  expect(await importFile(admin, sample('libreoffice.xlsx'))).toMatchObject({
+  const workbook = await readFile(new URL('registers/libreoffice.xlsx', import.meta.url));
+  expect(await importFile(admin, workbook)).toMatchObject({
     created: 3,
     failed: 0,
     sheetsRead: ['2024 & eerder', '2025'],
@@ -34,8 +36,8 @@ test('a workbook that LibreOffice saved: titles, date and time cells, formulas a
 
 const isInstalled = !spawnSync('soffice', ['--version']).error;
 
-test.skipIf(!isInstalled)(
-  'registers that LibreOffice saves again give the same (skipped where soffice is absent)',
+test.skipIf(!isInstalled || !hasSamples)(
+  'registers that LibreOffice saves again give the same (skipped where soffice or the sample registers are absent)',
   async () => {
     const folder = await mkdtemp(path.join(tmpdir(), 'registers-'));
     onTestFinished(() => rm(folder, { recursive: true }));

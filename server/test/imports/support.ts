@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import type { ImportOptions, ImportReply } from '@incident/core/imports/protocol';
 import { DAY } from '@incident/core/time/calendar';
 import writeExcelFile from 'write-excel-file/node';
@@ -50,10 +48,6 @@ export function workbookOf(worksheets: Record<string, unknown[][]>, date1904 = f
   };
   return writeExcelFile(contents, { features: [{ files: { transform } }] }).toBuffer();
 }
-
-/** Small made-up registers. */
-export const samplePath = (name: string) => fileURLToPath(new URL(`registers/${name}`, import.meta.url));
-export const sample = (name: string) => readFileSync(samplePath(name));
 
 export const lines = (...rows: string[]) => rows.join('\n');
 

@@ -1,7 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 import { registerAdmin, registerTeam } from '../support/client';
 import { sharedTestServer } from '../support/fixture';
-import { contentOf, importFile, lines, sample, sendFile, workbookOf } from './support';
+import { sample, testWithSamples } from './samples';
+import { contentOf, importFile, lines, sendFile, workbookOf } from './support';
 
 vi.setConfig({ testTimeout: 120_000 });
 const server = sharedTestServer();
@@ -11,7 +12,7 @@ const targetsOf = async (admin, file) =>
   (await importFile(admin, file, { dryRun: true })).columns.map(({ target }) => target);
 
 describe('dates and times', () => {
-  test('a column that may start with the year is asked about', async () => {
+  testWithSamples('a column that may start with the year is asked about', async () => {
     const admin = await newAdmin();
     expect((await sendFile(admin, sample('year-first.csv'))).body.error).toMatchObject({
       code: 'import_year_order',
@@ -34,7 +35,7 @@ describe('dates and times', () => {
     expect(await ask('30-03-24', '31-05-24', '15-01-25')).toBeUndefined();
   });
 
-  test('a rough time keeps its row and its words', async () => {
+  testWithSamples('a rough time keeps its row and its words', async () => {
     const admin = await newAdmin();
     expect(await importFile(admin, sample('rough-times.csv'))).toMatchObject({ created: 6, failed: 0 });
     const [first, second, third] = await contentOf(admin);
@@ -83,7 +84,7 @@ describe('dates and times', () => {
 });
 
 describe('worksheets', () => {
-  test('one per year, with a merged date and a sheet of totals', async () => {
+  testWithSamples('one per year, with a merged date and a sheet of totals', async () => {
     const admin = await newAdmin();
     expect(await importFile(admin, sample('sheet-per-year.xlsx'))).toMatchObject({
       created: 4,
@@ -126,7 +127,7 @@ describe('worksheets', () => {
 });
 
 describe('who was hurt', () => {
-  test('counts make injured persons, and the other columns are kept', async () => {
+  testWithSamples('counts make injured persons, and the other columns are kept', async () => {
     const admin = await newAdmin();
     expect(await importFile(admin, sample('counts-and-extras.csv'))).toMatchObject({
       created: 3,
@@ -183,7 +184,7 @@ describe('who was hurt', () => {
     });
   });
 
-  test('an accident without a class has someone hurt, and is a gap beside the rates', async () => {
+  testWithSamples('an accident without a class has someone hurt, and is a gap beside the rates', async () => {
     const admin = await newAdmin();
     await importFile(admin, sample('register-v1.csv'));
     expect(await contentOf(admin)).toMatchObject([{ anyoneHurt: 'yes' }, { anyoneHurt: 'yes' }]);
