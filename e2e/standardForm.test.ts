@@ -175,9 +175,9 @@ describe.each([
     const titles = () => page.getByTestId('incident-card').filter({ visible: true }).allInnerTexts();
     await page.goto('/');
     await openFromMenu(page, say('Incidents', 'Incidenten'));
-    await expect
-      .poll(titles)
-      .toEqual([expect.stringContaining(say('Form complete', 'Formulier compleet')), expect.anything()]);
+    // A desk's table shows flags only, and leaves progress to the filters.
+    const first = width === PHONE ? say('Form complete', 'Formulier compleet') : 'Forklift';
+    await expect.poll(titles).toEqual([expect.stringContaining(first), expect.anything()]);
     await device.screenshot(`list-badges-${language}`);
     for (const filter of ['incomplete', 'flagged']) {
       await page.goto(`/incidents?form=${filter}`);
