@@ -190,6 +190,7 @@ test('an admin manages members and sites', async () => {
 
   await page.goBack();
   await button(page, 'Members and roles').click();
+  await page.getByTestId('member-row').filter({ hasText: 'Bram Smit' }).click();
   await choose(page, /Reporter/, 'Safety coordinator');
   await inDialog(page, 'Save').click();
   await expect.poll(() => colleague.call('GET', '/me')).toMatchObject({ member: { role: 'coordinator' } });

@@ -112,6 +112,8 @@ test('hours are stored when typing ends on a number, and a closed page loses non
   await typeSlowly(page, '9', '');
   // What the field gets when its window is left: a blur, though the cursor stays.
   await month.dispatchEvent('focusout');
+  await month.dispatchEvent('focusin');
+  await page.waitForTimeout(100);
   await page.keyboard.type('500 uur');
   await month.blur();
   await shown(page, 'It is still 10,000.').waitFor();

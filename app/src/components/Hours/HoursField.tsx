@@ -4,6 +4,7 @@ import { useTypedValue, type Reading } from '../../hooks/useTypedValue';
 import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
+import { useIsTyping } from '../../store/typing';
 import type { TextField } from '../kit/TextField';
 import { TypedField } from '../shared/typing/TypedField';
 import { cellName, saveHours, type Cell } from './cells';
@@ -22,6 +23,7 @@ export function HoursField({ cell, saved, onPaste, onNext, ...field }: Props) {
   const t = useText('hours');
   const format = useFormat();
   const describe = useProblemText();
+  const isTyping = useIsTyping(cellName(cell));
 
   function read(text: string): Reading<number | null> {
     try {
@@ -60,7 +62,8 @@ export function HoursField({ cell, saved, onPaste, onNext, ...field }: Props) {
       // Enter moves on: a phone reads the first of these, the web the second.
       submitBehavior="submit"
       blurOnSubmit
-      selectTextOnFocus
+      // Coming back from another window is a focus too, and must not select half a number.
+      selectTextOnFocus={!isTyping}
       onChangeText={change}
       onSubmitEditing={() => {
         void typed.end();
