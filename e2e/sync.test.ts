@@ -124,6 +124,8 @@ test('who signs in after another member sees and sends nothing of theirs; it goe
   await shown(page, 'No incidents yet').waitFor();
   await report(page, 'Second’s report');
   await expect.poll(() => titlesAt(admin)).toEqual(['First’s old report', 'Second’s report']);
+  // The number shows once the device has stored the answer; until then, signing out would warn.
+  await shown(page, '#2').waitFor();
   await page.goto('/settings');
   await button(page, 'Sign out').click();
   await signIn(page, first);
