@@ -37,13 +37,13 @@ function Conclusions({ id, subject }: { id: string; subject: ReviewSubject }) {
   });
   return (
     <>
+      {review && <LostValues entity="review" record={review} />}
       <TypedField
         multiline
         label={t('yourConclusions')}
         hint={t('conclusionsHint', { max: MAX_CONCLUSIONS })}
         typed={typed}
       />
-      {review && <LostValues entity="review" record={review} />}
     </>
   );
 }
