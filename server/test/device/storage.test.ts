@@ -107,28 +107,32 @@ test.each([
 test('evidence that is marked up before it was sent arrives without its original, and without a complaint', async () => {
   const { coordinator } = await newTeam();
   const device = await TestDevice.synced(coordinator);
-  const [original, marked] = [await device.takePhoto(), await device.takePhoto()];
+  const [first, original, marked] = [
+    await device.takePhoto(),
+    await device.takePhoto(),
+    await device.takePhoto(),
+  ];
   const recordId = await device.create('action', {
     incidentId: await device.report(),
     title: 'Fit a guardrail',
     ownerUid: coordinator.uid,
     dueDate: '2030-01-01',
   });
-  await device.engine.save({ entity: 'action', recordId, add: { evidencePaths: [original] } });
-  // The marking is done while the first edit is on its way.
-  const push = gate();
-  device.link = (call) => (call.kind === 'push' ? push.pass().then(call.send) : call.send());
+  await device.engine.save({ entity: 'action', recordId, add: { evidencePaths: [first, original] } });
+  // The marking is done while the first photo is on its way.
+  const upload = gate();
+  device.link = (call) => (call.kind === 'upload' ? upload.pass().then(call.send) : call.send());
   const syncing = device.sync();
-  await push.reached;
+  await upload.reached;
   const replacing = { remove: { evidencePaths: [original] }, add: { evidencePaths: [marked] } };
   await device.engine.save({ entity: 'action', recordId, ...replacing });
   await device.files.remove(mediaIdOf(original));
-  push.open();
+  upload.open();
   await syncing;
   await device.sync();
 
   expect(device.refused).toEqual([]);
-  expect((await coordinator.find('action', recordId)).evidencePaths).toEqual([marked]);
+  expect((await coordinator.find('action', recordId)).evidencePaths).toEqual([first, marked]);
   expect([await statusOfFile(coordinator, original), await statusOfFile(coordinator, marked)]).toEqual([
     404, 200,
   ]);
