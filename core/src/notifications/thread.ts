@@ -6,9 +6,9 @@ import { can } from '../rules/permissions';
 
 /**
  * Who follows an incident's thread: its reporter, those who wrote in it and those who handle the incident.
- * As long as no coordinator is among them, or the author would be talking to nobody, all coordinators do.
+ * As long as no coordinator is among them, all coordinators do.
  */
-export function followersOf(incident: Incident, writerUid: string, records: Records): string[] {
+export function followersOf(incident: Incident, records: Records): string[] {
   const { id, reporterUid, acknowledgedBy } = incident;
   const involved = new Set([
     reporterUid,
@@ -20,8 +20,7 @@ export function followersOf(incident: Incident, writerUid: string, records: Reco
   const coordinators = staffIn(records).flatMap((member) =>
     member.active && can(actorOf(member), 'investigate', incident) ? member.uid : [],
   );
-  const isHeard = [...involved].some((uid) => uid !== writerUid);
-  return [...involved, ...(isHeard && coordinators.some((uid) => involved.has(uid)) ? [] : coordinators)];
+  return [...involved, ...(coordinators.some((uid) => involved.has(uid)) ? [] : coordinators)];
 }
 
 /** Of a member's alerts on one incident, those that stand for messages they have yet to read. */

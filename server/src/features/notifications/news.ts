@@ -59,7 +59,7 @@ export function newsOfEvent(event: DomainEvent, cause: string, records: Records)
     case 'message.posted': {
       const { id, incidentId, authorUid } = event.message;
       const incident = records.get('incident', incidentId);
-      const to = incident ? followersOf(incident, authorUid, records) : [];
+      const to = incident ? followersOf(incident, records) : [];
       return [{ to, except: [authorUid], kind: 'reply', incidentId, cause: id }];
     }
     default:
