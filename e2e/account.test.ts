@@ -80,10 +80,9 @@ describe('without a mail server', () => {
     await continueToSignIn(page, reporter);
 
     await page.goto(link);
-    await chooseNewPassword(page);
     await shown(page, 'This link has expired or was already used.').waitFor();
     await screenshot('reset-used');
-    await button(page, 'Cancel').click();
+    await button(page, 'Continue').click();
     await shown(page, 'No incidents yet').waitFor();
   });
 
