@@ -20,11 +20,11 @@ test('input that found the storage full stays in view, and is stored once there 
   phone.storageIsFull = () => true;
   await keep('first', 'A long text');
   await reloadKept();
-  expect([readKept('first'), useKeptStore.getState().isFull]).toEqual(['A long text', true]);
+  expect([readKept('first'), useKeptStore.getState().writeFailed]).toEqual(['A long text', true]);
 
   phone.storageIsFull = () => false;
   await keep('second', 'Another');
-  expect(useKeptStore.getState().isFull).toBe(false);
+  expect(useKeptStore.getState().writeFailed).toBe(false);
   await launch();
   expect(store().readKept('first')).toBe('A long text');
 });

@@ -12,10 +12,10 @@ interface Kept {
   /** What an earlier run left has been read. */
   loaded: boolean;
   /** The last write failed, so a kill would lose input. */
-  isFull: boolean;
+  writeFailed: boolean;
 }
 
-const empty: Kept = { values: {}, loaded: false, isFull: false };
+const empty: Kept = { values: {}, loaded: false, writeFailed: false };
 export const useKeptStore = create<Kept>(() => empty);
 
 export const readKept = <Value>(name: string) => useKeptStore.getState().values[name] as Value | undefined;
@@ -30,7 +30,7 @@ let unwritten = new Map<string, { value: unknown }>();
 
 /**
  * Shows at once and stores at once, with no timer for a kill to beat. `undefined` removes the value. Keystrokes
- * that come during a write share the next one. Resolves when the write is over, and never rejects: see `isFull`.
+ * that come during a write share the next one. Resolves when the write is over, and never rejects: see `writeFailed`.
  */
 export function keep(name: string, value: unknown): Promise<void> {
   if (value === readKept(name) && useKeptStore.getState().loaded) return writing;
@@ -46,17 +46,17 @@ function write(): Promise<void> {
   const { engine } = currentWorkspace();
   const pending = unwritten;
   return (writing = writing.then(async () => {
-    let isFull = false;
+    let writeFailed = false;
     for (const name of Array.from(pending.keys())) {
       const entry = pending.get(name)!;
       try {
         await engine.keep(name, entry.value);
         if (pending.get(name) === entry) pending.delete(name);
       } catch (error) {
-        isFull ||= error instanceof Refusal && error.problem.code.startsWith('storage_');
+        writeFailed ||= error instanceof Refusal && error.problem.code.startsWith('storage_');
       }
     }
-    if (useKeptStore.getState().isFull !== isFull) useKeptStore.setState({ isFull });
+    if (useKeptStore.getState().writeFailed !== writeFailed) useKeptStore.setState({ writeFailed });
   }));
 }
 

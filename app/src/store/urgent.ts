@@ -1,7 +1,7 @@
 import type { Incident } from '@incident/core/records/incident';
 import { isExpired, isPressing, type Alert } from '@incident/core/records/alert';
 import { awaitsAnswerFrom } from '@incident/core/rules/urgency';
-import { compareText } from '@incident/core/search/keepSorted';
+import { compareCodes } from '@incident/core/search/keepSorted';
 import { useMemo } from 'react';
 import { useNow } from '../hooks/useNow';
 import { useMe, useRecords } from './records';
@@ -14,7 +14,7 @@ export function useAwaitingAnswer(): readonly Incident[] {
     () =>
       incidents
         .filter((incident) => awaitsAnswerFrom(me, incident))
-        .sort((a, b) => compareText(a.urgentAt ?? '', b.urgentAt ?? '')),
+        .sort((a, b) => compareCodes(a.urgentAt ?? '', b.urgentAt ?? '')),
     [incidents, me],
   );
 }

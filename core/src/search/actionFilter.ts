@@ -4,7 +4,7 @@ import type { Member } from '../records/member';
 import { id } from '../records/values';
 import { isOpenAction, isOverdue, isToDo } from '../rules/status';
 import type { Day } from '../time/calendar';
-import { compareText } from './keepSorted';
+import { compareCodes } from './keepSorted';
 import { allOf, flagParam, isOneOf, listParam, type Test } from './params';
 import { keptText, queryParam, wordTests } from './words';
 
@@ -24,9 +24,9 @@ export function mostUrgentFirst(a: Action, b: Action): number {
   const open = isToDo(a);
   if (open !== isToDo(b)) return open ? -1 : 1;
   return (
-    compareText(a.dueDate, b.dueDate) * (open ? 1 : -1) ||
+    compareCodes(a.dueDate, b.dueDate) * (open ? 1 : -1) ||
     priorities.indexOf(b.priority) - priorities.indexOf(a.priority) ||
-    compareText(a.id, b.id)
+    compareCodes(a.id, b.id)
   );
 }
 

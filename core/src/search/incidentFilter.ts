@@ -3,7 +3,7 @@ import { categories, incidentStatuses, severities, type Incident } from '../reco
 import { day, id } from '../records/values';
 import { isOpenIncident } from '../rules/status';
 import { addDays, instantIn, type Day } from '../time/calendar';
-import { compareText, latestMadeFirst } from './keepSorted';
+import { compareCodes, latestMadeFirst } from './keepSorted';
 import { allOf, flagParam, isOneOf, joinList, listParam, splitList, type Test } from './params';
 import { keptText, numberAskedFor, queryParam, wordTests } from './words';
 
@@ -31,7 +31,7 @@ export function statusesOf(status: string | undefined): string[] {
 }
 
 export function newestFirst(a: Incident, b: Incident): number {
-  return compareText(b.occurredAt, a.occurredAt) || latestMadeFirst(a, b);
+  return compareCodes(b.occurredAt, a.occurredAt) || latestMadeFirst(a, b);
 }
 
 export const searchTextOf = keptText<Incident>(({ title, description, reference }) => [

@@ -3,14 +3,14 @@ export type Order<R> = (a: R, b: R) => number;
 /** Beyond this many changes at once, sorting afresh is quicker than placing each one. */
 const MOST_PLACED = 200;
 
-export function compareText(a: string, b: string): number {
+export function compareCodes(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
 type Made = { id: string; createdAt: string };
 
 export function latestMadeFirst(a: Made, b: Made): number {
-  return compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);
+  return compareCodes(b.createdAt, a.createdAt) || compareCodes(b.id, a.id);
 }
 
 function placeOf<R>(sorted: readonly R[], record: R, order: Order<R>): number {

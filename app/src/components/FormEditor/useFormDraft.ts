@@ -11,13 +11,13 @@ export function useFormDraft(published: CustomForm | undefined) {
   const t = useText('report');
   const [edit, setEdit] = useKept<Kept>('customFormDraft');
   const loaded = useKeptStore((state) => state.loaded);
-  const isFull = useKeptStore((state) => state.isFull);
+  const writeFailed = useKeptStore((state) => state.writeFailed);
   return {
     loading: !loaded,
     draft: edit?.draft ?? published,
     isEdited: edit !== undefined,
     isOvertaken: edit !== undefined && edit.basedOn !== published?.id,
-    error: edit && isFull ? t('notKept') : undefined,
+    error: edit && writeFailed ? t('notKept') : undefined,
     change: ({ name, sections }: FormDraft) =>
       setEdit({ draft: { name, sections }, basedOn: edit ? edit.basedOn : published?.id }),
     discard: () => setEdit(undefined),

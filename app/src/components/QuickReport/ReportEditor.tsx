@@ -31,7 +31,7 @@ export function ReportEditor({ report, isReported, onSaved, onDiscarded }: Props
   const t = useText('report');
   const common = useText('common');
   const wide = useWide();
-  const notKept = useKeptStore((state) => state.isFull);
+  const notKept = useKeptStore((state) => state.writeFailed);
 
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
