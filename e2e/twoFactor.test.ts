@@ -79,6 +79,7 @@ test('an admin signs in with a code and requires it, and a coordinator sets it u
   await shown(spare.page, 'Fall from the scaffold').waitFor();
 
   await desk.page.goto('/admin/members');
+  await desk.page.getByTestId('member-row').filter({ hasText: 'Bram Smit' }).click();
   await button(desk.page, 'Clear two-factor: Bram Smit').click();
   await button(desk.page, 'Clear two-factor').click();
   await shown(desk.page, 'Must set up two-factor').waitFor();
