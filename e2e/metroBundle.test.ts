@@ -39,7 +39,10 @@ test('Metro’s bundle reports offline, fills in the form and draws the charts',
   const { page } = device;
   expect(await page.locator('script[src^="/_expo/"]').count()).toBeGreaterThan(0);
 
-  // This export has no service worker to wait for.
+  // A phone has all its code on board. This export has chunks, and no service worker to keep them.
+  await page.route('**/_expo/**', (route) =>
+    route.fulfill({ path: path.join(output, new URL(route.request().url()).pathname) }),
+  );
   device.cable.unplug();
   await device.context.setOffline(true);
   await beginReport(page, 'Clamp fell');
