@@ -5,7 +5,7 @@ import type { HistoryEntry } from '@incident/core/sync/history';
 import type { PullReply } from '@incident/core/sync/protocol';
 import { markersIn } from './markers';
 import { all, find, keyOf, type Json, type Snapshot } from './oracle/records';
-import { viewFor, viewOfRecord, withoutEmpty } from './oracle/rights';
+import { sees, viewFor, viewOfRecord, withoutEmpty } from './oracle/rights';
 import type { Phone } from './phone';
 import { count, type Tally } from './tally';
 import type { World } from './world';
@@ -84,14 +84,16 @@ export async function checkNothingLost({ services: { db }, mirror }: World, outc
     if (saved.wasShownRefused || change.entity === 'alert' || mayBeForgotten(saved, outcome)) continue;
     const about = JSON.stringify(change);
     const result = mirror.answers.get(change.id);
-    // A deletion waits unseen for a record that a restore took away.
+    // A deletion waits unseen for a record that is not found: a restore took it away, or a demotion hid it.
     const record = find(records, change.entity, change.recordId);
-    if (change.op === 'delete') assert(!record, `A deleted record is there: ${about}`);
+    const isFound =
+      record && (result || sees(find(records, 'member', phone.uid)!, change.entity, record, records));
+    if (change.op === 'delete') assert(!isFound, `A deleted record is there: ${about}`);
     else
       assert(result?.status === 'applied', `A saved edit was neither applied nor shown as refused: ${about}`);
 
     // Deleting a record takes its history, its notes and its files along.
-    if (!record || change.createOnly) continue;
+    if (!record || change.op === 'delete' || change.createOnly) continue;
     for (const marker of markersIn(about))
       assert((history + JSON.stringify(record)).includes(marker), `A typed value left no trace: ${about}`);
     const listed = filesOf(change.entity, record).map(mediaIdOf);

@@ -164,8 +164,8 @@ export class Referee {
       return assert.equal(after!.read, before!.read, 'Conflict: unseen news was marked as read');
     const lost = [];
     for (const [field, given] of Object.entries(fields)) {
-      // Steps have rules of their own, and lists merge.
-      if (field === 'status' || Array.isArray(given)) continue;
+      // Steps have rules of their own, and lists merge. A chain of whys is one value.
+      if (field === 'status' || (Array.isArray(given) && field !== 'whys')) continue;
       const last = this.world.mirror.editsOf(entity, recordId, field).at(-1);
       const expected = winnerOf(valueOf(before, field), last, given, editor);
       const isGoneSite = field === 'siteId' && !find(this.records, 'site', String(expected.value));
