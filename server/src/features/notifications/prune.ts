@@ -72,6 +72,7 @@ export const freeAlertRowsJob: JobKind<{ orgId: string; upTo: number }> = {
   name: 'free alert rows',
   retryAfterSeconds: [3600],
   concurrency: 1,
+  isLongTerm: true,
   async run({ db }, { orgId, upTo }) {
     const emptied = db
       .selectFrom('records')
@@ -91,14 +92,19 @@ export const freeAlertRowsJob: JobKind<{ orgId: string; upTo: number }> = {
   },
 };
 
-async function prune({ db, writer, clock }: Services, orgId: string, upTo: number) {
+async function prune({ db, writer, clock }: Services, orgId: string) {
   const { surplus, hasEmptyRows } = await findSurplus(db, orgId, clock.earliest());
   for (const ids of surplus.flatMap((all) => [...chunks(all, AT_ONCE)])) {
     await writer.transact(orgId, (write) => removeTogether(write, ids));
     // SQLite answers without yielding, and requests must get their turn.
     await setImmediate();
   }
-  if (!hasEmptyRows) return;
+  if (!hasEmptyRows && surplus.length === 0) return;
+  const { seq: upTo } = await db
+    .selectFrom('organisations')
+    .select('seq')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
   const runAt = clock.latest() + alertLimits.days * DAY;
   const id = `free alert rows ${orgId} ${Math.floor(runAt / (7 * DAY))}`;
   await enqueue(db, freeAlertRowsJob, { orgId, upTo }, { id, orgId, runAt });
@@ -109,8 +115,8 @@ export const pruneAlerts: PeriodicTask = {
   name: 'prune alerts',
   everySeconds: 3600,
   async run(services) {
-    for (const { id, seq } of await services.db.selectFrom('organisations').select(['id', 'seq']).execute()) {
-      await prune(services, id, seq);
+    for (const { id } of await services.db.selectFrom('organisations').select('id').execute()) {
+      await prune(services, id);
       await setImmediate();
     }
   },

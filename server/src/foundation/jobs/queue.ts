@@ -19,6 +19,8 @@ export interface JobType<Payload, Given = never> {
   retryAfterSeconds: readonly number[];
   /** How many of this kind one process runs at once. Kinds never wait for each other. */
   concurrency?: number;
+  /** It is set months ahead, so a distant time is no sign that the clock has jumped. */
+  isLongTerm?: true;
   run(services: Given, payload: Payload, attempt: Attempt): Promise<void>;
 }
 

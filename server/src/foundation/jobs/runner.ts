@@ -10,7 +10,7 @@ const pollMilliseconds = 1000;
 const leaseMilliseconds = 15_000;
 const defaultConcurrency = 8;
 export const jobsPerLane = 8;
-/** No job is set further ahead than the next morning, so one that is off by more has met a jump of the clock. */
+/** No ordinary job is set further ahead than the next morning, so one that is off by more has met a jump of the clock. */
 const longestWait = 2 * DAY;
 
 type Place = Pick<JobRow, 'kind' | 'lane'>;
@@ -93,7 +93,9 @@ export class JobRunner<Given extends Context> {
   private async recallStranded() {
     const now = this.services.now();
     if (Math.abs(now - this.recalledAt) < longestWait / 2) return;
-    await this.services.db
+    const { db } = this.services;
+    const longTerm = this.kinds.flatMap(({ name, isLongTerm }) => (isLongTerm ? name : []));
+    await db
       .updateTable('jobs')
       .set((eb) => ({
         run_at: 0,
@@ -105,6 +107,7 @@ export class JobRunner<Given extends Context> {
           .end(),
       }))
       .where('run_at', '>', 0)
+      .where(({ not }) => not(isAmong(db, 'kind', JSON.stringify(longTerm))))
       .where((eb) => eb.or([eb('run_at', '<', now - longestWait), eb('run_at', '>', now + longestWait)]))
       .execute();
     this.recalledAt = now;
@@ -194,9 +197,12 @@ export class JobRunner<Given extends Context> {
         conflict
           .column('name')
           .doUpdateSet({ next_at: next })
-          // A time beyond one interval from now means that the clock was put back.
+          // A time well beyond one interval means that the clock was put back. Just beyond, another process was quicker.
           .where((eb) =>
-            eb.or([eb('periodic_runs.next_at', '<=', now), eb('periodic_runs.next_at', '>', next)]),
+            eb.or([
+              eb('periodic_runs.next_at', '<=', now),
+              eb('periodic_runs.next_at', '>', next + leaseMilliseconds),
+            ]),
           ),
       )
       .returning('name')
