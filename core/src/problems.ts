@@ -8,6 +8,8 @@ export interface Problem {
   code: ProblemCode;
   /** In English on the server. The app shows `describeProblem` instead. */
   message: string;
+  /** Gives the text, where `code` has to be a general one that every release of the app acts on. */
+  reason?: ProblemCode;
   field?: string;
   params?: Record<string, string | number>;
   /** Further reasons for the same refusal. */
@@ -21,9 +23,10 @@ export function describeProblem(
   language: Language,
 ): string {
   // A newer server may know a code that this app does not.
-  if (!hasText('problems', found.code as string)) return found.message ?? found.code;
+  const key = found.reason ?? found.code;
+  if (!hasText('problems', key as string)) return found.message ?? found.code;
   const further = (found.also ?? []).map((reason) => describeProblem(reason, language));
-  return [translator('problems', language)(found.code, found.params), ...further].join('. ');
+  return [translator('problems', language)(key, found.params), ...further].join('. ');
 }
 
 export function problem(code: ProblemCode, details: Details = {}): Problem {

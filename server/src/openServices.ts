@@ -5,6 +5,7 @@ import { playedTime, systemTime, type TimeSource } from './foundation/clock/time
 import { openDatabase, readStoreInfo } from './foundation/db/open';
 import { LostFiles } from './foundation/files/lostFiles';
 import { openFiles } from './foundation/files/openFiles';
+import { HeavyWork } from './foundation/heavyWork';
 import { Damage, isCorruption } from './foundation/integrity/damage';
 import { JobRunner } from './foundation/jobs/runner';
 import { createLog } from './foundation/log';
@@ -40,6 +41,7 @@ export async function openServices(
     files,
     commits: new CommitWatcher(db, log),
     sessions: sessionFinder(db),
+    heavyWork: new HeavyWork(),
     secret: await readStoreInfo(db, 'secret'),
     damage,
     clock,

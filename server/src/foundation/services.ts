@@ -1,6 +1,7 @@
 import type { SessionFinder } from './auth/sessions';
 import type { Context } from './context';
 import type { LostFiles } from './files/lostFiles';
+import type { HeavyWork } from './heavyWork';
 import type { JobRunner } from './jobs/runner';
 import type { CommitWatcher } from './records/commitWatcher';
 import type { Writer } from './records/writer';
@@ -12,5 +13,6 @@ export interface Services extends Context {
   commits: CommitWatcher;
   sessions: SessionFinder;
   lostFiles: LostFiles;
+  heavyWork: HeavyWork;
   close(): Promise<void>;
 }
