@@ -1,5 +1,5 @@
 import { CASE_CLASS_OPTIONS } from '@incident/core/forms/content/injury';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { personTitle } from '@incident/core/forms/people';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/kit/AppText';
@@ -37,7 +37,7 @@ export function Injuries({ route, navigation }: ScreenProps<{ drill?: string } |
           : [],
       ),
     )
-    .sort((a, b) => compareText(b.day, a.day));
+    .sort((a, b) => compareCodes(b.day, a.day));
 
   return (
     <Screen title={t('injured', { count: rows.length })} width="narrow" scroll={false}>

@@ -4,7 +4,7 @@ import type { Organisation } from '@incident/core/records/organisation';
 import { hasWork } from '@incident/core/report/input';
 import { mediaIdOf } from '@incident/core/device/entry';
 import { takeTurns } from '@incident/core/device/turns';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { openStorage } from '../device/storage';
 import { adoptReport, savedAs, unfinishedReportsIn } from './unfinishedReports';
 import { currentWorkspace } from './sessionState';
@@ -63,7 +63,7 @@ async function reportsIn({ engine }: Workspace): Promise<UnsignedReport[]> {
       ...{ id, category, occurredAt, photoPaths },
       isReported: status !== 'draft',
     }))
-    .sort((a, b) => compareText(a.occurredAt, b.occurredAt));
+    .sort((a, b) => compareCodes(a.occurredAt, b.occurredAt));
 }
 
 const readDeclined = async () => JSON.parse((await sessionValues.get(DECLINED)) ?? '[]') as string[];

@@ -1,7 +1,7 @@
 import type { Incident } from '@incident/core/records/incident';
 import { isExpired, isPressing, type Alert } from '@incident/core/records/alert';
 import { awaitsAnswerFrom } from '@incident/core/rules/urgency';
-import { compareCodes } from '@incident/core/search/keepSorted';
+import { compareCodes } from '@incident/core/text/order';
 import { useMemo } from 'react';
 import { useNow } from '../hooks/useNow';
 import { useMe, useRecords } from './records';

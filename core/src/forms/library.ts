@@ -3,7 +3,7 @@ import type { Incident } from '../records/incident';
 import type { FormSettings, Industry } from '../records/organisation';
 import type { Section, Question } from '../records/question';
 import { inEveryLanguage, phraseFrom, type Phrase } from '../text/languages';
-import { compareText } from '../text/order';
+import { compareCodes } from '../text/order';
 import { standardProfileLabels, industryLabels } from '../text/vocabulary';
 import {
   placesOf,
@@ -32,7 +32,7 @@ export interface Form {
 /** Newest first. Two admins who publish the same revision offline are ordered by time. */
 export function newestFirst(forms: readonly CustomForm[]): CustomForm[] {
   return [...forms].sort(
-    (a, b) => b.revision - a.revision || compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id),
+    (a, b) => b.revision - a.revision || compareCodes(b.createdAt, a.createdAt) || compareCodes(a.id, b.id),
   );
 }
 

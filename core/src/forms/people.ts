@@ -1,11 +1,11 @@
 import type { Injury } from '../records/injury';
 import type { Language } from '../text/languages';
-import { compareText } from '../text/order';
+import { compareCodes } from '../text/order';
 import { translator } from '../text/translate';
 
 export const inOrderOfRecording = (injuries: readonly Injury[]) =>
   [...injuries].sort(
-    (a, b) => (a.personNumber ?? 0) - (b.personNumber ?? 0) || compareText(a.createdAt, b.createdAt),
+    (a, b) => (a.personNumber ?? 0) - (b.personNumber ?? 0) || compareCodes(a.createdAt, b.createdAt),
   );
 
 /** Which of the incident's people this is, from 1. */

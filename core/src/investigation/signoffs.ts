@@ -4,7 +4,7 @@ import { can, type Viewer } from '../rules/permissions';
 import type { Edit } from '../sync/protocol';
 import { formatDate } from '../text/format';
 import type { Language } from '../text/languages';
-import { compareText } from '../text/order';
+import { compareCodes } from '../text/order';
 import { translator } from '../text/translate';
 import { changedParts, filePrints, reportPrints, type SignedPart } from './fingerprints';
 
@@ -16,7 +16,7 @@ export interface SignoffState {
 
 const timeOf = ({ signedAt, createdAt }: Signoff) => signedAt ?? createdAt;
 const inOrder = (signoffs: readonly Signoff[] = []) =>
-  [...signoffs].sort((a, b) => compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id));
+  [...signoffs].sort((a, b) => compareCodes(timeOf(a), timeOf(b)) || compareCodes(a.id, b.id));
 
 export const lastSignature = ({ signoffs }: CaseFile) =>
   inOrder(signoffs?.filter(({ signed }) => signed)).at(-1);

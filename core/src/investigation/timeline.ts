@@ -1,10 +1,10 @@
 import type { CaseFile } from '../forms/caseFile';
 import type { Moment } from '../records/investigation';
 import type { Notice } from '../records/notice';
-import { compareText } from '../text/order';
+import { compareCodes } from '../text/order';
 
 export const oldestFirst = <R extends { id: string; createdAt: string }>(records: readonly R[] = []) =>
-  [...records].sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id));
+  [...records].sort((a, b) => compareCodes(a.createdAt, b.createdAt) || compareCodes(a.id, b.id));
 
 /** With neither a moment nor a notice, it is the incident itself. */
 export interface TimelineEntry {
@@ -22,5 +22,5 @@ export function timelineOf({ incident, moments, notices = [] }: CaseFile): Timel
     ...notices.flatMap((notice) =>
       notice.notifiedAt ? { id: notice.id, at: notice.notifiedAt, notice } : [],
     ),
-  ].sort((a, b) => compareText(a.at, b.at));
+  ].sort((a, b) => compareCodes(a.at, b.at));
 }

@@ -4,7 +4,7 @@ import type { Member } from '../records/member';
 import { id } from '../records/values';
 import { isOpenAction, isOverdue, isToDo } from '../rules/status';
 import type { Day } from '../time/calendar';
-import { compareCodes } from './keepSorted';
+import { compareCodes } from '../text/order';
 import { allOf, flagParam, isOneOf, listParam, type Test } from './params';
 import { keptText, queryParam, wordTests } from './words';
 

@@ -3,7 +3,8 @@ import { categories, incidentStatuses, severities, type Incident } from '../reco
 import { day, id } from '../records/values';
 import { isOpenIncident } from '../rules/status';
 import { addDays, instantIn, type Day } from '../time/calendar';
-import { compareCodes, latestMadeFirst } from './keepSorted';
+import { compareCodes } from '../text/order';
+import { latestMadeFirst } from './keepSorted';
 import { allOf, flagParam, isOneOf, joinList, listParam, splitList, type Test } from './params';
 import { keptText, numberAskedFor, queryParam, wordTests } from './words';
 

@@ -1,11 +1,9 @@
+import { compareCodes } from '../text/order';
+
 export type Order<R> = (a: R, b: R) => number;
 
 /** Beyond this many changes at once, sorting afresh is quicker than placing each one. */
 const MOST_PLACED = 200;
-
-export function compareCodes(a: string, b: string): number {
-  return a < b ? -1 : a > b ? 1 : 0;
-}
 
 type Made = { id: string; createdAt: string };
 

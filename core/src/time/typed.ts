@@ -1,6 +1,6 @@
 import { fold } from '../text/fold';
 import { spellingsOf } from '../text/languages';
-import { compareText } from '../text/order';
+import { compareCodes } from '../text/order';
 import { labelsFor } from '../text/vocabulary';
 import { addDays, type Day } from './calendar';
 
@@ -50,7 +50,7 @@ function nearestTo({ from, to }: DaySpan, month: number, date: number): Day | un
   const distance = (day: Day) =>
     Math.max(0, Date.parse(from) - Date.parse(day), Date.parse(day) - Date.parse(to));
   const days = [year - 1, year, year + 1].flatMap((near) => existingDay(near, month, date) ?? []);
-  return days.sort((a, b) => distance(a) - distance(b) || compareText(a, b))[0];
+  return days.sort((a, b) => distance(a) - distance(b) || compareCodes(a, b))[0];
 }
 
 /**

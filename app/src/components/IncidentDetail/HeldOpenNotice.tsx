@@ -1,5 +1,5 @@
 import type { Incident } from '@incident/core/records/incident';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { useText } from '../../i18n/useText';
 import { useChildren } from '../../store/records';
 import { Notice } from '../kit/Notice';
@@ -9,7 +9,7 @@ export function HeldOpenNotice({ incident }: { incident: Incident }) {
   const t = useText('messages');
   const last = useChildren('message', incident.id)
     .filter(({ note }) => note?.kind === 'reopened')
-    .sort((a, b) => compareText(a.createdAt, b.createdAt))
+    .sort((a, b) => compareCodes(a.createdAt, b.createdAt))
     .at(-1)?.note;
   if (incident.status !== 'actions_open' || last?.kind !== 'reopened' || !last.byRule) return null;
   return <Notice tone="warning" text={t('heldOpen', { title: last.actionTitle })} />;

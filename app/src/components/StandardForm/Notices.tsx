@@ -3,7 +3,7 @@ import { partyLabels } from '@incident/core/forms/content/parties';
 import { describeNotice } from '@incident/core/forms/describe';
 import { coverKey, coversOf } from '@incident/core/forms/legal/cover';
 import { describeFinding, findingsFor, hasLegalRules } from '@incident/core/forms/legal/flags';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { useState } from 'react';
 import { useText } from '../../i18n/useText';
 import { AppText } from '../kit/AppText';
@@ -23,7 +23,7 @@ export function Notices({ partId, answers }: { partId: string; answers: CaseAnsw
   const wording = useWording();
   const [adding, setAdding] = useState(false);
   const { remove, error } = useRemoval('notice', t('removeNoticeQuestion'), t('removeNoticeHint'));
-  const notices = [...(answers.file.notices ?? [])].sort((a, b) => compareText(a.createdAt, b.createdAt));
+  const notices = [...(answers.file.notices ?? [])].sort((a, b) => compareCodes(a.createdAt, b.createdAt));
 
   return (
     <>

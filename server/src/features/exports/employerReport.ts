@@ -4,7 +4,7 @@ import { causeName, causesOf } from '@incident/core/investigation/causes';
 import { deadlineOf } from '@incident/core/investigation/deadline';
 import { notificationsOf, reportGaps, riskDocumentsOf } from '@incident/core/investigation/reportGaps';
 import { detailsOf } from '@incident/core/sharing/summary';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { translator } from '@incident/core/text/translate';
 import { analysisMethodLabels, controlLevelLabels, documentTypeLabels } from '@incident/core/text/vocabulary';
 import { controlLevels } from '@incident/core/records/action';
@@ -53,7 +53,7 @@ const orMissing = (telling: Telling, blocks: Block[]): Block[] =>
 function keyDates(telling: Telling): Tile[] {
   const { answers, file, date } = telling;
   const t = wordsOf(telling);
-  const [notice] = notificationsOf(answers).sort((a, b) => compareText(a.notifiedAt!, b.notifiedAt!));
+  const [notice] = notificationsOf(answers).sort((a, b) => compareCodes(a.notifiedAt!, b.notifiedAt!));
   const deadline = deadlineOf(file, answers.today);
   const dueOn = deadline && 'dueOn' in deadline ? deadline.dueOn : undefined;
   const moment = (at: string) => ({ value: date(at), note: date(at, 'time') });

@@ -9,7 +9,7 @@ import type { Action } from '@incident/core/records/action';
 import { severities, type Incident } from '@incident/core/records/incident';
 import { memberName } from '@incident/core/records/member';
 import { reviewId } from '@incident/core/records/review';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes, compareText } from '@incident/core/text/order';
 import { translator } from '@incident/core/text/translate';
 import { withoutNames } from '@incident/core/text/withoutNames';
 import type { Db } from '../../foundation/db/tables';
@@ -47,7 +47,7 @@ const gravity = (severity: string | undefined) => severities.findIndex((name) =>
 const worstFirst = (a: IncidentFact, b: IncidentFact) =>
   gravity(b.severity) - gravity(a.severity) ||
   gravity(b.potentialSeverity) - gravity(a.potentialSeverity) ||
-  compareText(a.day, b.day);
+  compareCodes(a.day, b.day);
 
 /** While nobody has said whether anyone was hurt, a title is as telling as when someone was. */
 const mayBeInjuryCase = ({ injuries, category, nearMiss }: IncidentFact, { anyoneHurt }: Incident) =>
@@ -105,7 +105,7 @@ export async function readReviewRecords(
   const owners = ownerUids.map((uid): Owner => {
     const owned = overdue
       .filter(({ ownerUid }) => ownerUid === uid)
-      .sort((a, b) => compareText(a.dueDate, b.dueDate));
+      .sort((a, b) => compareCodes(a.dueDate, b.dueDate));
     return {
       name: memberName(
         members.find(({ id }) => id === uid),

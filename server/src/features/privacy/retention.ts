@@ -8,7 +8,7 @@ import { privacyLimits, type Capacity, type RetentionPreview } from '@incident/c
 import { derivedId } from '@incident/core/records/ids';
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
-import { compareText } from '@incident/core/text/order';
+import { compareCodes } from '@incident/core/text/order';
 import { chunks } from '../../foundation/db/chunks';
 import type { Db } from '../../foundation/db/tables';
 import type { JobKind, PeriodicTask } from '../../foundation/jobs/job';
@@ -45,7 +45,7 @@ async function findExpired(db: Db, orgId: string, before: string) {
   const closedAt = new Map<string, string>();
   for await (const { records } of scanRecords(db, orgId, 'incident'))
     for (const one of records) if (isExpired(one, before)) closedAt.set(one.id, closedAtOf(one));
-  return [...closedAt].sort((a, b) => compareText(b[1], a[1])).map(([id, at]) => ({ id, closedAt: at }));
+  return [...closedAt].sort((a, b) => compareCodes(b[1], a[1])).map(([id, at]) => ({ id, closedAt: at }));
 }
 
 /** What one incident loses. Each member gives way to a stand-in, so that two signatures remain two. */
