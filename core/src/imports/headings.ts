@@ -1,5 +1,6 @@
 import { isNumeric, isPickList, labelIn } from '../forms/definition';
 import { Refusal } from '../problems';
+import { columnLetters } from '../spreadsheet/addresses';
 import { answerHeading } from '../spreadsheet/answerCells';
 import { spreadsheetColumns } from '../spreadsheet/columns';
 import { fold } from '../text/fold';
@@ -69,12 +70,6 @@ export function headerFinder(targets: readonly Target[], given: readonly string[
     });
     return best;
   };
-}
-
-function columnLetters(index: number): string {
-  return (
-    (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26))
-  );
 }
 
 /** Each column gets a name of its own: an unnamed one its letter, a repeated one its letter as well. */

@@ -31,7 +31,9 @@ export function statusesOf(status: string | undefined): string[] {
   return splitList(status).flatMap((name) => (name === 'open' ? openStatuses : name));
 }
 
-export function newestFirst(a: Incident, b: Incident): number {
+type Dated = Pick<Incident, 'id' | 'occurredAt' | 'createdAt'>;
+
+export function newestFirst(a: Dated, b: Dated): number {
   return compareCodes(b.occurredAt, a.occurredAt) || latestMadeFirst(a, b);
 }
 

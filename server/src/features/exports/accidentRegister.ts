@@ -18,8 +18,7 @@ import { dayIn, type Day } from '@incident/core/time/calendar';
 import { setImmediate } from 'node:timers/promises';
 import { chunks } from '../../foundation/db/chunks';
 import type { Block, Cell, DocumentModel, Letterhead } from '../../foundation/documents/model';
-import { writeWorkbook } from '../../foundation/documents/workbook';
-import type { WorksheetValue } from '../../foundation/documents/workbook.worker';
+import { writeWorkbook, type WorksheetValue } from '../../foundation/documents/workbook';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
 import { findRecords, listRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
@@ -165,7 +164,7 @@ export function registerDocument(register: AccidentRegister): DocumentModel {
   };
 }
 
-export function registerWorkbook({ language, names, entries }: AccidentRegister): Promise<Buffer> {
+export function registerWorkbook({ language, names, entries }: AccidentRegister) {
   const t = translator('accidentRegister', language);
   const field = translator('fields', language);
   const question = translator('questions', language);
@@ -176,7 +175,7 @@ export function registerWorkbook({ language, names, entries }: AccidentRegister)
   });
   const dayColumn = (heading: string, day: (line: Line) => Day | undefined) => ({
     ...column(heading, 16, (line) => (day(line) ? new Date(day(line)!) : undefined)),
-    format: 'yyyy-mm-dd',
+    daysOnly: true,
   });
   const columns = [
     dayColumn(t('date'), ({ day }) => day),
@@ -197,10 +196,8 @@ export function registerWorkbook({ language, names, entries }: AccidentRegister)
     { ...dayColumn(t('notifiedOn'), ({ notifiedOn }) => notifiedOn), width: 30 },
     column(t('untold'), 30, ({ untold }) => untold),
   ];
-  const worksheet = {
-    name: translator('formStatus', language)('register'),
-    columns: columns.map(({ value: _value, ...look }) => look),
-    rows: entries,
-  };
-  return writeWorkbook([worksheet], (line) => columns.map(({ value }) => value(line)));
+  function* parts() {
+    for (const part of chunks(entries)) yield part.map((line) => columns.map(({ value }) => value(line)));
+  }
+  return writeWorkbook([{ name: translator('formStatus', language)('register'), columns, parts: parts() }]);
 }

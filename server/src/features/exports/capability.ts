@@ -2,12 +2,12 @@ import { Refusal } from '@incident/core/problems';
 import { id } from '@incident/core/records/values';
 import { allowIf, can } from '@incident/core/rules/permissions';
 import { flagParam } from '@incident/core/search/params';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
 import { documentFormats } from '../../foundation/documents/model';
 import { renderers, sendDocument } from '../../foundation/documents/send';
+import { sendSpooled } from '../../foundation/documents/sendSpooled';
 import { workbookType } from '../../foundation/documents/workbook';
 import { readAccidentRegister, registerDocument, registerWorkbook } from './accidentRegister';
 import { readDossier } from './dossier';
@@ -89,11 +89,9 @@ export const incidentExport: Capability = {
         });
         const name = `accident-register${year ? `-${year}` : ''}`;
         if (query.format === 'pdf') return sendDocument(reply, registerDocument(register), 'pdf', name);
-        const workbook = await registerWorkbook(register);
-        return reply
-          .type(workbookType)
-          .header('content-disposition', contentDisposition(`${name}.xlsx`))
-          .send(workbook);
+        return sendSpooled(reply, { name: `${name}.xlsx`, type: workbookType }, (spool) =>
+          spool.fill(registerWorkbook(register)),
+        );
       },
     );
   },

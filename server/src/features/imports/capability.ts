@@ -10,7 +10,7 @@ import { createAdmission, type Ticket } from './admission';
 import { assess } from './assess';
 import { createPlanner, LARGE_FILE_BYTES } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
-import { openSpool } from './spool';
+import { openSpool } from '../../foundation/files/spool';
 import { storeImport } from './store';
 import { importMigrations } from './tables';
 import { undoImport } from './undo';

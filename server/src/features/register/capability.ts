@@ -1,8 +1,11 @@
 import { incidentFilterSchema } from '@incident/core/search/incidentFilter';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
+import { sendSpooled } from '../../foundation/documents/sendSpooled';
+import { openSpool, type Spool } from '../../foundation/files/spool';
+import { whileAsked } from '../../foundation/heavyWork';
+import { weightOfRegister } from '../../foundation/records/registerWeight';
 import { readRegister } from './readRegister';
 import { spreadsheets } from './spreadsheets';
 
@@ -21,14 +24,22 @@ export const register: Capability = {
           }),
         },
       },
-      async ({ actor, session, query }, reply) => {
-        const options = readExportOptions(query, session);
-        const { contentType, write } = spreadsheets[query.format];
-        const content = await write(await readRegister(services, actor.orgId, query, options));
-        return reply
-          .type(contentType)
-          .header('content-disposition', contentDisposition(`incidents.${query.format}`))
-          .send(content);
+      async ({ actor: { orgId }, session, query }, reply) => {
+        const options = { ...readExportOptions(query, session), signal: whileAsked(reply) };
+        const { type, write } = spreadsheets[query.format];
+        async function make(file: Spool) {
+          const spool = await openSpool();
+          try {
+            const content = await readRegister(services, orgId, query, { ...options, spool });
+            await file.fill(write(content, options.language));
+          } finally {
+            await spool.close();
+          }
+        }
+        const weight = await weightOfRegister(services.db, orgId);
+        return sendSpooled(reply, { name: `incidents.${query.format}`, type }, (file) =>
+          services.heavyWork.run(weight, orgId, () => make(file), options.signal),
+        );
       },
     );
   },

@@ -1,9 +1,12 @@
-import { guestUid } from '@incident/core/records/guest';
-import { formerMemberLabel, guestLabel } from '@incident/core/text/vocabulary';
-import { setImmediate } from 'node:timers/promises';
+import { disclosedCase } from '@incident/core/access/redaction';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import type { Wording } from '@incident/core/forms/describe';
-import type { Incident } from '@incident/core/records/incident';
+import { isIn, monthOf, monthsFrom } from '@incident/core/kpis/period';
+import { guestUid } from '@incident/core/records/guest';
+import { isCounted } from '@incident/core/rules/status';
+import { answerSearch } from '@incident/core/search/answerSearch';
+import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
+import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { answerCells } from '@incident/core/spreadsheet/answerCells';
 import { spreadsheetColumns, type Cell } from '@incident/core/spreadsheet/columns';
 import {
@@ -12,30 +15,34 @@ import {
   injuryWorksheet,
   observationWorksheet,
   type Names,
-  type Worksheet,
+  type Worksheet as Cells,
 } from '@incident/core/spreadsheet/worksheets';
-import { isIn, monthOf, monthsFrom } from '@incident/core/kpis/period';
-import type { Action } from '@incident/core/records/action';
-import { latestMadeFirst } from '@incident/core/search/keepSorted';
-import { disclosedCase } from '@incident/core/access/redaction';
-import { isCounted } from '@incident/core/rules/status';
-import { answerSearch } from '@incident/core/search/answerSearch';
-import { incidentMatcher, newestFirst, type IncidentFilter } from '@incident/core/search/incidentFilter';
 import type { Language } from '@incident/core/text/languages';
-import { dayIn } from '@incident/core/time/calendar';
-import { chunks } from '../../foundation/db/chunks';
+import { translator } from '@incident/core/text/translate';
+import { formerMemberLabel, guestLabel } from '@incident/core/text/vocabulary';
+import { dayIn, wallClock } from '@incident/core/time/calendar';
+import { SpooledRows } from '../../foundation/documents/spooledRows';
+import type { Worksheet } from '../../foundation/documents/workbook';
+import type { Spool } from '../../foundation/files/spool';
+import { serverBusy } from '../../foundation/heavyWork';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
-import { listRecords, scanRecords } from '../../foundation/records/read';
+import { listRecords, readInOrder, summariseRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 
 export interface Register {
-  language: Language;
-  timeZone: string;
-  columns: { heading: string; width: number }[];
-  /** Newest first. A row may be shorter than the headings. */
-  rows: Cell[][];
-  /** The worksheets that follow the incidents in a workbook. */
+  /** Newest first. */
+  incidents: Worksheet;
+  /** The worksheets that follow it in a workbook. */
   further(): Promise<Worksheet[]>;
+}
+
+interface Options {
+  language: Language;
+  injuryData: boolean;
+  /** Holds the rows until the last one has shown which columns there are. */
+  spool: Spool;
+  /** Aborts when nobody waits for the file any more. */
+  signal: AbortSignal;
 }
 
 const ANSWER_WIDTH = 24;
@@ -45,101 +52,134 @@ export async function readRegister(
   { db, now }: Services,
   orgId: string,
   filter: IncidentFilter,
-  { language, injuryData }: { language: Language; injuryData: boolean },
+  { language, injuryData, spool, signal }: Options,
 ): Promise<Register> {
   const library = await readFormLibrary(db, orgId);
   const { timeZone } = library.settings;
   const today = dayIn(timeZone, now());
   const sites = await listRecords(db, orgId, 'site');
+  const siteNames = new Map<string | undefined, string>(sites.map(({ id, name }) => [id, name]));
   const names = new Map((await listRecords(db, orgId, 'member')).map(({ id, name }) => [id, name]));
   names.set(guestUid, guestLabel[language]);
-  const search = answerSearch(library, (uid) => names.get(uid));
-  const people = filter.q && {
-    injuries: await listRecords(db, orgId, 'injury'),
-    statements: await listRecords(db, orgId, 'statement'),
+  const named: Names = {
+    language,
+    member: (uid) => names.get(uid) ?? formerMemberLabel[language],
+    site: (id) => siteNames.get(id),
   };
-  const matches = incidentMatcher(filter, timeZone, people ? search.textsWith(people) : []);
-  const fixed = Object.values(spreadsheetColumns).filter((column) => injuryData || !column.injuryData);
-  const columns = fixed.map(({ heading, width }) => ({ heading: heading[language], width }));
 
-  const numbers = new Map<string, number | undefined>();
-  const answerColumns = new Map<string, number>();
+  /** A spreadsheet knows no zones, so it gets the time on the organisation's clocks, in whole seconds. */
+  const plain = (cell: Cell) =>
+    typeof cell === 'object' ? wallClock(timeZone, cell.instant.replace(/\.\d+Z$/, 'Z')) : cell;
+  function spooled({ name, columns }: Omit<Cells, 'rows'>) {
+    const parts = new SpooledRows(spool);
+    const add = ({ rows }: Pick<Cells, 'rows'>) => parts.add(rows.map((row) => row.map(plain)));
+    return { name, columns, parts, add };
+  }
+
+  // Words are looked for later, with the people of each incident at hand.
+  const mayMatch = incidentMatcher({ ...filter, q: undefined }, timeZone);
+  const all = await summariseRecords(db, orgId, 'incident', (incident) => {
+    const { id, number, occurredAt, createdAt, siteId } = incident;
+    const [month, counts] = [monthOf(dayIn(timeZone, occurredAt)), isCounted(incident)];
+    return { id, number, occurredAt, createdAt, siteId, month, counts, wanted: mayMatch(incident) };
+  });
   const wording: Wording = {
     language,
     timeZone,
     memberName: (uid) => names.get(uid),
-    incidentName: (id) => (numbers.has(id) ? `#${numbers.get(id)}` : undefined),
+    incidentName: (id) => (all.has(id) ? `#${all.get(id)?.number}` : undefined),
   };
 
-  const named: Names = {
-    language,
-    member: (uid) => names.get(uid) ?? formerMemberLabel[language],
-    site: (siteId) => sites.find(({ id }) => id === siteId)?.name,
-  };
-
-  const wanted = new Map<string, Incident>();
-  const counted = new Map<string, Pick<Incident, 'siteId'> & { month: string }>();
-  for await (const { records, deletedIds } of scanRecords(db, orgId, 'incident')) {
-    for (const id of deletedIds) [wanted, counted].forEach((found) => found.delete(id));
-    for (const incident of records) {
-      numbers.set(incident.id, incident.number);
-      const { siteId, occurredAt } = incident;
-      if (isCounted(incident))
-        counted.set(incident.id, { siteId, month: monthOf(dayIn(timeZone, occurredAt)) });
-      if (matches(incident)) wanted.set(incident.id, incident);
-      else wanted.delete(incident.id);
+  const fixed = Object.values(spreadsheetColumns).filter((column) => injuryData || !column.injuryData);
+  const columns = fixed.map(({ heading, width }) => ({ heading: heading[language], width }));
+  const answerColumns = new Map<string, number>();
+  function rowOf(answers: CaseAnswers): Cell[] {
+    const { incident } = answers.file;
+    const row = { incident, answers, language, reporterName: names.get(incident.reporterUid) };
+    const cells = fixed.map((column) => column.cell(row));
+    for (const { key, heading, cell } of answerCells(answers, wording)) {
+      const id = `${key} ${heading}`;
+      const index = answerColumns.get(id) ?? columns.push({ heading, width: ANSWER_WIDTH }) - 1;
+      answerColumns.set(id, index);
+      cells[index] = cell;
     }
+    return cells;
   }
 
-  const rows: Cell[][] = [];
-  const actions: Action[] = [];
-  const injuries = injuryWorksheet([], named);
-  for (const incidents of chunks([...wanted.values()].sort(newestFirst))) {
-    for (const file of await readCaseFiles(db, orgId, incidents, sites)) {
-      const answers = disclosedCase(new CaseAnswers(library, file, today), { injuryData });
-      const row = {
-        incident: file.incident,
-        answers,
-        language,
-        reporterName: names.get(file.incident.reporterUid),
-      };
-      const cells = fixed.map((column) => column.cell(row));
-      for (const { key, heading, cell } of answerCells(answers, wording)) {
-        const id = `${key} ${heading}`;
-        const index = answerColumns.get(id) ?? columns.push({ heading, width: ANSWER_WIDTH }) - 1;
-        answerColumns.set(id, index);
-        cells[index] = cell;
-      }
-      rows.push(cells);
-      actions.push(...answers.actions.map((action) => ({ ...action, incidentNumber: file.incident.number })));
-      if (answers.people.length > 0) injuries.rows.push(...injuryWorksheet(answers.people, named).rows);
-    }
-    await setImmediate();
-  }
-
-  /** Of the filter, only the period and the site bear on hours, and on observations with their actions. */
-  async function further(): Promise<Worksheet[]> {
-    const { from = '', to = today, site } = filter;
-    const observations = (await listRecords(db, orgId, 'observation'))
-      .filter(
-        ({ createdAt, siteId }) =>
-          isIn(dayIn(timeZone, createdAt), { from, to }) && (!site || siteId === site),
-      )
-      .sort(latestMadeFirst);
-    const observed = new Set<string | undefined>(observations.map(({ id }) => id));
-    const onObservations = (observed.size > 0 ? await listRecords(db, orgId, 'action') : []).filter(
-      ({ observationId }) => observed.has(observationId),
+  const incidents = spooled({ name: translator('register', language)('worksheet'), columns });
+  const actions = spooled(actionWorksheet([], named));
+  const injuries = spooled(injuryWorksheet([], named));
+  const search = answerSearch(library, (uid) => names.get(uid));
+  const wanted = [...all.values()].filter((incident) => incident.wanted).sort(newestFirst);
+  for await (const part of readInOrder(db, orgId, 'incident', wanted)) {
+    if (signal.aborted) throw serverBusy();
+    const files = await readCaseFiles(db, orgId, part, sites);
+    const people = filter.q && {
+      injuries: files.flatMap((file) => file.injuries),
+      statements: files.flatMap((file) => file.statements),
+    };
+    const matches = incidentMatcher(filter, timeZone, people ? search.textsWith(people) : []);
+    const cases = files
+      .filter(({ incident }) => matches(incident))
+      .map((file) => disclosedCase(new CaseAnswers(library, file, today), { injuryData }));
+    const theirActions = cases.flatMap(({ actions: own, file }) =>
+      own.map((action) => ({ ...action, incidentNumber: file.incident.number })),
     );
-    const facts = { sites, hours: await listRecords(db, orgId, 'hours'), incidents: [...counted.values()] };
-    const [first] = [...facts.hours, ...facts.incidents].map(({ month }) => month).sort();
+    await incidents.add({ rows: cases.map(rowOf) });
+    await actions.add(actionWorksheet(theirActions, named));
+    await injuries.add(
+      injuryWorksheet(
+        cases.flatMap((answers) => answers.people),
+        named,
+      ),
+    );
+  }
+
+  // Of the filter, only the period and the site bear on hours, and on observations with their actions.
+  const { from = '', to = today, site } = filter;
+
+  async function readObservations() {
+    const observed = await summariseRecords(db, orgId, 'observation', ({ id, createdAt, siteId }) =>
+      isIn(dayIn(timeZone, createdAt), { from, to }) && (!site || siteId === site)
+        ? { id, createdAt }
+        : undefined,
+    );
+    const observations = spooled(observationWorksheet([], named));
+    for await (const part of readInOrder(
+      db,
+      orgId,
+      'observation',
+      [...observed.values()].sort(latestMadeFirst),
+    ))
+      await observations.add(observationWorksheet(part, named));
+    if (observed.size === 0) return observations;
+    const theirs = await summariseRecords(db, orgId, 'action', ({ id, observationId = '' }) =>
+      observed.has(observationId) ? { id } : undefined,
+    );
+    for await (const part of readInOrder(db, orgId, 'action', [...theirs.values()]))
+      await actions.add(actionWorksheet(part, named));
+    return observations;
+  }
+
+  async function readHours() {
+    const counted = [...all.values()].filter(({ counts }) => counts);
+    const facts = { sites, hours: await listRecords(db, orgId, 'hours'), incidents: counted };
+    const [first] = [...new Set([...facts.hours, ...counted].map(({ month }) => month))].sort();
     const start = from ? monthOf(from) : first;
     const months = start ? monthsFrom(start, monthOf(to < today ? to : today)) : [];
-    return [
-      actionWorksheet([...actions, ...onObservations], named),
-      observationWorksheet(observations, named),
-      hoursWorksheet(facts, months, site, named),
-      ...(injuryData ? [injuries] : []),
-    ];
+    const cells = hoursWorksheet(facts, months, site, named);
+    const hours = spooled(cells);
+    await hours.add(cells);
+    return hours;
   }
-  return { language, timeZone, columns, rows, further };
+
+  return {
+    incidents,
+    further: async () => [
+      actions,
+      await readObservations(),
+      await readHours(),
+      ...(injuryData ? [injuries] : []),
+    ],
+  };
 }

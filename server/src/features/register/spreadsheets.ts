@@ -1,20 +1,12 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-import type { Cell } from '@incident/core/spreadsheet/columns';
 import { withDecimalMark } from '@incident/core/text/format';
+import type { Language } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
-import { wallClock } from '@incident/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
-import { chunks } from '../../foundation/db/chunks';
 import { workbookType, writeWorkbook } from '../../foundation/documents/workbook';
 import type { Register } from './readRegister';
 
-/** A spreadsheet knows no zones, so it gets the time on the organisation's clocks, in whole seconds. */
-const plain = (cell: Cell, timeZone: string) =>
-  typeof cell === 'object' ? wallClock(timeZone, cell.instant.replace(/\.\d+Z$/, 'Z')) : cell;
-
 /** Excel reads a CSV by its own locale: in Dutch that means semicolons and decimal commas. */
-async function* csvParts({ language, timeZone, columns, rows }: Register) {
+async function* writeCsv({ incidents: { columns, parts } }: Register, language: Language) {
   const delimiter = translator('formats', language)('csvSeparator');
   const write = (lines: unknown[][]) =>
     stringify(lines, {
@@ -29,23 +21,15 @@ async function* csvParts({ language, timeZone, columns, rows }: Register) {
     });
   // The byte order mark tells Excel that this is UTF-8.
   yield `\uFEFF${write([columns.map(({ heading }) => heading)])}`;
-  for (const part of chunks(rows)) {
-    yield write(part.map((row) => columns.map((_, index) => plain(row[index], timeZone))));
-    await setImmediate();
-  }
+  for await (const rows of parts) yield write(rows.map((row) => columns.map((_, index) => row[index])));
 }
 
 export const spreadsheets = {
-  csv: {
-    contentType: 'text/csv; charset=utf-8',
-    write: (register: Register) => Readable.from(csvParts(register)),
-  },
+  csv: { type: 'text/csv; charset=utf-8', write: writeCsv },
   xlsx: {
-    contentType: workbookType,
-    write: async ({ language, timeZone, columns, rows, further }: Register) =>
-      writeWorkbook(
-        [{ name: translator('register', language)('worksheet'), columns, rows }, ...(await further())],
-        (row) => row.map((cell) => plain(cell, timeZone)),
-      ),
+    type: workbookType,
+    async *write({ incidents, further }: Register) {
+      yield* writeWorkbook([incidents, ...(await further())]);
+    },
   },
 };

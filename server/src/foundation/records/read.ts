@@ -123,6 +123,40 @@ export async function* scanRecords<E extends Entity>(
   }
 }
 
+/** A little of every record of a kind, by id, for work that cannot hold them whole. `undefined` leaves one out. */
+export async function summariseRecords<E extends Entity, Summary>(
+  db: Db,
+  orgId: string,
+  entity: E,
+  summarise: (record: RecordOf[E]) => Summary | undefined,
+): Promise<Map<string, Summary>> {
+  const summaries = new Map<string, Summary>();
+  for await (const { records, deletedIds } of scanRecords(db, orgId, entity)) {
+    for (const id of deletedIds) summaries.delete(id);
+    for (const record of records) {
+      const summary = summarise(record);
+      if (summary === undefined) summaries.delete(record.id);
+      else summaries.set(record.id, summary);
+    }
+  }
+  return summaries;
+}
+
+/** These records in this order, in slices between which other requests are served. */
+export async function* readInOrder<E extends Entity>(
+  db: Db,
+  orgId: string,
+  entity: E,
+  wanted: readonly { id: string }[],
+): AsyncGenerator<RecordOf[E][]> {
+  for (const part of chunks(wanted)) {
+    const ids = part.map(({ id }) => id);
+    const found = new Map((await findRecords(db, orgId, entity, ids)).map((record) => [record.id, record]));
+    yield ids.flatMap((id) => found.get(id) ?? []);
+    await setImmediate();
+  }
+}
+
 export async function isDeleted(db: Db, orgId: string, entity: Entity, id: string): Promise<boolean> {
   return (await findRows(db, orgId, entity, [id])).at(0)?.data === null;
 }
