@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { Mentions } from '../src/privacy/mentions';
 import { addressesIn } from '../src/sharing/links';
+import { withoutNames } from '../src/text/withoutNames';
 
 const terms = ['René van der Wal', 'r.wal@example.test', '06-12345678'];
 
@@ -14,6 +15,13 @@ test.each([
 ])('the mentions in "%s"', (text, whole, inPart) => {
   expect(new Mentions(terms).masked(text)).toBe(whole);
   expect(new Mentions(terms, { inPart: true }).masked(text)).toBe(inPart);
+});
+
+test('an erasure and a report take the same words for parts of a name', () => {
+  const [name, text] = ['Mevr. Li de Wit', 'Mevr. Li hit De Ruyter, said Wit'];
+  const expected = 'Mevr. […] hit De Ruyter, said […]';
+  expect(new Mentions([name], { inPart: true }).masked(text)).toBe(expected);
+  expect(withoutNames([name], '[…]')(text)).toBe(expected);
 });
 
 test.each([

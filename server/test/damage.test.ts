@@ -86,6 +86,24 @@ test.each(['organisation', 'member', 'site', 'action', 'alert'])(
   },
 );
 
+test('a damaged action keeps its incident open, and its observation unresolved', async () => {
+  const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
+  onTestFinished(server.close);
+  const { admin } = await registerTeam(server.url);
+  const incidentId = await admin.report({ severity: 'minor' });
+  const observationId = await admin.create('observation', { type: 'unsafe_situation', title: 'Loose rail' });
+  for (const parent of [{ incidentId }, { observationId }]) {
+    const action = { ...parent, title: 'Mend it', ownerUid: admin.uid, dueDate: '2099-01-01' };
+    await changeText(server.services.db, await admin.create('action', action), 'Mend', 'Bend');
+  }
+  const results = await admin.push([
+    { entity: 'incident', recordId: incidentId, fields: { status: 'closed' } },
+    { entity: 'observation', recordId: observationId, fields: { resolved: true } },
+    { entity: 'incident', recordId: incidentId, fields: { title: 'Other work goes on' } },
+  ]);
+  expect(results.map(({ error }) => error?.code)).toEqual(['record_damaged', 'record_damaged', undefined]);
+});
+
 describe('the embedded store', () => {
   async function setUp() {
     const env = { DATA_DIR: await scratchFolder(), LOG_LEVEL: 'silent' };

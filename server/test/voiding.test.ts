@@ -71,6 +71,7 @@ test('voiding answers an urgent report, but hides no injury that is reported aft
   ];
   for (const id of [hurt, unhurt]) await voidIt(coordinator, id, 'duplicate');
   expect(await reporter.find('incident', hurt)).toMatchObject({ acknowledgedBy: coordinator.uid });
+  expect(await reporter.all('alert')).toEqual([]);
   await reporter.edit('incident', unhurt, { anyoneHurt: 'yes' });
   expect(await coordinator.all('alert')).toContainEqual(
     expect.objectContaining({ kind: 'urgent', incidentId: unhurt }),

@@ -2,9 +2,11 @@ import type { Kind } from '../kinds/kind';
 import { kindOf } from '../kinds/kinds';
 import type { AnyRecord } from '../records/entities';
 import { ERASED, erasedKey } from '../records/erasure';
+import { isDerivedId } from '../records/ids';
 import type { Overwritten } from '../records/lostValues';
 import type { Stamp, Stamps } from '../records/stamps';
 import { distance } from '../rules/machines';
+import type { Actor } from '../rules/permissions';
 import type { Write } from './write';
 import { valueAt } from './fields';
 
@@ -21,12 +23,17 @@ function goesBack({ entity, before, after }: Write): boolean {
   return machine !== undefined && distance(machine, statusOf(before), statusOf(after)) < 0;
 }
 
-export function withStamps(
+/** A record's stamps after a write. Two devices can each create a derived id, and its first values then conflict. */
+export function stampsAfter(
   stamps: Stamps | undefined,
-  fields: readonly string[],
-  stamp: Stamp,
   write: Write,
-): Stamps {
+  stamp: Stamp,
+  { via }: Actor,
+): Stamps | undefined {
+  const { id, before, after } = write;
+  if (!after || (!before && !(via === 'app' && isDerivedId(id)))) return undefined;
+  // A first status is no step.
+  const fields = before ? write.fields : write.fields.filter((field) => field !== 'status');
   const keys = write.erased ? [...fields, ...write.erased.map(erasedKey)] : fields;
   const next = { ...stamps, ...Object.fromEntries(keys.map((key) => [key, stamp])) };
   if (!fields.includes('status') && !write.reopens) return next;

@@ -110,7 +110,7 @@ export function markedIfUnsigned(
   if (key !== 'managementSignoff') return text;
   const t = translator('investigation', language);
   if (!answers.placeOf(key) || !answers.isFixed(key)) return `${text} (${t('entered')})`;
-  const last = answers.signoffs().findLast(({ state }) => state !== 'asked');
+  const last = answers.signoffs().findLast(({ signoff }) => signoff.signed);
   return last?.state === 'changed' ? `${text} (${t('outdated')})` : text;
 }
 

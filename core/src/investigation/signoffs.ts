@@ -10,7 +10,7 @@ import { changedParts, filePrints, reportPrints, type SignedPart } from './finge
 
 export interface SignoffState {
   signoff: Signoff;
-  state: 'asked' | 'signed' | 'changed';
+  state: 'asked' | 'declined' | 'signed' | 'changed';
   changed: SignedPart[];
 }
 
@@ -35,7 +35,8 @@ export function signoffsOf(file: CaseFile): SignoffState[] {
   const [report, rest] = [reportPrints(file), filePrints(file)];
   return standing(file.signoffs).map((signoff) => {
     const changed = [...changedParts(signoff.seenReport, report), ...changedParts(signoff.seenFile, rest)];
-    return { signoff, changed, state: !signoff.signed ? 'asked' : changed.length ? 'changed' : 'signed' };
+    if (!signoff.signed) return { signoff, changed, state: signoff.declineReason ? 'declined' : 'asked' };
+    return { signoff, changed, state: changed.length ? 'changed' : 'signed' };
   });
 }
 
@@ -45,7 +46,8 @@ export function describeSignoff(
   timeZone: string,
 ): string[] {
   const t = translator('investigation', language);
-  const date = formatDate(timeOf(signoff), 'dateTime', language, timeZone);
+  const date = formatDate(signoff.declinedAt ?? timeOf(signoff), 'dateTime', language, timeZone);
+  if (signoff.declineReason) return [t('declined', { date }), signoff.declineReason];
   const parts = changed.map((part) => t(`part.${part}`)).join(', ');
   return [
     t(signoff.signed ? 'signed' : 'asked', { date }),

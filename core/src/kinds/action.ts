@@ -93,7 +93,9 @@ export const actionKind: Kind<Action> = {
     if (!before || !onlyProgress) allowIf(canEditAction(actor, action, origin));
     if (touched.some((field) => evidenceFields.includes(field)))
       allowIf(can(actor, 'workOnAction', action, origin));
-    if (touched.includes('status')) allowIf(canMoveAction(actor, action, after.status, origin));
+    // Also as its next owner, so that one change cannot take an action over and verify it.
+    for (const ownerUid of touched.includes('status') ? [action.ownerUid, after.ownerUid] : [])
+      allowIf(canMoveAction(actor, { ...action, ownerUid }, after.status, origin));
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
     // Evidence may still arrive late, but removing it destroys what a verification or closure rests on.
     const dropsEvidence = before && evidenceIn(before).some((one) => !evidenceIn(after).includes(one));

@@ -1,5 +1,6 @@
 import { Refusal } from '../problems';
 import { hoursWorked, hoursId, type Hours } from '../records/hours';
+import { lostValuesSchema } from '../records/lostValues';
 import { id, month } from '../records/values';
 import { allowIf, can } from '../rules/permissions';
 import type { Kind } from './kind';
@@ -10,11 +11,12 @@ export const hoursKind: Kind<Hours> = {
     month,
     siteId: id,
     hours: hoursWorked,
+    lostValues: lostValuesSchema,
   },
   required: ['month'],
   permit: ({ actor }) => allowIf(can(actor, 'enterHours')),
   decide({ before, after, touched, authority, records }) {
-    const moved = before && touched.find((field) => field !== 'hours');
+    const moved = before && touched.find((field) => field !== 'hours' && field !== 'lostValues');
     if (moved) throw new Refusal('fixed_field', { field: moved });
     if (after.id !== hoursId(after.orgId, after.month, after.siteId)) {
       throw new Refusal('invalid', { field: 'recordId' });

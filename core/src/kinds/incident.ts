@@ -33,10 +33,11 @@ import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
 import { keepClosedForm, keepNotices, keepSiteNames } from './keepShown';
 import type { Proposal, Kind } from './kind';
-import { requireSite, requireMembers } from './references';
+import { requireSite, requireMembers, soundActionsOf } from './references';
 import { decideUrgency } from './urgency';
 
-function decideStatus({ actor, at, before, after, records }: Proposal<Incident>): void {
+function decideStatus(proposal: Proposal<Incident>): void {
+  const { actor, at, before, after } = proposal;
   if (after.status !== 'closed') delete after.closeReason;
   // History comes in as it stood: the status flow does not apply to it.
   if (actor.via === 'import') return;
@@ -45,7 +46,7 @@ function decideStatus({ actor, at, before, after, records }: Proposal<Incident>)
   }
   if (after.status === before?.status) return;
   if (after.status === 'closed') {
-    requireClosable(after, records.children('action', after.id));
+    requireClosable(after, soundActionsOf(proposal, after.id));
     after.closedAt = at;
   } else delete after.closedAt;
 }

@@ -18,6 +18,8 @@ export interface Authority {
   /** The number for the next new incident. It is used up only if the change is applied. */
   nextNumber: number;
   isDeleted(entity: Entity, id: string): boolean;
+  /** Such a record is missing from its parent's `children`. */
+  hasDamagedChild(entity: Entity, parentId: string): boolean;
   stampsOf(entity: Entity, id: string): Stamps | undefined;
   /** The conflicts that the actor's own changes to this record have met. */
   conflictsMetOn(recordId: string): (Overwritten & { changeId: string })[];
@@ -94,8 +96,6 @@ export interface Kind<R extends BaseRecord> {
   prepare?(values: Map<string, unknown>, before: R | undefined, change: Change, context: WriteContext): void;
   /** Whether the stored value was filled in by a machine, and so gives way without a conflict. */
   isAutomatic?(record: R, field: string): boolean;
-  /** Two devices can each create it, under one id. Its first values are stamped, so that they meet as a conflict. */
-  stampsCreation?: true;
   /** May this actor make this change? Sees the whole change, also the fields that go on to lose a conflict. */
   permit(proposal: Proposal<R>): void;
   /** Checks the outcome, derives fields and writes consequences. */

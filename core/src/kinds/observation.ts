@@ -18,15 +18,16 @@ import {
 import { allowIf, can } from '../rules/permissions';
 import { openActionBlockers } from '../rules/status';
 import type { Kind, Proposal } from './kind';
-import { requireSite } from './references';
+import { requireSite, soundActionsOf } from './references';
 
-function decideResolved({ actor, at, records, after }: Proposal<Observation>): void {
+function decideResolved(proposal: Proposal<Observation>): void {
+  const { actor, at, after } = proposal;
   if (!after.resolved) {
     delete after.resolvedBy;
     delete after.resolvedAt;
     return;
   }
-  const [blocker] = openActionBlockers(records.children('action', after.id), 'resolved');
+  const [blocker] = openActionBlockers(soundActionsOf(proposal, after.id), 'resolved');
   if (blocker) throw new Refusal(blocker);
   after.resolvedBy = actor.uid;
   after.resolvedAt = at;

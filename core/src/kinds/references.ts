@@ -1,5 +1,5 @@
 import { Refusal } from '../problems';
-import type { Proposal } from './kind';
+import type { Proposal, WriteContext } from './kind';
 
 // Only the server checks references: a device may not have pulled the member or site yet.
 
@@ -17,4 +17,10 @@ export function requireSite({ authority, records, after, touched }: Proposal<{ s
   if (!authority || !after.siteId || !touched.includes('siteId') || records.get('site', after.siteId)) return;
   if (!authority.isDeleted('site', after.siteId)) throw new Refusal('unknown_site', { field: 'siteId' });
   delete after.siteId;
+}
+
+/** The actions that a closing rests on. Nobody can tell whether a damaged one was done. */
+export function soundActionsOf({ records, authority }: WriteContext, parentId: string) {
+  if (authority?.hasDamagedChild('action', parentId)) throw new Refusal('record_damaged');
+  return records.children('action', parentId);
 }

@@ -16,7 +16,6 @@ export const reviewKind: Kind<Review> = {
     lostValues: lostValuesSchema,
   },
   required: ['firstMonth', 'lastMonth'],
-  stampsCreation: true,
   permit: ({ actor }) => allowIf(can(actor, 'export')),
   decide({ before, after, touched }) {
     const moved = before && touched.find((field) => field !== 'conclusions' && field !== 'lostValues');

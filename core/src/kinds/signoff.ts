@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { wholeFileOf } from '../forms/caseFile';
 import { filePrints, reportPrints } from '../investigation/fingerprints';
 import { Refusal } from '../problems';
-import type { Signoff } from '../records/investigation';
-import { id, name } from '../records/values';
+import { isUnanswered, type Signoff } from '../records/investigation';
+import { id, name, text, textLimits } from '../records/values';
 import { actorOf } from '../rules/members';
 import { allowIf, can } from '../rules/permissions';
 import { partOfFile } from './investigation';
@@ -36,6 +36,8 @@ function unshare({ id: own, incidentId, ownerUid, didShare }: Signoff, { records
 /** The device says what it showed. What it could not show is taken as it stands when the signature arrives. */
 function sign({ actor, authority, records, at, after, incident }: Proposal<Signoff>): void {
   after.signedAt = at;
+  delete after.declineReason;
+  delete after.declinedAt;
   after.sawFile = can(actor, 'seeInjuries');
   if (!authority || !incident) return;
   const file = wholeFileOf(records, incident);
@@ -46,7 +48,14 @@ function sign({ actor, authority, records, at, after, incident }: Proposal<Signo
 export const signoffKind: Kind<Signoff> = {
   collection: 'signoffs',
   parent: partOfFile.parent,
-  fields: { incidentId: id, ownerUid: id, signed: z.literal(true), seenReport: prints, seenFile: prints },
+  fields: {
+    incidentId: id,
+    ownerUid: id,
+    signed: z.literal(true),
+    seenReport: prints,
+    seenFile: prints,
+    declineReason: text(textLimits.message),
+  },
   required: ['ownerUid'],
   sensitiveFields: { seenFile: 'health' },
   create: partOfFile.create,
@@ -62,19 +71,24 @@ export const signoffKind: Kind<Signoff> = {
     // An API key acts under a member's name, but is not that member.
     const isSigner = actor.uid === after.ownerUid && actor.via !== 'api' && can(actor, 'see', incident);
     if (touched.some((field) => signature.includes(field))) allowIf(isSigner && after.signed === true);
+    if (touched.includes('declineReason')) allowIf(isSigner && !before?.signed);
     if (incident?.status === 'draft') throw new Refusal('incident_is_draft');
   },
 
   decide(proposal) {
-    const { before, after } = proposal;
+    const { at, before, after, touched } = proposal;
     if (!before) {
       requireMembers(proposal, 'ownerUid', [after.ownerUid]);
       shareWithSigner(proposal);
+    }
+    if (touched.includes('declineReason')) {
+      if (!after.declineReason) throw new Refusal('required', { field: 'declineReason' });
+      after.declinedAt = at;
     }
     if (after.signed && !before?.signed) sign(proposal);
   },
 
   beforeDelete: unshare,
-  permitDelete: ({ signed }, { actor }) => allowIf(can(actor, 'investigate') && !signed),
+  permitDelete: (signoff, { actor }) => allowIf(can(actor, 'investigate') && isUnanswered(signoff)),
   audience: 'involved',
 };

@@ -29,6 +29,7 @@ const takes: Record<AlertKind, Verb | 'owner'> = {
   reportLate: 'seeInjuries',
   toSign: 'see',
   signed: 'investigate',
+  declined: 'investigate',
   rule: 'see',
 };
 

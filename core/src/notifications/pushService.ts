@@ -34,6 +34,7 @@ const tabs: Partial<Record<Push['kind'], string>> = {
   reportDue: 'investigation',
   reportLate: 'investigation',
   signed: 'investigation',
+  declined: 'investigation',
 };
 
 /** The screen that a notification opens, from the bell, a tap or a mail. */

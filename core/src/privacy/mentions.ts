@@ -1,24 +1,8 @@
 import { ERASED } from '../records/erasure';
 import { fold } from '../text/fold';
+import { partsOfName, WORD, wordsIn } from '../text/nameParts';
 
-const WORD = /[\p{L}\p{M}\p{N}]+/gu;
-const PARTICLES = new Set([
-  'van',
-  'der',
-  'den',
-  'het',
-  'ten',
-  'ter',
-  'von',
-  'the',
-  'and',
-  'dhr',
-  'mevr',
-  'mrs',
-]);
 const EXCERPT_MARGIN = 60;
-
-export const wordsIn = (text: string): string[] => fold(text).match(WORD) ?? [];
 
 /** The same for "Piet de Vries" and "Vries, Piet de". */
 export const nameKey = (name: string) => wordsIn(name).sort().join(' ');
@@ -26,8 +10,7 @@ export const nameKey = (name: string) => wordsIn(name).sort().join(' ');
 const isName = (term: string) => !/[@\d]/.test(term);
 const digitsOf = (term: string) => (/^[\d\s()+./-]{8,}$/.test(term) ? [[term.replace(/\D/g, '')]] : []);
 
-const partsOf = (term: string) =>
-  isName(term) ? wordsIn(term).filter((word) => word.length > 2 && !PARTICLES.has(word)) : [];
+const partsOf = (term: string) => (isName(term) ? partsOfName(term) : []);
 
 interface Options {
   /** Also takes a first name or a surname on its own. */

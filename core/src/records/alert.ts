@@ -22,6 +22,7 @@ export const switchableKinds = [
   'reportLate',
   'toSign',
   'signed',
+  'declined',
   'rule',
 ] as const;
 

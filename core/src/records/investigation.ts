@@ -68,6 +68,9 @@ export interface Signoff extends PartOfFile {
   didShare?: true;
   signed?: true;
   signedAt?: string;
+  /** Why they will not sign. They still can, which ends this. */
+  declineReason?: string;
+  declinedAt?: string;
   /** Fingerprints of what everyone who sees the incident can read, as it was signed. */
   seenReport?: string[];
   /** Likewise of the answers, the injured persons and the investigation file. */
@@ -75,3 +78,5 @@ export interface Signoff extends PartOfFile {
   /** Whether the signer's role let them read what `seenFile` stands for. */
   sawFile?: boolean;
 }
+
+export const isUnanswered = ({ signed, declineReason }: Signoff) => !signed && !declineReason;

@@ -7,5 +7,5 @@ export interface Stamp {
   rival?: Stamp;
 }
 
-/** By field. A field that still has the value it was created with has none, unless its kind `stampsCreation`. */
+/** By field. A field that still has the value it was created with has none, unless its id is derived. */
 export type Stamps = Record<string, Stamp>;

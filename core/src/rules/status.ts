@@ -49,14 +49,15 @@ export function canEditAction(viewer: Viewer, action: Action, origin: Origin | u
   );
 }
 
-/** Only those who verify may move an action to `verified`, or away from it. */
+/** Only those who verify may move an action to `verified`, or away from it. A supervisor does not judge their own work. */
 export function canMoveAction(
   viewer: Viewer,
   action: Action,
   to: ActionStatus,
   origin: Origin | undefined,
 ): boolean {
-  if (can(viewer, 'verifyAction', action, origin)) return true;
+  const isOwn = action.ownerUid === viewer.uid;
+  if (can(viewer, isOwn ? 'investigate' : 'verifyAction', action, origin)) return true;
   return can(viewer, 'workOnAction', action, origin) && to !== 'verified' && action.status !== 'verified';
 }
 

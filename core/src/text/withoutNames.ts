@@ -1,22 +1,5 @@
 import { fold } from './fold';
-
-const WORD = /[\p{L}\p{M}]+/gu;
-/** They are part of many names, and tell nobody apart. */
-const PARTICLES = new Set([
-  'van',
-  'der',
-  'den',
-  'het',
-  'ten',
-  'ter',
-  'von',
-  'de',
-  'te',
-  'in',
-  'op',
-  'el',
-  'al',
-]);
+import { partsOfName, WORD } from './nameParts';
 
 /**
  * Gives a function that puts `mark` for each word of these names. Many names are also plain words, so one in
@@ -27,11 +10,7 @@ export function withoutNames(
   mark: string,
   anyCase = false,
 ): (text: string) => string {
-  const parts = new Set(
-    names
-      .flatMap((name) => fold(name).match(WORD) ?? [])
-      .filter((part) => part.length > 1 && !PARTICLES.has(part)),
-  );
+  const parts = new Set(names.flatMap(partsOfName));
   // Dutch writes "Piet's hand" as "Piets hand".
   const isPart = (folded: string) => parts.has(folded) || parts.has(folded.replace(/s$/, ''));
   const isName = (word: string) => isPart(fold(word)) && (anyCase || word !== word.toLowerCase());

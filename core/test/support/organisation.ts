@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { valueAt } from '../../src/changes/fields';
-import { incidentIdOf, kindOf } from '../../src/kinds/kinds';
+import { incidentIdOf } from '../../src/kinds/kinds';
 import { applyChange } from '../../src/changes/apply';
-import { withStamps } from '../../src/changes/conflicts';
+import { stampsAfter } from '../../src/changes/conflicts';
 
 export const NOW = '2027-01-07T12:00:00.000Z';
 export const minutesFromNow = (minutes) => new Date(Date.parse(NOW) + minutes * 60_000).toISOString();
@@ -34,6 +34,7 @@ export function memoryOrganisation() {
       deviceId,
       nextNumber,
       isDeleted: (_entity, id) => deleted.has(id),
+      hasDamagedChild: () => false,
       stampsOf: (_entity, id) => stamps.get(id),
       conflictsMetOn: () => [],
     };
@@ -52,9 +53,8 @@ export function memoryOrganisation() {
         to: valueAt(after, field),
       }));
       history.push({ version, entity, recordId: id, at: outcome.at, changes });
-      if (before || kindOf(entity).stampsCreation)
-        stamps.set(id, withStamps(stamps.get(id), one.fields, { version, deviceId, at: outcome.at }, one));
-      else if (entity === 'incident') nextNumber += 1;
+      stamps.set(id, stampsAfter(stamps.get(id), one, { version, deviceId, at: outcome.at }, actor));
+      if (!before && entity === 'incident') nextNumber += 1;
       stored.set(id, { entity, record: { ...after, version } });
     }
     return { ...outcome, record: records.get(change.entity, change.recordId) };

@@ -59,3 +59,20 @@ test('a request to sign is one line for the signer, and their signature one for 
   await reporter.edit('signoff', id, { signed: true });
   expect([await diary(coordinator, /sign/i), await diary(admin, /sign/i)]).toEqual([['01-06 signed'], []]);
 });
+
+test('only the signer can decline, with a reason that stays on record until they sign after all', async () => {
+  const { coordinator, reporter, incidentId } = await team();
+  const id = await coordinator.create('signoff', { incidentId, ownerUid: reporter.uid });
+  const refusal = async (member, edit) =>
+    (await member.send({ entity: 'signoff', recordId: id, ...edit })).error?.code;
+  const declining = { fields: { declineReason: 'The cause is wrong' } };
+  expect(await refusal(coordinator, declining)).toBe('forbidden');
+  expect(await refusal(reporter, declining)).toBeUndefined();
+  expect(await diary(coordinator, /sign|declined/i)).toEqual(['01-06 declined']);
+  expect(await refusal(reporter, { fields: { declineReason: null } })).toBe('required');
+  expect(await refusal(coordinator, { op: 'delete' })).toBe('forbidden');
+
+  await reporter.edit('signoff', id, { signed: true });
+  expect(await coordinator.find('signoff', id)).not.toHaveProperty('declineReason');
+  expect(await refusal(reporter, declining)).toBe('forbidden');
+});

@@ -153,6 +153,7 @@ const EDITS: Record<string, Maker> = {
   }],
   'ask to sign': [3, 'access', (h) => h.addTo('signoff', { ownerUid: h.anyone() })],
   'sign': [4, undefined, (h) => h.set('signoff', { signed: true })],
+  'decline to sign': [2, undefined, (h) => h.set('signoff', { declineReason: 'Not my site' })],
   'observe': [1, undefined, (h) => h.create('observation', { type: h.dice.pick(['inspection', 'unsafe_situation']), title: h.marker(), siteId: h.siteId() })],
   'reword an observation': [1, 'conflicts', (h) => h.set('observation', { description: h.marker() })],
   'act on an observation': [2, undefined, (h) => {

@@ -95,7 +95,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     firstMonth: ['2027-01', '2026-12'], lastMonth: ['2027-01', '2027-02'], selection: ['one', 'two'], conclusions: ['Better', 'Worse'], lostValues: [undefined, null],
   }, reviewId(orgId, { firstMonth: '2027-01', lastMonth: '2027-01', selection: 'one' }));
   await loseValue('review', review, 'conclusions');
-  await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200] }, hoursId(orgId, '2027-01', site));
+  await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200], lostValues: [undefined, null] }, hoursId(orgId, '2027-01', site));
 
   const byPoster: Values = { posterId: [randomUUID(), randomUUID()], contactDetails: [{ name: 'Piotr' }, { name: 'Jan' }] };
   const incident = (name: string, status: Values[string]) => specimen(name, reporter, {
@@ -146,13 +146,13 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   await specimen('inquiry', coordinator, { incidentId, investigatedBy: ['employer', 'nobody'], letterOn: days, dueOn: days, sentOn: days }, inquiryId(parent));
   const signoff = (name: string, signer: string, signed: true | undefined) => specimen(name, signed ? signer : coordinator, {
     incidentId, ownerUid: [signer, other], signed: [signed, true], seenReport: [undefined, ['report:other']], seenFile: [undefined, ['people:other']],
-    signedAt: [undefined, TIME], sawFile: [undefined, false], didShare: [undefined, true],
+    signedAt: [undefined, TIME], sawFile: [undefined, false], didShare: [undefined, true], declineReason: [undefined, 'Not my site'], declinedAt: [undefined, TIME],
   });
   await signoff('asked signoff', sharee, undefined);
   await signoff('signed signoff', admin, true);
   const voided = await save(reporter, 'incident', randomUUID(), { title: 'Hose burst again', category: 'safety', occurredAt: TIME });
   await save(coordinator, 'action', randomUUID(), { incidentId: voided, title: 'Fit a gate', ownerUid: owner, dueDate: '2027-04-01' });
-  await save(coordinator, 'signoff', randomUUID(), { incidentId: voided, ownerUid: sharee });
+  await save(sharee, 'signoff', await save(coordinator, 'signoff', randomUUID(), { incidentId: voided, ownerUid: sharee }), { declineReason: 'Not mine' });
   await save(coordinator, 'incident', voided, { voidReason: 'duplicate' });
   await specimen('analysis', coordinator, {
     whys: [['It was worn'], ['It was loose']],

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChangeResult } from '@incident/core/sync/protocol';
+import { version } from 'uuid';
 import { keyOf, valueOf, type Json, type Stored } from './oracle/records';
 import type { FieldEdit } from './oracle/winner';
 
@@ -44,7 +45,7 @@ export class Mirror {
     return this.answers.get(changeId)?.status === 'applied';
   }
 
-  /** Oldest first. The value that a record was created with is no edit. */
+  /** Oldest first. The value that a record was created with is no edit, unless its id is derived. */
   editsOf(entity: string, id: string, field: string): readonly FieldEdit[] {
     return this.edits.get(`${keyOf(entity, id)} ${field}`) ?? [];
   }
@@ -65,8 +66,9 @@ export class Mirror {
         continue;
       }
       this.records.set(key, { entity, record: after });
-      // Two people can each be the first to write a period's conclusions.
-      const first = entity === 'review' ? ['conclusions'] : [];
+      // Two people can each be the first to write a record whose id is derived. Its first status is no step.
+      const isShared = ['review', 'hours', 'inquiry', 'incident'].includes(entity) && version(id) === 5;
+      const first = isShared ? fieldsThatDiffer({}, after).filter((field) => field !== 'status') : [];
       for (const field of before ? fieldsThatDiffer(before, after) : first) {
         const edit = {
           version: after.version,

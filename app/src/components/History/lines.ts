@@ -35,6 +35,7 @@ const bookkeeping = [
   'covers',
   'effectAt',
   'signedAt',
+  'declinedAt',
   'seenReport',
   'seenFile',
   'sawFile',

@@ -2,6 +2,7 @@ import { deadlineOf, describeDeadline, isPending } from '@incident/core/investig
 import { standing } from '@incident/core/investigation/signoffs';
 import { oldestFirst } from '@incident/core/investigation/timeline';
 import { wholeFileOf } from '@incident/core/forms/caseFile';
+import { isUnanswered } from '@incident/core/records/investigation';
 import { memberName } from '@incident/core/records/member';
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useDates';
@@ -56,7 +57,7 @@ export function SignRequests() {
   const own = useRecords('signoff').filter(({ ownerUid }) => ownerUid === uid);
   return [...new Set(own.map(({ incidentId }) => incidentId))].map((id) => {
     const incident = records.get('incident', id);
-    const request = standing(own.filter(({ incidentId }) => incidentId === id)).find(({ signed }) => !signed);
+    const request = standing(own.filter(({ incidentId }) => incidentId === id)).find(isUnanswered);
     if (!incident || incident.voidReason || !request) return null;
     return (
       <Notice

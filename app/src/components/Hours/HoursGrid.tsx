@@ -1,16 +1,18 @@
 import { addMonths, monthOf, monthsIn, wholeYear, type Month } from '@incident/core/kpis/period';
 import { planPaste, type Paste } from '@incident/core/kpis/typedHours';
+import type { Hours } from '@incident/core/records/hours';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useToday } from '../../hooks/useDates';
 import { useFormat } from '../../i18n/useFormat';
 import { useText } from '../../i18n/useText';
-import { useRecords } from '../../store/records';
+import { currentRecords, useRecords } from '../../store/records';
 import { size, space } from '../../theme';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
 import { Row } from '../kit/Row';
+import { LostValues } from '../shared/LostValues';
 import { HoursField } from './HoursField';
 import { PasteSheet } from './PasteSheet';
 import { usePaste } from './usePaste';
@@ -31,10 +33,17 @@ export function HoursGrid({ year, siteId }: Props) {
     entries.find((entry) => entry.month === month && entry.siteId === siteId)?.hours;
   const atSitesIn = (month: Month) =>
     entries.reduce((sum, entry) => sum + (entry.month === month && entry.siteId ? (entry.hours ?? 0) : 0), 0);
+  const titleOf = ({ month, siteId: at }: Hours) =>
+    `${format.date(month, 'monthYear')} · ${(at && currentRecords().get('site', at)?.name) ?? t('organisation')}`;
 
   return (
     <Card gap="sm">
       {notice && <Notice {...notice} />}
+      {entries
+        .filter(({ lostValues }) => lostValues)
+        .map((entry) => (
+          <LostValues key={entry.id} entity="hours" record={entry} title={titleOf(entry)} />
+        ))}
       {proposed && (
         <PasteSheet paste={proposed} savedIn={savedIn} onApply={apply} onClose={() => propose(undefined)} />
       )}

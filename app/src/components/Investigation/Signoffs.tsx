@@ -28,6 +28,7 @@ import { useSigning } from './useSigning';
 
 const icons = {
   asked: 'hourglass-outline',
+  declined: 'close-circle-outline',
   signed: 'checkmark-circle-outline',
   changed: 'warning-outline',
 } as const;
@@ -95,13 +96,18 @@ export function Signoffs({ answers }: FileProps) {
             {one.state === 'asked' && ownerUid === me.uid && (
               <PillButton label={t('sign')} onPress={() => signing.sign(id)} />
             )}
-            {one.state === 'changed' && candidates.some(({ value }) => value === ownerUid) && (
-              <PillButton
-                variant="secondary"
-                label={ownerUid === me.uid ? t('signAgain') : t('askAgain', { name })}
-                onPress={() => ask(ownerUid)}
-              />
-            )}
+            {(one.state === 'changed' || one.state === 'declined') &&
+              candidates.some(({ value }) => value === ownerUid) && (
+                <PillButton
+                  variant="secondary"
+                  label={
+                    ownerUid === me.uid
+                      ? t(one.signoff.signed ? 'signAgain' : 'signAfterAll')
+                      : t('askAgain', { name })
+                  }
+                  onPress={() => ask(ownerUid)}
+                />
+              )}
           </Stack>
         );
       })}

@@ -37,6 +37,7 @@ const icons: Record<AlertKind, IconName> = {
   reportLate: 'alarm-outline',
   toSign: 'ribbon-outline',
   signed: 'ribbon-outline',
+  declined: 'close-circle-outline',
   rule: 'flash-outline',
 };
 

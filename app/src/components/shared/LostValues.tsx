@@ -6,7 +6,7 @@ import { check, save } from '../../store/records';
 import { Notice } from '../kit/Notice';
 
 type Props = {
-  entity: 'site' | 'contact' | 'observation' | 'action' | 'review';
+  entity: 'site' | 'contact' | 'observation' | 'action' | 'review' | 'hours';
   record: KeepsLostValues & { id: string };
   title?: string;
 };

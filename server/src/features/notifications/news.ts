@@ -5,7 +5,7 @@ import type { Action } from '@incident/core/records/action';
 import type { AlertKind } from '@incident/core/records/alert';
 import type { Records } from '@incident/core/records/entities';
 import type { Incident } from '@incident/core/records/incident';
-import type { Signoff } from '@incident/core/records/investigation';
+import { isUnanswered, type Signoff } from '@incident/core/records/investigation';
 import type { Observation } from '@incident/core/records/observation';
 import { staffIn } from '@incident/core/rules/members';
 import { overseerOf } from '@incident/core/rules/oversight';
@@ -78,12 +78,13 @@ function newsOfIncident(
   // A report that moves to another site is news to the supervisors there.
   if (isUrgent(after) && (!isUrgent(before) || before?.siteId !== after.siteId))
     news.push(newsOfInjury('urgent', after));
-  if (isUrgent(before) && after.acknowledged)
+  // Voiding answers a report, but nobody is on it then.
+  if (isUrgent(before) && after.acknowledged && !after.voidReason)
     news.push({ ...about, kind: 'acknowledged', to: [after.reporterUid] });
   if (before?.status === 'closed' && after.status !== 'closed') news.push({ ...about, kind: 'reopened' });
   // A request to sign shares the incident, and has news of its own.
   const isAsked = (uid: string) =>
-    records.children('signoff', after.id).some(({ ownerUid, signed }) => ownerUid === uid && !signed);
+    records.children('signoff', after.id).some((one) => one.ownerUid === uid && isUnanswered(one));
   const to = after.sharedWith.filter((uid) => !before?.sharedWith.includes(uid) && !isAsked(uid));
   if (to.length > 0) news.push({ ...about, kind: 'shared', to });
   return news;
@@ -103,10 +104,11 @@ function newsOfObservation(before: Observation | undefined, after: Observation):
 
 function newsOfSignoff(
   before: Signoff | undefined,
-  { id, incidentId, ownerUid, authorUid, signed }: Signoff,
+  { id, incidentId, ownerUid, authorUid, signed, declineReason }: Signoff,
 ): News[] {
   const about = { incidentId, cause: id };
   if (!before) return signed ? [] : [{ ...about, kind: 'toSign', to: [ownerUid] }];
+  if (declineReason && !before.declineReason) return [{ ...about, kind: 'declined', to: [authorUid] }];
   return signed && !before.signed ? [{ ...about, kind: 'signed', to: [authorUid] }] : [];
 }
 

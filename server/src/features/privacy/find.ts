@@ -1,5 +1,6 @@
 import type { FormLibrary } from '@incident/core/forms/library';
-import { Mentions, nameKey, wordsIn } from '@incident/core/privacy/mentions';
+import { Mentions, nameKey } from '@incident/core/privacy/mentions';
+import { wordsIn } from '@incident/core/text/nameParts';
 import { privacyLimits, type Finding, type Person } from '@incident/core/privacy/protocol';
 import type { AnyRecord } from '@incident/core/records/entities';
 import type { Language } from '@incident/core/text/languages';

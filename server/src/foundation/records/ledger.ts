@@ -4,7 +4,7 @@ import type { AnyRecord } from '@incident/core/records/entities';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import type { Outcome } from '@incident/core/changes/apply';
 import type { Write } from '@incident/core/changes/write';
-import { withStamps } from '@incident/core/changes/conflicts';
+import { stampsAfter } from '@incident/core/changes/conflicts';
 import { valueAt } from '@incident/core/changes/fields';
 import type { Change } from '@incident/core/sync/protocol';
 import { channelOf, channelsOf, holdersOf, type Channel, type Holder } from './channels';
@@ -80,7 +80,7 @@ export class Ledger {
     });
     writes.forEach((write, index) => {
       const { before, after } = write;
-      const { held, version, isPersonal } = this.store(write, parents[index]!, deviceId, at);
+      const { held, version, isPersonal } = this.store(write, parents[index]!, actor, deviceId, at);
       if (!after) this.purge(held);
       if (isPersonal || ((write.reopens || write.erased) && !write.fields.length)) return;
       if (after && !before) {
@@ -118,7 +118,7 @@ export class Ledger {
     return ((held.parent && this.records.known(...held.parent)) || held).createdSeq;
   }
 
-  private store(write: Write, parentHolders: Holder[], deviceId: string, at: string) {
+  private store(write: Write, parentHolders: Holder[], actor: Actor, deviceId: string, at: string) {
     const { entity, id, before, after } = write;
     const version = ++this.counters.seq;
     const latest = (after ?? before) as BaseRecord;
@@ -137,8 +137,7 @@ export class Ledger {
     if (after) after.version = version;
     if (write.entity === 'incident' && !before) this.counters.lastNumber++;
     held.record = after;
-    const isStamped = after && (before || kindOf(entity).stampsCreation);
-    held.stamps = isStamped && withStamps(held.stamps, write.fields, { version, deviceId, at }, write);
+    held.stamps = stampsAfter(held.stamps, write, { version, deviceId, at }, actor);
 
     const channel = channelOf(entity, latest);
     const wasInvolved = channel === 'involved' || (before && channelOf(entity, before) === 'involved');

@@ -339,6 +339,7 @@ export class OrgWrite {
         deviceId,
         nextNumber: this.ledger.counters.lastNumber + 1,
         isDeleted: (kind, key) => records.isDeleted(kind, key),
+        hasDamagedChild: (kind, key) => records.hasDamagedChild(kind, key),
         stampsOf: (kind, key) => records.held(kind, key)?.stamps,
         conflictsMetOn: (key) => this.conflictsMetBy(actor, key),
       },

@@ -24,7 +24,7 @@ export interface Held {
 const inOrganisation = (db: Db, orgId: string) =>
   db
     .selectFrom('records')
-    .select(['id', 'entity', 'created_seq', 'stamps', 'data', 'checksum'])
+    .select(['id', 'entity', 'parent_id', 'created_seq', 'stamps', 'data', 'checksum'])
     .where('org_id', '=', orgId);
 
 const findBy = (column: 'id' | 'parent_id') =>
@@ -95,13 +95,17 @@ export class WorkingSet implements Records {
     return held !== undefined && !held.record;
   }
 
-  heldChildren(parentId: string): readonly Held[] {
+  private heldChildren(parentId: string): readonly Held[] {
     if (!this.loadedParents.has(parentId)) throw new NotLoaded(() => this.loadChildren([parentId]));
     return this.byParent.get(parentId) ?? [];
   }
 
   children<E extends Entity>(entity: E, parentId: string) {
     return living(entity, this.heldChildren(parentId));
+  }
+
+  hasDamagedChild(entity: Entity, parentId: string): boolean {
+    return this.heldChildren(parentId).some((held) => held.entity === entity && held.isDamaged);
   }
 
   list<E extends Entity>(entity: E) {
@@ -158,7 +162,7 @@ export class WorkingSet implements Records {
       const known = this.known(entity, id);
       if (known) return known;
       const [record, stamps] = [recordIn<BaseRecord>(row), stampsIn(row.stamps)];
-      return this.add({
+      const held = this.add({
         entity,
         id,
         parent: record && parentKeyOf(entity, record),
@@ -167,6 +171,8 @@ export class WorkingSet implements Records {
         stamps,
         isDamaged: !record && isDamaged(row),
       });
+      if (held.isDamaged && row.parent_id) append(this.byParent, row.parent_id, held);
+      return held;
     });
   }
 

@@ -19,6 +19,8 @@ export type Hat =
   | 'supervisor'
   /** The same, who added this action. */
   | 'addingSupervisor'
+  /** The same, who does not own this action. */
+  | 'verifyingSupervisor'
   | 'actionOwner'
   /** Is asked to sign, has not yet, and sees the incident. */
   | 'signer'
@@ -184,9 +186,13 @@ export const RIGHTS: Record<string, Rights> = {
     create: STAFF,
     delete: ['staffUntilSigned'],
     fields: [
-      ['signed', ANYONE, ['signer']],
+      ['signed declineReason', ANYONE, ['signer']],
       ['seenFile', STAFF, NOBODY],
-      ['ownerUid didShare seenReport signedAt sawFile incidentId authorUid createdAt', ANYONE, NOBODY],
+      [
+        'ownerUid didShare seenReport signedAt declinedAt sawFile incidentId authorUid createdAt',
+        ANYONE,
+        NOBODY,
+      ],
     ],
   },
   message: {
@@ -239,7 +245,7 @@ export const RIGHTS: Record<string, Rights> = {
     create: STAFF,
     delete: NOBODY,
     fields: [
-      ['hours', ANYONE, STAFF],
+      ['hours lostValues', ANYONE, STAFF],
       ['month siteId', ANYONE, NOBODY],
     ],
   },
@@ -271,7 +277,7 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
   const wears: Record<Hat, boolean> = {
     anyone: true,
     staff: isStaff(member),
-    staffUntilSigned: isStaff(member) && !record.signed,
+    staffUntilSigned: isStaff(member) && !record.signed && !record.declineReason,
     admin: role === 'admin',
     self: record.readers
       ? isStaff(member) && uid in record.readers
@@ -282,6 +288,7 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
     sharedWith: incident?.sharedWith.includes(uid),
     supervisor,
     addingSupervisor: supervisor && record.authorUid === uid,
+    verifyingSupervisor: supervisor && record.ownerUid !== uid,
     actionOwner: record.ownerUid === uid,
     signer:
       record.ownerUid === uid &&

@@ -16,7 +16,7 @@ export interface Button {
 }
 
 const STAFF: Hat[] = ['staff'];
-const VERIFIERS: Hat[] = ['staff', 'supervisor'];
+const VERIFIERS: Hat[] = ['staff', 'verifyingSupervisor'];
 const WORKERS: Hat[] = [...VERIFIERS, 'actionOwner'];
 const UNDER_WAY = ['investigating', 'actions_open'];
 
