@@ -49,6 +49,5 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   idempotency_key_reused: 422,
   too_many_requests: 429,
   poster_full: 429,
-  import_busy: 429,
   server_error: 500,
 };

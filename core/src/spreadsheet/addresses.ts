@@ -1,3 +1,6 @@
+/** Excel's number for 1 January 1970. */
+export const UNIX_EPOCH_SERIAL = 25_569;
+
 /** A, B, … Z, AA, from 0. */
 export const columnLetters = (index: number): string =>
   (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

@@ -6,8 +6,9 @@ import { flagParam } from '@incident/core/search/params';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { fileTooLarge, takeUpload } from '../../foundation/http/readUpload';
-import { createAdmission, type Ticket } from './admission';
+import { whileAsked, type Weight } from '../../foundation/heavyWork';
 import { assess } from './assess';
+import type { Plan } from './plan.worker';
 import { createPlanner, LARGE_FILE_BYTES } from './planner';
 import { describeRun, requireRun, runsOf } from './runs';
 import { openSpool } from '../../foundation/files/spool';
@@ -37,9 +38,8 @@ export const imports: Capability = {
   migrations: importMigrations,
 
   routes(api, services) {
-    const { db, now } = services;
+    const { db, now, heavyWork } = services;
     const planner = createPlanner(services);
-    const admit = createAdmission();
     const stopping = new AbortController();
     api.addHook('preClose', async () => stopping.abort());
     api.addHook('onClose', () => planner.close());
@@ -61,30 +61,38 @@ export const imports: Capability = {
       async (request, reply) => {
         const actor = importing(request.actor);
         const length = Number(request.headers['content-length'] ?? Infinity);
+        heavyWork.requireRoom(length > LARGE_FILE_BYTES ? 'large' : 'medium', actor.orgId);
         const spool = await openSpool();
-        let ticket: Ticket | undefined;
         try {
-          if (length > LARGE_FILE_BYTES) ticket = admit(actor.orgId);
           const { fields, file } = await takeUpload(request, importLimits.bytes, async (part) => {
             await spool.fill(part.file);
             return { name: part.filename ?? '', isCut: part.file.truncated };
           });
           if (file.isCut) throw fileTooLarge(importLimits.bytes);
           const options = readOptions(fields.options);
+          const name = () => parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
+          const carryOut = async (plan: Plan) =>
+            options.dryRun
+              ? (await assess(db, actor.orgId, plan)).reply
+              : storeImport(services, actor, plan, name(), stopping.signal);
           // The app drops a preview at each new choice. One that still waits gives up its place.
-          const giveUp = () => ticket?.leave();
-          if (options.dryRun) reply.raw.once('close', giveUp);
-          await ticket?.turn();
-          reply.raw.off('close', giveUp);
-          if (stopping.signal.aborted || (options.dryRun && request.socket.destroyed))
-            throw new Refusal('import_interrupted');
+          const waiting = options.dryRun ? whileAsked(reply) : undefined;
+          const inTurn = <Result>(weight: Weight, work: () => Promise<Result>) =>
+            heavyWork.run(
+              weight,
+              actor.orgId,
+              () => (stopping.signal.aborted ? Promise.reject(new Refusal('import_interrupted')) : work()),
+              waiting,
+            );
 
-          const plan = await planner.plan(actor, await spool.read(), options);
-          if (options.dryRun) return (await assess(db, actor.orgId, plan)).reply;
-          const name = parseOrRefuse(text(LONGEST_NAME), file.name.slice(-LONGEST_NAME));
-          return await storeImport(services, actor, plan, name, stopping.signal);
+          const asked = { actor, spool, options };
+          const small =
+            spool.size() <= LARGE_FILE_BYTES && (await inTurn('medium', () => planner.planSmall(asked)));
+          // A large plan is itself large, so its turn lasts until its last commit.
+          return await (small
+            ? carryOut(small)
+            : inTurn('large', async () => carryOut(await planner.planLarge(asked))));
         } finally {
-          ticket?.leave();
           await spool.close();
         }
       },

@@ -1,4 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import { referenceKey } from '@incident/core/imports/identity';
+import { isIn } from '@incident/core/kpis/period';
+import { dayIn } from '@incident/core/time/calendar';
 import type { Db } from '../../foundation/db/tables';
 import { listRecords, readOrganisation, scanRecords } from '../../foundation/records/read';
 import { fingerprint, likenessOf, type Likeness } from './fingerprint';
@@ -27,7 +30,21 @@ function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
   else lists.set(key, [item]);
 }
 
-async function readKnown(db: Db, orgId: string, fileHash: string) {
+async function keysOf({ batches }: Plan) {
+  const [fingerprints, references] = [new Set<string>(), new Set<string>()];
+  for (const batch of batches) {
+    for (const { fingerprint: key, likeness } of unpack<PlannedRow>(batch.rows)) {
+      fingerprints.add(key);
+      if (likeness) references.add(likeness.reference);
+    }
+    await setImmediate();
+  }
+  return { fingerprints, references };
+}
+
+/** Only what a row of the file could stand for, so that the memory it takes does not grow with the register. */
+async function readKnown(db: Db, orgId: string, plan: Plan) {
+  const { fingerprints, references } = await keysOf(plan);
   const byFingerprint = new Map<string, Known[]>();
   // The very same file is known by its lines, also under another mapping.
   const sameFile = new Map<number, Known>();
@@ -35,8 +52,8 @@ async function readKnown(db: Db, orgId: string, fileHash: string) {
     for await (const rows of importedRows(db, run.id, SLICE)) {
       for (const row of rows) {
         const known = { id: row.incident_id, importId: run.id };
-        addTo(byFingerprint, row.fingerprint, known);
-        if (run.file_hash === fileHash) sameFile.set(row.row_number, known);
+        if (fingerprints.has(row.fingerprint)) addTo(byFingerprint, row.fingerprint, known);
+        if (run.file_hash === plan.fileHash) sameFile.set(row.row_number, known);
       }
     }
   }
@@ -44,15 +61,19 @@ async function readKnown(db: Db, orgId: string, fileHash: string) {
   const { timeZone } = await readOrganisation(db, orgId);
   const siteNames = new Map((await listRecords(db, orgId, 'site')).map(({ id, name }) => [id, name]));
   const byReference = new Map<string, (Known & Likeness)[]>();
+  const { period } = plan.reading;
   const seen = new Set<number | undefined>();
   for await (const { records } of scanRecords(db, orgId, 'incident')) {
     for (const incident of records) {
       const { id, number, importId, siteId = '' } = incident;
       if (seen.has(number)) continue;
       seen.add(number);
-      const key = fingerprint(incident, siteNames.get(siteId), timeZone);
-      if (!importId || byFingerprint.get(key)?.at(-1)?.id !== id) addTo(byFingerprint, key, { id, importId });
-      const likeness = importId && likenessOf(incident, timeZone);
+      const isInPeriod = period && isIn(dayIn(timeZone, incident.occurredAt), period);
+      const key = isInPeriod ? fingerprint(incident, siteNames.get(siteId), timeZone) : '';
+      if (fingerprints.has(key) && (!importId || byFingerprint.get(key)?.at(-1)?.id !== id))
+        addTo(byFingerprint, key, { id, importId });
+      const likeness =
+        importId && references.has(referenceKey(incident.reference)) && likenessOf(incident, timeZone);
       if (likeness) addTo(byReference, likeness.reference, { id, importId, ...likeness });
     }
   }
@@ -70,7 +91,7 @@ export async function matchRows(
   plan: Plan,
   byReferenceToo: boolean,
 ): Promise<Matches> {
-  const { byFingerprint, sameFile, byReference } = await readKnown(db, orgId, plan.fileHash);
+  const { byFingerprint, sameFile, byReference } = await readKnown(db, orgId, plan);
   const byLine = new Map(sameFile);
   const taken = new Set([...sameFile.values()].map(({ id }) => id));
   const isFree = ({ id }: Known) => !taken.has(id);

@@ -7,6 +7,7 @@ const over = (
   max: number,
 ) => new Refusal(code, { field: 'file', params: { max } });
 
+export const unreadable = () => new Refusal('import_unreadable', { field: 'file' });
 export const tooManyRows = () => over('import_too_many_rows', importLimits.rows);
 export const tooManyColumns = () => over('import_too_many_columns', importLimits.columns);
 export const unpacksTooLarge = () =>

@@ -6,7 +6,7 @@ import { haveSameHeader, joinWorksheets, withoutRepeatedHeader } from '@incident
 import { Refusal } from '@incident/core/problems';
 import { fold } from '@incident/core/text/fold';
 import { fileTypeFromBuffer } from 'file-type';
-import { tooManyColumns, tooManyRows } from './limits';
+import { tooManyColumns, tooManyRows, unreadable } from './limits';
 import { readCsv } from './readCsv';
 import { readWorkbook, type Worksheet } from './readWorkbook';
 
@@ -23,12 +23,12 @@ export async function readTable(
   const findHeader = headerFinder(targets, Object.values(options.columns ?? {}));
   const format = bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE ? 'xlsx' : 'csv';
   if (format === 'csv' && NOT_A_TABLE.includes((await fileTypeFromBuffer(bytes))?.ext ?? '')) {
-    throw new Refusal('import_unreadable', { field: 'file' });
+    throw unreadable();
   }
   const all: Worksheet[] =
     format === 'xlsx'
       ? await readWorkbook(bytes)
-      : [{ rows: readCsv(bytes, options.encoding ?? 'utf-8', (rows) => findHeader(rows).score) }];
+      : [{ rows: await readCsv(bytes, options.encoding ?? 'utf-8', (rows) => findHeader(rows).score) }];
 
   const filled = all.filter(({ rows }) => rows.length > 0);
   const sheets = filled.flatMap(({ name }) => name ?? []);

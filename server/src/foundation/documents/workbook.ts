@@ -1,6 +1,6 @@
 import { Readable, type PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { columnLetters } from '@incident/core/spreadsheet/addresses';
+import { columnLetters, UNIX_EPOCH_SERIAL } from '@incident/core/spreadsheet/addresses';
 import { shorten } from '@incident/core/text/excerpt';
 import { DAY } from '@incident/core/time/calendar';
 import escapeXml from 'escape-html';
@@ -30,8 +30,6 @@ export interface Worksheet {
 
 /** Excel calls a file with a longer cell damaged. */
 const LONGEST_TEXT = 32_767;
-/** Excel's number for 1 January 1970. */
-export const UNIX_EPOCH_SERIAL = 25_569;
 /** What XML cannot hold, and what would be read as the escape for it. */
 const NEEDS_ESCAPE = /[^\t\n -\ufffd]|_(?=x[\da-f]{4}_)/gi;
 
