@@ -107,7 +107,16 @@ function withoutPeople(answers: CaseAnswers, withheld: readonly string[]): CaseA
   const redacted = (changes: Partial<Incident>) =>
     new RedactedAnswers(
       answers,
-      { ...file, incident: { ...incident, closeReason: undefined, keptColumns: undefined, ...changes } },
+      {
+        ...file,
+        incident: {
+          ...incident,
+          closeReason: undefined,
+          pendingClosure: undefined,
+          keptColumns: undefined,
+          ...changes,
+        },
+      },
       withheld,
     );
   if (answers.people.length === 0) return redacted({});

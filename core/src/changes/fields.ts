@@ -23,7 +23,7 @@ export interface FieldEdits {
 const ownedFields = new Set(
   `id uid orgId version number reporterUid authorUid incidentNumber incidentTitle syncState
    createdAt updatedAt receivedAt closedAt completedAt urgentAt acknowledgedBy acknowledgedAt assignedBy
-   resolvedBy resolvedAt effectAt signedAt declinedAt sawFile`.split(/\s+/),
+   resolvedBy resolvedAt effectAt signedAt declinedAt sawFile pendingClosure`.split(/\s+/),
 );
 
 const MAX_ANSWERS = 1000;

@@ -197,7 +197,7 @@ export class Editor {
     if (entry.creates) return this.commit([{ ...entry, change: renewed }]);
     // The user asks for this again having seen the record as it is now, so it is a new edit.
     const base = view.get(change.entity, change.recordId)?.version || undefined;
-    const again = { ...renewed, base, at: instantNow(ports) };
+    const again = { ...renewed, base, resent: undefined, at: instantNow(ports) };
     const key = this.parts.queue.nextKey(again.id);
     return this.commit([{ ...entry, key, epoch: awaits ? entry.epoch : copy.epoch, change: again }], [entry]);
   }

@@ -162,6 +162,7 @@ export class Queue {
         .filter((entry) => !isConflictNote(entry))
         .map(({ pushed, refusal, refusedFiles, ...entry }) => ({
           ...entry,
+          change: { ...entry.change, resent: true },
           unsentFiles: entry.files,
           resent: true,
         }));

@@ -15,6 +15,7 @@ import {
   requireNotClosed,
 } from '../rules/status';
 import type { Proposal, Kind } from './kind';
+import { ledUpTo, resumeClosure, suspendClosure } from './pendingClosure';
 import { requireMembers } from './references';
 import { acknowledge, isUnhandled } from './urgency';
 
@@ -28,11 +29,14 @@ const evidenceIn = ({ evidencePaths, workDone, attachmentPath }: Action) =>
 /** A new action, or one that is opened again, puts its incident in `actions_open`; a closed one reopens with a note. */
 function moveIncident(proposal: Proposal<Action>): void {
   const { actor, at, change, before, after, incident, alsoWrite } = proposal;
+  if (incident && (!before || isOpenAction(before) !== isOpenAction(after)))
+    resumeClosure(proposal, incident);
   if (!incident || incident.status === 'actions_open' || (before && isOpenAction(before))) return;
   if (!isOpenAction(after) && (before || incident.status === 'closed')) return;
-  const { closedAt, closedFormId, closeReason, ...open } = incident;
+  const open = { ...incident };
+  suspendClosure(open, ledUpTo(proposal, incident.closedAt));
   if (isUnhandled(incident)) acknowledge(open, proposal);
-  alsoWrite('incident', { ...open, status: 'actions_open' });
+  alsoWrite('incident', open);
   if (incident.status !== 'closed') return;
   alsoWrite('message', {
     id: derivedId(change.id, 'reopened'),

@@ -27,17 +27,20 @@ import {
 } from '../records/values';
 import { incidentMachine } from '../rules/machines';
 import { can, allowIf } from '../rules/permissions';
-import { requireClosable, canDeleteIncident, withMarkOf } from '../rules/status';
+import { requireClosable, canDeleteIncident, isOpenAction, withMarkOf } from '../rules/status';
 import { checkAnswers } from './checkAnswers';
 import { instantAt, correctOccurredAt } from './clock';
 import { keepTypedPlace, isAutomatic, permitIncidentEdit } from './incidentEdits';
 import { keepClosedForm, keepNotices, keepSiteNames } from './keepShown';
 import type { Proposal, Kind } from './kind';
+import { suspendClosure } from './pendingClosure';
 import { requireSite, requireMembers, soundActionsOf } from './references';
 import { decideUrgency } from './urgency';
 
 function decideStatus(proposal: Proposal<Incident>): void {
-  const { actor, at, before, after } = proposal;
+  const { actor, at, change, before, after } = proposal;
+  const isReopened = change.fields?.status === 'investigating' && at > (after.pendingClosure?.closedAt ?? at);
+  if (isReopened || after.status !== 'actions_open') delete after.pendingClosure;
   if (after.status !== 'closed') delete after.closeReason;
   // History comes in as it stood: the status flow does not apply to it.
   if (actor.via === 'import') return;
@@ -46,8 +49,10 @@ function decideStatus(proposal: Proposal<Incident>): void {
   }
   if (after.status === before?.status) return;
   if (after.status === 'closed') {
-    requireClosable(after, soundActionsOf(proposal, after.id));
+    const actions = soundActionsOf(proposal, after.id);
+    requireClosable(after, change.resent ? actions.filter(({ createdAt }) => createdAt > at) : actions);
     after.closedAt = at;
+    if (actions.some(isOpenAction)) suspendClosure(after, true);
   } else delete after.closedAt;
 }
 
@@ -97,6 +102,7 @@ export const incidentKind: Kind<Incident> = {
     formId: 'confidential',
     closedFormId: 'confidential',
     closeReason: 'health',
+    pendingClosure: 'health',
     keptColumns: 'health',
     answerForms: 'confidential',
     siteNames: 'confidential',
@@ -138,9 +144,9 @@ export const incidentKind: Kind<Incident> = {
   decide(proposal) {
     const { before, after, touched, records, change } = proposal;
     if (after.status !== 'draft' && !after.category) throw new Refusal('required', { field: 'category' });
+    keepClosedForm(proposal);
     decideStatus(proposal);
     decideUrgency(proposal);
-    keepClosedForm(proposal);
     requireSite(proposal);
     keepSiteNames(proposal);
     checkAnswers(proposal);

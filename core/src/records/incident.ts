@@ -66,6 +66,8 @@ export interface Incident extends BaseRecord, ByPoster {
   closedFormId?: string;
   /** Why it was closed with loose ends. */
   closeReason?: string;
+  /** After a restore: its closure, while the actions that were done by then are still on their way back. */
+  pendingClosure?: { closedAt: string; closedFormId?: string; closeReason?: string };
   /** Per answer to a custom question, the id of the version that it was given on. */
   answerForms?: Answers;
   /** What its site proposed when it was placed there. A site's next project leaves it as it is. */

@@ -39,6 +39,8 @@ export interface Change extends Edit {
   at: string;
   /** An edit that must never create the record, though it has no `base`. */
   mustExist?: boolean;
+  /** The server had acknowledged it before a restore. */
+  resent?: boolean;
   /** The server mends the record, whatever its status. Not part of the wire format. */
   isRepair?: boolean;
 }
@@ -55,6 +57,7 @@ export const changeSchema = z.object({
   base: z.int().nonnegative().optional(),
   from: text(40).optional(),
   mustExist: z.boolean().optional(),
+  resent: z.boolean().optional(),
   createOnly: z.boolean().optional(),
   fromClock: z.boolean().optional(),
   // Not `z.record`, which would copy them.

@@ -107,3 +107,61 @@ test('a conflict that ends otherwise after a restore is noted, though its first 
   expect(phone.incident(id)?.description).toBe('Later from the desk');
   expect(await notesAt(coordinator)).toMatchObject([{ field: 'description', value: 'From the phone' }]);
 });
+
+/** An action is added, done, and its incident closed, each on another phone. Then the server loses all three. */
+async function closedAndRestored() {
+  const yesterday = await startTestServer();
+  const { admin, coordinator, reporter } = await registerTeam(yesterday.url);
+  const incidentId = await admin.report({ severity: 'minor' });
+  await admin.edit('incident', incidentId, { status: 'investigating' });
+  await yesterday.stop();
+  const backup = await yesterday.store.copy();
+
+  const today = await startTestServer({ store: yesterday.store });
+  const adder = await TestDevice.synced(await admin.login(today.url));
+  const action = { incidentId, title: 'Fit a rail', ownerUid: reporter.uid, dueDate: '2199-01-01' };
+  const actionId = await adder.create('action', action);
+  await adder.sync();
+  const owner = await TestDevice.synced(await reporter.login(today.url));
+  await owner.edit('action', actionId, { status: 'done' });
+  await owner.sync();
+  const closer = await TestDevice.synced(await coordinator.login(today.url));
+  await closer.edit('incident', incidentId, { status: 'closed', closeReason: 'No answer came' });
+  await closer.sync();
+  await today.close();
+
+  const restored = await startTestServer({ store: backup });
+  onTestFinished(restored.close);
+  await markRestore(restored.services.db);
+  for (const member of [admin, coordinator, reporter]) await member.login(restored.url);
+  async function bringBack(...devices: TestDevice[]) {
+    for (const device of devices) {
+      await device.restart();
+      await device.sync();
+    }
+    return admin.find('incident', incidentId);
+  }
+  return { admin, incidentId, actionId, adder, owner, closer, bringBack };
+}
+
+test.each([
+  ['closer', 'adder'],
+  ['adder', 'closer'],
+] as const)('a closure comes back whole when the %s is back before the %s', async (first, second) => {
+  const scene = await closedAndRestored();
+  const waiting = await scene.bringBack(scene[first], scene[second]);
+  expect([waiting?.status, waiting?.closedAt]).toEqual(['actions_open', undefined]);
+  const signedIn = new Date().toISOString();
+  const closed = await scene.bringBack(scene.owner);
+  expect(closed).toMatchObject({ status: 'closed', closeReason: 'No answer came' });
+  expect([closed!.closedAt! < signedIn, closed!.pendingClosure]).toEqual([true, undefined]);
+  expect(scene.closer.status.refused).toBe(0);
+});
+
+test('a closure that waits does not cover an action that was added after the restore', async () => {
+  const { admin, incidentId, adder, closer, owner, bringBack } = await closedAndRestored();
+  await bringBack(adder, closer);
+  const more = { incidentId, title: 'Check it', ownerUid: admin.uid, dueDate: '2199-01-01' };
+  await admin.edit('action', await admin.create('action', more), { status: 'done' });
+  expect(await bringBack(owner)).toMatchObject({ status: 'actions_open' });
+});

@@ -63,9 +63,9 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     return save(author, entity, id, column(0));
   }
   /** Two devices rename it, so that it keeps a lost value. */
-  async function loseValue(entity: string, recordId: string, field: string) {
+  async function loseValue(entity: string, recordId: string, field: string, values: unknown[] = ['From one', 'From two']) {
     const base = find(world.mirror.records, entity, recordId)!.version;
-    for (const device of ['one', 'two']) await push(world, admin, { entity, recordId, base, fields: { [field]: `From ${device}` } }, device);
+    for (const value of values) await push(world, admin, { entity, recordId, base, fields: { [field]: value } }, `device ${value}`);
   }
 
   await save(admin, 'member', elsewhere, { siteIds: [otherSite] });
@@ -96,6 +96,7 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
   }, reviewId(orgId, { firstMonth: '2027-01', lastMonth: '2027-01', selection: 'one' }));
   await loseValue('review', review, 'conclusions');
   await specimen('hours', coordinator, { month: ['2027-01', '2027-02'], siteId: [site, otherSite], hours: [100, 200], lostValues: [undefined, null] }, hoursId(orgId, '2027-01', site));
+  await loseValue('hours', hoursId(orgId, '2027-01', site), 'hours', [110, 120]);
 
   const byPoster: Values = { posterId: [randomUUID(), randomUUID()], contactDetails: [{ name: 'Piotr' }, { name: 'Jan' }] };
   const incident = (name: string, status: Values[string]) => specimen(name, reporter, {
@@ -122,6 +123,9 @@ export async function fillEveryField(world: World): Promise<Specimen[]> {
     await save(reporter, 'incident', id, report);
     for (const status of ['investigating', 'closed']) await save(coordinator, 'incident', id, { status, closeReason: 'Handed over' });
   }
+  const waiting = await save(reporter, 'incident', randomUUID(), { title: 'Rail bent', category: 'safety', occurredAt: TIME, severity: 'minor' });
+  await save(coordinator, 'action', randomUUID(), { incidentId: waiting, title: 'Fit a rail', ownerUid: owner, dueDate: '2027-04-01' });
+  await push(world, coordinator!, { entity: 'incident', recordId: waiting, fields: { status: 'closed' }, resent: true });
   const incidentId: Values[string] = [parent, investigated];
   const action = (name: string, status: Values[string], parent: Values = { incidentId }) => specimen(name, supervisor, {
     observationId: [undefined, randomUUID()], incidentId: [undefined, investigated], ...parent, status, title: ['Fit a net', 'Fit a rail'], description: ['North side', 'South side'], ownerUid: [owner, other],

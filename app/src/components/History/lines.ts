@@ -36,6 +36,7 @@ const bookkeeping = [
   'effectAt',
   'signedAt',
   'declinedAt',
+  'pendingClosure',
   'seenReport',
   'seenFile',
   'sawFile',

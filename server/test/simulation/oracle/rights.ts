@@ -116,7 +116,7 @@ export const RIGHTS: Record<string, Rights> = {
       ['urgentAt acknowledgedBy acknowledgedAt', ANYONE, NOBODY],
       ['severity reference sharedWith voidReason', ANYONE, STAFF],
       ['standardFields industryFields formId answerForms siteNames', STAFF, STAFF],
-      ['closedFormId closeReason', STAFF, NOBODY],
+      ['closedFormId closeReason pendingClosure', STAFF, NOBODY],
       ['contactDetails keptColumns', STAFF, NOBODY],
       ['number importId posterId reporterUid createdAt updatedAt receivedAt closedAt', ANYONE, NOBODY],
     ],
