@@ -11,6 +11,10 @@ import { OperatorError } from '../foundation/operatorError';
 import { migrations } from '../capabilities';
 import type { Settings } from '../foundation/settings';
 
+/** The files of an embedded database that are there. */
+export const databaseParts = (dataDir: string) =>
+  ['', '-wal', '-shm'].map((end) => sqliteFile(dataDir) + end).filter((part) => existsSync(part));
+
 /** Opening would make an empty store, and a mistyped folder would pass for an empty backup. */
 export async function requireEmbeddedStore({ DATA_DIR }: Settings) {
   await refuseLostDatabase(sqliteFile(DATA_DIR), DATA_DIR);

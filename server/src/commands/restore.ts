@@ -13,8 +13,9 @@ import type { Settings } from '../foundation/settings';
 import { markRestore } from '../features/sync/restore';
 import { readArchive } from './archive';
 import { backupLayout } from './backup';
+import { carryOver } from './carryOver';
 import { checkDatabase, checkStore } from './check';
-import { copyFiles, refusePostgres, withDatabase } from './embedded';
+import { copyFiles, databaseParts, refusePostgres, withDatabase } from './embedded';
 
 const labelSchema = z.object({
   product: z.literal(backupLayout.product),
@@ -46,15 +47,18 @@ async function unpack(file: string, folder: string) {
 }
 
 /** Lost files refuse no backup, since devices can send them again. */
-async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boolean) {
+async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boolean, replacedDir?: string) {
   const unpacked = await unpack(file, trial.DATA_DIR);
   const [first, ...more] = await checkDatabase(trial);
   if (first && !acceptDamage) {
     const others = more.length > 0 ? ` (and ${more.length} more)` : '';
     throw new Error(`it holds damage. ${first}${others}. Take an older backup, or add --accept-damage`);
   }
+  const notCarried = await carryOver(trial, replacedDir).catch((error) => [
+    `The replaced store could not be read (${reasonOf(error)})`,
+  ]);
   await withDatabase(trial, markRestore);
-  return { ...unpacked, damage: await checkStore(trial) };
+  return { ...unpacked, notCarried, damage: await checkStore(trial) };
 }
 
 /**
@@ -63,7 +67,7 @@ async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boole
  */
 async function swapIn(dataDir: string, unpacked: string): Promise<string | undefined> {
   const database = sqliteFile(dataDir);
-  const parts = [database, `${database}-wal`, `${database}-shm`].filter((part) => existsSync(part));
+  const parts = databaseParts(dataDir);
   const media = mediaFolder(dataDir);
   let replaced: string | undefined;
   if (parts.length > 0 || existsSync(media)) {
@@ -80,7 +84,11 @@ async function swapIn(dataDir: string, unpacked: string): Promise<string | undef
 }
 
 /** Touches the store only after the whole backup has been unpacked and found sound. */
-export async function restore(settings: Settings, file: string, { acceptDamage = false } = {}) {
+export async function restore(
+  settings: Settings,
+  file: string,
+  { acceptDamage = false, asItWas = false } = {},
+) {
   refusePostgres(settings, 'use pg_restore, and then mark-restore');
   const { DATA_DIR } = settings;
   await mkdir(DATA_DIR, { recursive: true, mode: 0o700 }).catch(explainAs('Setting DATA_DIR'));
@@ -91,7 +99,8 @@ export async function restore(settings: Settings, file: string, { acceptDamage =
     await clear(unpacked);
     await mkdir(unpacked, { mode: 0o700 });
     const trial = { ...settings, DATA_DIR: unpacked, s3: undefined };
-    const found = await unpackAndCheck(trial, file, acceptDamage).catch((error) => {
+    const replacedDir = !asItWas && existsSync(sqliteFile(DATA_DIR)) ? DATA_DIR : undefined;
+    const found = await unpackAndCheck(trial, file, acceptDamage, replacedDir).catch((error) => {
       const isDamage = (error as NodeJS.ErrnoException).code?.startsWith('Z_');
       const reason = isDamage ? 'it is damaged, or not a backup' : reasonOf(error);
       throw new OperatorError(`Cannot restore ${file}: ${reason}. The store is as it was.`);

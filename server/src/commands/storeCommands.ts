@@ -3,18 +3,26 @@ import type { Command } from 'commander';
 import { resetLinkForEmail } from '../features/accounts/resetLinks';
 import { clearTwoFactorForEmail } from '../features/accounts/twoFactor';
 import { holdingsOf, removeOrganisation } from '../features/privacy/removeOrganisation';
-import { OperatorError } from '../foundation/operatorError';
+import { explainAs, OperatorError } from '../foundation/operatorError';
 import { openServices } from '../openServices';
 import { readSettings } from '../foundation/settings';
 import { markRestore } from '../features/sync/restore';
 import { backUp } from './backup';
+import { carryOver } from './carryOver';
 import { checkStore } from './check';
 import { requireEmbeddedStore, withDatabase } from './embedded';
 import { moveToPostgres, moveToS3 } from './move';
 import { restore } from './restore';
 
-const afterRestore = `Everyone signs in again, and devices send back what the backup lacks.
-Recheck members, two-factor sign-in, invites, API keys, webhooks and share links: a revocation may have been undone.`;
+function tellOfRestore(notCarried: readonly string[]) {
+  console.log('Everyone signs in again, and devices send back what the backup lacks.');
+  for (const line of notCarried) console.log(`${line}.`);
+  console.log(
+    notCarried.length > 0
+      ? 'Recheck members, two-factor sign-in, invites, API keys, webhooks, posters, share links and privacy requests: a revocation or an erasure may have been undone.'
+      : 'What was erased or revoked since the backup stays so. Recheck members: those who joined since must join again.',
+  );
+}
 
 /** The work is done, but a scheduler should still draw attention to it. */
 function warnOf(damage: readonly string[]) {
@@ -54,8 +62,9 @@ export function addStoreCommands(program: Command) {
     .command('restore <file>')
     .description('put a backup in place of the embedded store; stop the server first')
     .option('--accept-damage', 'restore it even if some of its records are damaged')
-    .action(async (file: string, options: { acceptDamage?: boolean }) => {
-      const { createdAt, files, replaced, damage } = await restore(
+    .option('--as-it-was', 'also bring back what was erased or revoked since')
+    .action(async (file: string, options: { acceptDamage?: boolean; asItWas?: boolean }) => {
+      const { createdAt, files, replaced, notCarried, damage } = await restore(
         readSettings(process.env),
         path.resolve(file),
         options,
@@ -63,16 +72,25 @@ export function addStoreCommands(program: Command) {
       console.log(`Restored the backup of ${createdAt}. Files: ${files}.`);
       if (replaced)
         console.log(`The store that it replaced is in ${replaced}. Delete that once all is well.`);
-      console.log(afterRestore);
+      tellOfRestore(notCarried);
       warnOf(damage);
     });
 
   program
     .command('mark-restore')
     .description('after a restore by other means, such as pg_restore: have devices send back what was lost')
-    .action(async () => {
-      await withDatabase(await settingsOfExistingStore(), markRestore);
-      console.log(`Restore marked. ${afterRestore}`);
+    .option(
+      '--replaced <store>',
+      'the folder or PostgreSQL database that it replaces, whose erasures and revocations stay',
+    )
+    .action(async ({ replaced }: { replaced?: string }) => {
+      const settings = await settingsOfExistingStore();
+      const notCarried = await carryOver(settings, replaced).catch(
+        explainAs('Cannot read the replaced store'),
+      );
+      await withDatabase(settings, markRestore);
+      console.log('Restore marked.');
+      tellOfRestore(notCarried);
     });
 
   program

@@ -34,9 +34,17 @@ export async function readLooseTexts(db: Db, orgId: string): Promise<LooseText[]
   return found;
 }
 
-export async function maskLooseText(db: Db, { source, id, value }: LooseText, mentions: Mentions) {
+export function maskLooseText(db: Db, loose: LooseText, mentions: Mentions) {
+  const isTyped = !columns[loose.source].isJson;
+  return storeLooseText(
+    db,
+    loose,
+    mapTexts(loose.value, (text) => mentions.masked(text), isTyped),
+  );
+}
+
+export async function storeLooseText(db: Db, { source, id }: LooseText, masked: unknown) {
   const { table, column, isJson } = columns[source];
-  const masked = mapTexts(value, (text) => mentions.masked(text), !isJson);
   await sql`
     update ${sql.table(table)} set ${sql.ref(column)} = ${isJson ? JSON.stringify(masked) : masked}
     where id = ${id}`.execute(db);
