@@ -1,14 +1,19 @@
 import { Refusal } from '../problems';
 import { filesOf } from '../kinds/kinds';
+import { MINUTE } from '../time/calendar';
 import { isVerdict } from './connection';
 import { covers } from './copy';
 import { mediaPathOf, type QueueEntry } from './entry';
 import { LostFiles } from './lostFiles';
 import type { Parts } from './parts';
 
+/** Past the daily limit, each try costs a whole file of the user's data. */
+const PAUSE_AT_LIMIT = 15 * MINUTE;
+
 /** Sends the files of changes that the server has applied, one at a time. */
 export class Uploader {
   private readonly lostFiles: LostFiles;
+  private atLimit: { refusal: Refusal; since: number } | undefined;
 
   constructor(private readonly parts: Parts) {
     this.lostFiles = new LostFiles(parts);
@@ -65,6 +70,9 @@ export class Uploader {
     if (!(await ports.files.has(id)))
       return entry.resent || this.isBeingTakenOff(entry, id) ? undefined : new Refusal('file_lost');
 
+    if (this.atLimit && Math.abs(ports.now() - this.atLimit.since) < PAUSE_AT_LIMIT)
+      throw this.atLimit.refusal;
+
     const total = entry.files!.length;
     const done = total - entry.unsentFiles!.length;
     const report = (fraction: number) =>
@@ -74,6 +82,8 @@ export class Uploader {
       await connection.upload({ id, entity, recordId }, report);
       return undefined;
     } catch (error) {
+      if (error instanceof Refusal && error.problem.reason === 'upload_limit')
+        this.atLimit = { refusal: error, since: ports.now() };
       if (!isVerdict(error)) throw error;
       return error.problem.code === 'deleted' ? undefined : error;
     }

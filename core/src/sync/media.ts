@@ -1,3 +1,5 @@
+import type { Problem } from '../problems';
+
 /** The answer to `POST /media`. `bytes` and `sha256` describe what was received, before any scaling. */
 export interface UploadReply {
   path: string;
@@ -5,4 +7,11 @@ export interface UploadReply {
   sha256: string;
 }
 
-export const mediaLimits = { offeredAtOnce: 500 } as const;
+export const mediaLimits = {
+  offeredAtOnce: 500,
+  /** Per member. Some 2,500 photos as the app sends them; a month without a network leaves a few hundred. */
+  gigabytesPerDay: 1,
+} as const;
+
+/** In a sync only an upload is refused for these reasons, and that comes after all the text. */
+export const holdsOnlyFiles = ({ reason }: Problem) => reason === 'upload_limit' || reason === 'server_busy';

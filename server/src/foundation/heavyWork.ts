@@ -7,12 +7,12 @@ import PQueue from 'p-queue';
  * fit in 700 MB. There are three so that an import of a minute holds up neither a photo nor a document.
  */
 export const lanes = {
-  /** Up to 300 MB: a large import, spreadsheet or image. */
-  large: { atOnce: 1, placesPerOrganisation: 8, places: 32 },
-  /** Up to 120 MB: a PDF or Word file, a small import. */
-  medium: { atOnce: 1, placesPerOrganisation: 32, places: 128 },
-  /** Up to 40 MB: a usual upload. */
-  small: { atOnce: 2, placesPerOrganisation: 250, places: 1000 },
+  /** A large import, spreadsheet or image. */
+  large: { megabytes: 280, atOnce: 1, placesPerOrganisation: 8, places: 32 },
+  /** A PDF or Word file, a small import. */
+  medium: { megabytes: 120, atOnce: 1, placesPerOrganisation: 32, places: 128 },
+  /** A usual upload. */
+  small: { megabytes: 45, atOnce: 2, placesPerOrganisation: 250, places: 1000 },
 } as const;
 
 export type Weight = keyof typeof lanes;

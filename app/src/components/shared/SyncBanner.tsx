@@ -1,3 +1,4 @@
+import { holdsOnlyFiles } from '@incident/core/sync/media';
 import { useNavigation } from '@react-navigation/native';
 import { useWorksOffline } from '../../device/host';
 import { useFormat } from '../../i18n/useFormat';
@@ -17,7 +18,7 @@ export function SyncBanner() {
   const count = useUnsyncedCount();
   const refused = useSyncStatus((status) => status.refused);
   const syncing = useSyncStatus((status) => status.syncing);
-  const failing = useSyncStatus((status) => status.failure !== undefined);
+  const failure = useSyncStatus((status) => status.failure);
   const download = useSyncStatus((status) => status.download);
 
   const shared = { testID: 'sync-banner', onPress: () => navigation.navigate('SyncStatus') };
@@ -31,7 +32,10 @@ export function SyncBanner() {
     const text = withCount(t(!worksOffline ? 'offlineNotStored' : count ? 'offline' : 'offlineIdle'));
     return <Notice {...shared} tone="warning" icon="cloud-offline-outline" text={text} />;
   }
-  if (failing) return <Notice {...shared} tone="warning" text={withCount(t('failing'))} />;
+  if (failure) {
+    const text = withCount(t(holdsOnlyFiles(failure) ? 'filesWait' : 'failing'));
+    return <Notice {...shared} tone="warning" text={text} />;
+  }
   if (download) {
     const text = t('downloading', {
       received: format.number(download.received),

@@ -5,7 +5,9 @@ import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/val
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
-import { fileTooLarge, readUpload } from '../../foundation/http/readUpload';
+import { whileAsked } from '../../foundation/heavyWork';
+import { fileTooLarge, withUpload } from '../../foundation/http/readUpload';
+import { chargeMember } from './allowance';
 import { claimListedFiles } from './claims';
 import { openMedia, storeUpload } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
@@ -34,24 +36,22 @@ export const media: Capability = {
           tags,
           summary: 'Upload a photo or an attachment for a record that the server has',
           description:
-            'Multipart, with `id`, `entity`, `recordId` and `file`. Gives `{path, bytes, sha256}`.',
+            'Multipart, with `id`, `entity`, `recordId` and `file`. Gives `{path, bytes, sha256}`. After a 429, send it again later.',
           consumes: ['multipart/form-data'],
         },
       },
-      async (request) => {
-        const { fields, file } = await readUpload(
-          request,
-          Math.max(photoLimits.bytes, attachmentLimits.bytes),
-        );
-        const target = parseOrRefuse(uploadFields, fields);
-        const limit = takesAttachments(target.entity) ? attachmentLimits.bytes : photoLimits.bytes;
-        if (file.bytes.length > limit) throw fileTooLarge(limit);
-        return storeUpload(services, request.actor, {
-          ...target,
-          name: parseOrRefuse(fileName, file.name, 'file'),
-          bytes: file.bytes,
-        });
-      },
+      (request, reply) =>
+        withUpload(request, Math.max(photoLimits.bytes, attachmentLimits.bytes), ({ fields, file }) => {
+          const { actor } = request;
+          const target = parseOrRefuse(uploadFields, fields);
+          const limit = takesAttachments(target.entity) ? attachmentLimits.bytes : photoLimits.bytes;
+          if (file.size > limit) throw fileTooLarge(limit);
+          const upload = { ...target, file: { ...file, name: parseOrRefuse(fileName, file.name, 'file') } };
+          return storeUpload(services, actor, upload, {
+            charge: (bytes) => chargeMember(services, actor.uid, bytes),
+            signal: whileAsked(reply),
+          });
+        }),
     );
 
     api.post(

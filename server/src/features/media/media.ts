@@ -15,7 +15,9 @@ import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { isDeleted, requireVisible } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { findClaim } from './claims';
-import { prepareAttachment, preparePhoto } from '../../foundation/files/inspect';
+import { lanes } from '../../foundation/heavyWork';
+import type { ReceivedFile } from '../../foundation/http/readUpload';
+import { prepareAttachment, preparePhoto, type Inspected } from '../../foundation/files/inspect';
 import { removeFileJob, removeReplaced } from './removal';
 import { fingerprintOf } from '../../foundation/files/storedFile';
 import type { ClaimRow, MediaRow } from '../../foundation/files/tables';
@@ -24,8 +26,14 @@ export interface Upload {
   id: string;
   entity: Entity;
   recordId: string;
-  name: string;
-  bytes: Buffer;
+  file: ReceivedFile;
+}
+
+export interface UploadTerms {
+  /** Throws when the sender may store no more. It is not asked about a file that the server has had before. */
+  charge?(bytes: number): Promise<void>;
+  /** The sender has left. */
+  signal?: AbortSignal;
 }
 
 /** The name that the record gives a file comes before the one that it was uploaded under. */
@@ -49,7 +57,7 @@ export function mayAddFile(actor: Actor, entity: Entity, record: BaseRecord, cla
 }
 
 /** Throws unless the upload may be stored. Gives its record, and the file's row if it was stored before. */
-async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha256: string) {
+async function admit(db: Db, actor: Actor, { id, entity, recordId, file: { sha256 } }: Upload) {
   if (!kindOf(entity).files) throw new Refusal('invalid', { field: 'entity' });
   if (await isDeleted(db, actor.orgId, entity, recordId)) throw new Refusal('deleted');
   const record = await requireVisible(db, actor, entity, recordId);
@@ -77,7 +85,7 @@ async function admit(db: Db, actor: Actor, { id, entity, recordId }: Upload, sha
   return { record };
 }
 
-const prepare = ({ id, entity, name, bytes }: Upload, record: BaseRecord) =>
+const prepare = ({ id, entity, file: { name } }: Upload, record: BaseRecord, bytes: Buffer) =>
   isAttachment(entity, record, mediaPathOf(id)) && !kindOf(entity).files?.pictureOnly
     ? prepareAttachment(bytes, displayName(record, id, name))
     : preparePhoto(bytes);
@@ -112,40 +120,64 @@ async function storeAgain(services: Services, { id, org_id, file_key }: MediaRow
   await services.lostFiles.refresh();
 }
 
-/** Resolves once the file and its row are both on disk. */
-export async function storeUpload(services: Services, actor: Actor, upload: Upload): Promise<UploadReply> {
-  const { id, entity, recordId, name } = upload;
-  const received = { bytes: upload.bytes.length, sha256: hash('sha256', upload.bytes) };
+async function storeNew(services: Services, actor: Actor, upload: Upload, { bytes, contentType }: Inspected) {
+  const { id, entity, recordId, file } = upload;
+  const { orgId } = actor;
+  const key = hash('sha256', `${orgId} ${id} ${file.sha256}`);
+  await putFile(services, { orgId, id, key }, bytes, async (write) => {
+    const latest = await admit(write.db, actor, upload);
+    if (latest.stored) return false;
+    if ((latest.record as Attached).attachmentPath === mediaPathOf(id)) await removeReplaced(write, recordId);
+    const row: MediaRow = {
+      id,
+      org_id: orgId,
+      entity,
+      record_id: recordId,
+      file_key: key,
+      content_type: contentType,
+      name: file.name,
+      bytes: file.size,
+      sha256: file.sha256,
+      ...fingerprintOf(bytes),
+      lost_at: null,
+    };
+    await write.db.insertInto('media').values(row).execute();
+    return true;
+  });
+}
 
-  const { record, stored } = await admit(services.db, actor, upload, received.sha256);
-  if (!stored) {
-    const { bytes, contentType } = await prepare(upload, record);
-    const file = { orgId: actor.orgId, id, key: hash('sha256', `${actor.orgId} ${id} ${received.sha256}`) };
-    await putFile(services, file, bytes, async (write) => {
-      const latest = await admit(write.db, actor, upload, received.sha256);
-      if (latest.stored) return false;
-      if ((latest.record as Attached).attachmentPath === mediaPathOf(id))
-        await removeReplaced(write, recordId);
-      const row: MediaRow = {
-        id,
-        org_id: actor.orgId,
-        entity,
-        record_id: recordId,
-        file_key: file.key,
-        content_type: contentType,
-        name,
-        ...received,
-        ...fingerprintOf(bytes),
-        lost_at: null,
-      };
-      await write.db.insertInto('media').values(row).execute();
-      return true;
-    });
-  } else if (!(await services.lostFiles.read(stored))) {
-    const isAsServed = received.sha256 === stored.stored_sha256;
-    await storeAgain(services, stored, isAsServed ? upload.bytes : (await prepare(upload, record)).bytes);
+/** Resolves once the file and its row are both on disk. */
+export async function storeUpload(
+  services: Services,
+  actor: Actor,
+  upload: Upload,
+  { charge, signal }: UploadTerms = {},
+): Promise<UploadReply> {
+  const { db, heavyWork, lostFiles } = services;
+  const { id, file } = upload;
+
+  /** Gives whether it is done: only the file's header tells whether it fits in these `megabytes`. */
+  async function storeWithin(megabytes: number): Promise<boolean> {
+    // An earlier try, on which the sender gave up, may have been stored during the wait.
+    const { record, stored } = await admit(db, actor, upload);
+    if (stored && (await lostFiles.read(stored))) return true;
+    const bytes = await file.read();
+    if (stored?.stored_sha256 === file.sha256) await storeAgain(services, stored, bytes);
+    else {
+      const preparation = await prepare(upload, record, bytes);
+      if (preparation.megabytes + file.size / 2 ** 20 > megabytes) return false;
+      if (!stored) await charge?.(file.size);
+      const prepared = await preparation.run();
+      await (stored
+        ? storeAgain(services, stored, prepared.bytes)
+        : storeNew(services, actor, upload, prepared));
+    }
+    return true;
   }
-  return { path: mediaPathOf(id), ...received };
+
+  if (!(await heavyWork.run('small', actor.orgId, () => storeWithin(lanes.small.megabytes), signal)))
+    await heavyWork.run('large', actor.orgId, () => storeWithin(Infinity), signal);
+  return { path: mediaPathOf(id), bytes: file.size, sha256: file.sha256 };
 }
 
 /** A file follows the record that it was uploaded for, whichever other records list its path. */

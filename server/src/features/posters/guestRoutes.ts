@@ -6,7 +6,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { bearerToken } from '../../foundation/http/access';
 import type { Api } from '../../foundation/http/api';
-import { readUpload } from '../../foundation/http/readUpload';
+import { withUpload } from '../../foundation/http/readUpload';
 import type { Services } from '../../foundation/services';
 import { findPoster, placeOf, requirePoster } from './posters';
 import { findReceipt, openReceipt, takeAnswer, takePhoto } from './receipts';
@@ -98,8 +98,9 @@ export function guestRoutes(api: Api, services: Services) {
     },
     async (request) => {
       const receipt = await receiptOf(request);
-      const { fields, file } = await readUpload(request, photoLimits.bytes);
-      return takePhoto(services, receipt, parseOrRefuse(id, fields.id, 'id'), file.bytes);
+      return withUpload(request, photoLimits.bytes, ({ fields, file }) =>
+        takePhoto(services, receipt, parseOrRefuse(id, fields.id, 'id'), file),
+      );
     },
   );
 }

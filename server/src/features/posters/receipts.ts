@@ -9,6 +9,7 @@ import type { Message } from '@incident/core/records/message';
 import type { Observation } from '@incident/core/records/observation';
 import { hashToken } from '../../foundation/auth/secrets';
 import type { Db } from '../../foundation/db/tables';
+import type { ReceivedFile } from '../../foundation/http/readUpload';
 import { findRecord, isDeleted, listChildren, requireRecord } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
@@ -97,12 +98,13 @@ export function takeAnswer({ writer }: Services, receipt: ReceiptRow, answer: { 
 }
 
 /** Only a photo that the report lists. The file's own name is left out, since it may tell whose phone took it. */
-export async function takePhoto(services: Services, receipt: ReceiptRow, id: string, bytes: Buffer) {
+export async function takePhoto(services: Services, receipt: ReceiptRow, id: string, file: ReceivedFile) {
   const { db, writer } = services;
   const { org_id: orgId, entity, record_id: recordId } = receipt;
   const { photoPaths } = await requireReport(db, receipt);
   if (!photoPaths.includes(`media/${id}`)) throw new Refusal('not_found', { field: 'id' });
-  if (!(await findMedia(db, orgId, id)))
-    await writer.transact(orgId, (write) => useAllowance(write, receipt.poster_id, 'bytes', bytes.length));
-  return storeUpload(services, guestOf(orgId), { id, entity, recordId, name: '', bytes });
+  const charge = (bytes: number) =>
+    writer.transact(orgId, (write) => useAllowance(write, receipt.poster_id, 'bytes', bytes));
+  const upload = { id, entity, recordId, file: { ...file, name: '' } };
+  return storeUpload(services, guestOf(orgId), upload, { charge });
 }

@@ -1,10 +1,19 @@
+import { createHash } from 'node:crypto';
 import { Refusal } from '@incident/core/problems';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import { openSpool } from '../files/spool';
 
-export interface Upload<File = { name: string; bytes: Buffer }> {
+export interface Upload<File> {
   fields: Record<string, unknown>;
   file: File;
+}
+
+export interface ReceivedFile {
+  name: string;
+  size: number;
+  sha256: string;
+  read(): Promise<Buffer>;
 }
 
 /** Room for the boundaries and the text fields. */
@@ -13,14 +22,7 @@ const envelopeBytes = 256 * 1024;
 export const fileTooLarge = (maxBytes: number) =>
   new Refusal('file_too_large', { field: 'file', params: { max: maxBytes / 1024 / 1024 } });
 
-/** A multipart body with one file, its parts in any order. */
-export const readUpload = (request: FastifyRequest, maxFileBytes: number): Promise<Upload> =>
-  takeUpload(request, maxFileBytes, async (part) => ({
-    name: part.filename ?? '',
-    bytes: await part.toBuffer(),
-  }));
-
-/** As `readUpload`, for a file that is not to be held in memory. `take` must read all of it. */
+/** A multipart body with one file, its parts in any order. `take` must read all of the file. */
 export async function takeUpload<File>(
   request: FastifyRequest,
   maxFileBytes: number,
@@ -30,7 +32,7 @@ export async function takeUpload<File>(
   if (Number(request.headers['content-length']) > maxFileBytes + envelopeBytes)
     throw fileTooLarge(maxFileBytes);
 
-  const fields: Upload['fields'] = {};
+  const fields: Upload<File>['fields'] = {};
   let file: File | undefined;
   try {
     for await (const part of request.parts({ limits: { fileSize: maxFileBytes } })) {
@@ -48,4 +50,31 @@ export async function takeUpload<File>(
   }
   if (!file) throw new Refusal('required', { field: 'file' });
   return { fields, file };
+}
+
+/** Keeps the file on disk for as long as `use` runs, so that neither a slow sender nor a wait costs memory. */
+export async function withUpload<Result>(
+  request: FastifyRequest,
+  maxFileBytes: number,
+  use: (upload: Upload<ReceivedFile>) => Promise<Result>,
+): Promise<Result> {
+  const spool = await openSpool();
+  const hash = createHash('sha256');
+  async function* hashed(chunks: AsyncIterable<Buffer>) {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+  try {
+    const { fields, file: part } = await takeUpload(request, maxFileBytes, async (found) => {
+      await spool.fill(hashed(found.file));
+      return found;
+    });
+    if (part.file.truncated) throw fileTooLarge(maxFileBytes);
+    const file = { name: part.filename ?? '', size: spool.size(), sha256: hash.digest('hex') };
+    return await use({ fields, file: { ...file, read: () => spool.read() } });
+  } finally {
+    await spool.close();
+  }
 }
