@@ -1,5 +1,6 @@
 /** Why a mail did not go. The mail server's own words stay in the log, since they can name hosts and accounts. */
-export type MailFault = 'unreachable' | 'login_refused' | 'address_refused' | 'mail_refused';
+export type MailFault =
+  'unreachable' | 'login_refused' | 'address_refused' | 'mail_refused' | 'limit_reached';
 
 /** `sent` means that the mail server took it. A `waiting` mail with a fault will be tried again. */
 export interface MailOutcome {

@@ -25,6 +25,9 @@ const isProxy = (text: string) =>
   (ipaddr.isValidCIDR(text) && !text.endsWith('/0')) ||
   ipaddr.IPv4.isValidFourPartDecimal(text) ||
   ipaddr.IPv6.isValid(text);
+const countRule = 'must be a whole number from 1 to 1000000000';
+const count = (fallback: number) =>
+  z.coerce.number(countRule).int(countRule).min(1, countRule).max(1e9, countRule).default(fallback);
 const portRule = 'must be a whole number from 0 to 65535';
 const s3Rule = 'must be set, since another S3_ setting is';
 
@@ -52,10 +55,12 @@ const general = z.object({
   NEW_ORGANISATIONS: oneOf('open', 'closed')
     .default('open')
     .describe('open, or closed for invites only (open)'),
+  ORGANISATIONS_PER_DAY: count(1000).describe('how many may start in a day (1000)'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host')
     .optional()
     .describe('the mail server'),
   MAIL_FROM: z.string().optional().describe('the sender of mail'),
+  MAIL_PER_DAY: count(2000).describe('the mails a day that new organisations share (2000)'),
   WEATHER_URL: webAddress.optional().describe('your Open-Meteo'),
   GEOCODER_URL: webAddress.optional().describe('your Nominatim or Photon'),
   WEBHOOK_ALLOWED_HOSTS: commaList.default([]).describe('private hosts that webhooks may reach'),

@@ -15,11 +15,12 @@ export function MailStatus({ mail }: { mail: MailOutcome | undefined }) {
   const t = useText('mail');
   if (!mail) return null;
   const { state, fault } = mail;
+  const remedy = fault === 'limit_reached' ? 'passOn' : 'shareAgain';
   return (
     <Row wrap>
       <Badge {...looks[state]} label={t(state)} />
       {fault && (
-        <AppText variant="caption">{`${t(fault)} ${t(state === 'waiting' ? 'willRetry' : 'shareAgain')}`}</AppText>
+        <AppText variant="caption">{`${t(fault)} ${t(state === 'waiting' ? 'willRetry' : remedy)}`}</AppText>
       )}
     </Row>
   );

@@ -5,7 +5,10 @@ import { actorOf } from '@incident/core/rules/members';
 import type { Member } from '@incident/core/records/member';
 import type { Role } from '@incident/core/records/role';
 import { viewOf } from '@incident/core/access/policy';
+import { DAY } from '@incident/core/time/calendar';
+import { countAttempt } from '../../foundation/auth/throttle';
 import type { Db } from '../../foundation/db/tables';
+import { noteIfFirst } from '../../foundation/mail/allowance';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { readOrganisation, requireRecord } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
@@ -48,10 +51,8 @@ export async function addMember(write: OrgWrite, { passwordHash, ...fields }: Ne
   return signIn(db, member, write.context.clock.latest());
 }
 
-export async function register(
-  { db, writer, clock, settings }: Services,
-  registration: Registration,
-): Promise<SignedIn> {
+export async function register(services: Services, registration: Registration): Promise<SignedIn> {
+  const { db, writer, clock, settings } = services;
   const { organisation, inviteCode, password, ...person } = registration;
   if (organisation && inviteCode) throw new Refusal('invalid', { field: 'inviteCode' });
 
@@ -71,9 +72,12 @@ export async function register(
   if (!organisation) throw new Refusal('required', { field: 'organisation' });
   if (settings.NEW_ORGANISATIONS === 'closed') throw new Refusal('registration_closed');
   const passwordHash = await hashChosenPassword(password);
+  const started = { key: 'new organisations', max: settings.ORGANISATIONS_PER_DAY, window: DAY };
+  await countAttempt(services, [started], 'organisation_limit');
   const orgId = randomUUID();
   return writer.createOrganisation(orgId, async (write) => {
     await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
+    await noteIfFirst(write.db, orgId);
     return addMember(write, { ...person, role: 'admin', passwordHash });
   });
 }

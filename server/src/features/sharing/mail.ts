@@ -26,7 +26,12 @@ export const linkMailJob: JobKind<{ url: string; language: Language }> = {
     const t = translator('sharing', language);
     const subject = t('mailSubject', { sender: name, number: incident.number });
     const until = formatDate(link.expires_at, 'date', language, timeZone);
-    const mail = { to: link.email, subject, text: t('mailBody', { subject, url, until }) };
+    const mail = {
+      to: link.email,
+      subject,
+      text: t('mailBody', { subject, url, until }),
+      toOutsider: true,
+    } as const;
     await attemptMail(services, mail, attempt, ({ state, fault = null }) =>
       db
         .updateTable('share_links')

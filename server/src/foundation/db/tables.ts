@@ -5,7 +5,7 @@ import type { Kysely } from 'kysely';
  * Columns are text or numbers only (times in milliseconds as `bigint`), which both databases bind alike.
  */
 export interface Tables {
-  store_info: { name: 'format' | 'secret' | 'clock'; value: string };
+  store_info: { name: 'format' | 'secret' | 'clock' | 'first organisation'; value: string };
 }
 
 /**

@@ -6,6 +6,7 @@ import type { JobRow } from './tables';
 export interface Attempt {
   /** The same for every attempt at one job. */
   jobId: string;
+  orgId: string | undefined;
   /** Counts from 1. */
   number: number;
   /** Aborts when the server stops. The job then runs again at the next start. */
@@ -19,6 +20,8 @@ export interface JobType<Payload, Given = never> {
   retryAfterSeconds: readonly number[];
   /** How many of this kind one process runs at once. Kinds never wait for each other. */
   concurrency?: number;
+  /** Organisations take turns, job by job, so that the backlog of one holds up no other. */
+  takesTurns?: true;
   /** It is set months ahead, so a distant time is no sign that the clock has jumped. */
   isLongTerm?: true;
   run(services: Given, payload: Payload, attempt: Attempt): Promise<void>;
@@ -49,7 +52,7 @@ export function jobRow<Payload>(kind: JobType<Payload>, payload: Payload, option
     payload: JSON.stringify(payload),
     org_id: options.orgId ?? null,
     about_id: options.aboutId ?? null,
-    lane: options.lane ?? '',
+    lane: options.lane ?? (kind.takesTurns && options.orgId) ?? '',
     run_at: options.runAt ?? 0,
     attempts: 0,
   };

@@ -31,6 +31,8 @@ export class JobRunner<Given extends Context> {
   private readonly running = new Map<string, Place & { done: Promise<void> }>();
   private readonly stopping = new AbortController();
   private readonly periodicDue = new Map<string, number>();
+  /** Per kind that takes turns: the lanes that have had theirs. */
+  private readonly served = new Map<string, string[]>();
   private timers: NodeJS.Timeout[] = [];
   private round: Promise<void> = Promise.resolve();
   private roundWaiting = false;
@@ -127,16 +129,20 @@ export class JobRunner<Given extends Context> {
     const busy = [...this.running.values()].filter((job) => job.kind === kind.name);
     const room = (kind.concurrency ?? defaultConcurrency) - busy.length;
     if (room <= 0) return;
+    const served = this.served.get(kind.name) ?? [];
+    const [places, taken] = kind.takesTurns ? [1, served] : [jobsPerLane, busy.map(({ lane }) => lane)];
     const inLane = new Map<string, number>();
     const takePlace = (lane: string) =>
-      !lane || inLane.set(lane, (inLane.get(lane) ?? 0) + 1).get(lane)! <= jobsPerLane;
-    for (const { lane } of busy) takePlace(lane);
-    const fullLanes = [...inLane].flatMap(([lane, count]) => (count >= jobsPerLane ? lane : []));
+      !lane || inLane.set(lane, (inLane.get(lane) ?? 0) + 1).get(lane)! <= places;
+    taken.forEach(takePlace);
+    const fullLanes = [...inLane].flatMap(([lane, count]) => (count >= places ? lane : []));
 
     const now = this.services.now();
     const due = await findDue(db, { kind: kind.name, now, fullLanes: JSON.stringify(fullLanes), room });
     const ids = due.filter(({ id, lane }) => !this.running.has(id) && takePlace(lane)).map(({ id }) => id);
-    if (ids.length === 0) return;
+    // Once every lane has had its turn, they start again.
+    if (ids.length === 0) return this.served.delete(kind.name) ? this.startDueJobs(kind) : undefined;
+    if (kind.takesTurns) this.served.set(kind.name, [...inLane.keys()]);
     // The repeated test of run_at is the claim: of two processes, only one still finds it true.
     const claimed = await db
       .updateTable('jobs')
@@ -147,7 +153,7 @@ export class JobRunner<Given extends Context> {
       .execute();
     for (const job of claimed)
       this.track(job.id, { kind: kind.name, lane: job.lane }, this.attempt(kind, job));
-    if (due.length === room && ids.length < room) await this.startDueJobs(kind);
+    if ((kind.takesTurns || due.length === room) && ids.length < room) await this.startDueJobs(kind);
   }
 
   private async attempt(kind: JobType<never, Given>, job: JobRow) {
@@ -158,6 +164,7 @@ export class JobRunner<Given extends Context> {
     try {
       await kind.run(this.services, JSON.parse(job.payload) as never, {
         jobId: job.id,
+        orgId: job.org_id ?? undefined,
         number: job.attempts,
         signal,
       });

@@ -2,14 +2,17 @@ import type { MailFault, MailSource } from '@incident/core/mail/outcome';
 import type { Services } from '../services';
 
 /** Keeps how an attempt went, for the admins of the organisation that the job belongs to. */
-export async function noteAttempt({ db, now }: Services, jobId: string, fault: MailFault | undefined) {
-  const job = await db.selectFrom('jobs').select('org_id').where('id', '=', jobId).executeTakeFirst();
-  if (!job?.org_id) return;
+export async function noteAttempt(
+  { db, now }: Services,
+  orgId: string | undefined,
+  fault: MailFault | undefined,
+) {
+  if (!orgId) return;
   if (!fault) {
     await db
       .updateTable('mail_failures')
       .set({ recovered: 1 })
-      .where('org_id', '=', job.org_id)
+      .where('org_id', '=', orgId)
       .where('recovered', '=', 0)
       .execute();
     return;
@@ -17,7 +20,7 @@ export async function noteAttempt({ db, now }: Services, jobId: string, fault: M
   const failure = { failed_at: now(), fault, recovered: 0 } as const;
   await db
     .insertInto('mail_failures')
-    .values({ org_id: job.org_id, ...failure })
+    .values({ org_id: orgId, ...failure })
     .onConflict((conflict) => conflict.column('org_id').doUpdateSet(failure))
     .execute();
 }

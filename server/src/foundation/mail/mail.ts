@@ -2,6 +2,7 @@ import type { MailFault, MailOutcome } from '@incident/core/mail/outcome';
 import type { JobKind } from '../jobs/job';
 import type { Attempt } from '../jobs/queue';
 import type { Services } from '../services';
+import { allowanceFor } from './allowance';
 import { noteAttempt } from './failures';
 
 /** Plain text only, so that what users typed can never become markup. */
@@ -9,6 +10,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** The address is not a member's. */
+  toOutsider?: true;
 }
 
 /** The fields that nodemailer adds to an error. */
@@ -18,10 +21,15 @@ interface SmtpError extends Error {
   responseCode?: number;
 }
 
+interface Failure {
+  fault: MailFault;
+  error: SmtpError;
+}
+
 /** These outlast an outage of about three days. */
 const retryAfterSeconds = [5, 30, 120, 600, 1800, 3600, ...Array<number>(18).fill(4 * 3600)];
 
-async function handOver({ settings, publicUrl }: Services, mail: Mail, jobId: string) {
+async function handOver({ settings, publicUrl }: Services, mail: Mail, jobId: string): Promise<undefined> {
   if (!settings.SMTP_URL) throw new Error('SMTP_URL is not set');
   const { createTransport } = await import('nodemailer');
   const host = new URL(publicUrl()).hostname;
@@ -47,12 +55,27 @@ function faultOf({ code, command }: SmtpError): MailFault {
   return code === 'EENVELOPE' || code === 'EMESSAGE' ? 'mail_refused' : 'unreachable';
 }
 
-function outcomeOf(error: SmtpError | undefined, attempt: Attempt): MailOutcome {
-  if (!error) return { state: 'sent' };
-  const fault = faultOf(error);
+function isFinal(mail: Mail, { fault, error }: Failure): boolean {
+  // The sharer holds the link and can pass it on. Left waiting, a stranger's mails would use up tomorrow too.
+  if (fault === 'limit_reached') return Boolean(mail.toOutsider);
   // Any other refusal may be a setting that the operator can still mend.
-  const isFinal = fault === 'address_refused' && (error.responseCode ?? 0) >= 500;
-  return { state: isFinal || attempt.number > retryAfterSeconds.length ? 'failed' : 'waiting', fault };
+  return fault === 'address_refused' && (error.responseCode ?? 0) >= 500;
+}
+
+async function tryToSend(
+  services: Services,
+  mail: Mail,
+  { jobId, orgId }: Attempt,
+): Promise<Failure | undefined> {
+  const allowance = await allowanceFor(services, orgId, mail.toOutsider);
+  if (allowance?.isUsedUp) return { fault: 'limit_reached', error: new Error('MAIL_PER_DAY is reached') };
+  const failure = await handOver(services, mail, jobId).catch((error: SmtpError) => ({
+    fault: faultOf(error),
+    error,
+  }));
+  // An outage must not use up the day.
+  if (!failure || failure.fault === 'address_refused') await allowance?.spend();
+  return failure;
 }
 
 /** One attempt by a mail job. It throws when the job must run again. */
@@ -62,19 +85,21 @@ export async function attemptMail(
   attempt: Attempt,
   keepOutcome?: (outcome: MailOutcome) => Promise<unknown>,
 ): Promise<void> {
-  const error = await handOver(services, mail, attempt.jobId).then(
-    () => undefined,
-    (failure: SmtpError) => failure,
-  );
-  const outcome = outcomeOf(error, attempt);
-  await noteAttempt(services, attempt.jobId, outcome.fault);
-  await keepOutcome?.(outcome);
-  if (outcome.state === 'waiting') throw error;
-  if (error) {
-    const details = { job: attempt.jobId, fault: outcome.fault, responseCode: error.responseCode };
-    services.log.warn(details, 'mail given up');
-  }
+  const failure = await tryToSend(services, mail, attempt);
+  await noteAttempt(services, attempt.orgId, failure?.fault);
+  if (!failure) return void (await keepOutcome?.({ state: 'sent' }));
+  const { fault, error } = failure;
+  const givesUp = isFinal(mail, failure) || attempt.number > retryAfterSeconds.length;
+  await keepOutcome?.({ state: givesUp ? 'failed' : 'waiting', fault });
+  if (!givesUp) throw error;
+  services.log.warn({ job: attempt.jobId, fault, responseCode: error.responseCode }, 'mail given up');
 }
 
 /** Enqueue it only when `settings.SMTP_URL` is set, and with its `orgId`, so that Admin hears of a failure. */
-export const mailJob: JobKind<Mail> = { name: 'mail', retryAfterSeconds, concurrency: 4, run: attemptMail };
+export const mailJob: JobKind<Mail> = {
+  name: 'mail',
+  retryAfterSeconds,
+  concurrency: 4,
+  takesTurns: true,
+  run: attemptMail,
+};
