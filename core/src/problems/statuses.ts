@@ -37,6 +37,7 @@ export const httpStatuses: Partial<Record<TextKey<'problems'>, number>> = {
   severity_missing: 409,
   too_large: 413,
   file_too_large: 413,
+  document_too_large: 413,
   too_many_pixels: 413,
   import_too_many_rows: 413,
   import_too_many_columns: 413,

@@ -6,9 +6,12 @@ import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { exportOptions, readExportOptions } from '../../foundation/documents/exportOptions';
 import { documentFormats } from '../../foundation/documents/model';
-import { renderers, sendDocument } from '../../foundation/documents/send';
+import { closeRenderers, sendDocument } from '../../foundation/documents/send';
 import { sendSpooled } from '../../foundation/documents/sendSpooled';
 import { workbookType } from '../../foundation/documents/workbook';
+import { whileAsked } from '../../foundation/heavyWork';
+import { requireVisible } from '../../foundation/records/read';
+import { weightOfRegister } from '../../foundation/records/registerWeight';
 import { readAccidentRegister, registerDocument, registerWorkbook } from './accidentRegister';
 import { readDossier } from './dossier';
 import { employerReport } from './employerReport';
@@ -41,7 +44,7 @@ const shared = { config: { access: 'export' }, compress: false } as const;
 
 export const incidentExport: Capability = {
   routes(api, services) {
-    api.addHook('onClose', () => renderers.close());
+    api.addHook('onClose', closeRenderers);
 
     api.get(
       '/incidents/:id/export',
@@ -60,11 +63,13 @@ export const incidentExport: Capability = {
         const { language, injuryData: isAsked } = readExportOptions(query, session);
         const injuryData = isAsked || forInspector;
         allowIf(!injuryData || can(actor, 'seeInjuries'));
-        const telling = tellingOf(await readDossier(services, actor, params.id, { injuryData }), language);
+        const { number } = await requireVisible(services.db, actor, 'incident', params.id);
         const [layout, name] = forInspector
           ? [employerReport, 'werkgeversrapportage']
           : [incidentReport, 'incident'];
-        return sendDocument(reply, layout(telling), query.format, `${name}-${telling.file.incident.number}`);
+        return sendDocument(services, reply, { name: `${name}-${number}`, format: query.format }, async () =>
+          layout(tellingOf(await readDossier(services, actor, params.id, { injuryData }), language)),
+        );
       },
     );
 
@@ -82,15 +87,21 @@ export const incidentExport: Capability = {
         allowIf(can(actor, 'seeInjuries'));
         const { language } = readExportOptions(query, session);
         const { year } = query;
-        const register = await readAccidentRegister(services, actor.orgId, {
-          language,
-          year,
-          names: query.names === 'true',
-        });
+        const read = () =>
+          readAccidentRegister(services, actor.orgId, { language, year, names: query.names === 'true' });
+        const weight = await weightOfRegister(services.db, actor.orgId);
         const name = `accident-register${year ? `-${year}` : ''}`;
-        if (query.format === 'pdf') return sendDocument(reply, registerDocument(register), 'pdf', name);
+        if (query.format === 'pdf')
+          return sendDocument(services, reply, { name, format: 'pdf', weight }, async () =>
+            registerDocument(await read()),
+          );
         return sendSpooled(reply, { name: `${name}.xlsx`, type: workbookType }, (spool) =>
-          spool.fill(registerWorkbook(register)),
+          services.heavyWork.run(
+            weight,
+            actor.orgId,
+            async () => spool.fill(registerWorkbook(await read())),
+            whileAsked(reply),
+          ),
         );
       },
     );

@@ -8,6 +8,7 @@ import { id } from '@incident/core/records/values';
 import type { Actor } from '@incident/core/rules/permissions';
 import { dayIn } from '@incident/core/time/calendar';
 import type { Letterhead } from '../../foundation/documents/model';
+import { forPrint } from '../../foundation/files/inspect';
 import { readCaseFiles } from '../../foundation/records/caseFiles';
 import { findRecords, listRecords, readOrganisation, requireVisible } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
@@ -28,6 +29,8 @@ export interface Dossier {
 
 /** An incident can have any number of actions, and a document is made in memory. */
 const MOST_PHOTOS = 50;
+/** For all of them. One that takes more than its share is made smaller. */
+const PHOTO_BYTES = 10 * 1024 * 1024;
 
 export async function readDossier(
   services: Services,
@@ -47,11 +50,12 @@ export async function readDossier(
     .flatMap((answer) => id.safeParse(answer).data ?? []);
   const paths = [...incident.photoPaths, ...file.actions.flatMap(({ evidencePaths }) => evidencePaths)];
   const owners = [incidentId, ...file.actions.map((action) => action.id)];
-  const photos = await Promise.all(
-    paths
-      .slice(0, MOST_PHOTOS)
-      .map(async (path) => [path, await readMedia(services, orgId, owners, path)] as const),
-  );
+  const printed = paths.slice(0, MOST_PHOTOS);
+  const photos = new Map<string, Uint8Array | undefined>();
+  for (const path of printed) {
+    const bytes = await readMedia(services, orgId, owners, path);
+    photos.set(path, bytes && bytes.length > PHOTO_BYTES / printed.length ? await forPrint(bytes) : bytes);
+  }
   return {
     organisation,
     letterhead: await readLetterhead(services, orgId),
@@ -61,6 +65,6 @@ export async function readDossier(
     ),
     members: await listRecords(db, orgId, 'member'),
     related: await findRecords(db, orgId, 'incident', answeredIds),
-    photos: new Map(photos),
+    photos,
   };
 }

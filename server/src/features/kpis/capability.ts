@@ -91,10 +91,11 @@ export const kpis: Capability = {
           throw new Refusal('required', { field: 'injuries' });
         const targets = await readOrganisation(services.db, actor.orgId);
         const input = { facts, filter, figures, targets, words: wordingFor(facts, language) };
-        const records = await readReviewRecords(services.db, actor.orgId, input, query.titles === 'true');
-        const model = reviewDocument(input, records, await readLetterhead(services, actor.orgId), injuryData);
-        const fileName = `${translator('review', language)('fileName')}-${filter.from}-${filter.to}`;
-        return sendDocument(reply, model, query.format, fileName);
+        const name = `${translator('review', language)('fileName')}-${filter.from}-${filter.to}`;
+        return sendDocument(services, reply, { name, format: query.format }, async () => {
+          const records = await readReviewRecords(services.db, actor.orgId, input, query.titles === 'true');
+          return reviewDocument(input, records, await readLetterhead(services, actor.orgId), injuryData);
+        });
       },
     );
   },

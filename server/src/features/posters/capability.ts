@@ -31,7 +31,10 @@ export const posters: Capability = {
 
   async routes(api, services) {
     const { db, writer } = services;
-    const printers = workerPool<Print, Uint8Array>('features/posters/poster.worker.ts');
+    // Printed seldom, so the thread gives its memory back at once.
+    const printers = workerPool<Print, Uint8Array>('features/posters/poster.worker.ts', {
+      idleMilliseconds: 1,
+    });
     api.addHook('onClose', () => printers.close());
     await api.register(async (scope) => guestRoutes(scope, services));
 
@@ -76,7 +79,8 @@ export const posters: Capability = {
           .where('org_id', '=', actor.orgId)
           .executeTakeFirstOrThrow(() => new Refusal('not_found'));
         const { url } = describePoster(services, poster);
-        const pdf = await printers.run({ ...(await placeOf(db, poster)), url, language });
+        const print = { ...(await placeOf(db, poster)), url, language };
+        const pdf = await services.heavyWork.run('medium', actor.orgId, () => printers.run(print));
         return reply
           .type('application/pdf')
           .header('content-disposition', contentDisposition('poster.pdf'))

@@ -65,7 +65,9 @@ export const privacy: Capability = {
         },
       },
       async ({ actor, query, body }, reply) =>
-        sendDocument(reply, await personReport(services, actor.orgId, body), query.format, 'personal-data'),
+        sendDocument(services, reply, { name: 'personal-data', format: query.format }, () =>
+          personReport(services, actor.orgId, body),
+        ),
     );
 
     api.post(
