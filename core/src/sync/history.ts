@@ -30,4 +30,9 @@ export interface HistoryEntry {
 /** `GET /incidents/:id/history`: the incident and all that belongs to it, oldest first. */
 export interface HistoryReply {
   entries: HistoryEntry[];
+  /** While there is more: the `?cursor=` of the next page. */
+  next?: string;
 }
+
+/** A larger entry comes alone. */
+export const historyPage = { entries: 500, bytes: 1024 * 1024 } as const;

@@ -26,9 +26,17 @@ type Props<R> = {
   query: string;
   header?: ReactElement;
   empty: ReactElement;
+  footer?: ReactElement;
 };
 
-export function CardList<R extends { id: string }>({ records, renderCard, query, header, empty }: Props<R>) {
+export function CardList<R extends { id: string }>({
+  records,
+  renderCard,
+  query,
+  header,
+  empty,
+  footer,
+}: Props<R>) {
   const list = useRef<FlashListRef<{ record: R; previous: R | undefined }>>(null);
   // A browser collapses a screen in the background. FlashList would measure its rows as empty, and draw them all.
   const collapsed = !useContext(InFront) && Platform.OS === 'web';
@@ -64,6 +72,9 @@ export function CardList<R extends { id: string }>({ records, renderCard, query,
           renderItem={({ item }) => <View style={styles.row}>{renderCard(item.record, item.previous)}</View>}
           ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
           ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
+          ListFooterComponent={
+            footer && shown >= records.length ? <View style={styles.row}>{footer}</View> : null
+          }
           onEndReached={() => shown < records.length && setDrawn({ query, rows: shown + PAGE })}
           onEndReachedThreshold={4}
           maintainVisibleContentPosition={STAY_AT_TOP}
