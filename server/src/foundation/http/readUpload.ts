@@ -52,11 +52,11 @@ export async function takeUpload<File>(
   return { fields, file };
 }
 
-/** Keeps the file on disk for as long as `use` runs, so that neither a slow sender nor a wait costs memory. */
+/** Keeps the file on disk for as long as `work` runs, so that neither a slow sender nor a wait costs memory. */
 export async function withUpload<Result>(
   request: FastifyRequest,
   maxFileBytes: number,
-  use: (upload: Upload<ReceivedFile>) => Promise<Result>,
+  work: (upload: Upload<ReceivedFile>) => Promise<Result>,
 ): Promise<Result> {
   const spool = await openSpool();
   const hash = createHash('sha256');
@@ -73,7 +73,7 @@ export async function withUpload<Result>(
     });
     if (part.file.truncated) throw fileTooLarge(maxFileBytes);
     const file = { name: part.filename ?? '', size: spool.size(), sha256: hash.digest('hex') };
-    return await use({ fields, file: { ...file, read: () => spool.read() } });
+    return await work({ fields, file: { ...file, read: () => spool.read() } });
   } finally {
     await spool.close();
   }
