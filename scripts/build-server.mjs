@@ -1,28 +1,5 @@
-// Bundles the server with `core` into dist/server. Dependencies stay outside, to be installed by npm.
-import { readdir, readFile, rm } from 'node:fs/promises';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
+// Bundles the server into dist/server, or into the folder that is named.
+import { bundleServer } from './bundleServer.mjs';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
-const source = path.join(root, 'server/src');
-const outdir = path.join(root, process.argv.slice(2).find((word) => !word.startsWith('--')) ?? 'dist/server');
-
-const { dependencies } = JSON.parse(await readFile(path.join(root, 'package.json'), 'utf8'));
-const workers = (await readdir(source, { recursive: true })).filter((file) => file.endsWith('.worker.ts'));
-
-await rm(outdir, { recursive: true, force: true });
-await build({
-  entryPoints: ['main.ts', ...workers].map((file) => path.join(source, file)),
-  // Flat, because packagePath() counts on every output file lying two folders deep.
-  entryNames: '[name]',
-  chunkNames: '[name]-[hash]',
-  outdir,
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20.19',
-  external: Object.keys(dependencies),
-  logLevel: 'warning',
-});
+const folder = process.argv.slice(2).find((word) => !word.startsWith('--')) ?? 'dist/server';
+await bundleServer('server/src/main.ts', folder);

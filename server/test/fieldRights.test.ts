@@ -7,7 +7,7 @@ import { entities, kindOf } from '@incident/core/kinds/kinds';
 import { roles } from '@incident/core/records/role';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fillEveryField, PEOPLE, push, variationOf } from './simulation/everyField';
-import { all, find, keyOf } from './simulation/oracle/records';
+import { all, copyOf, find, keyOf } from './simulation/oracle/records';
 import { among, hatsOf, mayWrite, RIGHTS, viewFor, withoutEmpty } from './simulation/oracle/rights';
 import { World } from './simulation/world';
 
@@ -33,7 +33,7 @@ async function whoCan(attempt, isAllowed) {
   const [can, may] = [[], []];
   for (const { name, uid } of people()) {
     if (isAllowed(world.member(uid))) may.push(name);
-    const before = new Map(world.mirror.records);
+    const before = copyOf(world.mirror.records);
     if (await attempt(uid)) can.push(name);
     if (!isDeepStrictEqual(before, world.mirror.records)) await world.restore(filled);
   }

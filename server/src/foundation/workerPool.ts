@@ -27,7 +27,7 @@ export function workerPool<Task, Result>(
         filename: packagePath('server/src/foundation/sourceWorker.mjs'),
         workerData: packagePath(`server/src/${file}`),
       }
-    : { filename: packagePath(`dist/server/${path.basename(file, '.ts')}.js`) };
+    : { filename: new URL(`${path.basename(file, '.ts')}.js`, import.meta.url).href };
   let pool: Promise<Piscina<Task, Result>> | undefined;
 
   return {

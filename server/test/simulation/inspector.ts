@@ -52,15 +52,16 @@ export class Inspector {
       assert(status < 500, `${request.method} ${request.url} answered ${status}`);
       const body = text && JSON.parse(text);
       world.trace?.(member.role, uid, request.url, status, ...(body.results ? [request.payload] : []), text);
-      if (body.results) this.referee.judgePush(member, JSON.parse(String(request.payload)), body.results);
+      const push = body.results && JSON.parse(String(request.payload));
+      if (push) this.referee.judgePush(member, push, body.results);
       if (request.method === 'POST') this.follow();
       if (body.pulled) this.inspectPull(member, body);
       if (body.page) {
-        const page = structuredClone(body.page);
-        fillInEcho(page, sentFieldsOf(JSON.parse(String(request.payload)).changes));
+        const page = JSON.parse(text).page;
+        fillInEcho(page, sentFieldsOf(push.changes));
         this.inspectPull(world.member(uid), page);
       }
-      const sent = markersIn(body.results ? String(request.payload) : '');
+      const sent = markersIn(push ? String(request.payload) : '');
       // A value that lost goes back to its own sender, who may not be able to see it any more.
       const news = markersIn(text).filter((marker) => !sent.includes(marker));
       markers.searchReply(news.join(), `a reply to a ${member.role}`, uid, since);

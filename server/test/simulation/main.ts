@@ -1,24 +1,9 @@
 // npm run simulate -- [seeds] [--first SEED] [--processes COUNT] [--bail] [--trace]
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
+import { playSeeds } from './players';
 import { positive } from './positive';
-import { simulate } from './simulate';
-import { idleIn, noTally, type Tally } from './tally';
-import { World } from './world';
-
-export interface Failure {
-  seed: number;
-  /** The first line of the innermost complaint. */
-  reason: string;
-}
-
-interface Report {
-  tally: Tally;
-  failed: Failure[];
-}
+import type { Tally } from './tally';
 
 interface Options {
   first: number;
@@ -27,63 +12,46 @@ interface Options {
   trace?: boolean;
 }
 
-const FAILURES_SHOWN = 3;
 /** Fewer seeds may miss a rare move by chance. */
 const SEEDS_FOR_EVERY_MOVE = 100;
+const SEEDS_PER_LINE = 500;
 
-function reasonOf({ cause, message }: Error): string {
-  const inner = cause instanceof Error && reasonOf(cause);
-  return inner && !inner.startsWith('Expected values') ? inner : message.split('\n')[0]!.slice(0, 160);
+async function run(seeds: number, { bail, ...options }: Options) {
+  const stop = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());
+  const failed: { seed: number; reason: string }[] = [];
+  const tally: Tally = {};
+  const ahead = new Set<number>();
+  let [played, cpuSeconds] = [0, 0];
+
+  await playSeeds({ ...options, seeds, signal: stop.signal }, ({ seed, reason, ...result }) => {
+    for (const [what, times] of Object.entries(result.tally)) tally[what] = (tally[what] ?? 0) + times;
+    cpuSeconds += result.cpuSeconds;
+    if (reason) {
+      failed.push({ seed, reason });
+      console.log(`Seed ${seed} failed: ${reason}`);
+      if (bail) stop.abort();
+    }
+    // Counted without gaps, so that the last line of a run that was killed says where to go on.
+    for (ahead.add(seed); ahead.delete(options.first + played);) {
+      if (++played % SEEDS_PER_LINE) continue;
+      const range = `${options.first} to ${options.first + played - 1}`;
+      console.log(`Played seeds ${range}: ${failed.length} failed, ${cpuSeconds.toFixed(1)} s of CPU`);
+    }
+  });
+
+  const neverTookEffect = Object.keys(tally).filter((what) => !tally[what]);
+  console.log(JSON.stringify({ seeds: played, failed, neverTookEffect, tally }));
+  const wasIdle = played >= SEEDS_FOR_EVERY_MOVE && neverTookEffect.length > 0;
+  process.exitCode = failed.length || wasIdle || played < seeds ? 1 : 0;
 }
 
-async function playHere(count: number, { first, bail, trace }: Options): Promise<Report> {
-  const world = await World.open();
-  if (trace) world.trace = console.error;
-  const tally = noTally();
-  const failed: Failure[] = [];
-  for (let seed = first; seed < first + count && !(bail && failed.length); seed++) {
-    await simulate(world, seed, tally).catch((error) => {
-      if (failed.push({ seed, reason: reasonOf(error) }) <= FAILURES_SHOWN) console.error(error);
-    });
-    if (seed % 500 === 0) console.log(`Played seed ${seed}`);
-  }
-  await world.close();
-  return { tally, failed };
-}
-
-async function playElsewhere(count: number, { first, bail, trace }: Options): Promise<Report> {
-  const flags = [bail && '--bail', trace && '--trace'].filter((flag) => typeof flag === 'string');
-  const child = fork(fileURLToPath(import.meta.url), [String(count), '--first', String(first), ...flags]);
-  let report: Report | undefined;
-  child.once('message', (message: Report) => (report = message));
-  await once(child, 'close');
-  if (!report) throw new Error(`The process that began at seed ${first} died.`);
-  return report;
-}
-
-program
+await program
   .name('npm run simulate --')
   .argument('[seeds]', 'how many seeds to play', positive, 200)
   .option('--first <seed>', 'the seed to start at', positive, 1)
   .option('--processes <count>', 'how many processes share them', positive, availableParallelism())
-  .option('--bail', 'stop each process at its first failure')
+  .option('--bail', 'stop at the first failure')
   .option('--trace', 'print every request and reply')
-  .action(async (seeds: number, options: Options) => {
-    const { first, processes } = options;
-    if (process.send) return void process.send(await playHere(seeds, options), () => process.disconnect());
-    const share = Math.ceil(seeds / processes);
-    const starts = Array.from({ length: Math.ceil(seeds / share) }, (_, index) => index * share);
-    const reports = await Promise.all(
-      starts.map((start) =>
-        playElsewhere(Math.min(share, seeds - start), { ...options, first: first + start }),
-      ),
-    );
-    const failed = reports.flatMap((report) => report.failed);
-    const tally = noTally();
-    for (const report of reports) for (const what in tally) tally[what]! += report.tally[what]!;
-    const neverTookEffect = idleIn(tally);
-    console.log(JSON.stringify({ seeds, failed, neverTookEffect, tally }));
-    process.exitCode = failed.length || (seeds >= SEEDS_FOR_EVERY_MOVE && neverTookEffect.length) ? 1 : 0;
-  });
-
-await program.parseAsync();
+  .action(run)
+  .parseAsync();

@@ -38,6 +38,8 @@ function mayHave(member: Json, { entity, recordId, field, incidentId }: Origin, 
 export interface Holder {
   uid: string;
   values: ReadonlyMap<string, string>;
+  /** How many it has written. */
+  writes: number;
   /** The moment at which its last complete sync began. */
   syncedAt: number;
   /** The markers that were typed on it. */
@@ -49,8 +51,12 @@ export class Markers {
   moment = 0;
   private count = 0;
   private readonly origins = new Map<string, Origin>();
-  /** By member and marker, the last moment at which they might have it. */
-  private readonly lastAllowed = new Map<string, number>();
+  /** By marker and member, the last moment at which they might have it: `Infinity` while they may. */
+  private readonly allowedUntil = new Map<string, Map<string, number>>();
+  /** The state of the mirror that was last followed, and the markers that were planted since. */
+  private followed: unknown;
+  private planted: string[] = [];
+  private readonly searched = new Map<Holder, string>();
   private readonly lastStaff = new Map<string, number>();
   private readonly deletedAt = new Map<string, number>();
   private readonly found = new Map<string, string[]>();
@@ -62,22 +68,34 @@ export class Markers {
   /** Notes where the markers of an edit are going. */
   plant({ entity, recordId, fields = {} }: Edit, incidentId: string | undefined) {
     for (const [field, value] of Object.entries(fields))
-      for (const marker of markersIn(JSON.stringify(value)))
+      for (const marker of markersIn(JSON.stringify(value))) {
         this.origins.set(marker, { entity, recordId, field, incidentId });
+        if (!this.allowedUntil.has(marker)) this.allowedUntil.set(marker, new Map());
+        this.planted.push(marker);
+      }
   }
 
   /** Call it after every change on the server. */
-  follow({ records, deleted }: Mirror, members: readonly Json[]) {
+  follow({ records, deleted, state }: Mirror, members: readonly Json[]) {
     const moment = ++this.moment;
     for (const member of members) if (isStaff(member)) this.lastStaff.set(member.uid, moment);
-    for (const [marker, origin] of this.origins) {
+    const markers = state === this.followed ? this.planted : this.origins.keys();
+    [this.followed, this.planted] = [state, []];
+    for (const marker of markers) {
+      const origin = this.origins.get(marker)!;
+      const until = this.allowedUntil.get(marker)!;
       for (const member of members)
-        if (mayHave(member, origin, records)) this.lastAllowed.set(member.uid + marker, moment);
+        if (mayHave(member, origin, records)) until.set(member.uid, Infinity);
+        else if (until.get(member.uid) === Infinity) until.set(member.uid, moment - 1);
       const { incidentId = '' } = origin;
       // A restore can bring it back.
       if (!deleted.has(keyOf('incident', incidentId))) this.deletedAt.delete(incidentId);
       else if (!this.deletedAt.has(incidentId)) this.deletedAt.set(incidentId, moment);
     }
+  }
+
+  private lastAllowed(uid: string, marker: string): number {
+    return this.allowedUntil.get(marker)?.get(uid) ?? -1;
   }
 
   /** Returns how many markers the text rightly holds. */
@@ -94,7 +112,7 @@ export class Markers {
 
   /** For a reply that was worked out at some moment from `since` on. */
   searchReply(text: string, place: string, uid: string, since = this.moment): number {
-    return this.search(text, place, (_origin, marker) => (this.lastAllowed.get(uid + marker) ?? -1) >= since);
+    return this.search(text, place, (_origin, marker) => this.lastAllowed(uid, marker) >= since);
   }
 
   wasDeletedBy(incidentId: string | undefined, moment: number): boolean {
@@ -102,11 +120,16 @@ export class Markers {
   }
 
   /** A phone cannot know what happened after its last sync. Its user's own work stays, unless the incident is gone. */
-  searchStore({ uid, values, syncedAt, typed }: Holder) {
+  searchStore(holder: Holder) {
+    const { uid, values, writes, syncedAt, typed } = holder;
+    // So only a write or a sync can put it in the wrong.
+    const state = `${writes} ${syncedAt}`;
+    if (this.searched.get(holder) === state) return;
+    this.searched.set(holder, state);
     for (const [key, value] of values) {
       if (!this.found.has(value)) this.found.set(value, markersIn(value));
       for (const marker of this.found.get(value)!) {
-        const lastAllowed = this.lastAllowed.get(uid + marker) ?? -1;
+        const lastAllowed = this.lastAllowed(uid, marker);
         if (lastAllowed >= syncedAt) continue;
         const { entity, field, incidentId } = this.origins.get(marker)!;
         const isOwnWork = /^(queue|sent|kept)\//.test(key) && (typed.has(marker) || lastAllowed >= 0);

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChangeResult } from '@incident/core/sync/protocol';
 import { version } from 'uuid';
-import { keyOf, valueOf, type Json, type Stored } from './oracle/records';
+import { copyOf, find, keyOf, put, valueOf, type Json, type Snapshot } from './oracle/records';
 import type { FieldEdit } from './oracle/winner';
 
 /** What the server stored for one change. */
@@ -24,8 +24,11 @@ export function fieldsThatDiffer(before: Json, after: Json): string[] {
 
 /** The server's records, followed change by change, so that each change of a batch is judged on what it met. */
 export class Mirror {
+  /** Another object after every change. */
+  state = {};
+
   constructor(
-    readonly records = new Map<string, Stored>(),
+    readonly records: Snapshot = new Map(),
     readonly deleted = new Set<string>(),
     private readonly edits = new Map<string, readonly FieldEdit[]>(),
     /** The answer that each change got, by its id. */
@@ -34,7 +37,7 @@ export class Mirror {
 
   copy(): Mirror {
     return new Mirror(
-      new Map(this.records),
+      copyOf(this.records),
       new Set(this.deleted),
       new Map(this.edits),
       new Map(this.answers),
@@ -57,15 +60,15 @@ export class Mirror {
   }
 
   take({ writes }: Commit, device: string, at: number) {
+    this.state = {};
     for (const { entity, id, after } of writes) {
       const key = keyOf(entity, id);
-      const before = this.records.get(key)?.record;
+      const before = find(this.records, entity, id);
+      put(this.records, entity, id, after);
       if (!after) {
-        this.records.delete(key);
         this.deleted.add(key);
         continue;
       }
-      this.records.set(key, { entity, record: after });
       // Two people can each be the first to write a record whose id is derived. Its first status is no step.
       const isShared = ['review', 'hours', 'inquiry', 'incident'].includes(entity) && version(id) === 5;
       const first = isShared ? fieldsThatDiffer({}, after).filter((field) => field !== 'status') : [];

@@ -17,6 +17,7 @@ export class Phone implements Author, Holder {
   clockAhead = 0;
   isOffline = false;
   syncedAt = 0;
+  writes = 0;
   readonly typed = new Set<string>();
   /** By media id, the incident that each photo was taken for. */
   readonly photos = new Map<string, string | undefined>();
@@ -73,6 +74,7 @@ export class Phone implements Author, Holder {
     const storage = new MemoryStorage(this.values);
     storage.beforeWrite = () => {
       if (--life.writesLeft < 0) throw new Error('Killed');
+      this.writes++;
     };
     const transport = this.network.transportFor(this.uid, this.signedIn.token, () => this.isOffline);
     this.engine = await SyncEngine.open(

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Dice } from '../../../bench/support/data';
 import { readDocument } from '../support/documents';
 import { isHealthData, markersIn, type Markers } from './markers';
-import { all, type Json } from './oracle/records';
+import { all, everything, type Json } from './oracle/records';
 import { hatsOf, isStaff, sees } from './oracle/rights';
 import type { World } from './world';
 
@@ -103,7 +103,7 @@ export const READS: Record<string, [weight: number, Read]> = {
     15,
     async ({ world, dice, member }) => {
       const { records } = world.mirror;
-      const listed = [...records.values()].flatMap(({ entity, record }) =>
+      const listed = everything(records).flatMap(({ entity, record }) =>
         (record.photoPaths ?? record.evidencePaths ?? []).map((path: string) => ({ entity, record, path })),
       );
       if (!listed.length) return false;

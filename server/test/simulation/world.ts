@@ -18,10 +18,11 @@ import { markRestore } from '../../src/features/sync/restore';
 import { testPhoto } from '../support/photos';
 import { createStore, postgresUrl, type TestStore } from '../support/store';
 import { Mirror, type Commit } from './mirror';
-import { find, keyOf, type Json, type Snapshot } from './oracle/records';
+import { find, put, type Json, type Snapshot } from './oracle/records';
 import { startOutside } from './outside';
 
 const START = Date.parse('2027-03-01T08:00:00Z');
+const IN_MEMORY = ['synchronous = off', 'journal_mode = memory', 'locking_mode = exclusive'];
 const fixedId = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
 export interface Backup {
@@ -70,8 +71,8 @@ export class World {
       readSettings({ LOG_LEVEL: 'error', WEB_DIR: store.env.DATA_DIR, ...store.env, ...outside.env }),
       () => this.now,
     ));
-    // The server is never killed here, so waiting for the disk would prove nothing.
-    if (!postgresUrl) await sql`pragma synchronous = off`.execute(services.db);
+    // The server is never killed here, so going to the disk would prove nothing.
+    for (const pragma of postgresUrl ? [] : IN_MEMORY) await sql.raw(`pragma ${pragma}`).execute(services.db);
     services.files = {
       put: async (key, bytes) => void this.files.set(key, bytes),
       open: async (key) => (this.files.has(key) ? Readable.from([this.files.get(key)]) : undefined),
@@ -187,9 +188,9 @@ export class World {
       .select(['entity', 'id', 'data'])
       .where('size', '>', 0)
       .execute();
-    return new Map(
-      rows.map(({ entity, id, data }) => [keyOf(entity, id), { entity, record: JSON.parse(data!) }]),
-    );
+    const snapshot: Snapshot = new Map();
+    for (const { entity, id, data } of rows) put(snapshot, entity, id, JSON.parse(data!));
+    return snapshot;
   }
 
   async close() {

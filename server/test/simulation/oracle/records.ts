@@ -9,16 +9,31 @@ export interface Stored {
   record: Json;
 }
 
-/** One organisation's records, by `keyOf`. */
-export type Snapshot = ReadonlyMap<string, Stored>;
-
 export const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
-export const find = (snapshot: Snapshot, entity: string, id: string | undefined) =>
-  snapshot.get(keyOf(entity, id ?? ''))?.record;
+/** One organisation's records, by entity and id. */
+export type Snapshot = Map<string, Map<string, Json>>;
 
-export const all = (snapshot: Snapshot, entity: string) =>
-  [...snapshot.values()].flatMap((stored) => (stored.entity === entity ? [stored.record] : []));
+export const find = (snapshot: Snapshot, entity: string, id: string | undefined) =>
+  snapshot.get(entity)?.get(id ?? '');
+
+export const all = (snapshot: Snapshot, entity: string) => [...(snapshot.get(entity)?.values() ?? [])];
+
+export const everything = (snapshot: Snapshot): Stored[] =>
+  [...snapshot.keys()]
+    .sort()
+    .flatMap((entity) => all(snapshot, entity).map((record) => ({ entity, record })));
+
+export function put(snapshot: Snapshot, entity: string, id: string, record: Json | undefined) {
+  const records = snapshot.get(entity) ?? new Map();
+  if (record) records.set(id, record);
+  else records.delete(id);
+  if (records.size) snapshot.set(entity, records);
+  else snapshot.delete(entity);
+}
+
+export const copyOf = (snapshot: Snapshot): Snapshot =>
+  new Map([...snapshot].map(([entity, records]) => [entity, new Map(records)]));
 
 export const actionsOf = (snapshot: Snapshot, incidentId: string) =>
   all(snapshot, 'action').filter((action) => action.incidentId === incidentId);

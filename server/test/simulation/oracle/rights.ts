@@ -1,4 +1,4 @@
-import { find, type Json, type Snapshot } from './records';
+import { everything, find, keyOf, type Json, type Snapshot } from './records';
 
 /** What a member is to one record. */
 export type Hat =
@@ -251,23 +251,23 @@ export const RIGHTS: Record<string, Rights> = {
   },
 };
 
-const rows = new Map(
-  Object.entries(RIGHTS).flatMap(([entity, { fields }]) =>
-    [...fields, ['id orgId version', ANYONE, NOBODY] as const].flatMap(([names, read, write]) =>
-      names.split(/\s+/).map((name) => [`${entity}.${name}`, { read, write }] as const),
-    ),
-  ),
-);
+const rowsOf = ({ fields }: Rights) =>
+  [...fields, ['id orgId version', ANYONE, NOBODY] as const].flatMap(([names, read, write]) =>
+    names.split(/\s+/).map((name) => [name, { read, write }] as const),
+  );
+const rows = new Map(Object.entries(RIGHTS).map(([entity, rights]) => [entity, new Map(rowsOf(rights))]));
 
 export function rightsTo(entity: string, field: string) {
-  const row = rows.get(`${entity}.${field.split('.')[0]}`);
+  const row = rows.get(entity)?.get(field.includes('.') ? field.split('.')[0]! : field);
   if (!row) throw new Error(`Say who reads and writes ${entity}.${field}, in simulation/oracle/rights.ts`);
   return row;
 }
 
 export const isStaff = ({ role }: Json) => role === 'coordinator' || role === 'admin';
 
-export function hatsOf(member: Json, entity: string, record: Json, snapshot: Snapshot): Set<Hat> {
+type Hats = Pick<Set<Hat>, 'has'>;
+
+export function hatsOf(member: Json, entity: string, record: Json, snapshot: Snapshot): Hats {
   const { uid, role, siteIds } = member;
   const incident = entity === 'incident' ? record : find(snapshot, 'incident', record.incidentId);
   const reporter = incident?.reporterUid === uid;
@@ -297,11 +297,10 @@ export function hatsOf(member: Json, entity: string, record: Json, snapshot: Sna
     observer: observation?.authorUid === uid,
     author: record.authorUid === uid,
   };
-  return new Set((Object.keys(wears) as Hat[]).filter((hat) => wears[hat]));
+  return { has: (hat) => Boolean(wears[hat]) };
 }
 
-export const among = (hats: ReadonlySet<Hat>, allowed: readonly Hat[]) =>
-  allowed.some((hat) => hats.has(hat));
+export const among = (hats: Hats, allowed: readonly Hat[]) => allowed.some((hat) => hats.has(hat));
 
 export const isForStaff = (entity: string, field: string) =>
   RIGHTS[entity]!.see === STAFF || rightsTo(entity, field).read === STAFF;
@@ -314,25 +313,28 @@ export function sees(member: Json, entity: string, record: Json, snapshot: Snaps
 }
 
 /** A hidden list or map may travel as an empty one, so empty ones count as absent. */
-export const withoutEmpty = (record: Json): Json =>
-  Object.fromEntries(
-    Object.entries(record).filter(([, value]) => typeof value !== 'object' || Object.keys(value).length > 0),
-  );
+export function withoutEmpty(record: Json, isShown = (_field: string) => true): Json {
+  const shown: Json = {};
+  for (const field in record) {
+    const value = record[field];
+    if (isShown(field) && (typeof value !== 'object' || Object.keys(value).length > 0)) shown[field] = value;
+  }
+  return shown;
+}
 
 /** What this member may have of a record, if anything. */
 export function viewOfRecord(member: Json, entity: string, record: Json, snapshot: Snapshot) {
   if (!sees(member, entity, record, snapshot)) return undefined;
   const hats = hatsOf(member, entity, record, snapshot);
-  const readable = Object.entries(record).filter(([field]) => among(hats, rightsTo(entity, field).read));
-  const asOwn = record.readers && { recipientUid: member.uid, read: record.readers[member.uid] };
-  return withoutEmpty({ ...Object.fromEntries(readable), ...asOwn });
+  const view = withoutEmpty(record, (field) => among(hats, rightsTo(entity, field).read));
+  return record.readers ? { ...view, recipientUid: member.uid, read: record.readers[member.uid] } : view;
 }
 
 /** All that this member may have, by `keyOf`. */
 export function viewFor(snapshot: Snapshot, uid: string): Record<string, Json> {
   const member = find(snapshot, 'member', uid)!;
-  const views = [...snapshot].map(([key, { entity, record }]) => [
-    key,
+  const views = everything(snapshot).map(({ entity, record }) => [
+    keyOf(entity, record.id),
     viewOfRecord(member, entity, record, snapshot),
   ]);
   return Object.fromEntries(views.filter(([, view]) => view));
