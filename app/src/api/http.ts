@@ -1,3 +1,4 @@
+import { parsedIfJson } from '@incident/core/device/reply';
 import { Refusal } from '@incident/core/problems';
 import { CALL_TIMEOUT, refusalFor } from '@incident/core/device/connection';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
@@ -10,19 +11,11 @@ export interface Credentials {
 export const authorization = ({ token }: Credentials): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
-export function parseBody(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
-}
-
 /** An error is JSON also when the call asked for a file. */
 export async function errorBodyOf({ data }: AxiosResponse<unknown>): Promise<unknown> {
-  if (data instanceof ArrayBuffer) return parseBody(new TextDecoder().decode(data));
-  if (data instanceof Blob) return parseBody(await new Response(data).text());
-  return typeof data === 'string' ? parseBody(data) : data;
+  if (data instanceof ArrayBuffer) return parsedIfJson(new TextDecoder().decode(data));
+  if (data instanceof Blob) return parsedIfJson(await new Response(data).text());
+  return typeof data === 'string' ? parsedIfJson(data) : data;
 }
 
 /** The API never answers with a page; a guest network's login does, even with status 200. */

@@ -1,4 +1,5 @@
 import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
+import { replyOf } from '@incident/core/device/reply';
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 import { openFolder } from '../device/files';
 import { gzipped } from '../device/gzip';
@@ -26,8 +27,12 @@ export function transfer(
 /** Bound to one sign-in, so that one member's work can never go out under another's token. */
 export function createTransport(credentials: Credentials, scope: string): Transport {
   async function send(request: AxiosRequestConfig, progress: Transfer): Promise<HttpReply> {
-    const { status, data } = await transfer(credentials, request, progress);
-    return { status, body: data };
+    const { status, headers, data } = await transfer(
+      credentials,
+      { ...request, responseType: 'text' },
+      progress,
+    );
+    return replyOf(status, headers, () => data as string);
   }
   return {
     get: (url, progress) => send({ url }, progress),

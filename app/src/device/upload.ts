@@ -1,6 +1,7 @@
 import type { HttpReply } from '@incident/core/device/ports';
+import { parsedIfJson } from '@incident/core/device/reply';
 import { UploadType } from 'expo-file-system';
-import { authorization, parseBody } from '../api/http';
+import { authorization } from '../api/http';
 import { mediaFile } from './files';
 import type { UploadRequest } from './uploadRequest';
 
@@ -23,5 +24,5 @@ export async function uploadFile({
     signal: progress.signal,
     onProgress: ({ bytesSent, totalBytes }) => progress.onProgress(bytesSent, totalBytes),
   });
-  return { status, body: parseBody(body) };
+  return { status, body: parsedIfJson(body) };
 }

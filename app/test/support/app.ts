@@ -91,8 +91,8 @@ export async function launch() {
   axios.defaults.adapter = async (config) => {
     const reply = { config, status: 200, statusText: '', headers: { 'content-type': 'application/json' } };
     const code = server.reachable && config.url !== '/auth/login' && server.refusal;
-    if (!code) return { ...reply, data: replyTo(config) };
-    const response = { ...reply, status: 401, data: { error: { code, message: code } } };
+    if (!code) return { ...reply, data: JSON.stringify(replyTo(config)) };
+    const response = { ...reply, status: 401, data: JSON.stringify({ error: { code, message: code } }) };
     if (config.validateStatus) throw new axios.AxiosError(code, code, config, undefined, response);
     return response;
   };

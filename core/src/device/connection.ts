@@ -55,6 +55,13 @@ export async function withStallTimeout(
   }
 }
 
+/** A page that has come, and has yet to be parsed. */
+export interface Arrival {
+  nextCursor?: string;
+  /** Throws a `Refusal` if it is no page after all. */
+  read(): PullReply;
+}
+
 /** The sync protocol over a transport. An answer counts only if it has the shape that our server gives. */
 export class Connection {
   /** The last upload was still unanswered 15 s after the system had taken all of it. */
@@ -88,7 +95,7 @@ export class Connection {
   }
 
   /** With `wait`, the server answers when there is news; the signal ends the wait. */
-  async pull(since: string | undefined, wait?: AbortSignal): Promise<PullReply> {
+  async pull(since: string | undefined, wait?: AbortSignal): Promise<Arrival> {
     const query = since === undefined ? '' : `?since=${encodeURIComponent(since)}`;
     const path = `/sync${query}${wait && query ? `&wait=${WAIT_SECONDS}` : ''}`;
     const reply = await withStallTimeout(
@@ -96,10 +103,13 @@ export class Connection {
       wait ? [this.closed, wait] : [this.closed],
       (done) => CALL_TIMEOUT + (wait && !done ? WAIT_SECONDS * 1000 : 0),
     );
-    const body = reply.body as Partial<PullReply> | undefined;
-    if (reply.status !== 200 || typeof body?.cursor !== 'string' || !body.pulled) throw refusalFor(reply);
-    this.filesWanted = body.filesWanted;
-    return body as PullReply;
+    const read = () => {
+      const body = reply.body as Partial<PullReply> | undefined;
+      if (reply.status !== 200 || typeof body?.cursor !== 'string' || !body.pulled) throw refusalFor(reply);
+      this.filesWanted = body.filesWanted;
+      return body as PullReply;
+    };
+    return { nextCursor: reply.nextCursor, read };
   }
 
   private post(path: string, body: object): Promise<HttpReply> {

@@ -41,7 +41,9 @@ export interface FileFolder {
 /** Any HTTP answer, whoever gave it. `body` is parsed JSON, or else the text. */
 export interface HttpReply {
   status: number;
-  body: unknown;
+  readonly body: unknown;
+  /** The header in which a page names the one after it. */
+  nextCursor?: string;
 }
 
 export interface FileUpload {

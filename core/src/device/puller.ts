@@ -1,4 +1,5 @@
 import type { PullReply } from '../sync/protocol';
+import type { Arrival } from './connection';
 import { covers } from './copy';
 import { hasUnsentFiles } from './entry';
 import type { Parts } from './parts';
@@ -20,7 +21,7 @@ export class Puller {
   async listen(signal: AbortSignal): Promise<boolean> {
     const { connection, copy } = this.parts;
     const since = copy.cursor;
-    const page = await connection.pull(since, signal);
+    const page = (await connection.pull(since, signal)).read();
     await this.inTurn(() => this.continueWith(page, since));
     return page.removed.length > 0 || Object.values(page.records).some((records) => records.length > 0);
   }
@@ -42,7 +43,7 @@ export class Puller {
   private async continueWith(page: PullReply, since: string | undefined): Promise<boolean> {
     // A pull that ran meanwhile has overtaken this answer.
     if (this.parts.copy.cursor !== since) return false;
-    await this.pullFrom(Promise.resolve(page));
+    await this.pullFrom(Promise.resolve({ read: () => page }));
     return true;
   }
 
@@ -63,23 +64,25 @@ export class Puller {
     view.rebuild(queue.entries);
   }
 
-  private async pullFrom(first: Promise<PullReply>): Promise<void> {
+  private async pullFrom(first: Promise<Arrival>): Promise<void> {
     // What has come is shown, also if the rest does not.
     await this.takePages(first).finally(() => this.parts.view.announce());
     await this.resumeAwaiting();
     await this.retire();
   }
 
-  private async takePages(first: Promise<PullReply>): Promise<void> {
+  private async takePages(first: Promise<Arrival>): Promise<void> {
     const { connection, copy, queue, view, board } = this.parts;
     let received = 0;
-    for (let next: Promise<PullReply> | undefined = first; next;) {
-      const page: PullReply = await next;
-      // The next page travels while this one is stored.
-      next = page.more ? connection.pull(page.cursor) : undefined;
+    for (let next: Promise<Arrival> | undefined = first; next;) {
+      const arrival: Arrival = await next;
+      // The next page travels while this one is read and stored.
+      const cursor = arrival.nextCursor ?? (arrival.read().more ? arrival.read().cursor : undefined);
+      next = cursor ? connection.pull(cursor) : undefined;
       next?.catch(() => undefined);
       if (next) await this.parts.ports.letOthersRun();
 
+      const page = arrival.read();
       const { epoch } = page.pulled;
       const isLost = queue.entries.some(({ pushed }) => pushed && pushed.epoch !== epoch);
       if (isLost || epoch !== copy.epoch) await queue.resendAllBut(epoch);

@@ -101,6 +101,9 @@ export interface PushReply {
   page?: PullReply;
 }
 
+/** Repeats the `cursor` of a page that has `more`, unless it is too long for a header. */
+export const NEXT_CURSOR_HEADER = 'next-cursor';
+
 export interface PullReply {
   cursor: string;
   more: boolean;

@@ -40,7 +40,9 @@ export class Client {
         ...headers,
       },
       body:
-        isJson && typeof body !== 'string' ? JSON.stringify(body) : (body as FormData | string | undefined),
+        isJson && typeof body !== 'string' && !Buffer.isBuffer(body)
+          ? JSON.stringify(body)
+          : (body as BodyInit | undefined),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const gotJson = bytes.length > 0 && response.headers.get('content-type')?.includes('application/json');

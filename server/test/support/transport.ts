@@ -1,19 +1,12 @@
 import { promisify } from 'node:util';
 import { brotliDecompress, gzipSync } from 'node:zlib';
 import type { HttpReply, Transfer, Transport } from '@incident/core/device/ports';
+import { replyOf } from '@incident/core/device/reply';
 import axios from 'axios';
 import type { MemoryFiles } from '../../../core/test/support/memoryPorts';
 
 /** In one go. Axios would hand it to a thread 16 kB at a time, which neither a browser nor a phone does. */
 const inflate = (bytes: Buffer) => promisify(brotliDecompress)(bytes, { chunkSize: 1024 * 1024 });
-
-function bodyOf(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
-}
 
 /** The device engine's transport in Node. It goes through axios, as the app's does. */
 export function httpTransport(baseURL: string, token: string, { files }: MemoryFiles): Transport {
@@ -40,7 +33,7 @@ export function httpTransport(baseURL: string, token: string, { files }: MemoryF
       headers,
     });
     const bytes = reply.headers['content-encoding'] ? await inflate(reply.data) : reply.data;
-    return { status: reply.status, body: bodyOf(bytes.toString()) };
+    return replyOf(reply.status, reply.headers, () => bytes.toString());
   }
   return {
     get: call,

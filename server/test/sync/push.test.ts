@@ -261,6 +261,12 @@ describe('limits', () => {
     ['9 MB', body([newIncident({ description: 'x'.repeat(9 * 1024 * 1024) })]), 413, 'too_large'],
     ['deep nesting', `{"changes":${nested(100_000)}}`, 400, 'too_deep'],
     ['half a body', '{"changes":[', 400, 'malformed'],
+    [
+      'Latin-1',
+      Buffer.from(JSON.stringify(body([newIncident({ title: 'Café' })])), 'latin1'),
+      400,
+      'malformed',
+    ],
     ['no body', '', 400, 'required'],
     ['a change without an id', body([{}]), 400, 'required'],
   ])('%s is refused', async (_name, given, status, code) => {

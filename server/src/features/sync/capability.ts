@@ -1,7 +1,7 @@
 import { id } from '@incident/core/records/values';
 import { sentFieldsOf } from '@incident/core/sync/echo';
 import type { HistoryReply } from '@incident/core/sync/history';
-import { cursorSchema, pushSchema, syncLimits } from '@incident/core/sync/protocol';
+import { cursorSchema, NEXT_CURSOR_HEADER, pushSchema, syncLimits } from '@incident/core/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { explainAwaiting } from './awaitingTwoFactor';
@@ -13,6 +13,8 @@ import { push } from './push';
 
 const tags = ['Sync'];
 const maxWaitSeconds = 60;
+/** nginx refuses a reply whose headers pass 4 kB, and a cursor names every site of a supervisor. */
+const longestHeader = 2000;
 const jsonType = 'application/json; charset=utf-8';
 
 const pullQuery = z.object({
@@ -79,7 +81,8 @@ export const sync: Capability = {
       { config, schema: { tags, summary: 'Pull what changed, for this role', querystring: pullQuery } },
       async ({ session, query }, reply) => {
         const waiting = query.wait ? patience(reply, query.wait) : undefined;
-        const { json } = await pull(services, session, query.since, { waiting });
+        const { json, nextCursor } = await pull(services, session, query.since, { waiting });
+        if (nextCursor && nextCursor.length <= longestHeader) reply.header(NEXT_CURSOR_HEADER, nextCursor);
         return reply.type(jsonType).send(json);
       },
     );

@@ -16,13 +16,13 @@ interface Options {
   push?: { fresh: Fresh; sent: SentFields };
 }
 
-/** The JSON of a `PullReply`. */
+/** The JSON of a `PullReply`, and its cursor if there is more. */
 export async function pull(
   services: Services,
   first: Session,
   since: string | undefined,
   { waiting, push }: Options,
-): Promise<{ json: Buffer; more: boolean }> {
+): Promise<{ json: Buffer; nextCursor?: string }> {
   const { db, secret, commits } = services;
   const { uid, orgId } = first.actor;
   let session = first;
@@ -57,7 +57,10 @@ export async function pull(
         filesWanted: services.lostFiles.markOf(orgId),
         remaining: next.remaining,
       };
-      return { json: pullReply(actor, rows, envelope, push?.sent), more };
+      return {
+        json: pullReply(actor, rows, envelope, push?.sent),
+        nextCursor: more ? envelope.cursor : undefined,
+      };
     }
     cursor = next;
     session = await requireSession(services, session.token);
@@ -73,8 +76,8 @@ export async function pageAfterPush(
 ): Promise<Buffer | undefined> {
   try {
     // The push may have changed the member's own role.
-    const { json, more } = await pull(services, await requireSession(services, token), since, { push });
-    return more ? undefined : json;
+    const { json, nextCursor } = await pull(services, await requireSession(services, token), since, { push });
+    return nextCursor ? undefined : json;
   } catch (error) {
     // The changes are stored, and must be answered. The pull that follows meets the refusal.
     if (error instanceof Refusal) return undefined;

@@ -1,0 +1,22 @@
+import { NEXT_CURSOR_HEADER } from '../sync/protocol';
+import type { HttpReply } from './ports';
+
+export function parsedIfJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
+/** The body is read when it is first asked for, so that the request for the next page can leave before that. */
+export function replyOf(status: number, headers: Record<string, unknown>, readText: () => string): HttpReply {
+  let body: unknown;
+  return {
+    status,
+    nextCursor: headers[NEXT_CURSOR_HEADER] as string | undefined,
+    get body() {
+      return (body ??= parsedIfJson(readText()));
+    },
+  };
+}
