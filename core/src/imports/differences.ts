@@ -33,7 +33,7 @@ export interface Correction {
   /** What to store. Each is empty where nothing may be. */
   fields: Record<string, unknown>;
   people: { id?: string; fields: Record<string, unknown> }[];
-  removedPeople: string[];
+  removedPeople: Injury[];
 }
 
 /** They go along with another field, and are no difference of their own. */
@@ -128,25 +128,38 @@ function peopleStatedBy(row: RowRecords, { incident, people: [stored] }: Importe
   return isTakenBack ? [{ caseClass: undefined, ...people[0] }, ...people.slice(1)] : people;
 }
 
+/** What no import may change or take back, since someone has worked on it in the app. */
+export function protectionIn(incident: Incident, later: LaterWork) {
+  const isSettled = incident.status === 'closed' && later.isEdited(incident.id, 'status');
+  const people = isSettled || later.changedPeople;
+  return {
+    /** Who is recorded. */
+    people,
+    field: (field: string) =>
+      isSettled ||
+      (TOGETHER.find((group) => group.includes(field)) ?? [field]).some(
+        (one) => later.isEdited(incident.id, one) || (one === 'status' && later.hasActions),
+      ),
+    answer: (personId: string, field: string) =>
+      people || (OUTCOME.includes(field) ? OUTCOME : [field]).some((one) => later.isEdited(personId, one)),
+    person: (person: Injury) => people || Object.keys(person).some((one) => later.isEdited(person.id, one)),
+  };
+}
+
 /** What a row would change in the incident that an earlier import made of it. */
 export function correctionOf(row: RowRecords, { incident, people }: Imported, later: LaterWork): Correction {
   const correction: Correction = { differences: [], fields: {}, people: [], removedPeople: [] };
-  const isSettled = incident.status === 'closed' && later.isEdited(incident.id, 'status');
+  const protects = protectionIn(incident, later);
   /** Says whether the difference may be stored. */
-  const note = (difference: Difference, isProtected: boolean) => {
-    const stays = isProtected || isSettled;
+  const note = (difference: Difference, stays: boolean) => {
     correction.differences.push(stays ? { ...difference, stays } : difference);
     return !stays;
   };
-  const isProtected = (field: string) =>
-    (TOGETHER.find((group) => group.includes(field)) ?? [field]).some(
-      (one) => later.isEdited(incident.id, one) || (one === 'status' && later.hasActions),
-    );
 
   const stated = statedBy(row, incident);
   for (const [field, to] of stated) {
     const from = valueIn(incident, field);
-    if (isSame(from, to) || !note({ entity: 'incident', field, from, to }, isProtected(field))) continue;
+    if (isSame(from, to) || !note({ entity: 'incident', field, from, to }, protects.field(field))) continue;
     correction.fields[field] = to ?? null;
     const key = field.split('.')[1];
     if (!key) continue;
@@ -155,22 +168,21 @@ export function correctionOf(row: RowRecords, { incident, people }: Imported, la
   }
   const kept = keptDifferences(incident.keptColumns ?? [], row);
   for (const difference of kept.differences) {
-    if (note(difference, isProtected('keptColumns'))) correction.fields.keptColumns = kept.merged;
+    if (note(difference, protects.field('keptColumns'))) correction.fields.keptColumns = kept.merged;
   }
 
   const statedPeople = peopleStatedBy(row, { incident, people });
   statedPeople.forEach((given, index) => {
     const [stored, person] = [people[index], index + 1];
     if (!stored) {
-      if (note({ entity: 'injury', person, field: 'person', to: given }, later.changedPeople))
+      if (note({ entity: 'injury', person, field: 'person', to: given }, protects.people))
         correction.people.push({ fields: given });
       return;
     }
     const fields: Record<string, unknown> = {};
     for (const [field, to] of Object.entries(given)) {
       const from = valueIn(stored, field);
-      const guards = OUTCOME.includes(field) ? OUTCOME : [field];
-      const isEdited = later.changedPeople || guards.some((one) => later.isEdited(stored.id, one));
+      const isEdited = protects.answer(stored.id, field);
       if (!isSame(from, to) && note({ entity: 'injury', person, field, from, to }, isEdited))
         fields[field] = to ?? null;
     }
@@ -180,10 +192,9 @@ export function correctionOf(row: RowRecords, { incident, people }: Imported, la
   const countsPeople = !row.assumed.includes('people') || stated.get('anyoneHurt') === 'no';
   for (const [index, stored] of countsPeople ? people.entries() : []) {
     if (index < statedPeople.length) continue;
-    const isEdited = later.changedPeople || Object.keys(stored).some((one) => later.isEdited(stored.id, one));
     const from = { caseClass: stored.caseClass, died: stored.died };
-    if (note({ entity: 'injury', person: index + 1, field: 'person', from }, isEdited))
-      correction.removedPeople.push(stored.id);
+    if (note({ entity: 'injury', person: index + 1, field: 'person', from }, protects.person(stored)))
+      correction.removedPeople.push(stored);
   }
   return correction;
 }

@@ -218,3 +218,55 @@ describe('a second import', () => {
     expect(await admin.all('incident')).toEqual([]);
   });
 });
+
+describe('undoing an import that updated', () => {
+  const file = (...rows) => lines('Nr;Datum;Omschrijving;Soort;Status;Locatie', ...rows);
+  const first = file(
+    '1;2025-02-13;Duim gekneud;Ongeval;Open;Kade',
+    '2;2025-02-14;Uitgegleden;Verzuimongeval;Gesloten;Kade',
+    '3;2025-02-15;Hand bekneld;Verzuimongeval;Open;Kade',
+  );
+  const second = file(
+    '1;2025-02-13;Duim gekneusd;Verzuimongeval;Gesloten;Loods',
+    '2;2025-02-14;Uitgegleden;Bijna-ongeval;Open;Kade',
+    '3;2025-02-15;Hand bekneld;Ongeval;Open;Kade',
+  );
+
+  test('gives back the values, the injured persons, the sites and the figures', async () => {
+    const admin = await newAdmin();
+    const state = async () => ({
+      content: await contentOf(admin),
+      sites: (await admin.all('site')).map(({ name }) => name),
+      figures: await admin.ok('GET', '/kpis?from=2025-01-01&to=2025-12-31'),
+    });
+    await importFile(admin, first);
+    const before = await state();
+    const { id, updated } = await importFile(admin, second, update);
+    expect([updated, (await contentOf(admin)).map(({ people }) => people.length)]).toEqual([3, [1, 0, 1]]);
+    await admin.ok('DELETE', `/imports/${id}`);
+    expect(await state()).toEqual(before);
+  });
+
+  test('leaves what was edited or imported since, and keeps nothing of a deleted incident', async () => {
+    const admin = await newAdmin();
+    await importFile(admin, first);
+    const { id } = await importFile(admin, second, update);
+    const [thumb, slip, hand] = await byNumber(admin);
+    const person = (await admin.all('injury')).find(({ incidentId }) => incidentId === hand.id);
+    await admin.edit('injury', person.id, { treatment: 'first_aid' });
+    await importFile(admin, file('1;2025-02-13;Duim gebroken;Verzuimongeval;Gesloten;Loods'), update);
+    await admin.send({ entity: 'incident', recordId: slip.id, op: 'delete' });
+    const kept = server.services.db.selectFrom('updated_rows').selectAll();
+    expect(await kept.where('incident_id', '=', slip.id).execute()).toEqual([]);
+
+    await admin.ok('DELETE', `/imports/${id}`);
+    expect(await admin.find('incident', thumb.id)).toMatchObject({
+      title: 'Duim gebroken',
+      status: 'reported',
+    });
+    const people = await admin.all('injury');
+    expect(people.map(({ caseClass, treatment }) => [caseClass, treatment])).toEqual([
+      [undefined, 'first_aid'],
+    ]);
+  });
+});

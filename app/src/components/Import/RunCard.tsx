@@ -31,7 +31,10 @@ export function RunCard({ run, onChanged }: Props) {
   const attempt = useAttempt();
 
   async function undo() {
-    const text = [t('undoEffect', { name, ...counted(created) }), updated > 0 && t('updatesStay')]
+    const text = [
+      created > 0 && t('undoEffect', { name, ...counted(created) }),
+      updated > 0 && t('updatesUndone'),
+    ]
       .filter(Boolean)
       .join(' ');
     if (!(await confirm({ title: t('undoQuestion'), text, confirmLabel: t('undo'), danger: true }))) return;
@@ -77,7 +80,7 @@ export function RunCard({ run, onChanged }: Props) {
         </AppText>
       )}
       {!!attempt.error && <Notice tone="danger" text={attempt.error} />}
-      {created > 0 && !isBusy(run) && (
+      {created + updated > 0 && status !== 'undone' && !isBusy(run) && (
         <Row>
           <PillButton
             variant="secondary"

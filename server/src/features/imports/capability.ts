@@ -15,6 +15,7 @@ import { openSpool } from '../../foundation/files/spool';
 import { storeImport } from './store';
 import { importMigrations } from './tables';
 import { undoImport } from './undo';
+import { forgetUpdatesOfDeleted } from './undoUpdates';
 
 const tags = ['Import'];
 const config = { access: 'import' } as const;
@@ -36,6 +37,7 @@ const importing = (actor: Actor): Actor => ({ ...actor, via: 'import' });
 
 export const imports: Capability = {
   migrations: importMigrations,
+  subscribers: [forgetUpdatesOfDeleted],
 
   routes(api, services) {
     const { db, now, heavyWork } = services;

@@ -17,22 +17,43 @@ import type { RecordRow } from '../../foundation/records/tables';
 
 type Stored = Pick<RecordRow, 'id' | 'entity' | 'seq' | 'created_seq' | 'stamps' | 'data' | 'checksum'>;
 
-/** The versions that imports wrote. Any other, also one whose history has been erased, is someone's work. */
-async function versionsByImports(db: Db, orgId: string, incidents: readonly Stored[]): Promise<Set<number>> {
-  if (incidents.length === 0) return new Set();
-  const about = incidents.map(({ created_seq }) => created_seq);
-  const rows = await db
-    .selectFrom('history')
-    .select(['seq', 'entry'])
-    .where('org_id', '=', orgId)
-    .where('about_seq', 'in', about)
-    .execute();
-  return new Set(
-    rows.flatMap(({ seq, entry }) => ((JSON.parse(entry) as StoredEntry).via === 'import' ? seq : [])),
-  );
+/** An incident's row, and then those of all that belongs to it. */
+export type Family = Stored[];
+
+export async function familiesOf(db: Db, orgId: string, ids: readonly string[]) {
+  const records = db
+    .selectFrom('records')
+    .select(['id', 'entity', 'parent_id', 'seq', 'created_seq', 'stamps', 'data', 'checksum'])
+    .where('org_id', '=', orgId);
+  const families = new Map<string | null, Family>();
+  for (const own of await records.where('id', 'in', ids).execute()) families.set(own.id, [own]);
+  for (const child of await records.where('parent_id', 'in', ids).execute())
+    families.get(child.parent_id)?.push(child);
+  return families;
 }
 
-function laterWorkOn(family: readonly Stored[], byImports: ReadonlySet<number>): LaterWork {
+/** Gives what imports wrote about one of these incidents, oldest first. */
+export async function importedHistory(db: Db, orgId: string, families: readonly Family[]) {
+  const entries = new Map<number | undefined, StoredEntry[]>(families.map(([own]) => [own?.created_seq, []]));
+  const rows =
+    families.length === 0
+      ? []
+      : await db
+          .selectFrom('history')
+          .select(['about_seq', 'entry'])
+          .where('org_id', '=', orgId)
+          .where('about_seq', 'in', [...entries.keys()] as number[])
+          .execute();
+  for (const row of rows) {
+    const entry: StoredEntry = JSON.parse(row.entry);
+    if (entry.via === 'import') entries.get(row.about_seq)?.push(entry);
+  }
+  return ([own]: Family) => (entries.get(own?.created_seq) ?? []).sort((a, b) => a.version - b.version);
+}
+
+/** Any version that no import wrote, also one whose history has been erased, is someone's work. */
+export function laterWorkOn(family: Family, imported: readonly StoredEntry[]): LaterWork {
+  const byImports = new Set(imported.map(({ version }) => version));
   const stamps = new Map(family.map((row) => [row.id, JSON.parse(row.stamps ?? '{}') as Stamps]));
   return {
     isEdited(recordId, field) {
@@ -59,14 +80,7 @@ export async function correctionsFor<Row extends RowRecords & { incidentId: stri
 ): Promise<Corrected<Row>[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(({ incidentId }) => incidentId);
-  const records = db
-    .selectFrom('records')
-    .select(['id', 'entity', 'parent_id', 'seq', 'created_seq', 'stamps', 'data', 'checksum'])
-    .where('org_id', '=', orgId);
-  const families = new Map<string | null, Stored[]>();
-  for (const own of await records.where('id', 'in', ids).execute()) families.set(own.id, [own]);
-  for (const child of await records.where('parent_id', 'in', ids).execute())
-    families.get(child.parent_id)?.push(child);
+  const families = await familiesOf(db, orgId, ids);
 
   const differing = rows.flatMap((row) => {
     const family = families.get(row.incidentId) ?? [];
@@ -75,20 +89,18 @@ export async function correctionsFor<Row extends RowRecords & { incidentId: stri
     if (!own || !incident) return [];
     const injuries = family.flatMap((one) => (one.entity === 'injury' && recordIn<Injury>(one)) || []);
     const imported: Imported = { incident, people: inOrderOfRecording(injuries) };
-    return correctionOf(row, imported, NO_LATER_WORK).differences.length > 0
-      ? { row, own, family, imported }
-      : [];
+    return correctionOf(row, imported, NO_LATER_WORK).differences.length > 0 ? { row, family, imported } : [];
   });
-  const byImports = await versionsByImports(
+  const historyOf = await importedHistory(
     db,
     orgId,
-    differing.map(({ own }) => own),
+    differing.map(({ family }) => family),
   );
   return differing
     .map(({ row, family, imported }) => ({
       row,
       incident: imported.incident,
-      ...correctionOf(row, imported, laterWorkOn(family, byImports)),
+      ...correctionOf(row, imported, laterWorkOn(family, historyOf(family))),
     }))
     .filter(({ differences }) => differences.some(({ stays }) => !stays));
 }

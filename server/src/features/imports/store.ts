@@ -11,7 +11,8 @@ import { assess, sortRows, withTotals, type Row } from './assess';
 import { correctionsFor } from './corrections';
 import type { Plan } from './plan.worker';
 import { inTurn } from './runs';
-import type { ImportedRow } from './tables';
+import type { ImportedRow, UpdatedRow } from './tables';
+import { withoutTexts } from './undoUpdates';
 
 /** Stores the rows of one import, a commit at a time. */
 class RowWriter {
@@ -102,6 +103,7 @@ class RowWriter {
   async update(write: OrgWrite, rows: (Row & { incidentId: string })[]) {
     const corrections = await correctionsFor(write.db, write.orgId, rows);
     if (corrections.length === 0) return;
+    const before = write.watermark.version;
     const incidents: Submission[] = [];
     for (const { row, fields } of corrections) {
       const siteId = fields.siteId && (await this.siteIdFor(write, row.incident.siteId));
@@ -110,15 +112,32 @@ class RowWriter {
     const results = await write.apply(this.actor, incidents);
 
     const injuries: Submission[] = [];
+    const stored: Pick<UpdatedRow, 'incident_id' | 'removed_people'>[] = [];
     corrections.forEach(({ row, people, removedPeople }, index) => {
       const [{ incidentId }, error] = [row, results[index]?.error];
       if (error) return this.refuse(row, error);
       this.reply.updated++;
+      stored.push({
+        incident_id: incidentId,
+        removed_people: JSON.stringify(removedPeople.map(withoutTexts)),
+      });
       for (const { id = v7(), fields } of people)
         injuries.push({ entity: 'injury', recordId: id, fields: { ...fields, incidentId } });
-      for (const recordId of removedPeople) injuries.push({ entity: 'injury', recordId, op: 'delete' });
+      for (const { id: recordId } of removedPeople)
+        injuries.push({ entity: 'injury', recordId, op: 'delete' });
     });
     await this.storePeople(write, injuries);
+    const written = {
+      import_id: this.importId,
+      org_id: write.orgId,
+      after_version: before,
+      version: write.watermark.version,
+    };
+    if (stored.length > 0)
+      await write.db
+        .insertInto('updated_rows')
+        .values(stored.map((row) => ({ ...row, ...written })))
+        .execute();
     const { updated } = this.reply;
     await write.db.updateTable('imports').set({ updated }).where('id', '=', this.importId).execute();
   }

@@ -34,10 +34,22 @@ export interface ImportedRow {
   version: number;
 }
 
+/** An incident that an import updated. The history between the two versions says how. */
+export interface UpdatedRow {
+  import_id: string;
+  incident_id: string;
+  org_id: string;
+  after_version: number;
+  version: number;
+  /** A JSON array of their answers. */
+  removed_people: string;
+}
+
 declare module '../../foundation/db/tables' {
   interface Tables {
     imports: ImportRow;
     imported_rows: ImportedRow;
+    updated_rows: UpdatedRow;
   }
 }
 
@@ -77,6 +89,21 @@ export const importMigrations: Migrations = {
       await imports.addColumn('updated', 'integer', (column) => column.notNull().defaultTo(0)).execute();
       await imports.addColumn('relies_on', 'text', (column) => column.notNull().defaultTo('[]')).execute();
       await imports.addColumn('choices', 'text').execute();
+    },
+  },
+  '092-updated-rows': {
+    async up({ schema }: Db) {
+      await schema
+        .createTable('updated_rows')
+        .addColumn('import_id', 'text', (column) => column.notNull())
+        .addColumn('incident_id', 'text', (column) => column.notNull())
+        .addColumn('org_id', 'text', (column) => column.notNull())
+        .addColumn('after_version', 'bigint', (column) => column.notNull())
+        .addColumn('version', 'bigint', (column) => column.notNull())
+        .addColumn('removed_people', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('updated_rows_key', ['import_id', 'incident_id'])
+        .execute();
+      await schema.createIndex('updated_rows_incident').on('updated_rows').column('incident_id').execute();
     },
   },
 };

@@ -8,6 +8,7 @@ import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
 import { importedRows, inTurn, requireRun, runsOf } from './runs';
 import type { ImportedRow } from './tables';
+import { undoUpdates } from './undoUpdates';
 
 const ROWS_PER_COMMIT = 200;
 
@@ -69,7 +70,7 @@ async function unusedSites(db: Db, orgId: string, siteIds: string[]): Promise<st
   return siteIds.filter((id) => unused.has(id));
 }
 
-/** Removes an import's incidents, and the sites that it added and that nothing else has come to use. */
+/** Removes an import's incidents, its updates, and the sites that it added and that nothing else has come to use. */
 export async function undoImport(
   services: Services,
   actor: Actor,
@@ -92,6 +93,12 @@ export async function undoImport(
   await inTurn(services, { id, orgId, begin, signal, endsAs: 'undone' }, async (step) => {
     for await (const rows of importedRows(db, id, ROWS_PER_COMMIT)) {
       await step((write) => removeRows(write, actor, id, rows));
+    }
+    for (let more = true; more;) {
+      await step(async (write) => {
+        more = await undoUpdates(write, actor, id, ROWS_PER_COMMIT);
+        return 0;
+      });
     }
     const sites = await unusedSites(db, orgId, JSON.parse((await requireRun(db, orgId, id)).site_ids));
     await step(async (write) => {
