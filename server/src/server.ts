@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { capabilities } from './capabilities';
+import { sealStoredSecrets } from './foundation/auth/sealing';
 import { watchClock } from './foundation/clock/storedClock';
 import type { TimeSource } from './foundation/clock/timeSource';
 import type { Api } from './foundation/http/api';
@@ -48,6 +49,7 @@ export async function startServer(
   const watches = [await watchClock(services), await watchStore(services)];
   const stopWatching = () => Promise.all(watches.map((stop) => stop()));
   try {
+    await sealStoredSecrets(services);
     const api = await buildApi(services, capabilities);
     await listen(api, settings);
     services.port = (api.server.address() as AddressInfo).port;

@@ -56,6 +56,11 @@ const general = z.object({
     .default('open')
     .describe('open, or closed for invites only (open)'),
   ORGANISATIONS_PER_DAY: count(1000).describe('how many may start in a day (1000)'),
+  SECRETS_KEY: z
+    .string()
+    .min(32, 'must be at least 32 characters, as from openssl rand -hex 32')
+    .optional()
+    .describe('encrypts stored authenticator and webhook secrets'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host')
     .optional()
     .describe('the mail server'),

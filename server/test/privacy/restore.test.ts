@@ -80,7 +80,7 @@ test('what was revoked after a backup stays so, unless it is restored as it was'
         await refusal(revoked.token, 'GET', '/api/v1/sites'),
         await refusal(kept.token, 'GET', '/api/v1/sites'),
       ],
-      poster: await refusal(undefined, 'GET', `/guest/${poster.token}`),
+      poster: await refusal(undefined, 'GET', `/guest/${poster.token}/place`),
       webhook: items[0]?.active,
       isInvited: (await refusal(undefined, 'POST', '/auth/register', joining)) === 'works',
       reporter: await signIn(reporter.email, testPassword),

@@ -1,5 +1,8 @@
 import type { TwoFactorSetup } from '@incident/core/accounts/twoFactor';
 import { Refusal } from '@incident/core/problems';
+import type { Context } from '../../foundation/context';
+import type { OrgWrite } from '../../foundation/records/orgWrite';
+import { seal, unseal } from '../../foundation/auth/sealing';
 import type { Db } from '../../foundation/db/tables';
 import type { Services } from '../../foundation/services';
 import { hashToken, newCode } from '../../foundation/auth/secrets';
@@ -15,7 +18,13 @@ const findAuthenticator = (db: Db, uid: string) =>
   db.selectFrom('authenticators').selectAll().where('uid', '=', uid).executeTakeFirst();
 
 /** The 30-second step that the code belongs to: this one, or the one before or after it. */
-async function stepOf(key: string | null | undefined, token: string, timestamp: number) {
+async function stepOf(
+  { settings }: Context,
+  stored: string | null | undefined,
+  token: string,
+  timestamp: number,
+) {
+  const key = stored && unseal(settings, stored);
   if (!key) return undefined;
   const { Secret, TOTP } = await import('otpauth');
   const totp = new TOTP({ secret: Secret.fromBase32(key) });
@@ -25,7 +34,7 @@ async function stepOf(key: string | null | undefined, token: string, timestamp: 
 
 /** An authenticator that the member has already keeps working until this one is confirmed. */
 export async function offerAuthenticator(
-  db: Db,
+  { db, settings }: Context,
   uid: string,
   names: { issuer: string; label: string },
 ): Promise<TwoFactorSetup> {
@@ -33,23 +42,23 @@ export async function offerAuthenticator(
   // In the address, a colon parts the two names.
   const totp = new TOTP({ issuer: names.issuer.replaceAll(':', ' '), label: names.label });
   const key = totp.secret.base32;
+  const unconfirmed = seal(settings, key);
   await db
     .insertInto('authenticators')
-    .values({ uid, unconfirmed: key, last_step: 0 })
-    .onConflict((conflict) => conflict.column('uid').doUpdateSet({ unconfirmed: key }))
+    .values({ uid, unconfirmed, last_step: 0 })
+    .onConflict((conflict) => conflict.column('uid').doUpdateSet({ unconfirmed }))
     .execute();
   return { uri: totp.toString(), key };
 }
 
-/** Gives the recovery codes, which take the place of earlier ones. Call it under the organisation's lock. */
+/** Gives the recovery codes, which take the place of earlier ones. */
 export async function confirmAuthenticator(
-  db: Db,
+  { db, context, now }: OrgWrite,
   uid: string,
   code: string,
-  now: number,
 ): Promise<string[]> {
   const secret = (await findAuthenticator(db, uid))?.unconfirmed;
-  const step = await stepOf(secret, code, now);
+  const step = await stepOf(context, secret, code, now);
   if (step === undefined) throw new Refusal(code ? 'wrong_code' : 'required', { field });
 
   await removeAuthenticator(db, uid);
@@ -70,8 +79,9 @@ export async function removeAuthenticator(db: Db, uid: string) {
 }
 
 /** The write is the check, so of two uses at once only one succeeds. */
-async function spend({ db, now }: Services, uid: string, code: string): Promise<boolean> {
-  const step = await stepOf((await findAuthenticator(db, uid))?.secret, code, now());
+async function spend(services: Services, uid: string, code: string): Promise<boolean> {
+  const { db, now } = services;
+  const step = await stepOf(services, (await findAuthenticator(db, uid))?.secret, code, now());
   const use =
     step === undefined
       ? db

@@ -24,7 +24,7 @@ declare module '../../foundation/db/tables' {
       /** Who took the last use. */
       used_by: string | null;
     };
-    /** The secrets are in the clear, since codes are worked out from them. `last_step` is that of the last code used. */
+    /** The secrets have passed through `seal`. `last_step` is that of the last code used. */
     authenticators: { uid: string; secret: string | null; unconfirmed: string | null; last_step: number };
     recovery_codes: { uid: string; code_hash: string };
     /** `made_by` is the admin who was shown the link. */

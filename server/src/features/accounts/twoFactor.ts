@@ -65,7 +65,7 @@ export function twoFactorRoutes(api: Api, services: Services) {
     async ({ session: { member }, body }) => {
       await requireProof(services, member, body);
       const { name } = await readOrganisation(db, member.orgId);
-      return offerAuthenticator(db, member.uid, { issuer: name, label: member.email ?? member.name });
+      return offerAuthenticator(services, member.uid, { issuer: name, label: member.email ?? member.name });
     },
   );
 
@@ -84,7 +84,7 @@ export function twoFactorRoutes(api: Api, services: Services) {
       const limits = [{ key: `confirm ${uid}`, max: 10 }];
       await countAttempt(services, limits);
       const recoveryCodes = await writer.transact(orgId, async (write) => {
-        const codes = await confirmAuthenticator(write.db, uid, body.code, write.now);
+        const codes = await confirmAuthenticator(write, uid, body.code);
         await recordTwoFactor(write, uid, true, uid);
         // They were opened with the password alone.
         await endOtherSessions(write.db, uid, session.token);

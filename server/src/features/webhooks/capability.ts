@@ -5,6 +5,7 @@ import { id } from '@incident/core/records/values';
 import { z } from 'zod';
 import { countAttempt } from '../../foundation/auth/throttle';
 import { listRules } from '../automation/rules';
+import { seal } from '../../foundation/auth/sealing';
 import type { Capability } from '../../foundation/capability';
 import { requireRoom } from '../../foundation/records/limit';
 import type { Db } from '../../foundation/db/tables';
@@ -74,7 +75,7 @@ export const webhooks: Capability = {
               id: randomUUID(),
               org_id: actor.orgId,
               author_uid: actor.uid,
-              secret,
+              secret: seal(services.settings, secret),
               active: 1,
               created_at: write.now,
             })

@@ -1,4 +1,5 @@
 import { isDelivered } from '@incident/core/integrations/webhooks';
+import { unseal } from '../../foundation/auth/sealing';
 import { statement } from '../../foundation/db/statement';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
@@ -14,8 +15,10 @@ export async function deliver(
   message: { messageId: string; body: string },
   stopping?: AbortSignal,
 ): Promise<WebhookRow> {
+  const secret = unseal(settings, webhook.secret);
+  if (!secret) throw new Error(`SECRETS_KEY does not open the secret of webhook ${webhook.id}`);
   const { status, failure } = await callWebhook(
-    { ...webhook, ...message },
+    { ...webhook, ...message, secret },
     settings.WEBHOOK_ALLOWED_HOSTS,
     stopping,
   );

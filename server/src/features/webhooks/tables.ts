@@ -8,7 +8,7 @@ export interface WebhookRow {
   author_uid: string | null;
   event: WebhookTrigger;
   url: string;
-  /** In the clear, since every call is signed with it. */
+  /** It has passed through `seal`. */
   secret: string;
   active: number;
   created_at: number;
