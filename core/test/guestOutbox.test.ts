@@ -46,6 +46,25 @@ describe("a guest's outbox", () => {
     expect(isAllSent(guest.report)).toBe(true);
   });
 
+  test('sends an answer again that a restore lost, once its question is back', async () => {
+    const question = { id: 'q', from: 'team', text: 'Which plank?', createdAt: AT };
+    const answered = { ...STATE, messages: [question, { ...question, id: 'a', from: 'guest' }] };
+    const guest = phone({ answers: answered });
+    guest.report.unsentAnswers = [{ id: 'a', text: 'The third' }];
+    const sentSoFar = [];
+    for (const status of [
+      { ...STATE, messages: [question] },
+      answered,
+      STATE,
+      { ...STATE, messages: [question] },
+    ]) {
+      guest.replies.status = status;
+      await guest.deliver();
+      sentSoFar.push(guest.calls.filter((name) => name === 'answers').length);
+    }
+    expect(sentSoFar).toEqual([1, 1, 1, 2]);
+  });
+
   test("takes a guest Wi-Fi's answer for no answer", async () => {
     const guest = phone({ reports: { ok: true }, status: { ok: true } });
     await guest.deliver();

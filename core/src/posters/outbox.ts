@@ -3,6 +3,8 @@ import { DAY } from '../time/calendar';
 import { reportOfDraft, type Draft } from './draft';
 import { posterPath, receiptPath, type ReceiptReply } from './protocol';
 
+type Answer = { id: string; text: string };
+
 /** One report on its writer's phone. A private link that was opened elsewhere gives one with only a receipt. */
 export interface KeptReport {
   receipt: string;
@@ -15,7 +17,9 @@ export interface KeptReport {
   state?: ReceiptReply;
   unsentPhotos: string[];
   refusedPhotos: string[];
-  unsentAnswers: { id: string; text: string }[];
+  unsentAnswers: Answer[];
+  /** Kept in case the server is restored to before them. */
+  sentAnswers?: Answer[];
   /** Why the last try stopped. */
   problem?: Problem;
 }
@@ -83,7 +87,8 @@ export class Outbox {
       if (report.written && ports.now() - Date.parse(report.written.at) > keptAfterSending)
         this.clear(report);
     } catch (failure) {
-      if (codeOf(failure) === 'deleted') this.clear(report, { title: undefined, state: undefined });
+      if (codeOf(failure) === 'deleted')
+        this.clear(report, { title: undefined, state: undefined, sentAnswers: undefined });
       const { problem } = failure instanceof Refusal ? failure : new Refusal('unreachable');
       ports.change(receipt, () => ({ problem }));
     }
@@ -135,10 +140,20 @@ export class Outbox {
 
   private async sendAnswers(receipt: string) {
     const { ports } = this;
-    for (let answer; (answer = ports.read(receipt)?.unsentAnswers[0]);) {
-      this.takeState(receipt, await ports.call(`${receiptPath}/answers`, { receipt, body: answer }));
-      const { id } = answer;
-      ports.change(receipt, (now) => ({ unsentAnswers: now.unsentAnswers.filter((one) => one.id !== id) }));
+    const send = async (body: Answer) =>
+      this.takeState(receipt, await ports.call(`${receiptPath}/answers`, { receipt, body }));
+    const { state, sentAnswers = [] } = ports.read(receipt) ?? {};
+    const shown = state?.messages.filter(({ from }) => from === 'guest') ?? [];
+    // After a restore, once the question is back. The server passes over those that it has.
+    if (state?.messages.length && shown.length < sentAnswers.length)
+      for (const answer of sentAnswers) await send(answer);
+    for (let next; (next = ports.read(receipt)?.unsentAnswers[0]);) {
+      const answer = next;
+      await send(answer);
+      ports.change(receipt, (now) => ({
+        unsentAnswers: now.unsentAnswers.filter(({ id }) => id !== answer.id),
+        sentAnswers: [...(now.sentAnswers ?? []).filter(({ id }) => id !== answer.id), answer],
+      }));
     }
   }
 
