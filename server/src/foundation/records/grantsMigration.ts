@@ -37,9 +37,13 @@ async function fileUnderChannels(db: Db) {
         where p.org_id = records.org_id and p.id = records.parent_id and p.entity || '' = 'incident'),
       created_seq)
     where audience = 'staff'`.execute(db);
-  await sql`update records set audience = 'member:' || a.uid from record_access a
-    where a.audience = 'none' and records.entity = 'alert'
-    and records.id = a.id and records.created_seq = a.record_seq`.execute(db);
+  // Without it, each alert would be compared with every other. It goes with its table.
+  await db.schema.createIndex('record_access_id').on('record_access').column('id').execute();
+  await sql`update records set audience = coalesce(
+      (select min('member:' || a.uid) from record_access a
+        where a.id = records.id and a.record_seq = records.created_seq and a.audience = 'none'),
+      audience)
+    where entity = 'alert'`.execute(db);
 }
 
 /** A row per member per message becomes one per incident. Rows that ended stay, for devices that have not heard. */
