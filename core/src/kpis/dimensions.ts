@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '../time/calendar';
+import { addDays, type Day } from '../time/calendar';
 import type { ActionFact, IncidentFact, InjuryFact } from './facts';
 
 /**
@@ -54,13 +54,11 @@ export type ActionAge = keyof typeof actionAges;
 export const actionAgeNames = Object.keys(actionAges) as ActionAge[];
 
 export function actionDimensions(today: Day) {
+  const firstDays = Object.values(actionAges).map((days) => (days < Infinity ? addDays(today, -days) : ''));
   return {
     overdue: (action) => String(action.dueDate < today),
     onTime: ({ completedOn, dueDate }) => String(completedOn !== undefined && completedOn <= dueDate),
-    age: ({ createdOn }) => {
-      const days = daysBetween(createdOn, today);
-      return actionAgeNames.find((name) => days <= actionAges[name]);
-    },
+    age: ({ createdOn }) => actionAgeNames[firstDays.findIndex((day) => createdOn >= day)],
   } satisfies Record<string, Dimension<ActionFact>>;
 }
 

@@ -1,5 +1,6 @@
 import type { Injury } from '../../records/injury';
 import type { Records } from '../../records/entities';
+import { compareCodes } from '../../text/order';
 import type { Day } from '../../time/calendar';
 import { caseFileOf } from '../caseFile';
 import { CaseAnswers } from '../caseAnswers';
@@ -14,13 +15,15 @@ export interface RegisterEntry {
   person: InjuryAnswers;
 }
 
+export const latestDayFirst = (a: { day: Day }, b: { day: Day }) => compareCodes(b.day, a.day);
+
 /** One entry per injured person who belongs on the accident register, newest first. */
 export const registerOf = (cases: readonly CaseAnswers[]): RegisterEntry[] =>
   cases
     .flatMap(({ people }) => people)
     .filter((person) => registerGrounds(person).length > 0)
     .map((person) => ({ id: person.injury.id, day: person.incident.day, person }))
-    .sort((a, b) => (a.day < b.day ? 1 : a.day > b.day ? -1 : 0));
+    .sort(latestDayFirst);
 
 /** The same, from a device's records. */
 export function accidentRegister(

@@ -7,7 +7,12 @@ import {
   registerGrounds,
   untoldOutcomes,
 } from '@incident/core/forms/legal/flags';
-import { isStillAbsent, registerOf, type RegisterEntry } from '@incident/core/forms/legal/register';
+import {
+  isStillAbsent,
+  latestDayFirst,
+  registerOf,
+  type RegisterEntry,
+} from '@incident/core/forms/legal/register';
 import { notificationsOf } from '@incident/core/investigation/reportGaps';
 import { capitalise } from '@incident/core/text/capitalise';
 import { formatDate, formatNumber } from '@incident/core/text/format';
@@ -15,12 +20,11 @@ import type { Language, Phrase } from '@incident/core/text/languages';
 import { translator } from '@incident/core/text/translate';
 import { yesNoUnknownLabels } from '@incident/core/text/vocabulary';
 import { dayIn, type Day } from '@incident/core/time/calendar';
-import { setImmediate } from 'node:timers/promises';
 import { chunks } from '../../foundation/db/chunks';
 import type { Block, Cell, DocumentModel, Letterhead } from '../../foundation/documents/model';
 import { writeWorkbook, type WorksheetValue } from '../../foundation/documents/workbook';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
-import { findRecords, listRecords } from '../../foundation/records/read';
+import { listRecords, readInOrder, summariseRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { readLetterhead } from './letterhead';
 import { dotted, lines, paragraph } from './telling';
@@ -84,21 +88,23 @@ export async function readAccidentRegister(
   const library = await readFormLibrary(db, orgId);
   const today = dayIn(library.settings.timeZone, services.now());
   const sites = await listRecords(db, orgId, 'site');
-  const ids = new Set((await listRecords(db, orgId, 'injury')).map(({ incidentId }) => incidentId));
-  const cases: CaseAnswers[] = [];
-  for (const part of chunks([...ids])) {
-    const files = await readCaseFiles(db, orgId, await findRecords(db, orgId, 'incident', part), sites);
-    cases.push(...files.map((file) => new CaseAnswers(library, file, today)));
-    await setImmediate();
+  const injuries = await summariseRecords(db, orgId, 'injury', ({ incidentId }) => incidentId);
+  const entries: Line[] = [];
+  for await (const incidents of readInOrder(db, orgId, 'incident', [...new Set(injuries.values())])) {
+    const ofYear = incidents.filter(({ occurredAt }) =>
+      dayIn(library.settings.timeZone, occurredAt).startsWith(options.year ?? ''),
+    );
+    const cases = (await readCaseFiles(db, orgId, ofYear, sites)).map(
+      (file) => new CaseAnswers(library, file, today),
+    );
+    entries.push(...registerOf(cases).map((entry) => lineOf(entry, options)));
   }
   return {
     ...options,
     letterhead: await readLetterhead(services, orgId),
     today,
     hasRules: hasLegalRules(library.settings.country),
-    entries: registerOf(cases.filter(({ day }) => day.startsWith(options.year ?? ''))).map((entry) =>
-      lineOf(entry, options),
-    ),
+    entries: entries.sort(latestDayFirst),
   };
 }
 

@@ -7,7 +7,7 @@ import { Refusal } from '@incident/core/problems';
 import { CsvError, parse, type Options } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { isFilled, tooManyRows, unreadable } from './limits';
-import { textSharer } from './textSharer';
+import { textSharer } from '../../foundation/textSharer';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const PART_BYTES = 128 * 1024;

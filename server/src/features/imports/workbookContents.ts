@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { isDateFormat } from 'numfmt';
-import { textSharer } from './textSharer';
+import { textSharer } from '../../foundation/textSharer';
 import type { ReadPart, XmlListener } from './workbookParts';
 
 /** What the cells of all worksheets refer to. */

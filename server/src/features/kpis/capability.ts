@@ -9,6 +9,7 @@ import type { Actor } from '@incident/core/rules/permissions';
 import { disclosedFigures } from './disclosedFigures';
 import { translator } from '@incident/core/text/translate';
 import { MINUTE } from '@incident/core/time/calendar';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { sendDocument } from '../../foundation/documents/send';
@@ -23,24 +24,33 @@ import { readReviewRecords } from './reviewRecords';
 const tags = ['KPIs'];
 /** An organisation whose figures nobody asks for gives its memory back. */
 const KEPT_WHILE_IDLE = 30 * MINUTE;
+/** Records, of all organisations together. One that has more is kept alone. */
+const MOST_KEPT = 150_000;
+/** An organisation's forms and sites take about as much as this many records. */
+const EMPTY_WEIGHT = 200;
 
 export const kpis: Capability = {
   routes(api, services) {
-    const kept = new Map<string, { facts: OrganisationFacts; expiry: NodeJS.Timeout }>();
-    api.addHook('onClose', () => kept.forEach(({ expiry }) => clearTimeout(expiry)));
+    const kept = new LRUCache<string, OrganisationFacts>({
+      maxSize: MOST_KEPT,
+      ttl: KEPT_WHILE_IDLE,
+      ttlAutopurge: true,
+    });
+    api.addHook('onClose', async () => kept.clear());
 
-    function factsOf(orgId: string): OrganisationFacts {
-      const entry = kept.get(orgId) ?? {
-        facts: new OrganisationFacts(services, orgId),
-        expiry: setTimeout(() => kept.delete(orgId), KEPT_WHILE_IDLE).unref(),
+    async function factsFor(actor: Actor) {
+      const held = kept.get(actor.orgId) ?? new OrganisationFacts(services, actor.orgId);
+      const keep = () => {
+        // The cache weighs only what is new to it.
+        kept.delete(actor.orgId);
+        kept.set(actor.orgId, held, { size: Math.min(held.size + EMPTY_WEIGHT, MOST_KEPT) });
       };
-      kept.set(orgId, entry);
-      entry.expiry.refresh();
-      return entry.facts;
+      keep();
+      return held.factsFor(actor).finally(keep);
     }
 
     async function figuresFor(actor: Actor, asked: Partial<Filter>) {
-      const facts = await factsOf(actor.orgId).factsFor(actor);
+      const facts = await factsFor(actor);
       const filter = resolveFilter(asked, facts.today);
       const steps = figuresInSlices(facts, filter);
       for (;;) {

@@ -4,16 +4,21 @@ import type { FormLibrary } from '@incident/core/forms/library';
 import { actionCountsFor, countsFor, FactMaker, reachOf } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
 import { picksOf } from '@incident/core/kpis/questions';
+import type { Action } from '@incident/core/records/action';
 import type { Hours } from '@incident/core/records/hours';
 import type { Incident } from '@incident/core/records/incident';
 import type { Site } from '@incident/core/records/site';
 import { can, type Viewer } from '@incident/core/rules/permissions';
 import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';
 import { dayIn } from '@incident/core/time/calendar';
+import { LRUCache } from 'lru-cache';
 import { chunks } from '../../foundation/db/chunks';
 import { caseFileParts, readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
-import { findRecords, listRecords, scanRecords } from '../../foundation/records/read';
+import { findRecords, listChildrenOfAll, listRecords, scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
+import { textSharer } from '../../foundation/textSharer';
+
+const NONE: never[] = [];
 
 interface Entry extends Pick<Incident, 'status' | 'reporterUid' | 'sharedWith' | 'siteId'> {
   fact: IncidentFact;
@@ -40,6 +45,8 @@ export class OrganisationFacts {
     string,
     { observationId: string; ownerUid: string; fact: ActionFact }
   >();
+  private readonly share = textSharer();
+  private readonly picks = new LRUCache<string, NonNullable<IncidentFact['picks']>>({ max: 2000 });
   private hours: Hours[] = [];
   private sites: Site[] = [];
   private maker?: FactMaker;
@@ -53,6 +60,11 @@ export class OrganisationFacts {
     private readonly services: Services,
     private readonly orgId: string,
   ) {}
+
+  /** The number of records that it keeps a fact of. */
+  get size(): number {
+    return this.entries.size + this.observations.size;
+  }
 
   /** Holds every write that was committed before the call. */
   factsFor(viewer: Viewer): Promise<Facts> {
@@ -122,16 +134,30 @@ export class OrganisationFacts {
     for await (const { records, deletedIds } of scanRecords(db, orgId, 'observation', since)) {
       for (const id of deletedIds) this.observations.delete(id);
       for (const record of records) {
-        this.observations.set(record.id, { ...maker.observation(record), authorUid: record.authorUid });
+        this.observations.set(
+          record.id,
+          Object.assign(maker.observation(record), { authorUid: record.authorUid }),
+        );
       }
     }
-    for await (const { records, deletedIds } of scanRecords(db, orgId, 'action', since)) {
-      for (const id of deletedIds) this.onObservations.delete(id);
-      for (const action of records) {
+    const enterActions = (actions: readonly Action[]) => {
+      for (const action of actions) {
         const { id, observationId, ownerUid } = action;
         if (observationId)
           this.onObservations.set(id, { observationId, ownerUid, fact: maker.action(action) });
       }
+    };
+    if (since === 0) {
+      // Nearly all actions are on incidents, and have been read with those.
+      for (const ids of chunks([...this.observations.keys()])) {
+        enterActions(await listChildrenOfAll(db, orgId, 'action', ids));
+        await setImmediate();
+      }
+      return;
+    }
+    for await (const { records, deletedIds } of scanRecords(db, orgId, 'action', since)) {
+      for (const id of deletedIds) this.onObservations.delete(id);
+      enterActions(records);
     }
   }
 
@@ -150,16 +176,31 @@ export class OrganisationFacts {
   private enter(maker: FactMaker, file: WholeFile): void {
     const { id, status, reporterUid, sharedWith, siteId } = file.incident;
     if (file.incident.voidReason) return void this.entries.delete(id);
-    const { answers, ...fact } = maker.incident(file);
+    // Changed in place: copies made by spreading each get a shape of their own, and are several times slower to read.
+    const fact = maker.incident(file);
+    fact.picks = this.sharedPicks(fact.answers && picksOf(fact.answers));
+    fact.answers = undefined;
+    const { share } = this;
+    [fact.day, fact.month, fact.siteId] = [share(fact.day), share(fact.month), siteId && share(siteId)];
+    for (const action of fact.actions) action.siteId = fact.siteId;
     this.entries.set(id, {
       status,
-      reporterUid,
-      sharedWith,
-      siteId,
-      fact: { ...fact, picks: answers && picksOf(answers) },
+      reporterUid: share(reporterUid),
+      sharedWith: sharedWith.length > 0 ? sharedWith : NONE,
+      siteId: fact.siteId,
+      fact,
       analysedCauses: maker.rootCauses([], file.analyses),
-      ownerUids: (file.actions ?? []).map(({ ownerUid }) => ownerUid),
+      ownerUids: file.actions.length > 0 ? file.actions.map(({ ownerUid }) => share(ownerUid)) : NONE,
     });
+  }
+
+  /** Most incidents have the same few answers. */
+  private sharedPicks(picks: IncidentFact['picks']): IncidentFact['picks'] {
+    if (!picks) return undefined;
+    const key = JSON.stringify([...picks]);
+    const held = this.picks.get(key);
+    if (!held) this.picks.set(key, picks);
+    return held ?? picks;
   }
 
   private gather({ today, library }: FactMaker, viewer: Viewer): Facts {

@@ -13,7 +13,7 @@ import { compareCodes, compareText } from '@incident/core/text/order';
 import { translator } from '@incident/core/text/translate';
 import { withoutNames } from '@incident/core/text/withoutNames';
 import type { Db } from '../../foundation/db/tables';
-import { findRecord, findRecords } from '../../foundation/records/read';
+import { findRecord, findRecords, readInOrder } from '../../foundation/records/read';
 
 const MOST_CASES = 40;
 const MOST_ACTIONS_PER_OWNER = 15;
@@ -25,6 +25,8 @@ export interface GraveCase {
   /** Absent where it is withheld. */
   title?: string;
 }
+
+type Overdue = Pick<Action, 'title' | 'dueDate' | 'ownerUid' | 'incidentId' | 'incidentNumber'>;
 
 export interface Owner {
   name: string;
@@ -68,7 +70,10 @@ export async function readReviewRecords(
   const overdueIds = openActionsIn(facts, filter).flatMap((action) =>
     isOverdue(action) === 'true' ? action.id : [],
   );
-  const overdue = await findRecords(db, orgId, 'action', overdueIds);
+  const overdue: Overdue[] = [];
+  for await (const actions of readInOrder(db, orgId, 'action', overdueIds))
+    for (const { title, dueDate, ownerUid, incidentId, incidentNumber } of actions)
+      overdue.push({ title, dueDate, ownerUid, incidentId, incidentNumber });
 
   const parentIds = new Set(overdue.map(({ incidentId }) => incidentId));
   const mentioned = [
@@ -77,14 +82,14 @@ export async function readReviewRecords(
     ...facts.incidents.filter(({ id }) => parentIds.has(id)),
   ];
   const injuryIds = new Set(mentioned.flatMap(({ injuries }) => injuries.map(({ id }) => id)));
-  const injured = await findRecords(db, orgId, 'injury', [...injuryIds]);
-  const namesOf = (people: typeof injured) => people.flatMap(({ personName }) => personName ?? []);
+  const names = new Map<string | undefined, string[]>();
+  for await (const injured of readInOrder(db, orgId, 'injury', [...injuryIds]))
+    for (const { incidentId, personName } of injured)
+      if (personName) names.set(incidentId, [...(names.get(incidentId) ?? []), personName]);
   const mark = translator('review', words.language)('name');
-  const anonymous = withoutNames(namesOf(injured), mark);
+  const anonymous = withoutNames([...new Set([...names.values()].flat())], mark);
   const aboutCase = (text: string, incidentId: string | undefined) =>
-    anonymous(
-      withoutNames(namesOf(injured.filter((person) => person.incidentId === incidentId)), mark, true)(text),
-    );
+    anonymous(withoutNames(names.get(incidentId) ?? [], mark, true)(text));
 
   const incidents = await findRecords(
     db,
@@ -100,12 +105,12 @@ export async function readReviewRecords(
     return { fact, number, status, title: isShown ? aboutCase(title, fact.id) : undefined };
   });
 
-  const ownerUids = [...new Set(overdue.map(({ ownerUid }) => ownerUid))];
-  const members = await findRecords(db, orgId, 'member', ownerUids);
-  const owners = ownerUids.map((uid): Owner => {
-    const owned = overdue
-      .filter(({ ownerUid }) => ownerUid === uid)
-      .sort((a, b) => compareCodes(a.dueDate, b.dueDate));
+  const byOwner = new Map<string, Overdue[]>();
+  for (const action of overdue)
+    if (!byOwner.get(action.ownerUid)?.push(action)) byOwner.set(action.ownerUid, [action]);
+  const members = await findRecords(db, orgId, 'member', [...byOwner.keys()]);
+  const owners = [...byOwner].map(([uid, owned]): Owner => {
+    owned.sort((a, b) => compareCodes(a.dueDate, b.dueDate));
     return {
       name: memberName(
         members.find(({ id }) => id === uid),

@@ -26,7 +26,7 @@ import type { Worksheet } from '../../foundation/documents/workbook';
 import type { Spool } from '../../foundation/files/spool';
 import { serverBusy } from '../../foundation/heavyWork';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
-import { listRecords, readInOrder, summariseRecords } from '../../foundation/records/read';
+import { listChildrenOfAll, listRecords, readInOrder, summariseRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 
 export interface Register {
@@ -46,6 +46,7 @@ interface Options {
 }
 
 const ANSWER_WIDTH = 24;
+const idsOf = (records: readonly { id: string }[]) => records.map(({ id }) => id);
 
 /** The incidents that pass a filter, with a column for each question that one of them answers. */
 export async function readRegister(
@@ -111,7 +112,7 @@ export async function readRegister(
   const injuries = spooled(injuryWorksheet([], named));
   const search = answerSearch(library, (uid) => names.get(uid));
   const wanted = [...all.values()].filter((incident) => incident.wanted).sort(newestFirst);
-  for await (const part of readInOrder(db, orgId, 'incident', wanted)) {
+  for await (const part of readInOrder(db, orgId, 'incident', idsOf(wanted))) {
     if (signal.aborted) throw serverBusy();
     const files = await readCaseFiles(db, orgId, part, sites);
     const people = filter.q && {
@@ -145,19 +146,11 @@ export async function readRegister(
         : undefined,
     );
     const observations = spooled(observationWorksheet([], named));
-    for await (const part of readInOrder(
-      db,
-      orgId,
-      'observation',
-      [...observed.values()].sort(latestMadeFirst),
-    ))
+    const ids = idsOf([...observed.values()].sort(latestMadeFirst));
+    for await (const part of readInOrder(db, orgId, 'observation', ids)) {
       await observations.add(observationWorksheet(part, named));
-    if (observed.size === 0) return observations;
-    const theirs = await summariseRecords(db, orgId, 'action', ({ id, observationId = '' }) =>
-      observed.has(observationId) ? { id } : undefined,
-    );
-    for await (const part of readInOrder(db, orgId, 'action', [...theirs.values()]))
-      await actions.add(actionWorksheet(part, named));
+      await actions.add(actionWorksheet(await listChildrenOfAll(db, orgId, 'action', idsOf(part)), named));
+    }
     return observations;
   }
 

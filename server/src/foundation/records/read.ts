@@ -81,6 +81,23 @@ export async function listChildren<E extends Entity>(db: Db, orgId: string, enti
   return parseWhole<E>(rows.filter((row) => row.entity === entity));
 }
 
+/** Of as many parents as one of `chunks`. */
+export async function listChildrenOfAll<E extends Entity>(
+  db: Db,
+  orgId: string,
+  entity: E,
+  parentIds: readonly string[],
+) {
+  // By parent alone, so that no planner prefers an index of the whole organisation.
+  const rows = await db
+    .selectFrom('records')
+    .select(['org_id', 'entity', 'data', 'checksum'])
+    .where('parent_id', 'in', parentIds)
+    .orderBy('created_seq')
+    .execute();
+  return parseAll<E>(rows.filter((row) => row.org_id === orgId && row.entity === entity));
+}
+
 /** For small collections. Use `scanRecords` for incidents and what belongs to them. */
 export async function listRecords<E extends Entity>(db: Db, orgId: string, entity: E) {
   return parseAll<E>(await ofKind(db, orgId, entity).select(['data', 'checksum']).orderBy('seq').execute());
@@ -147,12 +164,11 @@ export async function* readInOrder<E extends Entity>(
   db: Db,
   orgId: string,
   entity: E,
-  wanted: readonly { id: string }[],
+  wanted: readonly string[],
 ): AsyncGenerator<RecordOf[E][]> {
-  for (const part of chunks(wanted)) {
-    const ids = part.map(({ id }) => id);
+  for (const ids of chunks(wanted)) {
     const found = new Map((await findRecords(db, orgId, entity, ids)).map((record) => [record.id, record]));
-    yield ids.flatMap((id) => found.get(id) ?? []);
+    if (found.size > 0) yield ids.flatMap((id) => found.get(id) ?? []);
     await setImmediate();
   }
 }

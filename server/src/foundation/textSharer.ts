@@ -1,7 +1,7 @@
 const LONGEST_SHARED = 40;
 const MOST_SHARED = 50_000;
 
-/** Most cells of a register repeat a few words. Held once, they leave room for a table of the largest size. */
+/** A register repeats a few words, days and ids without end. This gives the one copy of each to hold on to. */
 export function textSharer(copy = (text: string) => text) {
   const shared = new Map<string, string>();
   return (text: string): string => {
