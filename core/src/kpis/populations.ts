@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../time/calendar';
-import { remembered, type Facts, type IncidentFact } from './facts';
+import { remembered, type ActionFact, type Facts, type IncidentFact } from './facts';
 import type { Filter } from './filter';
 import { isIn, monthOf, type Month } from './period';
 
@@ -48,9 +48,11 @@ export const closedIn = byDay(
   ({ closed }) => closed?.on,
 );
 
+const openActions = remembered((facts: Facts) => facts.actions.filter((action) => !action.completedOn));
+
 /** Those open now, whatever the period. */
-export const openActionsIn = (facts: Facts, filter: Filter) =>
-  facts.actions.filter((action) => !action.completedOn && atSite(action, filter));
+export const openActionsIn = (facts: Facts, filter: Filter): readonly ActionFact[] =>
+  filter.siteId ? openActions(facts).filter((action) => atSite(action, filter)) : openActions(facts);
 
 export const doneActionsIn = byDay(
   ({ actions }) => actions,
