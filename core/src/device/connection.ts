@@ -1,5 +1,6 @@
 import { problem, Refusal, type Problem } from '../problems';
 import { fillInEcho, sentFieldsOf } from '../sync/echo';
+import { recordTextsIn, type RecordTexts } from '../sync/lines';
 import type { Change, PullReply, PushReply } from '../sync/protocol';
 import type { FileUpload, HttpReply, Transfer, Transport } from './ports';
 
@@ -60,6 +61,7 @@ export interface Arrival {
   nextCursor?: string;
   /** Throws a `Refusal` if it is no page after all. */
   read(): PullReply;
+  readTexts?(): RecordTexts;
 }
 
 /** The sync protocol over a transport. An answer counts only if it has the shape that our server gives. */
@@ -109,7 +111,7 @@ export class Connection {
       this.filesWanted = body.filesWanted;
       return body as PullReply;
     };
-    return { nextCursor: reply.nextCursor, read };
+    return { nextCursor: reply.nextCursor, read, readTexts: () => recordTextsIn(reply.text ?? '', read()) };
   }
 
   private post(path: string, body: object): Promise<HttpReply> {

@@ -1,5 +1,6 @@
 import { entities, kinds } from '../kinds/kinds';
 import type { AnyRecord, Entity, RecordKey } from '../records/entities';
+import type { RecordTexts } from '../sync/lines';
 import type { PullReply, Watermark } from '../sync/protocol';
 import type { Counts } from './glance';
 import type { DeviceStorage, StorageWrite } from './ports';
@@ -7,7 +8,6 @@ import { takeTurns } from './turns';
 
 /** Small enough that rewriting one costs little, and far below the 2 MB that Android can read back. */
 const CHUNK_CHARACTERS = 64_000;
-const FIRST_GUESS = 100;
 /** Read and parsed between two chances for a tap. A copy with no more than this beside its glance opens whole. */
 const CHUNKS_AT_ONCE = 8;
 const PREFIX = 'copy/';
@@ -69,7 +69,8 @@ export class ServerCopy {
   private mayBeRestored = false;
   private chunks = new Set<Chunk>();
   private chunkOf = perEntity(() => new Map<string, Chunk>());
-  private unplaced = perEntity(() => new Set<string>());
+  /** The records that are in no chunk yet, with their JSON if it came along. */
+  private unplaced = perEntity(() => new Map<string, string | undefined>());
   private storedHead: string | undefined;
   private storedKeys: string[] = [];
   private isStoring = true;
@@ -141,7 +142,7 @@ export class ServerCopy {
     this.storedHead = storedHead;
     this.records = perEntity(() => new Map());
     this.chunkOf = perEntity(() => new Map());
-    this.unplaced = perEntity(() => new Set());
+    this.unplaced = perEntity(() => new Map());
     this.unconfirmed.clear();
     this.chunks.clear();
     this.losses++;
@@ -189,12 +190,12 @@ export class ServerCopy {
     return this.mayBeRestored && this.unconfirmed.size > 0 && this.unconfirmed.has(entity + id);
   }
 
-  put(entity: Entity, record: AnyRecord): void {
+  put(entity: Entity, record: AnyRecord, json?: string): void {
     this.glance = undefined;
     this.records[entity].set(record.id, record);
     const chunk = this.chunkOf[entity].get(record.id);
     if (chunk) chunk.key = undefined;
-    else this.unplaced[entity].add(record.id);
+    else if (this.isStoring) this.unplaced[entity].set(record.id, json);
   }
 
   private remove(entity: Entity, id: string): void {
@@ -210,7 +211,7 @@ export class ServerCopy {
   }
 
   /** Takes in one page of a pull, and returns the records that it touched. */
-  receive(page: PullReply): RecordKey[] {
+  receive(page: PullReply, texts: RecordTexts = {}): RecordKey[] {
     if (page.reset || this.cursor === undefined) {
       this.losses++;
       this.mayBeRestored = page.pulled.epoch !== this.pulled?.epoch;
@@ -226,11 +227,12 @@ export class ServerCopy {
     this.losses += page.removed.length;
     for (const { entity, id } of page.removed) if (this.records[entity]?.has(id)) drop([entity, id]);
     for (const entity of entities) {
-      for (const record of page.records[kinds[entity].collection] ?? []) {
-        this.put(entity, record as AnyRecord);
+      const { collection } = kinds[entity];
+      page.records[collection]?.forEach((record, index) => {
+        this.put(entity, record as AnyRecord, texts[collection]?.[index]);
         if (this.unconfirmed.size) this.unconfirmed.delete(entity + record.id);
         touched.push([entity, record.id]);
-      }
+      });
     }
     this.cursor = page.cursor;
     this.epoch = page.pulled.epoch;
@@ -309,22 +311,24 @@ export class ServerCopy {
       this.chunks.delete(chunk);
       for (const id of chunk.ids) ids.push(id);
     }
-    for (const id of loose) ids.push(id);
-    loose.clear();
+    for (const id of loose.keys()) ids.push(id);
 
     const writes: StorageWrite[] = [];
-    // One call per chunk is much cheaper than one per record, so the count is guessed from the chunk before.
-    for (let start = 0, count = FIRST_GUESS; start < ids.length;) {
-      const part = ids.slice(start, start + count);
-      const json = JSON.stringify([entity, ...part.map((id) => this.records[entity].get(id))]);
-      count = Math.ceil((part.length * CHUNK_CHARACTERS) / json.length);
-      if (json.length > 2 * CHUNK_CHARACTERS && part.length > 1) continue;
-      const chunk = { entity, key: PREFIX + this.newId(), ids: new Set(part), characters: json.length };
-      for (const id of part) this.chunkOf[entity].set(id, chunk);
+    for (let next = 0; next < ids.length;) {
+      const chunk = { entity, key: PREFIX + this.newId(), ids: new Set<string>(), characters: 0 };
+      const parts = [`["${entity}"`];
+      while (next < ids.length && chunk.characters < CHUNK_CHARACTERS) {
+        const id = ids[next++]!;
+        const json = loose.get(id) ?? JSON.stringify(this.records[entity].get(id));
+        parts.push(json);
+        chunk.characters += json.length;
+        chunk.ids.add(id);
+        this.chunkOf[entity].set(id, chunk);
+      }
       this.chunks.add(chunk);
-      writes.push([chunk.key, json]);
-      start += part.length;
+      writes.push([chunk.key, `${parts.join()}]`]);
     }
+    loose.clear();
     return writes;
   }
 

@@ -42,6 +42,8 @@ export interface FileFolder {
 export interface HttpReply {
   status: number;
   readonly body: unknown;
+  /** The body as it came, where the platform has it. */
+  readonly text?: string;
   /** The header in which a page names the one after it. */
   nextCursor?: string;
 }

@@ -86,7 +86,7 @@ export class Puller {
       const { epoch } = page.pulled;
       const isLost = queue.entries.some(({ pushed }) => pushed && pushed.epoch !== epoch);
       if (isLost || epoch !== copy.epoch) await queue.resendAllBut(epoch);
-      const touched = copy.receive(page);
+      const touched = copy.receive(page, arrival.readTexts?.());
       this.knowsEpoch = true;
       view.stage(touched, queue.entries);
       if (page.more) view.announceIfDoubled();

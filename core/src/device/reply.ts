@@ -11,12 +11,16 @@ export function parsedIfJson(text: string): unknown {
 
 /** The body is read when it is first asked for, so that the request for the next page can leave before that. */
 export function replyOf(status: number, headers: Record<string, unknown>, readText: () => string): HttpReply {
+  let text: string | undefined;
   let body: unknown;
   return {
     status,
     nextCursor: headers[NEXT_CURSOR_HEADER] as string | undefined,
+    get text() {
+      return (text ??= readText());
+    },
     get body() {
-      return (body ??= parsedIfJson(readText()));
+      return (body ??= parsedIfJson(this.text!));
     },
   };
 }

@@ -1,6 +1,8 @@
+import { replyOf } from '@incident/core/device/reply';
+import { recordTextsIn } from '@incident/core/sync/lines';
 import { expect, test } from 'vitest';
 import { pageLimits } from '../../src/features/sync/feed';
-import { registerAdmin } from '../support/client';
+import { registerAdmin, registerTeam } from '../support/client';
 import { TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
 
@@ -53,4 +55,46 @@ test('a page that was cut short is asked for again, though the next had already 
   expect(device.status.complete).toBe(false);
   await device.sync();
   expect(device.engine.records.list('incident')).toHaveLength(6);
+});
+
+test.each([
+  ['as the server sends them', (text) => text],
+  ['on one line, as 0.1.0 sends them', (text) => JSON.stringify(JSON.parse(text))],
+  ['indented on the way', (text) => JSON.stringify(JSON.parse(text), null, 2)],
+])('pages %s are stored whole, each record under its own kind', async (_name, relay) => {
+  const { coordinator, reporter } = await registerTeam(server.url);
+  const description = 'First line\n,\n"Łukasz" said:\u2028}]';
+  const [first, second] = [
+    await reporter.report({ description }),
+    await reporter.report({ title: 'Second' }),
+  ];
+  await coordinator.create('message', { incidentId: first, text: 'An\nanswer' });
+  for (const member of [coordinator, reporter]) {
+    const device = await TestDevice.open(member);
+    device.link = async (call) => {
+      const { status, text } = await call.send();
+      return replyOf(status, {}, () => relay(text));
+    };
+    await device.sync();
+    await device.restart();
+    const { records } = device.engine;
+    expect(records.get('incident', first)).toMatchObject({ description });
+    expect(records.get('incident', second)).toMatchObject({ title: 'Second' });
+    expect(records.list('message').map(({ text }) => text)).toEqual(['An\nanswer']);
+  }
+});
+
+test('a device finds the text of each record in a page, also where the server hides fields', async () => {
+  const { coordinator, reporter } = await registerTeam(server.url);
+  await reporter.report();
+  await reporter.report();
+  for (const member of [coordinator, reporter]) {
+    for (let since = '', more = true; more;) {
+      const { body, bytes } = await member.request('GET', `/sync?since=${since}`);
+      const texts = Object.entries(recordTextsIn(bytes.toString(), body));
+      const parsed = texts.map(([name, list]) => [name, list.map((json) => JSON.parse(json))]);
+      expect(Object.fromEntries(parsed)).toEqual(body.records);
+      [since, more] = [body.cursor, body.more];
+    }
+  }
 });

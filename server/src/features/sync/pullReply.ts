@@ -4,10 +4,13 @@ import type { Entity } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
 import { isSharedAmongOthers, needsRedaction, viewOf } from '@incident/core/access/policy';
 import { withoutEcho, type SentFields } from '@incident/core/sync/echo';
+import { AROUND_RECORD } from '@incident/core/sync/lines';
 import type { PullReply } from '@incident/core/sync/protocol';
 import type { FeedRow } from './feed';
 
-const comma = Buffer.from(',');
+const around = Buffer.from(AROUND_RECORD);
+const between = `${AROUND_RECORD},${AROUND_RECORD}`;
+const comma = Buffer.from(between);
 const openings = entities.map((entity, index) =>
   Buffer.from(`${index === 0 ? '{"records":{' : '],'}"${kindOf(entity).collection}":[`),
 );
@@ -51,8 +54,9 @@ export function pullReply(
       }
     }
     if (sent) records = records.map((record) => withoutEcho(record, sent));
-    if (records.length > 0) list.push(comma, Buffer.from(JSON.stringify(records)).subarray(1, -1));
-    return list.slice(1);
+    if (records.length > 0)
+      list.push(comma, Buffer.from(records.map((record) => JSON.stringify(record)).join(between)));
+    return list.length > 0 ? [around, ...list.slice(1), around] : [];
   }
 
   const parts = entities.flatMap((entity, index) => [openings[index]!, ...shown(entity)]);
