@@ -95,7 +95,11 @@ test('a file is built offline, signed by a director, changed, and closed with a 
 
   const signer = await product.open(director, { width: DESKTOP, language: 'nl' });
   await signer.page.getByTestId('home-sign-request').click();
-  await button(signer.page, 'Tekenen').click();
+  await button(signer.page, 'Weigeren').click();
+  await signer.page.getByLabel('Reden om niet te tekenen').fill('Ik wil het eerst bespreken');
+  await button(signer.page, 'Opslaan').click();
+  await signer.page.getByText('Geweigerd op').waitFor();
+  await button(signer.page, 'Toch tekenen').click();
   await signer.screenshot('investigation-sign');
   await button(signer.page.getByRole('dialog').or(signer.page.getByRole('alertdialog')), 'Tekenen').click();
   await signer.page.getByText('Getekend op').waitFor();

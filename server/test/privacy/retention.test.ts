@@ -4,6 +4,8 @@ import { expect, test } from 'vitest';
 import { dailyRetention } from '../../src/features/privacy/retention';
 import { closeIncident, setUp } from '../outbound/setUp';
 import { TestDevice } from '../support/device';
+import { Client } from '../support/client';
+import { guestReport, hangPoster } from '../support/guest';
 import { allOn, pdfNaming, tablesWith } from './support';
 
 const MARKER = /qwarkstra(?! Bouw)|vlox|ottoline/i;
@@ -119,4 +121,27 @@ test('a voided report expires too, and a member’s surname takes no ordinary wo
     description: '[…] zag dat de kraan zakte, en dhr. […] belde.',
   });
   expect((await admin.all('injury')).find(({ incidentId }) => incidentId === id)?.personName).toBe('[…]');
+});
+
+test('the observation that an incident came from loses its poster contact too, once its own work is done', async () => {
+  const { server, admin, wait } = await closedLongAgo();
+  const { token } = await hangPoster(admin);
+  const title = 'Yrsa saw a loose rail';
+  const contactDetails = { name: 'Yrsa Blom', phone: '06-55509876' };
+  const written = guestReport({ unsafeSituation: true, category: undefined, title, contactDetails });
+  await new Client(server.url).ok('POST', `/guest/${token}/reports`, written);
+  const [{ id: observationId }] = await admin.all('observation');
+  const action = { observationId, title: 'Fix it', ownerUid: admin.uid, dueDate: '2199-01-01' };
+  const actionId = await admin.create('action', action);
+  const raisedIncidentId = await admin.report({ title });
+  await admin.edit('observation', observationId, { raisedIncidentId });
+  await closeIncident(admin, raisedIncidentId);
+  await admin.ok('PUT', '/privacy/retention', { years: 1 });
+  await wait(370);
+  expect(await admin.find('action', actionId)).toMatchObject({ ownerUid: admin.uid });
+
+  await admin.edit('action', actionId, { status: 'done' });
+  await wait(1);
+  expect(await tablesWith(server, /yrsa|55509876/i)).toEqual([]);
+  expect(await admin.find('incident', raisedIncidentId)).toMatchObject({ title: '[…] saw a loose rail' });
 });

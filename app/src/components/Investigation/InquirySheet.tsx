@@ -24,6 +24,8 @@ export default function InquirySheet({ answers, onClose }: FileProps & { onClose
   const editor = useSheetEditor('inquiry', file.inquiries?.[0], {
     initial: { incidentId },
     id: inquiryId(incidentId),
+    // What is typed stays when a colleague's first entry arrives.
+    subject: incidentId,
     check: (values) =>
       (['letterOn', 'dueOn', 'sentOn'] as const).map(
         (name) =>

@@ -19,7 +19,6 @@ export interface Part {
 /** A record that has no parent, such as an incident, and all that belongs to it. */
 export interface Bundle {
   root: Part;
-  /** The root comes first. */
   parts: Part[];
   /** Who has changed any of it. */
   writers: Set<string>;

@@ -1,5 +1,6 @@
 import { wholeFileOf } from '@incident/core/forms/caseFile';
 import { filePrints, reportPrints } from '@incident/core/investigation/fingerprints';
+import { kindOf, parentKeyOf } from '@incident/core/kinds/kinds';
 import { Mentions, nameKey } from '@incident/core/privacy/mentions';
 import { Refusal } from '@incident/core/problems';
 import type { Entity } from '@incident/core/records/entities';
@@ -23,9 +24,11 @@ export function addTo(plan: Plan, part: Part, ...revisions: [field: string, revi
 }
 
 /** The copies that other records hold: a title on its actions, and a value that lost in the thread. */
-function addEchoes(plan: Plan, { root, parts }: Bundle) {
-  const title = plan.get(root)?.get('title');
+function addEchoes(plan: Plan, { parts }: Bundle) {
+  const roots = parts.filter(({ entity }) => !kindOf(entity).parent);
   for (const part of parts) {
+    const parent = roots.find(({ record }) => record.id === parentKeyOf(part.entity, part.record)?.[1]);
+    const title = parent && plan.get(parent)?.get('title');
     if (title && part.values.has('incidentTitle')) addTo(plan, part, ['incidentTitle', title]);
     const conflict = conflictIn(part);
     const subject = parts.find(({ record }) => record.id === conflict?.recordId);

@@ -5,6 +5,8 @@ import { mediaIdOf } from '@incident/core/device/entry';
 import { filesOf } from '@incident/core/kinds/kinds';
 import { Mentions } from '@incident/core/privacy/mentions';
 import { privacyLimits, type Capacity, type RetentionPreview } from '@incident/core/privacy/protocol';
+import type { Action } from '@incident/core/records/action';
+import { isOpenAction } from '@incident/core/rules/status';
 import { derivedId } from '@incident/core/records/ids';
 import type { Incident } from '@incident/core/records/incident';
 import type { Member } from '@incident/core/records/member';
@@ -18,7 +20,7 @@ import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { listRecords, scanRecords } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
-import { readBundles, type Bundle } from './bundles';
+import { readBundles, type Bundle, type Part } from './bundles';
 import { addTo, carryOut, type Plan } from './erase';
 import { attachmentErased, erasedWhole, identitiesIn, namesAGroup, subjectOf, wordingOf } from './fields';
 import { isEcho } from './find';
@@ -46,6 +48,33 @@ async function findExpired(db: Db, orgId: string, before: string) {
   for await (const { records } of scanRecords(db, orgId, 'incident'))
     for (const one of records) if (isExpired(one, before)) closedAt.set(one.id, closedAtOf(one));
   return [...closedAt].sort((a, b) => compareCodes(b[1], a[1])).map(([id, at]) => ({ id, closedAt: at }));
+}
+
+/** By incident, the observations that were raised to it. They hold the same words, and its poster contact. */
+type Sources = ReadonlyMap<string, string[]>;
+
+async function findSources(db: Db, orgId: string): Promise<Sources> {
+  const sources = new Map<string, string[]>();
+  for await (const { records } of scanRecords(db, orgId, 'observation'))
+    for (const { id, raisedIncidentId: incidentId } of records)
+      if (incidentId) sources.set(incidentId, [...(sources.get(incidentId) ?? []), id]);
+  return sources;
+}
+
+/** An observation that still has work to do keeps its people until that is done. */
+function withSources(incident: Bundle, all: readonly Bundle[]): Bundle {
+  const hasWork = ({ entity, record }: Part) =>
+    entity === 'action' && isOpenAction(record as unknown as Action);
+  const whole = all.filter(
+    (one) =>
+      one === incident ||
+      (one.root.record.raisedIncidentId === incident.root.record.id && !one.parts.some(hasWork)),
+  );
+  return {
+    root: incident.root,
+    parts: whole.flatMap(({ parts }) => parts),
+    writers: new Set(whole.flatMap(({ writers }) => [...writers])),
+  };
 }
 
 /** What one incident loses. Each member gives way to a stand-in, so that two signatures remain two. */
@@ -95,10 +124,16 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
   return { plan, standIns, people, files };
 }
 
-async function plansFor(db: Db, orgId: string, ids: readonly string[], before: string) {
+async function plansFor(db: Db, orgId: string, ids: readonly string[], before: string, sources: Sources) {
   const [library, members] = [await readFormLibrary(db, orgId), await listRecords(db, orgId, 'member')];
-  return (await readBundles(db, orgId, ids))
+  const bundles = await readBundles(
+    db,
+    orgId,
+    ids.flatMap((id) => [id, ...(sources.get(id) ?? [])]),
+  );
+  return bundles
     .filter(({ root }) => root.entity === 'incident' && isExpired(root.record as unknown as Incident, before))
+    .map((incident) => withSources(incident, bundles))
     .map((bundle) => ({ bundle, ...planFor(library, members, bundle) }))
     .filter(({ plan }) => plan.size > 0);
 }
@@ -107,9 +142,10 @@ async function plansFor(db: Db, orgId: string, ids: readonly string[], before: s
 export async function previewRetention({ db, clock }: Services, orgId: string, years: number) {
   const closedBefore = yearsBefore(clock.earliest(), years);
   const preview: RetentionPreview = { closedBefore, incidents: 0, people: {}, files: 0, latest: [] };
+  const sources = await findSources(db, orgId);
   for (const expired of chunks(await findExpired(db, orgId, closedBefore), 100)) {
     const ids = expired.map(({ id }) => id);
-    const plans = await plansFor(db, orgId, ids, closedBefore);
+    const plans = await plansFor(db, orgId, ids, closedBefore, sources);
     for (const { id, closedAt } of expired) {
       const planned = plans.find(({ bundle }) => bundle.root.record.id === id);
       if (!planned) continue;
@@ -127,9 +163,9 @@ export async function previewRetention({ db, clock }: Services, orgId: string, y
 export const readRetention = (db: Db, orgId: string) =>
   db.selectFrom('retention').selectAll().where('org_id', '=', orgId).executeTakeFirst();
 
-async function expire(write: OrgWrite, ids: readonly string[], before: string) {
+async function expire(write: OrgWrite, ids: readonly string[], before: string, sources: Sources) {
   const { db, orgId } = write;
-  for (const { bundle, plan, standIns } of await plansFor(db, orgId, ids, before)) {
+  for (const { bundle, plan, standIns } of await plansFor(db, orgId, ids, before, sources)) {
     await carryOut(write, systemActor(orgId), bundle, plan, standIns);
     const paths = bundle.parts.flatMap(({ entity, record }) => filesOf(entity, record));
     for (const fileIds of chunks(paths.map(mediaIdOf)))
@@ -166,15 +202,17 @@ async function sweep({ db, clock, writer }: Services, orgId: string) {
     .where('seq', '>', swept_seq)
     .execute();
   const changedIds = new Set(changed.map(({ id, parent_id }) => parent_id ?? id));
+  const sources = await findSources(db, orgId);
+  const hasChanged = (id: string) => [id, ...(sources.get(id) ?? [])].some((one) => changedIds.has(one));
   const due = (await findExpired(db, orgId, before))
-    .filter(({ id, closedAt }) => closedAt >= swept_before || changedIds.has(id))
+    .filter(({ id, closedAt }) => closedAt >= swept_before || hasChanged(id))
     .map(({ id }) => id);
 
   for (const ids of chunks(due, INCIDENTS_PER_COMMIT)) {
     const goesOn = await writer.transact(orgId, async (write) => {
       // An admin who sees a mistake can still stop it.
       if ((await readRetention(write.db, orgId))?.years !== years) return false;
-      await expire(write, ids, before);
+      await expire(write, ids, before, sources);
       return true;
     });
     if (!goesOn) return;
