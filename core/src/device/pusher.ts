@@ -42,6 +42,8 @@ export class Pusher {
   }
 
   async run(): Promise<void> {
+    // An answer that was on its way already is older than the sync that asked for this run.
+    this.hasPulled = Promise.resolve(false);
     let pull: { since?: string } | undefined = { since: this.parts.copy.cursor };
     for (let batch = this.nextBatch(pull); batch.entries.length; batch = this.nextBatch(pull)) {
       const { entries, json, bytes } = batch;

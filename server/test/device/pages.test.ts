@@ -1,9 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import { replyOf } from '@incident/core/device/reply';
 import { recordTextsIn } from '@incident/core/sync/lines';
 import { expect, test } from 'vitest';
 import { pageLimits } from '../../src/features/sync/feed';
 import { registerAdmin, registerTeam } from '../support/client';
-import { TestDevice } from '../support/device';
+import { gate, TestDevice } from '../support/device';
 import { sharedTestServer } from '../support/fixture';
 
 const server = sharedTestServer();
@@ -97,4 +98,25 @@ test('a device finds the text of each record in a page, also where the server hi
       [since, more] = [body.cursor, body.more];
     }
   }
+});
+
+test('a sync that begins while the answer to a push is on its way brings what happened since', async () => {
+  const admin = await registerAdmin(server.url);
+  const phone = await TestDevice.synced(admin);
+  const answer = gate();
+  phone.link = async (call) => {
+    const reply = await call.send();
+    if (call.kind === 'push') await answer.pass();
+    return reply;
+  };
+  await phone.report();
+  const first = phone.sync();
+  await answer.reached;
+
+  const later = await admin.report({ title: 'From another device' });
+  const second = phone.sync();
+  await setImmediate();
+  answer.open();
+  await Promise.all([first, second]);
+  expect(phone.incident(later)?.title).toBe('From another device');
 });

@@ -70,7 +70,7 @@ export class Mirror {
         continue;
       }
       // Two people can each be the first to write a record whose id is derived. Its first status is no step.
-      const isShared = ['review', 'hours', 'inquiry', 'incident'].includes(entity) && version(id) === 5;
+      const isShared = device !== 'server' && version(id) === 5;
       const first = isShared ? fieldsThatDiffer({}, after).filter((field) => field !== 'status') : [];
       for (const field of before ? fieldsThatDiffer(before, after) : first) {
         const edit = {
