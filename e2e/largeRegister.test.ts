@@ -52,6 +52,8 @@ test('Home and the report form work while a large copy is read, and no list show
   await page.getByRole('radio', { name: 'Safety' }).click();
   await page.getByRole('textbox', { name: 'What happened?' }).fill('Typed early');
   await button(page, 'Report').click();
+  await shown(page, 'Saved on this device').waitFor();
+  await device.screenshot('saved-while-reading');
   await page.evaluate('letRead()');
   await shown(page, 'Received as number 1201').waitFor();
   await button(page, 'Back').click();

@@ -4,15 +4,26 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/kit/ErrorBoundary';
 import { Loading } from '../components/kit/Loading';
 import { InFront, useVisit, Visit } from '../store/inFront';
+import { currentRecords } from '../store/records';
 import { useSyncStatus } from '../store/sync';
+import { savedAs } from '../store/unfinishedReports';
 import { PlacementContext } from './placement';
 import { entryOf } from './screens';
 
 /** These know what to do with a copy that is still being read. */
 const EARLY = ['Tabs', 'Home', 'QuickReport'];
 
-function ScreenLayout({ name, children }: { name: string; children: ReactNode }) {
-  const canShow = useSyncStatus((status) => !status.reading || EARLY.includes(name));
+type Props = { route: { name: string; params?: { id?: string } }; children: ReactNode };
+
+/** The copy holds nothing of a report that is only on this device. */
+function showsNewReport({ name, params: { id = '' } = {} }: Props['route']): boolean {
+  return name.endsWith('Detail') && savedAs(currentRecords(), id)?.version === 0;
+}
+
+function ScreenLayout({ route, children }: Props) {
+  const canShow = useSyncStatus(
+    (status) => !status.reading || EARLY.includes(route.name) || showsNewReport(route),
+  );
   const inFront = useIsFocused();
   const visit = useVisit(inFront);
   // A browser would let the keyboard reach the controls of a tab that lies behind another.
@@ -30,9 +41,9 @@ function ScreenLayout({ name, children }: { name: string; children: ReactNode })
   );
 }
 
-export const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+export const screenLayout = ({ route, children }: Props) => (
   <PlacementContext value={entryOf(route.name)?.menu?.placement}>
-    <ScreenLayout name={route.name}>{children}</ScreenLayout>
+    <ScreenLayout route={route}>{children}</ScreenLayout>
   </PlacementContext>
 );
 

@@ -1,6 +1,7 @@
 import { Home } from '../screens/Home';
 import { QuickReport } from '../screens/QuickReport';
 import { SignIn } from '../screens/SignIn';
+import { IncidentDetail } from './afterReport';
 import { screen, type MenuName, type ParamsOf } from './screenEntry';
 
 /**
@@ -38,11 +39,7 @@ export const screens = [
     load: () => import('../screens/Incidents'),
     menu: { placement: 'tab', icon: 'documents-outline', activeIcon: 'documents' },
   }),
-  screen('IncidentDetail', {
-    path: 'incident/:id',
-    load: () => import('../screens/IncidentDetail'),
-    under: 'Incidents',
-  }),
+  screen('IncidentDetail', { path: 'incident/:id', component: IncidentDetail, under: 'Incidents' }),
   screen('IncidentHistory', {
     path: 'incident/:id/history',
     load: () => import('../screens/IncidentHistory'),

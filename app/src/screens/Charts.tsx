@@ -16,6 +16,7 @@ import { useChartFilter, type ChartParams } from '../components/Charts/useChartF
 import { useTools } from '../components/Charts/useTools';
 import { OnceSynced } from '../components/shared/OnceSynced';
 import { Chip } from '../components/kit/Chip';
+import { Loading } from '../components/kit/Loading';
 import { PillButton } from '../components/kit/PillButton';
 import { RoundButton } from '../components/kit/RoundButton';
 import { Segments } from '../components/kit/Segments';
@@ -23,10 +24,22 @@ import { Screen } from '../components/shared/Screen';
 import { useWide } from '../hooks/useWide';
 import { useText } from '../i18n/useText';
 import type { ScreenProps } from '../navigation/screenProps';
-import { useFacts } from '../store/facts';
+import { useFacts, usePreparedFacts } from '../store/facts';
 import { useMe, useOrganisation } from '../store/records';
 
-export function Charts({ route, navigation }: ScreenProps<ChartParams | undefined>) {
+type Props = ScreenProps<ChartParams | undefined>;
+
+export function Charts(props: Props) {
+  const t = useText('chartScreen');
+  if (usePreparedFacts()) return <ReadyCharts {...props} />;
+  return (
+    <Screen title={t('title')}>
+      <Loading />
+    </Screen>
+  );
+}
+
+function ReadyCharts({ route, navigation }: Props) {
   const t = useText('chartScreen');
   const targetText = useText('targets');
   const wide = useWide();

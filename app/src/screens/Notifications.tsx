@@ -20,6 +20,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useLanguage } from '../i18n/language';
 import { useText } from '../i18n/useText';
 import { markRead } from '../store/alerts';
+import { drawnOnce } from '../store/inFront';
 import { currentRecords, save } from '../store/records';
 import { useBell } from '../store/urgent';
 
@@ -43,9 +44,12 @@ export function Notifications() {
     return alerts.filter((alert) => !wanted || fold(wordsOf(alert)).includes(wanted)).sort(latestMadeFirst);
   }, [alerts, query, language]);
 
+  const saveEach = (some: Alert[], change: typeof markRead) =>
+    run(() => drawnOnce(() => Promise.all(some.map(change))));
+
   async function clearAll() {
     const question = { title: t('clearQuestion'), text: t('clearEffect'), confirmLabel: t('clearAll') };
-    if (await confirm({ ...question, danger: true })) await run(() => Promise.all(alerts.map(remove)));
+    if (await confirm({ ...question, danger: true })) await saveEach(alerts, remove);
   }
 
   const tools = (
@@ -59,7 +63,7 @@ export function Notifications() {
           variant="text"
           label={t('markAllRead')}
           disabled={!unread.length}
-          onPress={() => run(() => Promise.all(unread.map(markRead)))}
+          onPress={() => saveEach(unread, markRead)}
         />
       </Row>
       {error && <Notice tone="danger" text={error} />}

@@ -9,11 +9,11 @@ import { Loading } from '../components/kit/Loading';
 import { ReportEditor } from '../components/QuickReport/ReportEditor';
 import { Screen } from '../components/shared/Screen';
 import { toast } from '../components/kit/toast';
-import { useWorksOffline } from '../device/host';
 import { newId } from '../device/ids';
 import { useGoBack } from '../hooks/useGoBack';
 import { useProblemText } from '../i18n/useProblemText';
 import { useText } from '../i18n/useText';
+import { IncidentDetail } from '../navigation/afterReport';
 import type { ScreenProps } from '../navigation/screenProps';
 import { useMe, useRecord } from '../store/records';
 import {
@@ -123,11 +123,10 @@ function OpenForm({ first, isReported, onIdle, navigation }: OpenProps) {
     if (isWorthResuming) navigation.setParams({ unfinished: id });
   }, [navigation, isWorthResuming, id]);
 
-  // A save leads there, and the network may be gone by then.
-  const worksOffline = useWorksOffline();
+  // A save leads there at once, and the network may be gone by then.
   useEffect(() => {
-    if (isWorthResuming && !worksOffline) import('./IncidentDetail').catch(() => undefined);
-  }, [isWorthResuming, worksOffline]);
+    if (isWorthResuming) IncidentDetail.loadAhead();
+  }, [isWorthResuming]);
 
   return (
     <ReportEditor

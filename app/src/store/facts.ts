@@ -3,7 +3,6 @@ import { factReader } from '@incident/core/kpis/factReader';
 import type { Facts } from '@incident/core/kpis/facts';
 import type { Incident } from '@incident/core/records/incident';
 import type { Day } from '@incident/core/time/calendar';
-import { useCallback } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
 import { usePrepared } from './prepared';
@@ -24,6 +23,7 @@ const sources = [
 interface Cache {
   today: Day;
   reader: ReturnType<typeof factReader>;
+  prepare: (incident: Incident) => unknown;
   last?: { inputs: unknown[]; facts: Facts };
 }
 
@@ -32,7 +32,11 @@ const caches = new WeakMap<FormLibrary, Cache>();
 
 function cacheFor(library: FormLibrary, today: Day): Cache {
   let cache = caches.get(library);
-  if (cache?.today !== today) caches.set(library, (cache = { today, reader: factReader(library, today) }));
+  if (cache?.today !== today) {
+    const reader = factReader(library, today);
+    cache = { today, reader, prepare: (incident) => reader.prepare(currentRecords(), incident) };
+    caches.set(library, cache);
+  }
   return cache;
 }
 
@@ -53,10 +57,5 @@ export function useFacts(): Facts {
 
 /** Works the facts out ahead. True once `useFacts` is cheap. */
 export function usePreparedFacts(): boolean {
-  const cache = cacheFor(useFormLibrary(), useToday());
-  const prepare = useCallback(
-    (incident: Incident) => cache.reader.prepare(currentRecords(), incident),
-    [cache],
-  );
-  return usePrepared(prepare) === prepare;
+  return usePrepared(cacheFor(useFormLibrary(), useToday()).prepare);
 }

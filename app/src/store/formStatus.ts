@@ -1,4 +1,4 @@
-import { caseFileOf, isSameFile, type CaseFile } from '@incident/core/forms/caseFile';
+import { caseFileOf, isUpToDate, type CaseFile } from '@incident/core/forms/caseFile';
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
 import { isIncomplete, isReviewDue } from '@incident/core/forms/completeness';
 import { openFlags } from '@incident/core/forms/legal/flags';
@@ -26,12 +26,12 @@ type Verdicts = Partial<Record<FormStatus, boolean>> & { library: FormLibrary; t
 const verdicts = new WeakMap<Incident, Verdicts>();
 
 function hasStatus(incident: Incident, status: FormStatus, library: FormLibrary, today: Day): boolean {
-  const file = caseFileOf(currentRecords(), incident);
+  const records = currentRecords();
   let known = verdicts.get(incident);
-  if (known?.library !== library || known.today !== today || !isSameFile(known.file, file)) {
-    verdicts.set(incident, (known = { library, today, file }));
+  if (known?.library !== library || known.today !== today || !isUpToDate(known.file, records)) {
+    verdicts.set(incident, (known = { library, today, file: caseFileOf(records, incident) }));
   }
-  return (known[status] ??= tests[status](new CaseAnswers(library, file, today)));
+  return (known[status] ??= tests[status](new CaseAnswers(library, known.file, today)));
 }
 
 /** Those of `incidents` whose form has this status; all of them without one. */
@@ -67,8 +67,9 @@ export function useAllWithFormStatus(status: FormStatus | undefined): readonly I
     (incident: Incident) => status && hasStatus(incident, status, library, today),
     [status, library, today],
   );
-  const isJudged = usePrepared(judge) !== undefined;
-  const incidents = useDeferredValue(useRecords('incident'));
-  const found = useWithFormStatus(isJudged && status ? incidents : none, status);
+  const all = useRecords('incident');
+  const isJudged = usePrepared(judge);
+  const incidents = useDeferredValue(isJudged && status ? all : none, none);
+  const found = useWithFormStatus(incidents, status);
   return useMemo(() => [...found].sort(newestFirst), [found]);
 }

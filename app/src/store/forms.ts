@@ -1,5 +1,5 @@
 import { CaseAnswers } from '@incident/core/forms/caseAnswers';
-import { isSameFile, wholeFileOf, type WholeFile } from '@incident/core/forms/caseFile';
+import { isUpToDate, wholeFileOf, type WholeFile } from '@incident/core/forms/caseFile';
 import { FormLibrary } from '@incident/core/forms/library';
 import type { CustomForm } from '@incident/core/records/form';
 import type { Incident } from '@incident/core/records/incident';
@@ -23,9 +23,9 @@ const files = new WeakMap<Incident, WholeFile>();
 
 /** The same object until one of its records changes. */
 function currentFile(incident: Incident): WholeFile {
-  const [known, file] = [files.get(incident), wholeFileOf(currentRecords(), incident)];
-  if (known && isSameFile(known, file)) return known;
-  files.set(incident, file);
+  let file = files.get(incident);
+  if (!file || !isUpToDate(file, currentRecords()))
+    files.set(incident, (file = wholeFileOf(currentRecords(), incident)));
   return file;
 }
 

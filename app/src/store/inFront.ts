@@ -22,6 +22,21 @@ export function useVisit(inFront: boolean): AbortSignal {
   return visit.signal;
 }
 
+const postponed = new Set<() => void>();
+let bursts = 0;
+
+/** For many saves in a row: lists and counts are drawn when all are done, and not after each. */
+export async function drawnOnce<Result>(burst: () => Promise<Result>): Promise<Result> {
+  bursts++;
+  try {
+    return await burst();
+  } finally {
+    bursts--;
+    for (const listener of postponed) listener();
+    postponed.clear();
+  }
+}
+
 /** `useSyncExternalStore`, but a screen in the background ignores changes, and catches up when it returns. */
 export function useStoreInFront<Value>(
   subscribe: (listener: () => void) => () => void,
@@ -29,7 +44,8 @@ export function useStoreInFront<Value>(
 ): Value {
   const visit = useContext(Visit);
   const follow = useCallback(
-    (listener: () => void) => subscribe(() => visit?.aborted || listener()),
+    (listener: () => void) =>
+      subscribe(() => visit?.aborted || (bursts ? postponed.add(listener) : listener())),
     [subscribe, visit],
   );
   return useSyncExternalStore(follow, select);

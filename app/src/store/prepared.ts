@@ -1,24 +1,45 @@
 import type { Incident } from '@incident/core/records/incident';
-import { useEffect, useState } from 'react';
-import { currentRecords } from './records';
+import { useEffect, useReducer } from 'react';
+import { currentRecords, useRecords } from './records';
 
+/** So many new incidents can be worked out while a screen is drawn. */
 const AT_ONCE = 500;
+const SLICE_MS = 8;
 
 type Prepare = (incident: Incident) => unknown;
 
-/** Runs `prepare` on every incident, a few at a time, so that a tap never waits. Gives the last one that finished. */
-export function usePrepared(prepare: Prepare): Prepare | undefined {
-  const [finished, setFinished] = useState<Prepare>();
+/** How many incidents there were when each was last up to date. */
+const reached = new WeakMap<Prepare, number>();
+
+/**
+ * Runs `prepare`, which must remember its results, on every incident in short slices, so that a tap never waits.
+ * False until that is done, and again after a download or an import has brought many more.
+ */
+export function usePrepared(prepare: Prepare): boolean {
+  const total = useRecords('incident').length;
+  const [passes, notePass] = useReducer((count: number) => count + 1, 0);
+  const isReady = total - (reached.get(prepare) ?? 0) <= AT_ONCE;
+
   useEffect(() => {
+    if (isReady) reached.set(prepare, total);
+  }, [prepare, isReady, total]);
+
+  useEffect(() => {
+    if (isReady) return undefined;
     const incidents = currentRecords().list('incident');
-    const prepareFrom = (start: number) => {
-      const end = start + AT_ONCE;
-      for (const incident of incidents.slice(start, end)) prepare(incident);
-      if (end < incidents.length) timer = setTimeout(prepareFrom, 0, end);
-      else setFinished(() => prepare);
-    };
-    let timer = setTimeout(prepareFrom, 0, 0);
+    let index = 0;
+    function goOn() {
+      const until = performance.now() + SLICE_MS;
+      while (index < incidents.length && performance.now() < until) prepare(incidents[index++]!);
+      if (index < incidents.length) timer = setTimeout(goOn, 0);
+      else {
+        reached.set(prepare, incidents.length);
+        notePass();
+      }
+    }
+    let timer = setTimeout(goOn, 0);
     return () => clearTimeout(timer);
-  }, [prepare]);
-  return finished;
+  }, [prepare, isReady, passes]);
+
+  return isReady;
 }

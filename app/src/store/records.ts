@@ -77,8 +77,8 @@ export const useSyncState = (entity: Entity, id: string): SyncState =>
 export const check = (edit: Edit): Problem | undefined => currentWorkspace().engine.check(edit);
 
 /** Resolves when the edit is durable on the device and shown. Throws a `Refusal`. Never waits for the network. */
-export async function save(edit: Edit): Promise<void> {
-  await currentWorkspace().engine.save(edit);
+export async function save(edit: Edit, how?: { isNew: boolean }): Promise<void> {
+  await currentWorkspace().engine.save(edit, how);
   // After the screen has moved on, and once for a burst of saves.
   clearTimeout(sendSoon);
   sendSoon = setTimeout(() => void syncNow(), SEND_DELAY);

@@ -157,7 +157,8 @@ export async function submitReport(id: string, status?: IncidentStatus): Promise
   if (report.original && !records.get('incident', id)) throw new Refusal('deleted');
 
   const siteId = siteIdOf(report, records.list('site'), readKept(LAST_SITE));
-  await save(editOf(withValues(report, { siteId }), status));
+  // Until the copy is read only a blank form opens, so its report cannot be in there.
+  await save(editOf(withValues(report, { siteId }), status), { isNew: !report.original });
 
   void end(id);
   if (!report.original && siteId) void keep(LAST_SITE, siteId);

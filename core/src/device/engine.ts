@@ -149,9 +149,13 @@ export class SyncEngine {
     return this.editor.check(edit);
   }
 
-  /** Resolves when the edit is durable and shown. Throws a `Refusal` otherwise. */
-  save(edit: Edit): Promise<void> {
-    return this.track(() => this.editor.save(edit));
+  /**
+   * Resolves when the edit is durable and shown. Throws a `Refusal` otherwise. A report that `isNew`, with an id
+   * that was made just now, needs only the glance, and does not wait for `whenRead`.
+   */
+  save(edit: Edit, { isNew = false } = {}): Promise<void> {
+    const task = () => this.editor.save(edit);
+    return isNew ? this.trackAtOnce(task) : this.track(task);
   }
 
   /** Offers a refused change or file again, with corrected values if any are given. */

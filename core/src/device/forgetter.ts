@@ -110,8 +110,7 @@ export class Forgetter {
     if (isDue) {
       const [kept, log] = [await ports.storage.read(KEPT), await queue.logged()];
       this.outOfSight = this.missingSubjects([...log, ...queue.entries.filter(({ pushed }) => pushed)]);
-      const held = this.heldIds();
-      for (const id of [...kept].flat().flatMap(idsIn)) if (!held.has(id)) ids.add(id);
+      for (const id of this.notHeld([...kept].flat().flatMap(idsIn))) ids.add(id);
     }
     const gone = await this.ask([...new Set([...ids, ...this.outOfSight])], upTo);
     if (isDue || gone.deleted.length) await this.forget(gone);
@@ -180,12 +179,12 @@ export class Forgetter {
   }
 
   /** An action's owner may lack its incident, and still has input that names it. */
-  private heldIds(): Set<string | undefined> {
-    const held = new Set<string | undefined>();
-    for (const entity of entities)
-      for (const record of this.parts.copy.records[entity].values())
-        held.add(record.id).add(parentKeyOf(entity, record)?.[1]);
-    return held;
+  private notHeld(ids: string[]): Set<string> {
+    const { records } = this.parts.copy;
+    const missing = new Set(ids.filter((id) => !entities.some((entity) => records[entity].has(id))));
+    for (const entity of missing.size ? entities : [])
+      for (const record of records[entity].values()) missing.delete(parentKeyOf(entity, record)?.[1] ?? '');
+    return missing;
   }
 
   private async forget(gone: Gone): Promise<void> {
@@ -198,8 +197,8 @@ export class Forgetter {
         ? afterDeletion(entry)
         : forViewer(viewer, entry);
     };
-    const held = gone.withheld.length ? this.heldIds() : undefined;
-    const withheld = gone.withheld.filter(({ id }) => !held?.has(id));
+    const missing = this.notHeld(gone.withheld.map(({ id }) => id));
+    const withheld = gone.withheld.filter(({ id }) => missing.has(id));
     await this.clear(revise, (key, value) => isLost(key, value, { ...gone, withheld }, viewer));
   }
 

@@ -19,7 +19,7 @@ export class View implements Records {
   private readonly shown = perEntity(() => new Map<string, AnyRecord>());
   private readonly byParent = perEntity(() => new Map<string, Map<string, AnyRecord>>());
   private readonly lists = new Map<Entity, readonly AnyRecord[]>();
-  private readonly childLists = new Map<string, readonly AnyRecord[]>();
+  private readonly childLists = perEntity(() => new Map<string, readonly AnyRecord[]>());
   /** The records that differ from the copy because of the queue. */
   private overlaid: RecordKey[] = [];
   /** What was shown when listeners were last told, of the records set since. */
@@ -51,8 +51,8 @@ export class View implements Records {
   children<E extends Entity>(entity: E, parentId: string): readonly RecordOf[E][] {
     const found = this.byParent[entity].get(parentId);
     if (!found?.size) return none;
-    let list = this.childLists.get(entity + parentId);
-    if (!list) this.childLists.set(entity + parentId, (list = Array.from(found.values())));
+    let list = this.childLists[entity].get(parentId);
+    if (!list) this.childLists[entity].set(parentId, (list = Array.from(found.values())));
     return list as unknown as RecordOf[E][];
   }
 
@@ -157,13 +157,14 @@ export class View implements Records {
     const change: ViewChange = {};
     for (const [entity, previous] of this.previous) {
       const ids = new Set<string>();
+      const childLists = this.childLists[entity];
       for (const [id, old] of previous) {
         const record = this.shown[entity].get(id);
         if (old?.version === record?.version && dequal(old, record)) this.set(entity, id, old);
         else {
           ids.add(id);
-          if (this.childLists.size)
-            this.childLists.delete(entity + parentKeyOf(entity, (record ?? old)!)?.[1]);
+          const parentId = childLists.size && parentKeyOf(entity, (record ?? old)!)?.[1];
+          if (parentId) childLists.delete(parentId);
         }
       }
       if (!ids.size) continue;

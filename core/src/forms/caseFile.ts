@@ -29,29 +29,33 @@ export type WholeFile = CaseFile & Lists;
 
 type Source = Pick<Records, 'get' | 'children'>;
 
-function gather(records: Source, incident: Incident, parts: Partial<Record<Entity, string>>): CaseFile {
-  const file: CaseFile & Record<string, unknown> = {
-    incident,
-    site: incident.siteId ? records.get('site', incident.siteId) : undefined,
-  };
-  for (const [entity, list] of Object.entries(parts))
-    file[list] = records.children(entity as Entity, incident.id);
-  return file;
+type Parts = readonly (readonly [Entity, keyof Lists])[];
+
+const partsOfForm = Object.entries(formParts) as unknown as Parts;
+const partsOfFile = Object.entries(fileParts) as unknown as Parts;
+
+const siteOf = (records: Source, { siteId }: Incident) => (siteId ? records.get('site', siteId) : undefined);
+
+function gather(records: Source, incident: Incident, parts: Parts): CaseFile {
+  const file: Record<string, unknown> = { incident, site: siteOf(records, incident) };
+  for (const [entity, list] of parts) file[list] = records.children(entity, incident.id);
+  return file as CaseFile;
 }
 
 /** With the records that its form looks at. */
-export const caseFileOf = (records: Source, incident: Incident) => gather(records, incident, formParts);
+export const caseFileOf = (records: Source, incident: Incident) => gather(records, incident, partsOfForm);
 
-/** Whether both hold the very same records. */
-export function isSameFile(a: CaseFile, b: CaseFile): boolean {
-  const isSame = (one: readonly object[] = [], other: readonly object[] = []) =>
-    one === other || (one.length === other.length && one.every((record, index) => record === other[index]));
-  return (
-    a.incident === b.incident &&
-    a.site === b.site &&
-    Object.values(fileParts).every((list) => isSame(a[list], b[list]))
-  );
+const isSameList = (one: readonly object[], other: readonly object[]) =>
+  one === other || (one.length === other.length && one.every((record, index) => record === other[index]));
+
+/** Whether its incident still has the very same site and records. It makes nothing, so a whole register can be asked. */
+export function isUpToDate(file: CaseFile, records: Source): boolean {
+  for (const [entity, list] of partsOfFile) {
+    const held = file[list];
+    if (held && !isSameList(held, records.children(entity, file.incident.id))) return false;
+  }
+  return file.site === siteOf(records, file.incident);
 }
 
 export const wholeFileOf = (records: Source, incident: Incident) =>
-  gather(records, incident, fileParts) as WholeFile;
+  gather(records, incident, partsOfFile) as WholeFile;

@@ -1,4 +1,4 @@
-import { caseFileOf, isSameFile, type CaseFile } from '../forms/caseFile';
+import { caseFileOf, isUpToDate, type CaseFile } from '../forms/caseFile';
 import type { FormLibrary } from '../forms/library';
 import type { Incident } from '../records/incident';
 import type { Records } from '../records/entities';
@@ -15,9 +15,9 @@ export function factReader(library: FormLibrary, today: Day) {
   const observationFact = remembered((observation: Observation) => maker.observation(observation));
 
   function incidentFact(records: Records, incident: Incident): IncidentFact {
-    const file = caseFileOf(records, incident);
     const before = known.get(incident);
-    if (before && isSameFile(before.file, file)) return before.fact;
+    if (before && isUpToDate(before.file, records)) return before.fact;
+    const file = caseFileOf(records, incident);
     const fact = maker.incident(file);
     known.set(incident, { file, fact });
     return fact;

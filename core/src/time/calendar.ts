@@ -55,8 +55,18 @@ function offsetAt(timeZone: string, time: number): number {
   return offset ?? readOffset(zone, time);
 }
 
+/** Writing a date out is slow, and a register has far fewer days than records. */
+const writtenDays = new Map<number, Day>();
+const MOST_WRITTEN = 20_000;
+
 function dayOfUtc(time: number): Day {
-  return new Date(time).toISOString().slice(0, 10);
+  const number = Math.floor(time / DAY);
+  let day = writtenDays.get(number);
+  if (day === undefined) {
+    if (writtenDays.size >= MOST_WRITTEN) writtenDays.clear();
+    writtenDays.set(number, (day = new Date(time).toISOString().slice(0, 10)));
+  }
+  return day;
 }
 
 /** The date on the wall in `timeZone` at an instant. */

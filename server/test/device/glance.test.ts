@@ -77,6 +77,21 @@ test('an unsent report leaves the counts standing, and an unsent edit withdraws 
   expect(device.incident(idAt(700))?.title).toBe('Edited early');
 });
 
+test('a new report is saved before the rest is read, and is still there after', async () => {
+  const device = await TestDevice.synced(admin);
+  await device.restart({ early: true });
+  const { engine } = device;
+  const recordId = randomUUID();
+  const fields = incidentFields({ title: 'Saved early' });
+  await engine.save({ entity: 'incident', recordId, fields }, { isNew: true });
+  expect(device.status.reading?.counts?.openIncidents).toBe(COUNT);
+  expect(device.incident(recordId)?.title).toBe('Saved early');
+
+  await engine.whenRead;
+  expect(engine.records.list('incident')).toHaveLength(COUNT + 1);
+  expect([...device.status.unsynced.keys()]).toEqual([recordId]);
+});
+
 test('a chunk that turns out damaged has the copy pulled again, and loses no unsent work', async () => {
   const device = await TestDevice.synced(admin);
   await device.edit('incident', randomUUID(), incidentFields({ title: 'Unsent' }));

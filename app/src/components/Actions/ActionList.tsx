@@ -85,7 +85,9 @@ export function ActionList({ route, navigation, selection }: Props) {
         passes(action) &&
         (owner !== 'none' || needsOwner(action, byUid.get(action.ownerUid))),
     );
-    return isToDoList ? [...found, ...toVerify] : found;
+    if (!isToDoList) return found;
+    const awaiting = new Set(toVerify);
+    return [...found, ...actions.filter((action) => awaiting.has(action))];
   }, [actions, members, owner, status, overdue, ids, today, isToDoList, toVerify]);
   const matches = useMemo(() => {
     const hasWords = actionMatcher({ q }, today);

@@ -1,14 +1,15 @@
 import { describeInsight } from '@incident/core/charts/insightText';
 import { findInsights } from '@incident/core/kpis/insights';
 import { presetPeriod } from '@incident/core/kpis/period';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useFacts, usePreparedFacts } from '../../store/facts';
 import { Notice } from '../kit/Notice';
 import { findingIcons } from './findingIcons';
 import { useTools } from './useTools';
 
 function Insight() {
-  const facts = useFacts();
+  // Home is drawn first, with the insight that it had.
+  const facts = useDeferredValue(useFacts());
   const { words, open } = useTools(facts);
   const [insight] = useMemo(() => findInsights(facts, presetPeriod('last12', facts.today)), [facts]);
   if (!insight) return null;
@@ -23,7 +24,7 @@ function Insight() {
   );
 }
 
-/** The most pressing insight of the last twelve months. */
-export function FirstInsight() {
-  return usePreparedFacts() ? <Insight /> : null;
+/** The most pressing insight of the last twelve months. Shown or not, it has the facts ready for Charts. */
+export function FirstInsight({ isShown }: { isShown: boolean }) {
+  return usePreparedFacts() && isShown ? <Insight /> : null;
 }

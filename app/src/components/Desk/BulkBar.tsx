@@ -12,6 +12,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useProblemText } from '../../i18n/useProblemText';
 import { useText } from '../../i18n/useText';
 import { useFormLibrary } from '../../store/forms';
+import { drawnOnce } from '../../store/inFront';
 import { currentRecords, save } from '../../store/records';
 import { AppText } from '../kit/AppText';
 import { confirm } from '../kit/confirm';
@@ -70,7 +71,7 @@ export function BulkBar({ selected, onSelect }: Props) {
     ).length;
     const text = incomplete ? t('incomplete', { count: incomplete }) : undefined;
     if (await confirm({ title: t('closeQuestion', { count }), text, confirmLabel: t('close', { count }) }))
-      await run(() => apply('close'));
+      await run(() => drawnOnce(() => apply('close')));
   }
 
   const setter = (name: 'siteId' | 'category' | 'severity', options: readonly Option[]) =>
@@ -82,7 +83,7 @@ export function BulkBar({ selected, onSelect }: Props) {
         options={options}
         value={undefined}
         disabled={busy}
-        onChange={(value) => run(() => apply({ [name]: value }))}
+        onChange={(value) => run(() => drawnOnce(() => apply({ [name]: value })))}
       />
     );
 

@@ -1,4 +1,4 @@
-import { can } from '@incident/core/rules/permissions';
+import { can, scopesOf } from '@incident/core/rules/permissions';
 import { lazy, Suspense } from 'react';
 import { useMe } from '../../store/records';
 import { useHasSynced } from '../../store/sync';
@@ -15,9 +15,10 @@ const FirstInsight = lazy(() =>
 export function HomeInsight() {
   const me = useMe();
   const hasSynced = useHasSynced();
-  return can(me, 'count') && hasSynced ? (
+  const countsAll = can(me, 'count');
+  return (countsAll || scopesOf(me, 'count').includes('site')) && hasSynced ? (
     <Suspense>
-      <FirstInsight />
+      <FirstInsight isShown={countsAll} />
     </Suspense>
   ) : null;
 }

@@ -1,5 +1,7 @@
 import { ACTIONS_SHOWN, nextActionsOf } from '@incident/core/home/glance';
 import { isOpenAction, isOverdue } from '@incident/core/rules/status';
+import { mostUrgentFirst } from '@incident/core/search/actionFilter';
+import { firstOf } from '@incident/core/search/keepSorted';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,7 +26,7 @@ export function MyActions() {
   const isRead = useIsRead();
   const next = useMemo(() => nextActionsOf(uid, actions), [uid, actions]);
   const toVerify = useActionsToVerify();
-  const mine = isRead ? [...next, ...toVerify.slice(0, ACTIONS_SHOWN)] : next;
+  const mine = isRead ? [...next, ...firstOf(toVerify, ACTIONS_SHOWN, mostUrgentFirst)] : next;
   const hasIncidents = useRecords('incident').length > 0;
   // Leaves a new member's first screen to "No incidents yet".
   if (!hasIncidents && actions.length === 0) return null;

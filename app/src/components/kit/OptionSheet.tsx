@@ -1,5 +1,5 @@
 import { fold } from '@incident/core/text/fold';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, radius, space, touchRow } from '../../theme';
@@ -35,7 +35,12 @@ export function OptionSheet<Value extends string>({
   const t = useText('common');
   const [search, setSearch] = useState('');
   const wanted = fold(search.trim());
-  const matches = options.filter((option) => fold(option.label).includes(wanted));
+  const isSearching = wanted !== '';
+  const labels = useMemo(
+    () => (isSearching ? options.map(({ label }) => fold(label)) : undefined),
+    [options, isSearching],
+  );
+  const matches = labels ? options.filter((_, index) => labels[index]!.includes(wanted)) : options;
   const finish = (action: () => void) => () => {
     onClose();
     action();
