@@ -2,7 +2,8 @@ import '../device/pluralRules';
 import { languages, type Language } from '@incident/core/text/languages';
 import { i18n, loadLanguage } from '@incident/core/text/translate';
 import { getLocales } from 'expo-localization';
-import { setI18n, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { setI18n } from 'react-i18next';
 
 export const asLanguage = (code: string | null | undefined) =>
   languages.find((language) => language === code);
@@ -18,9 +19,13 @@ void i18n.changeLanguage(wanted);
 
 export const currentLanguage = (): Language => asLanguage(i18n.language) ?? 'en';
 
-export function useLanguage(): Language {
-  return asLanguage(useTranslation().i18n.language) ?? 'en';
+function onLanguageChanged(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => void i18n.off('languageChanged', listener);
 }
+
+/** Much lighter than `useTranslation`, which counts in every row of a list. */
+export const useLanguage = (): Language => useSyncExternalStore(onLanguageChanged, currentLanguage);
 
 /** Fails, and changes nothing, when the web app cannot fetch the words. */
 export async function showLanguage(language: Language): Promise<void> {

@@ -3,6 +3,7 @@ import { factReader } from '@incident/core/kpis/factReader';
 import type { Facts } from '@incident/core/kpis/facts';
 import type { Incident } from '@incident/core/records/incident';
 import type { Day } from '@incident/core/time/calendar';
+import { useDeferredValue } from 'react';
 import { useToday } from '../hooks/useDates';
 import { useFormLibrary } from './forms';
 import { usePrepared } from './prepared';
@@ -24,7 +25,7 @@ interface Cache {
   today: Day;
   reader: ReturnType<typeof factReader>;
   prepare: (incident: Incident) => unknown;
-  last?: { inputs: unknown[]; facts: Facts };
+  last?: { inputs: unknown[]; read: () => Facts };
 }
 
 /** Shared by every screen that shows figures, and dropped with the account's form library. */
@@ -40,20 +41,27 @@ function cacheFor(library: FormLibrary, today: Day): Cache {
   return cache;
 }
 
-function currentFacts(cache: Cache): Facts {
+/** Gives the facts, and is the same function until a record changes. */
+function currentReading(cache: Cache): () => Facts {
   const [records, me] = [currentRecords(), currentMe()];
   const inputs = [me, ...sources.map((entity) => records.list(entity))];
   if (!cache.last?.inputs.every((input, index) => input === inputs[index])) {
-    cache.last = { inputs, facts: cache.reader.read(records, me) };
+    let facts: Facts | undefined;
+    cache.last = { inputs, read: () => (facts ??= cache.reader.read(records, me)) };
   }
-  return cache.last.facts;
+  return cache.last.read;
+}
+
+function useReading(): () => Facts {
+  const cache = cacheFor(useFormLibrary(), useToday());
+  return useSelectedInFront(() => currentReading(cache));
 }
 
 /** The same object until a record changes. A screen in the background catches up when it returns. */
-export function useFacts(): Facts {
-  const cache = cacheFor(useFormLibrary(), useToday());
-  return useSelectedInFront(() => currentFacts(cache));
-}
+export const useFacts = (): Facts => useReading()();
+
+/** As `useFacts`, but after a change the screen is first drawn with the facts that it had. */
+export const useDeferredFacts = (): Facts => useDeferredValue(useReading())();
 
 /** Works the facts out ahead. True once `useFacts` is cheap. */
 export function usePreparedFacts(): boolean {

@@ -19,7 +19,11 @@ export const useIsMineToVerify = (action: Action): boolean =>
 export function useActionsToVerify(): readonly Action[] {
   const actions = useRecords('action');
   const done = useMemo(() => actions.filter(({ status }) => status === 'done'), [actions]);
-  const others = [useRecords('incident'), useRecords('observation'), useRecords('member')];
+  const [incidents, observations, members] = [
+    useRecords('incident'),
+    useRecords('observation'),
+    useRecords('member'),
+  ];
   // oxlint-disable-next-line react/exhaustive-deps -- who verifies an action is read from these collections
-  return useMemo(() => done.filter(isMineToVerify), [done, ...others]);
+  return useMemo(() => done.filter(isMineToVerify), [done, incidents, observations, members]);
 }

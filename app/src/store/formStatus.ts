@@ -34,11 +34,8 @@ function hasStatus(incident: Incident, status: FormStatus, library: FormLibrary,
   return (known[status] ??= tests[status](new CaseAnswers(library, known.file, today)));
 }
 
-/** Those of `incidents` whose form has this status; all of them without one. */
-export function useWithFormStatus(
-  incidents: readonly Incident[],
-  status: FormStatus | undefined,
-): readonly Incident[] {
+/** Another function whenever its answer may be another. */
+function useFinder(incidents: readonly Incident[], status: FormStatus | undefined) {
   const library = useFormLibrary();
   const today = useToday();
   const [injuries, actions, notices, sites, analyses, causes, signoffs] = [
@@ -50,14 +47,23 @@ export function useWithFormStatus(
     useRecords('cause'),
     useRecords('signoff'),
   ];
-  return useMemo(
+  return useCallback(
     () => (status ? incidents.filter((incident) => hasStatus(incident, status, library, today)) : incidents),
     // oxlint-disable-next-line react/exhaustive-deps -- hasStatus reads these collections from the store
     [incidents, status, library, today, injuries, actions, notices, sites, analyses, causes, signoffs],
   );
 }
 
-const none: readonly Incident[] = [];
+/** Those of `incidents` whose form has this status; all of them without one. */
+export function useWithFormStatus(
+  incidents: readonly Incident[],
+  status: FormStatus | undefined,
+): readonly Incident[] {
+  const find = useFinder(incidents, status);
+  return useMemo(() => find(), [find]);
+}
+
+const findNone = (): readonly Incident[] => [];
 
 /** For Home, which judging every form must not hold up: none until that is done, or without a status. */
 export function useAllWithFormStatus(status: FormStatus | undefined): readonly Incident[] {
@@ -67,9 +73,8 @@ export function useAllWithFormStatus(status: FormStatus | undefined): readonly I
     (incident: Incident) => status && hasStatus(incident, status, library, today),
     [status, library, today],
   );
-  const all = useRecords('incident');
   const isJudged = usePrepared(judge);
-  const incidents = useDeferredValue(isJudged && status ? all : none, none);
-  const found = useWithFormStatus(incidents, status);
-  return useMemo(() => [...found].sort(newestFirst), [found]);
+  const finder = useFinder(useRecords('incident'), status);
+  const find = useDeferredValue(isJudged && status ? finder : findNone, findNone);
+  return useMemo(() => [...find()].sort(newestFirst), [find]);
 }

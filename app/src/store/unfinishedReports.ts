@@ -12,6 +12,7 @@ import {
 import { editOf } from '@incident/core/report/submit';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useStoreInFront } from './inFront';
 import { keep, keptNames, keptSettled, readKept, reloadKept, useKept, useKeptStore } from './kept';
 import { dropFile } from './media';
 import { photosSettled, withReplaced } from './photos';
@@ -65,10 +66,12 @@ export function unfinishedReport(id: string | undefined): ReportInput | undefine
 
 export const unfinishedReports = (): ReportInput[] => keptReports().filter(isUnfinished);
 
+/** Behind the form, it is not drawn again at each keystroke. */
 export function useUnfinishedReports(): ReportInput[] {
   useRecords('incident');
   useRecords('observation');
-  return useKeptStore(useShallow(unfinishedReports));
+  const select = useShallow<void, ReportInput[]>(unfinishedReports);
+  return useStoreInFront(useKeptStore.subscribe, select);
 }
 
 /** The report as its screen shows it. Its end changes nothing there, and so draws nothing. */

@@ -1,15 +1,14 @@
 import { describeInsight } from '@incident/core/charts/insightText';
 import { findInsights } from '@incident/core/kpis/insights';
 import { presetPeriod } from '@incident/core/kpis/period';
-import { useDeferredValue, useMemo } from 'react';
-import { useFacts, usePreparedFacts } from '../../store/facts';
+import { useMemo } from 'react';
+import { useDeferredFacts, usePreparedFacts } from '../../store/facts';
 import { Notice } from '../kit/Notice';
 import { findingIcons } from './findingIcons';
 import { useTools } from './useTools';
 
 function Insight() {
-  // Home is drawn first, with the insight that it had.
-  const facts = useDeferredValue(useFacts());
+  const facts = useDeferredFacts();
   const { words, open } = useTools(facts);
   const [insight] = useMemo(() => findInsights(facts, presetPeriod('last12', facts.today)), [facts]);
   if (!insight) return null;

@@ -50,7 +50,8 @@ export function Circumstances({ report, errors, boxed }: Props) {
   // While a sheet is open, a lookup would refill the field that the user has just emptied.
   const { position, lookup, locate } = useAutomaticPlace(report, sheet === 'place' || sheet === 'weather');
   const { occurredAt, address, addressSource, lat, weather, locationOff } = report.values;
-  const occurrence = { occurredAt, importId: useRecord('incident', report.incidentId)?.importId };
+  const saved = useRecord('incident', report.original && report.incidentId);
+  const occurrence = { occurredAt, importId: saved?.importId };
   const timeUnknown = !dates.hasTime(occurrence);
 
   const typing = useText('typing');

@@ -6,8 +6,8 @@ import { lazyComponent } from '../kit/lazyComponent';
 /** Whether this is an unsaved edit of a report that its writer may no longer change. */
 export function useIsStranded({ incidentId, original }: ReportInput): boolean {
   const me = useMe();
-  const incident = useRecord('incident', incidentId);
-  return !!original && !!incident && !canEditIncident(me, incident);
+  const incident = useRecord('incident', original && incidentId);
+  return !!incident && !canEditIncident(me, incident);
 }
 
 /** Seldom needed, and it brings the words for every field. */

@@ -33,9 +33,7 @@ export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (
   const problems = problemsIn(report, Date.now(), tried?.status);
 
   /** A report is never held up by a typo in its time or weather, nor sent as if there were none. */
-  async function goesOnWithoutTyped(): Promise<boolean> {
-    const text = !report.unsafeSituation && firstTypedIn(reportScope(report.incidentId));
-    if (!text) return true;
+  function goesOnWithout(text: string): Promise<boolean> {
     return confirm({
       title: t('goOnWithout', { text }),
       text: t('formStands'),
@@ -47,8 +45,9 @@ export function useSubmit(report: ReportInput, onSaved: () => void, onInvalid: (
   async function submit(status?: IncidentStatus) {
     setTried({ status, values: report.values });
     const [invalid] = Object.keys(problemsIn(report, Date.now(), status));
+    const typed = !report.unsafeSituation && firstTypedIn(reportScope(report.incidentId));
     if (invalid) onInvalid(invalid);
-    else if (!(await goesOnWithoutTyped())) onInvalid('occurredAt');
+    else if (typed && !(await goesOnWithout(typed))) onInvalid('occurredAt');
     else if (await attempt.run(() => submitReport(report.incidentId, status))) onSaved();
   }
 
