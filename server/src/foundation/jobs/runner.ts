@@ -1,9 +1,11 @@
 import { setMaxListeners } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { DAY } from '@incident/core/time/calendar';
 import { isAmong } from '../db/dialects';
 import { statement } from '../db/statement';
 import type { Context } from '../context';
 import type { JobType, Periodic } from './queue';
+import { Rota } from './rota';
 import type { JobRow } from './tables';
 
 const pollMilliseconds = 1000;
@@ -31,8 +33,7 @@ export class JobRunner<Given extends Context> {
   private readonly running = new Map<string, Place & { done: Promise<void> }>();
   private readonly stopping = new AbortController();
   private readonly periodicDue = new Map<string, number>();
-  /** Per kind that takes turns: the lanes that have had theirs. */
-  private readonly served = new Map<string, string[]>();
+  private readonly rotas = new Map<string, Rota>();
   private timers: NodeJS.Timeout[] = [];
   private round: Promise<void> = Promise.resolve();
   private roundWaiting = false;
@@ -44,6 +45,7 @@ export class JobRunner<Given extends Context> {
     private readonly tasks: readonly Periodic<Given>[],
   ) {
     setMaxListeners(0, this.stopping.signal);
+    for (const { name, takesTurns } of kinds) if (takesTurns) this.rotas.set(name, new Rota(name));
   }
 
   start() {
@@ -81,6 +83,8 @@ export class JobRunner<Given extends Context> {
     this.roundWaiting = true;
     this.round = this.round
       .then(async () => {
+        // SQLite answers without yielding, so a backlog of jobs that wait for nothing else would shut requests out.
+        await setImmediate();
         this.roundWaiting = false;
         if (this.stopping.signal.aborted) return;
         await this.recallStranded();
@@ -129,20 +133,18 @@ export class JobRunner<Given extends Context> {
     const busy = [...this.running.values()].filter((job) => job.kind === kind.name);
     const room = (kind.concurrency ?? defaultConcurrency) - busy.length;
     if (room <= 0) return;
-    const served = this.served.get(kind.name) ?? [];
-    const [places, taken] = kind.takesTurns ? [1, served] : [jobsPerLane, busy.map(({ lane }) => lane)];
     const inLane = new Map<string, number>();
     const takePlace = (lane: string) =>
-      !lane || inLane.set(lane, (inLane.get(lane) ?? 0) + 1).get(lane)! <= places;
-    taken.forEach(takePlace);
-    const fullLanes = [...inLane].flatMap(([lane, count]) => (count >= places ? lane : []));
+      !lane || inLane.set(lane, (inLane.get(lane) ?? 0) + 1).get(lane)! <= jobsPerLane;
+    for (const { lane } of busy) takePlace(lane);
+    const fullLanes = [...inLane].flatMap(([lane, count]) => (count >= jobsPerLane ? lane : []));
 
     const now = this.services.now();
-    const due = await findDue(db, { kind: kind.name, now, fullLanes: JSON.stringify(fullLanes), room });
+    const rota = this.rotas.get(kind.name);
+    const due = await (rota?.next(db, now) ??
+      findDue(db, { kind: kind.name, now, fullLanes: JSON.stringify(fullLanes), room }));
     const ids = due.filter(({ id, lane }) => !this.running.has(id) && takePlace(lane)).map(({ id }) => id);
-    // Once every lane has had its turn, they start again.
-    if (ids.length === 0) return this.served.delete(kind.name) ? this.startDueJobs(kind) : undefined;
-    if (kind.takesTurns) this.served.set(kind.name, [...inLane.keys()]);
+    if (ids.length === 0) return;
     // The repeated test of run_at is the claim: of two processes, only one still finds it true.
     const claimed = await db
       .updateTable('jobs')
@@ -153,7 +155,7 @@ export class JobRunner<Given extends Context> {
       .execute();
     for (const job of claimed)
       this.track(job.id, { kind: kind.name, lane: job.lane }, this.attempt(kind, job));
-    if ((kind.takesTurns || due.length === room) && ids.length < room) await this.startDueJobs(kind);
+    if ((rota || due.length === room) && ids.length < room) await this.startDueJobs(kind);
   }
 
   private async attempt(kind: JobType<never, Given>, job: JobRow) {

@@ -54,4 +54,9 @@ export const jobMigrations: Migrations = {
       await schema.createIndex('jobs_due').on('jobs').columns(['kind', 'run_at', 'lane']).execute();
     },
   },
+  '032-job-turns': {
+    async up({ schema }: Db) {
+      await schema.createIndex('jobs_in_lane').on('jobs').columns(['kind', 'lane', 'run_at']).execute();
+    },
+  },
 };

@@ -55,9 +55,9 @@ function faultOf({ code, command }: SmtpError): MailFault {
   return code === 'EENVELOPE' || code === 'EMESSAGE' ? 'mail_refused' : 'unreachable';
 }
 
-function isFinal(mail: Mail, { fault, error }: Failure): boolean {
-  // The sharer holds the link and can pass it on. Left waiting, a stranger's mails would use up tomorrow too.
-  if (fault === 'limit_reached') return Boolean(mail.toOutsider);
+function isFinal({ fault, error }: Failure): boolean {
+  // Left waiting, a stranger's mails would use up tomorrow too.
+  if (fault === 'limit_reached') return true;
   // Any other refusal may be a setting that the operator can still mend.
   return fault === 'address_refused' && (error.responseCode ?? 0) >= 500;
 }
@@ -89,7 +89,7 @@ export async function attemptMail(
   await noteAttempt(services, attempt.orgId, failure?.fault);
   if (!failure) return void (await keepOutcome?.({ state: 'sent' }));
   const { fault, error } = failure;
-  const givesUp = isFinal(mail, failure) || attempt.number > retryAfterSeconds.length;
+  const givesUp = isFinal(failure) || attempt.number > retryAfterSeconds.length;
   await keepOutcome?.({ state: givesUp ? 'failed' : 'waiting', fault });
   if (!givesUp) throw error;
   services.log.warn({ job: attempt.jobId, fault, responseCode: error.responseCode }, 'mail given up');
