@@ -91,11 +91,22 @@ export const sync: Capability = {
       '/incidents/:id/history',
       {
         config: { access: 'seeConfidential' },
-        schema: { tags: ['Incidents'], summary: 'Who changed what and when', params: z.object({ id }) },
+        schema: {
+          tags: ['Incidents'],
+          summary: 'Who changed what and when',
+          description:
+            'Gives `{entries, next}`, oldest first. While there is a `next`, pass it as `cursor` for more.',
+          params: z.object({ id }),
+          querystring: z.object({
+            cursor: z
+              .string()
+              .regex(/^\d{1,15}$/)
+              .optional(),
+          }),
+        },
       },
-      async ({ actor, params }): Promise<HistoryReply> => ({
-        entries: await readHistory(services.db, actor, params.id),
-      }),
+      ({ actor, params, query }): Promise<HistoryReply> =>
+        readHistory(services.db, actor, params.id, Number(query.cursor ?? 0)),
     );
   },
 };
