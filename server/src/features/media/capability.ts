@@ -5,6 +5,7 @@ import { id, parseOrRefuse, photoLimits, text } from '@incident/core/records/val
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
+import { sendSpooled } from '../../foundation/documents/sendSpooled';
 import { whileAsked } from '../../foundation/heavyWork';
 import { fileTooLarge, withUpload } from '../../foundation/http/readUpload';
 import { chargeMember } from './allowance';
@@ -18,6 +19,7 @@ import { withdrawalRoute } from './withdraw';
 const tags = ['Files'];
 const uploadFields = z.object({ id, entity: z.enum(entities), recordId: id });
 const fileName = text(1000);
+const USUAL_PHOTO_BYTES = 1024 * 1024;
 
 export const media: Capability = {
   migrations: mediaMigrations,
@@ -72,12 +74,21 @@ export const media: Capability = {
       '/media/:id',
       { config, compress: false, schema: { tags, summary: 'Download a file', params: z.object({ id }) } },
       async ({ actor, params }, reply) => {
-        const { bytes, contentType, downloadAs } = await openMedia(services, actor, params.id);
+        const { read, size, contentType, downloadAs } = await openMedia(services, actor, params.id);
         if (downloadAs) {
           const fallback = downloadAs.replace(/[^ -~]/g, '_');
           reply.header('content-disposition', contentDisposition(downloadAs, { fallback }));
         }
-        return reply.type(contentType).send(bytes);
+        if (size <= USUAL_PHOTO_BYTES) return reply.type(contentType).send(await read());
+        // A file is checked whole before any of it leaves, and must not stay in memory while a slow link takes it.
+        return sendSpooled(reply, { type: contentType }, (spool) =>
+          services.heavyWork.run(
+            'small',
+            actor.orgId,
+            async () => spool.fill([await read()]),
+            whileAsked(reply),
+          ),
+        );
       },
     );
   },

@@ -185,11 +185,14 @@ export async function openMedia({ db, lostFiles }: Services, actor: Actor, id: s
   const row = await findMedia(db, actor.orgId, id);
   if (!row) throw new Refusal('not_found');
   const record = await requireVisible(db, actor, row.entity, row.record_id);
-  const bytes = await lostFiles.read(row);
-  if (!bytes) throw new Refusal('file_missing');
+  async function read() {
+    const bytes = await lostFiles.read(row!);
+    if (!bytes) throw new Refusal('file_missing');
+    return bytes;
+  }
   const isPhoto = row.content_type.startsWith('image/') && !isAttachment(row.entity, record, mediaPathOf(id));
   const downloadAs = isPhoto ? undefined : displayName(record, id, row.name);
-  return { bytes, contentType: row.content_type, downloadAs };
+  return { read, size: row.stored_bytes ?? row.bytes, contentType: row.content_type, downloadAs };
 }
 
 /** The bytes at a path; undefined while the file is on its way or lost, or if it belongs to none of these records. */

@@ -9,7 +9,7 @@ import { openSpool, type Spool } from '../files/spool';
  */
 export async function sendSpooled(
   reply: FastifyReply,
-  { name, type }: { name: string; type: string },
+  { name, type }: { name?: string; type: string },
   make: (spool: Spool) => Promise<void>,
 ) {
   const spool = await openSpool();
@@ -22,9 +22,6 @@ export async function sendSpooled(
   const content = spool.drain();
   // Also where the caller has left, and nothing is ever read.
   finished(reply.raw, () => content.destroy());
-  return reply
-    .type(type)
-    .header('content-disposition', contentDisposition(name))
-    .header('content-length', spool.size())
-    .send(content);
+  if (name) reply.header('content-disposition', contentDisposition(name));
+  return reply.type(type).header('content-length', spool.size()).send(content);
 }
