@@ -1,5 +1,7 @@
 import { valueAt } from '@incident/core/changes/fields';
+import type { Write } from '@incident/core/changes/write';
 import type { AnyRecord, Entity } from '@incident/core/records/entities';
+import { ERASED } from '@incident/core/records/erasure';
 import { rootOf } from '@incident/core/records/fieldNames';
 import type { Overwritten } from '@incident/core/records/lostValues';
 import { chunks } from '../db/chunks';
@@ -36,7 +38,7 @@ function revisedLosses({ fields }: Pick<Erasure, 'fields'>, losses: Overwritten[
   }));
 }
 
-export function erasedRecord(record: AnyRecord, erasure: Erasure, standIns: StandIns): AnyRecord {
+function erasedRecord(record: AnyRecord, erasure: Erasure, standIns: StandIns): AnyRecord {
   const after = structuredClone(record);
   for (const field of [...erasure.fields.keys(), 'lostValues']) {
     const value = revised(erasure, field, valueAt(record, field));
@@ -46,6 +48,17 @@ export function erasedRecord(record: AnyRecord, erasure: Erasure, standIns: Stan
   }
   // Through JSON, which also leaves out the fields that were emptied.
   return JSON.parse(withStandIns(JSON.stringify(after), standIns));
+}
+
+/** Its `fields` are those that the history names: the ones that now show an erasure. */
+export function erasingWrite(before: AnyRecord, erasure: Erasure, standIns: StandIns): Write {
+  const after = erasedRecord(before, erasure, standIns);
+  const erased = [...erasure.fields.keys()];
+  const fields = erased.filter((field) => {
+    const json = JSON.stringify(valueAt(after, field) ?? null);
+    return json.includes(ERASED) && json !== JSON.stringify(valueAt(before, field));
+  });
+  return { entity: erasure.entity, id: erasure.id, before, after, fields, erased } as unknown as Write;
 }
 
 function erasedEntry(entry: StoredEntry, erasure: Erasure): StoredEntry {

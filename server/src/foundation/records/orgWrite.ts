@@ -1,28 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type ProblemCode } from '@incident/core/problems';
+import { Refusal } from '@incident/core/problems';
 import type { AnyRecord, Records, Entity, RecordOf } from '@incident/core/records/entities';
-import { parentOf } from '@incident/core/kinds/kinds';
 import type { BaseRecord } from '@incident/core/records/base';
-import { noteSchema } from '@incident/core/records/note';
 import { eventsOf, type DomainEvent } from './events';
-import { canSee } from '@incident/core/access/policy';
-import { canSeeField } from '@incident/core/access/sensitivity';
 import type { Actor, Viewer } from '@incident/core/rules/permissions';
 import { applyChange } from '@incident/core/changes/apply';
 import type { Write } from '@incident/core/changes/write';
 import type { Change, ChangeResult, Edit, Watermark } from '@incident/core/sync/protocol';
-import type { Overwritten } from '@incident/core/records/lostValues';
-import { isAmong } from '../db/dialects';
-import { statement } from '../db/statement';
 import type { Db } from '../db/tables';
 import { jobRow, type JobOptions, type JobType } from '../jobs/queue';
 import type { Context } from '../context';
-import { valueAt } from '@incident/core/changes/fields';
-import { ERASED } from '@incident/core/records/erasure';
-import { erasedRecord, erasePast, withStandIns, type Erasure, type StandIns } from './erasure';
+import { erasePast, erasingWrite, withStandIns, type Erasure, type StandIns } from './erasure';
 import { Ledger, type Counters } from './ledger';
-import { PendingRows, resultSubject } from './pendingRows';
-import type { ResultRow } from './tables';
+import { PendingRows } from './pendingRows';
+import { Results } from './results';
 import { WorkingSet } from './workingSet';
 
 /** An edit with an `id` is applied once however often it is given; one without is not remembered. */
@@ -66,25 +57,6 @@ const maxSubscriberRounds = 8;
 const referenceField = /(Id|Uid)$/;
 const isId = (value: unknown): value is string => typeof value === 'string' && /^[\w-]{36}$/.test(value);
 
-/** After a restore, the record that such a change waits for may still be on its way from another device. */
-const worthAnotherTry: readonly ProblemCode[] = ['not_found', 'unknown_site', 'unknown_member'];
-
-const findResults = statement(({ orgId, ids }: { orgId: string; ids: string }, db) =>
-  db
-    .selectFrom('change_results')
-    .selectAll()
-    .where('org_id', '=', orgId)
-    .where(isAmong(db, 'id', ids)),
-);
-
-const findConflicts = statement(({ subjects }: { subjects: string }, db) =>
-  db
-    .selectFrom('change_results')
-    .selectAll()
-    .where(isAmong(db, 'subject', subjects))
-    .where('subject', 'is not', null),
-);
-
 /** One organisation's share of a transaction, under its row lock. Get one from `services.writer.transact`. */
 export class OrgWrite {
   /** The server's clock for everything in this transaction. */
@@ -94,10 +66,7 @@ export class OrgWrite {
   private readonly ledger: Ledger;
   private readonly receivedAt: string;
   private readonly startedAt: number;
-  /** By member and change id. Undefined where it was looked up and is new. */
-  private readonly results = new Map<string, ResultRow | undefined>();
-  /** The results that held a conflict, on the records that this transaction's notes are about. */
-  private conflicts: ResultRow[] = [];
+  private readonly results: Results;
   private unannounced: Applied[] = [];
   private announcing: Applied[] = [];
 
@@ -113,6 +82,7 @@ export class OrgWrite {
     this.startedAt = counters.seq;
     this.receivedAt = new Date(this.now).toISOString();
     this.records = new WorkingSet(db, orgId);
+    this.results = new Results(db, orgId, this.records);
     this.ledger = new Ledger(orgId, this.records, counters);
   }
 
@@ -199,19 +169,11 @@ export class OrgWrite {
     const { receivedAt } = this;
     const aboutSeqs = new Set<number>();
     for (const erasure of erasures) {
-      const { entity, id } = erasure;
-      const held = this.records.known(entity, id);
+      const held = this.records.known(erasure.entity, erasure.id);
       if (!held?.record) continue;
       aboutSeqs.add(this.ledger.aboutSeq(held));
-      const before = held.record as AnyRecord;
-      const after = erasedRecord(before, erasure, standIns);
-      const erased = [...erasure.fields.keys()];
-      const fields = erased.filter((field) => {
-        const json = JSON.stringify(valueAt(after, field) ?? null);
-        return json.includes(ERASED) && json !== JSON.stringify(valueAt(before, field));
-      });
       held.stamps &&= JSON.parse(withStandIns(JSON.stringify(held.stamps), standIns));
-      this.enterErasure(actor, { entity, id, before, after, fields, erased } as unknown as Write);
+      this.enterErasure(actor, erasingWrite(held.record as AnyRecord, erasure, standIns));
     }
     // Devices hold earlier values too, and go through them when this changes.
     const before = this.records.get('organisation', this.orgId);
@@ -275,47 +237,41 @@ export class OrgWrite {
   private async prefetch(batches: readonly Batch[]) {
     const recordIds: string[] = [];
     const deletedIds: string[] = [];
-    const changeIds: string[] = [];
-    const noted: string[] = [];
     for (const { actor, changes } of batches) {
       if (actor.orgId !== this.orgId) throw new Error('The actor belongs to another organisation');
-      for (const { id, recordId, op, fields, add } of changes) {
+      for (const { recordId, op, fields, add } of changes) {
         recordIds.push(recordId);
         if (op === 'delete') deletedIds.push(recordId);
-        const note = fields?.note ? noteSchema.safeParse(fields.note).data : undefined;
-        if (note?.kind === 'overwritten') noted.push(resultSubject(this.orgId, note.recordId));
         if (add?.sharedWith) recordIds.push(...add.sharedWith.slice(0, 1000).filter(isId));
         for (const field in fields) {
           const value = fields[field];
           if (referenceField.test(field) && isId(value)) recordIds.push(value);
         }
-        if (id && !this.results.has(`${actor.uid}/${id}`)) {
-          this.results.set(`${actor.uid}/${id}`, undefined);
-          changeIds.push(id);
-        }
       }
     }
     await this.records.load(recordIds);
     await this.records.loadChildren(deletedIds);
-    if (noted.length > 0) this.conflicts = await findConflicts(this.db, { subjects: JSON.stringify(noted) });
-    if (changeIds.length === 0) return;
-    const rows = await findResults(this.db, { orgId: this.orgId, ids: JSON.stringify(changeIds) });
-    for (const row of rows) this.results.set(`${row.uid}/${row.id}`, row);
+    await this.results.load(batches.flatMap(({ changes }) => changes));
   }
 
   private async applyPrefetched({ actor, changes, sender }: Batch): Promise<ChangeResult[]> {
     const results: ChangeResult[] = [];
     for (const submission of changes) {
-      const earlier = submission.id && this.results.get(`${actor.uid}/${submission.id}`);
       // Chosen once: rules derive record ids from it, so a new one on each start would never finish loading.
       const id = submission.id ?? randomUUID();
-      const result = await this.records.loadAndRead(() =>
-        earlier ? this.repeat(actor, submission, earlier) : this.decide(actor, submission, id, sender),
+      const result = await this.records.loadAndRead(
+        () => this.results.repeat(actor, submission) ?? this.decideFirst(actor, submission, id, sender),
       );
-      if (submission.id && !earlier) this.remember(actor, submission, result);
       results.push(result);
     }
     return results;
+  }
+
+  private decideFirst(actor: Actor, submission: Submission, id: string, sender: Sender | undefined) {
+    const result = this.decide(actor, submission, id, sender);
+    const row = submission.id && this.results.remember(actor, submission, result);
+    if (row) this.ledger.rows.results.push(row);
+    return result;
   }
 
   /** Reads all that it needs before it changes anything, since a read may make it start again. */
@@ -341,7 +297,7 @@ export class OrgWrite {
         isDeleted: (kind, key) => records.isDeleted(kind, key),
         hasDamagedChild: (kind, key) => records.hasDamagedChild(kind, key),
         stampsOf: (kind, key) => records.held(kind, key)?.stamps,
-        conflictsMetOn: (key) => this.conflictsMetBy(actor, key),
+        conflictsMetOn: (key) => this.results.conflictsMetBy(actor, key),
       },
     });
     if (!outcome.applied) return { id, status: 'rejected', error: outcome.error };
@@ -357,47 +313,5 @@ export class OrgWrite {
     if (overwritten.length > 0) result.overwritten = overwritten;
     if (dropped) result.dropped = dropped;
     return result;
-  }
-
-  private conflictsMetBy({ uid }: Actor, recordId: string) {
-    const subject = resultSubject(this.orgId, recordId);
-    // After a restore, a note can come in the same push as its change.
-    return [...this.conflicts, ...this.results.values()]
-      .filter((row): row is ResultRow => row?.uid === uid && row.subject === subject)
-      .flatMap(({ id, overwritten }) =>
-        (JSON.parse(overwritten ?? '[]') as Overwritten[]).map((lost) => ({ ...lost, changeId: id })),
-      );
-  }
-
-  private remember(
-    actor: Actor,
-    { recordId, fields }: Submission,
-    { id, status, number, error, dropped, overwritten }: ChangeResult,
-  ) {
-    // A note's id follows from its change, and must stay free for the true note.
-    if (error && (worthAnotherTry.includes(error.code) || fields?.note)) return;
-    const row = {
-      org_id: this.orgId,
-      id,
-      uid: actor.uid,
-      result: JSON.stringify({ status, number, error, dropped }),
-      overwritten: overwritten ? JSON.stringify(overwritten) : null,
-      subject: overwritten ? resultSubject(this.orgId, recordId) : null,
-    };
-    this.results.set(`${actor.uid}/${id}`, row);
-    this.ledger.rows.results.push(row);
-  }
-
-  /** The first result again, less any values that the member has since lost the right to see. */
-  private repeat(actor: Actor, { entity, recordId }: Submission, row: ResultRow): ChangeResult {
-    const result: ChangeResult = { id: row.id, ...JSON.parse(row.result) };
-    const record = row.subject === resultSubject(this.orgId, recordId) && this.records.get(entity, recordId);
-    if (!record || !row.overwritten) return result;
-    if (!canSee(actor, entity, record, parentOf(entity, record, this.records))) return result;
-    const lost: NonNullable<ChangeResult['overwritten']> = JSON.parse(row.overwritten);
-    return {
-      ...result,
-      overwritten: lost.filter(({ field }) => canSeeField(actor, entity, field)),
-    };
   }
 }
