@@ -125,3 +125,20 @@ test('a filtered list is read in order, its filters clear whole, and odd files f
   await attach(page, [jpeg((await testPhoto()).subarray(0, -2))]);
   await expect.poll(() => photoWidths(page)).toEqual([320]);
 });
+
+test('a sheet that cannot be saved scrolls to the field at fault, at every try', async () => {
+  const { page } = await product.open(await product.newOrganisation(), { path: '/admin/sites' });
+  await button(page, 'Add site').click();
+  const name = page.getByLabel('Name', { exact: true });
+  const isInSight = () =>
+    name.evaluate((field) => {
+      const { x, y } = field.getBoundingClientRect();
+      return document.elementFromPoint(x + 20, y + 20) === field;
+    });
+  for (let tries = 0; tries < 2; tries++) {
+    await page.getByLabel('Project').evaluate((field) => field.scrollIntoView());
+    await expect.poll(isInSight).toBe(false);
+    await button(page, 'Save').click();
+    await expect.poll(isInSight).toBe(true);
+  }
+});

@@ -24,6 +24,11 @@ export function EditorSheet({ title, edited, busy, error, secret, onSave, onClos
   const common = useText('common');
   const editorText = useText('editor');
   const [leaving, setLeaving] = useState(false);
+  const [tries, setTries] = useState(0);
+  function save() {
+    setTries(tries + 1);
+    onSave();
+  }
   if (secret?.value) {
     return (
       <Sheet
@@ -47,11 +52,11 @@ export function EditorSheet({ title, edited, busy, error, secret, onSave, onClos
   ) : (
     <>
       {error && <Notice tone="danger" text={error} />}
-      <PillButton label={common('save')} busy={busy} onPress={onSave} />
+      <PillButton label={common('save')} busy={busy} onPress={save} />
     </>
   );
   return (
-    <Sheet {...{ title, footer }} onClose={edited ? () => setLeaving(!leaving) : onClose}>
+    <Sheet {...{ title, footer, tries }} onClose={edited ? () => setLeaving(!leaving) : onClose}>
       {children}
     </Sheet>
   );

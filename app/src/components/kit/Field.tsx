@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { useAnnouncement } from './announce';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { Stack } from './Stack';
+import { FaultContext } from './useFaultScroll';
 
 export type FieldProps = {
   label: string;
@@ -18,8 +18,13 @@ export type FieldProps = {
 /** Puts a label above any control, and its hint or error below. */
 export function Field({ label, hideLabel, hint, error, children }: FieldProps & { children: ReactNode }) {
   useAnnouncement(error && `${label}: ${error}`);
+  const faults = use(FaultContext);
+  const field = useRef<View>(null);
+  useEffect(() => {
+    if (error && field.current) faults?.show(field.current);
+  }, [error, faults]);
   return (
-    <Stack gap="none" style={styles.field}>
+    <View ref={field} style={styles.field}>
       {!hideLabel && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
@@ -32,7 +37,7 @@ export function Field({ label, hideLabel, hint, error, children }: FieldProps & 
       ) : (
         !!hint && <AppText variant="caption">{hint}</AppText>
       )}
-    </Stack>
+    </View>
   );
 }
 

@@ -10,6 +10,7 @@ import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { FaultContext, useFaultScroll } from './useFaultScroll';
 
 export type SheetProps = {
   title: string;
@@ -18,6 +19,8 @@ export type SheetProps = {
   sticky?: boolean;
   /** Buttons that stay in view below the scrolling content. */
   footer?: ReactNode;
+  /** How often saving was tried. Each try brings a field with an error back into view. */
+  tries?: number;
   children?: ReactNode;
 };
 
@@ -27,12 +30,14 @@ export function SheetFrame({
   onClose,
   sticky,
   footer,
+  tries,
   children,
   above,
 }: SheetProps & { above?: ReactNode }) {
   const t = useText('common');
   const wide = useWideWindow();
   const insets = useSafeAreaInsets();
+  const { faults, scrolling, content } = useFaultScroll(tries);
   return (
     <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -50,8 +55,10 @@ export function SheetFrame({
               </AppText>
               <RoundButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+            <ScrollView {...scrolling} keyboardShouldPersistTaps="handled">
+              <View ref={content} collapsable={false} style={styles.content}>
+                <FaultContext value={faults}>{children}</FaultContext>
+              </View>
             </ScrollView>
             {footer && (
               <Stack gap="sm" style={styles.footer}>
