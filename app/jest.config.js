@@ -10,7 +10,7 @@ const projectFor = (platform) => ({
     '^toastify-react-native$': require.resolve('toastify-react-native'),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|toastify-react-native|uuid))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|toastify-react-native|uuid|color))',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],

@@ -1,4 +1,3 @@
-import type { GestureResponderEvent } from 'react-native';
 import { size } from '../../theme';
 import { shieldSpot } from './tapShield';
 
@@ -6,13 +5,15 @@ import { shieldSpot } from './tapShield';
 const DOUBLE_TAP_TIME = 500;
 const REACH = size.touch / 2;
 
+export type Tap = { nativeEvent: { pageX?: number; pageY?: number; timestamp?: number }; timeStamp: number };
+
 let last: { x: number; y: number; at: number } | undefined;
 
 /**
  * Whether a press counts. The second tap of a double tap does not, whichever control lies under the finger
  * by then. A tap elsewhere counts at once, and so does a key, which has no position.
  */
-export function countsAsTap(event: GestureResponderEvent | undefined): boolean {
+export function countsAsTap(event: Tap | undefined): boolean {
   const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
   if (!event || !x || !y) return true;
   // The event's own time, since a slow phone may be busy with the first tap for a long while.

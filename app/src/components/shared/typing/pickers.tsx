@@ -4,13 +4,14 @@ import type { Day } from '@incident/core/time/calendar';
 import { clockTime } from '@incident/core/time/typed';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DatePickerModal, enGB, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 import { useLanguage } from '../../../i18n/language';
 import { useText } from '../../../i18n/useText';
 import { paperTheme } from '../../../theme/paper';
+import { countsAsTap, type Tap } from '../../kit/doubleTap';
 import { Icon, type IconName } from '../../kit/Icon';
 import type { PickerProps } from './PickedField';
 
@@ -38,9 +39,25 @@ const settings = {
   ),
 };
 
-function Themed({ children }: { children: ReactNode }) {
+/** The pickers' buttons report no position, so the touch that closes one is noted on its way out of them. */
+function useSingleTap({ onPick, onDismiss }: Pick<PickerProps, 'onPick' | 'onDismiss'>) {
+  const touch = useRef<Tap>(undefined);
+  const note = ({ nativeEvent, timeStamp }: Tap) => void (touch.current = { nativeEvent, timeStamp });
+  function counts() {
+    const tap = touch.current;
+    touch.current = undefined;
+    return countsAsTap(tap);
+  }
+  return {
+    listeners: Platform.OS === 'web' ? { onPointerUp: note } : { onTouchStart: note },
+    onPick: (value: string) => void (counts() && onPick(value)),
+    onDismiss: () => void (counts() && onDismiss()),
+  };
+}
+
+function Themed({ children, ...listeners }: ViewProps & { children: ReactNode }) {
   return (
-    <View style={styles.outOfFlow}>
+    <View {...listeners} style={styles.outOfFlow}>
       <PaperProvider theme={paperTheme} settings={settings}>
         {children}
       </PaperProvider>
@@ -50,13 +67,14 @@ function Themed({ children }: { children: ReactNode }) {
 
 const toDate = (day: Day | undefined) => (day ? parseISO(day) : undefined);
 
-export function CalendarPicker({ label, value, max, onPick, onDismiss }: PickerProps & { max?: Day }) {
+export function CalendarPicker({ label, value, max, ...handlers }: PickerProps & { max?: Day }) {
+  const { listeners, onPick, onDismiss } = useSingleTap(handlers);
   const t = useText('common');
   const locale = usePickerLocale();
   const choose = ({ date }: { date: Date | undefined }) =>
     date ? onPick(formatISO(date, { representation: 'date' })) : onDismiss();
   return (
-    <Themed>
+    <Themed {...listeners}>
       <DatePickerModal
         visible
         mode="single"
@@ -75,12 +93,13 @@ export function CalendarPicker({ label, value, max, onPick, onDismiss }: PickerP
   );
 }
 
-export function ClockPicker({ label, value, onPick, onDismiss }: PickerProps) {
+export function ClockPicker({ label, value, ...handlers }: PickerProps) {
+  const { listeners, onPick, onDismiss } = useSingleTap(handlers);
   const t = useText('common');
   const locale = usePickerLocale();
   const [hours, minutes] = value?.split(':').map(Number) ?? [];
   return (
-    <Themed>
+    <Themed {...listeners}>
       <TimePickerModal
         visible
         use24HourClock
