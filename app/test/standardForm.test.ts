@@ -53,6 +53,13 @@ test('a phone records an injured person offline, and flags the hospital admissio
   ]);
 });
 
+test('an effectiveness review that is only planned does not read as complete', async () => {
+  const planned = { severity: 'serious', 'standardFields.effectivenessDue': '2199-01-01' };
+  const { screen, view } = await showForm(planned);
+  const review = screen.within(view.getByTestId('section-review'));
+  expect(review.getByText(/^(Not due yet|Complete)$/).props.children).toBe('Not due yet');
+});
+
 test('a number is not saved while the app is in the background, and is when its screen closes', async () => {
   const { screen, view, tap, type, happen, records } = await showForm({ 'industryFields.atHeight': 'yes' });
   const answers = () => records().list('incident')[0]?.industryFields;

@@ -6,7 +6,7 @@ import { Card } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Stack } from '../kit/Stack';
 import { Touchable } from '../kit/Touchable';
-import type { Part } from './parts';
+import { stateOf, type Part } from './parts';
 import { usePartTitle } from './usePartTitle';
 
 /** The form's parts and how far each is, to jump by. */
@@ -18,13 +18,14 @@ export function Outline({ parts, onJump }: { parts: readonly Part[]; onJump: (pa
       <Stack gap="none" role="navigation" aria-label={t('outline')} testID="form-outline">
         {parts.map((part) => {
           const count = part.total - part.answered;
-          const state = count ? t('open', { count }) : t(part.total ? 'complete' : 'optional');
-          const isDone = part.total > 0 && !count;
+          const state = stateOf(part);
+          const words = state === 'open' ? t('open', { count }) : t(state);
+          const isDone = state === 'complete';
           return (
             <Touchable
               key={part.id}
               role="link"
-              aria-label={`${titleOf(part)}, ${state}`}
+              aria-label={`${titleOf(part)}, ${words}`}
               onPress={() => onJump(part)}
               style={styles.row}
             >
@@ -36,9 +37,9 @@ export function Outline({ parts, onJump }: { parts: readonly Part[]; onJump: (pa
               <AppText variant="label" numberOfLines={1} grow>
                 {titleOf(part)}
               </AppText>
-              {count > 0 && (
-                <AppText variant="small" color="warning">
-                  {state}
+              {(state === 'open' || state === 'later') && (
+                <AppText variant="small" color={count ? 'warning' : 'muted'}>
+                  {words}
                 </AppText>
               )}
             </Touchable>

@@ -14,7 +14,7 @@ import { Anchor } from './Anchor';
 import { Classification } from './Classification';
 import { FoldingCard } from './FoldingCard';
 import { Notices } from './Notices';
-import { ADD, type Part } from './parts';
+import { ADD, stateOf, type Part } from './parts';
 import { PersonFooter } from './PersonFooter';
 import { Questions } from './Questions';
 import { usePartTitle } from './usePartTitle';
@@ -41,13 +41,10 @@ export function PartCard({ part, answers, unfolded, onToggle, onEdit, onNextOpen
   const { incident } = answers.file;
 
   function badge() {
-    const count = part.total - part.answered;
-    if (count) return <Badge tone="warning" label={t('open', { count })} />;
-    return part.total ? (
-      <Badge tone="success" label={t('complete')} />
-    ) : (
-      <Badge tone="neutral" label={t('optional')} />
-    );
+    const state = stateOf(part);
+    if (state === 'open')
+      return <Badge tone="warning" label={t('open', { count: part.total - part.answered })} />;
+    return <Badge tone={state === 'complete' ? 'success' : 'neutral'} label={t(state)} />;
   }
 
   return (

@@ -14,7 +14,7 @@ import type { InjuryAnswers } from '@incident/core/forms/injuryAnswers';
 export type Part = Card & { incidentId: string };
 
 type Card = SectionProgress & { id: string; keys: string[] } & (
-    | { kind: 'section'; section: Section }
+    | { kind: 'section'; section: Section; awaitsReview: boolean }
     | { kind: 'person'; person: InjuryAnswers }
     | { kind: 'firstPerson' | 'notices' }
   );
@@ -41,12 +41,22 @@ function peopleOf(answers: CaseAnswers): Card[] {
   }));
 }
 
+/** A review that is only planned has nothing open, but is not complete either. */
+export function stateOf(part: Part): 'open' | 'later' | 'complete' | 'optional' {
+  if (part.answered < part.total) return 'open';
+  if (!part.total) return 'optional';
+  return part.kind === 'section' && part.awaitsReview ? 'later' : 'complete';
+}
+
 export function partsOf(answers: CaseAnswers): Part[] {
   const parts = answers.form.sections.flatMap((section): Card[] => {
     const part: Card = {
       kind: 'section',
       id: `section-${section.key}`,
       section,
+      awaitsReview:
+        section.questions.some(({ key }) => key === 'effectiveness') &&
+        answers.value('effectiveness') === undefined,
       ...questionsOf(answers, section),
     };
     if (section === CLASSIFY) return [part, ...peopleOf(answers)];
