@@ -13,3 +13,9 @@ export function useWide(): boolean {
   const isInPane = use(PaneContext) !== undefined;
   return useWideWindow() && !isInPane;
 }
+
+/** Whether what is left beside the sidebar holds a full page: a tablet's wide window does not. */
+export function useRoomy(): boolean {
+  const { width } = useWindowDimensions();
+  return useWide() && width >= size.page;
+}

@@ -2,7 +2,7 @@ import { completeness } from '@incident/core/forms/completeness';
 import type { Edit } from '@incident/core/sync/protocol';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useWide } from '../../hooks/useWide';
+import { useRoomy, useWide } from '../../hooks/useWide';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
 import { useCaseAnswers } from '../../store/forms';
@@ -26,6 +26,7 @@ export default function StandardFormTab({ incident }: TabProps) {
   const t = useText('standard');
   const language = useLanguage();
   const wide = useWide();
+  const hasSide = useRoomy();
   const answers = useCaseAnswers(incident);
   const parts = useMemo(() => partsOf(answers), [answers]);
   const { guide, scroller, content, unfolded, fold, unsavedCount, goToNextOpen, jumpTo } = useGuide(
@@ -56,7 +57,7 @@ export default function StandardFormTab({ incident }: TabProps) {
           <View ref={content} collapsable={false} style={styles.stack}>
             <LegalFlags incident={incident} />
             <DeadlineNotice incident={incident} />
-            {!wide && progress}
+            {!hasSide && progress}
             {incident.status === 'closed' && (
               <Notice tone="neutral" icon="lock-closed-outline" text={t('closed')} />
             )}
@@ -68,7 +69,7 @@ export default function StandardFormTab({ incident }: TabProps) {
                 onToggle={() => fold(part.id, !unfolded[part.id])}
                 onEdit={saveEdit}
                 onNextOpen={
-                  !wide && parts.some((other) => other !== part && other.open.length)
+                  !hasSide && parts.some((other) => other !== part && other.open.length)
                     ? () => goToNextOpen(part)
                     : undefined
                 }
@@ -77,7 +78,7 @@ export default function StandardFormTab({ incident }: TabProps) {
             <EarlierAnswers answers={answers} />
           </View>
         </TabPage>
-        {wide && (
+        {hasSide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.stack} tabIndex={0}>
             {progress}
             <Outline parts={parts} onJump={jumpTo} />
