@@ -155,7 +155,10 @@ test('a report that meets a replaced poster is kept, and goes with the new one',
   await shown(page, 'Scan de nieuwe poster').waitFor();
   await guest.screenshot('guest-stranded');
   await page.goto(new URL(await link.inputValue()).pathname);
-  await shown(page, /^Ontvangen$/).waitFor();
+  const received = shown(page, /^Ontvangen$/);
+  await received.waitFor();
+  const [row, form] = await Promise.all([received.boundingBox(), choice(page, 'Incident').boundingBox()]);
+  expect(row!.y).toBeLessThan(form!.y);
   expect((await stored()).observations).toMatchObject([
     { type: 'unsafe_situation', title: 'Leuning ontbreekt' },
   ]);

@@ -1,4 +1,5 @@
 import { isAllSent, type KeptReport } from '@incident/core/posters/outbox';
+import { useState } from 'react';
 import { Card } from '../components/kit/Card';
 import { ListRow } from '../components/kit/ListRow';
 import { useText } from '../i18n/useText';
@@ -12,9 +13,13 @@ const needsAttention = (report: KeptReport) => !isAllSent(report) || hasQuestion
 export function OwnReports({ needingAttention }: { needingAttention?: boolean }) {
   const t = useText('guest');
   const words = useText('vocabulary');
-  const reports = reportsIn(useKept())
+  const kept = reportsIn(useKept());
+  // One that goes while the page is open stays on top, so that its writer sees it arrive and does not write it again.
+  const [waited] = useState(() => kept.filter(needsAttention).map(({ receipt }) => receipt));
+  const isOnTop = (report: KeptReport) => waited.includes(report.receipt) || needsAttention(report);
+  const reports = kept
     .filter(({ state, written }) => state ?? written)
-    .filter((report) => needingAttention === undefined || needsAttention(report) === needingAttention);
+    .filter((report) => needingAttention === undefined || isOnTop(report) === needingAttention);
   if (reports.length === 0) return null;
 
   function standing(report: KeptReport): string {
