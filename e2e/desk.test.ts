@@ -76,7 +76,8 @@ test('the tables sort and follow the keyboard, and a change to a selection says 
   await page.getByRole('dialog').getByRole('radio', { name: 'Minor' }).click();
   await shown(page, '2 incidents changed').waitFor();
   await button(page, 'Close selected').click();
-  await button(page, 'Close 2 incidents').click();
+  await shown(page, 'Close 1 of 2 selected?').waitFor();
+  await button(page, 'Close 1 incident').click();
   await shown(page, '1 of 2 not changed').waitFor();
   expect(await page.getByTestId('refused-row').innerText()).toMatch(/Anchor[^]*action/);
   await screenshot('desk-refused');

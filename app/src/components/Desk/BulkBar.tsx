@@ -66,12 +66,18 @@ export function BulkBar({ selected, onSelect }: Props) {
   }
 
   async function close() {
-    const incomplete = selected.filter(
-      (one) => one.status !== 'closed' && isIncomplete(answersOf(one)),
-    ).length;
-    const text = incomplete ? t('incomplete', { count: incomplete }) : undefined;
-    if (await confirm({ title: t('closeQuestion', { count }), text, confirmLabel: t('close', { count }) }))
-      await run(() => drawnOnce(() => apply('close')));
+    const closing = selected.map(answersOf).filter((answers) => {
+      const plan = planFor('close', answers, format.language);
+      return 'edits' in plan && plan.edits.length > 0;
+    });
+    const incomplete = closing.filter(isIncomplete).length;
+    const question = {
+      title: t('closeQuestion', { some: closing.length, total: count }),
+      text: incomplete ? t('incomplete', { count: incomplete }) : undefined,
+      confirmLabel: t('close', { count: closing.length }),
+    };
+    // With nothing to close, only the reasons are left to show.
+    if (closing.length === 0 || (await confirm(question))) await run(() => drawnOnce(() => apply('close')));
   }
 
   const setter = (name: 'siteId' | 'category' | 'severity', options: readonly Option[]) =>
