@@ -263,6 +263,7 @@ test('an unsafe situation is recorded offline, counts on Home, and becomes an in
   await page.getByRole('dialog').getByRole('button', { name: 'Report incident' }).click();
   await shown(page, 'Received as number 1').waitFor();
   await seePhoto(page);
+  await button(page, 'Original observation').waitFor();
   await shown(worker.page, 'Raised to an incident').waitFor();
 
   await button(page, 'Delete').click();

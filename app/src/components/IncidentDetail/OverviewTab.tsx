@@ -27,6 +27,7 @@ import { GuestCard } from '../Posters/GuestCard';
 import { useGuestReport } from '../Posters/useGuestReport';
 import { DeadlineNotice } from '../Investigation/DeadlineNotice';
 import { SignRequest } from '../Investigation/SignRequest';
+import { RaisedFrom } from '../Observations/RaisedFrom';
 import { Delivery } from './Delivery';
 import { HeldOpenNotice } from './HeldOpenNotice';
 import { KeptColumns } from './KeptColumns';
@@ -54,6 +55,7 @@ export default function OverviewTab({ incident }: TabProps) {
   const isDraft = incident.status === 'draft';
   const mayEdit = canEditIncident(me, incident);
   const edit = () => navigation.navigate('QuickReport', { incidentId: id });
+  const fillIn = () => navigation.navigate('IncidentDetail', { id, tab: 'standard' });
 
   const followUp = can(me, 'investigate', incident) && isCounted(incident) && (
     <StatusCard incident={incident} />
@@ -63,6 +65,7 @@ export default function OverviewTab({ incident }: TabProps) {
     <>
       {!isInPane && followUp}
       {!placeInMain && <PlaceCard incident={incident} />}
+      <RaisedFrom incidentId={id} />
       {can(me, 'seeConfidential') && number !== undefined && (
         <PillButton
           variant="secondary"
@@ -90,7 +93,7 @@ export default function OverviewTab({ incident }: TabProps) {
       <Delivery incident={incident} />
       <HeldOpenNotice incident={incident} />
       <UrgentAnswer incident={incident} />
-      {can(me, 'seeInjuries') && <LegalFlags incident={incident} />}
+      {can(me, 'seeInjuries') && <LegalFlags incident={incident} onFillIn={fillIn} />}
       {can(me, 'seeInjuries') && <DeadlineNotice incident={incident} />}
       <SignRequest incident={incident} />
       {/* Beside the table, one report after another is judged without scrolling. */}

@@ -6,6 +6,7 @@ import { useDates } from '../../hooks/useDates';
 import { useMemberName } from '../../hooks/useMembers';
 import { useLanguage } from '../../i18n/language';
 import { useText } from '../../i18n/useText';
+import { useRecord } from '../../store/records';
 import { colors } from '../../theme';
 import { AccentCard } from '../kit/AccentCard';
 import { Badge } from '../kit/Badge';
@@ -19,13 +20,14 @@ export const ObservationCard = memo(function ObservationCard({ observation }: { 
   const dates = useDates();
   const navigation = useNavigation();
   const author = useMemberName(observation.authorUid);
+  const site = useRecord('site', observation.siteId);
   return (
     <AccentCard
       testID="observation-card"
       accent={colors.primary}
       title={observation.title}
       excerpt={observation.description}
-      meta={[dates.recent(observation.createdAt), author]}
+      meta={[dates.recent(observation.createdAt), site?.name, author]}
       onPress={() => navigation.navigate('ObservationDetail', { id })}
     >
       <SyncBadge entity="observation" id={id} />

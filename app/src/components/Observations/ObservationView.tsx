@@ -59,7 +59,7 @@ export function ObservationView({ observation }: { observation: Observation }) {
             [field('createdAt'), dates.full(observation.createdAt)],
             [t('author'), author],
             [field('siteId'), site?.name],
-            [field('address'), observation.address],
+            [field('address'), observation.address === site?.name ? undefined : observation.address],
             [field('reference'), observation.reference],
           ]}
         />

@@ -9,8 +9,14 @@ import { Notice } from '../kit/Notice';
 
 const NoticeSheet = lazy(() => import('./NoticeSheet'));
 
+type Props = {
+  incident: Incident;
+  /** Leads to the form, whose answers settle a flag that only asks for a check. */
+  onFillIn?: () => void;
+};
+
 /** The duties that nobody has recorded a notification or a reason for. For coordinators and admins. */
-export function LegalFlags({ incident }: { incident: Incident }) {
+export function LegalFlags({ incident, onFillIn }: Props) {
   const t = useText('formStatus');
   const language = useLanguage();
   const answers = useCaseAnswers(incident);
@@ -23,7 +29,10 @@ export function LegalFlags({ incident }: { incident: Incident }) {
           testID={`flag-${flag.duty.party}`}
           tone={flag.duty.reportable ? 'danger' : 'warning'}
           text={describeFlag(flag, language)}
-          action={{ label: t('recordNotice'), onPress: () => setParty(flag.duty.party) }}
+          action={[
+            ...(onFillIn && flag.level === 'check' ? [{ label: t('fillIn'), onPress: onFillIn }] : []),
+            { label: t('recordNotice'), onPress: () => setParty(flag.duty.party) },
+          ]}
         />
       ))}
       {party && (
