@@ -12,13 +12,7 @@ export function useSignOut(): () => Promise<void> {
     const unfinished = unfinishedReports().length;
     const question = {
       title: unsent ? t('signOutTitle', { count: unsent }) : t('unfinishedTitle', { count: unfinished }),
-      text: [
-        unsent && t('signOutText'),
-        unsent && unfinished && `${t('unfinishedTitle', { count: unfinished })}.`,
-        unfinished && t('unfinishedText'),
-      ]
-        .filter(Boolean)
-        .join(' '),
+      text: [unsent && t('signOutText'), unfinished && t('unfinishedText')].filter(Boolean).join('\n\n'),
       confirmLabel: t('signOutAnyway'),
       cancelLabel: t('staySignedIn'),
       danger: true,

@@ -56,7 +56,7 @@ export function AccidentRegister({ route, navigation }: ScreenProps<{ year?: str
           />
           <Row>
             <ResultCount count={shown.length} />
-            <RoundButton icon="download-outline" label={t('export')} onPress={() => setExporting(true)} />
+            <RoundButton icon="share-outline" label={t('export')} onPress={() => setExporting(true)} />
           </Row>
         </Row>
       }

@@ -22,9 +22,9 @@ export const adminGroups = [
   {
     title: phrase('admin', 'records'),
     rows: [
-      { screen: 'OrganisationSettings', icon: 'business-outline', title: phrase('admin', 'profile') },
+      { screen: 'OrganisationSettings', icon: 'business-outline', title: phrase('organisation', 'title') },
       { screen: 'Names', icon: 'git-merge-outline', title: phrase('names', 'title') },
-      { screen: 'Import', icon: 'document-attach-outline', title: phrase('incidentList', 'import') },
+      { screen: 'Import', icon: 'download-outline', title: phrase('incidentList', 'import') },
       { screen: 'Privacy', icon: 'shield-checkmark-outline', title: phrase('privacy', 'title') },
     ],
   },

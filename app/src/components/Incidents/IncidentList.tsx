@@ -138,7 +138,7 @@ export function IncidentList({ route, navigation, selection }: Props) {
           <ResultCount count={matches.length} />
           {can(me, 'import') && (
             <RoundButton
-              icon="document-attach-outline"
+              icon="download-outline"
               label={t('import')}
               onPress={() => navigation.navigate('Import')}
             />

@@ -23,7 +23,7 @@ export function AsReported({ incident }: { incident: Incident }) {
       {photoPaths.length > 0 && <PhotoGallery paths={photoPaths} />}
       <Stack gap="none">
         <AppText variant="caption">
-          {[dates.occurred(incident), site?.name, address].filter(Boolean).join(' · ')}
+          {[...new Set([dates.occurred(incident), site?.name, address])].filter(Boolean).join(' · ')}
         </AppText>
         {weather && <AppText variant="caption">{describeWeather(weather, language)}</AppText>}
       </Stack>

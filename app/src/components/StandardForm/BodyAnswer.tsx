@@ -1,4 +1,5 @@
 import { BODY_PARTS, bodyPartOf, hasSides, SIDES } from '@incident/core/forms/content/injury';
+import { capitalise } from '@incident/core/text/capitalise';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useFormat } from '../../i18n/useFormat';
@@ -56,7 +57,10 @@ export function BodyAnswer({ value, onAnswer, label, hint, error }: ControlProps
                 key={part}
                 many
                 label={t('sideOf', { part: phrase(name) })}
-                options={SIDES.map((side) => ({ value: `${part}_${side.code}`, label: phrase(side.label) }))}
+                options={SIDES.map((side) => ({
+                  value: `${part}_${side.code}`,
+                  label: capitalise(phrase(side.label)),
+                }))}
                 value={codes.filter((code) => code !== part && bodyPartOf(code) === part)}
                 onChange={(sided) => pickSides(part, sided)}
               />

@@ -80,6 +80,8 @@ function RefusedWork({ entry }: { entry: QueueEntry }) {
   const files = refusal?.code === 'file_lost' ? { photos: [] } : heldFiles(entry);
   const mayRetry = !awaits && refusal?.code !== 'deleted';
   const typed = lines.filter((line) => line.isTyped);
+  // Other words would meet the same refusal.
+  const isLocked = refusal?.code === 'incident_locked' || refusal?.code === 'incident_closed';
   const isNewIncident = creates && !isFile && change.entity === 'incident';
   // "Shared with" in a message would read as if it had happened.
   const isWorthPosting = files.photos.length > 0 || lines.some(({ field }) => field !== 'sharedWith');
@@ -124,7 +126,7 @@ function RefusedWork({ entry }: { entry: QueueEntry }) {
         <PillButton {...named(t('post'))} icon="chatbubble-outline" onPress={() => attempt.run(post)} />
       )}
       <Row wrap>
-        {mayRetry && typed.length > 0 && (
+        {mayRetry && !isLocked && typed.length > 0 && (
           <PillButton variant="secondary" style={styles.choice} {...named(common('edit'))} onPress={edit} />
         )}
         {mayRetry && (

@@ -99,7 +99,13 @@ export function Segments<Value extends string>({
                 }}
                 style={styles.segment}
               >
-                <View style={[styles.thumb, chosen && (proposed ? styles.proposed : styles.chosen)]}>
+                <View
+                  style={[
+                    styles.thumb,
+                    kind === 'tabs' && styles.tab,
+                    chosen && (proposed ? styles.proposed : styles.chosen),
+                  ]}
+                >
                   {option.icon && (
                     <Icon name={option.icon} size="sm" color={filled ? colors.onPrimary : colors.body} />
                   )}
@@ -145,6 +151,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm + space.xxs,
     borderRadius: radius.pill,
   },
+  // A reporter's four tabs fit a 360 px phone in Dutch.
+  tab: { paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.primary },
   proposed: { borderColor: colors.primary, borderWidth: size.outline, borderStyle: 'dashed' },
   pager: {
