@@ -13,7 +13,8 @@ import { z } from 'zod';
 import type { Capability } from '../../foundation/capability';
 import { documentFormats } from '../../foundation/documents/model';
 import { sendDocument } from '../../foundation/documents/send';
-import { eraseFindings } from './erase';
+import { weightOfRegister } from '../../foundation/records/registerWeight';
+import { eraseInSlices } from './eraseInSlices';
 import { findPeople, findPerson } from './find';
 import { personReport } from './personReport';
 import { dailyRetention, previewRetention, readRetention, retentionJob, setRetention } from './retention';
@@ -65,8 +66,11 @@ export const privacy: Capability = {
         },
       },
       async ({ actor, query, body }, reply) =>
-        sendDocument(services, reply, { name: 'personal-data', format: query.format }, () =>
-          personReport(services, actor.orgId, body),
+        sendDocument(
+          services,
+          reply,
+          { name: 'personal-data', format: query.format, weight: await weightOfRegister(db, actor.orgId) },
+          () => personReport(services, actor.orgId, body),
         ),
     );
 
@@ -74,7 +78,7 @@ export const privacy: Capability = {
       '/privacy/erasures',
       { config, schema: { tags, summary: 'Erase a person from the chosen findings', body: erasureSchema } },
       async ({ actor, body }, reply) => {
-        await writer.transact(actor.orgId, (write) => eraseFindings(write, actor, body.keys, body.terms));
+        await eraseInSlices(services, actor, body.keys, body.terms);
         return reply.code(204).send();
       },
     );

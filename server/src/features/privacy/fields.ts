@@ -3,14 +3,15 @@ import { labelIn } from '@incident/core/forms/definition';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { nameListOf } from '@incident/core/forms/names';
 import { kindOf } from '@incident/core/kinds/kinds';
+import { remembered } from '@incident/core/kpis/facts';
 import type { Mentions } from '@incident/core/privacy/mentions';
 import type { Capacity } from '@incident/core/privacy/protocol';
 import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import { ERASED } from '@incident/core/records/erasure';
 import type { ContactDetails } from '@incident/core/records/guest';
-import { id } from '@incident/core/records/values';
 import type { Language } from '@incident/core/text/languages';
 import { hasText, translator } from '@incident/core/text/translate';
+import { z } from 'zod';
 import type { Revision } from '../../foundation/records/erasure';
 
 // Which fields say who someone is, and which are free text. A new text field needs no entry here.
@@ -27,6 +28,12 @@ const identityFields: Partial<Record<Entity, Record<string, Capacity>>> = {
 
 export const entitiesWithIdentities = Object.keys(identityFields) as Entity[];
 
+export const holdsIdentity = (entity: string, field: string) =>
+  identityFields[entity as Entity]?.[field] !== undefined;
+
+/** Asked of every text in a register, where a schema would build an error for each. */
+const isId = (text: string) => z.regexes.guid.test(text);
+
 export interface Identity {
   capacity: Capacity;
   field: string;
@@ -39,7 +46,7 @@ function identityAt(record: AnyRecord, field: string, capacity: Capacity, value:
   const given = capacity === 'guest' ? (value as ContactDetails | undefined) : undefined;
   const details = [given?.phone, record.email, record.phone].filter((detail) => !!detail) as string[];
   const name = (given ? given.name : (value as string | undefined)) || details[0] || given?.company;
-  const isKnown = typeof name === 'string' && name !== ERASED && !id.safeParse(name).success;
+  const isKnown = typeof name === 'string' && name !== ERASED && !isId(name);
   return isKnown ? [{ capacity, field, name, details }] : [];
 }
 
@@ -89,7 +96,7 @@ function isTyped(library: FormLibrary, entity: Entity, field: string): boolean {
 /** A copy of the value, with each text in it passed through `revise`. */
 export function mapTexts(value: unknown, revise: (text: string) => string, isTyped = false): unknown {
   if (typeof value === 'string') {
-    const isCode = id.safeParse(value).success || (!isTyped && CODE.test(value));
+    const isCode = isId(value) || (!isTyped && CODE.test(value));
     return isCode ? value : revise(value);
   }
   if (Array.isArray(value)) return value.map((item) => mapTexts(item, revise, isTyped));
@@ -105,8 +112,7 @@ export function textsIn(value: unknown, isTyped = false): string[] {
   return texts;
 }
 
-/** Reads and rewrites the free text in one field. Undefined for a field that holds none. */
-export function wordingOf(library: FormLibrary, entity: Entity, field: string) {
+function findWording(library: FormLibrary, entity: Entity, field: string) {
   if (NO_WORDING.test(field)) return undefined;
   const typed = isTyped(library, entity, field);
   return {
@@ -116,6 +122,16 @@ export function wordingOf(library: FormLibrary, entity: Entity, field: string) {
       (value) =>
         mapTexts(value, (text) => mentions.masked(text), typed),
   };
+}
+
+type Wordings = Map<string, ReturnType<typeof findWording>>;
+const wordings = remembered((_library: FormLibrary): Partial<Record<Entity, Wordings>> => ({}));
+
+/** Reads and rewrites the free text in one field. Undefined for a field that holds none. */
+export function wordingOf(library: FormLibrary, entity: Entity, field: string) {
+  const known: Wordings = (wordings(library)[entity] ??= new Map());
+  if (!known.has(field)) known.set(field, findWording(library, entity, field));
+  return known.get(field);
 }
 
 /** Whether the field names a company, a place or a choice, by which incidents are counted. */

@@ -15,15 +15,16 @@ import { outsiderKey, readLooseTexts, readOutsiders } from './looseTexts';
 
 type Known = Omit<Identity, 'field'>;
 
-async function everyIdentity(db: Db, orgId: string, library: FormLibrary): Promise<Known[]> {
+async function findIdentities(db: Db, orgId: string, library: FormLibrary, fits: (one: Known) => boolean) {
   const found: Known[] = [];
   for (const entity of entitiesWithIdentities)
     for await (const { records } of scanRecords(db, orgId, entity))
-      for (const record of records) found.push(...identitiesIn(library, entity, record as never));
+      for (const record of records)
+        found.push(...identitiesIn(library, entity, record as never).filter(fits));
   const outsiders = await readOutsiders(db, orgId);
   return [
     ...found,
-    ...outsiders.map(({ email }): Known => ({ capacity: 'outsider', name: email, details: [] })),
+    ...outsiders.map(({ email }): Known => ({ capacity: 'outsider', name: email, details: [] })).filter(fits),
   ];
 }
 
@@ -31,13 +32,11 @@ async function everyIdentity(db: Db, orgId: string, library: FormLibrary): Promi
 export async function findPeople(db: Db, orgId: string, query: string): Promise<Person[]> {
   const wanted = wordsIn(query);
   const people = new Map<string, Person>();
-  for (const { capacity, name, details } of await everyIdentity(
-    db,
-    orgId,
-    await readFormLibrary(db, orgId),
-  )) {
+  const found = await findIdentities(db, orgId, await readFormLibrary(db, orgId), ({ name, details }) => {
     const known = [name, ...details].map((text) => wordsIn(text).join('')).join(' ');
-    if (wanted.length === 0 || !wanted.every((word) => known.includes(word))) continue;
+    return wanted.length > 0 && wanted.every((word) => known.includes(word));
+  });
+  for (const { capacity, name, details } of found) {
     const person = people.get(nameKey(name)) ?? { name, capacities: [], details: [] };
     people.set(nameKey(name), {
       name: person.name,
@@ -120,10 +119,11 @@ class Search {
     // Another member's name is theirs, whatever it contains.
     if (root.entity === 'member') return;
     for (const part of parts) {
-      const others = identitiesIn(library, part.entity, part.record).map(({ field }) => field);
+      const others = hasPart ? identitiesIn(library, part.entity, part.record).map(({ field }) => field) : [];
       for (const [field, values] of part.values) {
         const wording = wordingOf(library, part.entity, field);
-        if (!wording || own.has(keyOf(part, field)) || isEcho(bundle, part, field)) continue;
+        if (!wording || (own.size > 0 && own.has(keyOf(part, field))) || isEcho(bundle, part, field))
+          continue;
         const mentions = hasPart && !others.includes(field) ? this.inPart : this.whole;
         const [now = [], ...earlier] = values.map((value) => wording.textsIn(value));
         const found = this.mentionIn(now, mentions) ?? this.mentionIn(earlier.flat(), mentions, true);
@@ -143,7 +143,8 @@ class Search {
 /** Every place that holds this person's identity, and every text that names them, now or in its history. */
 export async function findPerson(db: Db, orgId: string, name: string, language: Language) {
   const library = await readFormLibrary(db, orgId);
-  const same = (await everyIdentity(db, orgId, library)).filter((one) => nameKey(one.name) === nameKey(name));
+  const wanted = nameKey(name);
+  const same = await findIdentities(db, orgId, library, (one) => nameKey(one.name) === wanted);
   // A short internal number would be found in every other text.
   const details = same.flatMap((one) => one.details).filter((detail) => detail.length > 6);
   const terms = [...new Set([name, ...same.map((one) => one.name), ...details])].slice(
