@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { mediaIdOf } from '@incident/core/device/entry';
-import { filesOf } from '@incident/core/kinds/kinds';
+import { entities, filesOf } from '@incident/core/kinds/kinds';
 import { Mentions } from '@incident/core/privacy/mentions';
 import { privacyLimits, type Capacity, type RetentionPreview } from '@incident/core/privacy/protocol';
 import type { Action } from '@incident/core/records/action';
@@ -27,6 +27,8 @@ import { isEcho } from './find';
 
 /** Reports wait for the lock no longer than this many take. */
 const INCIDENTS_PER_COMMIT = 20;
+const ROWS_AT_ONCE = 2000;
+const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
 
 /** They hold names that the product does not know as such, or did before they were emptied. */
 const HOLD_NAMES = ['standardFields.witnesses', 'keptColumns', 'personName'];
@@ -81,8 +83,8 @@ function withSources(incident: Bundle, all: readonly Bundle[]): Bundle {
 function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundle) {
   const { root, parts, writers } = bundle;
   const plan: Plan = new Map();
-  const everything = JSON.stringify(parts.map(({ values }) => [...values.values()]));
-  const involved = members.filter(({ uid }) => writers.has(uid) || everything.includes(uid));
+  const named = new Set(JSON.stringify(parts.map(({ values }) => [...values.values()])).match(ID));
+  const involved = members.filter(({ uid }) => writers.has(uid) || named.has(uid));
   const standIns = new Map(
     involved.map(({ uid }, index) => [uid, derivedId('stand-in', root.record.id, index)]),
   );
@@ -184,6 +186,28 @@ async function expire(write: OrgWrite, ids: readonly string[], before: string, s
     .execute();
 }
 
+/** The incidents of which anything was written after this version. */
+async function changedSince(db: Db, orgId: string, version: number): Promise<Set<string>> {
+  const ids = new Set<string>();
+  for (const entity of entities) {
+    for (let after = version; ; await setImmediate()) {
+      const rows = await db
+        .selectFrom('records')
+        .select(['id', 'parent_id', 'seq'])
+        .where('entity', '=', entity)
+        .where('org_id', '=', orgId)
+        .where('seq', '>', after)
+        .orderBy('seq')
+        .limit(ROWS_AT_ONCE)
+        .execute();
+      for (const { id, parent_id } of rows) ids.add(parent_id ?? id);
+      if (rows.length < ROWS_AT_ONCE) break;
+      after = rows.at(-1)!.seq;
+    }
+  }
+  return ids;
+}
+
 async function sweep({ db, clock, writer }: Services, orgId: string) {
   const retention = await readRetention(db, orgId);
   if (!retention) return;
@@ -195,15 +219,8 @@ async function sweep({ db, clock, writer }: Services, orgId: string) {
     .select('seq')
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  const changed = await db
-    .selectFrom('records')
-    .select(['id', 'parent_id'])
-    .where('org_id', '=', orgId)
-    .where('seq', '>', swept_seq)
-    .execute();
-  const changedIds = new Set(changed.map(({ id, parent_id }) => parent_id ?? id));
-  const sources = await findSources(db, orgId);
-  const hasChanged = (id: string) => [id, ...(sources.get(id) ?? [])].some((one) => changedIds.has(one));
+  // Before the first sweep all are due anyway.
+  const changedIds = swept_before ? await changedSince(db, orgId, swept_seq) : new Set();
   const due = (await findExpired(db, orgId, before))
     .filter(({ id, closedAt }) => closedAt >= swept_before || hasChanged(id))
     .map(({ id }) => id);

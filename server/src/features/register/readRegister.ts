@@ -28,6 +28,7 @@ import { serverBusy } from '../../foundation/heavyWork';
 import { readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
 import { listChildrenOfAll, listRecords, readInOrder, summariseRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
+import { textSharer } from '../../foundation/textSharer';
 
 export interface Register {
   /** Newest first. */
@@ -79,9 +80,11 @@ export async function readRegister(
 
   // Words are looked for later, with the people of each incident at hand.
   const mayMatch = incidentMatcher({ ...filter, q: undefined }, timeZone);
+  const share = textSharer();
   const all = await summariseRecords(db, orgId, 'incident', (incident) => {
-    const { id, number, occurredAt, createdAt, siteId } = incident;
-    const [month, counts] = [monthOf(dayIn(timeZone, occurredAt)), isCounted(incident)];
+    const { id, number, occurredAt, createdAt } = incident;
+    const [month, counts] = [share(monthOf(dayIn(timeZone, occurredAt))), isCounted(incident)];
+    const siteId = incident.siteId && share(incident.siteId);
     return { id, number, occurredAt, createdAt, siteId, month, counts, wanted: mayMatch(incident) };
   });
   const wording: Wording = {
