@@ -221,6 +221,8 @@ async function sweep({ db, clock, writer }: Services, orgId: string) {
     .executeTakeFirstOrThrow();
   // Before the first sweep all are due anyway.
   const changedIds = swept_before ? await changedSince(db, orgId, swept_seq) : new Set();
+  const sources = await findSources(db, orgId);
+  const hasChanged = (id: string) => [id, ...(sources.get(id) ?? [])].some((one) => changedIds.has(one));
   const due = (await findExpired(db, orgId, before))
     .filter(({ id, closedAt }) => closedAt >= swept_before || hasChanged(id))
     .map(({ id }) => id);
