@@ -314,8 +314,11 @@ export class RowReader {
 
     const accidentClass = category && Object.hasOwn(ACCIDENT_CLASSES, category) ? category : undefined;
 
+    // Not spread: adding to such a copy gives each row a shape of its own, which is slow and fills the heap.
+    const { title, description } = this.wording(row);
     const fields: Record<string, unknown> = {
-      ...this.wording(row),
+      title,
+      description,
       occurredAt,
       createdAt,
       status,

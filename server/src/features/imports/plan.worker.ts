@@ -62,6 +62,9 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   const targets = importTargets(setting);
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const table = await readTable(file, options, targets);
+  const fileHash = `${hash('sha256', file, 'base64url')}/${table.sheetsRead.join('/')}`;
+  // The pool holds the task to the end. Handed over to nobody, the file's bytes are freed before that.
+  structuredClone(bytes.buffer, { transfer: [bytes.buffer as ArrayBuffer] });
 
   const batches: PlannedBatch[] = [];
   const failures: RowPlace[] = [];
@@ -84,7 +87,6 @@ async function plan({ bytes, options, settings, forms, ...task }: PlanTask): Pro
   });
   if (waiting.rows.length > 0) packWaiting();
 
-  const fileHash = `${hash('sha256', file, 'base64url')}/${table.sheetsRead.join('/')}`;
   return { ...planned, options, failures, batches, fileHash };
 }
 

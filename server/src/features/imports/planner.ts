@@ -30,7 +30,7 @@ const pool = (maxMegabytes: number, idleMilliseconds: number) =>
 /** Reads files off the event loop. When a table outgrows its thread, the thread ends and not the server. */
 export function createPlanner({ db, now }: Services) {
   // Previews follow each other quickly. The thread of a large file ends at once, to give its memory back.
-  const [small, large] = [pool(64, 15_000), pool(208, 1)];
+  const [small, large] = [pool(64, 10_000), pool(208, 1)];
 
   async function planIn(threads: typeof small, { actor, spool, options }: ImportRequest) {
     const { settings, versions: forms } = await readFormLibrary(db, actor.orgId);

@@ -39,7 +39,7 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PROLOG = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** Places in `cellXfs`. */
-const styles = { plain: 0, heading: 1, moment: 2, day: 3 };
+const styles = { heading: 1, moment: 2, day: 3 };
 const STYLES = `<styleSheet ${MAIN}>\
 <numFmts count="2"><numFmt numFmtId="164" formatCode="yyyy-mm-dd hh:mm"/><numFmt numFmtId="165" formatCode="yyyy-mm-dd"/></numFmts>\
 <fonts count="2"><font><sz val="12"/><name val="Calibri"/></font><font><b/><sz val="12"/><name val="Calibri"/></font></fonts>\
@@ -49,12 +49,16 @@ const STYLES = `<styleSheet ${MAIN}>\
 <xf numFmtId="164" fontId="0" applyNumberFormat="1"/><xf numFmtId="165" fontId="0" applyNumberFormat="1"/></cellXfs>\
 </styleSheet>`;
 
-function textCell(address: string, text: string, style = styles.plain): string {
+function textCell(address: string, text: string, style?: number): string {
   const safe = escapeXml(text.length > LONGEST_TEXT ? shorten(text, LONGEST_TEXT) : text).replace(
     NEEDS_ESCAPE,
     (unit) => `_x${unit.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
-  return `<c r="${address}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${safe}</t></is></c>`;
+  const [styled, spaced] = [
+    style ? ` s="${style}"` : '',
+    /^\s|\n|\s$/.test(safe) ? ' xml:space="preserve"' : '',
+  ];
+  return `<c r="${address}"${styled} t="inlineStr"><is><t${spaced}>${safe}</t></is></c>`;
 }
 
 function cell(address: string, value: WorksheetValue, { daysOnly }: WorksheetColumn): string {
