@@ -7,7 +7,7 @@ import { causesOf, untickEdits } from '../src/investigation/causes';
 import { deadlineIn, deadlineOf, isPending, reminderOf } from '../src/investigation/deadline';
 import { looseEndsOf } from '../src/investigation/looseEnds';
 import { causesWithoutMeasure, measuresOf } from '../src/investigation/measures';
-import { enteredSignoff, signatureOf, signoffsOf } from '../src/investigation/signoffs';
+import { enteredSignoff, signatureOf, signoffsOf, standing } from '../src/investigation/signoffs';
 import { timelineOf } from '../src/investigation/timeline';
 import { inquiryId } from '../src/records/investigation';
 import { openCase } from './support/forms';
@@ -310,4 +310,17 @@ test('closing lists open flags, unverified actions, causes without a measure and
     unanswered: ['Loose sheet'],
     openQuestions: expect.arrayContaining(['Causes: Root causes']),
   });
+});
+
+test('asking again hides no refusal, and a signature ends it', () => {
+  const request = (id, day, more) => ({
+    id,
+    ownerUid: 'dora',
+    createdAt: `2027-01-0${day}T09:00:00Z`,
+    ...more,
+  });
+  const declined = request('declined', 1, { declineReason: 'The cause is wrong' });
+  const shown = (...all) => standing(all).map(({ id }) => id);
+  expect(shown(declined, request('again', 2))).toEqual(['declined', 'again']);
+  expect(shown(declined, request('again', 2, { signed: true }))).toEqual(['again']);
 });

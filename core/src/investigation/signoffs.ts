@@ -1,5 +1,5 @@
 import type { CaseFile } from '../forms/caseFile';
-import type { Signoff } from '../records/investigation';
+import { isUnanswered, type Signoff } from '../records/investigation';
 import { can, type Viewer } from '../rules/permissions';
 import type { Edit } from '../sync/protocol';
 import { formatDate } from '../text/format';
@@ -21,11 +21,13 @@ const inOrder = (signoffs: readonly Signoff[] = []) =>
 export const lastSignature = ({ signoffs }: CaseFile) =>
   inOrder(signoffs?.filter(({ signed }) => signed)).at(-1);
 
-/** Each member's last signature, and a request that came after it. */
+/** Each member's last signature, and the refusals and the request that came after it. */
 export function standing(signoffs: readonly Signoff[] | undefined): Signoff[] {
   const all = inOrder(signoffs);
   const isOutdone = (one: Signoff, index: number) =>
-    all.slice(index + 1).some((later) => later.ownerUid === one.ownerUid && (later.signed || !one.signed));
+    all
+      .slice(index + 1)
+      .some((later) => later.ownerUid === one.ownerUid && (later.signed || isUnanswered(one)));
   return all.filter((one, index) => !isOutdone(one, index));
 }
 

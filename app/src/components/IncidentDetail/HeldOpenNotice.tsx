@@ -14,7 +14,12 @@ export function HeldOpenNotice({ incident }: { incident: Incident }) {
     .sort((a, b) => compareCodes(a.createdAt, b.createdAt))
     .at(-1)?.note;
   if (incident.pendingClosure)
-    return <Notice text={t('closureWaits', { date: dates.full(incident.pendingClosure.closedAt) })} />;
+    return (
+      <Notice
+        text={t('closureWaits')}
+        title={t('wasClosed', { date: dates.full(incident.pendingClosure.closedAt) })}
+      />
+    );
   if (incident.status !== 'actions_open' || last?.kind !== 'reopened' || !last.byRule) return null;
   return <Notice tone="warning" text={t('heldOpen', { title: last.actionTitle })} />;
 }
