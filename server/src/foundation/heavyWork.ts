@@ -1,11 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
 import type { FastifyReply } from 'fastify';
 import PQueue from 'p-queue';
+import { endIdleThreads } from './workerPool';
 
-/**
- * The lanes are the server's memory budget: what may run at once in all of them together, and an idle server,
- * fit in 700 MB. There are three so that an import of a minute holds up neither a photo nor a document.
- */
+/** Three, so that an import of a minute need hold up neither a photo nor a document. `megabytes` is per turn. */
 export const lanes = {
   /** A large import, spreadsheet or image. */
   large: { megabytes: 280, atOnce: 1, placesPerOrganisation: 8, places: 32 },
@@ -16,6 +15,11 @@ export const lanes = {
 } as const;
 
 export type Weight = keyof typeof lanes;
+
+/** What the server may use, less what the small lane may add at any time. */
+const SHARED_MEGABYTES = 700 - lanes.small.atOnce * lanes.small.megabytes;
+/** After this long, work is taken to hold all the memory that it is going to. */
+const GROWING_MILLISECONDS = 15_000;
 
 /** Every release of the app sends again after this code. */
 export const serverBusy = () => new Refusal('too_many_requests', { reason: 'server_busy' });
@@ -78,6 +82,12 @@ export class HeavyWork {
     small: new Lane(lanes.small),
   };
 
+  /** The medium and large work that runs, with what the process may come to use by it. */
+  private readonly running = new Set<{ since: number; ceiling: number; ended: Promise<unknown> }>();
+
+  /** Caches, idle threads and what the allocator keeps all count, so it is measured and not added up. */
+  megabytesInUse = () => process.memoryUsage.rss() / 1e6;
+
   /** Refuses when the line is full, as `run` would: for a route to ask before it takes in a large body. */
   requireRoom(weight: Weight, orgId: string): void {
     this.lanes[weight].requireRoom(orgId);
@@ -85,6 +95,33 @@ export class HeavyWork {
 
   /** `signal` gives up the place in line; work that has begun goes on. Work must not ask for a second turn. */
   run<Result>(weight: Weight, orgId: string, work: () => Promise<Result>, signal?: AbortSignal) {
-    return this.lanes[weight].run(orgId, work, signal);
+    const start = weight === 'small' ? work : () => this.whenItFits(lanes[weight].megabytes, work, signal);
+    return this.lanes[weight].run(orgId, start, signal);
+  }
+
+  /** Medium and large work run side by side while there is memory for both, and otherwise one after the other. */
+  private async whenItFits<Result>(megabytes: number, work: () => Promise<Result>, signal?: AbortSignal) {
+    for (const other of this.running) {
+      const expected = () =>
+        Math.max(
+          this.megabytesInUse(),
+          performance.now() - other.since < GROWING_MILLISECONDS ? other.ceiling : 0,
+        );
+      while (this.running.has(other) && expected() + megabytes > SHARED_MEGABYTES) {
+        await Promise.race([other.ended, sleep(250)]);
+        if (signal?.aborted) throw serverBusy();
+      }
+    }
+    let end = () => {};
+    const ended = new Promise<void>((resolve) => (end = resolve));
+    const turn = { since: performance.now(), ceiling: this.megabytesInUse() + megabytes, ended };
+    this.running.add(turn);
+    try {
+      if (turn.ceiling > SHARED_MEGABYTES) await endIdleThreads();
+      return await work();
+    } finally {
+      this.running.delete(turn);
+      end();
+    }
   }
 }

@@ -14,6 +14,12 @@ export interface WorkerPool<Task, Result> {
   close(): Promise<void>;
 }
 
+/** How to end each pool whose threads wait for a next task. */
+const idle = new Set<() => Promise<void>>();
+
+/** Gives their memory back now. The next task starts a new thread. */
+export const endIdleThreads = () => Promise.all([...idle].map((close) => close()));
+
 /**
  * Runs the default export of a `*.worker.ts` file, named from `server/src`, off the event loop.
  * Threads start at the first task and stop when idle, so they cost an idle server nothing.
@@ -29,6 +35,14 @@ export function workerPool<Task, Result>(
       }
     : { filename: new URL(`${path.basename(file, '.ts')}.js`, import.meta.url).href };
   let pool: Promise<Piscina<Task, Result>> | undefined;
+  let tasks = 0;
+
+  async function close() {
+    const closing = pool;
+    pool = undefined;
+    idle.delete(close);
+    await (await closing)?.destroy();
+  }
 
   return {
     async run(task, options) {
@@ -41,15 +55,18 @@ export function workerPool<Task, Result>(
             // Where cores are scarce, requests go before background work.
             niceIncrement: 10,
             idleTimeout: idleMilliseconds,
-            resourceLimits: { maxOldGenerationSizeMb: maxMegabytes },
+            // By default each thread keeps 48 MB for new objects alone.
+            resourceLimits: { maxOldGenerationSizeMb: maxMegabytes, maxYoungGenerationSizeMb: 12 },
           }),
       );
-      return (await pool).run(task, options);
+      idle.delete(close);
+      tasks++;
+      try {
+        return await (await pool).run(task, options);
+      } finally {
+        if (--tasks === 0) idle.add(close);
+      }
     },
-    async close() {
-      const closing = pool;
-      pool = undefined;
-      await (await closing)?.destroy();
-    },
+    close,
   };
 }

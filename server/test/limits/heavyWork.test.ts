@@ -2,8 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { HeavyWork, type Weight } from '../../src/foundation/heavyWork';
 
-function setUp() {
+function setUp(megabytesInUse = 150) {
   const heavy = new HeavyWork();
+  heavy.megabytesInUse = () => megabytesInUse;
   const started: string[] = [];
   const ends = new Map<string, () => void>();
   /** The first letter of a name is the organisation. */
@@ -32,6 +33,18 @@ test('lighter work does not wait for large work', () => {
   void ask('a2', undefined, 'medium');
   void ask('a3', undefined, 'small');
   expect(started).toEqual(['a1', 'a2', 'a3']);
+});
+
+test('when memory is short, medium and large work alternate, and small work goes on', async () => {
+  const { started, ask, endLatest } = setUp(400);
+  void ask('a photo', undefined, 'small');
+  for (const name of ['a1', 'a2']) void ask(name);
+  for (const name of ['b1', 'b2']) void ask(name, undefined, 'medium');
+  void ask('b photo', undefined, 'small');
+  await setImmediate();
+  expect(started).toEqual(['a photo', 'b photo', 'a1']);
+  for (let turn = 0; turn < 3; turn++) await endLatest();
+  expect(started).toEqual(['a photo', 'b photo', 'a1', 'b1', 'a2', 'b2']);
 });
 
 test('a full line is refused with the code that devices retry, but never an organisation without work', async () => {

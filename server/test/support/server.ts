@@ -37,6 +37,8 @@ export async function startTestServer({
     running: () => now() + ahead,
     installedAt,
   });
+  // This process also holds the test, whose memory must not decide what the server does.
+  server.services.heavyWork.megabytesInUse = () => 150;
   let stopped: Promise<void> | undefined;
   const stop = () => (stopped ??= server.close());
   return {

@@ -59,6 +59,11 @@ async function removeRows(db: Db, orgId: string) {
   // The tokens of release 0.1.0 name no member themselves, and their devices must still hear of the removal.
   for (const { name } of tables.filter((one) => has(one, 'org_id') && one.name !== 'early_tokens'))
     await sql`delete from ${sql.table(name)} where org_id = ${orgId}`.execute(db);
+  await db
+    .deleteFrom('store_info')
+    .where('name', '=', 'first organisation')
+    .where('value', '=', orgId)
+    .execute();
 }
 
 /** Gives the number of files that could not be removed now. The server goes on trying those. */

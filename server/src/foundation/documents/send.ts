@@ -7,13 +7,13 @@ import { workerPool } from '../workerPool';
 import { documentContentTypes, type DocumentFormat, type DocumentModel } from './model';
 import { sendSpooled } from './sendSpooled';
 
-const pool = (maxMegabytes: number, idleMilliseconds?: number) =>
+const pool = (maxMegabytes: number, idleMilliseconds: number) =>
   workerPool<{ model: DocumentModel; format: DocumentFormat }, Uint8Array>(
     'foundation/documents/render.worker.ts',
     { maxMegabytes, idleMilliseconds },
   );
 // The thread of a large document ends at once, to give its memory back.
-const renderers = { medium: pool(96), large: pool(240, 1) };
+const renderers = { medium: pool(96, 15_000), large: pool(240, 1) };
 
 export const closeRenderers = () => Promise.all(Object.values(renderers).map((one) => one.close()));
 

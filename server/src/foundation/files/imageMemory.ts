@@ -7,7 +7,7 @@ const MEGABYTE = 1024 * 1024;
 /** The working space of any image, with a result of 1600 px. */
 const WORKING_MEGABYTES = 15;
 /** Per pixel, for the formats whose decoder holds the whole frame. */
-const frameBytes: Record<string, number> = { webp: 5, gif: 7, heif: 20 };
+const frameBytes: Record<string, number> = { webp: 5, gif: 7, heif: 19 };
 const WEBP_ENCODER_BYTES = 20;
 /** A PNG streams through this many rows. Without shrinking as it is read, so does a JPEG through a third. */
 const ROWS_HELD = 3000;

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import type { FileStore } from './fileStore';
 import { isWholeImage } from './inspect';
 import type { MediaRow } from './tables';
@@ -24,7 +23,7 @@ async function isSound(row: MediaRow, bytes: Buffer): Promise<boolean> {
 export async function examineFile(files: FileStore, row: MediaRow): Promise<Examined> {
   const stream = await files.open(row.file_key);
   if (!stream) return { fault: 'missing' };
-  const bytes = await buffer(stream);
+  const bytes = Buffer.concat(await stream.toArray());
   return (await isSound(row, bytes)) ? { bytes } : { fault: 'damaged' };
 }
 
