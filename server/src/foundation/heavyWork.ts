@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
 import type { FastifyReply } from 'fastify';
 import PQueue from 'p-queue';
+import { returnFreedMemory, stopHoarding } from './allocator';
 import { endIdleThreads } from './workerPool';
 
 /** Three, so that an import of a minute need hold up neither a photo nor a document. `megabytes` is per turn. */
@@ -95,6 +96,7 @@ export class HeavyWork {
 
   /** `signal` gives up the place in line; work that has begun goes on. Work must not ask for a second turn. */
   run<Result>(weight: Weight, orgId: string, work: () => Promise<Result>, signal?: AbortSignal) {
+    void stopHoarding();
     const start = weight === 'small' ? work : () => this.whenItFits(lanes[weight].megabytes, work, signal);
     return this.lanes[weight].run(orgId, start, signal);
   }
@@ -117,7 +119,7 @@ export class HeavyWork {
     const turn = { since: performance.now(), ceiling: this.megabytesInUse() + megabytes, ended };
     this.running.add(turn);
     try {
-      if (turn.ceiling > SHARED_MEGABYTES) await endIdleThreads();
+      if (turn.ceiling > SHARED_MEGABYTES) await endIdleThreads().then(returnFreedMemory);
       return await work();
     } finally {
       this.running.delete(turn);

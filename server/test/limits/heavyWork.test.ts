@@ -41,9 +41,10 @@ test('when memory is short, medium and large work alternate, and small work goes
   for (const name of ['a1', 'a2']) void ask(name);
   for (const name of ['b1', 'b2']) void ask(name, undefined, 'medium');
   void ask('b photo', undefined, 'small');
-  await setImmediate();
+  const startedAre = (count: number) => expect.poll(() => started.length, { timeout: 30_000 }).toBe(count);
+  await startedAre(3);
   expect(started).toEqual(['a photo', 'b photo', 'a1']);
-  for (let turn = 0; turn < 3; turn++) await endLatest();
+  for (const count of [4, 5, 6]) await endLatest().then(() => startedAre(count));
   expect(started).toEqual(['a photo', 'b photo', 'a1', 'b1', 'a2', 'b2']);
 });
 
