@@ -58,5 +58,9 @@ test('Home and the report form work while a large copy is read, and no list show
   await shown(page, 'Received as number 1201').waitFor();
   await button(page, 'Back').click();
   await shown(page, '1,201 results').waitFor();
+
+  // Opened directly, Charts works its figures out in slices first.
+  await page.goto('/charts?from=2022-01-01&to=2022-12-31');
+  await page.getByTestId('tile-nearMissRatio').getByText('0 of 365').waitFor();
   expect(device.errors).toEqual([]);
 });
