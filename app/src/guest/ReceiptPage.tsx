@@ -24,13 +24,24 @@ import { useTime } from './useTime';
 
 type Props = { report: KeptReport };
 
-function SendNow({ report, label }: Props & { label: string }) {
+function SendNow({ report, label, failure }: Props & { label: string; failure?: string }) {
+  const [hasTried, setTried] = useState(false);
   const [isBusy, setBusy] = useState(false);
   function send() {
+    setTried(true);
     setBusy(true);
     void outbox.deliver(report.receipt).then(() => setBusy(false));
   }
-  return <PillButton label={label} busy={isBusy || !report.problem} onPress={send} />;
+  return (
+    <>
+      <PillButton label={label} busy={isBusy || !report.problem} onPress={send} />
+      {hasTried && !isBusy && failure && (
+        <AppText role="alert" variant="caption">
+          {failure}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 function NotSent({ report }: Props) {
@@ -57,7 +68,13 @@ function NotSent({ report }: Props) {
       />
       <Card title={report.title}>
         {!!written?.draft.description && <AppText selectable>{written.draft.description}</AppText>}
-        {!isStranded && <SendNow report={report} label={t('sendNow')} />}
+        {!isStranded && (
+          <SendNow
+            report={report}
+            label={t('sendNow')}
+            failure={problem && !isRefused ? describe(problem) : undefined}
+          />
+        )}
         {isRefused && !isWriting && <PillButton variant="text" label={common('edit')} onPress={edit} />}
       </Card>
     </>
