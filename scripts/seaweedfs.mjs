@@ -1,16 +1,13 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { homedir, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { freePorts } from './freePort.mjs';
-import { folderWith } from './paths.mjs';
+import { cachePath, folderWith } from './paths.mjs';
 
-const CACHE = path.join(
-  process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache'),
-  'incident-server/seaweedfs',
-);
+const CACHE = cachePath('seaweedfs');
 const BUCKET = 'incident-tests';
 const START_SECONDS = 120;
 

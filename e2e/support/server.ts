@@ -28,9 +28,12 @@ const isHealthy = (url: string) =>
   );
 
 /** Runs the built product on an empty store. It gets `settings` and none of the caller's own. */
-export async function startServer(settings: Record<string, string> = {}): Promise<RunningServer> {
-  const main = fromRoot('dist/server/main.js');
-  if (!existsSync(main) || !existsSync(fromRoot('dist/web/index.html'))) {
+export async function startServer(
+  settings: Record<string, string> = {},
+  root = fromRoot(''),
+): Promise<RunningServer> {
+  const main = path.join(root, 'dist/server/main.js');
+  if (!existsSync(main) || !existsSync(path.join(root, 'dist/web/index.html'))) {
     throw new Error('Nothing is built yet. Run `npm run build` first.');
   }
   const scratch = await mkdtemp(path.join(tmpdir(), 'incident-e2e-'));

@@ -1,21 +1,15 @@
 // The store was written by release 0.1.0. Each member's device had pulled everything; then the admin unshared
 // "Unshared", deleted "Deleted" and took "Reassigned" from its owner, and none of the devices had heard.
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { moveToPostgres } from '../../src/commands/move';
-import { packagePath } from '../../src/foundation/packagePath';
-import { emptyStore, serve, settingsOf } from '../operations/support';
+import { serve } from '../operations/support';
 import { TestMember } from '../support/client';
 import { Replica } from '../support/replica';
+import { fileOf, readStored, storeOf } from './open';
 
-const fileOf = (name) => packagePath(`server/test/releases/0.1.0/${name}`);
-const { writtenAt, siteId, members } = JSON.parse(readFileSync(fileOf('access.json'), 'utf8'));
+const { writtenAt, siteId, members } = readStored('0.1.0', 'access.json');
 
 async function upgrade() {
-  const env = await emptyStore();
-  execFileSync('tar', ['-xzf', fileOf('access.tar.gz'), '-C', env.DATA_DIR]);
-  if (env.DATABASE_URL) await moveToPostgres(settingsOf(env));
+  const env = await storeOf(fileOf('0.1.0', 'access.tar.gz'));
   const clockAhead = writtenAt - Date.now();
   const { url } = await serve(env, () => Date.now() + clockAhead);
   return (name) => new TestMember(url, members[name].signedIn);

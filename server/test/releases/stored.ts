@@ -15,6 +15,13 @@ export interface Expected {
   sharePath: string;
   inviteCode: string;
   webhookSecret: string;
+  /** Since 0.2.0. */
+  supervisor: SignedIn;
+  /** A coordinator with an authenticator. */
+  twoFactor: { email: string; key: string; recoveryCode: string };
+  posterToken: string;
+  /** Opens the report that came by that poster. */
+  receipt: string;
 }
 
 /** `device.json`: a reporter's phone, offline with work in hand. */

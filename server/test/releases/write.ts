@@ -13,7 +13,8 @@ import { readSettings } from '../../src/foundation/settings';
 import { addWebhook, allowLoopback, keyClient } from '../outbound/setUp';
 import { registerAdmin } from '../support/client';
 import { temporaryFolder } from '../support/store';
-import { fillDevice, fillStore } from './fill';
+import { fillDevice, fillInvestigation, fillPeople, fillStore } from './fill';
+import { writeDump } from './postgresDump';
 import type { Expected } from './stored';
 
 const folder = packagePath(`server/test/releases/${readVersion()}`);
@@ -24,7 +25,8 @@ const settings = readSettings({ PORT: '0', LOG_LEVEL: 'error', DATA_DIR, ...allo
 const server = await startServer(settings);
 const admin = await registerAdmin(server.url);
 const reporter = await admin.invite('reporter');
-const { incidentId, files } = await fillStore(admin, reporter);
+const { incidentId, siteId, files } = await fillStore(admin, reporter);
+await fillInvestigation(admin, incidentId, siteId);
 await findOverdueActions.run(server.services);
 
 // Switched off, so that no later run calls a port that is no longer ours.
@@ -39,8 +41,9 @@ const invite = await admin.ok<{ code: string }>('POST', '/invites', { role: 'coo
 const { links } = await admin.ok<{ links: [{ url: string }] }>('POST', `/incidents/${incidentId}/share`, {
   emails: ['client@example.com'],
 });
-await server.services.jobs.drain();
 const device = await fillDevice(reporter);
+const people = await fillPeople(admin, siteId);
+await server.services.jobs.drain();
 
 const addresses = [
   '/webhooks',
@@ -62,6 +65,7 @@ const expected: Expected = {
   sharePath: new URL(links[0].url).pathname,
   inviteCode: invite.code,
   webhookSecret: webhook.secret,
+  ...people,
 };
 await server.close();
 const absent = entities.filter((entity) => !expected.records[entity]?.length);
@@ -70,6 +74,7 @@ if (absent.length > 0) throw new Error(`Add a record of these kinds to fill.ts: 
 await mkdir(folder);
 await backUp(settings, path.join(folder, 'backup.tar.gz'));
 execFileSync('tar', ['-czf', path.join(folder, 'data.tar.gz'), 'incidents.db', 'media'], { cwd: DATA_DIR });
+await writeDump(path.join(folder, 'data.tar.gz'));
 await writeFile(path.join(folder, 'expected.json'), JSON.stringify(expected, null, 2));
 await writeFile(path.join(folder, 'device.json'), JSON.stringify(device, null, 2));
 await rm(DATA_DIR, { recursive: true });
