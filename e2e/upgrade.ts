@@ -37,7 +37,7 @@ async function send(page: Page) {
   await page.getByTestId('delivery').waitFor();
 }
 
-async function workAsReporter({ page }: Device, { ladder, action }) {
+async function workAsReporter({ page }: Device, { ladder }) {
   await beginOldReport(page, 'Sling tore');
   await addPhoto(page, 301);
   await addPhoto(page, 302);
