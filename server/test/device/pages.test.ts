@@ -100,6 +100,17 @@ test('a device finds the text of each record in a page, also where the server hi
   }
 });
 
+test('stored records travel in ASCII, and every script arrives as it was typed', async () => {
+  const admin = await registerAdmin(server.url);
+  const title = 'Łukasz, café, سقالة 🦺 \\u0141';
+  const id = await admin.report({ title });
+  const { bytes } = await admin.request('GET', '/sync');
+  expect(bytes.toString()).toContain(String.raw`"title":"\u0141ukasz, caf\u00e9, \u0633`);
+  const device = await TestDevice.synced(admin);
+  await device.restart();
+  expect(device.incident(id)?.title).toBe(title);
+});
+
 test('a sync that begins while the answer to a push is on its way brings what happened since', async () => {
   const admin = await registerAdmin(server.url);
   const phone = await TestDevice.synced(admin);

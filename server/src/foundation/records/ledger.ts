@@ -11,6 +11,7 @@ import { channelOf, channelsOf, holdersOf, type Channel, type Holder } from './c
 import { checksumOf } from './checksum';
 import type { StoredEntry } from './history';
 import { PendingRows } from './pendingRows';
+import { storedJsonOf } from './storedJson';
 import type { Held, WorkingSet } from './workingSet';
 
 export interface Counters {
@@ -141,7 +142,7 @@ export class Ledger {
 
     const channel = channelOf(entity, latest);
     const wasInvolved = channel === 'involved' || (before && channelOf(entity, before) === 'involved');
-    const data = after ? Buffer.from(JSON.stringify(after)) : null;
+    const data = after ? storedJsonOf(after) : null;
     this.rows.records.set(held.createdSeq, {
       id,
       org_id: this.orgId,
