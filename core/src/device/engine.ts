@@ -94,7 +94,7 @@ export class SyncEngine {
     this.puller = new Puller(parts);
     this.pusher = new Pusher(parts, this.puller);
     this.uploader = new Uploader(parts);
-    this.whenRead = this.status.current.reading ? this.readRest() : Promise.resolve();
+    this.whenRead = this.status.isReading ? this.readRest() : Promise.resolve();
     // Whoever waits for it hears of a failure.
     this.whenRead.catch(() => undefined);
   }
@@ -295,7 +295,7 @@ export class SyncEngine {
   }
 
   private track<T>(task: () => Promise<T>): Promise<T> {
-    return this.trackAtOnce(this.status.current.reading ? () => this.whenRead.then(task) : task);
+    return this.trackAtOnce(this.status.isReading ? () => this.whenRead.then(task) : task);
   }
 
   private async trackAtOnce<T>(task: () => Promise<T>): Promise<T> {

@@ -51,6 +51,11 @@ export class StatusBoard {
     return (this.snapshot ??= this.summarise());
   }
 
+  /** Known without going through the queue. */
+  get isReading(): boolean {
+    return this.activity.reading !== undefined;
+  }
+
   private summarise(): SyncStatus {
     const { syncing, failure } = this.activity;
     const unsynced = new Map<string, UnsyncedRecord>();
