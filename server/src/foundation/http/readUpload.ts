@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { finished } from 'node:stream';
 import { Refusal } from '@incident/core/problems';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -28,7 +29,8 @@ export async function takeUpload<File>(
   maxFileBytes: number,
   take: (part: MultipartFile) => Promise<File>,
 ): Promise<Upload<File>> {
-  if (!request.isMultipart()) throw new Refusal('malformed');
+  // The parser would wait for ever for a sender who has already hung up.
+  if (!request.isMultipart() || request.raw.destroyed) throw new Refusal('malformed');
   if (Number(request.headers['content-length']) > maxFileBytes + envelopeBytes)
     throw fileTooLarge(maxFileBytes);
 
@@ -37,7 +39,11 @@ export async function takeUpload<File>(
   try {
     for await (const part of request.parts({ limits: { fileSize: maxFileBytes } })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = await take(part);
+      else {
+        // The parser itself does not end a file that is over the limit when its sender hangs up.
+        finished(request.raw, (error) => error && part.file.destroy());
+        file = await take(part);
+      }
     }
   } catch (error) {
     // Left unread, the rest of the body would hold up the next request on this connection.
