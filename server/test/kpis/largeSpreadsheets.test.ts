@@ -53,8 +53,21 @@ test.each(['csv', 'xlsx'])('%s that fails half-way is an error, and the next one
 });
 
 test('a workbook keeps any text, and cuts what Excel cannot open', async () => {
-  const texts = ['<b> & "c"', 'bell\u0007 and\r\nreturn', '_x0041_', '😀 \uffff', 'y'.repeat(40_000)];
+  const texts = [
+    '<b> & "c"',
+    'bell\u0007 and\r\nreturn',
+    '_x0041_',
+    'scan_x1080\r\nnext',
+    '😀 \uffff',
+    'y'.repeat(40_000),
+  ];
   const [{ sheet, data }] = await readXlsxFile(await workbook(oneColumn, [texts.map((text) => [text])]));
   expect(sheet).toBe('R&D');
   expect(data.flat()).toEqual(['Text', ...texts.slice(0, -1), `${'y'.repeat(32_766)}…`]);
+});
+
+test('a cell is cut as Excel counts, where an emoji is two, and never through one', async () => {
+  const texts = ['😀'.repeat(20_000), `y${'😀'.repeat(20_000)}`];
+  const [{ data }] = await readXlsxFile(await workbook(oneColumn, [texts.map((text) => [text])]));
+  expect(data.flat()).toEqual(['Text', `${'😀'.repeat(16_383)}…`, `y${'😀'.repeat(16_382)}…`]);
 });

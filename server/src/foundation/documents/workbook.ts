@@ -1,7 +1,6 @@
 import { Readable, type PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { columnLetters, UNIX_EPOCH_SERIAL } from '@incident/core/spreadsheet/addresses';
-import { shorten } from '@incident/core/text/excerpt';
 import { DAY } from '@incident/core/time/calendar';
 import escapeXml from 'escape-html';
 
@@ -28,10 +27,10 @@ export interface Worksheet {
   parts: AsyncIterable<WorksheetValue[][]> | Iterable<WorksheetValue[][]>;
 }
 
-/** Excel calls a file with a longer cell damaged. */
+/** Excel calls a file with a longer cell damaged. It counts as `length` does, so an emoji is two. */
 const LONGEST_TEXT = 32_767;
 /** What XML cannot hold, and what would be read as the escape for it. */
-const NEEDS_ESCAPE = /[^\t\n -\ufffd]|_(?=x[\da-f]{4}_)/gi;
+const NEEDS_ESCAPE = /[^\t\n -\ufffd]|_(?=x[\da-f]{4}(?:_|[^\t\n -\ufffd]))/gi;
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
@@ -49,8 +48,11 @@ const STYLES = `<styleSheet ${MAIN}>\
 <xf numFmtId="164" fontId="0" applyNumberFormat="1"/><xf numFmtId="165" fontId="0" applyNumberFormat="1"/></cellXfs>\
 </styleSheet>`;
 
+const fitted = (text: string) =>
+  text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT - 1).replace(/[\ud800-\udbff]$/, '')}…` : text;
+
 function textCell(address: string, text: string, style?: number): string {
-  const safe = escapeXml(text.length > LONGEST_TEXT ? shorten(text, LONGEST_TEXT) : text).replace(
+  const safe = escapeXml(fitted(text)).replace(
     NEEDS_ESCAPE,
     (unit) => `_x${unit.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
