@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { describeProblem } from '@incident/core/problems';
 import { DAY, HOUR } from '@incident/core/time/calendar';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { chargeMember } from '../../src/features/media/allowance';
+import { memberAllowance } from '../../src/features/media/allowance';
 import { callsOf, statusOfFile, titlesAt } from '../device/support';
 import { registerAdmin, registerTeam } from '../support/client';
 import { gate, TestDevice } from '../support/device';
 import { testPhoto } from '../support/photos';
 import { startTestServer } from '../support/server';
 
-async function setUp() {
-  const server = await startTestServer();
+async function setUp(env = {}) {
+  const server = await startTestServer({ env });
   onTestFinished(server.close);
   return server;
 }
@@ -19,7 +19,7 @@ test("past a member's gigabyte a day their text arrives, and their files wait on
   const server = await setUp();
   const { coordinator, reporter } = await registerTeam(server.url);
   const [first, id, photo] = [await reporter.report(), randomUUID(), await testPhoto()];
-  await chargeMember(server.services, reporter.uid, 1e9 - 60_000);
+  await memberAllowance(server.services, reporter.uid).spend(1e9 - 60_000);
   expect((await reporter.upload('incident', first, photo, { id })).status).toBe(200);
   expect(await reporter.upload('incident', first, photo)).toMatchObject({
     status: 429,
@@ -44,6 +44,17 @@ test("past a member's gigabyte a day their text arrives, and their files wait on
   device.clockAhead = DAY + HOUR;
   await device.sync();
   expect(await statusOfFile(coordinator, path)).toBe(200);
+});
+
+test('tries that the server failed to store use up nothing of the day', async () => {
+  const server = await setUp({ LOG_LEVEL: 'silent' });
+  const admin = await registerAdmin(server.url);
+  const [incident, id, photo] = [await admin.report(), randomUUID(), await testPhoto()];
+  await memberAllowance(server.services, admin.uid).spend(1e9 - 60_000);
+  vi.spyOn(server.services.files, 'put').mockRejectedValueOnce(new Error('The bucket is away.'));
+  expect((await admin.upload('incident', incident, photo, { id })).status).toBe(500);
+  expect((await admin.upload('incident', incident, photo, { id })).status).toBe(200);
+  expect((await admin.upload('incident', incident, photo)).status).toBe(429);
 });
 
 test('a usual photo passes large work, and a large one waits for it', async () => {

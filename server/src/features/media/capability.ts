@@ -8,7 +8,7 @@ import type { Capability } from '../../foundation/capability';
 import { sendSpooled } from '../../foundation/documents/sendSpooled';
 import { whileAsked } from '../../foundation/heavyWork';
 import { fileTooLarge, withUpload } from '../../foundation/http/readUpload';
-import { chargeMember } from './allowance';
+import { memberAllowance } from './allowance';
 import { claimListedFiles } from './claims';
 import { openMedia, storeUpload } from './media';
 import { removeDroppedFiles, removeFileJob } from './removal';
@@ -50,7 +50,7 @@ export const media: Capability = {
           if (file.size > limit) throw fileTooLarge(limit);
           const upload = { ...target, file: { ...file, name: parseOrRefuse(fileName, file.name, 'file') } };
           return storeUpload(services, actor, upload, {
-            charge: (bytes) => chargeMember(services, actor.uid, bytes),
+            allowance: memberAllowance(services, actor.uid),
             signal: whileAsked(reply),
           });
         }),

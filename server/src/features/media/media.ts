@@ -14,6 +14,7 @@ import { enqueue } from '../../foundation/jobs/queue';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { isDeleted, requireVisible } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
+import type { UploadAllowance } from './allowance';
 import { findClaim } from './claims';
 import { lanes } from '../../foundation/heavyWork';
 import type { ReceivedFile } from '../../foundation/http/readUpload';
@@ -30,8 +31,7 @@ export interface Upload {
 }
 
 export interface UploadTerms {
-  /** Throws when the sender may store no more. It is not asked about a file that the server has had before. */
-  charge?(bytes: number): Promise<void>;
+  allowance?: UploadAllowance;
   /** The sender has left. */
   signal?: AbortSignal;
 }
@@ -151,7 +151,7 @@ export async function storeUpload(
   services: Services,
   actor: Actor,
   upload: Upload,
-  { charge, signal }: UploadTerms = {},
+  { allowance, signal }: UploadTerms = {},
 ): Promise<UploadReply> {
   const { db, heavyWork, lostFiles } = services;
   const { id, file } = upload;
@@ -166,11 +166,12 @@ export async function storeUpload(
     else {
       const preparation = await prepare(upload, record, bytes);
       if (preparation.megabytes + file.size / 2 ** 20 > megabytes) return false;
-      if (!stored) await charge?.(file.size);
+      if (!stored) await allowance?.require(file.size);
       const prepared = await preparation.run();
       await (stored
         ? storeAgain(services, stored, prepared.bytes)
         : storeNew(services, actor, upload, prepared));
+      if (!stored) await allowance?.spend(file.size);
     }
     return true;
   }

@@ -21,25 +21,27 @@ export function fullUntil(poster: Counts, now: number): number | undefined {
   return reports >= posterLimits.reports || bytes >= posterLimits.bytes ? counted_from + DAY : undefined;
 }
 
-/** Photos have their own allowance, so that a flood of them never stops a report. */
-export async function requireAllowance(db: Db, posterId: string, measure: Measure, now: number) {
+async function countsOf(db: Db, posterId: string, now: number) {
   const stored = await db
     .selectFrom('posters')
     .select(['counted_from', 'reports', 'bytes'])
     .where('id', '=', posterId)
     .executeTakeFirstOrThrow();
-  const counts = currentCounts(stored, now);
-  if (counts[measure] >= posterLimits[measure]) throw new Refusal('poster_full');
-  return counts;
+  return currentCounts(stored, now);
 }
 
-export async function useAllowance(
+/** Photos have their own allowance, so that a flood of them never stops a report. */
+export async function requireAllowance(db: Db, posterId: string, measure: Measure, now: number) {
+  if ((await countsOf(db, posterId, now))[measure] >= posterLimits[measure]) throw new Refusal('poster_full');
+}
+
+export async function spendAllowance(
   { db, now }: OrgWrite,
   posterId: string,
   measure: Measure,
   amount: number,
 ) {
-  const counts = await requireAllowance(db, posterId, measure, now);
+  const counts = await countsOf(db, posterId, now);
   await db
     .updateTable('posters')
     .set({ ...counts, [measure]: counts[measure] + amount })

@@ -15,7 +15,7 @@ import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
 import { findClaim } from '../media/claims';
 import { findMedia, storeUpload } from '../media/media';
-import { useAllowance } from './allowance';
+import { requireAllowance, spendAllowance } from './allowance';
 import type { ReceiptRow } from './tables';
 
 export const findReceipt = (db: Db, receipt: string) =>
@@ -103,8 +103,11 @@ export async function takePhoto(services: Services, receipt: ReceiptRow, id: str
   const { org_id: orgId, entity, record_id: recordId } = receipt;
   const { photoPaths } = await requireReport(db, receipt);
   if (!photoPaths.includes(`media/${id}`)) throw new Refusal('not_found', { field: 'id' });
-  const charge = (bytes: number) =>
-    writer.transact(orgId, (write) => useAllowance(write, receipt.poster_id, 'bytes', bytes));
+  const allowance = {
+    require: () => requireAllowance(db, receipt.poster_id, 'bytes', services.now()),
+    spend: (bytes: number) =>
+      writer.transact(orgId, (write) => spendAllowance(write, receipt.poster_id, 'bytes', bytes)),
+  };
   const upload = { id, entity, recordId, file: { ...file, name: '' } };
-  return storeUpload(services, guestOf(orgId), upload, { charge });
+  return storeUpload(services, guestOf(orgId), upload, { allowance });
 }

@@ -3,7 +3,7 @@ import { Refusal } from '@incident/core/problems';
 import { hashToken } from '../../foundation/auth/secrets';
 import { findRows } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
-import { useAllowance } from './allowance';
+import { requireAllowance, spendAllowance } from './allowance';
 import { requirePoster } from './posters';
 import { findReceipt } from './receipts';
 
@@ -24,7 +24,8 @@ export async function takeReport({ db, writer, now }: Services, token: string, r
       if (first || (await findRows(write.db, orgId, entity, [report.id])).length > 0)
         throw new Refusal('report_id_taken', { field: 'id' });
     }
-    await useAllowance(write, poster.id, 'reports', 1);
+    await requireAllowance(write.db, poster.id, 'reports', write.now);
+    await spendAllowance(write, poster.id, 'reports', 1);
     const [result] = await write.apply(guestOf(orgId), [change], sender);
     if (result?.error) throw new Refusal(result.error);
     await write.db
