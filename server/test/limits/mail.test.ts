@@ -91,6 +91,21 @@ test('an outage of the mail server uses up nothing', async () => {
   expect(await sent(async () => server.advanceClock(60_000))).toBe(1);
 });
 
+test('a registration that is refused is no new organisation', async () => {
+  const { server } = await setUp({ ORGANISATIONS_PER_DAY: '2' });
+  const admin = await registerAdmin(server.url);
+  const rest = {
+    password: testPassword,
+    name: 'Second',
+    organisation: { name: 'Two', industry: 'construction' },
+  };
+  const start = (email: string) =>
+    new Client(server.url).request('POST', '/auth/register', { email, ...rest });
+  expect((await start(admin.email)).body.error?.code).toBe('email_taken');
+  expect((await start('second@example.com')).status).toBe(200);
+  expect((await start('third@example.com')).status).toBe(429);
+});
+
 test('a server takes only so many new organisations a day, whichever process is asked, and invites go on', async () => {
   const env = { ORGANISATIONS_PER_DAY: '2' };
   const first = await startTestServer({ env });

@@ -6,7 +6,7 @@ import type { Member } from '@incident/core/records/member';
 import type { Role } from '@incident/core/records/role';
 import { viewOf } from '@incident/core/access/policy';
 import { DAY } from '@incident/core/time/calendar';
-import { countAttempt } from '../../foundation/auth/throttle';
+import { countAttempt, spend } from '../../foundation/auth/throttle';
 import type { Db } from '../../foundation/db/tables';
 import { noteIfFirst } from '../../foundation/mail/allowance';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
@@ -75,11 +75,17 @@ export async function register(services: Services, registration: Registration): 
   const started = { key: 'new organisations', max: settings.ORGANISATIONS_PER_DAY, window: DAY };
   await countAttempt(services, [started], 'organisation_limit');
   const orgId = randomUUID();
-  return writer.createOrganisation(orgId, async (write) => {
-    await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
-    await noteIfFirst(write.db, orgId);
-    return addMember(write, { ...person, role: 'admin', passwordHash });
-  });
+  try {
+    return await writer.createOrganisation(orgId, async (write) => {
+      await write.save(systemActor(orgId), { entity: 'organisation', recordId: orgId, fields: organisation });
+      await noteIfFirst(write.db, orgId);
+      return addMember(write, { ...person, role: 'admin', passwordHash });
+    });
+  } catch (error) {
+    // An address that is taken has started no organisation.
+    await spend(services, started, -1);
+    throw error;
+  }
 }
 
 export async function login(services: Services, { email, password, code }: Login): Promise<SignedIn> {
