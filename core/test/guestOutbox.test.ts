@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { blankDraft, problemsInDraft, reportOfDraft } from '../src/posters/draft';
 import { isAllSent, newReport, Outbox, wasRefused } from '../src/posters/outbox';
 import { Refusal } from '../src/problems';
-import { DAY } from '../src/time/calendar';
+import { DAY, MINUTE } from '../src/time/calendar';
 
 const AT = '2027-03-01T09:00:00.000Z';
 const NOW = Date.parse(AT);
@@ -96,6 +96,20 @@ describe("a guest's outbox", () => {
     const guest = phone({ 'media/a': 'not_an_image', 'media/b': 'poster_full' });
     await guest.deliver();
     expect(guest.report).toMatchObject({ refusedPhotos: ['media/a'], unsentPhotos: ['media/b'] });
+  });
+
+  test('offers a full poster its photo once a quarter of an hour, and goes on asking for news', async () => {
+    const guest = phone({ photos: 'poster_full' });
+    await guest.deliver();
+    guest.calls = [];
+    guest.replies.photos = { sha256: 'x' };
+    guest.now += 14 * MINUTE;
+    await guest.deliver();
+    expect(guest.calls).toEqual(['status']);
+    expect(guest.report.problem.code).toBe('poster_full');
+    guest.now += MINUTE;
+    await guest.deliver();
+    expect(isAllSent(guest.report)).toBe(true);
   });
 
   test('sends a photo again that the server has lost, but not one that it refused', async () => {

@@ -1,4 +1,5 @@
 import { Refusal, type Problem } from '../problems';
+import { PAUSE_AT_LIMIT } from '../sync/media';
 import { DAY } from '../time/calendar';
 import { reportOfDraft, type Draft } from './draft';
 import { posterPath, receiptPath, type ReceiptReply } from './protocol';
@@ -64,6 +65,8 @@ function holding<Reply>(reply: unknown, key: keyof Reply & string): Reply {
 /** Brings a guest's reports to the server: the text first, then answers and photos. Each step can be repeated. */
 export class Outbox {
   private readonly running = new Map<string, Promise<void>>();
+  /** By receipt: when its poster last had no room for a photo. */
+  private readonly fullAt = new Map<string, number>();
 
   constructor(private readonly ports: OutboxPorts) {}
 
@@ -160,10 +163,13 @@ export class Outbox {
   private async sendPhotos(receipt: string) {
     const { ports } = this;
     for (const path of ports.read(receipt)?.unsentPhotos ?? []) {
+      if (Math.abs(ports.now() - (this.fullAt.get(receipt) ?? -Infinity)) < PAUSE_AT_LIMIT)
+        throw new Refusal('poster_full');
       let refused: string[] = [];
       try {
         holding<{ sha256: string }>(await ports.upload(`${receiptPath}/photos`, receipt, path), 'sha256');
       } catch (failure) {
+        if (codeOf(failure) === 'poster_full') this.fullAt.set(receipt, ports.now());
         if (passing.includes(codeOf(failure) ?? 'unreachable')) throw failure;
         refused = [path];
       }
