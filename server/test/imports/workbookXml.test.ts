@@ -22,7 +22,7 @@ function handMade(rows: string, { strings = '', styles = '' } = {}) {
     'xl/workbook.xml':
       '<x:workbook><x:sheet name="Chart" r:id="a"/><x:sheet name="V&amp;G" sheetId="2" r:id="b"/></x:workbook>',
     'xl/tabs/one.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
-    'xl/texts.xml': `<sst>${strings}</sst>`,
+    'xl/Texts.xml': `<sst>${strings}</sst>`,
     'xl/styles.xml': `<styleSheet>${styles}</styleSheet>`,
   };
   const files = Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]));
@@ -53,6 +53,15 @@ test('every kind of cell is read, with or without an address', async () => {
       ],
     },
   ]);
+});
+
+test('a duration keeps its hours past a day', async () => {
+  const styles = `<numFmts><numFmt numFmtId="164" formatCode="[h]:mm"/></numFmts>
+    <cellXfs><xf numFmtId="164"/><xf numFmtId="46"/></cellXfs>`;
+  const rows =
+    '<row><c><v>1.5</v></c><c s="1"><v>2.5</v></c><c><v>0.34375</v></c><c><v>0.60416666666666596</v></c></row>';
+  const [{ rows: read }] = await readWorkbook(handMade(rows, { styles }));
+  expect(read[0].cells).toEqual(['36:00:00', '60:00:00', '08:15:00', '14:30:00']);
 });
 
 function withOtherDigit() {

@@ -4,6 +4,7 @@ import { importLimits } from '@incident/core/imports/protocol';
 import { Refusal } from '@incident/core/problems';
 import { columnIndex, UNIX_EPOCH_SERIAL } from '@incident/core/spreadsheet/addresses';
 import { DAY } from '@incident/core/time/calendar';
+import { format } from 'numfmt';
 import { isFilled, tooManyRows, unreadable } from './limits';
 import { readContents, TextGatherer, type Contents } from './workbookContents';
 import { openParts, type Attributes, type XmlListener } from './workbookParts';
@@ -92,7 +93,9 @@ class WorksheetReader implements XmlListener {
     if (type === 'd') return dateCell(Date.parse(/T[\d:.]+$/.test(written) ? `${written}Z` : written));
     const number = Number(written);
     if (!Number.isFinite(number)) broken('a number that is none');
-    if (!contents.showsDate[this.style]) return number;
+    const shown = contents.shownAs[this.style];
+    if (shown === 'duration') return format('[hh]:mm:ss', number);
+    if (shown !== 'date') return number;
     return dateCell((number + (contents.date1904 ? DAYS_FROM_1900_TO_1904 : 0) - UNIX_EPOCH_SERIAL) * DAY);
   }
 

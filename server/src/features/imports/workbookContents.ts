@@ -3,13 +3,15 @@ import { isDateFormat } from 'numfmt';
 import { textSharer } from '../../foundation/textSharer';
 import type { ReadPart, XmlListener } from './workbookParts';
 
+type Shown = 'number' | 'date' | 'duration';
+
 /** What the cells of all worksheets refer to. */
 export interface Contents {
   /** Without the tabs that hold only a chart. */
   worksheets: { name: string; path: string }[];
   sharedTexts: string[];
   /** By style. */
-  showsDate: boolean[];
+  shownAs: Shown[];
   /** It counts its days from 1904. */
   date1904: boolean;
 }
@@ -22,7 +24,17 @@ const BUILT_IN_DATES = [
   [50, 58],
   [71, 81],
 ] as const;
-const isBuiltInDate = (id: number) => BUILT_IN_DATES.some(([first, last]) => id >= first && id <= last);
+const BUILT_IN_DURATION = 46;
+
+function shownByBuiltIn(id: number): Shown {
+  if (id === BUILT_IN_DURATION) return 'duration';
+  return BUILT_IN_DATES.some(([first, last]) => id >= first && id <= last) ? 'date' : 'number';
+}
+
+function shownBy(format: string): Shown {
+  if (!isDateFormat(format)) return 'number';
+  return /\[(h+|m+|s+)\]/i.test(format) ? 'duration' : 'date';
+}
 
 const unescaped = (text: string) =>
   text.replace(/_x([\da-f]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
@@ -71,19 +83,19 @@ async function readSharedTexts(read: ReadPart, part: string): Promise<string[]> 
   return texts;
 }
 
-async function readDateStyles(read: ReadPart, part: string): Promise<boolean[]> {
-  const [showsDate, ownFormats] = [[] as boolean[], new Map<number, boolean>()];
+async function readStyles(read: ReadPart, part: string): Promise<Shown[]> {
+  const [shownAs, ownFormats] = [[] as Shown[], new Map<number, Shown>()];
   let list = '';
   await read(part, {
     open(name, attribute) {
       if (['numFmts', 'cellStyleXfs', 'cellXfs', 'dxfs'].includes(name)) list = name;
       const id = () => Number(attribute('numFmtId'));
       if (list === 'numFmts' && name === 'numFmt')
-        ownFormats.set(id(), isDateFormat(attribute('formatCode') ?? ''));
-      if (list === 'cellXfs' && name === 'xf') showsDate.push(ownFormats.get(id()) ?? isBuiltInDate(id()));
+        ownFormats.set(id(), shownBy(attribute('formatCode') ?? ''));
+      if (list === 'cellXfs' && name === 'xf') shownAs.push(ownFormats.get(id()) ?? shownByBuiltIn(id()));
     },
   });
-  return showsDate;
+  return shownAs;
 }
 
 export async function readContents(read: ReadPart): Promise<Contents> {
@@ -96,7 +108,7 @@ export async function readContents(read: ReadPart): Promise<Contents> {
     },
   });
 
-  const contents: Contents = { worksheets: [], sharedTexts: [], showsDate: [], date1904: false };
+  const contents: Contents = { worksheets: [], sharedTexts: [], shownAs: [], date1904: false };
   await read('xl/workbook.xml', {
     open(name, attribute) {
       if (name === 'workbookPr') contents.date1904 ||= ['1', 'true'].includes(attribute('date1904') ?? '');
@@ -107,7 +119,7 @@ export async function readContents(read: ReadPart): Promise<Contents> {
   });
   for (const { type, path: part } of relations.values()) {
     if (type === 'sharedStrings') contents.sharedTexts = await readSharedTexts(read, part);
-    if (type === 'styles') contents.showsDate = await readDateStyles(read, part);
+    if (type === 'styles') contents.shownAs = await readStyles(read, part);
   }
   return contents;
 }

@@ -58,13 +58,14 @@ export async function openParts(bytes: Buffer): Promise<ReadPart> {
   let size = 0;
   for await (const entry of archive.eachEntry()) {
     if ((size += entry.uncompressedSize) > importLimits.unpackedBytes) throw unpacksTooLarge();
-    entries.set(entry.fileName, entry);
+    // The format ignores the case of a part's name.
+    entries.set(entry.fileName.toLowerCase(), entry);
   }
   return async (path, listener) => {
-    const entry = entries.get(path);
+    const entry = entries.get(path.toLowerCase());
     if (!entry) throw new Error(`The workbook lacks ${path}.`);
     // Each is read once, or a thousand tabs could name the same one.
-    entries.delete(path);
+    entries.delete(path.toLowerCase());
     await parseXml(await archive.openReadStreamPromise(entry), entry.crc32, listener);
   };
 }
