@@ -1,14 +1,11 @@
 import { Refusal } from '../problems';
 import { filesOf } from '../kinds/kinds';
-import { MINUTE } from '../time/calendar';
+import { PAUSE_AT_LIMIT } from '../sync/media';
 import { isVerdict } from './connection';
 import { covers } from './copy';
 import { mediaPathOf, type QueueEntry } from './entry';
 import { LostFiles } from './lostFiles';
 import type { Parts } from './parts';
-
-/** Past the daily limit, each try costs a whole file of the user's data. */
-const PAUSE_AT_LIMIT = 15 * MINUTE;
 
 /** Sends the files of changes that the server has applied, one at a time. */
 export class Uploader {
