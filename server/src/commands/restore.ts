@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync, statSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer, json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -22,6 +22,7 @@ const labelSchema = z.object({
   format: z.number(),
   createdAt: z.iso.datetime(),
 });
+const SET_ASIDE = 'replaced-';
 const mediaEntry = new RegExp(`^${backupLayout.mediaPrefix}([0-9a-f]{64})$`);
 
 /** Makes a data folder of the archive. No name in it is ever used as a path. */
@@ -46,6 +47,15 @@ async function unpack(file: string, folder: string) {
   return { createdAt: label.createdAt, files: count };
 }
 
+/** The stores that earlier restores have replaced, newest first. */
+async function setAsideIn(dataDir: string): Promise<string[]> {
+  const names = (await readdir(dataDir)).filter((name) => name.startsWith(SET_ASIDE));
+  return names
+    .sort()
+    .reverse()
+    .map((name) => path.join(dataDir, name));
+}
+
 /** Lost files refuse no backup, since devices can send them again. */
 async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boolean, replacedDir?: string) {
   const unpacked = await unpack(file, trial.DATA_DIR);
@@ -54,7 +64,8 @@ async function unpackAndCheck(trial: Settings, file: string, acceptDamage: boole
     const others = more.length > 0 ? ` (and ${more.length} more)` : '';
     throw new Error(`it holds damage. ${first}${others}. Take an older backup, or add --accept-damage`);
   }
-  const notCarried = await carryOver(trial, replacedDir).catch((error) => [
+  const setAside = replacedDir ? await setAsideIn(replacedDir) : [];
+  const notCarried = await carryOver(trial, replacedDir, setAside).catch((error) => [
     `The replaced store could not be read (${reasonOf(error)})`,
   ]);
   await withDatabase(trial, markRestore);
@@ -71,7 +82,7 @@ async function swapIn(dataDir: string, unpacked: string): Promise<string | undef
   const media = mediaFolder(dataDir);
   let replaced: string | undefined;
   if (parts.length > 0 || existsSync(media)) {
-    replaced = await mkdtemp(path.join(dataDir, `replaced-${new Date().toISOString().slice(0, 10)}-`));
+    replaced = await mkdtemp(path.join(dataDir, `${SET_ASIDE}${new Date().toISOString().slice(0, 10)}-`));
     for (const part of parts) await copyFile(part, path.join(replaced, path.basename(part)));
     if (existsSync(media)) await rename(media, mediaFolder(replaced));
   }

@@ -19,7 +19,7 @@ function tellOfRestore(notCarried: readonly string[]) {
   for (const line of notCarried) console.log(`${line}.`);
   console.log(
     notCarried.length > 0
-      ? 'Recheck members, two-factor sign-in, invites, API keys, webhooks, posters, share links and privacy requests: a revocation or an erasure may have been undone.'
+      ? 'Recheck members, two-factor sign-in, invites, API keys, webhooks, posters, share links, privacy requests and the retention period: a revocation or an erasure may have been undone.'
       : 'What was erased or revoked since the backup stays so. Recheck members: those who joined since must join again.',
   );
 }

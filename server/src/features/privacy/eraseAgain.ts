@@ -95,6 +95,11 @@ export async function eraseAgain(write: OrgWrite, replaced: Db) {
   for (const { id: recordId } of await listRecords(db, orgId, 'contact'))
     if (await isDeleted(replaced, orgId, 'contact', recordId))
       await write.apply(systemActor(orgId), [{ entity: 'contact', recordId, op: 'delete' }]);
-  const retention = await readRetention(replaced, orgId);
-  if (retention) await setRetention(write, retention.years);
+}
+
+/** A period erases for good, so only a store that is known to be the later one may shorten it. */
+export async function takeRetention(write: OrgWrite, replaced: Db, isLater: boolean) {
+  const yearsIn = async (db: Db) => (await readRetention(db, write.orgId))?.years ?? Infinity;
+  const years = Math.max(await yearsIn(replaced), isLater ? 0 : await yearsIn(write.db));
+  await setRetention(write, Number.isFinite(years) ? years : null);
 }

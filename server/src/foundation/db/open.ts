@@ -39,11 +39,13 @@ export async function readStoreInfo(db: Db, name: Tables['store_info']['name']):
 
 const withStoreInfo = (migrations: Migrations): Migrations => ({ '000-store': storeInfo, ...migrations });
 
+export const holdsStore = async (db: Db) =>
+  (await db.introspection.getTables()).some((table) => table.name === 'store_info');
+
 export async function refuseNewerStore(db: Db, migrations: Migrations) {
   const known = withStoreInfo(migrations);
   const store = db.withTables<{ kysely_migration: { name: string } }>();
-  const tables = await db.introspection.getTables();
-  if (!tables.some((table) => table.name === 'store_info')) return;
+  if (!(await holdsStore(db))) return;
   const applied = await store.selectFrom('kysely_migration').select('name').execute();
   if (Number(await readStoreInfo(db, 'format')) > storeFormat || applied.some(({ name }) => !known[name])) {
     throw new OperatorError(
