@@ -26,7 +26,7 @@ export const newWebhookSchema = z.object({
 });
 
 /** Why a call got no HTTP status. */
-export type CallFailure = 'timeout' | 'unreachable' | 'private_address';
+export type CallFailure = 'timeout' | 'unreachable' | 'private_address' | 'secret_unreadable';
 
 export interface Webhook {
   id: string;

@@ -42,4 +42,7 @@ test('a key seals stored and new secrets, and losing it costs no more than a rec
   await restart('b'.repeat(32));
   expect(await signIn(codeAt(key, time))).not.toBe(200);
   expect(await signIn(recoveryCodes[0]!)).toBe(200);
+  await admin.ok('POST', `/webhooks/${hook.id}/test`);
+  expect(await admin.ok('GET', '/webhooks')).toMatchObject({ items: [{ lastFailure: 'secret_unreadable' }] });
+  expect(receiver.calls).toHaveLength(1);
 });

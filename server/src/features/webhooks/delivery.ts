@@ -4,7 +4,7 @@ import { statement } from '../../foundation/db/statement';
 import type { JobKind } from '../../foundation/jobs/job';
 import type { OrgWrite, Subscriber } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
-import { callWebhook } from './call';
+import { callWebhook, type CallResult } from './call';
 import { firedEventsIn, messageIdOf, type FiredEvent } from './firedEvents';
 import type { WebhookRow } from './tables';
 
@@ -16,12 +16,9 @@ export async function deliver(
   stopping?: AbortSignal,
 ): Promise<WebhookRow> {
   const secret = unseal(settings, webhook.secret);
-  if (!secret) throw new Error(`SECRETS_KEY does not open the secret of webhook ${webhook.id}`);
-  const { status, failure } = await callWebhook(
-    { ...webhook, ...message, secret },
-    settings.WEBHOOK_ALLOWED_HOSTS,
-    stopping,
-  );
+  const { status, failure }: CallResult = secret
+    ? await callWebhook({ ...webhook, ...message, secret }, settings.WEBHOOK_ALLOWED_HOSTS, stopping)
+    : { failure: 'secret_unreadable' };
   const outcome = { last_called_at: now(), last_status: status ?? null, last_failure: failure ?? null };
   await db.updateTable('webhooks').set(outcome).where('id', '=', webhook.id).execute();
   return { ...webhook, ...outcome };
