@@ -145,3 +145,19 @@ test('the observation that an incident came from loses its poster contact too, o
   expect(await tablesWith(server, /yrsa|55509876/i)).toEqual([]);
   expect(await admin.find('incident', raisedIncidentId)).toMatchObject({ title: '[…] saw a loose rail' });
 });
+
+test('an observation that still has work loses the injured person’s name with its incident', async () => {
+  const { server, admin, wait } = await closedLongAgo();
+  const title = 'Yrsa tripped on a rail';
+  const observationId = await admin.create('observation', { type: 'inspection', title });
+  const action = { observationId, title: 'Ask Blom', ownerUid: admin.uid, dueDate: '2199-01-01' };
+  const actionId = await admin.create('action', action);
+  const incidentId = await admin.report({ title });
+  await admin.create('injury', { incidentId, personName: 'Yrsa Blom' });
+  await admin.edit('observation', observationId, { raisedIncidentId: incidentId });
+  await closeIncident(admin, incidentId);
+  await admin.ok('PUT', '/privacy/retention', { years: 1 });
+  await wait(370);
+  expect(await tablesWith(server, /Yrsa tripped| Blom/)).toEqual([]);
+  expect(await admin.find('action', actionId)).toMatchObject({ title: 'Ask […]', ownerUid: admin.uid });
+});

@@ -20,7 +20,7 @@ import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { listRecords, scanRecords } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
-import { readBundles, type Bundle, type Part } from './bundles';
+import { readBundles, type Bundle } from './bundles';
 import { addTo, carryOut, type Plan } from './erase';
 import { attachmentErased, erasedWhole, identitiesIn, namesAGroup, subjectOf, wordingOf } from './fields';
 import { isEcho } from './find';
@@ -63,20 +63,39 @@ async function findSources(db: Db, orgId: string): Promise<Sources> {
   return sources;
 }
 
-/** An observation that still has work to do keeps its people until that is done. */
-function withSources(incident: Bundle, all: readonly Bundle[]): Bundle {
-  const hasWork = ({ entity, record }: Part) =>
-    entity === 'action' && isOpenAction(record as unknown as Action);
-  const whole = all.filter(
-    (one) =>
-      one === incident ||
-      (one.root.record.raisedIncidentId === incident.root.record.id && !one.parts.some(hasWork)),
-  );
+/** An observation that still has work to do keeps its own people until that is done. */
+const hasWork = ({ parts }: Bundle) =>
+  parts.some(({ entity, record }) => entity === 'action' && isOpenAction(record as unknown as Action));
+
+function withSources(incident: Bundle, sources: readonly Bundle[]): Bundle {
+  const whole = [incident, ...sources];
   return {
     root: incident.root,
     parts: whole.flatMap(({ parts }) => parts),
     writers: new Set(whole.flatMap(({ writers }) => [...writers])),
   };
+}
+
+function addTexts(plan: Plan, library: FormLibrary, bundle: Bundle, terms: string[], bystanders?: string[]) {
+  const whole = new Mentions(terms, { bystanders });
+  const inPart = new Mentions(terms, { bystanders, inPart: true });
+  for (const part of bundle.parts) {
+    const identities = identitiesIn(library, part.entity, part.record);
+    for (const [field, values] of part.values) {
+      const wording = wordingOf(library, part.entity, field);
+      if (!wording || plan.get(part)?.has(field) || isEcho(bundle, part, field)) continue;
+      // Those go whole, when their turn comes.
+      if (identities.some((identity) => identity.field === field)) continue;
+      // Nobody looks on, and the firm Jansen Bouw is not Piet Jansen.
+      const mentions = namesAGroup(library, part.entity, field) ? whole : inPart;
+      const texts = values.flatMap((value) => wording.textsIn(value));
+      const isLeft = (value: unknown) => value != null && !isDeepStrictEqual(value, erasedWhole(value));
+      if (HOLD_NAMES.includes(field) && values.some(isLeft)) addTo(plan, part, [field, erasedWhole]);
+      else if (texts.some((text) => mentions.excerptOf(text)))
+        addTo(plan, part, [field, wording.masking(mentions)]);
+    }
+  }
+  return plan;
 }
 
 /** What one incident loses. Each member gives way to a stand-in, so that two signatures remain two. */
@@ -106,24 +125,10 @@ function planFor(library: FormLibrary, members: readonly Member[], bundle: Bundl
     }
   }
 
-  const whole = new Mentions(terms, { bystanders });
-  const inPart = new Mentions(terms, { bystanders, inPart: true });
-  for (const part of parts) {
-    if (standIns.size > 0) addTo(plan, part);
-    for (const [field, values] of part.values) {
-      const wording = wordingOf(library, part.entity, field);
-      if (!wording || plan.get(part)?.has(field) || isEcho(bundle, part, field)) continue;
-      // Nobody looks on, and the firm Jansen Bouw is not Piet Jansen.
-      const mentions = namesAGroup(library, part.entity, field) ? whole : inPart;
-      const texts = values.flatMap((value) => wording.textsIn(value));
-      const isLeft = (value: unknown) => value != null && !isDeepStrictEqual(value, erasedWhole(value));
-      if (HOLD_NAMES.includes(field) && values.some(isLeft)) addTo(plan, part, [field, erasedWhole]);
-      else if (texts.some((text) => mentions.excerptOf(text)))
-        addTo(plan, part, [field, wording.masking(mentions)]);
-    }
-  }
+  if (standIns.size > 0) for (const part of parts) addTo(plan, part);
+  addTexts(plan, library, bundle, terms, bystanders);
   if ((root.record.sharedWith as string[]).length > 0) addTo(plan, root, ['sharedWith', () => []]);
-  return { plan, standIns, people, files };
+  return { plan, standIns, people, files, terms };
 }
 
 async function plansFor(db: Db, orgId: string, ids: readonly string[], before: string, sources: Sources) {
@@ -135,8 +140,19 @@ async function plansFor(db: Db, orgId: string, ids: readonly string[], before: s
   );
   return bundles
     .filter(({ root }) => root.entity === 'incident' && isExpired(root.record as unknown as Incident, before))
-    .map((incident) => withSources(incident, bundles))
-    .map((bundle) => ({ bundle, ...planFor(library, members, bundle) }))
+    .map((incident) => {
+      const raised = bundles.filter(({ root }) => root.record.raisedIncidentId === incident.root.record.id);
+      const bundle = withSources(
+        incident,
+        raised.filter((one) => !hasWork(one)),
+      );
+      const { terms, ...planned } = planFor(library, members, bundle);
+      // By the time that their work is done, nothing knows these names any more.
+      const waiting = raised
+        .filter(hasWork)
+        .map((one) => ({ bundle: one, plan: addTexts(new Map(), library, one, terms) }));
+      return { bundle, waiting, ...planned };
+    })
     .filter(({ plan }) => plan.size > 0);
 }
 
@@ -167,8 +183,10 @@ export const readRetention = (db: Db, orgId: string) =>
 
 async function expire(write: OrgWrite, ids: readonly string[], before: string, sources: Sources) {
   const { db, orgId } = write;
-  for (const { bundle, plan, standIns } of await plansFor(db, orgId, ids, before, sources)) {
+  for (const { bundle, plan, standIns, waiting } of await plansFor(db, orgId, ids, before, sources)) {
     await carryOut(write, systemActor(orgId), bundle, plan, standIns);
+    for (const one of waiting)
+      if (one.plan.size > 0) await carryOut(write, systemActor(orgId), one.bundle, one.plan);
     const paths = bundle.parts.flatMap(({ entity, record }) => filesOf(entity, record));
     for (const fileIds of chunks(paths.map(mediaIdOf)))
       await db
