@@ -114,3 +114,24 @@ test.each([
     expect(await device.accessibilityFaults(), path).toEqual([]);
   }
 });
+
+test("the browser's Back takes a sheet or a question away with its screen", async () => {
+  const admin = await product.newOrganisation();
+  await (await admin.invite('reporter')).report();
+  const { page } = await product.open(admin);
+  const dialog = page.getByRole('dialog');
+  async function goBackUnderDialog() {
+    await dialog.waitFor();
+    await page.goBack();
+    await shown(page, 'Recent incidents').waitFor();
+    await expect.poll(() => dialog.count()).toBe(0);
+  }
+
+  await openFromMenu(page, 'Charts');
+  await button(page, 'Filter').click();
+  await goBackUnderDialog();
+
+  await button(page, /^Notifications/).click();
+  await button(page, /^Clear/).click();
+  await goBackUnderDialog();
+});

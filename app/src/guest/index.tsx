@@ -1,7 +1,8 @@
 import { posterPath } from '@incident/core/posters/protocol';
+import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { ConfirmHost } from '../components/kit/confirm';
+import { ConfirmHost, withdrawQuestion } from '../components/kit/confirm';
 import { installServiceWorker } from '../device/serviceWorker';
 import { useAddress } from './address';
 import { ReceiptPage } from './ReceiptPage';
@@ -13,6 +14,7 @@ const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function GuestApp() {
   const { token, receipt } = useAddress();
+  useEffect(() => withdrawQuestion, [token, receipt]);
   return (
     <SafeAreaInsetsContext value={noInsets}>
       {token === undefined ? <ReceiptPage key={receipt} receipt={receipt} /> : <ReportPage token={token} />}

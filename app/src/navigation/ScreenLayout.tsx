@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type ReactNode } from 'react';
+import { Suspense, useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { withdrawQuestion } from '../components/kit/confirm';
 import { ErrorBoundary } from '../components/kit/ErrorBoundary';
 import { Loading } from '../components/kit/Loading';
+import { OverlaysHidden } from '../components/kit/Overlay';
 import { InFront, useVisit, Visit } from '../store/inFront';
 import { currentRecords } from '../store/records';
 import { useSyncStatus } from '../store/sync';
@@ -26,15 +28,18 @@ function ScreenLayout({ route, children }: Props) {
   );
   const inFront = useIsFocused();
   const visit = useVisit(inFront);
+  useEffect(() => (inFront ? withdrawQuestion : undefined), [inFront]);
   // A browser would let the keyboard reach the controls of a tab that lies behind another.
   const hidden = !inFront && Platform.OS === 'web';
   return (
     <View style={hidden ? styles.hidden : styles.shown}>
       <InFront value={inFront}>
         <Visit value={visit}>
-          <ErrorBoundary>
-            <Suspense fallback={<Loading />}>{canShow ? children : <Loading />}</Suspense>
-          </ErrorBoundary>
+          <OverlaysHidden value={hidden}>
+            <ErrorBoundary>
+              <Suspense fallback={<Loading />}>{canShow ? children : <Loading />}</Suspense>
+            </ErrorBoundary>
+          </OverlaysHidden>
         </Visit>
       </InFront>
     </View>

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
 /** Outlasts the fade. A modal that is unmounted gets no `onDismiss` to wait for. */
@@ -25,13 +25,18 @@ function useTurn(): boolean {
   return hasTurn;
 }
 
+/** True in a screen that a browser hides. Its Back button works under a modal, which must go with the screen. */
+export const OverlaysHidden = createContext(false);
+
 type Props = { label: string; transparent?: boolean; onClose: () => void; children: ReactNode };
 
 /** Covers the screen for as long as it is rendered. The app's only `Modal`. */
 export function Overlay({ label, transparent, onClose, children }: Props) {
+  const hasTurn = useTurn();
+  if (use(OverlaysHidden)) return null;
   return (
     <Modal
-      visible={useTurn()}
+      visible={hasTurn}
       transparent={transparent}
       statusBarTranslucent
       navigationBarTranslucent

@@ -17,9 +17,12 @@ type State = { open?: Question & { answer: (confirmed: boolean) => void }; hosts
 
 const useQuestion = create<State>(() => ({ hosts: [] }));
 
+/** Answers the open question with no, as when the screen that asked it is left. */
+export const withdrawQuestion = (): void => useQuestion.getState().open?.answer(false);
+
 /** Asks before a step that can't be undone; `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useQuestion.setState({ open: undefined });
