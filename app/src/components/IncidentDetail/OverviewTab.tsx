@@ -40,7 +40,6 @@ export default function OverviewTab({ incident }: TabProps) {
   const { id, number, category, anyoneHurt, closedAt } = incident;
   const t = useText('incidentDetail');
   const field = useText('fields');
-  const list = useText('list');
   const language = useLanguage();
   const dates = useDates();
   const navigation = useNavigation();
@@ -111,7 +110,7 @@ export default function OverviewTab({ incident }: TabProps) {
         {incident.photoPaths.length > 0 && <PhotoGallery paths={incident.photoPaths} />}
         <Details
           details={[
-            [field('number'), number ? `#${number}` : list('pending')],
+            [field('number'), number ? `#${number}` : t('noNumber')],
             [field('category'), category && categoryLabels[category][language]],
             [field('occurredAt'), dates.occurred(incident)],
             [field('reporterUid'), reporter],
