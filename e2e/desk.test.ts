@@ -90,6 +90,34 @@ test('the tables sort and follow the keyboard, and a change to a selection says 
   await expect.poll(actions).toEqual([expect.stringContaining('Grease the hook')]);
 });
 
+test('closing a selection does not count an incident that was already closed', async () => {
+  const admin = await product.newOrganisation();
+  for (const title of ['Crane', 'Anchor']) await admin.report({ title, anyoneHurt: 'no', severity: 'minor' });
+  const { page } = await product.open(admin, { ...DESK, path: '/incidents' });
+  await page.getByRole('checkbox', { name: 'Select #1 Crane' }).click();
+  await button(page, 'Close selected').click();
+  await button(page, 'Close 1 incident').click();
+  await page.getByRole('toolbar').waitFor({ state: 'detached' });
+
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await button(page, 'Close selected').click();
+  await button(page, 'Close 1 incident').click();
+  await shown(page, '1 of 2 not changed').waitFor();
+  expect(await page.getByTestId('refused-row').innerText()).toBe('#1 Crane\nIt was already closed.');
+});
+
+test('on a tablet, the count of a selection stays on one line, and each chart has the full width', async () => {
+  const admin = await product.newOrganisation();
+  await admin.report();
+  const { page } = await product.open(admin, { width: 900, language: 'nl', path: '/incidents' });
+  const boxOf = async (text: string) => (await shown(page, text).boundingBox())!;
+  await page.getByRole('checkbox', { name: 'Selecteer #1' }).click();
+  expect((await boxOf('1 geselecteerd')).height).toBeLessThan(30);
+
+  await page.goto('/charts');
+  expect((await boxOf('Per categorie')).x).toBe((await boxOf('Incidenten per maand')).x);
+});
+
 test('on a phone: an earlier name is offered, two are merged, a victim is found, and Delete offers to void', async () => {
   const admin = await product.newOrganisation();
   const named = (title: string, name: string) =>

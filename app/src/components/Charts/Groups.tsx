@@ -17,7 +17,7 @@ import { narrowed } from '@incident/core/kpis/narrowing';
 import { firstQuestion, offeredQuestions } from '@incident/core/kpis/questions';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ComponentProps } from 'react';
-import { useWide } from '../../hooks/useWide';
+import { useRoomy } from '../../hooks/useWide';
 import { useText } from '../../i18n/useText';
 import { Card } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
@@ -44,9 +44,9 @@ function Nothing({ text }: { text: string }) {
 type CardsProps = Pick<ComponentProps<typeof Grid>, 'items'> & { weights?: number[]; empty?: string };
 
 function Cards({ items, weights = [1, 1], empty }: CardsProps) {
-  const wide = useWide();
+  const roomy = useRoomy();
   if (!items.some(Boolean)) return empty === undefined ? null : <Nothing text={empty} />;
-  return <Grid weights={wide ? weights : [1]} items={items} />;
+  return <Grid weights={roomy ? weights : [1]} items={items} />;
 }
 
 function Trends({ input }: GroupProps) {

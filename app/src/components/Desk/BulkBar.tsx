@@ -5,6 +5,7 @@ import { isIncomplete } from '@incident/core/forms/completeness';
 import type { Incident } from '@incident/core/records/incident';
 import { categoryLabels, severityLabels } from '@incident/core/text/vocabulary';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useDates';
 import { useSiteOptions } from '../../hooks/useSiteOptions';
@@ -47,10 +48,12 @@ export function BulkBar({ selected, onSelect }: Props) {
   async function apply(change: BulkChange) {
     const changed: string[] = [];
     const refused: Outcome['refused'] = [];
+    const closedBefore: Outcome['refused'] = [];
     for (const incident of selected) {
       const plan = planFor(change, answersOf(incident), format.language);
       try {
         if ('refusal' in plan) refused.push({ incident, reason: plan.refusal });
+        else if (plan.edits.length === 0) closedBefore.push({ incident, reason: t('isClosed') });
         else {
           for (const edit of plan.edits) await save(edit);
           changed.push(incident.id);
@@ -60,7 +63,7 @@ export function BulkBar({ selected, onSelect }: Props) {
       }
     }
     if (change === 'close') onSelect(refused.map(({ incident }) => incident.id));
-    if (refused.length > 0) setOutcome({ refused, total: count });
+    if (changed.length < count) setOutcome({ refused: [...refused, ...closedBefore], total: count });
     if (changed.length > 0)
       void toastDelivery(t(change === 'close' ? 'closed' : 'changed', { count: changed.length }), ...changed);
   }
@@ -97,9 +100,9 @@ export function BulkBar({ selected, onSelect }: Props) {
     <>
       {count > MOST_AT_ONCE && <Notice tone="warning" text={t('tooMany', { most: MOST_AT_ONCE })} />}
       {count > 0 && count <= MOST_AT_ONCE && (
-        <Row wrap role="toolbar" aria-label={t('selected', { count })}>
+        <Row wrap justify="flex-end" role="toolbar" aria-label={t('selected', { count })}>
           <RoundButton variant="plain" icon="close" label={t('selectNone')} onPress={() => onSelect([])} />
-          <AppText variant="strong" grow>
+          <AppText variant="strong" style={styles.count}>
             {t('selected', { count })}
           </AppText>
           {setter('siteId', sites)}
@@ -112,3 +115,6 @@ export function BulkBar({ selected, onSelect }: Props) {
     </>
   );
 }
+
+// The count keeps its own width, so that the buttons wrap before its word breaks.
+const styles = StyleSheet.create({ count: { flexGrow: 1 } });
