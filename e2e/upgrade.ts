@@ -131,7 +131,10 @@ async function upgradeUnder(onPostgres: boolean, work: typeof workOnBoth) {
   const devices = [phone, desk];
   onTestFinished(async ({ task }) => {
     for (const [index, device] of devices.entries()) {
-      if (task.result?.state === 'fail') await device.screenshot(`failed-upgrade-${task.id}-${index}`);
+      if (task.result?.state === 'fail') {
+        console.error(device.errors);
+        await device.screenshot(`failed-upgrade-${task.id}-${index}`);
+      }
       await device.close();
     }
   });
