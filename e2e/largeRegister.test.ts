@@ -61,6 +61,7 @@ test('Home and the report form work while a large copy is read, and no list show
 
   // Opened directly, Charts works its figures out in slices first.
   await page.goto('/charts?from=2022-01-01&to=2022-12-31');
+  await page.evaluate('letRead()');
   await page.getByTestId('tile-nearMissRatio').getByText('0 of 365').waitFor();
   expect(device.errors).toEqual([]);
 });
