@@ -98,7 +98,7 @@ export class Connection {
 
   /** With `wait`, the server answers when there is news; the signal ends the wait. */
   async pull(since: string | undefined, wait?: AbortSignal): Promise<Arrival> {
-    const query = since === undefined ? '' : `?since=${encodeURIComponent(since)}`;
+    const query = since === undefined ? '' : `?since=${encodeURIComponent(since)}&alerts=all`;
     const path = `/sync${query}${wait && query ? `&wait=${WAIT_SECONDS}` : ''}`;
     const reply = await withStallTimeout(
       (transfer) => this.transport.get(path, transfer),

@@ -3,6 +3,7 @@
 import { expect, test } from 'vitest';
 import { serve } from '../operations/support';
 import { TestMember } from '../support/client';
+import { TestDevice } from '../support/device';
 import { Replica } from '../support/replica';
 import { fileOf, readStored, storeOf } from './open';
 
@@ -56,4 +57,16 @@ test('an admin from before the upgrade hears of a new report', async () => {
   const incidentId = await member('reporter').report({ occurredAt: new Date(writtenAt).toISOString() });
   const alerts = await member('admin').all('alert');
   expect(alerts.filter((alert) => alert.incidentId === incidentId)).toMatchObject([{ kind: 'reported' }]);
+});
+
+test('an old app hears of an injury by a kind of alert that it can show, and an updated one by its own', async () => {
+  const member = await upgrade();
+  const admin = member('admin');
+  const updated = await TestDevice.synced(admin);
+  const occurredAt = new Date(writtenAt).toISOString();
+  const incidentId = await member('reporter').report({ occurredAt, anyoneHurt: 'yes' });
+  const kindsIn = (alerts) => alerts.filter((one) => one.incidentId === incidentId).map(({ kind }) => kind);
+  expect(kindsIn((await admin.pull(members.admin.cursor)).records.alerts)).toEqual(['rule']);
+  await updated.sync();
+  expect(kindsIn(updated.engine.records.list('alert'))).toEqual(['urgent']);
 });

@@ -5,6 +5,7 @@ import { cursorSchema, NEXT_CURSOR_HEADER, pushSchema, syncLimits } from '@incid
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { explainAwaiting } from './awaitingTwoFactor';
+import { isEarlyToken } from '../../foundation/auth/tokens';
 import type { Capability } from '../../foundation/capability';
 import { readHistory } from '../../foundation/records/history';
 import { goneRoute } from './gone';
@@ -27,6 +28,10 @@ const pullQuery = z.object({
     .max(maxWaitSeconds)
     .optional()
     .describe('Seconds to wait for news when there is none.'),
+  alerts: z
+    .literal('all')
+    .optional()
+    .describe('Without it, a sign-in from 0.1.0 hears news as the kinds of alert that it knew.'),
 });
 
 /** Aborts after that many seconds, or when the device hangs up. */
@@ -81,7 +86,8 @@ export const sync: Capability = {
       { config, schema: { tags, summary: 'Pull what changed, for this role', querystring: pullQuery } },
       async ({ session, query }, reply) => {
         const waiting = query.wait ? patience(reply, query.wait) : undefined;
-        const { json, nextCursor } = await pull(services, session, query.since, { waiting });
+        const isEarlyApp = !!query.since && !query.alerts && isEarlyToken(session.token);
+        const { json, nextCursor } = await pull(services, session, query.since, { waiting, isEarlyApp });
         if (nextCursor && nextCursor.length <= longestHeader) reply.header(NEXT_CURSOR_HEADER, nextCursor);
         return reply.type(jsonType).send(json);
       },

@@ -5,6 +5,7 @@ import { describeDamaged } from '../../foundation/records/checksum';
 import type { Fresh } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
 import { firstCursor, followAccess, readCursor, writeCursor } from './cursor';
+import { withEarlyKind } from './earlyAlerts';
 import { readPage } from './feed';
 import { pullReply } from './pullReply';
 import { startNewEpoch } from './restore';
@@ -14,6 +15,8 @@ interface Options {
   waiting?: AbortSignal;
   /** The push that this page answers. */
   push?: { fresh: Fresh; sent: SentFields };
+  /** The app of release 0.1.0 asks. */
+  isEarlyApp?: boolean;
 }
 
 /** The JSON of a `PullReply`, and its cursor if there is more. */
@@ -21,7 +24,7 @@ export async function pull(
   services: Services,
   first: Session,
   since: string | undefined,
-  { waiting, push }: Options,
+  { waiting, push, isEarlyApp }: Options,
 ): Promise<{ json: Buffer; nextCursor?: string }> {
   const { db, secret, commits } = services;
   const { uid, orgId } = first.actor;
@@ -58,7 +61,7 @@ export async function pull(
         remaining: next.remaining,
       };
       return {
-        json: pullReply(actor, rows, envelope, push?.sent),
+        json: pullReply(actor, isEarlyApp ? rows.map(withEarlyKind) : rows, envelope, push?.sent),
         nextCursor: more ? envelope.cursor : undefined,
       };
     }

@@ -21,6 +21,9 @@ export async function newSessionToken(db: Db, holder: Holder): Promise<string> {
   return signed(await readStoreInfo(db, 'secret'), holder, newToken());
 }
 
+/** Release 0.1.0 gave it. */
+export const isEarlyToken = (token: string) => !token.includes('.');
+
 /** Whom this store once gave the token. */
 export async function holderOf({ db, secret }: Context, token: string): Promise<Holder | undefined> {
   const tokenHash = hashToken(token);
