@@ -104,8 +104,8 @@ describe('cursors and pages', () => {
     const limits = { ...pageLimits };
     onTestFinished(() => void Object.assign(pageLimits, limits));
     pageLimits.bytes = 10_000;
-    for (const letters of [1300, 1300, 1300, 5000, 10])
-      await admin.report({ description: '€'.repeat(letters) });
+    // A euro sign is stored in six bytes.
+    for (const letters of [650, 650, 650, 2500, 10]) await admin.report({ description: '€'.repeat(letters) });
 
     const pages = [];
     for (let count = 0; count < 4; count++) pages.push(await device.pullPage());
