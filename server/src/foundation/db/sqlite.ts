@@ -44,8 +44,6 @@ function configure(database: Database.Database) {
   database.pragma('secure_delete = ON');
   // Else every statement of many rows copies the pages that it changes to a temporary file.
   database.pragma('temp_store = MEMORY');
-  // 64 MB: only a server that is never quiet gets there.
-  database.pragma('wal_autocheckpoint = 8192');
 }
 
 async function open(dataDir: string, holdsLock: boolean): Promise<SqliteDatabase> {
