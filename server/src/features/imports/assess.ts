@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { listed, quoted } from '@incident/core/imports/cells';
 import { shorten } from '@incident/core/text/excerpt';
 import {
@@ -10,6 +9,7 @@ import {
 import type { RowRecords } from '@incident/core/imports/rows';
 import { problem } from '@incident/core/problems';
 import type { Db } from '../../foundation/db/tables';
+import { giveWay } from '../../foundation/giveWay';
 import { correctionsFor } from './corrections';
 import { matchRows, type Matches } from './duplicates';
 import { unpack } from './packing';
@@ -72,7 +72,7 @@ export async function assess(
     const planned = unpack<PlannedRow>(batch.rows);
     const known = planned.filter(({ line }) => matches.byLine.has(line));
     reply.created += planned.length - known.length;
-    await setImmediate();
+    await giveWay();
     if (known.length === 0 && reply.preview.length === importLimits.previewRows) continue;
 
     const { fresh, imported } = sortRows(batch, matches);

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { referenceKey } from '@incident/core/imports/identity';
 import { isIn } from '@incident/core/kpis/period';
 import { dayIn } from '@incident/core/time/calendar';
 import type { Db } from '../../foundation/db/tables';
 import { listRecords, readOrganisation, scanRecords } from '../../foundation/records/read';
+import { giveWay } from '../../foundation/giveWay';
 import { fingerprint, likenessOf, type Likeness } from './fingerprint';
 import { unpack } from './packing';
 import type { Plan, PlannedRow } from './plan.worker';
@@ -37,7 +37,7 @@ async function keysOf({ batches }: Plan) {
       fingerprints.add(key);
       if (likeness) references.add(likeness.reference);
     }
-    await setImmediate();
+    await giveWay();
   }
   return { fingerprints, references };
 }
@@ -113,7 +113,7 @@ export async function matchRows(
       while (same[0] && !isFree(same[0])) same.shift();
       if (!claim(row, same[0]) && byReference.has(reference)) numbered.push(row);
     }
-    await setImmediate();
+    await giveWay();
   }
 
   // A reference alone is too little: two registers, or two years of one, can both count from 1.
@@ -125,7 +125,7 @@ export async function matchRows(
       // What thousands of rows share, such as "n/a", is no reference.
       const isMeant = (known: Known & Likeness) => !!likeness && isFree(known) && fits(likeness, known);
       if (candidates.length > SLICE || !claim(row, candidates.find(isMeant))) open.push(row);
-      if (index % SLICE === 0) await setImmediate();
+      if (index % SLICE === 0) await giveWay();
     }
     numbered = open;
   };

@@ -1,10 +1,11 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import type { ImportRun, ImportStatus } from '@incident/core/imports/protocol';
 import type { EarlierChoices } from '@incident/core/imports/recall';
 import { Refusal } from '@incident/core/problems';
 import type { Db } from '../../foundation/db/tables';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
+import { giveWay } from '../../foundation/giveWay';
 import type { ImportedRow, ImportRow } from './tables';
 
 const BUSY: ImportStatus[] = ['running', 'undoing'];
@@ -50,7 +51,7 @@ export async function earlierChoices(db: Db, orgId: string): Promise<EarlierChoi
 
 /** In slices, between which other requests are served. */
 export async function* importedRows(db: Db, importId: string, size: number): AsyncGenerator<ImportedRow[]> {
-  for (let after = ''; ; await setImmediate()) {
+  for (let after = ''; ; await giveWay()) {
     const rows = await db
       .selectFrom('imported_rows')
       .selectAll()
@@ -114,7 +115,7 @@ export async function inTurn<Result>(services: Services, turn: Turn, work: (step
   }, RENEW_EVERY);
 
   const step: Step = async (commit) => {
-    await setImmediate();
+    await giveWay();
     if (signal.aborted) throw interrupted();
     await services.writer.transact(orgId, async (write) => {
       const added = await commit(write);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ImportReply } from '@incident/core/imports/protocol';
 import type { NewSite } from '@incident/core/imports/sites';
 import type { Problem } from '@incident/core/problems';
@@ -7,6 +6,7 @@ import { fold } from '@incident/core/text/fold';
 import { v7 } from 'uuid';
 import type { OrgWrite, Submission } from '../../foundation/records/orgWrite';
 import type { Services } from '../../foundation/services';
+import { giveWay } from '../../foundation/giveWay';
 import { assess, sortRows, withTotals, type Row } from './assess';
 import { correctionsFor } from './corrections';
 import type { Plan } from './plan.worker';
@@ -177,7 +177,7 @@ export async function storeImport(
     for (const batch of expected.created + expected.updated > 0 ? plan.batches : []) {
       const { fresh, imported } = sortRows(batch, matches);
       const toUpdate = expected.updated > 0 ? imported : [];
-      if (fresh.length + toUpdate.length === 0) await setImmediate();
+      if (fresh.length + toUpdate.length === 0) await giveWay();
       else
         await step(async (write) => {
           await writer.update(write, toUpdate);

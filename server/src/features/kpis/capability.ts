@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { wordingFor } from '@incident/core/charts/wording';
 import { figuresInSlices } from '@incident/core/kpis/figures';
 import { filterQuerySchema, resolveFilter, type Filter } from '@incident/core/kpis/filter';
@@ -6,6 +5,7 @@ import { tellsOfHealth } from '@incident/core/kpis/questions';
 import { Refusal } from '@incident/core/problems';
 import { flagParam } from '@incident/core/search/params';
 import type { Actor } from '@incident/core/rules/permissions';
+import { giveWay } from '../../foundation/giveWay';
 import { disclosedFigures } from './disclosedFigures';
 import { translator } from '@incident/core/text/translate';
 import { MINUTE } from '@incident/core/time/calendar';
@@ -54,7 +54,7 @@ export const kpis: Capability = {
       const filter = resolveFilter(asked, facts.today);
       const steps = figuresInSlices(facts, filter);
       for (;;) {
-        await setImmediate();
+        await giveWay();
         const { done, value: figures } = steps.next();
         if (done) return { facts, filter, figures };
       }

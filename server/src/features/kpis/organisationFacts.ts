@@ -1,5 +1,4 @@
 import type { WholeFile } from '@incident/core/forms/caseFile';
-import { setImmediate } from 'node:timers/promises';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { actionCountsFor, countsFor, FactMaker, reachOf } from '@incident/core/kpis/factMaker';
 import type { ActionFact, Facts, IncidentFact, ObservationFact } from '@incident/core/kpis/facts';
@@ -17,6 +16,7 @@ import { caseFileParts, readCaseFiles, readFormLibrary } from '../../foundation/
 import { findRecords, listChildrenOfAll, listRecords, scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
 import { textSharer } from '../../foundation/textSharer';
+import { giveWay } from '../../foundation/giveWay';
 
 const NONE: never[] = [];
 
@@ -122,7 +122,7 @@ export class OrganisationFacts {
     } = this;
     const enter = async (incidents: readonly Incident[]) => {
       for (const file of await readCaseFiles(db, orgId, incidents, this.sites)) this.enter(maker, file);
-      await setImmediate();
+      await giveWay();
     };
     for await (const { records, deletedIds } of scanRecords(db, orgId, 'incident', since)) {
       for (const id of deletedIds) this.entries.delete(id);
@@ -151,7 +151,7 @@ export class OrganisationFacts {
       // Nearly all actions are on incidents, and have been read with those.
       for (const ids of chunks([...this.observations.keys()])) {
         enterActions(await listChildrenOfAll(db, orgId, 'action', ids));
-        await setImmediate();
+        await giveWay();
       }
       return;
     }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { alertLimits, isExpired, recipientsOf, type Alert } from '@incident/core/records/alert';
 import { latestMadeFirst } from '@incident/core/search/keepSorted';
 import { DAY } from '@incident/core/time/calendar';
@@ -11,6 +10,7 @@ import { channelOf, type Channel } from '../../foundation/records/channels';
 import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { scanRecords } from '../../foundation/records/read';
 import type { Services } from '../../foundation/services';
+import { giveWay } from '../../foundation/giveWay';
 import { removeAlerts } from './upkeep';
 
 /** Few enough that nobody notices the wait. */
@@ -41,7 +41,7 @@ async function findSurplus(db: Db, orgId: string, now: number) {
   for (const bell of bells.values()) {
     const newest = [...bell.values()].sort(latestMadeFirst).slice(0, alertLimits.perMember);
     for (const alert of newest) if (!isExpired(alert, now)) channels.delete(alert.id);
-    await setImmediate();
+    await giveWay();
   }
   const surplus = new Map<Channel, string[]>();
   for (const [id, channel] of channels) if (!surplus.get(channel)?.push(id)) surplus.set(channel, [id]);
@@ -82,7 +82,7 @@ export const freeAlertRowsJob: JobKind<{ orgId: string; upTo: number }> = {
       .where('seq', '<=', upTo)
       .where('size', '=', 0)
       .limit(AT_ONCE);
-    for (let rows; (rows = await emptied.execute()).length > 0; await setImmediate()) {
+    for (let rows; (rows = await emptied.execute()).length > 0; await giveWay()) {
       await deleteRows(
         db,
         orgId,
@@ -97,7 +97,7 @@ async function prune({ db, writer, clock }: Services, orgId: string) {
   for (const ids of surplus.flatMap((all) => [...chunks(all, AT_ONCE)])) {
     await writer.transact(orgId, (write) => removeTogether(write, ids));
     // SQLite answers without yielding, and requests must get their turn.
-    await setImmediate();
+    await giveWay();
   }
   if (!hasEmptyRows && surplus.length === 0) return;
   const { seq: upTo } = await db
@@ -117,7 +117,7 @@ export const pruneAlerts: PeriodicTask = {
   async run(services) {
     for (const { id } of await services.db.selectFrom('organisations').select('id').execute()) {
       await prune(services, id);
-      await setImmediate();
+      await giveWay();
     }
   },
 };

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { entities, kindOf } from '@incident/core/kinds/kinds';
 import type { AnyRecord, Entity } from '@incident/core/records/entities';
 import type { Overwritten } from '@incident/core/records/lostValues';
@@ -7,6 +6,7 @@ import { chunks } from '../../foundation/db/chunks';
 import type { Db } from '../../foundation/db/tables';
 import { recordIn } from '../../foundation/records/checksum';
 import type { StoredEntry } from '../../foundation/records/history';
+import { giveWay } from '../../foundation/giveWay';
 
 /** A record with all that the store remembers of it. */
 export interface Part {
@@ -123,7 +123,7 @@ export async function* everyBundle(db: Db, orgId: string): AsyncGenerator<Bundle
   const seen = new Set<number>();
   const roots = entities.filter((entity) => isShared(entity) && !kindOf(entity).parent);
   for (const entity of roots) {
-    for (let after = 0; ; await setImmediate()) {
+    for (let after = 0; ; await giveWay()) {
       const rows = await db
         .selectFrom('records')
         .select(columns)

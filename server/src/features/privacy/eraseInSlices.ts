@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { allowIf, type Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../../foundation/db/chunks';
 import type { Services } from '../../foundation/services';
+import { giveWay } from '../../foundation/giveWay';
 import { eraseFindings } from './erase';
 import { holdsIdentity } from './fields';
 
@@ -27,6 +27,6 @@ export async function eraseInSlices({ writer }: Services, actor: Actor, keys: st
   );
   for (const slice of chunks(records, RECORDS_PER_COMMIT)) {
     await writer.transact(actor.orgId, (write) => eraseFindings(write, actor, slice.flat(), terms));
-    await setImmediate();
+    await giveWay();
   }
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { FormLibrary } from '@incident/core/forms/library';
 import { mediaIdOf } from '@incident/core/device/entry';
@@ -20,6 +19,7 @@ import type { OrgWrite } from '../../foundation/records/orgWrite';
 import { listRecords, scanRecords } from '../../foundation/records/read';
 import { systemActor } from '../../foundation/records/writer';
 import type { Services } from '../../foundation/services';
+import { giveWay } from '../../foundation/giveWay';
 import { readBundles, type Bundle } from './bundles';
 import { addTo, carryOut, type Plan } from './erase';
 import { attachmentErased, erasedWhole, identitiesIn, namesAGroup, subjectOf, wordingOf } from './fields';
@@ -173,7 +173,7 @@ export async function previewRetention({ db, clock }: Services, orgId: string, y
       if (preview.latest.length < privacyLimits.listed)
         preview.latest.push({ id, subject: subjectOf(planned.bundle.root.record), closedAt });
     }
-    await setImmediate();
+    await giveWay();
   }
   return preview;
 }
@@ -208,7 +208,7 @@ async function expire(write: OrgWrite, ids: readonly string[], before: string, s
 async function changedSince(db: Db, orgId: string, version: number): Promise<Set<string>> {
   const ids = new Set<string>();
   for (const entity of entities) {
-    for (let after = version; ; await setImmediate()) {
+    for (let after = version; ; await giveWay()) {
       const rows = await db
         .selectFrom('records')
         .select(['id', 'parent_id', 'seq'])
@@ -253,7 +253,7 @@ async function sweep({ db, clock, writer }: Services, orgId: string) {
       return true;
     });
     if (!goesOn) return;
-    await setImmediate();
+    await giveWay();
   }
   await db
     .updateTable('retention')

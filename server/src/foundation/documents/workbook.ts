@@ -1,8 +1,8 @@
 import { Readable, type PassThrough } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { columnLetters, UNIX_EPOCH_SERIAL } from '@incident/core/spreadsheet/addresses';
 import { DAY } from '@incident/core/time/calendar';
 import escapeXml from 'escape-html';
+import { giveWay } from '../giveWay';
 
 // The libraries that write several worksheets hold them all in memory, so the few tags are written here.
 
@@ -91,7 +91,7 @@ async function* worksheetXml({ columns, parts }: Worksheet): AsyncGenerator<stri
       xml += `<row r="${number}">${cells.join('')}</row>`;
     }
     yield xml;
-    await setImmediate();
+    await giveWay();
   }
   yield `</sheetData><autoFilter ref="A1:${letters.at(-1)}${number}"/></worksheet>`;
 }

@@ -2,7 +2,7 @@
 // first scans give the mean of each block of 8 by 8 pixels, and those are the picture at an eighth of its width.
 // This reads only those (ITU-T T.81, G.1.2.1).
 
-import { setImmediate } from 'node:timers/promises';
+import { giveWay } from '../giveWay';
 import { frameOf, isRestart, markers, segmentsOf, type Frame, type Segment } from './jpeg';
 
 const BLOCK = 8;
@@ -124,7 +124,7 @@ class Reader {
                 (isRefining ? bits.next() : (part.last += bits.difference(table))) << shift;
         }
       }
-      if (row % ROWS_PER_SLICE === 0) await setImmediate();
+      if (row % ROWS_PER_SLICE === 0) await giveWay();
     }
   }
 }
@@ -155,7 +155,7 @@ export async function readEighth(bytes: Buffer) {
       pixels[at++] = light - 0.344136 * blue - 0.714136 * red;
       pixels[at++] = light + 1.772 * blue;
     }
-    if (y % ROWS_PER_SLICE === 0) await setImmediate();
+    if (y % ROWS_PER_SLICE === 0) await giveWay();
   }
   return { pixels, raw: { width, height, channels: 3 as const } };
 }

@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import type { Context } from '../context';
+import { giveWay } from '../giveWay';
 import { describeFile, examineFile, fingerprintOf, type Examined } from './storedFile';
 import type { MediaRow } from './tables';
 
@@ -19,7 +19,7 @@ export async function* allMedia(db: Db): AsyncGenerator<MediaRow> {
     if (rows.length === 0) return;
     yield* rows;
     after = rows.at(-1)!;
-    await setImmediate();
+    await giveWay();
   }
 }
 

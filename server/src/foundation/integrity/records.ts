@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { describeDamaged, isDamaged } from '../records/checksum';
 import type { RecordRow } from '../records/tables';
+import { giveWay } from '../giveWay';
 
 function isSound(row: RecordRow): boolean {
   if (row.checksum !== undefined) return !isDamaged(row);
@@ -18,7 +18,7 @@ function isSound(row: RecordRow): boolean {
 /** Reads every record, a page at a time, and names the damaged ones. */
 export async function findDamagedRecords(db: Db, signal?: AbortSignal): Promise<string[]> {
   const found: string[] = [];
-  for (let after = { org_id: '', id: '', entity: '' }; !signal?.aborted; await setImmediate()) {
+  for (let after = { org_id: '', id: '', entity: '' }; !signal?.aborted; await giveWay()) {
     const rows = await db
       .selectFrom('records')
       .selectAll()

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
 import type { AnyRecord } from '@incident/core/records/entities';
 import type { Actor } from '@incident/core/rules/permissions';
@@ -12,6 +11,7 @@ import {
 } from '@incident/core/sync/history';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { findRows, readOrganisation } from './read';
 
 /**
@@ -67,7 +67,7 @@ async function* pagesOf(subject: Subject, after: number, records?: number[]) {
       last: end < sizes.length ? sizes[end - 1]!.seq : undefined,
     };
     start = end;
-    await setImmediate();
+    await giveWay();
   }
 }
 

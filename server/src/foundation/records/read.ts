@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@incident/core/problems';
 import { parentKeyOf } from '@incident/core/kinds/kinds';
 import type { Entity, RecordOf } from '@incident/core/records/entities';
@@ -6,6 +5,7 @@ import { canSee, viewOf } from '@incident/core/access/policy';
 import type { Actor } from '@incident/core/rules/permissions';
 import { chunks } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { isDamaged, recordIn } from './checksum';
 import type { RecordRow } from './tables';
 
@@ -121,7 +121,7 @@ export async function* scanRecords<E extends Entity>(
   afterVersion = 0,
   sliceSize = 1000,
 ): AsyncGenerator<Slice<RecordOf[E]>> {
-  for (let version = afterVersion; ; await setImmediate()) {
+  for (let version = afterVersion; ; await giveWay()) {
     const rows = await ofKind(db, orgId, entity)
       .select(['id', 'seq', 'data', 'checksum'])
       .where('seq', '>', version)
@@ -169,7 +169,7 @@ export async function* readInOrder<E extends Entity>(
   for (const ids of chunks(wanted)) {
     const found = new Map((await findRecords(db, orgId, entity, ids)).map((record) => [record.id, record]));
     if (found.size > 0) yield ids.flatMap((id) => found.get(id) ?? []);
-    await setImmediate();
+    await giveWay();
   }
 }
 

@@ -66,6 +66,8 @@ function byOrganisation(group: WaitingPush[]): Map<string, WaitingPush[]> {
 export class Writer {
   /** Pushes that wait for the commit before them. SQLite commits one at a time, PostgreSQL one per organisation. */
   private readonly lanes = new Map<string, WaitingPush[]>();
+  /** By organisation. */
+  private readonly lastTransactions = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly services: Context & { commits: CommitWatcher; jobs: { wake(): void } },
@@ -74,7 +76,15 @@ export class Writer {
 
   /** Runs `work` in one transaction under the organisation's lock. If it throws, nothing is stored. */
   transact<Value>(orgId: string, work: (write: OrgWrite) => Promise<Value>): Promise<Value> {
-    return this.commit(async (lock) => work(await lock(orgId)));
+    const commit = () => this.commit(async (lock) => work(await lock(orgId)));
+    // They wait here and not at the database, where a burst of them would stand before everyone else's.
+    const turn = this.lastTransactions.get(orgId)?.then(() => setImmediate());
+    const result = turn ? turn.then(commit) : commit();
+    const ended: Promise<unknown> = Promise.allSettled([result]).then(
+      () => this.lastTransactions.get(orgId) === ended && this.lastTransactions.delete(orgId),
+    );
+    this.lastTransactions.set(orgId, ended);
+    return result;
   }
 
   /** As `transact`, for an organisation that does not exist yet. */
