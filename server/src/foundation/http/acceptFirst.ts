@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Api } from './api';
 
-/** Bounds how long a stream of new connections can hold requests back. */
-const mostTurns = 100;
+/** Bounds how long a stream of new connections can hold requests back. Uploads keep turns long even then. */
+const mostMilliseconds = 50;
 
 /**
  * Node accepts one connection per turn of its event loop, and a busy server's turns are long: of a crew that
@@ -14,7 +14,8 @@ export function acceptConnectionsFirst(api: Api) {
 
   async function untilNoneWaits() {
     await setImmediate();
-    for (let turns = 0, seen = 0; seen !== accepted && turns < mostTurns; turns++) {
+    const end = performance.now() + mostMilliseconds;
+    for (let seen = 0; seen !== accepted && performance.now() < end;) {
       seen = accepted;
       await setImmediate();
     }
