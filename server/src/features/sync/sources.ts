@@ -62,12 +62,15 @@ export function sourcesFor(db: Db, shape: Shape, values: Values, end: RawBuilder
   );
   const closed = guardedChannels.filter((name) => !shape.wholeChannels.includes(name));
 
+  // Most news is others' new reports. Each comes with its own grants, so nobody needs to look those up.
+  const isNewReport = sql`r.seq = r.about_seq`;
+  const isChanged = sql`not (${isNewReport}) and ${isGranted}`;
   // A record that has become sensitive keeps its `about_seq`, so those who had it through a grant hear of it.
   const changedUnderGrants = closed.map((name) =>
-    channel(name, changedSince, isGranted, name === 'involved' ? always : never),
+    channel(name, changedSince, isChanged, name === 'involved' ? always : never),
   );
 
-  const isGained = sql`g.live = 1 and (r.seq < g.seq or r.seq <= ${floor})
+  const isGained = sql`g.live = 1 and (r.seq < g.seq or r.seq <= ${floor} or ${isNewReport})
     and (r.audience = 'involved' and r.size > 0 or r.seq > ${floor})`;
   const isLost = sql`g.live = 0 and g.seq > ${floor} and r.created_seq < g.seq and ${isNews} and not ${isGranted}`;
   const changedGrants = Array.from(
