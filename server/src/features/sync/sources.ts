@@ -41,7 +41,9 @@ const covers = (grant: string) => {
 
 /** `end` bounds every source: with a lower bound alone, PostgreSQL would count on a third of all rows. */
 export function sourcesFor(db: Db, shape: Shape, values: Values, end: RawBuilder<unknown>): Source[] {
-  const { orgId, seq, place, floor, changedSince, holders, formerChannels, formerUntil } = values;
+  const { seq, place, floor, changedSince, holders, formerChannels, formerUntil } = values;
+  // Hidden from PostgreSQL's planner, which takes a new organisation to be empty and would read all of it.
+  const orgId = sql`(select cast(${values.orgId} as text))`;
   const isGranted = sql`exists (select 1 from grants h
     where ${covers('h')} and h.live = 1 and ${isAmong(db, 'h.holder', holders)})`;
   const isNews = sql`(r.size > 0 or r.seq > ${floor})`;

@@ -58,13 +58,14 @@ interface SessionRow {
   data: string | null;
 }
 
-// The subquery and the `|| ''` keep the planners to one lookup by id for each member.
+// The subqueries and the `|| ''` keep the planners to lookups by id, also when their statistics are old.
 const findSessions = statement(
   ({ hashes }: { hashes: string }, db) => sql<SessionRow>`
-    select s.token_hash, s.expires_at, o.epoch, o.seq,
+    select s.token_hash, s.expires_at,
+      (select o.epoch from organisations o where o.id = s.org_id) as epoch,
+      (select o.seq from organisations o where o.id = s.org_id) as seq,
       (select r.data from records r where r.org_id = s.org_id and r.id = s.uid and r.entity || '' = 'member') as data
-    from sessions s cross join organisations o
-    where ${isAmong(db, 's.token_hash', hashes)} and o.id = s.org_id`,
+    from sessions s where ${isAmong(db, 's.token_hash', hashes)}`,
 );
 
 /** Requests that arrive together share one query. Nothing is remembered. */
