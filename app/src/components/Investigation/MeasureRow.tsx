@@ -17,8 +17,8 @@ import { CheckSheet } from './CheckSheet';
 
 /** How the table's width is shared, by the key of each heading. */
 export const columns = StyleSheet.create({
-  measure: { flex: 5 },
-  level: { flex: 3 },
+  measure: { flex: 4.5 },
+  level: { flex: 3.5 },
   owner: { flex: 3 },
   date: { flex: 3 },
   check: { flex: 3.5 },
