@@ -112,6 +112,7 @@ test('a file is built offline, signed by a director, changed, and closed with a 
 
   await page.getByText('Tag every cover').click();
   await button(page, 'Mark as done').click();
+  await button(page, 'Mark as done').waitFor({ state: 'detached' });
   await page.goto(`/incident/${id}`);
   await button(page, 'Close incident').click();
   await page.getByTestId('loose-unverified').getByText('Tag every cover').waitFor();

@@ -80,6 +80,8 @@ test('after a sign-in ends there is only a blank form, and its report goes under
   expect(await accessibilityFaults()).toEqual([]);
   await screenshot('lapse-yours');
   await button(page, 'Not mine').click();
+  // The sheet closes once the answer is stored.
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await expect.poll(async () => (await incidentsOf(admin)).length).toBe(2);
   await page.goto('/settings');
   await button(page, 'Sign out').click();

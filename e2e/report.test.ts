@@ -176,6 +176,7 @@ test('killed in mid-sentence, Home offers the report; tapped twice, it is one in
 
   await page.goto('/');
   await button(page, 'Continue').click();
+  await page.waitForURL(/\/report/);
   await page.reload();
   await expect.poll(() => photoWidths(page)).toEqual([320]);
   expect(await page.getByLabel('More detail').inputValue()).toBe('Oil on the qu');
