@@ -101,6 +101,11 @@ export async function openDevice(
 
     /** What axe rates serious or critical on the screen as it is now. */
     async accessibilityFaults(): Promise<string[]> {
+      // react-native-web gives a modal its role only when it has faded in.
+      await page.waitForFunction(() => {
+        const topmost = [...document.querySelectorAll('[aria-modal]')].at(-1);
+        return !topmost || topmost.role === 'dialog';
+      });
       await page.evaluate((createRequire(import.meta.url)('axe-core') as typeof axeCore).source);
       const { violations } = await page.evaluate(async () => {
         // Contrast is misread halfway through a fade.
