@@ -13,7 +13,8 @@ import {
 } from './headings';
 import { importLimits, LEAVE_EMPTY, type ImportOptions, type Reading, type RowProblem } from './protocol';
 import { recallChoices, type EarlierChoices } from './recall';
-import { FALLBACK_CATEGORY, RowReader, type Column, type Finding, type RowRecords } from './rows';
+import type { Column, Finding } from './rowCells';
+import { FALLBACK_CATEGORY, RowReader, type RowRecords } from './rows';
 import { SiteChoice, type NewSite } from './sites';
 import type { Setting, Target } from './targets';
 
