@@ -166,12 +166,12 @@ export async function storeUpload(
     else {
       const preparation = await prepare(upload, record, bytes);
       if (preparation.megabytes + file.size / 2 ** 20 > megabytes) return false;
-      if (!stored) await allowance?.require(file.size);
-      const prepared = await preparation.run();
-      await (stored
-        ? storeAgain(services, stored, prepared.bytes)
-        : storeNew(services, actor, upload, prepared));
-      if (!stored) await allowance?.spend(file.size);
+      if (stored) await storeAgain(services, stored, (await preparation.run()).bytes);
+      else {
+        await allowance?.require(file.size);
+        await storeNew(services, actor, upload, await preparation.run());
+        await allowance?.spend(file.size);
+      }
     }
     return true;
   }
