@@ -2,7 +2,7 @@ import type { Push } from '@incident/core/notifications/pushService';
 import { byMorning, MOST_MORNINGS, type Morning } from '@incident/core/notifications/reminders';
 import { headlineOf } from '@incident/core/notifications/text';
 import { id } from '@incident/core/records/values';
-import { coalesce } from '@incident/core/device/turns';
+import { coalesce } from '@incident/core/time/turns';
 import { translator } from '@incident/core/text/translate';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';

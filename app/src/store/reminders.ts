@@ -1,5 +1,5 @@
 import { reminderTimes } from '@incident/core/notifications/reminders';
-import { coalesce } from '@incident/core/device/turns';
+import { coalesce } from '@incident/core/time/turns';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';

@@ -1,6 +1,6 @@
 import type { Registration, SignedIn } from '@incident/core/accounts/protocol';
 import { problem, Refusal } from '@incident/core/problems';
-import { coalesce, takeTurns } from '@incident/core/device/turns';
+import { coalesce, takeTurns } from '@incident/core/time/turns';
 import { AppState } from 'react-native';
 import { api } from '../api/client';
 import { createHttp } from '../api/http';

@@ -3,7 +3,7 @@ import type { Member } from '@incident/core/records/member';
 import type { Organisation } from '@incident/core/records/organisation';
 import { hasWork } from '@incident/core/report/input';
 import { mediaIdOf } from '@incident/core/device/entry';
-import { takeTurns } from '@incident/core/device/turns';
+import { takeTurns } from '@incident/core/time/turns';
 import { compareCodes } from '@incident/core/text/order';
 import { openStorage } from '../device/storage';
 import { adoptReport, savedAs, unfinishedReportsIn } from './unfinishedReports';

@@ -4,7 +4,7 @@ import type { RecordTexts } from '../sync/lines';
 import type { PullReply, Watermark } from '../sync/protocol';
 import type { Counts } from './glance';
 import type { DeviceStorage, StorageWrite } from './ports';
-import { takeTurns } from './turns';
+import { takeTurns } from '../time/turns';
 
 /** Small enough that rewriting one costs little, and far below the 2 MB that Android can read back. */
 const CHUNK_CHARACTERS = 64_000;

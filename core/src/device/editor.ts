@@ -13,7 +13,7 @@ import { stepEdit } from '../changes/steps';
 import { belongsTo, isRefusedChange, jsonOfChange, mediaIdOf, mediaPathOf, type QueueEntry } from './entry';
 import { instantNow, type Parts } from './parts';
 import { OutOfSpace } from './ports';
-import { takeTurns } from './turns';
+import { takeTurns } from '../time/turns';
 
 /** At three bytes a character, this stays under the 2 MB that Android can read back. */
 const ENTRY_CHARACTERS = 600_000;

@@ -24,7 +24,7 @@ import { Puller } from './puller';
 import { Pusher } from './pusher';
 import { Queue } from './queue';
 import { StatusBoard } from './status';
-import { coalesce } from './turns';
+import { coalesce } from '../time/turns';
 import { Uploader } from './uploader';
 import { View } from './view';
 

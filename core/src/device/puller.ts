@@ -3,7 +3,7 @@ import type { Arrival } from './connection';
 import { covers } from './copy';
 import { hasUnsentFiles } from './entry';
 import type { Parts } from './parts';
-import { takeTurns } from './turns';
+import { takeTurns } from '../time/turns';
 
 /** Keeps the copy up to date, and takes out of the queue what the copy has come to contain. */
 export class Puller {

@@ -1,7 +1,7 @@
 import { DAY } from '../time/calendar';
 import { isConflictNote, jsonOfEntry, type QueueEntry } from './entry';
 import type { DevicePorts, StorageWrite } from './ports';
-import { takeTurns } from './turns';
+import { takeTurns } from '../time/turns';
 
 const QUEUE = 'queue/';
 const SENT = 'sent/';

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { takeTurns } from '@incident/core/time/turns';
 
 /** Ends the pause on a quiet server, where a turn takes microseconds. */
 const MOST_TURNS = 50;
@@ -10,10 +11,10 @@ async function pause() {
   for (let turn = 0; turn < MOST_TURNS && performance.now() < end; turn++) await setImmediate();
 }
 
-let latest = Promise.resolve();
+const inTurn = takeTurns();
 
 /**
  * Long work awaits this between its slices. A report takes several turns of the event loop, and each new connection
  * one more. With one turn's pause it would wait, in each of them, for a slice of everything that is under way.
  */
-export const giveWay = () => (latest = latest.then(pause));
+export const giveWay = () => inTurn(pause);

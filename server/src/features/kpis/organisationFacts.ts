@@ -10,6 +10,7 @@ import type { Site } from '@incident/core/records/site';
 import { can, type Viewer } from '@incident/core/rules/permissions';
 import { isClearedFor, sensitivities } from '@incident/core/access/sensitivity';
 import { dayIn } from '@incident/core/time/calendar';
+import { takeTurns } from '@incident/core/time/turns';
 import { LRUCache } from 'lru-cache';
 import { chunks } from '../../foundation/db/chunks';
 import { caseFileParts, readCaseFiles, readFormLibrary } from '../../foundation/records/caseFiles';
@@ -54,7 +55,7 @@ export class OrganisationFacts {
   /** All that the facts depend on besides their own records. When it changes they are made anew. */
   private context = '';
   private read = { epoch: '', seq: 0 };
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takeTurns();
 
   constructor(
     private readonly services: Services,
@@ -68,14 +69,12 @@ export class OrganisationFacts {
 
   /** Holds every write that was committed before the call. */
   factsFor(viewer: Viewer): Promise<Facts> {
-    const facts = this.turn.then(async () => {
+    return this.inTurn(async () => {
       const maker = await this.catchUp();
       return can(viewer, 'count') && isClearedForAll(viewer)
         ? (this.allFacts ??= this.gather(maker, viewer))
         : this.gather(maker, viewer);
     });
-    this.turn = facts.catch(() => {});
-    return facts;
   }
 
   private todayIn({ settings }: FormLibrary) {
